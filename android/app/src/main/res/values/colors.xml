@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#1b4f72</color>
+</resources>
