@@ -1,0 +1,49 @@
+import js from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const developmentImports = {
+  regex: '^\\..*/(dev|test|bench)/',
+  message: 'src/ must not import from dev/, test/ or bench/.',
+};
+const foreignRepositoryImports = {
+  regex: '^(\\.\\./)+[a-zA-Z]+/.*\\.repository\\.js$',
+  message: "Call another module's service, not its repository.",
+};
+const repositoryImports = {
+  regex: '\\.repository\\.js$',
+  message: 'A route calls a service, not a repository.',
+};
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+export default defineConfig(
+  { ignores: ['dist', '**/*.generated.ts'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    files: ['{src,dev,bench}/**/*.ts'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  { files: ['src/**'], rules: restrictImports(developmentImports) },
+  {
+    files: ['src/modules/**'],
+    rules: restrictImports(developmentImports, foreignRepositoryImports),
+  },
+  { files: ['src/**/*.routes.ts'], rules: restrictImports(developmentImports, repositoryImports) },
+);

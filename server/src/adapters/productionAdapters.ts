@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { StartupError } from '../common/startup.js';
+import { parseEnvironment } from '../config.js';
+import type { Adapters } from '../dependencies.js';
+import { HttpPaymentProvider } from './httpPaymentProvider.js';
+import type { PaymentProvider } from './paymentProvider.js';
+import { SmtpMailer } from './smtpMailer.js';
+
+const mailEnvironmentSchema = z.object({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+});
+
+const paymentEnvironmentSchema = z.object({
+  PAYMENT_PROVIDER_URL: z.url({ protocol: /^https?$/ }),
+  PAYMENT_PROVIDER_API_KEY: z.string(),
+  PAYMENT_WEBHOOK_SECRET: z
+    .string()
+    .regex(/^whsec_[A-Za-z0-9+/=]{32,}$/, 'Expected "whsec_" and at least 24 bytes in base64'),
+});
+
+function createPaymentProvider(environment: NodeJS.ProcessEnv): PaymentProvider | null {
+  if (environment.PAYMENT_PROVIDER_URL) {
+    const settings = parseEnvironment(paymentEnvironmentSchema, environment);
+    return new HttpPaymentProvider({
+      baseUrl: settings.PAYMENT_PROVIDER_URL,
+      apiKey: settings.PAYMENT_PROVIDER_API_KEY,
+      webhookSecret: settings.PAYMENT_WEBHOOK_SECRET,
+    });
+  }
+  if (!environment.BANK_IBAN) {
+    throw new StartupError(
+      'Invalid configuration: set PAYMENT_PROVIDER_URL, BANK_IBAN or both, so that invoices can be paid',
+    );
+  }
+  return null;
+}
+
+export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapters {
+  const { SMTP_URL, MAIL_FROM } = parseEnvironment(mailEnvironmentSchema, environment);
+  return {
+    mailer: new SmtpMailer(SMTP_URL, MAIL_FROM),
+    smsSender: null,
+    paymentProvider: createPaymentProvider(environment),
+  };
+}

@@ -1,0 +1,49 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { LIMITS } from './common/limits.js';
+import type { Dependencies } from './dependencies.js';
+import { createRequireUser } from './middleware/authentication.js';
+import { disableCaching } from './middleware/caching.js';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { createAuthRouter } from './modules/auth/auth.routes.js';
+import { createInvoicesRouter } from './modules/billing/invoices.routes.js';
+import { createPaymentsRouter } from './modules/billing/payments.routes.js';
+import { createHomeRouter } from './modules/home/home.routes.js';
+import { createSystemRouter } from './modules/system/system.routes.js';
+import { createUsersRouter } from './modules/users/users.routes.js';
+import type { RouterContext } from './routerContext.js';
+import { createServices, type Services } from './services.js';
+
+export function createApp(
+  dependencies: Dependencies,
+  services: Services = createServices(dependencies),
+): Express {
+  const { config, logger } = dependencies;
+  const context: RouterContext = {
+    ...services,
+    requireUser: createRequireUser(services.sessionService),
+  };
+
+  const app = express();
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.disable('etag');
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(disableCaching);
+  // A webhook's signature covers its exact bytes, so its body is not parsed as JSON.
+  app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
+  app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));
+
+  app.use(createInvoicesRouter(context));
+  app.use(createHomeRouter(context));
+  app.use(createPaymentsRouter(context));
+  app.use(createAuthRouter(context));
+  app.use(createUsersRouter(context));
+  app.use(createSystemRouter(context));
+
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,43 @@
+import type { MembershipRole } from '../database/schema.generated.js';
+import type { Section } from './schemas.js';
+
+export type ActiveMembership = {
+  id: string;
+  section: Section;
+  role: MembershipRole;
+  billingAccountId: string | null;
+};
+
+/** The caller of a request. It is loaded on every request, so a revocation applies at once. */
+export type AuthenticatedUser = {
+  id: string;
+  isAdmin: boolean;
+  memberships: ActiveMembership[];
+};
+
+export function isManager(user: AuthenticatedUser, section: Section): boolean {
+  return (
+    user.isAdmin ||
+    user.memberships.some(
+      membership => membership.section === section && membership.role === 'manager',
+    )
+  );
+}
+
+export function findAccountMembership(
+  user: AuthenticatedUser,
+  billingAccountId: string,
+): ActiveMembership | undefined {
+  return user.memberships.find(membership => membership.billingAccountId === billingAccountId);
+}
+
+/** Returns the billing accounts that `user` is a member of, narrowed by `filter`. */
+export function getBillingAccountIds(
+  user: AuthenticatedUser,
+  filter: { section?: Section; billingAccountId?: string },
+): string[] {
+  return user.memberships
+    .filter(membership => !filter.section || membership.section === filter.section)
+    .flatMap(membership => membership.billingAccountId ?? [])
+    .filter(id => !filter.billingAccountId || id === filter.billingAccountId);
+}

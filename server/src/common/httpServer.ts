@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { StartupError } from './startup.js';
+
+const DRAIN_TIMEOUT_MS = 15_000;
+
+export type RunningServer = {
+  port: number;
+  stop: () => Promise<void>;
+};
+
+/** Listens on `port`; 0 selects a free one. Stopping waits `drainTimeoutMs` for active requests. */
+export async function startHttpServer(
+  listener: RequestListener,
+  host: string,
+  port: number,
+  drainTimeoutMs: number = DRAIN_TIMEOUT_MS,
+): Promise<RunningServer> {
+  const server = createServer(listener).listen(port, host);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    throw new StartupError(`Cannot listen on ${host}:${port}: ${String(error)}`);
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      const drainTimer = setTimeout(() => server.closeAllConnections(), drainTimeoutMs);
+      await once(server.close(), 'close');
+      clearTimeout(drainTimer);
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { LIMITS } from './limits.js';
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const sectionSchema = z
+  .enum(['school', 'apartment', 'office', 'expert', 'city'])
+  .meta({ id: 'Section' });
+export type Section = z.infer<typeof sectionSchema>;
+
+export const amountSchema = z
+  .string()
+  .regex(/^-?\d+\.\d{2}$/)
+  .meta({ description: 'A decimal with two places', example: '1250.50' });
+
+// PostgreSQL rejects year 0, which ISO 8601 allows.
+function hasSupportedYear(isoDate: string): boolean {
+  return isoDate >= '1970' && isoDate < '2200';
+}
+
+export const dateSchema = z.iso
+  .date()
+  .refine(hasSupportedYear, 'Expected a year from 1970 to 2199');
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine(hasSupportedYear, 'Expected a year from 1970 to 2199');
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailMaxLength, { abort: true })
+  .refine(email => z.regexes.email.test(email), {
+    message: 'Expected an email address',
+    params: { code: 'invalid_email' },
+  });
+
+/** One trimmed, non-empty line. PostgreSQL cannot store NUL characters or lone surrogates. */
+export function createLineSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'Expected text without control characters');
+}
+
+const fieldErrorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    limit: z.number().optional().meta({ description: 'The bound that the value is outside' }),
+  })
+  .meta({ id: 'FieldError' });
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+export const problemSchema = z
+  .object({
+    type: z.string(),
+    title: z.string(),
+    status: z.int(),
+    code: z.string(),
+    detail: z.string(),
+    fieldErrors: z
+      .record(z.string(), fieldErrorSchema)
+      .optional()
+      .meta({ description: 'With status 422, by dotted field path' }),
+    retryAfterSeconds: z.int().optional(),
+    payerName: z
+      .string()
+      .nullable()
+      .optional()
+      .meta({ description: 'With code payment_in_progress' }),
+  })
+  .meta({ id: 'Problem' });
+export type Problem = z.infer<typeof problemSchema>;

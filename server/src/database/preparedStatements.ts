@@ -1,0 +1,38 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+
+// Bounds the memory that prepared statements use on each connection.
+const MAX_STATEMENT_COUNT = 500;
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(sql: string): string | undefined {
+  if (
+    !statementNames.has(sql) &&
+    /^\s*select/i.test(sql) &&
+    statementNames.size < MAX_STATEMENT_COUNT
+  ) {
+    statementNames.set(sql, `select_${statementNames.size}`);
+  }
+  return statementNames.get(sql);
+}
+
+/**
+ * Names each SELECT statement, so that PostgreSQL parses and plans it once per connection.
+ * Kysely sends unnamed statements, and planning an indexed lookup takes longer than running it.
+ */
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const runQuery = (text: string, values: unknown[]): unknown =>
+        client.query({ name: getStatementName(text), text, values });
+      return {
+        // Kysely calls the other overload of `query` only when a cursor is configured.
+        query: runQuery as PostgresPoolClient['query'],
+        release: destroy => client.release(destroy),
+      };
+    },
+    end: () => pool.end(),
+  };
+}

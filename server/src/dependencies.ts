@@ -1,0 +1,25 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './adapters/clock.js';
+import type { Mailer } from './adapters/mailer.js';
+import type { PaymentProvider } from './adapters/paymentProvider.js';
+import type { SmsSender } from './adapters/smsSender.js';
+import type { Config } from './config.js';
+import type { Database } from './database/connection.js';
+
+export type Adapters = {
+  mailer: Mailer;
+  /** Null disables sign-in by phone. */
+  smsSender: SmsSender | null;
+  /** Null disables online payment. */
+  paymentProvider: PaymentProvider | null;
+};
+
+/** Everything that an entry point supplies to the application. */
+export type Dependencies = Adapters & {
+  config: Config;
+  pool: pg.Pool;
+  db: Database;
+  logger: Logger;
+  clock: Clock;
+};

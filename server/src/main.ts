@@ -1,0 +1,27 @@
+import { pino } from 'pino';
+import { systemClock } from './adapters/clock.js';
+import { createProductionAdapters } from './adapters/productionAdapters.js';
+import { runEntryPoint, stopOnSignal } from './common/startup.js';
+import { parseConfig, readEnvironment } from './config.js';
+import { assertDatabaseReachable, connectDatabase } from './database/connection.js';
+import { assertDatabaseMigrated } from './database/migrations.js';
+import { startServer } from './server.js';
+
+await runEntryPoint(async () => {
+  const environment = readEnvironment();
+  const config = parseConfig(environment);
+  const adapters = createProductionAdapters(environment);
+  const logger = pino({ level: config.LOG_LEVEL });
+
+  await assertDatabaseReachable(config.DATABASE_URL);
+  await assertDatabaseMigrated(config.DATABASE_URL);
+  const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
+
+  const server = await startServer({ config, pool, db, logger, clock: systemClock, ...adapters });
+  logger.info({ port: server.port }, 'Server is listening');
+
+  stopOnSignal(async () => {
+    await server.stop();
+    await pool.end();
+  });
+});

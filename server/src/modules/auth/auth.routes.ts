@@ -1,0 +1,30 @@
+import { Router } from 'express';
+import { getBearerToken } from '../../middleware/authentication.js';
+import type { RouterContext } from '../../routerContext.js';
+import { requestCodeBodySchema, verifyCodeBodySchema } from './auth.schemas.js';
+
+export function createAuthRouter({
+  requireUser,
+  sessionService,
+  signInService,
+}: RouterContext): Router {
+  const router = Router();
+
+  router.post('/auth/code/request', async (req, res) => {
+    const body = requestCodeBodySchema.parse(req.body);
+    await signInService.requestCode(body, String(req.ip));
+    res.status(204).end();
+  });
+
+  router.post('/auth/code/verify', async (req, res) => {
+    const body = verifyCodeBodySchema.parse(req.body);
+    res.json(await signInService.verifyCode(body, String(req.ip)));
+  });
+
+  router.post('/auth/sign-out', requireUser, async (req, res) => {
+    await sessionService.revokeToken(getBearerToken(req));
+    res.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.js';
+import { createLineSchema, emailSchema } from '../../common/schemas.js';
+import { userSchema } from '../users/users.schemas.js';
+
+const PHONE_MAX_LENGTH = 40;
+
+export const requestCodeBodySchema = z
+  .object({ email: emailSchema.optional(), phone: createLineSchema(PHONE_MAX_LENGTH).optional() })
+  .meta({ description: 'Exactly one of email and phone' });
+export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;
+
+export const verifyCodeBodySchema = requestCodeBodySchema.extend({
+  code: z.string().trim().length(LIMITS.codeLength).regex(/^\d+$/),
+});
+export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;
+
+export const sessionSchema = z
+  .object({ accessToken: z.string(), user: userSchema })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;

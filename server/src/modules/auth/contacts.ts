@@ -1,0 +1,33 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import { ValidationError } from '../../common/errors.js';
+import type { Contact } from '../users/users.schemas.js';
+import type { RequestCodeBody } from './auth.schemas.js';
+
+/** `defaultCountry` applies to a phone number that has no country calling code. */
+export function parseContact(
+  { email, phone }: RequestCodeBody,
+  defaultCountry: CountryCode | undefined,
+): Contact {
+  if (email && !phone) {
+    return { kind: 'email', value: email };
+  }
+  if (phone && !email) {
+    return { kind: 'phone', value: normalizePhone(phone, defaultCountry) };
+  }
+  throw new ValidationError({
+    email: { code: 'required', message: 'Expected exactly one of email and phone' },
+  });
+}
+
+function normalizePhone(phone: string, defaultCountry: CountryCode | undefined): string {
+  const phoneNumber = parsePhoneNumberFromString(phone, defaultCountry);
+  if (!phoneNumber?.isValid()) {
+    throw new ValidationError({
+      phone: {
+        code: 'invalid_phone',
+        message: 'Expected a phone number with its country calling code',
+      },
+    });
+  }
+  return phoneNumber.number;
+}

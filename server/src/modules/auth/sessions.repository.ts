@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import type { AuthenticatedUser } from '../../common/access.js';
+import type { Database } from '../../database/connection.js';
+
+type TokenOwner = AuthenticatedUser & { lastUsedAt: Date };
+
+export async function insertAccessToken(
+  db: Database,
+  token: { tokenHash: Buffer; userId: string; lastUsedAt: Date },
+): Promise<void> {
+  await db.insertInto('accessTokens').values(token).execute();
+}
+
+/** Runs on every request, so it loads the token, the user and the memberships in one round trip. */
+export async function findTokenOwner(
+  db: Database,
+  tokenHash: Buffer,
+): Promise<TokenOwner | undefined> {
+  const { rows } = await sql<TokenOwner>`
+    select users.id, 'admin' = any(users.roles) as is_admin, access_tokens.last_used_at, (
+      select coalesce(json_agg(json_build_object(
+        'id', id, 'section', section, 'role', role, 'billingAccountId', billing_account_id
+      )), '[]')
+      from memberships
+      where user_id = users.id and status = 'active'
+    ) as memberships
+    from access_tokens
+    join users on users.id = access_tokens.user_id
+    where access_tokens.token_hash = ${tokenHash}
+  `.execute(db);
+  return rows[0];
+}
+
+export async function updateTokenLastUse(
+  db: Database,
+  tokenHash: Buffer,
+  lastUsedAt: Date,
+): Promise<void> {
+  await db
+    .updateTable('accessTokens')
+    .set({ lastUsedAt })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+export async function deleteAccessToken(db: Database, tokenHash: Buffer): Promise<void> {
+  await db.deleteFrom('accessTokens').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function deleteTokensUnusedSince(db: Database, instant: Date): Promise<void> {
+  await db.deleteFrom('accessTokens').where('lastUsedAt', '<', instant).execute();
+}

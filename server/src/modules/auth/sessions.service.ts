@@ -1,0 +1,64 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { AuthenticatedUser } from '../../common/access.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../common/dates.js';
+import { UnauthorizedError } from '../../common/errors.js';
+import type { Database } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import {
+  deleteAccessToken,
+  deleteTokensUnusedSince,
+  findTokenOwner,
+  insertAccessToken,
+  updateTokenLastUse,
+} from './sessions.repository.js';
+
+const TOKEN_BYTE_COUNT = 32;
+const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+// Recording every use would add a write to every request.
+const LAST_USE_PRECISION_MS = 60 * MINUTE_MS;
+
+function hashAccessToken(accessToken: string): Buffer {
+  return createHash('sha256').update(accessToken).digest();
+}
+
+export class SessionService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async issueToken(db: Database, userId: string): Promise<string> {
+    const accessToken = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    await insertAccessToken(db, {
+      tokenHash: hashAccessToken(accessToken),
+      userId,
+      lastUsedAt: this.dependencies.clock.now(),
+    });
+    return accessToken;
+  }
+
+  async authenticateToken(accessToken: string): Promise<AuthenticatedUser> {
+    const { db, clock } = this.dependencies;
+    const tokenHash = hashAccessToken(accessToken);
+    const owner = await findTokenOwner(db, tokenHash);
+    if (!owner) {
+      throw new UnauthorizedError('The access token is unknown or revoked');
+    }
+
+    const now = clock.now();
+    const idleMs = now.getTime() - owner.lastUsedAt.getTime();
+    if (idleMs > TOKEN_IDLE_TIMEOUT_MS) {
+      throw new UnauthorizedError('The access token has expired');
+    }
+    if (idleMs > LAST_USE_PRECISION_MS) {
+      await updateTokenLastUse(db, tokenHash, now);
+    }
+    return owner;
+  }
+
+  revokeToken(accessToken: string): Promise<void> {
+    return deleteAccessToken(this.dependencies.db, hashAccessToken(accessToken));
+  }
+
+  deleteExpiredTokens(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    return deleteTokensUnusedSince(db, addMilliseconds(clock.now(), -TOKEN_IDLE_TIMEOUT_MS));
+  }
+}

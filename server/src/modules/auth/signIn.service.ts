@@ -1,0 +1,136 @@
+import { createHmac } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '../../common/dates.js';
+import {
+  ServiceUnavailableError,
+  TooManyRequestsError,
+  ValidationError,
+} from '../../common/errors.js';
+import { LIMITS } from '../../common/limits.js';
+import { generateNumericCode } from '../../common/randomCodes.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Contact } from '../users/users.schemas.js';
+import type { UserService } from '../users/users.service.js';
+import type { RequestCodeBody, Session, VerifyCodeBody } from './auth.schemas.js';
+import { parseContact } from './contacts.js';
+import type { SessionService } from './sessions.service.js';
+import {
+  deleteCodesExpiredBefore,
+  deleteMatchingCode,
+  incrementAttemptCount,
+  upsertSignInCode,
+} from './signIn.repository.js';
+
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+export function hashSignInCode(hashKey: string, recipient: string, code: string): Buffer {
+  return createHmac('sha256', hashKey).update(`${recipient}:${code}`).digest();
+}
+
+export class SignInService {
+  private readonly ipRequestLimiter: RateLimiter;
+  private readonly ipVerificationLimiter: RateLimiter;
+  private readonly hourlyRecipientLimiter: RateLimiter;
+  private readonly dailyRecipientLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly userService: UserService,
+    private readonly sessionService: SessionService,
+  ) {
+    const { pool } = dependencies;
+    this.ipRequestLimiter = new RateLimiter(pool, 'codeRequestsPerIp');
+    this.ipVerificationLimiter = new RateLimiter(pool, 'codeVerificationsPerIp');
+    this.hourlyRecipientLimiter = new RateLimiter(pool, 'codeRequestsPerRecipient');
+    this.dailyRecipientLimiter = new RateLimiter(pool, 'dailyCodeRequestsPerRecipient');
+  }
+
+  async requestCode(body: RequestCodeBody, ipAddress: string): Promise<void> {
+    const { db, clock, config, smsSender } = this.dependencies;
+    const contact = parseContact(body, config.PHONE_COUNTRY);
+    if (contact.kind === 'phone' && !smsSender) {
+      throw new ValidationError({
+        phone: { code: 'phone_sign_in_disabled', message: 'No SMS sender is configured' },
+      });
+    }
+
+    await this.ipRequestLimiter.countRequest(ipAddress);
+    await this.hourlyRecipientLimiter.countRequest(contact.value);
+    await this.dailyRecipientLimiter.countRequest(contact.value);
+
+    const code = generateNumericCode(LIMITS.codeLength);
+    await upsertSignInCode(db, {
+      recipient: contact.value,
+      codeHash: hashSignInCode(config.CODE_HASH_KEY, contact.value, code),
+      expiresAt: addMilliseconds(clock.now(), LIMITS.codeLifetimeMinutes * MINUTE_MS),
+    });
+    await this.sendCode(contact, code);
+  }
+
+  async verifyCode(body: VerifyCodeBody, ipAddress: string): Promise<Session> {
+    const { db, config } = this.dependencies;
+    const contact = parseContact(body, config.PHONE_COUNTRY);
+    await this.ipVerificationLimiter.countRequest(ipAddress);
+    await this.countAttempt(contact);
+
+    const codeHash = hashSignInCode(config.CODE_HASH_KEY, contact.value, body.code);
+    const session = await db.transaction().execute(async transaction => {
+      if (!(await deleteMatchingCode(transaction, contact.value, codeHash))) {
+        throw new ValidationError({
+          code: { code: 'code_incorrect', message: 'The code does not match' },
+        });
+      }
+      const userId = await this.userService.findOrCreateUser(transaction, contact);
+      return { userId, accessToken: await this.sessionService.issueToken(transaction, userId) };
+    });
+    return {
+      accessToken: session.accessToken,
+      user: await this.userService.getUser(session.userId),
+    };
+  }
+
+  deleteExpiredCodes(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    return deleteCodesExpiredBefore(db, clock.now());
+  }
+
+  /** Commits the attempt before the comparison, so that concurrent guesses cannot exceed the limit. */
+  private async countAttempt(contact: Contact): Promise<void> {
+    const { db, clock } = this.dependencies;
+    const attemptCount = await incrementAttemptCount(db, contact.value, clock.now());
+    if (attemptCount === undefined) {
+      throw new ValidationError({
+        code: {
+          code: 'code_expired',
+          message: 'The code has expired, was used or was never requested',
+        },
+      });
+    }
+    if (attemptCount > MAX_ATTEMPTS_PER_CODE) {
+      throw new TooManyRequestsError(
+        'too_many_attempts',
+        `A code allows ${MAX_ATTEMPTS_PER_CODE} attempts`,
+      );
+    }
+  }
+
+  private async sendCode({ kind, value: to }: Contact, code: string): Promise<void> {
+    const { mailer, smsSender, logger } = this.dependencies;
+    const text =
+      `${code} is your Quadra sign-in code. It works for ${LIMITS.codeLifetimeMinutes} minutes. ` +
+      'Never share it: our staff will not ask for it.';
+    try {
+      if (kind === 'email') {
+        await mailer.sendEmail({ to, subject: 'Your Quadra sign-in code', text });
+      } else {
+        await smsSender?.sendSms({ to, text });
+      }
+    } catch (error) {
+      logger.error({ err: error, kind }, 'Sign-in code delivery failed');
+      throw new ServiceUnavailableError(
+        'code_delivery_failed',
+        `The code could not be sent by ${kind}`,
+      );
+    }
+  }
+}

@@ -1,0 +1,142 @@
+import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
+import type { DB, Invoices } from '../../database/schema.generated.js';
+import type { InvoiceLine, InvoiceTotals } from './invoices.schemas.js';
+
+export type InvoiceRow = Omit<Selectable<Invoices>, 'lines'> & {
+  lines: InvoiceLine[];
+  billingAccountName: string;
+  className: string | null;
+};
+
+type InvoiceState = Pick<
+  Updateable<Invoices>,
+  'status' | 'closedAt' | 'paymentReference' | 'voidReason'
+>;
+
+type OpenInvoiceFilter = {
+  billingAccountIds: string[];
+  dueFrom?: string;
+  dueBefore?: string;
+  after?: { dueDate: string; id: string };
+  limit: number;
+};
+
+type ClosedInvoiceFilter = {
+  billingAccountIds: string[];
+  status?: 'paid';
+  after?: { closedAt: string; id: string };
+  limit: number;
+};
+
+export function selectInvoices(
+  db: Database,
+): SelectQueryBuilder<DB, 'invoices' | 'billingAccounts', InvoiceRow> {
+  return db
+    .selectFrom('invoices')
+    .innerJoin('billingAccounts', 'billingAccounts.id', 'invoices.billingAccountId')
+    .selectAll('invoices')
+    .select([
+      'billingAccounts.name as billingAccountName',
+      sql<string | null>`(select name from classes where id = billing_accounts.class_id)`.as(
+        'className',
+      ),
+    ])
+    .$narrowType<{ lines: InvoiceLine[] }>();
+}
+
+export function findInvoice(db: Database, invoiceId: string): Promise<InvoiceRow | undefined> {
+  return selectInvoices(db).where('invoices.id', '=', invoiceId).executeTakeFirst();
+}
+
+export function listInvoicesById(db: Database, invoiceIds: string[]): Promise<InvoiceRow[]> {
+  return selectInvoices(db).where('invoices.id', '=', matchAny(invoiceIds)).execute();
+}
+
+/** Lists unpaid, pending and failed invoices, earliest due date first. */
+export function listOpenInvoices(db: Database, filter: OpenInvoiceFilter): Promise<InvoiceRow[]> {
+  const { billingAccountIds, dueFrom, dueBefore, after, limit } = filter;
+  let query = selectInvoices(db)
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('closedAt', 'is', null);
+  if (dueFrom) {
+    query = query.where('dueDate', '>=', dueFrom);
+  }
+  if (dueBefore) {
+    query = query.where('dueDate', '<', dueBefore);
+  }
+  if (after) {
+    query = query.where(sql<boolean>`(due_date, invoices.id) > (${after.dueDate}, ${after.id})`);
+  }
+  return query.orderBy('dueDate').orderBy('invoices.id').limit(limit).execute();
+}
+
+/** Lists paid and void invoices, most recently closed first. */
+export function listClosedInvoices(
+  db: Database,
+  filter: ClosedInvoiceFilter,
+): Promise<InvoiceRow[]> {
+  const { billingAccountIds, status, after, limit } = filter;
+  let query = selectInvoices(db)
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('closedAt', 'is not', null);
+  if (status) {
+    query = query.where('status', '=', status);
+  }
+  if (after) {
+    query = query.where(
+      sql<boolean>`(closed_at, invoices.id) < (${new Date(after.closedAt)}, ${after.id})`,
+    );
+  }
+  return query.orderBy('closedAt', 'desc').orderBy('invoices.id', 'desc').limit(limit).execute();
+}
+
+export function sumOpenInvoices(
+  db: Database,
+  billingAccountIds: string[],
+  today: string,
+): Promise<InvoiceTotals> {
+  return db
+    .selectFrom('invoices')
+    .select([
+      sql<string>`coalesce(sum(amount), 0.00)`.as('outstandingAmount'),
+      sql<number>`count(*)::integer`.as('outstandingCount'),
+      sql<string>`coalesce(sum(amount) filter (where due_date < ${today}), 0.00)`.as(
+        'overdueAmount',
+      ),
+      sql<number>`count(*) filter (where due_date < ${today})::integer`.as('overdueCount'),
+      sql<number>`count(*) filter (where status = 'pending')::integer`.as('pendingCount'),
+      sql<string | null>`min(due_date) filter (where due_date >= ${today})`.as('nextDueDate'),
+    ])
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('closedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * Every change to an invoice or to one of its payments takes this lock first.
+ * Rows are locked in id order so that concurrent multi-invoice payments cannot deadlock.
+ */
+export function lockInvoices(
+  transaction: Transaction,
+  invoiceIds: string[],
+): Promise<InvoiceRow[]> {
+  return selectInvoices(transaction)
+    .where('invoices.id', '=', matchAny(invoiceIds))
+    .orderBy('invoices.id')
+    .forNoKeyUpdate('invoices')
+    .execute();
+}
+
+export async function updateInvoices(
+  transaction: Transaction,
+  invoiceIds: string[],
+  state: InvoiceState,
+): Promise<void> {
+  await transaction
+    .updateTable('invoices')
+    .set(state)
+    .where('id', '=', matchAny(invoiceIds))
+    .execute();
+}

@@ -1,0 +1,97 @@
+import { getBillingAccountIds, type AuthenticatedUser } from '../../common/access.js';
+import { getLocalDate } from '../../common/dates.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import type { Dependencies } from '../../dependencies.js';
+import { listInvoiceEvents } from './invoiceEvents.repository.js';
+import { assertInvoiceVisible } from './invoices.access.js';
+import { toInvoice, toInvoiceCursor } from './invoices.mapper.js';
+import {
+  findInvoice,
+  listClosedInvoices,
+  listOpenInvoices,
+  sumOpenInvoices,
+  type InvoiceRow,
+} from './invoices.repository.js';
+import {
+  invoiceCursorSchema,
+  type Invoice,
+  type InvoiceDetail,
+  type InvoiceScope,
+  type InvoiceTotals,
+  type ListInvoicesQuery,
+} from './invoices.schemas.js';
+import { listOpenPayments } from './payments.repository.js';
+
+export class InvoiceService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Lists the open invoices of the user's billing accounts, followed by the closed ones. */
+  async listInvoices(user: AuthenticatedUser, query: ListInvoicesQuery): Promise<Page<Invoice>> {
+    const { db } = this.dependencies;
+    const { status, limit } = query;
+    const today = this.getToday();
+    const billingAccountIds = getBillingAccountIds(user, query);
+    const cursor = decodeCursor(query.cursor, invoiceCursorSchema);
+
+    const rows: InvoiceRow[] = [];
+    if (status !== 'paid' && cursor?.group !== 'closed') {
+      const openRows = await listOpenInvoices(db, {
+        billingAccountIds,
+        dueFrom: status === 'unpaid' ? today : undefined,
+        dueBefore: status === 'overdue' ? today : undefined,
+        after: cursor,
+        limit: limit + 1,
+      });
+      rows.push(...openRows);
+    }
+    if ((status === undefined || status === 'paid') && rows.length <= limit) {
+      const closedRows = await listClosedInvoices(db, {
+        billingAccountIds,
+        status,
+        after: cursor?.group === 'closed' ? cursor : undefined,
+        limit: limit + 1 - rows.length,
+      });
+      rows.push(...closedRows);
+    }
+
+    const page = createPage(rows, limit, toInvoiceCursor);
+    return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
+  }
+
+  getTotals(user: AuthenticatedUser, scope: InvoiceScope): Promise<InvoiceTotals> {
+    return sumOpenInvoices(
+      this.dependencies.db,
+      getBillingAccountIds(user, scope),
+      this.getToday(),
+    );
+  }
+
+  /** Reads one snapshot, so that the status, the open payment and the history agree. */
+  getInvoice(user: AuthenticatedUser, invoiceId: string): Promise<InvoiceDetail> {
+    const snapshot = this.dependencies.db.transaction().setIsolationLevel('repeatable read');
+    return snapshot.execute(async transaction => {
+      const row = await findInvoice(transaction, invoiceId);
+      assertInvoiceVisible(user, invoiceId, row);
+
+      const history = await listInvoiceEvents(transaction, invoiceId);
+      const [payment] =
+        row.status === 'pending' ? await listOpenPayments(transaction, [invoiceId]) : [];
+      const success = history.find(
+        event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
+      );
+      return {
+        ...toInvoice(row, user, this.getToday()),
+        openPayment: payment
+          ? { id: payment.id, payerName: payment.payerName, isOwn: payment.payerId === user.id }
+          : null,
+        paidBy: success?.actorName ?? null,
+        history,
+      };
+    });
+  }
+
+  private getToday(): string {
+    const { clock, config } = this.dependencies;
+    return getLocalDate(clock.now(), config.TIME_ZONE);
+  }
+}

@@ -1,0 +1,72 @@
+import type { FinalCheckoutStatus } from '../../adapters/paymentProvider.js';
+import type { Transaction } from '../../database/connection.js';
+import type { PaymentStatus } from '../../database/schema.generated.js';
+import type { Dependencies } from '../../dependencies.js';
+import { insertInvoiceEvents } from './invoiceEvents.repository.js';
+import { lockInvoices, updateInvoices, type InvoiceRow } from './invoices.repository.js';
+import {
+  flagRefundDue,
+  getPayment,
+  listAllocatedInvoiceIds,
+  updatePaymentStatus,
+  type PaymentRow,
+} from './payments.repository.js';
+
+/** A success means that money has moved, so it also replaces a decline, a cancellation or an expiry. */
+function canTransition(currentStatus: PaymentStatus, nextStatus: FinalCheckoutStatus): boolean {
+  return nextStatus === 'succeeded' ? currentStatus !== 'succeeded' : currentStatus === 'open';
+}
+
+function getIds(invoices: InvoiceRow[]): string[] {
+  return invoices.map(invoice => invoice.id);
+}
+
+export class SettlementService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** The only function that ends an online payment. It is idempotent, and calls can come in any order. */
+  async settlePayment(paymentId: string, status: FinalCheckoutStatus): Promise<void> {
+    const { db, clock } = this.dependencies;
+    await db.transaction().execute(async transaction => {
+      const invoiceIds = await listAllocatedInvoiceIds(transaction, paymentId);
+      const invoices = await lockInvoices(transaction, invoiceIds);
+      const payment = await getPayment(transaction, paymentId);
+      if (!canTransition(payment.status, status)) {
+        return;
+      }
+
+      await updatePaymentStatus(transaction, paymentId, status);
+      await insertInvoiceEvents(transaction, invoiceIds, {
+        kind: `payment_${status}`,
+        paymentId,
+        actorId: payment.createdBy,
+        createdAt: clock.now(),
+      });
+
+      if (status === 'succeeded') {
+        await this.applySuccess(transaction, payment, invoices);
+      } else {
+        const pendingInvoices = invoices.filter(invoice => invoice.status === 'pending');
+        await updateInvoices(transaction, getIds(pendingInvoices), {
+          status: status === 'declined' ? 'failed' : 'unpaid',
+        });
+      }
+    });
+  }
+
+  private async applySuccess(
+    transaction: Transaction,
+    payment: PaymentRow,
+    invoices: InvoiceRow[],
+  ): Promise<void> {
+    const openInvoices = invoices.filter(invoice => invoice.closedAt === null);
+    const closedInvoices = invoices.filter(invoice => invoice.closedAt !== null);
+
+    await updateInvoices(transaction, getIds(openInvoices), {
+      status: 'paid',
+      closedAt: this.dependencies.clock.now(),
+      paymentReference: payment.reference,
+    });
+    await flagRefundDue(transaction, payment.id, getIds(closedInvoices));
+  }
+}

@@ -1,0 +1,29 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeJsonResponse } from '../../common/openapi.js';
+import { healthSchema, publicConfigSchema } from './system.schemas.js';
+
+export const systemOperations: RouteConfig[] = [
+  {
+    operationId: 'getConfig',
+    method: 'get',
+    path: '/config',
+    security: [],
+    responses: {
+      200: describeJsonResponse('Settings and limits that the app needs', publicConfigSchema),
+    },
+  },
+  {
+    operationId: 'checkLiveness',
+    method: 'get',
+    path: '/health',
+    security: [],
+    responses: { 200: describeJsonResponse('The process is running', healthSchema) },
+  },
+  {
+    operationId: 'checkReadiness',
+    method: 'get',
+    path: '/health/ready',
+    security: [],
+    responses: { 200: describeJsonResponse('PostgreSQL is reachable', healthSchema) },
+  },
+];

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.js';
+
+const limitsSchema = z.object(Object.fromEntries(Object.keys(LIMITS).map(name => [name, z.int()])));
+
+const bankAccountSchema = z.object({
+  holder: z.string(),
+  iban: z.string(),
+  bic: z.string().nullable(),
+});
+
+export const publicConfigSchema = z
+  .object({
+    timeZone: z.string(),
+    currency: z.string(),
+    isPhoneSignInEnabled: z.boolean(),
+    isOnlinePaymentEnabled: z.boolean(),
+    bankAccount: bankAccountSchema.nullable(),
+    limits: limitsSchema,
+  })
+  .meta({ id: 'Config' });
+export type PublicConfig = z.infer<typeof publicConfigSchema>;
+
+export const healthSchema = z.object({ status: z.literal('ok') });

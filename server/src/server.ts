@@ -1,0 +1,20 @@
+import { createApp } from './app.js';
+import { startHttpServer, type RunningServer } from './common/httpServer.js';
+import type { Dependencies } from './dependencies.js';
+import { createServices } from './services.js';
+import { startWorker } from './worker.js';
+
+/** Starts the HTTP API and the job worker. The caller owns `dependencies.pool`. */
+export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
+  const { HOST, PORT } = dependencies.config;
+  const services = createServices(dependencies);
+  const httpServer = await startHttpServer(createApp(dependencies, services), HOST, PORT);
+  const worker = await startWorker(dependencies, services);
+
+  return {
+    port: httpServer.port,
+    async stop() {
+      await Promise.all([httpServer.stop(), worker.stop()]);
+    },
+  };
+}
