@@ -1,0 +1,24 @@
+import { parseConfig, type Config } from '../src/config.js';
+
+/** Development values for the settings that production requires. */
+export const DEV_ENVIRONMENT = {
+  DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/quadra_dev',
+  HOST: '127.0.0.1',
+  TIME_ZONE: 'Europe/Berlin',
+  CURRENCY: 'EUR',
+  PHONE_COUNTRY: 'DE',
+  OPERATOR_NAME: 'Linden District Services',
+  OPERATOR_ADDRESS: '1 Campus Square, Linden District',
+  BANK_IBAN: 'DE00 0000 0000 0000 0000 00',
+  BANK_BIC: 'TESTDEXX',
+  CODE_HASH_KEY: 'development-only-code-hash-key-000',
+};
+
+export function createDevConfig(environment: NodeJS.ProcessEnv): Config {
+  const previewPort = environment.PREVIEW_PORT ?? '8080';
+  return parseConfig({
+    ...DEV_ENVIRONMENT,
+    RETURN_URL_PREFIXES: `quadra://,http://localhost:${previewPort}/,http://127.0.0.1:${previewPort}/`,
+    ...environment,
+  });
+}

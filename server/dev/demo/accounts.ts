@@ -1,0 +1,45 @@
+import type { Database } from '../../src/database/connection.js';
+import type { BillingSection } from '../../src/modules/billing/invoiceCreation.service.js';
+import { createDemoId } from './ids.js';
+
+export type DemoAccount = {
+  id: string;
+  section: BillingSection;
+  externalId: string;
+  name: string;
+  classId: string | null;
+};
+
+export const DEMO_CLASSES = {
+  '2A': { id: createDemoId('2A'), name: '2A' },
+  '5B': { id: createDemoId('5B'), name: '5B' },
+  '7C': { id: createDemoId('7C'), name: '7C' },
+};
+
+function defineAccount(
+  section: BillingSection,
+  externalId: string,
+  name: string,
+  className?: keyof typeof DEMO_CLASSES,
+): DemoAccount {
+  return {
+    id: createDemoId(externalId),
+    section,
+    externalId,
+    name,
+    classId: className ? DEMO_CLASSES[className].id : null,
+  };
+}
+
+export const DEMO_ACCOUNTS = {
+  mia: defineAccount('school', 'S-1001', 'Mia Novak', '5B'),
+  leo: defineAccount('school', 'S-1002', 'Leo Novak', '2A'),
+  omar: defineAccount('school', 'S-1003', 'Omar Haddad', '7C'),
+  household: defineAccount('apartment', 'A-0014', 'Linden Court 14'),
+  company: defineAccount('office', 'O-0207', 'Brightline Robotics'),
+};
+
+export async function seedAccounts(db: Database): Promise<void> {
+  await db.insertInto('classes').values(Object.values(DEMO_CLASSES)).execute();
+  await db.insertInto('billingAccounts').values(Object.values(DEMO_ACCOUNTS)).execute();
+}

@@ -1,0 +1,86 @@
+import { sectionSchema, type Section } from '../../src/common/schemas.js';
+import type { Database } from '../../src/database/connection.js';
+import type { MembershipRole } from '../../src/database/schema.generated.js';
+import { DEMO_ACCOUNTS, DEMO_CLASSES, type DemoAccount } from './accounts.js';
+import { createDemoId } from './ids.js';
+
+type DemoMembership = { section: Section; role: MembershipRole; billingAccountId?: string };
+
+export type DemoUser = {
+  id: string;
+  email: string;
+  displayName: string;
+  description: string;
+  memberships: DemoMembership[];
+};
+
+function defineUser(
+  login: string,
+  displayName: string,
+  description: string,
+  memberships: DemoMembership[],
+): DemoUser {
+  return {
+    id: createDemoId(login),
+    email: `${login}@example.com`,
+    displayName,
+    description,
+    memberships,
+  };
+}
+
+function defineMembership(role: MembershipRole, account: DemoAccount): DemoMembership {
+  return { section: account.section, role, billingAccountId: account.id };
+}
+
+export const DEMO_USERS = {
+  parent: defineUser('parent', 'Elena Novak', 'Parent of Mia and Leo', [
+    defineMembership('parent', DEMO_ACCOUNTS.mia),
+    defineMembership('parent', DEMO_ACCOUNTS.leo),
+  ]),
+  parent2: defineUser('parent2', 'Daniel Weber', 'Parent of Mia', [
+    defineMembership('parent', DEMO_ACCOUNTS.mia),
+  ]),
+  student: defineUser('student', 'Omar Haddad', 'Student in 7C', [
+    defineMembership('member', DEMO_ACCOUNTS.omar),
+  ]),
+  mentor: defineUser('mentor', 'Ingrid Larsen', 'Mentor of 5B', [
+    { section: 'school', role: 'member' },
+  ]),
+  tenant: defineUser('tenant', 'Sofia Marin', 'Apartment tenant', [
+    defineMembership('member', DEMO_ACCOUNTS.household),
+  ]),
+  office: defineUser('office', 'Kenji Mori', 'Office tenant', [
+    defineMembership('member', DEMO_ACCOUNTS.company),
+  ]),
+  expert: defineUser('expert', 'Amara Okafor', 'Expert', [{ section: 'expert', role: 'member' }]),
+  executor: defineUser('executor', 'Tomas Reyes', 'Driver, cleaner and guard', [
+    { section: 'school', role: 'executor' },
+    { section: 'apartment', role: 'executor' },
+    { section: 'office', role: 'executor' },
+  ]),
+  manager: defineUser(
+    'manager',
+    'Hanna Berg',
+    'Manager of every section',
+    sectionSchema.options.map(section => ({ section, role: 'manager' })),
+  ),
+  new: defineUser('new', 'Noah Fischer', 'No memberships', []),
+};
+
+export async function seedUsers(db: Database): Promise<void> {
+  for (const { id, email, displayName, memberships } of Object.values(DEMO_USERS)) {
+    await db.insertInto('users').values({ id, email, displayName }).execute();
+    for (const membership of memberships) {
+      await db
+        .insertInto('memberships')
+        .values({ ...membership, userId: id, status: 'active' })
+        .execute();
+    }
+  }
+  await db
+    .updateTable('classes')
+    .set({ mentorId: DEMO_USERS.mentor.id })
+    .where('id', '=', DEMO_CLASSES['5B'].id)
+    .execute();
+}

@@ -1,0 +1,40 @@
+import { pino } from 'pino';
+import { PinoPretty } from 'pino-pretty';
+import { systemClock } from '../src/adapters/clock.js';
+import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
+import { readEnvironment } from '../src/config.js';
+import { connectDatabase } from '../src/database/connection.js';
+import { migrateDatabase } from '../src/database/migrations.js';
+import { startServer } from '../src/server.js';
+import { createDevConfig } from './config.js';
+import { createDatabaseIfMissing } from './databases.js';
+import { seedDemoData } from './demo/seed.js';
+import { startDevTools } from './devTools.js';
+
+await runEntryPoint(async () => {
+  const environment = readEnvironment();
+  const config = createDevConfig(environment);
+  const logger = pino(
+    { level: config.LOG_LEVEL },
+    PinoPretty({ singleLine: true, ignore: 'pid,hostname' }),
+  );
+  const clock = systemClock;
+
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL);
+  const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
+
+  const devTools = await startDevTools(Number(environment.DEV_TOOLS_PORT ?? 3001), clock, logger);
+  const dependencies = { config, pool, db, logger, clock, ...devTools.adapters };
+  await seedDemoData(dependencies);
+
+  const server = await startServer(dependencies);
+  devTools.simulator.registerWebhook(`http://127.0.0.1:${server.port}/webhooks/payments`);
+  console.log(`API:       http://localhost:${server.port}`);
+  console.log(`Dev tools: ${devTools.url} (demo users and their sign-in codes)`);
+
+  stopOnSignal(async () => {
+    await Promise.all([server.stop(), devTools.stop()]);
+    await pool.end();
+  });
+});

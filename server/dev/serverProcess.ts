@@ -1,0 +1,60 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { startHttpServer } from '../src/common/httpServer.js';
+
+const STARTUP_TIMEOUT_MS = 60_000;
+const STARTUP_POLL_INTERVAL_MS = 100;
+
+export type ServerProcess = {
+  url: string;
+  readRssMegabytes: () => number;
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
+};
+
+export async function findFreePort(): Promise<number> {
+  const server = await startHttpServer(() => undefined, '127.0.0.1', 0);
+  await server.stop();
+  return server.port;
+}
+
+function isHealthy(url: string): Promise<boolean> {
+  return fetch(`${url}/health`).then(
+    response => response.ok,
+    () => false,
+  );
+}
+
+/** Runs Node with `nodeArguments` in the server's directory, and waits until it answers GET /health. */
+export async function startServerProcess(
+  nodeArguments: string[],
+  environment: NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: new URL('..', import.meta.url),
+    env: { ...environment, NODE_ENV: 'production', HOST: '127.0.0.1', PORT: String(port) },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (!(await isHealthy(url))) {
+    if (child.exitCode !== null || Date.now() > deadline) {
+      child.kill();
+      throw new Error(`"node ${nodeArguments.join(' ')}" did not start listening`);
+    }
+    await setTimeout(STARTUP_POLL_INTERVAL_MS);
+  }
+
+  return {
+    url,
+    readRssMegabytes: () =>
+      Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
