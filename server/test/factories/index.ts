@@ -1,0 +1,10 @@
+import { createInvoiceFactories } from './invoices.js';
+import { createUserFactories } from './users.js';
+
+/** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
+export function createFactories(dependencies) {
+  return {
+    ...createUserFactories(dependencies),
+    ...createInvoiceFactories(dependencies),
+  };
+}

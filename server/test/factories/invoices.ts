@@ -1,0 +1,73 @@
+import { BillingFixtures } from '../../dev/billingFixtures.js';
+import { addDays, getLocalDate } from '../../src/common/dates.js';
+import { findInvoice } from '../../src/modules/billing/invoices.repository.js';
+import { createUserFactories } from './users.js';
+
+const CHECKOUT_STATUSES = { pending: 'open', failed: 'declined', paid: 'succeeded' };
+
+export function createInvoiceFactories(dependencies) {
+  const { db, clock, config } = dependencies;
+  const fixtures = new BillingFixtures(dependencies);
+  const { createParent, createManager } = createUserFactories(dependencies);
+
+  async function getFirstMemberId(billingAccountId) {
+    const membership = await db
+      .selectFrom('memberships')
+      .select('userId')
+      .where('billingAccountId', '=', billingAccountId)
+      .orderBy('createdAt')
+      .executeTakeFirstOrThrow();
+    return membership.userId;
+  }
+
+  /** The account's first member makes the payment of a pending, failed or paid invoice. */
+  async function createInvoice({
+    billingAccountId,
+    section = 'school',
+    status = 'unpaid',
+    title = 'Spring term',
+    amount = '1250.50',
+    lines = [{ title: 'Tuition', qty: 1, price: amount }],
+    dueInDays = 7,
+    dueDate = addDays(getLocalDate(clock.now(), config.TIME_ZONE), dueInDays),
+  }) {
+    const invoiceId = await fixtures.issueInvoice(
+      section,
+      { billingAccountId, title, lines, dueDate },
+      null,
+    );
+    if (status === 'void') {
+      const manager = await createManager({ section });
+      await fixtures.voidInvoice(manager.id, invoiceId, 'Issued by mistake');
+    } else if (status !== 'unpaid') {
+      await fixtures.payInvoice(
+        await getFirstMemberId(billingAccountId),
+        invoiceId,
+        CHECKOUT_STATUSES[status],
+      );
+    }
+    return findInvoice(db, invoiceId);
+  }
+
+  async function createParentWithInvoice(overrides = {}) {
+    const parent = await createParent();
+    return {
+      parent,
+      invoice: await createInvoice({ billingAccountId: parent.billingAccountId, ...overrides }),
+    };
+  }
+
+  /** Creates "Lesson 1" to "Lesson {count}", due on consecutive days. */
+  async function createInvoiceSeries({ billingAccountId, count }) {
+    for (let number = 1; number <= count; number += 1) {
+      await createInvoice({
+        billingAccountId,
+        title: `Lesson ${number}`,
+        amount: '12.00',
+        dueInDays: number,
+      });
+    }
+  }
+
+  return { createInvoice, createParentWithInvoice, createInvoiceSeries };
+}

@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { factories, requestAs } from '../support/testServer.js';
+
+it('saves the display name without surrounding spaces', async () => {
+  const user = await factories.createUser();
+
+  const response = await requestAs(user).patch('/me').send({ displayName: '  Ирина Ким ' });
+
+  expect(response.body.displayName).toBe('Ирина Ким');
+});
+
+it.each([
+  ['blank', '   ', 'required'],
+  ['81 characters long', 'a'.repeat(81), 'too_long'],
+  ['terminated by NUL', 'Ana\u0000', 'invalid'],
+])('rejects a display name that is %s', async (_description, displayName, expectedCode) => {
+  const user = await factories.createUser();
+
+  const response = await requestAs(user).patch('/me').send({ displayName });
+
+  expect(response.body).toMatchObject({
+    status: 422,
+    fieldErrors: { displayName: { code: expectedCode } },
+  });
+});
