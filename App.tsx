@@ -1,0 +1,41 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/common';
+import './src/config/i18n';
+import { useAppStartup } from './src/hooks/common/useAppStartup';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { PlatformContext } from './src/platform/PlatformContext';
+import type { Platform } from './src/platform/types';
+import { QueryProvider } from './src/providers/QueryProvider';
+import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
+import { useSessionStore } from './src/stores/sessionStore';
+
+type AppProps = {
+  platform: Platform;
+  apiBaseUrl: string;
+};
+
+export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | null {
+  const isStarted = useAppStartup(platform, apiBaseUrl);
+  const userId = useSessionStore(state => state.user?.id);
+
+  if (!isStarted) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformContext value={platform}>
+          {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
+          <QueryProvider key={userId} userId={userId}>
+            <ServerConfigProvider>
+              <RootNavigator />
+            </ServerConfigProvider>
+          </QueryProvider>
+          <ToastHost />
+        </PlatformContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

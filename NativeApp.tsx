@@ -1,0 +1,29 @@
+import { API_BASE_URL } from '@env';
+import { App } from './App';
+import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
+import { appLifecycle } from './src/platform/native/appLifecycle';
+import { fileStore } from './src/platform/native/fileStore';
+import { links } from './src/platform/native/links';
+import { createNetworkMonitor } from './src/platform/native/networkMonitor';
+import { PdfView } from './src/platform/native/PdfView';
+import { Skeleton } from './src/platform/native/Skeleton';
+import { splashScreen } from './src/platform/native/splashScreen';
+import { tokenStorage } from './src/platform/native/tokenStorage';
+import type { Platform } from './src/platform/types';
+
+const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
+
+const platform: Platform = {
+  appLifecycle,
+  fileStore,
+  links,
+  networkMonitor: createNetworkMonitor(apiBaseUrl),
+  splashScreen,
+  tokenStorage,
+  PdfView,
+  Skeleton,
+};
+
+export function NativeApp(): React.JSX.Element {
+  return <App platform={platform} apiBaseUrl={apiBaseUrl} />;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { InvoiceDetail } from '../../types/invoices';
+import { Amount, Card, DetailRow, StatusCard } from '../common';
+import { AccountRow } from './AccountRow';
+import { INVOICE_APPEARANCE } from './invoiceAppearance';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+
+type ClosedInvoiceSummaryProps = { invoice: InvoiceDetail };
+
+/** The summary of a paid or void invoice. */
+export function ClosedInvoiceSummary({ invoice }: ClosedInvoiceSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { amount, currency, status } = invoice;
+
+  return (
+    <>
+      <StatusCard {...INVOICE_APPEARANCE[status]}>
+        <Amount
+          amount={amount}
+          currency={currency}
+          variant="display"
+          color={status === 'void' ? 'mutedText' : 'text'}
+        />
+        <InvoiceStatusBadge status={status} />
+      </StatusCard>
+      <Card>
+        <AccountRow invoice={invoice} />
+        <DetailRow label={t('invoices.paidBy')} value={invoice.paidBy} />
+        <DetailRow label={t('invoices.reference')} value={invoice.paymentRef} />
+        <DetailRow label={t('invoices.voidReason')} value={invoice.voidReason} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Invoice } from '../../types/invoices';
+import { Amount, Card, IconTile, ListRow } from '../common';
+import { INVOICE_APPEARANCE } from './invoiceAppearance';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+
+type InvoiceCardProps = {
+  invoice: Invoice;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+};
+
+export function InvoiceCard({
+  invoice,
+  title,
+  subtitle,
+  onPress,
+}: InvoiceCardProps): React.JSX.Element {
+  const { amount, currency, status } = invoice;
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={<IconTile {...INVOICE_APPEARANCE[status]} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <>
+            <Amount
+              amount={amount}
+              currency={currency}
+              variant="button"
+              color={status === 'void' ? 'mutedText' : 'link'}
+            />
+            <InvoiceStatusBadge status={status} />
+          </>
+        }
+      />
+    </Card>
+  );
+}

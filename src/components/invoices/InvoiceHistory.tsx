@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { InvoiceEvent } from '../../types/invoices';
+import { joinDetails } from '../../utils/text';
+import { Badge, Card, IconTile, ListRow } from '../common';
+
+const EVENT_APPEARANCE: Record<InvoiceEvent['kind'], { icon: LucideIcon; tone: Tone }> = {
+  issued: { icon: ReceiptText, tone: 'neutral' },
+  voided: { icon: Ban, tone: 'neutral' },
+  reminder_sent: { icon: Bell, tone: 'info' },
+  refunded: { icon: Undo2, tone: 'success' },
+  payment_succeeded: { icon: Check, tone: 'success' },
+  payment_declined: { icon: X, tone: 'danger' },
+  payment_cancelled: { icon: X, tone: 'neutral' },
+  payment_expired: { icon: Clock, tone: 'neutral' },
+  payment_recorded: { icon: Check, tone: 'success' },
+  payment_reversed: { icon: Undo2, tone: 'warning' },
+};
+
+type InvoiceHistoryProps = { events: InvoiceEvent[] };
+
+export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+
+  return (
+    <Card title={t('invoices.history')}>
+      {events.map(event => (
+        <ListRow
+          key={event.id}
+          leading={<IconTile {...EVENT_APPEARANCE[event.kind]} size="small" />}
+          title={t(`invoices.events.${event.kind}`)}
+          titleVariant="label"
+          subtitle={joinDetails(
+            calendar.formatDateTime(event.createdAt),
+            event.actorName,
+            event.note,
+          )}
+          trailing={event.refundDue && <Badge label={t('invoices.refundDue')} tone="warning" />}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { InvoiceTotals } from '../../types/invoices';
+import { formatAmount } from '../../utils/money';
+import { Amount, SummaryCard } from '../common';
+
+type OutstandingCardProps = { totals: InvoiceTotals };
+
+export function OutstandingCard({ totals }: OutstandingCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { currency } = useServerConfig();
+
+  function getCaption(): string {
+    if (totals.overdueCount > 0) {
+      return t('invoices.overdueAmount', { amount: formatAmount(totals.overdueAmount, currency) });
+    }
+    return totals.outstandingCount > 0 ? t('invoices.nothingOverdue') : t('invoices.allPaid');
+  }
+
+  return (
+    <SummaryCard title={t('invoices.outstanding')} caption={getCaption()}>
+      <Amount
+        amount={totals.outstandingAmount}
+        currency={currency}
+        variant="display"
+        color="onPrimary"
+      />
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,54 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { RequestBody } from '../../types/api';
+import { showFormError } from '../../utils/formErrors';
+import { Button, Card, FormTextField, ScreenLayout } from '../common';
+
+type DisplayNameFormProps = {
+  header: ReactNode;
+  displayName: string;
+  submitLabel: string;
+  onSubmit: (profile: RequestBody<'updateProfile'>) => Promise<unknown>;
+};
+
+export function DisplayNameForm({
+  header,
+  displayName,
+  submitLabel,
+  onSubmit,
+}: DisplayNameFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const form = useForm({ defaultValues: { displayName } });
+  const submitForm = form.handleSubmit(values =>
+    onSubmit(values).catch(error => showFormError(form, error)),
+  );
+
+  return (
+    <ScreenLayout
+      header={header}
+      footer={
+        <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          rules={{ isRequired: true, maxLength: limits.displayNameMaxLength }}
+          icon={UserRound}
+          label={t('settings.nameLabel')}
+          hint={t('settings.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
+    </ScreenLayout>
+  );
+}

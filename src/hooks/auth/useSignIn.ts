@@ -1,0 +1,14 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { usePlatform } from '../../platform/PlatformContext';
+import { requestCode, verifyCode } from '../../services/authService';
+import { startSession } from '../../services/session';
+import type { RequestBody } from '../../types/api';
+
+export function useRequestCode(): UseMutationResult<void, Error, RequestBody<'requestCode'>> {
+  return useMutation({ mutationFn: requestCode });
+}
+
+export function useVerifyCode(): UseMutationResult<void, Error, RequestBody<'verifyCode'>> {
+  const platform = usePlatform();
+  return useMutation({ mutationFn: async body => startSession(platform, await verifyCode(body)) });
+}

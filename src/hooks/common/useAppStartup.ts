@@ -1,0 +1,30 @@
+import { focusManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useEffect, useState } from 'react';
+import type { Platform } from '../../platform/types';
+import { configureApiClient } from '../../services/apiClient';
+import { monitorConnectivity } from '../../services/connectivity';
+import { endSession, restoreSession } from '../../services/session';
+import { showToast } from '../../utils/toasts';
+
+/** Connects the services to `platform`. Returns true once the stored session has been read. */
+export function useAppStartup(platform: Platform, apiBaseUrl: string): boolean {
+  const [isStarted, setIsStarted] = useState(false);
+
+  useEffect(() => {
+    configureApiClient(apiBaseUrl, () => {
+      showToast(t('errors.unauthorized'), 'danger');
+      void endSession(platform);
+    });
+    void restoreSession(platform).finally(() => setIsStarted(true));
+  }, [platform, apiBaseUrl]);
+
+  useEffect(() => monitorConnectivity(platform.networkMonitor), [platform]);
+
+  useEffect(
+    () => platform.appLifecycle.subscribe(isForeground => focusManager.setFocused(isForeground)),
+    [platform],
+  );
+
+  return isStarted;
+}

@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { getServerConfig } from '../../services/systemService';
+import type { ServerConfig } from '../../types/api';
+
+const CONFIG_STALE_TIME_MS = 15 * 60 * 1000;
+
+export const ServerConfigContext = createContext<ServerConfig | null>(null);
+
+export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
+  return useQuery({
+    queryKey: ['config'],
+    queryFn: getServerConfig,
+    staleTime: CONFIG_STALE_TIME_MS,
+  });
+}
+
+export function useServerConfig(): ServerConfig {
+  const config = useContext(ServerConfigContext);
+  if (!config) {
+    throw new Error('useServerConfig was called outside ServerConfigProvider');
+  }
+  return config;
+}

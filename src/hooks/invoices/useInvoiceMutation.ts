@@ -1,0 +1,18 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { showErrorToast } from '../../utils/toasts';
+import { useRefreshInvoices } from './useRefreshInvoices';
+
+/** Refreshes invoices after a failure too, because a conflict means that the screen is out of date. */
+export function useInvoiceMutation<Result, Variables>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const refreshInvoices = useRefreshInvoices();
+  return useMutation({
+    mutationFn,
+    onSuccess: refreshInvoices,
+    onError(error) {
+      showErrorToast(error);
+      void refreshInvoices();
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'react-native';
+import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { useSessionStore } from '../stores/sessionStore';
+import { SignedInNavigator } from './SignedInNavigator';
+import { Stack } from './Stack';
+import { useDeepLinks } from './useDeepLinks';
+import { useNavigationTheme } from './useNavigationTheme';
+
+export function RootNavigator(): React.JSX.Element {
+  const user = useSessionStore(state => state.user);
+  const theme = useNavigationTheme();
+  const linking = useDeepLinks();
+
+  // Only the signed-in container reads links, so a link that launched the app opens after sign-in.
+  return (
+    <>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      {user?.displayName ? (
+        <NavigationContainer key="signedIn" theme={theme} linking={linking}>
+          <SignedInNavigator />
+        </NavigationContainer>
+      ) : (
+        <NavigationContainer key="signedOut" theme={theme}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {user ? (
+              <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+            ) : (
+              <>
+                <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </NavigationContainer>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { usePlatform } from '../platform/PlatformContext';
+import type { StackParamList } from './types';
+
+const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
+  // Puts Home under a linked screen, so that Back works after a cold start.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Home: '', Settings: 'settings' } },
+    Invoices: 'invoices',
+    InvoiceDetail: 'invoices/:invoiceId',
+  },
+};
+
+export function useDeepLinks(): LinkingOptions<StackParamList> {
+  const { links } = usePlatform();
+  const queryClient = useQueryClient();
+
+  return useMemo(
+    () => ({
+      prefixes: [links.prefix],
+      config: LINK_CONFIG,
+      getInitialURL: () => links.consumeInitialUrl(),
+      subscribe: openUrl =>
+        links.subscribe(url => {
+          // A link proves nothing about a payment. It only makes the app ask the server.
+          void queryClient.invalidateQueries();
+          openUrl(url);
+        }),
+    }),
+    [links, queryClient],
+  );
+}

@@ -1,0 +1,66 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(accessToken: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Links {
+  /** The start of every URL that opens this app. It ends with a slash. */
+  prefix: string;
+  /** Opens `url` in the system browser. */
+  openUrl(url: string): Promise<void>;
+  /** Returns the URL that launched the app on the first call, and null afterwards. */
+  consumeInitialUrl(): Promise<string | null>;
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+export type LocalFile = { uri: string; name: string; mimeType: string };
+
+export type DownloadRequest = Omit<LocalFile, 'uri'> & {
+  url: string;
+  headers: Record<string, string>;
+  timeoutMs: number;
+};
+
+/** `file` is null unless `status` is 200. */
+export type DownloadResult = { status: number; file: LocalFile | null };
+
+export interface FileStore {
+  /** Saves the response to private storage. Rejects when the server is unreachable. */
+  downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareFile(file: LocalFile): Promise<void>;
+  deleteDownloads(): Promise<void>;
+}
+
+export interface SplashScreen {
+  hide(): Promise<void>;
+}
+
+export type PdfViewProps = { file: LocalFile; onError: () => void };
+
+export type SkeletonProps = { blockHeights: number[] };
+
+/** The device capabilities that an entry point supplies to the app. */
+export type Platform = {
+  appLifecycle: AppLifecycle;
+  fileStore: FileStore;
+  links: Links;
+  networkMonitor: NetworkMonitor;
+  splashScreen: SplashScreen;
+  tokenStorage: TokenStorage;
+  PdfView: ComponentType<PdfViewProps>;
+  Skeleton: ComponentType<SkeletonProps>;
+};

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SignInForm } from '../../components/auth/SignInForm';
+import { WelcomeHeader } from '../../components/auth/WelcomeHeader';
+import { AppText } from '../../components/common';
+import { createThemedStyles, spacing } from '../../config/theme';
+import { useRequestCode } from '../../hooks/auth/useSignIn';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { ContactKind, ScreenProps } from '../../navigation/types';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { isPhoneSignInEnabled } = useServerConfig();
+  const requestCode = useRequestCode();
+  const scrollView = useRef<ScrollView>(null);
+
+  // The form is at the end of the page, where the keyboard would cover its button.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  async function sendCode(kind: ContactKind, recipient: string): Promise<void> {
+    await requestCode.mutateAsync({ [kind]: recipient });
+    navigation.navigate('CodeEntry', { kind, recipient });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScrollView
+        ref={scrollView}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <WelcomeHeader />
+        <View style={styles.form}>
+          <AppText role="heading" variant="title">
+            {t('auth.signIn')}
+          </AppText>
+          <SignInForm isPhoneEnabled={isPhoneSignInEnabled} onSubmit={sendCode} />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  form: { gap: spacing.lg, padding: spacing.xl },
+}));

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PagedList } from '../../components/common';
+import { InvoiceCard } from '../../components/invoices/InvoiceCard';
+import { InvoiceFilters } from '../../components/invoices/InvoiceFilters';
+import { OutstandingCard } from '../../components/invoices/OutstandingCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useInvoices, useInvoiceTotals } from '../../hooks/invoices/useInvoices';
+import { useRefreshInvoices } from '../../hooks/invoices/useRefreshInvoices';
+import type { Section } from '../../types/api';
+import type { InvoiceFilter } from '../../types/invoices';
+import { describeInvoiceDate, isInvoiceOpen } from '../../utils/invoices';
+import { getAccountShortName, getOwnAccounts } from '../../utils/memberships';
+import { joinDetails } from '../../utils/text';
+
+type InvoicesTabProps = {
+  /** Without it, the list covers every section. */
+  section?: Section;
+};
+
+export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const calendar = useCalendar();
+  const user = useCurrentUser();
+  const [filter, setFilter] = useState<InvoiceFilter>({ section });
+  const invoicesQuery = useInvoices(filter);
+  const { data: totals } = useInvoiceTotals({ section, billingAccountId: filter.billingAccountId });
+  const refreshInvoices = useRefreshInvoices();
+  const statusKey = filter.status ?? 'all';
+
+  return (
+    <PagedList
+      query={invoicesQuery}
+      onRefresh={refreshInvoices}
+      header={
+        <>
+          {totals && <OutstandingCard totals={totals} />}
+          <InvoiceFilters
+            filter={filter}
+            totals={totals}
+            accounts={getOwnAccounts(user, section)}
+            onChange={setFilter}
+          />
+        </>
+      }
+      getGroupTitle={invoice =>
+        t(isInvoiceOpen(invoice) ? 'invoices.openGroup' : 'invoices.closedGroup')
+      }
+      renderItem={invoice => (
+        <InvoiceCard
+          invoice={invoice}
+          title={invoice.title}
+          subtitle={joinDetails(
+            getAccountShortName(invoice.section, invoice.billingAccountName),
+            describeInvoiceDate(invoice, calendar),
+          )}
+          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title={t(`invoices.empty.${statusKey}.title`)}
+          message={t(`invoices.empty.${statusKey}.message`)}
+        />
+      }
+    />
+  );
+}

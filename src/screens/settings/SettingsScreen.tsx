@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog, MenuCard, ScreenHeader, ScreenLayout } from '../../components/common';
+import { ProfileCard } from '../../components/settings/ProfileCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useSignOut } from '../../hooks/auth/useSignOut';
+
+export function SettingsScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <ScreenLayout header={<ScreenHeader title={t('tabs.Settings')} isRoot />}>
+      <ProfileCard user={user} />
+      <MenuCard
+        items={[
+          {
+            icon: UserRound,
+            title: t('settings.profile'),
+            subtitle: t('settings.profileHint'),
+            onPress: () => navigation.navigate('EditName'),
+          },
+        ]}
+      />
+      <MenuCard
+        items={[
+          {
+            icon: LogOut,
+            tone: 'danger',
+            title: t('settings.signOut'),
+            onPress: () => setIsConfirmingSignOut(true),
+          },
+        ]}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingSignOut}
+        title={t('settings.signOutDialog.title')}
+        message={t('settings.signOutDialog.message')}
+        confirmLabel={t('settings.signOutDialog.confirm')}
+        isLoading={signOut.isPending}
+        onConfirm={signOut.mutate}
+        onDismiss={() => setIsConfirmingSignOut(false)}
+      />
+    </ScreenLayout>
+  );
+}

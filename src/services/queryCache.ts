@@ -1,0 +1,70 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { version as appVersion } from '../../app.json';
+import { useSessionStore } from '../stores/sessionStore';
+import { storage } from '../stores/storage';
+import { ApiError } from '../utils/apiError';
+
+const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+function getStorageKey(userId: string | undefined): string {
+  return `queries:${userId ?? 'anonymous'}`;
+}
+
+/** A query opts out with `meta: { isPersisted: false }`. Data is kept when its refetch has failed. */
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  return (
+    state.data !== undefined &&
+    meta?.isPersisted !== false &&
+    Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS
+  );
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        // The user has lost access to this record, so the cached copy is erased.
+        if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
+    // With networkMode "always", an offline request fails and is reported instead of being paused.
+    defaultOptions: {
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function createPersistOptions(
+  userId: string | undefined,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const persister = createAsyncStoragePersister({
+    key: getStorageKey(userId),
+    storage: {
+      getItem: key => storage.getItem(key),
+      removeItem: key => storage.removeItem(key),
+      async setItem(key, value) {
+        // Writes are throttled, so one can arrive after sign-out has erased the cache.
+        if (useSessionStore.getState().user?.id === userId) {
+          await storage.setItem(key, value);
+        }
+      },
+    },
+  });
+
+  return {
+    persister,
+    maxAge: CACHE_MAX_AGE_MS,
+    // Another app version may expect other response fields, so it refetches everything.
+    buster: appVersion,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}
+
+export function eraseQueryCache(userId: string | undefined): Promise<void> {
+  return storage.removeItem(getStorageKey(userId));
+}

@@ -1,0 +1,7 @@
+import type { RequestBody, User } from '../types/api';
+import { apiClient } from './apiClient';
+
+export async function updateProfile(body: RequestBody<'updateProfile'>): Promise<User> {
+  const { data } = await apiClient.patch<User>('/me', body);
+  return data;
+}

@@ -1,0 +1,29 @@
+import type { components, operations } from './api.generated';
+
+export type Schemas = components['schemas'];
+
+export type QueryParams<Name extends keyof operations> = NonNullable<
+  operations[Name]['parameters']['query']
+>;
+
+export type RequestBody<Name extends keyof operations> =
+  NonNullable<operations[Name]['requestBody']> extends {
+    content: { 'application/json': infer Body };
+  }
+    ? Body
+    : never;
+
+/** Every list has the same envelope as the invoice list. */
+export type Page<Item> = Omit<
+  operations['listInvoices']['responses'][200]['content']['application/json'],
+  'items'
+> & { items: Item[] };
+
+export type FieldError = Schemas['FieldError'];
+export type Home = Schemas['Home'];
+export type Membership = Schemas['Membership'];
+export type Problem = Schemas['Problem'];
+export type Section = Schemas['Section'];
+export type ServerConfig = Schemas['Config'];
+export type Session = Schemas['Session'];
+export type User = Schemas['User'];

@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const API_BASE_URL: string | undefined;
+}

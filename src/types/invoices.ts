@@ -1,0 +1,11 @@
+import type { QueryParams, Schemas } from './api';
+
+export type CheckoutLink = Schemas['CheckoutLink'];
+export type Invoice = Schemas['Invoice'];
+export type InvoiceDetail = Schemas['InvoiceDetail'];
+export type InvoiceEvent = Schemas['InvoiceEvent'];
+export type InvoiceStatus = Schemas['InvoiceStatus'];
+export type InvoiceTotals = Schemas['InvoiceTotals'];
+
+export type InvoiceScope = QueryParams<'getInvoiceTotals'>;
+export type InvoiceFilter = QueryParams<'listInvoices'>;

@@ -1,0 +1,26 @@
+import { DistrictCalendar } from './dates';
+
+// The tests run in Asia/Tokyo.
+const calendar = new DistrictCalendar('America/Chicago');
+
+afterEach(() => jest.useRealTimers());
+
+it("shows a due date as the same day in any phone's zone", () => {
+  expect(calendar.formatDate('2027-02-15')).toBe('15 Feb 2027');
+});
+
+it("shows a timestamp in the district's zone", () => {
+  jest.useFakeTimers({ now: new Date('2027-03-01') });
+
+  expect(calendar.formatDateTime('2027-02-16T05:59:00Z')).toBe('15 Feb, 23:59');
+});
+
+it.each([
+  ['2027-02-16T05:59:00Z', '2027-02-15', 0],
+  ['2027-02-16T06:00:00Z', '2027-02-15', -1],
+  ['2027-03-13T18:00:00Z', '2027-03-15', 2],
+])('at %s, counts the days until %s as %i', (now, date, expectedDayCount) => {
+  jest.useFakeTimers({ now: new Date(now) });
+
+  expect(calendar.countDaysUntil(date)).toBe(expectedDayCount);
+});

@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
+import { ApiError } from './apiError';
+import { getErrorMessage } from './errorMessages';
+
+const TOAST_DURATIONS_MS = { success: 2500, danger: 5000 };
+
+export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
+  showMessage({ message, type, duration: TOAST_DURATIONS_MS[type] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  // A 401 ends the session, which has its own message.
+  if (error instanceof ApiError && error.status === 401) {
+    return;
+  }
+  showToast(getErrorMessage(error), 'danger');
+}
