@@ -1,0 +1,14 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../App';
+import { name as appName } from '../app.json';
+import { showDemoUsers } from './demoUsers';
+import { browserPlatform } from './platform';
+
+function PreviewApp(): React.JSX.Element {
+  return <App platform={browserPlatform} apiBaseUrl={`${window.location.origin}/api`} />;
+}
+
+AppRegistry.registerComponent(appName, () => PreviewApp);
+AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
+
+void showDemoUsers(browserPlatform);

@@ -1,0 +1,27 @@
+const path = require('node:path');
+const express = require('express');
+const { createProxyMiddleware } = require('http-proxy-middleware');
+const Metro = require('metro');
+
+const { PREVIEW_PORT = 8080, PORT = 3000, DEV_TOOLS_PORT = 3001 } = process.env;
+
+async function startPreviewServer() {
+  const metroConfig = await Metro.loadConfig({ config: path.join(__dirname, 'metro.config.js') });
+  const metro = await Metro.createConnectMiddleware(metroConfig);
+
+  const app = express();
+  app.use('/api', createProxyMiddleware({ target: `http://127.0.0.1:${PORT}` }));
+  app.use('/dev-tools', createProxyMiddleware({ target: `http://127.0.0.1:${DEV_TOOLS_PORT}` }));
+  app.use('/fonts', express.static(path.join(__dirname, '../src/assets/fonts')));
+  app.get([/\.(bundle|map)$/, /^\/assets\//], metro.middleware);
+  app.get('/{*route}', (_req, res) => res.sendFile('index.html', { root: __dirname }));
+
+  app.listen(PREVIEW_PORT, '127.0.0.1', error => {
+    if (error) {
+      throw error;
+    }
+    console.log(`Preview:   http://localhost:${PREVIEW_PORT}`);
+  });
+}
+
+startPreviewServer();
