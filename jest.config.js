@@ -1,0 +1,24 @@
+// A zone far from the district's, so that any use of the phone's zone fails a test.
+process.env.TZ = 'Asia/Tokyo';
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      'node_modules/(?![^/]*react-native|@react-navigation|@shopify|standard-navigation)',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,59 @@
+import { defineConfig } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+// Three consecutive ports that differ from those of `npm run dev`.
+const firstPort = Number(process.env.E2E_PORT ?? 8180);
+const ports = {
+  PREVIEW_PORT: String(firstPort),
+  PORT: String(firstPort + 1),
+  DEV_TOOLS_PORT: String(firstPort + 2),
+};
+
+process.env.TEST_API_URL = `http://127.0.0.1:${ports.PORT}`;
+process.env.TEST_DEV_TOOLS_URL = `http://127.0.0.1:${ports.DEV_TOOLS_PORT}`;
+
+function findChromium(): string | undefined {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  return ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap(name => directories.map(directory => path.join(directory, name)))
+    .find(existsSync);
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  // The first page load waits for Metro to build the bundle.
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${ports.PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+    { name: 'bench', testMatch: '*.bench.ts' },
+  ],
+  webServer: [
+    {
+      command: 'node --import tsx test/main.ts --demo-data',
+      cwd: 'server',
+      env: ports,
+      url: `${process.env.TEST_API_URL}/health`,
+      timeout: 180_000,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+    },
+    {
+      command: 'node dev/previewServer.js',
+      env: ports,
+      url: `http://127.0.0.1:${ports.PREVIEW_PORT}`,
+      timeout: 180_000,
+    },
+  ],
+});

@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderInvoice, startCheckout } from '../support/invoices';
+import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { callApi, callFactory, submitCheckout } from '../support/testServer';
+
+it('shows a confirmed invoice of 1,250.50 as paid, with no Pay button', async () => {
+  const { parent, invoice } = await callFactory('createParentWithInvoice', { amount: '1250.50' });
+  const platform = await renderApp({ user: parent });
+  await pressButton('School');
+  await pressButton('Spring term');
+
+  await submitCheckout(await startCheckout(platform), 'confirm');
+  await platform.links.emit(`quadra://invoices/${invoice.id}`);
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
+});
+
+it('shows a declined invoice as failed, and lets it be paid again', async () => {
+  const { platform, invoiceUrl } = await renderInvoice();
+  await submitCheckout(await startCheckout(platform), 'decline');
+  await platform.links.emit(invoiceUrl);
+  expect(await screen.findByText('Failed')).toBeOnTheScreen();
+
+  await submitCheckout(await startCheckout(platform), 'confirm');
+  await platform.links.emit(invoiceUrl);
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+});
+
+it('polls a pending invoice until it is paid', async () => {
+  const { platform } = await renderInvoice();
+
+  await submitCheckout(await startCheckout(platform), 'confirm');
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+});
+
+it('opens the paid invoice when the return link starts the app', async () => {
+  const { platform, invoiceUrl } = await renderInvoice();
+  await submitCheckout(await startCheckout(platform), 'confirm');
+
+  await restartApp(platform, { initialUrl: invoiceUrl });
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+});
+
+it("updates Home's total after a payment", async () => {
+  const { platform } = await renderInvoice();
+  await submitCheckout(await startCheckout(platform), 'confirm');
+  await screen.findByText('Paid');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('€0.00')).toBeOnTheScreen();
+});
+
+it('reopens the same checkout after the payer closed its page', async () => {
+  const { platform, invoiceUrl } = await renderInvoice();
+  const checkoutUrl = await startCheckout(platform);
+  await platform.links.emit(invoiceUrl);
+
+  await pressButton('Continue payment');
+
+  await waitFor(() => expect(platform.links.openedUrls).toEqual([checkoutUrl, checkoutUrl]));
+});
+
+it('offers Pay again after the payer cancels', async () => {
+  await renderInvoice({ status: 'pending' });
+
+  await pressButton('Cancel payment');
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByRole('button', { name: 'Pay €1,250.50' })).toBeEnabled();
+});
+
+it('tells the second parent who is paying', async () => {
+  const { invoice } = await renderInvoice();
+  await screen.findByText('Unpaid');
+  const otherParent = await callFactory('createParent', {
+    billingAccountId: invoice.billingAccountId,
+    displayName: 'Daniel Weber',
+  });
+  await callApi(otherParent, 'POST', `/invoices/${invoice.id}/pay`);
+
+  await pressButton('Pay €1,250.50');
+
+  expect(await screen.findByText(/Daniel Weber is paying €1,250.50/)).toBeOnTheScreen();
+});

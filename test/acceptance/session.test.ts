@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { storage } from '../../src/stores/storage';
+import { setUpApiProxy } from '../support/apiProxy';
+import { readStoredQueries, waitUntilCached } from '../support/queryCache';
+import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { signInByEmail, signOut } from '../support/signIn';
+import { callApi, callFactory } from '../support/testServer';
+
+it('keeps the access token out of AsyncStorage', async () => {
+  const user = await callFactory('createUser');
+
+  await renderApp({ user });
+  await waitUntilCached(user, '"invoiceTotals"');
+
+  const entries = await storage.getMany(await storage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain(user.accessToken);
+});
+
+it('signs out on a 401', async () => {
+  const parent = await callFactory('createParent');
+  await renderApp({ user: parent });
+  await screen.findByText('My services');
+  await callApi(parent, 'POST', '/auth/sign-out');
+
+  await pressButton('School');
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+});
+
+it('erases the token and the cache at sign-out', async () => {
+  const { parent } = await callFactory('createParentWithInvoice');
+  const platform = await renderApp({ user: parent });
+  await waitUntilCached(parent, '1250.50');
+
+  await signOut();
+
+  expect(await platform.tokenStorage.getToken()).toBeNull();
+  expect(await readStoredQueries(parent)).toBeNull();
+});
+
+it('shows a changed name in Settings', async () => {
+  await renderApp({ user: await callFactory('createUser') });
+  await pressControl('tab', 'Settings');
+  await pressButton('Profile');
+
+  await fillField('Full name', 'Elena Weber');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Elena Weber')).toBeOnTheScreen();
+});
+
+describe("an earlier user's late response", () => {
+  const proxy = setUpApiProxy();
+
+  async function switchUserDuringRequest(firstUser) {
+    const secondUser = await callFactory('createParent', { displayName: 'Daniel Weber' });
+    const requestHeld = proxy.holdRequest('/home');
+    await renderApp({ user: firstUser, apiBaseUrl: proxy.url });
+    const sendResponse = await requestHeld;
+    await signOut();
+    await signInByEmail(secondUser.email);
+    await screen.findByText('€0.00');
+    return sendResponse;
+  }
+
+  it('shows none of its data to the next user', async () => {
+    const { parent } = await callFactory('createParentWithInvoice');
+    const { body: home } = await callApi(parent, 'GET', '/home');
+    const sendResponse = await switchUserDuringRequest(parent);
+
+    await sendResponse(200, home);
+    await pressControl('tab', 'Home');
+
+    expect(screen.queryByText(/Elena|1,250.50/)).not.toBeOnTheScreen();
+  });
+
+  it('does not sign the next user out when it is a 401', async () => {
+    const sendResponse = await switchUserDuringRequest(await callFactory('createParent'));
+
+    await sendResponse(401, { status: 401, code: 'unauthorized' });
+    await pressButton('School');
+
+    expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+
+function sendJson(res, status, body) {
+  res.writeHead(status, { 'content-type': 'application/json' });
+  return new Promise(resolve => res.end(JSON.stringify(body), resolve));
+}
+
+/** A reverse proxy for the test server that simulates outages, delays and other responses. */
+export class ApiProxy {
+  url = '';
+  isReachable = true;
+  private interceptors = new Map();
+  private server = createServer((req, res) => this.handleRequest(req, res));
+
+  async start() {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${this.server.address().port}`;
+  }
+
+  async stop() {
+    this.server.closeAllConnections();
+    await once(this.server.close(), 'close');
+    this.interceptors.clear();
+    this.isReachable = true;
+  }
+
+  /** Answers the next request for `path` without forwarding it. */
+  respondOnce(path, status, body) {
+    this.interceptors.set(path, res => sendJson(res, status, body));
+  }
+
+  /** Holds the next request for `path`. Resolves to a function that answers it. */
+  holdRequest(path) {
+    return new Promise(resolve => {
+      this.interceptors.set(path, res => resolve((status, body) => sendJson(res, status, body)));
+    });
+  }
+
+  private handleRequest(req, res) {
+    const [path] = req.url.split('?');
+    const interceptor = this.interceptors.get(path);
+    this.interceptors.delete(path);
+
+    if (!this.isReachable) {
+      res.destroy();
+    } else if (interceptor) {
+      interceptor(res);
+    } else {
+      this.forwardRequest(req, res);
+    }
+  }
+
+  private forwardRequest(req, res) {
+    const { method, headers } = req;
+    const upstreamRequest = request(process.env.TEST_API_URL + req.url, {
+      method,
+      headers,
+      agent: false,
+    });
+    upstreamRequest.on('response', response =>
+      response.pipe(res.writeHead(response.statusCode, response.headers)),
+    );
+    upstreamRequest.on('error', () => res.destroy());
+    res.on('close', () => upstreamRequest.destroy());
+    req.pipe(upstreamRequest);
+  }
+}
+
+/** Returns a proxy that is started before each test of the file and stopped after it. */
+export function setUpApiProxy() {
+  const proxy = new ApiProxy();
+  beforeEach(() => proxy.start());
+  afterEach(() => proxy.stop());
+  return proxy;
+}

@@ -1,0 +1,38 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { storage } from '../../src/stores/storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('@shopify/flash-list/jestSetup');
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const consoleMessages = [];
+
+function recordConsoleMessage(...args) {
+  consoleMessages.push(format(...args));
+}
+
+beforeEach(() => {
+  // Responses from the real server arrive at any time, so they cannot be wrapped in act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  await storage.clear();
+  expect(consoleMessages.splice(0)).toEqual([]);
+});

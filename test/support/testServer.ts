@@ -1,0 +1,42 @@
+// The client of the test server's factories and dev tools, for Jest and Playwright.
+
+async function callDevTools(path, init?) {
+  const response = await fetch(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
+  if (!response.ok) {
+    throw new Error(`${path} answered with status ${response.status}: ${await response.text()}`);
+  }
+  return response.json();
+}
+
+/** Calls a function of `server/test/factories/`. */
+export function callFactory(name, overrides = {}) {
+  return callDevTools(`/factories/${name}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(overrides),
+  });
+}
+
+export function listMessages(recipient) {
+  return callDevTools(`/messages?to=${encodeURIComponent(recipient)}`);
+}
+
+export async function getLatestCode(recipient) {
+  const messages = await listMessages(recipient);
+  return messages.flatMap(message => message.text.match(/^\d{6}\b/) ?? [])[0];
+}
+
+/** Calls the API as `user`, from outside the app under test. */
+export async function callApi(user, method, path, body?) {
+  const response = await fetch(`${process.env.TEST_API_URL}${path}`, {
+    method,
+    headers: { authorization: `Bearer ${user.accessToken}`, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  return { status: response.status, body: response.status === 204 ? null : await response.json() };
+}
+
+/** Presses a button of the checkout simulator's page. */
+export async function submitCheckout(checkoutUrl, action) {
+  await fetch(`${checkoutUrl}/${action}`, { method: 'POST' });
+}
