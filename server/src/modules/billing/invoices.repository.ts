@@ -15,21 +15,6 @@ type InvoiceState = Pick<
   'status' | 'closedAt' | 'paymentReference' | 'voidReason'
 >;
 
-type OpenInvoiceFilter = {
-  billingAccountIds: string[];
-  dueFrom?: string;
-  dueBefore?: string;
-  after?: { dueDate: string; id: string };
-  limit: number;
-};
-
-type ClosedInvoiceFilter = {
-  billingAccountIds: string[];
-  status?: 'paid';
-  after?: { closedAt: string; id: string };
-  limit: number;
-};
-
 export function selectInvoices(
   db: Database,
 ): SelectQueryBuilder<DB, 'invoices' | 'billingAccounts', InvoiceRow> {
@@ -52,44 +37,6 @@ export function findInvoice(db: Database, invoiceId: string): Promise<InvoiceRow
 
 export function listInvoicesById(db: Database, invoiceIds: string[]): Promise<InvoiceRow[]> {
   return selectInvoices(db).where('invoices.id', '=', matchAny(invoiceIds)).execute();
-}
-
-/** Lists unpaid, pending and failed invoices, earliest due date first. */
-export function listOpenInvoices(db: Database, filter: OpenInvoiceFilter): Promise<InvoiceRow[]> {
-  const { billingAccountIds, dueFrom, dueBefore, after, limit } = filter;
-  let query = selectInvoices(db)
-    .where('billingAccountId', '=', matchAny(billingAccountIds))
-    .where('closedAt', 'is', null);
-  if (dueFrom) {
-    query = query.where('dueDate', '>=', dueFrom);
-  }
-  if (dueBefore) {
-    query = query.where('dueDate', '<', dueBefore);
-  }
-  if (after) {
-    query = query.where(sql<boolean>`(due_date, invoices.id) > (${after.dueDate}, ${after.id})`);
-  }
-  return query.orderBy('dueDate').orderBy('invoices.id').limit(limit).execute();
-}
-
-/** Lists paid and void invoices, most recently closed first. */
-export function listClosedInvoices(
-  db: Database,
-  filter: ClosedInvoiceFilter,
-): Promise<InvoiceRow[]> {
-  const { billingAccountIds, status, after, limit } = filter;
-  let query = selectInvoices(db)
-    .where('billingAccountId', '=', matchAny(billingAccountIds))
-    .where('closedAt', 'is not', null);
-  if (status) {
-    query = query.where('status', '=', status);
-  }
-  if (after) {
-    query = query.where(
-      sql<boolean>`(closed_at, invoices.id) < (${new Date(after.closedAt)}, ${after.id})`,
-    );
-  }
-  return query.orderBy('closedAt', 'desc').orderBy('invoices.id', 'desc').limit(limit).execute();
 }
 
 export function sumOpenInvoices(

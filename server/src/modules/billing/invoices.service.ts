@@ -3,15 +3,10 @@ import { getLocalDate } from '../../common/dates.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
+import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
 import { toInvoice, toInvoiceCursor } from './invoices.mapper.js';
-import {
-  findInvoice,
-  listClosedInvoices,
-  listOpenInvoices,
-  sumOpenInvoices,
-  type InvoiceRow,
-} from './invoices.repository.js';
+import { findInvoice, sumOpenInvoices } from './invoices.repository.js';
 import {
   invoiceCursorSchema,
   type Invoice,
@@ -27,32 +22,15 @@ export class InvoiceService {
 
   /** Lists the open invoices of the user's billing accounts, followed by the closed ones. */
   async listInvoices(user: AuthenticatedUser, query: ListInvoicesQuery): Promise<Page<Invoice>> {
-    const { db } = this.dependencies;
     const { status, limit } = query;
     const today = this.getToday();
-    const billingAccountIds = getBillingAccountIds(user, query);
-    const cursor = decodeCursor(query.cursor, invoiceCursorSchema);
-
-    const rows: InvoiceRow[] = [];
-    if (status !== 'paid' && cursor?.group !== 'closed') {
-      const openRows = await listOpenInvoices(db, {
-        billingAccountIds,
-        dueFrom: status === 'unpaid' ? today : undefined,
-        dueBefore: status === 'overdue' ? today : undefined,
-        after: cursor,
-        limit: limit + 1,
-      });
-      rows.push(...openRows);
-    }
-    if ((status === undefined || status === 'paid') && rows.length <= limit) {
-      const closedRows = await listClosedInvoices(db, {
-        billingAccountIds,
-        status,
-        after: cursor?.group === 'closed' ? cursor : undefined,
-        limit: limit + 1 - rows.length,
-      });
-      rows.push(...closedRows);
-    }
+    const rows = await listInvoicePage(this.dependencies.db, {
+      billingAccountIds: getBillingAccountIds(user, query),
+      status,
+      today,
+      cursor: decodeCursor(query.cursor, invoiceCursorSchema),
+      limit: limit + 1,
+    });
 
     const page = createPage(rows, limit, toInvoiceCursor);
     return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
