@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import { formatAmount } from '../../common/money.js';
 import type { Config } from '../../config.js';
 import type { Invoice } from './invoices.schemas.js';
@@ -120,7 +119,12 @@ function drawLines(pdf: PDFKit.PDFDocument, { invoice, totalLabel }: InvoicePdfC
   drawRow(pdf, TOTAL_COLUMNS, [totalLabel, formatAmount(amount, currency)]);
 }
 
-export function renderInvoicePdf(config: Config, content: InvoicePdfContent): Promise<Buffer> {
+export async function renderInvoicePdf(
+  config: Config,
+  content: InvoicePdfContent,
+): Promise<Buffer> {
+  // Imported on first use, because it adds 16 MB to the process.
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
