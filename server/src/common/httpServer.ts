@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { StartupError } from './startup.js';
 
 const DRAIN_TIMEOUT_MS = 15_000;
+// Longer than the usual 60 s of clients and proxies, so that they never reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type RunningServer = {
   port: number;
@@ -17,9 +19,9 @@ export async function startHttpServer(
   port: number,
   drainTimeoutMs: number = DRAIN_TIMEOUT_MS,
 ): Promise<RunningServer> {
-  const server = createServer(listener).listen(port, host);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   try {
-    await once(server, 'listening');
+    await once(server.listen(port, host), 'listening');
   } catch (error) {
     throw new StartupError(`Cannot listen on ${host}:${port}: ${String(error)}`);
   }
