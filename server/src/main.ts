@@ -4,7 +4,7 @@ import { createProductionAdapters } from './adapters/productionAdapters.js';
 import { runEntryPoint, stopOnSignal } from './common/startup.js';
 import { parseConfig, readEnvironment } from './config.js';
 import { assertDatabaseReachable, connectDatabase } from './database/connection.js';
-import { assertDatabaseMigrated } from './database/migrations.js';
+import { assertDatabaseMigrated } from './database/migrationStatus.js';
 import { startServer } from './server.js';
 
 await runEntryPoint(async () => {

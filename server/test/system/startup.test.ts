@@ -4,7 +4,7 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createProductionAdapters } from '../../src/adapters/productionAdapters.js';
 import { parseConfig } from '../../src/config.js';
 import { assertDatabaseReachable } from '../../src/database/connection.js';
-import { assertDatabaseMigrated } from '../../src/database/migrations.js';
+import { assertDatabaseMigrated } from '../../src/database/migrationStatus.js';
 
 it.each(['DATABASE_URL', 'CODE_HASH_KEY', 'TIME_ZONE', 'CURRENCY'])(
   'has no production default for %s',
