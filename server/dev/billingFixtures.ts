@@ -23,15 +23,13 @@ export class BillingFixtures {
     draft: InvoiceDraft,
     issuerId: string | null,
   ): Promise<string> {
-    const [invoiceId] = await this.dependencies.db
-      .transaction()
-      .execute(transaction =>
-        this.services.invoiceCreationService.createInvoices(transaction, {
-          section,
-          issuerId,
-          drafts: [draft],
-        }),
-      );
+    const [invoiceId] = await this.dependencies.db.transaction().execute(transaction =>
+      this.services.invoiceCreationService.createInvoices(transaction, {
+        section,
+        issuerId,
+        drafts: [draft],
+      }),
+    );
     if (!invoiceId) {
       throw new Error(`Invoice "${draft.title}" was not created`);
     }
