@@ -8,6 +8,7 @@ import { PlatformContext } from './src/platform/PlatformContext';
 import type { Platform } from './src/platform/types';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
+import { ThemeProvider } from './src/providers/ThemeProvider';
 import { useSessionStore } from './src/stores/sessionStore';
 
 type AppProps = {
@@ -27,13 +28,15 @@ export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | nul
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platform}>
-          {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
-          <QueryProvider key={userId} userId={userId}>
-            <ServerConfigProvider>
-              <RootNavigator />
-            </ServerConfigProvider>
-          </QueryProvider>
-          <ToastHost />
+          <ThemeProvider>
+            {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
+            <QueryProvider key={userId} userId={userId}>
+              <ServerConfigProvider>
+                <RootNavigator />
+              </ServerConfigProvider>
+            </QueryProvider>
+            <ToastHost />
+          </ThemeProvider>
         </PlatformContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

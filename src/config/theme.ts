@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const sharedColors = {
   accent: '#15803D',
@@ -105,8 +106,10 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+export const DarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkThemeContext);
 }
 
 export function useColors(): Colors {
