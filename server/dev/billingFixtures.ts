@@ -1,10 +1,8 @@
 import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
 import type { AuthenticatedUser } from '../src/common/access.js';
+import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
-import type {
-  BillingSection,
-  InvoiceDraft,
-} from '../src/modules/billing/invoiceCreation.service.js';
+import type { InvoiceDraft } from '../src/modules/billing/invoiceCreation.service.js';
 import { insertInvoiceEvents } from '../src/modules/billing/invoiceEvents.repository.js';
 import { updateInvoices } from '../src/modules/billing/invoices.repository.js';
 import { createServices, type Services } from '../src/services.js';

@@ -6,12 +6,7 @@ import { createRequireUser } from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
-import { createAuthRouter } from './modules/auth/auth.routes.js';
-import { createInvoicesRouter } from './modules/billing/invoices.routes.js';
-import { createPaymentsRouter } from './modules/billing/payments.routes.js';
-import { createHomeRouter } from './modules/home/home.routes.js';
-import { createSystemRouter } from './modules/system/system.routes.js';
-import { createUsersRouter } from './modules/users/users.routes.js';
+import { API_MODULES } from './modules/index.js';
 import type { RouterContext } from './routerContext.js';
 import { createServices, type Services } from './services.js';
 
@@ -36,12 +31,9 @@ export function createApp(
   app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
   app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));
 
-  app.use(createInvoicesRouter(context));
-  app.use(createHomeRouter(context));
-  app.use(createPaymentsRouter(context));
-  app.use(createAuthRouter(context));
-  app.use(createUsersRouter(context));
-  app.use(createSystemRouter(context));
+  for (const createRouter of API_MODULES.flatMap(apiModule => apiModule.routerFactories)) {
+    app.use(createRouter(context));
+  }
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

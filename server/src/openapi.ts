@@ -1,20 +1,6 @@
 import { OpenApiGeneratorV3, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
 import { problemSchema } from './common/schemas.js';
-import { authOperations } from './modules/auth/auth.openapi.js';
-import { invoiceOperations } from './modules/billing/invoices.openapi.js';
-import { paymentOperations } from './modules/billing/payments.openapi.js';
-import { homeOperations } from './modules/home/home.openapi.js';
-import { systemOperations } from './modules/system/system.openapi.js';
-import { userOperations } from './modules/users/users.openapi.js';
-
-const operations = [
-  ...authOperations,
-  ...homeOperations,
-  ...invoiceOperations,
-  ...paymentOperations,
-  ...systemOperations,
-  ...userOperations,
-];
+import { API_MODULES } from './modules/index.js';
 
 const problemResponse = {
   description: 'RFC 9457 problem details',
@@ -24,7 +10,7 @@ const problemResponse = {
 export function createOpenApiDocument(): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
-  for (const operation of operations) {
+  for (const operation of API_MODULES.flatMap(apiModule => apiModule.operations)) {
     registry.registerPath({
       ...operation,
       responses: { ...operation.responses, default: problemResponse },

@@ -1,57 +1,53 @@
 import type { Dependencies } from './dependencies.js';
-import { SessionService } from './modules/auth/sessions.service.js';
-import { SignInService } from './modules/auth/signIn.service.js';
-import { CheckoutService } from './modules/billing/checkouts.service.js';
-import { InvoiceCreationService } from './modules/billing/invoiceCreation.service.js';
-import { InvoiceDocumentService } from './modules/billing/invoiceDocuments.service.js';
-import { InvoiceService } from './modules/billing/invoices.service.js';
-import { PaymentService } from './modules/billing/payments.service.js';
-import { SettlementService } from './modules/billing/settlement.service.js';
-import { HomeService } from './modules/home/home.service.js';
-import { SystemService } from './modules/system/system.service.js';
-import { UserService } from './modules/users/users.service.js';
+import { createAuthServices, type AuthServices } from './modules/auth/auth.module.js';
+import { createBillingServices, type BillingServices } from './modules/billing/billing.module.js';
+import { createHomeServices, type HomeServices } from './modules/home/home.module.js';
+import { createImportServices, type ImportServices } from './modules/imports/imports.module.js';
+import {
+  createLifecycleServices,
+  type LifecycleServices,
+} from './modules/lifecycle/lifecycle.module.js';
+import {
+  createMembershipServices,
+  type MembershipServices,
+} from './modules/memberships/memberships.module.js';
+import {
+  createNotificationServices,
+  type NotificationServices,
+} from './modules/notifications/notifications.module.js';
+import { createSystemServices, type SystemServices } from './modules/system/system.module.js';
+import { createUserServices, type UserServices } from './modules/users/users.module.js';
 
-export type Services = {
-  checkoutService: CheckoutService;
-  homeService: HomeService;
-  invoiceCreationService: InvoiceCreationService;
-  invoiceDocumentService: InvoiceDocumentService;
-  invoiceService: InvoiceService;
-  paymentService: PaymentService;
-  sessionService: SessionService;
-  settlementService: SettlementService;
-  signInService: SignInService;
-  systemService: SystemService;
-  userService: UserService;
-};
+export type Services = AuthServices &
+  BillingServices &
+  HomeServices &
+  ImportServices &
+  LifecycleServices &
+  MembershipServices &
+  NotificationServices &
+  SystemServices &
+  UserServices;
 
-/** Builds every service, each after the services that it calls. */
+/** Builds the services in layers. A module receives only the layers below it, so there is no cycle. */
 export function createServices(dependencies: Dependencies): Services {
-  const systemService = new SystemService(dependencies);
-  const userService = new UserService(dependencies);
-  const sessionService = new SessionService(dependencies);
-  const signInService = new SignInService(dependencies, userService, sessionService);
-
-  const invoiceService = new InvoiceService(dependencies);
-  const invoiceCreationService = new InvoiceCreationService(dependencies);
-  const invoiceDocumentService = new InvoiceDocumentService(dependencies, invoiceService);
-  const settlementService = new SettlementService(dependencies);
-  const checkoutService = new CheckoutService(dependencies, settlementService);
-  const paymentService = new PaymentService(dependencies, checkoutService);
-
-  const homeService = new HomeService(userService, invoiceService);
-
+  const baseLayer = {
+    ...createSystemServices(dependencies),
+    ...createUserServices(dependencies),
+    ...createNotificationServices(dependencies),
+  };
+  const accessLayer = {
+    ...baseLayer,
+    ...createAuthServices(dependencies, baseLayer),
+    ...createMembershipServices(dependencies, baseLayer),
+  };
+  const featureLayer = {
+    ...accessLayer,
+    ...createBillingServices(dependencies, accessLayer),
+  };
   return {
-    checkoutService,
-    homeService,
-    invoiceCreationService,
-    invoiceDocumentService,
-    invoiceService,
-    paymentService,
-    sessionService,
-    settlementService,
-    signInService,
-    systemService,
-    userService,
+    ...featureLayer,
+    ...createHomeServices(featureLayer),
+    ...createImportServices(dependencies, featureLayer),
+    ...createLifecycleServices(dependencies, featureLayer),
   };
 }

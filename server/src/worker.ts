@@ -1,14 +1,13 @@
 import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 import { createWorkerLogger, type JobDefinition } from './common/jobs.js';
 import type { Dependencies } from './dependencies.js';
-import { createAuthJobs } from './modules/auth/auth.jobs.js';
-import { createPaymentJobs } from './modules/billing/payments.jobs.js';
+import { API_MODULES } from './modules/index.js';
 import type { Services } from './services.js';
 
 const WORKER_CONCURRENCY = 4;
 
 function createJobs(services: Services): JobDefinition[] {
-  return [...createAuthJobs(services), ...createPaymentJobs(services)];
+  return API_MODULES.flatMap(apiModule => apiModule.createJobs?.(services) ?? []);
 }
 
 export function createTaskList(services: Services): TaskList {

@@ -1,5 +1,5 @@
+import type { BillingSection } from '../../src/common/schemas.js';
 import type { Database } from '../../src/database/connection.js';
-import type { BillingSection } from '../../src/modules/billing/invoiceCreation.service.js';
 import { createDemoId } from './ids.js';
 
 export type DemoAccount = {

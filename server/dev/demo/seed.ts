@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { seedAccounts } from './accounts.js';
 import { seedInvoices } from './invoices.js';
+import { seedMemberships } from './memberships.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -14,4 +15,5 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedAccounts(db);
   await seedUsers(db);
   await seedInvoices(dependencies);
+  await seedMemberships(dependencies);
 }

@@ -1,4 +1,5 @@
 import type { MembershipRole } from '../database/schema.generated.js';
+import { ForbiddenError } from './errors.js';
 import type { Section } from './schemas.js';
 
 export type ActiveMembership = {
@@ -15,13 +16,31 @@ export type AuthenticatedUser = {
   memberships: ActiveMembership[];
 };
 
-export function isManager(user: AuthenticatedUser, section: Section): boolean {
-  return (
-    user.isAdmin ||
-    user.memberships.some(
-      membership => membership.section === section && membership.role === 'manager',
-    )
+export function hasRole(user: AuthenticatedUser, section: Section, role: MembershipRole): boolean {
+  return user.memberships.some(
+    membership => membership.section === section && membership.role === role,
   );
+}
+
+export function isManager(user: AuthenticatedUser, section: Section): boolean {
+  return user.isAdmin || hasRole(user, section, 'manager');
+}
+
+/** A manager can do whatever staff can. */
+export function isStaff(user: AuthenticatedUser, section: Section): boolean {
+  return isManager(user, section) || hasRole(user, section, 'staff');
+}
+
+export function assertManager(user: AuthenticatedUser, section: Section): void {
+  if (!isManager(user, section)) {
+    throw new ForbiddenError(`User ${user.id} is not a manager of section "${section}"`);
+  }
+}
+
+export function assertStaff(user: AuthenticatedUser, section: Section): void {
+  if (!isStaff(user, section)) {
+    throw new ForbiddenError(`User ${user.id} is not staff of section "${section}"`);
+  }
 }
 
 export function findAccountMembership(

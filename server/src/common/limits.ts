@@ -1,4 +1,4 @@
-/** Numeric input limits. `GET /config` serves them, so forms check the same values as the API. */
+/** Input limits that several modules share. A module's own are in its `*.limits.ts`. */
 export const LIMITS = {
   codeLength: 6,
   codeLifetimeMinutes: 10,
@@ -6,4 +6,5 @@ export const LIMITS = {
   emailMaxLength: 254,
   jsonBodyMaxBytes: 100 * 1024,
   pageMaxSize: 100,
+  searchMaxLength: 100,
 } as const;

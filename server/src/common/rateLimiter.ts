@@ -2,17 +2,9 @@ import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { TooManyRequestsError } from './errors.js';
 
-const HOUR_SECONDS = 3600;
+export const HOUR_SECONDS = 3600;
 
-/** The per-IP limits allow for a whole school behind one address. */
-export const RATE_LIMITS = {
-  codeRequestsPerIp: { requestCount: 10_000, windowSeconds: HOUR_SECONDS },
-  codeRequestsPerRecipient: { requestCount: 10, windowSeconds: HOUR_SECONDS },
-  codeVerificationsPerIp: { requestCount: 20_000, windowSeconds: HOUR_SECONDS },
-  dailyCodeRequestsPerRecipient: { requestCount: 30, windowSeconds: 24 * HOUR_SECONDS },
-  paymentsPerUser: { requestCount: 300, windowSeconds: HOUR_SECONDS },
-  pdfDownloadsPerUser: { requestCount: 600, windowSeconds: HOUR_SECONDS },
-} as const;
+export type RateLimit = { name: string; requestCount: number; windowSeconds: number };
 
 /** A fixed-window counter in PostgreSQL, shared by all server processes. */
 export class RateLimiter {
@@ -20,16 +12,16 @@ export class RateLimiter {
 
   constructor(
     pool: pg.Pool,
-    private readonly limitName: keyof typeof RATE_LIMITS,
+    private readonly limit: RateLimit,
   ) {
     this.limiter = new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
-      keyPrefix: limitName,
-      points: RATE_LIMITS[limitName].requestCount,
-      duration: RATE_LIMITS[limitName].windowSeconds,
+      keyPrefix: limit.name,
+      points: limit.requestCount,
+      duration: limit.windowSeconds,
     });
   }
 
@@ -42,7 +34,7 @@ export class RateLimiter {
         const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
         throw new TooManyRequestsError(
           'rate_limited',
-          `Rate limit ${this.limitName} was exceeded`,
+          `Rate limit ${this.limit.name} was exceeded`,
           retryAfterSeconds,
         );
       }

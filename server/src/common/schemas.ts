@@ -9,6 +9,11 @@ export const sectionSchema = z
   .meta({ id: 'Section' });
 export type Section = z.infer<typeof sectionSchema>;
 
+export const billingSectionSchema = sectionSchema
+  .extract(['school', 'apartment', 'office'])
+  .meta({ id: 'BillingSection' });
+export type BillingSection = z.infer<typeof billingSectionSchema>;
+
 export const amountSchema = z
   .string()
   .regex(/^-?\d+\.\d{2}$/)
@@ -45,6 +50,21 @@ export function createLineSchema(maxLength: number): z.ZodString {
     .max(maxLength)
     .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'Expected text without control characters');
 }
+
+/** Trimmed, non-empty text that may have line breaks and tabs. */
+export function createTextSchema(maxLength: number, minLength: number = 1): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(
+      text => !/(?![\t\n\r])[\p{Cc}\p{Cs}]/u.test(text),
+      'Expected text without control characters',
+    );
+}
+
+export const searchSchema = createLineSchema(LIMITS.searchMaxLength);
 
 const fieldErrorSchema = z
   .object({

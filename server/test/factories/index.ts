@@ -1,4 +1,6 @@
 import { createInvoiceFactories } from './invoices.js';
+import { createMembershipFactories } from './memberships.js';
+import { createNotificationFactories } from './notifications.js';
 import { createUserFactories } from './users.js';
 
 /** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
@@ -6,5 +8,7 @@ export function createFactories(dependencies) {
   return {
     ...createUserFactories(dependencies),
     ...createInvoiceFactories(dependencies),
+    ...createNotificationFactories(dependencies),
+    ...createMembershipFactories(dependencies),
   };
 }

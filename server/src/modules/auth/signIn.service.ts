@@ -11,6 +11,12 @@ import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Contact } from '../users/users.schemas.js';
 import type { UserService } from '../users/users.service.js';
+import {
+  CODE_REQUESTS_PER_IP,
+  CODE_VERIFICATIONS_PER_IP,
+  DAILY_CODES_PER_RECIPIENT,
+  HOURLY_CODES_PER_RECIPIENT,
+} from './auth.limits.js';
 import type { RequestCodeBody, Session, VerifyCodeBody } from './auth.schemas.js';
 import { parseContact } from './contacts.js';
 import type { SessionService } from './sessions.service.js';
@@ -39,10 +45,10 @@ export class SignInService {
     private readonly sessionService: SessionService,
   ) {
     const { pool } = dependencies;
-    this.ipRequestLimiter = new RateLimiter(pool, 'codeRequestsPerIp');
-    this.ipVerificationLimiter = new RateLimiter(pool, 'codeVerificationsPerIp');
-    this.hourlyRecipientLimiter = new RateLimiter(pool, 'codeRequestsPerRecipient');
-    this.dailyRecipientLimiter = new RateLimiter(pool, 'dailyCodeRequestsPerRecipient');
+    this.ipRequestLimiter = new RateLimiter(pool, CODE_REQUESTS_PER_IP);
+    this.ipVerificationLimiter = new RateLimiter(pool, CODE_VERIFICATIONS_PER_IP);
+    this.hourlyRecipientLimiter = new RateLimiter(pool, HOURLY_CODES_PER_RECIPIENT);
+    this.dailyRecipientLimiter = new RateLimiter(pool, DAILY_CODES_PER_RECIPIENT);
   }
 
   async requestCode(body: RequestCodeBody, ipAddress: string): Promise<void> {

@@ -1,13 +1,11 @@
 import { getLocalDate } from '../../common/dates.js';
 import { toCents } from '../../common/money.js';
-import type { Section } from '../../common/schemas.js';
+import type { BillingSection } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { insertInvoices, reserveInvoiceNumbers } from './invoiceCreation.repository.js';
 import { insertInvoiceEvents } from './invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
-
-export type BillingSection = Extract<Section, 'school' | 'apartment' | 'office'>;
 
 export type InvoiceDraft = {
   billingAccountId: string;

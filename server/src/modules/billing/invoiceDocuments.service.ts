@@ -3,6 +3,7 @@ import { formatDate, getLocalDate } from '../../common/dates.js';
 import { ConflictError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
+import { PDF_DOWNLOADS_PER_USER } from './billing.limits.js';
 import { renderInvoicePdf, type LabelledValue } from './invoicePdf.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
 import type { InvoiceService } from './invoices.service.js';
@@ -27,7 +28,7 @@ export class InvoiceDocumentService {
     private readonly dependencies: Dependencies,
     private readonly invoiceService: InvoiceService,
   ) {
-    this.downloadLimiter = new RateLimiter(dependencies.pool, 'pdfDownloadsPerUser');
+    this.downloadLimiter = new RateLimiter(dependencies.pool, PDF_DOWNLOADS_PER_USER);
   }
 
   async createInvoicePdf(user: AuthenticatedUser, invoiceId: string): Promise<PdfFile> {

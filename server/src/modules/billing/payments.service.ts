@@ -9,6 +9,7 @@ import {
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import { PAYMENTS_PER_USER } from './billing.limits.js';
 import { insertCheckout, type CheckoutRow } from './checkouts.repository.js';
 import type { CheckoutService } from './checkouts.service.js';
 import {
@@ -59,7 +60,7 @@ export class PaymentService {
     private readonly dependencies: Dependencies,
     private readonly checkoutService: CheckoutService,
   ) {
-    this.paymentLimiter = new RateLimiter(dependencies.pool, 'paymentsPerUser');
+    this.paymentLimiter = new RateLimiter(dependencies.pool, PAYMENTS_PER_USER);
   }
 
   async startPayment(user: AuthenticatedUser, request: PaymentRequest): Promise<CheckoutLink> {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { LIMITS } from '../../common/limits.js';
+import { PUBLIC_LIMITS } from './publicLimits.js';
 
-const limitsSchema = z.object(Object.fromEntries(Object.keys(LIMITS).map(name => [name, z.int()])));
+const limitsSchema = z.object(
+  Object.fromEntries(Object.keys(PUBLIC_LIMITS).map(name => [name, z.int()])),
+);
 
 const bankAccountSchema = z.object({
   holder: z.string(),

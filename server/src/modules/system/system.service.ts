@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { ServiceUnavailableError } from '../../common/errors.js';
-import { LIMITS } from '../../common/limits.js';
 import type { Dependencies } from '../../dependencies.js';
+import { PUBLIC_LIMITS } from './publicLimits.js';
 import type { PublicConfig } from './system.schemas.js';
 
 export class SystemService {
@@ -17,7 +17,7 @@ export class SystemService {
       bankAccount: config.BANK_IBAN
         ? { holder: config.OPERATOR_NAME, iban: config.BANK_IBAN, bic: config.BANK_BIC ?? null }
         : null,
-      limits: LIMITS,
+      limits: PUBLIC_LIMITS,
     };
   }
 

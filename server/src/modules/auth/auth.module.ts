@@ -1,0 +1,25 @@
+import type { ApiModule } from '../../apiModule.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { UserServices } from '../users/users.module.js';
+import { createAuthJobs } from './auth.jobs.js';
+import { authOperations } from './auth.openapi.js';
+import { createAuthRouter } from './auth.routes.js';
+import { SessionService } from './sessions.service.js';
+import { SignInService } from './signIn.service.js';
+
+export type AuthServices = { sessionService: SessionService; signInService: SignInService };
+
+export function createAuthServices(
+  dependencies: Dependencies,
+  { userService }: UserServices,
+): AuthServices {
+  const sessionService = new SessionService(dependencies);
+  const signInService = new SignInService(dependencies, userService, sessionService);
+  return { sessionService, signInService };
+}
+
+export const authModule: ApiModule = {
+  routerFactories: [createAuthRouter],
+  operations: authOperations,
+  createJobs: createAuthJobs,
+};

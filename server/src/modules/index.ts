@@ -1,0 +1,23 @@
+import type { ApiModule } from '../apiModule.js';
+import { authModule } from './auth/auth.module.js';
+import { billingModule } from './billing/billing.module.js';
+import { homeModule } from './home/home.module.js';
+import { importsModule } from './imports/imports.module.js';
+import { lifecycleModule } from './lifecycle/lifecycle.module.js';
+import { membershipsModule } from './memberships/memberships.module.js';
+import { notificationsModule } from './notifications/notifications.module.js';
+import { systemModule } from './system/system.module.js';
+import { usersModule } from './users/users.module.js';
+
+/** Express tries the routers in this order, so the most frequently requested come first. */
+export const API_MODULES: ApiModule[] = [
+  billingModule,
+  homeModule,
+  notificationsModule,
+  membershipsModule,
+  importsModule,
+  lifecycleModule,
+  authModule,
+  usersModule,
+  systemModule,
+];

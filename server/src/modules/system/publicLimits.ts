@@ -1,0 +1,12 @@
+import { LIMITS } from '../../common/limits.js';
+import { BILLING_LIMITS } from '../billing/billing.limits.js';
+import { IMPORT_LIMITS } from '../imports/imports.limits.js';
+import { MEMBERSHIP_LIMITS } from '../memberships/memberships.limits.js';
+
+/** `GET /config` serves these, so that the app's forms check the same values as the API. */
+export const PUBLIC_LIMITS = {
+  ...LIMITS,
+  ...BILLING_LIMITS,
+  ...MEMBERSHIP_LIMITS,
+  ...IMPORT_LIMITS,
+};

@@ -1,0 +1,16 @@
+import type { ApiModule } from '../../apiModule.js';
+import type { Dependencies } from '../../dependencies.js';
+import { systemOperations } from './system.openapi.js';
+import { createSystemRouter } from './system.routes.js';
+import { SystemService } from './system.service.js';
+
+export type SystemServices = { systemService: SystemService };
+
+export function createSystemServices(dependencies: Dependencies): SystemServices {
+  return { systemService: new SystemService(dependencies) };
+}
+
+export const systemModule: ApiModule = {
+  routerFactories: [createSystemRouter],
+  operations: systemOperations,
+};

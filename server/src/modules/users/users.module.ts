@@ -1,0 +1,16 @@
+import type { ApiModule } from '../../apiModule.js';
+import type { Dependencies } from '../../dependencies.js';
+import { userOperations } from './users.openapi.js';
+import { createUsersRouter } from './users.routes.js';
+import { UserService } from './users.service.js';
+
+export type UserServices = { userService: UserService };
+
+export function createUserServices(dependencies: Dependencies): UserServices {
+  return { userService: new UserService(dependencies) };
+}
+
+export const usersModule: ApiModule = {
+  routerFactories: [createUsersRouter],
+  operations: userOperations,
+};

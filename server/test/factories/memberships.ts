@@ -1,0 +1,3 @@
+export function createMembershipFactories(_dependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createNotificationFactories(_dependencies) {
+  return {};
+}
