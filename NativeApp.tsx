@@ -2,12 +2,14 @@ import { API_BASE_URL } from '@env';
 import { App } from './App';
 import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
+import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { links } from './src/platform/native/links';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
 import { PdfView } from './src/platform/native/PdfView';
 import { Skeleton } from './src/platform/native/Skeleton';
 import { splashScreen } from './src/platform/native/splashScreen';
+import { textSharing } from './src/platform/native/textSharing';
 import { tokenStorage } from './src/platform/native/tokenStorage';
 import type { Platform } from './src/platform/types';
 
@@ -15,10 +17,12 @@ const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
 
 const platform: Platform = {
   appLifecycle,
+  documentPicker,
   fileStore,
   links,
   networkMonitor: createNetworkMonitor(apiBaseUrl),
   splashScreen,
+  textSharing,
   tokenStorage,
   PdfView,
   Skeleton,

@@ -23,4 +23,11 @@ export const fileStore: FileStore = {
   async deleteDownloads() {
     objectUrls.splice(0).forEach(uri => URL.revokeObjectURL(uri));
   },
+
+  async createFormData({ uri, name }) {
+    const response = await fetch(uri);
+    const formData = new FormData();
+    formData.append('file', await response.blob(), name);
+    return formData;
+  },
 };

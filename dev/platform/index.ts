@@ -1,18 +1,22 @@
 import type { Platform } from '../../src/platform/types';
 import { appLifecycle } from './appLifecycle';
+import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { links } from './links';
 import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
 import { Skeleton } from './Skeleton';
+import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
 
 export const browserPlatform: Platform = {
   appLifecycle,
+  documentPicker,
   fileStore,
   links,
   networkMonitor,
   splashScreen: { hide: () => Promise.resolve() },
+  textSharing,
   tokenStorage,
   PdfView,
   Skeleton,

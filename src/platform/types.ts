@@ -43,6 +43,23 @@ export interface FileStore {
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
   deleteDownloads(): Promise<void>;
+  /** Builds a multipart body that has `file` in the field "file". */
+  createFormData(file: LocalFile): Promise<FormData>;
+}
+
+/** `byteCount` is null when the file's provider does not report it. */
+export type PickedFile = LocalFile & { byteCount: number | null };
+
+export type DocumentKind = 'pdf' | 'spreadsheet';
+
+export interface DocumentPicker {
+  /** Returns null when the user cancels. */
+  pickDocument(kind: DocumentKind): Promise<PickedFile | null>;
+}
+
+export interface TextSharing {
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface SplashScreen {
@@ -56,10 +73,12 @@ export type SkeletonProps = { blockHeights: number[] };
 /** The device capabilities that an entry point supplies to the app. */
 export type Platform = {
   appLifecycle: AppLifecycle;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   links: Links;
   networkMonitor: NetworkMonitor;
   splashScreen: SplashScreen;
+  textSharing: TextSharing;
   tokenStorage: TokenStorage;
   PdfView: ComponentType<PdfViewProps>;
   Skeleton: ComponentType<SkeletonProps>;

@@ -3,6 +3,7 @@ import type { DownloadRequest, FileStore, LocalFile } from '../../src/platform/t
 /** Downloads from the real server into memory. */
 export class FakeFileStore implements FileStore {
   downloads = new Map<string, Buffer>();
+  localFiles = new Map<string, Buffer>();
   sharedFiles: LocalFile[] = [];
 
   async downloadFile({ url, headers, name, mimeType }: DownloadRequest) {
@@ -21,5 +22,18 @@ export class FakeFileStore implements FileStore {
 
   async deleteDownloads() {
     this.downloads.clear();
+  }
+
+  /** Puts a file on the phone, for a picker to return. */
+  createFile(name: string, mimeType: string, content: string | Buffer) {
+    const uri = `memory://${name}`;
+    this.localFiles.set(uri, Buffer.from(content));
+    return { uri, name, mimeType, byteCount: Buffer.byteLength(content) };
+  }
+
+  async createFormData({ uri, name, mimeType }: LocalFile) {
+    const formData = new FormData();
+    formData.append('file', new Blob([this.localFiles.get(uri)], { type: mimeType }), name);
+    return formData;
   }
 }

@@ -31,4 +31,10 @@ export const fileStore: FileStore = {
       await BlobUtil.fs.unlink(DOWNLOAD_DIRECTORY);
     }
   },
+
+  async createFormData({ uri, name, mimeType }) {
+    const formData = new FormData();
+    formData.append('file', { uri, name, type: mimeType });
+    return formData;
+  },
 };
