@@ -2,6 +2,14 @@ import type { Moment } from 'moment';
 // The full time zone database would add 0.7 MB to the bundle.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_WEEK = 7;
+
+/** Returns the YYYY-MM month of a YYYY-MM-DD date. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
 /**
  * Reads and formats dates in the district's time zone, whatever the phone's zone is.
  * Each `value` is an ISO 8601 timestamp or a YYYY-MM-DD date.
@@ -21,6 +29,32 @@ export class DistrictCalendar {
     return moment.tz(value, this.timeZone);
   }
 
+  getToday(): string {
+    return this.getNow().format(ISO_DATE_FORMAT);
+  }
+
+  /** Returns a YYYY-MM-DD date. */
+  addDays(value: string, dayCount: number): string {
+    return this.parseDate(value).add(dayCount, 'days').format(ISO_DATE_FORMAT);
+  }
+
+  addMonths(month: string, monthCount: number): string {
+    return this.parseDate(month).add(monthCount, 'months').format('YYYY-MM');
+  }
+
+  /** Lists the dates of every Monday-to-Sunday week that overlaps `month`. */
+  listWeeks(month: string): string[][] {
+    const weeks: string[][] = [];
+    let monday = this.parseDate(month).startOf('isoWeek').format(ISO_DATE_FORMAT);
+    while (getMonth(monday) <= month) {
+      weeks.push(
+        Array.from({ length: DAYS_PER_WEEK }, (_, offset) => this.addDays(monday, offset)),
+      );
+      monday = this.addDays(monday, DAYS_PER_WEEK);
+    }
+    return weeks;
+  }
+
   /** Counts calendar days from today; the result is negative for a past date. */
   countDaysUntil(value: string): number {
     return this.parseDate(value).startOf('day').diff(this.getNow().startOf('day'), 'days');
@@ -35,6 +69,21 @@ export class DistrictCalendar {
   formatShortDate(value: string): string {
     const date = this.parseDate(value);
     return date.isSame(this.getNow(), 'year') ? date.format('D MMM') : this.formatDate(value);
+  }
+
+  /** "Fri" */
+  formatWeekday(value: string): string {
+    return this.parseDate(value).format('ddd');
+  }
+
+  /** "Fri 15 Jan" */
+  formatDay(value: string): string {
+    return `${this.formatWeekday(value)} ${this.formatShortDate(value)}`;
+  }
+
+  /** "January 2027" */
+  formatMonth(value: string): string {
+    return this.parseDate(value).format('MMMM YYYY');
   }
 
   /** "09:43" */

@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showFormError } from '../../utils/formErrors';
+import { Button, type ButtonVariant } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ScreenLayout } from './ScreenLayout';
+
+type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
+  form: UseFormReturn<Values>;
+  header: ReactNode;
+  /** Shown above the submit button. */
+  summary?: ReactNode;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  /** Saves the values and leaves the screen. A rejection is shown, and the values are kept. */
+  onSubmit: (values: Values) => Promise<unknown>;
+}>;
+
+/** A form screen. It submits once, and asks before unsaved values are discarded. */
+export function FormLayout<Values extends FieldValues>({
+  form,
+  header,
+  summary,
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  children,
+}: FormLayoutProps<Values>): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+
+  const submitForm = form.handleSubmit(values =>
+    onSubmit(values).catch(error => showFormError(form, error)),
+  );
+
+  return (
+    <ScreenLayout
+      header={header}
+      footer={
+        <>
+          {summary}
+          <Button
+            variant={submitVariant}
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      {children}
+      {blockedAction && (
+        <ConfirmDialog
+          isVisible
+          title={t('common.discardDialog.title')}
+          message={t('common.discardDialog.message')}
+          confirmLabel={t('common.discardDialog.confirm')}
+          dismissLabel={t('common.discardDialog.dismiss')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
