@@ -24,11 +24,9 @@ test('invoice payment', async ({ page, context }) => {
   await clickButton(page, 'Spring term');
   await saveScreenshot(page, 'invoice-unpaid', 'Amount due');
 
-  await page.emulateMedia({ colorScheme: 'dark' });
   await context.setOffline(true);
   await saveScreenshot(page, 'invoice-offline', 'Connect to the internet to pay');
   await context.setOffline(false);
-  await page.emulateMedia({ colorScheme: 'light' });
 
   await clickButton(page, 'Pay €1,250.50');
   await page.getByRole('link', { name: 'Return to Quadra' }).click();
