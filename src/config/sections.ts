@@ -10,6 +10,8 @@ import type { Tone } from './theme';
 /** In display order. */
 export const SECTIONS: Section[] = ['school', 'apartment', 'office', 'expert', 'city'];
 
+export const BILLING_SECTIONS: Section[] = ['school', 'apartment', 'office'];
+
 export const SECTION_APPEARANCE: Record<Section, { icon: LucideIcon; tone: Tone }> = {
   school: { icon: GraduationCap, tone: 'info' },
   apartment: { icon: Building, tone: 'success' },

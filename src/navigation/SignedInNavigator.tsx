@@ -1,8 +1,11 @@
 import { PdfViewerScreen } from '../screens/files/PdfViewerScreen';
 import { SectionHubScreen } from '../screens/home/SectionHubScreen';
-import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
-import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
+import { StaffHubScreen } from '../screens/home/StaffHubScreen';
 import { EditNameScreen } from '../screens/settings/EditNameScreen';
+import { billingScreens } from './routes/billingRoutes';
+import { importScreens } from './routes/importRoutes';
+import { membershipScreens } from './routes/membershipRoutes';
+import { notificationScreens } from './routes/notificationRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,9 +15,12 @@ export function SignedInNavigator(): React.JSX.Element {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="EditName" component={EditNameScreen} />
       <Stack.Screen name="SectionHub" component={SectionHubScreen} />
-      <Stack.Screen name="Invoices" component={InvoicesScreen} />
-      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+      <Stack.Screen name="StaffHub" component={StaffHubScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      {billingScreens}
+      {membershipScreens}
+      {importScreens}
+      {notificationScreens}
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Section } from '../types/api';
+import type { BillingParamList } from './routes/billingRoutes';
+import type { ImportParamList } from './routes/importRoutes';
+import type { MembershipParamList } from './routes/membershipRoutes';
+import type { NotificationParamList } from './routes/notificationRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
@@ -9,18 +13,23 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** Route parameters are strings, so that every route can be written as a URL. */
-export type StackParamList = {
+type CoreParamList = {
   Welcome: undefined;
   CodeEntry: { kind: ContactKind; recipient: string };
   DisplayName: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EditName: undefined;
   SectionHub: { section: Section };
-  Invoices: undefined;
-  InvoiceDetail: { invoiceId: string };
+  StaffHub: { section: Section };
   PdfViewer: { title: string; subtitle: string; filePath: string };
 };
+
+/** Route parameters are strings, so that every route can be written as a URL. */
+export type StackParamList = CoreParamList &
+  BillingParamList &
+  MembershipParamList &
+  ImportParamList &
+  NotificationParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

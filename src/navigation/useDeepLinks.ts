@@ -2,17 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
+import { LINK_CONFIG } from './linkConfig';
 import type { StackParamList } from './types';
-
-const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
-  // Puts Home under a linked screen, so that Back works after a cold start.
-  initialRouteName: 'Tabs',
-  screens: {
-    Tabs: { screens: { Home: '', Settings: 'settings' } },
-    Invoices: 'invoices',
-    InvoiceDetail: 'invoices/:invoiceId',
-  },
-};
 
 export function useDeepLinks(): LinkingOptions<StackParamList> {
   const { links } = usePlatform();

@@ -37,3 +37,22 @@ export function getOwnAccounts(user: User, section?: Section): OwnAccount[] {
 export function getBillingSections(user: User): Section[] {
   return SECTIONS.filter(section => getOwnAccounts(user, section).length > 0);
 }
+
+export function hasRole(user: User, section: Section, role: Membership['role']): boolean {
+  return getActiveMemberships(user).some(
+    membership => membership.section === section && membership.role === role,
+  );
+}
+
+export function isManager(user: User, section: Section): boolean {
+  return user.roles.includes('admin') || hasRole(user, section, 'manager');
+}
+
+/** A manager can do whatever staff can. */
+export function isStaff(user: User, section: Section): boolean {
+  return isManager(user, section) || hasRole(user, section, 'staff');
+}
+
+export function getStaffSections(user: User): Section[] {
+  return SECTIONS.filter(section => isStaff(user, section));
+}

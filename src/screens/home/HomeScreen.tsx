@@ -12,9 +12,10 @@ import {
 import { AmountDueCard } from '../../components/home/AmountDueCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SectionTiles } from '../../components/home/SectionTiles';
+import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
-import { getBillingSections } from '../../utils/memberships';
+import { getBillingSections, getStaffSections } from '../../utils/memberships';
 
 export function HomeScreen(): React.JSX.Element {
   const { t } = useTranslation();
@@ -22,6 +23,8 @@ export function HomeScreen(): React.JSX.Element {
   const user = useCurrentUser();
   const homeQuery = useHome();
   const billingSections = getBillingSections(user);
+  const hasStaffTools = getStaffSections(user).length > 0;
+  const hasPendingMembership = user.memberships.some(({ status }) => status === 'pending');
 
   function openInvoices(): void {
     const [section] = billingSections;
@@ -48,21 +51,36 @@ export function HomeScreen(): React.JSX.Element {
           {billingSections.length > 0 && (
             <AmountDueCard totals={homeQuery.data.invoiceTotals} onViewInvoices={openInvoices} />
           )}
-          <AppText role="heading" variant="heading">
-            {t('home.services')}
-          </AppText>
-          {billingSections.length > 0 ? (
-            <SectionTiles
+          {billingSections.length > 0 && (
+            <>
+              <AppText role="heading" variant="heading">
+                {t('home.services')}
+              </AppText>
+              <SectionTiles
+                user={user}
+                sections={billingSections}
+                onSelect={section => navigation.navigate('SectionHub', { section })}
+              />
+            </>
+          )}
+          {hasStaffTools && (
+            <StaffSections
               user={user}
-              sections={billingSections}
-              onSelect={section => navigation.navigate('SectionHub', { section })}
+              onSelect={section => navigation.navigate('StaffHub', { section })}
             />
-          ) : (
+          )}
+          {billingSections.length === 0 && !hasStaffTools && (
             <Card>
               <EmptyState
                 icon={LayoutGrid}
                 title={t('home.noServicesTitle')}
-                message={t('home.noServicesMessage')}
+                message={t(
+                  hasPendingMembership ? 'home.awaitingApproval' : 'home.noServicesMessage',
+                )}
+                action={{
+                  label: t(hasPendingMembership ? 'home.viewMemberships' : 'home.enterInvitation'),
+                  onPress: () => navigation.navigate('Memberships'),
+                }}
               />
             </Card>
           )}

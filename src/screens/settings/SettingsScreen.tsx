@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, MenuCard, ScreenHeader, ScreenLayout } from '../../components/common';
@@ -26,6 +29,20 @@ export function SettingsScreen(): React.JSX.Element {
             subtitle: t('settings.profileHint'),
             onPress: () => navigation.navigate('EditName'),
           },
+          {
+            icon: IdCard,
+            tone: 'success',
+            title: t('settings.memberships'),
+            subtitle: t('settings.membershipsHint'),
+            onPress: () => navigation.navigate('Memberships'),
+          },
+          {
+            icon: Bell,
+            tone: 'warning',
+            title: t('settings.notifications'),
+            subtitle: t('settings.notificationsHint'),
+            onPress: () => navigation.navigate('NotificationSettings'),
+          },
         ]}
       />
       <MenuCard
@@ -35,6 +52,12 @@ export function SettingsScreen(): React.JSX.Element {
             tone: 'danger',
             title: t('settings.signOut'),
             onPress: () => setIsConfirmingSignOut(true),
+          },
+          {
+            icon: UserRoundX,
+            tone: 'danger',
+            title: t('settings.deleteAccount'),
+            onPress: () => navigation.navigate('DeleteAccount'),
           },
         ]}
       />

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { SECTION_APPEARANCE } from '../../config/sections';
+import type { Section, User } from '../../types/api';
+import { getStaffSections, isManager } from '../../utils/memberships';
+import { AppText, MenuCard } from '../common';
+
+type StaffSectionsProps = {
+  user: User;
+  onSelect: (section: Section) => void;
+};
+
+export function StaffSections({ user, onSelect }: StaffSectionsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {t('staff.title')}
+      </AppText>
+      <MenuCard
+        items={getStaffSections(user).map(section => ({
+          ...SECTION_APPEARANCE[section],
+          title: t(`sections.${section}`),
+          subtitle: t(isManager(user, section) ? 'staff.manager' : 'staff.staff'),
+          onPress: () => onSelect(section),
+        }))}
+      />
+    </>
+  );
+}

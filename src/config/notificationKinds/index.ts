@@ -1,0 +1,8 @@
+import { BILLING_NOTIFICATION_KINDS } from './billing';
+import { MEMBERSHIP_NOTIFICATION_KINDS } from './memberships';
+import type { NotificationKind } from './types';
+
+export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
+  ...BILLING_NOTIFICATION_KINDS,
+  ...MEMBERSHIP_NOTIFICATION_KINDS,
+};

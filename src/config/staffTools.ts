@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Contact from 'lucide-react-native/icons/contact';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import School from 'lucide-react-native/icons/school';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { Section } from '../types/api';
+import { BILLING_SECTIONS, SECTIONS } from './sections';
+import type { Tone } from './theme';
+
+type StaffTool = {
+  /** A route whose only required parameter is `section`. */
+  route: 'Billing' | 'Members' | 'Invitations' | 'BillingAccounts' | 'Classes';
+  icon: LucideIcon;
+  tone: Tone;
+  sections: Section[];
+  isManagerOnly?: boolean;
+};
+
+export const STAFF_TOOL_GROUPS: { name: 'work' | 'people'; tools: StaffTool[] }[] = [
+  {
+    name: 'work',
+    tools: [
+      {
+        route: 'Billing',
+        icon: ReceiptText,
+        tone: 'success',
+        sections: BILLING_SECTIONS,
+        isManagerOnly: true,
+      },
+    ],
+  },
+  {
+    name: 'people',
+    tools: [
+      { route: 'Members', icon: UsersRound, tone: 'info', sections: SECTIONS },
+      { route: 'Invitations', icon: MailPlus, tone: 'office', sections: SECTIONS },
+      { route: 'BillingAccounts', icon: Contact, tone: 'warning', sections: BILLING_SECTIONS },
+      { route: 'Classes', icon: School, tone: 'success', sections: ['school'] },
+    ],
+  },
+];

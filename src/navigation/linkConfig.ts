@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { billingLinks } from './routes/billingRoutes';
+import { importLinks } from './routes/importRoutes';
+import { membershipLinks } from './routes/membershipRoutes';
+import { notificationLinks } from './routes/notificationRoutes';
+import type { StackParamList } from './types';
+
+export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
+  // Puts Home under a linked screen, so that Back works after a cold start.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Home: '', Settings: 'settings' } },
+    EditName: 'settings/name',
+    SectionHub: 'sections/:section',
+    StaffHub: 'staff/:section',
+    ...billingLinks,
+    ...membershipLinks,
+    ...importLinks,
+    ...notificationLinks,
+  },
+};

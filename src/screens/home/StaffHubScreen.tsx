@@ -1,0 +1,43 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuCard, Overline, ScreenHeader, ScreenLayout } from '../../components/common';
+import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import type { ScreenProps } from '../../navigation/types';
+import { isManager } from '../../utils/memberships';
+
+export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const user = useCurrentUser();
+
+  const groups = STAFF_TOOL_GROUPS.map(({ name, tools }) => ({
+    name,
+    items: tools
+      .filter(tool => tool.sections.includes(section))
+      .filter(tool => !tool.isManagerOnly || isManager(user, section))
+      .map(tool => ({
+        icon: tool.icon,
+        tone: tool.tone,
+        title:
+          tool.route === 'BillingAccounts'
+            ? t('staff.tools.BillingAccounts.title', { context: section })
+            : t(`staff.tools.${tool.route}.title`),
+        subtitle: t(`staff.tools.${tool.route}.hint`),
+        onPress: () => navigation.navigate(tool.route, { section }),
+      })),
+  })).filter(group => group.items.length > 0);
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t(`sections.${section}`)} subtitle={t('staff.title')} />}
+    >
+      {groups.map(({ name, items }) => (
+        <Fragment key={name}>
+          <Overline>{t(`staff.groups.${name}`)}</Overline>
+          <MenuCard items={items} />
+        </Fragment>
+      ))}
+    </ScreenLayout>
+  );
+}
