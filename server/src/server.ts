@@ -4,17 +4,18 @@ import type { Dependencies } from './dependencies.js';
 import { createServices } from './services.js';
 import { startWorker } from './worker.js';
 
-/** Starts the HTTP API and the job worker. The caller owns `dependencies.pool`. */
+/** Starts the HTTP API, the push listener and the job worker. The caller owns `dependencies.pool`. */
 export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
   const services = createServices(dependencies);
   const httpServer = await startHttpServer(createApp(dependencies, services), HOST, PORT);
+  await services.pushListener.start();
   const worker = await startWorker(dependencies, services);
 
   return {
     port: httpServer.port,
     async stop() {
-      await Promise.all([httpServer.stop(), worker.stop()]);
+      await Promise.all([services.pushListener.stop(), httpServer.stop(), worker.stop()]);
     },
   };
 }

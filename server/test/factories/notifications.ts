@@ -1,3 +1,41 @@
-export function createNotificationFactories(_dependencies) {
-  return {};
+import { randomUUID } from 'node:crypto';
+import { createNotificationServices } from '../../src/modules/notifications/notifications.module.js';
+
+export function createDraft(overrides) {
+  return {
+    kind: 'invoice_issued',
+    category: 'billing',
+    topic: 'invoices',
+    section: 'school',
+    refId: randomUUID(),
+    subject: 'Spring term · Mia Novak',
+    ...overrides,
+  };
+}
+
+export function createNotificationFactories(dependencies) {
+  const { notificationService } = createNotificationServices(dependencies);
+
+  function createNotifications({ drafts }) {
+    return dependencies.db
+      .transaction()
+      .execute(transaction =>
+        notificationService.createNotifications(transaction, drafts.map(createDraft)),
+      );
+  }
+
+  function createNotification(overrides) {
+    return createNotifications({ drafts: [overrides] });
+  }
+
+  /** Creates "Lesson 1" to "Lesson {count}" in one transaction. */
+  function createNotificationSeries({ count, ...overrides }) {
+    const drafts = Array.from({ length: count }, (_, index) => ({
+      subject: `Lesson ${index + 1}`,
+      ...overrides,
+    }));
+    return createNotifications({ drafts });
+  }
+
+  return { createNotification, createNotifications, createNotificationSeries };
 }

@@ -1,0 +1,14 @@
+import type { JobDefinition } from '../../common/jobs.js';
+import type { Services } from '../../services.js';
+import { SEND_EMAIL_JOB } from './emails.repository.js';
+
+export function createNotificationJobs({ emailService, pushService }: Services): JobDefinition[] {
+  return [
+    { name: SEND_EMAIL_JOB, run: payload => emailService.sendQueuedEmail(payload) },
+    {
+      name: 'delete_expired_push_events',
+      schedule: '*/15 * * * *',
+      run: () => pushService.deleteExpiredEvents(),
+    },
+  ];
+}

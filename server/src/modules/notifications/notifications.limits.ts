@@ -1,0 +1,14 @@
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const PUSH_LIMITS = {
+  alertsPerMessageMaxCount: 5,
+  openPollsPerUserMaxCount: 10,
+  // Shorter than the 30 s after which many proxies close a silent request.
+  waitMaxSeconds: 25,
+} as const;
+
+export const PREFERENCE_UPDATES_PER_USER: RateLimit = {
+  name: 'preferenceUpdatesPerUser',
+  requestCount: 300,
+  windowSeconds: HOUR_SECONDS,
+};

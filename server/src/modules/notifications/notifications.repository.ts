@@ -1,0 +1,107 @@
+import { sql, type Selectable } from 'kysely';
+import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
+import type { Notifications } from '../../database/schema.generated.js';
+import type {
+  NotificationCursor,
+  NotificationDraft,
+  UnreadCount,
+} from './notifications.schemas.js';
+
+export type NotificationRow = Selectable<Notifications>;
+
+export async function insertNotifications(
+  transaction: Transaction,
+  rows: (NotificationDraft & { id: string })[],
+  createdAt: Date,
+): Promise<void> {
+  await sql`
+    insert into notifications (id, user_id, kind, category, section, ref_id, subject, created_at)
+    select *, ${createdAt} from unnest(
+      ${rows.map(row => row.id)}::uuid[],
+      ${rows.map(row => row.userId)}::uuid[],
+      ${rows.map(row => row.kind)}::text[],
+      ${rows.map(row => row.category)}::text[],
+      ${rows.map(row => row.section)}::section[],
+      ${rows.map(row => row.refId)}::uuid[],
+      ${rows.map(row => row.subject)}::text[]
+    )
+  `.execute(transaction);
+}
+
+export function listNotificationPage(
+  db: Database,
+  userId: string,
+  cursor: NotificationCursor | undefined,
+  limit: number,
+): Promise<NotificationRow[]> {
+  let query = db.selectFrom('notifications').selectAll().where('userId', '=', userId);
+  if (cursor) {
+    query = query.where('sequenceNumber', '<', cursor.sequenceNumber);
+  }
+  return query.orderBy('sequenceNumber', 'desc').limit(limit).execute();
+}
+
+/** Lists the newest of `notificationIds` that are unread and whose category has alerts enabled. */
+export function listAlerts(
+  db: Database,
+  notificationIds: string[],
+  limit: number,
+): Promise<NotificationRow[]> {
+  return db
+    .selectFrom('notifications')
+    .leftJoin('notificationPreferences as preferences', join =>
+      join
+        .onRef('preferences.userId', '=', 'notifications.userId')
+        .onRef('preferences.category', '=', 'notifications.category'),
+    )
+    .selectAll('notifications')
+    .where('id', '=', matchAny(notificationIds))
+    .where('read', 'is', false)
+    .where('preferences.isAlertEnabled', 'is not', false)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export function countUnreadBySection(db: Database, userId: string): Promise<UnreadCount[]> {
+  return db
+    .selectFrom('notifications')
+    .select(['section', sql<number>`count(*)::integer`.as('count')])
+    .where('userId', '=', userId)
+    .where(eb => eb.not(eb.ref('read')))
+    .groupBy('section')
+    .orderBy('section')
+    .execute();
+}
+
+export function findNotification(
+  db: Database,
+  key: { userId: string; id: string },
+): Promise<NotificationRow | undefined> {
+  return db
+    .selectFrom('notifications')
+    .selectAll()
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+}
+
+/** Returns the number of notifications that were unread. */
+export async function markNotificationsRead(
+  transaction: Transaction,
+  filter: { userId: string; id?: string },
+): Promise<number> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('notifications')
+    .set({ read: true })
+    .where(eb => eb.and(filter))
+    .where(eb => eb.not(eb.ref('read')))
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
+export async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {
+  for (const table of ['notifications', 'notificationPreferences', 'pushEvents'] as const) {
+    await transaction.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}

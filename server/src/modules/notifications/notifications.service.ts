@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { NotFoundError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { EmailService } from './emails.service.js';
+import { toNotification } from './notifications.mapper.js';
+import {
+  countUnreadBySection,
+  deleteUserRows,
+  findNotification,
+  insertNotifications,
+  listNotificationPage,
+  markNotificationsRead,
+} from './notifications.repository.js';
+import {
+  notificationCursorSchema,
+  type ListNotificationsQuery,
+  type Notification,
+  type NotificationDraft,
+  type UnreadCount,
+} from './notifications.schemas.js';
+import { listEmailRecipients } from './preferences.repository.js';
+import { NOTIFICATIONS_TOPIC } from './push.schemas.js';
+import type { PushService } from './push.service.js';
+
+export class NotificationService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pushService: PushService,
+    private readonly emailService: EmailService,
+  ) {}
+
+  /** Stores `drafts`, publishes their topics and queues their emails, all on commit. */
+  async createNotifications(transaction: Transaction, drafts: NotificationDraft[]): Promise<void> {
+    if (drafts.length === 0) {
+      return;
+    }
+    const rows = drafts.map(draft => ({ ...draft, id: randomUUID() }));
+    await insertNotifications(transaction, rows, this.dependencies.clock.now());
+    await this.pushService.publishEvents(
+      transaction,
+      rows.map(({ id, userId, topic }) => ({ userId, topic, notificationId: id })),
+    );
+    await this.enqueueDraftEmails(transaction, drafts);
+  }
+
+  async listNotifications(
+    userId: string,
+    query: ListNotificationsQuery,
+  ): Promise<Page<Notification>> {
+    const cursor = decodeCursor(query.cursor, notificationCursorSchema);
+    const rows = await listNotificationPage(this.dependencies.db, userId, cursor, query.limit + 1);
+    const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
+    return { ...page, items: page.items.map(toNotification) };
+  }
+
+  /** Omits the sections that have no unread notification. */
+  countUnread(userId: string): Promise<UnreadCount[]> {
+    return countUnreadBySection(this.dependencies.db, userId);
+  }
+
+  async markRead(userId: string, id: string): Promise<void> {
+    if (!(await findNotification(this.dependencies.db, { userId, id }))) {
+      throw new NotFoundError('Notification', id);
+    }
+    await this.markMatchingRead({ userId, id });
+  }
+
+  markAllRead(userId: string): Promise<void> {
+    return this.markMatchingRead({ userId });
+  }
+
+  deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    return deleteUserRows(transaction, userId);
+  }
+
+  private markMatchingRead(filter: { userId: string; id?: string }): Promise<void> {
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const markedCount = await markNotificationsRead(transaction, filter);
+      if (markedCount > 0) {
+        await this.pushService.publishChange(transaction, {
+          userIds: [filter.userId],
+          topic: NOTIFICATIONS_TOPIC,
+        });
+      }
+    });
+  }
+
+  private async enqueueDraftEmails(
+    transaction: Transaction,
+    drafts: NotificationDraft[],
+  ): Promise<void> {
+    const userIds = new Set(drafts.filter(draft => draft.email).map(draft => draft.userId));
+    if (userIds.size === 0) {
+      return;
+    }
+    const recipients = await listEmailRecipients(transaction, [...userIds]);
+    const recipientsById = new Map(recipients.map(recipient => [recipient.id, recipient]));
+
+    const emails = drafts.flatMap(({ userId, category, email }) => {
+      const recipient = recipientsById.get(userId);
+      if (!email || !recipient || recipient.disabledCategories.includes(category)) {
+        return [];
+      }
+      return [{ ...email, to: recipient.email }];
+    });
+    await this.emailService.enqueueEmails(transaction, emails);
+  }
+}

@@ -1,0 +1,48 @@
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Dependencies } from '../../dependencies.js';
+import { PREFERENCE_UPDATES_PER_USER } from './notifications.limits.js';
+import {
+  notificationCategorySchema,
+  type NotificationCategory,
+  type Preference,
+  type UpdatePreferenceBody,
+} from './notifications.schemas.js';
+import {
+  listPreferenceRows,
+  upsertPreference,
+  type PreferenceRow,
+} from './preferences.repository.js';
+
+function toPreference(category: NotificationCategory, row: PreferenceRow | undefined): Preference {
+  return {
+    category,
+    isAlertEnabled: row?.isAlertEnabled ?? true,
+    isEmailEnabled: row?.isEmailEnabled ?? true,
+  };
+}
+
+export class NotificationPreferenceService {
+  private readonly updateLimiter: RateLimiter;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.updateLimiter = new RateLimiter(dependencies.pool, PREFERENCE_UPDATES_PER_USER);
+  }
+
+  async listPreferences(userId: string): Promise<Preference[]> {
+    const rows = await listPreferenceRows(this.dependencies.db, userId);
+    const rowsByCategory = new Map(rows.map(row => [row.category, row]));
+    return notificationCategorySchema.options.map(category =>
+      toPreference(category, rowsByCategory.get(category)),
+    );
+  }
+
+  async updatePreference(
+    userId: string,
+    category: NotificationCategory,
+    body: UpdatePreferenceBody,
+  ): Promise<Preference> {
+    await this.updateLimiter.countRequest(userId);
+    const row = await upsertPreference(this.dependencies.db, { ...body, userId, category });
+    return toPreference(category, row);
+  }
+}

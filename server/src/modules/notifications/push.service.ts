@@ -1,0 +1,94 @@
+import { addMilliseconds, MINUTE_MS } from '../../common/dates.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import { PUSH_LIMITS } from './notifications.limits.js';
+import { toNotification } from './notifications.mapper.js';
+import { listAlerts } from './notifications.repository.js';
+import type { PollRegistry } from './pollRegistry.js';
+import {
+  deleteEventsBefore,
+  getCurrentSnapshot,
+  insertPushEvents,
+  summarizeEventsSince,
+  type EventSummary,
+} from './push.repository.js';
+import {
+  NOTIFICATIONS_TOPIC,
+  type PollQuery,
+  type PollResult,
+  type PushEvent,
+  type PushMessage,
+} from './push.schemas.js';
+
+const EVENT_RETENTION_MS = 60 * MINUTE_MS;
+
+export class PushService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pollRegistry: PollRegistry,
+  ) {}
+
+  /** On commit, the apps of `userIds` refetch Home and the queries whose key starts with `topic`. */
+  publishChange(
+    transaction: Transaction,
+    { userIds, topic }: { userIds: string[]; topic: string },
+  ): Promise<void> {
+    const events = [...new Set(userIds)].map(userId => ({ userId, topic, notificationId: null }));
+    return this.publishEvents(transaction, events);
+  }
+
+  async publishEvents(transaction: Transaction, events: PushEvent[]): Promise<void> {
+    if (events.length > 0) {
+      await insertPushEvents(transaction, events, this.dependencies.clock.now());
+    }
+  }
+
+  /** Resolves when the user has events after `cursor`, after `waitSeconds`, or when `signal` aborts. */
+  async waitForMessage(
+    userId: string,
+    { cursor, waitSeconds }: PollQuery,
+    signal: AbortSignal,
+  ): Promise<PollResult> {
+    if (cursor === undefined) {
+      return { cursor: await getCurrentSnapshot(this.dependencies.db) };
+    }
+
+    // The poll is opened before the first read, so that a commit during that read wakes it.
+    const poll = this.pollRegistry.openPoll(userId, waitSeconds * 1000);
+    signal.addEventListener('abort', () => poll.finish('closed'));
+    try {
+      const result = await this.readMessage(userId, cursor);
+      if (result.message || (await poll.outcome) === 'closed') {
+        return result;
+      }
+      return await this.readMessage(userId, result.cursor);
+    } finally {
+      poll.finish('closed');
+    }
+  }
+
+  deleteExpiredEvents(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    return deleteEventsBefore(db, addMilliseconds(clock.now(), -EVENT_RETENTION_MS));
+  }
+
+  private async readMessage(userId: string, cursor: string): Promise<PollResult> {
+    const summary = await summarizeEventsSince(this.dependencies.db, userId, cursor);
+    if (summary.topics.length === 0) {
+      return { cursor: summary.snapshot };
+    }
+    return { cursor: summary.snapshot, message: await this.createMessage(summary) };
+  }
+
+  private async createMessage({ topics, notificationIds }: EventSummary): Promise<PushMessage> {
+    if (notificationIds.length === 0) {
+      return { topics, alerts: [] };
+    }
+    const { db } = this.dependencies;
+    const alerts = await listAlerts(db, notificationIds, PUSH_LIMITS.alertsPerMessageMaxCount);
+    return {
+      topics: [...new Set([...topics, NOTIFICATIONS_TOPIC])],
+      alerts: alerts.reverse().map(toNotification),
+    };
+  }
+}

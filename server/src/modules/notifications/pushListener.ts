@@ -1,0 +1,67 @@
+import pg from 'pg';
+import type { Dependencies } from '../../dependencies.js';
+import type { PollRegistry } from './pollRegistry.js';
+import { PUSH_CHANNEL } from './push.repository.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+const RECONNECT_DELAY_MS = 1000;
+
+/** The process's one LISTEN connection. It wakes the polls of the users that a NOTIFY names. */
+export class PushListener {
+  private client: pg.Client | undefined;
+  private reconnectTimer: NodeJS.Timeout | undefined;
+  private isStopped = false;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pollRegistry: PollRegistry,
+  ) {}
+
+  /** Connects, and connects again whenever the connection ends before `stop`. */
+  async start(): Promise<void> {
+    const client = this.createClient();
+    this.client = client;
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${PUSH_CHANNEL}`);
+      // PostgreSQL does not keep the notifications that were sent while no connection listened.
+      this.pollRegistry.wakeAllPolls();
+    } catch (error) {
+      this.logFailure(error);
+      await client.end();
+    }
+  }
+
+  /** Also answers the waiting polls, so that they do not delay the shutdown. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.reconnectTimer);
+    this.pollRegistry.close();
+    await this.client?.end();
+  }
+
+  private createClient(): pg.Client {
+    const client = new pg.Client({
+      connectionString: this.dependencies.config.DATABASE_URL,
+      application_name: 'quadra_push_listener',
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
+    client.on('notification', ({ payload = '' }) => {
+      payload.split(',').forEach(userId => this.pollRegistry.wakePolls(userId));
+    });
+    client.on('error', error => this.logFailure(error));
+    client.once('end', () => {
+      if (!this.isStopped) {
+        this.reconnectTimer = setTimeout(() => void this.start(), RECONNECT_DELAY_MS);
+      }
+    });
+    return client;
+  }
+
+  private logFailure(error: unknown): void {
+    this.dependencies.logger.error(`The push listener's connection failed: ${String(error)}`);
+  }
+}
