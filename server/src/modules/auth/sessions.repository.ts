@@ -47,6 +47,10 @@ export async function deleteAccessToken(db: Database, tokenHash: Buffer): Promis
   await db.deleteFrom('accessTokens').where('tokenHash', '=', tokenHash).execute();
 }
 
+export async function deleteUserTokens(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('accessTokens').where('userId', '=', userId).execute();
+}
+
 export async function deleteTokensUnusedSince(db: Database, instant: Date): Promise<void> {
   await db.deleteFrom('accessTokens').where('lastUsedAt', '<', instant).execute();
 }

@@ -7,6 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import {
   deleteAccessToken,
   deleteTokensUnusedSince,
+  deleteUserTokens,
   findTokenOwner,
   insertAccessToken,
   updateTokenLastUse,
@@ -55,6 +56,10 @@ export class SessionService {
 
   revokeToken(accessToken: string): Promise<void> {
     return deleteAccessToken(this.dependencies.db, hashAccessToken(accessToken));
+  }
+
+  revokeUserTokens(db: Database, userId: string): Promise<void> {
+    return deleteUserTokens(db, userId);
   }
 
   deleteExpiredTokens(): Promise<void> {

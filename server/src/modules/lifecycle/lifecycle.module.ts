@@ -1,13 +1,19 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import { lifecycleOperations } from './lifecycle.openapi.js';
+import { createLifecycleRouter } from './lifecycle.routes.js';
+import { LifecycleService, type FeatureServices } from './lifecycle.service.js';
 
-export type LifecycleServices = object;
+export type LifecycleServices = { lifecycleService: LifecycleService };
 
 export function createLifecycleServices(
-  _dependencies: Dependencies,
-  _services: object,
+  dependencies: Dependencies,
+  services: FeatureServices,
 ): LifecycleServices {
-  return {};
+  return { lifecycleService: new LifecycleService(dependencies, services) };
 }
 
-export const lifecycleModule: ApiModule = { routerFactories: [], operations: [] };
+export const lifecycleModule: ApiModule = {
+  routerFactories: [createLifecycleRouter],
+  operations: lifecycleOperations,
+};

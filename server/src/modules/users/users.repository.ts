@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { Database } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import type { Users } from '../../database/schema.generated.js';
 import type { Contact, Membership } from './users.schemas.js';
 
@@ -18,6 +18,39 @@ export async function upsertUser(db: Database, contact: Contact): Promise<string
     .returning('id')
     .executeTakeFirstOrThrow();
   return user.id;
+}
+
+export async function upsertAdmin(db: Database, email: string): Promise<void> {
+  const roles = ['admin'];
+  await db
+    .insertInto('users')
+    .values({ email, roles })
+    .onConflict(conflict => conflict.column('email').doUpdateSet({ roles }))
+    .execute();
+}
+
+export function lockUserRow(
+  transaction: Transaction,
+  userId: string,
+): Promise<{ deletedAt: Date | null }> {
+  return transaction
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export async function markUserDeleted(
+  transaction: Transaction,
+  userId: string,
+  deletedAt: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ email: null, phone: null, roles: [], deletedAt })
+    .where('id', '=', userId)
+    .execute();
 }
 
 export function getUserRow(db: Database, userId: string): Promise<UserRow> {
@@ -47,6 +80,7 @@ export function listUserMemberships(db: Database, userId: string): Promise<Membe
       'memberships.section',
       'memberships.role',
       'memberships.status',
+      'memberships.isRejected',
       'memberships.billingAccountId',
       'billingAccounts.name as billingAccountName',
       'billingAccounts.classId',

@@ -18,6 +18,7 @@ export const membershipSchema = z
     section: sectionSchema,
     role: membershipRoleSchema,
     status: z.enum(['pending', 'active', 'revoked']),
+    isRejected: z.boolean().meta({ description: 'Staff revoked it while it was pending' }),
     billingAccountId: idSchema.nullable(),
     billingAccountName: z.string().nullable(),
     classId: idSchema.nullable(),

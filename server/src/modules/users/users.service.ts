@@ -1,15 +1,24 @@
+import { UnauthorizedError } from '../../common/errors.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
   listUserMemberships,
+  lockUserRow,
+  markUserDeleted,
   updateDisplayName,
   upsertUser,
 } from './users.repository.js';
 import type { Contact, UpdateProfileBody, User } from './users.schemas.js';
 
 export class UserService {
-  constructor(private readonly dependencies: Dependencies) {}
+  private readonly profileLimiter: RateLimiter;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.profileLimiter = new RateLimiter(dependencies.pool, PROFILE_UPDATES_PER_USER);
+  }
 
   async getUser(userId: string): Promise<User> {
     const { db } = this.dependencies;
@@ -26,7 +35,21 @@ export class UserService {
   }
 
   async updateProfile(userId: string, { displayName }: UpdateProfileBody): Promise<User> {
+    await this.profileLimiter.countRequest(userId);
     await updateDisplayName(this.dependencies.db, userId, displayName);
     return this.getUser(userId);
+  }
+
+  /** Serializes `transaction` with the user's deletion, and throws if that came first. */
+  async lockUser(transaction: Transaction, userId: string): Promise<void> {
+    const { deletedAt } = await lockUserRow(transaction, userId);
+    if (deletedAt) {
+      throw new UnauthorizedError(`User ${userId} is deleted`);
+    }
+  }
+
+  /** Frees the email and the phone for a new user. The name stays, for retained records. */
+  markDeleted(transaction: Transaction, userId: string): Promise<void> {
+    return markUserDeleted(transaction, userId, this.dependencies.clock.now());
   }
 }

@@ -1,0 +1,44 @@
+import type { AuthenticatedUser } from '../../common/access.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { AuthServices } from '../auth/auth.module.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { UserServices } from '../users/users.module.js';
+
+export type FeatureServices = AuthServices &
+  MembershipServices &
+  NotificationServices &
+  UserServices;
+
+/** Operations that span features. Each is one transaction, in which every feature has a step. */
+export class LifecycleService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FeatureServices,
+  ) {}
+
+  revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
+    const { membershipStatusService, pushService } = this.services;
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const member = await membershipStatusService.revokeMembership(
+        transaction,
+        user,
+        membershipId,
+      );
+      await pushService.publishChange(transaction, { userIds: [member.userId], topic: 'invoices' });
+    });
+  }
+
+  /** Payment records and the name on them are retained. */
+  deleteAccount(userId: string): Promise<void> {
+    const { membershipStatusService, notificationService, sessionService, userService } =
+      this.services;
+    return this.dependencies.db.transaction().execute(async transaction => {
+      await userService.lockUser(transaction, userId);
+      await membershipStatusService.deleteUserData(transaction, userId);
+      await notificationService.deleteUserData(transaction, userId);
+      await sessionService.revokeUserTokens(transaction, userId);
+      await userService.markDeleted(transaction, userId);
+    });
+  }
+}

@@ -1,0 +1,126 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Section } from '../../common/schemas.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
+import type { DB } from '../../database/schema.generated.js';
+import type {
+  BillingAccount,
+  BillingAccountDraft,
+  BillingAccountFields,
+  CreateBillingAccountBody,
+  ListBillingAccountsQuery,
+} from './billingAccounts.schemas.js';
+import {
+  getNameSortKey,
+  matchAfterName,
+  matchSearchText,
+  type NameCursor,
+} from './listExpressions.js';
+
+function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts', BillingAccount> {
+  return db
+    .selectFrom('billingAccounts')
+    .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
+    .select([
+      'billingAccounts.id',
+      'billingAccounts.section',
+      'billingAccounts.externalId',
+      'billingAccounts.name',
+      'billingAccounts.classId',
+      'billingAccounts.contactEmails',
+      'classes.name as className',
+      sql<number>`(
+        select count(*) filter (where status = 'active')::integer
+        from memberships where billing_account_id = billing_accounts.id
+      )`.as('memberCount'),
+    ]);
+}
+
+export function listBillingAccountPage(
+  db: Database,
+  filter: Omit<ListBillingAccountsQuery, 'cursor'> & { cursor: NameCursor | undefined },
+): Promise<BillingAccount[]> {
+  const { section, classId, search, cursor, limit } = filter;
+  let query = selectAccounts(db)
+    .where('billingAccounts.section', '=', section)
+    .where(matchAfterName('billingAccounts', cursor));
+  if (classId) {
+    query = query.where('billingAccounts.classId', '=', classId);
+  }
+  if (search) {
+    const columns = ['billingAccounts.name', 'billingAccounts.externalId', 'classes.name'];
+    query = query.where(matchSearchText(columns, search));
+  }
+  return query.orderBy(getNameSortKey('billingAccounts')).limit(limit).execute();
+}
+
+export function findBillingAccount(db: Database, id: string): Promise<BillingAccount | undefined> {
+  return selectAccounts(db).where('billingAccounts.id', '=', id).executeTakeFirst();
+}
+
+export function lockBillingAccount(
+  transaction: Transaction,
+  id: string,
+): Promise<BillingAccount | undefined> {
+  return selectAccounts(transaction)
+    .where('billingAccounts.id', '=', id)
+    .forNoKeyUpdate('billingAccounts')
+    .executeTakeFirst();
+}
+
+export function listAccountsByExternalId(
+  db: Database,
+  section: Section,
+  externalIds: string[],
+): Promise<BillingAccount[]> {
+  return selectAccounts(db)
+    .where('billingAccounts.section', '=', section)
+    .where('billingAccounts.externalId', '=', matchAny(externalIds))
+    .execute();
+}
+
+export function listAccountsByClass(db: Database, classId: string): Promise<BillingAccount[]> {
+  return selectAccounts(db)
+    .where('billingAccounts.classId', '=', classId)
+    .orderBy(getNameSortKey('billingAccounts'))
+    .execute();
+}
+
+/** Returns the account's id. */
+export async function insertBillingAccount(
+  transaction: Transaction,
+  account: CreateBillingAccountBody,
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('billingAccounts')
+    .values(account)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateBillingAccount(
+  transaction: Transaction,
+  id: string,
+  fields: BillingAccountFields,
+): Promise<void> {
+  await transaction.updateTable('billingAccounts').set(fields).where('id', '=', id).execute();
+}
+
+/** Rows are written in externalId order so that concurrent imports cannot deadlock. */
+export async function upsertBillingAccounts(
+  transaction: Transaction,
+  section: Section,
+  drafts: BillingAccountDraft[],
+): Promise<void> {
+  await sql`
+    insert into billing_accounts (section, external_id, name, contact_emails, class_id)
+    select ${section}, draft."externalId", draft.name, draft."contactEmails", classes.id
+    from json_to_recordset(${JSON.stringify(drafts)})
+      as draft ("externalId" text, name text, "className" text, "contactEmails" text[])
+    left join classes on lower(classes.name) = lower(draft."className")
+    order by draft."externalId"
+    on conflict (section, external_id) do update
+    set name = excluded.name, contact_emails = excluded.contact_emails, class_id = excluded.class_id
+  `.execute(transaction);
+}

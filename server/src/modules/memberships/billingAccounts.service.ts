@@ -1,0 +1,198 @@
+import {
+  assertManager,
+  assertStaff,
+  findAccountMembership,
+  isStaff,
+  type AuthenticatedUser,
+} from '../../common/access.js';
+import { NotFoundError, ValidationError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Section } from '../../common/schemas.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import type { Dependencies } from '../../dependencies.js';
+import {
+  findBillingAccount,
+  insertBillingAccount,
+  listAccountsByClass,
+  listAccountsByExternalId,
+  listBillingAccountPage,
+  lockBillingAccount,
+  updateBillingAccount,
+  upsertBillingAccounts,
+} from './billingAccounts.repository.js';
+import type {
+  BillingAccount,
+  BillingAccountDraft,
+  BillingAccountFields,
+  CreateBillingAccountBody,
+  ListBillingAccountsQuery,
+} from './billingAccounts.schemas.js';
+import { insertMissingClasses, lockClass } from './classes.repository.js';
+import { withdrawContactInvitations } from './invitations.repository.js';
+import type { AccountContact } from './invitations.schemas.js';
+import type { InvitationService } from './invitations.service.js';
+import { nameCursorSchema, toNameCursor } from './listExpressions.js';
+import { ACCOUNT_WRITES_PER_USER } from './memberships.limits.js';
+
+function assertAccountVisible(
+  user: AuthenticatedUser,
+  accountId: string,
+  account: BillingAccount | undefined,
+): asserts account is BillingAccount {
+  if (!account || (!isStaff(user, account.section) && !findAccountMembership(user, accountId))) {
+    throw new NotFoundError('Billing account', accountId);
+  }
+}
+
+async function assertClassAssignable(
+  transaction: Transaction,
+  section: Section,
+  classId: string | null,
+): Promise<void> {
+  if (classId && (section !== 'school' || !(await lockClass(transaction, classId, 'reference')))) {
+    throw new ValidationError({
+      classId: { code: 'class_unknown', message: `Section "${section}" has no class ${classId}` },
+    });
+  }
+}
+
+function createExternalIdError(externalId: string): ValidationError {
+  return new ValidationError({
+    externalId: { code: 'external_id_taken', message: `externalId "${externalId}" is in use` },
+  });
+}
+
+/** Lists the contacts whose address is in `emails` and not in `excludedEmails`. */
+function listContacts(
+  billingAccountId: string,
+  emails: string[],
+  excludedEmails: string[] = [],
+): AccountContact[] {
+  return emails
+    .filter(email => !excludedEmails.includes(email))
+    .map(email => ({ billingAccountId, email }));
+}
+
+export class BillingAccountService {
+  private readonly writeLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly invitationService: InvitationService,
+  ) {
+    this.writeLimiter = new RateLimiter(dependencies.pool, ACCOUNT_WRITES_PER_USER);
+  }
+
+  async listAccounts(
+    user: AuthenticatedUser,
+    query: ListBillingAccountsQuery,
+  ): Promise<Page<BillingAccount>> {
+    assertStaff(user, query.section);
+    const accounts = await listBillingAccountPage(this.dependencies.db, {
+      ...query,
+      cursor: decodeCursor(query.cursor, nameCursorSchema),
+      limit: query.limit + 1,
+    });
+    return createPage(accounts, query.limit, toNameCursor);
+  }
+
+  async getAccount(user: AuthenticatedUser, accountId: string): Promise<BillingAccount> {
+    const account = await findBillingAccount(this.dependencies.db, accountId);
+    assertAccountVisible(user, accountId, account);
+    // The members of one account must not see each other's contact details.
+    return isStaff(user, account.section) ? account : { ...account, contactEmails: [] };
+  }
+
+  /** Also invites the account's contacts. */
+  async createAccount(
+    user: AuthenticatedUser,
+    body: CreateBillingAccountBody,
+  ): Promise<BillingAccount> {
+    assertManager(user, body.section);
+    await this.writeLimiter.countRequest(user.id);
+
+    const accountId = await this.dependencies.db.transaction().execute(async transaction => {
+      await assertClassAssignable(transaction, body.section, body.classId);
+      const id = await mapUniqueViolation(
+        insertBillingAccount(transaction, body),
+        createExternalIdError(body.externalId),
+      );
+      await this.invitationService.inviteContacts(transaction, {
+        inviterId: user.id,
+        section: body.section,
+        contacts: listContacts(id, body.contactEmails),
+      });
+      return id;
+    });
+    return this.getAccount(user, accountId);
+  }
+
+  /** Also invites each added contact, and withdraws the open invitation of each removed one. */
+  async updateAccount(
+    user: AuthenticatedUser,
+    accountId: string,
+    fields: BillingAccountFields,
+  ): Promise<BillingAccount> {
+    await this.writeLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      const account = await lockBillingAccount(transaction, accountId);
+      assertAccountVisible(user, accountId, account);
+      assertManager(user, account.section);
+      await assertClassAssignable(transaction, account.section, fields.classId);
+
+      await mapUniqueViolation(
+        updateBillingAccount(transaction, accountId, fields),
+        createExternalIdError(fields.externalId),
+      );
+      const removedContacts = listContacts(accountId, account.contactEmails, fields.contactEmails);
+      await withdrawContactInvitations(transaction, removedContacts);
+      await this.invitationService.inviteContacts(transaction, {
+        inviterId: user.id,
+        section: account.section,
+        contacts: listContacts(accountId, fields.contactEmails, account.contactEmails),
+      });
+    });
+    return this.getAccount(user, accountId);
+  }
+
+  /** Unknown ids are omitted, and the order is unspecified. The caller checks access. */
+  listByExternalIds(
+    db: Database,
+    section: Section,
+    externalIds: string[],
+  ): Promise<BillingAccount[]> {
+    return listAccountsByExternalId(db, section, externalIds);
+  }
+
+  /** Lists the class's students by name. The caller checks access. */
+  listClassAccounts(db: Database, classId: string): Promise<BillingAccount[]> {
+    return listAccountsByClass(db, classId);
+  }
+
+  /**
+   * Creates or replaces accounts by `externalId`, which must be unique in `drafts`. Creates missing
+   * classes, and withdraws the open invitations of removed contacts. The caller checks access.
+   */
+  async upsertAccounts(
+    transaction: Transaction,
+    section: Section,
+    drafts: BillingAccountDraft[],
+  ): Promise<BillingAccount[]> {
+    const emailsByExternalId = new Map(
+      drafts.map(draft => [draft.externalId, draft.contactEmails]),
+    );
+    const externalIds = [...emailsByExternalId.keys()];
+    const previousAccounts = await listAccountsByExternalId(transaction, section, externalIds);
+    const removedContacts = previousAccounts.flatMap(({ id, externalId, contactEmails }) =>
+      listContacts(id, contactEmails, emailsByExternalId.get(externalId)),
+    );
+
+    const classNames = new Set(drafts.flatMap(draft => draft.className ?? []));
+    await insertMissingClasses(transaction, [...classNames]);
+    await upsertBillingAccounts(transaction, section, drafts);
+    await withdrawContactInvitations(transaction, removedContacts);
+    return listAccountsByExternalId(transaction, section, externalIds);
+  }
+}
