@@ -3,8 +3,6 @@ import type { AuthenticatedUser } from '../src/common/access.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
 import type { InvoiceDraft } from '../src/modules/billing/invoiceCreation.service.js';
-import { insertInvoiceEvents } from '../src/modules/billing/invoiceEvents.repository.js';
-import { updateInvoices } from '../src/modules/billing/invoices.repository.js';
 import { createServices, type Services } from '../src/services.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
 
@@ -34,37 +32,50 @@ export class BillingFixtures {
     return invoiceId;
   }
 
-  /** Starts a payment as `payerId`, and delivers a webhook with `status` for it. */
+  /** Starts a payment as `payerId`, delivers a webhook with `status` for it, and returns its id. */
   async payInvoice(
     payerId: string,
     invoiceId: string,
     status: CheckoutResult['status'],
-  ): Promise<void> {
-    const { paymentService, checkoutService } = this.services;
-    const { checkoutUrl } = await paymentService.startPayment(
+  ): Promise<string> {
+    const { checkoutUrl } = await this.services.paymentService.startPayment(
       await this.authenticateUser(payerId),
       { invoiceIds: [invoiceId] },
     );
-    const checkout = await checkoutService.getCheckout(getPaymentId(checkoutUrl));
-    const { body, headers } = signWebhook({ ...checkout, status });
-    await checkoutService.handleWebhook(Buffer.from(body), headers);
+    const paymentId = getPaymentId(checkoutUrl);
+    await this.deliverWebhook(paymentId, status);
+    return paymentId;
   }
 
   async voidInvoice(managerId: string, invoiceId: string, reason: string): Promise<void> {
-    const now = this.dependencies.clock.now();
-    await this.dependencies.db.transaction().execute(async transaction => {
-      await updateInvoices(transaction, [invoiceId], {
-        status: 'void',
-        voidReason: reason,
-        closedAt: now,
-      });
-      await insertInvoiceEvents(transaction, [invoiceId], {
-        kind: 'voided',
-        actorId: managerId,
-        note: reason,
-        createdAt: now,
-      });
+    const manager = await this.authenticateUser(managerId);
+    await this.services.collectionService.voidInvoice(manager, invoiceId, reason);
+  }
+
+  async recordTransfer(managerId: string, invoiceId: string): Promise<void> {
+    const manager = await this.authenticateUser(managerId);
+    await this.services.collectionService.recordPayment(manager, invoiceId, {
+      method: 'bank_transfer',
     });
+  }
+
+  async sendReminder(managerId: string, invoiceId: string): Promise<void> {
+    const manager = await this.authenticateUser(managerId);
+    await this.services.invoiceReminderService.sendReminder(manager, invoiceId);
+  }
+
+  /** Records a transfer during a checkout whose charge then succeeds, which leaves a refund due. */
+  async payInvoiceTwice(managerId: string, payerId: string, invoiceId: string): Promise<void> {
+    const paymentId = await this.payInvoice(payerId, invoiceId, 'open');
+    await this.recordTransfer(managerId, invoiceId);
+    await this.deliverWebhook(paymentId, 'succeeded');
+  }
+
+  private async deliverWebhook(paymentId: string, status: CheckoutResult['status']): Promise<void> {
+    const { checkoutService } = this.services;
+    const checkout = await checkoutService.getCheckout(paymentId);
+    const { body, headers } = signWebhook({ ...checkout, status });
+    await checkoutService.handleWebhook(Buffer.from(body), headers);
   }
 
   private async authenticateUser(userId: string): Promise<AuthenticatedUser> {

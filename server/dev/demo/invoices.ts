@@ -1,37 +1,16 @@
-import {
-  addDays,
-  addMilliseconds,
-  DAY_MS,
-  getLocalDate,
-  MINUTE_MS,
-} from '../../src/common/dates.js';
+import { sql } from 'kysely';
+import { addMilliseconds, DAY_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import type { DraftLine } from '../../src/modules/billing/invoiceLines.js';
-import { BillingFixtures } from '../billingFixtures.js';
-import { FakeClock } from '../fakeClock.js';
-import { DEMO_ACCOUNTS, type DemoAccount } from './accounts.js';
-import { DEMO_USERS, type DemoUser } from './users.js';
+import { DEMO_ACCOUNTS } from './accounts.js';
+import { CLASSMATE_INVOICES, seedClassmates } from './classmates.js';
+import { defineLine, replayInvoiceHistory, type DemoInvoice } from './invoiceHistory.js';
+import { DEMO_USERS } from './users.js';
 
-type DemoInvoice = {
-  account: DemoAccount;
-  title: string;
-  dueInDays: number;
-  lines: DraftLine[];
-  declinedFor?: DemoUser;
-  paidBy?: DemoUser;
-  voidReason?: string;
-};
-
-const PAYMENT_TERM_DAYS = 21;
+const UNREAD_NOTIFICATION_MAX_AGE_MS = 15 * DAY_MS;
 
 const { mia, leo, omar, household, company } = DEMO_ACCOUNTS;
-const { parent, parent2, student, tenant, office, manager } = DEMO_USERS;
+const { parent, parent2, student, tenant, office } = DEMO_USERS;
 
-function defineLine(title: string, price: string, qty = 1): DraftLine {
-  return { title, qty, price };
-}
-
-// In issue order, so that the numbers follow the dates.
 const DEMO_INVOICES: DemoInvoice[] = [
   {
     account: leo,
@@ -84,12 +63,14 @@ const DEMO_INVOICES: DemoInvoice[] = [
     title: 'Spring term',
     dueInDays: -5,
     lines: [defineLine('Tuition, spring term', '1310.00')],
+    isReminded: true,
   },
   {
     account: leo,
     title: 'Museum trip',
     dueInDays: -3,
     lines: [defineLine('Entry and workshop', '55.00'), defineLine('Coach', '30.00')],
+    isReminded: true,
   },
   {
     account: mia,
@@ -128,40 +109,20 @@ const DEMO_INVOICES: DemoInvoice[] = [
   },
 ];
 
+/** Discards the queued emails, and marks all but the recent notifications as read. */
+async function discardOldMessages({ db, clock }: Dependencies): Promise<void> {
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    db,
+  );
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('createdAt', '<', addMilliseconds(clock.now(), -UNREAD_NOTIFICATION_MAX_AGE_MS))
+    .execute();
+}
+
 export async function seedInvoices(dependencies: Dependencies): Promise<void> {
-  const now = dependencies.clock.now();
-  const today = getLocalDate(now, dependencies.config.TIME_ZONE);
-  const clock = new FakeClock();
-  const fixtures = new BillingFixtures({ ...dependencies, clock });
-
-  for (const {
-    account,
-    title,
-    dueInDays,
-    lines,
-    declinedFor,
-    paidBy,
-    voidReason,
-  } of DEMO_INVOICES) {
-    clock.setTime(addMilliseconds(now, (dueInDays - PAYMENT_TERM_DAYS) * DAY_MS));
-    const draft = {
-      billingAccountId: account.id,
-      title,
-      lines,
-      dueDate: addDays(today, dueInDays),
-    };
-    const invoiceId = await fixtures.issueInvoice(account.section, draft, manager.id);
-
-    clock.advanceTime(3 * DAY_MS + 95 * MINUTE_MS);
-    if (declinedFor) {
-      await fixtures.payInvoice(declinedFor.id, invoiceId, 'declined');
-      clock.advanceTime(2 * MINUTE_MS);
-    }
-    if (paidBy) {
-      await fixtures.payInvoice(paidBy.id, invoiceId, 'succeeded');
-    }
-    if (voidReason) {
-      await fixtures.voidInvoice(manager.id, invoiceId, voidReason);
-    }
-  }
+  await seedClassmates(dependencies.db);
+  await replayInvoiceHistory(dependencies, [...DEMO_INVOICES, ...CLASSMATE_INVOICES]);
+  await discardOldMessages(dependencies);
 }

@@ -1,9 +1,29 @@
+import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
+import type { Response } from 'express';
+
+export type CsvFile = { name: string; chunks: AsyncIterable<string> };
 
 /** Makes Excel read the file as UTF-8. */
 export const CSV_BYTE_ORDER_MARK = '\uFEFF';
 
 /** A cell that a spreadsheet would run as a formula gets a leading apostrophe. */
 export function formatCsvRows(rows: (string | null)[][]): string {
-  return stringify(rows, { escape_formulas: true, record_delimiter: 'windows' });
+  // Some locales split cells at a semicolon or a tab, which could start a formula unless quoted.
+  return stringify(rows, {
+    escape_formulas: true,
+    quoted_match: /[;\t]/,
+    record_delimiter: 'windows',
+  });
+}
+
+/** Reads `file.chunks` only as fast as the client receives them, and stops if it disconnects. */
+export async function streamCsvFile(res: Response, file: CsvFile): Promise<void> {
+  try {
+    await pipeline(file.chunks, res.attachment(file.name));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error;
+    }
+  }
 }

@@ -1,3 +1,5 @@
+import type { Dependencies } from '../dependencies.js';
+
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -11,6 +13,24 @@ export function getLocalDate(instant: Date, timeZone: string): string {
   const format = isoDateFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
   isoDateFormats.set(timeZone, format);
   return format.format(instant);
+}
+
+/** Returns the current date in the configured time zone, as YYYY-MM-DD. */
+export function getToday({ clock, config }: Pick<Dependencies, 'clock' | 'config'>): string {
+  return getLocalDate(clock.now(), config.TIME_ZONE);
+}
+
+/** Returns the hour of `instant` in `timeZone`, from 0 to 23. */
+export function getLocalHour(instant: Date, timeZone: string): number {
+  return Number(instant.toLocaleString('en-GB', { timeZone, hour: 'numeric', hourCycle: 'h23' }));
+}
+
+/** Returns the instant at which it is 12:00 in `timeZone` on a YYYY-MM-DD date. */
+export function getLocalNoon(date: string, timeZone: string): Date {
+  const utcNoon = new Date(`${date}T12:00:00Z`);
+  const localTime = utcNoon.toLocaleString('sv-SE', { timeZone }).replace(' ', 'T');
+  const offsetMs = Date.parse(`${localTime}Z`) - utcNoon.getTime();
+  return addMilliseconds(utcNoon, -offsetMs);
 }
 
 export function addMilliseconds(instant: Date, durationMs: number): Date {

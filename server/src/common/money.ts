@@ -1,6 +1,9 @@
 /** The largest value of a `numeric(12, 2)` column. */
 export const MAX_AMOUNT = '9999999999.99';
 
+// Constructing an Intl.NumberFormat is far slower than using one.
+const currencyFormats = new Map<string, Intl.NumberFormat>();
+
 export function toCents(amount: string): bigint {
   if (!/^-?\d+\.\d{2}$/.test(amount)) {
     throw new RangeError(`Amount "${amount}" is not a decimal with two places`);
@@ -23,7 +26,8 @@ export function multiplyAmount(amount: string, quantity: number): string {
 }
 
 export function formatAmount(amount: string, currency: string): string {
-  return new Intl.NumberFormat('en', { style: 'currency', currency }).format(
-    amount as Intl.StringNumericLiteral,
-  );
+  const format =
+    currencyFormats.get(currency) ?? new Intl.NumberFormat('en', { style: 'currency', currency });
+  currencyFormats.set(currency, format);
+  return format.format(amount as Intl.StringNumericLiteral);
 }

@@ -20,7 +20,10 @@ export function createInvoiceFactories(dependencies) {
     return membership.userId;
   }
 
-  /** The account's first member makes the payment of a pending, failed or paid invoice. */
+  /**
+   * The account's first member makes every online payment. Besides the stored statuses, `status`
+   * can be "recorded" (paid by transfer) or "refund_due" (paid by transfer and online).
+   */
   async function createInvoice({
     billingAccountId,
     section = 'school',
@@ -39,6 +42,13 @@ export function createInvoiceFactories(dependencies) {
     if (status === 'void') {
       const manager = await createManager({ section });
       await fixtures.voidInvoice(manager.id, invoiceId, 'Issued by mistake');
+    } else if (status === 'recorded') {
+      const manager = await createManager({ section });
+      await fixtures.recordTransfer(manager.id, invoiceId);
+    } else if (status === 'refund_due') {
+      const manager = await createManager({ section });
+      const payerId = await getFirstMemberId(billingAccountId);
+      await fixtures.payInvoiceTwice(manager.id, payerId, invoiceId);
     } else if (status !== 'unpaid') {
       await fixtures.payInvoice(
         await getFirstMemberId(billingAccountId),

@@ -10,6 +10,13 @@ export async function startPayment(payer, invoice) {
   };
 }
 
+/** Pays `invoices` in one checkout, and returns it as the provider received it. */
+export async function startCombinedPayment(payer, invoices) {
+  const invoiceIds = invoices.map(invoice => invoice.id);
+  const { body } = await requestAs(payer).post('/payments').send({ invoiceIds }).expect(200);
+  return simulator.findCheckout(getPaymentId(body.checkoutUrl));
+}
+
 export function sendWebhook(checkout, status, signatureOptions?) {
   const { body, headers } = signWebhook({ ...checkout, status }, signatureOptions);
   return api.post('/webhooks/payments').set(headers).send(body);

@@ -1,6 +1,12 @@
 import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
 
-export const BILLING_LIMITS = {} as const;
+export const BILLING_LIMITS = {
+  invoiceLineMaxCount: 50,
+  invoiceLineMaxQuantity: 10_000,
+  invoiceNoteMaxLength: 300,
+  invoiceTitleMaxLength: 120,
+  paymentMaxInvoiceCount: 50,
+} as const;
 
 export const PAYMENTS_PER_USER: RateLimit = {
   name: 'paymentsPerUser',
@@ -11,5 +17,18 @@ export const PAYMENTS_PER_USER: RateLimit = {
 export const PDF_DOWNLOADS_PER_USER: RateLimit = {
   name: 'pdfDownloadsPerUser',
   requestCount: 600,
+  windowSeconds: HOUR_SECONDS,
+};
+
+/** Issuing, voiding, recording, reversing, refunding and reminding share this limit. */
+export const BILLING_ACTIONS_PER_USER: RateLimit = {
+  name: 'billingActionsPerUser',
+  requestCount: 5000,
+  windowSeconds: HOUR_SECONDS,
+};
+
+export const EXPORTS_PER_USER: RateLimit = {
+  name: 'exportsPerUser',
+  requestCount: 120,
   windowSeconds: HOUR_SECONDS,
 };

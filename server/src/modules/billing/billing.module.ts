@@ -1,45 +1,94 @@
 import type { ApiModule } from '../../apiModule.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import { BILLING_ACTIONS_PER_USER } from './billing.limits.js';
 import { CheckoutService } from './checkouts.service.js';
+import { collectionOperations } from './collection.openapi.js';
+import { createCollectionRouter } from './collection.routes.js';
+import { CollectionService } from './collection.service.js';
 import { InvoiceCreationService } from './invoiceCreation.service.js';
 import { InvoiceDocumentService } from './invoiceDocuments.service.js';
+import { InvoiceNotifier } from './invoiceNotifier.js';
 import { invoiceOperations } from './invoices.openapi.js';
 import { createInvoicesRouter } from './invoices.routes.js';
 import { InvoiceService } from './invoices.service.js';
+import { issuingOperations } from './issuing.openapi.js';
+import { createIssuingRouter } from './issuing.routes.js';
+import { IssuingService } from './issuing.service.js';
 import { createPaymentJobs } from './payments.jobs.js';
 import { paymentOperations } from './payments.openapi.js';
 import { createPaymentsRouter } from './payments.routes.js';
 import { PaymentService } from './payments.service.js';
+import { createReminderJobs } from './reminders.jobs.js';
+import { InvoiceReminderService } from './reminders.service.js';
+import { reportOperations } from './reports.openapi.js';
+import { createReportsRouter } from './reports.routes.js';
+import { BillingReportService } from './reports.service.js';
 import { SettlementService } from './settlement.service.js';
 
 export type BillingServices = {
+  billingReportService: BillingReportService;
   checkoutService: CheckoutService;
+  collectionService: CollectionService;
   invoiceCreationService: InvoiceCreationService;
   invoiceDocumentService: InvoiceDocumentService;
+  invoiceReminderService: InvoiceReminderService;
   invoiceService: InvoiceService;
+  issuingService: IssuingService;
   paymentService: PaymentService;
   settlementService: SettlementService;
 };
 
 export function createBillingServices(
   dependencies: Dependencies,
-  _services: object,
+  services: MembershipServices & NotificationServices,
 ): BillingServices {
+  const notifier = new InvoiceNotifier(dependencies, services);
+  const actionLimiter = new RateLimiter(dependencies.pool, BILLING_ACTIONS_PER_USER);
   const invoiceService = new InvoiceService(dependencies);
-  const settlementService = new SettlementService(dependencies);
+  const invoiceCreationService = new InvoiceCreationService(dependencies, notifier);
+  const settlementService = new SettlementService(dependencies, notifier);
   const checkoutService = new CheckoutService(dependencies, settlementService);
   return {
+    billingReportService: new BillingReportService(dependencies),
     checkoutService,
-    invoiceCreationService: new InvoiceCreationService(dependencies),
+    collectionService: new CollectionService(
+      dependencies,
+      checkoutService,
+      notifier,
+      actionLimiter,
+    ),
+    invoiceCreationService,
     invoiceDocumentService: new InvoiceDocumentService(dependencies, invoiceService),
+    invoiceReminderService: new InvoiceReminderService(dependencies, notifier, actionLimiter),
     invoiceService,
-    paymentService: new PaymentService(dependencies, checkoutService),
+    issuingService: new IssuingService(
+      dependencies,
+      invoiceCreationService,
+      services,
+      actionLimiter,
+    ),
+    paymentService: new PaymentService(dependencies, checkoutService, notifier),
     settlementService,
   };
 }
 
 export const billingModule: ApiModule = {
-  routerFactories: [createInvoicesRouter, createPaymentsRouter],
-  operations: [...invoiceOperations, ...paymentOperations],
-  createJobs: createPaymentJobs,
+  routerFactories: [
+    createInvoicesRouter,
+    createPaymentsRouter,
+    createReportsRouter,
+    createIssuingRouter,
+    createCollectionRouter,
+  ],
+  operations: [
+    ...invoiceOperations,
+    ...paymentOperations,
+    ...reportOperations,
+    ...issuingOperations,
+    ...collectionOperations,
+  ],
+  createJobs: services => [...createPaymentJobs(services), ...createReminderJobs(services)],
 };

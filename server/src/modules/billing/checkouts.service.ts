@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { CheckoutResult, PaymentProvider } from '../../adapters/paymentProvider.js';
+import { splitIntoBatches } from '../../common/collections.js';
 import {
   BadRequestError,
   ConflictError,
@@ -91,8 +92,7 @@ export class CheckoutService {
   /** Queries the provider about every checkout for which it has not reported a final state. */
   async reconcileCheckouts(): Promise<void> {
     const checkouts = await listUnreconciledCheckouts(this.dependencies.db);
-    for (let offset = 0; offset < checkouts.length; offset += RECONCILIATION_BATCH_SIZE) {
-      const batch = checkouts.slice(offset, offset + RECONCILIATION_BATCH_SIZE);
+    for (const batch of splitIntoBatches(checkouts, RECONCILIATION_BATCH_SIZE)) {
       await Promise.all(batch.map(checkout => this.reconcileCheckout(checkout)));
     }
   }

@@ -1,39 +1,35 @@
+import { randomUUID } from 'node:crypto';
 import { getLocalDate } from '../../common/dates.js';
 import { toCents } from '../../common/money.js';
 import type { BillingSection } from '../../common/schemas.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { insertInvoices, reserveInvoiceNumbers } from './invoiceCreation.repository.js';
+import {
+  insertInvoices,
+  listDuplicateInvoices,
+  reserveInvoiceNumbers,
+  type DuplicateInvoice,
+  type InvoiceKey,
+} from './invoiceCreation.repository.js';
 import { insertInvoiceEvents } from './invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
+import type { InvoiceNotifier } from './invoiceNotifier.js';
+import { formatInvoiceNumber } from './invoiceNumbers.js';
 
-export type InvoiceDraft = {
-  billingAccountId: string;
-  title: string;
-  dueDate: string;
-  lines: DraftLine[];
-};
+export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
 
 type InvoiceBatch = { section: BillingSection; issuerId: string | null; drafts: InvoiceDraft[] };
 
-const NUMBER_PREFIXES: Record<BillingSection, string> = {
-  school: 'SCH',
-  apartment: 'APT',
-  office: 'OFF',
-};
-
-function formatInvoiceNumber(
-  section: BillingSection,
-  year: number,
-  sequenceNumber: number,
-): string {
-  return `${NUMBER_PREFIXES[section]}-${year}-${String(sequenceNumber).padStart(4, '0')}`;
-}
-
 export class InvoiceCreationService {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly notifier: InvoiceNotifier,
+  ) {}
 
-  /** Numbers and stores `drafts`, and returns their ids in order. The caller checks access. */
+  /**
+   * Numbers and stores `drafts`, notifies the accounts' members, and returns the ids in order.
+   * The caller checks access.
+   */
   async createInvoices(
     transaction: Transaction,
     { section, issuerId, drafts }: InvoiceBatch,
@@ -44,31 +40,35 @@ export class InvoiceCreationService {
     const year = Number(issueDate.slice(0, 4));
     const firstNumber = await reserveInvoiceNumbers(transaction, section, year, drafts.length);
 
-    const invoiceIds = await insertInvoices(
-      transaction,
-      drafts.map((draft, index) => {
-        const { lines, amount } = calculateInvoice(draft.lines);
-        const isPaid = toCents(amount) === 0n;
-        return {
-          billingAccountId: draft.billingAccountId,
-          section,
-          number: formatInvoiceNumber(section, year, firstNumber + index),
-          title: draft.title,
-          lines: JSON.stringify(lines),
-          amount,
-          currency: config.CURRENCY,
-          issueDate,
-          dueDate: draft.dueDate,
-          status: isPaid ? 'paid' : 'unpaid',
-          closedAt: isPaid ? now : null,
-        };
-      }),
-    );
+    const invoices = drafts.map((draft, index) => {
+      const { lines, amount } = calculateInvoice(draft.lines);
+      const isPaid = toCents(amount) === 0n;
+      return {
+        id: randomUUID(),
+        billingAccountId: draft.billingAccountId,
+        number: formatInvoiceNumber(section, year, firstNumber + index),
+        title: draft.title,
+        lines,
+        amount,
+        dueDate: draft.dueDate,
+        status: isPaid ? 'paid' : 'unpaid',
+        closedAt: isPaid ? now : null,
+      } as const;
+    });
+    const invoiceIds = invoices.map(invoice => invoice.id);
+
+    await insertInvoices(transaction, { section, currency: config.CURRENCY, issueDate }, invoices);
     await insertInvoiceEvents(transaction, invoiceIds, {
       kind: 'issued',
       actorId: issuerId,
       createdAt: now,
     });
+    await this.notifier.notifyMembers(transaction, 'issued', invoiceIds);
     return invoiceIds;
+  }
+
+  /** Lists the invoices, except void ones, whose account, title and due date equal one of `keys`. */
+  findDuplicates(db: Database, keys: InvoiceKey[]): Promise<DuplicateInvoice[]> {
+    return listDuplicateInvoices(db, keys);
   }
 }

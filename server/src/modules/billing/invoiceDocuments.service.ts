@@ -4,6 +4,7 @@ import { ConflictError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import { PDF_DOWNLOADS_PER_USER } from './billing.limits.js';
+import { describeBankTransfer } from './invoiceMessages.js';
 import { renderInvoicePdf, type LabelledValue } from './invoicePdf.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
 import type { InvoiceService } from './invoices.service.js';
@@ -75,18 +76,15 @@ export class InvoiceDocumentService {
   }
 
   private getPaymentInstructions(invoice: InvoiceDetail): string {
-    const { OPERATOR_NAME, BANK_IBAN, BANK_BIC } = this.dependencies.config;
     if (invoice.voidReason) {
       return `This invoice is void, so there is nothing to pay. Reason: ${invoice.voidReason}`;
     }
     if (invoice.paidAt) {
       return `Paid on ${this.formatLocalDate(invoice.paidAt)}. There is nothing more to pay.`;
     }
-    if (!BANK_IBAN) {
-      return 'Pay in the Quadra app.';
-    }
-    const account = BANK_BIC ? `IBAN ${BANK_IBAN}, BIC ${BANK_BIC}` : `IBAN ${BANK_IBAN}`;
-    return `To pay by bank transfer: ${OPERATOR_NAME}\n${account}\nUse ${invoice.number} as the reference.`;
+    return (
+      describeBankTransfer(this.dependencies.config, invoice.number) ?? 'Pay in the Quadra app.'
+    );
   }
 
   private formatLocalDate(timestamp: string): string {

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../database/connection.js';
 import type { InvoiceEvents } from '../../database/schema.generated.js';
 import type { InvoiceEvent } from './invoices.schemas.js';
 
-type NewInvoiceEvent = Omit<Insertable<InvoiceEvents>, 'id' | 'invoiceId'>;
+export type NewInvoiceEvent = Omit<Insertable<InvoiceEvents>, 'id' | 'invoiceId'>;
 
 /** Appends `event` to the history of each invoice in `invoiceIds`. */
 export async function insertInvoiceEvents(

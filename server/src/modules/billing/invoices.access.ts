@@ -1,4 +1,9 @@
-import { findAccountMembership, isManager, type AuthenticatedUser } from '../../common/access.js';
+import {
+  assertManager,
+  findAccountMembership,
+  isManager,
+  type AuthenticatedUser,
+} from '../../common/access.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { InvoiceRow } from './invoices.repository.js';
 
@@ -17,6 +22,15 @@ export function assertInvoiceVisible(
   if (!invoice || !isInvoiceVisible(user, invoice)) {
     throw new NotFoundError('Invoice', invoiceId);
   }
+}
+
+export function assertInvoiceManaged(
+  user: AuthenticatedUser,
+  invoiceId: string,
+  invoice: InvoiceRow | undefined,
+): asserts invoice is InvoiceRow {
+  assertInvoiceVisible(user, invoiceId, invoice);
+  assertManager(user, invoice.section);
 }
 
 export function assertAccountMember(user: AuthenticatedUser, invoice: InvoiceRow): void {

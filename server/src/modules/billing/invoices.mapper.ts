@@ -1,8 +1,13 @@
 import { findAccountMembership, type AuthenticatedUser } from '../../common/access.js';
+import { createPage, type Page } from '../../common/pagination.js';
 import type { InvoiceRow } from './invoices.repository.js';
 import type { Invoice, InvoiceCursor } from './invoices.schemas.js';
 
 /** `today` is the current date in the configured time zone. */
+export function getInvoiceStatus(row: InvoiceRow, today: string): Invoice['status'] {
+  return row.status === 'unpaid' && row.dueDate < today ? 'overdue' : row.status;
+}
+
 export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: string): Invoice {
   return {
     id: row.id,
@@ -18,15 +23,26 @@ export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: strin
     currency: row.currency,
     issueDate: row.issueDate,
     dueDate: row.dueDate,
-    status: row.status === 'unpaid' && row.dueDate < today ? 'overdue' : row.status,
+    status: getInvoiceStatus(row, today),
     paidAt: row.status === 'paid' && row.closedAt ? row.closedAt.toISOString() : null,
     paymentRef: row.paymentReference,
     voidReason: row.voidReason,
   };
 }
 
-export function toInvoiceCursor({ id, dueDate, closedAt }: InvoiceRow): InvoiceCursor {
+function toInvoiceCursor({ id, dueDate, closedAt }: InvoiceRow): InvoiceCursor {
   return closedAt
     ? { group: 'closed', closedAt: closedAt.toISOString(), id }
     : { group: 'open', dueDate, id };
+}
+
+/** `rows` is the result of a query for `limit + 1` rows. */
+export function toInvoicePage(
+  rows: InvoiceRow[],
+  limit: number,
+  user: AuthenticatedUser,
+  today: string,
+): Page<Invoice> {
+  const page = createPage(rows, limit, toInvoiceCursor);
+  return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
 }

@@ -10,9 +10,28 @@ export type InvoiceRow = Omit<Selectable<Invoices>, 'lines'> & {
   className: string | null;
 };
 
+const SUMMARY_COLUMNS = [
+  'billingAccountId',
+  'number',
+  'title',
+  'amount',
+  'currency',
+  'dueDate',
+  'status',
+  'closedAt',
+  'paymentReference',
+  'voidReason',
+] as const;
+
+/** What a message says about an invoice. It omits the lines, which are most of a row's size. */
+export type InvoiceSummary = Pick<
+  InvoiceRow,
+  'id' | 'section' | 'billingAccountName' | (typeof SUMMARY_COLUMNS)[number]
+>;
+
 type InvoiceState = Pick<
   Updateable<Invoices>,
-  'status' | 'closedAt' | 'paymentReference' | 'voidReason'
+  'status' | 'closedAt' | 'paymentReference' | 'voidReason' | 'lastRemindedOn'
 >;
 
 export function selectInvoices(
@@ -37,6 +56,20 @@ export function findInvoice(db: Database, invoiceId: string): Promise<InvoiceRow
 
 export function listInvoicesById(db: Database, invoiceIds: string[]): Promise<InvoiceRow[]> {
   return selectInvoices(db).where('invoices.id', '=', matchAny(invoiceIds)).execute();
+}
+
+export function listInvoiceSummaries(
+  db: Database,
+  invoiceIds: string[],
+): Promise<InvoiceSummary[]> {
+  return selectInvoices(db)
+    .clearSelect()
+    .select(['invoices.id', 'invoices.section', 'billingAccounts.name as billingAccountName'])
+    .select(SUMMARY_COLUMNS)
+    .where(sql<boolean>`invoices.id in (select unnest(${invoiceIds}::uuid[]))`)
+    .orderBy('dueDate')
+    .orderBy('number')
+    .execute();
 }
 
 export function sumOpenInvoices(

@@ -109,8 +109,8 @@ export type InvoiceScope = z.infer<typeof invoiceScopeSchema>;
 export const listInvoicesQuerySchema = z.object({
   ...pageQuerySchema.shape,
   ...invoiceScopeSchema.shape,
-  status: z.enum(['unpaid', 'overdue', 'paid']).optional().meta({
-    description: 'unpaid and overdue divide the unpaid, pending and failed invoices by due date',
+  status: z.enum(['open', 'unpaid', 'overdue', 'paid']).optional().meta({
+    description: 'open is unpaid, pending or failed; unpaid and overdue divide those by due date',
   }),
 });
 export type ListInvoicesQuery = z.infer<typeof listInvoicesQuerySchema>;

@@ -1,11 +1,11 @@
 import { getBillingAccountIds, type AuthenticatedUser } from '../../common/access.js';
-import { getLocalDate } from '../../common/dates.js';
-import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { getToday } from '../../common/dates.js';
+import { decodeCursor, type Page } from '../../common/pagination.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
-import { toInvoice, toInvoiceCursor } from './invoices.mapper.js';
+import { toInvoice, toInvoicePage } from './invoices.mapper.js';
 import { findInvoice, sumOpenInvoices } from './invoices.repository.js';
 import {
   invoiceCursorSchema,
@@ -23,7 +23,7 @@ export class InvoiceService {
   /** Lists the open invoices of the user's billing accounts, followed by the closed ones. */
   async listInvoices(user: AuthenticatedUser, query: ListInvoicesQuery): Promise<Page<Invoice>> {
     const { status, limit } = query;
-    const today = this.getToday();
+    const today = getToday(this.dependencies);
     const rows = await listInvoicePage(this.dependencies.db, {
       billingAccountIds: getBillingAccountIds(user, query),
       status,
@@ -31,16 +31,14 @@ export class InvoiceService {
       cursor: decodeCursor(query.cursor, invoiceCursorSchema),
       limit: limit + 1,
     });
-
-    const page = createPage(rows, limit, toInvoiceCursor);
-    return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
+    return toInvoicePage(rows, limit, user, today);
   }
 
   getTotals(user: AuthenticatedUser, scope: InvoiceScope): Promise<InvoiceTotals> {
     return sumOpenInvoices(
       this.dependencies.db,
       getBillingAccountIds(user, scope),
-      this.getToday(),
+      getToday(this.dependencies),
     );
   }
 
@@ -58,7 +56,7 @@ export class InvoiceService {
         event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
       );
       return {
-        ...toInvoice(row, user, this.getToday()),
+        ...toInvoice(row, user, getToday(this.dependencies)),
         openPayment: payment
           ? { id: payment.id, payerName: payment.payerName, isOwn: payment.payerId === user.id }
           : null,
@@ -66,10 +64,5 @@ export class InvoiceService {
         history,
       };
     });
-  }
-
-  private getToday(): string {
-    const { clock, config } = this.dependencies;
-    return getLocalDate(clock.now(), config.TIME_ZONE);
   }
 }

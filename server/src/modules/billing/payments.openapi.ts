@@ -1,7 +1,11 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { idParamsSchema } from '../../common/schemas.js';
-import { checkoutLinkSchema, payInvoiceBodySchema } from './payments.schemas.js';
+import {
+  checkoutLinkSchema,
+  payInvoiceBodySchema,
+  payInvoicesBodySchema,
+} from './payments.schemas.js';
 
 export const paymentOperations: RouteConfig[] = [
   {
@@ -15,6 +19,18 @@ export const paymentOperations: RouteConfig[] = [
     responses: {
       200: describeJsonResponse(
         'The invoice is pending; a repeated call returns the same URL',
+        checkoutLinkSchema,
+      ),
+    },
+  },
+  {
+    operationId: 'payInvoices',
+    method: 'post',
+    path: '/payments',
+    request: { body: describeJsonBody(payInvoicesBodySchema) },
+    responses: {
+      200: describeJsonResponse(
+        'One checkout for all the invoices, which are pending',
         checkoutLinkSchema,
       ),
     },

@@ -5,6 +5,9 @@ import type { Payments, PaymentStatus } from '../../database/schema.generated.js
 
 export type PaymentRow = Selectable<Payments>;
 
+/** A payment, with the state of its allocation to one invoice. */
+export type InvoicePayment = PaymentRow & { refundDue: boolean };
+
 export type OpenPayment = {
   id: string;
   payerId: string;
@@ -39,6 +42,17 @@ export function getPayment(db: Database, paymentId: string): Promise<PaymentRow>
     .selectAll()
     .where('id', '=', paymentId)
     .executeTakeFirstOrThrow();
+}
+
+export function listInvoicePayments(db: Database, invoiceId: string): Promise<InvoicePayment[]> {
+  return db
+    .selectFrom('paymentAllocations')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .selectAll('payments')
+    .select('refundDue')
+    .where('invoiceId', '=', invoiceId)
+    .orderBy('createdAt')
+    .execute();
 }
 
 export async function listAllocatedInvoiceIds(db: Database, paymentId: string): Promise<string[]> {
@@ -83,14 +97,15 @@ export async function updatePaymentStatus(
   await transaction.updateTable('payments').set({ status }).where('id', '=', paymentId).execute();
 }
 
-export async function flagRefundDue(
+export async function setRefundDue(
   transaction: Transaction,
   paymentId: string,
   invoiceIds: string[],
+  refundDue: boolean,
 ): Promise<void> {
   await transaction
     .updateTable('paymentAllocations')
-    .set({ refundDue: true })
+    .set({ refundDue })
     .where('paymentId', '=', paymentId)
     .where('invoiceId', '=', matchAny(invoiceIds))
     .execute();

@@ -12,6 +12,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { PAYMENTS_PER_USER } from './billing.limits.js';
 import { insertCheckout, type CheckoutRow } from './checkouts.repository.js';
 import type { CheckoutService } from './checkouts.service.js';
+import type { InvoiceNotifier } from './invoiceNotifier.js';
 import {
   assertAccountMember,
   assertInvoiceOpen,
@@ -59,6 +60,7 @@ export class PaymentService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly checkoutService: CheckoutService,
+    private readonly notifier: InvoiceNotifier,
   ) {
     this.paymentLimiter = new RateLimiter(dependencies.pool, PAYMENTS_PER_USER);
   }
@@ -134,6 +136,7 @@ export class PaymentService {
       expiresAt: addMilliseconds(now, CHECKOUT_LIFETIME_MS),
     });
     await updateInvoices(transaction, invoiceIds, { status: 'pending' });
+    await this.notifier.publishChange(transaction, invoices);
     return paymentId;
   }
 

@@ -3,11 +3,12 @@ import type { Transaction } from '../../database/connection.js';
 import type { PaymentStatus } from '../../database/schema.generated.js';
 import type { Dependencies } from '../../dependencies.js';
 import { insertInvoiceEvents } from './invoiceEvents.repository.js';
+import type { InvoiceNotifier } from './invoiceNotifier.js';
 import { lockInvoices, updateInvoices, type InvoiceRow } from './invoices.repository.js';
 import {
-  flagRefundDue,
   getPayment,
   listAllocatedInvoiceIds,
+  setRefundDue,
   updatePaymentStatus,
   type PaymentRow,
 } from './payments.repository.js';
@@ -22,7 +23,10 @@ function getIds(invoices: InvoiceRow[]): string[] {
 }
 
 export class SettlementService {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly notifier: InvoiceNotifier,
+  ) {}
 
   /** The only function that ends an online payment. It is idempotent, and calls can come in any order. */
   async settlePayment(paymentId: string, status: FinalCheckoutStatus): Promise<void> {
@@ -43,13 +47,15 @@ export class SettlementService {
         createdAt: clock.now(),
       });
 
+      const pendingIds = getIds(invoices.filter(invoice => invoice.status === 'pending'));
       if (status === 'succeeded') {
         await this.applySuccess(transaction, payment, invoices);
+      } else if (status === 'declined') {
+        await updateInvoices(transaction, pendingIds, { status: 'failed' });
+        await this.notifier.notifyPayer(transaction, 'declined', pendingIds, payment.createdBy);
       } else {
-        const pendingInvoices = invoices.filter(invoice => invoice.status === 'pending');
-        await updateInvoices(transaction, getIds(pendingInvoices), {
-          status: status === 'declined' ? 'failed' : 'unpaid',
-        });
+        await updateInvoices(transaction, pendingIds, { status: 'unpaid' });
+        await this.notifier.publishChange(transaction, invoices);
       }
     });
   }
@@ -59,14 +65,20 @@ export class SettlementService {
     payment: PaymentRow,
     invoices: InvoiceRow[],
   ): Promise<void> {
-    const openInvoices = invoices.filter(invoice => invoice.closedAt === null);
-    const closedInvoices = invoices.filter(invoice => invoice.closedAt !== null);
+    const openIds = getIds(invoices.filter(invoice => invoice.closedAt === null));
+    const closedIds = getIds(invoices.filter(invoice => invoice.closedAt !== null));
 
-    await updateInvoices(transaction, getIds(openInvoices), {
-      status: 'paid',
-      closedAt: this.dependencies.clock.now(),
-      paymentReference: payment.reference,
-    });
-    await flagRefundDue(transaction, payment.id, getIds(closedInvoices));
+    if (openIds.length > 0) {
+      await updateInvoices(transaction, openIds, {
+        status: 'paid',
+        closedAt: this.dependencies.clock.now(),
+        paymentReference: payment.reference,
+      });
+      await this.notifier.notifyMembers(transaction, 'paid', openIds);
+    }
+    if (closedIds.length > 0) {
+      await setRefundDue(transaction, payment.id, closedIds, true);
+      await this.notifier.notifyManagers(transaction, 'refund_due', closedIds);
+    }
   }
 }

@@ -1,0 +1,93 @@
+import { addDays, addMilliseconds, DAY_MS, getToday, MINUTE_MS } from '../../src/common/dates.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import type { DraftLine } from '../../src/modules/billing/invoiceLines.js';
+import { BillingFixtures } from '../billingFixtures.js';
+import { FakeClock } from '../fakeClock.js';
+import type { DemoAccount } from './accounts.js';
+import { DEMO_USERS } from './users.js';
+
+type Payer = { id: string };
+
+export type InvoiceOutcome = {
+  declinedFor?: Payer;
+  paidBy?: Payer;
+  paidTwiceBy?: Payer;
+  pendingFor?: Payer;
+  isPaidByTransfer?: boolean;
+  isReminded?: boolean;
+  voidReason?: string;
+};
+
+export type DemoInvoice = InvoiceOutcome & {
+  account: DemoAccount;
+  title: string;
+  dueInDays: number;
+  lines: DraftLine[];
+};
+
+/** `offsetMs` is relative to now, and is negative in the past. */
+type Step = { offsetMs: number; run: () => Promise<unknown> };
+
+const PAYMENT_TERM_DAYS = 21;
+const PAYMENT_DELAY_MS = 3 * DAY_MS + 95 * MINUTE_MS;
+
+export function defineLine(title: string, price: string, qty = 1): DraftLine {
+  return { title, qty, price };
+}
+
+function listSteps(fixtures: BillingFixtures, invoice: DemoInvoice, today: string): Step[] {
+  const { account, title, lines, dueInDays } = invoice;
+  const { declinedFor, paidBy, paidTwiceBy, pendingFor, voidReason } = invoice;
+  const managerId = DEMO_USERS.manager.id;
+  const draft = { billingAccountId: account.id, title, lines, dueDate: addDays(today, dueInDays) };
+  const issueOffsetMs = (dueInDays - PAYMENT_TERM_DAYS) * DAY_MS;
+  const paymentOffsetMs = issueOffsetMs + PAYMENT_DELAY_MS;
+
+  let invoiceId = '';
+  const steps: Step[] = [];
+  const addStep = (offsetMs: number, run: Step['run']): number => steps.push({ offsetMs, run });
+
+  addStep(issueOffsetMs, async () => {
+    invoiceId = await fixtures.issueInvoice(account.section, draft, managerId);
+  });
+  if (declinedFor) {
+    addStep(paymentOffsetMs - 2 * MINUTE_MS, () =>
+      fixtures.payInvoice(declinedFor.id, invoiceId, 'declined'),
+    );
+  }
+  if (paidBy) {
+    addStep(paymentOffsetMs, () => fixtures.payInvoice(paidBy.id, invoiceId, 'succeeded'));
+  }
+  if (paidTwiceBy) {
+    addStep(paymentOffsetMs, () => fixtures.payInvoiceTwice(managerId, paidTwiceBy.id, invoiceId));
+  }
+  if (invoice.isPaidByTransfer) {
+    addStep(paymentOffsetMs, () => fixtures.recordTransfer(managerId, invoiceId));
+  }
+  if (voidReason) {
+    addStep(paymentOffsetMs, () => fixtures.voidInvoice(managerId, invoiceId, voidReason));
+  }
+  if (invoice.isReminded) {
+    addStep((dueInDays + 1) * DAY_MS, () => fixtures.sendReminder(managerId, invoiceId));
+  }
+  if (pendingFor) {
+    addStep(0, () => fixtures.payInvoice(pendingFor.id, invoiceId, 'open'));
+  }
+  return steps;
+}
+
+/** Runs every step in time order, so that invoice numbers and notifications follow the dates. */
+export async function replayInvoiceHistory(
+  dependencies: Dependencies,
+  invoices: DemoInvoice[],
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const clock = new FakeClock();
+  const fixtures = new BillingFixtures({ ...dependencies, clock });
+  const steps = invoices.flatMap(invoice => listSteps(fixtures, invoice, getToday(dependencies)));
+
+  for (const { offsetMs, run } of steps.toSorted((left, right) => left.offsetMs - right.offsetMs)) {
+    clock.setTime(addMilliseconds(now, offsetMs));
+    await run();
+  }
+}
