@@ -13,6 +13,14 @@ export function getActiveMemberships(user: User): Membership[] {
   return user.memberships.filter(membership => membership.status === 'active');
 }
 
+/** Returns what a billing account of `section` stands for. */
+export function getAccountKind(section: Section): 'student' | 'household' | 'company' {
+  if (section === 'school') {
+    return 'student';
+  }
+  return section === 'apartment' ? 'household' : 'company';
+}
+
 /** A family knows a student by first name. A household or a company keeps its full name. */
 export function getAccountShortName(section: Section, accountName: string): string {
   return section === 'school' ? getFirstName(accountName) : accountName;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 250;
 
-type SearchText = {
+export type SearchText = {
   /** The trimmed text once typing has paused, or undefined when it is empty. */
   search: string | undefined;
   searchBoxProps: { value: string; onChangeText: (text: string) => void };

@@ -1,0 +1,82 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../platform/PlatformContext';
+import {
+  createInvitation,
+  getInvitation,
+  getInvitationOptions,
+  listInvitations,
+  sendInvitation,
+  withdrawInvitation,
+} from '../../services/invitationService';
+import type { RequestBody, Section } from '../../types/api';
+import type { Invitation, InvitationFilter, InvitationOptions } from '../../types/memberships';
+import { showErrorToast } from '../../utils/toasts';
+import { useCalendar } from '../common/useCalendar';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { INVITATIONS_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
+
+// Invitations hold their codes, so they stay out of the unencrypted offline cache.
+
+export function useInvitations(filter: InvitationFilter): PagedQuery<Invitation> {
+  return usePagedQuery({
+    queryKey: [INVITATIONS_QUERY_KEY, 'list', filter],
+    fetchPage: cursor => listInvitations({ ...filter, cursor }),
+    isPersisted: false,
+  });
+}
+
+export function useInvitation(invitationId: string): UseQueryResult<Invitation> {
+  return useQuery({
+    queryKey: [INVITATIONS_QUERY_KEY, 'detail', invitationId],
+    queryFn: () => getInvitation(invitationId),
+    meta: { isPersisted: false },
+  });
+}
+
+export function useInvitationOptions(section: Section): UseQueryResult<InvitationOptions> {
+  return useQuery({
+    queryKey: [INVITATIONS_QUERY_KEY, 'options', section],
+    queryFn: () => getInvitationOptions(section),
+  });
+}
+
+export function useCreateInvitation(): UseMutationResult<
+  Invitation,
+  Error,
+  RequestBody<'createInvitation'>
+> {
+  return useMembershipMutation(createInvitation);
+}
+
+export function useSendInvitation(
+  invitationId: string,
+): UseMutationResult<void, Error, RequestBody<'sendInvitation'>> {
+  return useMembershipMutation(body => sendInvitation(invitationId, body));
+}
+
+export function useWithdrawInvitation(invitationId: string): UseMutationResult<void, Error, void> {
+  return useMembershipMutation(() => withdrawInvitation(invitationId));
+}
+
+export function useShareInvitation(): UseMutationResult<void, Error, Invitation> {
+  const { t } = useTranslation();
+  const { textSharing } = usePlatform();
+  const calendar = useCalendar();
+  return useMutation({
+    mutationFn: ({ code, section, billingAccountName, expiresAt }) =>
+      textSharing.shareText(
+        t('invitations.shareText', {
+          code,
+          name: billingAccountName ?? t(`sections.${section}`),
+          date: calendar.formatDate(expiresAt),
+        }),
+      ),
+    onError: error => showErrorToast(error),
+  });
+}

@@ -1,0 +1,19 @@
+import type { QueryParams, RequestBody, Schemas } from './api';
+
+export type BillingAccount = Schemas['BillingAccount'];
+export type Invitation = Schemas['Invitation'];
+export type InvitationOptions = Schemas['InvitationOptions'];
+export type InvitationRole = Schemas['InvitationRole'];
+export type Member = Schemas['Member'];
+export type MemberTotals = Schemas['MemberTotals'];
+export type SchoolClass = Schemas['SchoolClass'];
+
+export type BillingAccountFilter = QueryParams<'listBillingAccounts'>;
+export type ClassFilter = QueryParams<'listClasses'>;
+export type InvitationFilter = QueryParams<'listInvitations'>;
+export type MemberFilter = QueryParams<'listMembers'>;
+
+export type BillingAccountFields = RequestBody<'updateBillingAccount'>;
+export type ClassFields = RequestBody<'updateClass'>;
+
+export type ReviewAction = 'approve' | 'reject';
