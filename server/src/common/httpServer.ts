@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { StartupError } from './startup.js';
 
 const DRAIN_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than the usual 60 s of clients and proxies, so that they never reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
@@ -30,7 +31,10 @@ export async function startHttpServer(
     port: (server.address() as AddressInfo).port,
     async stop() {
       const drainTimer = setTimeout(() => server.closeAllConnections(), drainTimeoutMs);
+      // close() leaves open a keep-alive connection whose request finishes after the call.
+      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
       await once(server.close(), 'close');
+      clearInterval(idleTimer);
       clearTimeout(drainTimer);
     },
   };
