@@ -129,6 +129,17 @@ describe('marking as read', () => {
     expect(response.status).toBe(404);
   });
 
+  it('marks the notifications about one record', async () => {
+    const user = await factories.createUser();
+    const refId = randomUUID();
+    await factories.createNotification({ userId: user.id });
+    await factories.createNotificationSeries({ userId: user.id, refId, count: 2 });
+
+    await requestAs(user).post('/notifications/read').send({ refId }).expect(204);
+
+    expect(await getUnreadCounts(user)).toEqual([{ section: 'school', count: 1 }]);
+  });
+
   it("marks all of the caller's notifications and nobody else's", async () => {
     const user = await factories.createUser();
     const otherUser = await factories.createUser();

@@ -4,6 +4,7 @@ import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js'
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
+  markReadBodySchema,
   notificationSchema,
   preferenceParamsSchema,
   preferenceSchema,
@@ -37,10 +38,11 @@ export const notificationOperations: RouteConfig[] = [
     },
   },
   {
-    operationId: 'markAllNotificationsRead',
+    operationId: 'markNotificationsRead',
     method: 'post',
     path: '/notifications/read',
-    responses: { 204: { description: 'The caller has no unread notification' } },
+    request: { body: describeJsonBody(markReadBodySchema) },
+    responses: { 204: { description: "The caller's notifications are read" } },
   },
   {
     operationId: 'markNotificationRead',

@@ -10,6 +10,8 @@ import type {
 
 export type NotificationRow = Selectable<Notifications>;
 
+export type NotificationFilter = { userId: string; id?: string; refId?: string };
+
 export async function insertNotifications(
   transaction: Transaction,
   rows: (NotificationDraft & { id: string })[],
@@ -89,7 +91,7 @@ export function findNotification(
 /** Returns the number of notifications that were unread. */
 export async function markNotificationsRead(
   transaction: Transaction,
-  filter: { userId: string; id?: string },
+  filter: NotificationFilter,
 ): Promise<number> {
   const { numUpdatedRows } = await transaction
     .updateTable('notifications')

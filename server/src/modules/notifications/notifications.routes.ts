@@ -2,7 +2,11 @@ import { Router } from 'express';
 import { pageQuerySchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import type { RouterContext } from '../../routerContext.js';
-import { preferenceParamsSchema, updatePreferenceBodySchema } from './notifications.schemas.js';
+import {
+  markReadBodySchema,
+  preferenceParamsSchema,
+  updatePreferenceBodySchema,
+} from './notifications.schemas.js';
 import { pollQuerySchema } from './push.schemas.js';
 
 export function createNotificationsRouter({
@@ -25,8 +29,9 @@ export function createNotificationsRouter({
     res.json(await notificationService.listNotifications(res.locals.user.id, query));
   });
 
-  router.post('/notifications/read', requireUser, async (_req, res) => {
-    await notificationService.markAllRead(res.locals.user.id);
+  router.post('/notifications/read', requireUser, async (req, res) => {
+    const body = markReadBodySchema.parse(req.body ?? {});
+    await notificationService.markAllRead(res.locals.user.id, body);
     res.status(204).end();
   });
 

@@ -45,6 +45,13 @@ export const notificationCursorSchema = z.object({
 });
 export type NotificationCursor = z.infer<typeof notificationCursorSchema>;
 
+export const markReadBodySchema = z.object({
+  refId: idSchema
+    .optional()
+    .meta({ description: 'Marks only the notifications about this record' }),
+});
+export type MarkReadBody = z.infer<typeof markReadBodySchema>;
+
 export const unreadCountSchema = z
   .object({ section: sectionSchema, count: z.int() })
   .meta({ id: 'UnreadCount' });

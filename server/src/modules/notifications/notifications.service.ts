@@ -12,10 +12,12 @@ import {
   insertNotifications,
   listNotificationPage,
   markNotificationsRead,
+  type NotificationFilter,
 } from './notifications.repository.js';
 import {
   notificationCursorSchema,
   type ListNotificationsQuery,
+  type MarkReadBody,
   type Notification,
   type NotificationDraft,
   type UnreadCount,
@@ -67,15 +69,15 @@ export class NotificationService {
     await this.markMatchingRead({ userId, id });
   }
 
-  markAllRead(userId: string): Promise<void> {
-    return this.markMatchingRead({ userId });
+  markAllRead(userId: string, body: MarkReadBody): Promise<void> {
+    return this.markMatchingRead({ ...body, userId });
   }
 
   deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     return deleteUserRows(transaction, userId);
   }
 
-  private markMatchingRead(filter: { userId: string; id?: string }): Promise<void> {
+  private markMatchingRead(filter: NotificationFilter): Promise<void> {
     return this.dependencies.db.transaction().execute(async transaction => {
       const markedCount = await markNotificationsRead(transaction, filter);
       if (markedCount > 0) {

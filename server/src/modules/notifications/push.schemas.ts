@@ -32,8 +32,10 @@ const pushMessageSchema = z
   .meta({ id: 'PushMessage' });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-export const pollResultSchema = z.object({
-  cursor: z.string(),
-  message: pushMessageSchema.optional(),
-});
+export const pollResultSchema = z
+  .object({
+    cursor: z.string(),
+    message: pushMessageSchema.optional(),
+  })
+  .meta({ id: 'PollResult' });
 export type PollResult = z.infer<typeof pollResultSchema>;

@@ -1,0 +1,76 @@
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
+import { findFreePort } from '../../dev/serverProcess.js';
+import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
+import { createServices } from '../../src/services.js';
+import { createTaskList } from '../../src/worker.js';
+import { generateEmail } from '../factories/users.js';
+import { deliverQueuedEmails, runQueuedJobs } from '../support/notifications.js';
+import { startSmtpServer } from '../support/smtpServer.js';
+import { db, dependencies, messageLog, pool, services } from '../support/testServer.js';
+
+beforeEach(() => pool.query('delete from graphile_worker._private_jobs'));
+
+function createEmails(count, subject = 'New invoice') {
+  return Array.from({ length: count }, () => ({ to: generateEmail(), subject, text: 'Hello' }));
+}
+
+function enqueueEmails(emails) {
+  return db
+    .transaction()
+    .execute(transaction => services.emailService.enqueueEmails(transaction, emails));
+}
+
+function skipRetryDelays() {
+  return pool.query(
+    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
+  );
+}
+
+it('delivers every email once after an SMTP outage', async () => {
+  const smtpPort = await findFreePort();
+  const mailer = new SmtpMailer(`smtp://127.0.0.1:${smtpPort}`, 'quadra@example.org');
+  const taskList = createTaskList(createServices({ ...dependencies, mailer }));
+  const emails = createEmails(3);
+  await enqueueEmails(emails);
+  await runQueuedJobs(taskList);
+
+  const smtpServer = await startSmtpServer(smtpPort);
+  onTestFinished(smtpServer.stop);
+  await skipRetryDelays();
+  await runQueuedJobs(taskList);
+
+  const expectedRecipients = emails.map(email => email.to).sort();
+  expect(smtpServer.emails.map(email => email.to).sort()).toEqual(expectedRecipients);
+});
+
+it('sends nothing when the transaction rolls back', async () => {
+  const emails = createEmails(1);
+  const transaction = await db.startTransaction().execute();
+  await services.emailService.enqueueEmails(transaction, emails);
+
+  await transaction.rollback().execute();
+  await deliverQueuedEmails();
+
+  expect(messageLog.listMessages(emails[0].to)).toEqual([]);
+});
+
+it.each([0, 2000, 2001])('adds one job for each of %i emails', async emailCount => {
+  await enqueueEmails(createEmails(emailCount));
+
+  const { rowCount } = await pool.query('select from graphile_worker.jobs');
+  expect(rowCount).toBe(emailCount);
+});
+
+it('runs reconciliation, then a single email, before an earlier bulk mailing', async () => {
+  const jobOrder = [];
+  await enqueueEmails(createEmails(20, 'Bulk'));
+  await enqueueEmails(createEmails(1, 'Receipt'));
+  await pool.query(`select graphile_worker.add_job('reconcile_checkouts')`);
+
+  await runQueuedJobs({
+    send_email: ({ subject }) => void jobOrder.push(subject),
+    reconcile_checkouts: () => void jobOrder.push('Reconciliation'),
+  });
+
+  expect(jobOrder.slice(0, 3)).toEqual(['Reconciliation', 'Receipt', 'Bulk']);
+});
