@@ -5,6 +5,7 @@ import { appLifecycle } from './src/platform/native/appLifecycle';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { links } from './src/platform/native/links';
+import { localNotifications } from './src/platform/native/localNotifications';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
 import { PdfView } from './src/platform/native/PdfView';
 import { Skeleton } from './src/platform/native/Skeleton';
@@ -12,6 +13,7 @@ import { splashScreen } from './src/platform/native/splashScreen';
 import { textSharing } from './src/platform/native/textSharing';
 import { tokenStorage } from './src/platform/native/tokenStorage';
 import type { Platform } from './src/platform/types';
+import { LongPollPushService } from './src/services/longPollPushService';
 
 const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
 
@@ -20,7 +22,9 @@ const platform: Platform = {
   documentPicker,
   fileStore,
   links,
+  localNotifications,
   networkMonitor: createNetworkMonitor(apiBaseUrl),
+  pushService: new LongPollPushService(),
   splashScreen,
   textSharing,
   tokenStorage,

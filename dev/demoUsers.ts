@@ -16,7 +16,7 @@ async function signInAs(platform: Platform, email: string): Promise<void> {
   await startSession(platform, session);
 }
 
-function showStatus(text: string): void {
+export function showStatus(text: string): void {
   document.getElementById('demo-status')?.replaceChildren(text);
 }
 

@@ -106,6 +106,7 @@
     <aside id="demo-users">
       <h2>Demo users</h2>
       <div id="demo-user-buttons"></div>
+      <button id="play-push-script">Replay the latest alerts</button>
       <p id="demo-status"></p>
       <a href="/dev-tools/" target="_blank">Sent codes and emails</a>
     </aside>

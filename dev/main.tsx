@@ -3,6 +3,7 @@ import { App } from '../App';
 import { name as appName } from '../app.json';
 import { showDemoUsers } from './demoUsers';
 import { browserPlatform } from './platform';
+import { enablePushScriptButton } from './pushScript';
 
 function PreviewApp(): React.JSX.Element {
   return <App platform={browserPlatform} apiBaseUrl={`${window.location.origin}/api`} />;
@@ -12,3 +13,4 @@ AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 
 void showDemoUsers(browserPlatform);
+enablePushScriptButton();

@@ -3,8 +3,10 @@ import { appLifecycle } from './appLifecycle';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { links } from './links';
+import { localNotifications } from './localNotifications';
 import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
+import { pushService } from './pushService';
 import { Skeleton } from './Skeleton';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
@@ -14,7 +16,9 @@ export const browserPlatform: Platform = {
   documentPicker,
   fileStore,
   links,
+  localNotifications,
   networkMonitor,
+  pushService,
   splashScreen: { hide: () => Promise.resolve() },
   textSharing,
   tokenStorage,

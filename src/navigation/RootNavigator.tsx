@@ -4,26 +4,24 @@ import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useSessionStore } from '../stores/sessionStore';
+import { SignedInContainer } from './SignedInContainer';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack } from './Stack';
-import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
 
 export function RootNavigator(): React.JSX.Element {
   const user = useSessionStore(state => state.user);
   const theme = useNavigationTheme();
-  const linking = useDeepLinks();
 
-  // Only the signed-in container reads links, so a link that launched the app opens after sign-in.
   return (
     <>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {user?.displayName ? (
-        <NavigationContainer key="signedIn" theme={theme} linking={linking}>
+        <SignedInContainer>
           <SignedInNavigator />
-        </NavigationContainer>
+        </SignedInContainer>
       ) : (
-        <NavigationContainer key="signedOut" theme={theme}>
+        <NavigationContainer theme={theme}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {user ? (
               <Stack.Screen name="DisplayName" component={DisplayNameScreen} />

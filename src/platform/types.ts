@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushMessage } from '../types/notifications';
 
 export type Unsubscribe = () => void;
 
@@ -62,6 +63,30 @@ export interface TextSharing {
   shareText(text: string): Promise<void>;
 }
 
+export type PushListener = (message: PushMessage) => void;
+
+export interface PushService {
+  /** Receives the signed-in user's messages until the returned function is called. */
+  register(): Unsubscribe;
+  onMessage(listener: PushListener): Unsubscribe;
+}
+
+/** A notification's id, and the link path of the screen that it opens. */
+export type NotificationLink = { id: string; path: string };
+
+export type LocalNotification = NotificationLink & { title: string; body: string };
+
+export interface LocalNotifications {
+  hasPermission(): Promise<boolean>;
+  /** Resolves when the user has answered the system prompt. */
+  requestPermission(): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  /** Reports each press of a notification, including the one that launched the app. */
+  subscribe(listener: (link: NotificationLink) => void): Unsubscribe;
+}
+
 export interface SplashScreen {
   hide(): Promise<void>;
 }
@@ -76,7 +101,9 @@ export type Platform = {
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   links: Links;
+  localNotifications: LocalNotifications;
   networkMonitor: NetworkMonitor;
+  pushService: PushService;
   splashScreen: SplashScreen;
   textSharing: TextSharing;
   tokenStorage: TokenStorage;

@@ -4,6 +4,13 @@ import { useSessionStore } from '../stores/sessionStore';
 import type { Problem } from '../types/api';
 import { ApiError } from '../utils/apiError';
 
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Networks drop silent connections, so this request's failure does not mark the app offline. */
+    isLongPoll?: boolean;
+  }
+}
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
@@ -48,7 +55,9 @@ export function configureApiClient(baseUrl: string, onUnauthorized: () => void):
         throw error;
       }
       const apiError = toApiError(error);
-      onlineManager.setOnline(apiError.isServerReachable);
+      if (!error.config?.isLongPoll) {
+        onlineManager.setOnline(apiError.isServerReachable);
+      }
 
       // A late 401 for an earlier user's token must not sign the current user out.
       const sentAuthorization = error.config?.headers.Authorization;

@@ -9,13 +9,18 @@ export async function startSession({ tokenStorage }: Platform, session: Session)
 }
 
 /** Erases everything on the phone that belongs to the user. */
-export async function endSession({ tokenStorage, fileStore }: Platform): Promise<void> {
+export async function endSession({
+  tokenStorage,
+  fileStore,
+  localNotifications,
+}: Platform): Promise<void> {
   const userId = useSessionStore.getState().user?.id;
   useSessionStore.setState({ accessToken: null, user: null });
   await Promise.all([
     tokenStorage.clearToken(),
     eraseQueryCache(userId),
     fileStore.deleteDownloads(),
+    localNotifications.cancelAllNotifications(),
   ]);
 }
 

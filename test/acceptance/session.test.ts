@@ -18,11 +18,11 @@ it('keeps the access token out of AsyncStorage', async () => {
 
 it('signs out on a 401', async () => {
   const parent = await callFactory('createParent');
-  await renderApp({ user: parent });
+  const platform = await renderApp({ user: parent });
   await screen.findByText('My services');
   await callApi(parent, 'POST', '/auth/sign-out');
 
-  await pressButton('School');
+  await platform.links.emit('quadra://invoices');
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import type { Platform } from '../../src/platform/types';
+import { LongPollPushService } from '../../src/services/longPollPushService';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeEventSource } from './FakeEventSource';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
+import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakeTextSharing } from './FakeTextSharing';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -13,7 +15,9 @@ export function createFakePlatform() {
     documentPicker: new FakeDocumentPicker(),
     fileStore: new FakeFileStore(),
     links: new FakeLinks(),
+    localNotifications: new FakeLocalNotifications(),
     networkMonitor: new FakeEventSource<boolean>(),
+    pushService: new LongPollPushService(),
     splashScreen: { hide: async () => undefined },
     textSharing: new FakeTextSharing(),
     tokenStorage: new FakeTokenStorage(),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { getFirstName } from '../../utils/text';
 import { AppText, Avatar, HeaderBar, Touchable } from '../common';
+import { NotificationBell } from './NotificationBell';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) {
@@ -13,10 +14,17 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 
 type HomeHeaderProps = {
   displayName: string;
+  unreadCount: number;
+  onNotificationsPress: () => void;
   onProfilePress: () => void;
 };
 
-export function HomeHeader({ displayName, onProfilePress }: HomeHeaderProps): React.JSX.Element {
+export function HomeHeader({
+  displayName,
+  unreadCount,
+  onNotificationsPress,
+  onProfilePress,
+}: HomeHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
 
@@ -31,6 +39,7 @@ export function HomeHeader({ displayName, onProfilePress }: HomeHeaderProps): Re
             {getFirstName(displayName)}
           </AppText>
         </View>
+        <NotificationBell unreadCount={unreadCount} onPress={onNotificationsPress} />
         <Touchable
           aria-label={t('home.profile')}
           onPress={onProfilePress}

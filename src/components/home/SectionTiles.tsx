@@ -3,17 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import { spacing } from '../../config/theme';
 import type { Section, User } from '../../types/api';
+import type { UnreadCount } from '../../types/notifications';
 import { getOwnAccounts } from '../../utils/memberships';
+import { countUnread } from '../../utils/notifications';
 import { joinNames } from '../../utils/text';
 import { AppText, Card, IconTile } from '../common';
+import { UnreadBadge } from '../common/UnreadBadge';
 
 type SectionTilesProps = {
   user: User;
   sections: Section[];
+  unreadCounts: UnreadCount[];
   onSelect: (section: Section) => void;
 };
 
-export function SectionTiles({ user, sections, onSelect }: SectionTilesProps): React.JSX.Element {
+export function SectionTiles({
+  user,
+  sections,
+  unreadCounts,
+  onSelect,
+}: SectionTilesProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
@@ -26,6 +35,9 @@ export function SectionTiles({ user, sections, onSelect }: SectionTilesProps): R
               {joinNames(getOwnAccounts(user, section).map(account => account.shortName))}
             </AppText>
           </View>
+          <View style={styles.badge}>
+            <UnreadBadge count={countUnread(unreadCounts, section)} />
+          </View>
         </Card>
       ))}
     </View>
@@ -35,4 +47,5 @@ export function SectionTiles({ user, sections, onSelect }: SectionTilesProps): R
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: '40%' },
+  badge: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

@@ -2,19 +2,28 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getHome } from '../../services/homeService';
 import { updateSessionUser } from '../../stores/sessionStore';
 import type { Home } from '../../types/api';
+import { countUnread } from '../../utils/notifications';
 import { getTotalsPollInterval } from '../invoices/polling';
 
 export const HOME_QUERY_KEY = ['home'];
 
 /** Also refreshes the session's user, so that a new or revoked membership applies everywhere. */
+async function fetchHome(): Promise<Home> {
+  const home = await getHome();
+  updateSessionUser(home.user);
+  return home;
+}
+
 export function useHome(): UseQueryResult<Home> {
   return useQuery({
     queryKey: HOME_QUERY_KEY,
-    async queryFn() {
-      const home = await getHome();
-      updateSessionUser(home.user);
-      return home;
-    },
+    queryFn: fetchHome,
     refetchInterval: query => getTotalsPollInterval(query.state.data?.invoiceTotals),
   });
+}
+
+/** Reads the number of unread notifications from Home's response, without a request of its own. */
+export function useUnreadCount(): number {
+  const { data: home } = useQuery({ queryKey: HOME_QUERY_KEY, queryFn: fetchHome, enabled: false });
+  return countUnread(home?.unreadCounts ?? []);
 }

@@ -16,12 +16,14 @@ import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
 import { getBillingSections, getStaffSections } from '../../utils/memberships';
+import { countUnread } from '../../utils/notifications';
 
 export function HomeScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const homeQuery = useHome();
+  const unreadCounts = homeQuery.data?.unreadCounts ?? [];
   const billingSections = getBillingSections(user);
   const hasStaffTools = getStaffSections(user).length > 0;
   const hasPendingMembership = user.memberships.some(({ status }) => status === 'pending');
@@ -40,6 +42,8 @@ export function HomeScreen(): React.JSX.Element {
       header={
         <HomeHeader
           displayName={user.displayName ?? ''}
+          unreadCount={countUnread(unreadCounts)}
+          onNotificationsPress={() => navigation.navigate('Notifications')}
           onProfilePress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
         />
       }
@@ -59,6 +63,7 @@ export function HomeScreen(): React.JSX.Element {
               <SectionTiles
                 user={user}
                 sections={billingSections}
+                unreadCounts={unreadCounts}
                 onSelect={section => navigation.navigate('SectionHub', { section })}
               />
             </>

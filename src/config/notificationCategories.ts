@@ -1,0 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { NotificationCategory } from '../types/notifications';
+import type { Tone } from './theme';
+
+/** A category's texts are the translations under `notificationCategories.{category}`. */
+export const CATEGORY_APPEARANCE: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {
+  billing: { icon: ReceiptText, tone: 'info' },
+  memberships: { icon: IdCard, tone: 'success' },
+};

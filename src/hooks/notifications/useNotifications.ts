@@ -1,0 +1,63 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { NotificationLink } from '../../platform/types';
+import {
+  listNotifications,
+  markNotificationRead,
+  markNotificationsRead,
+} from '../../services/notificationService';
+import type { Notification } from '../../types/notifications';
+import { showErrorToast } from '../../utils/toasts';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useUnreadCount } from '../home/useHome';
+import { useRefreshTopics } from './useRefreshTopics';
+
+const NOTIFICATIONS_QUERY_KEY = 'notifications';
+
+export function useNotifications(): PagedQuery<Notification> {
+  return usePagedQuery({
+    queryKey: [NOTIFICATIONS_QUERY_KEY],
+    fetchPage: cursor => listNotifications({ cursor }),
+  });
+}
+
+/** Returns a function that refetches the list and the unread counts. */
+export function useRefreshNotifications(): () => Promise<unknown> {
+  const refreshTopics = useRefreshTopics();
+  return () => refreshTopics([NOTIFICATIONS_QUERY_KEY]);
+}
+
+/** Returns a function that opens a notification's record. Offline, the notification stays unread. */
+export function useOpenNotification(): (link: NotificationLink) => void {
+  const linkTo = useLinkTo();
+  const { mutate: markRead } = useMutation({
+    mutationFn: markNotificationRead,
+    onSuccess: useRefreshNotifications(),
+  });
+  return ({ id, path }) => {
+    markRead(id);
+    linkTo(`/${path}`);
+  };
+}
+
+export function useMarkAllRead(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => markNotificationsRead({}),
+    onSuccess: useRefreshNotifications(),
+    onError: error => showErrorToast(error),
+  });
+}
+
+/** Marks the notifications about `recordId` as read, including those that arrive while it is open. */
+export function useMarkRecordRead(recordId: string | undefined): void {
+  const unreadCount = useUnreadCount();
+  // The server publishes a change when it marks any, so there is nothing to refetch here.
+  const { mutate: markRead } = useMutation({ mutationFn: markNotificationsRead });
+
+  useEffect(() => {
+    if (recordId && unreadCount > 0) {
+      markRead({ refId: recordId });
+    }
+  }, [recordId, unreadCount, markRead]);
+}

@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent } from 'react';
+import { usePlatform } from '../../platform/PlatformContext';
+import { showAlerts } from '../../services/alerts';
+import type { PushMessage } from '../../types/notifications';
+import { useOpenNotification } from './useNotifications';
+import { useRefreshTopics } from './useRefreshTopics';
+
+/** Refetches what each message names, and shows its alerts, except those about `openRecordId`. */
+export function usePushMessages(openRecordId: string | undefined): void {
+  const { pushService, localNotifications } = usePlatform();
+  const refreshTopics = useRefreshTopics();
+
+  const handleMessage = useEffectEvent(({ topics, alerts }: PushMessage) => {
+    const unseenAlerts = alerts.filter(alert => alert.refId !== openRecordId);
+    void refreshTopics(topics);
+    void showAlerts(localNotifications, unseenAlerts);
+  });
+
+  useEffect(() => pushService.onMessage(message => handleMessage(message)), [pushService]);
+  useEffect(() => pushService.register(), [pushService]);
+}
+
+/** Opens the record of a local notification that the user presses. */
+export function useAlertPresses(): void {
+  const { localNotifications } = usePlatform();
+  const handlePress = useEffectEvent(useOpenNotification());
+
+  useEffect(() => localNotifications.subscribe(link => handlePress(link)), [localNotifications]);
+}

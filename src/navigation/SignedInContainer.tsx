@@ -1,0 +1,32 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Route,
+} from '@react-navigation/native';
+import { useState, type PropsWithChildren } from 'react';
+import { NotificationHandler } from './NotificationHandler';
+import type { StackParamList } from './types';
+import { useDeepLinks } from './useDeepLinks';
+import { useNavigationTheme } from './useNavigationTheme';
+
+/** Only this container reads links, so a link that launched the app opens after sign-in. */
+export function SignedInContainer({ children }: PropsWithChildren): React.JSX.Element {
+  const theme = useNavigationTheme();
+  const linking = useDeepLinks();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const [currentRoute, setCurrentRoute] = useState<Route<string>>();
+  const updateCurrentRoute = (): void => setCurrentRoute(navigationRef.getCurrentRoute());
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={updateCurrentRoute}
+      onStateChange={updateCurrentRoute}
+    >
+      {children}
+      {currentRoute && <NotificationHandler currentRoute={currentRoute} />}
+    </NavigationContainer>
+  );
+}

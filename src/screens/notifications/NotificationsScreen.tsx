@@ -1,0 +1,95 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
+import { NotificationCard } from '../../components/notifications/NotificationCard';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useUnreadCount } from '../../hooks/home/useHome';
+import {
+  useMarkAllRead,
+  useNotifications,
+  useOpenNotification,
+  useRefreshNotifications,
+} from '../../hooks/notifications/useNotifications';
+import type { ScreenProps } from '../../navigation/types';
+import type { Notification } from '../../types/notifications';
+
+export function NotificationsScreen({
+  navigation,
+}: ScreenProps<'Notifications'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const isOnline = useIsOnline();
+  const notificationsQuery = useNotifications();
+  const unreadCount = useUnreadCount();
+  const refreshNotifications = useRefreshNotifications();
+  const openNotification = useOpenNotification();
+  const markAllRead = useMarkAllRead();
+
+  function getDayTitle({ createdAt }: Notification): string {
+    switch (calendar.countDaysUntil(createdAt)) {
+      case 0:
+        return t('notifications.today');
+      case -1:
+        return t('notifications.yesterday');
+      default:
+        return calendar.formatDay(createdAt);
+    }
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('notifications.title')}
+          subtitle={unreadCount > 0 ? t('notifications.unreadCount', { unreadCount }) : undefined}
+          action={
+            <IconButton
+              icon={Settings}
+              label={t('notificationSettings.title')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          }
+        />
+      }
+      footer={
+        unreadCount > 0 && (
+          <Button
+            variant="secondary"
+            icon={CheckCheck}
+            label={t('notifications.markAllRead')}
+            isDisabled={!isOnline}
+            isLoading={markAllRead.isPending}
+            onPress={markAllRead.mutate}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={notificationsQuery}
+        onRefresh={refreshNotifications}
+        getGroupTitle={getDayTitle}
+        renderItem={notification => (
+          <NotificationCard notification={notification} onPress={openNotification} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
