@@ -2,6 +2,7 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { seedAccounts } from './accounts.js';
 import { seedInvoices } from './invoices.js';
 import { seedMemberships } from './memberships.js';
+import { markOldNotificationsRead } from './notifications.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -16,4 +17,5 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedUsers(db);
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
+  await markOldNotificationsRead(dependencies);
 }

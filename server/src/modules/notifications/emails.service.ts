@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Email } from '../../adapters/mailer.js';
+import { splitIntoBatches } from '../../common/collections.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { insertEmailJobs } from './emails.repository.js';
@@ -24,8 +25,8 @@ export class EmailService {
   /** Adds one job per email. The jobs exist only if `transaction` commits. */
   async enqueueEmails(transaction: Transaction, emails: Email[]): Promise<void> {
     const isBulk = emails.length >= BULK_MIN_EMAIL_COUNT;
-    for (let offset = 0; offset < emails.length; offset += INSERT_BATCH_SIZE) {
-      await insertEmailJobs(transaction, emails.slice(offset, offset + INSERT_BATCH_SIZE), {
+    for (const batch of splitIntoBatches(emails, INSERT_BATCH_SIZE)) {
+      await insertEmailJobs(transaction, batch, {
         priority: isBulk ? BULK_EMAIL_PRIORITY : SINGLE_EMAIL_PRIORITY,
         maxAttempts: MAX_ATTEMPT_COUNT,
       });
