@@ -12,12 +12,13 @@ export function getErrorMessage(error: unknown): string {
     return t('errors.unexpected');
   }
 
-  const { fieldErrors = {}, retryAfterSeconds = 0, payerName } = error.problem;
+  const { fieldErrors = {}, retryAfterSeconds = 0, payerName, params } = error.problem;
   const [fieldError] = Object.values(fieldErrors);
   if (fieldError) {
     return getFieldErrorMessage(fieldError);
   }
   return t(`errors.${error.code}`, {
+    ...params,
     defaultValue: t('errors.unexpected'),
     minutes: Math.ceil(retryAfterSeconds / 60),
     name: payerName ?? t('common.someoneElse'),

@@ -1,3 +1,4 @@
+import { MEGABYTE } from './limits.js';
 import type { FieldError, Problem } from './schemas.js';
 
 type ProblemExtensions = Omit<Problem, 'type' | 'title' | 'status' | 'code' | 'detail'>;
@@ -42,6 +43,14 @@ export class NotFoundError extends HttpError {
 export class ConflictError extends HttpError {
   constructor(code: string, message: string, extensions?: ProblemExtensions) {
     super(409, code, message, extensions);
+  }
+}
+
+export class FileTooLargeError extends HttpError {
+  constructor(maxBytes: number) {
+    super(413, 'file_too_large', `The file exceeds ${maxBytes} bytes`, {
+      params: { megabytes: maxBytes / MEGABYTE },
+    });
   }
 }
 

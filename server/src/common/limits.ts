@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** Input limits that several modules share. A module's own are in its `*.limits.ts`. */
 export const LIMITS = {
   codeLength: 6,

@@ -86,6 +86,10 @@ export const problemSchema = z
       .record(z.string(), fieldErrorSchema)
       .optional()
       .meta({ description: 'With status 422, by dotted field path' }),
+    params: z
+      .record(z.string(), z.union([z.string(), z.number()]))
+      .optional()
+      .meta({ description: 'Values for the translated message of the code, such as a limit' }),
     retryAfterSeconds: z.int().optional(),
     payerName: z
       .string()
