@@ -1,0 +1,48 @@
+import { pino } from 'pino';
+import { systemClock } from '../src/adapters/clock.js';
+import { migrateDatabase } from '../src/database/migrations.js';
+import { DEV_ENVIRONMENT } from './config.js';
+import { createTemporaryDatabase, dropDatabase } from './databases.js';
+import { startDevTools } from './devTools.js';
+import { startServerProcess, type ServerProcess } from './serverProcess.js';
+import { SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
+
+export type LocalDeployment = {
+  databaseUrl: string;
+  server: ServerProcess;
+  stop: () => Promise<void>;
+};
+
+/**
+ * Runs the production entry point that `nodeArguments` name, on an empty temporary database and
+ * with the checkout simulator as its payment provider.
+ */
+export async function startLocalDeployment(
+  nodeArguments: string[],
+  smtpUrl: string,
+): Promise<LocalDeployment> {
+  const databaseUrl = await createTemporaryDatabase();
+  await migrateDatabase(databaseUrl);
+  const devTools = await startDevTools(0, systemClock, pino({ level: 'silent' }));
+
+  const server = await startServerProcess(nodeArguments, {
+    ...DEV_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'quadra@example.org',
+    PAYMENT_PROVIDER_URL: `${devTools.url}/provider`,
+    PAYMENT_PROVIDER_API_KEY: SIMULATOR_CREDENTIALS.apiKey,
+    PAYMENT_WEBHOOK_SECRET: SIMULATOR_CREDENTIALS.webhookSecret,
+  });
+  devTools.simulator.registerWebhook(`${server.url}/webhooks/payments`);
+
+  return {
+    databaseUrl,
+    server,
+    async stop() {
+      await server.stop();
+      await devTools.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
