@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { emailSchema } from '../../../common/schemas.js';
+import type { BillingAccountDraft } from '../../memberships/billingAccounts.schemas.js';
+import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';
+import type { Field } from '../spreadsheet/header.js';
+import { createTextCellSchema, type RowReader } from '../spreadsheet/rowReader.js';
+
+export type FileAccount = BillingAccountDraft & { rowNumber: number };
+
+const { accountNameMaxLength, classNameMaxLength, contactEmailMaxCount, externalIdMaxLength } =
+  MEMBERSHIP_LIMITS;
+
+/** Also takes the address out of "Elena Novak <elena@example.org>" and of a mailto: link. */
+function splitEmails(text: string): string[] {
+  return text
+    .split(/[,;|/]/)
+    .flatMap(part => /^[^<>@]*<([^<>]*)> ?$/.exec(part)?.[1] ?? part.split(' '))
+    .map(email => email.replace(/^mailto:/i, ''))
+    .filter(email => email !== '');
+}
+
+/** A numeric ID in a column with decimals is saved to CSV as "1001.00", and to XLSX as 1001. */
+export const externalIdCellSchema = createTextCellSchema(externalIdMaxLength).transform(id =>
+  id.replace(/^(\d+)[.,]0+$/, '$1'),
+);
+const nameCellSchema = createTextCellSchema(accountNameMaxLength);
+const classNameCellSchema = createTextCellSchema(classNameMaxLength);
+const emailsCellSchema = z.coerce.string().transform(splitEmails).pipe(z.array(emailSchema));
+
+/** Beside only one of "First name" and "Last name", the column "Name" holds the other part. */
+function listNameFields(reader: RowReader): Field[] {
+  const hasBothParts = reader.hasColumn('firstName') && reader.hasColumn('lastName');
+  const fields: Field[] = hasBothParts
+    ? ['firstName', 'lastName']
+    : ['firstName', 'name', 'lastName'];
+  return fields.filter(field => reader.hasColumn(field));
+}
+
+function readName(reader: RowReader): string {
+  const fields = listNameFields(reader);
+  const name = fields
+    .flatMap(field => (reader.isEmpty(field) ? [] : [reader.readCell(field, nameCellSchema)]))
+    .join(' ');
+  const [firstField = 'name'] = fields;
+  if (fields.every(field => reader.isEmpty(field))) {
+    reader.addError(firstField, { code: 'required' });
+  } else if (name.length > accountNameMaxLength) {
+    reader.addError(firstField, { code: 'too_long', limit: accountNameMaxLength });
+  }
+  return name;
+}
+
+function readAccount(reader: RowReader): FileAccount | undefined {
+  const externalId = reader.readCell('externalId', externalIdCellSchema);
+  const name = readName(reader);
+  const className = reader.readOptionalCell('className', classNameCellSchema) ?? null;
+  const contactEmails = reader.readCells('emails', emailsCellSchema).flat();
+  if (externalId === undefined || !reader.isValid) {
+    return undefined;
+  }
+  return { rowNumber: reader.rowNumber, externalId, name, className, contactEmails };
+}
+
+/** Class names ignore case, as they do in the database. */
+export function hasSameNameAndClass(
+  left: BillingAccountDraft,
+  right: BillingAccountDraft,
+): boolean {
+  return (
+    left.name === right.name && left.className?.toLowerCase() === right.className?.toLowerCase()
+  );
+}
+
+/** Rows with one ID are one account, because school systems often export a row for each parent. */
+export function readAccounts(readers: RowReader[]): FileAccount[] {
+  const accounts = new Map<string, FileAccount>();
+  for (const reader of readers) {
+    const account = readAccount(reader);
+    if (!account) {
+      continue;
+    }
+    const firstAccount = accounts.get(account.externalId) ?? account;
+    const contactEmails = [...new Set([...firstAccount.contactEmails, ...account.contactEmails])];
+    if (!hasSameNameAndClass(firstAccount, account)) {
+      const otherRowNumber = firstAccount.rowNumber;
+      reader.addError('externalId', { code: 'conflicting_account', otherRowNumber });
+    } else if (contactEmails.length > contactEmailMaxCount) {
+      reader.addError('emails', { code: 'too_many_emails', limit: contactEmailMaxCount });
+    } else {
+      accounts.set(account.externalId, { ...firstAccount, contactEmails });
+    }
+  }
+  return [...accounts.values()];
+}

@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../common/pagination.js';
+import {
+  amountSchema,
+  billingSectionSchema,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../../common/schemas.js';
+
+const importKindSchema = z.enum(['accounts', 'invoices']).meta({ id: 'ImportKind' });
+export type ImportKind = z.infer<typeof importKindSchema>;
+
+export const importTargetSchema = z.object({
+  section: billingSectionSchema,
+  kind: importKindSchema,
+});
+export type ImportTarget = z.infer<typeof importTargetSchema>;
+
+const dateOrderSchema = z.enum(['day_first', 'month_first']);
+export type DateOrder = z.infer<typeof dateOrderSchema>;
+
+const decimalSeparatorSchema = z.enum(['point', 'comma']);
+export type DecimalSeparator = z.infer<typeof decimalSeparatorSchema>;
+
+export const importFormatsSchema = z
+  .object({
+    dateOrder: dateOrderSchema.optional(),
+    decimalSeparator: decimalSeparatorSchema.optional(),
+  })
+  .meta({ id: 'ImportFormats' });
+export type ImportFormats = z.infer<typeof importFormatsSchema>;
+
+const formatSchema = z.enum([...dateOrderSchema.options, ...decimalSeparatorSchema.options]);
+
+const formatQuestionSchema = z
+  .object({
+    name: importFormatsSchema.keyof(),
+    example: z.string().meta({ description: 'A cell whose value depends on the answer' }),
+    options: z.array(
+      z.object({
+        format: formatSchema,
+        exampleValue: z.string().nullable().meta({ description: 'An ISO date or an amount' }),
+      }),
+    ),
+    answer: formatSchema.optional(),
+  })
+  .meta({ id: 'ImportQuestion' });
+export type FormatQuestion = z.infer<typeof formatQuestionSchema>;
+
+const rowErrorSchema = z
+  .object({
+    rowNumber: z.int().meta({ description: 'As a spreadsheet numbers it' }),
+    cell: z
+      .object({ columnLetter: z.string(), header: z.string(), text: z.string() })
+      .nullable()
+      .meta({ description: 'Null when the error concerns the whole row' }),
+    code: z.string(),
+    limit: z.number().optional(),
+    otherRowNumber: z.int().optional().meta({ description: 'The row that it conflicts with' }),
+  })
+  .meta({ id: 'ImportRowError' });
+export type RowError = z.infer<typeof rowErrorSchema>;
+
+const importRecordSchema = z
+  .object({
+    rowNumber: z.int(),
+    accountName: z.string(),
+    details: z.array(z.string()),
+    dueDate: dateSchema.optional(),
+    amount: amountSchema.optional(),
+  })
+  .meta({ id: 'ImportRecord' });
+export type ImportRecord = z.infer<typeof importRecordSchema>;
+
+const importReportSchema = z
+  .object({
+    newCount: z.int(),
+    updatedCount: z.int(),
+    duplicateCount: z.int().meta({ description: 'Records that exist already and are skipped' }),
+    invitationCount: z.int(),
+    pastDueCount: z.int(),
+    totalAmount: amountSchema.nullable().meta({ description: 'The sum of the new invoices' }),
+    errorCount: z.int(),
+    errors: z.array(rowErrorSchema).meta({ description: 'The first errors, in row order' }),
+    records: z.array(importRecordSchema).meta({ description: 'The first new or updated records' }),
+    duplicates: z.array(importRecordSchema).meta({ description: 'The first skipped records' }),
+    changedAmountRowNumbers: z
+      .array(z.int())
+      .meta({ description: 'Skipped invoices whose amount differs from the issued one' }),
+  })
+  .meta({ id: 'ImportReport' });
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+const importPreviewSchema = z.object({
+  questions: z.array(formatQuestionSchema),
+  report: importReportSchema.optional(),
+});
+/** `report` is absent until every question has an answer. */
+export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+const omissionsSchema = z
+  .object({
+    sheetNames: z.array(z.string()).meta({ description: 'Further sheets with the same columns' }),
+    headers: z.array(z.string()).meta({ description: 'Columns that are not imported' }),
+    rowNumbers: z.array(z.int()).meta({ description: 'Totals rows and repeated headers' }),
+  })
+  .meta({ id: 'ImportOmissions' });
+export type Omissions = z.infer<typeof omissionsSchema>;
+
+export const importSchema = z
+  .object({
+    id: idSchema,
+    ...importTargetSchema.shape,
+    status: z.enum(['draft', 'running', 'completed', 'failed']),
+    fileName: z.string(),
+    progressPercent: z.int(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Import' });
+export type Import = z.infer<typeof importSchema>;
+
+export const importDetailSchema = z
+  .object({ ...importSchema.shape, ...importPreviewSchema.shape, omissions: omissionsSchema })
+  .meta({ id: 'ImportDetail' });
+export type ImportDetail = z.infer<typeof importDetailSchema>;
+
+export const listImportsQuerySchema = z.object({
+  ...pageQuerySchema.shape,
+  ...importTargetSchema.shape,
+});
+export type ListImportsQuery = z.infer<typeof listImportsQuerySchema>;
+
+export const importCursorSchema = z.object({ createdAt: timestampSchema, id: idSchema });
+export type ImportCursor = z.infer<typeof importCursorSchema>;

@@ -1,0 +1,68 @@
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import {
+  CSV_MAX_COLUMN_COUNT,
+  CSV_MAX_RECORD_COUNT,
+  CSV_ROW_MAX_LENGTH,
+  HEADER_SEARCH_ROW_COUNT,
+} from '../imports.limits.js';
+import { findHeader, type Layout } from './header.js';
+import { ImportFileError, normalizeText, TooManyRowsError, type Sheet } from './sheet.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+// Excel reads a first line such as "sep=;" as a setting, and does not number it as a row.
+const DELIMITER_DECLARATION = /^"?sep=."?(\r\n|\r|\n)/i;
+// Excel saves formatted but empty rows, up to a million. The lookbehind keeps the search linear.
+const TRAILING_EMPTY_CELLS = /(?<![\s,;])[\s,;]+$/;
+
+const PARSE_OPTIONS = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  trim: true,
+  ignore_last_delimiters: CSV_MAX_COLUMN_COUNT,
+  max_record_size: CSV_ROW_MAX_LENGTH,
+  to: CSV_MAX_RECORD_COUNT + 1,
+} satisfies Options;
+
+function decodeText(content: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(content);
+  } catch {
+    throw new ImportFileError('import_invalid_encoding', 'The file is not valid UTF-8');
+  }
+}
+
+/** Returns the delimiter that splits one of the first lines into the most known headers. */
+function findDelimiter(text: string, layout: Layout): string {
+  const lines = text.slice(0, CSV_ROW_MAX_LENGTH).split(/\r\n|\r|\n/, HEADER_SEARCH_ROW_COUNT);
+  const candidates = DELIMITERS.map(delimiter => {
+    const rows = lines.map(line => line.split(delimiter));
+    return { delimiter, columnCount: findHeader(rows, layout).columns.length };
+  });
+  return candidates.reduce((best, next) => (next.columnCount > best.columnCount ? next : best))
+    .delimiter;
+}
+
+function parseRecords(text: string, delimiter: string): string[][] {
+  try {
+    return parse(text, { ...PARSE_OPTIONS, delimiter });
+  } catch (error) {
+    if (error instanceof CsvError) {
+      const rowNumber = Number(error.records) + 1;
+      throw new ImportFileError('import_invalid_csv', `Row ${rowNumber}: ${error.code}`, {
+        rowNumber,
+      });
+    }
+    throw error;
+  }
+}
+
+export function readCsv(content: Buffer, layout: Layout): Sheet {
+  const text = decodeText(content)
+    .replace(DELIMITER_DECLARATION, '')
+    .replace(TRAILING_EMPTY_CELLS, '');
+  const records = parseRecords(text, findDelimiter(text, layout));
+  if (records.length > CSV_MAX_RECORD_COUNT) {
+    throw new TooManyRowsError();
+  }
+  return { name: '', rows: records.map(record => record.map(normalizeText)) };
+}

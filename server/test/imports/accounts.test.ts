@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { generateEmail } from '../factories/users.js';
+import { createDraft, importFile, listErrors } from '../support/imports.js';
+import { deliverQueuedEmails } from '../support/notifications.js';
+import { clock, db, factories, messageLog, requestAs, services } from '../support/testServer.js';
+
+const HEADER = 'Student ID,Name,Class,Parent email 1,Parent email 2';
+
+const admin = await factories.createUser({ roles: ['admin'] });
+
+function previewStudents(lines) {
+  return createDraft(admin, lines, { kind: 'accounts' });
+}
+
+function importStudents(lines) {
+  return importFile(admin, lines, { kind: 'accounts' });
+}
+
+async function findStudent(externalId) {
+  return (await services.billingAccountService.listByExternalIds(db, 'school', [externalId]))[0];
+}
+
+function createEmailList(length) {
+  return Array.from({ length }, (_, index) => `p${index}@example.org`).join(' ');
+}
+
+it('creates a student with a class and contact emails', async () => {
+  const id = randomUUID();
+
+  await importStudents([HEADER, `${id},Zoë Łęcka,5B,Ana@Example.org,Jan <jan@example.org>`]);
+
+  expect(await findStudent(id)).toMatchObject({
+    name: 'Zoë Łęcka',
+    className: '5B',
+    contactEmails: ['ana@example.org', 'jan@example.org'],
+  });
+});
+
+it('sends one invitation when the same file is imported twice', async () => {
+  const email = generateEmail();
+  const lines = [HEADER, `${randomUUID()},Mia Novak,5B,${email}`];
+  await importStudents(lines);
+
+  const { report } = await importStudents(lines);
+  await deliverQueuedEmails();
+
+  expect(report).toMatchObject({ newCount: 0, updatedCount: 0, invitationCount: 0 });
+  expect(messageLog.listMessages(email)).toHaveLength(1);
+});
+
+it('invites a contact again after the first invitation has expired', async () => {
+  const email = generateEmail();
+  const lines = [HEADER, `${randomUUID()},Mia Novak,5B,${email}`];
+  await importStudents(lines);
+  clock.setTime('2027-02-08T09:00:00Z');
+
+  await importStudents(lines);
+  await deliverQueuedEmails();
+
+  expect(messageLog.listMessages(email)).toHaveLength(2);
+});
+
+it('counts new, changed and unchanged students and their invitations', async () => {
+  await importStudents([HEADER, 'C-1,Mia,5B', 'C-2,Leo,2A']);
+
+  const { report } = await previewStudents([
+    HEADER,
+    'C-1,Mia,5b',
+    'C-2,Leo,3A,a@example.org',
+    'C-3,Omar,7C,b@example.org',
+  ]);
+
+  expect(report).toMatchObject({
+    newCount: 1,
+    updatedCount: 1,
+    duplicateCount: 1,
+    invitationCount: 2,
+  });
+});
+
+it('keeps the stored class and emails when the file has none', async () => {
+  const id = randomUUID();
+  await importStudents([HEADER, `${id},Mia Novak,5B,elena@example.org`]);
+
+  await importStudents(['ID,Name', `${id},Mia Berg`]);
+
+  expect(await findStudent(id)).toMatchObject({
+    name: 'Mia Berg',
+    className: '5B',
+    contactEmails: ['elena@example.org'],
+  });
+});
+
+it('merges one row for each parent into one student', async () => {
+  const { report } = await previewStudents([
+    HEADER,
+    'S-1,Mia,5B,a@example.org',
+    'S-1,Mia,5B,b@example.org',
+  ]);
+
+  expect(report).toMatchObject({ newCount: 1, invitationCount: 2 });
+});
+
+it('reports two students with one ID', async () => {
+  const draft = await previewStudents([HEADER, 'S-1,Mia', 'S-1,Leo']);
+
+  expect(listErrors(draft)).toEqual(['A3 conflicting_account']);
+});
+
+it.each(['ID,Last name,First name', 'ID,Surname,Name', 'ID,Name,Given name'])(
+  'joins the name columns of %s',
+  async header => {
+    const { report } = await previewStudents([header, 'S-1,Novak,Mia']);
+
+    expect(report.records).toMatchObject([{ accountName: 'Mia Novak' }]);
+  },
+);
+
+it("does not invite a student's own address as a parent", async () => {
+  const { report } = await previewStudents(['ID,Name,Student email', 'S-1,Mia,mia@example.org']);
+
+  expect(report.invitationCount).toBe(0);
+});
+
+it('does not mistake a company named Total for a totals row', async () => {
+  const { report } = await createDraft(admin, ['Name,ID', 'Total,O-1'], {
+    section: 'office',
+    kind: 'accounts',
+  });
+
+  expect(report.newCount).toBe(1);
+});
+
+it.each([
+  [',Mia', ['A2 required']],
+  ['S-1,,5B', ['B2 required']],
+  ['S-1,#N/A', ['B2 formula_error']],
+  [`S-1,${'x'.repeat(120)}`, []],
+  [`S-1,${'x'.repeat(121)}`, ['B2 too_long']],
+  ['S-1,Mia,5B,a@example.org,b@example', ['E2 invalid_email']],
+  [`S-1,Mia,5B,${createEmailList(5)}`, []],
+  [`S-1,Mia,5B,${createEmailList(6)}`, ['D2 too_many_emails']],
+])('gives the row %j the errors %j', async (line, expected) => {
+  expect(listErrors(await previewStudents([HEADER, line]))).toEqual(expected);
+});
+
+it.each(['school', 'apartment', 'office'])('imports its own template for %s', async section => {
+  const target = { section, kind: 'accounts' };
+  const template = await requestAs(admin).get('/imports/template').query(target);
+
+  const result = await importFile(admin, [template.text], target);
+
+  expect(result).toMatchObject({
+    status: 'completed',
+    report: { newCount: 1, invitationCount: 2 },
+    omissions: { headers: [] },
+  });
+});

@@ -1,0 +1,237 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { runConcurrently } from '../support/concurrency.js';
+import {
+  commitDraft,
+  createDraft,
+  createLessonLines,
+  getImport,
+  importFile,
+  INVOICE_HEADER,
+  listStoredInvoices,
+  runDraft,
+  runQueuedImports,
+  uploadFile,
+} from '../support/imports.js';
+import { fetchAllPages } from '../support/pagination.js';
+import { api, clock, factories, requestAs, runJob, services } from '../support/testServer.js';
+
+const TWO_BATCH_ROW_COUNT = 501;
+
+let manager;
+let student;
+
+beforeEach(async () => {
+  manager = await factories.createManager();
+  student = await factories.createBillingAccount();
+});
+
+function createLessonDraft(count = 1) {
+  return createDraft(manager, createLessonLines(student, count));
+}
+
+/** Lets the first batch of invoices be saved, and runs `action` before the second. */
+function interceptSecondBatch(action) {
+  const { invoiceCreationService } = services;
+  const createInvoices = invoiceCreationService.createInvoices.bind(invoiceCreationService);
+  vi.spyOn(invoiceCreationService, 'createInvoices')
+    .mockImplementationOnce(createInvoices)
+    .mockImplementationOnce((...args) => action().then(() => createInvoices(...args)));
+}
+
+it('stores no invoice before the commit', async () => {
+  await createLessonDraft();
+
+  expect(await listStoredInvoices(student)).toEqual([]);
+});
+
+it('issues rows with one student, title and due date as one invoice', async () => {
+  await importFile(manager, [
+    'Student ID;Title;Due date;Item;Quantity;Price',
+    `${student.externalId};Spring term;2027-03-04;Tuition;2;700,00`,
+    `${student.externalId};Spring term;2027-03-04;Discount;;-149,50`,
+  ]);
+
+  expect(await listStoredInvoices(student)).toMatchObject([
+    {
+      title: 'Spring term',
+      dueDate: '2027-03-04',
+      amount: '1250.50',
+      lines: [
+        { title: 'Tuition', qty: 2, price: '700.00' },
+        { title: 'Discount', qty: 1, price: '-149.50' },
+      ],
+    },
+  ]);
+});
+
+it('reports its progress while its transaction is open', async () => {
+  const draft = await createLessonDraft(TWO_BATCH_ROW_COUNT);
+  const getProgress = async () => (await getImport(manager, draft)).progressPercent;
+  interceptSecondBatch(async () => await expect.poll(getProgress, { timeout: 20_000 }).toBe(66));
+
+  const result = await runDraft(manager, draft);
+
+  expect(result).toMatchObject({ status: 'completed', progressPercent: 100 });
+});
+
+describe('duplicates', () => {
+  it.each([
+    ['nothing for the same file', 2, 0],
+    ['one invoice for the same file with one row added', 3, 1],
+  ])('creates %s', async (_description, rowCount, newCount) => {
+    await importFile(manager, createLessonLines(student, 2));
+
+    const { report } = await importFile(manager, createLessonLines(student, rowCount));
+
+    expect(report).toMatchObject({ newCount, duplicateCount: 2 });
+    expect(await listStoredInvoices(student)).toHaveLength(rowCount);
+  });
+
+  it('names a skipped row whose amount differs from the issued invoice', async () => {
+    await importFile(manager, createLessonLines(student, 1));
+
+    const { report } = await createDraft(manager, [
+      INVOICE_HEADER,
+      `${student.externalId};Lesson 1;2027-03-04;13`,
+    ]);
+
+    expect(report).toMatchObject({ newCount: 0, changedAmountRowNumbers: [2] });
+  });
+
+  it('runs once when it is committed five times concurrently', async () => {
+    const draft = await createLessonDraft();
+
+    await runConcurrently(5, () => commitDraft(manager, draft).expect(202));
+    await runQueuedImports();
+
+    expect((await getImport(manager, draft)).report.newCount).toBe(1);
+    expect(await listStoredInvoices(student)).toHaveLength(1);
+  });
+
+  it('returns the result when a completed import is committed again', async () => {
+    const result = await importFile(manager, createLessonLines(student, 1));
+
+    expect((await commitDraft(manager, result)).body).toEqual(result);
+  });
+
+  it('issues each invoice once when two uploads of one file run concurrently', async () => {
+    const drafts = await runConcurrently(2, () => createLessonDraft(50));
+    await runConcurrently(2, index => commitDraft(manager, drafts[index]));
+
+    await runConcurrently(2, index => services.importRunService.runImport(drafts[index].id));
+
+    expect(await listStoredInvoices(student)).toHaveLength(50);
+  });
+
+  it('returns to the preview when it would issue more than the manager confirmed', async () => {
+    await importFile(manager, createLessonLines(student, 1));
+    const draft = await createLessonDraft(2);
+    const [invoice] = await listStoredInvoices(student);
+    await requestAs(manager).post(`/invoices/${invoice.id}/void`).send({ reason: 'Wrong' });
+
+    const result = await runDraft(manager, draft);
+
+    expect(result).toMatchObject({ status: 'draft', report: { newCount: 2 } });
+  });
+});
+
+describe('failure', () => {
+  async function createFailedImport() {
+    interceptSecondBatch(() => Promise.reject(new Error('Connection lost')));
+    return importFile(manager, createLessonLines(student, TWO_BATCH_ROW_COUNT));
+  }
+
+  it('stores nothing when the last batch fails', async () => {
+    const result = await createFailedImport();
+
+    expect(result.status).toBe('failed');
+    expect(await listStoredInvoices(student)).toEqual([]);
+  });
+
+  it('completes when it is committed again', async () => {
+    await runDraft(manager, await createFailedImport());
+
+    expect(await listStoredInvoices(student)).toHaveLength(TWO_BATCH_ROW_COUNT);
+  });
+
+  it.each([
+    ['running', '2027-01-08T09:04:59Z'],
+    ['failed', '2027-01-08T09:05:01Z'],
+  ])('reports an import with no progress since 09:00 as %s at %s', async (status, time) => {
+    const draft = await createLessonDraft();
+    await commitDraft(manager, draft);
+    clock.setTime(time);
+
+    await runJob('expire_imports');
+
+    expect((await getImport(manager, draft)).status).toBe(status);
+  });
+
+  it.each([
+    [200, '2027-01-09T08:59:59Z'],
+    [404, '2027-01-09T09:00:01Z'],
+  ])('answers %i for a draft of the previous 09:00 at %s', async (status, time) => {
+    const draft = await createLessonDraft();
+    clock.setTime(time);
+
+    await runJob('expire_imports');
+
+    expect((await requestAs(manager).get(`/imports/${draft.id}`)).status).toBe(status);
+  });
+});
+
+it("lists the manager's committed imports, newest first", async () => {
+  const firstImport = await importFile(manager, createLessonLines(student, 1));
+  clock.setTime('2027-01-08T10:00:00Z');
+  const secondImport = await importFile(manager, createLessonLines(student, 2));
+  await createLessonDraft();
+
+  const pages = await fetchAllPages(manager, '/imports', {
+    section: 'school',
+    kind: 'invoices',
+    limit: 1,
+  });
+
+  expect(pages).toMatchObject([[{ id: secondImport.id }], [{ id: firstImport.id }]]);
+});
+
+describe('access', () => {
+  it('requires a signed-in user', async () => {
+    expect((await api.post('/imports?section=school&kind=invoices')).status).toBe(401);
+  });
+
+  it.each([{ role: 'member' }, { role: 'staff' }, { role: 'manager', section: 'office' }])(
+    'refuses an upload by %j',
+    async membership => {
+      const user = await factories.createMember(membership);
+
+      expect((await uploadFile(user, createLessonLines(student, 1))).status).toBe(403);
+    },
+  );
+
+  it.each(['/imports', '/imports/template'])('refuses GET %s to staff', async path => {
+    const staff = await factories.createMember({ role: 'staff' });
+
+    expect((await requestAs(staff).get(`${path}?section=school&kind=accounts`)).status).toBe(403);
+  });
+
+  it.each([
+    ['get', ''],
+    ['post', '/choose-formats'],
+    ['post', '/commit'],
+  ])('answers 404 to %s /imports/:id%s by another manager', async (method, suffix) => {
+    const draft = await createLessonDraft();
+    const client = requestAs(await factories.createManager());
+
+    const response = await client[method](`/imports/${draft.id}${suffix}`).send({});
+
+    expect(response.status).toBe(404);
+  });
+
+  it('refuses the commit of a revoked manager', async () => {
+    const draft = await createLessonDraft();
+    await factories.setMembershipStatus({ membershipId: manager.membershipId, status: 'revoked' });
+
+    expect((await commitDraft(manager, draft)).status).toBe(404);
+  });
+});

@@ -1,0 +1,68 @@
+import { createTaskList } from '../../src/worker.js';
+import { runQueuedJobs } from './notifications.js';
+import { db, requestAs, services } from './testServer.js';
+
+export const INVOICE_HEADER = 'Student ID;Title;Due date;Price';
+
+/** `content` is the file's bytes, or the lines of a CSV file. */
+export function uploadFile(
+  user,
+  content,
+  { section = 'school', kind = 'invoices', name = 'import.csv' } = {},
+) {
+  return requestAs(user)
+    .post('/imports')
+    .query({ section, kind })
+    .attach('file', Array.isArray(content) ? Buffer.from(content.join('\n')) : content, name);
+}
+
+export async function createDraft(user, content, options?) {
+  const { body } = await uploadFile(user, content, options).expect(201);
+  return body;
+}
+
+export function commitDraft(user, draft) {
+  return requestAs(user).post(`/imports/${draft.id}/commit`);
+}
+
+export function runQueuedImports() {
+  return runQueuedJobs({ run_import: createTaskList(services).run_import });
+}
+
+export async function getImport(user, draft) {
+  const { body } = await requestAs(user).get(`/imports/${draft.id}`).expect(200);
+  return body;
+}
+
+/** Commits `draft`, runs its job and returns the result. */
+export async function runDraft(user, draft) {
+  await commitDraft(user, draft).expect(202);
+  await runQueuedImports();
+  return getImport(user, draft);
+}
+
+export async function importFile(user, content, options?) {
+  return runDraft(user, await createDraft(user, content, options));
+}
+
+/** Returns the errors of a preview in the form "D5 invalid_amount". */
+export function listErrors({ report }) {
+  return report.errors.map(
+    error => `${error.cell?.columnLetter ?? ''}${error.rowNumber} ${error.code}`,
+  );
+}
+
+export function listStoredInvoices(account) {
+  return db
+    .selectFrom('invoices')
+    .selectAll()
+    .where('billingAccountId', '=', account.id)
+    .orderBy('number')
+    .execute();
+}
+
+/** The lines of a file with "Lesson 1" to "Lesson {count}", each for 12.00. */
+export function createLessonLines(account, count) {
+  const createLine = (_, index) => `${account.externalId};Lesson ${index + 1};2027-03-04;12`;
+  return [INVOICE_HEADER, ...Array.from({ length: count }, createLine)];
+}
