@@ -1,10 +1,22 @@
 import type { PathConfigMap } from '@react-navigation/native';
-import type { Section } from '../../types/api';
+import { ImportDetailScreen } from '../../screens/imports/ImportDetailScreen';
+import { ImportScreen } from '../../screens/imports/ImportScreen';
+import type { ImportTarget } from '../../types/imports';
+import { Stack } from '../Stack';
 
 export type ImportParamList = {
-  Import: { section: Section; kind: 'accounts' | 'invoices' };
+  Import: ImportTarget;
+  ImportDetail: { importId: string };
 };
 
-export const importLinks: PathConfigMap<ImportParamList> = {};
+export const importLinks: PathConfigMap<ImportParamList> = {
+  Import: 'staff/:section/import/:kind',
+  ImportDetail: 'imports/:importId',
+};
 
-export const importScreens = <></>;
+export const importScreens = (
+  <>
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
+  </>
+);

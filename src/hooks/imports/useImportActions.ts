@@ -1,0 +1,89 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { usePlatform } from '../../platform/PlatformContext';
+import { downloadFile } from '../../services/downloadService';
+import {
+  chooseImportFormats,
+  commitImport,
+  createImport,
+  getTemplatePath,
+} from '../../services/importService';
+import type { ImportDetail, ImportFormats, ImportTarget } from '../../types/imports';
+import { assertFileSize } from '../../utils/fileSize';
+import { getImportSubject } from '../../utils/imports';
+import { showErrorToast } from '../../utils/toasts';
+import { useServerConfig } from '../common/useServerConfig';
+import { getImportQueryKey } from './useImports';
+
+/** Opens the document picker and uploads the file. Cancelling the picker calls nothing. */
+export function useUploadImport(
+  { section, kind }: ImportTarget,
+  onUploaded: (importId: string) => void,
+): UseMutationResult<ImportDetail | null, Error, void> {
+  const { documentPicker, fileStore } = usePlatform();
+  const { limits } = useServerConfig();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    async mutationFn() {
+      const file = await documentPicker.pickDocument('spreadsheet');
+      if (!file) {
+        return null;
+      }
+      assertFileSize(file, limits.importFileMaxBytes);
+      return createImport({ section, kind }, await fileStore.createFormData(file));
+    },
+    onSuccess(draft) {
+      if (draft) {
+        queryClient.setQueryData(getImportQueryKey(draft.id), draft);
+        onUploaded(draft.id);
+      }
+    },
+  });
+}
+
+export function useChooseImportFormats(
+  importId: string,
+): UseMutationResult<ImportDetail, Error, ImportFormats> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: formats => chooseImportFormats(importId, formats),
+    onSuccess: draft => queryClient.setQueryData(getImportQueryKey(importId), draft),
+    onError(error) {
+      showErrorToast(error);
+      // The server may have stored the answer, and the preview must show what it would import.
+      return queryClient.invalidateQueries({ queryKey: getImportQueryKey(importId) });
+    },
+  });
+}
+
+export function useCommitImport(importId: string): UseMutationResult<ImportDetail, Error, void> {
+  const queryClient = useQueryClient();
+  const queryKey = getImportQueryKey(importId);
+
+  return useMutation({
+    mutationFn: () => commitImport(importId),
+    onSuccess: startedImport => queryClient.setQueryData(queryKey, startedImport),
+    async onError(error) {
+      // When only the response was lost, the import has started and there is no error to show.
+      await queryClient.invalidateQueries({ queryKey });
+      const status = queryClient.getQueryData<ImportDetail>(queryKey)?.status;
+      if (status !== 'running' && status !== 'completed') {
+        showErrorToast(error);
+      }
+    },
+  });
+}
+
+export function useShareTemplate(target: ImportTarget): UseMutationResult<void, Error, void> {
+  const { fileStore } = usePlatform();
+  const template = {
+    path: getTemplatePath(target),
+    name: t(`imports.subjects.${getImportSubject(target)}.templateFileName`),
+    mimeType: 'text/csv',
+  };
+  return useMutation({
+    mutationFn: async () => fileStore.shareFile(await downloadFile(fileStore, template)),
+    onError: error => showErrorToast(error),
+  });
+}

@@ -1,0 +1,70 @@
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useTranslation } from 'react-i18next';
+import { Button, ScreenHeader, ScreenLayout } from '../../components/common';
+import { ChooseFileButton } from '../../components/imports/ChooseFileButton';
+import { ColumnGuideCard } from '../../components/imports/ColumnGuideCard';
+import { ImportStatusCard } from '../../components/imports/ImportStatusCard';
+import { RecentImports } from '../../components/imports/RecentImports';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImportActions';
+import { useRecentImports } from '../../hooks/imports/useImports';
+import type { ScreenProps } from '../../navigation/types';
+import { toMegabytes } from '../../utils/fileSize';
+import { getImportSubject } from '../../utils/imports';
+
+export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const target = route.params;
+  const subject = getImportSubject(target);
+  const recentImportsQuery = useRecentImports(target);
+  const shareTemplate = useShareTemplate(target);
+  const uploadImport = useUploadImport(target, importId => {
+    if (navigation.isFocused()) {
+      navigation.navigate('ImportDetail', { importId });
+    }
+  });
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t(`imports.subjects.${subject}.title`)}
+          subtitle={t(`sections.${target.section}`)}
+        />
+      }
+      footer={
+        <ChooseFileButton
+          label={t('imports.chooseFile')}
+          hint={t('imports.limitsHint', {
+            megabytes: toMegabytes(limits.importFileMaxBytes),
+            rowCount: limits.importMaxRowCount,
+          })}
+          upload={uploadImport}
+        />
+      }
+      onRefresh={recentImportsQuery.refetch}
+    >
+      <ImportStatusCard
+        icon={FileSpreadsheet}
+        tone="info"
+        title={t('imports.introTitle')}
+        message={t('imports.introMessage')}
+      >
+        <Button
+          variant="text"
+          icon={Download}
+          label={t('imports.getTemplate')}
+          isLoading={shareTemplate.isPending}
+          onPress={shareTemplate.mutate}
+        />
+      </ImportStatusCard>
+      <RecentImports
+        imports={recentImportsQuery.data ?? []}
+        onSelect={importId => navigation.navigate('ImportDetail', { importId })}
+      />
+      <ColumnGuideCard target={target} />
+    </ScreenLayout>
+  );
+}
