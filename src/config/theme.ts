@@ -6,6 +6,7 @@ const sharedColors = {
   onPrimary: '#FFFFFF',
   mutedOnPrimary: '#D3E1EB',
   overlayOnPrimary: 'rgba(255, 255, 255, 0.08)',
+  trackOnPrimary: 'rgba(255, 255, 255, 0.2)',
   destructive: '#C62F26',
   gold: '#F4B942',
   backdrop: 'rgba(10, 14, 20, 0.55)',

@@ -21,6 +21,11 @@ export function joinNames(names: string[]): string {
   return t('common.list', { items: names.slice(0, -1).join(', '), lastItem: names.at(-1) });
 }
 
+/** "Overdue 3". A count of zero is omitted. */
+export function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} ${count}` : label;
+}
+
 /** "Mia Novak · 5B". Empty parts are omitted. */
 export function joinDetails(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

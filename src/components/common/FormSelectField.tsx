@@ -1,12 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { View } from 'react-native';
 import { usePickerField, type FormPickerProps } from '../../hooks/common/usePickerField';
 import { BottomSheet } from './BottomSheet';
-import { ListRow } from './ListRow';
+import { OptionRow } from './OptionRow';
 import { PickerField } from './PickerField';
-import { SelectionMark } from './SelectionMark';
-import { Touchable } from './Touchable';
 
 export type SelectOption = { value: string; label: string; description?: string };
 
@@ -28,27 +25,17 @@ export function FormSelectField<Values extends FieldValues>({
       <BottomSheet {...sheetProps}>
         <View role="radiogroup" aria-label={pickerProps.label}>
           {options.map(option => (
-            <Touchable
+            <OptionRow
               key={option.value}
               role="radio"
-              aria-checked={option === selectedOption}
+              title={option.label}
+              subtitle={option.description}
+              isSelected={option === selectedOption}
               onPress={() => selectValue(option.value)}
-              style={styles.option}
-            >
-              <ListRow
-                leading={<SelectionMark shape="radio" isSelected={option === selectedOption} />}
-                title={option.label}
-                titleVariant="label"
-                subtitle={option.description}
-              />
-            </Touchable>
+            />
           ))}
         </View>
       </BottomSheet>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { justifyContent: 'center', paddingVertical: spacing.md },
-});

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { InvoiceFilter, InvoiceTotals } from '../../types/invoices';
 import type { OwnAccount } from '../../utils/memberships';
+import { appendCount } from '../../utils/text';
 import { ChipGroup } from '../common';
-
-function appendCount(label: string, count: number | undefined): string {
-  return count ? `${label} ${count}` : label;
-}
 
 type InvoiceFiltersProps = {
   filter: InvoiceFilter;
