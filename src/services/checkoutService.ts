@@ -10,6 +10,11 @@ export async function payInvoice(
   return data;
 }
 
+export async function payInvoices(body: RequestBody<'payInvoices'>): Promise<CheckoutLink> {
+  const { data } = await apiClient.post<CheckoutLink>('/payments', body);
+  return data;
+}
+
 export async function continuePayment(paymentId: string): Promise<CheckoutLink> {
   const { data } = await apiClient.post<CheckoutLink>(`/payments/${paymentId}/continue`);
   return data;

@@ -2,13 +2,13 @@ import type { Page } from '../types/api';
 import type {
   Invoice,
   InvoiceDetail,
-  InvoiceFilter,
+  InvoiceListParams,
   InvoiceScope,
   InvoiceTotals,
 } from '../types/invoices';
 import { apiClient } from './apiClient';
 
-export async function listInvoices(params: InvoiceFilter): Promise<Page<Invoice>> {
+export async function listInvoices(params: InvoiceListParams): Promise<Page<Invoice>> {
   const { data } = await apiClient.get<Page<Invoice>>('/invoices', { params });
   return data;
 }

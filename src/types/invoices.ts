@@ -8,4 +8,9 @@ export type InvoiceStatus = Schemas['InvoiceStatus'];
 export type InvoiceTotals = Schemas['InvoiceTotals'];
 
 export type InvoiceScope = QueryParams<'getInvoiceTotals'>;
-export type InvoiceFilter = QueryParams<'listInvoices'>;
+export type InvoiceListParams = QueryParams<'listInvoices'>;
+
+/** What the chips above a member's list select. */
+export type InvoiceFilter = InvoiceScope & {
+  status?: Exclude<InvoiceListParams['status'], 'open'>;
+};

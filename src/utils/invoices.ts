@@ -1,6 +1,9 @@
 import { t } from 'i18next';
-import type { Invoice } from '../types/invoices';
+import type { Section } from '../types/api';
+import type { Invoice, InvoiceDetail } from '../types/invoices';
 import type { DistrictCalendar } from './dates';
+import { getAccountShortName } from './memberships';
+import { joinDetails } from './text';
 
 export function isInvoiceOpen({ status }: Invoice): boolean {
   return status !== 'paid' && status !== 'void';
@@ -14,8 +17,7 @@ export function describeTimeUntilDue(dueDate: string, calendar: DistrictCalendar
     : t('invoices.dueInDays', { count: dayCount });
 }
 
-/** The date text of a list row, such as "due 15 Jan" or "paid 12 Dec". */
-export function describeInvoiceDate(invoice: Invoice, calendar: DistrictCalendar): string {
+function describeInvoiceDate(invoice: Invoice, calendar: DistrictCalendar): string {
   if (invoice.paidAt) {
     return t('invoices.paidOn', { date: calendar.formatShortDate(invoice.paidAt) });
   }
@@ -26,4 +28,25 @@ export function describeInvoiceDate(invoice: Invoice, calendar: DistrictCalendar
     return describeTimeUntilDue(invoice.dueDate, calendar);
   }
   return t('invoices.dueOn', { date: calendar.formatShortDate(invoice.dueDate) });
+}
+
+/** The subtitle of a member's list row, such as "Mia · due 15 Jan" or "Leo · paid 12 Dec". */
+export function describeOwnInvoice(invoice: Invoice, calendar: DistrictCalendar): string {
+  return joinDetails(
+    getAccountShortName(invoice.section, invoice.billingAccountName),
+    describeInvoiceDate(invoice, calendar),
+  );
+}
+
+/** Returns the link path of a member's invoices in `section`, or in every section. */
+export function getInvoiceListPath(section: Section | undefined): string {
+  return section ? `sections/${section}` : 'invoices';
+}
+
+/** Returns the id of the cash or bank payment that currently pays `invoice`, or null. */
+export function findRecordedPaymentId({ history, paymentRef }: InvoiceDetail): string | null {
+  const recordedEvent = history.find(
+    event => event.kind === 'payment_recorded' && event.paymentRef === paymentRef,
+  );
+  return recordedEvent?.paymentId ?? null;
 }

@@ -1,4 +1,4 @@
-import { formatAmount } from './money';
+import { calculatePercent, formatAmount, parseTypedAmount, sumAmounts } from './money';
 
 it.each([
   ['1250.50', '€1,250.50'],
@@ -6,4 +6,38 @@ it.each([
   ['9999999999.99', '€9,999,999,999.99'],
 ])('formats %s as %s', (amount, expectedText) => {
   expect(formatAmount(amount, 'EUR')).toBe(expectedText);
+});
+
+it.each([
+  ['1250.50', '1250.50'],
+  ['1250,5', '1250.50'],
+  [' 007 ', '7.00'],
+  [',5', '0.50'],
+  ['12.', '12.00'],
+  ['9999999999.99', '9999999999.99'],
+  ['10000000000', null],
+  ['1.250', null],
+  ['1,250.50', null],
+  ['-5', null],
+  ['1e3', null],
+  ['.', null],
+  ['', null],
+])('reads the typed amount "%s" as %s', (text, expectedAmount) => {
+  expect(parseTypedAmount(text)).toBe(expectedAmount);
+});
+
+it.each([
+  [['0.10', '0.10', '0.10'], '0.30'],
+  [['1.00', '-1.05'], '-0.05'],
+  [[], '0.00'],
+])('adds %j exactly', (amounts, expectedSum) => {
+  expect(sumAmounts(amounts)).toBe(expectedSum);
+});
+
+it.each([
+  ['999.99', '1000.00', 99],
+  ['1000.00', '1000.00', 100],
+  ['0.00', '0.00', 0],
+])('calculates %s of %s as %i percent', (part, whole, expectedPercent) => {
+  expect(calculatePercent(part, whole)).toBe(expectedPercent);
 });

@@ -8,3 +8,36 @@ export function formatAmount(amount: string, currency: string): string {
   currencyFormats.set(currency, format);
   return format.format(Number(amount));
 }
+
+/** `amount` is a decimal string with two places, as in the API. */
+export function toCents(amount: string): bigint {
+  return BigInt(amount.replace('.', ''));
+}
+
+function fromCents(cents: bigint): string {
+  const magnitude = cents < 0n ? -cents : cents;
+  const fraction = String(magnitude % 100n).padStart(2, '0');
+  return `${cents < 0n ? '-' : ''}${magnitude / 100n}.${fraction}`;
+}
+
+export function sumAmounts(amounts: string[]): string {
+  return fromCents(amounts.map(toCents).reduce((sum, cents) => sum + cents, 0n));
+}
+
+export function multiplyAmount(amount: string, factor: number): string {
+  return fromCents(toCents(amount) * BigInt(factor));
+}
+
+/** Rounds down, so that 100 means that nothing is missing. Returns 0 when `whole` is zero. */
+export function calculatePercent(part: string, whole: string): number {
+  return toCents(whole) === 0n ? 0 : Number((toCents(part) * 100n) / toCents(whole));
+}
+
+/**
+ * Reads an unsigned amount with a decimal point or comma. Returns null for any other text, including
+ * "1.250", whose separator could be either a decimal or a thousands one.
+ */
+export function parseTypedAmount(text: string): string | null {
+  const [, units = '', fraction = ''] = /^(\d{0,10})(?:[.,](\d{0,2}))?$/.exec(text.trim()) ?? [];
+  return units || fraction ? fromCents(BigInt(units + fraction.padEnd(2, '0'))) : null;
+}

@@ -5,12 +5,12 @@ import { AppText, Card, DetailRow } from '../common';
 
 type BankTransferCardProps = { invoice: Invoice };
 
-/** Appears only when the server has no payment provider. */
+/** Appears to a payer, only when the server has no payment provider. */
 export function BankTransferCard({ invoice }: BankTransferCardProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { isOnlinePaymentEnabled, bankAccount } = useServerConfig();
 
-  if (isOnlinePaymentEnabled || !bankAccount) {
+  if (isOnlinePaymentEnabled || !bankAccount || !invoice.membershipId) {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import type { InvoiceDetail } from '../../types/invoices';
 import { Amount, Card, DetailRow, StatusCard } from '../common';
 import { AccountRow } from './AccountRow';
@@ -10,7 +11,8 @@ type ClosedInvoiceSummaryProps = { invoice: InvoiceDetail };
 /** The summary of a paid or void invoice. */
 export function ClosedInvoiceSummary({ invoice }: ClosedInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { amount, currency, status } = invoice;
+  const calendar = useCalendar();
+  const { amount, currency, status, paidAt } = invoice;
 
   return (
     <>
@@ -26,6 +28,10 @@ export function ClosedInvoiceSummary({ invoice }: ClosedInvoiceSummaryProps): Re
       <Card>
         <AccountRow invoice={invoice} />
         <DetailRow label={t('invoices.paidBy')} value={invoice.paidBy} />
+        <DetailRow
+          label={t('invoices.paymentDate')}
+          value={paidAt && calendar.formatDate(paidAt)}
+        />
         <DetailRow label={t('invoices.reference')} value={invoice.paymentRef} />
         <DetailRow label={t('invoices.voidReason')} value={invoice.voidReason} />
       </Card>

@@ -7,7 +7,7 @@ type InvoiceCardProps = {
   invoice: Invoice;
   title: string;
   subtitle: string;
-  onPress: () => void;
+  onPress?: () => void;
 };
 
 export function InvoiceCard({

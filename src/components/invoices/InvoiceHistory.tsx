@@ -32,13 +32,18 @@ export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Eleme
   const { t } = useTranslation();
   const calendar = useCalendar();
 
+  function getTitle({ kind, paymentMethod }: InvoiceEvent): string {
+    const isCashPayment = kind === 'payment_recorded' && paymentMethod === 'cash';
+    return isCashPayment ? t('invoices.cashRecorded') : t(`invoices.events.${kind}`);
+  }
+
   return (
     <Card title={t('invoices.history')}>
       {events.map(event => (
         <ListRow
           key={event.id}
           leading={<IconTile {...EVENT_APPEARANCE[event.kind]} size="small" />}
-          title={t(`invoices.events.${event.kind}`)}
+          title={getTitle(event)}
           titleVariant="label"
           subtitle={joinDetails(
             calendar.formatDateTime(event.createdAt),

@@ -4,11 +4,12 @@ import type { InvoiceTotals } from '../../types/invoices';
 import { formatAmount } from '../../utils/money';
 import { Amount, SummaryCard } from '../common';
 
-type OutstandingCardProps = { totals: InvoiceTotals };
+type OutstandingCardProps = { totals: InvoiceTotals; onPayAll: () => void };
 
-export function OutstandingCard({ totals }: OutstandingCardProps): React.JSX.Element {
+export function OutstandingCard({ totals, onPayAll }: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { currency } = useServerConfig();
+  const { currency, isOnlinePaymentEnabled } = useServerConfig();
+  const canPayAll = isOnlinePaymentEnabled && totals.outstandingCount - totals.pendingCount > 1;
 
   function getCaption(): string {
     if (totals.overdueCount > 0) {
@@ -18,7 +19,11 @@ export function OutstandingCard({ totals }: OutstandingCardProps): React.JSX.Ele
   }
 
   return (
-    <SummaryCard title={t('invoices.outstanding')} caption={getCaption()}>
+    <SummaryCard
+      title={t('invoices.outstanding')}
+      caption={getCaption()}
+      action={canPayAll ? { label: t('payments.payAll.action'), onPress: onPayAll } : undefined}
+    >
       <Amount
         amount={totals.outstandingAmount}
         currency={currency}

@@ -7,6 +7,7 @@ import { AppText, Button } from '../common';
 type PayButtonProps = {
   amount: string;
   currency: string;
+  isDisabled?: boolean;
   isLoading: boolean;
   onPress: () => void;
 };
@@ -14,6 +15,7 @@ type PayButtonProps = {
 export function PayButton({
   amount,
   currency,
+  isDisabled = false,
   isLoading,
   onPress,
 }: PayButtonProps): React.JSX.Element {
@@ -26,7 +28,7 @@ export function PayButton({
         variant="accent"
         icon={isOnline ? Lock : undefined}
         label={t('payments.pay', { amount: formatAmount(amount, currency) })}
-        isDisabled={!isOnline}
+        isDisabled={isDisabled || !isOnline}
         isLoading={isLoading}
         onPress={onPress}
       />

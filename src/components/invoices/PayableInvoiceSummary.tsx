@@ -24,7 +24,9 @@ export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): 
           icon={CircleAlert}
           tone="danger"
           title={t('payments.declinedTitle')}
-          message={t('payments.declinedMessage')}
+          message={t(
+            invoice.membershipId ? 'payments.declinedMessage' : 'payments.declinedStaffMessage',
+          )}
         />
       )}
       <Card>

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getInvoice, getInvoiceTotals, listInvoices } from '../../services/invoiceService';
+import type { Page } from '../../types/api';
 import type {
   Invoice,
   InvoiceDetail,
@@ -16,6 +17,17 @@ export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
   return usePagedQuery({
     queryKey: [INVOICES_QUERY_KEY, 'list', filter],
     fetchPage: cursor => listInvoices({ ...filter, cursor }),
+  });
+}
+
+/** Loads the `limit` open invoices that are due first. */
+export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryResult<Page<Invoice>> {
+  return useQuery({
+    queryKey: [INVOICES_QUERY_KEY, 'open', scope, limit],
+    queryFn: () => listInvoices({ ...scope, status: 'open', limit }),
+    // A cached list could offer a total that changes just before the payer confirms it.
+    gcTime: 0,
+    meta: { isPersisted: false },
   });
 }
 

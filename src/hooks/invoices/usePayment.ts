@@ -1,6 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { cancelPayment, continuePayment, payInvoice } from '../../services/checkoutService';
+import {
+  cancelPayment,
+  continuePayment,
+  payInvoice,
+  payInvoices,
+} from '../../services/checkoutService';
+import type { Section } from '../../types/api';
+import { getInvoiceListPath } from '../../utils/invoices';
 import { useInvoiceMutation } from './useInvoiceMutation';
 
 export function usePayInvoice(): UseMutationResult<void, Error, string> {
@@ -11,6 +18,21 @@ export function usePayInvoice(): UseMutationResult<void, Error, string> {
     });
     await links.openUrl(checkoutUrl);
   });
+}
+
+/** The checkout returns to the invoice list of `section`. */
+export function usePayInvoices(
+  section: Section | undefined,
+): UseMutationResult<void, Error, string[]> {
+  const { links } = usePlatform();
+
+  async function openCheckout(invoiceIds: string[]): Promise<void> {
+    const returnUrl = links.prefix + getInvoiceListPath(section);
+    const { checkoutUrl } = await payInvoices({ invoiceIds, returnUrl });
+    await links.openUrl(checkoutUrl);
+  }
+
+  return useInvoiceMutation(openCheckout, { showsErrorToast: false });
 }
 
 export function useContinuePayment(): UseMutationResult<void, Error, string> {

@@ -1,23 +1,43 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { BillingScreen } from '../../screens/billing/BillingScreen';
+import { NewInvoiceScreen } from '../../screens/billing/NewInvoiceScreen';
+import { RecordPaymentScreen } from '../../screens/billing/RecordPaymentScreen';
+import { ReversePaymentScreen } from '../../screens/billing/ReversePaymentScreen';
+import { VoidInvoiceScreen } from '../../screens/billing/VoidInvoiceScreen';
 import { InvoiceDetailScreen } from '../../screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../../screens/invoices/InvoicesScreen';
 import type { Section } from '../../types/api';
+import type { BillingSection } from '../../types/billing';
 import { Stack } from '../Stack';
 
 export type BillingParamList = {
   Invoices: undefined;
   InvoiceDetail: { invoiceId: string };
   Billing: { section: Section };
+  NewInvoice: { section: BillingSection };
+  RecordPayment: { invoiceId: string };
+  ReversePayment: { invoiceId: string; paymentId: string };
+  VoidInvoice: { invoiceId: string };
 };
 
 export const billingLinks: PathConfigMap<BillingParamList> = {
   Invoices: 'invoices',
   InvoiceDetail: 'invoices/:invoiceId',
+  Billing: 'staff/:section/billing',
+  NewInvoice: 'staff/:section/billing/new',
+  RecordPayment: 'invoices/:invoiceId/record-payment',
+  ReversePayment: 'invoices/:invoiceId/reverse-payment/:paymentId',
+  VoidInvoice: 'invoices/:invoiceId/void',
 };
 
 export const billingScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
     <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+    <Stack.Screen name="Billing" component={BillingScreen} />
+    <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} />
+    <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} />
+    <Stack.Screen name="ReversePayment" component={ReversePaymentScreen} />
+    <Stack.Screen name="VoidInvoice" component={VoidInvoiceScreen} />
   </>
 );

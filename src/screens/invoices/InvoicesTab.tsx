@@ -12,9 +12,9 @@ import { useInvoices, useInvoiceTotals } from '../../hooks/invoices/useInvoices'
 import { useRefreshInvoices } from '../../hooks/invoices/useRefreshInvoices';
 import type { Section } from '../../types/api';
 import type { InvoiceFilter } from '../../types/invoices';
-import { describeInvoiceDate, isInvoiceOpen } from '../../utils/invoices';
-import { getAccountShortName, getOwnAccounts } from '../../utils/memberships';
-import { joinDetails } from '../../utils/text';
+import { describeOwnInvoice, isInvoiceOpen } from '../../utils/invoices';
+import { getOwnAccounts } from '../../utils/memberships';
+import { PayAllSheet } from './PayAllSheet';
 
 type InvoicesTabProps = {
   /** Without it, the list covers every section. */
@@ -27,47 +27,49 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const calendar = useCalendar();
   const user = useCurrentUser();
   const [filter, setFilter] = useState<InvoiceFilter>({ section });
+  const [isPayingAll, setIsPayingAll] = useState(false);
+  const scope = { section, billingAccountId: filter.billingAccountId };
   const invoicesQuery = useInvoices(filter);
-  const { data: totals } = useInvoiceTotals({ section, billingAccountId: filter.billingAccountId });
+  const { data: totals } = useInvoiceTotals(scope);
   const refreshInvoices = useRefreshInvoices();
   const statusKey = filter.status ?? 'all';
 
   return (
-    <PagedList
-      query={invoicesQuery}
-      onRefresh={refreshInvoices}
-      header={
-        <>
-          {totals && <OutstandingCard totals={totals} />}
-          <InvoiceFilters
-            filter={filter}
-            totals={totals}
-            accounts={getOwnAccounts(user, section)}
-            onChange={setFilter}
+    <>
+      <PagedList
+        query={invoicesQuery}
+        onRefresh={refreshInvoices}
+        header={
+          <>
+            {totals && <OutstandingCard totals={totals} onPayAll={() => setIsPayingAll(true)} />}
+            <InvoiceFilters
+              filter={filter}
+              totals={totals}
+              accounts={getOwnAccounts(user, section)}
+              onChange={setFilter}
+            />
+          </>
+        }
+        getGroupTitle={invoice =>
+          t(isInvoiceOpen(invoice) ? 'invoices.openGroup' : 'invoices.closedGroup')
+        }
+        renderItem={invoice => (
+          <InvoiceCard
+            invoice={invoice}
+            title={invoice.title}
+            subtitle={describeOwnInvoice(invoice, calendar)}
+            onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
           />
-        </>
-      }
-      getGroupTitle={invoice =>
-        t(isInvoiceOpen(invoice) ? 'invoices.openGroup' : 'invoices.closedGroup')
-      }
-      renderItem={invoice => (
-        <InvoiceCard
-          invoice={invoice}
-          title={invoice.title}
-          subtitle={joinDetails(
-            getAccountShortName(invoice.section, invoice.billingAccountName),
-            describeInvoiceDate(invoice, calendar),
-          )}
-          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
-        />
-      )}
-      emptyState={
-        <EmptyState
-          icon={ReceiptText}
-          title={t(`invoices.empty.${statusKey}.title`)}
-          message={t(`invoices.empty.${statusKey}.message`)}
-        />
-      }
-    />
+        )}
+        emptyState={
+          <EmptyState
+            icon={ReceiptText}
+            title={t(`invoices.empty.${statusKey}.title`)}
+            message={t(`invoices.empty.${statusKey}.message`)}
+          />
+        }
+      />
+      {isPayingAll && <PayAllSheet scope={scope} onDismiss={() => setIsPayingAll(false)} />}
+    </>
   );
 }

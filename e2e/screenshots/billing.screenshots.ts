@@ -1,0 +1,74 @@
+import { test } from '@playwright/test';
+import { clickButton, signIn } from '../support/app';
+import { saveScreenshot } from '../support/screenshots';
+
+async function openBilling(page, section = 'school') {
+  await signIn(page, 'manager@example.com');
+  await page.goto(`/staff/${section}/billing`);
+}
+
+function chooseOption(page, name) {
+  return page.getByRole('radio', { name }).first().click();
+}
+
+test('collecting', async ({ page }) => {
+  await openBilling(page);
+  await saveScreenshot(page, 'billing', 'Collected');
+  await clickButton(page, 'Change the period');
+  await saveScreenshot(page, 'billing-period', 'All time');
+  await clickButton(page, 'Close');
+
+  await chooseOption(page, 'Overdue');
+  await saveScreenshot(page, 'billing-overdue', 'Remind all overdue');
+  await clickButton(page, 'Dario Conti');
+  await saveScreenshot(page, 'billing-invoice', 'Record payment');
+  await clickButton(page, 'Record payment');
+  await saveScreenshot(page, 'billing-record-payment', 'Received on');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Void');
+  await saveScreenshot(page, 'billing-void', 'Void this invoice');
+
+  await page.goto('/staff/school/billing');
+  await chooseOption(page, 'To refund');
+  await page.getByLabel('Student, class or invoice number').fill('5b');
+  await saveScreenshot(page, 'billing-search', 'All time');
+  await clickButton(page, 'Benedikt Vogel');
+  await saveScreenshot(page, 'billing-refund', 'Mark as refunded');
+  await clickButton(page, 'Reverse payment');
+  await saveScreenshot(page, 'billing-reverse', 'Reason');
+
+  await page.goto('/staff/apartment/billing');
+  await chooseOption(page, 'Overdue');
+  await saveScreenshot(page, 'billing-empty', 'Nothing is overdue');
+});
+
+test('issuing', async ({ page }) => {
+  await openBilling(page);
+  await clickButton(page, 'New invoice');
+  await saveScreenshot(page, 'billing-new', 'Issue invoice');
+
+  await page.getByRole('tab', { name: 'Whole class' }).click();
+  await clickButton(page, 'Class: Choose');
+  await chooseOption(page, '5B');
+  await page.getByLabel('Title').fill('Science museum');
+  await page.getByLabel('Description, line 1').fill('Entry and coach');
+  await page.getByLabel('Price (EUR), line 1').fill('32,50');
+  await clickButton(page, 'Add discount');
+  await page.getByLabel('Description, line 2').fill('Class fund');
+  await page.getByLabel('Amount off (EUR), line 2').fill('5.000');
+  await clickButton(page, 'Issue to the class');
+  await page.getByRole('button', { name: 'Add item' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'billing-new-lines', /^Write it like/);
+
+  await page.getByLabel('Amount off (EUR), line 2').fill('5');
+  await clickButton(page, 'Issue to the class');
+  await saveScreenshot(page, 'billing-new-confirm', /^Invoice \d+ students/);
+});
+
+test('pay all', async ({ page }) => {
+  await signIn(page, 'parent@example.com');
+  await clickButton(page, 'View invoices');
+  await clickButton(page, 'Pay all');
+  await page.getByRole('checkbox', { name: 'Swimming lessons' }).click();
+  await saveScreenshot(page, 'pay-all', 'Choose what to pay');
+});

@@ -1,0 +1,20 @@
+import type { Invoice } from '../../types/invoices';
+import { joinDetails } from '../../utils/text';
+import { InvoiceCard } from '../invoices/InvoiceCard';
+
+type ManagedInvoiceCardProps = { invoice: Invoice; onPress?: () => void };
+
+/** A manager looks for the account first, and a member for the title. */
+export function ManagedInvoiceCard({
+  invoice,
+  onPress,
+}: ManagedInvoiceCardProps): React.JSX.Element {
+  return (
+    <InvoiceCard
+      invoice={invoice}
+      title={joinDetails(invoice.billingAccountName, invoice.className)}
+      subtitle={invoice.title}
+      onPress={onPress}
+    />
+  );
+}

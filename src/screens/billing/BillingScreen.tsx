@@ -1,0 +1,150 @@
+import Download from 'lucide-react-native/icons/download';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BillingSummary } from '../../components/billing/BillingSummary';
+import { ManagedInvoiceCard } from '../../components/billing/ManagedInvoiceCard';
+import { PeriodPicker } from '../../components/billing/PeriodPicker';
+import {
+  Button,
+  ButtonRow,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  PagedList,
+  QueryFallback,
+  ScreenHeader,
+  ScreenLayout,
+  SearchBox,
+} from '../../components/common';
+import {
+  useBillingTotals,
+  useInvoiceExport,
+  useSectionInvoices,
+} from '../../hooks/billing/useBillingReport';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useSearchText } from '../../hooks/common/useSearchText';
+import { useRefreshInvoices } from '../../hooks/invoices/useRefreshInvoices';
+import type { ScreenProps } from '../../navigation/types';
+import type { BillingFilter, BillingSection } from '../../types/billing';
+import { getMonth } from '../../utils/dates';
+import { appendCount, joinDetails } from '../../utils/text';
+import { OverdueRemindersButton } from './OverdueRemindersButton';
+
+const STATUS_FILTERS = [undefined, 'overdue', 'unpaid', 'paid', 'refund_due', 'void'] as const;
+const SUMMARY_BLOCK_HEIGHTS = [128, 70];
+
+export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  // The staff hub links here only from a billing section, and the server refuses any other.
+  const section = route.params.section as BillingSection;
+  const [month, setMonth] = useState<string | undefined>(getMonth(calendar.getToday()));
+  const [status, setStatus] = useState<BillingFilter['status']>();
+  const { search, searchBoxProps } = useSearchText();
+
+  const ignoresMonth = search !== undefined || status === 'refund_due';
+  const filter = { section, status, search, month: ignoresMonth ? undefined : month };
+  const totalsQuery = useBillingTotals({ section, month });
+  const invoicesQuery = useSectionInvoices(filter);
+  const { isExporting, shareExport } = useInvoiceExport(filter);
+  const refreshInvoices = useRefreshInvoices();
+  const totals = totalsQuery.data;
+  const emptyKey = search ? 'search' : (status ?? 'all');
+  const canRemindAll = status === 'overdue' && !search && Boolean(totals?.overdueCount);
+
+  const statusOptions = STATUS_FILTERS.map(value => ({
+    value,
+    label: appendCount(
+      t(`billing.filters.${value ?? 'all'}`),
+      value === 'refund_due' ? totals?.refundDueCount : undefined,
+    ),
+  }));
+
+  function renderSummary(): ReactNode {
+    if (totals) {
+      return <BillingSummary totals={totals} onStatusPress={setStatus} />;
+    }
+    // When both queries fail, the list's retry refetches both.
+    return (
+      !invoicesQuery.isLoadingError && (
+        <QueryFallback query={totalsQuery} blockHeights={SUMMARY_BLOCK_HEIGHTS} />
+      )
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('billing.title')}
+          subtitle={joinDetails(
+            t(`sections.${section}`),
+            month ? calendar.formatMonth(month) : t('billing.allTime'),
+          )}
+          action={
+            <>
+              <PeriodPicker month={month} onChange={setMonth} />
+              <IconButton
+                icon={Download}
+                label={t('billing.export')}
+                isDisabled={isExporting}
+                onPress={shareExport}
+              />
+            </>
+          }
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={Upload}
+            label={t('billing.import')}
+            onPress={() => navigation.navigate('Import', { section, kind: 'invoices' })}
+          />
+          <Button
+            label={t('billing.issue.title')}
+            onPress={() => navigation.navigate('NewInvoice', { section })}
+          />
+        </ButtonRow>
+      }
+      isScrollable={false}
+    >
+      <PagedList
+        query={invoicesQuery}
+        onRefresh={refreshInvoices}
+        header={
+          <>
+            {/* Search results need the summary's space above the keyboard. */}
+            {!search && renderSummary()}
+            <SearchBox placeholder={t(`billing.search.${section}`)} {...searchBoxProps} />
+            <ChipGroup
+              label={t('invoices.filterByStatus')}
+              options={statusOptions}
+              value={status}
+              onChange={setStatus}
+            />
+            {canRemindAll && <OverdueRemindersButton section={section} />}
+          </>
+        }
+        getGroupTitle={ignoresMonth ? () => t('billing.allTime') : undefined}
+        renderItem={invoice => (
+          <ManagedInvoiceCard
+            invoice={invoice}
+            onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={search ? SearchX : ReceiptText}
+            title={t(`billing.empty.${emptyKey}.title`)}
+            message={t(`billing.empty.${emptyKey}.message`)}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog } from '../../components/common';
+import { useSendOverdueReminders } from '../../hooks/billing/useCollection';
+import type { BillingSection } from '../../types/billing';
+import { showToast } from '../../utils/toasts';
+
+type OverdueRemindersButtonProps = { section: BillingSection };
+
+export function OverdueRemindersButton({
+  section,
+}: OverdueRemindersButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const sendOverdueReminders = useSendOverdueReminders();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function sendReminders(): void {
+    setIsConfirming(false);
+    sendOverdueReminders.mutate(section, {
+      onSuccess: ({ invoiceCount }) =>
+        showToast(t('billing.remindAll.done', { count: invoiceCount })),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={BellRing}
+        label={t('billing.remindAll.action')}
+        isLoading={sendOverdueReminders.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('billing.remindAll.title')}
+        message={t('billing.remindAll.message')}
+        confirmLabel={t('billing.remindAll.confirm')}
+        confirmVariant="primary"
+        onConfirm={sendReminders}
+        onDismiss={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

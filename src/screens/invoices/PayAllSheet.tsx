@@ -1,0 +1,104 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Amount,
+  AppText,
+  Banner,
+  BottomSheet,
+  ChipGroup,
+  Divider,
+  ListRow,
+  QueryFallback,
+} from '../../components/common';
+import { OptionRow } from '../../components/common/OptionRow';
+import { PayButton } from '../../components/invoices/PayButton';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useOpenInvoices } from '../../hooks/invoices/useInvoices';
+import { useInvoiceSelection } from '../../hooks/invoices/useInvoiceSelection';
+import { usePayInvoices } from '../../hooks/invoices/usePayment';
+import type { InvoiceScope } from '../../types/invoices';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { describeOwnInvoice } from '../../utils/invoices';
+
+type PayAllSheetProps = { scope: InvoiceScope; onDismiss: () => void };
+
+export function PayAllSheet({ scope, onDismiss }: PayAllSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { currency, limits } = useServerConfig();
+  const limit = limits.paymentMaxInvoiceCount;
+  const invoicesQuery = useOpenInvoices(scope, limit);
+  const payInvoices = usePayInvoices(scope.section);
+  const openInvoices = invoicesQuery.data?.items ?? [];
+  const selection = useInvoiceSelection(openInvoices);
+  const { selectedIds, total } = selection;
+
+  const footer = (
+    <>
+      <Divider />
+      {payInvoices.error && (
+        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(payInvoices.error)} />
+      )}
+      <ListRow
+        title={t('payments.payAll.selected', { count: selectedIds.length })}
+        trailing={<Amount amount={total} currency={currency} variant="heading" color="link" />}
+      />
+      <PayButton
+        amount={total}
+        currency={currency}
+        isDisabled={selectedIds.length === 0}
+        isLoading={payInvoices.isPending}
+        onPress={() => payInvoices.mutate(selectedIds, { onSuccess: onDismiss })}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t('payments.payAll.title')}
+      footer={invoicesQuery.data && footer}
+      onDismiss={onDismiss}
+    >
+      {!invoicesQuery.data && <QueryFallback query={invoicesQuery} blockHeights={[56, 56, 56]} />}
+      {selection.sections.length > 1 && (
+        <>
+          <AppText color="mutedText">{t('payments.payAll.sectionHint')}</AppText>
+          <ChipGroup
+            label={t('invoices.filterByAccount')}
+            options={selection.sections.map(value => ({ value, label: t(`sections.${value}`) }))}
+            value={selection.section}
+            onChange={selection.selectSection}
+          />
+        </>
+      )}
+      <View>
+        {selection.invoices.map(invoice => (
+          <OptionRow
+            key={invoice.id}
+            role="checkbox"
+            title={invoice.title}
+            subtitle={describeOwnInvoice(invoice, calendar)}
+            trailing={
+              <Amount amount={invoice.amount} currency={invoice.currency} variant="label" />
+            }
+            isSelected={selectedIds.includes(invoice.id)}
+            onPress={() => selection.toggleInvoice(invoice.id)}
+          />
+        ))}
+      </View>
+      {openInvoices.some(invoice => invoice.status === 'pending') && (
+        <AppText variant="caption" color="mutedText">
+          {t('payments.payAll.pendingHint')}
+        </AppText>
+      )}
+      {Boolean(invoicesQuery.data?.nextCursor) && (
+        <AppText variant="caption" color="mutedText">
+          {t('payments.payAll.limitHint', { limit })}
+        </AppText>
+      )}
+    </BottomSheet>
+  );
+}

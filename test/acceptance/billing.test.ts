@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { callApi, callFactory } from '../support/testServer';
+
+// The test files share one database, so each test searches for a name of its own.
+function generateName() {
+  return `Ana ${randomUUID().slice(0, 8)}`;
+}
+
+async function renderAsManager(path) {
+  return renderApp({ user: await callFactory('createManager'), initialUrl: `quadra://${path}` });
+}
+
+describe('issuing', () => {
+  async function chooseRecipient(label, name) {
+    await pressButton(`${label}: Choose`);
+    await fillField(/^Search|^Name/, name);
+    await pressControl('radio', name);
+  }
+
+  async function fillInvoice(price) {
+    await fillField('Title', 'Spring term');
+    await fillField('Description, line 1', 'Tuition');
+    await fillField('Price (EUR), line 1', price);
+  }
+
+  it('issues an invoice with a discount typed with a decimal comma', async () => {
+    const childName = generateName();
+    const parent = await callFactory('createParent', { childName });
+    await renderAsManager('staff/school/billing/new');
+    await chooseRecipient('Student', childName);
+    await fillInvoice('1400');
+    await pressButton('Add discount');
+    await fillField('Description, line 2', 'Sibling discount');
+    await fillField('Amount off (EUR), line 2', '149,5');
+
+    await pressButton('Issue invoice');
+
+    await screen.findByText('Amount due');
+    const { body } = await callApi(parent, 'GET', '/invoices');
+    expect(body.items).toMatchObject([{ amount: '1250.50' }]);
+  });
+
+  it('refuses an amount whose separator is ambiguous', async () => {
+    await renderAsManager('staff/school/billing/new');
+    await fillInvoice('1.250');
+
+    await pressButton('Issue invoice');
+
+    expect(await screen.findByText('Write it like 1250.50 or 1250,50.')).toBeOnTheScreen();
+  });
+
+  it('invoices a class after confirming the count and the total', async () => {
+    const schoolClass = await callFactory('createClass');
+    await callFactory('createBillingAccount', { classId: schoolClass.id });
+    await callFactory('createBillingAccount', { classId: schoolClass.id });
+    await renderAsManager('staff/school/billing/new');
+    await pressControl('tab', 'Whole class');
+    await chooseRecipient('Class', schoolClass.name);
+    await fillInvoice('19.99');
+
+    await pressButton('Issue to the class');
+    await screen.findByText(/which makes €39.98 in total/);
+    await pressButton('Issue 2 invoices');
+
+    expect(
+      await screen.findByText('2 invoices were issued, for €39.98 in total.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('collecting', () => {
+  async function renderManagedInvoice(status) {
+    const { invoice } = await callFactory('createParentWithInvoice', { status });
+    await renderAsManager(`invoices/${invoice.id}`);
+  }
+
+  it('records a cash payment', async () => {
+    await renderManagedInvoice('unpaid');
+
+    await pressButton('Record payment');
+    await pressControl('tab', 'Cash');
+    await pressButton('Record €1,250.50');
+
+    expect(await screen.findByText('Cash payment recorded')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['unpaid', 'Void', 'Void this invoice'],
+    ['recorded', 'Reverse payment', 'Reverse €1,250.50'],
+  ])('on a %s invoice, shows who chose "%s" and why', async (status, actionName, submitName) => {
+    await renderManagedInvoice(status);
+
+    await pressButton(actionName);
+    await fillField('Reason', 'Wrong student');
+    await pressButton(submitName);
+
+    expect(await screen.findByText(/Hanna Berg · Wrong student$/)).toBeOnTheScreen();
+  });
+
+  it('marks a second payment as refunded', async () => {
+    await renderManagedInvoice('refund_due');
+
+    await pressButton('Mark as refunded');
+    await pressButton('Yes, it is refunded');
+
+    expect(await screen.findByText('Payment refunded')).toBeOnTheScreen();
+  });
+
+  it('exports the invoices that a search finds', async () => {
+    const account = await callFactory('createBillingAccount', { name: generateName() });
+    const invoice = await callFactory('createInvoice', { billingAccountId: account.id });
+    const { fileStore } = await renderAsManager('staff/school/billing');
+    await fillField('Student, class or invoice number', account.name);
+    await screen.findByText('All time');
+
+    await pressButton('Export this list as a spreadsheet');
+
+    await waitFor(() => expect(fileStore.sharedFiles).toHaveLength(1));
+    const csv = fileStore.downloads.get(fileStore.sharedFiles[0].uri).toString();
+    expect(csv.match(/SCH-[\d-]+/g)).toEqual([invoice.number]);
+  });
+});

@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { setUpApiProxy } from '../support/apiProxy';
+import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { callFactory, submitCheckout } from '../support/testServer';
+
+const proxy = setUpApiProxy();
+
+/** Opens the selection of a parent who owes 1,250.50 for Mia, and 85.00 and 0.10 for Leo. */
+async function renderSelection(renderOptions = {}) {
+  const { parent } = await callFactory('createParentWithInvoice');
+  const { id: billingAccountId } = await callFactory('addChild', { parentId: parent.id });
+  await callFactory('createInvoice', { billingAccountId, title: 'Museum trip', amount: '85.00' });
+  await callFactory('createInvoice', { billingAccountId, title: 'Photocopy', amount: '0.10' });
+  const platform = await renderApp({ user: parent, ...renderOptions });
+  await pressButton('View invoices');
+  await pressButton('Pay all');
+  return platform;
+}
+
+/** Confirms the checkout that the app opened, and returns the link on its page. */
+async function confirmCheckout({ links }) {
+  await waitFor(() => expect(links.openedUrls).toHaveLength(1));
+  await submitCheckout(links.openedUrls[0], 'confirm');
+  const response = await fetch(links.openedUrls[0]);
+  return (await response.text()).match(/quadra:\/\/[^"]+/)[0];
+}
+
+it('pays only the selected invoices, across children', async () => {
+  const platform = await renderSelection();
+
+  await pressControl('checkbox', 'Photocopy');
+  await pressButton('Pay €1,335.50');
+  await platform.links.emit(await confirmCheckout(platform));
+
+  expect(await screen.findAllByText(/^(Mia|Leo) · paid /)).toHaveLength(2);
+});
+
+it('returns to the list when the return link starts the app', async () => {
+  const platform = await renderSelection();
+  await pressButton('Pay €1,335.60');
+
+  await restartApp(platform, { initialUrl: await confirmCheckout(platform) });
+
+  expect(await screen.findByText('You are all paid up')).toBeOnTheScreen();
+  expect(await screen.findByText('Past invoices')).toBeOnTheScreen();
+});
+
+it('keeps the selection and shows the error when the checkout cannot open', async () => {
+  await renderSelection({ apiBaseUrl: proxy.url });
+  await pressControl('checkbox', 'Photocopy');
+  proxy.respondOnce('/payments', 503, { status: 503, code: 'checkout_unavailable' });
+
+  await pressButton('Pay €1,335.50');
+
+  expect(await screen.findByText(/We couldn’t open the checkout/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Photocopy' })).not.toBeChecked();
+});
