@@ -9,7 +9,8 @@ import {
 import { runConcurrently } from '../support/concurrency.js';
 import { listNotifications } from '../support/notifications.js';
 import { getInvoice, sendWebhook, startPayment } from '../support/payments.js';
-import { factories, requestAs } from '../support/testServer.js';
+import { capturePushMessage } from '../support/push.js';
+import { factories } from '../support/testServer.js';
 
 async function createInvoiceOfTwoParents() {
   const records = await createManagedInvoice();
@@ -115,30 +116,22 @@ it.each([
 });
 
 describe.each(['secondParent', 'manager'])('push messages to the %s', name => {
-  async function poll(user, cursor?) {
-    const { body } = await requestAs(user)
-      .get('/push')
-      .query({ cursor, waitSeconds: 1 })
-      .expect(200);
-    return body;
-  }
-
   it('report that the invoice became pending', async () => {
     const records = await createInvoiceOfTwoParents();
-    const { cursor } = await poll(records[name]);
 
-    await startPayment(records.parent, records.invoice);
+    const message = await capturePushMessage(records[name], () =>
+      startPayment(records.parent, records.invoice),
+    );
 
-    expect((await poll(records[name], cursor)).message.topics).toEqual(['invoices']);
+    expect(message.topics).toEqual(['invoices']);
   });
 
   it.each(['succeeded', 'declined', 'expired'])('report that its payment %s', async status => {
     const records = await createInvoiceOfTwoParents();
     const checkout = await startPayment(records.parent, records.invoice);
-    const { cursor } = await poll(records[name]);
 
-    await sendWebhook(checkout, status);
+    const message = await capturePushMessage(records[name], () => sendWebhook(checkout, status));
 
-    expect((await poll(records[name], cursor)).message.topics).toContain('invoices');
+    expect(message.topics).toContain('invoices');
   });
 });
