@@ -15,6 +15,9 @@ async function renderAsManager(path) {
 describe('issuing', () => {
   async function chooseRecipient(label, name) {
     await pressButton(`${label}: Choose`);
+    // The unfiltered list would be replaced during the press, when the debounced search applies.
+    await fillField(/^Search|^Name/, 'no such name');
+    await screen.findByText('Nothing found');
     await fillField(/^Search|^Name/, name);
     await pressControl('radio', name);
   }

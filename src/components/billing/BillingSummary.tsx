@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { BillingTotals } from '../../types/billing';
@@ -8,6 +8,8 @@ import { joinDetails } from '../../utils/text';
 import { Amount, AppText, Card, ProgressBar, SummaryCard } from '../common';
 
 const OPEN_STATUSES = ['unpaid', 'overdue'] as const;
+// On a narrower screen, two five-digit amounts fit side by side only in smaller type.
+const LARGE_AMOUNT_MIN_SCREEN_WIDTH = 360;
 
 type BillingSummaryProps = {
   totals: BillingTotals;
@@ -17,6 +19,7 @@ type BillingSummaryProps = {
 export function BillingSummary({ totals, onStatusPress }: BillingSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
+  const { width } = useWindowDimensions();
   const { collectedAmount, invoicedAmount } = totals;
   const percent = calculatePercent(collectedAmount, invoicedAmount);
   const caption =
@@ -46,7 +49,7 @@ export function BillingSummary({ totals, onStatusPress }: BillingSummaryProps): 
             <Amount
               amount={totals[`${status}Amount`]}
               currency={currency}
-              variant="title"
+              variant={width < LARGE_AMOUNT_MIN_SCREEN_WIDTH ? 'heading' : 'title'}
               color={status === 'overdue' && totals.overdueCount > 0 ? 'danger' : 'link'}
             />
           </Card>
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '47.8%',
     maxWidth: '100%',
     gap: 0,
     paddingVertical: spacing.md,

@@ -33,7 +33,7 @@ import { getMonth } from '../../utils/dates';
 import { appendCount, joinDetails } from '../../utils/text';
 import { OverdueRemindersButton } from './OverdueRemindersButton';
 
-const STATUS_FILTERS = [undefined, 'overdue', 'unpaid', 'paid', 'refund_due', 'void'] as const;
+const STATUS_FILTERS = [undefined, 'overdue', 'unpaid', 'refund_due', 'paid', 'void'] as const;
 const SUMMARY_BLOCK_HEIGHTS = [128, 70];
 
 export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): React.JSX.Element {
