@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { usePlatform } from '../../platform/PlatformContext';
-import { downloadFile } from '../../services/downloadService';
 import {
   chooseImportFormats,
   commitImport,
@@ -13,6 +12,7 @@ import { assertFileSize } from '../../utils/fileSize';
 import { getImportSubject } from '../../utils/imports';
 import { showErrorToast } from '../../utils/toasts';
 import { useServerConfig } from '../common/useServerConfig';
+import { useShareRemoteFile } from '../files/useShareRemoteFile';
 import { getImportQueryKey } from './useImports';
 
 /** Opens the document picker and uploads the file. Cancelling the picker calls nothing. */
@@ -75,15 +75,12 @@ export function useCommitImport(importId: string): UseMutationResult<ImportDetai
   });
 }
 
-export function useShareTemplate(target: ImportTarget): UseMutationResult<void, Error, void> {
-  const { fileStore } = usePlatform();
+export function useShareTemplate(target: ImportTarget): { isPending: boolean; mutate: () => void } {
+  const { isPending, mutate } = useShareRemoteFile();
   const template = {
     path: getTemplatePath(target),
     name: t(`imports.subjects.${getImportSubject(target)}.templateFileName`),
     mimeType: 'text/csv',
   };
-  return useMutation({
-    mutationFn: async () => fileStore.shareFile(await downloadFile(fileStore, template)),
-    onError: error => showErrorToast(error),
-  });
+  return { isPending, mutate: () => mutate(template) };
 }
