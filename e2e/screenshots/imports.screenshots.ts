@@ -7,9 +7,9 @@ import { saveScreenshot } from '../support/screenshots';
 const INVOICE_HEADER = 'Student ID;Title;Due date;Price;Notes';
 const STUDENT_LINES = [
   'Student ID,Name,Class,Parent email',
-  'S-2001,Zoë Lindqvist,5B,karin.lindqvist@example.org',
-  'S-2002,Yusuf Demir,2A,aylin.demir@example.org',
-  'S-2003,Valentina Rossi-Montgomery,7C,paolo.rossi-montgomery@example.org',
+  'S-9001,Zoë Lindqvist,5B,karin.lindqvist@example.org',
+  'S-9002,Yusuf Demir,2A,aylin.demir@example.org',
+  'S-9003,Valentina Rossi-Montgomery,7C,paolo.rossi-montgomery@example.org',
   'S-1001,Mia Novak,5B,',
 ];
 
@@ -70,4 +70,6 @@ test('student import', async ({ page }) => {
   await saveScreenshot(page, 'import-recent', 'Your recent imports');
   await chooseCsvFile(page, 'New students.csv', STUDENT_LINES);
   await saveScreenshot(page, 'import-nothing-new', 'Nothing new to import');
+  await chooseCsvFile(page, 'New students.csv', ['Student ID,Name', 'S-9001,Jonas Weber']);
+  await saveScreenshot(page, 'import-renamed', 'Jonas Weber (was Zoë Lindqvist)');
 });

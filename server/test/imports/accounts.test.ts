@@ -79,6 +79,18 @@ it('counts new, changed and unchanged students and their invitations', async () 
   });
 });
 
+it('lists first a row whose ID is stored with another name', async () => {
+  const { externalId } = await factories.createBillingAccount({ name: 'Mia Novak' });
+
+  const { report } = await previewStudents([HEADER, 'S-1,Leo', `${externalId},Omar Haddad`]);
+
+  expect(report.renamedRowNumbers).toEqual([3]);
+  expect(report.records[0]).toMatchObject({
+    accountName: 'Omar Haddad',
+    previousName: 'Mia Novak',
+  });
+});
+
 it('keeps the stored class and emails when the file has none', async () => {
   const id = randomUUID();
   await importStudents([HEADER, `${id},Mia Novak,5B,elena@example.org`]);
@@ -90,6 +102,15 @@ it('keeps the stored class and emails when the file has none', async () => {
     className: '5B',
     contactEmails: ['elena@example.org'],
   });
+});
+
+it('keeps no address in the record of a completed import', async () => {
+  const email = generateEmail();
+
+  const { id } = await importStudents([HEADER, `${randomUUID()},Mia Novak,5B,${email}`]);
+
+  const rows = await db.selectFrom('imports').selectAll().where('id', '=', id).execute();
+  expect(JSON.stringify(rows)).not.toContain(email);
 });
 
 it('merges one row for each parent into one student', async () => {

@@ -11,12 +11,12 @@ export function ImportRecordItem({ record }: ImportRecordItemProps): React.JSX.E
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency } = useServerConfig();
-  const { rowNumber, accountName, details, dueDate, amount } = record;
+  const { rowNumber, accountName, previousName, details, dueDate, amount } = record;
   const dueText = dueDate && t('imports.due', { date: calendar.formatDate(dueDate) });
 
   return (
     <ListRow
-      title={accountName}
+      title={previousName ? t('imports.renamed', { accountName, previousName }) : accountName}
       titleVariant="label"
       subtitle={joinDetails(...details, dueText)}
       trailing={

@@ -7,8 +7,9 @@ import { Banner } from '../common';
 
 const MAX_LISTED_NAME_COUNT = 12;
 
-const OMISSION_BANNERS = [
+const LIST_BANNERS = [
   { name: 'changedAmountRowNumbers', icon: TriangleAlert, tone: 'warning' },
+  { name: 'renamedRowNumbers', icon: TriangleAlert, tone: 'warning' },
   { name: 'sheetNames', icon: TriangleAlert, tone: 'warning' },
   { name: 'headers', icon: Info, tone: 'info' },
   { name: 'rowNumbers', icon: Info, tone: 'info' },
@@ -18,8 +19,8 @@ type ImportWarningsProps = { omissions: ImportOmissions; report: ImportReport };
 
 export function ImportWarnings({ omissions, report }: ImportWarningsProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { pastDueCount, changedAmountRowNumbers } = report;
-  const omittedItems = { ...omissions, changedAmountRowNumbers };
+  const { pastDueCount, changedAmountRowNumbers, renamedRowNumbers } = report;
+  const lists = { ...omissions, changedAmountRowNumbers, renamedRowNumbers };
 
   function formatNames(names: (string | number)[]): string {
     const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).map(String);
@@ -36,19 +37,17 @@ export function ImportWarnings({ omissions, report }: ImportWarningsProps): Reac
           message={t('imports.pastDue', { count: pastDueCount })}
         />
       )}
-      {OMISSION_BANNERS.filter(({ name }) => omittedItems[name].length > 0).map(
-        ({ name, icon, tone }) => (
-          <Banner
-            key={name}
-            icon={icon}
-            tone={tone}
-            message={t(`imports.omissions.${name}`, {
-              count: omittedItems[name].length,
-              names: formatNames(omittedItems[name]),
-            })}
-          />
-        ),
-      )}
+      {LIST_BANNERS.filter(({ name }) => lists[name].length > 0).map(({ name, icon, tone }) => (
+        <Banner
+          key={name}
+          icon={icon}
+          tone={tone}
+          message={t(`imports.warnings.${name}`, {
+            count: lists[name].length,
+            names: formatNames(lists[name]),
+          })}
+        />
+      ))}
     </>
   );
 }

@@ -20,6 +20,11 @@ function getNewCount(preview: ImportPreview): number {
   return preview.report?.newCount ?? 0;
 }
 
+/** A completed import is kept indefinitely, so it holds counts and no names or addresses. */
+function omitRecords({ report }: ImportPreview): ImportPreview {
+  return { questions: [], report: report && { ...report, records: [], duplicates: [] } };
+}
+
 /** Runs committed imports as background jobs, each in one transaction. */
 export class ImportRunService {
   constructor(
@@ -67,9 +72,12 @@ export class ImportRunService {
 
     // The database may have changed since the preview. The manager confirms a larger import again.
     const plan = await this.importers[row.kind].createPlan(transaction, { ...row, table });
-    const changes = { preview: JSON.stringify(plan.preview), updatedAt: clock.now() };
     if (!isCommittable(plan.preview) || getNewCount(plan.preview) > getNewCount(row.preview)) {
-      await updateImport(transaction, row.id, ['running'], { ...changes, status: 'draft' });
+      await updateImport(transaction, row.id, ['running'], {
+        status: 'draft',
+        preview: JSON.stringify(plan.preview),
+        updatedAt: clock.now(),
+      });
       return;
     }
 
@@ -80,10 +88,11 @@ export class ImportRunService {
     }
 
     const isCompleted = await updateImport(transaction, row.id, ['running'], {
-      ...changes,
       status: 'completed',
+      preview: JSON.stringify(omitRecords(plan.preview)),
       progressPercent: 100,
       sourceTable: null,
+      updatedAt: clock.now(),
     });
     if (!isCompleted) {
       throw new Error(`Import ${row.id} was reported as failed while it ran, and is rolled back`);

@@ -66,6 +66,7 @@ const importRecordSchema = z
   .object({
     rowNumber: z.int(),
     accountName: z.string(),
+    previousName: z.string().optional().meta({ description: 'The stored name that is replaced' }),
     details: z.array(z.string()),
     dueDate: dateSchema.optional(),
     amount: amountSchema.optional(),
@@ -88,6 +89,9 @@ const importReportSchema = z
     changedAmountRowNumbers: z
       .array(z.int())
       .meta({ description: 'Skipped invoices whose amount differs from the issued one' }),
+    renamedRowNumbers: z
+      .array(z.int())
+      .meta({ description: 'Accounts whose ID has another stored name' }),
   })
   .meta({ id: 'ImportReport' });
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -37,10 +37,15 @@ function isUnchanged({ draft, storedAccount }: AccountMatch): boolean {
   );
 }
 
+function isRenamed({ draft, storedAccount }: AccountMatch): boolean {
+  return storedAccount !== undefined && storedAccount.name !== draft.name;
+}
+
 function toRecords(matches: AccountMatch[]): ImportRecord[] {
-  return matches.slice(0, PREVIEW_MAX_RECORD_COUNT).map(({ draft }) => ({
+  return matches.slice(0, PREVIEW_MAX_RECORD_COUNT).map(({ draft, storedAccount }) => ({
     rowNumber: draft.rowNumber,
     accountName: draft.name,
+    previousName: isRenamed({ draft, storedAccount }) ? storedAccount?.name : undefined,
     details: [draft.externalId, draft.className, ...draft.contactEmails].filter(
       text => text !== null,
     ),
@@ -69,6 +74,9 @@ export class AccountImporter implements Importer {
       matchAccount(account, storedAccountsById.get(account.externalId)),
     );
     const unchangedMatches = matches.filter(isUnchanged);
+    // A new name can mean a mistyped ID that belongs to someone else, so these are listed first.
+    const renamedMatches = matches.filter(isRenamed);
+    const otherMatches = matches.filter(match => !isUnchanged(match) && !isRenamed(match));
 
     const report = {
       ...collectErrors(readers),
@@ -78,9 +86,10 @@ export class AccountImporter implements Importer {
       invitationCount: await this.countInvitations(db, matches),
       pastDueCount: 0,
       totalAmount: null,
-      records: toRecords(matches.filter(match => !isUnchanged(match))),
+      records: toRecords([...renamedMatches, ...otherMatches]),
       duplicates: toRecords(unchangedMatches),
       changedAmountRowNumbers: [],
+      renamedRowNumbers: renamedMatches.map(match => match.draft.rowNumber),
     };
     return {
       preview: { questions: [], report },

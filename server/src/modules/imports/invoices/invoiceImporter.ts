@@ -72,6 +72,7 @@ export class InvoiceImporter implements Importer {
       changedAmountRowNumbers: duplicates
         .filter(invoice => invoice.amount !== invoice.issuedAmount)
         .map(invoice => invoice.rowNumber),
+      renamedRowNumbers: [],
     };
     const { invoiceCreationService } = this.services;
     return {
