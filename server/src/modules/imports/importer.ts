@@ -5,7 +5,7 @@ import type { ImportFormats, ImportKind, ImportPreview, ImportReport } from './i
 import type { RowReader } from './spreadsheet/rowReader.js';
 import type { Table } from './spreadsheet/table.js';
 
-const BATCH_SIZE = 500;
+export const RECORDS_PER_STEP = 500;
 
 export type ImportSource = {
   section: BillingSection;
@@ -30,12 +30,6 @@ export type Importers = Record<ImportKind, Importer>;
 
 export function isCommittable(preview: ImportPreview): boolean {
   return preview.report?.errorCount === 0;
-}
-
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
 }
 
 export function collectErrors(readers: RowReader[]): Pick<ImportReport, 'errorCount' | 'errors'> {

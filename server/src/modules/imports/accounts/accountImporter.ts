@@ -1,10 +1,11 @@
+import { splitIntoBatches } from '../../../common/collections.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import type { BillingAccount } from '../../memberships/billingAccounts.schemas.js';
 import type { AccountContact } from '../../memberships/invitations.schemas.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import {
   collectErrors,
-  splitIntoBatches,
+  RECORDS_PER_STEP,
   type Importer,
   type ImportPlan,
   type ImportSource,
@@ -94,9 +95,10 @@ export class AccountImporter implements Importer {
     return {
       preview: { questions: [], report },
       // Unchanged accounts are included, because a contact's invitation may have expired unused.
-      steps: splitIntoBatches(matches.map(match => match.draft)).map(
-        drafts => transaction => this.saveAccounts(transaction, source, drafts),
-      ),
+      steps: splitIntoBatches(
+        matches.map(match => match.draft),
+        RECORDS_PER_STEP,
+      ).map(drafts => transaction => this.saveAccounts(transaction, source, drafts)),
     };
   }
 

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../../common/collections.js';
 import { getLocalDate } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
 import type { BillingSection } from '../../../common/schemas.js';
@@ -10,7 +11,7 @@ import { externalIdCellSchema } from '../accounts/accountRows.js';
 import { NumberParser } from '../formats/numbers.js';
 import {
   collectErrors,
-  splitIntoBatches,
+  RECORDS_PER_STEP,
   type Importer,
   type ImportPlan,
   type ImportSource,
@@ -77,7 +78,7 @@ export class InvoiceImporter implements Importer {
     const { invoiceCreationService } = this.services;
     return {
       preview: { questions, report },
-      steps: splitIntoBatches(newInvoices).map(
+      steps: splitIntoBatches(newInvoices, RECORDS_PER_STEP).map(
         drafts => transaction =>
           invoiceCreationService.createInvoices(transaction, { section, issuerId, drafts }),
       ),

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/collections.js';
 import { ValidationError } from '../../../common/errors.js';
 import { multiplyAmount } from '../../../common/money.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
@@ -80,41 +81,25 @@ function readItemRow(
 }
 
 /** A repeated item is an error, because a row that was pasted twice would be charged twice. */
-function appendItemRow(invoiceRows: InvoiceRows, row: ItemRow): void {
-  const { reader, line } = row;
-  const itemField = reader.isEmpty('item') ? 'title' : 'item';
-  const otherRow = line && invoiceRows.find(candidate => candidate.line?.title === line.title);
-  if (otherRow) {
-    reader.addError(itemField, {
-      code: 'repeated_item',
-      otherRowNumber: otherRow.reader.rowNumber,
-    });
-  } else if (invoiceRows.length >= BILLING_LIMITS.invoiceLineMaxCount) {
-    reader.addError(itemField, {
-      code: 'too_many_items',
-      limit: BILLING_LIMITS.invoiceLineMaxCount,
-    });
-  } else {
-    invoiceRows.push(row);
-  }
-}
-
-function groupByInvoice(rows: ItemRow[]): InvoiceRows[] {
-  const groups = new Map<string, InvoiceRows>();
-  for (const row of rows) {
-    const key = formatInvoiceKey(row);
-    const invoiceRows = groups.get(key);
-    if (invoiceRows) {
-      appendItemRow(invoiceRows, row);
-    } else {
-      groups.set(key, [row]);
+function validateItems(rows: InvoiceRows): void {
+  const limit = BILLING_LIMITS.invoiceLineMaxCount;
+  for (const [index, { reader, line }] of rows.entries()) {
+    const itemField = reader.isEmpty('item') ? 'title' : 'item';
+    if (index === limit) {
+      reader.addError(itemField, { code: 'too_many_items', limit });
+      return;
+    }
+    const otherRow = line && rows.slice(0, index).find(row => row.line?.title === line.title);
+    if (otherRow) {
+      const otherRowNumber = otherRow.reader.rowNumber;
+      reader.addError(itemField, { code: 'repeated_item', otherRowNumber });
     }
   }
-  return [...groups.values()];
 }
 
 /** An invoice with an invalid row has no total. An invalid total is reported at the first row. */
 function buildInvoice(rows: InvoiceRows): FileInvoice | undefined {
+  validateItems(rows);
   if (rows.some(row => !row.reader.isValid)) {
     return undefined;
   }
@@ -140,5 +125,6 @@ export function readInvoices(
   accounts: AccountsByExternalId,
 ): FileInvoice[] {
   const rows = readers.flatMap(reader => readItemRow(reader, schemas, accounts) ?? []);
-  return groupByInvoice(rows).flatMap(invoiceRows => buildInvoice(invoiceRows) ?? []);
+  const rowsByInvoice = groupBy(rows, formatInvoiceKey);
+  return [...rowsByInvoice.values()].flatMap(invoiceRows => buildInvoice(invoiceRows) ?? []);
 }
