@@ -1,10 +1,10 @@
 import { findAccountMembership, type AuthenticatedUser } from '../../common/access.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import type { InvoiceRow } from './invoices.repository.js';
+import type { InvoiceRow, InvoiceSummary } from './invoices.repository.js';
 import type { Invoice, InvoiceCursor } from './invoices.schemas.js';
 
 /** `today` is the current date in the configured time zone. */
-export function getInvoiceStatus(row: InvoiceRow, today: string): Invoice['status'] {
+export function getInvoiceStatus(row: InvoiceSummary, today: string): Invoice['status'] {
   return row.status === 'unpaid' && row.dueDate < today ? 'overdue' : row.status;
 }
 

@@ -23,7 +23,7 @@ const SUMMARY_COLUMNS = [
   'voidReason',
 ] as const;
 
-/** What a message says about an invoice. It omits the lines, which are most of a row's size. */
+/** For bulk reads. It omits the lines, which are most of a row's size. */
 export type InvoiceSummary = Pick<
   InvoiceRow,
   'id' | 'section' | 'billingAccountName' | (typeof SUMMARY_COLUMNS)[number]
@@ -50,6 +50,15 @@ export function selectInvoices(
     .$narrowType<{ lines: InvoiceLine[] }>();
 }
 
+export function selectInvoiceSummaries(
+  db: Database,
+): SelectQueryBuilder<DB, 'invoices' | 'billingAccounts', InvoiceSummary> {
+  return selectInvoices(db)
+    .clearSelect()
+    .select(['invoices.id', 'invoices.section', 'billingAccounts.name as billingAccountName'])
+    .select(SUMMARY_COLUMNS);
+}
+
 export function findInvoice(db: Database, invoiceId: string): Promise<InvoiceRow | undefined> {
   return selectInvoices(db).where('invoices.id', '=', invoiceId).executeTakeFirst();
 }
@@ -62,10 +71,7 @@ export function listInvoiceSummaries(
   db: Database,
   invoiceIds: string[],
 ): Promise<InvoiceSummary[]> {
-  return selectInvoices(db)
-    .clearSelect()
-    .select(['invoices.id', 'invoices.section', 'billingAccounts.name as billingAccountName'])
-    .select(SUMMARY_COLUMNS)
+  return selectInvoiceSummaries(db)
     .where(sql<boolean>`invoices.id in (select unnest(${invoiceIds}::uuid[]))`)
     .orderBy('dueDate')
     .orderBy('number')

@@ -2,7 +2,12 @@ import { sql } from 'kysely';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { PaymentMethod } from '../../database/schema.generated.js';
-import { selectInvoices, type InvoiceRow } from './invoices.repository.js';
+import {
+  selectInvoices,
+  selectInvoiceSummaries,
+  type InvoiceRow,
+  type InvoiceSummary,
+} from './invoices.repository.js';
 import type { InvoiceCursor } from './invoices.schemas.js';
 import {
   HAS_REFUND_DUE,
@@ -13,7 +18,9 @@ import {
 } from './reportFilters.repository.js';
 import type { BillingTotals } from './reports.schemas.js';
 
-export type ExportRow = InvoiceRow & {
+export type ExportRow = InvoiceSummary & {
+  issueDate: string;
+  className: string | null;
   externalId: string;
   paymentMethod: PaymentMethod | null;
   refundDueAmount: string;
@@ -89,8 +96,11 @@ export function listExportRows(
     where invoice_id = invoices.id and refund_due
   )`;
 
-  return selectInvoices(db)
+  return selectInvoiceSummaries(db)
+    .leftJoin('classes', 'classes.id', 'classId')
     .select([
+      'issueDate',
+      'classes.name as className',
       'externalId',
       paymentMethod.as('paymentMethod'),
       refundDueAmount.as('refundDueAmount'),

@@ -33,7 +33,7 @@ import type {
   ListSectionInvoicesQuery,
 } from './reports.schemas.js';
 
-const EXPORT_BATCH_SIZE = 1000;
+const EXPORT_BATCH_SIZE = 500;
 
 /** The manager's view of all the invoices of a section. */
 export class BillingReportService {
