@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createInvoiceBatch } from '../support/billing.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { getInvoice } from '../support/payments.js';
@@ -153,6 +153,18 @@ describe('POST /classes/:id/invoices', () => {
     const response = await issueToClass(manager, classId, { expectedCount: 2 });
 
     expect(response.body.code).toBe('class_size_changed');
+    expect(await countInvoices(students[0].id)).toBe(0);
+  });
+
+  it('issues nothing when the last step fails', async () => {
+    const { manager, classId, students } = await createClassOf(2);
+    await factories.createParent({ billingAccountId: students[1].id });
+    vi.spyOn(services.notificationService, 'createNotifications').mockRejectedValueOnce(
+      new Error('Connection lost'),
+    );
+
+    await issueToClass(manager, classId).expect(500);
+
     expect(await countInvoices(students[0].id)).toBe(0);
   });
 
