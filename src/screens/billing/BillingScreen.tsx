@@ -1,10 +1,10 @@
-import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillingSummary } from '../../components/billing/BillingSummary';
+import { ExportButton } from '../../components/billing/ExportButton';
 import { ManagedInvoiceCard } from '../../components/billing/ManagedInvoiceCard';
 import { PeriodPicker } from '../../components/billing/PeriodPicker';
 import {
@@ -12,7 +12,6 @@ import {
   ButtonRow,
   ChipGroup,
   EmptyState,
-  IconButton,
   PagedList,
   QueryFallback,
   ScreenHeader,
@@ -87,12 +86,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           action={
             <>
               <PeriodPicker month={month} onChange={setMonth} />
-              <IconButton
-                icon={Download}
-                label={t('billing.export')}
-                isDisabled={isExporting}
-                onPress={shareExport}
-              />
+              <ExportButton isExporting={isExporting} onPress={shareExport} />
             </>
           }
         />
