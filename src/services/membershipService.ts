@@ -1,5 +1,11 @@
 import type { Page, RequestBody, Section } from '../types/api';
-import type { Member, MemberFilter, MemberTotals, ReviewAction } from '../types/memberships';
+import type {
+  Member,
+  MemberFilter,
+  MembershipAction,
+  MemberTotals,
+  ReviewAction,
+} from '../types/memberships';
 import { apiClient } from './apiClient';
 
 export async function listMembers(params: MemberFilter): Promise<Page<Member>> {
@@ -25,6 +31,9 @@ export async function reviewMemberships(
   await apiClient.post(`/memberships/${action}`, body);
 }
 
-export async function revokeMembership(membershipId: string): Promise<void> {
-  await apiClient.post(`/memberships/${membershipId}/revoke`);
+export async function changeMembership(
+  membershipId: string,
+  action: MembershipAction,
+): Promise<void> {
+  await apiClient.post(`/memberships/${membershipId}/${action}`);
 }

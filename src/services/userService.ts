@@ -5,3 +5,7 @@ export async function updateProfile(body: RequestBody<'updateProfile'>): Promise
   const { data } = await apiClient.patch<User>('/me', body);
   return data;
 }
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete('/me');
+}

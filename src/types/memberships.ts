@@ -17,3 +17,4 @@ export type BillingAccountFields = RequestBody<'updateBillingAccount'>;
 export type ClassFields = RequestBody<'updateClass'>;
 
 export type ReviewAction = 'approve' | 'reject';
+export type MembershipAction = ReviewAction | 'revoke';

@@ -1,13 +1,19 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import {
+  changeMembership,
   getMemberTotals,
   linkMembership,
   listMembers,
   reviewMemberships,
-  revokeMembership,
 } from '../../services/membershipService';
 import type { RequestBody, Section } from '../../types/api';
-import type { Member, MemberFilter, MemberTotals, ReviewAction } from '../../types/memberships';
+import type {
+  Member,
+  MemberFilter,
+  MembershipAction,
+  MemberTotals,
+  ReviewAction,
+} from '../../types/memberships';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { MEMBERSHIPS_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
 
@@ -16,6 +22,19 @@ export function useMembers(filter: MemberFilter): PagedQuery<Member> {
     queryKey: [MEMBERSHIPS_QUERY_KEY, 'list', filter],
     fetchPage: cursor => listMembers({ ...filter, cursor }),
     isPersisted: !filter.search,
+  });
+}
+
+/** Each item's `id` is its user id, because a class refers to its mentor by that id. */
+export function useMentors(search: string | undefined): PagedQuery<Member> {
+  const filter: MemberFilter = { section: 'school', status: 'active', group: 'mentors', search };
+  return usePagedQuery({
+    queryKey: [MEMBERSHIPS_QUERY_KEY, 'mentors', filter],
+    async fetchPage(cursor) {
+      const page = await listMembers({ ...filter, cursor });
+      return { ...page, items: page.items.map(member => ({ ...member, id: member.userId })) };
+    },
+    isPersisted: false,
   });
 }
 
@@ -36,6 +55,8 @@ export function useReviewMembers(action: ReviewAction): UseMutationResult<void, 
   );
 }
 
-export function useRevokeMembership(membershipId: string): UseMutationResult<void, Error, void> {
-  return useMembershipMutation(() => revokeMembership(membershipId));
+export function useChangeMembership(
+  membershipId: string,
+): UseMutationResult<void, Error, MembershipAction> {
+  return useMembershipMutation(action => changeMembership(membershipId, action));
 }

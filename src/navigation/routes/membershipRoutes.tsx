@@ -1,15 +1,67 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { BillingAccountDetailScreen } from '../../screens/billingAccounts/BillingAccountDetailScreen';
+import { BillingAccountsScreen } from '../../screens/billingAccounts/BillingAccountsScreen';
+import { EditBillingAccountScreen } from '../../screens/billingAccounts/EditBillingAccountScreen';
+import { NewBillingAccountScreen } from '../../screens/billingAccounts/NewBillingAccountScreen';
+import { ClassDetailScreen } from '../../screens/classes/ClassDetailScreen';
+import { ClassesScreen } from '../../screens/classes/ClassesScreen';
+import { EditClassScreen } from '../../screens/classes/EditClassScreen';
+import { NewClassScreen } from '../../screens/classes/NewClassScreen';
+import { EmailInvitationScreen } from '../../screens/invitations/EmailInvitationScreen';
+import { InvitationDetailScreen } from '../../screens/invitations/InvitationDetailScreen';
+import { InvitationsScreen } from '../../screens/invitations/InvitationsScreen';
+import { NewInvitationScreen } from '../../screens/invitations/NewInvitationScreen';
+import { MembershipsScreen } from '../../screens/memberships/MembershipsScreen';
+import { MembersScreen } from '../../screens/memberships/MembersScreen';
+import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
 import type { Section } from '../../types/api';
+import { Stack } from '../Stack';
 
 export type MembershipParamList = {
   Memberships: undefined;
   DeleteAccount: undefined;
   Members: { section: Section };
   Invitations: { section: Section };
+  NewInvitation: { section: Section; accountId?: string; accountName?: string };
+  InvitationDetail: { invitationId: string };
+  EmailInvitation: { invitationId: string; email: string };
   BillingAccounts: { section: Section };
+  NewBillingAccount: { section: Section };
+  BillingAccountDetail: { section: Section; accountId: string };
+  EditBillingAccount: { section: Section; accountId: string };
   Classes: { section: Section };
+  NewClass: undefined;
+  ClassDetail: { classId: string };
+  EditClass: { classId: string };
 };
 
-export const membershipLinks: PathConfigMap<MembershipParamList> = {};
+export const membershipLinks: PathConfigMap<MembershipParamList> = {
+  Memberships: 'memberships',
+  Members: 'staff/:section/members',
+  Invitations: 'staff/:section/invitations',
+  InvitationDetail: 'invitations/:invitationId',
+  BillingAccounts: 'staff/:section/accounts',
+  BillingAccountDetail: 'staff/:section/accounts/:accountId',
+  Classes: 'staff/:section/classes',
+  ClassDetail: 'classes/:classId',
+};
 
-export const membershipScreens = <></>;
+export const membershipScreens = (
+  <>
+    <Stack.Screen name="Memberships" component={MembershipsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="Invitations" component={InvitationsScreen} />
+    <Stack.Screen name="NewInvitation" component={NewInvitationScreen} />
+    <Stack.Screen name="InvitationDetail" component={InvitationDetailScreen} />
+    <Stack.Screen name="EmailInvitation" component={EmailInvitationScreen} />
+    <Stack.Screen name="BillingAccounts" component={BillingAccountsScreen} />
+    <Stack.Screen name="NewBillingAccount" component={NewBillingAccountScreen} />
+    <Stack.Screen name="BillingAccountDetail" component={BillingAccountDetailScreen} />
+    <Stack.Screen name="EditBillingAccount" component={EditBillingAccountScreen} />
+    <Stack.Screen name="Classes" component={ClassesScreen} />
+    <Stack.Screen name="NewClass" component={NewClassScreen} />
+    <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+    <Stack.Screen name="EditClass" component={EditClassScreen} />
+  </>
+);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuCard, Overline, ScreenHeader, ScreenLayout } from '../../components/common';
 import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useMemberTotals } from '../../hooks/memberships/useMembers';
 import type { ScreenProps } from '../../navigation/types';
 import { isManager } from '../../utils/memberships';
 
@@ -10,6 +11,7 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
   const { t } = useTranslation();
   const { section } = route.params;
   const user = useCurrentUser();
+  const pendingCount = useMemberTotals(section).data?.pendingCount ?? 0;
 
   const groups = STAFF_TOOL_GROUPS.map(({ name, tools }) => ({
     name,
@@ -23,7 +25,10 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
           tool.route === 'BillingAccounts'
             ? t('staff.tools.BillingAccounts.title', { context: section })
             : t(`staff.tools.${tool.route}.title`),
-        subtitle: t(`staff.tools.${tool.route}.hint`),
+        subtitle:
+          tool.route === 'Members' && pendingCount > 0
+            ? t('staff.pendingMembers', { total: pendingCount })
+            : t(`staff.tools.${tool.route}.hint`),
         onPress: () => navigation.navigate(tool.route, { section }),
       })),
   })).filter(group => group.items.length > 0);

@@ -1,0 +1,114 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { Section } from '../../types/api';
+import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
+import { getAccountKind } from '../../utils/memberships';
+import { AppText, Button, Card, FormLayout, FormTextField, ScreenHeader } from '../common';
+import { FormEmailField } from '../common/FormEmailField';
+import { ClassField } from './ClassField';
+
+type AccountValues = { name: string; externalId: string; classId: string; contactEmails: string[] };
+
+type BillingAccountFormProps = {
+  section: Section;
+  /** Undefined for a new account. */
+  account?: BillingAccount;
+  onSubmit: (fields: BillingAccountFields) => Promise<unknown>;
+};
+
+export function BillingAccountForm({
+  section,
+  account,
+  onSubmit,
+}: BillingAccountFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const kind = getAccountKind(section);
+  const [emailFieldCount, setEmailFieldCount] = useState(account?.contactEmails.length || 1);
+  const form = useForm<AccountValues>({
+    defaultValues: {
+      name: account?.name ?? '',
+      externalId: account?.externalId ?? '',
+      classId: account?.classId ?? '',
+      contactEmails: padEmails(account?.contactEmails ?? []),
+    },
+  });
+
+  function padEmails(emails: string[]): string[] {
+    return Array.from({ length: limits.contactEmailMaxCount }, (_, index) => emails[index] ?? '');
+  }
+
+  function submitValues(values: AccountValues): Promise<unknown> {
+    const contactEmails = values.contactEmails.filter(email => email.trim() !== '');
+    // Empty fields move to the end, so that the index in a server error names the right field.
+    form.setValue('contactEmails', padEmails(contactEmails));
+    return onSubmit({ ...values, classId: values.classId || null, contactEmails });
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      header={<ScreenHeader title={t(`accounts.${kind}.${account ? 'edit' : 'new'}`)} />}
+      submitLabel={t('common.save')}
+      onSubmit={submitValues}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          rules={{ isRequired: true, maxLength: limits.accountNameMaxLength }}
+          label={t(`accounts.${kind}.name`)}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('externalId')}
+        />
+        <FormTextField
+          control={form.control}
+          name="externalId"
+          rules={{ isRequired: true, maxLength: limits.externalIdMaxLength }}
+          label={t(`accounts.${kind}.externalId`)}
+          hint={t('accounts.externalIdHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        {section === 'school' && (
+          <ClassField
+            control={form.control}
+            name="classId"
+            label={t('accounts.class')}
+            initialTitle={account?.className}
+            noneLabel={t('accounts.noClass')}
+          />
+        )}
+      </Card>
+      <Card title={t(`accounts.${kind}.contacts`)}>
+        <AppText variant="caption" color="mutedText">
+          {t(account ? 'accounts.editContactsHint' : 'accounts.contactsHint')}
+        </AppText>
+        {Array.from({ length: emailFieldCount }, (_, index) => (
+          <FormEmailField
+            key={index}
+            control={form.control}
+            name={`contactEmails.${index}`}
+            label={t('accounts.contactLabel', { number: index + 1 })}
+          />
+        ))}
+        {emailFieldCount < limits.contactEmailMaxCount && (
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t('accounts.addContact')}
+            onPress={() => setEmailFieldCount(emailFieldCount + 1)}
+          />
+        )}
+      </Card>
+    </FormLayout>
+  );
+}

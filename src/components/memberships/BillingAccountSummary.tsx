@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { SECTION_APPEARANCE } from '../../config/sections';
+import type { BillingAccount } from '../../types/memberships';
+import { getAccountKind } from '../../utils/memberships';
+import { Card, DetailRow, Divider, IconTile, ListRow } from '../common';
+
+type BillingAccountSummaryProps = { account: BillingAccount };
+
+export function BillingAccountSummary({ account }: BillingAccountSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const kind = getAccountKind(account.section);
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile {...SECTION_APPEARANCE[account.section]} />}
+        title={account.name}
+        subtitle={t('accounts.memberCount', { count: account.memberCount })}
+      />
+      <Divider />
+      <DetailRow label={t(`accounts.${kind}.externalId`)} value={account.externalId} />
+      <DetailRow label={t('accounts.class')} value={account.className} />
+      {account.contactEmails.map(email => (
+        <DetailRow key={email} label={t('members.email')} value={email} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RequestBody, Section } from '../../types/api';
+import type { InvitationRole } from '../../types/memberships';
+import { getRoleKey } from '../../utils/members';
+import { getAccountKind } from '../../utils/memberships';
+import { Card, FormLayout, FormSelectField, ScreenHeader } from '../common';
+import { FormEmailField } from '../common/FormEmailField';
+import { BillingAccountField } from './BillingAccountField';
+
+type InvitationValues = { role: string; billingAccountId: string; email: string };
+
+type InvitationFormProps = {
+  section: Section;
+  roles: InvitationRole[];
+  accountId?: string;
+  accountName?: string;
+  onSubmit: (body: RequestBody<'createInvitation'>) => Promise<unknown>;
+};
+
+export function InvitationForm({
+  section,
+  roles,
+  accountId = '',
+  accountName,
+  onSubmit,
+}: InvitationFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const options = roles.map(role => {
+    const value = getRoleKey(section, role);
+    const label = t(`roles.${value}.name`);
+    return { ...role, value, label, description: t(`roles.${value}.hint`) };
+  });
+  const form = useForm<InvitationValues>({
+    defaultValues: { role: options[0]?.value, billingAccountId: accountId, email: '' },
+  });
+  const roleKey = useWatch({ control: form.control, name: 'role' });
+  const selectedOption = options.find(option => option.value === roleKey);
+
+  async function submitValues({ billingAccountId, email }: InvitationValues): Promise<void> {
+    if (!selectedOption) {
+      form.setError('role', { message: t('fieldErrors.choice_required') });
+      return;
+    }
+    await onSubmit({
+      section,
+      role: selectedOption.role,
+      billingAccountId: selectedOption.hasBillingAccount ? billingAccountId : undefined,
+      email: email.trim() || undefined,
+    });
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      header={
+        <ScreenHeader
+          title={t('invitations.new')}
+          subtitle={accountName ?? t(`sections.${section}`)}
+        />
+      }
+      submitLabel={t('invitations.create')}
+      onSubmit={submitValues}
+    >
+      <Card>
+        <FormSelectField
+          control={form.control}
+          name="role"
+          label={t('invitations.roleLabel')}
+          hint={selectedOption?.description}
+          options={options}
+        />
+        {!accountId && (
+          // Hidden instead of unmounted, so that it keeps the chosen account's name.
+          <View style={!selectedOption?.hasBillingAccount && styles.hidden}>
+            <BillingAccountField
+              control={form.control}
+              name="billingAccountId"
+              section={section}
+              label={t(`accounts.${getAccountKind(section)}.label`)}
+              isRequired={selectedOption?.hasBillingAccount}
+            />
+          </View>
+        )}
+      </Card>
+      <Card>
+        <FormEmailField
+          control={form.control}
+          name="email"
+          label={t('invitations.optionalEmailLabel')}
+          hint={t('invitations.emailHint')}
+        />
+      </Card>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,49 @@
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, ScreenHeader, ScreenLayout } from '../../components/common';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import type { ScreenProps } from '../../navigation/types';
+import { getAccountKind, isManager } from '../../utils/memberships';
+import { BillingAccountList } from './BillingAccountList';
+
+export function BillingAccountsScreen({
+  route,
+  navigation,
+}: ScreenProps<'BillingAccounts'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const canEdit = isManager(useCurrentUser(), section);
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('staff.tools.BillingAccounts.title', { context: section })}
+          subtitle={t(`sections.${section}`)}
+        />
+      }
+      footer={
+        canEdit && (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon={Upload}
+              label={t('accounts.import')}
+              onPress={() => navigation.navigate('Import', { section, kind: 'accounts' })}
+            />
+            <Button
+              label={t(`accounts.${getAccountKind(section)}.new`)}
+              onPress={() => navigation.navigate('NewBillingAccount', { section })}
+            />
+          </ButtonRow>
+        )
+      }
+      isScrollable={false}
+    >
+      <BillingAccountList
+        section={section}
+        emptyMessage={t(canEdit ? 'accounts.emptyMessage' : 'accounts.emptyMessageForStaff')}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,21 @@
+import { BillingAccountForm } from '../../components/memberships/BillingAccountForm';
+import { useCreateBillingAccount } from '../../hooks/memberships/useBillingAccounts';
+import type { ScreenProps } from '../../navigation/types';
+
+export function NewBillingAccountScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewBillingAccount'>): React.JSX.Element {
+  const { section } = route.params;
+  const createAccount = useCreateBillingAccount(section);
+
+  return (
+    <BillingAccountForm
+      section={section}
+      onSubmit={async fields => {
+        const account = await createAccount.mutateAsync(fields);
+        navigation.replace('BillingAccountDetail', { section, accountId: account.id });
+      }}
+    />
+  );
+}

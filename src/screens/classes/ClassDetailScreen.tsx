@@ -1,0 +1,78 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmDialog,
+  IconButton,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
+import { useClass, useDeleteClass } from '../../hooks/memberships/useClasses';
+import type { ScreenProps } from '../../navigation/types';
+import { describeClass } from '../../utils/classes';
+import { isManager } from '../../utils/memberships';
+import { showToast } from '../../utils/toasts';
+import { BillingAccountList } from '../billingAccounts/BillingAccountList';
+
+export function ClassDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ClassDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { classId } = route.params;
+  const canEdit = isManager(useCurrentUser(), 'school');
+  const classQuery = useClass(classId);
+  const deleteClass = useDeleteClass(classId);
+  const { openDialog, dialogProps } = useConfirmedAction(async () => {
+    await deleteClass.mutateAsync();
+    showToast(t('classes.remove.done'));
+    navigation.goBack();
+  });
+
+  if (!classQuery.data) {
+    return <ScreenFallback title={t('accounts.class')} query={classQuery} />;
+  }
+  const { name, studentCount } = classQuery.data;
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={name}
+          subtitle={describeClass(classQuery.data)}
+          action={
+            canEdit && (
+              <IconButton
+                icon={Pencil}
+                label={t('classes.edit')}
+                onPress={() => navigation.navigate('EditClass', { classId })}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        canEdit &&
+        studentCount === 0 && (
+          <Button variant="secondary" label={t('classes.remove.action')} onPress={openDialog} />
+        )
+      }
+      isScrollable={false}
+    >
+      <BillingAccountList
+        section="school"
+        classId={classId}
+        emptyMessage={t('classes.noStudentsMessage')}
+      />
+      <ConfirmDialog
+        {...dialogProps}
+        title={t('classes.remove.title', { name })}
+        message={t('classes.remove.message')}
+        confirmLabel={t('classes.remove.confirm')}
+      />
+    </ScreenLayout>
+  );
+}

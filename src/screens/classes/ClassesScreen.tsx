@@ -1,0 +1,63 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import School from 'lucide-react-native/icons/school';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  IconTile,
+  ListRow,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
+import { SearchableList } from '../../components/common/SearchableList';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useSearchText } from '../../hooks/common/useSearchText';
+import { useClasses } from '../../hooks/memberships/useClasses';
+import type { ScreenProps } from '../../navigation/types';
+import { describeClass } from '../../utils/classes';
+import { isManager } from '../../utils/memberships';
+
+export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const canEdit = isManager(useCurrentUser(), 'school');
+  const searchText = useSearchText();
+  const classesQuery = useClasses({ search: searchText.search });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('classes.title')} subtitle={t('sections.school')} />}
+      footer={
+        canEdit && (
+          <Button label={t('classes.new')} onPress={() => navigation.navigate('NewClass')} />
+        )
+      }
+      isScrollable={false}
+    >
+      <SearchableList
+        query={classesQuery}
+        searchText={searchText}
+        searchPlaceholder={t('classes.search')}
+        renderItem={schoolClass => (
+          <Card onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}>
+            <ListRow
+              leading={<IconTile icon={School} tone="success" />}
+              title={schoolClass.name}
+              subtitle={describeClass(schoolClass)}
+              trailing={<Icon icon={ChevronRight} color="mutedText" size={18} />}
+            />
+          </Card>
+        )}
+        emptyState={
+          <EmptyState
+            icon={School}
+            tone="success"
+            title={t('classes.emptyTitle')}
+            message={t('classes.emptyMessage')}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, ScreenHeader, ScreenLayout } from '../../components/common';
+import { SearchableList } from '../../components/common/SearchableList';
+import { InvitationCard } from '../../components/memberships/InvitationCard';
+import { useSearchText } from '../../hooks/common/useSearchText';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useInvitations } from '../../hooks/memberships/useInvitations';
+import type { ScreenProps } from '../../navigation/types';
+
+export function InvitationsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Invitations'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const { limits } = useServerConfig();
+  const searchText = useSearchText();
+  const invitationsQuery = useInvitations({ section, search: searchText.search });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('invitations.title')} subtitle={t(`sections.${section}`)} />}
+      footer={
+        <Button
+          label={t('invitations.new')}
+          onPress={() => navigation.navigate('NewInvitation', { section })}
+        />
+      }
+      isScrollable={false}
+    >
+      <SearchableList
+        query={invitationsQuery}
+        searchText={searchText}
+        searchPlaceholder={t('invitations.search')}
+        renderItem={invitation => (
+          <InvitationCard
+            invitation={invitation}
+            onPress={() => navigation.navigate('InvitationDetail', { invitationId: invitation.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MailPlus}
+            tone="office"
+            title={t('invitations.emptyTitle')}
+            message={t('invitations.emptyMessage', { days: limits.invitationLifetimeDays })}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,107 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ButtonRow,
+  EmptyState,
+  ScreenHeader,
+  ScreenLayout,
+  SegmentedControl,
+} from '../../components/common';
+import { SearchableList } from '../../components/common/SearchableList';
+import { MemberCard } from '../../components/memberships/MemberCard';
+import { MemberSelectionBar } from '../../components/memberships/MemberSelectionBar';
+import { useSearchText } from '../../hooks/common/useSearchText';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useMembers, useMemberTotals } from '../../hooks/memberships/useMembers';
+import { useMemberSelection } from '../../hooks/memberships/useMemberSelection';
+import { useRefreshMemberships } from '../../hooks/memberships/useMembershipMutation';
+import type { ScreenProps } from '../../navigation/types';
+import type { Member } from '../../types/memberships';
+import { BulkReviewButton } from './BulkReviewButton';
+import { MemberSheet } from './MemberSheet';
+
+export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const { limits } = useServerConfig();
+  const [status, setStatus] = useState<'pending' | 'active'>('pending');
+  const [openMember, setOpenMember] = useState<Member | null>(null);
+  const searchText = useSearchText();
+  const { search } = searchText;
+  // The largest page lets one bulk approval cover several classes.
+  const membersQuery = useMembers({ section, status, search, limit: limits.pageMaxSize });
+  const { data: totals } = useMemberTotals(section);
+  const selection = useMemberSelection(membersQuery.data ?? []);
+  const { selectedMembers } = selection;
+  const refreshMemberships = useRefreshMemberships();
+
+  const tabs = (['pending', 'active'] as const).map(value => ({
+    value,
+    label: t(`members.${value}Tab`, { total: totals?.[`${value}Count`] ?? '' }).trim(),
+  }));
+
+  function renderMember(member: Member): ReactElement {
+    const checkbox = {
+      isSelected: selectedMembers.includes(member),
+      onToggle: () => selection.toggleMember(member),
+    };
+    return (
+      <MemberCard
+        member={member}
+        selection={member.canReview ? checkbox : undefined}
+        onPress={() => setOpenMember(member)}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title={t('members.title')} subtitle={t(`sections.${section}`)}>
+          <SegmentedControl
+            label={t('members.filterByStatus')}
+            options={tabs}
+            value={status}
+            onChange={setStatus}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        selectedMembers.length > 0 && (
+          <ButtonRow>
+            <BulkReviewButton action="reject" members={selectedMembers} />
+            <BulkReviewButton action="approve" members={selectedMembers} />
+          </ButtonRow>
+        )
+      }
+      isScrollable={false}
+    >
+      <SearchableList
+        key={status}
+        query={membersQuery}
+        onRefresh={refreshMemberships}
+        searchText={searchText}
+        searchPlaceholder={t('members.search')}
+        header={
+          selection.selectableMembers.length > 0 && (
+            <MemberSelectionBar selection={selection} hasNextPage={membersQuery.hasNextPage} />
+          )
+        }
+        renderItem={renderMember}
+        emptyState={
+          <EmptyState
+            icon={UsersRound}
+            title={t(`members.empty.${status}.title`)}
+            message={t(`members.empty.${status}.message`)}
+            action={{
+              label: t('members.invite'),
+              onPress: () => navigation.navigate('NewInvitation', { section }),
+            }}
+          />
+        }
+      />
+      {openMember && <MemberSheet member={openMember} onDismiss={() => setOpenMember(null)} />}
+    </ScreenLayout>
+  );
+}
