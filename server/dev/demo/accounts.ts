@@ -35,6 +35,9 @@ export const DEMO_ACCOUNTS = {
   mia: defineAccount('school', 'S-1001', 'Mia Novak', '5B'),
   leo: defineAccount('school', 'S-1002', 'Leo Novak', '2A'),
   omar: defineAccount('school', 'S-1003', 'Omar Haddad', '7C'),
+  tilda: defineAccount('school', 'S-1004', 'Tilda Ekberg', '2A'),
+  yusuf: defineAccount('school', 'S-1005', 'Yusuf Arslan', '7C'),
+  noor: defineAccount('school', 'S-1006', 'Noor Rahman', '2A'),
   household: defineAccount('apartment', 'A-0014', 'Linden Court 14'),
   company: defineAccount('office', 'O-0207', 'Brightline Robotics'),
 };
