@@ -45,6 +45,17 @@ it('moves the open invitation to a corrected contact address', async () => {
   ).toMatchObject([{ email: 'ana@example.org' }]);
 });
 
+it('invites a contact again after it was removed and added', async () => {
+  const manager = await factories.createManager();
+  const email = generateEmail();
+  const { body: account } = await createAccount(manager, { contactEmails: [email] });
+  await updateAccount(manager, account, { contactEmails: [] });
+
+  await updateAccount(manager, account, { contactEmails: [email] });
+
+  expect(await listEmailedCodes(email)).toHaveLength(2);
+});
+
 it.each([
   ['a name of 120 characters', 201, { name: 'a'.repeat(120) }],
   ['a name of 121 characters', 422, { name: 'a'.repeat(121) }],

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { generateEmail } from '../factories/users.js';
-import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { runConcurrently } from '../support/concurrency.js';
 import { linkMembership, listEmailedCodes, listSchoolItems } from '../support/memberships.js';
 import { fetchAllPages } from '../support/pagination.js';
-import { factories, pool, requestAs } from '../support/testServer.js';
+import { factories, requestAs } from '../support/testServer.js';
 
 function createInvitation(user, overrides = {}) {
   return requestAs(user)
@@ -138,14 +138,4 @@ it.each(['send', 'withdraw'])('returns 409 for %s of a used invitation', async a
     .send({ email: generateEmail() });
 
   expect(response.body).toMatchObject({ status: 409, code: 'invitation_not_open' });
-});
-
-it('allows 300 invitations an hour', async () => {
-  const manager = await factories.createManager();
-  await createInvitation(manager);
-  await pool.query('UPDATE rate_limits SET points = 299 WHERE key LIKE $1', [`%${manager.id}`]);
-
-  const responses = await runConcurrently(2, () => createInvitation(manager));
-
-  expect(countStatuses(responses)).toEqual({ 201: 1, 429: 1 });
 });

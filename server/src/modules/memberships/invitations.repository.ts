@@ -133,12 +133,13 @@ export async function listUninvitedContacts(
   return rows;
 }
 
+/** Also clears the address, so that adding the contact again sends a new invitation. */
 export async function withdrawContactInvitations(
   transaction: Transaction,
   contacts: AccountContact[],
 ): Promise<void> {
   await sql`
-    update invitations set status = 'withdrawn'
+    update invitations set status = 'withdrawn', email = null
     from json_to_recordset(${JSON.stringify(contacts)}) as contact ("billingAccountId" uuid, email text)
     where billing_account_id = contact."billingAccountId" and invitations.email = contact.email
       and status = 'open'
