@@ -25,9 +25,19 @@ export function getRoleName({ section, role, billingAccountName }: RoleAssignmen
   return t(`roles.${roleKey}.name`);
 }
 
-/** "Parent · Mia Novak · 5B" */
+/** "Parent of Mia Novak · 5B", or "Tenant · Linden Court 14" */
 export function describeRole(assignment: RoleAssignment): string {
-  return joinDetails(getRoleName(assignment), assignment.billingAccountName, assignment.className);
+  const { role, billingAccountName: name, className } = assignment;
+  return role === 'parent'
+    ? joinDetails(t('members.parentOf', { name }), className)
+    : joinDetails(getRoleName(assignment), name, className);
+}
+
+/** Names what a role gives access to: "Mia Novak", or "School services". */
+export function getScopeName({ section, billingAccountName }: RoleAssignment): string {
+  return (
+    billingAccountName ?? t('memberships.sectionServices', { section: t(`sections.${section}`) })
+  );
 }
 
 export function getMemberName({ displayName, email, phone }: Member): string {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
@@ -21,7 +22,7 @@ describe('acceptance check 2: a user with no memberships', () => {
   it('gets the section tile, without a refresh, only once staff approve', async () => {
     const user = await callFactory('createPendingMember');
     const staff = await callFactory('createMember', { role: 'staff' });
-    await renderApp({ user });
+    await waitUntilPushRegistered(await renderApp({ user }));
     await screen.findByText('No services yet');
 
     await callApi(staff, 'POST', `/memberships/${user.membershipId}/approve`);

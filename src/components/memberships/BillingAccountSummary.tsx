@@ -14,7 +14,7 @@ export function BillingAccountSummary({ account }: BillingAccountSummaryProps): 
       <ListRow
         leading={<IconTile {...SECTION_APPEARANCE[account.section]} />}
         title={account.name}
-        subtitle={t('accounts.memberCount', { count: account.memberCount })}
+        subtitle={t(`sections.${account.section}`)}
       />
       <Divider />
       <DetailRow label={t(`accounts.${kind}.externalId`)} value={account.externalId} />

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invitation } from '../../types/memberships';
 import { AppText, Banner, Card, DetailRow, StatusCard, SummaryCard } from '../common';
@@ -29,7 +28,13 @@ export function InvitationContent({ invitation }: InvitationContentProps): React
           title={t('memberships.codeLabel')}
           caption={t('invitations.validity', { date: calendar.formatDate(expiresAt) })}
         >
-          <AppText selectable variant="display" color="onPrimary" style={styles.code}>
+          <AppText
+            selectable
+            variant="display"
+            color="onPrimary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {code}
           </AppText>
         </SummaryCard>
@@ -53,7 +58,3 @@ export function InvitationContent({ invitation }: InvitationContentProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { letterSpacing: 0.5 },
-});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import type { Tone } from '../../config/theme';
 import type { Membership } from '../../types/api';
-import { getRoleName } from '../../utils/members';
+import { getRoleName, getScopeName } from '../../utils/members';
 import { joinDetails } from '../../utils/text';
 import { Badge, Card, IconTile, ListRow, Overline } from '../common';
 
@@ -37,7 +37,7 @@ function MembershipCard({ membership }: { membership: Membership }): React.JSX.E
     <Card>
       <ListRow
         leading={<IconTile {...SECTION_APPEARANCE[section]} />}
-        title={billingAccountName ?? sectionName}
+        title={getScopeName(membership)}
         subtitle={joinDetails(
           billingAccountName && sectionName,
           className,

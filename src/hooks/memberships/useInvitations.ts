@@ -16,6 +16,7 @@ import {
 } from '../../services/invitationService';
 import type { RequestBody, Section } from '../../types/api';
 import type { Invitation, InvitationFilter, InvitationOptions } from '../../types/memberships';
+import { getScopeName } from '../../utils/members';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -69,12 +70,12 @@ export function useShareInvitation(): UseMutationResult<void, Error, Invitation>
   const { textSharing } = usePlatform();
   const calendar = useCalendar();
   return useMutation({
-    mutationFn: ({ code, section, billingAccountName, expiresAt }) =>
+    mutationFn: invitation =>
       textSharing.shareText(
         t('invitations.shareText', {
-          code,
-          name: billingAccountName ?? t(`sections.${section}`),
-          date: calendar.formatDate(expiresAt),
+          code: invitation.code,
+          name: getScopeName(invitation),
+          date: calendar.formatDate(invitation.expiresAt),
         }),
       ),
     onError: error => showErrorToast(error),
