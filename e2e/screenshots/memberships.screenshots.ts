@@ -104,5 +104,5 @@ test('classes', async ({ page }) => {
   await saveScreenshot(page, 'class-empty', 'Remove class');
   await clickButton(page, 'Remove class');
   await clickButton(page, 'Yes, remove');
-  await page.getByText('Class removed').waitFor();
+  await page.getByRole('button', { name: 'New class' }).waitFor();
 });
