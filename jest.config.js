@@ -11,7 +11,7 @@ function defineProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      'node_modules/(?![^/]*react-native|@react-navigation|@shopify|standard-navigation)',
+      'node_modules/(?![^/]*react-native|@notifee|@react-navigation|@shopify|standard-navigation)',
     ],
   };
 }

@@ -1,5 +1,6 @@
+/* eslint-env browser */
 import { expect, test } from '@playwright/test';
-import { clickButton, getVisibleText } from './support/app';
+import { clickButton, getVisibleText, signIn } from './support/app';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
@@ -9,4 +10,23 @@ test('one click on a demo user signs in', async ({ page }) => {
   await clickButton(page, 'Parent of Mia and Leo');
 
   await expect(getVisibleText(page, '€1,431.50')).toBeVisible();
+});
+
+test('the push script shows a browser notification', async ({ page, context }) => {
+  const alertBodies = [];
+  await context.grantPermissions(['notifications']);
+  await page.exposeFunction('recordAlertBody', body => alertBodies.push(body));
+  await page.addInitScript(() => {
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.recordAlertBody(options.body);
+      }
+    };
+  });
+  await signIn(page, 'tenant@example.com');
+
+  await clickButton(page, 'Replay the latest alerts');
+
+  await expect.poll(() => alertBodies).toContainEqual(expect.stringContaining('Monthly rent'));
 });

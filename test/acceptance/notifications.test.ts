@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { renderInvoice } from '../support/invoices';
 import { waitUntilPushRegistered } from '../support/push';
@@ -68,6 +69,7 @@ it("clears the section's unread count when the invoice is opened from its sectio
 
   await pressButton('1 unread');
   await pressButton('Spring term');
+  await screen.findByText('Tuition');
   await pressButton('Back');
   await pressButton('Back');
 
@@ -103,6 +105,7 @@ describe('a local notification', () => {
 
 describe('the settings', () => {
   const proxy = setUpApiProxy();
+  const switchValueProp = Platform.select({ android: 'on', ios: 'value' });
   const emailLabel = 'Invoices and payments: email';
 
   async function renderSettings() {
@@ -131,7 +134,9 @@ describe('the settings', () => {
     fireEvent(screen.getByLabelText(emailLabel), 'valueChange', false);
 
     expect(await screen.findByText(/^We can’t reach Quadra/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.getByLabelText(emailLabel)).toHaveProp('value', true));
+    await waitFor(() =>
+      expect(screen.getByLabelText(emailLabel)).toHaveProp(switchValueProp, true),
+    );
   });
 
   it('lead to the system settings after a refusal, and show the change made there', async () => {

@@ -18,7 +18,7 @@ export function NotificationBell({
     unreadCount > 0 ? t('notifications.bellLabel', { unreadCount }) : t('notifications.title');
 
   return (
-    <View>
+    <View style={styles.bell}>
       <IconButton icon={Bell} label={label} onPress={onPress} />
       <View aria-hidden style={styles.badge}>
         <UnreadBadge count={unreadCount} />
@@ -28,5 +28,6 @@ export function NotificationBell({
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: -2, right: -3, pointerEvents: 'none' },
+  bell: { zIndex: 1 },
+  badge: { position: 'absolute', top: -4, left: 25, pointerEvents: 'none' },
 });
