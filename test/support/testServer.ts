@@ -1,7 +1,12 @@
 // The client of the test server's factories and dev tools, for Jest and Playwright.
 
+/** Reuses no connection: the server can close an idle one while Jest blocks to compile a test file. */
+function sendRequest(url, init = {}) {
+  return fetch(url, { ...init, headers: { ...init.headers, connection: 'close' } });
+}
+
 async function callDevTools(path, init?) {
-  const response = await fetch(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
+  const response = await sendRequest(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
   if (!response.ok) {
     throw new Error(`${path} answered with status ${response.status}: ${await response.text()}`);
   }
@@ -28,7 +33,7 @@ export async function getLatestCode(recipient) {
 
 /** Calls the API as `user`, from outside the app under test. */
 export async function callApi(user, method, path, body?) {
-  const response = await fetch(`${process.env.TEST_API_URL}${path}`, {
+  const response = await sendRequest(`${process.env.TEST_API_URL}${path}`, {
     method,
     headers: { authorization: `Bearer ${user.accessToken}`, 'content-type': 'application/json' },
     body: JSON.stringify(body),
@@ -38,5 +43,5 @@ export async function callApi(user, method, path, body?) {
 
 /** Presses a button of the checkout simulator's page. */
 export async function submitCheckout(checkoutUrl, action) {
-  await fetch(`${checkoutUrl}/${action}`, { method: 'POST' });
+  await sendRequest(`${checkoutUrl}/${action}`, { method: 'POST' });
 }
