@@ -87,6 +87,17 @@ describe('duplicates', () => {
     expect(await listStoredInvoices(student)).toHaveLength(rowCount);
   });
 
+  it('skips a row whose title differs from the issued invoice only in case', async () => {
+    await importFile(manager, createLessonLines(student, 1));
+
+    const { report } = await createDraft(manager, [
+      INVOICE_HEADER,
+      `${student.externalId};LESSON 1;2027-03-04;13`,
+    ]);
+
+    expect(report).toMatchObject({ newCount: 0, duplicateCount: 1 });
+  });
+
   it('names a skipped row whose amount differs from the issued invoice', async () => {
     await importFile(manager, createLessonLines(student, 1));
 

@@ -53,12 +53,12 @@ export async function listDuplicateInvoices(
   const { rows } = await sql<DuplicateInvoice>`
     select id, number, billing_account_id, title, due_date, amount
     from invoices
-    where status <> 'void' and (billing_account_id, title, due_date) in (
-      select * from unnest(
+    where status <> 'void' and (billing_account_id, lower(title), due_date) in (
+      select key_account_id, lower(key_title), key_due_date from unnest(
         ${keys.map(key => key.billingAccountId)}::uuid[],
         ${keys.map(key => key.title)}::text[],
         ${keys.map(key => key.dueDate)}::date[]
-      )
+      ) as keys (key_account_id, key_title, key_due_date)
     )
   `.execute(db);
   return rows;

@@ -21,7 +21,7 @@ export type FileInvoice = InvoiceDraft & { rowNumber: number; accountName: strin
 const titleCellSchema = createTextCellSchema(BILLING_LIMITS.invoiceTitleMaxLength);
 
 export function formatInvoiceKey({ billingAccountId, dueDate, title }: InvoiceKey): string {
-  return `${billingAccountId} ${dueDate} ${title}`;
+  return `${billingAccountId} ${dueDate} ${title.toLowerCase()}`;
 }
 
 function getPriceField(reader: RowReader): Field {
