@@ -6,6 +6,7 @@ import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { links } from './src/platform/native/links';
 import { localNotifications } from './src/platform/native/localNotifications';
+import { mapPlatform } from './src/platform/native/mapPlatform';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
 import { PdfView } from './src/platform/native/PdfView';
 import { Skeleton } from './src/platform/native/Skeleton';
@@ -18,6 +19,7 @@ import { LongPollPushService } from './src/services/longPollPushService';
 const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
 
 const platform: Platform = {
+  ...mapPlatform,
   appLifecycle,
   documentPicker,
   fileStore,

@@ -4,6 +4,7 @@ import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { links } from './links';
 import { localNotifications } from './localNotifications';
+import { mapPlatform } from './mapPlatform';
 import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
 import { pushService } from './pushService';
@@ -12,6 +13,7 @@ import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
 
 export const browserPlatform: Platform = {
+  ...mapPlatform,
   appLifecycle,
   documentPicker,
   fileStore,

@@ -1,6 +1,7 @@
 import type { Dependencies } from './dependencies.js';
 import { createAuthServices, type AuthServices } from './modules/auth/auth.module.js';
 import { createBillingServices, type BillingServices } from './modules/billing/billing.module.js';
+import { createFileServices, type FileServices } from './modules/files/files.module.js';
 import { createHomeServices, type HomeServices } from './modules/home/home.module.js';
 import { createImportServices, type ImportServices } from './modules/imports/imports.module.js';
 import {
@@ -15,16 +16,19 @@ import {
   createNotificationServices,
   type NotificationServices,
 } from './modules/notifications/notifications.module.js';
+import { createRequestServices, type RequestServices } from './modules/requests/requests.module.js';
 import { createSystemServices, type SystemServices } from './modules/system/system.module.js';
 import { createUserServices, type UserServices } from './modules/users/users.module.js';
 
 export type Services = AuthServices &
   BillingServices &
+  FileServices &
   HomeServices &
   ImportServices &
   LifecycleServices &
   MembershipServices &
   NotificationServices &
+  RequestServices &
   SystemServices &
   UserServices;
 
@@ -34,6 +38,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...createSystemServices(dependencies),
     ...createUserServices(dependencies),
     ...createNotificationServices(dependencies),
+    ...createFileServices(dependencies),
   };
   const accessLayer = {
     ...baseLayer,
@@ -43,6 +48,7 @@ export function createServices(dependencies: Dependencies): Services {
   const featureLayer = {
     ...accessLayer,
     ...createBillingServices(dependencies, accessLayer),
+    ...createRequestServices(dependencies, accessLayer),
   };
   return {
     ...featureLayer,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { NotificationCategory } from '../types/notifications';
@@ -7,5 +8,6 @@ import type { Tone } from './theme';
 /** A category's texts are the translations under `notificationCategories.{category}`. */
 export const CATEGORY_APPEARANCE: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {
   billing: { icon: ReceiptText, tone: 'info' },
+  requests: { icon: ClipboardList, tone: 'warning' },
   memberships: { icon: IdCard, tone: 'success' },
 };

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Contact from 'lucide-react-native/icons/contact';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import School from 'lucide-react-native/icons/school';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { Section } from '../types/api';
 import { BILLING_SECTIONS, SECTIONS } from './sections';
@@ -10,7 +12,14 @@ import type { Tone } from './theme';
 
 type StaffTool = {
   /** A route whose only required parameter is `section`. */
-  route: 'Billing' | 'Members' | 'Invitations' | 'BillingAccounts' | 'Classes';
+  route:
+    | 'Billing'
+    | 'Members'
+    | 'Invitations'
+    | 'BillingAccounts'
+    | 'Classes'
+    | 'PassCheck'
+    | 'RequestQueue';
   icon: LucideIcon;
   tone: Tone;
   sections: Section[];
@@ -28,6 +37,13 @@ export const STAFF_TOOL_GROUPS: { name: 'work' | 'people'; tools: StaffTool[] }[
         sections: BILLING_SECTIONS,
         isManagerOnly: true,
       },
+      {
+        route: 'RequestQueue',
+        icon: ClipboardList,
+        tone: 'info',
+        sections: [...BILLING_SECTIONS, 'city'],
+      },
+      { route: 'PassCheck', icon: ShieldCheck, tone: 'warning', sections: BILLING_SECTIONS },
     ],
   },
   {

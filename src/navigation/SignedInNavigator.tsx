@@ -6,6 +6,8 @@ import { billingScreens } from './routes/billingRoutes';
 import { importScreens } from './routes/importRoutes';
 import { membershipScreens } from './routes/membershipRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
+import { requestFormScreens } from './routes/requestFormRoutes';
+import { requestScreens } from './routes/requestRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +23,8 @@ export function SignedInNavigator(): React.JSX.Element {
       {membershipScreens}
       {importScreens}
       {notificationScreens}
+      {requestScreens}
+      {requestFormScreens}
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,8 @@ import { billingLinks } from './routes/billingRoutes';
 import { importLinks } from './routes/importRoutes';
 import { membershipLinks } from './routes/membershipRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
+import { requestFormLinks } from './routes/requestFormRoutes';
+import { requestLinks } from './routes/requestRoutes';
 import type { StackParamList } from './types';
 
 export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
@@ -17,5 +19,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...membershipLinks,
     ...importLinks,
     ...notificationLinks,
+    ...requestLinks,
+    ...requestFormLinks,
   },
 };

@@ -5,6 +5,8 @@ import type { BillingParamList } from './routes/billingRoutes';
 import type { ImportParamList } from './routes/importRoutes';
 import type { MembershipParamList } from './routes/membershipRoutes';
 import type { NotificationParamList } from './routes/notificationRoutes';
+import type { RequestFormParamList } from './routes/requestFormRoutes';
+import type { RequestParamList } from './routes/requestRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
@@ -29,7 +31,9 @@ export type StackParamList = CoreParamList &
   BillingParamList &
   MembershipParamList &
   ImportParamList &
-  NotificationParamList;
+  NotificationParamList &
+  RequestParamList &
+  RequestFormParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { PushMessage } from '../types/notifications';
+import type { MapPlatform } from './mapTypes';
 
 export type Unsubscribe = () => void;
 
@@ -96,7 +97,7 @@ export type PdfViewProps = { file: LocalFile; onError: () => void };
 export type SkeletonProps = { blockHeights: number[] };
 
 /** The device capabilities that an entry point supplies to the app. */
-export type Platform = {
+export type Platform = MapPlatform & {
   appLifecycle: AppLifecycle;
   documentPicker: DocumentPicker;
   fileStore: FileStore;

@@ -8,9 +8,11 @@ import { FakeLinks } from './FakeLinks';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakeTextSharing } from './FakeTextSharing';
 import { FakeTokenStorage } from './FakeTokenStorage';
+import { createFakeMapPlatform } from './mapPlatform';
 
 export function createFakePlatform() {
   return {
+    ...createFakeMapPlatform(),
     appLifecycle: new FakeEventSource<boolean>(),
     documentPicker: new FakeDocumentPicker(),
     fileStore: new FakeFileStore(),

@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts.js';
 import { seedInvoices } from './invoices.js';
 import { seedMemberships } from './memberships.js';
 import { markOldNotificationsRead } from './notifications.js';
+import { seedRequests } from './requests.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -17,5 +18,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedUsers(db);
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
+  await seedRequests(dependencies);
   await markOldNotificationsRead(dependencies);
 }

@@ -1,11 +1,13 @@
 import type { ApiModule } from '../apiModule.js';
 import { authModule } from './auth/auth.module.js';
 import { billingModule } from './billing/billing.module.js';
+import { filesModule } from './files/files.module.js';
 import { homeModule } from './home/home.module.js';
 import { importsModule } from './imports/imports.module.js';
 import { lifecycleModule } from './lifecycle/lifecycle.module.js';
 import { membershipsModule } from './memberships/memberships.module.js';
 import { notificationsModule } from './notifications/notifications.module.js';
+import { requestsModule } from './requests/requests.module.js';
 import { systemModule } from './system/system.module.js';
 import { usersModule } from './users/users.module.js';
 
@@ -17,6 +19,8 @@ export const API_MODULES: ApiModule[] = [
   membershipsModule,
   importsModule,
   lifecycleModule,
+  filesModule,
+  requestsModule,
   authModule,
   usersModule,
   systemModule,

@@ -1,6 +1,8 @@
+import { createFileFactories } from './files.js';
 import { createInvoiceFactories } from './invoices.js';
 import { createMembershipFactories } from './memberships.js';
 import { createNotificationFactories } from './notifications.js';
+import { createRequestFactories } from './requests.js';
 import { createUserFactories } from './users.js';
 
 /** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
@@ -10,5 +12,7 @@ export function createFactories(dependencies) {
     ...createInvoiceFactories(dependencies),
     ...createNotificationFactories(dependencies),
     ...createMembershipFactories(dependencies),
+    ...createFileFactories(dependencies),
+    ...createRequestFactories(dependencies),
   };
 }

@@ -1,7 +1,9 @@
 import { LIMITS } from '../../common/limits.js';
 import { BILLING_LIMITS } from '../billing/billing.limits.js';
+import { FILE_LIMITS } from '../files/files.limits.js';
 import { IMPORT_LIMITS } from '../imports/imports.limits.js';
 import { MEMBERSHIP_LIMITS } from '../memberships/memberships.limits.js';
+import { REQUEST_LIMITS } from '../requests/requests.limits.js';
 
 /** `GET /config` serves these, so that the app's forms check the same values as the API. */
 export const PUBLIC_LIMITS = {
@@ -9,4 +11,6 @@ export const PUBLIC_LIMITS = {
   ...BILLING_LIMITS,
   ...MEMBERSHIP_LIMITS,
   ...IMPORT_LIMITS,
+  ...FILE_LIMITS,
+  ...REQUEST_LIMITS,
 };

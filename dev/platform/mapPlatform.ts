@@ -1,0 +1,3 @@
+import type { MapPlatform } from '../../src/platform/mapTypes';
+
+export const mapPlatform: MapPlatform = {};

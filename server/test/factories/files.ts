@@ -1,0 +1,3 @@
+export function createFileFactories(_dependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createRequestFactories(_dependencies) {
+  return {};
+}

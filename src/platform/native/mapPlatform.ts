@@ -1,0 +1,3 @@
+import type { MapPlatform } from '../mapTypes';
+
+export const mapPlatform: MapPlatform = {};
