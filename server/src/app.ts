@@ -2,7 +2,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { LIMITS } from './common/limits.js';
 import type { Dependencies } from './dependencies.js';
-import { createRequireUser } from './middleware/authentication.js';
+import { createRequireUser, createRequireUserOrGuest } from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
@@ -18,6 +18,7 @@ export function createApp(
   const context: RouterContext = {
     ...services,
     requireUser: createRequireUser(services.sessionService),
+    requireUserOrGuest: createRequireUserOrGuest(services.sessionService),
   };
 
   const app = express();

@@ -2,6 +2,8 @@ import type { RequestHandler } from 'express';
 import type { Services } from './services.js';
 
 export type RouterContext = Services & {
-  /** Answers 401 without a valid access token; otherwise sets `res.locals.user`. */
+  /** Answers 401 without a valid access token and 403 to a guest; otherwise sets `res.locals.user`. */
   requireUser: RequestHandler;
+  /** As `requireUser`, but accepts a guest token. */
+  requireUserOrGuest: RequestHandler;
 };

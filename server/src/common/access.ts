@@ -13,6 +13,8 @@ export type ActiveMembership = {
 export type AuthenticatedUser = {
   id: string;
   isAdmin: boolean;
+  /** True only behind `requireUserOrGuest`. A guest has no name and no memberships. */
+  isGuest: boolean;
   memberships: ActiveMembership[];
 };
 

@@ -1,11 +1,11 @@
 import type { Request, RequestHandler } from 'express';
 import type { AuthenticatedUser } from '../common/access.js';
-import { UnauthorizedError } from '../common/errors.js';
+import { ForbiddenError, UnauthorizedError } from '../common/errors.js';
 import type { SessionService } from '../modules/auth/sessions.service.js';
 
 declare module 'express-serve-static-core' {
   interface Locals {
-    /** Set by `requireUser`. */
+    /** Set by `requireUser` and `requireUserOrGuest`. */
     user: AuthenticatedUser;
   }
 }
@@ -19,6 +19,18 @@ export function getBearerToken(req: Request): string {
 }
 
 export function createRequireUser(sessionService: SessionService): RequestHandler {
+  return async (req, res, next) => {
+    const user = await sessionService.authenticateToken(getBearerToken(req));
+    if (user.isGuest) {
+      // A 401 would make the app discard a token that is still valid on the public endpoints.
+      throw new ForbiddenError(`User ${user.id} is a guest`);
+    }
+    res.locals.user = user;
+    next();
+  };
+}
+
+export function createRequireUserOrGuest(sessionService: SessionService): RequestHandler {
   return async (req, res, next) => {
     res.locals.user = await sessionService.authenticateToken(getBearerToken(req));
     next();

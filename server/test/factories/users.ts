@@ -22,6 +22,10 @@ export function createUserFactories(dependencies) {
     return { ...user, accessToken: await sessionService.issueToken(db, user.id) };
   }
 
+  function createGuest(overrides = {}) {
+    return createUser({ email: null, displayName: null, isGuest: true, ...overrides });
+  }
+
   function createClass(overrides = {}) {
     return insertRow('classes', { name: `Class ${randomUUID().slice(0, 8)}`, ...overrides });
   }
@@ -93,6 +97,7 @@ export function createUserFactories(dependencies) {
 
   return {
     createUser,
+    createGuest,
     createClass,
     createBillingAccount,
     createMembership,

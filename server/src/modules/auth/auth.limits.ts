@@ -25,3 +25,9 @@ export const DAILY_CODES_PER_RECIPIENT: RateLimit = {
   requestCount: 30,
   windowSeconds: 24 * HOUR_SECONDS,
 };
+
+export const GUEST_TOKENS_PER_IP: RateLimit = {
+  name: 'guestTokensPerIp',
+  requestCount: 60,
+  windowSeconds: HOUR_SECONDS,
+};

@@ -4,10 +4,15 @@ import type { UserServices } from '../users/users.module.js';
 import { createAuthJobs } from './auth.jobs.js';
 import { authOperations } from './auth.openapi.js';
 import { createAuthRouter } from './auth.routes.js';
+import { GuestSessionService } from './guestSessions.service.js';
 import { SessionService } from './sessions.service.js';
 import { SignInService } from './signIn.service.js';
 
-export type AuthServices = { sessionService: SessionService; signInService: SignInService };
+export type AuthServices = {
+  guestSessionService: GuestSessionService;
+  sessionService: SessionService;
+  signInService: SignInService;
+};
 
 export function createAuthServices(
   dependencies: Dependencies,
@@ -15,7 +20,8 @@ export function createAuthServices(
 ): AuthServices {
   const sessionService = new SessionService(dependencies);
   const signInService = new SignInService(dependencies, userService, sessionService);
-  return { sessionService, signInService };
+  const guestSessionService = new GuestSessionService(dependencies, userService, sessionService);
+  return { guestSessionService, sessionService, signInService };
 }
 
 export const authModule: ApiModule = {

@@ -1,6 +1,11 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
-import { requestCodeBodySchema, sessionSchema, verifyCodeBodySchema } from './auth.schemas.js';
+import {
+  guestSessionSchema,
+  requestCodeBodySchema,
+  sessionSchema,
+  verifyCodeBodySchema,
+} from './auth.schemas.js';
 
 export const authOperations: RouteConfig[] = [
   {
@@ -19,6 +24,15 @@ export const authOperations: RouteConfig[] = [
     request: { body: describeJsonBody(verifyCodeBodySchema) },
     responses: {
       200: describeJsonResponse('A session; the first one creates the user', sessionSchema),
+    },
+  },
+  {
+    operationId: 'createGuestSession',
+    method: 'post',
+    path: '/auth/guest',
+    security: [],
+    responses: {
+      201: describeJsonResponse('A token for the public endpoints only', guestSessionSchema),
     },
   },
   {

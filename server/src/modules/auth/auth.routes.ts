@@ -5,6 +5,7 @@ import { requestCodeBodySchema, verifyCodeBodySchema } from './auth.schemas.js';
 
 export function createAuthRouter({
   requireUser,
+  guestSessionService,
   sessionService,
   signInService,
 }: RouterContext): Router {
@@ -19,6 +20,10 @@ export function createAuthRouter({
   router.post('/auth/code/verify', async (req, res) => {
     const body = verifyCodeBodySchema.parse(req.body);
     res.json(await signInService.verifyCode(body, String(req.ip)));
+  });
+
+  router.post('/auth/guest', async (req, res) => {
+    res.status(201).json(await guestSessionService.createGuestSession(String(req.ip)));
   });
 
   router.post('/auth/sign-out', requireUser, async (req, res) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
-import { createLineSchema, emailSchema } from '../../common/schemas.js';
+import { createLineSchema, emailSchema, idSchema } from '../../common/schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
 const PHONE_MAX_LENGTH = 40;
@@ -19,3 +19,8 @@ export const sessionSchema = z
   .object({ accessToken: z.string(), user: userSchema })
   .meta({ id: 'Session' });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const guestSessionSchema = z
+  .object({ accessToken: z.string(), guestId: idSchema })
+  .meta({ id: 'GuestSession' });
+export type GuestSession = z.infer<typeof guestSessionSchema>;

@@ -17,7 +17,7 @@ export async function findTokenOwner(
   tokenHash: Buffer,
 ): Promise<TokenOwner | undefined> {
   const { rows } = await sql<TokenOwner>`
-    select users.id, 'admin' = any(users.roles) as is_admin, access_tokens.last_used_at, (
+    select users.id, users.is_guest, 'admin' = any(users.roles) as is_admin, last_used_at, (
       select coalesce(json_agg(json_build_object(
         'id', id, 'section', section, 'role', role, 'billingAccountId', billing_account_id
       )), '[]')

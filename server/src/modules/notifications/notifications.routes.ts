@@ -11,13 +11,14 @@ import { pollQuerySchema } from './push.schemas.js';
 
 export function createNotificationsRouter({
   requireUser,
+  requireUserOrGuest,
   notificationPreferenceService,
   notificationService,
   pushService,
 }: RouterContext): Router {
   const router = Router();
 
-  router.get('/push', requireUser, async (req, res) => {
+  router.get('/push', requireUserOrGuest, async (req, res) => {
     const query = pollQuerySchema.parse(req.query);
     const disconnection = new AbortController();
     res.on('close', () => disconnection.abort());

@@ -20,6 +20,15 @@ export async function upsertUser(db: Database, contact: Contact): Promise<string
   return user.id;
 }
 
+export async function insertGuest(db: Database, createdAt: Date): Promise<string> {
+  const guest = await db
+    .insertInto('users')
+    .values({ isGuest: true, createdAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return guest.id;
+}
+
 export async function upsertAdmin(db: Database, email: string): Promise<void> {
   const roles = ['admin'];
   await db

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
+  insertGuest,
   listUserMemberships,
   lockUserRow,
   markUserDeleted,
@@ -32,6 +33,11 @@ export class UserService {
   /** Returns the user's id. */
   findOrCreateUser(transaction: Transaction, contact: Contact): Promise<string> {
     return upsertUser(transaction, contact);
+  }
+
+  /** Returns the guest's id. */
+  createGuest(transaction: Transaction): Promise<string> {
+    return insertGuest(transaction, this.dependencies.clock.now());
   }
 
   async updateProfile(userId: string, { displayName }: UpdateProfileBody): Promise<User> {
