@@ -1,8 +1,8 @@
-import { useSessionStore } from '../../stores/sessionStore';
 import type { User } from '../../types/api';
+import { useSessionUser } from './useSessionUser';
 
 export function useCurrentUser(): User {
-  const user = useSessionStore(state => state.user);
+  const user = useSessionUser();
   if (!user) {
     throw new Error('useCurrentUser was called while no user is signed in');
   }

@@ -8,7 +8,7 @@ import type { Page } from '../../types/api';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-type PagedQueryOptions<Item> = {
+export type PagedQueryOptions<Item> = {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   /** False keeps the list out of the offline cache, as for search results. */
