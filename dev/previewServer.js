@@ -13,6 +13,7 @@ async function startPreviewServer() {
   app.use('/api', createProxyMiddleware({ target: `http://127.0.0.1:${PORT}` }));
   app.use('/dev-tools', createProxyMiddleware({ target: `http://127.0.0.1:${DEV_TOOLS_PORT}` }));
   app.use('/fonts', express.static(path.join(__dirname, '../src/assets/fonts')));
+  app.use('/tiles', express.static(path.join(__dirname, '../src/assets/map/tiles')));
   app.get([/\.(bundle|map)$/, /^\/assets\//], metro.middleware);
   app.get('/{*route}', (_req, res) => res.sendFile('index.html', { root: __dirname }));
 

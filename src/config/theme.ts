@@ -33,6 +33,7 @@ const lightColors = {
   neutralBackground: '#EEF0F3',
   office: '#7B2D8B',
   officeBackground: '#F5ECF7',
+  mapBackground: '#EEF0EA',
 };
 
 export type Colors = typeof lightColors;
@@ -62,6 +63,7 @@ const darkColors: Colors = {
   neutralBackground: '#2A3038',
   office: '#DDA8E8',
   officeBackground: '#321B38',
+  mapBackground: '#171B20',
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -71,6 +73,7 @@ export const opacity = { pressed: 0.7, disabled: 0.5 } as const;
 
 export const shadows = {
   card: '0 1px 6px rgba(16, 24, 40, 0.06)',
+  floating: '0 1px 5px rgba(10, 14, 20, 0.28)',
   raised: '0 4px 12px rgba(27, 79, 114, 0.28)',
 } as const;
 

@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, MenuCard, ScreenHeader, ScreenLayout } from '../../components/common';
+import { LocationPermissionSheet } from '../../components/map/LocationPermissionSheet';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useLocationPermission } from '../../hooks/map/useLocationPermission';
 
 export function SettingsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const signOut = useSignOut();
+  const locationPermission = useLocationPermission();
+  const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -43,6 +48,13 @@ export function SettingsScreen(): React.JSX.Element {
             subtitle: t('settings.notificationsHint'),
             onPress: () => navigation.navigate('NotificationSettings'),
           },
+          {
+            icon: MapPin,
+            tone: 'office',
+            title: t('settings.location'),
+            subtitle: locationPermission && t(`location.permission.${locationPermission}.title`),
+            onPress: () => setIsLocationSheetOpen(true),
+          },
         ]}
       />
       <MenuCard
@@ -61,6 +73,13 @@ export function SettingsScreen(): React.JSX.Element {
           },
         ]}
       />
+      {locationPermission && (
+        <LocationPermissionSheet
+          permission={locationPermission}
+          isVisible={isLocationSheetOpen}
+          onDismiss={() => setIsLocationSheetOpen(false)}
+        />
+      )}
       <ConfirmDialog
         isVisible={isConfirmingSignOut}
         title={t('settings.signOutDialog.title')}

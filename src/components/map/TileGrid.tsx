@@ -1,0 +1,31 @@
+import { Image, StyleSheet } from 'react-native';
+import { useThemedTileUri } from '../../hooks/map/useThemedTileUri';
+import type { Offset, TileRange } from '../../types/map';
+import { TILE_SIZE } from '../../utils/mapProjection';
+import { listTiles } from '../../utils/mapTiles';
+
+type TileGridProps = {
+  range: TileRange;
+  /** The projected offset, at the range's zoom level, of the parent's top left corner. */
+  origin: Offset;
+};
+
+export function TileGrid({ range, origin }: TileGridProps): React.JSX.Element[] {
+  const tileUri = useThemedTileUri();
+  return listTiles(range).map(({ x, y }) => (
+    <Image
+      key={`${x}/${y}`}
+      source={{ uri: `${tileUri}/${range.zoom}/${x}/${y}.png` }}
+      fadeDuration={0}
+      style={[
+        styles.tile,
+        // A fractional offset would leave a visible seam between two tiles.
+        { left: x * TILE_SIZE - Math.round(origin.x), top: y * TILE_SIZE - Math.round(origin.y) },
+      ]}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', width: TILE_SIZE, height: TILE_SIZE },
+});
