@@ -1,4 +1,7 @@
+import { fileURLToPath } from 'node:url';
 import { parseConfig, type Config } from '../src/config.js';
+
+export const DEV_STORAGE_DIRECTORY = fileURLToPath(new URL('../.dev-files', import.meta.url));
 
 /** Development values for the settings that production requires. */
 export const DEV_ENVIRONMENT = {

@@ -17,7 +17,7 @@ export type DevTools = {
   messageLog: MessageLog;
   simulator: CheckoutSimulator;
   /** Adapters that connect a server to these tools. */
-  adapters: Adapters;
+  adapters: Omit<Adapters, 'fileStorage'>;
   stop: () => Promise<void>;
 };
 

@@ -1,14 +1,17 @@
 import { pino } from 'pino';
 import { systemClock } from '../src/adapters/clock.js';
+import type { FileStorage } from '../src/adapters/fileStorage.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { DEV_ENVIRONMENT } from './config.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevTools } from './devTools.js';
 import { startServerProcess, type ServerProcess } from './serverProcess.js';
 import { SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
+import { createTemporaryFileStorage } from './temporaryFileStorage.js';
 
 export type LocalDeployment = {
   databaseUrl: string;
+  fileStorage: FileStorage;
   server: ServerProcess;
   stop: () => Promise<void>;
 };
@@ -23,11 +26,14 @@ export async function startLocalDeployment(
 ): Promise<LocalDeployment> {
   const databaseUrl = await createTemporaryDatabase();
   await migrateDatabase(databaseUrl);
+  const { fileStorage, storageDirectory, deleteStorageDirectory } =
+    await createTemporaryFileStorage();
   const devTools = await startDevTools(0, systemClock, pino({ level: 'silent' }));
 
   const server = await startServerProcess(nodeArguments, {
     ...DEV_ENVIRONMENT,
     DATABASE_URL: databaseUrl,
+    FILE_STORAGE_DIRECTORY: storageDirectory,
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'quadra@example.org',
     PAYMENT_PROVIDER_URL: `${devTools.url}/provider`,
@@ -38,11 +44,13 @@ export async function startLocalDeployment(
 
   return {
     databaseUrl,
+    fileStorage,
     server,
     async stop() {
       await server.stop();
       await devTools.stop();
       await dropDatabase(databaseUrl);
+      await deleteStorageDirectory();
     },
   };
 }

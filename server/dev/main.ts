@@ -1,12 +1,13 @@
 import { pino } from 'pino';
 import { PinoPretty } from 'pino-pretty';
 import { systemClock } from '../src/adapters/clock.js';
+import { DirectoryFileStorage } from '../src/adapters/directoryFileStorage.js';
 import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
 import { readEnvironment } from '../src/config.js';
 import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { startServer } from '../src/server.js';
-import { createDevConfig } from './config.js';
+import { createDevConfig, DEV_STORAGE_DIRECTORY } from './config.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { seedDemoData } from './demo/seed.js';
 import { startDevTools } from './devTools.js';
@@ -19,13 +20,16 @@ await runEntryPoint(async () => {
     PinoPretty({ singleLine: true, ignore: 'pid,hostname' }),
   );
   const clock = systemClock;
+  const fileStorage = new DirectoryFileStorage(
+    environment.FILE_STORAGE_DIRECTORY ?? DEV_STORAGE_DIRECTORY,
+  );
 
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
   const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
 
   const devTools = await startDevTools(Number(environment.DEV_TOOLS_PORT ?? 3001), clock, logger);
-  const dependencies = { config, pool, db, logger, clock, ...devTools.adapters };
+  const dependencies = { config, pool, db, logger, clock, fileStorage, ...devTools.adapters };
   await seedDemoData(dependencies);
 
   const server = await startServer(dependencies);

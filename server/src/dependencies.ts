@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.js';
+import type { FileStorage } from './adapters/fileStorage.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { PaymentProvider } from './adapters/paymentProvider.js';
 import type { SmsSender } from './adapters/smsSender.js';
@@ -8,6 +9,7 @@ import type { Config } from './config.js';
 import type { Database } from './database/connection.js';
 
 export type Adapters = {
+  fileStorage: FileStorage;
   mailer: Mailer;
   /** Null disables sign-in by phone. */
   smsSender: SmsSender | null;

@@ -5,6 +5,7 @@ import { createDevConfig } from '../dev/config.js';
 import { createTemporaryDatabase, dropDatabase } from '../dev/databases.js';
 import { seedDemoData } from '../dev/demo/seed.js';
 import { startDevTools } from '../dev/devTools.js';
+import { createTemporaryFileStorage } from '../dev/temporaryFileStorage.js';
 import { systemClock } from '../src/adapters/clock.js';
 import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
 import { connectDatabase } from '../src/database/connection.js';
@@ -21,7 +22,16 @@ await runEntryPoint(async () => {
   const logger = pino({ level: 'error' });
   const { pool, db } = connectDatabase(databaseUrl, logger);
   const devTools = await startDevTools(Number(DEV_TOOLS_PORT), systemClock, logger);
-  const dependencies = { config, pool, db, logger, clock: systemClock, ...devTools.adapters };
+  const { fileStorage, deleteStorageDirectory } = await createTemporaryFileStorage();
+  const dependencies = {
+    config,
+    pool,
+    db,
+    logger,
+    clock: systemClock,
+    fileStorage,
+    ...devTools.adapters,
+  };
   if (process.argv.includes('--demo-data')) {
     await seedDemoData(dependencies);
   }
@@ -40,5 +50,6 @@ await runEntryPoint(async () => {
     await Promise.all([server.stop(), devTools.stop()]);
     await pool.end();
     await dropDatabase(databaseUrl);
+    await deleteStorageDirectory();
   });
 });

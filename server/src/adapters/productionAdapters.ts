@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { StartupError } from '../common/startup.js';
 import { parseEnvironment } from '../config.js';
 import type { Adapters } from '../dependencies.js';
+import { DirectoryFileStorage } from './directoryFileStorage.js';
+import type { FileStorage } from './fileStorage.js';
 import { HttpPaymentProvider } from './httpPaymentProvider.js';
 import type { PaymentProvider } from './paymentProvider.js';
 import { SmtpMailer } from './smtpMailer.js';
@@ -18,6 +20,13 @@ const paymentEnvironmentSchema = z.object({
     .string()
     .regex(/^whsec_[A-Za-z0-9+/=]{32,}$/, 'Expected "whsec_" and at least 24 bytes in base64'),
 });
+
+const storageEnvironmentSchema = z.object({ FILE_STORAGE_DIRECTORY: z.string() });
+
+function createFileStorage(environment: NodeJS.ProcessEnv): FileStorage {
+  const { FILE_STORAGE_DIRECTORY } = parseEnvironment(storageEnvironmentSchema, environment);
+  return new DirectoryFileStorage(FILE_STORAGE_DIRECTORY);
+}
 
 function createPaymentProvider(environment: NodeJS.ProcessEnv): PaymentProvider | null {
   if (environment.PAYMENT_PROVIDER_URL) {
@@ -42,5 +51,6 @@ export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapte
     mailer: new SmtpMailer(SMTP_URL, MAIL_FROM),
     smsSender: null,
     paymentProvider: createPaymentProvider(environment),
+    fileStorage: createFileStorage(environment),
   };
 }

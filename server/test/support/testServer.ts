@@ -8,6 +8,7 @@ import { createDevConfig } from '../../dev/config.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { startDevTools } from '../../dev/devTools.js';
 import { FakeClock } from '../../dev/fakeClock.js';
+import { createTemporaryFileStorage } from '../../dev/temporaryFileStorage.js';
 import { createApp } from '../../src/app.js';
 import { startHttpServer } from '../../src/common/httpServer.js';
 import { connectDatabase } from '../../src/database/connection.js';
@@ -27,7 +28,9 @@ const devTools = await startDevTools(0, clock, pino({ level: 'silent' }));
 
 export const { pool, db } = connectDatabase(databaseUrl, logger);
 export const { messageLog, simulator } = devTools;
-export const dependencies = { config, pool, db, logger, clock, ...devTools.adapters };
+export const { fileStorage, storageDirectory, deleteStorageDirectory } =
+  await createTemporaryFileStorage();
+export const dependencies = { config, pool, db, logger, clock, fileStorage, ...devTools.adapters };
 export const services = createServices(dependencies);
 export const factories = createFactories(dependencies);
 
@@ -83,4 +86,5 @@ afterAll(async () => {
   await Promise.all([server.stop(), devTools.stop()]);
   await pool.end();
   await dropDatabase(databaseUrl);
+  await deleteStorageDirectory();
 });

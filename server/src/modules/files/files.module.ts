@@ -1,10 +1,18 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import { createFileJobs } from './files.jobs.js';
+import { fileOperations } from './files.openapi.js';
+import { createFilesRouter } from './files.routes.js';
+import { FileService } from './files.service.js';
 
-export type FileServices = object;
+export type FileServices = { fileService: FileService };
 
-export function createFileServices(_dependencies: Dependencies): FileServices {
-  return {};
+export function createFileServices(dependencies: Dependencies): FileServices {
+  return { fileService: new FileService(dependencies) };
 }
 
-export const filesModule: ApiModule = { routerFactories: [], operations: [] };
+export const filesModule: ApiModule = {
+  routerFactories: [createFilesRouter],
+  operations: fileOperations,
+  createJobs: createFileJobs,
+};

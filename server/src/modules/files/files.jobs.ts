@@ -1,0 +1,6 @@
+import type { JobDefinition } from '../../common/jobs.js';
+import type { Services } from '../../services.js';
+
+export function createFileJobs({ fileService }: Services): JobDefinition[] {
+  return [{ name: 'purge_files', schedule: '*/10 * * * *', run: () => fileService.purgeFiles() }];
+}

@@ -1,0 +1,71 @@
+import { ValidationError } from '../../common/errors.js';
+import {
+  FILE_LIMITS,
+  PHOTO_DECODE_TIMEOUT_SECONDS,
+  PHOTO_MAX_MEGAPIXELS,
+  THUMBNAIL_MAX_SIDE_LENGTH,
+} from './files.limits.js';
+import type { FileVariant } from './files.schemas.js';
+
+const JPEG_QUALITY = 82;
+const PIXELS_PER_MEGAPIXEL = 1_000_000;
+
+const SIGNATURE_LENGTH = 12;
+const SUPPORTED_SIGNATURES = [/^\xFF\xD8\xFF/, /^\x89PNG\r\n/, /^RIFF.{4}WEBP/s];
+const HEIC_SIGNATURE = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
+
+/** Runs before sharp sees `content`, so that its SVG, TIFF and HEIF parsers get no upload. */
+function assertSupportedFormat(content: Buffer): void {
+  const header = content.toString('latin1', 0, SIGNATURE_LENGTH);
+  if (!SUPPORTED_SIGNATURES.some(signature => signature.test(header))) {
+    const code = HEIC_SIGNATURE.test(header) ? 'heic_unsupported' : 'not_a_photo';
+    throw new ValidationError({ file: { code, message: 'Expected a JPEG, PNG or WebP image' } });
+  }
+}
+
+function rejectDamagedPhoto(error: unknown): never {
+  throw new ValidationError({
+    file: { code: 'photo_damaged', message: `The image cannot be decoded: ${String(error)}` },
+  });
+}
+
+async function assertPixelCount(content: Buffer): Promise<void> {
+  const { default: sharp } = await import('sharp');
+  // metadata() reads only the header.
+  const { width, height } = await sharp(content, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectDamagedPhoto);
+
+  if (width * height > PHOTO_MAX_MEGAPIXELS * PIXELS_PER_MEGAPIXEL) {
+    throw new ValidationError({
+      file: {
+        code: 'too_many_pixels',
+        message: `${width} × ${height} pixels exceed ${PHOTO_MAX_MEGAPIXELS} megapixels`,
+        limit: PHOTO_MAX_MEGAPIXELS,
+      },
+    });
+  }
+}
+
+/** Returns an upright sRGB JPEG. sharp copies no metadata to its output. */
+async function encodeJpeg(content: Buffer, maxSideLength: number): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  // No image is decoded twice, so the operation cache would only retain memory.
+  sharp.cache(false);
+  // The default level, "warning", also refuses intact photos from some phone cameras.
+  return sharp(content, { failOn: 'error', autoOrient: true })
+    .timeout({ seconds: PHOTO_DECODE_TIMEOUT_SECONDS })
+    .resize(maxSideLength, maxSideLength, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer()
+    .catch(rejectDamagedPhoto);
+}
+
+/** Validates `content` by decoding all of it. Throws ValidationError for the field "file". */
+export async function createPhotoVariants(content: Buffer): Promise<Record<FileVariant, Buffer>> {
+  assertSupportedFormat(content);
+  await assertPixelCount(content);
+  const full = await encodeJpeg(content, FILE_LIMITS.photoMaxSideLength);
+  return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_MAX_SIDE_LENGTH) };
+}
