@@ -4,11 +4,13 @@ import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
+import { imageResizer } from './src/platform/native/imageResizer';
 import { links } from './src/platform/native/links';
 import { localNotifications } from './src/platform/native/localNotifications';
 import { mapPlatform } from './src/platform/native/mapPlatform';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
 import { PdfView } from './src/platform/native/PdfView';
+import { photoPicker } from './src/platform/native/photoPicker';
 import { Skeleton } from './src/platform/native/Skeleton';
 import { splashScreen } from './src/platform/native/splashScreen';
 import { textSharing } from './src/platform/native/textSharing';
@@ -23,9 +25,11 @@ const platform: Platform = {
   appLifecycle,
   documentPicker,
   fileStore,
+  imageResizer,
   links,
   localNotifications,
   networkMonitor: createNetworkMonitor(apiBaseUrl),
+  photoPicker,
   pushService: new LongPollPushService(),
   splashScreen,
   textSharing,

@@ -1,6 +1,23 @@
 import type { FileStore } from '../../src/platform/types';
 
+const PERSISTED_CACHE_NAME = 'persisted-files';
+const PERSISTED_URI_PREFIX = '/persisted/';
+
 const objectUrls: string[] = [];
+
+function createObjectUrl(blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  objectUrls.push(uri);
+  return uri;
+}
+
+async function readBlob(uri: string): Promise<Blob> {
+  const response = await (uri.startsWith(PERSISTED_URI_PREFIX) ? caches.match(uri) : fetch(uri));
+  if (!response) {
+    throw new Error(`Persisted file ${uri} does not exist`);
+  }
+  return response.blob();
+}
 
 export const fileStore: FileStore = {
   async downloadFile({ url, headers, name, mimeType }) {
@@ -8,8 +25,7 @@ export const fileStore: FileStore = {
     if (response.status !== 200) {
       return { status: response.status, file: null };
     }
-    const uri = URL.createObjectURL(await response.blob());
-    objectUrls.push(uri);
+    const uri = createObjectUrl(await response.blob());
     return { status: response.status, file: { uri, name, mimeType } };
   },
 
@@ -24,10 +40,25 @@ export const fileStore: FileStore = {
     objectUrls.splice(0).forEach(uri => URL.revokeObjectURL(uri));
   },
 
+  async persistFile(file) {
+    const uri = `${PERSISTED_URI_PREFIX}${crypto.randomUUID()}`;
+    const cache = await caches.open(PERSISTED_CACHE_NAME);
+    await cache.put(uri, new Response(await readBlob(file.uri)));
+    return { ...file, uri };
+  },
+
+  async deletePersistedFile({ uri }) {
+    const cache = await caches.open(PERSISTED_CACHE_NAME);
+    await cache.delete(uri);
+  },
+
+  async resolveUri({ uri }) {
+    return createObjectUrl(await readBlob(uri));
+  },
+
   async createFormData({ uri, name }) {
-    const response = await fetch(uri);
     const formData = new FormData();
-    formData.append('file', await response.blob(), name);
+    formData.append('file', await readBlob(uri), name);
     return formData;
   },
 };

@@ -2,11 +2,13 @@ import type { Platform } from '../../src/platform/types';
 import { appLifecycle } from './appLifecycle';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
+import { imageResizer } from './imageResizer';
 import { links } from './links';
 import { localNotifications } from './localNotifications';
 import { mapPlatform } from './mapPlatform';
 import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
+import { photoPicker } from './photoPicker';
 import { pushService } from './pushService';
 import { Skeleton } from './Skeleton';
 import { textSharing } from './textSharing';
@@ -17,9 +19,11 @@ export const browserPlatform: Platform = {
   appLifecycle,
   documentPicker,
   fileStore,
+  imageResizer,
   links,
   localNotifications,
   networkMonitor,
+  photoPicker,
   pushService,
   splashScreen: { hide: () => Promise.resolve() },
   textSharing,

@@ -45,6 +45,15 @@ export interface FileStore {
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
   deleteDownloads(): Promise<void>;
+  /**
+   * Copies `file` to private storage that the system never evicts. The copy's `uri` is opaque, and
+   * stays valid after a restart or an app update. Every call makes a new copy.
+   */
+  persistFile(file: LocalFile): Promise<LocalFile>;
+  /** Does nothing when `file` is missing or is not a persisted copy. */
+  deletePersistedFile(file: LocalFile): Promise<void>;
+  /** Returns a URI that `Image` can load. Rejects when a persisted copy is missing. */
+  resolveUri(file: LocalFile): Promise<string>;
   /** Builds a multipart body that has `file` in the field "file". */
   createFormData(file: LocalFile): Promise<FormData>;
 }
@@ -57,6 +66,27 @@ export type DocumentKind = 'pdf' | 'spreadsheet';
 export interface DocumentPicker {
   /** Returns null when the user cancels. */
   pickDocument(kind: DocumentKind): Promise<PickedFile | null>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickRequest = { source: PhotoSource; maxCount: number };
+
+export type PhotoPickFailure = 'denied' | 'noCamera' | 'unknown';
+
+/** `files` is empty when the user cancels. Older Android pickers can exceed `maxCount`. */
+export type PhotoPickResult = { files: LocalFile[] } | { failure: PhotoPickFailure };
+
+export interface PhotoPicker {
+  pickPhotos(request: PhotoPickRequest): Promise<PhotoPickResult>;
+}
+
+/** `maxSideLength` is in pixels, and `quality` is from 0 to 100. */
+export type ResizeOptions = { maxSideLength: number; quality: number };
+
+export interface ImageResizer {
+  /** Returns an upright temporary copy without metadata. Rejects when `file` cannot be decoded. */
+  resizeToJpeg(file: LocalFile, options: ResizeOptions): Promise<PickedFile>;
 }
 
 export interface TextSharing {
@@ -101,9 +131,11 @@ export type Platform = MapPlatform & {
   appLifecycle: AppLifecycle;
   documentPicker: DocumentPicker;
   fileStore: FileStore;
+  imageResizer: ImageResizer;
   links: Links;
   localNotifications: LocalNotifications;
   networkMonitor: NetworkMonitor;
+  photoPicker: PhotoPicker;
   pushService: PushService;
   splashScreen: SplashScreen;
   textSharing: TextSharing;

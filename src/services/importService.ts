@@ -1,9 +1,8 @@
+import type { FileStore, LocalFile } from '../platform/types';
 import type { Page } from '../types/api';
 import type { Import, ImportDetail, ImportFormats, ImportTarget } from '../types/imports';
 import { apiClient } from './apiClient';
-
-// 10 MB at 1 Mbit/s takes 80 seconds.
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { postFile } from './uploadService';
 
 export function getTemplatePath({ section, kind }: ImportTarget): string {
   return `/imports/template?section=${section}&kind=${kind}`;
@@ -14,12 +13,12 @@ export async function listImports(target: ImportTarget, limit: number): Promise<
   return data;
 }
 
-export async function createImport(target: ImportTarget, body: FormData): Promise<ImportDetail> {
-  const { data } = await apiClient.postForm<ImportDetail>('/imports', body, {
-    params: target,
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
-  return data;
+export function createImport(
+  fileStore: FileStore,
+  file: LocalFile,
+  target: ImportTarget,
+): Promise<ImportDetail> {
+  return postFile(fileStore, { path: '/imports', params: target, file });
 }
 
 export async function getImport(importId: string): Promise<ImportDetail> {

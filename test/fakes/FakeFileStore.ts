@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { DownloadRequest, FileStore, LocalFile } from '../../src/platform/types';
 
 /** Downloads from the real server into memory. */
 export class FakeFileStore implements FileStore {
   downloads = new Map<string, Buffer>();
   localFiles = new Map<string, Buffer>();
+  persistedFiles = new Map<string, Buffer>();
   sharedFiles: LocalFile[] = [];
 
   async downloadFile({ url, headers, name, mimeType }: DownloadRequest) {
@@ -31,9 +33,31 @@ export class FakeFileStore implements FileStore {
     return { uri, name, mimeType, byteCount: Buffer.byteLength(content) };
   }
 
+  async persistFile(file: LocalFile) {
+    const uri = `persisted:${randomUUID()}`;
+    this.persistedFiles.set(uri, this.readContent(file.uri));
+    return { ...file, uri };
+  }
+
+  async deletePersistedFile({ uri }: LocalFile) {
+    this.persistedFiles.delete(uri);
+  }
+
+  async resolveUri({ uri }: LocalFile) {
+    return uri;
+  }
+
   async createFormData({ uri, name, mimeType }: LocalFile) {
     const formData = new FormData();
-    formData.append('file', new Blob([this.localFiles.get(uri)], { type: mimeType }), name);
+    formData.append('file', new Blob([this.readContent(uri)], { type: mimeType }), name);
     return formData;
+  }
+
+  private readContent(uri: string) {
+    const content = this.persistedFiles.get(uri) ?? this.localFiles.get(uri);
+    if (!content) {
+      throw new Error(`File ${uri} does not exist`);
+    }
+    return content;
   }
 }

@@ -6,6 +6,7 @@ import { FakeEventSource } from './FakeEventSource';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
+import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeTextSharing } from './FakeTextSharing';
 import { FakeTokenStorage } from './FakeTokenStorage';
 import { createFakeMapPlatform } from './mapPlatform';
@@ -16,9 +17,12 @@ export function createFakePlatform() {
     appLifecycle: new FakeEventSource<boolean>(),
     documentPicker: new FakeDocumentPicker(),
     fileStore: new FakeFileStore(),
+    // Returns the file as it is, so that the server validates what a test picks.
+    imageResizer: { resizeToJpeg: async file => file },
     links: new FakeLinks(),
     localNotifications: new FakeLocalNotifications(),
     networkMonitor: new FakeEventSource<boolean>(),
+    photoPicker: new FakePhotoPicker(),
     pushService: new LongPollPushService(),
     splashScreen: { hide: async () => undefined },
     textSharing: new FakeTextSharing(),

@@ -3,14 +3,17 @@ import { usePlatform } from '../../platform/PlatformContext';
 import type { LocalFile } from '../../platform/types';
 import { downloadFile, type RemoteFile } from '../../services/downloadService';
 
-/** Downloads `remoteFile` each time the screen opens, and never while the screen shows it. */
-export function useDownload(remoteFile: RemoteFile): UseQueryResult<LocalFile> {
+/** Downloads `remoteFile` again only after it has been off the screen for `cacheTimeMs`. */
+export function useDownload(
+  remoteFile: RemoteFile,
+  cacheTimeMs: number = 0,
+): UseQueryResult<LocalFile> {
   const { fileStore } = usePlatform();
   return useQuery({
     queryKey: ['downloads', remoteFile],
     queryFn: () => downloadFile(fileStore, remoteFile),
     staleTime: Infinity,
-    gcTime: 0,
+    gcTime: cacheTimeMs,
     meta: { isPersisted: false },
   });
 }

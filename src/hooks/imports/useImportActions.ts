@@ -31,7 +31,7 @@ export function useUploadImport(
         return null;
       }
       assertFileSize(file, limits.importFileMaxBytes);
-      return createImport({ section, kind }, await fileStore.createFormData(file));
+      return createImport(fileStore, file, { section, kind });
     },
     onSuccess(draft) {
       if (draft) {

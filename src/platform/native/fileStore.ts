@@ -1,13 +1,61 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import type { FileStore } from '../types';
+import { createClientId } from '../../utils/clientId';
+import type { FileStore, LocalFile } from '../types';
 
 // The cache directory is private, is never backed up, and is readable by the share sheet on Android.
 const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
+const PERSISTED_URI_PREFIX = 'persisted:';
+
+function sanitizeFileName(name: string): string {
+  return name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
+}
+
+/** iOS moves the app's container on every update, so a persisted URI holds only the file's name. */
+function getPersistedDirectory(): string {
+  return `${BlobUtil.fs.dirs.DocumentDir}/persisted`;
+}
+
+function findPersistedPath(uri: string): string | null {
+  return uri.startsWith(PERSISTED_URI_PREFIX)
+    ? `${getPersistedDirectory()}/${uri.slice(PERSISTED_URI_PREFIX.length)}`
+    : null;
+}
+
+async function resolveUri({ uri }: LocalFile): Promise<string> {
+  const path = findPersistedPath(uri);
+  if (path === null) {
+    return uri;
+  }
+  // React Native reports the upload of a missing file as a network error, which would be retried.
+  if (!(await BlobUtil.fs.exists(path))) {
+    throw new Error(`Persisted file ${path} does not exist`);
+  }
+  return `file://${encodeURI(path)}`;
+}
+
+async function createDirectoryIfMissing(path: string): Promise<void> {
+  try {
+    await BlobUtil.fs.mkdir(path);
+  } catch (error) {
+    if (!(await BlobUtil.fs.exists(path))) {
+      throw error;
+    }
+  }
+}
+
+async function deletePathIfPresent(path: string): Promise<void> {
+  if (await BlobUtil.fs.exists(path)) {
+    await BlobUtil.fs.unlink(path);
+  }
+}
+
 export const fileStore: FileStore = {
   async downloadFile({ url, headers, name, mimeType, timeoutMs }) {
-    const path = `${DOWNLOAD_DIRECTORY}/${name.replace(/[\s/\\:*?"<>|#%]+/g, '-')}`;
+    const path = `${DOWNLOAD_DIRECTORY}/${sanitizeFileName(name)}`;
+    await createDirectoryIfMissing(DOWNLOAD_DIRECTORY);
     const response = await BlobUtil.config({ path, overwrite: true, timeout: timeoutMs }).fetch(
       'GET',
       url,
@@ -26,15 +74,34 @@ export const fileStore: FileStore = {
     await Share.open({ url: uri, title: name, type: mimeType, failOnCancel: false });
   },
 
-  async deleteDownloads() {
-    if (await BlobUtil.fs.exists(DOWNLOAD_DIRECTORY)) {
-      await BlobUtil.fs.unlink(DOWNLOAD_DIRECTORY);
+  deleteDownloads: () => deletePathIfPresent(DOWNLOAD_DIRECTORY),
+
+  async persistFile(file) {
+    const directory = getPersistedDirectory();
+    await createDirectoryIfMissing(directory);
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.excludeFromBackupKey(directory);
+    }
+
+    const sourcePath = decodeURIComponent((await resolveUri(file)).replace(/^file:\/\//, ''));
+    // The name keeps its extension, without which iOS does not load an image.
+    const fileName = `${createClientId()}-${sanitizeFileName(file.name)}`;
+    await BlobUtil.fs.cp(sourcePath, `${directory}/${fileName}`);
+    return { ...file, uri: `${PERSISTED_URI_PREFIX}${fileName}` };
+  },
+
+  async deletePersistedFile({ uri }) {
+    const path = findPersistedPath(uri);
+    if (path !== null) {
+      await deletePathIfPresent(path);
     }
   },
 
-  async createFormData({ uri, name, mimeType }) {
+  resolveUri,
+
+  async createFormData(file) {
     const formData = new FormData();
-    formData.append('file', { uri, name, type: mimeType });
+    formData.append('file', { uri: await resolveUri(file), name: file.name, type: file.mimeType });
     return formData;
   },
 };

@@ -1,0 +1,79 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
+import type { LocalFile } from '../../platform/types';
+import type { PhotoUploadState } from '../../types/files';
+import { Field } from '../common';
+import { EditablePhoto } from './EditablePhoto';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
+
+type FormPhotoFieldProps<Values extends FieldValues> = {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, LocalFile[]>;
+  /** By each photo's `uri`. */
+  uploadStates?: Record<string, PhotoUploadState>;
+};
+
+/** The value is a list of photos on the phone. Whoever submits the form uploads them. */
+export function FormPhotoField<Values extends FieldValues>({
+  control,
+  name,
+  uploadStates = {},
+}: FormPhotoFieldProps<Values>): React.JSX.Element {
+  const { t } = useTranslation();
+  const limit = useServerConfig().limits.photoMaxCount;
+  const { field, fieldState, formState } = useController({ control, name });
+  const photos: LocalFile[] = field.value;
+  const picker = usePhotoPicker(pickedPhotos => field.onChange([...photos, ...pickedPhotos]));
+
+  const isLocked = picker.isPending || formState.isSubmitting;
+  const [uploadError] = photos.flatMap((photo, index) => {
+    const message = uploadStates[photo.uri]?.errorMessage;
+    return message === undefined ? [] : t('photos.uploadError', { position: index + 1, message });
+  });
+
+  function getHint(): string {
+    if (picker.isPending) {
+      return t('photos.preparing');
+    }
+    return photos.length === 0
+      ? t('photos.emptyHint', { limit })
+      : t('photos.countHint', { total: photos.length, limit });
+  }
+
+  return (
+    <Field
+      label={t('photos.label')}
+      hint={getHint()}
+      error={uploadError ?? fieldState.error?.message ?? picker.errorMessage}
+    >
+      {photos.length > 0 && (
+        <PhotoGrid>
+          {photos.map((photo, index) => (
+            <EditablePhoto
+              key={photo.uri}
+              photo={photo}
+              position={index + 1}
+              isRemovable={!isLocked}
+              onRemove={() => field.onChange(photos.filter(other => other !== photo))}
+              {...uploadStates[photo.uri]}
+            />
+          ))}
+        </PhotoGrid>
+      )}
+      {photos.length < limit && (
+        <PhotoSourceButtons
+          isDisabled={isLocked}
+          onPress={source => picker.pickPhotos({ source, maxCount: limit - photos.length })}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,48 @@
+import type { FileStore, LocalFile } from '../platform/types';
+import type { ProgressListener, Upload } from '../types/files';
+import { createFileError } from '../utils/fileErrors';
+import { apiClient } from './apiClient';
+
+// 10 MB at 1 Mbit/s takes 80 seconds.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+type FileRequest = {
+  path: string;
+  params: object;
+  file: LocalFile;
+  onProgress?: ProgressListener;
+};
+
+/** Posts `file` as a multipart body. */
+export async function postFile<Response>(
+  fileStore: FileStore,
+  { path, params, file, onProgress }: FileRequest,
+): Promise<Response> {
+  const body = await fileStore.createFormData(file).catch((error: unknown) => {
+    throw createFileError('file_missing', error);
+  });
+  const { data } = await apiClient.postForm<Response>(path, body, {
+    params,
+    timeout: UPLOAD_TIMEOUT_MS,
+    // React Native on Android can report more bytes than the total.
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1) * 100),
+  });
+  return data;
+}
+
+/** A record that is sent with an upload older than a day is refused with "upload_expired". */
+export function uploadPhoto(
+  fileStore: FileStore,
+  file: LocalFile,
+  onProgress?: ProgressListener,
+): Promise<Upload> {
+  return postFile(fileStore, { path: '/uploads', params: { kind: 'photo' }, file, onProgress });
+}
+
+export function uploadPdf(
+  fileStore: FileStore,
+  file: LocalFile,
+  onProgress?: ProgressListener,
+): Promise<Upload> {
+  return postFile(fileStore, { path: '/uploads', params: { kind: 'pdf' }, file, onProgress });
+}
