@@ -1,7 +1,9 @@
+import { DateTime } from 'luxon';
 import type { Dependencies } from '../dependencies.js';
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 // Constructing an Intl.DateTimeFormat is far slower than using one.
 const isoDateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -22,15 +24,12 @@ export function getToday({ clock, config }: Pick<Dependencies, 'clock' | 'config
 
 /** Returns the hour of `instant` in `timeZone`, from 0 to 23. */
 export function getLocalHour(instant: Date, timeZone: string): number {
-  return Number(instant.toLocaleString('en-GB', { timeZone, hour: 'numeric', hourCycle: 'h23' }));
+  return DateTime.fromJSDate(instant, { zone: timeZone }).hour;
 }
 
-/** Returns the instant at which it is 12:00 in `timeZone` on a YYYY-MM-DD date. */
-export function getLocalNoon(date: string, timeZone: string): Date {
-  const utcNoon = new Date(`${date}T12:00:00Z`);
-  const localTime = utcNoon.toLocaleString('sv-SE', { timeZone }).replace(' ', 'T');
-  const offsetMs = Date.parse(`${localTime}Z`) - utcNoon.getTime();
-  return addMilliseconds(utcNoon, -offsetMs);
+/** Returns the instant of an HH:mm `time` on a YYYY-MM-DD `date` in `timeZone`. */
+export function getLocalInstant(date: string, time: string, timeZone: string): Date {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate();
 }
 
 export function addMilliseconds(instant: Date, durationMs: number): Date {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
 
+const CLIENT_ID_MAX_LENGTH = 100;
+
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
@@ -63,6 +65,9 @@ export function createTextSchema(maxLength: number, minLength: number = 1): z.Zo
       'Expected text without control characters',
     );
 }
+
+/** An idempotency key that the client generates. */
+export const clientIdSchema = createLineSchema(CLIENT_ID_MAX_LENGTH);
 
 export const searchSchema = createLineSchema(LIMITS.searchMaxLength);
 

@@ -1,3 +1,109 @@
-export function createRequestFactories(_dependencies) {
-  return {};
+import { randomUUID } from 'node:crypto';
+import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
+import { createRequestBodySchema } from '../../src/modules/requests/requests.schemas.js';
+import { createServices } from '../../src/services.js';
+import { createUserFactories } from './users.js';
+
+const DEFAULT_SECTIONS = {
+  guest_pass: 'office',
+  certificate: 'school',
+  application: 'school',
+  benefit: 'school',
+  city_problem: 'city',
+};
+
+const TRANSITIONS_BY_STATUS = {
+  new: [],
+  accepted: ['accept'],
+  in_progress: ['accept', 'start'],
+  done: ['accept', 'start', 'complete'],
+  rejected: ['reject'],
+  cancelled: ['cancel'],
+};
+
+export function createRequestFactories(dependencies) {
+  const services = createServices(dependencies);
+  const { createMember, createParent, createTenant, createUser } =
+    createUserFactories(dependencies);
+
+  function getDefaultFields(type) {
+    const date = addDays(getToday(dependencies), 1);
+    const getTimestamp = time =>
+      getLocalInstant(date, time, dependencies.config.TIME_ZONE).toISOString();
+    return {
+      car_pass: {
+        plate: 'AB123',
+        validFrom: getTimestamp('10:00'),
+        validTo: getTimestamp('12:00'),
+      },
+      guest_pass: { guestName: 'Priya Nair', date },
+      taxi: { pickupAddress: 'Linden Court', dropoffAddress: 'Technopark' },
+      cleaning: { date, slot: '10:00-12:00' },
+      problem: { category: 'plumbing', text: 'The kitchen tap drips.', place: 'Kitchen' },
+      city_problem: { category: 'lighting', text: 'The street lamp is out.', place: 'Mill Lane' },
+      certificate: { kind: 'enrolment' },
+      application: { kind: 'absence' },
+      benefit: { kind: 'meals' },
+    }[type];
+  }
+
+  /** A valid body for POST /requests, for tomorrow. `fields` replaces single default fields. */
+  function createRequestBody({ type = 'car_pass', fields = {}, ...overrides } = {}) {
+    return {
+      clientId: randomUUID(),
+      section: DEFAULT_SECTIONS[type] ?? 'apartment',
+      type,
+      fields: { ...getDefaultFields(type), ...fields },
+      ...overrides,
+    };
+  }
+
+  /** A user who can make requests in `section`. */
+  function createAuthor({ section }) {
+    if (section === 'city') {
+      return createUser();
+    }
+    return section === 'school' ? createParent() : createTenant({ section });
+  }
+
+  function createStaff({ section = 'apartment', displayName = 'Hanna Berg' } = {}) {
+    return createMember({ section, displayName, role: 'staff' });
+  }
+
+  function createExecutor({ section = 'apartment', displayName = 'Tomas Reyes' } = {}) {
+    return createMember({ section, displayName, role: 'executor' });
+  }
+
+  /**
+   * Returns `{ author, staff, request }`: a request that the staff member has moved to `status`.
+   * `author` is a user with an access token. Other overrides are those of `createRequestBody`.
+   */
+  async function createRequest({ author, status = 'new', assigneeId, ...overrides } = {}) {
+    const { assigneeService, requestActionService, sessionService } = services;
+    const body = createRequestBodySchema.parse(createRequestBody(overrides));
+    author ??= await createAuthor(body);
+    const staff = await createStaff({ section: body.section });
+    const authorUser = await sessionService.authenticateToken(author.accessToken);
+    const staffUser = await sessionService.authenticateToken(staff.accessToken);
+
+    const id = await services.requestCreationService.createRequest(authorUser, body, '127.0.0.1');
+    if (assigneeId) {
+      await assigneeService.assignRequest(staffUser, id, assigneeId);
+    }
+    for (const transition of TRANSITIONS_BY_STATUS[status]) {
+      const actor = transition === 'cancel' ? authorUser : staffUser;
+      const reason = transition === 'reject' ? 'The car park is full.' : undefined;
+      await requestActionService.changeStatus(actor, id, transition, reason);
+    }
+    return { author, staff, request: await services.requestService.getRequest(authorUser, id) };
+  }
+
+  /** As `createRequest`, for an apartment taxi that is assigned to a new `executor`. */
+  async function createJob(overrides = {}) {
+    const executor = await createExecutor();
+    const job = { type: 'taxi', status: 'accepted', assigneeId: executor.id, ...overrides };
+    return { executor, ...(await createRequest(job)) };
+  }
+
+  return { createRequestBody, createAuthor, createStaff, createExecutor, createRequest, createJob };
 }

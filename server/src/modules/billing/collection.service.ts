@@ -1,5 +1,5 @@
 import type { AuthenticatedUser } from '../../common/access.js';
-import { getLocalDate, getLocalNoon } from '../../common/dates.js';
+import { getLocalDate, getLocalInstant } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import type { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
@@ -172,6 +172,6 @@ export class CollectionService {
         paidOn: { code: 'payment_date_in_future', message: `Date ${paidOn} is after ${today}` },
       });
     }
-    return getLocalNoon(paidOn, config.TIME_ZONE);
+    return getLocalInstant(paidOn, '12:00', config.TIME_ZONE);
   }
 }

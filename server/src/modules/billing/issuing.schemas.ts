@@ -1,8 +1,12 @@
 import { z } from 'zod';
-import { amountSchema, createLineSchema, dateSchema, idSchema } from '../../common/schemas.js';
+import {
+  amountSchema,
+  clientIdSchema,
+  createLineSchema,
+  dateSchema,
+  idSchema,
+} from '../../common/schemas.js';
 import { BILLING_LIMITS } from './billing.limits.js';
-
-const CLIENT_ID_MAX_LENGTH = 100;
 
 const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
 
@@ -16,7 +20,7 @@ const draftLineSchema = z.object({
 });
 
 const invoiceContentSchema = z.object({
-  clientId: createLineSchema(CLIENT_ID_MAX_LENGTH).meta({
+  clientId: clientIdSchema.meta({
     description: 'A repeated request with this value issues nothing, and returns the first result',
   }),
   title: titleSchema,

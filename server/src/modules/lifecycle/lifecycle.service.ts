@@ -3,11 +3,13 @@ import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { RequestServices } from '../requests/requests.module.js';
 import type { UserServices } from '../users/users.module.js';
 
 export type FeatureServices = AuthServices &
   MembershipServices &
   NotificationServices &
+  RequestServices &
   UserServices;
 
 /** Operations that span features. Each is one transaction, in which every feature has a step. */
@@ -18,24 +20,33 @@ export class LifecycleService {
   ) {}
 
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
-    const { membershipStatusService, pushService } = this.services;
+    const { membershipStatusService, pushService, requestLifecycleService } = this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
         user,
         membershipId,
       );
-      await pushService.publishChange(transaction, { userIds: [member.userId], topic: 'invoices' });
+      await requestLifecycleService.applyRevocation(transaction, member);
+      for (const topic of ['invoices', 'requests']) {
+        await pushService.publishChange(transaction, { userIds: [member.userId], topic });
+      }
     });
   }
 
   /** Payment records and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
-    const { membershipStatusService, notificationService, sessionService, userService } =
-      this.services;
+    const {
+      membershipStatusService,
+      notificationService,
+      requestLifecycleService,
+      sessionService,
+      userService,
+    } = this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       await userService.lockUser(transaction, userId);
       await membershipStatusService.deleteUserData(transaction, userId);
+      await requestLifecycleService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);

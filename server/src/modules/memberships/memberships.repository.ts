@@ -1,4 +1,5 @@
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { ActiveMembership } from '../../common/access.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
@@ -136,6 +137,20 @@ export async function lockMentorMembership(
     .forShare()
     .executeTakeFirst();
   return membership !== undefined;
+}
+
+export function lockActiveMembershipRows(
+  transaction: Transaction,
+  userId: string,
+): Promise<ActiveMembership[]> {
+  return transaction
+    .selectFrom('memberships')
+    .select(['id', 'section', 'role', 'billingAccountId'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .orderBy('id')
+    .forShare()
+    .execute();
 }
 
 /** Inserts nothing when the user already has the same membership, pending or active. */

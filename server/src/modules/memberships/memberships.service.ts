@@ -1,7 +1,7 @@
-import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { assertStaff, type ActiveMembership, type AuthenticatedUser } from '../../common/access.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import type { Section } from '../../common/schemas.js';
-import type { Database } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import type { MembershipRole } from '../../database/schema.generated.js';
 import type { Dependencies } from '../../dependencies.js';
 import { canReviewMember, canRevokeMember } from './memberships.access.js';
@@ -10,6 +10,7 @@ import {
   listActiveAccountMembers,
   listMemberPage,
   listUserIdsByRole,
+  lockActiveMembershipRows,
   type AccountMember,
   type MemberRow,
 } from './memberships.repository.js';
@@ -52,6 +53,11 @@ export class MembershipService {
   /** Lists active members. The caller checks access. */
   listAccountMembers(db: Database, billingAccountIds: string[]): Promise<AccountMember[]> {
     return listActiveAccountMembers(db, billingAccountIds);
+  }
+
+  /** The lock delays a concurrent revocation until `transaction` ends. */
+  lockActiveMemberships(transaction: Transaction, userId: string): Promise<ActiveMembership[]> {
+    return lockActiveMembershipRows(transaction, userId);
   }
 
   /** Lists each user once. An admin counts as a manager. The caller checks access. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requestCatalogSchema } from '../requests/requestCatalog.js';
 import { PUBLIC_LIMITS } from './publicLimits.js';
 
 const limitsSchema = z.object(
@@ -19,6 +20,7 @@ export const publicConfigSchema = z
     isOnlinePaymentEnabled: z.boolean(),
     bankAccount: bankAccountSchema.nullable(),
     limits: limitsSchema,
+    requests: requestCatalogSchema,
   })
   .meta({ id: 'Config' });
 export type PublicConfig = z.infer<typeof publicConfigSchema>;

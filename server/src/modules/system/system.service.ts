@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ServiceUnavailableError } from '../../common/errors.js';
 import type { Dependencies } from '../../dependencies.js';
+import { REQUEST_CATALOG } from '../requests/requestCatalog.js';
 import { PUBLIC_LIMITS } from './publicLimits.js';
 import type { PublicConfig } from './system.schemas.js';
 
@@ -18,6 +19,7 @@ export class SystemService {
         ? { holder: config.OPERATOR_NAME, iban: config.BANK_IBAN, bic: config.BANK_BIC ?? null }
         : null,
       limits: PUBLIC_LIMITS,
+      requests: REQUEST_CATALOG,
     };
   }
 

@@ -1,0 +1,96 @@
+import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { ValidationError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { MembershipService } from '../memberships/memberships.service.js';
+import {
+  ASSIGNABLE_ROLES,
+  deletePositions,
+  listAssigneePage,
+  upsertPosition,
+} from './assignees.repository.js';
+import {
+  assigneeCursorSchema,
+  type Assignee,
+  type ListAssigneesQuery,
+} from './requestActions.schemas.js';
+import type { RequestEventService } from './requestEvents.service.js';
+import type { Coordinates } from './requestFields.schemas.js';
+import { lockRequestForAction } from './requestLock.js';
+import { POSITION_UPDATES_PER_USER } from './requests.limits.js';
+
+export class AssigneeService {
+  private readonly positionLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly membershipService: MembershipService,
+    private readonly eventService: RequestEventService,
+    private readonly actionLimiter: RateLimiter,
+  ) {
+    this.positionLimiter = new RateLimiter(dependencies.pool, POSITION_UPDATES_PER_USER);
+  }
+
+  async listAssignees(user: AuthenticatedUser, query: ListAssigneesQuery): Promise<Page<Assignee>> {
+    const { section, limit } = query;
+    assertStaff(user, section);
+    const cursor = decodeCursor(query.cursor, assigneeCursorSchema);
+    const assignees = await listAssigneePage(this.dependencies.db, section, cursor, limit + 1);
+    return createPage(assignees, limit, ({ name, id }) => ({ name, id }));
+  }
+
+  async assignRequest(
+    user: AuthenticatedUser,
+    requestId: string,
+    assigneeId: string | null,
+  ): Promise<void> {
+    await this.actionLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      // A revocation locks the membership and then the requests, so the same order cannot deadlock.
+      const memberships = assigneeId
+        ? await this.membershipService.lockActiveMemberships(transaction, assigneeId)
+        : [];
+      const request = await lockRequestForAction(transaction, user, requestId, 'assign');
+      const isAssignable = memberships.some(
+        ({ section, role }) => section === request.section && ASSIGNABLE_ROLES.includes(role),
+      );
+      if (assigneeId && !isAssignable) {
+        const message = `User ${assigneeId} does not work in section "${request.section}"`;
+        throw new ValidationError({ assigneeId: { code: 'not_assignable', message } });
+      }
+      if (assigneeId === request.assigneeId) {
+        return;
+      }
+
+      await deletePositions(transaction, [requestId]);
+      await this.eventService.recordEvent(
+        transaction,
+        [requestId],
+        { kind: assigneeId ? 'assigned' : 'unassigned', actorId: user.id },
+        { assigneeId },
+      );
+      if (request.assigneeId && request.assigneeId !== user.id) {
+        await this.eventService.notifyFormerAssignee(transaction, request, request.assigneeId);
+      }
+    });
+  }
+
+  /** Replaces the stored position, or deletes it when `position` is null. */
+  async setPosition(
+    user: AuthenticatedUser,
+    requestId: string,
+    position: Coordinates | null,
+  ): Promise<void> {
+    const { db, clock } = this.dependencies;
+    await this.positionLimiter.countRequest(user.id);
+    await db.transaction().execute(async transaction => {
+      await lockRequestForAction(transaction, user, requestId, 'share_position');
+      if (position) {
+        await upsertPosition(transaction, requestId, { ...position, recordedAt: clock.now() });
+      } else {
+        await deletePositions(transaction, [requestId]);
+      }
+    });
+  }
+}

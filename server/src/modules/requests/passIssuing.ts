@@ -1,0 +1,51 @@
+import { addDays, getLocalInstant } from '../../common/dates.js';
+import { generateAlphanumericCode } from '../../common/randomCodes.js';
+import type { Transaction } from '../../database/connection.js';
+import { insertPass } from './passes.repository.js';
+import type { Pass } from './passes.schemas.js';
+import type { RequestContent } from './requestFields.schemas.js';
+import type { RequestRow } from './requests.repository.js';
+
+const PASS_CODE_LENGTH = 6;
+
+type PassTerms = Pick<Pass, 'kind' | 'plate' | 'guestName'> & { validFrom: Date; validTo: Date };
+
+function getPassTerms({ type, fields }: RequestContent, timeZone: string): PassTerms | null {
+  switch (type) {
+    case 'car_pass':
+      return {
+        kind: 'car',
+        plate: fields.plate,
+        guestName: null,
+        validFrom: new Date(fields.validFrom),
+        validTo: new Date(fields.validTo),
+      };
+    case 'guest_pass':
+      return {
+        kind: 'guest',
+        plate: null,
+        guestName: fields.guestName,
+        validFrom: getLocalInstant(fields.date, '00:00', timeZone),
+        validTo: getLocalInstant(addDays(fields.date, 1), '00:00', timeZone),
+      };
+    default:
+      return null;
+  }
+}
+
+/** Does nothing unless `request` is for a car pass or a guest pass. */
+export async function issuePass(
+  transaction: Transaction,
+  request: RequestRow,
+  timeZone: string,
+): Promise<void> {
+  const terms = getPassTerms(request.content, timeZone);
+  if (!terms) {
+    return;
+  }
+  let isInserted = false;
+  while (!isInserted) {
+    const code = generateAlphanumericCode(PASS_CODE_LENGTH);
+    isInserted = await insertPass(transaction, { ...terms, requestId: request.id, code });
+  }
+}

@@ -1,0 +1,50 @@
+import type { AuthenticatedUser } from '../../common/access.js';
+import { ForbiddenError } from '../../common/errors.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Dependencies } from '../../dependencies.js';
+import { findRelevantPass } from './passes.repository.js';
+import type { Pass, PassVerification, VerifyPassBody } from './passes.schemas.js';
+import { getWorkSections } from './requests.access.js';
+import { PASS_CHECKS_PER_USER } from './requests.limits.js';
+import { toPass } from './requests.mapper.js';
+import { findRequest } from './requests.repository.js';
+
+function getPassStatus(pass: Pass, now: Date): PassVerification['status'] {
+  if (pass.isRevoked) {
+    return 'revoked';
+  }
+  if (now < new Date(pass.validFrom)) {
+    return 'not_yet_valid';
+  }
+  return now < new Date(pass.validTo) ? 'valid' : 'expired';
+}
+
+export class PassService {
+  private readonly checkLimiter: RateLimiter;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.checkLimiter = new RateLimiter(dependencies.pool, PASS_CHECKS_PER_USER);
+  }
+
+  /** A pass of a section in which `user` does not work is unknown. */
+  async verifyPass(user: AuthenticatedUser, body: VerifyPassBody): Promise<PassVerification> {
+    const { db, clock } = this.dependencies;
+    const sections = getWorkSections(user).filter(own => !body.section || own === body.section);
+    if (sections.length === 0) {
+      throw new ForbiddenError(`User ${user.id} is neither an executor nor staff of the section`);
+    }
+    await this.checkLimiter.countRequest(user.id);
+
+    const now = clock.now();
+    const match = await findRelevantPass(db, { codeOrPlate: body.codeOrPlate, sections, now });
+    const request = match && (await findRequest(db, match.requestId));
+    if (!request?.pass) {
+      return { status: 'unknown', pass: null };
+    }
+    const { pass, section, authorName, billingAccountName } = request;
+    return {
+      status: getPassStatus(pass, now),
+      pass: { ...toPass(pass), section, authorName, billingAccountName },
+    };
+  }
+}

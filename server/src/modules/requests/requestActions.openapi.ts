@@ -1,0 +1,58 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import type { z } from 'zod';
+import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
+import { idParamsSchema } from '../../common/schemas.js';
+import { passVerificationSchema, verifyPassBodySchema } from './passes.schemas.js';
+import {
+  addAttachmentBodySchema,
+  addCommentBodySchema,
+  assignRequestBodySchema,
+  rejectRequestBodySchema,
+} from './requestActions.schemas.js';
+import { coordinatesSchema } from './requestFields.schemas.js';
+import { requestDetailSchema } from './requests.schemas.js';
+
+function describeAction(operationId: string, segment: string, bodySchema?: z.ZodType): RouteConfig {
+  return {
+    operationId,
+    method: 'post',
+    path: `/requests/{id}/${segment}`,
+    request: { params: idParamsSchema, body: bodySchema && describeJsonBody(bodySchema) },
+    responses: { 200: describeJsonResponse('The request after the action', requestDetailSchema) },
+  };
+}
+
+export const requestActionOperations: RouteConfig[] = [
+  describeAction('acceptRequest', 'accept'),
+  describeAction('startRequest', 'start'),
+  describeAction('completeRequest', 'complete'),
+  describeAction('cancelRequest', 'cancel'),
+  describeAction('rejectRequest', 'reject', rejectRequestBodySchema),
+  describeAction('assignRequest', 'assign', assignRequestBodySchema),
+  describeAction('addRequestComment', 'comments', addCommentBodySchema),
+  describeAction('addRequestAttachment', 'attachments', addAttachmentBodySchema),
+  describeAction('revokePass', 'revoke-pass'),
+  {
+    operationId: 'updateAssigneePosition',
+    method: 'put',
+    path: '/requests/{id}/position',
+    request: { params: idParamsSchema, body: describeJsonBody(coordinatesSchema) },
+    responses: { 204: { description: 'The position has replaced the previous one' } },
+  },
+  {
+    operationId: 'deleteAssigneePosition',
+    method: 'delete',
+    path: '/requests/{id}/position',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The request has no position' } },
+  },
+  {
+    operationId: 'verifyPass',
+    method: 'post',
+    path: '/passes/verify',
+    request: { body: describeJsonBody(verifyPassBodySchema) },
+    responses: {
+      200: describeJsonResponse('The pass with this code or plate', passVerificationSchema),
+    },
+  },
+];

@@ -1,0 +1,126 @@
+import type { AuthenticatedUser } from '../../common/access.js';
+import { ConflictError } from '../../common/errors.js';
+import type { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import type { RequestEventKind } from '../../database/schema.generated.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import { deletePositions } from './assignees.repository.js';
+import { revokePasses } from './passes.repository.js';
+import { issuePass } from './passIssuing.js';
+import type { AddCommentBody } from './requestActions.schemas.js';
+import { listRequestEvents, type RequestEventRow } from './requestEvents.repository.js';
+import type { RequestEventService } from './requestEvents.service.js';
+import { lockRequestForAction } from './requestLock.js';
+import { REQUEST_LIMITS } from './requests.limits.js';
+import type { RequestRow } from './requests.repository.js';
+import type { RequestAction } from './requests.schemas.js';
+
+const TRANSITIONS = {
+  accept: { status: 'accepted', kind: 'accepted' },
+  start: { status: 'in_progress', kind: 'started' },
+  complete: { status: 'done', kind: 'completed' },
+  reject: { status: 'rejected', kind: 'rejected' },
+  cancel: { status: 'cancelled', kind: 'cancelled' },
+} as const;
+
+export type RequestTransition = keyof typeof TRANSITIONS;
+
+function assertBelowLimit(events: RequestEventRow[], kind: RequestEventKind, limit: number): void {
+  if (events.filter(event => event.kind === kind).length >= limit) {
+    throw new ConflictError(
+      kind === 'attached' ? 'too_many_attachments' : 'too_many_comments',
+      `The request already has ${limit} events of kind "${kind}"`,
+      { params: { limit } },
+    );
+  }
+}
+
+export class RequestActionService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices,
+    private readonly eventService: RequestEventService,
+    private readonly actionLimiter: RateLimiter,
+  ) {}
+
+  changeStatus(
+    user: AuthenticatedUser,
+    requestId: string,
+    transition: RequestTransition,
+    reason?: string,
+  ): Promise<void> {
+    return this.applyAction(user, requestId, transition, async (transaction, request) => {
+      if (transition === 'accept') {
+        await issuePass(transaction, request, this.dependencies.config.TIME_ZONE);
+      } else if (transition === 'reject') {
+        await revokePasses(transaction, [requestId]);
+      } else if (transition === 'complete') {
+        await deletePositions(transaction, [requestId]);
+      }
+      const { kind, status } = TRANSITIONS[transition];
+      const event = { kind, actorId: user.id, text: reason };
+      await this.eventService.recordEvent(transaction, [requestId], event, { status });
+    });
+  }
+
+  revokePass(user: AuthenticatedUser, requestId: string): Promise<void> {
+    return this.applyAction(user, requestId, 'revoke_pass', async transaction => {
+      const revokedIds = await revokePasses(transaction, [requestId]);
+      await this.eventService.recordEvent(transaction, revokedIds, {
+        kind: 'pass_revoked',
+        actorId: user.id,
+      });
+    });
+  }
+
+  addComment(user: AuthenticatedUser, requestId: string, body: AddCommentBody): Promise<void> {
+    return this.applyAction(user, requestId, 'comment', async transaction => {
+      const events = await listRequestEvents(transaction, [requestId]);
+      if (events.some(event => event.actorId === user.id && event.clientId === body.clientId)) {
+        return;
+      }
+      assertBelowLimit(events, 'commented', REQUEST_LIMITS.requestCommentMaxCount);
+      await this.eventService.recordEvent(transaction, [requestId], {
+        ...body,
+        kind: 'commented',
+        actorId: user.id,
+      });
+    });
+  }
+
+  addAttachment(user: AuthenticatedUser, requestId: string, fileId: string): Promise<void> {
+    const { fileService } = this.services;
+    return this.applyAction(user, requestId, 'attach', async transaction => {
+      const events = await listRequestEvents(transaction, [requestId]);
+      if (events.some(event => event.fileId === fileId)) {
+        return;
+      }
+      assertBelowLimit(events, 'attached', REQUEST_LIMITS.requestAttachmentMaxCount);
+      const [file] = await fileService.attachFiles(transaction, {
+        userId: user.id,
+        fileIds: [fileId],
+        kind: 'pdf',
+      });
+      await this.eventService.recordEvent(transaction, [requestId], {
+        kind: 'attached',
+        actorId: user.id,
+        text: file?.name,
+        fileId,
+      });
+    });
+  }
+
+  private async applyAction(
+    user: AuthenticatedUser,
+    requestId: string,
+    action: RequestAction,
+    changeRequest: (transaction: Transaction, request: RequestRow) => Promise<void>,
+  ): Promise<void> {
+    await this.actionLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      const request = await lockRequestForAction(transaction, user, requestId, action);
+      await changeRequest(transaction, request);
+    });
+  }
+}

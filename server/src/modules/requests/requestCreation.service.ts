@@ -1,0 +1,123 @@
+import type { ActiveMembership, AuthenticatedUser } from '../../common/access.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+  ValidationError,
+} from '../../common/errors.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { UserServices } from '../users/users.module.js';
+import type { RequestEventService } from './requestEvents.service.js';
+import { assertRequestRules } from './requestRules.js';
+import { GUEST_REPORTS_PER_IP, REQUESTS_PER_USER } from './requests.limits.js';
+import { findRequestId, insertRequest } from './requests.repository.js';
+import type { CreateRequestBody } from './requests.schemas.js';
+
+/** Returns the id of the membership that entitles its user to the request. */
+function selectMembershipId(
+  memberships: ActiveMembership[],
+  { section, billingAccountId }: CreateRequestBody,
+): string | null {
+  if (section === 'city') {
+    return null;
+  }
+  const sectionMemberships = memberships.filter(membership => membership.section === section);
+  const accountMemberships = sectionMemberships.filter(membership =>
+    billingAccountId
+      ? membership.billingAccountId === billingAccountId
+      : membership.billingAccountId !== null,
+  );
+
+  const membership = accountMemberships[0] ?? sectionMemberships[0];
+  if (!membership) {
+    throw new ForbiddenError(`The caller has no active membership in section "${section}"`);
+  }
+  if (billingAccountId && accountMemberships.length === 0) {
+    throw new NotFoundError('Billing account', billingAccountId);
+  }
+  if (accountMemberships.length > 1) {
+    const message = `The caller has ${accountMemberships.length} accounts in section "${section}"`;
+    throw new ValidationError({ billingAccountId: { code: 'choice_required', message } });
+  }
+  return membership.id;
+}
+
+export class RequestCreationService {
+  private readonly userLimiter: RateLimiter;
+  private readonly guestLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices & MembershipServices & UserServices,
+    private readonly eventService: RequestEventService,
+  ) {
+    this.userLimiter = new RateLimiter(dependencies.pool, REQUESTS_PER_USER);
+    this.guestLimiter = new RateLimiter(dependencies.pool, GUEST_REPORTS_PER_IP);
+  }
+
+  findReplayedRequestId(user: AuthenticatedUser, clientId: string): Promise<string | undefined> {
+    return findRequestId(this.dependencies.db, { userId: user.id, clientId });
+  }
+
+  /** Returns the request's id. */
+  async createRequest(
+    user: AuthenticatedUser,
+    body: CreateRequestBody,
+    ipAddress: string,
+  ): Promise<string> {
+    await this.userLimiter.countRequest(user.id);
+    if (user.isGuest) {
+      await this.guestLimiter.countRequest(ipAddress);
+    }
+
+    return this.dependencies.db.transaction().execute(async transaction => {
+      // A concurrent replay waits for this lock, and then finds the original.
+      await this.services.userService.lockUser(transaction, user.id);
+      const key = { userId: user.id, clientId: body.clientId };
+      const originalId = await findRequestId(transaction, key);
+      return originalId ?? this.submitRequest(transaction, user.id, body);
+    });
+  }
+
+  private async submitRequest(
+    transaction: Transaction,
+    userId: string,
+    body: CreateRequestBody,
+  ): Promise<string> {
+    const { fileService, membershipService } = this.services;
+    const { clientId, section, type, fields, location } = body;
+    const now = this.dependencies.clock.now();
+
+    const memberships = await membershipService.lockActiveMemberships(transaction, userId);
+    const membershipId = selectMembershipId(memberships, body);
+    assertRequestRules(body, now, this.dependencies.config.TIME_ZONE);
+    const photoIds = [...new Set(body.photos)];
+    await fileService.attachFiles(transaction, { userId, fileIds: photoIds, kind: 'photo' });
+
+    const requestId = await mapUniqueViolation(
+      insertRequest(transaction, {
+        userId,
+        clientId,
+        section,
+        membershipId,
+        type,
+        fields,
+        photoIds,
+        location,
+        createdAt: now,
+        updatedAt: now,
+      }),
+      new ConflictError('slot_taken', 'Another cleaning has the same fields.date and fields.slot'),
+    );
+    await this.eventService.recordEvent(transaction, [requestId], {
+      kind: 'submitted',
+      actorId: userId,
+    });
+    return requestId;
+  }
+}

@@ -1,0 +1,104 @@
+import type { Section } from '../../common/schemas.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import { ASSIGNABLE_ROLES, deletePositions } from './assignees.repository.js';
+import { revokePasses } from './passes.repository.js';
+import { listRequestEvents, updateEventActor } from './requestEvents.repository.js';
+import type { RequestEventService } from './requestEvents.service.js';
+import {
+  deleteRequests,
+  listRequestsById,
+  lockRequests,
+  updateRequestAuthor,
+} from './requests.repository.js';
+import { OPEN_STATUSES } from './requests.schemas.js';
+
+type RevokedMembership = { id: string; userId: string; section: Section };
+
+/** The steps that the lifecycle module runs inside its own transactions. */
+export class RequestLifecycleService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices & MembershipServices,
+    private readonly eventService: RequestEventService,
+  ) {}
+
+  /** Call it after `membership` is marked as revoked. */
+  async applyRevocation(transaction: Transaction, membership: RevokedMembership): Promise<void> {
+    const { userId, section } = membership;
+    await this.withdrawRequests(transaction, { userId, membershipId: membership.id });
+
+    const assignableIds = await this.services.membershipService.listSectionUserIds(
+      transaction,
+      section,
+      ASSIGNABLE_ROLES,
+    );
+    if (!assignableIds.includes(userId)) {
+      await this.unassignJobs(transaction, { assigneeId: userId, section });
+    }
+  }
+
+  /** Erases the user's own requests with their passes and files, and unassigns the user's jobs. */
+  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    const requestIds = await lockRequests(transaction, { userId });
+    const requests = await listRequestsById(transaction, requestIds);
+    const events = await listRequestEvents(transaction, requestIds);
+
+    await deleteRequests(transaction, requestIds);
+    await this.services.fileService.deleteFiles(transaction, [
+      ...requests.flatMap(request => request.photoIds),
+      ...events.flatMap(event => event.fileId ?? []),
+    ]);
+    await this.eventService.publishChange(transaction, requests);
+    await this.unassignJobs(transaction, { assigneeId: userId });
+  }
+
+  /** Moves a guest's reports and comments to the user who signed in. */
+  async transferUserData(
+    transaction: Transaction,
+    fromUserId: string,
+    toUserId: string,
+  ): Promise<void> {
+    const requestIds = await lockRequests(transaction, { userId: fromUserId });
+    await updateRequestAuthor(transaction, requestIds, toUserId);
+    await updateEventActor(transaction, requestIds, { fromUserId, toUserId });
+    const requests = await listRequestsById(transaction, requestIds);
+    await this.eventService.publishChange(transaction, requests);
+  }
+
+  /** New requests are rejected, so that staff cannot issue a pass to a former member. */
+  private async withdrawRequests(
+    transaction: Transaction,
+    key: { userId: string; membershipId: string },
+  ): Promise<void> {
+    const requestIds = await lockRequests(transaction, key);
+    const validAfter = this.dependencies.clock.now();
+    const revokedIds = await revokePasses(transaction, requestIds, { validAfter });
+    await this.eventService.recordEvent(transaction, revokedIds, {
+      kind: 'pass_revoked',
+      actorId: null,
+    });
+    await this.eventService.recordEvent(
+      transaction,
+      await lockRequests(transaction, key, ['new']),
+      { kind: 'rejected', actorId: null },
+      { status: 'rejected' },
+    );
+  }
+
+  private async unassignJobs(
+    transaction: Transaction,
+    key: { assigneeId: string; section?: Section },
+  ): Promise<void> {
+    const requestIds = await lockRequests(transaction, key, OPEN_STATUSES);
+    await deletePositions(transaction, requestIds);
+    await this.eventService.recordEvent(
+      transaction,
+      requestIds,
+      { kind: 'unassigned', actorId: null },
+      { assigneeId: null },
+    );
+  }
+}

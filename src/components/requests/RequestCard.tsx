@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { ServiceRequest } from '../../types/requests';
+import {
+  describeAuthor,
+  formatEventTime,
+  formatRequestReference,
+  isPassUsable,
+} from '../../utils/requests';
+import { getFirstName, joinDetails } from '../../utils/text';
+import { AppText, Card, Divider } from '../common';
+import { RequestStatusBadge } from './RequestStatusBadge';
+import { RequestSummary } from './RequestSummary';
+
+type RequestCardProps = {
+  request: ServiceRequest;
+  /** Selects the details under the summary. */
+  audience?: 'author' | 'assignee' | 'staff';
+  onPress?: () => void;
+};
+
+export function RequestCard({
+  request,
+  audience = 'author',
+  onPress,
+}: RequestCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { section, billingAccountName, assigneeName, pass } = request;
+  const studentName = section === 'school' ? billingAccountName : null;
+  const passCode = audience === 'author' && pass && isPassUsable(pass) ? pass.code : null;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <RequestSummary content={request} badge={<RequestStatusBadge status={request.status} />} />
+      <Divider />
+      <View style={styles.details}>
+        <DetailLine
+          text={
+            audience === 'author'
+              ? joinDetails(
+                  studentName && getFirstName(studentName),
+                  formatRequestReference(request),
+                )
+              : describeAuthor(request)
+          }
+          value={
+            passCode
+              ? t('passes.codeIs', { code: passCode })
+              : formatEventTime(request.createdAt, calendar)
+          }
+          isValueEmphasized={passCode !== null}
+        />
+        {audience === 'staff' && (
+          <DetailLine
+            text={
+              assigneeName
+                ? t('requests.assignedTo', { name: assigneeName })
+                : t('requests.unassigned')
+            }
+            value={t('requests.shortNumber', { number: request.number })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+type DetailLineProps = { text: string; value: string; isValueEmphasized?: boolean };
+
+function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.JSX.Element {
+  return (
+    <View style={styles.line}>
+      <AppText variant="caption" color="mutedText" style={styles.lineText}>
+        {text}
+      </AppText>
+      <AppText
+        variant={isValueEmphasized ? 'captionStrong' : 'caption'}
+        color={isValueEmphasized ? 'link' : 'mutedText'}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  details: { gap: spacing.xs },
+  line: { flexDirection: 'row', gap: spacing.md },
+  lineText: { flex: 1 },
+});

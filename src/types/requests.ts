@@ -1,0 +1,26 @@
+import type { QueryParams, RequestBody, Schemas } from './api';
+
+export type Assignee = Schemas['Assignee'];
+export type CleaningDay = Schemas['CleaningDay'];
+export type CleaningSlot = Schemas['CleaningSlot'];
+export type PassVerification = Schemas['PassVerification'];
+export type RequestAction = Schemas['RequestAction'];
+/** A request's type, with the fields of that type. */
+export type RequestContent = Schemas['RequestContent'];
+export type RequestDetail = Schemas['RequestDetail'];
+export type RequestEvent = Schemas['RequestEvent'];
+export type RequestQueueTotals = Schemas['RequestQueueTotals'];
+export type RequestStatus = Schemas['RequestStatus'];
+export type RequestType = Schemas['RequestType'];
+/** The API's "Request", renamed because the Fetch API has a global type of that name. */
+export type ServiceRequest = Schemas['Request'];
+
+export type Pass = NonNullable<ServiceRequest['pass']>;
+
+/** The status changes that need no input. */
+export type RequestTransition = Extract<RequestAction, 'accept' | 'start' | 'complete' | 'cancel'>;
+
+export type CreateRequestBody = RequestBody<'createRequest'>;
+export type RequestFilter = QueryParams<'listRequests'>;
+export type RequestQueueFilter = QueryParams<'listRequestQueue'>;
+export type RequestQueueScope = QueryParams<'getRequestQueueTotals'>;
