@@ -7,6 +7,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
 import type { Platform } from './src/platform/types';
 import { QueryProvider } from './src/providers/QueryProvider';
+import { QueueProvider } from './src/providers/QueueProvider';
 import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
 import { useSessionStore } from './src/stores/sessionStore';
@@ -29,12 +30,14 @@ export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | nul
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platform}>
           <ThemeProvider>
-            {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
-            <QueryProvider key={userId} userId={userId}>
-              <ServerConfigProvider>
-                <RootNavigator />
-              </ServerConfigProvider>
-            </QueryProvider>
+            <QueueProvider>
+              {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
+              <QueryProvider key={userId} userId={userId}>
+                <ServerConfigProvider>
+                  <RootNavigator />
+                </ServerConfigProvider>
+              </QueryProvider>
+            </QueueProvider>
             <ToastHost />
           </ThemeProvider>
         </PlatformContext>

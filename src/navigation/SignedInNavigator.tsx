@@ -1,30 +1,25 @@
-import { PdfViewerScreen } from '../screens/files/PdfViewerScreen';
-import { SectionHubScreen } from '../screens/home/SectionHubScreen';
-import { StaffHubScreen } from '../screens/home/StaffHubScreen';
-import { EditNameScreen } from '../screens/settings/EditNameScreen';
-import { billingScreens } from './routes/billingRoutes';
-import { importScreens } from './routes/importRoutes';
-import { membershipScreens } from './routes/membershipRoutes';
-import { notificationScreens } from './routes/notificationRoutes';
-import { requestFormScreens } from './routes/requestFormRoutes';
-import { requestScreens } from './routes/requestRoutes';
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { clearDeferredLink, useDeferredLinkStore } from '../stores/deferredLinkStore';
+import { featureScreens } from './featureScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): React.JSX.Element {
+  const linkTo = useLinkTo();
+  const deferredPath = useDeferredLinkStore(state => state.path);
+
+  useEffect(() => {
+    if (deferredPath) {
+      clearDeferredLink();
+      linkTo(deferredPath);
+    }
+  }, [deferredPath, linkTo]);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="EditName" component={EditNameScreen} />
-      <Stack.Screen name="SectionHub" component={SectionHubScreen} />
-      <Stack.Screen name="StaffHub" component={StaffHubScreen} />
-      <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
-      {billingScreens}
-      {membershipScreens}
-      {importScreens}
-      {notificationScreens}
-      {requestScreens}
-      {requestFormScreens}
+      {featureScreens}
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import type { RequestBody, Session } from '../types/api';
+import type { RequestBody, Schemas, Session } from '../types/api';
 import { apiClient } from './apiClient';
 
 export async function requestCode(body: RequestBody<'requestCode'>): Promise<void> {
@@ -8,6 +8,11 @@ export async function requestCode(body: RequestBody<'requestCode'>): Promise<voi
 export async function verifyCode(body: RequestBody<'verifyCode'>): Promise<Session> {
   const { data } = await apiClient.post<Session>('/auth/code/verify', body);
   return data;
+}
+
+export async function createGuestToken(): Promise<string> {
+  const { data } = await apiClient.post<Schemas['GuestSession']>('/auth/guest');
+  return data.accessToken;
 }
 
 export async function revokeAccessToken(): Promise<void> {

@@ -1,20 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { PushListener, PushService, Unsubscribe } from '../platform/types';
 import type { PollResult } from '../types/notifications';
+import { getBackoffDelayMs } from '../utils/backoff';
 import { pollPushMessage } from './notificationService';
 
 // Merges a burst of changes into one message, and so into one refetch.
 const POLL_INTERVAL_MS = 250;
-const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Doubles with each failure. The random factor keeps phones from reconnecting all at once. */
 export function getPollDelayMs(failureCount: number): number {
-  if (failureCount === 0) {
-    return POLL_INTERVAL_MS;
-  }
-  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return maxDelayMs * (1 - Math.random() / 2);
+  return failureCount === 0
+    ? POLL_INTERVAL_MS
+    : getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
 }
 
 /** Polls the API while the app is registered, in the foreground and online. */

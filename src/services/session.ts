@@ -1,21 +1,69 @@
 import type { Platform } from '../platform/types';
+import { useQueueStore } from '../stores/queueStore';
 import { useSessionStore } from '../stores/sessionStore';
-import type { Session } from '../types/api';
+import type { RequestBody, Session } from '../types/api';
+import { Mutex } from '../utils/mutex';
+import { createGuestToken, verifyCode } from './authService';
 import { eraseQueryCache } from './queryCache';
+import { claimItems, removeItems } from './queue/items';
 
-export async function startSession({ tokenStorage }: Platform, session: Session): Promise<void> {
-  await tokenStorage.setToken(session.accessToken);
-  useSessionStore.setState(session);
+// A guest token that was issued during a sign-in would own records that are never merged.
+const tokenMutex = new Mutex();
+
+export function startGuestSession(): void {
+  useSessionStore.setState({ isGuest: true });
 }
 
-/** Erases everything on the phone that belongs to the user. */
-export async function endSession({
+/** Obtains a token for a guest who has none. */
+export function ensureAccessToken({ tokenStorage }: Platform): Promise<void> {
+  return tokenMutex.runExclusive(async () => {
+    const session = useSessionStore.getState();
+    if (session.isGuest && !session.accessToken) {
+      const accessToken = await createGuestToken();
+      await tokenStorage.setToken(accessToken);
+      useSessionStore.setState({ accessToken });
+    }
+  });
+}
+
+export function discardGuestToken({ tokenStorage }: Platform): Promise<void> {
+  useSessionStore.setState({ accessToken: null });
+  return tokenMutex.runExclusive(async () => {
+    // A sign-in revokes the guest token, and may have stored the user's token by now.
+    if (!useSessionStore.getState().accessToken) {
+      await tokenStorage.clearToken();
+    }
+  });
+}
+
+export function signIn(platform: Platform, body: RequestBody<'verifyCode'>): Promise<void> {
+  return tokenMutex.runExclusive(async () => {
+    await startSession(platform, await verifyCode(body));
+  });
+}
+
+export async function startSession(
+  { tokenStorage, fileStore }: Platform,
+  session: Session,
+): Promise<void> {
+  const wasGuest = useSessionStore.getState().isGuest;
+  await claimItems(fileStore, session.user.id);
+  // If the app is killed between these two writes, this order leaves no guest with a user's token.
+  await useSessionStore.setState({ ...session, isGuest: false });
+  await tokenStorage.setToken(session.accessToken);
+  if (wasGuest) {
+    await eraseQueryCache(undefined);
+  }
+}
+
+/** Erases the user's data on the phone, except the queue, which waits for the next sign-in. */
+export async function expireSession({
   tokenStorage,
   fileStore,
   localNotifications,
 }: Platform): Promise<void> {
   const userId = useSessionStore.getState().user?.id;
-  useSessionStore.setState({ accessToken: null, user: null });
+  useSessionStore.setState(useSessionStore.getInitialState());
   await Promise.all([
     tokenStorage.clearToken(),
     eraseQueryCache(userId),
@@ -24,17 +72,22 @@ export async function endSession({
   ]);
 }
 
-/** Restores the stored session without a network request. */
+/** Erases everything on the phone that belongs to the user. */
+export async function endSession(platform: Platform): Promise<void> {
+  await Promise.all([removeItems(platform.fileStore, () => true), expireSession(platform)]);
+}
+
+/** Restores the stored session and queue without a network request. */
 export async function restoreSession(platform: Platform): Promise<void> {
   // A keychain entry can become undecryptable after an OS update; the user then signs in again.
   const accessToken = await platform.tokenStorage.getToken().catch(() => null);
-  await useSessionStore.persist.rehydrate();
-  const { user } = useSessionStore.getState();
+  await Promise.all([useSessionStore.persist.rehydrate(), useQueueStore.persist.rehydrate()]);
+  const { user, isGuest } = useSessionStore.getState();
 
-  if (accessToken && user) {
+  if (isGuest || (accessToken && user)) {
     useSessionStore.setState({ accessToken });
   } else if (accessToken || user) {
     // The iOS keychain outlives an uninstall, so a token can exist without its user.
-    await endSession(platform);
+    await expireSession(platform);
   }
 }

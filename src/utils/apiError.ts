@@ -1,12 +1,14 @@
 import type { Problem } from '../types/api';
 
+export type ApiProblem = Partial<Problem> & Pick<Problem, 'code' | 'detail'>;
+
 /** A failed request. `status` is undefined when no response came from the server. */
 export class ApiError extends Error {
-  readonly problem: Partial<Problem>;
+  readonly problem: ApiProblem;
   readonly code: string;
   readonly status: number | undefined;
 
-  constructor(problem: Partial<Problem> & Pick<Problem, 'code' | 'detail'>) {
+  constructor(problem: ApiProblem) {
     super(problem.detail);
     this.problem = problem;
     this.code = problem.code;

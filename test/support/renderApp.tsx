@@ -1,13 +1,17 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
-import { startSession } from '../../src/services/session';
-import { useSessionStore } from '../../src/stores/sessionStore';
+import { startGuestSession, startSession } from '../../src/services/session';
 import { createFakePlatform } from '../fakes/platform';
+import { resetStoresInMemory } from './stores';
 import { callApi } from './testServer';
 
-/** Renders the phone's App against the test server, signed in as `user` when one is given. */
+/**
+ * Renders the phone's App against the test server, as `user` or as `guest` when one is given.
+ * `guest` is a result of the createGuest factory, or `{}` for a guest who has no token yet.
+ */
 export async function renderApp({
   user,
+  guest,
   initialUrl,
   apiBaseUrl = process.env.TEST_API_URL,
   platform = createFakePlatform(),
@@ -15,6 +19,10 @@ export async function renderApp({
   if (user) {
     const { body: profile } = await callApi(user, 'GET', '/me');
     await startSession(platform, { accessToken: user.accessToken, user: profile });
+  }
+  if (guest) {
+    startGuestSession();
+    await platform.tokenStorage.setToken(guest.accessToken ?? null);
   }
   platform.links.initialUrl = initialUrl ?? null;
   await renderAsync(<App platform={platform} apiBaseUrl={apiBaseUrl} />);
@@ -24,7 +32,7 @@ export async function renderApp({
 /** Discards the app's memory, and starts it again from the keychain and AsyncStorage. */
 export async function restartApp(platform, options = {}) {
   await screen.unmountAsync();
-  useSessionStore.setState({ accessToken: null });
+  await resetStoresInMemory();
   await renderApp({ ...options, platform });
 }
 

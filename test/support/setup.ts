@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { useSessionStore } from '../../src/stores/sessionStore';
 import { storage } from '../../src/stores/storage';
+import { resetStoresInMemory } from './stores';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -32,7 +32,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   await cleanupAsync();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  await resetStoresInMemory();
   await storage.clear();
   expect(consoleMessages.splice(0)).toEqual([]);
 });

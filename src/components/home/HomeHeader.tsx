@@ -1,9 +1,8 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { getFirstName } from '../../utils/text';
-import { AppText, Avatar, HeaderBar, Touchable } from '../common';
-import { NotificationBell } from './NotificationBell';
+import { AppText, HeaderBar } from '../common';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) {
@@ -12,19 +11,10 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-type HomeHeaderProps = {
-  displayName: string;
-  unreadCount: number;
-  onNotificationsPress: () => void;
-  onProfilePress: () => void;
-};
+type HomeHeaderProps = PropsWithChildren<{ title: string }>;
 
-export function HomeHeader({
-  displayName,
-  unreadCount,
-  onNotificationsPress,
-  onProfilePress,
-}: HomeHeaderProps): React.JSX.Element {
+/** `children` are the buttons beside the greeting. */
+export function HomeHeader({ title, children }: HomeHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
 
@@ -36,17 +26,10 @@ export function HomeHeader({
             {t(`home.greeting.${getDayPeriod(calendar.getNow().hour())}`)}
           </AppText>
           <AppText role="heading" variant="title" color="link" numberOfLines={1}>
-            {getFirstName(displayName)}
+            {title}
           </AppText>
         </View>
-        <NotificationBell unreadCount={unreadCount} onPress={onNotificationsPress} />
-        <Touchable
-          aria-label={t('home.profile')}
-          onPress={onProfilePress}
-          style={styles.profileButton}
-        >
-          <Avatar name={displayName} />
-        </Touchable>
+        {children}
       </View>
     </HeaderBar>
   );
@@ -55,5 +38,4 @@ export function HomeHeader({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   greeting: { flex: 1 },
-  profileButton: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -1,51 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SECTION_APPEARANCE } from '../../config/sections';
-import { spacing } from '../../config/theme';
+import { BILLING_SECTIONS, SECTION_APPEARANCE } from '../../config/sections';
 import type { Section, User } from '../../types/api';
 import type { UnreadCount } from '../../types/notifications';
-import { getOwnAccounts } from '../../utils/memberships';
+import { getOwnAccounts, hasRole } from '../../utils/memberships';
 import { countUnread } from '../../utils/notifications';
 import { joinNames } from '../../utils/text';
-import { AppText, Card, IconTile } from '../common';
-import { UnreadBadge } from '../common/UnreadBadge';
+import { TileGrid } from './TileGrid';
 
 type SectionTilesProps = {
   user: User;
-  sections: Section[];
   unreadCounts: UnreadCount[];
   onSelect: (section: Section) => void;
 };
 
+/** One tile for each section hub in which `user` is an active member or parent. */
 export function SectionTiles({
   user,
-  sections,
   unreadCounts,
   onSelect,
-}: SectionTilesProps): React.JSX.Element {
+}: SectionTilesProps): React.JSX.Element | null {
   const { t } = useTranslation();
+  const sections = BILLING_SECTIONS.filter(
+    section => hasRole(user, section, 'member') || hasRole(user, section, 'parent'),
+  );
+
+  function getSubtitle(section: Section): string {
+    const accountNames = getOwnAccounts(user, section).map(account => account.shortName);
+    return accountNames.length > 0 ? joinNames(accountNames) : t('home.sectionHint');
+  }
+
+  if (sections.length === 0) {
+    return null;
+  }
   return (
-    <View style={styles.grid}>
-      {sections.map(section => (
-        <Card key={section} onPress={() => onSelect(section)} style={styles.tile}>
-          <IconTile {...SECTION_APPEARANCE[section]} />
-          <View>
-            <AppText variant="cardTitle">{t(`sections.${section}`)}</AppText>
-            <AppText variant="caption" color="mutedText" numberOfLines={2}>
-              {joinNames(getOwnAccounts(user, section).map(account => account.shortName))}
-            </AppText>
-          </View>
-          <View style={styles.badge}>
-            <UnreadBadge count={countUnread(unreadCounts, section)} />
-          </View>
-        </Card>
-      ))}
-    </View>
+    <TileGrid
+      title={t('home.services')}
+      tiles={sections.map(section => ({
+        ...SECTION_APPEARANCE[section],
+        title: t(`sections.${section}`),
+        subtitle: getSubtitle(section),
+        unreadCount: countUnread(unreadCounts, section),
+        onPress: () => onSelect(section),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%' },
-  badge: { position: 'absolute', top: spacing.lg, right: spacing.lg },
-});

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { requestCode, verifyCode } from '../../services/authService';
-import { startSession } from '../../services/session';
+import { requestCode } from '../../services/authService';
+import { signIn } from '../../services/session';
 import type { RequestBody } from '../../types/api';
 
 export function useRequestCode(): UseMutationResult<void, Error, RequestBody<'requestCode'>> {
@@ -10,5 +10,5 @@ export function useRequestCode(): UseMutationResult<void, Error, RequestBody<'re
 
 export function useVerifyCode(): UseMutationResult<void, Error, RequestBody<'verifyCode'>> {
   const platform = usePlatform();
-  return useMutation({ mutationFn: async body => startSession(platform, await verifyCode(body)) });
+  return useMutation({ mutationFn: body => signIn(platform, body) });
 }

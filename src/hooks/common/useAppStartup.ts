@@ -4,18 +4,25 @@ import { useEffect, useState } from 'react';
 import type { Platform } from '../../platform/types';
 import { configureApiClient } from '../../services/apiClient';
 import { monitorConnectivity } from '../../services/connectivity';
-import { endSession, restoreSession } from '../../services/session';
+import { discardGuestToken, expireSession, restoreSession } from '../../services/session';
+import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../utils/toasts';
+
+function handleUnauthorized(platform: Platform): void {
+  if (useSessionStore.getState().isGuest) {
+    void discardGuestToken(platform);
+  } else {
+    showToast(t('errors.unauthorized'), 'danger');
+    void expireSession(platform);
+  }
+}
 
 /** Connects the services to `platform`. Returns true once the stored session has been read. */
 export function useAppStartup(platform: Platform, apiBaseUrl: string): boolean {
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    configureApiClient(apiBaseUrl, () => {
-      showToast(t('errors.unauthorized'), 'danger');
-      void endSession(platform);
-    });
+    configureApiClient(apiBaseUrl, () => handleUnauthorized(platform));
     void restoreSession(platform).finally(() => setIsStarted(true));
   }, [platform, apiBaseUrl]);
 

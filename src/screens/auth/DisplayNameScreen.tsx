@@ -1,27 +1,40 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader } from '../../components/common';
 import { DisplayNameForm } from '../../components/settings/DisplayNameForm';
-import { useSignOut } from '../../hooks/auth/useSignOut';
+import { SignOutDialog } from '../../components/settings/SignOutDialog';
 import { useUpdateProfile } from '../../hooks/settings/useUpdateProfile';
 
 export function DisplayNameScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
-  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
-    <DisplayNameForm
-      header={
-        <ScreenHeader
-          isRoot
-          title={t('auth.welcome')}
-          subtitle={t('auth.namePrompt')}
-          action={<Button variant="text" label={t('settings.signOut')} onPress={signOut.mutate} />}
-        />
-      }
-      displayName=""
-      submitLabel={t('common.continue')}
-      onSubmit={updateProfile.mutateAsync}
-    />
+    <>
+      <DisplayNameForm
+        header={
+          <ScreenHeader
+            isRoot
+            title={t('auth.welcome')}
+            subtitle={t('auth.namePrompt')}
+            action={
+              <Button
+                variant="text"
+                label={t('settings.signOut')}
+                onPress={() => setIsConfirmingSignOut(true)}
+              />
+            }
+          />
+        }
+        displayName=""
+        submitLabel={t('common.continue')}
+        onSubmit={updateProfile.mutateAsync}
+      />
+      <SignOutDialog
+        isVisible={isConfirmingSignOut}
+        onDismiss={() => setIsConfirmingSignOut(false)}
+      />
+    </>
   );
 }

@@ -5,11 +5,13 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StatusBar, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInForm } from '../../components/auth/SignInForm';
 import { WelcomeHeader } from '../../components/auth/WelcomeHeader';
-import { AppText } from '../../components/common';
+import { AppText, Button } from '../../components/common';
 import { createThemedStyles, spacing } from '../../config/theme';
+import { useGuestMode } from '../../hooks/auth/useGuestMode';
 import { useRequestCode } from '../../hooks/auth/useSignIn';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ContactKind, ScreenProps } from '../../navigation/types';
+import { clearDeferredLink, useDeferredLinkStore } from '../../stores/deferredLinkStore';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -18,6 +20,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
   const isFocused = useIsFocused();
   const { isPhoneSignInEnabled } = useServerConfig();
   const requestCode = useRequestCode();
+  const { isGuest, startGuestSession } = useGuestMode();
+  const hasDeferredLink = useDeferredLinkStore(state => state.path !== null);
   const scrollView = useRef<ScrollView>(null);
 
   // The form is at the end of the page, where the keyboard would cover its button.
@@ -27,6 +31,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
     );
     return () => subscription.remove();
   }, []);
+
+  // A guest who goes back has declined to sign in for the link.
+  useEffect(() => navigation.addListener('beforeRemove', clearDeferredLink), [navigation]);
+
+  function continueAsGuest(): void {
+    if (isGuest) {
+      navigation.goBack();
+    } else {
+      clearDeferredLink();
+      startGuestSession();
+    }
+  }
 
   async function sendCode(kind: ContactKind, recipient: string): Promise<void> {
     await requestCode.mutateAsync({ [kind]: recipient });
@@ -47,7 +63,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
           <AppText role="heading" variant="title">
             {t('auth.signIn')}
           </AppText>
+          {hasDeferredLink && <AppText color="mutedText">{t('guests.signInForLink')}</AppText>}
           <SignInForm isPhoneEnabled={isPhoneSignInEnabled} onSubmit={sendCode} />
+          <Button variant="secondary" label={t('guests.continue')} onPress={continueAsGuest} />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

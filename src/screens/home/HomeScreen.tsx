@@ -1,32 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  EmptyState,
-  QueryFallback,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
+import { QueryFallback, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { AmountDueCard } from '../../components/home/AmountDueCard';
+import { ExecutorTools } from '../../components/home/ExecutorTools';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { NoServicesCard } from '../../components/home/NoServicesCard';
+import { NotificationBell } from '../../components/home/NotificationBell';
+import { ProfileButton } from '../../components/home/ProfileButton';
+import { PublicServiceRow } from '../../components/home/PublicServiceRow';
 import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
-import { getBillingSections, getStaffSections } from '../../utils/memberships';
+import {
+  getActiveMemberships,
+  getBillingSections,
+  getStaffSections,
+} from '../../utils/memberships';
 import { countUnread } from '../../utils/notifications';
+import { getFirstName } from '../../utils/text';
 
 export function HomeScreen(): React.JSX.Element {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const homeQuery = useHome();
+  const displayName = user.displayName ?? '';
   const unreadCounts = homeQuery.data?.unreadCounts ?? [];
+  const memberships = getActiveMemberships(user);
   const billingSections = getBillingSections(user);
   const hasStaffTools = getStaffSections(user).length > 0;
-  const hasPendingMembership = user.memberships.some(({ status }) => status === 'pending');
 
   function openInvoices(): void {
     const [section] = billingSections;
@@ -40,12 +41,16 @@ export function HomeScreen(): React.JSX.Element {
   return (
     <ScreenLayout
       header={
-        <HomeHeader
-          displayName={user.displayName ?? ''}
-          unreadCount={countUnread(unreadCounts)}
-          onNotificationsPress={() => navigation.navigate('Notifications')}
-          onProfilePress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
-        />
+        <HomeHeader title={getFirstName(displayName)}>
+          <NotificationBell
+            unreadCount={countUnread(unreadCounts)}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <ProfileButton
+            displayName={displayName}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          />
+        </HomeHeader>
       }
       onRefresh={homeQuery.refetch}
     >
@@ -55,40 +60,30 @@ export function HomeScreen(): React.JSX.Element {
           {billingSections.length > 0 && (
             <AmountDueCard totals={homeQuery.data.invoiceTotals} onViewInvoices={openInvoices} />
           )}
-          {billingSections.length > 0 && (
-            <>
-              <AppText role="heading" variant="heading">
-                {t('home.services')}
-              </AppText>
-              <SectionTiles
-                user={user}
-                sections={billingSections}
-                unreadCounts={unreadCounts}
-                onSelect={section => navigation.navigate('SectionHub', { section })}
-              />
-            </>
+          {memberships.length === 0 && !hasStaffTools && (
+            <NoServicesCard
+              user={user}
+              onOpenMemberships={() => navigation.navigate('Memberships')}
+            />
           )}
+          {memberships.some(({ role }) => role === 'executor') && (
+            <ExecutorTools
+              onJobsPress={() => navigation.navigate('MyJobs')}
+              onPassCheckPress={() => navigation.navigate('PassCheck', {})}
+            />
+          )}
+          <SectionTiles
+            user={user}
+            unreadCounts={unreadCounts}
+            onSelect={section => navigation.navigate('SectionHub', { section })}
+          />
           {hasStaffTools && (
             <StaffSections
               user={user}
               onSelect={section => navigation.navigate('StaffHub', { section })}
             />
           )}
-          {billingSections.length === 0 && !hasStaffTools && (
-            <Card>
-              <EmptyState
-                icon={LayoutGrid}
-                title={t('home.noServicesTitle')}
-                message={t(
-                  hasPendingMembership ? 'home.awaitingApproval' : 'home.noServicesMessage',
-                )}
-                action={{
-                  label: t(hasPendingMembership ? 'home.viewMemberships' : 'home.enterInvitation'),
-                  onPress: () => navigation.navigate('Memberships'),
-                }}
-              />
-            </Card>
-          )}
+          <PublicServiceRow onSelect={route => navigation.navigate(route)} />
         </>
       ) : (
         <QueryFallback query={homeQuery} />

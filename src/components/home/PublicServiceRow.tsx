@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PUBLIC_SERVICES, type PublicService } from '../../config/publicServices';
+import { fonts, spacing } from '../../config/theme';
+import { AppText, Card, IconTile, Touchable } from '../common';
+
+type PublicServiceRowProps = { onSelect: (route: PublicService['route']) => void };
+
+export function PublicServiceRow({ onSelect }: PublicServiceRowProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.row}>
+      {PUBLIC_SERVICES.map(({ name, icon, tone, route }) => (
+        <Touchable key={name} onPress={() => onSelect(route)} style={styles.tile}>
+          <IconTile icon={icon} tone={tone} />
+          <AppText variant="badge" style={styles.label}>
+            {t(`publicServices.${name}.title`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: spacing.sm },
+  tile: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: spacing.sm },
+  label: { fontFamily: fonts.semiBold },
+});

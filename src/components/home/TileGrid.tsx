@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { AppText, Card, IconTile, UnreadBadge, type MenuItem } from '../common';
+
+type Tile = Required<MenuItem> & { unreadCount?: number };
+
+type TileGridProps = {
+  title: string;
+  tiles: Tile[];
+};
+
+export function TileGrid({ title, tiles }: TileGridProps): React.JSX.Element {
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <View style={styles.grid}>
+        {tiles.map(tile => (
+          <Card key={tile.title} onPress={tile.onPress} style={styles.tile}>
+            <IconTile icon={tile.icon} tone={tile.tone} />
+            <View>
+              <AppText variant="cardTitle">{tile.title}</AppText>
+              <AppText variant="caption" color="mutedText" numberOfLines={2}>
+                {tile.subtitle}
+              </AppText>
+            </View>
+            <View style={styles.badge}>
+              <UnreadBadge count={tile.unreadCount ?? 0} />
+            </View>
+          </Card>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  badge: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+});

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { Translations } from '../locales/en';
+import type { StackParamList } from '../navigation/types';
+import type { Tone } from './theme';
+
+type RouteWithoutParams = {
+  [Name in keyof StackParamList]: StackParamList[Name] extends undefined ? Name : never;
+}[keyof StackParamList];
+
+export type PublicService = {
+  name: keyof Translations['publicServices'];
+  icon: LucideIcon;
+  tone: Tone;
+  route: RouteWithoutParams;
+};
+
+/** What everyone can use, in display order: a guest's tiles, and a row on a member's Home. */
+export const PUBLIC_SERVICES: PublicService[] = [
+  { name: 'cityReport', icon: MapPin, tone: 'warning', route: 'MyReports' },
+];

@@ -1,0 +1,6 @@
+import { startGuestSession } from '../../services/session';
+import { useSessionStore } from '../../stores/sessionStore';
+
+export function useGuestMode(): { isGuest: boolean; startGuestSession: () => void } {
+  return { isGuest: useSessionStore(state => state.isGuest), startGuestSession };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, ScreenLayout } from '../../components/common';
+import { GuestIntroCard } from '../../components/home/GuestIntroCard';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { TileGrid } from '../../components/home/TileGrid';
+import { PUBLIC_SERVICES } from '../../config/publicServices';
+import { spacing } from '../../config/theme';
+
+export function GuestHomeScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ScreenLayout
+      header={
+        <HomeHeader title={t('guests.title')}>
+          <Button
+            variant="text"
+            icon={LogIn}
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('Welcome')}
+          />
+        </HomeHeader>
+      }
+    >
+      <GuestIntroCard />
+      <TileGrid
+        title={t('guests.services')}
+        tiles={PUBLIC_SERVICES.map(({ name, icon, tone, route }) => ({
+          icon,
+          tone,
+          title: t(`publicServices.${name}.title`),
+          subtitle: t(`publicServices.${name}.hint`),
+          onPress: () => navigation.navigate(route),
+        }))}
+      />
+      <View style={styles.note}>
+        <AppText variant="label" align="center">
+          {t('guests.signInTitle')}
+        </AppText>
+        <AppText variant="caption" color="mutedText" align="center">
+          {t('guests.signInMessage')}
+        </AppText>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,17 @@
+import { useDeferredLinkStore } from '../../src/stores/deferredLinkStore';
+import { useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { storage } from '../../src/stores/storage';
+
+const STORES = [useDeferredLinkStore, useDeliveryStore, useQueueStore, useSessionStore];
+
+/** Resets the stores as the end of the process would, leaving AsyncStorage as it was. */
+export async function resetStoresInMemory() {
+  const entries = await storage.getMany(await storage.getAllKeys());
+  await Promise.all(STORES.map(store => store.setState(store.getInitialState())));
+  await storage.setMany(entries);
+}
+
+export async function readStoredQueueItems() {
+  return JSON.parse(await storage.getItem('queue')).state.items;
+}
