@@ -112,6 +112,17 @@ it.each([
   expect(response.status).toBe(expectedStatus);
 });
 
+it.each([
+  [2000, 201],
+  [2001, 422],
+])('answers a progressive JPEG of 4000 × %i pixels with %i', async (height, expectedStatus) => {
+  const content = await createImage({ width: 4000, height }).jpeg({ progressive: true }).toBuffer();
+
+  const response = await uploadFile(await factories.createUser(), content);
+
+  expect(response.status).toBe(expectedStatus);
+});
+
 it('refuses a small file that declares 60,000 × 60,000 pixels', async () => {
   const content = await createImage().jpeg().toBuffer();
   const frameHeaderIndex = content.indexOf(Buffer.from([0xff, 0xc0]));

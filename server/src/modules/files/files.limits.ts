@@ -14,6 +14,8 @@ export const FILE_LIMITS = {
 export const UPLOAD_MAX_BYTES = { photo: FILE_LIMITS.photoMaxBytes, pdf: FILE_LIMITS.pdfMaxBytes };
 
 export const PHOTO_MAX_MEGAPIXELS = 25;
+/** A progressive JPEG, an interlaced PNG and a WebP are decoded whole, not line by line. */
+export const BUFFERED_PHOTO_MAX_MEGAPIXELS = 8;
 export const PHOTO_DECODE_TIMEOUT_SECONDS = 20;
 export const THUMBNAIL_MAX_SIDE_LENGTH = 480;
 

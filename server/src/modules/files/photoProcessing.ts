@@ -1,5 +1,6 @@
 import { ValidationError } from '../../common/errors.js';
 import {
+  BUFFERED_PHOTO_MAX_MEGAPIXELS,
   FILE_LIMITS,
   PHOTO_DECODE_TIMEOUT_SECONDS,
   PHOTO_MAX_MEGAPIXELS,
@@ -7,7 +8,8 @@ import {
 } from './files.limits.js';
 import type { FileVariant } from './files.schemas.js';
 
-const JPEG_QUALITY = 82;
+// Optimised Huffman tables would need the whole image in memory.
+const JPEG_OPTIONS = { quality: 82, optimiseCoding: false };
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 const SIGNATURE_LENGTH = 12;
@@ -32,16 +34,18 @@ function rejectDamagedPhoto(error: unknown): never {
 async function assertPixelCount(content: Buffer): Promise<void> {
   const { default: sharp } = await import('sharp');
   // metadata() reads only the header.
-  const { width, height } = await sharp(content, { limitInputPixels: false })
+  const { width, height, format, isProgressive } = await sharp(content, { limitInputPixels: false })
     .metadata()
     .catch(rejectDamagedPhoto);
 
-  if (width * height > PHOTO_MAX_MEGAPIXELS * PIXELS_PER_MEGAPIXEL) {
+  const maxMegapixels =
+    isProgressive || format === 'webp' ? BUFFERED_PHOTO_MAX_MEGAPIXELS : PHOTO_MAX_MEGAPIXELS;
+  if (width * height > maxMegapixels * PIXELS_PER_MEGAPIXEL) {
     throw new ValidationError({
       file: {
         code: 'too_many_pixels',
-        message: `${width} × ${height} pixels exceed ${PHOTO_MAX_MEGAPIXELS} megapixels`,
-        limit: PHOTO_MAX_MEGAPIXELS,
+        message: `${width} × ${height} pixels exceed ${maxMegapixels} megapixels`,
+        limit: maxMegapixels,
       },
     });
   }
@@ -57,7 +61,7 @@ async function encodeJpeg(content: Buffer, maxSideLength: number): Promise<Buffe
     .timeout({ seconds: PHOTO_DECODE_TIMEOUT_SECONDS })
     .resize(maxSideLength, maxSideLength, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(rejectDamagedPhoto);
 }
