@@ -1,5 +1,7 @@
 import type { FileStore, LocalFile } from '../platform/types';
+import { updatePhotoUpload } from '../stores/photoUploadStore';
 import type { ProgressListener, Upload } from '../types/files';
+import { ApiError } from '../utils/apiError';
 import { createFileError } from '../utils/fileErrors';
 import { apiClient } from './apiClient';
 
@@ -31,12 +33,30 @@ export async function postFile<Response>(
 }
 
 /** A record that is sent with an upload older than a day is refused with "upload_expired". */
-export function uploadPhoto(
+export async function uploadPhoto(
   fileStore: FileStore,
   file: LocalFile,
   onProgress?: ProgressListener,
 ): Promise<Upload> {
-  return postFile(fileStore, { path: '/uploads', params: { kind: 'photo' }, file, onProgress });
+  function reportProgress(percent: number): void {
+    updatePhotoUpload(file.name, { percent });
+    onProgress?.(percent);
+  }
+
+  reportProgress(0);
+  try {
+    return await postFile<Upload>(fileStore, {
+      path: '/uploads',
+      params: { kind: 'photo' },
+      file,
+      onProgress: reportProgress,
+    });
+  } catch (error) {
+    if (error instanceof ApiError && (error.status === 413 || error.status === 422)) {
+      updatePhotoUpload(file.name, { refusal: error });
+    }
+    throw error;
+  }
 }
 
 export function uploadPdf(

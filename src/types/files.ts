@@ -5,6 +5,3 @@ export type Upload = Schemas['Upload'];
 
 /** `percent` is from 0 to 100. */
 export type ProgressListener = (percent: number) => void;
-
-/** `percent` is set once the photo is being sent, and `errorMessage` when it was refused. */
-export type PhotoUploadState = { percent?: number; errorMessage?: string };

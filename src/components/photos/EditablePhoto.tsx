@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
 import type { LocalFile } from '../../platform/types';
-import type { PhotoUploadState } from '../../types/files';
 import { Icon, IconTile, ProgressBar, Touchable } from '../common';
 import { LocalThumbnail } from './Thumbnail';
 
-type EditablePhotoProps = PhotoUploadState & {
+type EditablePhotoProps = {
   photo: LocalFile;
   /** Starts at 1. */
   position: number;
+  /** Shows a progress bar. */
+  percent: number | undefined;
+  isRefused: boolean;
   isRemovable: boolean;
   onRemove: () => void;
 };
@@ -20,7 +22,7 @@ export function EditablePhoto({
   photo,
   position,
   percent,
-  errorMessage,
+  isRefused,
   isRemovable,
   onRemove,
 }: EditablePhotoProps): React.JSX.Element {
@@ -30,12 +32,12 @@ export function EditablePhoto({
   return (
     <View>
       <LocalThumbnail photo={photo} />
-      {errorMessage !== undefined && (
+      {isRefused && (
         <View style={[StyleSheet.absoluteFill, styles.overlay, styles.errorOverlay]}>
           <IconTile icon={CircleAlert} tone="danger" size="small" />
         </View>
       )}
-      {errorMessage === undefined && percent !== undefined && (
+      {!isRefused && percent !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <ProgressBar
             label={t('photos.uploading', { position })}

@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import type { LocalFile } from '../../platform/types';
-import type { PhotoUploadState } from '../../types/files';
+import { usePhotoUploadStore } from '../../stores/photoUploadStore';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { Field } from '../common';
 import { EditablePhoto } from './EditablePhoto';
 import { PhotoGrid } from './PhotoGrid';
@@ -17,26 +18,26 @@ import { PhotoSourceButtons } from './PhotoSourceButtons';
 type FormPhotoFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
   name: FieldPathByValue<Values, LocalFile[]>;
-  /** By each photo's `uri`. */
-  uploadStates?: Record<string, PhotoUploadState>;
 };
 
 /** The value is a list of photos on the phone. Whoever submits the form uploads them. */
 export function FormPhotoField<Values extends FieldValues>({
   control,
   name,
-  uploadStates = {},
 }: FormPhotoFieldProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
   const limit = useServerConfig().limits.photoMaxCount;
   const { field, fieldState, formState } = useController({ control, name });
   const photos: LocalFile[] = field.value;
+  const uploads = usePhotoUploadStore();
   const picker = usePhotoPicker(pickedPhotos => field.onChange([...photos, ...pickedPhotos]));
 
   const isLocked = picker.isPending || formState.isSubmitting;
   const [uploadError] = photos.flatMap((photo, index) => {
-    const message = uploadStates[photo.uri]?.errorMessage;
-    return message === undefined ? [] : t('photos.uploadError', { position: index + 1, message });
+    const refusal = uploads[photo.name]?.refusal;
+    return refusal
+      ? t('photos.uploadError', { position: index + 1, message: getErrorMessage(refusal) })
+      : [];
   });
 
   function getHint(): string {
@@ -61,9 +62,10 @@ export function FormPhotoField<Values extends FieldValues>({
               key={photo.uri}
               photo={photo}
               position={index + 1}
+              percent={formState.isSubmitting ? uploads[photo.name]?.percent : undefined}
+              isRefused={uploads[photo.name]?.refusal !== undefined}
               isRemovable={!isLocked}
               onRemove={() => field.onChange(photos.filter(other => other !== photo))}
-              {...uploadStates[photo.uri]}
             />
           ))}
         </PhotoGrid>

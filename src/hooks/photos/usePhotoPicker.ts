@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { LocalFile, PhotoPickRequest } from '../../platform/types';
+import { createClientId } from '../../utils/clientId';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { createFileError } from '../../utils/fileErrors';
 import { assertFileSize } from '../../utils/fileSize';
@@ -18,7 +19,7 @@ type PhotoPickerState = {
   errorMessage: string | undefined;
 };
 
-/** Opens the camera or the library. `onPicked` gets the usable photos, as JPEGs of upload size. */
+/** Opens the camera or the library. `onPicked` gets the usable photos: resized, uniquely named JPEGs. */
 export function usePhotoPicker(onPicked: (photos: LocalFile[]) => void): PhotoPickerState {
   const { t } = useTranslation();
   const { imageResizer, photoPicker } = usePlatform();
@@ -31,7 +32,7 @@ export function usePhotoPicker(onPicked: (photos: LocalFile[]) => void): PhotoPi
         throw createFileError('photo_damaged', error);
       });
     assertFileSize(photo, limits.photoMaxBytes);
-    return photo;
+    return { ...photo, name: `photo-${createClientId()}.jpg` };
   }
 
   async function pickAndResizePhotos(request: PhotoPickRequest): Promise<PickOutcome> {
