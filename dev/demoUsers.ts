@@ -1,7 +1,8 @@
 import axios from 'axios';
 import type { Platform } from '../src/platform/types';
-import { requestCode, verifyCode } from '../src/services/authService';
-import { endSession, startSession } from '../src/services/session';
+import { requestCode } from '../src/services/authService';
+import { endSession, signIn } from '../src/services/session';
+import { useSessionStore } from '../src/stores/sessionStore';
 
 type DemoUser = { email: string; displayName: string; description: string };
 
@@ -11,9 +12,10 @@ async function signInAs(platform: Platform, email: string): Promise<void> {
     params: { to: email },
   });
   const [code = ''] = messages.flatMap(message => message.text.match(/^\d{6}\b/) ?? []);
-  const session = await verifyCode({ email, code });
-  await endSession(platform);
-  await startSession(platform, session);
+  if (useSessionStore.getState().user) {
+    await endSession(platform);
+  }
+  await signIn(platform, { email, code });
 }
 
 export function showStatus(text: string): void {

@@ -36,9 +36,12 @@ export function discardGuestToken({ tokenStorage }: Platform): Promise<void> {
   });
 }
 
+/** The server moves a guest's records to the user in the transaction that verifies the code. */
 export function signIn(platform: Platform, body: RequestBody<'verifyCode'>): Promise<void> {
   return tokenMutex.runExclusive(async () => {
-    await startSession(platform, await verifyCode(body));
+    const { isGuest, accessToken } = useSessionStore.getState();
+    const guestToken = isGuest && accessToken ? accessToken : undefined;
+    await startSession(platform, await verifyCode({ ...body, guestToken }));
   });
 }
 

@@ -5,6 +5,7 @@ import { requestCodeBodySchema, verifyCodeBodySchema } from './auth.schemas.js';
 
 export function createAuthRouter({
   requireUser,
+  guestLifecycleService,
   guestSessionService,
   sessionService,
   signInService,
@@ -19,7 +20,7 @@ export function createAuthRouter({
 
   router.post('/auth/code/verify', async (req, res) => {
     const body = verifyCodeBodySchema.parse(req.body);
-    res.json(await signInService.verifyCode(body, String(req.ip)));
+    res.json(await signInService.verifyCode(body, String(req.ip), guestLifecycleService));
   });
 
   router.post('/auth/guest', async (req, res) => {

@@ -4,6 +4,7 @@ import { createLineSchema, emailSchema, idSchema } from '../../common/schemas.js
 import { userSchema } from '../users/users.schemas.js';
 
 const PHONE_MAX_LENGTH = 40;
+const TOKEN_MAX_LENGTH = 100;
 
 export const requestCodeBodySchema = z
   .object({ email: emailSchema.optional(), phone: createLineSchema(PHONE_MAX_LENGTH).optional() })
@@ -12,6 +13,11 @@ export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;
 
 export const verifyCodeBodySchema = requestCodeBodySchema.extend({
   code: z.string().trim().length(LIMITS.codeLength).regex(/^\d+$/),
+  guestToken: z
+    .string()
+    .max(TOKEN_MAX_LENGTH)
+    .optional()
+    .meta({ description: "Moves this guest's records to the user, and revokes the token" }),
 });
 export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;
 

@@ -47,6 +47,37 @@ export async function deleteAccessToken(db: Database, tokenHash: Buffer): Promis
   await db.deleteFrom('accessTokens').where('tokenHash', '=', tokenHash).execute();
 }
 
+/** Returns the guest's id. Of concurrent calls with one token, at most one does. */
+export async function deleteGuestToken(
+  db: Database,
+  tokenHash: Buffer,
+  usedSince: Date,
+): Promise<string | undefined> {
+  const token = await db
+    .deleteFrom('accessTokens')
+    .using('users')
+    .whereRef('users.id', '=', 'accessTokens.userId')
+    .where('users.isGuest', 'is', true)
+    .where('tokenHash', '=', tokenHash)
+    .where('lastUsedAt', '>=', usedSince)
+    .returning('accessTokens.userId')
+    .executeTakeFirst();
+  return token?.userId;
+}
+
+export async function listGuestIdsWithoutToken(db: Database): Promise<string[]> {
+  const guests = await db
+    .selectFrom('users')
+    .leftJoin('accessTokens', 'accessTokens.userId', 'users.id')
+    .select('users.id')
+    .where(eb => eb.ref('isGuest'))
+    .where('deletedAt', 'is', null)
+    .where('accessTokens.userId', 'is', null)
+    .orderBy('createdAt')
+    .execute();
+  return guests.map(guest => guest.id);
+}
+
 export async function deleteUserTokens(db: Database, userId: string): Promise<void> {
   await db.deleteFrom('accessTokens').where('userId', '=', userId).execute();
 }

@@ -6,10 +6,12 @@ import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   deleteAccessToken,
+  deleteGuestToken,
   deleteTokensUnusedSince,
   deleteUserTokens,
   findTokenOwner,
   insertAccessToken,
+  listGuestIdsWithoutToken,
   updateTokenLastUse,
 } from './sessions.repository.js';
 
@@ -62,8 +64,21 @@ export class SessionService {
     return deleteUserTokens(db, userId);
   }
 
+  /** Revokes an unexpired guest token and returns its guest's id. Any other token is left as it is. */
+  consumeGuestToken(db: Database, guestToken: string): Promise<string | undefined> {
+    return deleteGuestToken(db, hashAccessToken(guestToken), this.getExpiryThreshold());
+  }
+
+  listGuestIdsWithoutToken(): Promise<string[]> {
+    return listGuestIdsWithoutToken(this.dependencies.db);
+  }
+
   deleteExpiredTokens(): Promise<void> {
-    const { db, clock } = this.dependencies;
-    return deleteTokensUnusedSince(db, addMilliseconds(clock.now(), -TOKEN_IDLE_TIMEOUT_MS));
+    return deleteTokensUnusedSince(this.dependencies.db, this.getExpiryThreshold());
+  }
+
+  /** A token that was last used before this instant has expired. */
+  private getExpiryThreshold(): Date {
+    return addMilliseconds(this.dependencies.clock.now(), -TOKEN_IDLE_TIMEOUT_MS);
   }
 }

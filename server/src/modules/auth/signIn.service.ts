@@ -8,6 +8,7 @@ import {
 import { LIMITS } from '../../common/limits.js';
 import { generateNumericCode } from '../../common/randomCodes.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Contact } from '../users/users.schemas.js';
 import type { UserService } from '../users/users.service.js';
@@ -28,6 +29,11 @@ import {
 } from './signIn.repository.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
+
+/** Implemented by the lifecycle module, which is above this one and knows every feature. */
+type GuestMerger = {
+  mergeGuest(transaction: Transaction, guestToken: string, userId: string): Promise<void>;
+};
 
 export function hashSignInCode(hashKey: string, recipient: string, code: string): Buffer {
   return createHmac('sha256', hashKey).update(`${recipient}:${code}`).digest();
@@ -73,7 +79,12 @@ export class SignInService {
     await this.sendCode(contact, code);
   }
 
-  async verifyCode(body: VerifyCodeBody, ipAddress: string): Promise<Session> {
+  /** The session and the guest merge commit together, so the app has no second step to lose. */
+  async verifyCode(
+    body: VerifyCodeBody,
+    ipAddress: string,
+    guestMerger: GuestMerger,
+  ): Promise<Session> {
     const { db, config } = this.dependencies;
     const contact = parseContact(body, config.PHONE_COUNTRY);
     await this.ipVerificationLimiter.countRequest(ipAddress);
@@ -87,6 +98,9 @@ export class SignInService {
         });
       }
       const userId = await this.userService.findOrCreateUser(transaction, contact);
+      if (body.guestToken) {
+        await guestMerger.mergeGuest(transaction, body.guestToken, userId);
+      }
       return { userId, accessToken: await this.sessionService.issueToken(transaction, userId) };
     });
     return {
