@@ -24,3 +24,10 @@ it.each([
 
   expect(calendar.countDaysUntil(date)).toBe(expectedDayCount);
 });
+
+it.each([
+  ['2027-03-13', '2027-03-13T16:00:00.000Z'],
+  ['2027-03-14', '2027-03-14T15:00:00.000Z'],
+])("converts 10:00 on %s with that day's UTC offset", (date, expectedTimestamp) => {
+  expect(calendar.toTimestamp(date, '10:00')).toBe(expectedTimestamp);
+});

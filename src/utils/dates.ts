@@ -33,6 +33,21 @@ export class DistrictCalendar {
     return this.getNow().format(ISO_DATE_FORMAT);
   }
 
+  /** Returns the YYYY-MM-DD date of `value`. */
+  getDate(value: string): string {
+    return this.parseDate(value).format(ISO_DATE_FORMAT);
+  }
+
+  /** Returns the ISO 8601 timestamp `hourCount` hours after the start of the current hour. */
+  getFullHour(hourCount: number): string {
+    return this.getNow().startOf('hour').add(hourCount, 'hours').toISOString();
+  }
+
+  /** Returns the ISO 8601 timestamp of an HH:mm `time` on a YYYY-MM-DD `date`. */
+  toTimestamp(date: string, time: string): string {
+    return this.parseDate(`${date}T${time}`).toISOString();
+  }
+
   /** Returns a YYYY-MM-DD date. */
   addDays(value: string, dayCount: number): string {
     return this.parseDate(value).add(dayCount, 'days').format(ISO_DATE_FORMAT);

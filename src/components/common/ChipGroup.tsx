@@ -1,7 +1,6 @@
-import { ScrollView, View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../../config/theme';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { Chip } from './Chip';
 
 export type SelectionProps<Value> = {
   /** Names the group for screen readers. */
@@ -18,7 +17,6 @@ export function ChipGroup<Value extends string | undefined>({
   value,
   onChange,
 }: SelectionProps<Value>): React.JSX.Element {
-  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -27,30 +25,20 @@ export function ChipGroup<Value extends string | undefined>({
       style={styles.scrollView}
     >
       <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'mutedText'}>
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   scrollView: {
     flexGrow: 0,
     flexShrink: 0,
@@ -58,14 +46,4 @@ const useStyles = createThemedStyles(colors => ({
     marginVertical: -spacing.xs,
   },
   group: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { justifyContent: 'center' },
-  chip: {
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderWidth: 1,
-    borderRadius: radius.full,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
-}));
+});

@@ -1,12 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { usePickerField, type FormPickerProps } from '../../hooks/common/usePickerField';
-import { getMonth } from '../../utils/dates';
-import { BottomSheet } from './BottomSheet';
-import { MonthGrid } from './MonthGrid';
+import { DateSheet } from './DateSheet';
 import { PickerField } from './PickerField';
 
 type FormDateFieldProps<Values extends FieldValues> = FormPickerProps<Values> & {
@@ -22,13 +19,6 @@ export function FormDateField<Values extends FieldValues>({
 }: FormDateFieldProps<Values>): React.JSX.Element {
   const calendar = useCalendar();
   const { value, selectValue, fieldProps, sheetProps } = usePickerField(pickerProps);
-  const initialMonth = getMonth(value || minDate || calendar.getToday());
-  const [month, setMonth] = useState(initialMonth);
-
-  function openSheet(): void {
-    setMonth(initialMonth);
-    fieldProps.onPress();
-  }
 
   return (
     <View>
@@ -36,18 +26,17 @@ export function FormDateField<Values extends FieldValues>({
         {...fieldProps}
         icon={Calendar}
         valueText={value ? calendar.formatDay(value) : undefined}
-        onPress={openSheet}
       />
-      <BottomSheet {...sheetProps}>
-        <MonthGrid
-          month={month}
+      {sheetProps.isVisible && (
+        <DateSheet
+          title={sheetProps.title}
           selectedDate={value}
           minDate={minDate}
           maxDate={maxDate}
-          onMonthChange={setMonth}
           onSelect={selectValue}
+          onDismiss={sheetProps.onDismiss}
         />
-      </BottomSheet>
+      )}
     </View>
   );
 }

@@ -2,13 +2,15 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showFormError } from '../../utils/formErrors';
+import { showFormError, type FieldNamesByApiPath } from '../../utils/formErrors';
+import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ScreenLayout } from './ScreenLayout';
 
 type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
   form: UseFormReturn<Values>;
+  fieldNames?: FieldNamesByApiPath<Values>;
   header: ReactNode;
   /** Shown above the submit button. */
   summary?: ReactNode;
@@ -21,6 +23,7 @@ type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
 /** A form screen. It submits once, and asks before unsaved values are discarded. */
 export function FormLayout<Values extends FieldValues>({
   form,
+  fieldNames,
   header,
   summary,
   submitLabel,
@@ -30,12 +33,12 @@ export function FormLayout<Values extends FieldValues>({
 }: FormLayoutProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
 
   const submitForm = form.handleSubmit(values =>
-    onSubmit(values).catch(error => showFormError(form, error)),
+    onSubmit(values).catch(error => showFormError(form, error, fieldNames)),
   );
 
   return (
@@ -44,6 +47,12 @@ export function FormLayout<Values extends FieldValues>({
       footer={
         <>
           {summary}
+          {/* The invalid field may have been scrolled out of view. */}
+          {Object.keys(errors).length > 0 && (
+            <AppText variant="captionMedium" color="danger" align="center">
+              {t('common.checkFields')}
+            </AppText>
+          )}
           <Button
             variant={submitVariant}
             label={submitLabel}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { createThemedStyles, radius } from '../../config/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+/** One option of a radio group. */
+export function Chip({ label, isSelected, onPress }: ChipProps): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'mutedText'}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: { flexShrink: 1, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderRadius: radius.full,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));
