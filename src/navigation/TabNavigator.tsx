@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { RequestsScreen } from '../screens/requestForms/RequestsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -14,6 +15,7 @@ export function TabNavigator(): React.JSX.Element {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Requests" component={RequestsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

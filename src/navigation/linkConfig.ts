@@ -11,9 +11,9 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
   // Puts Home under a linked screen, so that Back works after a cold start.
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Home: '', Settings: 'settings' } },
+    Tabs: { screens: { Home: '', Requests: 'requests', Settings: 'settings' } },
     EditName: 'settings/name',
-    SectionHub: 'sections/:section',
+    SectionHub: 'sections/:section/:tab?',
     StaffHub: 'staff/:section',
     ...billingLinks,
     ...membershipLinks,

@@ -10,8 +10,11 @@ import type { RequestParamList } from './routes/requestRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
+export type HubTabName = 'services' | 'invoices';
+
 export type TabParamList = {
   Home: undefined;
+  Requests: undefined;
   Settings: undefined;
 };
 
@@ -21,7 +24,7 @@ type CoreParamList = {
   DisplayName: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EditName: undefined;
-  SectionHub: { section: Section };
+  SectionHub: { section: Section; tab?: HubTabName };
   StaffHub: { section: Section };
   PdfViewer: { title: string; subtitle: string; filePath: string };
 };

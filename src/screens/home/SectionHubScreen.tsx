@@ -1,25 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader, ScreenLayout } from '../../components/common';
+import { ScreenHeader, ScreenLayout, SegmentedControl } from '../../components/common';
+import { UnavailableScreen } from '../../components/common/UnavailableScreen';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
 import type { ScreenProps } from '../../navigation/types';
 import { getOwnAccounts } from '../../utils/memberships';
 import { joinDetails, joinNames } from '../../utils/text';
-import { InvoicesTab } from '../invoices/InvoicesTab';
+import { DEFAULT_HUB_TAB, HUB_TABS } from './hubTabs';
 
-export function SectionHubScreen({ route }: ScreenProps<'SectionHub'>): React.JSX.Element {
+export function SectionHubScreen({
+  route,
+  navigation,
+}: ScreenProps<'SectionHub'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { section } = route.params;
-  const accounts = getOwnAccounts(useCurrentUser(), section);
-  const subtitle = joinNames(
-    accounts.map(account => joinDetails(account.shortName, account.className)),
-  );
+  const { section, tab: tabName = DEFAULT_HUB_TAB } = route.params;
+  const user = useCurrentUser();
+  const requestSections = useRequestSections();
+  const tabs = HUB_TABS.filter(tab => tab.isAvailable({ section, user, requestSections }));
+  const selectedTab = tabs.find(tab => tab.name === tabName) ?? tabs[0];
 
+  if (!selectedTab) {
+    return <UnavailableScreen title={t('common.appName')} />;
+  }
+
+  const title = t(`sections.${section}`);
+  const subtitle = joinNames(
+    getOwnAccounts(user, section).map(account => joinDetails(account.shortName, account.className)),
+  );
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t(`sections.${section}`)} subtitle={subtitle} />}
+      header={
+        <ScreenHeader title={title} subtitle={subtitle}>
+          {tabs.length > 1 && (
+            <SegmentedControl
+              label={title}
+              options={tabs.map(({ name }) => ({ value: name, label: t(`hubTabs.${name}`) }))}
+              value={selectedTab.name}
+              onChange={tab => navigation.setParams({ tab })}
+            />
+          )}
+        </ScreenHeader>
+      }
       isScrollable={false}
     >
-      <InvoicesTab section={section} />
+      <selectedTab.Content key={section} section={section} />
     </ScreenLayout>
   );
 }

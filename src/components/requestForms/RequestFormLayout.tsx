@@ -1,0 +1,69 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { PropsWithChildren } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useUploadProgress } from '../../hooks/queue/useQueue';
+import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
+import { getErrorMessage } from '../../utils/errorMessages';
+import type { FieldNamesByApiPath } from '../../utils/formErrors';
+import { Banner, FormLayout, ScreenHeader } from '../common';
+import { AccountField } from './AccountField';
+import { UploadProgress } from './UploadProgress';
+
+type RequestFormLayoutProps<Values extends CommonRequestValues> = PropsWithChildren<
+  RequestFormProps & {
+    form: UseFormReturn<Values>;
+    fieldNames: FieldNamesByApiPath<Values>;
+    toRequestInput: (values: Values) => RequestInput;
+  }
+>;
+
+/** The screen around the fields of one request type. */
+export function RequestFormLayout<Values extends CommonRequestValues>({
+  section,
+  type,
+  failedRequest,
+  form,
+  fieldNames,
+  toRequestInput,
+  onSubmit,
+  children,
+}: RequestFormLayoutProps<Values>): React.JSX.Element {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const uploadProgress = useUploadProgress();
+
+  function submitValues(values: Values): Promise<void> {
+    const billingAccountId = values.billingAccountId || null;
+    return onSubmit({ ...toRequestInput(values), section, billingAccountId }, values.photos);
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      fieldNames={fieldNames}
+      header={
+        <ScreenHeader title={t(`requests.types.${type}`)} subtitle={t(`sections.${section}`)} />
+      }
+      summary={<UploadProgress fraction={uploadProgress} />}
+      submitLabel={t(`requestForms.types.${type}.submit`)}
+      onSubmit={submitValues}
+    >
+      {failedRequest?.error && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          title={t('requestForms.unsent.failedTitle')}
+          message={getErrorMessage(failedRequest.error)}
+        />
+      )}
+      {!isOnline && <Banner icon={WifiOff} tone="neutral" message={t('requestForms.offline')} />}
+      <FormProvider {...form}>
+        <AccountField section={section} />
+      </FormProvider>
+      {children}
+    </FormLayout>
+  );
+}

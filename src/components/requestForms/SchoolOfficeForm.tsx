@@ -1,0 +1,67 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
+import { getTextRules } from '../../utils/requestRules';
+import { Card, FormTextField } from '../common';
+import { FormChipField } from '../common/FormChipField';
+import { RequestFormLayout } from './RequestFormLayout';
+
+type SchoolOfficeValues = CommonRequestValues & { kind: string; comment: string };
+
+type SchoolOfficeFormProps = RequestFormProps & { type: 'certificate' | 'application' | 'benefit' };
+
+/** A certificate, an application or a benefit. The three differ in their kinds. */
+export function SchoolOfficeForm(props: SchoolOfficeFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits, requests: catalog } = useServerConfig();
+  const { type } = props;
+  const draft = props.failedRequest?.payload;
+  const fields = draft?.type === type ? draft.fields : undefined;
+  const form = useForm<SchoolOfficeValues>({
+    defaultValues: {
+      ...props.commonValues,
+      kind: fields?.kind ?? '',
+      comment: fields?.comment ?? '',
+    },
+  });
+  const selectedKind = useWatch({ control: form.control, name: 'kind' });
+
+  function toRequestInput({ kind, comment }: SchoolOfficeValues): RequestInput {
+    // The field offers only the kinds of `type`, which the compiler cannot correlate.
+    return { type, fields: { kind, comment: comment.trim() || null } } as RequestInput;
+  }
+
+  return (
+    <RequestFormLayout
+      {...props}
+      form={form}
+      fieldNames={{ 'fields.kind': 'kind', 'fields.comment': 'comment' }}
+      toRequestInput={toRequestInput}
+    >
+      <Card>
+        <FormChipField
+          control={form.control}
+          name="kind"
+          label={t(`requestForms.types.${type}.kind`)}
+          options={catalog.kinds[type].map(value => ({
+            value,
+            label: t(`requests.kinds.${value}`),
+          }))}
+          isRequired
+        />
+        <FormTextField
+          control={form.control}
+          name="comment"
+          rules={getTextRules(limits).comment}
+          label={t('requestForms.comment')}
+          placeholder={t(`requestForms.types.${type}.commentPlaceholder`)}
+          hint={t(
+            selectedKind === 'other' ? 'requestForms.otherKindHint' : 'requestForms.commentHint',
+          )}
+          multiline
+        />
+      </Card>
+    </RequestFormLayout>
+  );
+}

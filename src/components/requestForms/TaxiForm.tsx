@@ -1,0 +1,111 @@
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LocationValue } from '../../types/map';
+import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
+import { getDateRanges, validateDropoff, validatePickupTime } from '../../utils/requestRules';
+import { Card, Field, SegmentedControl } from '../common';
+import { FormTimeField } from '../common/FormTimeField';
+import { FormLocationField } from '../map/FormLocationField';
+import { RequestFormLayout } from './RequestFormLayout';
+
+const TIMINGS = ['now', 'later'] as const;
+
+type TaxiValues = CommonRequestValues & {
+  timing: (typeof TIMINGS)[number];
+  pickupTime: string;
+  pickup: LocationValue;
+  dropoff: LocationValue;
+};
+
+function toRequestInput({ timing, pickupTime, pickup, dropoff }: TaxiValues): RequestInput {
+  return {
+    type: 'taxi',
+    fields: {
+      pickupTime: timing === 'later' ? pickupTime : null,
+      pickup: pickup.point,
+      pickupAddress: pickup.text.trim() || null,
+      dropoff: dropoff.point,
+      dropoffAddress: dropoff.text.trim() || null,
+    },
+  };
+}
+
+export function TaxiForm(props: RequestFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const calendar = useCalendar();
+  const draft = props.failedRequest?.payload;
+  const fields = draft?.type === 'taxi' ? draft.fields : {};
+  const form = useForm<TaxiValues>({
+    defaultValues: {
+      ...props.commonValues,
+      timing: fields.pickupTime ? 'later' : 'now',
+      pickupTime: fields.pickupTime ?? calendar.getFullHour(1),
+      pickup: { point: fields.pickup ?? null, text: fields.pickupAddress ?? '' },
+      dropoff: { point: fields.dropoff ?? null, text: fields.dropoffAddress ?? '' },
+    },
+  });
+  const { control } = form;
+  const { field: timing } = useController({ control, name: 'timing' });
+  const [pickup, dropoff] = useWatch({ control, name: ['pickup', 'dropoff'] });
+  const pickupMarker = { label: t('requestForms.taxi.pickup'), tone: 'success' } as const;
+  const dropoffMarker = { label: t('requestForms.taxi.dropoff'), tone: 'info' } as const;
+
+  return (
+    <RequestFormLayout
+      {...props}
+      form={form}
+      fieldNames={{
+        'fields.pickupTime': 'pickupTime',
+        'fields.pickup': 'pickup',
+        'fields.pickupAddress': 'pickup',
+        'fields.dropoff': 'dropoff',
+        'fields.dropoffAddress': 'dropoff',
+      }}
+      toRequestInput={toRequestInput}
+    >
+      <Card>
+        <Field label={t('requestForms.taxi.timing')}>
+          <SegmentedControl
+            label={t('requestForms.taxi.timing')}
+            options={TIMINGS.map(value => ({ value, label: t(`requestForms.taxi.${value}`) }))}
+            value={timing.value}
+            onChange={timing.onChange}
+          />
+        </Field>
+        {timing.value === 'later' && (
+          <FormTimeField
+            control={control}
+            name="pickupTime"
+            label={t('requestForms.taxi.departure')}
+            {...getDateRanges(limits, calendar).taxi}
+            validate={pickupTime => validatePickupTime(pickupTime, limits)}
+          />
+        )}
+      </Card>
+      <Card>
+        <FormLocationField
+          control={control}
+          name="pickup"
+          {...pickupMarker}
+          otherMarker={dropoff.point && { ...dropoffMarker, point: dropoff.point }}
+          maxLength={limits.addressMaxLength}
+          isRequired
+        />
+      </Card>
+      <Card>
+        <FormLocationField
+          control={control}
+          name="dropoff"
+          {...dropoffMarker}
+          otherMarker={pickup.point && { ...pickupMarker, point: pickup.point }}
+          maxLength={limits.addressMaxLength}
+          validate={(value, values) => validateDropoff(value, values.pickup)}
+          isRequired
+        />
+      </Card>
+    </RequestFormLayout>
+  );
+}

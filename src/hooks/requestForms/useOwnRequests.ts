@@ -1,0 +1,31 @@
+import { listRequests } from '../../services/requestService';
+import type { UnsentRequest } from '../../types/requestForms';
+import type { RequestFilter, ServiceRequest } from '../../types/requests';
+import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
+import type { PagedQuery } from '../common/usePagedQuery';
+import { useQueueEntries } from '../queue/useQueue';
+
+export type OwnRequestFilter = Pick<RequestFilter, 'section'> & { status?: 'open' | 'closed' };
+
+type OwnRequests = {
+  query: PagedQuery<ServiceRequest>;
+  /** The queued and failed requests that match the filter, newest first. They count as open. */
+  unsentRequests: UnsentRequest[];
+};
+
+export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
+  const entries = useQueueEntries('request');
+  const query = useOwnPagedQuery({
+    queryKey: ['requests', 'own', filter],
+    fetchPage: cursor => listRequests({ ...filter, cursor }),
+  });
+
+  function isListed({ clientId, payload, status }: UnsentRequest): boolean {
+    const isInSection = !filter.section || payload.section === filter.section;
+    const isOnServer = query.data?.some(request => request.clientId === clientId);
+    // A failed entry stays visible even beside the server's copy, because only Discard removes it.
+    return isInSection && filter.status !== 'closed' && (status === 'failed' || !isOnServer);
+  }
+
+  return { query, unsentRequests: entries.filter(isListed).reverse() };
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '../../components/common/UnavailableScreen';
+import { RequestForm } from '../../components/requestForms/RequestForm';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useQueueEntries } from '../../hooks/queue/useQueue';
+import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
+import { useSubmitRequest } from '../../hooks/requestForms/useSubmitRequest';
+import type { ScreenProps } from '../../navigation/types';
+import type { LocalFile } from '../../platform/types';
+import type { CommonRequestValues, RequestDraft, UnsentRequest } from '../../types/requestForms';
+import { getOwnAccounts, type OwnAccount } from '../../utils/memberships';
+import { showToast } from '../../utils/toasts';
+import { openQueuedRequestList, openSentRequest } from './formExits';
+
+/** A user with several accounts gets no default, so that no request is for the wrong child. */
+function getCommonValues(
+  accounts: OwnAccount[],
+  failedRequest?: UnsentRequest,
+): CommonRequestValues {
+  const account =
+    accounts.length === 1
+      ? accounts[0]
+      : accounts.find(({ id }) => id === failedRequest?.payload.billingAccountId);
+  return {
+    billingAccountId: account?.id ?? '',
+    photos: failedRequest?.photos.map(({ file }) => file) ?? [],
+  };
+}
+
+export function RequestFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'RequestForm'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section, type, draft: failedClientId } = route.params;
+  const user = useSessionUser();
+  const sections = useRequestSections();
+  const { typesBySection } = useServerConfig().requests;
+  const entries = useQueueEntries('request');
+  // The entry leaves the queue during the submission, while the form is still visible.
+  const [failedRequest] = useState(() => entries.find(entry => entry.clientId === failedClientId));
+  const submitRequest = useSubmitRequest(failedRequest?.clientId);
+
+  async function submitDraft(draft: RequestDraft, photos: LocalFile[]): Promise<void> {
+    const result = await submitRequest(draft, photos);
+    showToast(t(`requestForms.${result.status}`));
+    if (result.status === 'sent') {
+      openSentRequest(navigation, route.key, result.record.id);
+    } else {
+      openQueuedRequestList(navigation, route.key);
+    }
+  }
+
+  // The route parameters can come from a deep link.
+  const isOffered = sections.includes(section) && typesBySection[section].includes(type);
+  if (!isOffered && !failedRequest) {
+    return <UnavailableScreen title={t('requestForms.newRequest')} />;
+  }
+  return (
+    <RequestForm
+      section={section}
+      type={type}
+      commonValues={getCommonValues(user ? getOwnAccounts(user, section) : [], failedRequest)}
+      failedRequest={failedRequest}
+      onSubmit={submitDraft}
+    />
+  );
+}

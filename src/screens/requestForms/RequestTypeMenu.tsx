@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { MenuCard } from '../../components/common';
+import { REQUEST_TYPE_APPEARANCE } from '../../config/requestTypes';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { Section } from '../../types/api';
+
+type RequestTypeMenuProps = { section: Section };
+
+/** The request types of `section`. Each row opens its form. */
+export function RequestTypeMenu({ section }: RequestTypeMenuProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { typesBySection } = useServerConfig().requests;
+
+  return (
+    <MenuCard
+      items={typesBySection[section].map(type => ({
+        ...REQUEST_TYPE_APPEARANCE[type],
+        title: t(`requests.types.${type}`),
+        subtitle: t(`requestForms.types.${type}.hint`),
+        onPress: () => navigation.navigate('RequestForm', { section, type }),
+      }))}
+    />
+  );
+}
