@@ -65,6 +65,7 @@ CREATE TABLE passes (
   code text NOT NULL UNIQUE,
   is_revoked boolean NOT NULL DEFAULT false
 );
+CREATE INDEX passes_valid_to_index ON passes (valid_to, id);
 CREATE INDEX passes_plate_index ON passes (plate) WHERE plate IS NOT NULL;
 
 -- The latest position only, and only while the request is in progress.

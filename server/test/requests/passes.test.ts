@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { fetchAllPages } from '../support/pagination.js';
 import { postRequestAction, verifyPass } from '../support/requests.js';
 import { clock, factories } from '../support/testServer.js';
 
@@ -43,6 +44,21 @@ describe('issuing', () => {
 
     expect(request.pass).toBeNull();
   });
+});
+
+it('lists the caller’s usable passes, the first to end first', async () => {
+  const author = await factories.createTenant({ section: 'office' });
+  const createGuestPass = date => createPass({ author, type: 'guest_pass', fields: { date } });
+  await createGuestPass('2027-01-09');
+  const later = await createGuestPass('2027-01-12');
+  const earlier = await createGuestPass('2027-01-10');
+  const revoked = await createGuestPass('2027-01-11');
+  await postRequestAction(revoked.staff, revoked.request, 'revoke-pass');
+  clock.setTime('2027-01-10T09:00:00Z');
+
+  const pages = await fetchAllPages(author, '/passes', { limit: 1 });
+
+  expect(pages).toEqual([[earlier.request.pass], [later.request.pass]]);
 });
 
 describe('revocation', () => {

@@ -3,6 +3,9 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Passes } from '../../database/schema.generated.js';
+import type { PassCursor } from './passes.schemas.js';
+
+export type PassRow = Selectable<Passes>;
 
 /** Returns false, and inserts nothing, when another pass has the same code. */
 export async function insertPass(
@@ -35,6 +38,23 @@ export async function revokePasses(
   return passes.map(pass => pass.requestId);
 }
 
+export function listUsablePassPage(
+  db: Database,
+  filter: { userId: string; now: Date; cursor: PassCursor | undefined; limit: number },
+): Promise<PassRow[]> {
+  const { userId, now, cursor, limit } = filter;
+  let query = db
+    .selectFrom('passes')
+    .selectAll()
+    .where('requestId', 'in', db.selectFrom('requests').select('id').where('userId', '=', userId))
+    .where('isRevoked', 'is', false)
+    .where('validTo', '>', now);
+  if (cursor) {
+    query = query.where(sql<boolean>`(valid_to, id) > (${new Date(cursor.validTo)}, ${cursor.id})`);
+  }
+  return query.orderBy('validTo').orderBy('id').limit(limit).execute();
+}
+
 /**
  * A plate can have many passes. This prefers a usable one, earliest first, and otherwise returns
  * the revoked or expired one that ends last.
@@ -42,7 +62,7 @@ export async function revokePasses(
 export function findRelevantPass(
   db: Database,
   { codeOrPlate, sections, now }: { codeOrPlate: string; sections: Section[]; now: Date },
-): Promise<Selectable<Passes> | undefined> {
+): Promise<PassRow | undefined> {
   return db
     .selectFrom('passes')
     .innerJoin('requests', 'requests.id', 'passes.requestId')

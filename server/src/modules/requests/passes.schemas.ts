@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { pageQuerySchema } from '../../common/pagination.js';
 import { idSchema, searchSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
 import { normalizeIdentifier } from './requestFields.schemas.js';
 
@@ -14,6 +15,11 @@ export const passSchema = z.object({
   isRevoked: z.boolean(),
 });
 export type Pass = z.infer<typeof passSchema>;
+
+export type ListPassesQuery = z.infer<typeof pageQuerySchema>;
+
+export const passCursorSchema = passSchema.pick({ validTo: true, id: true });
+export type PassCursor = z.infer<typeof passCursorSchema>;
 
 export const verifyPassBodySchema = z.object({
   codeOrPlate: searchSchema.overwrite(normalizeIdentifier),

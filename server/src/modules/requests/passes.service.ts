@@ -1,9 +1,16 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
-import { findRelevantPass } from './passes.repository.js';
-import type { Pass, PassVerification, VerifyPassBody } from './passes.schemas.js';
+import { findRelevantPass, listUsablePassPage } from './passes.repository.js';
+import {
+  passCursorSchema,
+  type ListPassesQuery,
+  type Pass,
+  type PassVerification,
+  type VerifyPassBody,
+} from './passes.schemas.js';
 import { getWorkSections } from './requests.access.js';
 import { PASS_CHECKS_PER_USER } from './requests.limits.js';
 import { toPass } from './requests.mapper.js';
@@ -24,6 +31,17 @@ export class PassService {
 
   constructor(private readonly dependencies: Dependencies) {
     this.checkLimiter = new RateLimiter(dependencies.pool, PASS_CHECKS_PER_USER);
+  }
+
+  async listUsablePasses(user: AuthenticatedUser, query: ListPassesQuery): Promise<Page<Pass>> {
+    const { db, clock } = this.dependencies;
+    const rows = await listUsablePassPage(db, {
+      userId: user.id,
+      now: clock.now(),
+      cursor: decodeCursor(query.cursor, passCursorSchema),
+      limit: query.limit + 1,
+    });
+    return createPage(rows.map(toPass), query.limit, ({ validTo, id }) => ({ validTo, id }));
   }
 
   /** A pass of a section in which `user` does not work is unknown. */

@@ -2,7 +2,6 @@ import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { idParamsSchema } from '../../common/schemas.js';
-import { passVerificationSchema, verifyPassBodySchema } from './passes.schemas.js';
 import {
   addAttachmentBodySchema,
   addCommentBodySchema,
@@ -45,14 +44,5 @@ export const requestActionOperations: RouteConfig[] = [
     path: '/requests/{id}/position',
     request: { params: idParamsSchema },
     responses: { 204: { description: 'The request has no position' } },
-  },
-  {
-    operationId: 'verifyPass',
-    method: 'post',
-    path: '/passes/verify',
-    request: { body: describeJsonBody(verifyPassBodySchema) },
-    responses: {
-      200: describeJsonResponse('The pass with this code or plate', passVerificationSchema),
-    },
   },
 ];

@@ -1,13 +1,14 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { PositionRow } from './assignees.repository.js';
+import type { PassRow } from './passes.repository.js';
 import type { Pass } from './passes.schemas.js';
 import type { RequestEventRow } from './requestEvents.repository.js';
 import { listAllowedActions } from './requests.access.js';
 import type { RequestRow } from './requests.repository.js';
 import type { RequestDetail, RequestEvent, ServiceRequest } from './requests.schemas.js';
 
-/** PostgreSQL writes a timestamp in JSON with the offset of its session's time zone. */
-export function toPass(pass: Pass): Pass {
+/** Writes the times in UTC. In JSON, PostgreSQL uses the offset of its session's time zone. */
+export function toPass(pass: Pass | PassRow): Pass {
   return {
     ...pass,
     validFrom: new Date(pass.validFrom).toISOString(),

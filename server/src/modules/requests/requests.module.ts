@@ -6,6 +6,8 @@ import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
 import { AssigneeService } from './assignees.service.js';
+import { passOperations } from './passes.openapi.js';
+import { createPassesRouter } from './passes.routes.js';
 import { PassService } from './passes.service.js';
 import { requestActionOperations } from './requestActions.openapi.js';
 import { createRequestActionsRouter } from './requestActions.routes.js';
@@ -48,6 +50,6 @@ export function createRequestServices(
 }
 
 export const requestsModule: ApiModule = {
-  routerFactories: [createRequestsRouter, createRequestActionsRouter],
-  operations: [...requestOperations, ...requestActionOperations],
+  routerFactories: [createRequestsRouter, createRequestActionsRouter, createPassesRouter],
+  operations: [...requestOperations, ...requestActionOperations, ...passOperations],
 };
