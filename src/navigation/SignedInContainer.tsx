@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
 import { NotificationHandler } from './NotificationHandler';
+import { RequestHandler } from './RequestHandler';
 import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -27,6 +28,7 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
     >
       {children}
       {currentRoute && <NotificationHandler currentRoute={currentRoute} />}
+      <RequestHandler />
     </NavigationContainer>
   );
 }

@@ -1,13 +1,38 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { AddCommentScreen } from '../../screens/requests/AddCommentScreen';
+import { MyJobsScreen } from '../../screens/requests/MyJobsScreen';
+import { PassCheckScreen } from '../../screens/requests/PassCheckScreen';
+import { RejectRequestScreen } from '../../screens/requests/RejectRequestScreen';
+import { RequestDetailScreen } from '../../screens/requests/RequestDetailScreen';
+import { RequestQueueScreen } from '../../screens/requests/RequestQueueScreen';
 import type { Section } from '../../types/api';
+import { Stack } from '../Stack';
 
 export type RequestParamList = {
   RequestDetail: { requestId: string };
+  AddComment: { requestId: string };
+  RejectRequest: { requestId: string };
   RequestQueue: { section: Section };
-  PassCheck: { section?: Section };
+  PassCheck: { section?: Section } | undefined;
   MyJobs: undefined;
 };
 
-export const requestLinks: PathConfigMap<RequestParamList> = {};
+export const requestLinks: PathConfigMap<RequestParamList> = {
+  RequestDetail: 'requests/:requestId',
+  AddComment: 'requests/:requestId/comment',
+  RejectRequest: 'requests/:requestId/reject',
+  RequestQueue: 'staff/:section/requests',
+  PassCheck: 'passes/check',
+  MyJobs: 'jobs',
+};
 
-export const requestScreens = <></>;
+export const requestScreens = (
+  <>
+    <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+    <Stack.Screen name="AddComment" component={AddCommentScreen} />
+    <Stack.Screen name="RejectRequest" component={RejectRequestScreen} />
+    <Stack.Screen name="RequestQueue" component={RequestQueueScreen} />
+    <Stack.Screen name="PassCheck" component={PassCheckScreen} />
+    <Stack.Screen name="MyJobs" component={MyJobsScreen} />
+  </>
+);

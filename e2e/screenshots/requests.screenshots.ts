@@ -1,0 +1,87 @@
+import { test } from '@playwright/test';
+import { callApi, callFactory } from '../../test/support/testServer';
+import { clickButton, signIn } from '../support/app';
+import { saveScreenshot } from '../support/screenshots';
+
+/** `clientId` names a scenario of server/dev/demo/requestScenarios.ts. */
+async function openDemoRequest(page, section, clientId) {
+  const admin = await callFactory('createAdmin');
+  const { body } = await callApi(admin, 'GET', `/requests/queue?section=${section}&limit=100`);
+  await page.goto(`/requests/${body.items.find(request => request.clientId === clientId).id}`);
+}
+
+test('a tenant’s requests', async ({ page }) => {
+  await signIn(page, 'tenant@example.com');
+  await openDemoRequest(page, 'apartment', 'demo-car-pass');
+  await saveScreenshot(page, 'request-pass', 'Share pass');
+  await openDemoRequest(page, 'apartment', 'demo-taxi');
+  await saveScreenshot(page, 'request-tracking', /^Position /);
+  await openDemoRequest(page, 'apartment', 'demo-past-cleaning');
+  await saveScreenshot(page, 'request-cancelled', 'Cancelled');
+
+  await openDemoRequest(page, 'apartment', 'demo-problem');
+  await saveScreenshot(page, 'request-new', 'Cancel request');
+  await clickButton(page, 'Cancel request');
+  await saveScreenshot(page, 'request-cancel', 'Cancel this request?');
+  await clickButton(page, 'Keep it');
+  await clickButton(page, 'Add a comment');
+  await saveScreenshot(page, 'request-comment', 'Send comment');
+});
+
+test('a parent’s requests', async ({ page }) => {
+  await signIn(page, 'parent@example.com');
+  await openDemoRequest(page, 'school', 'demo-certificate');
+  await saveScreenshot(page, 'request-done', 'Certificate of enrolment');
+  await openDemoRequest(page, 'school', 'demo-benefit');
+  await saveScreenshot(page, 'request-rejected', 'Rejected');
+});
+
+test('the staff queue', async ({ page }) => {
+  await signIn(page, (await callFactory('createAdmin')).email);
+  await page.goto('/staff/apartment/requests');
+  await saveScreenshot(page, 'request-queue', 'Not assigned');
+  await clickButton(page, 'Problem report');
+  await saveScreenshot(page, 'request-staff', 'Accept');
+  await clickButton(page, 'Assign someone');
+  await saveScreenshot(page, 'request-assign', 'Tomas Reyes');
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Reject$/);
+  await saveScreenshot(page, 'request-reject', 'Reason');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Office' }).click();
+  await clickButton(page, 'XT905');
+  await saveScreenshot(page, 'request-pass-revoked', 'This pass was revoked');
+  await clickButton(page, 'Back');
+  await clickButton(page, /^In progress/);
+  await saveScreenshot(page, 'request-queue-empty', 'No matching requests');
+});
+
+test.describe('an executor', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 52.43, longitude: 13.53 } });
+
+  async function savePassCheck(page, codeOrPlate, name, expectedText) {
+    await page.getByLabel('Pass code or number plate').fill(codeOrPlate);
+    await clickButton(page, 'Check pass');
+    await saveScreenshot(page, `pass-check-${name}`, expectedText);
+  }
+
+  test('jobs and pass checks', async ({ page }) => {
+    await signIn(page, 'executor@example.com');
+    await page.goto('/jobs');
+    await clickButton(page, 'Taxi');
+    await page.getByRole('switch', { name: 'Share my position' }).click();
+    await saveScreenshot(page, 'job-in-progress', 'Mark as done');
+    await clickButton(page, 'Back');
+    await saveScreenshot(page, 'jobs', /^You are sharing/);
+
+    await page.goto('/passes/check');
+    await saveScreenshot(page, 'pass-check', 'Check pass');
+    await savePassCheck(page, 'BR 2040', 'valid', 'Valid pass');
+    await savePassCheck(page, 'LD482', 'early', 'Not valid yet');
+    await savePassCheck(page, 'KM77', 'expired', 'Expired');
+    await savePassCheck(page, 'XT905', 'revoked', 'Revoked');
+    await savePassCheck(page, 'ZZ1', 'unknown', 'No pass found');
+  });
+});

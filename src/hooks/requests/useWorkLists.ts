@@ -1,0 +1,50 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getRequestQueueTotals,
+  listAssignees,
+  listJobs,
+  listRequestQueue,
+} from '../../services/requestService';
+import type { Section } from '../../types/api';
+import type {
+  Assignee,
+  RequestFilter,
+  RequestQueueFilter,
+  RequestQueueScope,
+  RequestQueueTotals,
+  ServiceRequest,
+} from '../../types/requests';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { REQUESTS_QUERY_KEY } from './useRefreshRequests';
+
+export function useRequestQueue(filter: RequestQueueFilter): PagedQuery<ServiceRequest> {
+  return usePagedQuery({
+    queryKey: [REQUESTS_QUERY_KEY, 'queue', filter],
+    fetchPage: cursor => listRequestQueue({ ...filter, cursor }),
+  });
+}
+
+export function useRequestQueueTotals(
+  scope: RequestQueueScope,
+): UseQueryResult<RequestQueueTotals> {
+  return useQuery({
+    queryKey: [REQUESTS_QUERY_KEY, 'totals', scope],
+    queryFn: () => getRequestQueueTotals(scope),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useJobs(filter: RequestFilter): PagedQuery<ServiceRequest> {
+  return usePagedQuery({
+    queryKey: [REQUESTS_QUERY_KEY, 'jobs', filter],
+    fetchPage: cursor => listJobs({ ...filter, cursor }),
+  });
+}
+
+export function useAssignees(section: Section): PagedQuery<Assignee> {
+  return usePagedQuery({
+    queryKey: [REQUESTS_QUERY_KEY, 'assignees', section],
+    fetchPage: cursor => listAssignees({ section, cursor }),
+    isPersisted: false,
+  });
+}

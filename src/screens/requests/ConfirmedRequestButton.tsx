@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ConfirmDialog } from '../../components/common';
+import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
+import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
+
+type ConfirmedRequestButtonProps = {
+  requestId: string;
+  action: 'cancel' | 'complete' | 'revoke-pass';
+};
+
+/** The button of an action that cannot be undone, with its confirmation dialog. */
+export function ConfirmedRequestButton({
+  requestId,
+  action,
+}: ConfirmedRequestButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const command = useRequestCommand(requestId, { showsErrorToast: false });
+  const { openDialog, dialogProps } = useConfirmedAction(() => command.mutateAsync({ action }));
+  const isDestructive = action !== 'complete';
+
+  return (
+    <View>
+      <Button
+        variant={isDestructive ? 'secondary' : 'accent'}
+        label={t(`requests.confirmations.${action}.action`)}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        {...dialogProps}
+        title={t(`requests.confirmations.${action}.title`)}
+        message={t(`requests.confirmations.${action}.message`)}
+        confirmLabel={t(`requests.confirmations.${action}.confirm`)}
+        confirmVariant={isDestructive ? 'destructive' : 'accent'}
+        dismissLabel={t(`requests.confirmations.${action}.dismiss`)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Card, SwitchRow } from '../../components/common';
+import { LocationFailureBanner } from '../../components/map/LocationFailureBanner';
+import { usePositionSharing } from '../../hooks/requests/usePositionSharing';
+
+type PositionSharingCardProps = { requestId: string };
+
+export function PositionSharingCard({ requestId }: PositionSharingCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { isSharing, failure, setIsSharing } = usePositionSharing(requestId);
+  return (
+    <Card>
+      <SwitchRow
+        title={t('requests.position.share')}
+        subtitle={t('requests.position.shareHint')}
+        isOn={isSharing}
+        onChange={setIsSharing}
+      />
+      {failure && <LocationFailureBanner failure={failure} />}
+    </Card>
+  );
+}

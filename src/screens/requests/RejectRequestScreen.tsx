@@ -1,0 +1,15 @@
+import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
+import type { ScreenProps } from '../../navigation/types';
+import { RequestTextForm } from './RequestTextForm';
+
+export function RejectRequestScreen({ route }: ScreenProps<'RejectRequest'>): React.JSX.Element {
+  const { requestId } = route.params;
+  const command = useRequestCommand(requestId, { showsErrorToast: false });
+  return (
+    <RequestTextForm
+      action="reject"
+      requestId={requestId}
+      onSubmit={reason => command.mutateAsync({ action: 'reject', body: { reason } })}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { PassCard } from '../../components/requests/PassCard';
+import { RequestConversation } from '../../components/requests/RequestConversation';
+import { RequestFieldsCard } from '../../components/requests/RequestFieldsCard';
+import { RequestMapCard } from '../../components/requests/RequestMapCard';
+import { RequestStatusBadge } from '../../components/requests/RequestStatusBadge';
+import { RequestTimeline } from '../../components/requests/RequestTimeline';
+import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
+import type { ScreenProps } from '../../navigation/types';
+import { listEvents } from '../../utils/requestDetails';
+import { formatRequestReference, isPassUsable } from '../../utils/requests';
+import { AssignmentCard } from './AssignmentCard';
+import { ConfirmedRequestButton } from './ConfirmedRequestButton';
+import { PositionSharingCard } from './PositionSharingCard';
+import { RequestDocuments } from './RequestDocuments';
+import { hasFooterActions, RequestFooter } from './RequestFooter';
+
+export function RequestDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'RequestDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { requestId } = route.params;
+  const requestQuery = useRequestDetail(requestId);
+
+  if (!requestQuery.data) {
+    return <ScreenFallback title={t('requests.request')} query={requestQuery} />;
+  }
+  const request = requestQuery.data;
+  const { isOwn, actions, pass } = request;
+  const [rejection] = listEvents(request, 'rejected');
+  const canAssign = actions.includes('assign');
+  const ownPass = isOwn && pass && isPassUsable(pass) ? pass : null;
+  const isFollowingAssignee = isOwn && request.assigneePosition !== null;
+
+  // The author comes for the progress, and staff for what was asked, so the order differs.
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t(`requests.types.${request.type}`)}
+          subtitle={formatRequestReference(request)}
+          action={!isOwn && <RequestStatusBadge status={request.status} />}
+        />
+      }
+      footer={
+        (ownPass || hasFooterActions(request)) && (
+          <RequestFooter request={request} shareablePass={ownPass} />
+        )
+      }
+      onRefresh={requestQuery.refetch}
+    >
+      <StaleDataBanner query={requestQuery} />
+      {rejection && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          title={t('requests.rejectedTitle')}
+          message={rejection.text ?? t('requests.membershipEnded')}
+        />
+      )}
+      {pass && <PassCard pass={pass} />}
+      {actions.includes('share_position') && <PositionSharingCard requestId={requestId} />}
+      {isFollowingAssignee && <RequestMapCard request={request} />}
+      {isOwn && (
+        <>
+          <RequestDocuments request={request} />
+          <RequestTimeline request={request} />
+        </>
+      )}
+      {!ownPass && <RequestFieldsCard request={request} />}
+      {canAssign && <AssignmentCard request={request} />}
+      {!isFollowingAssignee && <RequestMapCard request={request} />}
+      <RequestConversation
+        assigneeName={canAssign ? null : request.assigneeName}
+        comments={listEvents(request, 'commented')}
+        onAddComment={() => navigation.navigate('AddComment', { requestId })}
+      />
+      {!isOwn && (
+        <>
+          <RequestDocuments request={request} />
+          <RequestTimeline request={request} />
+        </>
+      )}
+      {actions.includes('revoke_pass') && (
+        <ConfirmedRequestButton requestId={requestId} action="revoke-pass" />
+      )}
+    </ScreenLayout>
+  );
+}

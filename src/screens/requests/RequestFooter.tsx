@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../../components/common';
+import { useSharePass } from '../../hooks/requests/usePasses';
+import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
+import type { Pass, RequestAction, RequestDetail } from '../../types/requests';
+import { ConfirmedRequestButton } from './ConfirmedRequestButton';
+
+const FOOTER_ACTIONS: RequestAction[] = ['accept', 'start', 'complete', 'reject', 'cancel'];
+
+export function hasFooterActions({ actions }: RequestDetail): boolean {
+  return actions.some(action => FOOTER_ACTIONS.includes(action));
+}
+
+type RequestFooterProps = { request: RequestDetail; shareablePass: Pass | null };
+
+export function RequestFooter({ request, shareablePass }: RequestFooterProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: requestId, actions } = request;
+  const command = useRequestCommand(requestId);
+  const sharePass = useSharePass();
+  const nextAction = actions.find(action => action === 'accept' || action === 'start');
+
+  return (
+    <ButtonRow>
+      {actions.includes('cancel') && (
+        <ConfirmedRequestButton requestId={requestId} action="cancel" />
+      )}
+      {actions.includes('reject') && (
+        <Button
+          variant="secondary"
+          label={t('requests.reject.action')}
+          onPress={() => navigation.navigate('RejectRequest', { requestId })}
+        />
+      )}
+      {nextAction && (
+        <Button
+          variant={nextAction === 'accept' ? 'accent' : 'primary'}
+          label={t(`requests.${nextAction}`)}
+          isLoading={command.isPending}
+          onPress={() => command.mutate({ action: nextAction })}
+        />
+      )}
+      {actions.includes('complete') && (
+        <ConfirmedRequestButton requestId={requestId} action="complete" />
+      )}
+      {shareablePass && (
+        <Button
+          icon={Share}
+          label={t('passes.share')}
+          onPress={() => sharePass.mutate(shareablePass)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

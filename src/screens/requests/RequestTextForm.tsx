@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  FormLayout,
+  FormTextField,
+  ScreenFallback,
+  ScreenHeader,
+} from '../../components/common';
+import { RequestCard } from '../../components/requests/RequestCard';
+import { RequestComment } from '../../components/requests/RequestComment';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
+import { listEvents } from '../../utils/requestDetails';
+import { formatRequestReference } from '../../utils/requests';
+
+type RequestTextFormProps = {
+  action: 'comment' | 'reject';
+  requestId: string;
+  onSubmit: (text: string) => Promise<unknown>;
+};
+
+/** The screen of an action that needs a text. It returns to the request after `onSubmit`. */
+export function RequestTextForm({
+  action,
+  requestId,
+  onSubmit,
+}: RequestTextFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { limits } = useServerConfig();
+  const requestQuery = useRequestDetail(requestId);
+  const form = useForm({ defaultValues: { text: '' } });
+  const title = t(`requests.${action}.title`);
+
+  if (!requestQuery.data) {
+    return <ScreenFallback title={title} query={requestQuery} />;
+  }
+  const request = requestQuery.data;
+  const latestComment = listEvents(request, 'commented').at(-1);
+
+  async function submitText({ text }: { text: string }): Promise<void> {
+    await onSubmit(text);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      header={<ScreenHeader title={title} subtitle={formatRequestReference(request)} />}
+      submitLabel={t(`requests.${action}.submit`)}
+      submitVariant={action === 'reject' ? 'destructive' : 'primary'}
+      onSubmit={submitText}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t(`requests.${action}.label`)}
+          hint={t(`requests.${action}.hint`)}
+          rules={{ isRequired: true, maxLength: limits.requestCommentMaxLength }}
+          autoFocus
+          multiline
+        />
+      </Card>
+      {latestComment && (
+        <Card title={t('requests.latestComment')}>
+          <RequestComment comment={latestComment} />
+        </Card>
+      )}
+      <RequestCard request={request} audience={request.isOwn ? 'author' : 'assignee'} />
+    </FormLayout>
+  );
+}

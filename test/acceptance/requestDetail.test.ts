@@ -1,0 +1,170 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { setUpApiProxy } from '../support/apiProxy';
+import { emitPosition } from '../support/map';
+import { waitUntilPushRegistered } from '../support/push';
+import { waitUntilCached } from '../support/queryCache';
+import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { callApi, callFactory } from '../support/testServer';
+
+const POSITION = { lat: 52.431, lon: 13.532 };
+
+function renderRequest(user, request) {
+  return renderApp({ user, initialUrl: `quadra://requests/${request.id}` });
+}
+
+async function getRequest(user, request) {
+  return (await callApi(user, 'GET', `/requests/${request.id}`)).body;
+}
+
+describe('the author', () => {
+  const proxy = setUpApiProxy();
+
+  it('cancels a new request, which staff can then no longer accept', async () => {
+    const { author, staff, request } = await callFactory('createRequest');
+    await renderRequest(author, request);
+
+    await pressButton('Cancel request');
+    await pressButton('Yes, cancel it');
+
+    await screen.findAllByText('Cancelled');
+    expect((await callApi(staff, 'POST', `/requests/${request.id}/accept`)).status).toBe(409);
+  });
+
+  it('shares the pass that appears when staff accept', async () => {
+    const { author, staff, request } = await callFactory('createRequest');
+    const platform = await renderRequest(author, request);
+    await screen.findByText('New');
+    await waitUntilPushRegistered(platform);
+    const { body } = await callApi(staff, 'POST', `/requests/${request.id}/accept`);
+
+    await pressButton('Share pass');
+
+    await waitFor(() => expect(platform.textSharing.sharedTexts[0]).toContain(body.pass.code));
+  });
+
+  it('reads a pass offline that was never opened', async () => {
+    const { author, request } = await callFactory('createRequest', { status: 'accepted' });
+    const platform = await renderApp({ user: author, apiBaseUrl: proxy.url });
+    await waitUntilCached(author, request.pass.code);
+    proxy.isReachable = false;
+
+    await restartApp(platform, {
+      apiBaseUrl: proxy.url,
+      initialUrl: `quadra://requests/${request.id}`,
+    });
+
+    expect(await screen.findByText(request.pass.code)).toBeOnTheScreen();
+  });
+
+  it('adds a comment', async () => {
+    const { author, request } = await callFactory('createRequest');
+    await renderRequest(author, request);
+
+    await pressButton('Add a comment');
+    await fillField('Comment', 'It is a blue van.');
+    await pressButton('Send comment');
+
+    await screen.findByText('Submitted');
+    expect(screen.getByText('It is a blue van.')).toBeOnTheScreen();
+  });
+
+  it('sees the age of the assignee’s position', async () => {
+    const { author, executor, request } = await callFactory('createJob', { status: 'in_progress' });
+    await callApi(executor, 'PUT', `/requests/${request.id}/position`, POSITION);
+
+    await renderRequest(author, request);
+
+    expect(await screen.findByText('Position updated just now')).toBeOnTheScreen();
+  });
+});
+
+describe('staff', () => {
+  it('find a request by status and type in the queue', async () => {
+    const overrides = { type: 'benefit', status: 'in_progress', fields: { kind: 'scholarship' } };
+    const { staff, request } = await callFactory('createRequest', overrides);
+    await callFactory('createRequest', { type: 'certificate', status: 'in_progress' });
+    await renderApp({ user: staff, initialUrl: 'quadra://staff/school/requests' });
+
+    await pressControl('radio', 'In progress');
+    await pressControl('radio', 'Benefit');
+
+    expect(await screen.findByText(`No. ${request.number}`)).toBeOnTheScreen();
+    expect(screen.queryByText('Proof of enrolment')).not.toBeOnTheScreen();
+  });
+
+  it('assign a request', async () => {
+    const { staff, request } = await callFactory('createRequest', { type: 'guest_pass' });
+    const displayName = `Aaron ${request.number}`;
+    await callFactory('createExecutor', { section: 'office', displayName });
+    await renderRequest(staff, request);
+
+    await pressButton('Assign someone');
+    await pressControl('radio', displayName);
+
+    expect(await screen.findByRole('button', { name: displayName })).toBeOnTheScreen();
+  });
+
+  it('reject a request with a reason', async () => {
+    const { staff, request } = await callFactory('createRequest');
+    await renderRequest(staff, request);
+
+    await pressButton('Reject');
+    await fillField('Reason', 'The car park is closed.');
+    await pressButton('Reject this request');
+
+    expect(await screen.findByText('The car park is closed.')).toBeOnTheScreen();
+  });
+
+  it('attach a PDF', async () => {
+    const { staff, request } = await callFactory('createRequest', { type: 'certificate' });
+    const { documentPicker, fileStore } = await renderRequest(staff, request);
+    const content = Buffer.from('%PDF-1.7\nstartxref\n0\n%%EOF\n');
+    documentPicker.nextFile = fileStore.createFile('Enrolment.pdf', 'application/pdf', content);
+
+    await pressButton('Attach a PDF');
+
+    expect(await screen.findByRole('button', { name: 'Enrolment' })).toBeOnTheScreen();
+  });
+});
+
+describe('an executor', () => {
+  async function startSharing() {
+    const job = await callFactory('createJob');
+    const platform = await renderApp({ user: job.executor, initialUrl: 'quadra://jobs' });
+    await pressButton('Taxi');
+    await pressButton('Start work');
+    await fireEventAsync(await screen.findByLabelText('Share my position'), 'valueChange', true);
+    await waitFor(() => expect(platform.geolocation.watchCount).toBe(1));
+    return { ...job, platform };
+  }
+
+  it('keeps sharing the position on another screen', async () => {
+    const { author, request, platform } = await startSharing();
+    await pressButton('Back');
+
+    await emitPosition(platform, POSITION);
+
+    await waitFor(async () =>
+      expect((await getRequest(author, request)).assigneePosition).toMatchObject(POSITION),
+    );
+  });
+
+  it('stops reading the location when the job is done', async () => {
+    const { platform } = await startSharing();
+
+    await pressButton('Mark as done');
+    await pressButton('Yes, it’s done');
+
+    await waitFor(() => expect(platform.geolocation.watchCount).toBe(0));
+  });
+
+  it('checks a pass by its code', async () => {
+    const { executor, request } = await callFactory('createJob', { type: 'car_pass' });
+    await renderApp({ user: executor, initialUrl: 'quadra://passes/check' });
+
+    await fillField('Pass code or number plate', request.pass.code.toLowerCase());
+    await pressButton('Check pass');
+
+    expect(await screen.findByText('Not valid yet')).toBeOnTheScreen();
+  });
+});
