@@ -7,18 +7,17 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, MenuCard, ScreenHeader, ScreenLayout } from '../../components/common';
+import { MenuCard, ScreenHeader, ScreenLayout } from '../../components/common';
 import { LocationPermissionSheet } from '../../components/map/LocationPermissionSheet';
 import { ProfileCard } from '../../components/settings/ProfileCard';
+import { SignOutDialog } from '../../components/settings/SignOutDialog';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useLocationPermission } from '../../hooks/map/useLocationPermission';
 
 export function SettingsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const signOut = useSignOut();
   const locationPermission = useLocationPermission();
   const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -80,13 +79,8 @@ export function SettingsScreen(): React.JSX.Element {
           onDismiss={() => setIsLocationSheetOpen(false)}
         />
       )}
-      <ConfirmDialog
+      <SignOutDialog
         isVisible={isConfirmingSignOut}
-        title={t('settings.signOutDialog.title')}
-        message={t('settings.signOutDialog.message')}
-        confirmLabel={t('settings.signOutDialog.confirm')}
-        isLoading={signOut.isPending}
-        onConfirm={signOut.mutate}
         onDismiss={() => setIsConfirmingSignOut(false)}
       />
     </ScreenLayout>
