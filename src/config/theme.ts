@@ -75,7 +75,7 @@ export const opacity = { pressed: 0.7, disabled: 0.5 } as const;
 
 export const shadows = {
   card: '0 1px 6px rgba(16, 24, 40, 0.06)',
-  floating: '0 1px 5px rgba(10, 14, 20, 0.28)',
+  floating: '0 0 0 1px rgba(150, 160, 175, 0.28), 0 1px 5px rgba(10, 14, 20, 0.28)',
   raised: '0 4px 12px rgba(27, 79, 114, 0.28)',
 } as const;
 

@@ -7,7 +7,7 @@ const OVERVIEW_ZOOM = 16;
 const STREET_ZOOM = 17;
 
 // A marker stands above its point, and its label extends to both sides.
-const MARKER_PADDING = { top: 68, bottom: 16, horizontal: 52 };
+const MARKER_PADDING = { top: 68, bottom: 16, horizontal: 44 };
 
 function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);

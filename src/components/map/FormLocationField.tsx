@@ -19,7 +19,7 @@ import { Field, IconButton, TextBox } from '../common';
 import { LocationPicker } from './LocationPicker';
 import { MapPreview } from './MapPreview';
 
-const PREVIEW_HEIGHT = 140;
+const PREVIEW_HEIGHT = 160;
 
 type FormLocationFieldProps<Values extends FieldValues> = {
   control: Control<Values>;

@@ -11,7 +11,7 @@ import { AppText, Card, IconTile, ListRow, Touchable } from '../common';
 import { MapModal } from './MapModal';
 import { MapPreview } from './MapPreview';
 
-const PREVIEW_HEIGHT = 200;
+const PREVIEW_HEIGHT = 230;
 
 type MapCardProps = PropsWithChildren<{
   title?: string;

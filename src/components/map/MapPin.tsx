@@ -1,6 +1,6 @@
-import { Animated, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { createThemedStyles, radius, shadows, spacing, useColors } from '../../config/theme';
+import { radius, shadows, spacing, useColors } from '../../config/theme';
 import type { MapMarker } from '../../types/map';
 import { AppText } from '../common';
 
@@ -14,14 +14,13 @@ type MapPinProps = { marker: MapMarker };
 /** A label above a pin. The tip of the pin is at the middle of the bottom edge. */
 export function MapPin({ marker: { label, tone } }: MapPinProps): React.JSX.Element {
   const colors = useColors();
-  const styles = useStyles();
   return (
     // react-native-maps sizes a marker by its first native child, so this view must not be flattened.
     <View collapsable={false} style={styles.pin}>
-      <View style={styles.label}>
+      <View style={[styles.label, { backgroundColor: colors[tone] }]}>
         <AppText
           variant="badge"
-          color={tone}
+          color="surface"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
@@ -48,7 +47,6 @@ type PositionedMapPinProps = MapPinProps & { x: Coordinate; y: Coordinate };
 
 /** A MapPin whose tip is at (`x`, `y`) in its parent. */
 export function PositionedMapPin({ marker, x, y }: PositionedMapPinProps): React.JSX.Element {
-  const styles = useStyles();
   return (
     <Animated.View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
       <MapPin marker={marker} />
@@ -56,7 +54,7 @@ export function PositionedMapPin({ marker, x, y }: PositionedMapPinProps): React
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   anchor: { position: 'absolute', top: -MAP_PIN_HEIGHT, left: -MAX_WIDTH / 2, width: MAX_WIDTH },
   pin: {
     height: MAP_PIN_HEIGHT,
@@ -70,7 +68,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.full,
-    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-}));
+});

@@ -4,6 +4,9 @@ import type { Offset, TileRange } from '../../types/map';
 import { TILE_SIZE } from '../../utils/mapProjection';
 import { listTiles } from '../../utils/mapTiles';
 
+// Tiles overlap by one pixel: at a fractional zoom, abutting edges would leave a seam.
+const IMAGE_SIZE = TILE_SIZE + StyleSheet.hairlineWidth;
+
 type TileGridProps = {
   range: TileRange;
   /** The projected offset, at the range's zoom level, of the parent's top left corner. */
@@ -19,7 +22,7 @@ export function TileGrid({ range, origin }: TileGridProps): React.JSX.Element[] 
       fadeDuration={0}
       style={[
         styles.tile,
-        // A fractional offset would leave a visible seam between two tiles.
+        // A fractional offset would blur the image.
         { left: x * TILE_SIZE - Math.round(origin.x), top: y * TILE_SIZE - Math.round(origin.y) },
       ]}
     />
@@ -27,5 +30,5 @@ export function TileGrid({ range, origin }: TileGridProps): React.JSX.Element[] 
 }
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', width: TILE_SIZE, height: TILE_SIZE },
+  tile: { position: 'absolute', width: IMAGE_SIZE, height: IMAGE_SIZE },
 });

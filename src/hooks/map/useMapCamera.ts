@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { Animated, Easing } from 'react-native';
-import type { Camera, TileRange, Viewport } from '../../types/map';
+import { Animated, Easing, PixelRatio } from 'react-native';
+import type { Camera, Offset, TileRange, Viewport } from '../../types/map';
 import { clampCamera, interpolateCamera } from '../../utils/mapCamera';
 import { getOffsetInViewport } from '../../utils/mapProjection';
 import { DISTRICT_NORTH_WEST, getVisibleTileRange, isSameTileRange } from '../../utils/mapTiles';
@@ -26,6 +26,12 @@ export type MapCamera = {
   animateCamera: (update: CameraUpdate) => void;
 };
 
+/** Rounded to whole pixels, which keeps the tiles sharp. */
+function getCornerOffset(camera: Camera, viewport: Viewport): Offset {
+  const { x, y } = getOffsetInViewport(DISTRICT_NORTH_WEST, camera, viewport);
+  return { x: PixelRatio.roundToNearestPixel(x), y: PixelRatio.roundToNearestPixel(y) };
+}
+
 /** A move changes only `transform`. The caller renders again when other tiles become visible. */
 export function useMapCamera(initialCamera: Camera, viewport: Viewport): MapCamera {
   const camera = useRef(initialCamera);
@@ -34,13 +40,13 @@ export function useMapCamera(initialCamera: Camera, viewport: Viewport): MapCame
   const [tileRange, setTileRange] = useState(() => getVisibleTileRange(initialCamera, viewport));
   const latestTileRange = useRef(tileRange);
   const [transform] = useState(() => ({
-    corner: new Animated.ValueXY(getOffsetInViewport(DISTRICT_NORTH_WEST, initialCamera, viewport)),
+    corner: new Animated.ValueXY(getCornerOffset(initialCamera, viewport)),
     scale: new Animated.Value(2 ** initialCamera.zoom),
   }));
 
   function applyCamera(nextCamera: Camera): void {
     camera.current = nextCamera;
-    transform.corner.setValue(getOffsetInViewport(DISTRICT_NORTH_WEST, nextCamera, viewport));
+    transform.corner.setValue(getCornerOffset(nextCamera, viewport));
     transform.scale.setValue(2 ** nextCamera.zoom);
 
     const nextTileRange = getVisibleTileRange(nextCamera, viewport);
