@@ -32,7 +32,7 @@ export function HomeScreen(): React.JSX.Element {
   function openInvoices(): void {
     const [section] = billingSections;
     if (section && billingSections.length === 1) {
-      navigation.navigate('SectionHub', { section });
+      navigation.navigate('SectionHub', { section, tab: 'invoices' });
     } else {
       navigation.navigate('Invoices');
     }
