@@ -4,8 +4,8 @@ import type { Offset, TileRange } from '../../types/map';
 import { TILE_SIZE } from '../../utils/mapProjection';
 import { listTiles } from '../../utils/mapTiles';
 
-// Tiles overlap by one pixel: at a fractional zoom, abutting edges would leave a seam.
-const IMAGE_SIZE = TILE_SIZE + StyleSheet.hairlineWidth;
+// Tiles overlap by about one pixel of a phone: at a fractional zoom, their edges would leave a seam.
+const IMAGE_SIZE = TILE_SIZE + 0.4;
 
 type TileGridProps = {
   range: TileRange;
