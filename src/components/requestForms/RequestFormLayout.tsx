@@ -45,7 +45,10 @@ export function RequestFormLayout<Values extends CommonRequestValues>({
       form={form}
       fieldNames={fieldNames}
       header={
-        <ScreenHeader title={t(`requests.types.${type}`)} subtitle={t(`sections.${section}`)} />
+        <ScreenHeader
+          title={t(`requests.types.${type}`)}
+          subtitle={section === 'city' ? undefined : t(`sections.${section}`)}
+        />
       }
       summary={<UploadProgress fraction={uploadProgress} />}
       submitLabel={t(`requestForms.types.${type}.submit`)}

@@ -53,6 +53,11 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
   const pickupMarker = { label: t('requestForms.taxi.pickup'), tone: 'success' } as const;
   const dropoffMarker = { label: t('requestForms.taxi.dropoff'), tone: 'info' } as const;
 
+  function selectTiming(value: TaxiValues['timing']): void {
+    timing.onChange(value);
+    form.clearErrors('pickupTime');
+  }
+
   return (
     <RequestFormLayout
       {...props}
@@ -72,7 +77,7 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
             label={t('requestForms.taxi.timing')}
             options={TIMINGS.map(value => ({ value, label: t(`requestForms.taxi.${value}`) }))}
             value={timing.value}
-            onChange={timing.onChange}
+            onChange={selectTiming}
           />
         </Field>
         {timing.value === 'later' && (

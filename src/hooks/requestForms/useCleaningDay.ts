@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCleaningDay } from '../../services/requestService';
 import type { CleaningDay } from '../../types/requests';
+import { REQUESTS_QUERY_KEY } from '../requests/useRefreshRequests';
 
 export function useCleaningDay(date: string): UseQueryResult<CleaningDay> {
   return useQuery({
-    queryKey: ['requests', 'cleaningDay', date],
+    queryKey: [REQUESTS_QUERY_KEY, 'cleaningDay', date],
     queryFn: () => getCleaningDay(date),
     meta: { isPersisted: false },
   });

@@ -5,6 +5,8 @@ import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type { QueueDraft, SubmitResult } from '../../types/queue';
 import type { RequestDraft } from '../../types/requestForms';
 import { useQueue } from '../queue/useQueue';
+import { useRefreshRequests } from '../requests/useRefreshRequests';
+import { getRequestQueryOptions } from '../requests/useRequestDetail';
 
 type SubmitRequest = (draft: RequestDraft, photos: LocalFile[]) => Promise<SubmitResult<'request'>>;
 
@@ -12,6 +14,7 @@ type SubmitRequest = (draft: RequestDraft, photos: LocalFile[]) => Promise<Submi
 export function useSubmitRequest(replacedClientId: string | undefined): SubmitRequest {
   const queue = useQueue();
   const queryClient = useQueryClient();
+  const refreshRequests = useRefreshRequests();
   const ownerId = useSessionStore(selectOwnerId);
   const isFormMounted = useRef(false);
 
@@ -32,12 +35,12 @@ export function useSubmitRequest(replacedClientId: string | undefined): SubmitRe
     try {
       const result = await queue.submitItem(queueDraft);
       if (result.status === 'sent') {
-        queryClient.setQueryData(['requests', 'detail', result.record.id], result.record);
+        queryClient.setQueryData(getRequestQueryOptions(result.record.id).queryKey, result.record);
       }
       return result;
     } catch (error) {
       // A conflict means that the free cleaning slots are out of date.
-      void queryClient.invalidateQueries({ queryKey: ['requests'] });
+      void refreshRequests();
       // A form that was closed meanwhile cannot keep the values, so they become a failed item.
       if (!isFormMounted.current && selectOwnerId(useSessionStore.getState()) === ownerId) {
         await queue.enqueueItem(queueDraft);
