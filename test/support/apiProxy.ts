@@ -6,7 +6,10 @@ function sendJson(res, status, body) {
   return new Promise(resolve => res.end(JSON.stringify(body), resolve));
 }
 
-/** A reverse proxy for the test server that simulates outages, delays and other responses. */
+/**
+ * A reverse proxy for the test server that simulates outages, delays and other responses.
+ * Each `path` parameter can start with a method, as in "POST /requests".
+ */
 export class ApiProxy {
   url = '';
   isReachable = true;
@@ -37,30 +40,44 @@ export class ApiProxy {
     });
   }
 
+  /** Lets the server process the next request for `path`, then loses the response and stays down. */
+  disconnectBeforeResponse(path) {
+    return new Promise(resolve => {
+      this.interceptors.set(path, (res, req) =>
+        this.forwardRequest(req, res, () => {
+          this.isReachable = false;
+          this.server.closeAllConnections();
+          resolve();
+        }),
+      );
+    });
+  }
+
   private handleRequest(req, res) {
     const [path] = req.url.split('?');
-    const interceptor = this.interceptors.get(path);
-    this.interceptors.delete(path);
+    const key = this.interceptors.has(path) ? path : `${req.method} ${path}`;
+    const interceptor = this.interceptors.get(key);
 
     if (!this.isReachable) {
       res.destroy();
     } else if (interceptor) {
-      interceptor(res);
+      this.interceptors.delete(key);
+      interceptor(res, req);
     } else {
-      this.forwardRequest(req, res);
+      this.forwardRequest(req, res, response =>
+        response.pipe(res.writeHead(response.statusCode, response.headers)),
+      );
     }
   }
 
-  private forwardRequest(req, res) {
+  private forwardRequest(req, res, onResponse) {
     const { method, headers } = req;
     const upstreamRequest = request(process.env.TEST_API_URL + req.url, {
       method,
       headers,
       agent: false,
     });
-    upstreamRequest.on('response', response =>
-      response.pipe(res.writeHead(response.statusCode, response.headers)),
-    );
+    upstreamRequest.on('response', onResponse);
     upstreamRequest.on('error', () => res.destroy());
     res.on('close', () => upstreamRequest.destroy());
     req.pipe(upstreamRequest);

@@ -1,0 +1,198 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { setUpApiProxy } from '../support/apiProxy';
+import { pickPoint, tapMap } from '../support/map';
+import { choosePhotos, createJpeg } from '../support/photos';
+import { waitUntilPushRegistered } from '../support/push';
+import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  chooseTime,
+  fillCityReport,
+  getCalendar,
+  listOwnRequests,
+  pressDay,
+  sendForm,
+} from '../support/requestForms';
+import { callApi, callFactory } from '../support/testServer';
+
+const PARK = { lat: 52.4312, lon: 13.5274 };
+const STATION = { lat: 52.4281, lon: 13.5342 };
+
+const proxy = setUpApiProxy();
+
+async function renderForm(section, type) {
+  const user = await callFactory('createAuthor', { section });
+  const initialUrl = `quadra://requests/new/${section}/${type}`;
+  const platform = await renderApp({ user, initialUrl, apiBaseUrl: proxy.url });
+  return { user, platform, calendar: await getCalendar(user) };
+}
+
+describe('navigation', () => {
+  it('shows a new user the empty list with a New request action', async () => {
+    await renderApp({ user: await callFactory('createUser') });
+
+    await pressControl('tab', 'Requests');
+
+    expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
+    expect(screen.getByText('New request')).toBeOnTheScreen();
+  });
+
+  it('shows a mentor the school services without an Invoices tab', async () => {
+    const mentor = await callFactory('createMember');
+
+    await renderApp({ user: mentor, initialUrl: 'quadra://sections/school' });
+
+    expect(await screen.findByText('Guest pass')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Invoices' })).not.toBeOnTheScreen();
+  });
+
+  it('switches from Services to Invoices on the return from checkout', async () => {
+    const { parent } = await callFactory('createParentWithInvoice');
+    const { links } = await renderApp({
+      user: parent,
+      initialUrl: 'quadra://sections/school/services',
+    });
+    await screen.findByText('Certificate');
+
+    await links.emit('quadra://sections/school');
+
+    expect(await screen.findByText('Spring term')).toBeOnTheScreen();
+  });
+
+  it('refuses a link to a type that the section does not offer', async () => {
+    await renderForm('office', 'taxi');
+
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+  });
+});
+
+describe('car pass', () => {
+  it('is new when submitted, and gets a 6-character code when staff accept it', async () => {
+    const staff = await callFactory('createStaff');
+    const { user, platform, calendar } = await renderForm('apartment', 'car_pass');
+    await fillField('Number plate', 'AB123');
+    await chooseTime(calendar, 'Start', { dayCount: 1, hour: '10' });
+    await sendForm('Request pass');
+    await screen.findByText('New');
+    await waitUntilPushRegistered(platform);
+    const [request] = await listOwnRequests(user);
+
+    await callApi(staff, 'POST', `/requests/${request.id}/accept`);
+
+    expect(await screen.findByText(/^[A-Z2-9]{6}$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^AB123 · .*, 10:00–12:00$/)).toBeOnTheScreen();
+  });
+
+  it('blocks a 30-hour window without asking the server', async () => {
+    const { calendar } = await renderForm('apartment', 'car_pass');
+    await fillField('Number plate', 'AB123');
+    await chooseTime(calendar, 'Start', { dayCount: 1, hour: '10' });
+    await chooseTime(calendar, 'End', { dayCount: 2, hour: '16' });
+    proxy.isReachable = false;
+
+    await pressButton('Request pass');
+
+    expect(await screen.findByText('A car pass can last at most 24 hours.')).toBeOnTheScreen();
+  });
+});
+
+it("shows a 422 in place of its field's hint", async () => {
+  await renderForm('office', 'guest_pass');
+  await fillField('Guest’s name', 'Priya Nair');
+  proxy.respondOnce('POST /requests', 422, {
+    status: 422,
+    code: 'validation_failed',
+    fieldErrors: { 'fields.date': { code: 'date_in_past' } },
+  });
+
+  await pressButton('Request pass');
+
+  expect(await screen.findByText('Choose today or a later day.')).toBeOnTheScreen();
+  expect(screen.queryByText('The pass is valid for the whole day.')).not.toBeOnTheScreen();
+});
+
+it('requests a certificate for the child that the parent picks', async () => {
+  const parent = await callFactory('createParent');
+  const secondChild = await callFactory('addChild', { parentId: parent.id });
+  await renderApp({ user: parent });
+  await pressButton('New request');
+  await pressButton('Certificate');
+  await pressControl('radio', 'Leo');
+  await pressControl('radio', 'Transcript');
+
+  await sendForm('Request certificate');
+
+  expect(await listOwnRequests(parent)).toMatchObject([
+    { billingAccountId: secondChild.id, fields: { kind: 'transcript' } },
+  ]);
+});
+
+it('orders a taxi for now between two map points', async () => {
+  const { user } = await renderForm('apartment', 'taxi');
+  await pickPoint('Pickup', PARK);
+  await pickPoint('Drop-off', STATION);
+
+  await sendForm('Order taxi');
+
+  expect(await listOwnRequests(user)).toMatchObject([
+    { fields: { pickup: PARK, dropoff: STATION, pickupTime: null } },
+  ]);
+});
+
+it('marks a cleaning slot as booked when someone else was faster', async () => {
+  // A slot is unique in the database, which both Jest projects share.
+  const dayCount = Platform.select({ ios: 17, android: 18 });
+  const { calendar } = await renderForm('apartment', 'cleaning');
+  await pressDay(calendar, dayCount);
+  await pressControl('radio', '14:00–16:00');
+  await callFactory('createRequest', {
+    type: 'cleaning',
+    fields: { date: calendar.addDays(calendar.getToday(), dayCount), slot: '14:00-16:00' },
+  });
+
+  await pressButton('Book cleaning');
+
+  expect(await screen.findByLabelText('14:00–16:00 · Booked')).toBeOnTheScreen();
+});
+
+describe('problem report', () => {
+  it('saves the point chosen on the map when location is denied', async () => {
+    const { user, platform } = await renderForm('apartment', 'problem');
+    platform.geolocation.promptAnswer = 'denied';
+    await pressControl('radio', 'Shared areas');
+    await fillField('Description', 'The bicycle shed does not lock.');
+    await pressButton('Place: choose on map');
+    await pressButton('Use my location');
+    await screen.findByText('Location wasn’t allowed');
+    await tapMap(PARK);
+    await pressButton('Confirm place');
+
+    await sendForm('Send report');
+
+    expect(await listOwnRequests(user)).toMatchObject([{ location: PARK }]);
+  });
+
+  it.each([
+    ['a truncated image', async () => (await createJpeg()).subarray(0, 4000), /is damaged/],
+    ['a non-image', async () => 'name,amount', /isn’t a photo that Quadra can read/],
+  ])('refuses %s and keeps the content', async (_description, createContent, expectedMessage) => {
+    const { platform } = await renderForm('city', 'city_problem');
+    await fillCityReport('The street lamp is out.');
+
+    await choosePhotos(platform, [await createContent()]);
+    await pressButton('Send report');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('The street lamp is out.');
+  });
+
+  it('refuses an 11 MB file when it is picked, and keeps the content', async () => {
+    const { platform } = await renderForm('city', 'city_problem');
+    await fillCityReport('The street lamp is out.');
+
+    await choosePhotos(platform, [Buffer.alloc(11 * 1024 * 1024)]);
+
+    expect(await screen.findByText(/10 MB/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('The street lamp is out.');
+  });
+});
