@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { callFactory } from '../../test/support/testServer';
-import { clickButton } from './app';
+import { clickButton, signIn } from './app';
 
 /** `picture` names a drawing in `server/dev/demo/pictures/`. */
 export async function renderPhoto(picture: string) {
@@ -13,4 +13,17 @@ export async function choosePhotos(page: Page, contents: Buffer[]) {
   await clickButton(page, 'Choose photos');
   const files = contents.map(buffer => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
   await (await fileChooser).setFiles(files);
+}
+
+/** Signs in as the author of a new city report that has `pictures`, and returns that report. */
+export async function openReportWithPhotos(page: Page, pictures: string[]) {
+  const author = await callFactory('createUser');
+  const uploads = await Promise.all(
+    pictures.map(picture => callFactory('createPhotoUpload', { userId: author.id, picture })),
+  );
+  const photos = uploads.map(upload => upload.url);
+  const { request } = await callFactory('createRequest', { author, type: 'city_problem', photos });
+  await signIn(page, author.email);
+  await page.goto(`/requests/${request.id}`);
+  return request;
 }
