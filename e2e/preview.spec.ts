@@ -28,5 +28,5 @@ test('the push script shows a browser notification', async ({ page, context }) =
 
   await clickButton(page, 'Replay the latest alerts');
 
-  await expect.poll(() => alertBodies).toContainEqual(expect.stringContaining('Monthly rent'));
+  await expect.poll(() => alertBodies).toContainEqual(expect.stringContaining('Taxi'));
 });
