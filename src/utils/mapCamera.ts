@@ -13,8 +13,10 @@ function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** Returns the highest bundled zoom level at which `points` fit in `viewport`. */
-function getFittingZoom(points: MapPoint[], { width, height }: Viewport): number {
+/** Returns the highest bundled zoom level at which markers at `points` fit in `viewport`. */
+function getFittingZoom(points: MapPoint[], viewport: Viewport): number {
+  const width = viewport.width - 2 * MARKER_PADDING.horizontal;
+  const height = viewport.height - MARKER_PADDING.top - MARKER_PADDING.bottom;
   const { left, top, right, bottom } = getBoundingBox(points, 0);
   const scale = Math.min(width / (right - left), height / (bottom - top));
   return Math.floor(Math.log2(clampValue(scale, 2 ** tileset.minZoom, 2 ** tileset.maxZoom)));
@@ -76,11 +78,8 @@ export function fitCamera(markers: MapMarker[], viewport: Viewport): Camera {
     return clampCamera({ center: getCenter(DISTRICT_CORNERS), zoom: OVERVIEW_ZOOM }, viewport);
   }
 
-  const { top, bottom, horizontal } = MARKER_PADDING;
-  const fittingZoom = getFittingZoom(points, {
-    width: viewport.width - 2 * horizontal,
-    height: viewport.height - top - bottom,
-  });
+  const { top, bottom } = MARKER_PADDING;
+  const fittingZoom = getFittingZoom(points, viewport);
   const camera = { center: getCenter(points), zoom: Math.min(fittingZoom, STREET_ZOOM) };
   return clampCamera(panCamera(camera, { x: 0, y: (top - bottom) / 2 }), viewport);
 }
