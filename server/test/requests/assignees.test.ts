@@ -9,14 +9,17 @@ describe('assignment', () => {
     ['staff', 'apartment', 200],
     ['executor', 'office', 422],
     ['member', 'apartment', 422],
-  ])('of an apartment request to a %s of %s answers %i', async (role, section, expectedStatus) => {
-    const { staff, request } = await factories.createRequest();
-    const { id: assigneeId } = await factories.createMember({ role, section });
+  ])(
+    'of an apartment request to the role %s in %s answers %i',
+    async (role, section, expectedStatus) => {
+      const { staff, request } = await factories.createRequest();
+      const { id: assigneeId } = await factories.createMember({ role, section });
 
-    const response = await postRequestAction(staff, request, 'assign', { assigneeId });
+      const response = await postRequestAction(staff, request, 'assign', { assigneeId });
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
   it('answers 409 for a closed request', async () => {
     const { staff, request } = await factories.createRequest({ status: 'done' });

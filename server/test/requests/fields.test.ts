@@ -128,6 +128,15 @@ describe.each(['problem', 'city_problem'])('%s', type => {
     expect(await getSubmissionResult({ type, fields })).toBe(expectedResult);
   });
 
+  it.each([
+    [200, 'created'],
+    [201, 'fields.place too_long'],
+  ])('with a place of %i characters: %s', async (length, expectedResult) => {
+    const fields = { place: 'a'.repeat(length) };
+
+    expect(await getSubmissionResult({ type, fields })).toBe(expectedResult);
+  });
+
   it('stores a map point without a typed place', async () => {
     const response = await submitRequest({ type, fields: { place: null }, location: STATION });
 

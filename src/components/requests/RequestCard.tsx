@@ -28,31 +28,28 @@ export function RequestCard({
 }: RequestCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { section, billingAccountName, assigneeName, pass } = request;
-  const studentName = section === 'school' ? billingAccountName : null;
-  const passCode = audience === 'author' && pass && isPassUsable(pass) ? pass.code : null;
+  const { number, section, billingAccountName, assigneeName, pass } = request;
+  const studentName = section === 'school' ? getFirstName(billingAccountName ?? '') : null;
+  const passCode = pass && isPassUsable(pass) ? t('passes.codeIs', { code: pass.code }) : null;
+  const creationTime = formatEventTime(request.createdAt, calendar);
 
   return (
     <Card onPress={onPress} style={styles.card}>
       <RequestSummary content={request} badge={<RequestStatusBadge status={request.status} />} />
       <Divider />
       <View style={styles.details}>
-        <DetailLine
-          text={
-            audience === 'author'
-              ? joinDetails(
-                  studentName && getFirstName(studentName),
-                  formatRequestReference(request),
-                )
-              : describeAuthor(request)
-          }
-          value={
-            passCode
-              ? t('passes.codeIs', { code: passCode })
-              : formatEventTime(request.createdAt, calendar)
-          }
-          isValueEmphasized={passCode !== null}
-        />
+        {audience === 'author' ? (
+          <DetailLine
+            text={joinDetails(studentName, formatRequestReference(request))}
+            value={passCode ?? creationTime}
+            isValueEmphasized={passCode !== null}
+          />
+        ) : (
+          <DetailLine
+            text={describeAuthor(request)}
+            value={t('requests.shortNumber', { number })}
+          />
+        )}
         {audience === 'staff' && (
           <DetailLine
             text={
@@ -60,7 +57,7 @@ export function RequestCard({
                 ? t('requests.assignedTo', { name: assigneeName })
                 : t('requests.unassigned')
             }
-            value={t('requests.shortNumber', { number: request.number })}
+            value={creationTime}
           />
         )}
       </View>
@@ -89,6 +86,6 @@ function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
   details: { gap: spacing.xs },
-  line: { flexDirection: 'row', gap: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.sm },
   lineText: { flex: 1 },
 });

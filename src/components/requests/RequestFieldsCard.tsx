@@ -5,6 +5,7 @@ import { getAccountKind } from '../../utils/memberships';
 import { getFreeText, listFieldRows } from '../../utils/requestDetails';
 import { AppText, Card, DetailRow, Divider } from '../common';
 import { PhotoStrip } from '../photos/PhotoStrip';
+import { StatusHeading } from './StatusHeading';
 
 type RequestFieldsCardProps = { request: RequestDetail };
 
@@ -15,7 +16,8 @@ export function RequestFieldsCard({ request }: RequestFieldsCardProps): React.JS
   const freeText = getFreeText(request);
 
   return (
-    <Card title={t('requests.details')}>
+    <Card>
+      <StatusHeading title={t('requests.details')} status={isOwn ? null : request.status} />
       {!isOwn && (
         <DetailRow label={t('requests.fields.author')} value={authorName ?? t('requests.guest')} />
       )}

@@ -4,14 +4,13 @@ import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { RequestDetail } from '../../types/requests';
 import { formatEventTime } from '../../utils/requests';
 import { listTimelineSteps, type TimelineStep } from '../../utils/requestDetails';
-import { Card, IconTile, ListRow, Overline } from '../common';
-import { RequestStatusBadge } from './RequestStatusBadge';
+import { Card, IconTile, ListRow } from '../common';
+import { StatusHeading } from './StatusHeading';
 
 function getStepAppearance({ kind, reachedAt }: TimelineStep): { icon: LucideIcon; tone: Tone } {
   if (kind === 'rejected') {
@@ -30,10 +29,7 @@ export function RequestTimeline({ request }: RequestTimelineProps): React.JSX.El
   const calendar = useCalendar();
   return (
     <Card>
-      <View style={styles.header}>
-        <Overline>{t('requests.statusTitle')}</Overline>
-        <RequestStatusBadge status={request.status} />
-      </View>
+      <StatusHeading title={t('requests.statusTitle')} status={request.status} />
       {listTimelineSteps(request).map(step => (
         <ListRow
           key={step.kind}
@@ -47,7 +43,3 @@ export function RequestTimeline({ request }: RequestTimelineProps): React.JSX.El
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});

@@ -43,12 +43,13 @@ export function usePositionSharing(requestId: string): PositionSharing {
 
 /** Sends the phone's position until the job ends or is assigned to someone else. */
 export function useJobTracking(requestId: string): void {
-  const { data: request } = useRequestDetail(requestId);
+  const { data: request, refetch } = useRequestDetail(requestId);
   const isAllowed = request?.actions.includes('share_position') ?? false;
   // A failed update is not reported, because the next position replaces it.
   const updatePosition = useMutation({
     mutationFn: (point: MapPoint) => updateAssigneePosition(requestId, point),
     scope: POSITION_MUTATION_SCOPE,
+    onSuccess: () => void refetch(),
   });
 
   const failure = useLocationWatch({

@@ -11,7 +11,6 @@ import { PassCard } from '../../components/requests/PassCard';
 import { RequestConversation } from '../../components/requests/RequestConversation';
 import { RequestFieldsCard } from '../../components/requests/RequestFieldsCard';
 import { RequestMapCard } from '../../components/requests/RequestMapCard';
-import { RequestStatusBadge } from '../../components/requests/RequestStatusBadge';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
 import type { ScreenProps } from '../../navigation/types';
@@ -48,7 +47,6 @@ export function RequestDetailScreen({
         <ScreenHeader
           title={t(`requests.types.${request.type}`)}
           subtitle={formatRequestReference(request)}
-          action={!isOwn && <RequestStatusBadge status={request.status} />}
         />
       }
       footer={
