@@ -10,7 +10,6 @@ import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
 
-/** Only this container reads links, so a link that launched the app opens after sign-in. */
 export function SignedInContainer({ children }: PropsWithChildren): React.JSX.Element {
   const theme = useNavigationTheme();
   const linking = useDeepLinks();

@@ -25,13 +25,13 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
     case 'too_big':
       return { code: getMaximumCode(issue), message, limit: Number(issue.maximum) };
     case 'custom':
-      return { code: String(issue.params?.code ?? 'invalid'), message };
+      return { code: 'invalid', message, ...issue.params };
     default:
       return { code: 'invalid', message };
   }
 }
 
-/** Returns the first issue of each field. A refinement sets its code with `params: { code }`. */
+/** Returns the first issue of each field. A refinement sets its code with `params: { code, limit }`. */
 export function toFieldErrors(error: z.ZodError): Record<string, FieldError> {
   const fieldErrors: Record<string, FieldError> = {};
   for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT)) {

@@ -41,13 +41,13 @@ const plateSchema = z
   .string()
   .refine(text => text.length <= PLATE_INPUT_MAX_LENGTH, {
     message: `Expected at most ${PLATE_INPUT_MAX_LENGTH} characters, including separators`,
-    params: { code: 'invalid_plate' },
+    params: { code: 'invalid_plate', limit: REQUEST_LIMITS.plateMaxLength },
     abort: true,
   })
   .overwrite(normalizeIdentifier)
   .refine(plate => PLATE_PATTERN.test(plate), {
     message: `Expected 1 to ${REQUEST_LIMITS.plateMaxLength} letters or digits`,
-    params: { code: 'invalid_plate' },
+    params: { code: 'invalid_plate', limit: REQUEST_LIMITS.plateMaxLength },
   });
 
 const addressSchema = createLineSchema(REQUEST_LIMITS.addressMaxLength);
