@@ -71,10 +71,12 @@ export const DEMO_USERS = {
 export async function seedUsers(db: Database): Promise<void> {
   for (const { id, email, displayName, memberships } of Object.values(DEMO_USERS)) {
     await db.insertInto('users').values({ id, email, displayName }).execute();
-    for (const membership of memberships) {
+    for (const [index, membership] of memberships.entries()) {
+      // Memberships are listed by creation time, which must therefore differ.
+      const createdAt = new Date(Date.now() + index);
       await db
         .insertInto('memberships')
-        .values({ ...membership, userId: id, status: 'active' })
+        .values({ ...membership, userId: id, status: 'active', createdAt })
         .execute();
     }
   }
