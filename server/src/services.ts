@@ -1,6 +1,9 @@
 import type { Dependencies } from './dependencies.js';
+import { createArticleServices, type ArticleServices } from './modules/articles/articles.module.js';
 import { createAuthServices, type AuthServices } from './modules/auth/auth.module.js';
 import { createBillingServices, type BillingServices } from './modules/billing/billing.module.js';
+import { createChatServices, type ChatServices } from './modules/chats/chats.module.js';
+import { createEventServices, type EventServices } from './modules/events/events.module.js';
 import { createFileServices, type FileServices } from './modules/files/files.module.js';
 import { createHomeServices, type HomeServices } from './modules/home/home.module.js';
 import { createImportServices, type ImportServices } from './modules/imports/imports.module.js';
@@ -12,6 +15,7 @@ import {
   createMembershipServices,
   type MembershipServices,
 } from './modules/memberships/memberships.module.js';
+import { createNewsServices, type NewsServices } from './modules/news/news.module.js';
 import {
   createNotificationServices,
   type NotificationServices,
@@ -20,13 +24,17 @@ import { createRequestServices, type RequestServices } from './modules/requests/
 import { createSystemServices, type SystemServices } from './modules/system/system.module.js';
 import { createUserServices, type UserServices } from './modules/users/users.module.js';
 
-export type Services = AuthServices &
+export type Services = ArticleServices &
+  AuthServices &
   BillingServices &
+  ChatServices &
+  EventServices &
   FileServices &
   HomeServices &
   ImportServices &
   LifecycleServices &
   MembershipServices &
+  NewsServices &
   NotificationServices &
   RequestServices &
   SystemServices &
@@ -49,6 +57,10 @@ export function createServices(dependencies: Dependencies): Services {
     ...accessLayer,
     ...createBillingServices(dependencies, accessLayer),
     ...createRequestServices(dependencies, accessLayer),
+    ...createChatServices(dependencies, accessLayer),
+    ...createNewsServices(dependencies, accessLayer),
+    ...createArticleServices(dependencies, accessLayer),
+    ...createEventServices(dependencies, accessLayer),
   };
   return {
     ...featureLayer,

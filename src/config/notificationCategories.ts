@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { NotificationCategory } from '../types/notifications';
 import type { Tone } from './theme';
@@ -9,5 +11,7 @@ import type { Tone } from './theme';
 export const CATEGORY_APPEARANCE: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {
   billing: { icon: ReceiptText, tone: 'info' },
   requests: { icon: ClipboardList, tone: 'warning' },
+  announcements: { icon: Megaphone, tone: 'office' },
+  messages: { icon: MessageCircle, tone: 'info' },
   memberships: { icon: IdCard, tone: 'success' },
 };

@@ -1,4 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Translations } from '../locales/en';
 import type { StackParamList } from '../navigation/types';
@@ -17,5 +20,8 @@ export type PublicService = {
 
 /** What everyone can use, in display order: a guest's tiles, and a row on a member's Home. */
 export const PUBLIC_SERVICES: PublicService[] = [
+  { name: 'reference', icon: BookOpen, tone: 'info', route: 'Reference' },
+  { name: 'events', icon: CalendarDays, tone: 'office', route: 'Events' },
   { name: 'cityReport', icon: MapPin, tone: 'warning', route: 'MyReports' },
+  { name: 'support', icon: LifeBuoy, tone: 'success', route: 'Support' },
 ];

@@ -1,7 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Contact from 'lucide-react-native/icons/contact';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import School from 'lucide-react-native/icons/school';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -18,6 +22,10 @@ type StaffTool = {
     | 'Invitations'
     | 'BillingAccounts'
     | 'Classes'
+    | 'ManageArticles'
+    | 'ManageEvents'
+    | 'ManageNews'
+    | 'Inbox'
     | 'PassCheck'
     | 'RequestQueue';
   icon: LucideIcon;
@@ -26,7 +34,7 @@ type StaffTool = {
   isManagerOnly?: boolean;
 };
 
-export const STAFF_TOOL_GROUPS: { name: 'work' | 'people'; tools: StaffTool[] }[] = [
+export const STAFF_TOOL_GROUPS: { name: 'work' | 'content' | 'people'; tools: StaffTool[] }[] = [
   {
     name: 'work',
     tools: [
@@ -44,6 +52,20 @@ export const STAFF_TOOL_GROUPS: { name: 'work' | 'people'; tools: StaffTool[] }[
         sections: [...BILLING_SECTIONS, 'city'],
       },
       { route: 'PassCheck', icon: ShieldCheck, tone: 'warning', sections: BILLING_SECTIONS },
+      { route: 'Inbox', icon: Inbox, tone: 'office', sections: [...BILLING_SECTIONS, 'city'] },
+    ],
+  },
+  {
+    name: 'content',
+    tools: [
+      {
+        route: 'ManageNews',
+        icon: Newspaper,
+        tone: 'info',
+        sections: [...BILLING_SECTIONS, 'city'],
+      },
+      { route: 'ManageEvents', icon: CalendarDays, tone: 'office', sections: SECTIONS },
+      { route: 'ManageArticles', icon: BookOpen, tone: 'warning', sections: ['city'] },
     ],
   },
   {

@@ -2,12 +2,17 @@ import { PdfViewerScreen } from '../screens/files/PdfViewerScreen';
 import { SectionHubScreen } from '../screens/home/SectionHubScreen';
 import { StaffHubScreen } from '../screens/home/StaffHubScreen';
 import { EditNameScreen } from '../screens/settings/EditNameScreen';
+import { articleScreens } from './routes/articleRoutes';
 import { billingScreens } from './routes/billingRoutes';
+import { chatScreens } from './routes/chatRoutes';
+import { eventScreens } from './routes/eventRoutes';
 import { importScreens } from './routes/importRoutes';
 import { membershipScreens } from './routes/membershipRoutes';
+import { newsScreens } from './routes/newsRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
 import { requestFormScreens } from './routes/requestFormRoutes';
 import { requestScreens } from './routes/requestRoutes';
+import { threadScreens } from './routes/threadRoutes';
 import { Stack } from './Stack';
 
 /** Every screen above Home, for members and guests. guestLinks.ts limits what a guest's link opens. */
@@ -23,5 +28,10 @@ export const featureScreens = (
     {notificationScreens}
     {requestScreens}
     {requestFormScreens}
+    {chatScreens}
+    {threadScreens}
+    {newsScreens}
+    {articleScreens}
+    {eventScreens}
   </>
 );

@@ -1,10 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { articleLinks } from './routes/articleRoutes';
 import { billingLinks } from './routes/billingRoutes';
+import { chatLinks } from './routes/chatRoutes';
+import { eventLinks } from './routes/eventRoutes';
 import { importLinks } from './routes/importRoutes';
 import { membershipLinks } from './routes/membershipRoutes';
+import { newsLinks } from './routes/newsRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
 import { requestFormLinks } from './routes/requestFormRoutes';
 import { requestLinks } from './routes/requestRoutes';
+import { threadLinks } from './routes/threadRoutes';
 import type { StackParamList } from './types';
 
 export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
@@ -21,5 +26,10 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...notificationLinks,
     ...requestLinks,
     ...requestFormLinks,
+    ...chatLinks,
+    ...threadLinks,
+    ...newsLinks,
+    ...articleLinks,
+    ...eventLinks,
   },
 };

@@ -1,12 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Section } from '../types/api';
+import type { ArticleParamList } from './routes/articleRoutes';
 import type { BillingParamList } from './routes/billingRoutes';
+import type { ChatParamList } from './routes/chatRoutes';
+import type { EventParamList } from './routes/eventRoutes';
 import type { ImportParamList } from './routes/importRoutes';
 import type { MembershipParamList } from './routes/membershipRoutes';
+import type { NewsParamList } from './routes/newsRoutes';
 import type { NotificationParamList } from './routes/notificationRoutes';
 import type { RequestFormParamList } from './routes/requestFormRoutes';
 import type { RequestParamList } from './routes/requestRoutes';
+import type { ThreadParamList } from './routes/threadRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
@@ -36,7 +41,12 @@ export type StackParamList = CoreParamList &
   ImportParamList &
   NotificationParamList &
   RequestParamList &
-  RequestFormParamList;
+  RequestFormParamList &
+  ChatParamList &
+  ThreadParamList &
+  NewsParamList &
+  ArticleParamList &
+  EventParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

@@ -1,7 +1,11 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { seedAccounts } from './accounts.js';
+import { seedArticles } from './articles.js';
+import { seedChats } from './chats.js';
+import { seedEvents } from './events.js';
 import { seedInvoices } from './invoices.js';
 import { seedMemberships } from './memberships.js';
+import { seedNews } from './news.js';
 import { markOldNotificationsRead } from './notifications.js';
 import { seedRequests } from './requests.js';
 import { seedUsers } from './users.js';
@@ -19,5 +23,9 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
   await seedRequests(dependencies);
+  await seedChats(dependencies);
+  await seedNews(dependencies);
+  await seedArticles(dependencies);
+  await seedEvents(dependencies);
   await markOldNotificationsRead(dependencies);
 }

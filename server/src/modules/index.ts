@@ -1,11 +1,15 @@
 import type { ApiModule } from '../apiModule.js';
+import { articlesModule } from './articles/articles.module.js';
 import { authModule } from './auth/auth.module.js';
 import { billingModule } from './billing/billing.module.js';
+import { chatsModule } from './chats/chats.module.js';
+import { eventsModule } from './events/events.module.js';
 import { filesModule } from './files/files.module.js';
 import { homeModule } from './home/home.module.js';
 import { importsModule } from './imports/imports.module.js';
 import { lifecycleModule } from './lifecycle/lifecycle.module.js';
 import { membershipsModule } from './memberships/memberships.module.js';
+import { newsModule } from './news/news.module.js';
 import { notificationsModule } from './notifications/notifications.module.js';
 import { requestsModule } from './requests/requests.module.js';
 import { systemModule } from './system/system.module.js';
@@ -21,6 +25,10 @@ export const API_MODULES: ApiModule[] = [
   lifecycleModule,
   filesModule,
   requestsModule,
+  chatsModule,
+  newsModule,
+  articlesModule,
+  eventsModule,
   authModule,
   usersModule,
   systemModule,

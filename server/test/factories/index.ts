@@ -1,6 +1,10 @@
+import { createArticleFactories } from './articles.js';
+import { createChatFactories } from './chats.js';
+import { createEventFactories } from './events.js';
 import { createFileFactories } from './files.js';
 import { createInvoiceFactories } from './invoices.js';
 import { createMembershipFactories } from './memberships.js';
+import { createNewsFactories } from './news.js';
 import { createNotificationFactories } from './notifications.js';
 import { createRequestFactories } from './requests.js';
 import { createUserFactories } from './users.js';
@@ -14,5 +18,9 @@ export function createFactories(dependencies) {
     ...createMembershipFactories(dependencies),
     ...createFileFactories(dependencies),
     ...createRequestFactories(dependencies),
+    ...createChatFactories(dependencies),
+    ...createNewsFactories(dependencies),
+    ...createArticleFactories(dependencies),
+    ...createEventFactories(dependencies),
   };
 }

@@ -1,12 +1,16 @@
+import articles from './articles.json';
 import auth from './auth.json';
 import billing from './billing.json';
+import chats from './chats.json';
 import common from './common.json';
+import events from './events.json';
 import guests from './guests.json';
 import home from './home.json';
 import imports from './imports.json';
 import invoices from './invoices.json';
 import map from './map.json';
 import memberships from './memberships.json';
+import news from './news.json';
 import notifications from './notifications.json';
 import photos from './photos.json';
 import queue from './queue.json';
@@ -14,17 +18,22 @@ import requestForms from './requestForms.json';
 import requests from './requests.json';
 import settings from './settings.json';
 import staff from './staff.json';
+import threads from './threads.json';
 
 export const translationBundles = [
+  articles,
   auth,
   billing,
+  chats,
   common,
+  events,
   guests,
   home,
   imports,
   invoices,
   map,
   memberships,
+  news,
   notifications,
   photos,
   queue,
@@ -32,21 +41,27 @@ export const translationBundles = [
   requests,
   settings,
   staff,
+  threads,
 ];
 
-export type Translations = typeof auth &
+export type Translations = typeof articles &
+  typeof auth &
   typeof billing &
+  typeof chats &
   typeof common &
+  typeof events &
   typeof guests &
   typeof home &
   typeof imports &
   typeof invoices &
   typeof map &
   typeof memberships &
+  typeof news &
   typeof notifications &
   typeof photos &
   typeof queue &
   typeof requestForms &
   typeof requests &
   typeof settings &
-  typeof staff;
+  typeof staff &
+  typeof threads;

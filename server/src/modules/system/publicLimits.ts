@@ -1,8 +1,12 @@
 import { LIMITS } from '../../common/limits.js';
+import { ARTICLE_LIMITS } from '../articles/articles.limits.js';
 import { BILLING_LIMITS } from '../billing/billing.limits.js';
+import { CHAT_LIMITS } from '../chats/chats.limits.js';
+import { EVENT_LIMITS } from '../events/events.limits.js';
 import { FILE_LIMITS } from '../files/files.limits.js';
 import { IMPORT_LIMITS } from '../imports/imports.limits.js';
 import { MEMBERSHIP_LIMITS } from '../memberships/memberships.limits.js';
+import { NEWS_LIMITS } from '../news/news.limits.js';
 import { REQUEST_LIMITS } from '../requests/requests.limits.js';
 
 /** `GET /config` serves these, so that the app's forms check the same values as the API. */
@@ -13,4 +17,8 @@ export const PUBLIC_LIMITS = {
   ...IMPORT_LIMITS,
   ...FILE_LIMITS,
   ...REQUEST_LIMITS,
+  ...CHAT_LIMITS,
+  ...NEWS_LIMITS,
+  ...ARTICLE_LIMITS,
+  ...EVENT_LIMITS,
 };

@@ -1,0 +1,1 @@
+export const ARTICLE_LIMITS = {} as const;

@@ -1,0 +1,10 @@
+import type { ApiModule } from '../../apiModule.js';
+import type { Dependencies } from '../../dependencies.js';
+
+export type ChatServices = object;
+
+export function createChatServices(_dependencies: Dependencies, _services: object): ChatServices {
+  return {};
+}
+
+export const chatsModule: ApiModule = { routerFactories: [], operations: [] };

@@ -1,0 +1,1 @@
+export const EVENT_LIMITS = {} as const;

@@ -1,0 +1,3 @@
+export function createArticleFactories(_dependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createChatFactories(_dependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createEventFactories(_dependencies) {
+  return {};
+}

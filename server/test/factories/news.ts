@@ -1,0 +1,3 @@
+export function createNewsFactories(_dependencies) {
+  return {};
+}
