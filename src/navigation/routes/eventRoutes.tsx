@@ -3,6 +3,7 @@ import type { Section } from '../../types/api';
 
 export type EventParamList = {
   Events: undefined;
+  EventDetail: { eventId: string };
   ManageEvents: { section: Section };
 };
 
