@@ -2,7 +2,11 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { LIMITS } from './common/limits.js';
 import type { Dependencies } from './dependencies.js';
-import { createRequireUser, createRequireUserOrGuest } from './middleware/authentication.js';
+import {
+  createAllowAnonymous,
+  createRequireUser,
+  createRequireUserOrGuest,
+} from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
@@ -19,6 +23,7 @@ export function createApp(
     ...services,
     requireUser: createRequireUser(services.sessionService),
     requireUserOrGuest: createRequireUserOrGuest(services.sessionService),
+    allowAnonymous: createAllowAnonymous(services.sessionService),
   };
 
   const app = express();

@@ -6,4 +6,6 @@ export type RouterContext = Services & {
   requireUser: RequestHandler;
   /** As `requireUser`, but accepts a guest token. */
   requireUserOrGuest: RequestHandler;
+  /** Needs no token, but answers 401 to an invalid one. Sets `res.locals.optionalUser`. */
+  allowAnonymous: RequestHandler;
 };

@@ -7,6 +7,8 @@ declare module 'express-serve-static-core' {
   interface Locals {
     /** Set by `requireUser` and `requireUserOrGuest`. */
     user: AuthenticatedUser;
+    /** Set by `allowAnonymous`. Null when the request has no token. */
+    optionalUser: AuthenticatedUser | null;
   }
 }
 
@@ -33,6 +35,15 @@ export function createRequireUser(sessionService: SessionService): RequestHandle
 export function createRequireUserOrGuest(sessionService: SessionService): RequestHandler {
   return async (req, res, next) => {
     res.locals.user = await sessionService.authenticateToken(getBearerToken(req));
+    next();
+  };
+}
+
+export function createAllowAnonymous(sessionService: SessionService): RequestHandler {
+  return async (req, res, next) => {
+    res.locals.optionalUser = req.headers.authorization
+      ? await sessionService.authenticateToken(getBearerToken(req))
+      : null;
     next();
   };
 }
