@@ -1,1 +1,28 @@
-export const CHAT_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const CHAT_LIMITS = { messageMaxLength: 4000 } as const;
+
+/** The length of a message's text in a thread list or a notification. */
+export const MESSAGE_PREVIEW_LENGTH = 120;
+
+/** Counting stops here, so that a long unread history does not slow a list. The app shows "99+". */
+export const UNREAD_MAX_COUNT = 100;
+
+export const MESSAGES_PER_USER: RateLimit = {
+  name: 'messagesPerUser',
+  requestCount: 1000,
+  windowSeconds: HOUR_SECONDS,
+};
+
+// Anyone can obtain another guest token, so the limit per user does not bound guests.
+export const GUEST_MESSAGES_PER_IP: RateLimit = {
+  name: 'guestMessagesPerIp',
+  requestCount: 600,
+  windowSeconds: HOUR_SECONDS,
+};
+
+export const MESSAGE_REPORTS_PER_USER: RateLimit = {
+  name: 'messageReportsPerUser',
+  requestCount: 60,
+  windowSeconds: HOUR_SECONDS,
+};

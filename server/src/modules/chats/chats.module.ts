@@ -1,5 +1,6 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import { chatOperations } from './chats.openapi.js';
 
 export type ChatServices = object;
 
@@ -7,4 +8,4 @@ export function createChatServices(_dependencies: Dependencies, _services: objec
   return {};
 }
 
-export const chatsModule: ApiModule = { routerFactories: [], operations: [] };
+export const chatsModule: ApiModule = { routerFactories: [], operations: chatOperations };

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../common/pagination.js';
+import {
+  clientIdSchema,
+  createTextSchema,
+  idSchema,
+  sectionSchema,
+  timestampSchema,
+} from '../../common/schemas.js';
+import { uploadUrlSchema } from '../files/files.schemas.js';
+import { CHAT_LIMITS } from './chats.limits.js';
+import { threadKindSchema } from './threads.schemas.js';
+
+const messageContentShape = {
+  id: idSchema,
+  senderId: idSchema,
+  senderName: z.string().nullable().meta({ description: 'Null for a guest' }),
+  isOwn: z.boolean().meta({ description: 'Whether the caller sent the message' }),
+  text: z.string().meta({ description: 'Empty for a photo without text, or a removed message' }),
+  attachmentUrl: z.string().nullable().meta({ description: 'A photo, relative to the API' }),
+  sentAt: timestampSchema,
+};
+
+export const messageSchema = z
+  .object({
+    ...messageContentShape,
+    threadId: idSchema,
+    clientId: z.string(),
+    readBy: z.array(idSchema).meta({ description: 'The readers, without the sender' }),
+    isRemoved: z.boolean(),
+  })
+  .meta({ id: 'Message' });
+export type Message = z.infer<typeof messageSchema>;
+
+export const messageReplayKeySchema = z.object({
+  clientId: clientIdSchema.meta({
+    description: 'A repeated call with this value creates nothing, and returns the first message',
+  }),
+});
+
+export const sendMessageBodySchema = messageReplayKeySchema
+  .extend({
+    text: createTextSchema(CHAT_LIMITS.messageMaxLength, 0).default(''),
+    attachmentUrl: uploadUrlSchema.optional(),
+  })
+  .refine(body => body.text !== '' || body.attachmentUrl !== undefined, {
+    path: ['text'],
+    message: 'Expected text or attachmentUrl',
+    params: { code: 'required' },
+  });
+
+export type MessageDraft = { clientId: string; text: string; photoId?: string };
+
+export type ListMessagesQuery = z.infer<typeof pageQuerySchema>;
+
+export const messageCursorSchema = z.object({ sequenceNumber: z.int32() });
+export type MessageCursor = z.infer<typeof messageCursorSchema>;
+
+export const markThreadReadBodySchema = z.object({
+  messageId: idSchema
+    .optional()
+    .meta({ description: 'The newest message that the caller has seen. The default is the last' }),
+});
+
+export const threadPhotoParamsSchema = z.object({ id: idSchema, fileId: idSchema });
+
+export const reportedMessageSchema = z
+  .object({
+    ...messageContentShape,
+    threadKind: threadKindSchema,
+    threadTitle: z.string().nullable(),
+    reportedAt: timestampSchema,
+    reportCount: z.int(),
+  })
+  .meta({ id: 'ReportedMessage' });
+export type ReportedMessage = z.infer<typeof reportedMessageSchema>;
+
+export const reportedMessagesQuerySchema = pageQuerySchema.extend({ section: sectionSchema });
+export type ReportedMessagesQuery = z.infer<typeof reportedMessagesQuerySchema>;
+
+export const reportCursorSchema = z.object({ reportedAt: timestampSchema, id: idSchema });
+export type ReportCursor = z.infer<typeof reportCursorSchema>;

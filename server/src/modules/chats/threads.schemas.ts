@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../common/pagination.js';
+import { idSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
+import { membershipRoleSchema } from '../users/users.schemas.js';
+import { MESSAGE_PREVIEW_LENGTH, UNREAD_MAX_COUNT } from './chats.limits.js';
+
+export const threadKindSchema = z
+  .enum(['admin', 'mentor', 'class', 'manager', 'support', 'expert'])
+  .meta({ id: 'ThreadKind' });
+
+export const threadTargetSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('admin') }),
+    z.object({ kind: z.literal('manager'), section: z.enum(['apartment', 'office']) }),
+    z.object({ kind: z.literal('mentor'), mentorId: idSchema }),
+    z.object({ kind: z.literal('support') }),
+  ])
+  .meta({ id: 'ThreadTarget', description: 'A user has at most one thread for each target' });
+export type ThreadTarget = z.infer<typeof threadTargetSchema>;
+
+export const threadContactSchema = z
+  .object({
+    target: threadTargetSchema,
+    section: sectionSchema,
+    contactName: z.string().nullable().meta({ description: "The mentor's name" }),
+    threadId: idSchema.nullable().meta({ description: 'Null until the thread has a message' }),
+  })
+  .meta({ id: 'ThreadContact' });
+export type ThreadContact = z.infer<typeof threadContactSchema>;
+
+const ownerMembershipSchema = z.object({
+  section: sectionSchema,
+  role: membershipRoleSchema,
+  billingAccountName: z.string().nullable(),
+  className: z.string().nullable(),
+});
+
+const messagePreviewSchema = z.object({
+  senderName: z.string().nullable(),
+  isOwn: z.boolean(),
+  text: z.string().meta({ description: `The first ${MESSAGE_PREVIEW_LENGTH} characters` }),
+  hasAttachment: z.boolean(),
+  isRemoved: z.boolean(),
+});
+
+export const threadSchema = z
+  .object({
+    id: idSchema,
+    kind: threadKindSchema,
+    section: sectionSchema,
+    memberIds: z
+      .array(idSchema)
+      .meta({ description: 'The current participants, without the staff of a shared inbox' }),
+    isOwner: z.boolean().meta({ description: 'Whether the caller opened the thread' }),
+    target: threadTargetSchema.optional(),
+    title: z.string().nullable().meta({ description: "The class's name or the listing's title" }),
+    contactName: z.string().nullable().meta({
+      description:
+        'For the owner, the mentor or the expert. For anyone else, the owner; null for a guest',
+    }),
+    ownerMemberships: z
+      .array(ownerMembershipSchema)
+      .meta({ description: "The owner's roles in the section, for staff and the mentor" }),
+    lastMessage: messagePreviewSchema.nullable(),
+    lastMessageAt: timestampSchema.nullable(),
+    unreadCount: z
+      .int()
+      .meta({ description: `At most ${UNREAD_MAX_COUNT}. The staff of an inbox share it` }),
+    canSend: z.boolean().meta({ description: 'False when the other person has lost access' }),
+  })
+  .meta({ id: 'Thread' });
+export type Thread = z.infer<typeof threadSchema>;
+
+export const listThreadsQuerySchema = pageQuerySchema.extend({ section: sectionSchema.optional() });
+export type ListThreadsQuery = z.infer<typeof listThreadsQuerySchema>;
+
+export const inboxQuerySchema = pageQuerySchema.extend({
+  section: sectionSchema,
+  status: z.enum(['all', 'unread']).default('all'),
+});
+export type InboxQuery = z.infer<typeof inboxQuerySchema>;
+
+export const threadCursorSchema = z.object({
+  lastMessageAt: timestampSchema.nullable(),
+  id: idSchema,
+});
+export type ThreadCursor = z.infer<typeof threadCursorSchema>;
+
+export const inboxTotalsSchema = z
+  .object({ section: sectionSchema, unreadThreadCount: z.int(), unreadMessageCount: z.int() })
+  .meta({ id: 'InboxTotals' });
+export type InboxTotals = z.infer<typeof inboxTotalsSchema>;
