@@ -106,7 +106,7 @@ async function seedApprovals({ db, clock }: Dependencies): Promise<void> {
   const approvedAt = addMilliseconds(clock.now(), -ACTIVE_MEMBERSHIP_AGE_DAYS * DAY_MS);
   await db
     .updateTable('memberships')
-    .set({ createdAt: addMilliseconds(approvedAt, -DAY_MS) })
+    .set({ createdAt: sql`created_at - make_interval(days => ${ACTIVE_MEMBERSHIP_AGE_DAYS + 1})` })
     .execute();
   await db
     .updateTable('memberships')
