@@ -4,6 +4,9 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
+    // A worker loads the libraries once, which takes longer than most test files do.
+    isolate: false,
+    setupFiles: 'test/support/resetModules.ts',
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
