@@ -21,7 +21,7 @@ import {
   useRefreshNotifications,
 } from '../../hooks/notifications/useNotifications';
 import type { ScreenProps } from '../../navigation/types';
-import type { Notification } from '../../types/notifications';
+import { getDayTitle } from '../../utils/dayTitle';
 
 export function NotificationsScreen({
   navigation,
@@ -34,17 +34,6 @@ export function NotificationsScreen({
   const refreshNotifications = useRefreshNotifications();
   const openNotification = useOpenNotification();
   const markAllRead = useMarkAllRead();
-
-  function getDayTitle({ createdAt }: Notification): string {
-    switch (calendar.countDaysUntil(createdAt)) {
-      case 0:
-        return t('notifications.today');
-      case -1:
-        return t('notifications.yesterday');
-      default:
-        return calendar.formatDay(createdAt);
-    }
-  }
 
   return (
     <ScreenLayout
@@ -78,7 +67,7 @@ export function NotificationsScreen({
       <PagedList
         query={notificationsQuery}
         onRefresh={refreshNotifications}
-        getGroupTitle={getDayTitle}
+        getGroupTitle={({ createdAt }) => getDayTitle(calendar, createdAt)}
         renderItem={notification => (
           <NotificationCard notification={notification} onPress={openNotification} />
         )}
