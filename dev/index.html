@@ -49,6 +49,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #demo-users {
         display: none;
       }

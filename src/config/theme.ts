@@ -95,11 +95,13 @@ export const typography = {
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   cardTitle: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },
   bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  message: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionMedium: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  timestamp: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: fonts.bold,
