@@ -4,7 +4,7 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 import { version as appVersion } from '../../app.json';
 import { useSessionStore } from '../stores/sessionStore';
 import { storage } from '../stores/storage';
-import { ApiError } from '../utils/apiError';
+import { isAccessError } from '../utils/apiError';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -26,7 +26,7 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       onError(error, query) {
         // The user has lost access to this record, so the cached copy is erased.
-        if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+        if (isAccessError(error)) {
           query.setState({ data: undefined });
         }
       },

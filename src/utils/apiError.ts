@@ -19,3 +19,8 @@ export class ApiError extends Error {
     return this.status !== undefined;
   }
 }
+
+/** The record is outside the caller's scope, or no longer exists. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
