@@ -91,9 +91,13 @@ CREATE TABLE read_marks (
   sequence_number integer NOT NULL,
   PRIMARY KEY (thread_id, user_id)
 );
+CREATE INDEX read_marks_user_id_index ON read_marks (user_id);
 
 CREATE TABLE message_reports (
   message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
   reporter_id uuid NOT NULL REFERENCES users,
   PRIMARY KEY (message_id, reporter_id)
 );
+
+-- A user has at most one notification for a thread, and one for a reported message.
+CREATE UNIQUE INDEX notifications_messages_key ON notifications (ref_id, user_id) WHERE category = 'messages';

@@ -1,6 +1,5 @@
 import type { QueryParams, RequestBody, Schemas } from './api';
 
-export type InboxTotals = Schemas['InboxTotals'];
 export type Message = Schemas['Message'];
 export type ReportedMessage = Schemas['ReportedMessage'];
 export type Thread = Schemas['Thread'];
@@ -9,6 +8,7 @@ export type ThreadContact = Schemas['ThreadContact'];
 export type ThreadKind = Schemas['ThreadKind'];
 /** Identifies one of the user's threads before it has an id. */
 export type ThreadTarget = Schemas['ThreadTarget'];
+export type UnreadMessages = Schemas['UnreadMessages'];
 
 export type InboxFilter = QueryParams<'listInbox'>;
 export type SendMessageBody = RequestBody<'sendMessage'>;

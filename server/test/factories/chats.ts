@@ -1,3 +1,99 @@
-export function createChatFactories(_dependencies) {
-  return {};
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { uploadDemoPhoto } from '../../dev/demo/files.js';
+import { createServices } from '../../src/services.js';
+import { createUserFactories } from './users.js';
+
+export function createChatFactories(dependencies) {
+  const { db, clock } = dependencies;
+  const services = createServices(dependencies);
+  const { createBillingAccount, createClass, createMember, createParent } =
+    createUserFactories(dependencies);
+
+  async function getCaller(userId) {
+    const { sessionService } = services;
+    return sessionService.authenticateToken(await sessionService.issueToken(db, userId));
+  }
+
+  /** Opens the thread of `userId` for a target, such as `{ kind: 'mentor', mentorId }`. */
+  async function createThread({ userId, kind = 'admin', ...target }) {
+    const caller = await getCaller(userId);
+    const threadId = await services.threadContactService.openThread(caller, { kind, ...target });
+    return services.threadService.getThread(caller, threadId);
+  }
+
+  /** A class with its thread, its mentor and the parents of two students. */
+  async function createClassThread(classOverrides = {}) {
+    const mentor = await createMember({ displayName: 'Ingrid Larsen' });
+    const schoolClass = await createClass({ mentorId: mentor.id, ...classOverrides });
+    const classId = schoolClass.id;
+    const student = await createBillingAccount({ classId });
+    const otherStudent = await createBillingAccount({ classId, name: 'Anika Sharma' });
+    const thread = await db
+      .selectFrom('threads')
+      .select('id')
+      .where('classId', '=', classId)
+      .executeTakeFirstOrThrow();
+    return {
+      threadId: thread.id,
+      schoolClass,
+      mentor,
+      parent: await createParent({ billingAccountId: student.id }),
+      otherParent: await createParent({
+        billingAccountId: otherStudent.id,
+        displayName: 'Nadia Sharma',
+      }),
+    };
+  }
+
+  /** Sends a message, with its notifications. `picture` names a demo drawing to attach. */
+  async function createMessage({
+    threadId,
+    senderId,
+    text = 'Good morning',
+    picture,
+    clientId = randomUUID(),
+  }) {
+    const photo = picture && (await uploadDemoPhoto(dependencies, senderId, picture));
+    const draft = { clientId, text, photoId: photo?.id };
+    return services.messageService.sendMessage(
+      await getCaller(senderId),
+      threadId,
+      draft,
+      '127.0.0.1',
+    );
+  }
+
+  /** Appends "Message 1" to "Message `messageCount`", a minute apart and without notifications. */
+  async function createMessageHistory({ threadId, senderId, messageCount }) {
+    await sql`
+      with thread as (
+        update threads
+        set last_sequence_number = last_sequence_number + ${messageCount}, last_message_at = ${clock.now()}
+        where id = ${threadId}
+        returning id, last_sequence_number, last_message_at
+      )
+      insert into messages (thread_id, sequence_number, sender_id, client_id, text, sent_at)
+      select id, last_sequence_number - age, ${senderId}, gen_random_uuid(),
+        'Message ' || (${messageCount} - age), last_message_at - age * interval '1 minute'
+      from thread, generate_series(0, ${messageCount} - 1) as age
+    `.execute(db);
+  }
+
+  async function markThreadRead({ threadId, userId }) {
+    await services.readMarkService.markThreadRead(await getCaller(userId), threadId);
+  }
+
+  async function reportMessage({ messageId, userId }) {
+    await services.messageReportService.reportMessage(await getCaller(userId), messageId);
+  }
+
+  return {
+    createThread,
+    createClassThread,
+    createMessage,
+    createMessageHistory,
+    markThreadRead,
+    reportMessage,
+  };
 }

@@ -21,6 +21,13 @@ export const GUEST_MESSAGES_PER_IP: RateLimit = {
   windowSeconds: HOUR_SECONDS,
 };
 
+/** Opening a thread, marking it read and closing a report. */
+export const THREAD_ACTIONS_PER_USER: RateLimit = {
+  name: 'threadActionsPerUser',
+  requestCount: 5000,
+  windowSeconds: HOUR_SECONDS,
+};
+
 export const MESSAGE_REPORTS_PER_USER: RateLimit = {
   name: 'messageReportsPerUser',
   requestCount: 60,

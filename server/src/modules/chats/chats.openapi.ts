@@ -17,11 +17,11 @@ import {
 } from './messages.schemas.js';
 import {
   inboxQuerySchema,
-  inboxTotalsSchema,
   listThreadsQuerySchema,
   threadContactSchema,
   threadSchema,
   threadTargetSchema,
+  unreadMessagesSchema,
 } from './threads.schemas.js';
 
 const threadPageSchema = createPageSchema(threadSchema);
@@ -68,14 +68,11 @@ export const chatOperations: RouteConfig[] = [
     },
   },
   {
-    operationId: 'listInboxTotals',
+    operationId: 'getUnreadMessages',
     method: 'get',
-    path: '/threads/inbox/totals',
+    path: '/threads/unread',
     responses: {
-      200: describeJsonResponse(
-        "The unread counts of each of the caller's inboxes, in one page",
-        createPageSchema(inboxTotalsSchema),
-      ),
+      200: describeJsonResponse("The caller's unread message counts", unreadMessagesSchema),
     },
   },
   {
@@ -147,6 +144,7 @@ export const chatOperations: RouteConfig[] = [
   },
   {
     operationId: 'dismissMessageReport',
+    description: "Answers 403 for the caller's own message",
     method: 'post',
     path: '/messages/{id}/dismiss',
     request: { params: idParamsSchema },

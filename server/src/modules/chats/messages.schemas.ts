@@ -9,9 +9,9 @@ import {
 } from '../../common/schemas.js';
 import { uploadUrlSchema } from '../files/files.schemas.js';
 import { CHAT_LIMITS } from './chats.limits.js';
-import { threadKindSchema } from './threads.schemas.js';
+import { cursorTimeSchema, threadKindSchema } from './threads.schemas.js';
 
-const messageContentShape = {
+const messageContentSchema = z.object({
   id: idSchema,
   senderId: idSchema,
   senderName: z.string().nullable().meta({ description: 'Null for a guest' }),
@@ -19,11 +19,12 @@ const messageContentShape = {
   text: z.string().meta({ description: 'Empty for a photo without text, or a removed message' }),
   attachmentUrl: z.string().nullable().meta({ description: 'A photo, relative to the API' }),
   sentAt: timestampSchema,
-};
+});
+export type MessageContent = z.infer<typeof messageContentSchema>;
 
 export const messageSchema = z
   .object({
-    ...messageContentShape,
+    ...messageContentSchema.shape,
     threadId: idSchema,
     clientId: z.string(),
     readBy: z.array(idSchema).meta({ description: 'The readers, without the sender' }),
@@ -66,7 +67,7 @@ export const threadPhotoParamsSchema = z.object({ id: idSchema, fileId: idSchema
 
 export const reportedMessageSchema = z
   .object({
-    ...messageContentShape,
+    ...messageContentSchema.shape,
     threadKind: threadKindSchema,
     threadTitle: z.string().nullable(),
     reportedAt: timestampSchema,
@@ -78,5 +79,5 @@ export type ReportedMessage = z.infer<typeof reportedMessageSchema>;
 export const reportedMessagesQuerySchema = pageQuerySchema.extend({ section: sectionSchema });
 export type ReportedMessagesQuery = z.infer<typeof reportedMessagesQuerySchema>;
 
-export const reportCursorSchema = z.object({ reportedAt: timestampSchema, id: idSchema });
+export const reportCursorSchema = z.object({ reportedAt: cursorTimeSchema, id: idSchema });
 export type ReportCursor = z.infer<typeof reportCursorSchema>;

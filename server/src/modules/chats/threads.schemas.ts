@@ -80,13 +80,28 @@ export const inboxQuerySchema = pageQuerySchema.extend({
 });
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
+// Parsed to a Date, because PostgreSQL rejects some UTC offsets that ISO 8601 allows.
+export const cursorTimeSchema = timestampSchema.transform(timestamp => new Date(timestamp));
+
 export const threadCursorSchema = z.object({
-  lastMessageAt: timestampSchema.nullable(),
+  lastMessageAt: cursorTimeSchema.nullable(),
   id: idSchema,
 });
 export type ThreadCursor = z.infer<typeof threadCursorSchema>;
 
-export const inboxTotalsSchema = z
-  .object({ section: sectionSchema, unreadThreadCount: z.int(), unreadMessageCount: z.int() })
-  .meta({ id: 'InboxTotals' });
-export type InboxTotals = z.infer<typeof inboxTotalsSchema>;
+const sectionUnreadMessagesSchema = z.object({
+  section: sectionSchema,
+  ownCount: z.int().meta({ description: 'In the threads that the caller participates in' }),
+  inboxCount: z.int().meta({ description: "In the section's shared inbox. 0 unless staff" }),
+});
+export type SectionUnreadMessages = z.infer<typeof sectionUnreadMessagesSchema>;
+
+export const unreadMessagesSchema = z
+  .object({
+    totalCount: z.int(),
+    sections: z
+      .array(sectionUnreadMessagesSchema)
+      .meta({ description: 'Only the sections with an unread message' }),
+  })
+  .meta({ id: 'UnreadMessages' });
+export type UnreadMessages = z.infer<typeof unreadMessagesSchema>;

@@ -17,6 +17,7 @@ export class GuestLifecycleService {
    */
   async mergeGuest(transaction: Transaction, guestToken: string, userId: string): Promise<void> {
     const {
+      chatLifecycleService,
       fileService,
       notificationService,
       requestLifecycleService,
@@ -31,6 +32,7 @@ export class GuestLifecycleService {
     // A concurrent write by the guest either commits first and is moved, or answers 401.
     await userService.lockUser(transaction, guestId);
     await requestLifecycleService.transferUserData(transaction, guestId, userId);
+    await chatLifecycleService.transferUserData(transaction, guestId, userId);
     await fileService.transferUserData(transaction, guestId, userId);
     await notificationService.deleteUserData(transaction, guestId);
     await userService.markDeleted(transaction, guestId);

@@ -1,12 +1,14 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
+import type { ChatServices } from '../chats/chats.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
 import type { UserServices } from '../users/users.module.js';
 
 export type FeatureServices = AuthServices &
+  ChatServices &
   MembershipServices &
   NotificationServices &
   RequestServices &
@@ -20,7 +22,8 @@ export class LifecycleService {
   ) {}
 
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
-    const { membershipStatusService, pushService, requestLifecycleService } = this.services;
+    const { chatLifecycleService, membershipStatusService, pushService, requestLifecycleService } =
+      this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
@@ -28,7 +31,8 @@ export class LifecycleService {
         membershipId,
       );
       await requestLifecycleService.applyRevocation(transaction, member);
-      for (const topic of ['invoices', 'requests']) {
+      await chatLifecycleService.applyRevocation(transaction, member);
+      for (const topic of ['invoices', 'requests', 'threads', 'news', 'events']) {
         await pushService.publishChange(transaction, { userIds: [member.userId], topic });
       }
     });
@@ -37,6 +41,7 @@ export class LifecycleService {
   /** Payment records and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
     const {
+      chatLifecycleService,
       membershipStatusService,
       notificationService,
       requestLifecycleService,
@@ -47,6 +52,7 @@ export class LifecycleService {
       await userService.lockUser(transaction, userId);
       await membershipStatusService.deleteUserData(transaction, userId);
       await requestLifecycleService.deleteUserData(transaction, userId);
+      await chatLifecycleService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);

@@ -1,0 +1,122 @@
+import type { Section } from '../../common/schemas.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileService } from '../files/files.service.js';
+import {
+  deleteChatNotifications,
+  deleteInaccessibleNotifications,
+} from './chatNotifications.repository.js';
+import type { ChatNotifier } from './chatNotifier.js';
+import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.repository.js';
+import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
+import { deleteReadMarks } from './readMarks.repository.js';
+import {
+  deleteThreadRows,
+  findThread,
+  listOrphanedThreadIds,
+  listOwnedThreadIds,
+  listThreadsById,
+  lockThreads,
+  refreshLastMessageTimes,
+  updateThread,
+  type ThreadRow,
+} from './threads.repository.js';
+import { toThreadKey } from './threadTargets.js';
+
+function findSupportThread(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<ThreadRow | undefined> {
+  return findThread(transaction, toThreadKey(ownerId, { kind: 'support' }));
+}
+
+/** The steps that follow the end of a membership, a user, a guest or a class. */
+export class ChatLifecycleService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly fileService: FileService,
+    private readonly notifier: ChatNotifier,
+  ) {}
+
+  /** Access is derived from active memberships, so only the quotes in notifications remain. */
+  applyRevocation(
+    transaction: Transaction,
+    membership: { userId: string; section: Section },
+  ): Promise<void> {
+    return deleteInaccessibleNotifications(transaction, membership);
+  }
+
+  /** Erases the threads that the user opened, and the user's messages in all other threads. */
+  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    const ownedIds = await listOwnedThreadIds(transaction, userId);
+    const threadIds = [
+      ...new Set([...ownedIds, ...(await listThreadIdsBySender(transaction, userId))]),
+    ];
+    await lockThreads(transaction, threadIds);
+    await this.notifier.publishThreadChanges(
+      transaction,
+      await listThreadsById(transaction, threadIds),
+    );
+
+    await this.deleteThreads(transaction, ownedIds);
+    const photoIds = await deleteMessages(transaction, threadIds, { senderId: userId });
+    await this.fileService.deleteFiles(transaction, photoIds);
+    await refreshLastMessageTimes(transaction, threadIds);
+    await deleteChatNotifications(transaction, threadIds);
+    await deleteReadMarks(transaction, userId);
+  }
+
+  /** Gives a guest's support thread to the user who signed in, or merges it into that user's own. */
+  async transferUserData(transaction: Transaction, guestId: string, userId: string): Promise<void> {
+    await lockThreads(transaction, [
+      ...(await listOwnedThreadIds(transaction, guestId)),
+      ...(await listOwnedThreadIds(transaction, userId)),
+    ]);
+    const guestThread = await findSupportThread(transaction, guestId);
+    if (!guestThread) {
+      return;
+    }
+
+    await updateMessageSender(transaction, guestId, userId);
+    await copyReadMarks(transaction, guestId, userId);
+    await deleteReadMarks(transaction, guestId);
+    const userThread = await findSupportThread(transaction, userId);
+    if (userThread) {
+      await this.mergeThreads(transaction, guestThread, userThread);
+    } else {
+      await updateThread(transaction, guestThread.id, { ownerId: userId });
+    }
+    await this.notifier.publishThreadChanges(transaction, [
+      { ...guestThread, memberIds: [userId] },
+    ]);
+  }
+
+  deleteOrphanedThreads(): Promise<void> {
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const threadIds = await listOrphanedThreadIds(transaction);
+      await lockThreads(transaction, threadIds);
+      await this.deleteThreads(transaction, threadIds);
+    });
+  }
+
+  private async mergeThreads(
+    transaction: Transaction,
+    source: ThreadRow,
+    destination: ThreadRow,
+  ): Promise<void> {
+    await mergeMessages(transaction, source.id, destination.id);
+    await updateThread(transaction, destination.id, {
+      lastSequenceNumber: destination.lastSequenceNumber + source.lastSequenceNumber,
+      inboxUnreadCount: destination.inboxUnreadCount + source.inboxUnreadCount,
+    });
+    await refreshLastMessageTimes(transaction, [destination.id]);
+    await deleteChatNotifications(transaction, [destination.id]);
+    await this.deleteThreads(transaction, [source.id]);
+  }
+
+  private async deleteThreads(transaction: Transaction, threadIds: string[]): Promise<void> {
+    await this.fileService.deleteFiles(transaction, await deleteMessages(transaction, threadIds));
+    await deleteChatNotifications(transaction, threadIds);
+    await deleteThreadRows(transaction, threadIds);
+  }
+}

@@ -1,0 +1,49 @@
+import type { ReportedMessageRow } from './messageReports.repository.js';
+import type { MessageContentRow, MessageRow } from './messages.repository.js';
+import type { Message, MessageContent, ReportedMessage } from './messages.schemas.js';
+import type { ThreadSummaryRow } from './threadLists.repository.js';
+import { isThreadOpen } from './threads.access.js';
+import type { Thread } from './threads.schemas.js';
+import { toThreadTarget } from './threadTargets.js';
+
+export function toThread(row: ThreadSummaryRow, callerId: string): Thread {
+  const isOwner = row.ownerId === callerId;
+  return {
+    id: row.id,
+    kind: row.kind,
+    section: row.section,
+    memberIds: row.memberIds,
+    isOwner,
+    target: isOwner ? toThreadTarget(row) : undefined,
+    title: row.className ?? row.title,
+    contactName: row.contactName,
+    ownerMemberships: isOwner ? [] : row.ownerMemberships,
+    lastMessage: row.lastMessage,
+    lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+    unreadCount: row.unreadCount,
+    canSend: isThreadOpen(row),
+  };
+}
+
+function toMessageContent(row: MessageContentRow, callerId: string): MessageContent {
+  return {
+    id: row.id,
+    senderId: row.senderId,
+    senderName: row.senderName,
+    isOwn: row.senderId === callerId,
+    text: row.text,
+    attachmentUrl: row.photoId && `/threads/${row.threadId}/photos/${row.photoId}`,
+    sentAt: row.sentAt.toISOString(),
+  };
+}
+
+export function toMessage(row: MessageRow, callerId: string): Message {
+  const { threadId, clientId, readBy, isRemoved } = row;
+  return { ...toMessageContent(row, callerId), threadId, clientId, readBy, isRemoved };
+}
+
+export function toReportedMessage(row: ReportedMessageRow, callerId: string): ReportedMessage {
+  const { threadKind, threadTitle, reportCount } = row;
+  const reportedAt = row.reportedAt.toISOString();
+  return { ...toMessageContent(row, callerId), threadKind, threadTitle, reportedAt, reportCount };
+}

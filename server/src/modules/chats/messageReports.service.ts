@@ -1,0 +1,138 @@
+import { assertManager, type AuthenticatedUser } from '../../common/access.js';
+import { ForbiddenError, NotFoundError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileService } from '../files/files.service.js';
+import { deleteChatNotifications } from './chatNotifications.repository.js';
+import type { ChatNotifier } from './chatNotifier.js';
+import { MESSAGE_REPORTS_PER_USER } from './chats.limits.js';
+import { toReportedMessage } from './chats.mapper.js';
+import { insertReport, listReportedMessagePage } from './messageReports.repository.js';
+import { findMessage, updateMessage, type MessageRow } from './messages.repository.js';
+import {
+  reportCursorSchema,
+  type ReportedMessage,
+  type ReportedMessagesQuery,
+} from './messages.schemas.js';
+import { canReviewMessage, isThreadVisible } from './threads.access.js';
+import { findThread, lockThreads, type ThreadRow } from './threads.repository.js';
+
+type LockedMessage = { thread: ThreadRow; message: MessageRow };
+
+/** Locks the message's thread, and then reads the message again to see a concurrent change. */
+async function lockMessage(transaction: Transaction, id: string): Promise<LockedMessage> {
+  const threadId = (await findMessage(transaction, { id }))?.threadId;
+  if (threadId) {
+    await lockThreads(transaction, [threadId]);
+    const thread = await findThread(transaction, { id: threadId });
+    const message = await findMessage(transaction, { id, threadId });
+    if (thread && message) {
+      return { thread, message };
+    }
+  }
+  throw new NotFoundError('Message', id);
+}
+
+function assertReviewer(user: AuthenticatedUser, { thread, message }: LockedMessage): void {
+  if (canReviewMessage(user, thread, message)) {
+    return;
+  }
+  if (isThreadVisible(user, thread)) {
+    throw new ForbiddenError(`Message ${message.id} has no report that user ${user.id} can close`);
+  }
+  throw new NotFoundError('Message', message.id);
+}
+
+function assertNotSender(user: AuthenticatedUser, message: MessageRow): void {
+  if (message.senderId === user.id) {
+    throw new ForbiddenError(`User ${user.id} is the sender of message ${message.id}`);
+  }
+}
+
+export class MessageReportService {
+  private readonly reportLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly fileService: FileService,
+    private readonly notifier: ChatNotifier,
+    private readonly actionLimiter: RateLimiter,
+  ) {
+    this.reportLimiter = new RateLimiter(dependencies.pool, MESSAGE_REPORTS_PER_USER);
+  }
+
+  async listReportedMessages(
+    user: AuthenticatedUser,
+    { section, cursor, limit }: ReportedMessagesQuery,
+  ): Promise<Page<ReportedMessage>> {
+    assertManager(user, section);
+    const reportCursor = decodeCursor(cursor, reportCursorSchema);
+    const rows = await listReportedMessagePage(
+      this.dependencies.db,
+      section,
+      reportCursor,
+      limit + 1,
+    );
+    const messages = rows.map(row => toReportedMessage(row, user.id));
+    return createPage(messages, limit, ({ reportedAt, id }) => ({ reportedAt, id }));
+  }
+
+  /** After a dismissal, only another user's report opens the review again. */
+  async reportMessage(user: AuthenticatedUser, messageId: string): Promise<void> {
+    const { db, clock } = this.dependencies;
+    await this.reportLimiter.countRequest(user.id);
+    await db.transaction().execute(async transaction => {
+      const { thread, message } = await lockMessage(transaction, messageId);
+      if (!isThreadVisible(user, thread)) {
+        throw new NotFoundError('Message', messageId);
+      }
+      assertNotSender(user, message);
+
+      const isNewReport = await insertReport(transaction, { messageId, reporterId: user.id });
+      if (isNewReport && !message.isRemoved && message.reportedAt === null) {
+        await updateMessage(transaction, messageId, { reportedAt: clock.now(), moderatedBy: null });
+        await this.notifier.notifyReport(transaction, thread, message);
+      }
+    });
+  }
+
+  /** A manager who repeats a decision gets the same answer. */
+  async closeReport(
+    user: AuthenticatedUser,
+    messageId: string,
+    decision: 'remove' | 'dismiss',
+  ): Promise<void> {
+    await this.actionLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      const { thread, message } = await lockMessage(transaction, messageId);
+      const previousDecision = message.isRemoved ? 'remove' : 'dismiss';
+      if (message.moderatedBy === user.id && decision === previousDecision) {
+        return;
+      }
+      assertReviewer(user, { thread, message });
+
+      if (decision === 'remove') {
+        await this.eraseContent(transaction, { thread, message });
+      } else {
+        assertNotSender(user, message);
+      }
+      await updateMessage(transaction, messageId, { reportedAt: null, moderatedBy: user.id });
+      await deleteChatNotifications(transaction, [messageId]);
+      await this.notifier.publishThreadChanges(transaction, [thread]);
+    });
+  }
+
+  private async eraseContent(
+    transaction: Transaction,
+    { thread, message }: LockedMessage,
+  ): Promise<void> {
+    await updateMessage(transaction, message.id, { text: '', photoId: null, isRemoved: true });
+    await this.fileService.deleteFiles(transaction, message.photoId ? [message.photoId] : []);
+    // A thread's notifications quote its last message.
+    if (message.sequenceNumber === thread.lastSequenceNumber) {
+      await deleteChatNotifications(transaction, [thread.id]);
+    }
+  }
+}

@@ -1,0 +1,146 @@
+import type { AuthenticatedUser } from '../../common/access.js';
+import { ConflictError, NotFoundError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import type { FileVariant } from '../files/files.schemas.js';
+import type { FileDownload } from '../files/files.service.js';
+import type { UserServices } from '../users/users.module.js';
+import type { ChatNotifier } from './chatNotifier.js';
+import { GUEST_MESSAGES_PER_IP, MESSAGES_PER_USER } from './chats.limits.js';
+import { toMessage } from './chats.mapper.js';
+import {
+  findMessage,
+  insertMessage,
+  listMessagePage,
+  type MessageRow,
+} from './messages.repository.js';
+import {
+  messageCursorSchema,
+  type ListMessagesQuery,
+  type Message,
+  type MessageDraft,
+} from './messages.schemas.js';
+import {
+  canReviewMessage,
+  getVisibleThread,
+  isSentToInbox,
+  isThreadOpen,
+  isThreadVisible,
+  lockVisibleThread,
+} from './threads.access.js';
+import { findThread, updateThread } from './threads.repository.js';
+
+export class MessageService {
+  private readonly userLimiter: RateLimiter;
+  private readonly guestLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices & UserServices,
+    private readonly notifier: ChatNotifier,
+  ) {
+    this.userLimiter = new RateLimiter(dependencies.pool, MESSAGES_PER_USER);
+    this.guestLimiter = new RateLimiter(dependencies.pool, GUEST_MESSAGES_PER_IP);
+  }
+
+  async listMessages(
+    user: AuthenticatedUser,
+    threadId: string,
+    query: ListMessagesQuery,
+  ): Promise<Page<Message>> {
+    const { db } = this.dependencies;
+    const cursor = decodeCursor(query.cursor, messageCursorSchema);
+    await getVisibleThread(db, user, threadId);
+    const rows = await listMessagePage(db, threadId, cursor, query.limit + 1);
+    const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
+    return { ...page, items: page.items.map(row => toMessage(row, user.id)) };
+  }
+
+  async findReplayedMessage(
+    user: AuthenticatedUser,
+    clientId: string,
+  ): Promise<Message | undefined> {
+    const row = await findMessage(this.dependencies.db, { senderId: user.id, clientId });
+    return row && toMessage(row, user.id);
+  }
+
+  async sendMessage(
+    user: AuthenticatedUser,
+    threadId: string,
+    draft: MessageDraft,
+    ipAddress: string,
+  ): Promise<Message> {
+    await this.userLimiter.countRequest(user.id);
+    if (user.isGuest) {
+      await this.guestLimiter.countRequest(ipAddress);
+    }
+
+    const row = await this.dependencies.db.transaction().execute(async transaction => {
+      // A concurrent replay waits for this lock, and then finds the original.
+      await this.services.userService.lockUser(transaction, user.id);
+      const key = { senderId: user.id, clientId: draft.clientId };
+      const original = await findMessage(transaction, key);
+      return original ?? this.appendMessage(transaction, user, threadId, draft);
+    });
+    return toMessage(row, user.id);
+  }
+
+  async openPhoto(
+    user: AuthenticatedUser,
+    threadId: string,
+    photoId: string,
+    variant: FileVariant,
+  ): Promise<FileDownload> {
+    const { db } = this.dependencies;
+    const [thread, message] = await Promise.all([
+      findThread(db, { id: threadId }),
+      findMessage(db, { threadId, photoId }),
+    ]);
+    const isVisible =
+      thread &&
+      message &&
+      (isThreadVisible(user, thread) || canReviewMessage(user, thread, message));
+    if (!isVisible) {
+      throw new NotFoundError('Photo', photoId);
+    }
+    return this.services.fileService.openFile(photoId, variant);
+  }
+
+  private async appendMessage(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    threadId: string,
+    draft: MessageDraft,
+  ): Promise<MessageRow> {
+    const thread = await lockVisibleThread(transaction, user, threadId);
+    if (!isThreadOpen(thread)) {
+      throw new ConflictError(
+        'thread_closed',
+        `A participant of thread ${threadId} has lost access`,
+      );
+    }
+    await this.services.fileService.attachFiles(transaction, {
+      userId: user.id,
+      fileIds: draft.photoId ? [draft.photoId] : [],
+      kind: 'photo',
+    });
+
+    const message = await insertMessage(transaction, {
+      ...draft,
+      threadId,
+      sequenceNumber: thread.lastSequenceNumber + 1,
+      senderId: user.id,
+      sentAt: this.dependencies.clock.now(),
+    });
+    await updateThread(transaction, threadId, {
+      lastSequenceNumber: message.sequenceNumber,
+      lastMessageAt: message.sentAt,
+      inboxUnreadCount: thread.inboxUnreadCount + (isSentToInbox(thread, message) ? 1 : 0),
+    });
+    await this.notifier.notifyMessage(transaction, thread, message);
+    return message;
+  }
+}

@@ -1,0 +1,33 @@
+import type { ThreadKey, ThreadRow } from './threads.repository.js';
+import type { ThreadTarget } from './threads.schemas.js';
+
+export function toThreadKey(ownerId: string, target: ThreadTarget): ThreadKey {
+  switch (target.kind) {
+    case 'admin':
+      return { ownerId, kind: 'admin', section: 'school' };
+    case 'manager':
+      return { ownerId, kind: 'manager', section: target.section };
+    case 'mentor':
+      return { ownerId, kind: 'mentor', section: 'school', recipientId: target.mentorId };
+    case 'support':
+      return { ownerId, kind: 'support', section: 'city' };
+  }
+}
+
+/** Returns undefined for class and expert threads, which no target opens. */
+export function toThreadTarget({
+  kind,
+  section,
+  recipientId,
+}: Pick<ThreadRow, 'kind' | 'section' | 'recipientId'>): ThreadTarget | undefined {
+  if (kind === 'admin' || kind === 'support') {
+    return { kind };
+  }
+  if (kind === 'manager' && (section === 'apartment' || section === 'office')) {
+    return { kind, section };
+  }
+  if (kind === 'mentor' && recipientId) {
+    return { kind, mentorId: recipientId };
+  }
+  return undefined;
+}

@@ -1,0 +1,62 @@
+import { isManager, isStaff, type AuthenticatedUser } from '../../common/access.js';
+import { NotFoundError } from '../../common/errors.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import type { MessageRow } from './messages.repository.js';
+import { findThread, lockThreads, type ThreadRow } from './threads.repository.js';
+
+/** A staff member who opened the thread is its owner, and does not read it for the inbox. */
+export function isInboxReader(user: AuthenticatedUser, thread: ThreadRow): boolean {
+  return thread.isInInbox && thread.ownerId !== user.id && isStaff(user, thread.section);
+}
+
+export function isThreadVisible(user: AuthenticatedUser, thread: ThreadRow): boolean {
+  return thread.memberIds.includes(user.id) || isInboxReader(user, thread);
+}
+
+/** False when the owner or the recipient has lost access, and so could not read a new message. */
+export function isThreadOpen({ ownerId, recipientId, memberIds }: ThreadRow): boolean {
+  return [ownerId, recipientId].every(userId => userId === null || memberIds.includes(userId));
+}
+
+export function isSentToInbox(thread: ThreadRow, message: MessageRow): boolean {
+  return thread.isInInbox && message.senderId === thread.ownerId;
+}
+
+/** A manager sees a message of any thread in the section while its report is open. */
+export function canReviewMessage(
+  user: AuthenticatedUser,
+  thread: ThreadRow,
+  message: MessageRow,
+): boolean {
+  return message.reportedAt !== null && isManager(user, thread.section);
+}
+
+export function assertThreadVisible(
+  user: AuthenticatedUser,
+  threadId: string,
+  thread: ThreadRow | undefined,
+): asserts thread is ThreadRow {
+  if (!thread || !isThreadVisible(user, thread)) {
+    throw new NotFoundError('Thread', threadId);
+  }
+}
+
+export async function getVisibleThread(
+  db: Database,
+  user: AuthenticatedUser,
+  threadId: string,
+): Promise<ThreadRow> {
+  const thread = await findThread(db, { id: threadId });
+  assertThreadVisible(user, threadId, thread);
+  return thread;
+}
+
+/** Reads the thread after its lock is granted, so that its counters are current. */
+export async function lockVisibleThread(
+  transaction: Transaction,
+  user: AuthenticatedUser,
+  threadId: string,
+): Promise<ThreadRow> {
+  await lockThreads(transaction, [threadId]);
+  return getVisibleThread(transaction, user, threadId);
+}

@@ -1,0 +1,135 @@
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
+import type { Threads } from '../../database/schema.generated.js';
+
+export type ThreadRow = Selectable<Threads> & { memberIds: string[] };
+
+/** The columns that identify a thread which a user opens. */
+export type ThreadKey = Pick<ThreadRow, 'kind' | 'section'> & {
+  ownerId: string;
+  recipientId?: string;
+  listingId?: string;
+};
+
+export const MEMBER_IDS = sql<string[]>`
+  array(select user_id from thread_participants where thread_id = threads.id order by user_id)
+`.as('memberIds');
+
+export function findThread(
+  db: Database,
+  key: { id: string } | ThreadKey,
+): Promise<ThreadRow | undefined> {
+  return db
+    .selectFrom('threads')
+    .selectAll()
+    .select(MEMBER_IDS)
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+}
+
+export function listThreadsById(db: Database, threadIds: string[]): Promise<ThreadRow[]> {
+  return db
+    .selectFrom('threads')
+    .selectAll()
+    .select(MEMBER_IDS)
+    .where('id', '=', matchAny(threadIds))
+    .execute();
+}
+
+export async function insertThread(
+  transaction: Transaction,
+  values: Insertable<Threads>,
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('threads')
+    .values(values)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Rows are locked in id order, so that concurrent calls cannot deadlock. */
+export async function lockThreads(transaction: Transaction, threadIds: string[]): Promise<void> {
+  await transaction
+    .selectFrom('threads')
+    .select('id')
+    .where('id', '=', matchAny(threadIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function updateThread(
+  transaction: Transaction,
+  threadId: string,
+  changes: Partial<
+    Pick<ThreadRow, 'ownerId' | 'lastSequenceNumber' | 'lastMessageAt' | 'inboxUnreadCount'>
+  >,
+): Promise<void> {
+  await transaction.updateTable('threads').set(changes).where('id', '=', threadId).execute();
+}
+
+/** Call it after messages were deleted from, or moved to, the threads. */
+export async function refreshLastMessageTimes(
+  transaction: Transaction,
+  threadIds: string[],
+): Promise<void> {
+  await sql`
+    update threads set last_message_at = (
+      select sent_at from messages where thread_id = threads.id order by sequence_number desc limit 1
+    )
+    where id = any(${threadIds})
+  `.execute(transaction);
+}
+
+export async function deleteThreadRows(
+  transaction: Transaction,
+  threadIds: string[],
+): Promise<void> {
+  await transaction.deleteFrom('threads').where('id', '=', matchAny(threadIds)).execute();
+}
+
+export async function listOwnedThreadIds(db: Database, ownerId: string): Promise<string[]> {
+  const rows = await db.selectFrom('threads').select('id').where('ownerId', '=', ownerId).execute();
+  return rows.map(row => row.id);
+}
+
+/** Lists the threads whose class was deleted. */
+export async function listOrphanedThreadIds(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectFrom('threads')
+    .select('id')
+    .where('kind', '=', 'class')
+    .where('classId', 'is', null)
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Lists the mentors of the classes of `billingAccountIds`, each once. */
+export function listMentors(
+  db: Database,
+  billingAccountIds: string[],
+): Promise<{ id: string; displayName: string | null }[]> {
+  return db
+    .selectFrom('billingAccounts')
+    .innerJoin('classes', 'classes.id', 'billingAccounts.classId')
+    .innerJoin('users', 'users.id', 'classes.mentorId')
+    .select(['users.id', 'users.displayName'])
+    .distinct()
+    .where('billingAccounts.id', '=', matchAny(billingAccountIds))
+    .orderBy('users.displayName')
+    .execute();
+}
+
+export function listStartedThreads(
+  db: Database,
+  ownerId: string,
+): Promise<Pick<ThreadRow, 'id' | 'kind' | 'section' | 'recipientId'>[]> {
+  return db
+    .selectFrom('threads')
+    .select(['id', 'kind', 'section', 'recipientId'])
+    .where('ownerId', '=', ownerId)
+    .where('lastMessageAt', 'is not', null)
+    .execute();
+}
