@@ -59,7 +59,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...createRequestServices(dependencies, accessLayer),
     ...createChatServices(dependencies, accessLayer),
     ...createNewsServices(dependencies, accessLayer),
-    ...createArticleServices(dependencies, accessLayer),
+    ...createArticleServices(dependencies),
     ...createEventServices(dependencies, accessLayer),
   };
   return {

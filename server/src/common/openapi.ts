@@ -1,5 +1,8 @@
-import type { ResponseConfig, ZodRequestBody } from '@asteasolutions/zod-to-openapi';
+import type { ResponseConfig, RouteConfig, ZodRequestBody } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
+
+/** For an operation behind `allowAnonymous`. */
+export const OPTIONAL_SECURITY: RouteConfig['security'] = [{}, { bearerAuth: [] }];
 
 export function describeJsonBody(schema: z.ZodType): ZodRequestBody {
   return { required: true, content: { 'application/json': { schema } } };

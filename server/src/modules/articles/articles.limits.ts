@@ -1,1 +1,15 @@
-export const ARTICLE_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const ARTICLE_LIMITS = {
+  articleBodyMaxLength: 10_000,
+  articleTitleMaxLength: 120,
+  articleTopicMaxLength: 40,
+} as const;
+
+export const LISTED_TOPICS_MAX_COUNT = 100;
+
+export const ARTICLE_WRITES_PER_USER: RateLimit = {
+  name: 'articleWritesPerUser',
+  requestCount: 300,
+  windowSeconds: HOUR_SECONDS,
+};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { invoiceTotalsSchema } from '../billing/invoices.schemas.js';
+import { newsItemSchema } from '../news/news.schemas.js';
 import { unreadCountSchema } from '../notifications/notifications.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
@@ -8,6 +9,7 @@ export const homeSchema = z
     user: userSchema,
     invoiceTotals: invoiceTotalsSchema,
     unreadCounts: z.array(unreadCountSchema),
+    latestNews: z.array(newsItemSchema),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -1,10 +1,31 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import { AnnouncementService } from './announcements.service.js';
+import { createNewsJobs } from './news.jobs.js';
+import { newsOperations } from './news.openapi.js';
+import { createNewsRouter } from './news.routes.js';
+import { NewsService } from './news.service.js';
 
-export type NewsServices = object;
+export type NewsServices = { announcementService: AnnouncementService; newsService: NewsService };
 
-export function createNewsServices(_dependencies: Dependencies, _services: object): NewsServices {
-  return {};
+export function createNewsServices(
+  dependencies: Dependencies,
+  { membershipService, notificationService }: MembershipServices & NotificationServices,
+): NewsServices {
+  return {
+    announcementService: new AnnouncementService(
+      dependencies,
+      membershipService,
+      notificationService,
+    ),
+    newsService: new NewsService(dependencies, notificationService),
+  };
 }
 
-export const newsModule: ApiModule = { routerFactories: [], operations: [] };
+export const newsModule: ApiModule = {
+  routerFactories: [createNewsRouter],
+  operations: newsOperations,
+  createJobs: createNewsJobs,
+};

@@ -102,6 +102,31 @@ export async function markNotificationsRead(
   return Number(numUpdatedRows);
 }
 
+/** Returns the user id of each updated notification. */
+export async function updateSubjectByRefId(
+  transaction: Transaction,
+  refId: string,
+  subject: string,
+): Promise<string[]> {
+  const rows = await transaction
+    .updateTable('notifications')
+    .set({ subject })
+    .where('refId', '=', refId)
+    .returning('userId')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+/** Returns the user id of each deleted notification. */
+export async function deleteByRefId(transaction: Transaction, refId: string): Promise<string[]> {
+  const rows = await transaction
+    .deleteFrom('notifications')
+    .where('refId', '=', refId)
+    .returning('userId')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
 export async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {
   for (const table of ['notifications', 'notificationPreferences', 'pushEvents'] as const) {
     await transaction.deleteFrom(table).where('userId', '=', userId).execute();

@@ -7,11 +7,13 @@ import type { EmailService } from './emails.service.js';
 import { toNotification } from './notifications.mapper.js';
 import {
   countUnreadBySection,
+  deleteByRefId,
   deleteUserRows,
   findNotification,
   insertNotifications,
   listNotificationPage,
   markNotificationsRead,
+  updateSubjectByRefId,
   type NotificationFilter,
 } from './notifications.repository.js';
 import {
@@ -47,6 +49,24 @@ export class NotificationService {
     await this.enqueueDraftEmails(transaction, drafts);
   }
 
+  /** Sets the subject of every notification about the record `refId`, without a new alert. */
+  async renameRecordNotifications(
+    transaction: Transaction,
+    { refId, topic, subject }: Pick<NotificationDraft, 'refId' | 'topic' | 'subject'>,
+  ): Promise<void> {
+    const userIds = await updateSubjectByRefId(transaction, refId, subject);
+    await this.publishRecordChange(transaction, userIds, topic);
+  }
+
+  /** Deletes every notification about the record `refId`. */
+  async deleteRecordNotifications(
+    transaction: Transaction,
+    { refId, topic }: Pick<NotificationDraft, 'refId' | 'topic'>,
+  ): Promise<void> {
+    const userIds = await deleteByRefId(transaction, refId);
+    await this.publishRecordChange(transaction, userIds, topic);
+  }
+
   async listNotifications(
     userId: string,
     query: ListNotificationsQuery,
@@ -75,6 +95,15 @@ export class NotificationService {
 
   deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     return deleteUserRows(transaction, userId);
+  }
+
+  private async publishRecordChange(
+    transaction: Transaction,
+    userIds: string[],
+    topic: string,
+  ): Promise<void> {
+    await this.pushService.publishChange(transaction, { userIds, topic });
+    await this.pushService.publishChange(transaction, { userIds, topic: NOTIFICATIONS_TOPIC });
   }
 
   private markMatchingRead(filter: NotificationFilter): Promise<void> {

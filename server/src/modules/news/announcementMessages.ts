@@ -1,0 +1,42 @@
+import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import type { NewsRow } from './news.repository.js';
+import { NEWS_TOPIC, type NewsSection } from './news.schemas.js';
+
+// The email queue stores one copy of the text per recipient.
+const EMAIL_BODY_MAX_LENGTH = 1000;
+
+const SECTION_NAMES: Record<NewsSection, string> = {
+  school: 'School',
+  apartment: 'Apartment',
+  office: 'Technopark',
+  city: 'City',
+};
+
+function composeEmailText(body: string): string {
+  const characters = Array.from(body);
+  if (characters.length <= EMAIL_BODY_MAX_LENGTH) {
+    return body;
+  }
+  const excerpt = characters.slice(0, EMAIL_BODY_MAX_LENGTH).join('');
+  return `${excerpt}…\n\nOpen the Quadra app to read the rest.`;
+}
+
+export function composeNotifications(
+  { id, section, title, body }: NewsRow,
+  userIds: string[],
+): NotificationDraft[] {
+  const email = {
+    subject: `${SECTION_NAMES[section]} announcement: ${title}`,
+    text: composeEmailText(body),
+  };
+  return userIds.map(userId => ({
+    userId,
+    kind: 'announcement_published',
+    category: 'announcements',
+    topic: NEWS_TOPIC,
+    section,
+    refId: id,
+    subject: title,
+    email,
+  }));
+}

@@ -1,0 +1,22 @@
+import type { AuthenticatedUser } from '../../common/access.js';
+import { ForbiddenError } from '../../common/errors.js';
+import { newsSectionSchema, type NewsSection } from './news.schemas.js';
+
+/** `user` is null for a caller without a token. City news is public. */
+export function canReadNews(user: AuthenticatedUser | null, section: NewsSection): boolean {
+  if (section === 'city' || user?.isAdmin) {
+    return true;
+  }
+  return user !== null && user.memberships.some(membership => membership.section === section);
+}
+
+export function listReadableSections(user: AuthenticatedUser | null): NewsSection[] {
+  return newsSectionSchema.options.filter(section => canReadNews(user, section));
+}
+
+export function assertNewsReader(user: AuthenticatedUser | null, sections: NewsSection[]): void {
+  const forbiddenSection = sections.find(section => !canReadNews(user, section));
+  if (forbiddenSection) {
+    throw new ForbiddenError(`The caller is not a member of section "${forbiddenSection}"`);
+  }
+}
