@@ -5,7 +5,13 @@ import { useSessionStore } from '../stores/sessionStore';
 import { LINK_CONFIG } from './linkConfig';
 import type { StackParamList } from './types';
 
-const PUBLIC_ROUTES: (keyof StackParamList)[] = PUBLIC_SERVICES.map(service => service.route);
+const PUBLIC_ROUTES: (keyof StackParamList)[] = [
+  ...PUBLIC_SERVICES.map(service => service.route),
+  'ArticleDetail',
+  'EventDetail',
+  'News',
+  'NewsDetail',
+];
 
 /** These show one of the caller's records, which only a guest with a token can have. */
 const OWN_RECORD_ROUTES: (keyof StackParamList)[] = ['RequestDetail'];

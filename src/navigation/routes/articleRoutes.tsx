@@ -1,11 +1,38 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { ArticleDetailScreen } from '../../screens/articles/ArticleDetailScreen';
+import { EditArticleScreen } from '../../screens/articles/EditArticleScreen';
+import { ManageArticlesScreen } from '../../screens/articles/ManageArticlesScreen';
+import { NewArticleScreen } from '../../screens/articles/NewArticleScreen';
+import { ReferenceScreen } from '../../screens/articles/ReferenceScreen';
 import type { Section } from '../../types/api';
+import { Stack } from '../Stack';
 
 export type ArticleParamList = {
   Reference: undefined;
+  ArticleDetail: { articleId: string };
   ManageArticles: { section: Section };
+  NewArticle: undefined;
+  EditArticle: { articleId: string };
 };
 
-export const articleLinks: PathConfigMap<ArticleParamList> = {};
+export const articleLinks: PathConfigMap<ArticleParamList> = {
+  Reference: 'reference',
+  ArticleDetail: 'articles/:articleId',
+  ManageArticles: 'staff/:section/articles',
+  NewArticle: 'articles/new',
+  EditArticle: 'articles/:articleId/edit',
+};
 
-export const articleScreens = <></>;
+export const articleScreens = (
+  <>
+    <Stack.Screen name="Reference" component={ReferenceScreen} />
+    <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} />
+    <Stack.Screen name="ManageArticles" component={ManageArticlesScreen} />
+    <Stack.Screen name="NewArticle" component={NewArticleScreen} />
+    <Stack.Screen
+      name="EditArticle"
+      component={EditArticleScreen}
+      getId={({ params }) => params.articleId}
+    />
+  </>
+);

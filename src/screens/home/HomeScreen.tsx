@@ -3,6 +3,7 @@ import { QueryFallback, ScreenLayout, StaleDataBanner } from '../../components/c
 import { AmountDueCard } from '../../components/home/AmountDueCard';
 import { ExecutorTools } from '../../components/home/ExecutorTools';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { LatestNews } from '../../components/home/LatestNews';
 import { NoServicesCard } from '../../components/home/NoServicesCard';
 import { NotificationBell } from '../../components/home/NotificationBell';
 import { ProfileButton } from '../../components/home/ProfileButton';
@@ -84,6 +85,11 @@ export function HomeScreen(): React.JSX.Element {
             />
           )}
           <PublicServiceRow onSelect={route => navigation.navigate(route)} />
+          <LatestNews
+            items={homeQuery.data.latestNews}
+            onSelect={newsItemId => navigation.navigate('NewsDetail', { newsItemId })}
+            onSeeAll={() => navigation.navigate('News')}
+          />
         </>
       ) : (
         <QueryFallback query={homeQuery} />

@@ -1,0 +1,82 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { Article, ArticleFields } from '../../types/articles';
+import { Card, ChipGroup, FormLayout, FormTextField, ScreenHeader } from '../common';
+
+type ArticleFormProps = {
+  /** Undefined for a new article. */
+  article?: Article;
+  topics: string[];
+  onSubmit: (fields: ArticleFields) => Promise<unknown>;
+};
+
+export function ArticleForm({ article, topics, onSubmit }: ArticleFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const form = useForm<ArticleFields>({
+    defaultValues: {
+      topic: article?.topic ?? '',
+      title: article?.title ?? '',
+      body: article?.body ?? '',
+    },
+  });
+  const enteredTopic = useWatch({ control: form.control, name: 'topic' });
+
+  return (
+    <FormLayout
+      form={form}
+      header={
+        <ScreenHeader
+          title={t(article ? 'articles.edit' : 'articles.new')}
+          subtitle={t('articles.visibility')}
+        />
+      }
+      submitLabel={t(article ? 'common.save' : 'articles.publish')}
+      onSubmit={onSubmit}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="topic"
+          rules={{ isRequired: true, maxLength: limits.articleTopicMaxLength }}
+          label={t('articles.topic')}
+          placeholder={t('articles.topicPlaceholder')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('title')}
+        />
+        {topics.length > 0 && (
+          <ChipGroup
+            label={t('articles.topics')}
+            options={topics.map(topic => ({ value: topic, label: topic }))}
+            value={enteredTopic}
+            onChange={topic =>
+              form.setValue('topic', topic, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        )}
+      </Card>
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="title"
+          rules={{ isRequired: true, maxLength: limits.articleTitleMaxLength }}
+          label={t('articles.articleTitle')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('body')}
+        />
+        <FormTextField
+          control={form.control}
+          name="body"
+          rules={{ isRequired: true, maxLength: limits.articleBodyMaxLength }}
+          label={t('bodyText.label')}
+          hint={t('bodyText.hint')}
+          multiline
+          numberOfLines={10}
+        />
+      </Card>
+    </FormLayout>
+  );
+}

@@ -1,0 +1,87 @@
+import Info from 'lucide-react-native/icons/info';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { NewsItem, NewsKind, NewsSection, NewsText } from '../../types/news';
+import { Banner, Card, FormLayout, FormTextField, OptionRow, ScreenHeader } from '../common';
+import { NEWS_KINDS } from './newsAppearance';
+
+type NewsFormValues = NewsText & { kind: NewsKind };
+
+type NewsFormProps = {
+  section: NewsSection;
+  /** Undefined for a new item. */
+  item?: NewsItem;
+  onSubmit: (values: NewsFormValues) => Promise<unknown>;
+};
+
+export function NewsForm({ section, item, onSubmit }: NewsFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const form = useForm<NewsFormValues>({
+    defaultValues: { kind: item?.kind ?? 'news', title: item?.title ?? '', body: item?.body ?? '' },
+  });
+  const { field: kindField } = useController({ control: form.control, name: 'kind' });
+
+  return (
+    <FormLayout
+      form={form}
+      header={
+        <ScreenHeader
+          title={t(item ? 'news.edit' : 'news.new')}
+          subtitle={t(`news.sections.${section}`)}
+        />
+      }
+      submitLabel={item ? t('common.save') : t(`news.kinds.${kindField.value}.publish`)}
+      onSubmit={onSubmit}
+    >
+      {!item && (
+        <Card style={styles.kindCard}>
+          <View role="radiogroup" aria-label={t('news.kind')}>
+            {NEWS_KINDS.map(kind => (
+              <OptionRow
+                key={kind}
+                role="radio"
+                title={t(`news.kinds.${kind}.title`)}
+                subtitle={t(`news.kinds.${kind}.hint`, {
+                  audience: t(`news.audiences.${section}`),
+                })}
+                isSelected={kind === kindField.value}
+                onPress={() => kindField.onChange(kind)}
+              />
+            ))}
+          </View>
+        </Card>
+      )}
+      {item?.kind === 'announcement' && (
+        <Banner icon={Info} tone="neutral" message={t('news.editHint')} />
+      )}
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="title"
+          rules={{ isRequired: true, maxLength: limits.newsTitleMaxLength }}
+          label={t('news.headline')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('body')}
+        />
+        <FormTextField
+          control={form.control}
+          name="body"
+          rules={{ isRequired: true, maxLength: limits.newsBodyMaxLength }}
+          label={t('bodyText.label')}
+          hint={t('bodyText.hint')}
+          multiline
+          numberOfLines={10}
+        />
+      </Card>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindCard: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,99 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { ReadingCard } from '../../components/common/ReadingCard';
+import { RemoveButton } from '../../components/common/RemoveButton';
+import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { NEWS_KIND_ICONS } from '../../components/news/newsAppearance';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useNewsActions, useNewsItem } from '../../hooks/news/useNews';
+import type { ScreenProps } from '../../navigation/types';
+import { isStaff } from '../../utils/memberships';
+import { joinDetails } from '../../utils/text';
+import { showToast } from '../../utils/toasts';
+
+export function NewsDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewsDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { newsItemId } = route.params;
+  const user = useSessionUser();
+  const calendar = useCalendar();
+  const itemQuery = useNewsItem(newsItemId);
+  const { deleteItem } = useNewsActions();
+
+  async function removeAndGoBack(): Promise<void> {
+    await deleteItem(newsItemId);
+    showToast(t('news.removed'));
+    navigation.goBack();
+  }
+
+  if (itemQuery.isNotFound) {
+    return (
+      <RemovedRecordScreen
+        title={t('news.title')}
+        message={t(user ? 'news.notFound' : 'news.notFoundForGuest')}
+      />
+    );
+  }
+  if (!itemQuery.data) {
+    return <ScreenFallback title={t('news.title')} query={itemQuery} />;
+  }
+
+  const { section, kind, title, body, publishedAt, editedAt } = itemQuery.data;
+  const canEdit = user !== null && isStaff(user, section);
+  const removeDialog = {
+    title: t('news.removeTitle'),
+    message: t(`news.kinds.${kind}.removeMessage`),
+    confirmLabel: t('news.confirmRemove'),
+  };
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('news.title')}
+          subtitle={t(`news.sections.${section}`)}
+          action={
+            canEdit && (
+              <RemoveButton
+                label={t('news.remove')}
+                dialog={removeDialog}
+                onRemove={removeAndGoBack}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        canEdit && (
+          <Button
+            icon={Pencil}
+            label={t('news.edit')}
+            onPress={() => navigation.navigate('EditNewsItem', { newsItemId })}
+          />
+        )
+      }
+      onRefresh={itemQuery.refetch}
+    >
+      <StaleDataBanner query={itemQuery} />
+      <ReadingCard
+        icon={NEWS_KIND_ICONS[kind]}
+        overline={t(`news.kinds.${kind}.title`)}
+        title={title}
+        caption={joinDetails(
+          calendar.formatDateTime(publishedAt),
+          editedAt && t('news.edited', { date: calendar.formatDateTime(editedAt) }),
+        )}
+        body={body}
+      />
+    </ScreenLayout>
+  );
+}
