@@ -3,20 +3,18 @@ import { createThemedStyles, radius } from '../../config/theme';
 import { getInitials } from '../../utils/text';
 import { AppText } from './AppText';
 
+const TEXT_VARIANTS = { small: 'captionStrong', medium: 'cardTitle', large: 'title' } as const;
+
 type AvatarProps = {
   name: string;
-  size?: 'small' | 'large';
+  size?: keyof typeof TEXT_VARIANTS;
 };
 
 export function Avatar({ name, size = 'small' }: AvatarProps): React.JSX.Element {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, styles[size]]}>
-      <AppText
-        variant={size === 'small' ? 'captionStrong' : 'title'}
-        color="info"
-        allowFontScaling={false}
-      >
+      <AppText variant={TEXT_VARIANTS[size]} color="info" allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
     </View>
@@ -31,5 +29,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.infoBackground,
   },
   small: { width: 36, height: 36 },
+  medium: { width: 44, height: 44 },
   large: { width: 72, height: 72 },
 }));

@@ -17,6 +17,7 @@ type PagedListProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  footer?: ReactNode;
   /** A heading appears above each item whose group title differs from the previous item's. */
   getGroupTitle?: (item: Item) => string;
   /** Replaces the refetch of `query`, when the header has queries of its own. */
@@ -29,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  footer,
   getGroupTitle,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): React.JSX.Element {
@@ -81,7 +83,12 @@ export function PagedList<Item extends { id: string }>({
           )}
         </View>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer}
+        </>
+      }
     />
   );
 }

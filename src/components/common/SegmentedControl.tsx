@@ -41,8 +41,13 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { flexDirection: 'row', borderRadius: radius.full, backgroundColor: colors.background },
-  target: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.background,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
