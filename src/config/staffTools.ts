@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Contact from 'lucide-react-native/icons/contact';
+import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -11,7 +12,7 @@ import School from 'lucide-react-native/icons/school';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { Section } from '../types/api';
-import { BILLING_SECTIONS, SECTIONS } from './sections';
+import { BILLING_SECTIONS, INBOX_SECTIONS, SECTIONS } from './sections';
 import type { Tone } from './theme';
 
 type StaffTool = {
@@ -27,6 +28,7 @@ type StaffTool = {
     | 'ManageNews'
     | 'Inbox'
     | 'PassCheck'
+    | 'ReportedMessages'
     | 'RequestQueue';
   icon: LucideIcon;
   tone: Tone;
@@ -52,7 +54,14 @@ export const STAFF_TOOL_GROUPS: { name: 'work' | 'content' | 'people'; tools: St
         sections: [...BILLING_SECTIONS, 'city'],
       },
       { route: 'PassCheck', icon: ShieldCheck, tone: 'warning', sections: BILLING_SECTIONS },
-      { route: 'Inbox', icon: Inbox, tone: 'office', sections: [...BILLING_SECTIONS, 'city'] },
+      { route: 'Inbox', icon: Inbox, tone: 'office', sections: INBOX_SECTIONS },
+      {
+        route: 'ReportedMessages',
+        icon: Flag,
+        tone: 'neutral',
+        sections: SECTIONS,
+        isManagerOnly: true,
+      },
     ],
   },
   {

@@ -2,12 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../components/common';
+import { AppText, Icon, Touchable, UnreadBadge } from '../components/common';
 import { createThemedStyles, fonts, radius, shadows, spacing } from '../config/theme';
+import { useUnreadMessages } from '../hooks/chats/useThreadLists';
 import type { TabParamList } from './types';
 
 type TabItem = { name: keyof TabParamList; icon: LucideIcon };
@@ -17,15 +19,20 @@ const LEADING_TABS: TabItem[] = [
   { name: 'Home', icon: House },
   { name: 'Requests', icon: ClipboardList },
 ];
-const TRAILING_TABS: TabItem[] = [{ name: 'Settings', icon: Settings }];
+const TRAILING_TABS: TabItem[] = [
+  { name: 'Chats', icon: MessageCircle },
+  { name: 'Settings', icon: Settings },
+];
 
 const MAX_LABEL_SCALE = 1.2;
+const BADGE_MAX_WIDTH = 48;
 const CREATE_BUTTON_SIZE = 56;
 const CREATE_BUTTON_OVERHANG = 18;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unreadMessageCount = useUnreadMessages().data?.totalCount ?? 0;
 
   function renderTab({ name, icon }: TabItem): React.JSX.Element {
     const isSelected = state.routeNames[state.index] === name;
@@ -49,6 +56,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
         >
           {t(`tabs.${name}`)}
         </AppText>
+        {name === 'Chats' && (
+          <View style={styles.badge}>
+            <UnreadBadge count={unreadMessageCount} />
+          </View>
+        )}
       </Touchable>
     );
   }
@@ -86,6 +98,15 @@ const useStyles = createThemedStyles(colors => ({
   },
   tabGroup: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    width: BADGE_MAX_WIDTH,
+    alignItems: 'flex-start',
+    marginLeft: 2,
+    pointerEvents: 'none',
+  },
   inactiveLabel: { fontFamily: fonts.medium },
   createButton: {
     position: 'absolute',

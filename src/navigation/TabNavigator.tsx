@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { RequestsScreen } from '../screens/requestForms/RequestsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -16,6 +17,7 @@ export function TabNavigator(): React.JSX.Element {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Requests" component={RequestsScreen} />
+      <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

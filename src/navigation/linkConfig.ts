@@ -16,7 +16,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
   // Puts Home under a linked screen, so that Back works after a cold start.
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Home: '', Requests: 'requests', Settings: 'settings' } },
+    Tabs: { screens: { Home: '', Requests: 'requests', Chats: 'chats', Settings: 'settings' } },
     EditName: 'settings/name',
     SectionHub: 'sections/:section/:tab?',
     StaffHub: 'staff/:section',

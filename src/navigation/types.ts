@@ -15,11 +15,12 @@ import type { ThreadParamList } from './routes/threadRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
-export type HubTabName = 'services' | 'invoices';
+export type HubTabName = 'services' | 'invoices' | 'chat';
 
 export type TabParamList = {
   Home: undefined;
   Requests: undefined;
+  Chats: undefined;
   Settings: undefined;
 };
 

@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
-import { getOwnAccounts } from '../../utils/memberships';
+import { getActiveMemberships, getOwnAccounts } from '../../utils/memberships';
+import { ThreadList } from '../chats/ThreadList';
 import { InvoicesTab } from '../invoices/InvoicesTab';
 import { ServicesTab } from '../requestForms/ServicesTab';
 
@@ -12,6 +13,10 @@ type HubTab = {
   Content: ComponentType<{ section: Section }>;
   isAvailable: (context: HubContext) => boolean;
 };
+
+function isSectionMember({ section, user }: HubContext): boolean {
+  return getActiveMemberships(user).some(membership => membership.section === section);
+}
 
 /** Selected when the route names no tab. A user who lacks it gets the first available one. */
 export const DEFAULT_HUB_TAB: HubTabName = 'invoices';
@@ -28,4 +33,5 @@ export const HUB_TABS: HubTab[] = [
     Content: InvoicesTab,
     isAvailable: ({ section, user }) => getOwnAccounts(user, section).length > 0,
   },
+  { name: 'chat', Content: ThreadList, isAvailable: isSectionMember },
 ];

@@ -1,5 +1,6 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import IdCard from 'lucide-react-native/icons/id-card';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ import { showToast } from '../../utils/toasts';
 const EFFECTS = [
   { name: 'memberships', icon: IdCard, tone: 'danger' },
   { name: 'contacts', icon: AtSign, tone: 'danger' },
+  { name: 'content', icon: MessageCircle, tone: 'danger' },
   { name: 'payments', icon: ReceiptText, tone: 'info' },
 ] as const;
 

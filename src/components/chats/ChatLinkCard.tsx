@@ -1,0 +1,43 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
+import { Card, Icon, ListRow, UnreadBadge } from '../common';
+
+type ChatLinkCardProps = {
+  icon: ReactNode;
+  title: string;
+  subtitle?: string;
+  unreadCount?: number;
+  onPress: () => void;
+};
+
+/** Opens a shared inbox, or the thread of a contact. */
+export function ChatLinkCard({
+  icon,
+  title,
+  subtitle,
+  unreadCount = 0,
+  onPress,
+}: ChatLinkCardProps): React.JSX.Element {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow
+        leading={icon}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          unreadCount > 0 ? (
+            <UnreadBadge count={unreadCount} />
+          ) : (
+            <Icon icon={ChevronRight} color="mutedText" size={18} />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,57 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles, radius, spacing } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { ReportedMessage } from '../../types/chats';
+import { joinDetails } from '../../utils/text';
+import { AppText, Avatar, Badge, Card, ListRow } from '../common';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+type ReportedMessageCardProps = PropsWithChildren<{ message: ReportedMessage }>;
+
+/** `children` are the manager's actions. */
+export function ReportedMessageCard({
+  message,
+  children,
+}: ReportedMessageCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const calendar = useCalendar();
+  const senderName = message.senderName ?? t('chats.guest');
+
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={senderName} />}
+        title={senderName}
+        subtitle={joinDetails(t(`chats.kinds.${message.threadKind}`), message.threadTitle)}
+        trailing={
+          <Badge tone="warning" label={t('chats.reports.count', { count: message.reportCount })} />
+        }
+      />
+      <View style={styles.quote}>
+        {message.attachmentUrl !== null && <PhotoStrip paths={[message.attachmentUrl]} />}
+        {message.text !== '' && <AppText variant="message">{message.text}</AppText>}
+        <AppText variant="timestamp" color="mutedText" align="right">
+          {calendar.formatDateTime(message.sentAt)}
+        </AppText>
+      </View>
+      {message.isOwn && (
+        <AppText variant="caption" color="mutedText">
+          {t('chats.reports.ownMessage')}
+        </AppText>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  quote: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+}));

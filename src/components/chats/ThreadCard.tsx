@@ -1,0 +1,62 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { Thread } from '../../types/chats';
+import { describeThread, formatLastMessage, formatLastMessageTime } from '../../utils/threads';
+import { AppText, Card, Icon, UnreadBadge } from '../common';
+import { ThreadIcon } from './ThreadIcon';
+
+type ThreadCardProps = { thread: Thread; onPress: () => void };
+
+export function ThreadCard({ thread, onPress }: ThreadCardProps): React.JSX.Element {
+  const calendar = useCalendar();
+  const { kind, section, contactName, lastMessage, lastMessageAt, unreadCount } = thread;
+  const { title, subtitle } = describeThread(thread);
+  const isUnread = unreadCount > 0;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ThreadIcon kind={kind} section={section} contactName={contactName} />
+      <View style={styles.summary}>
+        <View style={styles.line}>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
+            {title}
+          </AppText>
+          {lastMessageAt !== null && (
+            <AppText
+              variant={isUnread ? 'badge' : 'timestamp'}
+              color={isUnread ? 'link' : 'mutedText'}
+            >
+              {formatLastMessageTime(calendar, lastMessageAt)}
+            </AppText>
+          )}
+        </View>
+        {contactName !== null && (
+          <AppText variant="captionMedium" color="link" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+        <View style={styles.line}>
+          {lastMessage?.hasAttachment && <Icon icon={ImageIcon} size={16} color="mutedText" />}
+          <AppText
+            variant={isUnread ? 'captionMedium' : 'caption'}
+            color={isUnread ? 'text' : 'mutedText'}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {formatLastMessage(thread)}
+          </AppText>
+          <UnreadBadge count={unreadCount} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  summary: { flex: 1, alignSelf: 'center', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { InboxLinks } from '../../components/chats/InboxLinks';
+import { ScreenHeader, ScreenLayout } from '../../components/common';
+import { INBOX_SECTIONS } from '../../config/sections';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useUnreadMessages } from '../../hooks/chats/useThreadLists';
+import { isStaff } from '../../utils/memberships';
+import { ThreadList } from './ThreadList';
+
+export function ChatsScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const unreadMessages = useUnreadMessages().data;
+  const inboxSections = INBOX_SECTIONS.filter(section => isStaff(user, section));
+
+  const inboxLinks = (
+    <InboxLinks
+      sections={inboxSections}
+      unreadMessages={unreadMessages}
+      onSelect={section => navigation.navigate('Inbox', { section })}
+    />
+  );
+  return (
+    <ScreenLayout header={<ScreenHeader title={t('tabs.Chats')} isRoot />} isScrollable={false}>
+      <ThreadList header={inboxSections.length > 0 ? inboxLinks : undefined} />
+    </ScreenLayout>
+  );
+}

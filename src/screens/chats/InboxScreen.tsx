@@ -1,0 +1,55 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ThreadCard } from '../../components/chats/ThreadCard';
+import {
+  EmptyState,
+  PagedList,
+  ScreenHeader,
+  ScreenLayout,
+  SegmentedControl,
+} from '../../components/common';
+import { useInbox } from '../../hooks/chats/useThreadLists';
+import type { ScreenProps } from '../../navigation/types';
+
+const STATUS_FILTERS = ['all', 'unread'] as const;
+
+export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('all');
+  const inboxQuery = useInbox({ section, status });
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader title={t('chats.inbox.title')} subtitle={t(`sections.${section}`)}>
+          <SegmentedControl
+            label={t('chats.inbox.filterByStatus')}
+            options={STATUS_FILTERS.map(value => ({ value, label: t(`chats.inbox.${value}.tab`) }))}
+            value={status}
+            onChange={setStatus}
+          />
+        </ScreenHeader>
+      }
+    >
+      <PagedList
+        query={inboxQuery}
+        renderItem={thread => (
+          <ThreadCard
+            thread={thread}
+            onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Inbox}
+            title={t(`chats.inbox.${status}.emptyTitle`)}
+            message={t(`chats.inbox.${status}.emptyMessage`)}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

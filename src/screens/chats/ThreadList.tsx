@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactLinks } from '../../components/chats/ContactLinks';
+import { ThreadCard } from '../../components/chats/ThreadCard';
+import { EmptyState, PagedList, QueryFallback } from '../../components/common';
+import { useRefreshThreads, useThreadContacts, useThreads } from '../../hooks/chats/useThreadLists';
+import type { Section } from '../../types/api';
+import { listUnusedContacts } from '../../utils/threads';
+
+const CONTACT_BLOCK_HEIGHTS = [68, 68];
+
+type ThreadListProps = { section?: Section; header?: ReactElement };
+
+/** The user's threads, followed by the contacts that the user has not written to. */
+export function ThreadList({ section, header }: ThreadListProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const threadsQuery = useThreads(section);
+  const contactsQuery = useThreadContacts();
+  const refreshThreads = useRefreshThreads();
+  const contacts = listUnusedContacts(contactsQuery.data ?? [], section);
+
+  function renderEmptyState(): ReactElement {
+    if (!contactsQuery.data) {
+      return <QueryFallback query={contactsQuery} blockHeights={CONTACT_BLOCK_HEIGHTS} />;
+    }
+    if (header) {
+      return <></>;
+    }
+    const message = t(contacts.length > 0 ? 'chats.emptyWithContacts' : 'chats.emptyMessage');
+    return <EmptyState icon={MessageCircle} title={t('chats.emptyTitle')} message={message} />;
+  }
+
+  return (
+    <PagedList
+      query={threadsQuery}
+      onRefresh={refreshThreads}
+      header={header}
+      getGroupTitle={header && (() => t('chats.ownThreads'))}
+      renderItem={thread => (
+        <ThreadCard
+          thread={thread}
+          onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+        />
+      )}
+      emptyState={renderEmptyState()}
+      footer={
+        contacts.length > 0 && (
+          <ContactLinks
+            contacts={contacts}
+            onSelect={target => navigation.navigate('Thread', target)}
+          />
+        )
+      }
+    />
+  );
+}
