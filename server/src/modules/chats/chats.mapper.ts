@@ -37,9 +37,9 @@ function toMessageContent(row: MessageContentRow, callerId: string): MessageCont
   };
 }
 
-export function toMessage(row: MessageRow, callerId: string): Message {
+export function toMessage(row: MessageRow, callerId: string, canRemove = false): Message {
   const { threadId, clientId, readBy, isRemoved } = row;
-  return { ...toMessageContent(row, callerId), threadId, clientId, readBy, isRemoved };
+  return { ...toMessageContent(row, callerId), threadId, clientId, readBy, isRemoved, canRemove };
 }
 
 export function toReportedMessage(row: ReportedMessageRow, callerId: string): ReportedMessage {

@@ -53,10 +53,13 @@ export class MessageService {
   ): Promise<Page<Message>> {
     const { db } = this.dependencies;
     const cursor = decodeCursor(query.cursor, messageCursorSchema);
-    await getVisibleThread(db, user, threadId);
+    const thread = await getVisibleThread(db, user, threadId);
     const rows = await listMessagePage(db, threadId, cursor, query.limit + 1);
     const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
-    return { ...page, items: page.items.map(row => toMessage(row, user.id)) };
+    const items = page.items.map(row =>
+      toMessage(row, user.id, canReviewMessage(user, thread, row)),
+    );
+    return { ...page, items };
   }
 
   async findReplayedMessage(
