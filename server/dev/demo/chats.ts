@@ -1,3 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import type { AuthenticatedUser } from '../../src/common/access.js';
+import {
+  addDays,
+  addMilliseconds,
+  getLocalInstant,
+  getToday,
+  MINUTE_MS,
+} from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { SessionService } from '../../src/modules/auth/sessions.service.js';
+import { createServices, type Services } from '../../src/services.js';
+import { getClassThreadId, loadCaller } from '../chatFixtures.js';
+import { FakeClock } from '../fakeClock.js';
+import { DEMO_CLASSES } from './accounts.js';
+import {
+  DEMO_CONVERSATIONS,
+  type DemoConversation,
+  type DemoMessage,
+  type DemoSender,
+} from './chatScenarios.js';
+import { uploadDemoPhoto } from './files.js';
+import { createDemoId } from './ids.js';
 
-export async function seedChats(_dependencies: Dependencies): Promise<void> {}
+const MESSAGE_INTERVAL_MS = 7 * MINUTE_MS;
+
+/** Sends conversations through the real services, on a clock that is set to the past. */
+class ChatSeeder {
+  private readonly clock = new FakeClock();
+  private readonly services: Services;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.services = createServices({ ...dependencies, clock: this.clock });
+  }
+
+  async seedConversation({
+    thread,
+    start,
+    messages,
+    readBy = [],
+  }: DemoConversation): Promise<void> {
+    this.clock.setTime(this.getStartTime(start));
+    const [[firstSender]] = messages;
+    const threadId =
+      typeof thread === 'string'
+        ? await getClassThreadId(this.dependencies.db, DEMO_CLASSES[thread].id)
+        : await this.services.threadContactService.openThread(
+            await this.getCaller(firstSender),
+            thread,
+          );
+
+    for (const message of messages) {
+      await this.sendMessage(threadId, message);
+      this.clock.advanceTime(MESSAGE_INTERVAL_MS);
+    }
+    for (const reader of readBy) {
+      await this.services.readMarkService.markThreadRead(await this.getCaller(reader), threadId);
+    }
+  }
+
+  private async sendMessage(threadId: string, [sender, text, options]: DemoMessage): Promise<void> {
+    const { messageReportService, messageService, readMarkService } = this.services;
+    const caller = await this.getCaller(sender);
+    const photo =
+      options?.picture && (await uploadDemoPhoto(this.dependencies, caller.id, options.picture));
+    const draft = { clientId: randomUUID(), text, photoId: photo?.id };
+
+    await readMarkService.markThreadRead(caller, threadId);
+    const message = await messageService.sendMessage(caller, threadId, draft, '127.0.0.1');
+    for (const reporter of options?.reportedBy ?? []) {
+      await messageReportService.reportMessage(await this.getCaller(reporter), message.id);
+    }
+  }
+
+  private getCaller(sender: DemoSender): Promise<AuthenticatedUser> {
+    return loadCaller(this.dependencies.db, createDemoId(sender));
+  }
+
+  private getStartTime(start: DemoConversation['start']): Date {
+    const { clock, config } = this.dependencies;
+    if ('minutesAgo' in start) {
+      return addMilliseconds(clock.now(), -start.minutesAgo * MINUTE_MS);
+    }
+    const date = addDays(getToday(this.dependencies), -start.daysAgo);
+    return getLocalInstant(date, start.time, config.TIME_ZONE);
+  }
+}
+
+export async function seedChats(dependencies: Dependencies): Promise<void> {
+  const guest = { id: createDemoId('guest'), isGuest: true };
+  await dependencies.db.insertInto('users').values(guest).execute();
+  // The nightly job deletes a guest who has no token.
+  await new SessionService(dependencies).issueToken(dependencies.db, guest.id);
+
+  const seeder = new ChatSeeder(dependencies);
+  for (const conversation of DEMO_CONVERSATIONS) {
+    await seeder.seedConversation(conversation);
+  }
+}

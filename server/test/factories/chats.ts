@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { getClassThreadId, loadCaller } from '../../dev/chatFixtures.js';
 import { uploadDemoPhoto } from '../../dev/demo/files.js';
 import { createServices } from '../../src/services.js';
 import { createUserFactories } from './users.js';
@@ -10,14 +11,9 @@ export function createChatFactories(dependencies) {
   const { createBillingAccount, createClass, createMember, createParent } =
     createUserFactories(dependencies);
 
-  async function getCaller(userId) {
-    const { sessionService } = services;
-    return sessionService.authenticateToken(await sessionService.issueToken(db, userId));
-  }
-
   /** Opens the thread of `userId` for a target, such as `{ kind: 'mentor', mentorId }`. */
   async function createThread({ userId, kind = 'admin', ...target }) {
-    const caller = await getCaller(userId);
+    const caller = await loadCaller(db, userId);
     const threadId = await services.threadContactService.openThread(caller, { kind, ...target });
     return services.threadService.getThread(caller, threadId);
   }
@@ -29,13 +25,8 @@ export function createChatFactories(dependencies) {
     const classId = schoolClass.id;
     const student = await createBillingAccount({ classId });
     const otherStudent = await createBillingAccount({ classId, name: 'Anika Sharma' });
-    const thread = await db
-      .selectFrom('threads')
-      .select('id')
-      .where('classId', '=', classId)
-      .executeTakeFirstOrThrow();
     return {
-      threadId: thread.id,
+      threadId: await getClassThreadId(db, classId),
       schoolClass,
       mentor,
       parent: await createParent({ billingAccountId: student.id }),
@@ -57,7 +48,7 @@ export function createChatFactories(dependencies) {
     const photo = picture && (await uploadDemoPhoto(dependencies, senderId, picture));
     const draft = { clientId, text, photoId: photo?.id };
     return services.messageService.sendMessage(
-      await getCaller(senderId),
+      await loadCaller(db, senderId),
       threadId,
       draft,
       '127.0.0.1',
@@ -81,11 +72,11 @@ export function createChatFactories(dependencies) {
   }
 
   async function markThreadRead({ threadId, userId }) {
-    await services.readMarkService.markThreadRead(await getCaller(userId), threadId);
+    await services.readMarkService.markThreadRead(await loadCaller(db, userId), threadId);
   }
 
   async function reportMessage({ messageId, userId }) {
-    await services.messageReportService.reportMessage(await getCaller(userId), messageId);
+    await services.messageReportService.reportMessage(await loadCaller(db, userId), messageId);
   }
 
   return {
