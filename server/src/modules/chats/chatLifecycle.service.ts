@@ -59,10 +59,8 @@ export class ChatLifecycleService {
     );
 
     await this.deleteThreads(transaction, ownedIds);
-    const photoIds = await deleteMessages(transaction, threadIds, { senderId: userId });
-    await this.fileService.deleteFiles(transaction, photoIds);
+    await this.eraseMessages(transaction, threadIds, { senderId: userId });
     await refreshLastMessageTimes(transaction, threadIds);
-    await deleteChatNotifications(transaction, threadIds);
     await deleteReadMarks(transaction, userId);
   }
 
@@ -115,8 +113,20 @@ export class ChatLifecycleService {
   }
 
   private async deleteThreads(transaction: Transaction, threadIds: string[]): Promise<void> {
-    await this.fileService.deleteFiles(transaction, await deleteMessages(transaction, threadIds));
-    await deleteChatNotifications(transaction, threadIds);
+    await this.eraseMessages(transaction, threadIds);
     await deleteThreadRows(transaction, threadIds);
+  }
+
+  /** Deletes messages with their photos, and the notifications that can refer to them. */
+  private async eraseMessages(
+    transaction: Transaction,
+    threadIds: string[],
+    filter: { senderId?: string } = {},
+  ): Promise<void> {
+    const messages = await deleteMessages(transaction, threadIds, filter);
+    const photoIds = messages.flatMap(message => message.photoId ?? []);
+    const reportedIds = messages.filter(message => message.reportedAt).map(message => message.id);
+    await this.fileService.deleteFiles(transaction, photoIds);
+    await deleteChatNotifications(transaction, [...threadIds, ...reportedIds]);
   }
 }

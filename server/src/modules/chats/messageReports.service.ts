@@ -35,14 +35,12 @@ async function lockMessage(transaction: Transaction, id: string): Promise<Locked
   throw new NotFoundError('Message', id);
 }
 
-function assertReviewer(user: AuthenticatedUser, { thread, message }: LockedMessage): void {
-  if (canReviewMessage(user, thread, message)) {
-    return;
+/** A manager moderates reported messages, and any message of a thread that the manager can read. */
+function assertModerator(user: AuthenticatedUser, { thread, message }: LockedMessage): void {
+  if (!isThreadVisible(user, thread) && !canReviewMessage(user, thread, message)) {
+    throw new NotFoundError('Message', message.id);
   }
-  if (isThreadVisible(user, thread)) {
-    throw new ForbiddenError(`Message ${message.id} has no report that user ${user.id} can close`);
-  }
-  throw new NotFoundError('Message', message.id);
+  assertManager(user, thread.section);
 }
 
 function assertNotSender(user: AuthenticatedUser, message: MessageRow): void {
@@ -111,7 +109,7 @@ export class MessageReportService {
       if (message.moderatedBy === user.id && decision === previousDecision) {
         return;
       }
-      assertReviewer(user, { thread, message });
+      assertModerator(user, { thread, message });
 
       if (decision === 'remove') {
         await this.eraseContent(transaction, { thread, message });

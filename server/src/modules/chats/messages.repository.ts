@@ -81,17 +81,15 @@ export async function listThreadIdsBySender(db: Database, senderId: string): Pro
   return rows.map(row => row.threadId);
 }
 
-/** Returns the photo ids of the deleted messages. */
-export async function deleteMessages(
+export function deleteMessages(
   transaction: Transaction,
   threadIds: string[],
-  filter: { senderId?: string } = {},
-): Promise<string[]> {
-  const rows = await transaction
+  filter: { senderId?: string },
+): Promise<Pick<MessageRow, 'id' | 'photoId' | 'reportedAt'>[]> {
+  return transaction
     .deleteFrom('messages')
     .where('threadId', '=', matchAny(threadIds))
     .where(eb => eb.and(filter))
-    .returning('photoId')
+    .returning(['id', 'photoId', 'reportedAt'])
     .execute();
-  return rows.flatMap(row => row.photoId ?? []);
 }

@@ -77,6 +77,10 @@ export class MembershipNotifier {
       ...approvalNotifications,
       ...joinNotifications,
     ]);
+    await this.services.pushService.publishChange(transaction, {
+      userIds: members.map(member => member.userId),
+      topic: 'threads',
+    });
   }
 
   notifyEnded(

@@ -1,0 +1,204 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createOfficeThread,
+  fetchItems,
+  fetchMessageTexts,
+  fetchThread,
+  sendMessage,
+} from '../support/chats.js';
+import { listNotifications } from '../support/notifications.js';
+import { api, clock, db, factories, messageLog, requestAs, runJob } from '../support/testServer.js';
+
+function listStoredFiles(user) {
+  return db.selectFrom('files').select('id').where('uploadedBy', '=', user.id).execute();
+}
+
+describe('revoking a membership', () => {
+  async function revokeMembership({ membershipId }) {
+    await requestAs(await factories.createManager())
+      .post(`/memberships/${membershipId}/revoke`)
+      .expect(204);
+  }
+
+  it.each(['parent', 'mentor'])('closes the class thread and its photos to the %s', async role => {
+    const { threadId, otherParent, [role]: member } = await factories.createClassThread();
+    const message = await factories.createMessage({
+      threadId,
+      senderId: otherParent.id,
+      picture: 'pothole',
+    });
+
+    await revokeMembership(member);
+
+    expect(await fetchItems(member, '/threads')).toEqual([]);
+    expect((await requestAs(member).get(`/threads/${threadId}/messages`)).status).toBe(404);
+    expect((await requestAs(member).get(message.attachmentUrl)).status).toBe(404);
+    expect((await sendMessage(member, threadId)).status).toBe(404);
+  });
+
+  it('deletes the notification that quotes the class thread', async () => {
+    const { threadId, parent, mentor } = await factories.createClassThread();
+    await sendMessage(mentor, threadId);
+
+    await revokeMembership(parent);
+
+    expect(await listNotifications(parent)).toMatchObject([{ kind: 'membership_revoked' }]);
+  });
+
+  it("makes the member's office thread read-only for staff", async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+
+    await revokeMembership(parent);
+
+    expect(await fetchThread(staff, threadId)).toMatchObject({ canSend: false });
+    expect((await sendMessage(staff, threadId)).body.code).toBe('thread_closed');
+  });
+
+  it('keeps the office thread of a parent who has another child', async () => {
+    const { parent, threadId } = await createOfficeThread();
+    await factories.addChild({ parentId: parent.id });
+
+    await revokeMembership(parent);
+
+    expect(await fetchThread(parent, threadId)).toMatchObject({ canSend: true });
+  });
+});
+
+describe('deleting an account', () => {
+  it('erases the threads that the user opened', async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+    await sendMessage(parent, threadId);
+
+    await requestAs(parent).delete('/me').expect(204);
+
+    expect((await requestAs(staff).get(`/threads/${threadId}`)).status).toBe(404);
+    expect(await listNotifications(staff)).toEqual([]);
+  });
+
+  it("erases only the user's own messages from a class thread", async () => {
+    const { threadId, parent, mentor } = await factories.createClassThread();
+    const { body: remainingMessage } = await sendMessage(mentor, threadId, { text: 'Welcome' });
+    clock.advanceTime(1000);
+    await sendMessage(parent, threadId);
+
+    await requestAs(parent).delete('/me').expect(204);
+
+    expect(await fetchThread(mentor, threadId)).toMatchObject({
+      lastMessage: { text: 'Welcome' },
+      lastMessageAt: remainingMessage.sentAt,
+      unreadCount: 0,
+    });
+  });
+
+  it("deletes the notification about a report of the user's message", async () => {
+    const { threadId, parent, mentor } = await factories.createClassThread();
+    const manager = await factories.createManager();
+    const message = await factories.createMessage({ threadId, senderId: parent.id });
+    await factories.reportMessage({ messageId: message.id, userId: mentor.id });
+
+    await requestAs(parent).delete('/me').expect(204);
+
+    expect(await listNotifications(manager)).toEqual([]);
+  });
+
+  it("purges the photos of the user's messages", async () => {
+    const { threadId, parent } = await factories.createClassThread();
+    await factories.createMessage({ threadId, senderId: parent.id, picture: 'pothole' });
+
+    await requestAs(parent).delete('/me').expect(204);
+    await runJob('purge_files');
+
+    expect(await listStoredFiles(parent)).toEqual([]);
+  });
+});
+
+describe('signing in with a guest token', () => {
+  async function writeToSupport(sender, body) {
+    const { id } = await factories.createThread({ userId: sender.id, kind: 'support' });
+    clock.advanceTime(1000);
+    return (await sendMessage(sender, id, body).expect(201)).body;
+  }
+
+  async function signInFrom(guest, { email }) {
+    await api.post('/auth/code/request').send({ email });
+    const code = messageLog.findLatestCode(email);
+    await api
+      .post('/auth/code/verify')
+      .send({ email, code, guestToken: guest.accessToken })
+      .expect(200);
+  }
+
+  async function createGuestAndUser() {
+    return { guest: await factories.createGuest(), user: await factories.createUser() };
+  }
+
+  it("gives the guest's support thread to the user", async () => {
+    const { guest, user } = await createGuestAndUser();
+    const { threadId } = await writeToSupport(guest, { text: 'Hello' });
+
+    await signInFrom(guest, user);
+
+    expect(await fetchItems(user, '/threads')).toMatchObject([
+      { id: threadId, lastMessage: { text: 'Hello', isOwn: true } },
+    ]);
+  });
+
+  it("merges it by time into the user's own support thread", async () => {
+    const { guest, user } = await createGuestAndUser();
+    const { threadId } = await writeToSupport(user, { text: 'One' });
+    await writeToSupport(guest, { text: 'Two' });
+    await writeToSupport(user, { text: 'Three' });
+
+    await signInFrom(guest, user);
+    await writeToSupport(user, { text: 'Four' });
+
+    expect(await fetchMessageTexts(user, threadId)).toEqual(['One', 'Two', 'Three', 'Four']);
+  });
+
+  it('keeps only the unread reply unread after a merge', async () => {
+    const { guest, user } = await createGuestAndUser();
+    const staff = await factories.createManager({ section: 'city' });
+    const { threadId: userThreadId } = await writeToSupport(user, {});
+    const { threadId } = await writeToSupport(guest, {});
+    await sendMessage(staff, threadId);
+    await factories.markThreadRead({ threadId, userId: guest.id });
+    await sendMessage(staff, threadId);
+
+    await signInFrom(guest, user);
+
+    expect(await fetchThread(user, userThreadId)).toMatchObject({ unreadCount: 1 });
+  });
+
+  it("answers the user's replay of a guest's message with the original", async () => {
+    const { guest, user } = await createGuestAndUser();
+    const original = await writeToSupport(guest, { clientId: 'first' });
+    await signInFrom(guest, user);
+
+    expect(await writeToSupport(user, { clientId: 'first' })).toMatchObject({ id: original.id });
+  });
+
+  it('keeps both messages when the guest and the user used one client id', async () => {
+    const { guest, user } = await createGuestAndUser();
+    const { threadId } = await writeToSupport(user, { clientId: 'first', text: 'One' });
+    await writeToSupport(guest, { clientId: 'first', text: 'Two' });
+
+    await signInFrom(guest, user);
+
+    expect(await fetchMessageTexts(user, threadId)).toEqual(['One', 'Two']);
+  });
+});
+
+describe('the delete_orphaned_threads job', () => {
+  it("purges the photos of a deleted class's thread", async () => {
+    const mentor = await factories.createMember();
+    const schoolClass = await factories.createClass({ mentorId: mentor.id });
+    const [thread] = await fetchItems(mentor, '/threads');
+    await factories.createMessage({ threadId: thread.id, senderId: mentor.id, picture: 'pothole' });
+    await db.deleteFrom('classes').where('id', '=', schoolClass.id).execute();
+
+    await runJob('delete_orphaned_threads');
+    await runJob('purge_files');
+
+    expect(await listStoredFiles(mentor)).toEqual([]);
+  });
+});
