@@ -60,7 +60,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...createChatServices(dependencies, accessLayer),
     ...createNewsServices(dependencies, accessLayer),
     ...createArticleServices(dependencies),
-    ...createEventServices(dependencies, accessLayer),
+    ...createEventServices(dependencies),
   };
   return {
     ...featureLayer,

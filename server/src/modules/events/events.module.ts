@@ -1,10 +1,16 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import { eventOperations } from './events.openapi.js';
+import { createEventsRouter } from './events.routes.js';
+import { EventService } from './events.service.js';
 
-export type EventServices = object;
+export type EventServices = { eventService: EventService };
 
-export function createEventServices(_dependencies: Dependencies, _services: object): EventServices {
-  return {};
+export function createEventServices(dependencies: Dependencies): EventServices {
+  return { eventService: new EventService(dependencies) };
 }
 
-export const eventsModule: ApiModule = { routerFactories: [], operations: [] };
+export const eventsModule: ApiModule = {
+  routerFactories: [createEventsRouter],
+  operations: eventOperations,
+};

@@ -1,0 +1,17 @@
+import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { eventSectionSchema, type EventSection } from './events.schemas.js';
+
+/** `user` is null for a caller without a token. */
+export function getReadableSections(user: AuthenticatedUser | null): EventSection[] {
+  return eventSectionSchema.options.filter(
+    section =>
+      section === 'all' ||
+      user?.isAdmin ||
+      user?.memberships.some(membership => membership.section === section),
+  );
+}
+
+/** Public events belong to the staff of section "city". */
+export function assertEventEditor(user: AuthenticatedUser, section: EventSection): void {
+  assertStaff(user, section === 'all' ? 'city' : section);
+}

@@ -1,0 +1,73 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
+import { createPageSchema } from '../../common/pagination.js';
+import { idParamsSchema } from '../../common/schemas.js';
+import {
+  calendarEventSchema,
+  createEventBodySchema,
+  eventBatchQuerySchema,
+  eventBatchSchema,
+  eventFieldsSchema,
+  listEventsQuerySchema,
+} from './events.schemas.js';
+
+const optionalBearerAuth: RouteConfig['security'] = [{}, { bearerAuth: [] }];
+const eventResponse = describeJsonResponse('The event', calendarEventSchema);
+
+export const eventOperations: RouteConfig[] = [
+  {
+    operationId: 'listEvents',
+    method: 'get',
+    path: '/events',
+    security: optionalBearerAuth,
+    request: { query: listEventsQuerySchema },
+    responses: {
+      200: describeJsonResponse(
+        'The readable events that overlap the range, by start',
+        createPageSchema(calendarEventSchema),
+      ),
+    },
+  },
+  {
+    operationId: 'createEvent',
+    method: 'post',
+    path: '/events',
+    request: { body: describeJsonBody(createEventBodySchema) },
+    responses: { 201: eventResponse },
+  },
+  {
+    operationId: 'getEventBatch',
+    method: 'get',
+    path: '/events/batch',
+    security: optionalBearerAuth,
+    request: { query: eventBatchQuerySchema },
+    responses: {
+      200: describeJsonResponse(
+        'Those of the events that exist and are readable',
+        eventBatchSchema,
+      ),
+    },
+  },
+  {
+    operationId: 'getEvent',
+    method: 'get',
+    path: '/events/{id}',
+    security: optionalBearerAuth,
+    request: { params: idParamsSchema },
+    responses: { 200: eventResponse },
+  },
+  {
+    operationId: 'updateEvent',
+    method: 'put',
+    path: '/events/{id}',
+    request: { params: idParamsSchema, body: describeJsonBody(eventFieldsSchema) },
+    responses: { 200: eventResponse },
+  },
+  {
+    operationId: 'deleteEvent',
+    method: 'delete',
+    path: '/events/{id}',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The event is deleted' } },
+  },
+];

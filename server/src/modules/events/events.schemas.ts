@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../common/pagination.js';
+import {
+  clientIdSchema,
+  createLineSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../../common/schemas.js';
+import { EVENT_LIMITS } from './events.limits.js';
+
+export const eventSectionSchema = z
+  .enum(['school', 'apartment', 'office', 'expert', 'all'])
+  .meta({ id: 'EventSection', description: '"all" marks a public event' });
+export type EventSection = z.infer<typeof eventSectionSchema>;
+
+export const calendarEventSchema = z
+  .object({
+    id: idSchema,
+    section: eventSectionSchema,
+    title: z.string(),
+    description: z.string().nullable(),
+    place: z.string(),
+    start: timestampSchema,
+    end: timestampSchema.meta({ description: 'Exclusive' }),
+  })
+  .meta({ id: 'Event' });
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+
+export const listEventsQuerySchema = pageQuerySchema
+  .extend({
+    section: eventSectionSchema.optional(),
+    from: dateSchema
+      .optional()
+      .meta({ description: 'The first local date. Without it, the range starts now' }),
+    to: dateSchema.optional().meta({ description: 'The last local date' }),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    message: 'Expected a date that is not before "from"',
+  });
+export type ListEventsQuery = z.infer<typeof listEventsQuerySchema>;
+
+export const eventCursorSchema = z.object({ start: z.iso.datetime(), id: idSchema });
+export type EventCursor = z.infer<typeof eventCursorSchema>;
+
+export const eventBatchQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idSchema).max(EVENT_LIMITS.eventReminderMaxCount))
+    .meta({ description: 'Comma-separated event ids' }),
+});
+
+export const eventBatchSchema = z
+  .object({ items: z.array(calendarEventSchema) })
+  .meta({ id: 'EventBatch' });
+
+export const eventFieldsSchema = z.object({
+  title: createLineSchema(EVENT_LIMITS.eventTitleMaxLength),
+  description: createTextSchema(EVENT_LIMITS.eventDescriptionMaxLength).nullable().default(null),
+  place: createLineSchema(EVENT_LIMITS.eventPlaceMaxLength),
+  start: timestampSchema,
+  end: timestampSchema,
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export const createEventBodySchema = eventFieldsSchema.extend({
+  section: eventSectionSchema,
+  clientId: clientIdSchema,
+});
+export type CreateEventBody = z.infer<typeof createEventBodySchema>;
