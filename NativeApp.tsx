@@ -11,6 +11,7 @@ import { mapPlatform } from './src/platform/native/mapPlatform';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
 import { PdfView } from './src/platform/native/PdfView';
 import { photoPicker } from './src/platform/native/photoPicker';
+import { reminderScheduler } from './src/platform/native/reminderScheduler';
 import { Skeleton } from './src/platform/native/Skeleton';
 import { splashScreen } from './src/platform/native/splashScreen';
 import { textSharing } from './src/platform/native/textSharing';
@@ -31,6 +32,7 @@ const platform: Platform = {
   networkMonitor: createNetworkMonitor(apiBaseUrl),
   photoPicker,
   pushService: new LongPollPushService(),
+  reminderScheduler,
   splashScreen,
   textSharing,
   tokenStorage,

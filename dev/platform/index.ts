@@ -10,6 +10,7 @@ import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
 import { photoPicker } from './photoPicker';
 import { pushService } from './pushService';
+import { reminderScheduler } from './reminderScheduler';
 import { Skeleton } from './Skeleton';
 import { textSharing } from './textSharing';
 import { tokenStorage } from './tokenStorage';
@@ -25,6 +26,7 @@ export const browserPlatform: Platform = {
   networkMonitor,
   photoPicker,
   pushService,
+  reminderScheduler,
   splashScreen: { hide: () => Promise.resolve() },
   textSharing,
   tokenStorage,

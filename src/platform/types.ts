@@ -118,6 +118,18 @@ export interface LocalNotifications {
   subscribe(listener: (link: NotificationLink) => void): Unsubscribe;
 }
 
+export type ScheduledReminder = { id: string; title: string; body: string; triggerTimeMs: number };
+
+/** Notifications that appear while the app is closed. They need the permission of LocalNotifications. */
+export interface ReminderScheduler {
+  /** Replaces the reminder that has the same id. One whose time has passed is shown at once. */
+  scheduleReminder(reminder: ScheduledReminder): Promise<void>;
+  /** Removes the reminder, whether it is pending or shown. */
+  cancelReminder(id: string): Promise<void>;
+  /** Reports the id of each pressed reminder, including the one that launched the app. */
+  subscribe(listener: (id: string) => void): Unsubscribe;
+}
+
 export interface SplashScreen {
   hide(): Promise<void>;
 }
@@ -137,6 +149,7 @@ export type Platform = MapPlatform & {
   networkMonitor: NetworkMonitor;
   photoPicker: PhotoPicker;
   pushService: PushService;
+  reminderScheduler: ReminderScheduler;
   splashScreen: SplashScreen;
   textSharing: TextSharing;
   tokenStorage: TokenStorage;

@@ -7,6 +7,7 @@ import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FakeTextSharing } from './FakeTextSharing';
 import { FakeTokenStorage } from './FakeTokenStorage';
 import { createFakeMapPlatform } from './mapPlatform';
@@ -24,6 +25,7 @@ export function createFakePlatform() {
     networkMonitor: new FakeEventSource<boolean>(),
     photoPicker: new FakePhotoPicker(),
     pushService: new LongPollPushService(),
+    reminderScheduler: new FakeReminderScheduler(),
     splashScreen: { hide: async () => undefined },
     textSharing: new FakeTextSharing(),
     tokenStorage: new FakeTokenStorage(),

@@ -1,6 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { localNotifications, registerNotificationHandlers } from './localNotifications';
+import { localNotifications } from './localNotifications';
+import { registerNotificationHandlers } from './notificationPresses';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 
