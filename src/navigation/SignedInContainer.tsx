@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
 import { NotificationHandler } from './NotificationHandler';
+import { ReminderHandler } from './ReminderHandler';
 import { RequestHandler } from './RequestHandler';
 import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
@@ -27,6 +28,7 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
     >
       {children}
       {currentRoute && <NotificationHandler currentRoute={currentRoute} />}
+      {currentRoute && <ReminderHandler />}
       <RequestHandler />
     </NavigationContainer>
   );

@@ -1,5 +1,5 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useGuestMode } from '../hooks/auth/useGuestMode';
 import { useHasAccessToken } from '../hooks/auth/useSessionUser';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
@@ -8,6 +8,7 @@ import { GuestHomeScreen } from '../screens/home/GuestHomeScreen';
 import { featureScreens } from './featureScreens';
 import { resolveSignedOutLink } from './guestLinks';
 import { NotificationHandler } from './NotificationHandler';
+import { ReminderHandler } from './ReminderHandler';
 import { Stack } from './Stack';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -33,6 +34,7 @@ function renderLayout(props: GuestLayoutProps): React.JSX.Element {
 export function SignedOutNavigator(): React.JSX.Element {
   const theme = useNavigationTheme();
   const { isGuest } = useGuestMode();
+  const [isReady, setIsReady] = useState(false);
   const deepLinks = useDeepLinks();
   const linking = useMemo(
     () => ({ ...deepLinks, getStateFromPath: resolveSignedOutLink }),
@@ -40,7 +42,7 @@ export function SignedOutNavigator(): React.JSX.Element {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer theme={theme} linking={linking} onReady={() => setIsReady(true)}>
       <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
         {isGuest && (
           <>
@@ -55,6 +57,7 @@ export function SignedOutNavigator(): React.JSX.Element {
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {isGuest && isReady && <ReminderHandler />}
     </NavigationContainer>
   );
 }

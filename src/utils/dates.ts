@@ -57,6 +57,14 @@ export class DistrictCalendar {
     return this.parseDate(month).add(monthCount, 'months').format('YYYY-MM');
   }
 
+  /** Returns the first and the last YYYY-MM-DD date of a YYYY-MM `month`. */
+  getMonthRange(month: string): { from: string; to: string } {
+    return {
+      from: `${month}-01`,
+      to: this.parseDate(month).endOf('month').format(ISO_DATE_FORMAT),
+    };
+  }
+
   /** Lists the dates of every Monday-to-Sunday week that overlaps `month`. */
   listWeeks(month: string): string[][] {
     const weeks: string[][] = [];
@@ -99,6 +107,11 @@ export class DistrictCalendar {
   /** "January 2027" */
   formatMonth(value: string): string {
     return this.parseDate(value).format('MMMM YYYY');
+  }
+
+  /** "Jan" */
+  formatShortMonth(value: string): string {
+    return this.parseDate(value).format('MMM');
   }
 
   /** "09:43" */

@@ -1,12 +1,36 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { EditEventScreen } from '../../screens/events/EditEventScreen';
+import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
+import { EventsScreen } from '../../screens/events/EventsScreen';
+import { NewEventScreen } from '../../screens/events/NewEventScreen';
 import type { Section } from '../../types/api';
+import { Stack } from '../Stack';
 
 export type EventParamList = {
   Events: undefined;
-  EventDetail: { eventId: string };
+  SectionEvents: { section: Section };
   ManageEvents: { section: Section };
+  EventDetail: { eventId: string };
+  NewEvent: { section: Section; date?: string };
+  EditEvent: { eventId: string };
 };
 
-export const eventLinks: PathConfigMap<EventParamList> = {};
+export const eventLinks: PathConfigMap<EventParamList> = {
+  Events: 'events',
+  SectionEvents: 'events/sections/:section',
+  ManageEvents: 'staff/:section/events',
+  EventDetail: 'events/:eventId',
+  NewEvent: 'staff/:section/events/new',
+  EditEvent: 'events/:eventId/edit',
+};
 
-export const eventScreens = <></>;
+export const eventScreens = (
+  <>
+    <Stack.Screen name="Events" component={EventsScreen} />
+    <Stack.Screen name="SectionEvents" component={EventsScreen} />
+    <Stack.Screen name="ManageEvents" component={EventsScreen} />
+    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+    <Stack.Screen name="NewEvent" component={NewEventScreen} />
+    <Stack.Screen name="EditEvent" component={EditEventScreen} />
+  </>
+);

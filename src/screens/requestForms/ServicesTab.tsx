@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common';
 import type { Section } from '../../types/api';
+import { SectionCalendarLink } from '../events/SectionCalendarLink';
 import { OwnRequestList } from './OwnRequestList';
 import { RequestTypeMenu } from './RequestTypeMenu';
 
@@ -12,7 +13,12 @@ export function ServicesTab({ section }: ServicesTabProps): React.JSX.Element {
   return (
     <OwnRequestList
       filter={{ section }}
-      header={<RequestTypeMenu section={section} />}
+      header={
+        <>
+          <RequestTypeMenu section={section} />
+          {section === 'office' && <SectionCalendarLink section={section} />}
+        </>
+      }
       title={t('requestForms.services.recent')}
       emptyState={
         <EmptyState

@@ -1,0 +1,63 @@
+import { test } from '@playwright/test';
+import { callFactory } from '../../test/support/testServer';
+import { clickButton, signIn } from '../support/app';
+import { saveScreenshot } from '../support/screenshots';
+
+test("a parent's calendar and reminder", async ({ page, context }) => {
+  await context.grantPermissions(['notifications']);
+  await signIn(page, (await callFactory('createParent')).email);
+  await clickButton(page, 'Events');
+  await saveScreenshot(page, 'events-month', 'Book swap');
+
+  await page.getByRole('tab', { name: 'Upcoming' }).click();
+  await clickButton(page, 'Parents’ evening');
+  await saveScreenshot(page, 'events-detail', 'Add reminder');
+  await clickButton(page, 'Add reminder');
+  await saveScreenshot(page, 'events-reminder-sheet', 'Remind me');
+  await page.getByRole('radio', { name: '1 hour before' }).click();
+  await saveScreenshot(page, 'events-reminder-set', 'Remove reminder');
+  await clickButton(page, 'Back');
+  await saveScreenshot(page, 'events-upcoming', 'Reminder set');
+});
+
+test("a guest's calendar", async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await page.goto('/');
+  await clickButton(page, 'Continue as guest');
+  await clickButton(page, 'Events');
+  await clickButton(page, 'Next month');
+  await saveScreenshot(page, 'events-guest', 'Go to today');
+
+  await page.getByRole('tab', { name: 'Upcoming' }).click();
+  await clickButton(page, 'Science and robotics festival');
+  await context.setOffline(true);
+  await clickButton(page, 'Add reminder');
+  await page.getByRole('radio', { name: '1 day before' }).click();
+  await saveScreenshot(page, 'events-reminder-denied', 'Notifications are turned off');
+});
+
+test('the Office calendar', async ({ page }) => {
+  await signIn(page, (await callFactory('createTenant', { section: 'office' })).email);
+  await page.goto('/sections/office/services');
+  await saveScreenshot(page, 'events-office-services', 'Events calendar');
+  await page.goto('/events/00000000-0000-4000-8000-000000000000');
+  await saveScreenshot(page, 'events-missing', 'This event isn’t available');
+});
+
+test('the staff editor', async ({ page }) => {
+  await signIn(page, (await callFactory('createManager', { section: 'office' })).email);
+  await page.goto('/staff/office/events');
+  await saveScreenshot(page, 'events-staff', 'Nothing on this day');
+  await clickButton(page, 'New event');
+  await clickButton(page, 'Publish event');
+  await saveScreenshot(page, 'events-staff-new', 'Fill in this field.');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Upcoming' }).click();
+  await clickButton(page, 'Demo day');
+  await clickButton(page, 'Edit event');
+  await saveScreenshot(page, 'events-staff-edit', 'Save');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Remove event');
+  await saveScreenshot(page, 'events-staff-remove', 'Remove this event?');
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useColors, type Tone } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { AppText } from '../common';
+
+const MAX_TEXT_SCALE = 1.3;
+
+type DateTileProps = { timestamp: string; tone: Tone };
+
+export function DateTile({ timestamp, tone }: DateTileProps): React.JSX.Element {
+  const colors = useColors();
+  const calendar = useCalendar();
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[`${tone}Background`] }]}>
+      <AppText variant="overline" color={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {calendar.formatShortMonth(timestamp)}
+      </AppText>
+      <AppText variant="title" color={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {calendar.parseDate(timestamp).date()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 52,
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,40 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { CalendarEvent } from '../../types/events';
+import { Card, IconTile, ListRow, Overline } from '../common';
+import { EventCard } from './EventCard';
+
+type DayAgendaProps = {
+  date: string;
+  eventsByDate: Map<string, CalendarEvent[]>;
+  onOpen: (event: CalendarEvent) => void;
+};
+
+/** The events of `date`. A date without events is followed by the month's next date that has some. */
+export function DayAgenda({ date, eventsByDate, onOpen }: DayAgendaProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [eventDate, events] = [...eventsByDate].find(([key]) => key >= date) ?? [];
+  const isMonthEmpty = eventsByDate.size === 0;
+
+  return (
+    <>
+      {eventDate !== date && (
+        <Card>
+          <ListRow
+            leading={<IconTile icon={CalendarDays} tone="neutral" />}
+            title={t(isMonthEmpty ? 'events.emptyMonthTitle' : 'events.emptyDayTitle')}
+            subtitle={t(isMonthEmpty ? 'events.emptyMonthMessage' : 'events.emptyDayMessage')}
+          />
+        </Card>
+      )}
+      {eventDate !== undefined && eventDate !== date && (
+        <Overline>{t('events.nextDay', { day: calendar.formatDay(eventDate) })}</Overline>
+      )}
+      {events?.map(event => (
+        <EventCard key={event.id} event={event} onPress={() => onOpen(event)} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SECTION_APPEARANCE } from '../../config/sections';
+import { spacing, type ColorName } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useReminder } from '../../hooks/events/useReminders';
+import type { CalendarEvent } from '../../types/events';
+import { formatEventPeriod } from '../../utils/events';
+import { getOwnerSection } from '../../utils/eventSections';
+import { AppText, Badge, Card, Icon } from '../common';
+import { DateTile } from './DateTile';
+
+type EventCardProps = { event: CalendarEvent; onPress: () => void };
+
+export function EventCard({ event, onPress }: EventCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const reminder = useReminder(event.id);
+  const section = getOwnerSection(event.section);
+  const { tone } = SECTION_APPEARANCE[section];
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <DateTile timestamp={event.start} tone={tone} />
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <AppText variant="cardTitle" style={styles.title}>
+            {event.title}
+          </AppText>
+          <Badge label={t(`sections.${section}`)} tone={tone} />
+        </View>
+        <IconCaption icon={Clock} text={formatEventPeriod(event, calendar)} />
+        <IconCaption icon={MapPin} text={event.place} />
+        {reminder && (
+          <IconCaption icon={BellRing} color="success" text={t('events.reminder.isSet')} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+type IconCaptionProps = { icon: LucideIcon; text: string; color?: ColorName };
+
+function IconCaption({ icon, text, color = 'mutedText' }: IconCaptionProps): React.JSX.Element {
+  return (
+    <View style={styles.caption}>
+      <View style={styles.captionIcon}>
+        <Icon icon={icon} color={color} size={14} />
+      </View>
+      <AppText variant="caption" color={color} style={styles.captionText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  content: { flex: 1, gap: spacing.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  caption: { flexDirection: 'row', gap: 6 },
+  captionIcon: { paddingTop: 2 },
+  captionText: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { CalendarEvent } from '../../types/events';
+import {
+  formatDayAndTime,
+  formatEventDuration,
+  formatEventHours,
+  isMultiDay,
+} from '../../utils/events';
+import { describeAudience } from '../../utils/eventSections';
+import { AppText, Card } from '../common';
+
+const TWO_COLUMN_MAX_FONT_SCALE = 1.4;
+
+type EventDetailGridProps = { event: CalendarEvent };
+
+export function EventDetailGrid({ event }: EventDetailGridProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  return (
+    <View style={styles.grid}>
+      {isMultiDay(event, calendar) ? (
+        <>
+          <GridCell
+            label={t('events.fields.start')}
+            value={formatDayAndTime(event.start, calendar)}
+          />
+          <GridCell label={t('events.fields.end')} value={formatDayAndTime(event.end, calendar)} />
+        </>
+      ) : (
+        <>
+          <GridCell label={t('events.details.date')} value={calendar.formatDay(event.start)} />
+          <GridCell label={t('events.details.time')} value={formatEventHours(event, calendar)} />
+        </>
+      )}
+      <GridCell label={t('events.details.duration')} value={formatEventDuration(event, calendar)} />
+      <GridCell label={t('events.details.audience')} value={describeAudience(event.section)} />
+    </View>
+  );
+}
+
+type GridCellProps = { label: string; value: string };
+
+function GridCell({ label, value }: GridCellProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card style={[styles.cell, fontScale > TWO_COLUMN_MAX_FONT_SCALE && styles.wideCell]}>
+      <AppText variant="caption" color="mutedText">
+        {label}
+      </AppText>
+      <AppText variant="cardTitle">{value}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingVertical: spacing.md },
+  wideCell: { flexBasis: '100%' },
+});

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useReminderSync } from '../hooks/events/useReminderSync';
+import { usePlatform } from '../platform/PlatformContext';
+
+/** Keeps reminders up to date, and opens the event of a pressed one. The navigator must be ready. */
+export function ReminderHandler(): null {
+  const { reminderScheduler } = usePlatform();
+  const navigation = useNavigation();
+  useReminderSync();
+
+  useEffect(
+    () => reminderScheduler.subscribe(eventId => navigation.navigate('EventDetail', { eventId })),
+    [reminderScheduler, navigation],
+  );
+  return null;
+}

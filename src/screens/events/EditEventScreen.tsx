@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenFallback, UnavailableScreen } from '../../components/common';
+import { EventForm } from '../../components/events/EventForm';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useUpdateEvent } from '../../hooks/events/useEventMutations';
+import { useEvent } from '../../hooks/events/useEvents';
+import type { ScreenProps } from '../../navigation/types';
+import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
+import { showToast } from '../../utils/toasts';
+
+export function EditEventScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditEvent'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { eventId } = route.params;
+  const user = useSessionUser();
+  const eventQuery = useEvent(eventId);
+  const updateEvent = useUpdateEvent(eventId);
+
+  // This copy keeps the form and its text on screen when a colleague removes the event.
+  const [event, setEvent] = useState(eventQuery.data);
+  if (!event && eventQuery.data) {
+    setEvent(eventQuery.data);
+  }
+
+  if (!event) {
+    return <ScreenFallback title={t('events.edit')} query={eventQuery} />;
+  }
+  if (!canEditEvents(user, getOwnerSection(event.section))) {
+    return <UnavailableScreen title={t('events.edit')} />;
+  }
+  return (
+    <EventForm
+      screenTitle={t('events.edit')}
+      submitLabel={t('common.save')}
+      section={event.section}
+      initialFields={event}
+      onSubmit={async fields => {
+        await updateEvent.mutateAsync(fields);
+        showToast(t('events.saved'));
+        navigation.goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { EventDetailGrid } from '../../components/events/EventDetailGrid';
+import { EventHero } from '../../components/events/EventHero';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
+import { useReminderSync } from '../../hooks/events/useReminderSync';
+import type { ScreenProps } from '../../navigation/types';
+import { ApiError } from '../../utils/apiError';
+import { getEventStatus } from '../../utils/events';
+import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
+import { EventEditorActions } from './EventEditorActions';
+import { ReminderActions } from './ReminderActions';
+
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const user = useSessionUser();
+  const eventQuery = useEvent(route.params.eventId);
+  const refreshEvents = useRefreshEvents();
+  useReminderSync();
+
+  if (eventQuery.error instanceof ApiError && eventQuery.error.status === 404) {
+    return (
+      <ScreenLayout header={<ScreenHeader title={t('events.event')} />}>
+        <EmptyState
+          icon={CalendarX}
+          tone="neutral"
+          title={t('events.missingTitle')}
+          message={t('events.missingMessage')}
+        />
+      </ScreenLayout>
+    );
+  }
+  if (!eventQuery.data) {
+    return <ScreenFallback title={t('events.event')} query={eventQuery} />;
+  }
+
+  const event = eventQuery.data;
+  const section = getOwnerSection(event.section);
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('events.event')}
+          subtitle={t(`sections.${section}`)}
+          action={canEditEvents(user, section) && <EventEditorActions eventId={event.id} />}
+        />
+      }
+      footer={
+        getEventStatus(event) === 'upcoming' && <ReminderActions key={event.id} event={event} />
+      }
+      onRefresh={refreshEvents}
+    >
+      <StaleDataBanner query={eventQuery} />
+      <EventHero event={event} />
+      <EventDetailGrid event={event} />
+      {event.description !== null && (
+        <Card title={t('events.about')}>
+          <AppText selectable variant="bodyLarge">
+            {event.description}
+          </AppText>
+        </Card>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '../../components/common';
+import { EventForm } from '../../components/events/EventForm';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useCreateEvent } from '../../hooks/events/useEventMutations';
+import type { ScreenProps } from '../../navigation/types';
+import { getDefaultPeriod } from '../../utils/events';
+import { canEditEvents, toEventSection } from '../../utils/eventSections';
+import { showToast } from '../../utils/toasts';
+
+export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section, date } = route.params;
+  const calendar = useCalendar();
+  const user = useSessionUser();
+  const createEvent = useCreateEvent(toEventSection(section));
+
+  if (!canEditEvents(user, section)) {
+    return <UnavailableScreen title={t('events.new')} />;
+  }
+  return (
+    <EventForm
+      screenTitle={t('events.new')}
+      submitLabel={t('events.publish')}
+      section={toEventSection(section)}
+      initialFields={{
+        title: '',
+        place: '',
+        description: null,
+        ...getDefaultPeriod(date, calendar),
+      }}
+      onSubmit={async fields => {
+        const event = await createEvent.mutateAsync(fields);
+        showToast(t('events.published'));
+        navigation.replace('EventDetail', { eventId: event.id });
+      }}
+    />
+  );
+}

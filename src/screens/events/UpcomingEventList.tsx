@@ -1,0 +1,36 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PagedList } from '../../components/common';
+import { EventCard } from '../../components/events/EventCard';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useOpenEvent, useRefreshEvents, useUpcomingEvents } from '../../hooks/events/useEvents';
+import type { EventSection } from '../../types/events';
+import { getUpcomingGroupTitle } from '../../utils/events';
+
+type UpcomingEventListProps = { section: EventSection | undefined; header: ReactNode };
+
+export function UpcomingEventList({ section, header }: UpcomingEventListProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const eventsQuery = useUpcomingEvents(section);
+  const openEvent = useOpenEvent(eventsQuery.dataUpdatedAt);
+  const refreshEvents = useRefreshEvents();
+
+  return (
+    <PagedList
+      query={eventsQuery}
+      header={header}
+      getGroupTitle={event => getUpcomingGroupTitle(event, calendar)}
+      renderItem={event => <EventCard event={event} onPress={() => openEvent(event)} />}
+      emptyState={
+        <EmptyState
+          icon={CalendarDays}
+          title={t('events.emptyTitle')}
+          message={t('events.emptyMessage')}
+        />
+      }
+      onRefresh={refreshEvents}
+    />
+  );
+}

@@ -1,0 +1,181 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakePlatform } from '../fakes/platform';
+import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilCached } from '../support/queryCache';
+import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { callApi, callFactory } from '../support/testServer';
+
+// Test files share one database, so each test finds its events by a unique title.
+
+const HOUR_MS = 3_600_000;
+
+const proxy = setUpApiProxy();
+
+function generateTitle() {
+  return `Concert ${Math.random().toString(36).slice(2)}`;
+}
+
+function createEvent(overrides = {}) {
+  return callFactory('createEvent', { title: generateTitle(), ...overrides });
+}
+
+function createCityStaff() {
+  return callFactory('createMember', { section: 'city', role: 'staff' });
+}
+
+async function addGuestReminder() {
+  const event = await createEvent();
+  const platform = await renderApp({ guest: {}, initialUrl: `quadra://events/${event.id}` });
+  await pressButton('Add reminder');
+  await pressControl('radio', '1 hour before');
+  await screen.findByText('Reminder set');
+  return { event, platform, scheduler: platform.reminderScheduler };
+}
+
+describe('calendar', () => {
+  it("shows a guest today's public events and no section's", async () => {
+    const publicEvent = await createEvent({ dayCount: 0 });
+    const schoolEvent = await createEvent({ dayCount: 0, section: 'school' });
+    await renderApp({ guest: {} });
+
+    await pressButton('Events');
+
+    expect(await screen.findByText(publicEvent.title)).toBeOnTheScreen();
+    expect(screen.queryByText(schoolEvent.title)).toBeNull();
+  });
+
+  it('opens filtered to Office from the Office hub', async () => {
+    const officeEvent = await createEvent({ dayCount: 0, section: 'office' });
+    const publicEvent = await createEvent({ dayCount: 0 });
+    const user = await callFactory('createTenant', { section: 'office' });
+    await renderApp({ user, initialUrl: 'quadra://sections/office/services' });
+
+    await pressButton('Events calendar');
+
+    expect(await screen.findByText(officeEvent.title)).toBeOnTheScreen();
+    expect(screen.queryByText(publicEvent.title)).toBeNull();
+  });
+
+  it('opens an event from the cached month after an offline restart', async () => {
+    const event = await createEvent({ dayCount: 0, section: 'school' });
+    const user = await callFactory('createParent');
+    const options = { apiBaseUrl: proxy.url, initialUrl: 'quadra://events' };
+    const platform = await renderApp({ user, ...options });
+    await waitUntilCached(user, event.title);
+    proxy.isReachable = false;
+
+    await restartApp(platform, options);
+    await pressButton(event.title);
+
+    expect(await screen.findByText('Bring a blanket.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Offline · last updated/)).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  it('schedules a notification for the chosen lead time', async () => {
+    const { event, scheduler } = await addGuestReminder();
+
+    expect(scheduler.reminders).toMatchObject([
+      { title: event.title, triggerTimeMs: Date.parse(event.start) - HOUR_MS },
+    ]);
+  });
+
+  it('removes a reminder', async () => {
+    const { scheduler } = await addGuestReminder();
+
+    await pressButton('Remove reminder');
+
+    expect(await screen.findByText('Add reminder')).toBeOnTheScreen();
+    expect(scheduler.reminders).toEqual([]);
+  });
+
+  it('explains a denied permission and schedules nothing', async () => {
+    const event = await createEvent();
+    const platform = await renderApp({ guest: {}, initialUrl: `quadra://events/${event.id}` });
+    platform.localNotifications.isPromptAccepted = false;
+
+    await pressButton('Add reminder');
+    await pressControl('radio', '1 hour before');
+
+    expect(await screen.findByText('Notifications are turned off')).toBeOnTheScreen();
+    expect(platform.reminderScheduler.reminders).toEqual([]);
+  });
+
+  it('follows a moved event when the app returns to the foreground on Home', async () => {
+    const { event, platform, scheduler } = await addGuestReminder();
+    await pressButton('Back');
+    const { start, end } = await createEvent({ dayCount: 70 });
+    await callApi(await createCityStaff(), 'PUT', `/events/${event.id}`, { ...event, start, end });
+
+    await platform.appLifecycle.emit(false);
+    await platform.appLifecycle.emit(true);
+
+    await waitFor(() =>
+      expect(scheduler.reminders).toMatchObject([{ triggerTimeMs: Date.parse(start) - HOUR_MS }]),
+    );
+  });
+
+  it('removes the reminder of a cancelled event at launch', async () => {
+    const { event, platform, scheduler } = await addGuestReminder();
+    await callApi(await createCityStaff(), 'DELETE', `/events/${event.id}`);
+
+    await restartApp(platform);
+
+    await waitFor(() => expect(scheduler.reminders).toEqual([]));
+  });
+
+  it.each([
+    ['guest', async () => ({ guest: {} })],
+    ['member', async () => ({ user: await callFactory('createParent') })],
+  ])("opens the event when a %s's reminder launches the app", async (_role, createSession) => {
+    const event = await createEvent();
+    const platform = createFakePlatform();
+    platform.reminderScheduler.initialPressId = event.id;
+
+    await renderApp({ ...(await createSession()), platform });
+
+    expect(await screen.findByRole('heading', { name: event.title })).toBeOnTheScreen();
+  });
+});
+
+describe('editor', () => {
+  it('shows a new event in the calendar', async () => {
+    const title = generateTitle();
+    const user = await callFactory('createMember', { section: 'expert', role: 'staff' });
+    await renderApp({ user, initialUrl: 'quadra://staff/expert/events' });
+
+    await pressButton('Next month');
+    await pressButton('New event');
+    await fillField('Title', title);
+    await fillField('Place', 'Library');
+    await pressButton('Publish event');
+    await screen.findByText('Add reminder');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: title })).toBeOnTheScreen();
+  });
+
+  it('saves an edit', async () => {
+    const event = await createEvent();
+    await renderApp({ user: await createCityStaff(), initialUrl: `quadra://events/${event.id}` });
+
+    await pressButton('Edit event');
+    await fillField('Place', 'Library');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Library')).toBeOnTheScreen();
+  });
+
+  it('removes an event after a confirmation', async () => {
+    const event = await createEvent();
+    const user = await createCityStaff();
+    await renderApp({ user, initialUrl: `quadra://events/${event.id}` });
+
+    await pressButton('Remove event');
+    await pressButton('Yes, remove');
+    await screen.findByText('Event removed');
+
+    expect((await callApi(user, 'GET', `/events/${event.id}`)).status).toBe(404);
+  });
+});
