@@ -1,11 +1,13 @@
 import type { Platform } from '../platform/types';
 import { useQueueStore } from '../stores/queueStore';
+import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import type { RequestBody, Session } from '../types/api';
 import { Mutex } from '../utils/mutex';
 import { createGuestToken, verifyCode } from './authService';
 import { eraseQueryCache } from './queryCache';
 import { claimItems, removeItems } from './queue/items';
+import { removeAllReminders } from './reminders';
 
 // A guest token that was issued during a sign-in would own records that are never merged.
 const tokenMutex = new Mutex();
@@ -64,6 +66,7 @@ export async function expireSession({
   tokenStorage,
   fileStore,
   localNotifications,
+  reminderScheduler,
 }: Platform): Promise<void> {
   const userId = useSessionStore.getState().user?.id;
   useSessionStore.setState(useSessionStore.getInitialState());
@@ -72,6 +75,7 @@ export async function expireSession({
     eraseQueryCache(userId),
     fileStore.deleteDownloads(),
     localNotifications.cancelAllNotifications(),
+    removeAllReminders(reminderScheduler),
   ]);
 }
 
@@ -82,6 +86,7 @@ export async function endSession(platform: Platform): Promise<void> {
 
 /** Restores the stored session and queue without a network request. */
 export async function restoreSession(platform: Platform): Promise<void> {
+  await useReminderStore.persist.rehydrate();
   // A keychain entry can become undecryptable after an OS update; the user then signs in again.
   const accessToken = await platform.tokenStorage.getToken().catch(() => null);
   await Promise.all([useSessionStore.persist.rehydrate(), useQueueStore.persist.rehydrate()]);

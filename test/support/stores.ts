@@ -1,9 +1,16 @@
 import { useDeferredLinkStore } from '../../src/stores/deferredLinkStore';
 import { useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
+import { useReminderStore } from '../../src/stores/reminderStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { storage } from '../../src/stores/storage';
 
-const STORES = [useDeferredLinkStore, useDeliveryStore, useQueueStore, useSessionStore];
+const STORES = [
+  useDeferredLinkStore,
+  useDeliveryStore,
+  useQueueStore,
+  useReminderStore,
+  useSessionStore,
+];
 
 /** Resets the stores as the end of the process would, leaving AsyncStorage as it was. */
 export async function resetStoresInMemory() {
