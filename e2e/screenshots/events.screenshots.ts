@@ -30,10 +30,13 @@ test("a guest's calendar", async ({ page, context }) => {
 
   await page.getByRole('tab', { name: 'Upcoming' }).click();
   await clickButton(page, 'Science and robotics festival');
-  await context.setOffline(true);
   await clickButton(page, 'Add reminder');
   await page.getByRole('radio', { name: '1 day before' }).click();
   await saveScreenshot(page, 'events-reminder-denied', 'Notifications are turned off');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Back');
+  await context.setOffline(true);
+  await saveScreenshot(page, 'events-offline', /^Offline/);
 });
 
 test('the Office calendar', async ({ page }) => {
@@ -41,7 +44,7 @@ test('the Office calendar', async ({ page }) => {
   await page.goto('/sections/office/services');
   await saveScreenshot(page, 'events-office-services', 'Events calendar');
   await page.goto('/events/00000000-0000-4000-8000-000000000000');
-  await saveScreenshot(page, 'events-missing', 'This event isn’t available');
+  await saveScreenshot(page, 'events-missing', /^This event was cancelled/);
 });
 
 test('the staff editor', async ({ page }) => {

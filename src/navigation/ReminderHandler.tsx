@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useResetEventsOnAccessChange } from '../hooks/events/useEvents';
 import { useReminderSync } from '../hooks/events/useReminderSync';
 import { usePlatform } from '../platform/PlatformContext';
 
@@ -8,6 +9,7 @@ export function ReminderHandler(): null {
   const { reminderScheduler } = usePlatform();
   const navigation = useNavigation();
   useReminderSync();
+  useResetEventsOnAccessChange();
 
   useEffect(
     () => reminderScheduler.subscribe(eventId => navigation.navigate('EventDetail', { eventId })),

@@ -70,6 +70,21 @@ describe('calendar', () => {
     expect(await screen.findByText('Bring a blanket.')).toBeOnTheScreen();
     expect(await screen.findByText(/^Offline · last updated/)).toBeOnTheScreen();
   });
+
+  it("removes a section's events when the membership is revoked", async () => {
+    const event = await createEvent({ dayCount: 0, section: 'school' });
+    const user = await callFactory('createParent');
+    await renderApp({ user, initialUrl: 'quadra://events' });
+    await waitUntilCached(user, event.title);
+
+    await callApi(
+      await callFactory('createManager'),
+      'POST',
+      `/memberships/${user.membershipId}/revoke`,
+    );
+
+    await waitFor(() => expect(screen.queryAllByText(event.title).length).toBe(0));
+  });
 });
 
 describe('reminders', () => {

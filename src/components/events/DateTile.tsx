@@ -5,18 +5,18 @@ import { AppText } from '../common';
 
 const MAX_TEXT_SCALE = 1.3;
 
-type DateTileProps = { timestamp: string; tone: Tone };
+type DateTileProps = { date: string; tone: Tone };
 
-export function DateTile({ timestamp, tone }: DateTileProps): React.JSX.Element {
+export function DateTile({ date, tone }: DateTileProps): React.JSX.Element {
   const colors = useColors();
   const calendar = useCalendar();
   return (
     <View style={[styles.tile, { backgroundColor: colors[`${tone}Background`] }]}>
       <AppText variant="overline" color={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {calendar.formatShortMonth(timestamp)}
+        {calendar.formatShortMonth(date)}
       </AppText>
       <AppText variant="title" color={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {calendar.parseDate(timestamp).date()}
+        {calendar.parseDate(date).date()}
       </AppText>
     </View>
   );

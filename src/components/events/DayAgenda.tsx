@@ -8,11 +8,11 @@ import { EventCard } from './EventCard';
 type DayAgendaProps = {
   date: string;
   eventsByDate: Map<string, CalendarEvent[]>;
-  onOpen: (event: CalendarEvent) => void;
+  onOpenEvent: (eventId: string) => void;
 };
 
 /** The events of `date`. A date without events is followed by the month's next date that has some. */
-export function DayAgenda({ date, eventsByDate, onOpen }: DayAgendaProps): React.JSX.Element {
+export function DayAgenda({ date, eventsByDate, onOpenEvent }: DayAgendaProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const [eventDate, events] = [...eventsByDate].find(([key]) => key >= date) ?? [];
@@ -33,7 +33,12 @@ export function DayAgenda({ date, eventsByDate, onOpen }: DayAgendaProps): React
         <Overline>{t('events.nextDay', { day: calendar.formatDay(eventDate) })}</Overline>
       )}
       {events?.map(event => (
-        <EventCard key={event.id} event={event} onPress={() => onOpen(event)} />
+        <EventCard
+          key={event.id}
+          event={event}
+          date={eventDate}
+          onPress={() => onOpenEvent(event.id)}
+        />
       ))}
     </>
   );

@@ -14,9 +14,18 @@ import { getOwnerSection } from '../../utils/eventSections';
 import { AppText, Badge, Card, Icon } from '../common';
 import { DateTile } from './DateTile';
 
-type EventCardProps = { event: CalendarEvent; onPress: () => void };
+type EventCardProps = {
+  event: CalendarEvent;
+  /** One of the event's dates. The default is its first. */
+  date?: string;
+  onPress: () => void;
+};
 
-export function EventCard({ event, onPress }: EventCardProps): React.JSX.Element {
+export function EventCard({
+  event,
+  date = event.start,
+  onPress,
+}: EventCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const reminder = useReminder(event.id);
@@ -25,16 +34,18 @@ export function EventCard({ event, onPress }: EventCardProps): React.JSX.Element
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <DateTile timestamp={event.start} tone={tone} />
+      <DateTile date={date} tone={tone} />
       <View style={styles.content}>
-        <View style={styles.heading}>
-          <AppText variant="cardTitle" style={styles.title}>
-            {event.title}
-          </AppText>
-          <Badge label={t(`sections.${section}`)} tone={tone} />
-        </View>
+        <AppText variant="cardTitle">{event.title}</AppText>
         <IconCaption icon={Clock} text={formatEventPeriod(event, calendar)} />
-        <IconCaption icon={MapPin} text={event.place} />
+        <View style={styles.locationRow}>
+          <View style={styles.location}>
+            <IconCaption icon={MapPin} text={event.place} />
+          </View>
+          <View style={styles.badge}>
+            <Badge label={t(`sections.${section}`)} tone={tone} />
+          </View>
+        </View>
         {reminder && (
           <IconCaption icon={BellRing} color="success" text={t('events.reminder.isSet')} />
         )}
@@ -61,8 +72,14 @@ function IconCaption({ icon, text, color = 'mutedText' }: IconCaptionProps): Rea
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
   content: { flex: 1, gap: spacing.xs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  locationRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+  },
+  location: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  badge: { marginVertical: -3 },
   caption: { flexDirection: 'row', gap: 6 },
   captionIcon: { paddingTop: 2 },
   captionText: { flex: 1 },

@@ -22,7 +22,7 @@ export function EventHero({ event }: EventHeroProps): React.JSX.Element {
     <Card style={styles.card}>
       <DecorativeCircles />
       <View style={styles.dateRow}>
-        <DateTile timestamp={event.start} tone={tone} />
+        <DateTile date={event.start} tone={tone} />
         <Badge
           label={formatRelativeStart(event, calendar)}
           tone={STATUS_TONES[getEventStatus(event)]}

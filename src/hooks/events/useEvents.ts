@@ -1,62 +1,67 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  useQuery,
-  useQueryClient,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { getEvent, listAllEvents, listEvents } from '../../services/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
+import { getCalendarSections } from '../../utils/eventSections';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';
+import { useEditedRecord } from '../common/useEditedRecord';
+import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
+import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useServerConfig } from '../common/useServerConfig';
 
 export const EVENTS_QUERY_KEY = 'events';
+const LIST_QUERY_KEY = [EVENTS_QUERY_KEY, 'list'];
 
 export function getEventQueryKey(eventId: string): QueryKey {
   return [EVENTS_QUERY_KEY, 'detail', eventId];
 }
 
-/** Loads the whole month, so that selecting a day needs no request and works offline. */
+/** Caches the whole month as one page, so that selecting a day needs no request and works offline. */
 export function useMonthEvents(
   month: string,
   section: EventSection | undefined,
-): UseQueryResult<CalendarEvent[]> {
-  const calendar = useCalendar();
-  const { limits } = useServerConfig();
-  return useQuery({
-    queryKey: [EVENTS_QUERY_KEY, 'month', { month, section }],
-    queryFn: () =>
-      listAllEvents({ ...calendar.getMonthRange(month), section, limit: limits.pageMaxSize }),
+): PagedQuery<CalendarEvent> {
+  const range = useCalendar().getMonthRange(month);
+  const limit = useServerConfig().limits.pageMaxSize;
+  return usePagedQuery({
+    queryKey: [...LIST_QUERY_KEY, 'month', { month, section }],
+    fetchPage: async () => ({
+      items: await listAllEvents({ ...range, section, limit }),
+      nextCursor: null,
+    }),
   });
 }
 
 export function useUpcomingEvents(section: EventSection | undefined): PagedQuery<CalendarEvent> {
   return usePagedQuery({
-    queryKey: [EVENTS_QUERY_KEY, 'upcoming', { section }],
+    queryKey: [...LIST_QUERY_KEY, 'upcoming', { section }],
     fetchPage: cursor => listEvents({ section, cursor }),
   });
 }
 
-export function useEvent(eventId: string): UseQueryResult<CalendarEvent> {
-  return useQuery({ queryKey: getEventQueryKey(eventId), queryFn: () => getEvent(eventId) });
+export function useEvent(eventId: string): ListedRecordQuery<CalendarEvent> {
+  return useListedRecord({
+    id: eventId,
+    queryKey: getEventQueryKey(eventId),
+    fetchRecord: getEvent,
+    listQueryKey: LIST_QUERY_KEY,
+  });
 }
 
-/** Returns a function that opens a list's event. The list's copy makes the detail readable offline. */
-export function useOpenEvent(listUpdatedAt: number): (event: CalendarEvent) => void {
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  return event => {
-    const queryKey = getEventQueryKey(event.id);
-    if (listUpdatedAt > (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0)) {
-      queryClient.setQueryData(queryKey, event, { updatedAt: listUpdatedAt });
-    }
-    navigation.navigate('EventDetail', { eventId: event.id });
-  };
+export function useEditedEvent(eventId: string): UseQueryResult<CalendarEvent> {
+  return useEditedRecord(eventId, getEvent);
 }
 
 /** Returns a function that refetches the events on screen and synchronizes the reminders. */
 export function useRefreshEvents(): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({ queryKey: [EVENTS_QUERY_KEY] });
+}
+
+/** Erases the cached events and synchronizes the reminders when the user gains or loses a section. */
+export function useResetEventsOnAccessChange(): void {
+  const queryClient = useQueryClient();
+  const sections = getCalendarSections(useSessionUser());
+  useOnChange(sections.join(), () => queryClient.resetQueries({ queryKey: [EVENTS_QUERY_KEY] }));
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { EventForm } from '../../components/events/EventForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useUpdateEvent } from '../../hooks/events/useEventMutations';
-import { useEvent } from '../../hooks/events/useEvents';
+import { useEditedEvent } from '../../hooks/events/useEvents';
 import type { ScreenProps } from '../../navigation/types';
 import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
 import { showToast } from '../../utils/toasts';
@@ -16,14 +15,9 @@ export function EditEventScreen({
   const { t } = useTranslation();
   const { eventId } = route.params;
   const user = useSessionUser();
-  const eventQuery = useEvent(eventId);
+  const eventQuery = useEditedEvent(eventId);
   const updateEvent = useUpdateEvent(eventId);
-
-  // This copy keeps the form and its text on screen when a colleague removes the event.
-  const [event, setEvent] = useState(eventQuery.data);
-  if (!event && eventQuery.data) {
-    setEvent(eventQuery.data);
-  }
+  const event = eventQuery.data;
 
   if (!event) {
     return <ScreenFallback title={t('events.edit')} query={eventQuery} />;

@@ -1,21 +1,19 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Card,
-  EmptyState,
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { BodyText } from '../../components/common/BodyText';
+import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
-import { ApiError } from '../../utils/apiError';
 import { getEventStatus } from '../../utils/events';
 import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
 import { EventEditorActions } from './EventEditorActions';
@@ -28,17 +26,8 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): React.
   const refreshEvents = useRefreshEvents();
   useReminderSync();
 
-  if (eventQuery.error instanceof ApiError && eventQuery.error.status === 404) {
-    return (
-      <ScreenLayout header={<ScreenHeader title={t('events.event')} />}>
-        <EmptyState
-          icon={CalendarX}
-          tone="neutral"
-          title={t('events.missingTitle')}
-          message={t('events.missingMessage')}
-        />
-      </ScreenLayout>
-    );
+  if (eventQuery.isNotFound) {
+    return <RemovedRecordScreen title={t('events.event')} message={t('events.notFound')} />;
   }
   if (!eventQuery.data) {
     return <ScreenFallback title={t('events.event')} query={eventQuery} />;
@@ -65,9 +54,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): React.
       <EventDetailGrid event={event} />
       {event.description !== null && (
         <Card title={t('events.about')}>
-          <AppText selectable variant="bodyLarge">
-            {event.description}
-          </AppText>
+          <BodyText text={event.description} />
         </Card>
       )}
     </ScreenLayout>

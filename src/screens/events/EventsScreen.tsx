@@ -33,6 +33,7 @@ export function EventsScreen({
   const [selectedSection, setSelectedSection] = useState(route.params?.section);
   useReminderSync();
 
+  const openEvent = (eventId: string): void => navigation.navigate('EventDetail', { eventId });
   const sections = getCalendarSections(user);
   // A revocation or a link can select a section that the user cannot read.
   const section = sections.find(candidate => candidate === selectedSection);
@@ -80,11 +81,12 @@ export function EventsScreen({
         <MonthView
           section={eventSection}
           header={sectionFilter}
+          onOpenEvent={openEvent}
           selectedDate={selectedDate}
           onSelectDate={setSelectedDate}
         />
       ) : (
-        <UpcomingEventList section={eventSection} header={sectionFilter} />
+        <UpcomingEventList section={eventSection} header={sectionFilter} onOpenEvent={openEvent} />
       )}
     </ScreenLayout>
   );

@@ -13,7 +13,7 @@ import { DayAgenda } from '../../components/events/DayAgenda';
 import { sizes, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
-import { useMonthEvents, useOpenEvent, useRefreshEvents } from '../../hooks/events/useEvents';
+import { useMonthEvents, useRefreshEvents } from '../../hooks/events/useEvents';
 import type { EventSection } from '../../types/events';
 import { getMonth } from '../../utils/dates';
 import { groupEventsByDate } from '../../utils/events';
@@ -26,6 +26,7 @@ type MonthViewProps = {
   header: ReactNode;
   selectedDate: string;
   onSelectDate: (date: string) => void;
+  onOpenEvent: (eventId: string) => void;
 };
 
 export function MonthView({
@@ -33,13 +34,13 @@ export function MonthView({
   header,
   selectedDate,
   onSelectDate,
+  onOpenEvent,
 }: MonthViewProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const today = calendar.getToday();
   const month = getMonth(selectedDate);
   const eventsQuery = useMonthEvents(month, section);
-  const openEvent = useOpenEvent(eventsQuery.dataUpdatedAt);
   const refreshProps = usePullToRefresh(useRefreshEvents());
   const eventsByDate = useMemo(
     () => groupEventsByDate(eventsQuery.data ?? [], month, calendar),
@@ -87,7 +88,7 @@ export function MonthView({
         )}
       </View>
       {eventsQuery.data ? (
-        <DayAgenda date={selectedDate} eventsByDate={eventsByDate} onOpen={openEvent} />
+        <DayAgenda date={selectedDate} eventsByDate={eventsByDate} onOpenEvent={onOpenEvent} />
       ) : (
         <QueryFallback query={eventsQuery} blockHeights={AGENDA_BLOCK_HEIGHTS} />
       )}
@@ -102,8 +103,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
   },
 });

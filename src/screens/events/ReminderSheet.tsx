@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner, BottomSheet, OptionRow } from '../../components/common';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
@@ -58,7 +59,7 @@ function LeadTimeOptions({ event, onDismiss }: ReminderSheetProps): React.JSX.El
     );
   }
   return (
-    <>
+    <View>
       {setReminder.isError && (
         <Banner icon={CircleAlert} tone="danger" message={t('events.reminder.failed')} />
       )}
@@ -72,6 +73,6 @@ function LeadTimeOptions({ event, onDismiss }: ReminderSheetProps): React.JSX.El
           onPress={() => selectLeadTime(leadTime)}
         />
       ))}
-    </>
+    </View>
   );
 }

@@ -4,17 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList } from '../../components/common';
 import { EventCard } from '../../components/events/EventCard';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useOpenEvent, useRefreshEvents, useUpcomingEvents } from '../../hooks/events/useEvents';
+import { useRefreshEvents, useUpcomingEvents } from '../../hooks/events/useEvents';
 import type { EventSection } from '../../types/events';
 import { getUpcomingGroupTitle } from '../../utils/events';
 
-type UpcomingEventListProps = { section: EventSection | undefined; header: ReactNode };
+type UpcomingEventListProps = {
+  section: EventSection | undefined;
+  header: ReactNode;
+  onOpenEvent: (eventId: string) => void;
+};
 
-export function UpcomingEventList({ section, header }: UpcomingEventListProps): React.JSX.Element {
+export function UpcomingEventList({
+  section,
+  header,
+  onOpenEvent,
+}: UpcomingEventListProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const eventsQuery = useUpcomingEvents(section);
-  const openEvent = useOpenEvent(eventsQuery.dataUpdatedAt);
   const refreshEvents = useRefreshEvents();
 
   return (
@@ -22,7 +29,7 @@ export function UpcomingEventList({ section, header }: UpcomingEventListProps): 
       query={eventsQuery}
       header={header}
       getGroupTitle={event => getUpcomingGroupTitle(event, calendar)}
-      renderItem={event => <EventCard event={event} onPress={() => openEvent(event)} />}
+      renderItem={event => <EventCard event={event} onPress={() => onOpenEvent(event.id)} />}
       emptyState={
         <EmptyState
           icon={CalendarDays}

@@ -1,5 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
+import { describeJsonBody, describeJsonResponse, OPTIONAL_SECURITY } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
@@ -11,7 +11,6 @@ import {
   listEventsQuerySchema,
 } from './events.schemas.js';
 
-const optionalBearerAuth: RouteConfig['security'] = [{}, { bearerAuth: [] }];
 const eventResponse = describeJsonResponse('The event', calendarEventSchema);
 
 export const eventOperations: RouteConfig[] = [
@@ -19,7 +18,7 @@ export const eventOperations: RouteConfig[] = [
     operationId: 'listEvents',
     method: 'get',
     path: '/events',
-    security: optionalBearerAuth,
+    security: OPTIONAL_SECURITY,
     request: { query: listEventsQuerySchema },
     responses: {
       200: describeJsonResponse(
@@ -39,7 +38,7 @@ export const eventOperations: RouteConfig[] = [
     operationId: 'getEventBatch',
     method: 'get',
     path: '/events/batch',
-    security: optionalBearerAuth,
+    security: OPTIONAL_SECURITY,
     request: { query: eventBatchQuerySchema },
     responses: {
       200: describeJsonResponse(
@@ -52,7 +51,7 @@ export const eventOperations: RouteConfig[] = [
     operationId: 'getEvent',
     method: 'get',
     path: '/events/{id}',
-    security: optionalBearerAuth,
+    security: OPTIONAL_SECURITY,
     request: { params: idParamsSchema },
     responses: { 200: eventResponse },
   },
