@@ -1,5 +1,6 @@
 /* eslint-env browser */
 import { expect, test } from '@playwright/test';
+import { callFactory } from '../test/support/testServer';
 import { clickButton, getVisibleText, signIn } from './support/app';
 
 test.use({ viewport: { width: 1280, height: 900 } });
@@ -13,6 +14,8 @@ test('one click on a demo user signs in', async ({ page }) => {
 });
 
 test('the push script shows a browser notification', async ({ page, context }) => {
+  const user = await callFactory('createUser');
+  await callFactory('createNotification', { userId: user.id, subject: 'Museum trip' });
   const alertBodies = [];
   await context.grantPermissions(['notifications']);
   await page.exposeFunction('recordAlertBody', body => alertBodies.push(body));
@@ -24,9 +27,9 @@ test('the push script shows a browser notification', async ({ page, context }) =
       }
     };
   });
-  await signIn(page, 'tenant@example.com');
+  await signIn(page, user.email);
 
   await clickButton(page, 'Replay the latest alerts');
 
-  await expect.poll(() => alertBodies).toContainEqual(expect.stringContaining('Taxi'));
+  await expect.poll(() => alertBodies).toContain('Museum trip');
 });

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { CLASSMATE_INVOICES, seedClassmates } from './classmates.js';
 import { defineLine, replayInvoiceHistory, type DemoInvoice } from './invoiceHistory.js';
+import { discardQueuedJobs } from './notifications.js';
 import { DEMO_USERS } from './users.js';
 
 const UNREAD_NOTIFICATION_MAX_AGE_MS = 15 * DAY_MS;
@@ -110,10 +110,9 @@ const DEMO_INVOICES: DemoInvoice[] = [
 ];
 
 /** Discards the queued emails, and marks all but the recent notifications as read. */
-async function discardOldMessages({ db, clock }: Dependencies): Promise<void> {
-  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
-    db,
-  );
+async function discardOldMessages(dependencies: Dependencies): Promise<void> {
+  const { db, clock } = dependencies;
+  await discardQueuedJobs(dependencies);
   await db
     .updateTable('notifications')
     .set({ read: true })

@@ -1,3 +1,22 @@
+import { addDays, addMilliseconds, formatDate, getToday, HOUR_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { createServices } from '../../src/services.js';
+import { FakeClock } from '../fakeClock.js';
+import { listDemoNews } from './newsItems.js';
+import { discardQueuedJobs } from './notifications.js';
+import { DEMO_USERS } from './users.js';
 
-export async function seedNews(_dependencies: Dependencies): Promise<void> {}
+export async function seedNews(dependencies: Dependencies): Promise<void> {
+  const clock = new FakeClock();
+  const { announcementService, newsService } = createServices({ ...dependencies, clock });
+  const author = { id: DEMO_USERS.manager.id, isAdmin: true, isGuest: false, memberships: [] };
+  const today = getToday(dependencies);
+  const items = listDemoNews(dayCount => formatDate(addDays(today, dayCount)));
+
+  for (const { ageHours, paragraphs, ...item } of items) {
+    clock.setTime(addMilliseconds(dependencies.clock.now(), -ageHours * HOUR_MS));
+    await newsService.publishItem(author, { ...item, body: paragraphs.join('\n\n'), clientId: item.title });
+    await announcementService.deliverAnnouncements();
+  }
+  await discardQueuedJobs(dependencies);
+}

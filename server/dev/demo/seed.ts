@@ -6,7 +6,7 @@ import { seedEvents } from './events.js';
 import { seedInvoices } from './invoices.js';
 import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
-import { markOldNotificationsRead } from './notifications.js';
+import { markOldNotificationsRead, sortNotifications } from './notifications.js';
 import { seedRequests } from './requests.js';
 import { seedUsers } from './users.js';
 
@@ -27,5 +27,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedNews(dependencies);
   await seedArticles(dependencies);
   await seedEvents(dependencies);
+  await sortNotifications(dependencies);
   await markOldNotificationsRead(dependencies);
 }

@@ -20,5 +20,5 @@ it('leaves no queued email', async () => {
 it('leaves the demo parent three unread notifications', async () => {
   const unreadCounts = await services.notificationService.countUnread(DEMO_USERS.parent.id);
 
-  expect(unreadCounts).toEqual([{ section: 'school', count: 3 }]);
+  expect(unreadCounts).toEqual([{ section: 'school', category: 'billing', count: 3 }]);
 });

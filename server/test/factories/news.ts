@@ -1,3 +1,36 @@
-export function createNewsFactories(_dependencies) {
-  return {};
+import { randomUUID } from 'node:crypto';
+import { createUserFactories } from './users.js';
+
+export function createNewsFactories(dependencies) {
+  const { db, clock } = dependencies;
+  const { createUser } = createUserFactories(dependencies);
+
+  /** Inserts the rows only, so that nobody is notified. */
+  async function createNewsItems({ items }) {
+    const author = await createUser();
+    const rows = items.map(overrides => ({
+      section: 'school',
+      kind: 'news',
+      title: 'Science fair entries are open',
+      body: 'Teams of up to three can enter.',
+      authorId: author.id,
+      clientId: randomUUID(),
+      publishedAt: clock.now(),
+      ...overrides,
+    }));
+    return db.insertInto('newsItems').values(rows).returningAll().execute();
+  }
+
+  async function createNewsItem(overrides = {}) {
+    const [item] = await createNewsItems({ items: [overrides] });
+    return item;
+  }
+
+  /** Creates "Bulletin 1" to "Bulletin {count}", all with the same publication time. */
+  async function createNewsSeries({ count, ...overrides }) {
+    const items = Array.from({ length: count }, (_, index) => ({ title: `Bulletin ${index + 1}`, ...overrides }));
+    await createNewsItems({ items });
+  }
+
+  return { createNewsItem, createNewsItems, createNewsSeries };
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../config/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
+import { UnreadBadge } from './UnreadBadge';
 
 export type MenuItem = {
   icon: LucideIcon;
@@ -16,6 +17,7 @@ export type MenuItem = {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  unreadCount?: number;
   onPress: () => void;
 };
 
@@ -24,7 +26,7 @@ type MenuCardProps = { items: MenuItem[] };
 export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
   return (
     <Card style={styles.card}>
-      {items.map(({ icon, tone = 'info', title, subtitle, onPress }, index) => (
+      {items.map(({ icon, tone = 'info', title, subtitle, unreadCount = 0, onPress }, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
           <Touchable onPress={() => onPress()} style={styles.item}>
@@ -34,7 +36,7 @@ export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
               titleColor={tone === 'danger' ? 'danger' : 'text'}
               subtitle={subtitle}
               trailing={
-                tone !== 'danger' && <Icon icon={ChevronRight} color="mutedText" size={18} />
+                tone !== 'danger' && (<View style={styles.trailing}><UnreadBadge count={unreadCount} /><Icon icon={ChevronRight} color="mutedText" size={18} /></View>)
               }
             />
           </Touchable>
@@ -47,4 +49,5 @@ export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 2 },
   item: { paddingVertical: spacing.md },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
-import type { Section, User } from '../../types/api';
+import type { Home, Section, User } from '../../types/api';
 import { getStaffSections, isManager } from '../../utils/memberships';
+import { getUnreadMessageCounts } from '../../utils/home';
 import { AppText, MenuCard } from '../common';
 
 type StaffSectionsProps = {
   user: User;
+  home: Home;
   onSelect: (section: Section) => void;
 };
 
-export function StaffSections({ user, onSelect }: StaffSectionsProps): React.JSX.Element {
+export function StaffSections({ user, home, onSelect }: StaffSectionsProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <>
@@ -21,6 +23,7 @@ export function StaffSections({ user, onSelect }: StaffSectionsProps): React.JSX
           ...SECTION_APPEARANCE[section],
           title: t(`sections.${section}`),
           subtitle: t(isManager(user, section) ? 'staff.manager' : 'staff.staff'),
+          unreadCount: getUnreadMessageCounts(home, section).inboxCount,
           onPress: () => onSelect(section),
         }))}
       />

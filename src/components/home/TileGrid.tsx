@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { spacing, type Tone } from '../../config/theme';
 import { AppText, Card, IconTile, UnreadBadge, type MenuItem } from '../common';
 
-type Tile = Required<MenuItem> & { unreadCount?: number };
+type Tile = MenuItem & { tone: Tone; subtitle: string };
 
 type TileGridProps = {
   title: string;

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Page } from '../../types/api';
-import { ApiError } from '../../utils/apiError';
+import { isAccessError } from '../../utils/apiError';
 
 export type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
 
@@ -56,7 +56,7 @@ export function useListedRecord<Item extends { id: string }>({
     queryKey,
     queryFn: () => fetchRecord(id),
   });
-  const isNotFound = error instanceof ApiError && error.status === 404;
+  const isNotFound = isAccessError(error);
 
   const refreshLists = useEffectEvent(() =>
     queryClient.invalidateQueries({ queryKey: listQueryKey }),

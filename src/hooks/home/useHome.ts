@@ -22,8 +22,12 @@ export function useHome(): UseQueryResult<Home> {
   });
 }
 
-/** Reads the number of unread notifications from Home's response, without a request of its own. */
+/** Reads Home's latest response, without a request of its own. */
+export function useCachedHome(): Home | undefined {
+  return useQuery({ queryKey: HOME_QUERY_KEY, queryFn: fetchHome, enabled: false }).data;
+}
+
+/** Returns the number of unread notifications. */
 export function useUnreadCount(): number {
-  const { data: home } = useQuery({ queryKey: HOME_QUERY_KEY, queryFn: fetchHome, enabled: false });
-  return countUnread(home?.unreadCounts ?? []);
+  return countUnread(useCachedHome()?.unreadCounts ?? []);
 }

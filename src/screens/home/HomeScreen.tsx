@@ -12,6 +12,7 @@ import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
+import { getUnreadMessageCounts } from '../../utils/home';
 import {
   getActiveMemberships,
   getBillingSections,
@@ -75,16 +76,16 @@ export function HomeScreen(): React.JSX.Element {
           )}
           <SectionTiles
             user={user}
-            unreadCounts={unreadCounts}
+            unreadCounts={homeQuery.data.tileCounts}
             onSelect={section => navigation.navigate('SectionHub', { section })}
           />
           {hasStaffTools && (
             <StaffSections
-              user={user}
+              user={user} home={homeQuery.data}
               onSelect={section => navigation.navigate('StaffHub', { section })}
             />
           )}
-          <PublicServiceRow onSelect={route => navigation.navigate(route)} />
+          <PublicServiceRow unreadCounts={{ support: getUnreadMessageCounts(homeQuery.data, 'city').ownCount }} onSelect={route => navigation.navigate(route)} />
           <LatestNews
             items={homeQuery.data.latestNews}
             onSelect={newsItemId => navigation.navigate('NewsDetail', { newsItemId })}

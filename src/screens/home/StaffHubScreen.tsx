@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { MenuCard, Overline, ScreenHeader, ScreenLayout } from '../../components/common';
 import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCachedHome } from '../../hooks/home/useHome';
 import { useMemberTotals } from '../../hooks/memberships/useMembers';
 import type { ScreenProps } from '../../navigation/types';
+import { getUnreadMessageCounts } from '../../utils/home';
 import { isManager } from '../../utils/memberships';
 
 export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): React.JSX.Element {
@@ -12,6 +14,7 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
   const { section } = route.params;
   const user = useCurrentUser();
   const pendingCount = useMemberTotals(section).data?.pendingCount ?? 0;
+  const { inboxCount } = getUnreadMessageCounts(useCachedHome(), section);
 
   const groups = STAFF_TOOL_GROUPS.map(({ name, tools }) => ({
     name,
@@ -29,6 +32,7 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
           tool.route === 'Members' && pendingCount > 0
             ? t('staff.pendingMembers', { total: pendingCount })
             : t(`staff.tools.${tool.route}.hint`),
+        unreadCount: tool.route === 'Inbox' ? inboxCount : 0,
         onPress: () => navigation.navigate(tool.route, { section }),
       })),
   })).filter(group => group.items.length > 0);

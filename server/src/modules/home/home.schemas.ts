@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { invoiceTotalsSchema } from '../billing/invoices.schemas.js';
+import { unreadMessagesSchema } from '../chats/threads.schemas.js';
 import { newsItemSchema } from '../news/news.schemas.js';
 import { unreadCountSchema } from '../notifications/notifications.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
@@ -8,7 +9,9 @@ export const homeSchema = z
   .object({
     user: userSchema,
     invoiceTotals: invoiceTotalsSchema,
-    unreadCounts: z.array(unreadCountSchema),
+    unreadCounts: z.array(unreadCountSchema).meta({ description: 'Unread notifications' }),
+    unreadMessages: unreadMessagesSchema,
+    tileCounts: z.array(unreadCountSchema).meta({ description: "Unread messages in the caller's own threads, plus unread notifications of other categories" }),
     latestNews: z.array(newsItemSchema),
   })
   .meta({ id: 'Home' });

@@ -1,25 +1,41 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import { groupBy } from '../../common/collections.js';
 import type { BillingServices } from '../billing/billing.module.js';
+import type { ChatServices } from '../chats/chats.module.js';
 import type { NewsServices } from '../news/news.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { UnreadCount } from '../notifications/notifications.schemas.js';
 import type { UserServices } from '../users/users.module.js';
 import type { Home } from './home.schemas.js';
 
 const LATEST_NEWS_COUNT = 3;
 
-export type FeatureServices = BillingServices & NewsServices & NotificationServices & UserServices;
+export type FeatureServices = BillingServices & ChatServices & NewsServices & NotificationServices & UserServices;
+
+function sumBySection(counts: UnreadCount[]): UnreadCount[] {
+  return [...groupBy(counts, ({ section }) => section)]
+    .map(([section, group]) => ({ section, count: group.reduce((sum, { count }) => sum + count, 0) }))
+    .filter(({ count }) => count > 0);
+}
 
 export class HomeService {
   constructor(private readonly services: FeatureServices) {}
 
   async getHome(caller: AuthenticatedUser): Promise<Home> {
-    const { invoiceService, newsService, notificationService, userService } = this.services;
-    const [user, invoiceTotals, unreadCounts, newsPage] = await Promise.all([
+    const { invoiceService, newsService, notificationService, threadService, userService } = this.services;
+    const [user, invoiceTotals, notificationCounts, unreadMessages, newsPage] = await Promise.all([
       userService.getUser(caller.id),
       invoiceService.getTotals(caller, {}),
       notificationService.countUnread(caller.id),
+      threadService.countUnreadMessages(caller),
       newsService.listItems(caller, { limit: LATEST_NEWS_COUNT }),
     ]);
-    return { user, invoiceTotals, unreadCounts, latestNews: newsPage.items };
+
+    // An unread thread also has a notification, which a tile must not count a second time.
+    const tileCounts = sumBySection([
+      ...notificationCounts.filter(({ category }) => category !== 'messages'),
+      ...unreadMessages.sections.map(({ section, ownCount }) => ({ section, count: ownCount })),
+    ]);
+    return { user, invoiceTotals, unreadCounts: sumBySection(notificationCounts), unreadMessages, tileCounts, latestNews: newsPage.items };
   }
 }

@@ -5,7 +5,7 @@ import type { Notifications } from '../../database/schema.generated.js';
 import type {
   NotificationCursor,
   NotificationDraft,
-  UnreadCount,
+  CategoryUnreadCount,
 } from './notifications.schemas.js';
 
 export type NotificationRow = Selectable<Notifications>;
@@ -66,13 +66,13 @@ export function listAlerts(
     .execute();
 }
 
-export function countUnreadBySection(db: Database, userId: string): Promise<UnreadCount[]> {
+export function countUnreadByCategory(db: Database, userId: string): Promise<CategoryUnreadCount[]> {
   return db
     .selectFrom('notifications')
-    .select(['section', sql<number>`count(*)::integer`.as('count')])
+    .select(['section', 'category', sql<number>`count(*)::integer`.as('count')])
     .where('userId', '=', userId)
     .where(eb => eb.not(eb.ref('read')))
-    .groupBy('section')
+    .groupBy(['section', 'category'])
     .orderBy('section')
     .execute();
 }

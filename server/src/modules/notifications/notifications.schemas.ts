@@ -56,6 +56,7 @@ export const unreadCountSchema = z
   .object({ section: sectionSchema, count: z.int() })
   .meta({ id: 'UnreadCount' });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
+export type CategoryUnreadCount = UnreadCount & { category: string };
 
 const channelsSchema = z.object({ isAlertEnabled: z.boolean(), isEmailEnabled: z.boolean() });
 

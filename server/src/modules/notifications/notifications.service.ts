@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { EmailService } from './emails.service.js';
 import { toNotification } from './notifications.mapper.js';
 import {
-  countUnreadBySection,
+  countUnreadByCategory,
   deleteByRefId,
   deleteUserRows,
   findNotification,
@@ -18,11 +18,11 @@ import {
 } from './notifications.repository.js';
 import {
   notificationCursorSchema,
+  type CategoryUnreadCount,
   type ListNotificationsQuery,
   type MarkReadBody,
   type Notification,
   type NotificationDraft,
-  type UnreadCount,
 } from './notifications.schemas.js';
 import { listEmailRecipients } from './preferences.repository.js';
 import { NOTIFICATIONS_TOPIC } from './push.schemas.js';
@@ -77,9 +77,9 @@ export class NotificationService {
     return { ...page, items: page.items.map(toNotification) };
   }
 
-  /** Omits the sections that have no unread notification. */
-  countUnread(userId: string): Promise<UnreadCount[]> {
-    return countUnreadBySection(this.dependencies.db, userId);
+  /** Counts by section and category, and omits counts of zero. */
+  countUnread(userId: string): Promise<CategoryUnreadCount[]> {
+    return countUnreadByCategory(this.dependencies.db, userId);
   }
 
   async markRead(userId: string, id: string): Promise<void> {
