@@ -1,4 +1,5 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Users } from '../../database/schema.generated.js';
 import type { Contact, Membership } from './users.schemas.js';
@@ -6,7 +7,7 @@ import type { Contact, Membership } from './users.schemas.js';
 type UserRow = Pick<
   Selectable<Users>,
   'id' | 'displayName' | 'email' | 'phone' | 'roles' | 'createdAt'
->;
+> & { memberships: Membership[] };
 
 /** Returns the id of the user with `contact`, and inserts that user if there is none. */
 export async function upsertUser(db: Database, contact: Contact): Promise<string> {
@@ -62,10 +63,34 @@ export async function markUserDeleted(
     .execute();
 }
 
+/** Loads the user and the memberships in one round trip. */
 export function getUserRow(db: Database, userId: string): Promise<UserRow> {
+  const memberships = db
+    .selectFrom('memberships')
+    .leftJoin('billingAccounts', 'billingAccounts.id', 'memberships.billingAccountId')
+    .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
+    .select(eb =>
+      jsonBuildObject({
+        id: eb.ref('memberships.id'),
+        userId: eb.ref('memberships.userId'),
+        section: eb.ref('memberships.section'),
+        role: eb.ref('memberships.role'),
+        status: eb.ref('memberships.status'),
+        isRejected: eb.ref('memberships.isRejected'),
+        billingAccountId: eb.ref('memberships.billingAccountId'),
+        billingAccountName: eb.ref('billingAccounts.name'),
+        classId: eb.ref('billingAccounts.classId'),
+        className: eb.ref('classes.name'),
+      }).as('membership'),
+    )
+    .where('memberships.userId', '=', userId)
+    .orderBy('memberships.createdAt')
+    .orderBy('memberships.id');
+
   return db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'phone', 'roles', 'createdAt'])
+    .select(sql<Membership[]>`to_json(array ${memberships})`.as('memberships'))
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 }
@@ -76,27 +101,4 @@ export async function updateDisplayName(
   displayName: string,
 ): Promise<void> {
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-}
-
-export function listUserMemberships(db: Database, userId: string): Promise<Membership[]> {
-  return db
-    .selectFrom('memberships')
-    .leftJoin('billingAccounts', 'billingAccounts.id', 'memberships.billingAccountId')
-    .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
-    .select([
-      'memberships.id',
-      'memberships.userId',
-      'memberships.section',
-      'memberships.role',
-      'memberships.status',
-      'memberships.isRejected',
-      'memberships.billingAccountId',
-      'billingAccounts.name as billingAccountName',
-      'billingAccounts.classId',
-      'classes.name as className',
-    ])
-    .where('memberships.userId', '=', userId)
-    .orderBy('memberships.createdAt')
-    .orderBy('memberships.id')
-    .execute();
 }

@@ -6,7 +6,6 @@ import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
   insertGuest,
-  listUserMemberships,
   lockUserRow,
   markUserDeleted,
   updateDisplayName,
@@ -22,12 +21,8 @@ export class UserService {
   }
 
   async getUser(userId: string): Promise<User> {
-    const { db } = this.dependencies;
-    const [user, memberships] = await Promise.all([
-      getUserRow(db, userId),
-      listUserMemberships(db, userId),
-    ]);
-    return { ...user, createdAt: user.createdAt.toISOString(), memberships };
+    const user = await getUserRow(this.dependencies.db, userId);
+    return { ...user, createdAt: user.createdAt.toISOString() };
   }
 
   /** Returns the user's id. */
