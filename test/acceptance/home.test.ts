@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
+import { screen, within } from '@testing-library/react-native';
+import { pressButton, renderApp } from '../support/renderApp';
 import { callFactory } from '../support/testServer';
 
 it.each([
@@ -11,4 +11,28 @@ it.each([
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   expect(screen.queryByText('No services yet')).not.toBeOnTheScreen();
+});
+
+it('opens an item of the latest news', async () => {
+  const parent = await callFactory('createParent');
+  const item = await callFactory('createNewsItem', { title: `Fair ${parent.id}` });
+  await renderApp({ user: parent });
+
+  await pressButton(item.title);
+
+  expect(await screen.findByText(item.body)).toBeOnTheScreen();
+});
+
+it("shows the Inbox's unread count in the staff hub", async () => {
+  const parent = await callFactory('createParent');
+  const thread = await callFactory('createThread', { userId: parent.id });
+  await callFactory('createMessage', { threadId: thread.id, senderId: parent.id });
+
+  await renderApp({
+    user: await callFactory('createManager'),
+    initialUrl: 'quadra://staff/school',
+  });
+
+  const inboxButton = await screen.findByRole('button', { name: 'Inbox' });
+  expect(await within(inboxButton).findByLabelText(/^\d+ unread$/)).toBeOnTheScreen();
 });

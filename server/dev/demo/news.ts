@@ -15,7 +15,11 @@ export async function seedNews(dependencies: Dependencies): Promise<void> {
 
   for (const { ageHours, paragraphs, ...item } of items) {
     clock.setTime(addMilliseconds(dependencies.clock.now(), -ageHours * HOUR_MS));
-    await newsService.publishItem(author, { ...item, body: paragraphs.join('\n\n'), clientId: item.title });
+    await newsService.publishItem(author, {
+      ...item,
+      body: paragraphs.join('\n\n'),
+      clientId: item.title,
+    });
     await announcementService.deliverAnnouncements();
   }
   await discardQueuedJobs(dependencies);

@@ -5,7 +5,9 @@ import type { Dependencies } from '../../src/dependencies.js';
 const UNREAD_MAX_AGE_MS = 15 * DAY_MS;
 
 export async function discardQueuedJobs({ db }: Dependencies): Promise<void> {
-  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(db);
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    db,
+  );
 }
 
 /** The list is ordered by insertion, and each feature seeds its own history. This interleaves them by time. */

@@ -17,7 +17,9 @@ function createEditor() {
 }
 
 function postArticle(user, overrides = {}) {
-  return requestAs(user).post('/articles').send({ clientId: randomUUID(), ...FIELDS, ...overrides });
+  return requestAs(user)
+    .post('/articles')
+    .send({ clientId: randomUUID(), ...FIELDS, ...overrides });
 }
 
 beforeEach(() => db.deleteFrom('articles').execute());
@@ -99,12 +101,21 @@ describe('search', () => {
       ],
     });
 
-    expect(await listTitles({ search: 'park' })).toEqual(['Visitor parking', 'Clinic', 'Heron Pond']);
+    expect(await listTitles({ search: 'park' })).toEqual([
+      'Visitor parking',
+      'Clinic',
+      'Heron Pond',
+    ]);
   });
 
   it.each([{}, { search: 'route' }])('returns each article once when paging %j', async query => {
     await factories.createArticleSeries({ count: 22 });
-    await factories.createArticleSeries({ count: 23, topic: 'Health', title: 'Clinic', body: 'On route 2.' });
+    await factories.createArticleSeries({
+      count: 23,
+      topic: 'Health',
+      title: 'Clinic',
+      body: 'On route 2.',
+    });
 
     const pages = await fetchAllPages(await factories.createGuest(), '/articles', query);
 
@@ -112,9 +123,12 @@ describe('search', () => {
     expect(new Set(pages.flat().map(article => article.id)).size).toBe(45);
   });
 
-  it.each([{ search: 'a\0' }, { search: 'a'.repeat(101) }, { cursor: 'abc' }])('returns 422 for %j', async query => {
-    expect((await api.get('/articles').query(query)).status).toBe(422);
-  });
+  it.each([{ search: 'a\0' }, { search: 'a'.repeat(101) }, { cursor: 'abc' }])(
+    'returns 422 for %j',
+    async query => {
+      expect((await api.get('/articles').query(query)).status).toBe(422);
+    },
+  );
 
   it('indexes text under the empty search_path of pg_restore', async () => {
     const { rows } = await db.transaction().execute(async transaction => {
@@ -153,7 +167,9 @@ describe('editing', () => {
   it("changes a topic's case through its only article", async () => {
     const article = await factories.createArticle({ topic: 'health' });
 
-    const response = await requestAs(await createEditor()).put(`/articles/${article.id}`).send(FIELDS);
+    const response = await requestAs(await createEditor())
+      .put(`/articles/${article.id}`)
+      .send(FIELDS);
 
     expect(response.body.topic).toBe('Health');
   });
@@ -177,7 +193,10 @@ describe('editing', () => {
   it('finds an edited article by its new text', async () => {
     const article = await factories.createArticle();
 
-    await requestAs(await createEditor()).put(`/articles/${article.id}`).send(FIELDS).expect(200);
+    await requestAs(await createEditor())
+      .put(`/articles/${article.id}`)
+      .send(FIELDS)
+      .expect(200);
 
     expect(await listTitles({ search: 'weekday' })).toEqual(['Clinic']);
   });

@@ -16,7 +16,11 @@ export function createArticleFactories(dependencies) {
       updatedAt: clock.now(),
       ...overrides,
     }));
-    return db.insertInto('articles').values(rows).returning(['id', 'topic', 'title', 'body']).execute();
+    return db
+      .insertInto('articles')
+      .values(rows)
+      .returning(['id', 'topic', 'title', 'body'])
+      .execute();
   }
 
   async function createArticle(overrides = {}) {
@@ -26,7 +30,10 @@ export function createArticleFactories(dependencies) {
 
   /** Creates "Route 1" to "Route {count}". */
   async function createArticleSeries({ count, ...overrides }) {
-    const articles = Array.from({ length: count }, (_, index) => ({ title: `Route ${index + 1}`, ...overrides }));
+    const articles = Array.from({ length: count }, (_, index) => ({
+      title: `Route ${index + 1}`,
+      ...overrides,
+    }));
     await createArticles({ articles });
   }
 

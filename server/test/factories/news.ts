@@ -28,7 +28,10 @@ export function createNewsFactories(dependencies) {
 
   /** Creates "Bulletin 1" to "Bulletin {count}", all with the same publication time. */
   async function createNewsSeries({ count, ...overrides }) {
-    const items = Array.from({ length: count }, (_, index) => ({ title: `Bulletin ${index + 1}`, ...overrides }));
+    const items = Array.from({ length: count }, (_, index) => ({
+      title: `Bulletin ${index + 1}`,
+      ...overrides,
+    }));
     await createNewsItems({ items });
   }
 

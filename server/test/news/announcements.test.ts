@@ -4,12 +4,22 @@ import { createTaskList } from '../../src/worker.js';
 import { NEWS_TEXT, publishNewsItem } from '../support/news.js';
 import { deliverQueuedEmails, listNotifications, runQueuedJobs } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
-import { db, factories, messageLog, pool, requestAs, runJob, services } from '../support/testServer.js';
+import {
+  db,
+  factories,
+  messageLog,
+  pool,
+  requestAs,
+  runJob,
+  services,
+} from '../support/testServer.js';
 
 let manager;
 
 async function publishAnnouncement(overrides = {}, author = manager) {
-  const response = await publishNewsItem(author, { kind: 'announcement', ...overrides }).expect(201);
+  const response = await publishNewsItem(author, { kind: 'announcement', ...overrides }).expect(
+    201,
+  );
   return response.body;
 }
 
@@ -96,14 +106,21 @@ describe('recipients', () => {
     const tenant = await factories.createTenant();
     await factories.addChild({ parentId: tenant.id });
 
-    await deliverAnnouncement({ section: 'city' }, await factories.createManager({ section: 'city' }));
+    await deliverAnnouncement(
+      { section: 'city' },
+      await factories.createManager({ section: 'city' }),
+    );
 
     expect(await listNotifications(tenant)).toMatchObject([{ section: 'city' }]);
   });
 
   it.each([
     ['a short text in full', 'Use the gym entrance.', 'Use the gym entrance.'],
-    ['the start of a long text', '🚌'.repeat(1001), `${'🚌'.repeat(1000)}…\n\nOpen the Quadra app to read the rest.`],
+    [
+      'the start of a long text',
+      '🚌'.repeat(1001),
+      `${'🚌'.repeat(1000)}…\n\nOpen the Quadra app to read the rest.`,
+    ],
   ])('emails %s', async (_description, body, expectedText) => {
     const parent = await factories.createParent();
     await deliverAnnouncement({ body });
@@ -195,7 +212,9 @@ describe('editing and removal', () => {
     const { id } = await deliverAnnouncement({ title: 'Gym entrnace only' });
     const client = requestAs(manager);
 
-    const message = await capturePushMessage(parent, () => client[method](`/news/${id}`).send(NEWS_TEXT));
+    const message = await capturePushMessage(parent, () =>
+      client[method](`/news/${id}`).send(NEWS_TEXT),
+    );
 
     expect(message).toEqual({ topics: ['news', 'notifications'], alerts: [] });
   });

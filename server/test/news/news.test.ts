@@ -28,7 +28,10 @@ describe('feeds', () => {
   });
 
   it("merges the caller's sections with city news, newest first", async () => {
-    expect(await listTitles(requestAs(await factories.createParent()))).toEqual(['Shuttle', 'Fair']);
+    expect(await listTitles(requestAs(await factories.createParent()))).toEqual([
+      'Shuttle',
+      'Fair',
+    ]);
   });
 
   it.each([
@@ -37,7 +40,9 @@ describe('feeds', () => {
     [{ section: ['city', 'city'] }, ['Shuttle']],
     [{ kind: 'announcement' }, ['Water']],
   ])('filters by %j', async (query, expectedTitles) => {
-    expect(await listTitles(requestAs(await factories.createTenant()), query)).toEqual(expectedTitles);
+    expect(await listTitles(requestAs(await factories.createTenant()), query)).toEqual(
+      expectedTitles,
+    );
   });
 
   it('lists every section for an admin', async () => {
@@ -51,7 +56,9 @@ describe('feeds', () => {
   });
 
   it.each(['school', 'apartment', 'office'])('refuses a guest the %s feed', async section => {
-    const response = await requestAs(await factories.createGuest()).get('/news').query({ section });
+    const response = await requestAs(await factories.createGuest())
+      .get('/news')
+      .query({ section });
 
     expect(response.status).toBe(403);
   });
@@ -75,9 +82,12 @@ describe('pagination', () => {
     expect(new Set(pages.flat().map(item => item.id)).size).toBe(45);
   });
 
-  it.each([{ cursor: 'abc' }, { section: 'expert' }, { kind: 'rumour' }])('returns 422 for %j', async query => {
-    expect((await api.get('/news').query(query)).status).toBe(422);
-  });
+  it.each([{ cursor: 'abc' }, { section: 'expert' }, { kind: 'rumour' }])(
+    'returns 422 for %j',
+    async query => {
+      expect((await api.get('/news').query(query)).status).toBe(422);
+    },
+  );
 
   it('accepts a cursor whose offset is outside the range of PostgreSQL', async () => {
     const item = await factories.createNewsItem({ section: 'city' });
@@ -116,7 +126,11 @@ describe('publishing', () => {
     const response = await publishNewsItem(await factories.createMember({ role: 'staff' }), text);
 
     expect(response.status).toBe(201);
-    expect(response.body).toMatchObject({ ...text, publishedAt: '2027-01-08T09:00:00.000Z', editedAt: null });
+    expect(response.body).toMatchObject({
+      ...text,
+      publishedAt: '2027-01-08T09:00:00.000Z',
+      editedAt: null,
+    });
   });
 
   it.each([{ role: 'member' }, { role: 'executor' }, { role: 'manager', section: 'office' }])(
@@ -167,7 +181,9 @@ describe('editing and removal', () => {
   it('does not mark an item as edited when its text is unchanged', async () => {
     const item = await factories.createNewsItem(NEWS_TEXT);
 
-    const response = await requestAs(await factories.createManager()).put(`/news/${item.id}`).send(NEWS_TEXT);
+    const response = await requestAs(await factories.createManager())
+      .put(`/news/${item.id}`)
+      .send(NEWS_TEXT);
 
     expect(response.body.editedAt).toBeNull();
   });

@@ -3,5 +3,8 @@ import { db } from './testServer.js';
 
 /** `key` is the limit's name and the counted subject, as in "newsWritesPerUser:{userId}". */
 export async function setRateLimitUsage(key, requestCount) {
-  await db.insertInto('rateLimits').values({ key, points: requestCount, expire: Date.now() + HOUR_MS }).execute();
+  await db
+    .insertInto('rateLimits')
+    .values({ key, points: requestCount, expire: Date.now() + HOUR_MS })
+    .execute();
 }

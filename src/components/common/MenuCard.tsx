@@ -36,7 +36,12 @@ export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
               titleColor={tone === 'danger' ? 'danger' : 'text'}
               subtitle={subtitle}
               trailing={
-                tone !== 'danger' && (<View style={styles.trailing}><UnreadBadge count={unreadCount} /><Icon icon={ChevronRight} color="mutedText" size={18} /></View>)
+                tone !== 'danger' && (
+                  <View style={styles.trailing}>
+                    <UnreadBadge count={unreadCount} />
+                    <Icon icon={ChevronRight} color="mutedText" size={18} />
+                  </View>
+                )
               }
             />
           </Touchable>

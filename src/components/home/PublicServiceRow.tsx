@@ -5,16 +5,25 @@ import { fonts, spacing } from '../../config/theme';
 import { AppText, Card, IconTile, Touchable, UnreadBadge } from '../common';
 
 type PublicServiceRowProps = {
- unreadCounts: Partial<Record<PublicService['name'], number>>;
- onSelect: (route: PublicService['route']) => void };
+  unreadCounts: Partial<Record<PublicService['name'], number>>;
+  onSelect: (route: PublicService['route']) => void;
+};
 
-export function PublicServiceRow({ unreadCounts, onSelect }: PublicServiceRowProps): React.JSX.Element {
+export function PublicServiceRow({
+  unreadCounts,
+  onSelect,
+}: PublicServiceRowProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <Card style={styles.row}>
       {PUBLIC_SERVICES.map(({ name, icon, tone, route }) => (
         <Touchable key={name} onPress={() => onSelect(route)} style={styles.tile}>
-          <View><IconTile icon={icon} tone={tone} /><View style={styles.badge}><UnreadBadge count={unreadCounts[name] ?? 0} /></View></View>
+          <View>
+            <IconTile icon={icon} tone={tone} />
+            <View style={styles.badge}>
+              <UnreadBadge count={unreadCounts[name] ?? 0} />
+            </View>
+          </View>
           <AppText variant="badge" style={styles.label}>
             {t(`publicServices.${name}.title`)}
           </AppText>

@@ -81,11 +81,15 @@ export function HomeScreen(): React.JSX.Element {
           />
           {hasStaffTools && (
             <StaffSections
-              user={user} home={homeQuery.data}
+              user={user}
+              home={homeQuery.data}
               onSelect={section => navigation.navigate('StaffHub', { section })}
             />
           )}
-          <PublicServiceRow unreadCounts={{ support: getUnreadMessageCounts(homeQuery.data, 'city').ownCount }} onSelect={route => navigation.navigate(route)} />
+          <PublicServiceRow
+            unreadCounts={{ support: getUnreadMessageCounts(homeQuery.data, 'city').ownCount }}
+            onSelect={route => navigation.navigate(route)}
+          />
           <LatestNews
             items={homeQuery.data.latestNews}
             onSelect={newsItemId => navigation.navigate('NewsDetail', { newsItemId })}

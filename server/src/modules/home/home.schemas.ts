@@ -11,7 +11,12 @@ export const homeSchema = z
     invoiceTotals: invoiceTotalsSchema,
     unreadCounts: z.array(unreadCountSchema).meta({ description: 'Unread notifications' }),
     unreadMessages: unreadMessagesSchema,
-    tileCounts: z.array(unreadCountSchema).meta({ description: "Unread messages in the caller's own threads, plus unread notifications of other categories" }),
+    tileCounts: z
+      .array(unreadCountSchema)
+      .meta({
+        description:
+          "Unread messages in the caller's own threads, plus unread notifications of other categories",
+      }),
     latestNews: z.array(newsItemSchema),
   })
   .meta({ id: 'Home' });

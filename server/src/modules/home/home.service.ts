@@ -10,11 +10,18 @@ import type { Home } from './home.schemas.js';
 
 const LATEST_NEWS_COUNT = 3;
 
-export type FeatureServices = BillingServices & ChatServices & NewsServices & NotificationServices & UserServices;
+export type FeatureServices = BillingServices &
+  ChatServices &
+  NewsServices &
+  NotificationServices &
+  UserServices;
 
 function sumBySection(counts: UnreadCount[]): UnreadCount[] {
   return [...groupBy(counts, ({ section }) => section)]
-    .map(([section, group]) => ({ section, count: group.reduce((sum, { count }) => sum + count, 0) }))
+    .map(([section, group]) => ({
+      section,
+      count: group.reduce((sum, { count }) => sum + count, 0),
+    }))
     .filter(({ count }) => count > 0);
 }
 
@@ -22,7 +29,8 @@ export class HomeService {
   constructor(private readonly services: FeatureServices) {}
 
   async getHome(caller: AuthenticatedUser): Promise<Home> {
-    const { invoiceService, newsService, notificationService, threadService, userService } = this.services;
+    const { invoiceService, newsService, notificationService, threadService, userService } =
+      this.services;
     const [user, invoiceTotals, notificationCounts, unreadMessages, newsPage] = await Promise.all([
       userService.getUser(caller.id),
       invoiceService.getTotals(caller, {}),
@@ -36,6 +44,13 @@ export class HomeService {
       ...notificationCounts.filter(({ category }) => category !== 'messages'),
       ...unreadMessages.sections.map(({ section, ownCount }) => ({ section, count: ownCount })),
     ]);
-    return { user, invoiceTotals, unreadCounts: sumBySection(notificationCounts), unreadMessages, tileCounts, latestNews: newsPage.items };
+    return {
+      user,
+      invoiceTotals,
+      unreadCounts: sumBySection(notificationCounts),
+      unreadMessages,
+      tileCounts,
+      latestNews: newsPage.items,
+    };
   }
 }

@@ -66,7 +66,10 @@ export function listAlerts(
     .execute();
 }
 
-export function countUnreadByCategory(db: Database, userId: string): Promise<CategoryUnreadCount[]> {
+export function countUnreadByCategory(
+  db: Database,
+  userId: string,
+): Promise<CategoryUnreadCount[]> {
   return db
     .selectFrom('notifications')
     .select(['section', 'category', sql<number>`count(*)::integer`.as('count')])
