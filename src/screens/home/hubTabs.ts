@@ -4,6 +4,7 @@ import type { Section, User } from '../../types/api';
 import { getActiveMemberships, getOwnAccounts } from '../../utils/memberships';
 import { ThreadList } from '../chats/ThreadList';
 import { InvoicesTab } from '../invoices/InvoicesTab';
+import { NewsTab } from '../news/NewsTab';
 import { ServicesTab } from '../requestForms/ServicesTab';
 
 type HubContext = { section: Section; user: User; requestSections: Section[] };
@@ -33,5 +34,6 @@ export const HUB_TABS: HubTab[] = [
     Content: InvoicesTab,
     isAvailable: ({ section, user }) => getOwnAccounts(user, section).length > 0,
   },
+  { name: 'news', Content: NewsTab, isAvailable: isSectionMember },
   { name: 'chat', Content: ThreadList, isAvailable: isSectionMember },
 ];
