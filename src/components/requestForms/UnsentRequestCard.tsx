@@ -17,12 +17,14 @@ const STATUS_TONES: Record<UnsentRequest['status'], Tone> = {
 
 type UnsentRequestCardProps = {
   request: UnsentRequest;
+  onRetry: () => void;
   onEdit: () => void;
   onDiscard: () => Promise<void>;
 };
 
 export function UnsentRequestCard({
   request,
+  onRetry,
   onEdit,
   onDiscard,
 }: UnsentRequestCardProps): React.JSX.Element {
@@ -30,6 +32,8 @@ export function UnsentRequestCard({
   const { openDialog, dialogProps } = useConfirmedAction(onDiscard);
   const { payload, status, error, uploadProgress } = request;
   const discardLabel = t('requestForms.unsent.discard');
+  // A request that the server has refused would be refused again without an edit.
+  const canRetry = (error?.status ?? 0) >= 500;
 
   return (
     <View>
@@ -57,7 +61,12 @@ export function UnsentRequestCard({
             <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />
             <ButtonRow>
               <Button variant="secondary" label={discardLabel} onPress={openDialog} />
-              <Button label={t('requestForms.unsent.edit')} onPress={onEdit} />
+              <Button
+                variant={canRetry ? 'secondary' : 'primary'}
+                label={t('requestForms.unsent.edit')}
+                onPress={onEdit}
+              />
+              {canRetry && <Button label={t('queue.retry')} onPress={onRetry} />}
             </ButtonRow>
           </>
         )}

@@ -44,6 +44,7 @@ export function OwnRequestList({
             <UnsentRequestCard
               key={request.clientId}
               request={request}
+              onRetry={() => queue.retryItem(request.clientId)}
               onEdit={() => editRequest(request)}
               onDiscard={() => queue.discardItem(request.clientId)}
             />
