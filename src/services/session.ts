@@ -1,4 +1,5 @@
 import type { Platform } from '../platform/types';
+import { claimDrafts, eraseDrafts, useDraftStore } from '../stores/draftStore';
 import { useQueueStore } from '../stores/queueStore';
 import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -53,6 +54,7 @@ export async function startSession(
 ): Promise<void> {
   const wasGuest = useSessionStore.getState().isGuest;
   await claimItems(fileStore, session.user.id);
+  await claimDrafts(session.user.id);
   // If the app is killed between these two writes, this order leaves no guest with a user's token.
   await useSessionStore.setState({ ...session, isGuest: false });
   await tokenStorage.setToken(session.accessToken);
@@ -61,7 +63,7 @@ export async function startSession(
   }
 }
 
-/** Erases the user's data on the phone, except the queue, which waits for the next sign-in. */
+/** Erases the user's data on the phone. The queue and the drafts wait for the next sign-in. */
 export async function expireSession({
   tokenStorage,
   fileStore,
@@ -81,7 +83,11 @@ export async function expireSession({
 
 /** Erases everything on the phone that belongs to the user. */
 export async function endSession(platform: Platform): Promise<void> {
-  await Promise.all([removeItems(platform.fileStore, () => true), expireSession(platform)]);
+  await Promise.all([
+    removeItems(platform.fileStore, () => true),
+    eraseDrafts(),
+    expireSession(platform),
+  ]);
 }
 
 /** Restores the stored session and queue without a network request. */
@@ -89,7 +95,11 @@ export async function restoreSession(platform: Platform): Promise<void> {
   await useReminderStore.persist.rehydrate();
   // A keychain entry can become undecryptable after an OS update; the user then signs in again.
   const accessToken = await platform.tokenStorage.getToken().catch(() => null);
-  await Promise.all([useSessionStore.persist.rehydrate(), useQueueStore.persist.rehydrate()]);
+  await Promise.all([
+    useSessionStore.persist.rehydrate(),
+    useQueueStore.persist.rehydrate(),
+    useDraftStore.persist.rehydrate(),
+  ]);
   const { user, isGuest } = useSessionStore.getState();
 
   if (isGuest || (accessToken && user)) {

@@ -4,6 +4,9 @@ import type { ApiError, ApiProblem } from '../utils/apiError';
 
 export type QueueKind = keyof QueueKinds;
 
+/** What the server returns for a sent item. */
+export type QueueRecord = QueueKinds[QueueKind]['record'];
+
 /** `uploadUrl` is null until `file` has been uploaded. */
 export type QueuePhoto = { file: LocalFile; uploadUrl: string | null };
 

@@ -1,21 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addItem } from '../../src/services/queue/items';
 import { storage } from '../../src/stores/storage';
 import { setUpApiProxy } from '../support/apiProxy';
 import { waitUntilPushRegistered } from '../support/push';
 import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { signInByEmail } from '../support/signIn';
-import { readStoredQueueItems } from '../support/stores';
+import { readStoredQueueItems, waitUntilQueueEmpty } from '../support/stores';
 import { callApi, callFactory } from '../support/testServer';
 
 /** Stores a city report without sending it, as a form does while offline. */
 async function storeReport(platform) {
   const payload = await callFactory('createRequestBody', { type: 'city_problem' });
   await addItem(platform.fileStore, { kind: 'request', payload });
-}
-
-function waitUntilQueueEmpty() {
-  return waitFor(async () => expect(await readStoredQueueItems()).toEqual([]));
 }
 
 async function sendReport(platform) {
@@ -32,14 +28,17 @@ async function listReports(platform) {
 }
 
 describe('a guest', () => {
-  it('sees only the public tiles and Sign in, without a tab bar', async () => {
+  it('sees only Reference, Events, City report, Support and Sign in, without a tab bar', async () => {
     await renderApp();
 
     await pressButton('Continue as guest');
 
-    expect(await screen.findByRole('button', { name: 'City report' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Reference' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Events' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'City report' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Support' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-    expect(screen.getAllByRole('button')).toHaveLength(2);
+    expect(screen.getAllByRole('button')).toHaveLength(5);
     expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
   });
 

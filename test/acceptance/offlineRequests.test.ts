@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { updateItems } from '../../src/stores/queueStore';
 import { setUpApiProxy } from '../support/apiProxy';
 import { choosePhotos, createJpeg } from '../support/photos';
@@ -6,7 +6,7 @@ import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { fillCityReport, listOwnRequests, sendForm } from '../support/requestForms';
 import { signInByEmail } from '../support/signIn';
-import { readStoredQueueItems } from '../support/stores';
+import { setQueueAge, waitUntilQueueEmpty } from '../support/stores';
 import { callFactory } from '../support/testServer';
 
 const REPORTS_URL = 'quadra://reports';
@@ -52,15 +52,6 @@ async function queueCarPass() {
   await pressButton('Car pass');
   await fillField('Number plate', 'AB123');
   await queueForm('Request pass');
-}
-
-function setQueueAge(minuteCount) {
-  const createdAt = new Date(Date.now() - minuteCount * 60_000).toISOString();
-  return updateItems(items => items.map(item => ({ ...item, createdAt })));
-}
-
-function waitUntilQueueEmpty() {
-  return waitFor(async () => expect(await readStoredQueueItems()).toEqual([]));
 }
 
 it('delivers a report with photos once, after an offline restart', async () => {
@@ -115,6 +106,18 @@ it('delivers three reports once each and in order, across a restart and a discon
   await waitUntilQueueEmpty();
   const texts = (await listOwnRequests(user)).map(request => request.fields.text);
   expect(texts).toEqual(['Third report', 'Second report', 'First report']);
+});
+
+it('sends a request on Retry after server errors have failed it', async () => {
+  const { platform } = await renderOffline(SERVICES_URL);
+  await queueCarPass();
+  const problem = { status: 500, code: 'unexpected' };
+  await updateItems(items => items.map(item => ({ ...item, problem })));
+  await setOnline(platform, true);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
 describe('a queued taxi for now', () => {

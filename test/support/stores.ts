@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
 import { useDeferredLinkStore } from '../../src/stores/deferredLinkStore';
-import { useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
+import { useDraftStore } from '../../src/stores/draftStore';
+import { updateItems, useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
 import { useReminderStore } from '../../src/stores/reminderStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { storage } from '../../src/stores/storage';
@@ -7,6 +9,7 @@ import { storage } from '../../src/stores/storage';
 const STORES = [
   useDeferredLinkStore,
   useDeliveryStore,
+  useDraftStore,
   useQueueStore,
   useReminderStore,
   useSessionStore,
@@ -21,4 +24,13 @@ export async function resetStoresInMemory() {
 
 export async function readStoredQueueItems() {
   return JSON.parse(await storage.getItem('queue')).state.items;
+}
+
+export function setQueueAge(minuteCount) {
+  const createdAt = new Date(Date.now() - minuteCount * 60_000).toISOString();
+  return updateItems(items => items.map(item => ({ ...item, createdAt })));
+}
+
+export function waitUntilQueueEmpty() {
+  return waitFor(async () => expect(await readStoredQueueItems()).toEqual([]));
 }

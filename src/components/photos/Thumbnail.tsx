@@ -7,14 +7,16 @@ import { useRemotePhoto } from '../../hooks/photos/useRemotePhoto';
 import type { LocalFile } from '../../platform/types';
 import { Icon } from '../common';
 
-type ThumbnailProps = { uri: string | undefined; hasError: boolean };
+type ThumbnailProps = { uri: string | undefined; hasError: boolean; hasPlaceholder?: boolean };
 
 /** A square as wide as its parent. Decorative: the surrounding control carries the label. */
-function Thumbnail({ uri, hasError }: ThumbnailProps): React.JSX.Element {
+function Thumbnail({ uri, hasError, hasPlaceholder = true }: ThumbnailProps): React.JSX.Element {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.frame}>
-      <Icon icon={hasError ? ImageOff : ImageIcon} color="mutedText" size={24} />
+    <View aria-hidden style={[styles.frame, hasPlaceholder && styles.placeholder]}>
+      {hasPlaceholder && (
+        <Icon icon={hasError ? ImageOff : ImageIcon} color="mutedText" size={24} />
+      )}
       {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>
   );
@@ -26,10 +28,22 @@ export function LocalThumbnail({ photo }: { photo: LocalFile }): React.JSX.Eleme
   return <Thumbnail uri={uriQuery.data} hasError={uriQuery.isError} />;
 }
 
-/** `path` is the photo's download route, relative to the API. */
-export function RemoteThumbnail({ path }: { path: string }): React.JSX.Element {
+type RemoteThumbnailProps = {
+  /** The photo's download route, relative to the API. */
+  path: string;
+  /** False leaves the square transparent until the photo is downloaded. */
+  hasPlaceholder?: boolean;
+};
+
+export function RemoteThumbnail({ path, hasPlaceholder }: RemoteThumbnailProps): React.JSX.Element {
   const photoQuery = useRemotePhoto(path, 'thumbnail');
-  return <Thumbnail uri={photoQuery.data?.uri} hasError={photoQuery.isError} />;
+  return (
+    <Thumbnail
+      uri={photoQuery.data?.uri}
+      hasError={photoQuery.isError}
+      hasPlaceholder={hasPlaceholder}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -39,6 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
-    backgroundColor: colors.neutralBackground,
   },
+  placeholder: { backgroundColor: colors.neutralBackground },
 }));

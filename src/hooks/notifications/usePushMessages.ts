@@ -1,17 +1,19 @@
 import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import { showAlerts } from '../../services/alerts';
+import { useOpenThreadStore } from '../../stores/openThreadStore';
 import type { PushMessage } from '../../types/notifications';
 import { useOpenNotification } from './useNotifications';
 import { useRefreshTopics } from './useRefreshTopics';
 
-/** Refetches what each message names, and shows its alerts, except those about `openRecordId`. */
+/** Refetches what each message names, and shows its alerts, except those about the open record. */
 export function usePushMessages(openRecordId: string | undefined): void {
   const { pushService, localNotifications } = usePlatform();
   const refreshTopics = useRefreshTopics();
 
   const handleMessage = useEffectEvent(({ topics, alerts }: PushMessage) => {
-    const unseenAlerts = alerts.filter(alert => alert.refId !== openRecordId);
+    const openIds = [openRecordId, useOpenThreadStore.getState().threadId];
+    const unseenAlerts = alerts.filter(alert => !openIds.includes(alert.refId));
     void refreshTopics(topics);
     void showAlerts(localNotifications, unseenAlerts);
   });

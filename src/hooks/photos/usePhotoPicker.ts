@@ -17,6 +17,7 @@ type PhotoPickerState = {
   isPending: boolean;
   /** Why the last pick, or one of its photos, was refused. */
   errorMessage: string | undefined;
+  clearError: () => void;
 };
 
 /** Opens the camera or the library. `onPicked` gets the usable photos: resized, uniquely named JPEGs. */
@@ -56,7 +57,7 @@ export function usePhotoPicker(onPicked: (photos: LocalFile[]) => void): PhotoPi
     return outcome;
   }
 
-  const { mutate, isPending, data } = useMutation({
+  const { mutate, isPending, data, reset } = useMutation({
     mutationFn: pickAndResizePhotos,
     onSuccess({ photos }) {
       if (photos.length > 0) {
@@ -64,5 +65,5 @@ export function usePhotoPicker(onPicked: (photos: LocalFile[]) => void): PhotoPi
       }
     },
   });
-  return { pickPhotos: mutate, isPending, errorMessage: data?.errorMessage };
+  return { pickPhotos: mutate, isPending, errorMessage: data?.errorMessage, clearError: reset };
 }

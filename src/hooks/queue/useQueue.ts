@@ -5,6 +5,7 @@ import { useDeliveryStore, useQueueStore } from '../../stores/queueStore';
 import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type { QueueEntry, QueueItem, QueueKind } from '../../types/queue';
 import { ApiError } from '../../utils/apiError';
+import { cacheSentMessage } from '../threads/messageCache';
 
 export const QueueContext = createContext<OfflineQueue | null>(null);
 
@@ -61,6 +62,11 @@ export function useRefetchAfterSend(): void {
       await queryClient.cancelQueries({ queryKey: [topic] });
       await queryClient.invalidateQueries({ queryKey: [topic] });
     }
-    return queue.onItemSent(topics => Promise.all(topics.map(refetchTopic)));
+    return queue.onItemSent((topics, record) => {
+      if ('threadId' in record) {
+        cacheSentMessage(queryClient, record);
+      }
+      return Promise.all(topics.map(refetchTopic));
+    });
   }, [queue, queryClient]);
 }

@@ -1,13 +1,11 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { ThreadScreen } from '../../screens/threads/ThreadScreen';
+import type { ThreadAddress } from '../../types/threads';
+import { Stack } from '../Stack';
 
 export type ThreadParamList = {
   /** A thread's id, or the target of one of the user's contacts, whose thread may not exist yet. */
-  Thread:
-    | { threadId: string }
-    | { kind: 'admin' }
-    | { kind: 'manager'; section: 'apartment' | 'office' }
-    | { kind: 'mentor'; mentorId: string }
-    | { kind: 'support' };
+  Thread: ThreadAddress;
   Support: undefined;
 };
 
@@ -16,4 +14,9 @@ export const threadLinks: PathConfigMap<ThreadParamList> = {
   Support: 'support',
 };
 
-export const threadScreens = <></>;
+export const threadScreens = (
+  <>
+    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Support" component={ThreadScreen} />
+  </>
+);

@@ -22,6 +22,7 @@ import { findRecordedPaymentId, isInvoiceOpen } from '../../utils/invoices';
 import { isManager } from '../../utils/memberships';
 import { ManagerActions } from '../billing/ManagerActions';
 import { RefundDueCard } from '../billing/RefundDueCard';
+import { AskAboutInvoiceCard } from './AskAboutInvoiceCard';
 import { OpenPaymentActions } from './OpenPaymentActions';
 
 export function InvoiceDetailScreen({
@@ -109,6 +110,7 @@ export function InvoiceDetailScreen({
       <StaleDataBanner query={invoiceQuery} />
       {isManaged && <RefundDueCard invoice={invoice} />}
       <InvoiceContent invoice={invoice} />
+      {invoice.membershipId !== null && <AskAboutInvoiceCard invoice={invoice} />}
       {hasManagerActions && !hasManagerFooter && (
         <Card title={t('staff.title')}>
           <ManagerActions invoice={invoice} />

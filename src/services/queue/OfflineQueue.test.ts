@@ -201,7 +201,7 @@ describe('delivery', () => {
 
     await enqueueDrafts(createDraft('first'));
 
-    expect(refetchTopics).toHaveBeenCalledWith(['requests']);
+    expect(refetchTopics).toHaveBeenCalledWith(['requests'], server.records[0]);
     expect(listOwnItems()).toHaveLength(1);
   });
 

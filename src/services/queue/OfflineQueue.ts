@@ -2,7 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { FileStore, Unsubscribe } from '../../platform/types';
 import { findOwnItem, listOwnItems, updateItem, useDeliveryStore } from '../../stores/queueStore';
 import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
-import type { QueueDraft, QueueItem, QueueKind, SubmitResult } from '../../types/queue';
+import type {
+  QueueDraft,
+  QueueItem,
+  QueueKind,
+  QueueRecord,
+  SubmitResult,
+} from '../../types/queue';
 import { Mutex } from '../../utils/mutex';
 import { deliverItem, type DeliveryDependencies } from './delivery';
 import {
@@ -18,7 +24,7 @@ type QueueDependencies = DeliveryDependencies & { fileStore: FileStore };
 
 type Submission = { resolve: (result: SubmitResult) => void; reject: (error: unknown) => void };
 
-type SentListener = (topics: string[]) => Promise<unknown>;
+type SentListener = (topics: string[], record: QueueRecord) => Promise<unknown>;
 
 /** Sends the stored items of the current user or guest, oldest first and one at a time. */
 export class OfflineQueue {
@@ -143,8 +149,9 @@ export class OfflineQueue {
   private async sendItem(item: QueueItem): Promise<void> {
     const { clientId, kind } = item;
     useDeliveryStore.setState({ clientId, uploadProgress: null });
+    let record: QueueRecord;
     try {
-      const record = await deliverItem(this.dependencies, item);
+      record = await deliverItem(this.dependencies, item);
       this.submissions.get(clientId)?.resolve({ status: 'sent', record });
     } catch (error) {
       await this.handleFailure(clientId, error);
@@ -153,7 +160,7 @@ export class OfflineQueue {
 
     this.failureCount = 0;
     const { topics } = this.dependencies.senders[kind];
-    await Promise.allSettled([...this.sentListeners].map(listener => listener(topics)));
+    await Promise.allSettled([...this.sentListeners].map(listener => listener(topics, record)));
     await this.removeItem(clientId);
   }
 

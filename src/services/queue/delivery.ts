@@ -1,6 +1,6 @@
 import type { LocalFile } from '../../platform/types';
 import { findOwnItem, updateItem, useDeliveryStore } from '../../stores/queueStore';
-import type { QueueItem, QueueKind, QueueSenders } from '../../types/queue';
+import type { QueueItem, QueueKind, QueueRecord, QueueSenders } from '../../types/queue';
 import { ApiError } from '../../utils/apiError';
 import type { QueueKinds } from './senders';
 
@@ -55,7 +55,7 @@ async function attemptDelivery<Kind extends QueueKind>(
 export async function deliverItem(
   dependencies: DeliveryDependencies,
   item: QueueItem,
-): Promise<QueueKinds[QueueKind]['record']> {
+): Promise<QueueRecord> {
   try {
     return await attemptDelivery(dependencies, item);
   } catch (error) {

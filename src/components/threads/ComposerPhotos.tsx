@@ -1,0 +1,30 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import type { LocalFile } from '../../platform/types';
+import { EditablePhoto } from '../photos/EditablePhoto';
+
+type ComposerPhotosProps = { photos: LocalFile[]; onChange: (photos: LocalFile[]) => void };
+
+export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): React.JSX.Element {
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
+      {photos.map((photo, index) => (
+        <View key={photo.uri} style={styles.cell}>
+          <EditablePhoto
+            photo={photo}
+            position={index + 1}
+            percent={undefined}
+            isRefused={false}
+            isRemovable
+            onRemove={() => onChange(photos.filter(other => other !== photo))}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm },
+  cell: { width: 76 },
+});

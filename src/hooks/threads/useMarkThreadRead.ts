@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, useMutation } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { markReadThrough } from '../../services/messageService';
+import type { Message } from '../../types/chats';
+import { useIsOnline } from '../common/useIsOnline';
+import { useRefreshThreads } from '../chats/useThreadLists';
+
+function useIsForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}
+
+/** Marks the thread as read through `visibleMessage`, but only while the user can see the screen. */
+export function useMarkThreadRead(visibleMessage: Message | undefined, unreadCount: number): void {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const { mutate: markRead } = useMutation({
+    mutationFn: markReadThrough,
+    onSuccess: useRefreshThreads(),
+  });
+  const shouldMarkRead = isFocused && isForeground && isOnline && unreadCount > 0;
+
+  useEffect(() => {
+    if (shouldMarkRead && visibleMessage) {
+      markRead(visibleMessage);
+    }
+  }, [shouldMarkRead, visibleMessage, markRead]);
+}

@@ -1,0 +1,47 @@
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+import { openThread } from '../../services/messageService';
+import type { Page } from '../../types/api';
+import type { Thread } from '../../types/chats';
+import type { ThreadAddress } from '../../types/threads';
+import { isAccessError } from '../../utils/apiError';
+import { getThreadKey, hasAddress } from '../../utils/threadAddress';
+import { useHasAccessToken } from '../auth/useSessionUser';
+import { THREADS_QUERY_KEY } from '../chats/useThreadLists';
+
+type ThreadState = { threadQuery: UseQueryResult<Thread>; thread: Thread | undefined };
+
+function findCachedThread(queryClient: QueryClient, address: ThreadAddress): Thread | undefined {
+  const openedThreads = queryClient
+    .getQueriesData<Thread>({ queryKey: [THREADS_QUERY_KEY, 'detail'] })
+    .flatMap(([, thread]) => thread ?? []);
+  const listedThreads = queryClient
+    .getQueriesData<InfiniteData<Page<Thread>>>({ queryKey: [THREADS_QUERY_KEY, 'list'] })
+    .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? []);
+  return [...listedThreads, ...openedThreads].find(thread => hasAddress(thread, address));
+}
+
+/**
+ * Until the query has data, as when offline, `thread` is a copy from a list or from the thread's
+ * other address. A guest has no thread before the first write. `address` must not change.
+ */
+export function useThread(address: ThreadAddress): ThreadState {
+  const queryClient = useQueryClient();
+  const [cachedThread] = useState(() => findCachedThread(queryClient, address));
+  const threadQuery = useQuery({
+    queryKey: [THREADS_QUERY_KEY, 'detail', getThreadKey(address)],
+    queryFn: () => openThread(address),
+    enabled: useHasAccessToken() || 'threadId' in address,
+  });
+
+  return {
+    threadQuery,
+    thread: isAccessError(threadQuery.error) ? undefined : (threadQuery.data ?? cachedThread),
+  };
+}

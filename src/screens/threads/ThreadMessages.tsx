@@ -1,0 +1,88 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useState, type RefObject } from 'react';
+import { Keyboard } from 'react-native';
+import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { MessageList } from '../../components/threads/MessageList';
+import type { MessageHandlers } from '../../components/threads/MessageRow';
+import { ScrollToEndButton } from '../../components/threads/ScrollToEndButton';
+import { useMarkThreadRead } from '../../hooks/threads/useMarkThreadRead';
+import type { MessageHistory } from '../../hooks/threads/useMessageHistory';
+import type { Thread } from '../../types/chats';
+import type { MessageAction, ThreadMessage } from '../../types/threads';
+import { MessageSheet } from './MessageSheet';
+
+type Selection = { messageKey: string; action: MessageAction | undefined };
+
+type ThreadMessagesProps = Pick<MessageHandlers, 'onRetry' | 'onEdit'> & {
+  listRef: RefObject<FlashListRef<ThreadMessage> | null>;
+  thread: Thread | undefined;
+  messages: ThreadMessage[];
+  history: MessageHistory;
+};
+
+/** The message list, with the photo viewer and the options sheet that it opens. */
+export function ThreadMessages({
+  listRef,
+  thread,
+  messages,
+  history,
+  onRetry,
+  onEdit,
+}: ThreadMessagesProps): React.JSX.Element {
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [openPhotoPath, setOpenPhotoPath] = useState<string | null>(null);
+  const selectedMessage = selection && messages.find(({ key }) => key === selection.messageKey);
+  const photoPaths = messages.flatMap(message => message.attachmentUrl ?? []);
+  const unreadCount = thread?.unreadCount ?? 0;
+  useMarkThreadRead(isAtEnd ? history.messages?.[0] : undefined, unreadCount);
+
+  function openSheet(message: ThreadMessage, action?: MessageAction): void {
+    Keyboard.dismiss();
+    setSelection({ messageKey: message.key, action });
+  }
+
+  function openPhoto(path: string): void {
+    Keyboard.dismiss();
+    setOpenPhotoPath(path);
+  }
+
+  return (
+    <>
+      <MessageList
+        ref={listRef}
+        messages={messages}
+        olderMessages={history.olderMessages}
+        threadKind={thread?.kind}
+        onIsAtEndChange={setIsAtEnd}
+        onOpenPhoto={openPhoto}
+        onOpenOptions={openSheet}
+        onRetry={onRetry}
+        onEdit={onEdit}
+        onDiscard={message => openSheet(message, 'discard')}
+      />
+      {!isAtEnd && (
+        <ScrollToEndButton
+          unreadCount={unreadCount}
+          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+        />
+      )}
+      {selectedMessage && (
+        <MessageSheet
+          message={selectedMessage}
+          initialAction={selection.action}
+          onRemoved={history.markRemoved}
+          onDismiss={() => setSelection(null)}
+        />
+      )}
+      {openPhotoPath !== null && photoPaths.includes(openPhotoPath) && (
+        <PhotoViewer
+          paths={photoPaths}
+          currentPath={openPhotoPath}
+          onChange={setOpenPhotoPath}
+          onDismiss={() => setOpenPhotoPath(null)}
+        />
+      )}
+    </>
+  );
+}

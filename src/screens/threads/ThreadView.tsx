@@ -1,0 +1,92 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ScreenFallback, ScreenLayout } from '../../components/common';
+import { EditComposer } from '../../components/threads/EditComposer';
+import { ThreadBanner } from '../../components/threads/ThreadBanner';
+import { ThreadFallback } from '../../components/threads/ThreadFallback';
+import { ThreadHeader } from '../../components/threads/ThreadHeader';
+import { useMessageHistory } from '../../hooks/threads/useMessageHistory';
+import { useSuppressThreadAlerts } from '../../hooks/threads/useSuppressThreadAlerts';
+import { useThread } from '../../hooks/threads/useThread';
+import { useThreadQueue } from '../../hooks/threads/useThreadQueue';
+import type { MessageContent, ThreadAddress, ThreadMessage } from '../../types/threads';
+import { isAccessError } from '../../utils/apiError';
+import { listThreadMessages } from '../../utils/messages';
+import { DraftComposer } from './DraftComposer';
+import { ThreadMessages } from './ThreadMessages';
+
+export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.Element {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const { thread, threadQuery } = useThread(address);
+  const threadId = 'threadId' in address ? address.threadId : thread?.id;
+  const target = 'threadId' in address ? thread?.target : address;
+  const history = useMessageHistory(threadId);
+  const { entries, enqueueMessage, retryMessage } = useThreadQueue(address, thread);
+  const [editedClientId, setEditedClientId] = useState<string | null>(null);
+  const editedEntry = entries.find(entry => entry.clientId === editedClientId);
+  const messages = useMemo(
+    () => listThreadMessages(history.messages ?? [], entries, thread),
+    [history.messages, entries, thread],
+  );
+  useSuppressThreadAlerts(threadId);
+
+  // The messages cannot load before the thread's id is known.
+  const query = threadId ? history.latestQuery : threadQuery;
+  const hasLostAccess = isAccessError(query.error);
+  const isReadOnly = hasLostAccess || thread?.canSend === false;
+
+  async function sendMessage(content: MessageContent): Promise<void> {
+    await enqueueMessage(content, editedEntry?.clientId);
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function retryWithoutEdit(clientId: string): void {
+    setEditedClientId(current => (current === clientId ? null : current));
+    retryMessage(clientId);
+  }
+
+  function renderFooter(): ReactNode {
+    if (isReadOnly) {
+      const message = t(hasLostAccess ? 'errors.not_found' : 'threads.closed');
+      return <Banner icon={Lock} tone="neutral" message={message} />;
+    }
+    return editedEntry ? (
+      <EditComposer
+        key={editedEntry.clientId}
+        entry={editedEntry}
+        onSend={sendMessage}
+        onCancel={() => setEditedClientId(null)}
+      />
+    ) : (
+      (target ?? thread) && <DraftComposer address={target ?? address} onSend={sendMessage} />
+    );
+  }
+
+  if (hasLostAccess && messages.length === 0) {
+    return <ScreenFallback title={t('threads.title')} query={query} />;
+  }
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={<ThreadHeader thread={thread} target={target} />}
+      footer={renderFooter()}
+    >
+      <ThreadBanner query={query} hasMessages={messages.length > 0} />
+      {messages.length > 0 ? (
+        <ThreadMessages
+          listRef={listRef}
+          thread={thread}
+          messages={messages}
+          history={history}
+          onRetry={message => retryWithoutEdit(message.id)}
+          onEdit={isReadOnly ? undefined : message => setEditedClientId(message.id)}
+        />
+      ) : (
+        <ThreadFallback query={query} isSupport={target?.kind === 'support'} />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,10 @@
+import type { QueueSender } from '../../types/queue';
+import { openThread, sendMessage } from '../messageService';
+
+export const messageSender: QueueSender<'message'> = {
+  topics: ['threads'],
+  async sendItem({ clientId, payload: { address, text } }, [attachmentUrl]) {
+    const threadId = 'threadId' in address ? address.threadId : (await openThread(address)).id;
+    return sendMessage(threadId, { clientId, text, attachmentUrl });
+  },
+};
