@@ -123,6 +123,13 @@ describe('POST /messages/:id/remove', () => {
     expect(await fetchMessageTexts(parent, threadId)).toEqual(['']);
   });
 
+  it('returns 403 to a participating manager when a class message has no report', async () => {
+    const { parent, message } = await createClassMessage();
+    await factories.createMembership({ userId: parent.id, role: 'manager' });
+
+    expect((await postAction(parent, message, 'remove')).status).toBe(403);
+  });
+
   it("returns 404 to another section's manager", async () => {
     const { message } = await createReportedMessage();
     const manager = await factories.createManager({ section: 'office' });

@@ -2,10 +2,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileService } from '../files/files.service.js';
-import {
-  deleteChatNotifications,
-  deleteInaccessibleNotifications,
-} from './chatNotifications.repository.js';
+import { deleteInaccessibleNotifications } from './chatNotifications.repository.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.repository.js';
 import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
@@ -108,7 +105,7 @@ export class ChatLifecycleService {
       inboxUnreadCount: destination.inboxUnreadCount + source.inboxUnreadCount,
     });
     await refreshLastMessageTimes(transaction, [destination.id]);
-    await deleteChatNotifications(transaction, [destination.id]);
+    await this.notifier.deleteNotifications(transaction, [destination.id]);
     await this.deleteThreads(transaction, [source.id]);
   }
 
@@ -127,6 +124,6 @@ export class ChatLifecycleService {
     const photoIds = messages.flatMap(message => message.photoId ?? []);
     const reportedIds = messages.filter(message => message.reportedAt).map(message => message.id);
     await this.fileService.deleteFiles(transaction, photoIds);
-    await deleteChatNotifications(transaction, [...threadIds, ...reportedIds]);
+    await this.notifier.deleteNotifications(transaction, [...threadIds, ...reportedIds]);
   }
 }

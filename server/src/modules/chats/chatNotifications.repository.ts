@@ -2,16 +2,6 @@ import { sql } from 'kysely';
 import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 
-/** `refIds` are the ids of threads or of reported messages. */
-export async function deleteChatNotifications(
-  transaction: Transaction,
-  refIds: string[],
-): Promise<void> {
-  await sql`
-    delete from notifications where category = 'messages' and ref_id = any(${refIds})
-  `.execute(transaction);
-}
-
 /** Keeps only the notifications of the threads that the user still participates in. */
 export async function deleteInaccessibleNotifications(
   transaction: Transaction,

@@ -3,7 +3,6 @@ import type { Transaction } from '../../database/connection.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
-import { deleteChatNotifications } from './chatNotifications.repository.js';
 import { MESSAGE_PREVIEW_LENGTH } from './chats.limits.js';
 import type { MessageRow } from './messages.repository.js';
 import { isSentToInbox } from './threads.access.js';
@@ -35,7 +34,7 @@ export class ChatNotifier {
     const staffIds = thread.isInInbox ? await this.listStaffIds(transaction, thread.section) : [];
     const recipientIds = isSentToInbox(thread, message) ? staffIds : thread.memberIds;
 
-    await deleteChatNotifications(transaction, [thread.id]);
+    await this.deleteNotifications(transaction, [thread.id]);
     await this.notifyUsers(
       transaction,
       recipientIds.filter(userId => userId !== message.senderId),
@@ -68,6 +67,17 @@ export class ChatNotifier {
         subject: `Sent by ${getSenderName(message)}`,
       },
     );
+  }
+
+  /** `refIds` are the ids of threads or of reported messages. */
+  async deleteNotifications(transaction: Transaction, refIds: string[]): Promise<void> {
+    const { notificationService } = this.services;
+    for (const refId of refIds) {
+      await notificationService.deleteRecordNotifications(transaction, {
+        refId,
+        topic: THREADS_TOPIC,
+      });
+    }
   }
 
   /** Publishes to the participants and to the sections' staff, who see the inboxes and the reports. */

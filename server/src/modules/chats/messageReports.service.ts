@@ -5,7 +5,6 @@ import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileService } from '../files/files.service.js';
-import { deleteChatNotifications } from './chatNotifications.repository.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { MESSAGE_REPORTS_PER_USER } from './chats.limits.js';
 import { toReportedMessage } from './chats.mapper.js';
@@ -16,9 +15,10 @@ import {
   type ReportedMessage,
   type ReportedMessagesQuery,
 } from './messages.schemas.js';
-import { canReviewMessage, isThreadVisible } from './threads.access.js';
+import { canRemoveMessage, canReviewMessage, isThreadVisible } from './threads.access.js';
 import { findThread, lockThreads, type ThreadRow } from './threads.repository.js';
 
+type Decision = 'remove' | 'dismiss';
 type LockedMessage = { thread: ThreadRow; message: MessageRow };
 
 /** Locks the message's thread, and then reads the message again to see a concurrent change. */
@@ -35,12 +35,19 @@ async function lockMessage(transaction: Transaction, id: string): Promise<Locked
   throw new NotFoundError('Message', id);
 }
 
-/** A manager moderates reported messages, and any message of a thread that the manager can read. */
-function assertModerator(user: AuthenticatedUser, { thread, message }: LockedMessage): void {
-  if (!isThreadVisible(user, thread) && !canReviewMessage(user, thread, message)) {
-    throw new NotFoundError('Message', message.id);
+function assertDecisionAllowed(
+  user: AuthenticatedUser,
+  { thread, message }: LockedMessage,
+  decision: Decision,
+): void {
+  const canDecide = decision === 'remove' ? canRemoveMessage : canReviewMessage;
+  if (canDecide(user, thread, message)) {
+    return;
   }
-  assertManager(user, thread.section);
+  if (isThreadVisible(user, thread)) {
+    throw new ForbiddenError(`User ${user.id} cannot apply "${decision}" to message ${message.id}`);
+  }
+  throw new NotFoundError('Message', message.id);
 }
 
 function assertNotSender(user: AuthenticatedUser, message: MessageRow): void {
@@ -97,10 +104,10 @@ export class MessageReportService {
   }
 
   /** A manager who repeats a decision gets the same answer. */
-  async closeReport(
+  async moderateMessage(
     user: AuthenticatedUser,
     messageId: string,
-    decision: 'remove' | 'dismiss',
+    decision: Decision,
   ): Promise<void> {
     await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
@@ -109,7 +116,7 @@ export class MessageReportService {
       if (message.moderatedBy === user.id && decision === previousDecision) {
         return;
       }
-      assertModerator(user, { thread, message });
+      assertDecisionAllowed(user, { thread, message }, decision);
 
       if (decision === 'remove') {
         await this.eraseContent(transaction, { thread, message });
@@ -117,7 +124,7 @@ export class MessageReportService {
         assertNotSender(user, message);
       }
       await updateMessage(transaction, messageId, { reportedAt: null, moderatedBy: user.id });
-      await deleteChatNotifications(transaction, [messageId]);
+      await this.notifier.deleteNotifications(transaction, [messageId]);
       await this.notifier.publishThreadChanges(transaction, [thread]);
     });
   }
@@ -130,7 +137,7 @@ export class MessageReportService {
     await this.fileService.deleteFiles(transaction, message.photoId ? [message.photoId] : []);
     // A thread's notifications quote its last message.
     if (message.sequenceNumber === thread.lastSequenceNumber) {
-      await deleteChatNotifications(transaction, [thread.id]);
+      await this.notifier.deleteNotifications(transaction, [thread.id]);
     }
   }
 }

@@ -29,7 +29,9 @@ export const messageSchema = z
     clientId: z.string(),
     readBy: z.array(idSchema).meta({ description: 'The readers, without the sender' }),
     isRemoved: z.boolean(),
-    canRemove: z.boolean().meta({ description: 'True for a manager while a report is open' }),
+    canRemove: z
+      .boolean()
+      .meta({ description: 'True for a manager, in a shared inbox or while a report is open' }),
   })
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;

@@ -24,6 +24,7 @@ import {
   type MessageDraft,
 } from './messages.schemas.js';
 import {
+  canRemoveMessage,
   canReviewMessage,
   getVisibleThread,
   isSentToInbox,
@@ -57,7 +58,7 @@ export class MessageService {
     const rows = await listMessagePage(db, threadId, cursor, query.limit + 1);
     const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
     const items = page.items.map(row =>
-      toMessage(row, user.id, canReviewMessage(user, thread, row)),
+      toMessage(row, user.id, canRemoveMessage(user, thread, row)),
     );
     return { ...page, items };
   }

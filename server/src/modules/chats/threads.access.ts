@@ -31,6 +31,16 @@ export function canReviewMessage(
   return message.reportedAt !== null && isManager(user, thread.section);
 }
 
+/** Outside the shared inbox, a manager can remove only a reported message. */
+export function canRemoveMessage(
+  user: AuthenticatedUser,
+  thread: ThreadRow,
+  message: MessageRow,
+): boolean {
+  const isInboxManager = isInboxReader(user, thread) && isManager(user, thread.section);
+  return !message.isRemoved && (isInboxManager || canReviewMessage(user, thread, message));
+}
+
 export function assertThreadVisible(
   user: AuthenticatedUser,
   threadId: string,
