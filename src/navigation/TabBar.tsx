@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable, UnreadBadge } from '../components/common';
 import { createThemedStyles, fonts, radius, shadows, spacing } from '../config/theme';
-import { useUnreadMessages } from '../hooks/chats/useThreadLists';
+import { useHome } from '../hooks/home/useHome';
 import type { TabParamList } from './types';
 
 type TabItem = { name: keyof TabParamList; icon: LucideIcon };
@@ -32,7 +32,7 @@ const CREATE_BUTTON_OVERHANG = 18;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unreadMessageCount = useUnreadMessages().data?.totalCount ?? 0;
+  const unreadMessageCount = useHome().data?.unreadMessages.totalCount ?? 0;
 
   function renderTab({ name, icon }: TabItem): React.JSX.Element {
     const isSelected = state.routeNames[state.index] === name;

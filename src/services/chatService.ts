@@ -1,5 +1,5 @@
 import type { Page, QueryParams } from '../types/api';
-import type { ReportedMessage, Thread, ThreadContact, UnreadMessages } from '../types/chats';
+import type { ReportedMessage, Thread, ThreadContact } from '../types/chats';
 import { apiClient } from './apiClient';
 
 export async function listThreads(params: QueryParams<'listThreads'>): Promise<Page<Thread>> {
@@ -14,11 +14,6 @@ export async function listThreadContacts(): Promise<ThreadContact[]> {
 
 export async function listInbox(params: QueryParams<'listInbox'>): Promise<Page<Thread>> {
   const { data } = await apiClient.get<Page<Thread>>('/threads/inbox', { params });
-  return data;
-}
-
-export async function getUnreadMessages(): Promise<UnreadMessages> {
-  const { data } = await apiClient.get<UnreadMessages>('/threads/unread');
   return data;
 }
 

@@ -179,7 +179,7 @@ describe('shared inbox', () => {
   });
 });
 
-describe('GET /threads/unread', () => {
+describe('unreadMessages of GET /home', () => {
   it('counts own threads and shared inboxes by section', async () => {
     const { threadId, parent, mentor } = await factories.createClassThread();
     await factories.createMembership({ userId: parent.id, section: 'apartment', role: 'staff' });
@@ -193,9 +193,9 @@ describe('GET /threads/unread', () => {
     await sendMessage(mentor, threadId);
     await sendMessage(tenant, id);
 
-    const response = await requestAs(parent).get('/threads/unread');
+    const response = await requestAs(parent).get('/home');
 
-    expect(response.body).toEqual({
+    expect(response.body.unreadMessages).toEqual({
       totalCount: 3,
       sections: [
         { section: 'school', ownCount: 2, inboxCount: 0 },

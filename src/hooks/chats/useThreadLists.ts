@@ -1,19 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
-  getUnreadMessages,
   listInbox,
   listReportedMessages,
   listThreadContacts,
   listThreads,
 } from '../../services/chatService';
 import type { Section } from '../../types/api';
-import type {
-  InboxFilter,
-  ReportedMessage,
-  Thread,
-  ThreadContact,
-  UnreadMessages,
-} from '../../types/chats';
+import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefreshTopics } from '../notifications/useRefreshTopics';
@@ -46,10 +39,6 @@ export function useThreadContacts(): UseQueryResult<ThreadContact[]> {
     queryFn: listThreadContacts,
     enabled: useHasAccessToken(),
   });
-}
-
-export function useUnreadMessages(): UseQueryResult<UnreadMessages> {
-  return useQuery({ queryKey: [THREADS_QUERY_KEY, 'unread'], queryFn: getUnreadMessages });
 }
 
 export function useReportedMessages(section: Section): PagedQuery<ReportedMessage> {

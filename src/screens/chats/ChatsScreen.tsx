@@ -4,7 +4,7 @@ import { InboxLinks } from '../../components/chats/InboxLinks';
 import { ScreenHeader, ScreenLayout } from '../../components/common';
 import { INBOX_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useUnreadMessages } from '../../hooks/chats/useThreadLists';
+import { useCachedHome } from '../../hooks/home/useHome';
 import { isStaff } from '../../utils/memberships';
 import { ThreadList } from './ThreadList';
 
@@ -12,7 +12,7 @@ export function ChatsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const unreadMessages = useUnreadMessages().data;
+  const unreadMessages = useCachedHome()?.unreadMessages;
   const inboxSections = INBOX_SECTIONS.filter(section => isStaff(user, section));
 
   const inboxLinks = (

@@ -21,7 +21,6 @@ import {
   threadContactSchema,
   threadSchema,
   threadTargetSchema,
-  unreadMessagesSchema,
 } from './threads.schemas.js';
 
 const threadPageSchema = createPageSchema(threadSchema);
@@ -65,14 +64,6 @@ export const chatOperations: RouteConfig[] = [
     request: { query: inboxQuerySchema },
     responses: {
       200: describeJsonResponse("The section's shared inbox, latest first", threadPageSchema),
-    },
-  },
-  {
-    operationId: 'getUnreadMessages',
-    method: 'get',
-    path: '/threads/unread',
-    responses: {
-      200: describeJsonResponse("The caller's unread message counts", unreadMessagesSchema),
     },
   },
   {

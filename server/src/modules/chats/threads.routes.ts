@@ -31,10 +31,6 @@ export function createThreadsRouter({
     res.json(await threadContactService.listContacts(res.locals.user));
   });
 
-  router.get('/threads/unread', requireUserOrGuest, async (_req, res) => {
-    res.json(await threadService.countUnreadMessages(res.locals.user));
-  });
-
   router.get('/threads/inbox', requireUser, async (req, res) => {
     res.json(await threadService.listInbox(res.locals.user, inboxQuerySchema.parse(req.query)));
   });
