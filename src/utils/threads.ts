@@ -3,7 +3,7 @@ import type { Section } from '../types/api';
 import type { Thread, ThreadContact, ThreadTarget } from '../types/chats';
 import type { DistrictCalendar } from './dates';
 import { describeRole } from './members';
-import { getFirstName } from './text';
+import { getFirstName, joinDetails, joinNames } from './text';
 
 const WEEKDAY_MAX_AGE_DAYS = 6;
 
@@ -21,6 +21,17 @@ export function describeTarget(
   };
 }
 
+/** "Parent of Mia Novak · 5B and Leo Novak · 2A" */
+function describeOwnerRoles(memberships: Thread['ownerMemberships']): string {
+  const children = memberships
+    .filter(({ role }) => role === 'parent')
+    .map(({ billingAccountName, className }) => joinDetails(billingAccountName, className));
+  const parentRoles =
+    children.length > 0 ? [t('members.parentOf', { name: joinNames(children) })] : [];
+  const otherRoles = memberships.filter(({ role }) => role !== 'parent').map(describeRole);
+  return [...parentRoles, ...otherRoles].join(', ');
+}
+
 /** Names the other side of `thread`, as the caller sees it. */
 export function describeThread(thread: Thread): ThreadDescription {
   const { kind, target, title, contactName, memberIds, ownerMemberships } = thread;
@@ -33,7 +44,7 @@ export function describeThread(thread: Thread): ThreadDescription {
       subtitle: t('chats.memberCount', { count: memberIds.length }),
     };
   }
-  const roles = ownerMemberships.map(describeRole).join(', ');
+  const roles = describeOwnerRoles(ownerMemberships);
   return {
     title: contactName ?? t('chats.guest'),
     subtitle: title ?? (roles || t(`chats.kinds.${kind}`)),

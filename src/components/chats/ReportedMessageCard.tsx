@@ -21,29 +21,34 @@ export function ReportedMessageCard({
   const senderName = message.senderName ?? t('chats.guest');
 
   return (
-    <Card>
-      <ListRow
-        leading={<Avatar name={senderName} />}
-        title={senderName}
-        subtitle={joinDetails(t(`chats.kinds.${message.threadKind}`), message.threadTitle)}
-        trailing={
-          <Badge tone="warning" label={t('chats.reports.count', { count: message.reportCount })} />
-        }
-      />
-      <View style={styles.quote}>
-        {message.attachmentUrl !== null && <PhotoStrip paths={[message.attachmentUrl]} />}
-        {message.text !== '' && <AppText variant="message">{message.text}</AppText>}
-        <AppText variant="timestamp" color="mutedText" align="right">
-          {calendar.formatDateTime(message.sentAt)}
-        </AppText>
-      </View>
-      {message.isOwn && (
-        <AppText variant="caption" color="mutedText">
-          {t('chats.reports.ownMessage')}
-        </AppText>
-      )}
-      {children}
-    </Card>
+    <View role="group" aria-label={t('chats.reports.messageFrom', { name: senderName })}>
+      <Card>
+        <ListRow
+          leading={<Avatar name={senderName} />}
+          title={senderName}
+          subtitle={joinDetails(t(`chats.kinds.${message.threadKind}`), message.threadTitle)}
+          trailing={
+            <Badge
+              tone="warning"
+              label={t('chats.reports.count', { count: message.reportCount })}
+            />
+          }
+        />
+        <View style={styles.quote}>
+          {message.attachmentUrl !== null && <PhotoStrip paths={[message.attachmentUrl]} />}
+          {message.text !== '' && <AppText variant="message">{message.text}</AppText>}
+          <AppText variant="timestamp" color="mutedText" align="right">
+            {calendar.formatDateTime(message.sentAt)}
+          </AppText>
+        </View>
+        {message.isOwn && (
+          <AppText variant="caption" color="mutedText">
+            {t('chats.reports.ownMessage')}
+          </AppText>
+        )}
+        {children}
+      </Card>
+    </View>
   );
 }
 

@@ -19,7 +19,7 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): React.JSX.Elem
     <Card onPress={onPress} style={styles.card}>
       <ThreadIcon kind={kind} section={section} contactName={contactName} />
       <View style={styles.summary}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.titleLine]}>
           <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
             {title}
           </AppText>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
   summary: { flex: 1, alignSelf: 'center', gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { alignItems: 'baseline' },
   text: { flex: 1 },
 });
