@@ -45,7 +45,8 @@ function TextLink({ text, url }: { text: string; url: string }): React.JSX.Eleme
 
   return (
     <AppText role="link" variant="bodyLarge" color="link" onPress={openLink} style={styles.link}>
-      {text}
+      {/* Non-breaking spaces keep a phone number on one line. */}
+      {text.replace(/ /g, '\u00a0')}
     </AppText>
   );
 }
