@@ -17,17 +17,14 @@ export function getEventQueryKey(eventId: string): QueryKey {
   return [EVENTS_QUERY_KEY, 'detail', eventId];
 }
 
-/** Caches the whole month as one page, so that selecting a day needs no request and works offline. */
-export function useMonthEvents(
-  month: string,
-  section: EventSection | undefined,
-): PagedQuery<CalendarEvent> {
+/** Caches the whole month as one page, so that selecting a day or a section needs no request. */
+export function useMonthEvents(month: string): PagedQuery<CalendarEvent> {
   const range = useCalendar().getMonthRange(month);
   const limit = useServerConfig().limits.pageMaxSize;
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, 'month', { month, section }],
+    queryKey: [...LIST_QUERY_KEY, 'month', month],
     fetchPage: async () => ({
-      items: await listAllEvents({ ...range, section, limit }),
+      items: await listAllEvents({ ...range, limit }),
       nextCursor: null,
     }),
   });

@@ -40,12 +40,12 @@ export function MonthView({
   const calendar = useCalendar();
   const today = calendar.getToday();
   const month = getMonth(selectedDate);
-  const eventsQuery = useMonthEvents(month, section);
+  const eventsQuery = useMonthEvents(month);
   const refreshProps = usePullToRefresh(useRefreshEvents());
-  const eventsByDate = useMemo(
-    () => groupEventsByDate(eventsQuery.data ?? [], month, calendar),
-    [eventsQuery.data, month, calendar],
-  );
+  const eventsByDate = useMemo(() => {
+    const events = eventsQuery.data?.filter(event => !section || event.section === section);
+    return groupEventsByDate(events ?? [], month, calendar);
+  }, [eventsQuery.data, section, month, calendar]);
 
   function describeDate(date: string): string | undefined {
     const events = eventsByDate.get(date);
