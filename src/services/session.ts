@@ -92,13 +92,13 @@ export async function endSession(platform: Platform): Promise<void> {
 
 /** Restores the stored session and queue without a network request. */
 export async function restoreSession(platform: Platform): Promise<void> {
-  await useReminderStore.persist.rehydrate();
   // A keychain entry can become undecryptable after an OS update; the user then signs in again.
   const accessToken = await platform.tokenStorage.getToken().catch(() => null);
   await Promise.all([
     useSessionStore.persist.rehydrate(),
     useQueueStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    useReminderStore.persist.rehydrate(),
   ]);
   const { user, isGuest } = useSessionStore.getState();
 
