@@ -13,7 +13,7 @@ function showReminder({ id, title, body }: ScheduledReminder): void {
   };
 }
 
-/** A page cannot schedule a notification, so a reminder appears only if the page stays loaded. */
+/** A page cannot schedule a notification, so a reminder appears only while the page is open. */
 export const reminderScheduler: ReminderScheduler = {
   async scheduleReminder(reminder) {
     const delayMs = reminder.triggerTimeMs - Date.now();

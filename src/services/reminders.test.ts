@@ -30,8 +30,18 @@ it('updates the text when the place changes', async () => {
   expect(scheduler.reminders[0].body).toMatch(/18:00 · Library$/);
 });
 
-it('does not schedule an unchanged reminder again', async () => {
-  const { scheduler } = await createEventWithReminder();
+it('renews the trigger of a pending reminder', async () => {
+  const { scheduler, event } = await createEventWithReminder();
+  scheduler.reminders[0].triggerTimeMs += 5 * HOUR_MS;
+
+  await syncReminders(scheduler, calendar);
+
+  expect(scheduler.reminders[0].triggerTimeMs).toBe(Date.parse(event.start) - HOUR_MS);
+});
+
+it('does not repeat an unchanged reminder whose time has passed', async () => {
+  const start = new Date(Date.now() + HOUR_MS / 2).toISOString();
+  const { scheduler } = await createEventWithReminder({ start });
   const [scheduledReminder] = scheduler.reminders;
 
   await syncReminders(scheduler, calendar);

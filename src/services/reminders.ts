@@ -35,6 +35,10 @@ function isOutdated(reminder: Reminder, { title, start, place }: CalendarEvent):
   return reminder.title !== title || reminder.start !== start || reminder.place !== place;
 }
 
+function isPending({ start, leadTime }: Reminder): boolean {
+  return getTriggerTimeMs(start, leadTime) > Date.now();
+}
+
 export function setReminder(
   scheduler: ReminderScheduler,
   calendar: DistrictCalendar,
@@ -74,7 +78,8 @@ export async function syncReminders(
       const event = events.find(({ id }) => id === reminder.eventId);
       if (!event || getEventStatus(event) === 'ended') {
         await cancelReminder(scheduler, reminder.eventId);
-      } else if (isOutdated(reminder, event)) {
+      } else if (isOutdated(reminder, event) || isPending(reminder)) {
+        // A pending trigger is renewed because iOS stores it as a local time without a time zone.
         await scheduleReminder(scheduler, calendar, event, reminder.leadTime);
       }
     }
