@@ -4,7 +4,7 @@ import { createOfficeThread, postMessage } from '../../test/support/threads';
 import { clickButton, getButton, signIn } from '../support/app';
 import { choosePhotos, renderPhoto } from '../support/photos';
 import { saveScreenshot } from '../support/screenshots';
-import { sendText } from '../support/threads';
+import { scrollUpTo, sendText, signInWithHistory } from '../support/threads';
 
 const QUESTION = 'Hello, does invoice SCH-2027-0142 include lunches for February?';
 const ANSWER = 'Good morning. Yes, it covers 35 lunches, up to 26 February.';
@@ -87,4 +87,21 @@ test("a guest's support thread", async ({ page }) => {
   await clickButton(page, 'Continue as guest');
   await clickButton(page, 'Support');
   await saveScreenshot(page, 'thread-support', 'How can we help?');
+});
+
+test('the demo class thread', async ({ page }) => {
+  await signIn(page, 'parent@example.com');
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await clickButton(page, 'Class 5B');
+  await saveScreenshot(page, 'thread-demo', /^\d+ members$/);
+});
+
+test('a new message while the list is scrolled up', async ({ page }) => {
+  const { manager, thread } = await signInWithHistory(page, 40);
+  await page.goto(`/threads/${thread.id}`);
+  await page.waitForResponse('**/read');
+  await scrollUpTo(page, 'Message 15');
+  await postMessage(manager, thread, ANSWER);
+  await getButton(page, /new message/).waitFor();
+  await saveScreenshot(page, 'thread-scrolled', 'Administration');
 });

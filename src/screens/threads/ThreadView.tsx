@@ -33,8 +33,8 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   );
   useSuppressThreadAlerts(threadId);
 
-  // The messages cannot load before the thread's id is known.
-  const query = threadId ? history.latestQuery : threadQuery;
+  // The screen shows the state of the thread's query first, and then that of its messages.
+  const query = thread ? history.latestQuery : threadQuery;
   const hasLostAccess = isAccessError(query.error);
   const isReadOnly = hasLostAccess || thread?.canSend === false;
 
