@@ -14,7 +14,7 @@ const PUBLIC_ROUTES: (keyof StackParamList)[] = [
 ];
 
 /** These show one of the caller's records, which only a guest with a token can have. */
-const OWN_RECORD_ROUTES: (keyof StackParamList)[] = ['RequestDetail'];
+const OWN_RECORD_ROUTES: (keyof StackParamList)[] = ['RequestDetail', 'Thread'];
 
 /** Resolves a link while nobody is signed in. One that needs a user is deferred until sign-in. */
 export function resolveSignedOutLink(path: string): ReturnType<typeof getStateFromPath> {
