@@ -3,6 +3,14 @@ import { createArticleServices, type ArticleServices } from './modules/articles/
 import { createAuthServices, type AuthServices } from './modules/auth/auth.module.js';
 import { createBillingServices, type BillingServices } from './modules/billing/billing.module.js';
 import { createChatServices, type ChatServices } from './modules/chats/chats.module.js';
+import {
+  createContractServices,
+  type ContractServices,
+} from './modules/contracts/contracts.module.js';
+import {
+  createDocumentServices,
+  type DocumentServices,
+} from './modules/documents/documents.module.js';
 import { createEventServices, type EventServices } from './modules/events/events.module.js';
 import { createFileServices, type FileServices } from './modules/files/files.module.js';
 import { createHomeServices, type HomeServices } from './modules/home/home.module.js';
@@ -11,6 +19,7 @@ import {
   createLifecycleServices,
   type LifecycleServices,
 } from './modules/lifecycle/lifecycle.module.js';
+import { createListingServices, type ListingServices } from './modules/listings/listings.module.js';
 import {
   createMembershipServices,
   type MembershipServices,
@@ -21,6 +30,7 @@ import {
   type NotificationServices,
 } from './modules/notifications/notifications.module.js';
 import { createRequestServices, type RequestServices } from './modules/requests/requests.module.js';
+import { createRoomServices, type RoomServices } from './modules/rooms/rooms.module.js';
 import { createSystemServices, type SystemServices } from './modules/system/system.module.js';
 import { createUserServices, type UserServices } from './modules/users/users.module.js';
 
@@ -28,15 +38,19 @@ export type Services = ArticleServices &
   AuthServices &
   BillingServices &
   ChatServices &
+  ContractServices &
+  DocumentServices &
   EventServices &
   FileServices &
   HomeServices &
   ImportServices &
   LifecycleServices &
+  ListingServices &
   MembershipServices &
   NewsServices &
   NotificationServices &
   RequestServices &
+  RoomServices &
   SystemServices &
   UserServices;
 
@@ -61,9 +75,13 @@ export function createServices(dependencies: Dependencies): Services {
     ...createNewsServices(dependencies, accessLayer),
     ...createArticleServices(dependencies),
     ...createEventServices(dependencies),
+    ...createContractServices(dependencies, accessLayer),
+    ...createRoomServices(dependencies, accessLayer),
+    ...createDocumentServices(dependencies, accessLayer),
   };
   return {
     ...featureLayer,
+    ...createListingServices(dependencies, featureLayer),
     ...createHomeServices(featureLayer),
     ...createImportServices(dependencies, featureLayer),
     ...createLifecycleServices(dependencies, featureLayer),

@@ -12,6 +12,8 @@ export const SECTIONS: Section[] = ['school', 'apartment', 'office', 'expert', '
 
 export const BILLING_SECTIONS: Section[] = ['school', 'apartment', 'office'];
 
+export const RENTAL_SECTIONS: Section[] = ['apartment', 'office'];
+
 export const INBOX_SECTIONS: Section[] = [...BILLING_SECTIONS, 'city'];
 
 export const SECTION_APPEARANCE: Record<Section, { icon: LucideIcon; tone: Tone }> = {

@@ -3,16 +3,20 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Contact from 'lucide-react-native/icons/contact';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Presentation from 'lucide-react-native/icons/presentation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import School from 'lucide-react-native/icons/school';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { Section } from '../types/api';
-import { BILLING_SECTIONS, INBOX_SECTIONS, SECTIONS } from './sections';
+import { BILLING_SECTIONS, INBOX_SECTIONS, RENTAL_SECTIONS, SECTIONS } from './sections';
 import type { Tone } from './theme';
 
 type StaffTool = {
@@ -24,10 +28,14 @@ type StaffTool = {
     | 'BillingAccounts'
     | 'Classes'
     | 'ManageArticles'
+    | 'ManageContracts'
+    | 'ManageDocuments'
     | 'ManageEvents'
     | 'ManageNews'
+    | 'ManageRooms'
     | 'Inbox'
     | 'PassCheck'
+    | 'Properties'
     | 'ReportedMessages'
     | 'RequestQueue';
   icon: LucideIcon;
@@ -36,7 +44,9 @@ type StaffTool = {
   isManagerOnly?: boolean;
 };
 
-export const STAFF_TOOL_GROUPS: { name: 'work' | 'content' | 'people'; tools: StaffTool[] }[] = [
+type StaffToolGroup = { name: 'work' | 'premises' | 'content' | 'people'; tools: StaffTool[] };
+
+export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
   {
     name: 'work',
     tools: [
@@ -54,6 +64,7 @@ export const STAFF_TOOL_GROUPS: { name: 'work' | 'content' | 'people'; tools: St
         sections: [...BILLING_SECTIONS, 'city'],
       },
       { route: 'PassCheck', icon: ShieldCheck, tone: 'warning', sections: BILLING_SECTIONS },
+      { route: 'ManageDocuments', icon: FilePenLine, tone: 'warning', sections: ['expert'] },
       { route: 'Inbox', icon: Inbox, tone: 'office', sections: INBOX_SECTIONS },
       {
         route: 'ReportedMessages',
@@ -62,6 +73,14 @@ export const STAFF_TOOL_GROUPS: { name: 'work' | 'content' | 'people'; tools: St
         sections: SECTIONS,
         isManagerOnly: true,
       },
+    ],
+  },
+  {
+    name: 'premises',
+    tools: [
+      { route: 'ManageContracts', icon: FileText, tone: 'info', sections: RENTAL_SECTIONS },
+      { route: 'Properties', icon: DoorOpen, tone: 'success', sections: RENTAL_SECTIONS },
+      { route: 'ManageRooms', icon: Presentation, tone: 'office', sections: ['office'] },
     ],
   },
   {

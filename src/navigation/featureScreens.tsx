@@ -5,13 +5,17 @@ import { EditNameScreen } from '../screens/settings/EditNameScreen';
 import { articleScreens } from './routes/articleRoutes';
 import { billingScreens } from './routes/billingRoutes';
 import { chatScreens } from './routes/chatRoutes';
+import { contractScreens } from './routes/contractRoutes';
+import { documentScreens } from './routes/documentRoutes';
 import { eventScreens } from './routes/eventRoutes';
 import { importScreens } from './routes/importRoutes';
+import { listingScreens } from './routes/listingRoutes';
 import { membershipScreens } from './routes/membershipRoutes';
 import { newsScreens } from './routes/newsRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
 import { requestFormScreens } from './routes/requestFormRoutes';
 import { requestScreens } from './routes/requestRoutes';
+import { roomScreens } from './routes/roomRoutes';
 import { threadScreens } from './routes/threadRoutes';
 import { Stack } from './Stack';
 
@@ -33,5 +37,9 @@ export const featureScreens = (
     {newsScreens}
     {articleScreens}
     {eventScreens}
+    {contractScreens}
+    {roomScreens}
+    {documentScreens}
+    {listingScreens}
   </>
 );

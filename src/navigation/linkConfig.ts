@@ -2,13 +2,17 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { articleLinks } from './routes/articleRoutes';
 import { billingLinks } from './routes/billingRoutes';
 import { chatLinks } from './routes/chatRoutes';
+import { contractLinks } from './routes/contractRoutes';
+import { documentLinks } from './routes/documentRoutes';
 import { eventLinks } from './routes/eventRoutes';
 import { importLinks } from './routes/importRoutes';
+import { listingLinks } from './routes/listingRoutes';
 import { membershipLinks } from './routes/membershipRoutes';
 import { newsLinks } from './routes/newsRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
 import { requestFormLinks } from './routes/requestFormRoutes';
 import { requestLinks } from './routes/requestRoutes';
+import { roomLinks } from './routes/roomRoutes';
 import { threadLinks } from './routes/threadRoutes';
 import type { StackParamList } from './types';
 
@@ -31,5 +35,9 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...newsLinks,
     ...articleLinks,
     ...eventLinks,
+    ...contractLinks,
+    ...roomLinks,
+    ...documentLinks,
+    ...listingLinks,
   },
 };

@@ -4,13 +4,17 @@ import type { Section } from '../types/api';
 import type { ArticleParamList } from './routes/articleRoutes';
 import type { BillingParamList } from './routes/billingRoutes';
 import type { ChatParamList } from './routes/chatRoutes';
+import type { ContractParamList } from './routes/contractRoutes';
+import type { DocumentParamList } from './routes/documentRoutes';
 import type { EventParamList } from './routes/eventRoutes';
 import type { ImportParamList } from './routes/importRoutes';
+import type { ListingParamList } from './routes/listingRoutes';
 import type { MembershipParamList } from './routes/membershipRoutes';
 import type { NewsParamList } from './routes/newsRoutes';
 import type { NotificationParamList } from './routes/notificationRoutes';
 import type { RequestFormParamList } from './routes/requestFormRoutes';
 import type { RequestParamList } from './routes/requestRoutes';
+import type { RoomParamList } from './routes/roomRoutes';
 import type { ThreadParamList } from './routes/threadRoutes';
 
 export type ContactKind = 'email' | 'phone';
@@ -47,7 +51,11 @@ export type StackParamList = CoreParamList &
   ThreadParamList &
   NewsParamList &
   ArticleParamList &
-  EventParamList;
+  EventParamList &
+  ContractParamList &
+  RoomParamList &
+  DocumentParamList &
+  ListingParamList;
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

@@ -2,12 +2,16 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { seedAccounts } from './accounts.js';
 import { seedArticles } from './articles.js';
 import { seedChats } from './chats.js';
+import { seedContracts } from './contracts.js';
+import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedInvoices } from './invoices.js';
+import { seedListings } from './listings.js';
 import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
 import { markOldNotificationsRead, sortNotifications } from './notifications.js';
 import { seedRequests } from './requests.js';
+import { seedRooms } from './rooms.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -28,5 +32,9 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedArticles(dependencies);
   await seedEvents(dependencies);
   await sortNotifications(dependencies);
+  await seedContracts(dependencies);
+  await seedRooms(dependencies);
+  await seedDocuments(dependencies);
+  await seedListings(dependencies);
   await markOldNotificationsRead(dependencies);
 }

@@ -1,12 +1,16 @@
 import { createArticleFactories } from './articles.js';
 import { createChatFactories } from './chats.js';
+import { createContractFactories } from './contracts.js';
+import { createDocumentFactories } from './documents.js';
 import { createEventFactories } from './events.js';
 import { createFileFactories } from './files.js';
 import { createInvoiceFactories } from './invoices.js';
+import { createListingFactories } from './listings.js';
 import { createMembershipFactories } from './memberships.js';
 import { createNewsFactories } from './news.js';
 import { createNotificationFactories } from './notifications.js';
 import { createRequestFactories } from './requests.js';
+import { createRoomFactories } from './rooms.js';
 import { createUserFactories } from './users.js';
 
 /** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
@@ -22,5 +26,9 @@ export function createFactories(dependencies) {
     ...createNewsFactories(dependencies),
     ...createArticleFactories(dependencies),
     ...createEventFactories(dependencies),
+    ...createContractFactories(dependencies),
+    ...createRoomFactories(dependencies),
+    ...createDocumentFactories(dependencies),
+    ...createListingFactories(dependencies),
   };
 }

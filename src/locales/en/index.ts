@@ -3,11 +3,14 @@ import auth from './auth.json';
 import billing from './billing.json';
 import chats from './chats.json';
 import common from './common.json';
+import contracts from './contracts.json';
+import documents from './documents.json';
 import events from './events.json';
 import guests from './guests.json';
 import home from './home.json';
 import imports from './imports.json';
 import invoices from './invoices.json';
+import listings from './listings.json';
 import map from './map.json';
 import memberships from './memberships.json';
 import news from './news.json';
@@ -16,6 +19,7 @@ import photos from './photos.json';
 import queue from './queue.json';
 import requestForms from './requestForms.json';
 import requests from './requests.json';
+import rooms from './rooms.json';
 import settings from './settings.json';
 import staff from './staff.json';
 import threads from './threads.json';
@@ -26,11 +30,14 @@ export const translationBundles = [
   billing,
   chats,
   common,
+  contracts,
+  documents,
   events,
   guests,
   home,
   imports,
   invoices,
+  listings,
   map,
   memberships,
   news,
@@ -39,6 +46,7 @@ export const translationBundles = [
   queue,
   requestForms,
   requests,
+  rooms,
   settings,
   staff,
   threads,
@@ -49,11 +57,14 @@ export type Translations = typeof articles &
   typeof billing &
   typeof chats &
   typeof common &
+  typeof contracts &
+  typeof documents &
   typeof events &
   typeof guests &
   typeof home &
   typeof imports &
   typeof invoices &
+  typeof listings &
   typeof map &
   typeof memberships &
   typeof news &
@@ -62,6 +73,7 @@ export type Translations = typeof articles &
   typeof queue &
   typeof requestForms &
   typeof requests &
+  typeof rooms &
   typeof settings &
   typeof staff &
   typeof threads;

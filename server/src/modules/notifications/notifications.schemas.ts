@@ -5,7 +5,15 @@ import { idSchema, sectionSchema, timestampSchema, type Section } from '../../co
 
 /** Each category has its own toggles in the app's settings, in this order. */
 export const notificationCategorySchema = z
-  .enum(['billing', 'messages', 'announcements', 'requests', 'memberships'])
+  .enum([
+    'billing',
+    'messages',
+    'announcements',
+    'requests',
+    'bookings',
+    'documents',
+    'memberships',
+  ])
   .meta({ id: 'NotificationCategory' });
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 

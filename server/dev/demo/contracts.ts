@@ -1,0 +1,3 @@
+import type { Dependencies } from '../../src/dependencies.js';
+
+export async function seedContracts(_dependencies: Dependencies): Promise<void> {}

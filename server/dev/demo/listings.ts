@@ -1,0 +1,3 @@
+import type { Dependencies } from '../../src/dependencies.js';
+
+export async function seedListings(_dependencies: Dependencies): Promise<void> {}

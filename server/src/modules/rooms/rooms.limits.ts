@@ -1,0 +1,1 @@
+export const ROOM_LIMITS = {} as const;

@@ -1,0 +1,3 @@
+export function createContractFactories(_dependencies) {
+  return {};
+}

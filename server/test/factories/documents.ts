@@ -1,0 +1,3 @@
+export function createDocumentFactories(_dependencies) {
+  return {};
+}

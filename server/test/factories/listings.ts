@@ -1,0 +1,3 @@
+export function createListingFactories(_dependencies) {
+  return {};
+}

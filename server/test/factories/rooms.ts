@@ -1,0 +1,3 @@
+export function createRoomFactories(_dependencies) {
+  return {};
+}

@@ -1,0 +1,10 @@
+import type { PathConfigMap } from '@react-navigation/native';
+import type { Section } from '../../types/api';
+
+export type DocumentParamList = {
+  ManageDocuments: { section: Section };
+};
+
+export const documentLinks: PathConfigMap<DocumentParamList> = {};
+
+export const documentScreens = <></>;
