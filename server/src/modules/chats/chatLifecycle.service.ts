@@ -10,12 +10,14 @@ import { deleteReadMarks } from './readMarks.repository.js';
 import {
   deleteThreadRows,
   findThread,
+  listListingThreadIds,
   listOrphanedThreadIds,
   listOwnedThreadIds,
   listThreadsById,
   lockThreads,
   refreshLastMessageTimes,
   updateThread,
+  updateThreadTitles,
   type ThreadRow,
 } from './threads.repository.js';
 import { toThreadKey } from './threadTargets.js';
@@ -27,7 +29,7 @@ function findSupportThread(
   return findThread(transaction, toThreadKey(ownerId, { kind: 'support' }));
 }
 
-/** The steps that follow the end of a membership, a user, a guest or a class. */
+/** The steps that follow the end of a membership, a user, a guest or a class, or a listing's change. */
 export class ChatLifecycleService {
   constructor(
     private readonly dependencies: Dependencies,
@@ -84,6 +86,21 @@ export class ChatLifecycleService {
     await this.notifier.publishThreadChanges(transaction, [
       { ...guestThread, memberIds: [userId] },
     ]);
+  }
+
+  /** `title` is null when the listings are deleted. */
+  async renameListingThreads(
+    transaction: Transaction,
+    listingIds: string[],
+    title: string | null,
+  ): Promise<void> {
+    const threadIds = await listListingThreadIds(transaction, listingIds);
+    await lockThreads(transaction, threadIds);
+    await updateThreadTitles(transaction, threadIds, title);
+    await this.notifier.publishThreadChanges(
+      transaction,
+      await listThreadsById(transaction, threadIds),
+    );
   }
 
   deleteOrphanedThreads(): Promise<void> {

@@ -15,6 +15,7 @@ export function toThread(row: ThreadSummaryRow, callerId: string): Thread {
     memberIds: row.memberIds,
     isOwner,
     target: isOwner ? toThreadTarget(row) : undefined,
+    listingId: row.listingId ?? undefined,
     title: row.className ?? row.title,
     contactName: row.contactName,
     ownerMemberships: isOwner ? [] : row.ownerMemberships,

@@ -95,6 +95,27 @@ export async function listOwnedThreadIds(db: Database, ownerId: string): Promise
   return rows.map(row => row.id);
 }
 
+export async function listListingThreadIds(db: Database, listingIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('threads')
+    .select('id')
+    .where('listingId', '=', matchAny(listingIds))
+    .execute();
+  return rows.map(row => row.id);
+}
+
+export async function updateThreadTitles(
+  transaction: Transaction,
+  threadIds: string[],
+  title: string | null,
+): Promise<void> {
+  await transaction
+    .updateTable('threads')
+    .set({ title })
+    .where('id', '=', matchAny(threadIds))
+    .execute();
+}
+
 /** Lists the threads whose class was deleted. */
 export async function listOrphanedThreadIds(db: Database): Promise<string[]> {
   const rows = await db

@@ -53,6 +53,7 @@ export const threadSchema = z
       .meta({ description: 'The current participants, without the staff of a shared inbox' }),
     isOwner: z.boolean().meta({ description: 'Whether the caller opened the thread' }),
     target: threadTargetSchema.optional(),
+    listingId: idSchema.optional().meta({ description: 'For a thread of kind "expert"' }),
     title: z.string().nullable().meta({ description: "The class's name or the listing's title" }),
     contactName: z.string().nullable().meta({
       description:

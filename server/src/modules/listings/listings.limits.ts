@@ -1,1 +1,18 @@
-export const LISTING_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const LISTING_LIMITS = {
+  listingDescriptionMaxLength: 2000,
+  listingFieldMaxLength: 40,
+  listingTitleMaxLength: 100,
+  listingTitleMinLength: 5,
+} as const;
+
+export const ACTIVE_LISTINGS_MAX_COUNT = 20;
+
+export const LISTED_FIELDS_MAX_COUNT = 100;
+
+export const LISTING_WRITES_PER_USER: RateLimit = {
+  name: 'listingWritesPerUser',
+  requestCount: 120,
+  windowSeconds: HOUR_SECONDS,
+};
