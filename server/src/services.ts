@@ -79,11 +79,11 @@ export function createServices(dependencies: Dependencies): Services {
     ...createRoomServices(dependencies, accessLayer),
     ...createDocumentServices(dependencies, accessLayer),
   };
+  const listingLayer = { ...featureLayer, ...createListingServices(dependencies, featureLayer) };
   return {
-    ...featureLayer,
-    ...createListingServices(dependencies, featureLayer),
+    ...listingLayer,
     ...createHomeServices(featureLayer),
     ...createImportServices(dependencies, featureLayer),
-    ...createLifecycleServices(dependencies, featureLayer),
+    ...createLifecycleServices(dependencies, listingLayer),
   };
 }

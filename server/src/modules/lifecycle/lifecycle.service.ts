@@ -2,6 +2,7 @@ import type { AuthenticatedUser } from '../../common/access.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
+import type { ListingServices } from '../listings/listings.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
@@ -9,6 +10,7 @@ import type { UserServices } from '../users/users.module.js';
 
 export type FeatureServices = AuthServices &
   ChatServices &
+  ListingServices &
   MembershipServices &
   NotificationServices &
   RequestServices &
@@ -22,8 +24,13 @@ export class LifecycleService {
   ) {}
 
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
-    const { chatLifecycleService, membershipStatusService, pushService, requestLifecycleService } =
-      this.services;
+    const {
+      chatLifecycleService,
+      listingWriteService,
+      membershipStatusService,
+      pushService,
+      requestLifecycleService,
+    } = this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
@@ -32,6 +39,7 @@ export class LifecycleService {
       );
       await requestLifecycleService.applyRevocation(transaction, member);
       await chatLifecycleService.applyRevocation(transaction, member);
+      await listingWriteService.applyRevocation(transaction, member);
       for (const topic of ['invoices', 'requests', 'threads', 'news', 'events']) {
         await pushService.publishChange(transaction, { userIds: [member.userId], topic });
       }
@@ -42,6 +50,7 @@ export class LifecycleService {
   deleteAccount(userId: string): Promise<void> {
     const {
       chatLifecycleService,
+      listingWriteService,
       membershipStatusService,
       notificationService,
       requestLifecycleService,
@@ -53,6 +62,7 @@ export class LifecycleService {
       await membershipStatusService.deleteUserData(transaction, userId);
       await requestLifecycleService.deleteUserData(transaction, userId);
       await chatLifecycleService.deleteUserData(transaction, userId);
+      await listingWriteService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);
