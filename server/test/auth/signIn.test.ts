@@ -1,7 +1,6 @@
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '../../src/common/dates.js';
-import { hashSignInCode } from '../../src/modules/auth/signIn.service.js';
 import { generateEmail } from '../factories/users.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
 import {
@@ -9,11 +8,11 @@ import {
   clock,
   createAppWith,
   db,
-  dependencies,
   factories,
   logEntries,
   messageLog,
   runJob,
+  services,
 } from '../support/testServer.js';
 
 function requestCode(body) {
@@ -31,7 +30,7 @@ async function receiveCode(email = generateEmail()) {
 
 async function storeCode(code, email = generateEmail()) {
   await requestCode({ email }).expect(204);
-  const codeHash = hashSignInCode(dependencies.config.CODE_HASH_KEY, email, code);
+  const codeHash = services.oneTimeCodeService.hashCode(email, code);
   await db.updateTable('signInCodes').set({ codeHash }).where('recipient', '=', email).execute();
   return email;
 }

@@ -5,11 +5,13 @@ import { createAuthJobs } from './auth.jobs.js';
 import { authOperations } from './auth.openapi.js';
 import { createAuthRouter } from './auth.routes.js';
 import { GuestSessionService } from './guestSessions.service.js';
+import { OneTimeCodeService } from './oneTimeCodes.service.js';
 import { SessionService } from './sessions.service.js';
 import { SignInService } from './signIn.service.js';
 
 export type AuthServices = {
   guestSessionService: GuestSessionService;
+  oneTimeCodeService: OneTimeCodeService;
   sessionService: SessionService;
   signInService: SignInService;
 };
@@ -19,9 +21,15 @@ export function createAuthServices(
   { userService }: UserServices,
 ): AuthServices {
   const sessionService = new SessionService(dependencies);
-  const signInService = new SignInService(dependencies, userService, sessionService);
+  const oneTimeCodeService = new OneTimeCodeService(dependencies);
+  const signInService = new SignInService(
+    dependencies,
+    userService,
+    sessionService,
+    oneTimeCodeService,
+  );
   const guestSessionService = new GuestSessionService(dependencies, userService, sessionService);
-  return { guestSessionService, sessionService, signInService };
+  return { guestSessionService, oneTimeCodeService, sessionService, signInService };
 }
 
 export const authModule: ApiModule = {

@@ -11,8 +11,10 @@ export const requestCodeBodySchema = z
   .meta({ description: 'Exactly one of email and phone' });
 export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;
 
+export const oneTimeCodeSchema = z.string().trim().length(LIMITS.codeLength).regex(/^\d+$/);
+
 export const verifyCodeBodySchema = requestCodeBodySchema.extend({
-  code: z.string().trim().length(LIMITS.codeLength).regex(/^\d+$/),
+  code: oneTimeCodeSchema,
   guestToken: z
     .string()
     .max(TOKEN_MAX_LENGTH)

@@ -1,12 +1,4 @@
-import { createHmac } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '../../common/dates.js';
-import {
-  ServiceUnavailableError,
-  TooManyRequestsError,
-  ValidationError,
-} from '../../common/errors.js';
-import { LIMITS } from '../../common/limits.js';
-import { generateNumericCode } from '../../common/randomCodes.js';
+import { TooManyRequestsError, ValidationError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -20,6 +12,7 @@ import {
 } from './auth.limits.js';
 import type { RequestCodeBody, Session, VerifyCodeBody } from './auth.schemas.js';
 import { parseContact } from './contacts.js';
+import type { OneTimeCodeService } from './oneTimeCodes.service.js';
 import type { SessionService } from './sessions.service.js';
 import {
   deleteCodesExpiredBefore,
@@ -35,10 +28,6 @@ type GuestMerger = {
   mergeGuest(transaction: Transaction, guestToken: string, userId: string): Promise<void>;
 };
 
-export function hashSignInCode(hashKey: string, recipient: string, code: string): Buffer {
-  return createHmac('sha256', hashKey).update(`${recipient}:${code}`).digest();
-}
-
 export class SignInService {
   private readonly ipRequestLimiter: RateLimiter;
   private readonly ipVerificationLimiter: RateLimiter;
@@ -49,6 +38,7 @@ export class SignInService {
     private readonly dependencies: Dependencies,
     private readonly userService: UserService,
     private readonly sessionService: SessionService,
+    private readonly oneTimeCodeService: OneTimeCodeService,
   ) {
     const { pool } = dependencies;
     this.ipRequestLimiter = new RateLimiter(pool, CODE_REQUESTS_PER_IP);
@@ -58,7 +48,7 @@ export class SignInService {
   }
 
   async requestCode(body: RequestCodeBody, ipAddress: string): Promise<void> {
-    const { db, clock, config, smsSender } = this.dependencies;
+    const { db, config, smsSender } = this.dependencies;
     const contact = parseContact(body, config.PHONE_COUNTRY);
     if (contact.kind === 'phone' && !smsSender) {
       throw new ValidationError({
@@ -70,13 +60,13 @@ export class SignInService {
     await this.hourlyRecipientLimiter.countRequest(contact.value);
     await this.dailyRecipientLimiter.countRequest(contact.value);
 
-    const code = generateNumericCode(LIMITS.codeLength);
-    await upsertSignInCode(db, {
-      recipient: contact.value,
-      codeHash: hashSignInCode(config.CODE_HASH_KEY, contact.value, code),
-      expiresAt: addMilliseconds(clock.now(), LIMITS.codeLifetimeMinutes * MINUTE_MS),
+    const { code, codeHash, expiresAt } = this.oneTimeCodeService.generateCode(contact.value);
+    await upsertSignInCode(db, { recipient: contact.value, codeHash, expiresAt });
+    await this.oneTimeCodeService.sendCode(contact, {
+      code,
+      subject: 'Your Quadra sign-in code',
+      description: 'your Quadra sign-in code',
     });
-    await this.sendCode(contact, code);
   }
 
   /** The session and the guest merge commit together, so the app has no second step to lose. */
@@ -90,7 +80,7 @@ export class SignInService {
     await this.ipVerificationLimiter.countRequest(ipAddress);
     await this.countAttempt(contact);
 
-    const codeHash = hashSignInCode(config.CODE_HASH_KEY, contact.value, body.code);
+    const codeHash = this.oneTimeCodeService.hashCode(contact.value, body.code);
     const session = await db.transaction().execute(async transaction => {
       if (!(await deleteMatchingCode(transaction, contact.value, codeHash))) {
         throw new ValidationError({
@@ -130,26 +120,6 @@ export class SignInService {
       throw new TooManyRequestsError(
         'too_many_attempts',
         `A code allows ${MAX_ATTEMPTS_PER_CODE} attempts`,
-      );
-    }
-  }
-
-  private async sendCode({ kind, value: to }: Contact, code: string): Promise<void> {
-    const { mailer, smsSender, logger } = this.dependencies;
-    const text =
-      `${code} is your Quadra sign-in code. It works for ${LIMITS.codeLifetimeMinutes} minutes. ` +
-      'Never share it: our staff will not ask for it.';
-    try {
-      if (kind === 'email') {
-        await mailer.sendEmail({ to, subject: 'Your Quadra sign-in code', text });
-      } else {
-        await smsSender?.sendSms({ to, text });
-      }
-    } catch (error) {
-      logger.error({ err: error, kind }, 'Sign-in code delivery failed');
-      throw new ServiceUnavailableError(
-        'code_delivery_failed',
-        `The code could not be sent by ${kind}`,
       );
     }
   }
