@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { parseConfig, type Config } from '../src/config.js';
 
 export const DEV_STORAGE_DIRECTORY = fileURLToPath(new URL('../.dev-files', import.meta.url));
+export const DEV_SIGNING_DIRECTORY = fileURLToPath(new URL('.signing', import.meta.url));
 
 /** Development values for the settings that production requires. */
 export const DEV_ENVIRONMENT = {

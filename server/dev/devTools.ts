@@ -17,13 +17,13 @@ export type DevTools = {
   messageLog: MessageLog;
   simulator: CheckoutSimulator;
   /** Adapters that connect a server to these tools. */
-  adapters: Omit<Adapters, 'fileStorage'>;
+  adapters: Omit<Adapters, 'documentSigner' | 'fileStorage'>;
   stop: () => Promise<void>;
 };
 
 const messagesQuerySchema = z.object({ to: z.string().toLowerCase().optional() });
 
-/** Serves the checkout simulator and the message log. It shows sign-in codes, so it binds to loopback. */
+/** Serves the checkout simulator and the message log. It shows one-time codes, so it binds to loopback. */
 export async function startDevTools(port: number, clock: Clock, logger: Logger): Promise<DevTools> {
   const messageLog = new MessageLog(logger);
   const simulator = new CheckoutSimulator(clock, logger);

@@ -28,7 +28,7 @@ export function renderIndexPage(messageLog: MessageLog): string {
 
   const bodyHtml = `
     <h1>Quadra dev tools</h1>
-    <p>Request a code in the app, then read it here.</p>
+    <p>Request a sign-in or signing code in the app, then read it here.</p>
     ${renderTable(['Email', 'Name', 'Role', 'Latest code'], userRows)}
     <h2>Sent emails and SMS</h2>
     ${renderTable(['To', 'Subject', 'Text'], messageRows)}`;

@@ -6,6 +6,7 @@ import { DEV_ENVIRONMENT } from './config.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevTools } from './devTools.js';
 import { startServerProcess, type ServerProcess } from './serverProcess.js';
+import { createSigningFilesIfMissing } from './signingKey.js';
 import { SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
 import { createTemporaryFileStorage } from './temporaryFileStorage.js';
 
@@ -32,6 +33,7 @@ export async function startLocalDeployment(
 
   const server = await startServerProcess(nodeArguments, {
     ...DEV_ENVIRONMENT,
+    ...(await createSigningFilesIfMissing(storageDirectory)),
     DATABASE_URL: databaseUrl,
     FILE_STORAGE_DIRECTORY: storageDirectory,
     SMTP_URL: smtpUrl,

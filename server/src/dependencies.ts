@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.js';
+import type { DocumentSigner } from './adapters/documentSigner.js';
 import type { FileStorage } from './adapters/fileStorage.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { PaymentProvider } from './adapters/paymentProvider.js';
@@ -15,6 +16,8 @@ export type Adapters = {
   smsSender: SmsSender | null;
   /** Null disables online payment. */
   paymentProvider: PaymentProvider | null;
+  /** Null disables sending and signing documents. */
+  documentSigner: DocumentSigner | null;
 };
 
 /** Everything that an entry point supplies to the application. */

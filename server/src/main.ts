@@ -12,6 +12,9 @@ await runEntryPoint(async () => {
   const config = parseConfig(environment);
   const adapters = createProductionAdapters(environment);
   const logger = pino({ level: config.LOG_LEVEL });
+  if (!adapters.documentSigner) {
+    logger.warn('Document signing is disabled: SIGNING_KEY_FILE is not set');
+  }
 
   await assertDatabaseReachable(config.DATABASE_URL);
   await assertDatabaseMigrated(config.DATABASE_URL);

@@ -5,6 +5,7 @@ import { createDevConfig } from '../dev/config.js';
 import { createTemporaryDatabase, dropDatabase } from '../dev/databases.js';
 import { seedDemoData } from '../dev/demo/seed.js';
 import { startDevTools } from '../dev/devTools.js';
+import { createTemporarySigner } from '../dev/signingKey.js';
 import { createTemporaryFileStorage } from '../dev/temporaryFileStorage.js';
 import { systemClock } from '../src/adapters/clock.js';
 import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
@@ -30,6 +31,7 @@ await runEntryPoint(async () => {
     logger,
     clock: systemClock,
     fileStorage,
+    documentSigner: await createTemporarySigner(),
     ...devTools.adapters,
   };
   if (process.argv.includes('--demo-data')) {

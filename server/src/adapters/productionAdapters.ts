@@ -1,11 +1,15 @@
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { StartupError } from '../common/startup.js';
 import { parseEnvironment } from '../config.js';
 import type { Adapters } from '../dependencies.js';
+import { CmsDocumentSigner } from './cmsDocumentSigner.js';
 import { DirectoryFileStorage } from './directoryFileStorage.js';
+import type { DocumentSigner } from './documentSigner.js';
 import type { FileStorage } from './fileStorage.js';
 import { HttpPaymentProvider } from './httpPaymentProvider.js';
 import type { PaymentProvider } from './paymentProvider.js';
+import { parseSigningCredentials } from './signingCredentials.js';
 import { SmtpMailer } from './smtpMailer.js';
 
 const mailEnvironmentSchema = z.object({
@@ -22,6 +26,11 @@ const paymentEnvironmentSchema = z.object({
 });
 
 const storageEnvironmentSchema = z.object({ FILE_STORAGE_DIRECTORY: z.string() });
+
+const signingEnvironmentSchema = z.object({
+  SIGNING_KEY_FILE: z.string('Required with SIGNING_CERTIFICATE_FILE'),
+  SIGNING_CERTIFICATE_FILE: z.string('Required with SIGNING_KEY_FILE'),
+});
 
 function createFileStorage(environment: NodeJS.ProcessEnv): FileStorage {
   const { FILE_STORAGE_DIRECTORY } = parseEnvironment(storageEnvironmentSchema, environment);
@@ -45,6 +54,27 @@ function createPaymentProvider(environment: NodeJS.ProcessEnv): PaymentProvider 
   return null;
 }
 
+function readConfiguredFile(settingName: string, path: string): string {
+  try {
+    return readFileSync(path, 'utf8');
+  } catch (error) {
+    throw new StartupError(`${settingName} "${path}" is not a readable file: ${String(error)}`);
+  }
+}
+
+export function createDocumentSigner(environment: NodeJS.ProcessEnv): DocumentSigner | null {
+  if (!environment.SIGNING_KEY_FILE && !environment.SIGNING_CERTIFICATE_FILE) {
+    return null;
+  }
+  const settings = parseEnvironment(signingEnvironmentSchema, environment);
+  const keyPem = readConfiguredFile('SIGNING_KEY_FILE', settings.SIGNING_KEY_FILE);
+  const certificatePem = readConfiguredFile(
+    'SIGNING_CERTIFICATE_FILE',
+    settings.SIGNING_CERTIFICATE_FILE,
+  );
+  return new CmsDocumentSigner(parseSigningCredentials({ keyPem, certificatePem }, new Date()));
+}
+
 export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapters {
   const { SMTP_URL, MAIL_FROM } = parseEnvironment(mailEnvironmentSchema, environment);
   return {
@@ -52,5 +82,6 @@ export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapte
     smsSender: null,
     paymentProvider: createPaymentProvider(environment),
     fileStorage: createFileStorage(environment),
+    documentSigner: createDocumentSigner(environment),
   };
 }

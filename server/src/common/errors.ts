@@ -62,6 +62,12 @@ export class ValidationError extends HttpError {
   }
 }
 
+export class LockedError extends HttpError {
+  constructor(code: string, message: string, retryAfterSeconds: number) {
+    super(423, code, message, { retryAfterSeconds });
+  }
+}
+
 export class TooManyRequestsError extends HttpError {
   constructor(code: string, message: string, retryAfterSeconds?: number) {
     super(429, code, message, { retryAfterSeconds });

@@ -8,6 +8,7 @@ import { createDevConfig } from '../../dev/config.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { startDevTools } from '../../dev/devTools.js';
 import { FakeClock } from '../../dev/fakeClock.js';
+import { createTemporarySigner } from '../../dev/signingKey.js';
 import { createTemporaryFileStorage } from '../../dev/temporaryFileStorage.js';
 import { createApp } from '../../src/app.js';
 import { startHttpServer } from '../../src/common/httpServer.js';
@@ -30,7 +31,16 @@ export const { pool, db } = connectDatabase(databaseUrl, logger);
 export const { messageLog, simulator } = devTools;
 export const { fileStorage, storageDirectory, deleteStorageDirectory } =
   await createTemporaryFileStorage();
-export const dependencies = { config, pool, db, logger, clock, fileStorage, ...devTools.adapters };
+export const dependencies = {
+  config,
+  pool,
+  db,
+  logger,
+  clock,
+  fileStorage,
+  documentSigner: await createTemporarySigner(),
+  ...devTools.adapters,
+};
 export const services = createServices(dependencies);
 export const factories = createFactories(dependencies);
 

@@ -1,1 +1,21 @@
-export const DOCUMENT_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const DOCUMENT_LIMITS = {
+  documentDeclineReasonMaxLength: 1000,
+  documentTitleMaxLength: 120,
+  signingLockMinutes: 15,
+  /** Per expert. The last wrong code starts the lock. */
+  signingMaxAttemptCount: 3,
+} as const;
+
+export const DOCUMENT_WRITES_PER_USER: RateLimit = {
+  name: 'documentWritesPerUser',
+  requestCount: 300,
+  windowSeconds: HOUR_SECONDS,
+};
+
+export const SIGNING_CODES_PER_USER: RateLimit = {
+  name: 'signingCodesPerUser',
+  requestCount: 30,
+  windowSeconds: HOUR_SECONDS,
+};

@@ -1,13 +1,30 @@
 import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { AuthServices } from '../auth/auth.module.js';
+import type { FileServices } from '../files/files.module.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { UserServices } from '../users/users.module.js';
+import { DocumentNotifier } from './documentNotifier.js';
+import { documentOperations } from './documents.openapi.js';
+import { createDocumentsRouter } from './documents.routes.js';
+import { DocumentService } from './documents.service.js';
+import { SigningService } from './signing.service.js';
 
-export type DocumentServices = object;
+export type DocumentServices = { documentService: DocumentService; signingService: SigningService };
 
 export function createDocumentServices(
-  _dependencies: Dependencies,
-  _services: object,
+  dependencies: Dependencies,
+  services: AuthServices & FileServices & MembershipServices & NotificationServices & UserServices,
 ): DocumentServices {
-  return {};
+  const notifier = new DocumentNotifier(services);
+  return {
+    documentService: new DocumentService(dependencies, services, notifier),
+    signingService: new SigningService(dependencies, services, notifier),
+  };
 }
 
-export const documentsModule: ApiModule = { routerFactories: [], operations: [] };
+export const documentsModule: ApiModule = {
+  routerFactories: [createDocumentsRouter],
+  operations: documentOperations,
+};

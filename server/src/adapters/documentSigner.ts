@@ -1,0 +1,14 @@
+export type SignatureRequest = {
+  documentId: string;
+  /** The SHA-256 digest of the PDF. */
+  pdfDigest: Buffer;
+  signer: { id: string; name: string; email: string | null; phone: string | null };
+  signedAt: Date;
+};
+
+export interface DocumentSigner {
+  /** False outside the validity period of the certificate chain. */
+  canSignAt(instant: Date): boolean;
+  /** Returns a detached CMS signature in DER. */
+  createSignature(request: SignatureRequest): Promise<Buffer>;
+}

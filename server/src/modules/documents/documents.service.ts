@@ -1,0 +1,242 @@
+import { Readable } from 'node:stream';
+import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { NotFoundError, ValidationError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import type { FileDownload } from '../files/files.service.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { UserServices } from '../users/users.module.js';
+import type { Membership } from '../users/users.schemas.js';
+import type { DocumentNotifier } from './documentNotifier.js';
+import {
+  assertAwaiting,
+  assertAwaitingUser,
+  assertVisible,
+  isExpertMembership,
+} from './documents.access.js';
+import { DOCUMENT_WRITES_PER_USER } from './documents.limits.js';
+import { toSignDocument } from './documents.mapper.js';
+import {
+  closeDocument,
+  deleteUnsignedDocuments,
+  findDocument,
+  findSentDocument,
+  findSignature,
+  insertDocument,
+  listDocumentPage,
+  listRecipientPage,
+  lockAwaitingDocuments,
+  lockDocument,
+  type DocumentOutcome,
+  type DocumentRow,
+} from './documents.repository.js';
+import {
+  documentCursorSchema,
+  recipientCursorSchema,
+  SIGNATURE_MEDIA_TYPE,
+  type CreateDocumentBody,
+  type ListDocumentsQuery,
+  type ListRecipientsQuery,
+  type Recipient,
+  type SignDocument,
+} from './documents.schemas.js';
+import { requireSigner } from './signerAvailability.js';
+import { deleteFailureRecord } from './signing.repository.js';
+
+/** A path separator would cut the name short in Content-Disposition. */
+function getPdfName({ title }: DocumentRow): string {
+  return `${title.replace(/[/\\]/g, '-')}.pdf`;
+}
+
+export class DocumentService {
+  private readonly writeLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices & MembershipServices & UserServices,
+    private readonly notifier: DocumentNotifier,
+  ) {
+    this.writeLimiter = new RateLimiter(dependencies.pool, DOCUMENT_WRITES_PER_USER);
+  }
+
+  async listDocuments(
+    user: AuthenticatedUser,
+    { scope, status, cursor, limit }: ListDocumentsQuery,
+  ): Promise<Page<SignDocument>> {
+    if (scope === 'all') {
+      assertStaff(user, 'expert');
+    } else if (!user.memberships.some(isExpertMembership)) {
+      return { items: [], nextCursor: null };
+    }
+    const rows = await listDocumentPage(this.dependencies.db, {
+      expertId: scope === 'own' ? user.id : undefined,
+      status,
+      cursor: decodeCursor(cursor, documentCursorSchema),
+      limit: limit + 1,
+    });
+    const page = createPage(rows, limit, ({ isAwaiting, createdAt, id }) => ({
+      isAwaiting,
+      createdAt,
+      id,
+    }));
+    return { ...page, items: page.items.map(toSignDocument) };
+  }
+
+  async listRecipients(
+    user: AuthenticatedUser,
+    { search, cursor, limit }: ListRecipientsQuery,
+  ): Promise<Page<Recipient>> {
+    assertStaff(user, 'expert');
+    const recipients = await listRecipientPage(this.dependencies.db, {
+      search,
+      cursor: decodeCursor(cursor, recipientCursorSchema),
+      limit: limit + 1,
+    });
+    return createPage(recipients, limit, ({ name, id }) => ({ name, id }));
+  }
+
+  async getDocument(user: AuthenticatedUser, documentId: string): Promise<SignDocument> {
+    return toSignDocument(await this.getVisibleRow(user, documentId));
+  }
+
+  async openPdf(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
+    const document = await this.getVisibleRow(user, documentId);
+    const file = await this.services.fileService.openFile(document.fileId);
+    return { ...file, name: getPdfName(document) };
+  }
+
+  async openSignature(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
+    const document = await this.getVisibleRow(user, documentId);
+    const signature = await findSignature(this.dependencies.db, documentId);
+    if (!signature) {
+      throw new NotFoundError('Signature of document', documentId);
+    }
+    const content = {
+      stream: Readable.from(signature),
+      byteCount: signature.length,
+      etag: `"${documentId}-signature"`,
+    };
+    return { ...content, name: `${getPdfName(document)}.p7s`, mediaType: SIGNATURE_MEDIA_TYPE };
+  }
+
+  /** A repeated `clientId` returns the original document. */
+  async createDocument(
+    user: AuthenticatedUser,
+    { clientId, expertId, title, pdfUrl: fileId }: CreateDocumentBody,
+  ): Promise<SignDocument> {
+    const { db, clock } = this.dependencies;
+    const { fileService, userService } = this.services;
+    assertStaff(user, 'expert');
+    requireSigner(this.dependencies);
+    await this.writeLimiter.countRequest(user.id);
+
+    return db.transaction().execute(async transaction => {
+      // A concurrent replay waits for this lock, and then finds the original.
+      await userService.lockUser(transaction, user.id);
+      const original = await findSentDocument(transaction, user.id, clientId);
+      if (original) {
+        return toSignDocument(original);
+      }
+
+      await this.lockActiveExpert(transaction, expertId);
+      await fileService.attachFiles(transaction, {
+        userId: user.id,
+        fileIds: [fileId],
+        kind: 'pdf',
+      });
+      const document = await insertDocument(transaction, {
+        senderId: user.id,
+        clientId,
+        expertId,
+        title,
+        fileId,
+        createdAt: clock.now(),
+      });
+      await this.notifier.notifyStatus(transaction, document);
+      return toSignDocument(document);
+    });
+  }
+
+  async declineDocument(
+    user: AuthenticatedUser,
+    documentId: string,
+    declineReason: string,
+  ): Promise<SignDocument> {
+    await this.writeLimiter.countRequest(user.id);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      assertAwaitingUser(user, documentId, await lockDocument(transaction, documentId));
+      return this.applyOutcome(transaction, documentId, { status: 'declined', declineReason });
+    });
+  }
+
+  async withdrawDocument(user: AuthenticatedUser, documentId: string): Promise<SignDocument> {
+    await this.writeLimiter.countRequest(user.id);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const document = await lockDocument(transaction, documentId);
+      assertVisible(user, documentId, document);
+      assertStaff(user, 'expert');
+      assertAwaiting(document);
+      return this.applyOutcome(transaction, documentId, { status: 'withdrawn' });
+    });
+  }
+
+  /** One step of a revocation: withdraws the documents that a former expert can no longer sign. */
+  async applyRevocation(
+    transaction: Transaction,
+    membership: Pick<Membership, 'userId' | 'section' | 'role'>,
+  ): Promise<void> {
+    if (!isExpertMembership(membership)) {
+      return;
+    }
+    for (const { id } of await lockAwaitingDocuments(transaction, membership.userId)) {
+      await this.applyOutcome(transaction, id, { status: 'withdrawn' });
+    }
+  }
+
+  /** One step of an account deletion. Signed documents are retained. */
+  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    const documents = await deleteUnsignedDocuments(transaction, userId);
+    for (const { id } of documents) {
+      await this.notifier.deleteNotifications(transaction, id);
+    }
+    await this.services.fileService.deleteFiles(
+      transaction,
+      documents.map(document => document.fileId),
+    );
+    await deleteFailureRecord(transaction, userId);
+  }
+
+  private async getVisibleRow(user: AuthenticatedUser, documentId: string): Promise<DocumentRow> {
+    const document = await findDocument(this.dependencies.db, documentId);
+    assertVisible(user, documentId, document);
+    return document;
+  }
+
+  /** A concurrent revocation waits for `transaction`, and so also withdraws the new document. */
+  private async lockActiveExpert(transaction: Transaction, expertId: string): Promise<void> {
+    const { membershipService } = this.services;
+    const memberships = await membershipService.lockActiveMemberships(transaction, expertId);
+    if (!memberships.some(isExpertMembership)) {
+      throw new ValidationError({
+        expertId: {
+          code: 'not_an_active_expert',
+          message: `User ${expertId} is not an active expert`,
+        },
+      });
+    }
+  }
+
+  private async applyOutcome(
+    transaction: Transaction,
+    documentId: string,
+    outcome: DocumentOutcome,
+  ): Promise<SignDocument> {
+    const closedAt = this.dependencies.clock.now();
+    const document = await closeDocument(transaction, documentId, { ...outcome, closedAt });
+    await this.notifier.notifyStatus(transaction, document);
+    return toSignDocument(document);
+  }
+}

@@ -1,0 +1,61 @@
+import type { Selectable } from 'kysely';
+import type { Database, Transaction } from '../../database/connection.js';
+import type { SigningCodes, SigningFailures } from '../../database/schema.generated.js';
+
+export type SigningCodeRow = Selectable<SigningCodes>;
+export type FailureRecord = Omit<Selectable<SigningFailures>, 'expertId'>;
+
+/** Replaces the document's previous code. */
+export async function upsertSigningCode(
+  transaction: Transaction,
+  code: SigningCodeRow,
+): Promise<void> {
+  await transaction
+    .insertInto('signingCodes')
+    .values(code)
+    .onConflict(conflict => conflict.column('documentId').doUpdateSet(code))
+    .execute();
+}
+
+export function findMatchingCode(
+  transaction: Transaction,
+  documentId: string,
+  codeHash: Buffer,
+): Promise<SigningCodeRow | undefined> {
+  return transaction
+    .selectFrom('signingCodes')
+    .selectAll()
+    .where('documentId', '=', documentId)
+    .where('codeHash', '=', codeHash)
+    .executeTakeFirst();
+}
+
+export function findFailureRecord(
+  db: Database,
+  expertId: string,
+): Promise<FailureRecord | undefined> {
+  return db
+    .selectFrom('signingFailures')
+    .select(['failureCount', 'lockedUntil'])
+    .where('expertId', '=', expertId)
+    .executeTakeFirst();
+}
+
+export async function upsertFailureRecord(
+  transaction: Transaction,
+  expertId: string,
+  record: FailureRecord,
+): Promise<void> {
+  await transaction
+    .insertInto('signingFailures')
+    .values({ expertId, ...record })
+    .onConflict(conflict => conflict.column('expertId').doUpdateSet(record))
+    .execute();
+}
+
+export async function deleteFailureRecord(
+  transaction: Transaction,
+  expertId: string,
+): Promise<void> {
+  await transaction.deleteFrom('signingFailures').where('expertId', '=', expertId).execute();
+}

@@ -1,0 +1,168 @@
+import { createHash } from 'node:crypto';
+import type { AuthenticatedUser } from '../../common/access.js';
+import { UnauthorizedError, ValidationError } from '../../common/errors.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { AuthServices } from '../auth/auth.module.js';
+import type { FileServices } from '../files/files.module.js';
+import type { UserServices } from '../users/users.module.js';
+import type { Contact, User } from '../users/users.schemas.js';
+import type { DocumentNotifier } from './documentNotifier.js';
+import { assertAwaitingUser } from './documents.access.js';
+import { DOCUMENT_WRITES_PER_USER, SIGNING_CODES_PER_USER } from './documents.limits.js';
+import { toSignDocument } from './documents.mapper.js';
+import {
+  closeDocument,
+  findDocument,
+  lockDocument,
+  type DocumentRow,
+} from './documents.repository.js';
+import type { CodeDelivery, SignDocument, SigningState } from './documents.schemas.js';
+import { findAvailableSigner, requireSigner } from './signerAvailability.js';
+import {
+  deleteFailureRecord,
+  findMatchingCode,
+  upsertSigningCode,
+  type SigningCodeRow,
+} from './signing.repository.js';
+import { assertUnlocked, getAttemptState, recordFailure } from './signingAttempts.js';
+
+function getCodeScope(documentId: string): string {
+  return `document:${documentId}`;
+}
+
+function getContact({ id, email, phone }: User): Contact {
+  if (email) {
+    return { kind: 'email', value: email };
+  }
+  if (phone) {
+    return { kind: 'phone', value: phone };
+  }
+  throw new UnauthorizedError(`User ${id} is deleted`);
+}
+
+export class SigningService {
+  private readonly codeLimiter: RateLimiter;
+  private readonly writeLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: AuthServices & FileServices & UserServices,
+    private readonly notifier: DocumentNotifier,
+  ) {
+    this.codeLimiter = new RateLimiter(dependencies.pool, SIGNING_CODES_PER_USER);
+    this.writeLimiter = new RateLimiter(dependencies.pool, DOCUMENT_WRITES_PER_USER);
+  }
+
+  async getState(userId: string): Promise<SigningState> {
+    const { db, clock } = this.dependencies;
+    const attemptState = await getAttemptState(db, userId, clock.now());
+    return { ...attemptState, isAvailable: findAvailableSigner(this.dependencies) !== null };
+  }
+
+  /** The PDF is hashed here, so that signing reads no file while it holds row locks. */
+  async requestCode(user: AuthenticatedUser, documentId: string): Promise<CodeDelivery> {
+    const { db } = this.dependencies;
+    const { oneTimeCodeService, userService } = this.services;
+    const document = await findDocument(db, documentId);
+    assertAwaitingUser(user, documentId, document);
+    requireSigner(this.dependencies);
+    await this.codeLimiter.countRequest(user.id);
+
+    const contact = getContact(await userService.getUser(user.id));
+    const pdfDigest = await this.hashFile(document.fileId);
+    const { code, codeHash, expiresAt } = oneTimeCodeService.generateCode(getCodeScope(documentId));
+    await db.transaction().execute(async transaction => {
+      await this.lockSignableDocument(transaction, user, documentId);
+      await upsertSigningCode(transaction, { documentId, codeHash, pdfDigest, expiresAt });
+    });
+    await oneTimeCodeService.sendCode(contact, {
+      code,
+      subject: 'Your Quadra signing code',
+      description: `your Quadra code to sign “${document.title}”`,
+    });
+    return { kind: contact.kind, recipient: contact.value };
+  }
+
+  async signDocument(
+    user: AuthenticatedUser,
+    documentId: string,
+    code: string,
+  ): Promise<SignDocument> {
+    const { db, clock } = this.dependencies;
+    const { oneTimeCodeService, userService } = this.services;
+    requireSigner(this.dependencies);
+    await this.writeLimiter.countRequest(user.id);
+    const expert = await userService.getUser(user.id);
+    const codeHash = oneTimeCodeService.hashCode(getCodeScope(documentId), code);
+
+    // A wrong code is reported after the commit, because an exception would roll its count back.
+    const result = await db.transaction().execute(async transaction => {
+      const document = await this.lockSignableDocument(transaction, user, documentId);
+      const signingCode = await findMatchingCode(transaction, documentId, codeHash);
+      return signingCode
+        ? { document: await this.storeSignature(transaction, document, expert, signingCode) }
+        : { attemptState: await recordFailure(transaction, user.id, clock.now()) };
+    });
+    if (result.document) {
+      return toSignDocument(result.document);
+    }
+
+    assertUnlocked(result.attemptState);
+    const message = `The code does not match. Remaining attempts: ${result.attemptState.remainingAttemptCount}`;
+    throw new ValidationError({ code: { code: 'code_incorrect', message } });
+  }
+
+  /** The lock on the user serializes an expert's attempts, across documents and server processes. */
+  private async lockSignableDocument(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    documentId: string,
+  ): Promise<DocumentRow> {
+    await this.services.userService.lockUser(transaction, user.id);
+    const document = await lockDocument(transaction, documentId);
+    assertAwaitingUser(user, documentId, document);
+    assertUnlocked(await getAttemptState(transaction, user.id, this.dependencies.clock.now()));
+    return document;
+  }
+
+  private async storeSignature(
+    transaction: Transaction,
+    { id: documentId, expertName }: DocumentRow,
+    expert: User,
+    { pdfDigest, expiresAt }: SigningCodeRow,
+  ): Promise<DocumentRow> {
+    const signedAt = this.dependencies.clock.now();
+    if (expiresAt <= signedAt) {
+      throw new ValidationError({
+        code: { code: 'code_expired', message: `The code expired at ${expiresAt.toISOString()}` },
+      });
+    }
+
+    const signature = await requireSigner(this.dependencies).createSignature({
+      documentId,
+      pdfDigest,
+      signer: { id: expert.id, name: expertName, email: expert.email, phone: expert.phone },
+      signedAt,
+    });
+    const document = await closeDocument(transaction, documentId, {
+      status: 'signed',
+      signerName: expertName,
+      signature,
+      closedAt: signedAt,
+    });
+    await deleteFailureRecord(transaction, expert.id);
+    await this.notifier.notifyStatus(transaction, document);
+    return document;
+  }
+
+  private async hashFile(fileId: string): Promise<Buffer> {
+    const { stream } = await this.services.fileService.openFile(fileId);
+    const hash = createHash('sha256');
+    for await (const chunk of stream) {
+      hash.update(chunk as Buffer);
+    }
+    return hash.digest();
+  }
+}
