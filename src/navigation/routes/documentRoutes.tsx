@@ -3,6 +3,7 @@ import type { Section } from '../../types/api';
 
 export type DocumentParamList = {
   ManageDocuments: { section: Section };
+  DocumentDetail: { documentId: string };
 };
 
 export const documentLinks: PathConfigMap<DocumentParamList> = {};

@@ -1,0 +1,70 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import {
+  createDocument,
+  declineDocument,
+  requestSigningCode,
+  signDocument,
+  withdrawDocument,
+} from '../../services/documentService';
+import type { CodeDelivery, NewDocument, SignDocument } from '../../types/documents';
+import { ApiError } from '../../utils/apiError';
+import { createClientId } from '../../utils/clientId';
+import { useRefreshTopics } from '../notifications/useRefreshTopics';
+import { DOCUMENTS_TOPIC, getDocumentQueryKey } from './useDocuments';
+
+type DocumentMutation<Variables> = UseMutationResult<SignDocument, Error, Variables>;
+
+/** A refusal means that a status or the attempt count has changed, so it is shown after a refetch. */
+function useRefreshOnRefusal(): (error: Error) => Promise<void> {
+  const refreshTopics = useRefreshTopics();
+  return async error => {
+    if (error instanceof ApiError && error.isServerReachable) {
+      await refreshTopics([DOCUMENTS_TOPIC]);
+    }
+  };
+}
+
+function useDocumentMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<SignDocument>,
+): DocumentMutation<Variables> {
+  const queryClient = useQueryClient();
+  const refreshTopics = useRefreshTopics();
+  const refreshOnRefusal = useRefreshOnRefusal();
+  return useMutation({
+    mutationFn,
+    onSuccess: document => {
+      queryClient.setQueryData(getDocumentQueryKey(document.id), document);
+      void refreshTopics([DOCUMENTS_TOPIC]);
+    },
+    onError: refreshOnRefusal,
+  });
+}
+
+/** Every attempt has the same client id, so a retry after a lost response sends no second document. */
+export function useSendDocument(): DocumentMutation<Omit<NewDocument, 'clientId'>> {
+  const [clientId] = useState(createClientId);
+  return useDocumentMutation(fields => createDocument({ ...fields, clientId }));
+}
+
+export function useRequestSigningCode(
+  documentId: string,
+): UseMutationResult<CodeDelivery, Error, void> {
+  const refreshOnRefusal = useRefreshOnRefusal();
+  return useMutation({
+    mutationFn: () => requestSigningCode(documentId),
+    onError: refreshOnRefusal,
+  });
+}
+
+export function useSignDocument(documentId: string): DocumentMutation<string> {
+  return useDocumentMutation(code => signDocument(documentId, { code }));
+}
+
+export function useDeclineDocument(documentId: string): DocumentMutation<string> {
+  return useDocumentMutation(reason => declineDocument(documentId, { reason }));
+}
+
+export function useWithdrawDocument(documentId: string): DocumentMutation<void> {
+  return useDocumentMutation(() => withdrawDocument(documentId));
+}

@@ -1,0 +1,35 @@
+import { getDocument, listDocuments, listRecipients } from '../../services/documentService';
+import type { DocumentFilter, DocumentRecipient, SignDocument } from '../../types/documents';
+import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+
+export const DOCUMENTS_TOPIC = 'documents';
+const LIST_QUERY_KEY = [DOCUMENTS_TOPIC, 'list'];
+
+export function getDocumentQueryKey(documentId: string): string[] {
+  return [DOCUMENTS_TOPIC, 'detail', documentId];
+}
+
+export function useDocuments(filter: DocumentFilter): PagedQuery<SignDocument> {
+  return usePagedQuery({
+    queryKey: [...LIST_QUERY_KEY, filter],
+    fetchPage: cursor => listDocuments({ ...filter, cursor }),
+  });
+}
+
+export function useDocument(documentId: string): ListedRecordQuery<SignDocument> {
+  return useListedRecord({
+    id: documentId,
+    queryKey: getDocumentQueryKey(documentId),
+    fetchRecord: getDocument,
+    listQueryKey: LIST_QUERY_KEY,
+  });
+}
+
+export function useRecipients(search: string | undefined): PagedQuery<DocumentRecipient> {
+  return usePagedQuery({
+    queryKey: [DOCUMENTS_TOPIC, 'recipients', search],
+    fetchPage: cursor => listRecipients({ search, cursor }),
+    isPersisted: false,
+  });
+}
