@@ -2,6 +2,7 @@ import type { AuthenticatedUser } from '../../common/access.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
+import type { DocumentServices } from '../documents/documents.module.js';
 import type { ListingServices } from '../listings/listings.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
@@ -10,6 +11,7 @@ import type { UserServices } from '../users/users.module.js';
 
 export type FeatureServices = AuthServices &
   ChatServices &
+  DocumentServices &
   ListingServices &
   MembershipServices &
   NotificationServices &
@@ -26,6 +28,7 @@ export class LifecycleService {
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
     const {
       chatLifecycleService,
+      documentService,
       listingWriteService,
       membershipStatusService,
       pushService,
@@ -39,6 +42,7 @@ export class LifecycleService {
       );
       await requestLifecycleService.applyRevocation(transaction, member);
       await chatLifecycleService.applyRevocation(transaction, member);
+      await documentService.applyRevocation(transaction, member);
       await listingWriteService.applyRevocation(transaction, member);
       for (const topic of ['invoices', 'requests', 'threads', 'news', 'events']) {
         await pushService.publishChange(transaction, { userIds: [member.userId], topic });
@@ -46,10 +50,11 @@ export class LifecycleService {
     });
   }
 
-  /** Payment records and the name on them are retained. */
+  /** Payment records, signed documents and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
     const {
       chatLifecycleService,
+      documentService,
       listingWriteService,
       membershipStatusService,
       notificationService,
@@ -62,6 +67,7 @@ export class LifecycleService {
       await membershipStatusService.deleteUserData(transaction, userId);
       await requestLifecycleService.deleteUserData(transaction, userId);
       await chatLifecycleService.deleteUserData(transaction, userId);
+      await documentService.deleteUserData(transaction, userId);
       await listingWriteService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
