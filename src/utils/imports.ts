@@ -24,10 +24,14 @@ export function hasChanges({ newCount, updatedCount, invitationCount }: ImportRe
   return newCount + updatedCount + invitationCount > 0;
 }
 
-export function getRowErrorMessage(error: ImportRowError): string {
+export function getRowErrorMessage(
+  error: ImportRowError,
+  section: ImportTarget['section'],
+): string {
   const { code, limit, otherRowNumber } = error;
   return t(`imports.rowErrors.${code}`, {
     defaultValue: getFieldErrorMessage(error),
+    context: section,
     limit,
     otherRowNumber,
   });

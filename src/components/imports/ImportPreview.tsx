@@ -13,7 +13,7 @@ type ImportPreviewProps = { importDetail: ImportDetail; report: ImportReport };
 
 export function ImportPreview({ importDetail, report }: ImportPreviewProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { kind, omissions } = importDetail;
+  const { section, kind, omissions } = importDetail;
   const warnings = <ImportWarnings omissions={omissions} report={report} />;
 
   if (report.errorCount > 0) {
@@ -29,7 +29,7 @@ export function ImportPreview({ importDetail, report }: ImportPreviewProps): Rea
           title={t('imports.errorsTitle')}
           items={report.errors}
           totalCount={report.errorCount}
-          renderItem={error => <RowErrorItem error={error} />}
+          renderItem={error => <RowErrorItem error={error} section={section} />}
         />
         <Overline>{t('imports.validRows')}</Overline>
         <ImportCountsCard target={importDetail} report={report} />

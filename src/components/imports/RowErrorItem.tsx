@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import type { ImportRowError } from '../../types/imports';
+import type { ImportRowError, ImportTarget } from '../../types/imports';
 import { getRowErrorMessage } from '../../utils/imports';
 import { AppText } from '../common';
 
-type RowErrorItemProps = { error: ImportRowError };
+type RowErrorItemProps = { error: ImportRowError; section: ImportTarget['section'] };
 
-export function RowErrorItem({ error }: RowErrorItemProps): React.JSX.Element {
+export function RowErrorItem({ error, section }: RowErrorItemProps): React.JSX.Element {
   const { t } = useTranslation();
   const { rowNumber, cell } = error;
 
@@ -24,7 +24,7 @@ export function RowErrorItem({ error }: RowErrorItemProps): React.JSX.Element {
         </AppText>
       )}
       <AppText variant="captionMedium" color="danger">
-        {getRowErrorMessage(error)}
+        {getRowErrorMessage(error, section)}
       </AppText>
     </View>
   );

@@ -82,25 +82,46 @@ export function createLayout({ section, kind }: ImportTarget, currency: string):
 
 const EXAMPLE_ID = 'EXAMPLE-1';
 
+const TEMPLATE_EXAMPLES = {
+  school: {
+    accountName: 'Example Student',
+    title: 'Monthly fees',
+    mainItem: 'Tuition',
+    extraItem: 'Lunches',
+  },
+  apartment: {
+    accountName: 'Example Household',
+    title: 'Monthly rent',
+    mainItem: 'Rent',
+    extraItem: 'Water',
+  },
+  office: {
+    accountName: 'Example Company',
+    title: 'Office rent',
+    mainItem: 'Rent',
+    extraItem: 'Parking days',
+  },
+};
+
 function listTemplateRows({ section, kind }: ImportTarget, dueDate: string): string[][] {
   const idHeader = ID_HEADERS[section];
+  const { accountName, title, mainItem, extraItem } = TEMPLATE_EXAMPLES[section];
   if (kind === 'invoices') {
-    const isSchool = section === 'school';
     return [
       [idHeader, 'Title', 'Due date', 'Item', 'Quantity', 'Price'],
-      [EXAMPLE_ID, 'Monthly fees', dueDate, isSchool ? 'Tuition' : 'Rent', '1', '1050.00'],
-      [EXAMPLE_ID, 'Monthly fees', dueDate, isSchool ? 'Lunches' : 'Parking days', '20', '4.30'],
+      [EXAMPLE_ID, title, dueDate, mainItem, '1', '1050.00'],
+      [EXAMPLE_ID, title, dueDate, extraItem, '20', '4.30'],
     ];
   }
   if (section === 'school') {
     return [
       [idHeader, 'Name', 'Class', 'Parent email 1', 'Parent email 2'],
-      [EXAMPLE_ID, 'Example Student', '5B', 'first@example.org', 'second@example.org'],
+      [EXAMPLE_ID, accountName, '5B', 'first@example.org', 'second@example.org'],
     ];
   }
   return [
     [idHeader, 'Name', 'Contact email 1', 'Contact email 2'],
-    [EXAMPLE_ID, 'Example Tenant', 'first@example.org', 'second@example.org'],
+    [EXAMPLE_ID, accountName, 'first@example.org', 'second@example.org'],
   ];
 }
 
