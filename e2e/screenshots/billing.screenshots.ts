@@ -38,8 +38,8 @@ test('collecting', async ({ page }) => {
   await saveScreenshot(page, 'billing-reverse', 'Reason');
 
   await page.goto('/staff/apartment/billing');
-  await chooseOption(page, 'Overdue');
-  await saveScreenshot(page, 'billing-empty', 'Nothing is overdue');
+  await chooseOption(page, 'To refund');
+  await saveScreenshot(page, 'billing-empty', 'Nothing to refund');
 });
 
 test('issuing', async ({ page }) => {

@@ -1,15 +1,16 @@
-import { addMilliseconds, DAY_MS } from '../../src/common/dates.js';
+import { addMilliseconds, DAY_MS, getToday } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { CLASSMATE_INVOICES, seedClassmates } from './classmates.js';
 import { defineLine, replayInvoiceHistory, type DemoInvoice } from './invoiceHistory.js';
 import { discardQueuedJobs } from './notifications.js';
+import { listRentInvoices, seedNeighbours } from './rentInvoices.js';
 import { DEMO_USERS } from './users.js';
 
 const UNREAD_NOTIFICATION_MAX_AGE_MS = 15 * DAY_MS;
 
-const { mia, leo, omar, household, company } = DEMO_ACCOUNTS;
-const { parent, parent2, student, tenant, office } = DEMO_USERS;
+const { mia, leo, omar } = DEMO_ACCOUNTS;
+const { parent, parent2, student } = DEMO_USERS;
 
 const DEMO_INVOICES: DemoInvoice[] = [
   {
@@ -35,20 +36,6 @@ const DEMO_INVOICES: DemoInvoice[] = [
     dueInDays: -40,
     lines: [defineLine('Ticket and coach', '24.00')],
     voidReason: 'The performance was called off.',
-  },
-  {
-    account: household,
-    title: 'Monthly rent',
-    dueInDays: -20,
-    lines: [defineLine('Rent', '980.00'), defineLine('Utilities', '142.60')],
-    paidBy: tenant,
-  },
-  {
-    account: company,
-    title: 'Office rent',
-    dueInDays: -18,
-    lines: [defineLine('Rent, suite 207', '3200.00')],
-    paidBy: office,
   },
   {
     account: mia,
@@ -83,23 +70,11 @@ const DEMO_INVOICES: DemoInvoice[] = [
     ],
   },
   {
-    account: household,
-    title: 'Monthly rent',
-    dueInDays: 10,
-    lines: [defineLine('Rent', '980.00'), defineLine('Utilities', '156.20')],
-  },
-  {
     account: omar,
     title: 'Chemistry lab kit',
     dueInDays: 11,
     lines: [defineLine('Lab coat and goggles', '38.90')],
     declinedFor: student,
-  },
-  {
-    account: company,
-    title: 'Office rent',
-    dueInDays: 12,
-    lines: [defineLine('Rent, suite 207', '3200.00'), defineLine('Parking space', '90.00', 3)],
   },
   {
     account: leo,
@@ -122,6 +97,11 @@ async function discardOldMessages(dependencies: Dependencies): Promise<void> {
 
 export async function seedInvoices(dependencies: Dependencies): Promise<void> {
   await seedClassmates(dependencies.db);
-  await replayInvoiceHistory(dependencies, [...DEMO_INVOICES, ...CLASSMATE_INVOICES]);
+  await seedNeighbours(dependencies.db);
+  await replayInvoiceHistory(dependencies, [
+    ...DEMO_INVOICES,
+    ...CLASSMATE_INVOICES,
+    ...listRentInvoices(getToday(dependencies)),
+  ]);
   await discardOldMessages(dependencies);
 }
