@@ -15,21 +15,26 @@ export function PublicServiceRow({
 }: PublicServiceRowProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
-    <Card style={styles.row}>
-      {PUBLIC_SERVICES.map(({ name, icon, tone, route }) => (
-        <Touchable key={name} onPress={() => onSelect(route)} style={styles.tile}>
-          <View>
-            <IconTile icon={icon} tone={tone} />
-            <View style={styles.badge}>
-              <UnreadBadge count={unreadCounts[name] ?? 0} />
+    <>
+      <AppText role="heading" variant="heading">
+        {t('home.district')}
+      </AppText>
+      <Card style={styles.row}>
+        {PUBLIC_SERVICES.map(({ name, icon, tone, route }) => (
+          <Touchable key={name} onPress={() => onSelect(route)} style={styles.tile}>
+            <View>
+              <IconTile icon={icon} tone={tone} />
+              <View style={styles.badge}>
+                <UnreadBadge count={unreadCounts[name] ?? 0} />
+              </View>
             </View>
-          </View>
-          <AppText variant="badge" style={styles.label}>
-            {t(`publicServices.${name}.title`)}
-          </AppText>
-        </Touchable>
-      ))}
-    </Card>
+            <AppText variant="badge" style={styles.label}>
+              {t(`publicServices.${name}.title`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </Card>
+    </>
   );
 }
 

@@ -7,6 +7,8 @@ import { countUnread } from '../../utils/notifications';
 import { joinNames } from '../../utils/text';
 import { TileGrid } from './TileGrid';
 
+const HUB_SECTIONS: Section[] = [...BILLING_SECTIONS, 'expert'];
+
 type SectionTilesProps = {
   user: User;
   unreadCounts: UnreadCount[];
@@ -20,13 +22,15 @@ export function SectionTiles({
   onSelect,
 }: SectionTilesProps): React.JSX.Element | null {
   const { t } = useTranslation();
-  const sections = BILLING_SECTIONS.filter(
+  const sections = HUB_SECTIONS.filter(
     section => hasRole(user, section, 'member') || hasRole(user, section, 'parent'),
   );
 
   function getSubtitle(section: Section): string {
     const accountNames = getOwnAccounts(user, section).map(account => account.shortName);
-    return accountNames.length > 0 ? joinNames(accountNames) : t('home.sectionHint');
+    return accountNames.length > 0
+      ? joinNames(accountNames)
+      : t('home.sectionHint', { context: section });
   }
 
   if (sections.length === 0) {

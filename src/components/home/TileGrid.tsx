@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../config/theme';
-import { AppText, Card, IconTile, UnreadBadge, type MenuItem } from '../common';
+import { AppText, Card, IconTile, MenuCard, UnreadBadge, type MenuItem } from '../common';
 
 type Tile = MenuItem & { tone: Tone; subtitle: string };
 
@@ -9,28 +9,33 @@ type TileGridProps = {
   tiles: Tile[];
 };
 
+/** Tiles in two columns. With an odd count, the last one is a full-width row. */
 export function TileGrid({ title, tiles }: TileGridProps): React.JSX.Element {
+  const pairedCount = tiles.length - (tiles.length % 2);
   return (
     <>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <View style={styles.grid}>
-        {tiles.map(tile => (
-          <Card key={tile.title} onPress={tile.onPress} style={styles.tile}>
-            <IconTile icon={tile.icon} tone={tile.tone} />
-            <View>
-              <AppText variant="cardTitle">{tile.title}</AppText>
-              <AppText variant="caption" color="mutedText" numberOfLines={2}>
-                {tile.subtitle}
-              </AppText>
-            </View>
-            <View style={styles.badge}>
-              <UnreadBadge count={tile.unreadCount ?? 0} />
-            </View>
-          </Card>
-        ))}
-      </View>
+      {pairedCount > 0 && (
+        <View style={styles.grid}>
+          {tiles.slice(0, pairedCount).map(tile => (
+            <Card key={tile.title} onPress={tile.onPress} style={styles.tile}>
+              <IconTile icon={tile.icon} tone={tile.tone} />
+              <View>
+                <AppText variant="cardTitle">{tile.title}</AppText>
+                <AppText variant="caption" color="mutedText" numberOfLines={2}>
+                  {tile.subtitle}
+                </AppText>
+              </View>
+              <View style={styles.badge}>
+                <UnreadBadge count={tile.unreadCount ?? 0} />
+              </View>
+            </Card>
+          ))}
+        </View>
+      )}
+      {pairedCount < tiles.length && <MenuCard items={tiles.slice(pairedCount)} />}
     </>
   );
 }

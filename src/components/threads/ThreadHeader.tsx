@@ -1,17 +1,36 @@
+import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import type { Thread, ThreadTarget } from '../../types/chats';
 import { describeTarget, describeThread } from '../../utils/threads';
-import { ScreenHeader } from '../common';
+import { IconButton, ScreenHeader } from '../common';
 
-type ThreadHeaderProps = { thread: Thread | undefined; target: ThreadTarget | undefined };
+type ThreadHeaderProps = {
+  thread: Thread | undefined;
+  target: ThreadTarget | undefined;
+  onOpenListing: (listingId: string) => void;
+};
 
-export function ThreadHeader({ thread, target }: ThreadHeaderProps): React.JSX.Element {
+export function ThreadHeader({
+  thread,
+  target,
+  onOpenListing,
+}: ThreadHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   const description = thread ? describeThread(thread) : target && describeTarget(target);
+  const listingId = thread?.listingId;
   return (
     <ScreenHeader
       title={description?.title ?? t('threads.title')}
       subtitle={description?.subtitle}
+      action={
+        listingId !== undefined && (
+          <IconButton
+            icon={Award}
+            label={t('listings.view')}
+            onPress={() => onOpenListing(listingId)}
+          />
+        )
+      }
     />
   );
 }

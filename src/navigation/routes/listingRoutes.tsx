@@ -1,9 +1,33 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { EditListingScreen } from '../../screens/listings/EditListingScreen';
+import { ExpertsScreen } from '../../screens/listings/ExpertsScreen';
+import { ListingDetailScreen } from '../../screens/listings/ListingDetailScreen';
+import { NewListingScreen } from '../../screens/listings/NewListingScreen';
+import { Stack } from '../Stack';
 
 export type ListingParamList = {
   Experts: undefined;
+  ListingDetail: { listingId: string };
+  NewListing: undefined;
+  EditListing: { listingId: string };
 };
 
-export const listingLinks: PathConfigMap<ListingParamList> = {};
+export const listingLinks: PathConfigMap<ListingParamList> = {
+  Experts: 'experts',
+  ListingDetail: 'listings/:listingId',
+  NewListing: 'listings/new',
+  EditListing: 'listings/:listingId/edit',
+};
 
-export const listingScreens = <></>;
+export const listingScreens = (
+  <>
+    <Stack.Screen name="Experts" component={ExpertsScreen} />
+    <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+    <Stack.Screen name="NewListing" component={NewListingScreen} />
+    <Stack.Screen
+      name="EditListing"
+      component={EditListingScreen}
+      getId={({ params }) => params.listingId}
+    />
+  </>
+);

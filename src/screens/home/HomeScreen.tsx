@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { QueryFallback, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { AmountDueCard } from '../../components/home/AmountDueCard';
 import { ExecutorTools } from '../../components/home/ExecutorTools';
+import { ExpertsLink } from '../../components/home/ExpertsLink';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LatestNews } from '../../components/home/LatestNews';
 import { NoServicesCard } from '../../components/home/NoServicesCard';
@@ -90,6 +91,7 @@ export function HomeScreen(): React.JSX.Element {
             unreadCounts={{ support: getUnreadMessageCounts(homeQuery.data, 'city').ownCount }}
             onSelect={route => navigation.navigate(route)}
           />
+          <ExpertsLink onPress={() => navigation.navigate('Experts')} />
           <LatestNews
             items={homeQuery.data.latestNews}
             onSelect={newsItemId => navigation.navigate('NewsDetail', { newsItemId })}

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
-import { getActiveMemberships, getOwnAccounts } from '../../utils/memberships';
+import { getActiveMemberships, getOwnAccounts, hasRole } from '../../utils/memberships';
 import { ThreadList } from '../chats/ThreadList';
 import { InvoicesTab } from '../invoices/InvoicesTab';
+import { ListingsTab } from '../listings/ListingsTab';
 import { NewsTab } from '../news/NewsTab';
 import { ServicesTab } from '../requestForms/ServicesTab';
 
@@ -17,6 +18,10 @@ type HubTab = {
 
 function isSectionMember({ section, user }: HubContext): boolean {
   return getActiveMemberships(user).some(membership => membership.section === section);
+}
+
+function isExpertHub({ section, user }: HubContext): boolean {
+  return section === 'expert' && hasRole(user, section, 'member');
 }
 
 /** Selected when the route names no tab. A user who lacks it gets the first available one. */
@@ -34,6 +39,11 @@ export const HUB_TABS: HubTab[] = [
     Content: InvoicesTab,
     isAvailable: ({ section, user }) => getOwnAccounts(user, section).length > 0,
   },
-  { name: 'news', Content: NewsTab, isAvailable: isSectionMember },
+  { name: 'listings', Content: ListingsTab, isAvailable: isExpertHub },
+  {
+    name: 'news',
+    Content: NewsTab,
+    isAvailable: context => context.section !== 'expert' && isSectionMember(context),
+  },
   { name: 'chat', Content: ThreadList, isAvailable: isSectionMember },
 ];

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
@@ -19,6 +20,7 @@ import { ThreadMessages } from './ThreadMessages';
 
 export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const { thread, threadQuery } = useThread(address);
   const threadId = 'threadId' in address ? address.threadId : thread?.id;
@@ -71,7 +73,13 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   return (
     <ScreenLayout
       isScrollable={false}
-      header={<ThreadHeader thread={thread} target={target} />}
+      header={
+        <ThreadHeader
+          thread={thread}
+          target={target}
+          onOpenListing={listingId => navigation.navigate('ListingDetail', { listingId })}
+        />
+      }
       footer={renderFooter()}
     >
       <ThreadBanner query={query} hasMessages={messages.length > 0} />

@@ -1,0 +1,61 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getListing,
+  getListingTotals,
+  listListingFields,
+  listListings,
+  listOwnListings,
+} from '../../services/listingService';
+import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../../types/listings';
+import { useEditedRecord } from '../common/useEditedRecord';
+import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
+import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+
+const LISTINGS_QUERY_KEY = 'listings';
+const LIST_QUERY_KEY = [LISTINGS_QUERY_KEY, 'list'];
+
+export function usePublicListings(filter: ListingFilter): PagedQuery<Listing> {
+  return usePagedQuery({
+    queryKey: [...LIST_QUERY_KEY, 'public', filter],
+    fetchPage: cursor => listListings({ ...filter, cursor }),
+    isPersisted: !filter.search,
+  });
+}
+
+export function useOwnListings(status: ListingStatus | undefined): PagedQuery<Listing> {
+  return usePagedQuery({
+    queryKey: [...LIST_QUERY_KEY, 'own', { status }],
+    fetchPage: cursor => listOwnListings({ status, cursor }),
+  });
+}
+
+export function useListingTotals(): ListingTotals | undefined {
+  return useQuery({ queryKey: [LISTINGS_QUERY_KEY, 'totals'], queryFn: getListingTotals }).data;
+}
+
+/** Returns no fields until they have loaded. */
+export function useListingFields(): string[] {
+  const { data } = useQuery({
+    queryKey: [LISTINGS_QUERY_KEY, 'fields'],
+    queryFn: listListingFields,
+  });
+  return data ?? [];
+}
+
+export function useListing(listingId: string): ListedRecordQuery<Listing> {
+  return useListedRecord({
+    id: listingId,
+    queryKey: [LISTINGS_QUERY_KEY, 'detail', listingId],
+    fetchRecord: getListing,
+    listQueryKey: LIST_QUERY_KEY,
+  });
+}
+
+export function useEditedListing(listingId: string): UseQueryResult<Listing> {
+  return useEditedRecord(listingId, getListing);
+}
+
+export function useRefreshListings(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: [LISTINGS_QUERY_KEY] });
+}

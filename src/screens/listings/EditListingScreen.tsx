@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenFallback, UnavailableScreen } from '../../components/common';
+import { ListingForm } from '../../components/listings/ListingForm';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useListingEditor } from '../../hooks/listings/useListingActions';
+import { useEditedListing, useListingFields } from '../../hooks/listings/useListings';
+import type { ScreenProps } from '../../navigation/types';
+import type { ListingContent } from '../../types/listings';
+import { showToast } from '../../utils/toasts';
+
+export function EditListingScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditListing'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { listingId } = route.params;
+  const user = useCurrentUser();
+  const listingQuery = useEditedListing(listingId);
+  const fields = useListingFields();
+  const { saveListing } = useListingEditor();
+
+  async function submitListing(content: ListingContent): Promise<void> {
+    await saveListing(listingId, content);
+    showToast(t('listings.saved'));
+    navigation.goBack();
+  }
+
+  if (!listingQuery.data) {
+    return <ScreenFallback title={t('listings.edit')} query={listingQuery} />;
+  }
+  if (listingQuery.data.expertId !== user.id) {
+    return <UnavailableScreen title={t('listings.edit')} />;
+  }
+  return (
+    <ListingForm listing={listingQuery.data} suggestedFields={fields} onSubmit={submitListing} />
+  );
+}

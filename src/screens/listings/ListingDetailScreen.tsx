@@ -1,0 +1,81 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Award from 'lucide-react-native/icons/award';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Banner,
+  Card,
+  ListRow,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { ReadingCard } from '../../components/common/ReadingCard';
+import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useListing } from '../../hooks/listings/useListings';
+import type { ScreenProps } from '../../navigation/types';
+import { ContactExpertButton } from './ContactExpertButton';
+import { OwnListingActions } from './OwnListingActions';
+
+export function ListingDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ListingDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { listingId } = route.params;
+  const user = useCurrentUser();
+  const calendar = useCalendar();
+  const listingQuery = useListing(listingId);
+  const listing = listingQuery.data;
+
+  if (listingQuery.isNotFound) {
+    return <RemovedRecordScreen title={t('listings.listing')} message={t('listings.notFound')} />;
+  }
+  if (!listing) {
+    return <ScreenFallback title={t('listings.listing')} query={listingQuery} />;
+  }
+
+  const expertName = listing.expertName ?? t('sections.expert');
+  const footer =
+    listing.expertId === user.id ? (
+      <OwnListingActions
+        listing={listing}
+        onEdit={() => navigation.navigate('EditListing', { listingId })}
+      />
+    ) : (
+      <ContactExpertButton
+        listingId={listingId}
+        // `pop` returns to the thread when the listing was opened from it.
+        onThreadOpened={threadId => navigation.navigate('Thread', { threadId }, { pop: true })}
+      />
+    );
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t('listings.listing')} />}
+      footer={footer}
+      onRefresh={listingQuery.refetch}
+    >
+      <StaleDataBanner query={listingQuery} />
+      {listing.status === 'archived' && (
+        <Banner icon={Archive} tone="neutral" message={t('listings.statusHint.archived')} />
+      )}
+      <Card>
+        <ListRow
+          leading={<Avatar name={expertName} size="medium" />}
+          title={expertName}
+          subtitle={t('listings.expertRole')}
+        />
+      </Card>
+      <ReadingCard
+        icon={Award}
+        overline={listing.field}
+        title={listing.title}
+        caption={t('listings.updated', { date: calendar.formatDate(listing.updatedAt) })}
+        body={listing.description}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,12 @@
+import type { QueryParams, RequestBody, Schemas } from './api';
+
+export type Listing = Schemas['ExpertListing'];
+export type ListingContact = Schemas['ListingContact'];
+export type ListingFields = Schemas['ListingFields'];
+export type ListingStatus = Schemas['ListingStatus'];
+export type ListingTotals = Schemas['ListingTotals'];
+
+export type ListingFilter = QueryParams<'listListings'>;
+export type OwnListingFilter = QueryParams<'listOwnListings'>;
+export type ListingContent = RequestBody<'updateListing'>;
+export type ListingDraft = RequestBody<'createListing'>;
