@@ -3,8 +3,9 @@ import type { DEMO_CLASSES } from './accounts.js';
 import type { DemoPicture } from './files.js';
 import { DEMO_USERS } from './users.js';
 
-/** A demo login, or the email address of a classmate's parent. */
-export type DemoSender = keyof typeof DEMO_USERS | `family${number}@example.org` | 'guest';
+/** A demo login, or the email address of a classmate's parent or of another expert. */
+export type DemoSender =
+  keyof typeof DEMO_USERS | `${'family' | 'adviser'}${number}@example.org` | 'guest';
 
 export type DemoMessage = [
   sender: DemoSender,
@@ -14,8 +15,8 @@ export type DemoMessage = [
 
 /** Consecutive messages of one thread. Each sender first reads the messages before their own. */
 export type DemoConversation = {
-  /** A class's name, or the target that the first sender writes to. */
-  thread: keyof typeof DEMO_CLASSES | ThreadTarget;
+  /** A class's name, or the target or the listing that the first sender writes to. */
+  thread: keyof typeof DEMO_CLASSES | ThreadTarget | { listingTitle: string };
   start: { daysAgo: number; time: string } | { minutesAgo: number };
   messages: [DemoMessage, ...DemoMessage[]];
   readBy?: DemoSender[];

@@ -41,13 +41,7 @@ class ChatSeeder {
   }: DemoConversation): Promise<void> {
     this.clock.setTime(this.getStartTime(start));
     const [[firstSender]] = messages;
-    const threadId =
-      typeof thread === 'string'
-        ? await getClassThreadId(this.dependencies.db, DEMO_CLASSES[thread].id)
-        : await this.services.threadContactService.openThread(
-            await this.getCaller(firstSender),
-            thread,
-          );
+    const threadId = await this.openThread(firstSender, thread);
 
     for (const message of messages) {
       await this.sendMessage(threadId, message);
@@ -56,6 +50,19 @@ class ChatSeeder {
     for (const reader of readBy) {
       await this.services.readMarkService.markThreadRead(await this.getCaller(reader), threadId);
     }
+  }
+
+  private async openThread(
+    sender: DemoSender,
+    thread: DemoConversation['thread'],
+  ): Promise<string> {
+    if (typeof thread === 'string') {
+      return getClassThreadId(this.dependencies.db, DEMO_CLASSES[thread].id);
+    }
+    const caller = await this.getCaller(sender);
+    return 'listingTitle' in thread
+      ? this.services.listingService.openThread(caller, createDemoId(thread.listingTitle))
+      : this.services.threadContactService.openThread(caller, thread);
   }
 
   private async sendMessage(threadId: string, [sender, text, options]: DemoMessage): Promise<void> {
@@ -86,14 +93,21 @@ class ChatSeeder {
   }
 }
 
+export async function seedConversations(
+  dependencies: Dependencies,
+  conversations: DemoConversation[],
+): Promise<void> {
+  const seeder = new ChatSeeder(dependencies);
+  for (const conversation of conversations) {
+    await seeder.seedConversation(conversation);
+  }
+}
+
 export async function seedChats(dependencies: Dependencies): Promise<void> {
   const guest = { id: createDemoId('guest'), isGuest: true };
   await dependencies.db.insertInto('users').values(guest).execute();
   // The nightly job deletes a guest who has no token.
   await new SessionService(dependencies).issueToken(dependencies.db, guest.id);
 
-  const seeder = new ChatSeeder(dependencies);
-  for (const conversation of DEMO_CONVERSATIONS) {
-    await seeder.seedConversation(conversation);
-  }
+  await seedConversations(dependencies, DEMO_CONVERSATIONS);
 }
