@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import type { ResponseConfig } from '@asteasolutions/zod-to-openapi';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import type { FileDownload } from './files.service.js';
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } } as const;
@@ -16,15 +16,30 @@ function isClientDisconnect(error: unknown): boolean {
   return code === 'ERR_STREAM_PREMATURE_CLOSE' || code === 'ERR_STREAM_UNABLE_TO_PIPE';
 }
 
-/** Streams the result of `fileService.openFile`. */
+/** Unlike `req.fresh`, this ignores "Cache-Control: no-cache", which fetch adds to a conditional request. */
+function hasCurrentCopy(req: Request, etag: string): boolean {
+  return req.get('If-None-Match')?.includes(etag) ?? false;
+}
+
+/** Streams the result of `fileService.openFile`, or answers 304 when the client has that content. */
 export async function sendStoredFile(res: Response, file: FileDownload): Promise<void> {
   try {
+    res.setHeader('ETag', file.etag);
+    if (hasCurrentCopy(res.req, file.etag)) {
+      res.status(304).end();
+      return;
+    }
     res.attachment(file.name).type(file.mediaType).setHeader('Content-Length', file.byteCount);
+    if (res.req.method === 'HEAD') {
+      res.end();
+      return;
+    }
     await pipeline(file.stream, res);
   } catch (error) {
-    file.stream.destroy();
     if (!isClientDisconnect(error)) {
       throw error;
     }
+  } finally {
+    file.stream.destroy();
   }
 }

@@ -48,7 +48,7 @@ const FILE_FORMATS = {
 };
 
 export type StoredFile = Pick<FileRow, 'id' | 'name' | 'byteCount'>;
-export type FileDownload = FileContent & { name: string; mediaType: string };
+export type FileDownload = FileContent & { name: string; mediaType: string; etag: string };
 
 function getStorageKey(fileId: string, variant: FileVariant): string {
   return `${fileId}-${variant}`;
@@ -199,7 +199,13 @@ export class FileService {
     if (variant === 'thumbnail' && row.kind !== 'photo') {
       throw new NotFoundError('Thumbnail', row.id);
     }
-    const content = await this.dependencies.fileStorage.openFile(getStorageKey(row.id, variant));
-    return { ...content, name: row.name, mediaType: FILE_FORMATS[row.kind].mediaType };
+    const storageKey = getStorageKey(row.id, variant);
+    return {
+      ...(await this.dependencies.fileStorage.openFile(storageKey)),
+      name: row.name,
+      mediaType: FILE_FORMATS[row.kind].mediaType,
+      // The content of a storage key never changes.
+      etag: `"${storageKey}"`,
+    };
   }
 }
