@@ -1,5 +1,6 @@
-import type { FileStore } from '../../src/platform/types';
+import type { DownloadRequest, FileStore } from '../../src/platform/types';
 
+const DOWNLOAD_CACHE_NAME = 'persisted-downloads';
 const PERSISTED_CACHE_NAME = 'persisted-files';
 const PERSISTED_URI_PREFIX = '/persisted/';
 
@@ -19,37 +20,67 @@ async function readBlob(uri: string): Promise<Blob> {
   return response.blob();
 }
 
+async function readBody(
+  response: Response,
+  { mimeType, onProgress }: DownloadRequest,
+): Promise<Blob> {
+  const totalBytes = Number(response.headers.get('content-length')) || null;
+  const chunks: Uint8Array<ArrayBuffer>[] = [];
+  let receivedBytes = 0;
+  await response.body?.pipeTo(
+    new WritableStream({
+      write(chunk) {
+        chunks.push(chunk);
+        receivedBytes += chunk.length;
+        onProgress({ receivedBytes, totalBytes });
+      },
+    }),
+  );
+  return new Blob(chunks, { type: mimeType });
+}
+
+async function persistBlob(cacheName: string, blob: Blob): Promise<string> {
+  const uri = `${PERSISTED_URI_PREFIX}${crypto.randomUUID()}`;
+  const cache = await caches.open(cacheName);
+  await cache.put(uri, new Response(blob));
+  return uri;
+}
+
 export const fileStore: FileStore = {
-  async downloadFile({ url, headers, name, mimeType }) {
-    const response = await fetch(url, { headers });
-    if (response.status !== 200) {
-      return { status: response.status, file: null };
+  async downloadFile(request) {
+    const { url, headers, signal, name, mimeType, isPersisted } = request;
+    const response = await fetch(url, { headers, signal });
+    const { status } = response;
+    const etag = response.headers.get('etag');
+    if (status !== 200) {
+      return { status, etag, file: null };
     }
-    const uri = createObjectUrl(await response.blob());
-    return { status: response.status, file: { uri, name, mimeType } };
+    const blob = await readBody(response, request);
+    const uri = isPersisted ? await persistBlob(DOWNLOAD_CACHE_NAME, blob) : createObjectUrl(blob);
+    return { status, etag, file: { uri, name, mimeType } };
   },
 
   async shareFile({ uri, name }) {
     const link = document.createElement('a');
-    link.href = uri;
+    link.href = createObjectUrl(await readBlob(uri));
     link.download = name;
     link.click();
   },
 
   async deleteDownloads() {
     objectUrls.splice(0).forEach(uri => URL.revokeObjectURL(uri));
+    await caches.delete(DOWNLOAD_CACHE_NAME);
   },
 
   async persistFile(file) {
-    const uri = `${PERSISTED_URI_PREFIX}${crypto.randomUUID()}`;
-    const cache = await caches.open(PERSISTED_CACHE_NAME);
-    await cache.put(uri, new Response(await readBlob(file.uri)));
-    return { ...file, uri };
+    return { ...file, uri: await persistBlob(PERSISTED_CACHE_NAME, await readBlob(file.uri)) };
   },
 
   async deletePersistedFile({ uri }) {
-    const cache = await caches.open(PERSISTED_CACHE_NAME);
-    await cache.delete(uri);
+    for (const cacheName of [PERSISTED_CACHE_NAME, DOWNLOAD_CACHE_NAME]) {
+      const cache = await caches.open(cacheName);
+      await cache.delete(uri);
+    }
   },
 
   async resolveUri({ uri }) {

@@ -4,6 +4,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
+import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
 import { NotificationHandler } from './NotificationHandler';
 import { ReminderHandler } from './ReminderHandler';
 import { RequestHandler } from './RequestHandler';
@@ -17,6 +18,7 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [currentRoute, setCurrentRoute] = useState<Route<string>>();
   const updateCurrentRoute = (): void => setCurrentRoute(navigationRef.getCurrentRoute());
+  useOfflineAccessCheck();
 
   return (
     <NavigationContainer

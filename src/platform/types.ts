@@ -30,20 +30,30 @@ export interface Links {
 
 export type LocalFile = { uri: string; name: string; mimeType: string };
 
+/** `totalBytes` is null when the response has no Content-Length. */
+export type DownloadProgress = { receivedBytes: number; totalBytes: number | null };
+
 export type DownloadRequest = Omit<LocalFile, 'uri'> & {
   url: string;
   headers: Record<string, string>;
-  timeoutMs: number;
+  /** Makes the result a persisted copy, as from `persistFile`, instead of an evictable file. */
+  isPersisted: boolean;
+  signal: AbortSignal;
+  onProgress: (progress: DownloadProgress) => void;
 };
 
 /** `file` is null unless `status` is 200. */
-export type DownloadResult = { status: number; file: LocalFile | null };
+export type DownloadResult = { status: number; file: LocalFile | null; etag: string | null };
 
 export interface FileStore {
-  /** Saves the response to private storage. Rejects when the server is unreachable. */
+  /**
+   * Saves the response to private storage. Rejects, and keeps nothing, when the server is
+   * unreachable, the body is incomplete or `signal` aborts.
+   */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
+  /** Deletes every download, persisted or not. */
   deleteDownloads(): Promise<void>;
   /**
    * Copies `file` to private storage that the system never evicts. The copy's `uri` is opaque, and

@@ -1,38 +1,76 @@
-import type { FileStore, LocalFile } from '../platform/types';
+import type { DownloadProgress, DownloadResult, FileStore, LocalFile } from '../platform/types';
 import { ApiError } from '../utils/apiError';
 import { apiClient, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './apiClient';
 
 /** `path` is relative to the API's base URL. */
 export type RemoteFile = { path: string; name: string; mimeType: string };
 
-export async function downloadFile(
+export type DownloadOptions = {
+  /** The server answers 304 when the file still has this ETag. */
+  etag?: string | null;
+  isPersisted?: boolean;
+  signal?: AbortSignal;
+  onProgress?: (progress: DownloadProgress) => void;
+};
+
+// The access token must never be sent to another host.
+const RELATIVE_URL_ONLY = { allowAbsoluteUrls: false };
+
+export function createStatusError(path: string, status: number): ApiError {
+  return new ApiError({
+    code: status === 404 ? 'not_found' : 'unexpected',
+    status,
+    detail: `Download of ${path} answered with status ${status}`,
+  });
+}
+
+/** The timeout restarts whenever data arrives, so it ends a stalled download and never a slow one. */
+export async function requestFile(
   fileStore: FileStore,
   { path, name, mimeType }: RemoteFile,
-): Promise<LocalFile> {
-  // The access token must never be sent to another host.
-  const url = apiClient.getUri({ url: path, allowAbsoluteUrls: false });
-  const { status, file } = await fileStore
-    .downloadFile({
-      url,
+  { etag, isPersisted = false, signal, onProgress }: DownloadOptions = {},
+): Promise<DownloadResult> {
+  const controller = new AbortController();
+  const abortDownload = (): void => controller.abort();
+  let idleTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+  signal?.addEventListener('abort', abortDownload);
+
+  try {
+    return await fileStore.downloadFile({
+      url: apiClient.getUri({ url: path, ...RELATIVE_URL_ONLY }),
+      headers: { ...getAuthorizationHeaders(), ...(etag ? { 'If-None-Match': etag } : {}) },
       name,
       mimeType,
-      headers: getAuthorizationHeaders(),
-      timeoutMs: REQUEST_TIMEOUT_MS,
-    })
-    .catch((error: unknown) => {
-      throw new ApiError({
-        code: 'unreachable',
-        detail: `Download of ${path} failed: ${String(error)}`,
-      });
+      isPersisted,
+      signal: controller.signal,
+      onProgress(progress) {
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+        onProgress?.(progress);
+      },
     });
-
-  if (!file) {
-    const code = status === 404 ? 'not_found' : 'unexpected';
+  } catch (error) {
     throw new ApiError({
-      code,
-      status,
-      detail: `Download of ${path} answered with status ${status}`,
+      code: controller.signal.aborted ? 'timeout' : 'unreachable',
+      detail: `Download of ${path} failed: ${String(error)}`,
     });
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
+export async function downloadFile(
+  fileStore: FileStore,
+  remoteFile: RemoteFile,
+): Promise<LocalFile> {
+  const { status, file } = await requestFile(fileStore, remoteFile);
+  if (!file) {
+    throw createStatusError(remoteFile.path, status);
   }
   return file;
+}
+
+/** Rejects as a download of `path` would, without transferring the file. */
+export async function checkFileAccess(path: string): Promise<void> {
+  await apiClient.head(path, RELATIVE_URL_ONLY);
 }

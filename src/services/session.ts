@@ -1,11 +1,13 @@
 import type { Platform } from '../platform/types';
 import { claimDrafts, eraseDrafts, useDraftStore } from '../stores/draftStore';
+import { useOfflineFileStore } from '../stores/offlineFileStore';
 import { useQueueStore } from '../stores/queueStore';
 import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import type { RequestBody, Session } from '../types/api';
 import { Mutex } from '../utils/mutex';
 import { createGuestToken, verifyCode } from './authService';
+import { eraseDownloads } from './offlineFiles';
 import { eraseQueryCache } from './queryCache';
 import { claimItems, removeItems } from './queue/items';
 import { removeAllReminders } from './reminders';
@@ -75,7 +77,7 @@ export async function expireSession({
   await Promise.all([
     tokenStorage.clearToken(),
     eraseQueryCache(userId),
-    fileStore.deleteDownloads(),
+    eraseDownloads(fileStore),
     localNotifications.cancelAllNotifications(),
     removeAllReminders(reminderScheduler),
   ]);
@@ -98,6 +100,7 @@ export async function restoreSession(platform: Platform): Promise<void> {
     useSessionStore.persist.rehydrate(),
     useQueueStore.persist.rehydrate(),
     useDraftStore.persist.rehydrate(),
+    useOfflineFileStore.persist.rehydrate(),
     useReminderStore.persist.rehydrate(),
   ]);
   const { user, isGuest } = useSessionStore.getState();

@@ -1,10 +1,19 @@
+import { t } from 'i18next';
 import type { PickedFile } from '../platform/types';
 import { ApiError } from './apiError';
 
-const MEGABYTE = 1024 * 1024;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
 
 export function toMegabytes(byteCount: number): number {
   return byteCount / MEGABYTE;
+}
+
+/** "48 KB" or "3.2 MB" */
+export function formatFileSize(byteCount: number): string {
+  return byteCount < MEGABYTE
+    ? t('files.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })
+    : t('files.megabytes', { size: toMegabytes(byteCount).toFixed(1) });
 }
 
 /** Throws the error that the server would answer with, before the file is uploaded in vain. */

@@ -8,14 +8,24 @@ export class FakeFileStore implements FileStore {
   persistedFiles = new Map<string, Buffer>();
   sharedFiles: LocalFile[] = [];
 
-  async downloadFile({ url, headers, name, mimeType }: DownloadRequest) {
-    const response = await fetch(url, { headers });
-    if (response.status !== 200) {
-      return { status: response.status, file: null };
+  async downloadFile(request: DownloadRequest) {
+    const { url, headers, signal, name, mimeType, isPersisted, onProgress } = request;
+    const response = await fetch(url, { headers, signal });
+    const { status } = response;
+    const etag = response.headers.get('etag');
+    if (status !== 200) {
+      return { status, etag, file: null };
     }
-    const uri = `memory://${name}`;
-    this.downloads.set(uri, Buffer.from(await response.arrayBuffer()));
-    return { status: response.status, file: { uri, name, mimeType } };
+
+    const totalBytes = Number(response.headers.get('content-length')) || null;
+    let content = Buffer.alloc(0);
+    for await (const chunk of response.body) {
+      content = Buffer.concat([content, chunk]);
+      onProgress({ receivedBytes: content.length, totalBytes });
+    }
+    const uri = isPersisted ? `persisted:${randomUUID()}` : `memory://${name}`;
+    this.downloads.set(uri, content);
+    return { status, etag, file: { uri, name, mimeType } };
   }
 
   async shareFile(file: LocalFile) {
@@ -41,6 +51,7 @@ export class FakeFileStore implements FileStore {
 
   async deletePersistedFile({ uri }: LocalFile) {
     this.persistedFiles.delete(uri);
+    this.downloads.delete(uri);
   }
 
   async resolveUri({ uri }: LocalFile) {

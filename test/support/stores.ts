@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { useDeferredLinkStore } from '../../src/stores/deferredLinkStore';
 import { useDraftStore } from '../../src/stores/draftStore';
+import { useOfflineFileStore } from '../../src/stores/offlineFileStore';
 import { updateItems, useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
 import { useReminderStore } from '../../src/stores/reminderStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
@@ -10,6 +11,7 @@ const STORES = [
   useDeferredLinkStore,
   useDeliveryStore,
   useDraftStore,
+  useOfflineFileStore,
   useQueueStore,
   useReminderStore,
   useSessionStore,

@@ -2,12 +2,27 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { createClientId } from '../../utils/clientId';
-import type { FileStore, LocalFile } from '../types';
+import type { DownloadRequest, FileStore, LocalFile } from '../types';
+import { downloadToPath } from './downloadToPath';
 
 // The cache directory is private, is never backed up, and is readable by the share sheet on Android.
 const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
 const PERSISTED_URI_PREFIX = 'persisted:';
+const PERSISTED_DOWNLOADS = 'downloads';
+
+// A file name has at most 255 bytes, and a character up to 4.
+const BASE_NAME_MAX_LENGTH = 60;
+
+function getExtension(name: string): string {
+  return /\.\w+$/.exec(name)?.[0] ?? '';
+}
+
+function truncateFileName(name: string): string {
+  const extension = getExtension(name);
+  const baseName = name.slice(0, name.length - extension.length);
+  return Array.from(baseName).slice(0, BASE_NAME_MAX_LENGTH).join('') + extension;
+}
 
 function sanitizeFileName(name: string): string {
   return name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
@@ -52,37 +67,79 @@ async function deletePathIfPresent(path: string): Promise<void> {
   }
 }
 
+async function createPersistedDirectory(): Promise<string> {
+  const directory = getPersistedDirectory();
+  await createDirectoryIfMissing(directory);
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(directory);
+  }
+  return directory;
+}
+
+/** Returns a free path in the download directory: iOS neither moves nor copies over a file. */
+async function clearDownloadPath(name: string): Promise<string> {
+  const path = `${DOWNLOAD_DIRECTORY}/${sanitizeFileName(name)}`;
+  await createDirectoryIfMissing(DOWNLOAD_DIRECTORY);
+  await deletePathIfPresent(path);
+  return path;
+}
+
+/** Moves a complete download to its destination, and returns its URI. */
+async function moveDownload(
+  temporaryPath: string,
+  { name, isPersisted }: DownloadRequest,
+): Promise<string> {
+  if (!isPersisted) {
+    const path = await clearDownloadPath(name);
+    await BlobUtil.fs.mv(temporaryPath, path);
+    return `file://${path}`;
+  }
+
+  const directory = await createPersistedDirectory();
+  await createDirectoryIfMissing(`${directory}/${PERSISTED_DOWNLOADS}`);
+  const relativePath = `${PERSISTED_DOWNLOADS}/${createClientId()}${getExtension(name)}`;
+  await BlobUtil.fs.mv(temporaryPath, `${directory}/${relativePath}`);
+  return `${PERSISTED_URI_PREFIX}${relativePath}`;
+}
+
+/** The share sheet shows the file's name on disk, and on Android it reads only the cache directory. */
+async function getShareableUri({ uri, name }: LocalFile): Promise<string> {
+  const persistedPath = findPersistedPath(uri);
+  if (persistedPath === null) {
+    return uri;
+  }
+  const path = await clearDownloadPath(truncateFileName(name));
+  await BlobUtil.fs.cp(persistedPath, path);
+  return `file://${path}`;
+}
+
 export const fileStore: FileStore = {
-  async downloadFile({ url, headers, name, mimeType, timeoutMs }) {
-    const path = `${DOWNLOAD_DIRECTORY}/${sanitizeFileName(name)}`;
-    await createDirectoryIfMissing(DOWNLOAD_DIRECTORY);
-    const response = await BlobUtil.config({ path, overwrite: true, timeout: timeoutMs }).fetch(
-      'GET',
-      url,
-      headers,
-    );
-
-    const { status } = response.info();
-    if (status !== 200) {
-      await BlobUtil.fs.unlink(path);
-      return { status, file: null };
+  async downloadFile(request) {
+    const temporaryPath = await clearDownloadPath(`${createClientId()}.part`);
+    try {
+      const { status, etag } = await downloadToPath(temporaryPath, request);
+      if (status !== 200) {
+        return { status, etag, file: null };
+      }
+      const uri = await moveDownload(temporaryPath, request);
+      return { status, etag, file: { uri, name: request.name, mimeType: request.mimeType } };
+    } finally {
+      await deletePathIfPresent(temporaryPath);
     }
-    return { status, file: { uri: `file://${path}`, name, mimeType } };
   },
 
-  async shareFile({ uri, name, mimeType }) {
-    await Share.open({ url: uri, title: name, type: mimeType, failOnCancel: false });
+  async shareFile(file) {
+    const url = await getShareableUri(file);
+    await Share.open({ url, title: file.name, type: file.mimeType, failOnCancel: false });
   },
 
-  deleteDownloads: () => deletePathIfPresent(DOWNLOAD_DIRECTORY),
+  async deleteDownloads() {
+    await deletePathIfPresent(DOWNLOAD_DIRECTORY);
+    await deletePathIfPresent(`${getPersistedDirectory()}/${PERSISTED_DOWNLOADS}`);
+  },
 
   async persistFile(file) {
-    const directory = getPersistedDirectory();
-    await createDirectoryIfMissing(directory);
-    if (Platform.OS === 'ios') {
-      await BlobUtil.ios.excludeFromBackupKey(directory);
-    }
-
+    const directory = await createPersistedDirectory();
     const sourcePath = decodeURIComponent((await resolveUri(file)).replace(/^file:\/\//, ''));
     // The name keeps its extension, without which iOS does not load an image.
     const fileName = `${createClientId()}-${sanitizeFileName(file.name)}`;

@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import type { PdfState } from '../../hooks/files/usePdf';
+import { usePlatform } from '../../platform/PlatformContext';
+import { EmptyState, QueryFallback, StaleDataBanner } from '../common';
+import { DownloadStatus } from './DownloadStatus';
+
+type PdfContentProps = { pdf: PdfState };
+
+/** A PDF with its progress, error and offline states. It fills a ScreenLayout that does not scroll. */
+export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { PdfView } = usePlatform();
+  const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
+
+  if (!query.data || !file) {
+    const hasFailed = query.isError && !query.isFetching;
+    return (
+      <ScrollView contentContainerStyle={styles.status}>
+        {hasFailed ? <QueryFallback query={query} /> : <DownloadStatus progress={progress} />}
+      </ScrollView>
+    );
+  }
+
+  const { resolvedUri, isCurrent, updatedAtMs } = query.data;
+  if (resolvedUri === unreadableUri) {
+    return (
+      <ScrollView contentContainerStyle={styles.status}>
+        <EmptyState
+          icon={CircleAlert}
+          tone="danger"
+          title={t('files.renderFailedTitle')}
+          message={t('files.renderFailedMessage')}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      {!isCurrent && (
+        <View style={styles.banner}>
+          <StaleDataBanner
+            query={{ data: file, dataUpdatedAt: updatedAtMs, isRefetchError: true }}
+          />
+        </View>
+      )}
+      <PdfView file={{ ...file, uri: resolvedUri }} onError={() => setUnreadableUri(resolvedUri)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { padding: spacing.lg },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

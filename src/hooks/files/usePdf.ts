@@ -1,0 +1,34 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { DownloadProgress, LocalFile } from '../../platform/types';
+import { openRemoteFile, type OpenedFile } from '../../services/offlineFiles';
+
+export type PdfState = {
+  query: UseQueryResult<OpenedFile>;
+  /** For the share sheet. Undefined until the PDF is on the phone. */
+  file: LocalFile | undefined;
+  /** Null until the first bytes arrive. */
+  progress: DownloadProgress | null;
+};
+
+/** Loads the PDF at the API path `path` for `PdfContent`, and keeps it for offline use. */
+export function usePdf({ path, name }: { path: string; name: string }): PdfState {
+  const { fileStore } = usePlatform();
+  const [progress, setProgress] = useState<DownloadProgress | null>(null);
+
+  const query = useQuery({
+    queryKey: ['pdfs', path],
+    queryFn: ({ signal }): Promise<OpenedFile> => {
+      setProgress(null);
+      const remoteFile = { path, name, mimeType: 'application/pdf' };
+      return openRemoteFile(fileStore, remoteFile, { signal, onProgress: setProgress });
+    },
+    // A copy that was opened offline is checked on reconnect.
+    staleTime: ({ state }) => (state.data?.isCurrent ? Infinity : 0),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+
+  return { query, file: query.data && { ...query.data.file, name }, progress };
+}

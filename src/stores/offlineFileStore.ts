@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { LocalFile } from '../platform/types';
+import { storage } from './storage';
+
+/** A complete download in persistent storage. */
+export type OfflineCopy = {
+  /** The file's API path, which identifies the copy. */
+  path: string;
+  file: LocalFile;
+  etag: string | null;
+  /** When the server last sent or confirmed this content. */
+  updatedAtMs: number;
+  /** When the server last granted access, and the result of `getAccessKey` at that time. */
+  accessCheck: { timeMs: number; accessKey: string };
+};
+
+/** The most recently downloaded or confirmed copy is first. */
+type OfflineFileState = { copies: OfflineCopy[] };
+
+export const useOfflineFileStore = create<OfflineFileState>()(
+  persist((): OfflineFileState => ({ copies: [] }), {
+    name: 'offlineFiles',
+    version: 1,
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+  }),
+);
+
+export function listOfflineCopies(): OfflineCopy[] {
+  return useOfflineFileStore.getState().copies;
+}
+
+export function findOfflineCopy(path: string): OfflineCopy | undefined {
+  return listOfflineCopies().find(copy => copy.path === path);
+}
