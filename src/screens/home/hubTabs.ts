@@ -3,6 +3,7 @@ import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
 import { getActiveMemberships, getOwnAccounts, hasRole } from '../../utils/memberships';
 import { ThreadList } from '../chats/ThreadList';
+import { DocumentsTab } from '../documents/DocumentsTab';
 import { InvoicesTab } from '../invoices/InvoicesTab';
 import { ListingsTab } from '../listings/ListingsTab';
 import { NewsTab } from '../news/NewsTab';
@@ -39,6 +40,7 @@ export const HUB_TABS: HubTab[] = [
     Content: InvoicesTab,
     isAvailable: ({ section, user }) => getOwnAccounts(user, section).length > 0,
   },
+  { name: 'documents', Content: DocumentsTab, isAvailable: isExpertHub },
   { name: 'listings', Content: ListingsTab, isAvailable: isExpertHub },
   {
     name: 'news',
