@@ -3,7 +3,7 @@ import { isValidAt, type SigningCredentials } from './signingCredentials.js';
 
 /** Signs with the operator's key, which it holds in memory. */
 export class CmsDocumentSigner implements DocumentSigner {
-  constructor(private readonly credentials: SigningCredentials) {}
+  constructor(readonly credentials: SigningCredentials) {}
 
   canSignAt(instant: Date): boolean {
     const { certificate, issuerCertificates } = this.credentials;

@@ -1,3 +1,38 @@
-export function createDocumentFactories(_dependencies) {
-  return {};
+import { DocumentFixtures } from '../../dev/documentFixtures.js';
+import { addMilliseconds } from '../../src/common/dates.js';
+import { upsertFailureRecord } from '../../src/modules/documents/signing.repository.js';
+import { createUserFactories } from './users.js';
+
+export function createDocumentFactories(dependencies) {
+  const { db, clock } = dependencies;
+  const { createMember } = createUserFactories(dependencies);
+  const fixtures = new DocumentFixtures(dependencies);
+
+  /** Returns `{ expert, staff, document }`, and creates each user that is not given. */
+  async function createDocument({
+    title = 'Mentoring agreement',
+    status = 'awaiting',
+    ...users
+  } = {}) {
+    const section = 'expert';
+    const expert = users.expert ?? (await createMember({ section, displayName: 'Amara Okafor' }));
+    const staff =
+      users.staff ?? (await createMember({ section, role: 'staff', displayName: 'Hanna Berg' }));
+    const paragraphs = ['The Expert mentors up to three start-ups.'];
+    const document = await fixtures.sendDocument(staff.id, expert.id, { title, paragraphs });
+    const transitions = {
+      awaiting: () => document,
+      signed: () => fixtures.signDocument(document),
+      declined: () => fixtures.declineDocument(document, 'The fee is wrong.'),
+      withdrawn: () => fixtures.withdrawDocument(document, staff.id),
+    };
+    return { expert, staff, document: await transitions[status]() };
+  }
+
+  function lockSigning({ expertId, durationSeconds }) {
+    const lockedUntil = addMilliseconds(clock.now(), durationSeconds * 1000);
+    return upsertFailureRecord(db, expertId, { failureCount: 3, lockedUntil });
+  }
+
+  return { createDocument, lockSigning };
 }
