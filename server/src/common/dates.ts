@@ -5,6 +5,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export type TimeRange = { start: Date; end: Date };
+
 // Constructing an Intl.DateTimeFormat is far slower than using one.
 const isoDateFormats = new Map<string, Intl.DateTimeFormat>();
 const longDateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
@@ -32,6 +34,14 @@ export function getLocalInstant(date: string, time: string, timeZone: string): D
   return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate();
 }
 
+/** Returns the midnights that bound a YYYY-MM-DD `date` in `timeZone`. `end` is exclusive. */
+export function getLocalDayRange(date: string, timeZone: string): TimeRange {
+  return {
+    start: getLocalInstant(date, '00:00', timeZone),
+    end: getLocalInstant(date, '24:00', timeZone),
+  };
+}
+
 export function addMilliseconds(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }
@@ -44,4 +54,9 @@ export function addDays(date: string, dayCount: number): string {
 /** Formats a YYYY-MM-DD date as "15 January 2027". */
 export function formatDate(date: string): string {
   return longDateFormat.format(new Date(date));
+}
+
+/** Formats the time of `instant` in `timeZone` as "09:30". */
+export function formatLocalTime(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('HH:mm');
 }

@@ -1,1 +1,23 @@
-export const ROOM_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const ROOM_LIMITS = {
+  bookingMaxDaysAhead: 365,
+  // Lists search back this far for bookings in progress, so a lower value hides longer stored ones.
+  bookingMaxMinutes: 240,
+  bookingStepMinutes: 30,
+  roomMaxCapacity: 1000,
+  roomNameMaxLength: 60,
+  upcomingBookingMaxCount: 100,
+} as const;
+
+export const BOOKING_WRITES_PER_USER: RateLimit = {
+  name: 'bookingWritesPerUser',
+  requestCount: 300,
+  windowSeconds: HOUR_SECONDS,
+};
+
+export const ROOM_WRITES_PER_USER: RateLimit = {
+  name: 'roomWritesPerUser',
+  requestCount: 300,
+  windowSeconds: HOUR_SECONDS,
+};

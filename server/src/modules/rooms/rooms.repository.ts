@@ -1,0 +1,109 @@
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { TimeRange } from '../../common/dates.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import type { DB } from '../../database/schema.generated.js';
+import { parseTimeRange, type OccupiedRange } from './bookingRules.js';
+import { matchActiveEndingAfter } from './bookings.repository.js';
+import type { CreateRoomBody, Room, RoomCursor, RoomFields } from './rooms.schemas.js';
+
+type RoomRow = Selectable<DB['rooms']>;
+
+/** PostgreSQL returns a time as HH:mm:ss. */
+function removeSeconds(time: string): string {
+  return time.slice(0, 'HH:mm'.length);
+}
+
+function toRoom({ id, name, capacity, openFrom, openTo }: RoomRow): Room {
+  return { id, name, capacity, openFrom: removeSeconds(openFrom), openTo: removeSeconds(openTo) };
+}
+
+function selectRooms(db: Database): SelectQueryBuilder<DB, 'rooms', RoomRow> {
+  return db.selectFrom('rooms').selectAll().where('removedAt', 'is', null);
+}
+
+/** Lists by name, which is unique and therefore a complete cursor. */
+export async function listRoomPage(
+  db: Database,
+  cursor: RoomCursor | undefined,
+  limit: number,
+): Promise<Room[]> {
+  let query = selectRooms(db)
+    .orderBy(sql`lower(name)`)
+    .limit(limit);
+  if (cursor) {
+    query = query.where(sql<boolean>`lower(name) > lower(${cursor.name})`);
+  }
+  return (await query.execute()).map(toRoom);
+}
+
+export async function findRoom(db: Database, roomId: string): Promise<Room | undefined> {
+  const row = await selectRooms(db).where('id', '=', roomId).executeTakeFirst();
+  return row && toRoom(row);
+}
+
+/** The lock delays a change of hours or a removal, but not another booking. */
+export async function lockRoom(
+  transaction: Transaction,
+  roomId: string,
+): Promise<Room | undefined> {
+  const row = await selectRooms(transaction).where('id', '=', roomId).forShare().executeTakeFirst();
+  return row && toRoom(row);
+}
+
+/** Loads the room and its active bookings that overlap `day` in one round trip. */
+export async function findRoomOccupancy(
+  db: Database,
+  { roomId, userId, day }: { roomId: string; userId: string; day: TimeRange },
+): Promise<{ room: Room; occupiedRanges: OccupiedRange[] } | undefined> {
+  const bookings = db
+    .selectFrom('bookings')
+    .select(['startsAt as start', 'endsAt as end', 'userId as owner'])
+    .where('roomId', '=', roomId)
+    .where(matchActiveEndingAfter(day.start))
+    .where('startsAt', '<', day.end);
+  const row = await selectRooms(db)
+    .select(jsonArrayFrom(bookings).as('bookings'))
+    .where('id', '=', roomId)
+    .executeTakeFirst();
+  if (!row) {
+    return undefined;
+  }
+  return {
+    room: toRoom(row),
+    occupiedRanges: row.bookings.map(booking => ({
+      ...parseTimeRange(booking),
+      isOwn: booking.owner === userId,
+    })),
+  };
+}
+
+/** A repeated `clientId` returns the room that it created, unchanged. */
+export async function insertRoom(db: Database, room: CreateRoomBody): Promise<Room> {
+  const row = await db
+    .insertInto('rooms')
+    .values(room)
+    // DO NOTHING would return no row.
+    .onConflict(conflict =>
+      conflict.column('clientId').doUpdateSet({ clientId: room.clientId ?? null }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toRoom(row);
+}
+
+/** Waits for the transactions that hold `lockRoom`, so their bookings are visible afterwards. */
+export async function updateRoomRow(
+  transaction: Transaction,
+  roomId: string,
+  changes: RoomFields | { removedAt: Date },
+): Promise<Room | undefined> {
+  const row = await transaction
+    .updateTable('rooms')
+    .set(changes)
+    .where('id', '=', roomId)
+    .where('removedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  return row && toRoom(row);
+}

@@ -1,0 +1,178 @@
+import { isDeepStrictEqual } from 'node:util';
+import { assertManager, type AuthenticatedUser } from '../../common/access.js';
+import { getLocalDayRange } from '../../common/dates.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Transaction } from '../../database/connection.js';
+import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { BookingCancellationService } from './bookingCancellation.service.js';
+import {
+  getOpeningRange,
+  isWithinOpeningHours,
+  listSlots,
+  parseTimeRange,
+} from './bookingRules.js';
+import { lockFutureBookings } from './bookings.repository.js';
+import { assertRoomsVisible } from './rooms.access.js';
+import { ROOM_WRITES_PER_USER } from './rooms.limits.js';
+import {
+  findRoom,
+  findRoomOccupancy,
+  insertRoom,
+  listRoomPage,
+  updateRoomRow,
+} from './rooms.repository.js';
+import {
+  roomCursorSchema,
+  ROOMS_TOPIC,
+  type CreateRoomBody,
+  type ListRoomsQuery,
+  type Room,
+  type RoomChangeQuery,
+  type RoomDay,
+  type RoomFields,
+} from './rooms.schemas.js';
+
+function createDuplicateNameError(name: string): ValidationError {
+  return new ValidationError({
+    name: { code: 'room_name_taken', message: `Another room has the name "${name}"` },
+  });
+}
+
+function assertCancellationAllowed(
+  roomId: string,
+  bookingCount: number,
+  { onConflict }: RoomChangeQuery,
+): void {
+  if (bookingCount > 0 && onConflict === 'refuse') {
+    throw new ConflictError(
+      'room_has_bookings',
+      `The change would cancel ${bookingCount} bookings of room ${roomId}; it needs onConflict=cancel_bookings`,
+      { params: { bookingCount } },
+    );
+  }
+}
+
+export class RoomService {
+  private readonly writeLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: MembershipServices & NotificationServices,
+    private readonly cancellationService: BookingCancellationService,
+  ) {
+    this.writeLimiter = new RateLimiter(dependencies.pool, ROOM_WRITES_PER_USER);
+  }
+
+  async listRooms(user: AuthenticatedUser, query: ListRoomsQuery): Promise<Page<Room>> {
+    assertRoomsVisible(user);
+    const cursor = decodeCursor(query.cursor, roomCursorSchema);
+    const rooms = await listRoomPage(this.dependencies.db, cursor, query.limit + 1);
+    return createPage(rooms, query.limit, ({ name }) => ({ name }));
+  }
+
+  async getRoom(user: AuthenticatedUser, roomId: string): Promise<Room> {
+    assertRoomsVisible(user);
+    const room = await findRoom(this.dependencies.db, roomId);
+    if (!room) {
+      throw new NotFoundError('Room', roomId);
+    }
+    return room;
+  }
+
+  async getRoomDay(user: AuthenticatedUser, roomId: string, date: string): Promise<RoomDay> {
+    const { db, config } = this.dependencies;
+    assertRoomsVisible(user);
+    const day = getLocalDayRange(date, config.TIME_ZONE);
+    const occupancy = await findRoomOccupancy(db, { roomId, userId: user.id, day });
+    if (!occupancy) {
+      throw new NotFoundError('Room', roomId);
+    }
+    const opening = getOpeningRange(occupancy.room, date, config.TIME_ZONE);
+    return { date, slots: listSlots(opening, occupancy.occupiedRanges) };
+  }
+
+  /** A repeated `clientId` updates its room: the manager may have edited the form before the retry. */
+  async createRoom(
+    user: AuthenticatedUser,
+    { clientId, ...fields }: CreateRoomBody,
+  ): Promise<Room> {
+    const room = await this.runManagerChange(user, transaction =>
+      mapUniqueViolation(
+        insertRoom(transaction, { ...fields, clientId }),
+        createDuplicateNameError(fields.name),
+      ),
+    );
+    if (isDeepStrictEqual(room, { ...fields, id: room.id })) {
+      return room;
+    }
+    return this.updateRoom(user, room.id, fields, { onConflict: 'refuse' });
+  }
+
+  async updateRoom(
+    user: AuthenticatedUser,
+    roomId: string,
+    fields: RoomFields,
+    query: RoomChangeQuery,
+  ): Promise<Room> {
+    const { clock, config } = this.dependencies;
+    assertRoomsVisible(user);
+    return this.runManagerChange(user, async transaction => {
+      const room = await mapUniqueViolation(
+        updateRoomRow(transaction, roomId, fields),
+        createDuplicateNameError(fields.name),
+      );
+      if (!room) {
+        throw new NotFoundError('Room', roomId);
+      }
+      const bookings = await lockFutureBookings(transaction, { roomId }, clock.now());
+      const conflictingBookings = bookings.filter(
+        booking => !isWithinOpeningHours(parseTimeRange(booking), room, config.TIME_ZONE),
+      );
+      assertCancellationAllowed(roomId, conflictingBookings.length, query);
+      await this.cancellationService.cancelBookings(
+        transaction,
+        conflictingBookings,
+        'hours_changed',
+      );
+      return room;
+    });
+  }
+
+  async removeRoom(user: AuthenticatedUser, roomId: string, query: RoomChangeQuery): Promise<void> {
+    assertRoomsVisible(user);
+    await this.runManagerChange(user, async transaction => {
+      const now = this.dependencies.clock.now();
+      if (!(await updateRoomRow(transaction, roomId, { removedAt: now }))) {
+        throw new NotFoundError('Room', roomId);
+      }
+      const bookings = await lockFutureBookings(transaction, { roomId }, now);
+      assertCancellationAllowed(roomId, bookings.length, query);
+      await this.cancellationService.cancelBookings(transaction, bookings, 'room_removed');
+    });
+  }
+
+  /** Runs `change` in a transaction, after which the apps of the section refetch the rooms. */
+  private async runManagerChange<Result>(
+    user: AuthenticatedUser,
+    change: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const { membershipService, pushService } = this.services;
+    assertManager(user, 'office');
+    await this.writeLimiter.countRequest(user.id);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const result = await change(transaction);
+      const userIds = await membershipService.listSectionUserIds(transaction, 'office', [
+        'member',
+        'staff',
+        'manager',
+      ]);
+      await pushService.publishChange(transaction, { userIds, topic: ROOMS_TOPIC });
+      return result;
+    });
+  }
+}
