@@ -2,6 +2,8 @@ import type { Moment } from 'moment';
 // The full time zone database would add 0.7 MB to the bundle.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
+export const MINUTE_MS = 60_000;
+
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
 
@@ -107,6 +109,12 @@ export class DistrictCalendar {
   /** "January 2027" */
   formatMonth(value: string): string {
     return this.parseDate(value).format('MMMM YYYY');
+  }
+
+  /** "January", with the year when it is not the current one. */
+  formatMonthName(value: string): string {
+    const date = this.parseDate(value);
+    return date.isSame(this.getNow(), 'year') ? date.format('MMMM') : this.formatMonth(value);
   }
 
   /** "Jan" */

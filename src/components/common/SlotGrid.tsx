@@ -1,7 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing, type ColorName } from '../../config/theme';
 import { joinDetails } from '../../utils/text';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 export type Slot = {
@@ -10,35 +12,44 @@ export type Slot = {
   isSelected: boolean;
   /** Strikes the slot through. Screen readers announce the reason, such as "Booked". */
   unavailableReason?: string;
+  /** An unavailable slot that the user holds has a check mark instead of the line. */
+  isOwn?: boolean;
 };
 
-type SlotGridProps = {
+type SlotGridProps<Item extends Slot> = {
   /** Names the group for screen readers. */
   label: string;
-  slots: Slot[];
+  slots: Item[];
   columnCount: number;
+  isMultiSelect?: boolean;
   /** Also called for an unavailable slot, so that the caller can explain the refusal. */
-  onPress: (slot: Slot) => void;
+  onPress: (slot: Item) => void;
 };
 
-function getLabelColor({ isSelected, unavailableReason }: Slot): ColorName {
+function getLabelColor({ isSelected, isOwn, unavailableReason }: Slot): ColorName {
   if (unavailableReason) {
-    return 'mutedText';
+    return isOwn ? 'success' : 'mutedText';
   }
   return isSelected ? 'onPrimary' : 'text';
 }
 
-export function SlotGrid({ label, slots, columnCount, onPress }: SlotGridProps): React.JSX.Element {
+export function SlotGrid<Item extends Slot>({
+  label,
+  slots,
+  columnCount,
+  isMultiSelect = false,
+  onPress,
+}: SlotGridProps<Item>): React.JSX.Element {
   const styles = useStyles();
   // Rounded down, because a row whose widths sum to slightly over 100% wraps its last cell.
   const cellWidthPercent = Math.floor(10_000 / columnCount) / 100;
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <View role={isMultiSelect ? 'group' : 'radiogroup'} aria-label={label} style={styles.grid}>
       {slots.map(slot => (
         <Touchable
           key={slot.value}
-          role="radio"
+          role={isMultiSelect ? 'checkbox' : 'radio'}
           aria-label={joinDetails(slot.label, slot.unavailableReason)}
           aria-checked={slot.isSelected}
           onPress={() => onPress(slot)}
@@ -49,14 +60,19 @@ export function SlotGrid({ label, slots, columnCount, onPress }: SlotGridProps):
               styles.slot,
               slot.isSelected && styles.selectedSlot,
               slot.unavailableReason !== undefined && styles.unavailableSlot,
+              slot.isOwn && styles.ownSlot,
             ]}
           >
+            {slot.isOwn && <Icon icon={Check} color="success" size={14} />}
             <AppText
               variant="label"
               color={getLabelColor(slot)}
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={slot.unavailableReason !== undefined && styles.unavailableLabel}
+              style={[
+                styles.label,
+                slot.unavailableReason !== undefined && !slot.isOwn && styles.unavailableLabel,
+              ]}
             >
               {slot.label}
             </AppText>
@@ -72,6 +88,8 @@ const useStyles = createThemedStyles(colors => ({
   cell: { padding: spacing.xs },
   slot: {
     minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
@@ -85,5 +103,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.neutralBackground,
     backgroundColor: colors.neutralBackground,
   },
+  ownSlot: { borderColor: colors.successBackground, backgroundColor: colors.successBackground },
+  label: { flexShrink: 1 },
   unavailableLabel: { textDecorationLine: 'line-through' },
 }));

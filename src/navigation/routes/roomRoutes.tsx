@@ -1,11 +1,49 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { BookingDetailScreen } from '../../screens/rooms/BookingDetailScreen';
+import { BookRoomScreen } from '../../screens/rooms/BookRoomScreen';
+import { EditRoomScreen } from '../../screens/rooms/EditRoomScreen';
+import { ManageRoomsScreen } from '../../screens/rooms/ManageRoomsScreen';
+import { MyBookingsScreen } from '../../screens/rooms/MyBookingsScreen';
+import { NewRoomScreen } from '../../screens/rooms/NewRoomScreen';
+import { RoomBookingsScreen } from '../../screens/rooms/RoomBookingsScreen';
+import { RoomsScreen } from '../../screens/rooms/RoomsScreen';
 import type { Section } from '../../types/api';
+import { Stack } from '../Stack';
 
 export type RoomParamList = {
   Rooms: undefined;
+  BookRoom: { roomId: string };
+  MyBookings: undefined;
+  BookingDetail: { bookingId: string };
+  BookingResult: { bookingId: string };
   ManageRooms: { section: Section };
+  NewRoom: undefined;
+  RoomBookings: { roomId: string };
+  EditRoom: { roomId: string };
 };
 
-export const roomLinks: PathConfigMap<RoomParamList> = {};
+export const roomLinks: PathConfigMap<RoomParamList> = {
+  Rooms: 'rooms',
+  BookRoom: 'rooms/:roomId',
+  MyBookings: 'bookings',
+  BookingDetail: 'bookings/:bookingId',
+  BookingResult: 'bookings/:bookingId/result',
+  ManageRooms: 'staff/:section/rooms',
+  NewRoom: 'rooms/new',
+  RoomBookings: 'rooms/:roomId/bookings',
+  EditRoom: 'rooms/:roomId/edit',
+};
 
-export const roomScreens = <></>;
+export const roomScreens = (
+  <>
+    <Stack.Screen name="Rooms" component={RoomsScreen} />
+    <Stack.Screen name="BookRoom" component={BookRoomScreen} />
+    <Stack.Screen name="MyBookings" component={MyBookingsScreen} />
+    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+    <Stack.Screen name="BookingResult" component={BookingDetailScreen} />
+    <Stack.Screen name="ManageRooms" component={ManageRoomsScreen} />
+    <Stack.Screen name="NewRoom" component={NewRoomScreen} />
+    <Stack.Screen name="RoomBookings" component={RoomBookingsScreen} />
+    <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+  </>
+);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common';
 import type { Section } from '../../types/api';
 import { SectionCalendarLink } from '../events/SectionCalendarLink';
+import { MeetingRoomsLink } from '../rooms/MeetingRoomsLink';
 import { OwnRequestList } from './OwnRequestList';
 import { RequestTypeMenu } from './RequestTypeMenu';
 
@@ -15,6 +16,7 @@ export function ServicesTab({ section }: ServicesTabProps): React.JSX.Element {
       filter={{ section }}
       header={
         <>
+          {section === 'office' && <MeetingRoomsLink />}
           <RequestTypeMenu section={section} />
           {section === 'office' && <SectionCalendarLink section={section} />}
         </>

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { Booking, BookingPhase } from '../../types/rooms';
+import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/bookings';
+import { joinDetails } from '../../utils/text';
+import { AppText, Card, DetailRow, StatusCard } from '../common';
+import { BOOKING_APPEARANCE } from './bookingAppearance';
+
+type BookingSummaryProps = { booking: Booking; phase: BookingPhase };
+
+export function BookingSummary({ booking, phase }: BookingSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { icon, tone } = BOOKING_APPEARANCE[phase];
+
+  return (
+    <>
+      <StatusCard icon={icon} tone={tone}>
+        <AppText role="heading" variant="heading" color={tone} align="center">
+          {t(`bookings.headlines.${phase}`)}
+        </AppText>
+        <AppText
+          variant="display"
+          color={phase === 'cancelled' ? 'mutedText' : 'text'}
+          align="center"
+        >
+          {formatTimeRange(booking, calendar)}
+        </AppText>
+        <AppText color="mutedText" align="center">
+          {joinDetails(booking.roomName, calendar.formatDay(booking.start))}
+        </AppText>
+        {booking.cancellationReason && (
+          <AppText align="center">
+            {t(`bookings.cancellationReasons.${booking.cancellationReason}`, {
+              name: booking.userName,
+            })}
+          </AppText>
+        )}
+      </StatusCard>
+      <Card title={t('bookings.summary')}>
+        <DetailRow label={t('bookings.fields.room')} value={booking.roomName} />
+        <DetailRow
+          label={t('bookings.fields.capacity')}
+          value={t('rooms.seats', { count: booking.roomCapacity })}
+        />
+        <DetailRow label={t('bookings.fields.date')} value={calendar.formatDate(booking.start)} />
+        <DetailRow
+          label={t('bookings.fields.duration')}
+          value={formatDuration(getDurationMinutes(booking))}
+        />
+        <DetailRow label={t('bookings.fields.owner')} value={booking.userName} />
+        <DetailRow label={t('bookings.fields.company')} value={booking.companyName} />
+      </Card>
+      {phase === 'upcoming' && (
+        <AppText variant="caption" color="mutedText" align="center">
+          {t('bookings.cancellationRule')}
+        </AppText>
+      )}
+    </>
+  );
+}

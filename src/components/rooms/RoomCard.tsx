@@ -1,0 +1,20 @@
+import Presentation from 'lucide-react-native/icons/presentation';
+import { useTranslation } from 'react-i18next';
+import type { Room } from '../../types/rooms';
+import { Badge, Card, IconTile, ListRow } from '../common';
+
+type RoomCardProps = { room: Room; onPress?: () => void };
+
+export function RoomCard({ room, onPress }: RoomCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={<IconTile icon={Presentation} tone="office" />}
+        title={room.name}
+        subtitle={t('rooms.openingHours', { openFrom: room.openFrom, openTo: room.openTo })}
+        trailing={<Badge label={t('rooms.seats', { count: room.capacity })} tone="office" />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { Room, RoomFields } from '../../types/rooms';
+import { listTimesOfDay } from '../../utils/bookings';
+import { Card, FormLayout, FormTextField } from '../common';
+import { OpeningTimeField } from './OpeningTimeField';
+
+type RoomFormProps = {
+  header: ReactNode;
+  submitLabel: string;
+  /** Undefined for a new room. */
+  room?: Room;
+  onSubmit: (fields: RoomFields) => Promise<unknown>;
+};
+
+export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { limits } = useServerConfig();
+  const times = listTimesOfDay(limits.bookingStepMinutes);
+  const form = useForm({
+    defaultValues: {
+      name: room?.name ?? '',
+      capacity: room?.capacity.toString() ?? '',
+      openFrom: room?.openFrom ?? '09:00',
+      openTo: room?.openTo ?? '18:00',
+    },
+  });
+
+  function validateCapacity(text: string): string | undefined {
+    const limit = limits.roomMaxCapacity;
+    const isValid = /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= limit;
+    return isValid ? undefined : t('rooms.form.invalidCapacity', { limit });
+  }
+
+  return (
+    <FormLayout
+      {...layoutProps}
+      form={form}
+      onSubmit={values => onSubmit({ ...values, capacity: Number(values.capacity) })}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          rules={{ isRequired: true, maxLength: limits.roomNameMaxLength }}
+          label={t('rooms.form.name')}
+          placeholder={t('rooms.form.namePlaceholder')}
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('capacity')}
+        />
+        <FormTextField
+          control={form.control}
+          name="capacity"
+          rules={{ isRequired: true, validate: validateCapacity }}
+          label={t('rooms.form.capacity')}
+          inputMode="numeric"
+          enterKeyHint="done"
+        />
+      </Card>
+      <Card title={t('rooms.form.openingHours')}>
+        <OpeningTimeField
+          control={form.control}
+          name="openFrom"
+          label={t('rooms.form.openFrom')}
+          times={times.slice(0, -1)}
+        />
+        <OpeningTimeField
+          control={form.control}
+          name="openTo"
+          label={t('rooms.form.openTo')}
+          hint={t('rooms.form.openingHoursHint')}
+          times={times.slice(1)}
+          validate={(openTo, { openFrom }) =>
+            openTo > openFrom ? undefined : t('fieldErrors.room_closes_before_opening')
+          }
+        />
+      </Card>
+    </FormLayout>
+  );
+}

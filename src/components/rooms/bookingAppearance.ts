@@ -1,0 +1,14 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { Tone } from '../../config/theme';
+import type { BookingPhase } from '../../types/rooms';
+
+export const BOOKING_APPEARANCE: Record<BookingPhase, { icon: LucideIcon; tone: Tone }> = {
+  upcoming: { icon: Check, tone: 'success' },
+  inProgress: { icon: Clock, tone: 'warning' },
+  ended: { icon: CalendarCheck, tone: 'neutral' },
+  cancelled: { icon: CalendarX, tone: 'neutral' },
+};

@@ -1,0 +1,68 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  ScreenHeader,
+  ScreenLayout,
+  SegmentedControl,
+} from '../../components/common';
+import { DateTile } from '../../components/events/DateTile';
+import { BookingCard } from '../../components/rooms/BookingCard';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useOwnBookings } from '../../hooks/rooms/useBookings';
+import type { ScreenProps } from '../../navigation/types';
+import type { BookingFilter } from '../../types/rooms';
+import { formatTimeRange } from '../../utils/bookings';
+
+const FILTERS: BookingFilter[] = ['upcoming', 'past', 'cancelled'];
+
+export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [filter, setFilter] = useState<BookingFilter>('upcoming');
+  const bookingsQuery = useOwnBookings(filter);
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title={t('bookings.title')} subtitle={t('rooms.title')}>
+          <SegmentedControl
+            label={t('bookings.title')}
+            options={FILTERS.map(value => ({ value, label: t(`bookings.filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </ScreenHeader>
+      }
+      footer={<Button label={t('rooms.book')} onPress={() => navigation.popTo('Rooms')} />}
+      isScrollable={false}
+    >
+      <PagedList
+        key={filter}
+        query={bookingsQuery}
+        renderItem={booking => (
+          <BookingCard
+            booking={booking}
+            leading={
+              <DateTile date={booking.start} tone={filter === 'upcoming' ? 'office' : 'neutral'} />
+            }
+            title={booking.roomName}
+            subtitle={`${calendar.formatWeekday(booking.start)} ${formatTimeRange(booking, calendar)}`}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={CalendarCheck}
+            tone="office"
+            title={t(`bookings.empty.${filter}.title`)}
+            message={t(`bookings.empty.${filter}.message`)}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

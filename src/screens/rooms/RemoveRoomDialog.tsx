@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/common';
+import { useRemoveRoom } from '../../hooks/rooms/useRoomMutations';
+import type { Room } from '../../types/rooms';
+import { showErrorToast, showToast } from '../../utils/toasts';
+
+type RemoveRoomDialogProps = { room: Room; onDismiss: () => void };
+
+/** Asks a second time, with their number, when the removal would cancel bookings. */
+export function RemoveRoomDialog({ room, onDismiss }: RemoveRoomDialogProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const removeRoom = useRemoveRoom(room.id);
+  const [bookingCount, setBookingCount] = useState(0);
+  const hasBookings = bookingCount > 0;
+
+  async function confirmRemoval(): Promise<void> {
+    try {
+      const onConflict = hasBookings ? 'cancel_bookings' : 'refuse';
+      const { conflictCount } = await removeRoom.mutateAsync({ onConflict });
+      if (conflictCount > 0) {
+        setBookingCount(conflictCount);
+        return;
+      }
+      showToast(t('rooms.removed'));
+      navigation.goBack();
+    } catch (error) {
+      showErrorToast(error);
+    }
+    onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('rooms.removeDialog.title', { name: room.name })}
+      message={
+        hasBookings
+          ? t('rooms.removeDialog.bookings', { count: bookingCount })
+          : t('rooms.removeDialog.message')
+      }
+      confirmLabel={t(
+        hasBookings ? 'rooms.removeDialog.confirmCancellation' : 'rooms.removeDialog.confirm',
+      )}
+      dismissLabel={t('rooms.removeDialog.dismiss')}
+      isLoading={removeRoom.isPending}
+      onConfirm={confirmRemoval}
+      onDismiss={onDismiss}
+    />
+  );
+}

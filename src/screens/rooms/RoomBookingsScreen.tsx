@@ -1,0 +1,74 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, EmptyState, PagedList, ScreenHeader, ScreenLayout } from '../../components/common';
+import { BookingCard } from '../../components/rooms/BookingCard';
+import { DayPicker } from '../../components/rooms/DayPicker';
+import { RoomCard } from '../../components/rooms/RoomCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useRoomBookings } from '../../hooks/rooms/useBookings';
+import { useRoom } from '../../hooks/rooms/useRooms';
+import type { ScreenProps } from '../../navigation/types';
+import { formatTimeRange } from '../../utils/bookings';
+import { isManager } from '../../utils/memberships';
+import { joinDetails } from '../../utils/text';
+import { RoomFallback } from './RoomFallback';
+import { RoomManagerActions } from './RoomManagerActions';
+
+export function RoomBookingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'RoomBookings'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { roomId } = route.params;
+  const calendar = useCalendar();
+  const canEdit = isManager(useCurrentUser(), 'office');
+  const [date, setDate] = useState(calendar.getToday());
+  const roomQuery = useRoom(roomId);
+  const bookingsQuery = useRoomBookings(roomId, date);
+  const room = roomQuery.data;
+
+  if (!room) {
+    return <RoomFallback title={t('rooms.schedule.title')} query={roomQuery} />;
+  }
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('rooms.schedule.title')}
+          subtitle={room.name}
+          action={canEdit && <RoomManagerActions room={room} />}
+        />
+      }
+      isScrollable={false}
+    >
+      <PagedList
+        query={bookingsQuery}
+        header={
+          <>
+            <RoomCard room={room} />
+            <DayPicker date={date} onChange={setDate} />
+          </>
+        }
+        renderItem={booking => (
+          <BookingCard
+            booking={booking}
+            leading={<Avatar name={booking.userName ?? ''} />}
+            title={formatTimeRange(booking, calendar)}
+            subtitle={joinDetails(booking.userName, booking.companyName)}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={CalendarCheck}
+            tone="office"
+            title={t('rooms.schedule.emptyTitle')}
+            message={t('rooms.schedule.emptyMessage')}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

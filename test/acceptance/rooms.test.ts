@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+import { DistrictCalendar } from '../../src/utils/dates';
+import { setUpApiProxy } from '../support/apiProxy';
+import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { callApi, callFactory } from '../support/testServer';
+
+const CONFLICT_MESSAGE = 'That time is already booked. Please choose another.';
+
+const calendar = new DistrictCalendar('Europe/Berlin');
+const proxy = setUpApiProxy();
+
+function selectTomorrow() {
+  return pressControl('radio', calendar.formatDay(calendar.addDays(calendar.getToday(), 1)));
+}
+
+async function selectSlots(firstTime, lastTime) {
+  await pressControl('checkbox', firstTime);
+  await pressControl('checkbox', lastTime);
+}
+
+async function openTomorrowGrid(roomId) {
+  const user = await callFactory('createOfficeTenant');
+  await renderApp({ user, apiBaseUrl: proxy.url, initialUrl: `quadra://rooms/${roomId}` });
+  await selectTomorrow();
+}
+
+async function openAsManager(path) {
+  const user = await callFactory('createManager', { section: 'office' });
+  await renderApp({ user, initialUrl: `quadra://${path}` });
+  return user;
+}
+
+async function fetchCancellationReason(user, booking) {
+  const { body } = await callApi(user, 'GET', `/bookings/${booking.id}`);
+  return body.cancellationReason;
+}
+
+describe('an office tenant', () => {
+  it('books a range from the Office hub', async () => {
+    // Test files share one database, and this name sorts onto the first page.
+    const room = await callFactory('createRoom', { name: `Atrium ${Math.random()}` });
+    const user = await callFactory('createOfficeTenant');
+    await renderApp({ user, initialUrl: 'quadra://sections/office/services' });
+    await pressButton('Meeting rooms');
+    await pressButton(room.name);
+    await selectTomorrow();
+    await selectSlots('11:00', '12:00');
+
+    await pressButton('Confirm booking');
+
+    expect(await screen.findByText('Room booked')).toBeOnTheScreen();
+    expect(screen.getByText('11:00–12:30')).toBeOnTheScreen();
+  });
+
+  it('is refused 14:30–15:30 once 14:00–15:00 is booked, and the grid refreshes', async () => {
+    const room = await callFactory('createRoom');
+    await openTomorrowGrid(room.id);
+    await selectSlots('14:30', '15:00');
+    await callFactory('createBooking', { roomId: room.id, startTime: '14:00', endTime: '15:00' });
+
+    await pressButton('Confirm booking');
+
+    expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByRole('checkbox', { name: '14:30 · Booked' })).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
+  });
+
+  it('is refused an occupied slot, and the grid refreshes', async () => {
+    const { roomId } = await callFactory('createBooking');
+    await openTomorrowGrid(roomId);
+    await screen.findByRole('checkbox', { name: '14:30 · Booked' });
+    await callFactory('createBooking', { roomId, startTime: '16:00', endTime: '16:30' });
+
+    await pressControl('checkbox', '14:30 · Booked');
+
+    expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByRole('checkbox', { name: '16:00 · Booked' })).toBeOnTheScreen();
+  });
+
+  it('finds the booking in the grid after a lost response', async () => {
+    const room = await callFactory('createRoom');
+    await openTomorrowGrid(room.id);
+    await selectSlots('11:00', '11:30');
+    const disconnection = proxy.disconnectBeforeResponse('POST /bookings');
+    await pressButton('Confirm booking');
+    await disconnection;
+    await screen.findByText(/^Offline/);
+    proxy.isReachable = true;
+
+    await pressButton('Later days');
+    await pressButton('Earlier days');
+    await selectTomorrow();
+
+    expect(await screen.findByRole('checkbox', { name: '11:00 · Your booking' })).toBeOnTheScreen();
+  });
+
+  it('cannot confirm while offline', async () => {
+    const { roomId } = await callFactory('createBooking');
+    await openTomorrowGrid(roomId);
+    await selectSlots('11:00', '12:00');
+    proxy.isReachable = false;
+
+    await pressControl('checkbox', '14:30 · Booked');
+
+    expect(await screen.findByText('You need a connection to book a room.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
+  });
+
+  it('cancels a booking from My bookings', async () => {
+    const user = await callFactory('createOfficeTenant');
+    const booking = await callFactory('createBooking', { tenant: user });
+    await renderApp({ user, initialUrl: 'quadra://bookings' });
+    await pressButton(booking.roomName);
+
+    await pressButton('Cancel booking');
+    await pressButton('Yes, cancel it');
+    await screen.findByText('Booking cancelled');
+    await pressButton('Back');
+
+    expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+  });
+
+  it('cannot cancel a past booking', async () => {
+    const user = await callFactory('createOfficeTenant');
+    const booking = await callFactory('createBooking', { tenant: user, dayCount: -1 });
+    await renderApp({ user, initialUrl: 'quadra://bookings' });
+
+    await pressControl('tab', 'Past');
+    await pressButton(booking.roomName);
+
+    expect(await screen.findByText('Booking ended')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
+  });
+
+  it('opens a booking that staff cancelled from its notification', async () => {
+    const user = await callFactory('createOfficeTenant');
+    const booking = await callFactory('createBooking', { tenant: user });
+    const staff = await callFactory('createMember', { section: 'office', role: 'staff' });
+    await callApi(staff, 'POST', `/bookings/${booking.id}/cancel`);
+    await renderApp({ user, initialUrl: 'quadra://notifications' });
+
+    await pressButton(/Your booking was cancelled/);
+
+    expect(await screen.findByText('Cancelled by the office team.')).toBeOnTheScreen();
+  });
+});
+
+describe('an office manager', () => {
+  it('adds a room', async () => {
+    const name = `Annex ${Math.random()}`;
+    await openAsManager('staff/office/rooms');
+    await pressButton('New room');
+    await fillField('Name', name);
+    await fillField('Seats', '12');
+
+    await pressButton('Add room');
+
+    expect(await screen.findByRole('button', { name })).toHaveTextContent(/12 seats/);
+  });
+
+  it('confirms the cancellation that shorter hours cause', async () => {
+    const booking = await callFactory('createBooking');
+    const manager = await openAsManager(`rooms/${booking.roomId}/edit`);
+    await pressButton(/Closes at/);
+    await pressControl('radio', '14:00');
+
+    await pressButton('Save');
+    await pressButton('Save and cancel it');
+
+    await screen.findByText('Room saved');
+    expect(await fetchCancellationReason(manager, booking)).toBe('hours_changed');
+  });
+
+  it('confirms twice to remove a room that has a booking', async () => {
+    const booking = await callFactory('createBooking');
+    const manager = await openAsManager(`rooms/${booking.roomId}/bookings`);
+
+    await pressButton('Remove room');
+    await pressButton('Yes, remove it');
+    await pressButton('Remove anyway');
+
+    await screen.findByText('Room removed');
+    expect(await fetchCancellationReason(manager, booking)).toBe('room_removed');
+  });
+});
