@@ -7,6 +7,7 @@ import type { ListingServices } from '../listings/listings.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
+import type { RoomServices } from '../rooms/rooms.module.js';
 import type { UserServices } from '../users/users.module.js';
 
 export type FeatureServices = AuthServices &
@@ -16,6 +17,7 @@ export type FeatureServices = AuthServices &
   MembershipServices &
   NotificationServices &
   RequestServices &
+  RoomServices &
   UserServices;
 
 /** Operations that span features. Each is one transaction, in which every feature has a step. */
@@ -27,6 +29,7 @@ export class LifecycleService {
 
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
     const {
+      bookingCancellationService,
       chatLifecycleService,
       documentService,
       listingWriteService,
@@ -42,9 +45,10 @@ export class LifecycleService {
       );
       await requestLifecycleService.applyRevocation(transaction, member);
       await chatLifecycleService.applyRevocation(transaction, member);
+      await bookingCancellationService.applyRevocation(transaction, member);
       await documentService.applyRevocation(transaction, member);
       await listingWriteService.applyRevocation(transaction, member);
-      for (const topic of ['invoices', 'requests', 'threads', 'news', 'events']) {
+      for (const topic of ['invoices', 'requests', 'threads', 'news', 'events', 'rooms']) {
         await pushService.publishChange(transaction, { userIds: [member.userId], topic });
       }
     });
@@ -53,6 +57,7 @@ export class LifecycleService {
   /** Payment records, signed documents and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
     const {
+      bookingCancellationService,
       chatLifecycleService,
       documentService,
       listingWriteService,
@@ -67,6 +72,7 @@ export class LifecycleService {
       await membershipStatusService.deleteUserData(transaction, userId);
       await requestLifecycleService.deleteUserData(transaction, userId);
       await chatLifecycleService.deleteUserData(transaction, userId);
+      await bookingCancellationService.deleteUserData(transaction, userId);
       await documentService.deleteUserData(transaction, userId);
       await listingWriteService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
