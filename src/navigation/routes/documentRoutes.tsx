@@ -1,11 +1,32 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { DeclineDocumentScreen } from '../../screens/documents/DeclineDocumentScreen';
+import { DocumentDetailScreen } from '../../screens/documents/DocumentDetailScreen';
+import { ManageDocumentsScreen } from '../../screens/documents/ManageDocumentsScreen';
+import { SendDocumentScreen } from '../../screens/documents/SendDocumentScreen';
+import { SignDocumentScreen } from '../../screens/documents/SignDocumentScreen';
 import type { Section } from '../../types/api';
+import type { CodeDelivery } from '../../types/documents';
+import { Stack } from '../Stack';
 
 export type DocumentParamList = {
   ManageDocuments: { section: Section };
+  SendDocument: undefined;
   DocumentDetail: { documentId: string };
+  SignDocument: { documentId: string } & CodeDelivery;
+  DeclineDocument: { documentId: string };
 };
 
-export const documentLinks: PathConfigMap<DocumentParamList> = {};
+export const documentLinks: PathConfigMap<DocumentParamList> = {
+  ManageDocuments: 'staff/:section/documents',
+  DocumentDetail: 'documents/:documentId',
+};
 
-export const documentScreens = <></>;
+export const documentScreens = (
+  <>
+    <Stack.Screen name="ManageDocuments" component={ManageDocumentsScreen} />
+    <Stack.Screen name="SendDocument" component={SendDocumentScreen} />
+    <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+    <Stack.Screen name="SignDocument" component={SignDocumentScreen} />
+    <Stack.Screen name="DeclineDocument" component={DeclineDocumentScreen} />
+  </>
+);

@@ -1,0 +1,55 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, FormLayout, FormTextField, ScreenHeader } from '../../components/common';
+import { DocumentCard } from '../../components/documents/DocumentCard';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useDeclineDocument } from '../../hooks/documents/useDocumentMutations';
+import { useDocument } from '../../hooks/documents/useDocuments';
+import type { ScreenProps } from '../../navigation/types';
+import { DocumentFallback } from './DocumentFallback';
+
+export function DeclineDocumentScreen({
+  route,
+  navigation,
+}: ScreenProps<'DeclineDocument'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const { limits } = useServerConfig();
+  const documentQuery = useDocument(documentId);
+  const declineDocument = useDeclineDocument(documentId);
+  const form = useForm({ defaultValues: { reason: '' } });
+
+  if (!documentQuery.data) {
+    return <DocumentFallback query={documentQuery} />;
+  }
+
+  async function submitReason({ reason }: { reason: string }): Promise<void> {
+    await declineDocument.mutateAsync(reason);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      header={<ScreenHeader title={t('documents.decline.title')} />}
+      submitLabel={t('documents.decline.submit')}
+      submitVariant="destructive"
+      onSubmit={submitReason}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label={t('documents.decline.label')}
+          hint={t('documents.decline.hint')}
+          rules={{ isRequired: true, maxLength: limits.documentDeclineReasonMaxLength }}
+          autoFocus
+          multiline
+        />
+      </Card>
+      <DocumentCard document={documentQuery.data} audience="expert" />
+    </FormLayout>
+  );
+}
