@@ -30,12 +30,16 @@ function describeInvoiceDate(invoice: Invoice, calendar: DistrictCalendar): stri
   return t('invoices.dueOn', { date: calendar.formatShortDate(invoice.dueDate) });
 }
 
-/** The subtitle of a member's list row, such as "Mia · due 15 Jan" or "Leo · paid 12 Dec". */
-export function describeOwnInvoice(invoice: Invoice, calendar: DistrictCalendar): string {
-  return joinDetails(
-    getAccountShortName(invoice.section, invoice.billingAccountName),
-    describeInvoiceDate(invoice, calendar),
-  );
+/** The subtitle of a member's list row: "Mia · due 15 Jan", or "Due 15 Jan" without the account. */
+export function describeOwnInvoice(
+  invoice: Invoice,
+  calendar: DistrictCalendar,
+  showsAccount: boolean,
+): string {
+  const dateText = describeInvoiceDate(invoice, calendar);
+  return showsAccount
+    ? joinDetails(getAccountShortName(invoice.section, invoice.billingAccountName), dateText)
+    : dateText.charAt(0).toUpperCase() + dateText.slice(1);
 }
 
 /** Returns the link path of a member's invoices in `section`, or in every section. */

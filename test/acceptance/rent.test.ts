@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { startCheckout } from '../support/invoices';
 import { pressButton, renderApp } from '../support/renderApp';
 import { callFactory, submitCheckout } from '../support/testServer';
@@ -22,6 +22,17 @@ it.each([
   await platform.links.emit(`quadra://invoices/${invoice.id}`);
 
   expect(await screen.findByRole('button', { name: 'View receipt' })).toBeOnTheScreen();
+});
+
+it("omits a tenant's only account from the invoice rows", async () => {
+  const tenant = await callFactory('createTenant');
+  const { billingAccountId } = tenant;
+  await callFactory('createInvoice', { section: 'apartment', billingAccountId, status: 'void' });
+
+  await renderApp({ user: tenant, initialUrl: 'quadra://sections/apartment' });
+
+  const row = await screen.findByRole('button', { name: 'Void' });
+  expect(within(row).getByText('Nothing to pay')).toBeOnTheScreen();
 });
 
 it.each([

@@ -32,6 +32,8 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const invoicesQuery = useInvoices(filter);
   const { data: totals } = useInvoiceTotals(scope);
   const refreshInvoices = useRefreshInvoices();
+  const accounts = getOwnAccounts(user, section);
+  const showsAccount = accounts.length > 1;
   const statusKey = filter.status ?? 'all';
 
   return (
@@ -45,7 +47,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
             <InvoiceFilters
               filter={filter}
               totals={totals}
-              accounts={getOwnAccounts(user, section)}
+              accounts={accounts}
               onChange={setFilter}
             />
           </>
@@ -57,7 +59,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
           <InvoiceCard
             invoice={invoice}
             title={invoice.title}
-            subtitle={describeOwnInvoice(invoice, calendar)}
+            subtitle={describeOwnInvoice(invoice, calendar, showsAccount)}
             onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
           />
         )}
@@ -69,7 +71,13 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
           />
         }
       />
-      {isPayingAll && <PayAllSheet scope={scope} onDismiss={() => setIsPayingAll(false)} />}
+      {isPayingAll && (
+        <PayAllSheet
+          scope={scope}
+          showsAccount={showsAccount}
+          onDismiss={() => setIsPayingAll(false)}
+        />
+      )}
     </>
   );
 }

@@ -22,9 +22,13 @@ import type { InvoiceScope } from '../../types/invoices';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { describeOwnInvoice } from '../../utils/invoices';
 
-type PayAllSheetProps = { scope: InvoiceScope; onDismiss: () => void };
+type PayAllSheetProps = { scope: InvoiceScope; showsAccount: boolean; onDismiss: () => void };
 
-export function PayAllSheet({ scope, onDismiss }: PayAllSheetProps): React.JSX.Element {
+export function PayAllSheet({
+  scope,
+  showsAccount,
+  onDismiss,
+}: PayAllSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency, limits } = useServerConfig();
@@ -80,7 +84,7 @@ export function PayAllSheet({ scope, onDismiss }: PayAllSheetProps): React.JSX.E
             key={invoice.id}
             role="checkbox"
             title={invoice.title}
-            subtitle={describeOwnInvoice(invoice, calendar)}
+            subtitle={describeOwnInvoice(invoice, calendar, showsAccount)}
             trailing={
               <Amount amount={invoice.amount} currency={invoice.currency} variant="label" />
             }
