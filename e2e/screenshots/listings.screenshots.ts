@@ -21,8 +21,8 @@ test('finding and contacting an expert', async ({ page }) => {
 
 test("an expert's listings and enquiries", async ({ page }) => {
   await signIn(page, 'expert@example.com');
-  await saveScreenshot(page, 'home-expert', 'Documents and listings');
-  await clickButton(page, 'Documents and listings');
+  await saveScreenshot(page, 'home-expert', 'Documents, listings');
+  await clickButton(page, 'Documents, listings');
   await page.getByRole('tab', { name: 'Listings' }).click();
   await saveScreenshot(page, 'listings-own', '3 active');
   await clickButton(page, `Options for ${TITLE}`);

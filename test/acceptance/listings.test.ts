@@ -92,6 +92,14 @@ it('counts an enquiry on the Expert tile', async () => {
   expect(within(tile).getByLabelText('1 unread')).toBeOnTheScreen();
 });
 
+it('opens a hub with Documents, Listings and Chat from the Expert tile', async () => {
+  await renderApp({ user: await callFactory('createMember', { section: 'expert' }) });
+
+  await pressButton('Expert');
+
+  expect(await screen.findByLabelText('Expert')).toHaveTextContent('DocumentsListingsChat');
+});
+
 it("explains that a thread's listing was archived", async () => {
   const { expert, listing, reader, thread } = await createEnquiry();
   await callApi(expert, 'POST', `/listings/${listing.id}/archive`);

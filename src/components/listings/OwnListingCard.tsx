@@ -49,7 +49,7 @@ export function OwnListingCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
-  summary: { flex: 1, gap: 2, paddingRight: spacing.xxl + spacing.sm },
+  summary: { flex: 1, gap: 2, paddingRight: spacing.xxl + spacing.md },
   status: { flexDirection: 'row', paddingTop: spacing.xs },
   options: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

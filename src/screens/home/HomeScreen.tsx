@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { QueryFallback, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { AmountDueCard } from '../../components/home/AmountDueCard';
+import { DistrictServices } from '../../components/home/DistrictServices';
 import { ExecutorTools } from '../../components/home/ExecutorTools';
-import { ExpertsLink } from '../../components/home/ExpertsLink';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LatestNews } from '../../components/home/LatestNews';
 import { NoServicesCard } from '../../components/home/NoServicesCard';
 import { NotificationBell } from '../../components/home/NotificationBell';
 import { ProfileButton } from '../../components/home/ProfileButton';
-import { PublicServiceRow } from '../../components/home/PublicServiceRow';
 import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
@@ -87,11 +86,10 @@ export function HomeScreen(): React.JSX.Element {
               onSelect={section => navigation.navigate('StaffHub', { section })}
             />
           )}
-          <PublicServiceRow
+          <DistrictServices
             unreadCounts={{ support: getUnreadMessageCounts(homeQuery.data, 'city').ownCount }}
             onSelect={route => navigation.navigate(route)}
           />
-          <ExpertsLink onPress={() => navigation.navigate('Experts')} />
           <LatestNews
             items={homeQuery.data.latestNews}
             onSelect={newsItemId => navigation.navigate('NewsDetail', { newsItemId })}
