@@ -1,8 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { getMonth } from '../../utils/dates';
 import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { MonthGrid } from './MonthGrid';
+
+const MONTHS_PER_YEAR = 12;
 
 type DateSheetProps = {
   title: string;
@@ -10,12 +15,19 @@ type DateSheetProps = {
   selectedDate: string;
   minDate?: string;
   maxDate?: string;
+  hasYearButtons?: boolean;
   onSelect: (date: string) => void;
   onDismiss: () => void;
 };
 
 /** Picks a date. It is visible while it is mounted. */
-export function DateSheet({ title, onDismiss, ...gridProps }: DateSheetProps): React.JSX.Element {
+export function DateSheet({
+  title,
+  hasYearButtons,
+  onDismiss,
+  ...gridProps
+}: DateSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
   const calendar = useCalendar();
   const [month, setMonth] = useState(
     getMonth(gridProps.selectedDate || gridProps.minDate || calendar.getToday()),
@@ -24,6 +36,20 @@ export function DateSheet({ title, onDismiss, ...gridProps }: DateSheetProps): R
   return (
     <BottomSheet isVisible title={title} onDismiss={onDismiss}>
       <MonthGrid {...gridProps} month={month} onMonthChange={setMonth} />
+      {hasYearButtons && (
+        <ButtonRow>
+          <Button
+            variant="text"
+            label={t('common.previousYear')}
+            onPress={() => setMonth(calendar.addMonths(month, -MONTHS_PER_YEAR))}
+          />
+          <Button
+            variant="text"
+            label={t('common.nextYear')}
+            onPress={() => setMonth(calendar.addMonths(month, MONTHS_PER_YEAR))}
+          />
+        </ButtonRow>
+      )}
     </BottomSheet>
   );
 }
