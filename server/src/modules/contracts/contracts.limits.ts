@@ -1,1 +1,17 @@
-export const CONTRACT_LIMITS = {} as const;
+import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+
+export const CONTRACT_LIMITS = {
+  contractNumberMaxLength: 40,
+  /** In square metres. */
+  propertyMaxArea: 100_000,
+  propertyDescriptionMaxLength: 2000,
+  propertyLabelMaxLength: 120,
+  propertyMaxRooms: 500,
+} as const;
+
+/** Writes to contracts and to properties share this counter. */
+export const CONTRACT_WRITES_PER_USER: RateLimit = {
+  name: 'contractWritesPerUser',
+  requestCount: 600,
+  windowSeconds: HOUR_SECONDS,
+};

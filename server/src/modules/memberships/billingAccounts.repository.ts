@@ -21,6 +21,7 @@ function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts',
   return db
     .selectFrom('billingAccounts')
     .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
+    .leftJoin('properties', 'properties.id', 'billingAccounts.propertyId')
     .select([
       'billingAccounts.id',
       'billingAccounts.section',
@@ -29,6 +30,8 @@ function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts',
       'billingAccounts.classId',
       'billingAccounts.contactEmails',
       'classes.name as className',
+      'billingAccounts.propertyId',
+      'properties.label as propertyLabel',
       sql<number>`(
         select count(*) filter (where status = 'active')::integer
         from memberships where billing_account_id = billing_accounts.id

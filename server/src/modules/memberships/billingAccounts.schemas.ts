@@ -18,6 +18,8 @@ export const billingAccountSchema = z
     name: z.string(),
     classId: idSchema.nullable(),
     className: z.string().nullable(),
+    propertyId: idSchema.nullable(),
+    propertyLabel: z.string().nullable(),
     contactEmails: z.array(z.string()).meta({ description: 'Empty unless the caller is staff' }),
     memberCount: z.int().meta({ description: 'Active members' }),
   })
@@ -36,6 +38,7 @@ export const billingAccountFieldsSchema = z.object({
   externalId: createLineSchema(MEMBERSHIP_LIMITS.externalIdMaxLength),
   name: createLineSchema(MEMBERSHIP_LIMITS.accountNameMaxLength),
   classId: idSchema.nullable().default(null),
+  propertyId: idSchema.nullable().default(null),
   contactEmails: z
     .array(emailSchema)
     .max(MEMBERSHIP_LIMITS.contactEmailMaxCount)

@@ -10,7 +10,7 @@ import { createPage, decodeCursor, type Page } from '../../common/pagination.js'
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
-import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   findBillingAccount,
@@ -58,9 +58,22 @@ async function assertClassAssignable(
   }
 }
 
-function createExternalIdError(externalId: string): ValidationError {
+export function createUnknownPropertyError(propertyId: string | null): ValidationError {
   return new ValidationError({
-    externalId: { code: 'external_id_taken', message: `externalId "${externalId}" is in use` },
+    propertyId: { code: 'property_unknown', message: `The section has no property ${propertyId}` },
+  });
+}
+
+/** Awaits a `statement` that writes `fields`, and reports a violated constraint at its field. */
+function mapAccountViolation<Result>(
+  statement: Promise<Result>,
+  { externalId, propertyId }: BillingAccountFields,
+): Promise<Result> {
+  return mapConstraintViolation(statement, {
+    billing_accounts_section_external_id_key: new ValidationError({
+      externalId: { code: 'external_id_taken', message: `externalId "${externalId}" is in use` },
+    }),
+    billing_accounts_property_fkey: createUnknownPropertyError(propertyId),
   });
 }
 
@@ -115,10 +128,7 @@ export class BillingAccountService {
 
     const accountId = await this.dependencies.db.transaction().execute(async transaction => {
       await assertClassAssignable(transaction, body.section, body.classId);
-      const id = await mapUniqueViolation(
-        insertBillingAccount(transaction, body),
-        createExternalIdError(body.externalId),
-      );
+      const id = await mapAccountViolation(insertBillingAccount(transaction, body), body);
       await this.invitationService.inviteContacts(transaction, {
         inviterId: user.id,
         section: body.section,
@@ -142,10 +152,7 @@ export class BillingAccountService {
       assertManager(user, account.section);
       await assertClassAssignable(transaction, account.section, fields.classId);
 
-      await mapUniqueViolation(
-        updateBillingAccount(transaction, accountId, fields),
-        createExternalIdError(fields.externalId),
-      );
+      await mapAccountViolation(updateBillingAccount(transaction, accountId, fields), fields);
       const removedContacts = listContacts(accountId, account.contactEmails, fields.contactEmails);
       await withdrawContactInvitations(transaction, removedContacts);
       await this.invitationService.inviteContacts(transaction, {

@@ -47,6 +47,7 @@ function selectMembers(db: Database): SelectQueryBuilder<DB, 'memberships', Memb
       'approvers.displayName as approverName',
       'memberships.billingAccountId',
       'billingAccounts.name as billingAccountName',
+      'billingAccounts.propertyId as unitId',
       'billingAccounts.classId',
       'classes.name as className',
       'invitations.email as invitedEmail',

@@ -79,6 +79,7 @@ export function getUserRow(db: Database, userId: string): Promise<UserRow> {
         isRejected: eb.ref('memberships.isRejected'),
         billingAccountId: eb.ref('memberships.billingAccountId'),
         billingAccountName: eb.ref('billingAccounts.name'),
+        unitId: eb.ref('billingAccounts.propertyId'),
         classId: eb.ref('billingAccounts.classId'),
         className: eb.ref('classes.name'),
       }).as('membership'),

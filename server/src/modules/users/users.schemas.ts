@@ -21,6 +21,7 @@ export const membershipSchema = z
     isRejected: z.boolean().meta({ description: 'Staff revoked it while it was pending' }),
     billingAccountId: idSchema.nullable(),
     billingAccountName: z.string().nullable(),
+    unitId: idSchema.nullable().meta({ description: "The billing account's property" }),
     classId: idSchema.nullable(),
     className: z.string().nullable(),
   })

@@ -1,0 +1,115 @@
+import { formatDate } from '../../common/dates.js';
+import type { Section } from '../../common/schemas.js';
+import type { Transaction } from '../../database/connection.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import type { ContractRow } from './contracts.repository.js';
+
+// Covers properties too.
+const TOPIC = 'contracts';
+
+const EMAIL_SUBJECTS = {
+  contract_added: 'New contract',
+  contract_pdf_replaced: 'New document for contract',
+};
+
+type NotificationKind = keyof typeof EMAIL_SUBJECTS;
+
+function getSubject({ number, property, tenantName }: ContractRow): string {
+  return `${number} · ${property?.label ?? tenantName}`;
+}
+
+function composeNotification(
+  userId: string,
+  kind: NotificationKind,
+  contract: ContractRow,
+): NotificationDraft {
+  const { id, section, number, startDate, endDate } = contract;
+  const subject = getSubject(contract);
+  const paragraphs = [
+    `Contract ${subject}\nTerm: ${formatDate(startDate)} to ${formatDate(endDate)}`,
+    'Open Contracts in the Quadra app to read it.',
+  ];
+  return {
+    userId,
+    kind,
+    category: 'documents',
+    topic: TOPIC,
+    section,
+    refId: id,
+    subject,
+    email: { subject: `${EMAIL_SUBJECTS[kind]} ${number}`, text: paragraphs.join('\n\n') },
+  };
+}
+
+/** Tells users about changed contracts and properties. Call it in the transaction of the change. */
+export class ContractNotifier {
+  constructor(private readonly services: MembershipServices & NotificationServices) {}
+
+  async notifyAdded(transaction: Transaction, contract: ContractRow): Promise<void> {
+    await this.notifyMembers(transaction, 'contract_added', contract);
+    await this.publishChange(transaction, contract.section);
+  }
+
+  async notifyUpdated(
+    transaction: Transaction,
+    previous: ContractRow,
+    contract: ContractRow,
+  ): Promise<void> {
+    if (contract.billingAccountId !== previous.billingAccountId) {
+      await this.notifyRemoved(transaction, previous);
+      await this.notifyMembers(transaction, 'contract_added', contract);
+      return;
+    }
+
+    await this.services.notificationService.renameRecordNotifications(transaction, {
+      refId: contract.id,
+      topic: TOPIC,
+      subject: getSubject(contract),
+    });
+    if (contract.fileId !== previous.fileId) {
+      await this.notifyMembers(transaction, 'contract_pdf_replaced', contract);
+    }
+    await this.publishChange(transaction, contract.section, [contract.billingAccountId]);
+  }
+
+  async notifyRemoved(transaction: Transaction, contract: ContractRow): Promise<void> {
+    await this.services.notificationService.deleteRecordNotifications(transaction, {
+      refId: contract.id,
+      topic: TOPIC,
+    });
+    await this.publishChange(transaction, contract.section, [contract.billingAccountId]);
+  }
+
+  /** Makes the open apps of the section's staff, and of the accounts' members, refetch. */
+  async publishChange(
+    transaction: Transaction,
+    section: Section,
+    billingAccountIds: string[] = [],
+  ): Promise<void> {
+    const { membershipService, pushService } = this.services;
+    const members = await membershipService.listAccountMembers(transaction, billingAccountIds);
+    const staffIds = await membershipService.listSectionUserIds(transaction, section, [
+      'staff',
+      'manager',
+    ]);
+    const userIds = [...staffIds, ...members.map(member => member.userId)];
+    await pushService.publishChange(transaction, { userIds, topic: TOPIC });
+  }
+
+  private async notifyMembers(
+    transaction: Transaction,
+    kind: NotificationKind,
+    contract: ContractRow,
+  ): Promise<void> {
+    const { membershipService, notificationService } = this.services;
+    const members = await membershipService.listAccountMembers(transaction, [
+      contract.billingAccountId,
+    ]);
+    await notificationService.createNotifications(
+      transaction,
+      members.map(({ userId }) => composeNotification(userId, kind, contract)),
+    );
+  }
+}

@@ -1,0 +1,137 @@
+import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Section } from '../../common/schemas.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
+import type { Contracts, DB } from '../../database/schema.generated.js';
+import { matchSearchText } from '../memberships/listExpressions.js';
+import type { Contract, ContractCursor, ListContractsQuery } from './contracts.schemas.js';
+import type { RentedProperty } from './properties.schemas.js';
+
+export type ContractRow = Omit<Contract, 'membershipId' | 'landlordName' | 'status' | 'pdfUrl'> & {
+  fileId: string;
+  lastActiveDate: string;
+};
+
+export type ContractScope = { section?: Section; billingAccountIds?: string[] };
+
+type ContractFilter = Pick<ListContractsQuery, 'status' | 'propertyId' | 'search' | 'limit'> & {
+  cursor: ContractCursor | undefined;
+  today: string;
+};
+
+function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', ContractRow> {
+  return db
+    .selectFrom('contracts')
+    .innerJoin('billingAccounts', 'billingAccounts.id', 'contracts.billingAccountId')
+    .innerJoin('files', 'files.id', 'contracts.fileId')
+    .select([
+      'contracts.id',
+      'contracts.section',
+      'contracts.billingAccountId',
+      'contracts.propertyId',
+      'contracts.number',
+      'contracts.startDate',
+      'contracts.endDate',
+      'contracts.terminationDate',
+      'contracts.lastActiveDate',
+      'contracts.fileId',
+      'billingAccounts.name as tenantName',
+      'files.name as pdfName',
+      'files.byteCount as pdfByteCount',
+      sql<RentedProperty | null>`(
+        select to_json(property) from (
+          select id, section, label, area::text, rooms, description
+          from properties where id = contracts.property_id
+        ) as property
+      )`.as('property'),
+    ]);
+}
+
+/** Sorts by the last active day: ascending for status "active", and descending otherwise. */
+export function listContractPage(
+  db: Database,
+  { section, billingAccountIds }: ContractScope,
+  { status, propertyId, search, cursor, limit, today }: ContractFilter,
+): Promise<ContractRow[]> {
+  const direction = status === 'active' ? 'asc' : 'desc';
+  let query = selectContracts(db);
+  if (section) {
+    query = query.where('contracts.section', '=', section);
+  }
+  if (billingAccountIds) {
+    query = query.where('contracts.billingAccountId', '=', matchAny(billingAccountIds));
+  }
+  if (propertyId) {
+    query = query.where('contracts.propertyId', '=', propertyId);
+  }
+  if (status) {
+    query = query.where('lastActiveDate', status === 'active' ? '>=' : '<', today);
+  }
+  if (search) {
+    query = query.where(sql<boolean>`(
+      ${matchSearchText(['contracts.number'], search)}
+      or contracts.billing_account_id in (
+        select id from billing_accounts where ${matchSearchText(['name', 'externalId'], search)}
+      )
+      or contracts.property_id in (select id from properties where ${matchSearchText(['label'], search)})
+    )`);
+  }
+  if (cursor) {
+    query = query.where(
+      sql`(last_active_date, contracts.id)`,
+      direction === 'asc' ? '>' : '<',
+      sql`(${cursor.lastActiveDate}, ${cursor.id})`,
+    );
+  }
+  return query
+    .orderBy('lastActiveDate', direction)
+    .orderBy('contracts.id', direction)
+    .limit(limit)
+    .execute();
+}
+
+export function findContract(db: Database, id: string): Promise<ContractRow | undefined> {
+  return selectContracts(db).where('contracts.id', '=', id).executeTakeFirst();
+}
+
+/** Has no join, because a locking join loses a row whose foreign key changes while it waits. */
+export async function lockContract(transaction: Transaction, id: string): Promise<void> {
+  await transaction.selectFrom('contracts').select('id').where('id', '=', id).forUpdate().execute();
+}
+
+export async function findContractId(
+  db: Database,
+  key: { authorId: string; section: Section; clientId: string },
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('contracts')
+    .select('id')
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+  return row?.id;
+}
+
+/** Returns the contract's id. */
+export async function insertContract(
+  transaction: Transaction,
+  columns: Insertable<Contracts>,
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('contracts')
+    .values(columns)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateContractRow(
+  transaction: Transaction,
+  id: string,
+  columns: Updateable<Contracts>,
+): Promise<void> {
+  await transaction.updateTable('contracts').set(columns).where('id', '=', id).execute();
+}
+
+export async function deleteContractRow(transaction: Transaction, id: string): Promise<void> {
+  await transaction.deleteFrom('contracts').where('id', '=', id).execute();
+}

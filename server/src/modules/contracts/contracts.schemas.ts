@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../common/pagination.js';
+import {
+  clientIdSchema,
+  createLineSchema,
+  dateSchema,
+  idSchema,
+  searchSchema,
+  sectionSchema,
+} from '../../common/schemas.js';
+import { uploadUrlSchema } from '../files/files.schemas.js';
+import { CONTRACT_LIMITS } from './contracts.limits.js';
+import { rentalSectionSchema, rentedPropertySchema } from './properties.schemas.js';
+
+const contractStatusSchema = z.enum(['active', 'ended']).meta({ id: 'ContractStatus' });
+
+export const contractSchema = z
+  .object({
+    id: idSchema,
+    section: sectionSchema,
+    membershipId: idSchema.nullable().meta({ description: "The caller's own, or null for staff" }),
+    billingAccountId: idSchema,
+    landlordName: z.string(),
+    tenantName: z.string(),
+    propertyId: idSchema.nullable(),
+    property: rentedPropertySchema.nullable(),
+    number: z.string(),
+    startDate: dateSchema,
+    endDate: dateSchema.meta({ description: 'The last day of the agreed term' }),
+    terminationDate: dateSchema
+      .nullable()
+      .meta({ description: 'The day on which a manager ended it early' }),
+    status: contractStatusSchema,
+    pdfUrl: z.string().meta({ description: 'Relative to the API' }),
+    pdfName: z.string(),
+    pdfByteCount: z.int(),
+  })
+  .meta({ id: 'Contract' });
+export type Contract = z.infer<typeof contractSchema>;
+
+export const listContractsQuerySchema = pageQuerySchema.extend({
+  scope: z.enum(['own', 'section']).default('own').meta({
+    description: '"section" lists every contract of `section`, for its staff',
+  }),
+  section: sectionSchema.optional(),
+  status: contractStatusSchema.optional(),
+  billingAccountId: idSchema.optional(),
+  propertyId: idSchema.optional(),
+  search: searchSchema.optional().meta({ description: 'Part of a number, a tenant or an address' }),
+});
+export type ListContractsQuery = z.infer<typeof listContractsQuerySchema>;
+
+export const contractCursorSchema = z.object({ lastActiveDate: dateSchema, id: idSchema });
+export type ContractCursor = z.infer<typeof contractCursorSchema>;
+
+export const contractFieldsSchema = z.object({
+  billingAccountId: idSchema,
+  propertyId: idSchema.nullable().default(null),
+  number: createLineSchema(CONTRACT_LIMITS.contractNumberMaxLength),
+  startDate: dateSchema,
+  endDate: dateSchema,
+  pdfUrl: uploadUrlSchema.optional(),
+});
+/** `pdfUrl` has been parsed to a file id. Without it, an update keeps the current PDF. */
+export type ContractFields = z.infer<typeof contractFieldsSchema>;
+
+export const createContractBodySchema = contractFieldsSchema.extend({
+  section: rentalSectionSchema,
+  clientId: clientIdSchema,
+  pdfUrl: uploadUrlSchema,
+});
+export type CreateContractBody = z.infer<typeof createContractBodySchema>;

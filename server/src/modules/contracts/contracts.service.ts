@@ -1,0 +1,218 @@
+import {
+  assertManager,
+  findAccountMembership,
+  type AuthenticatedUser,
+} from '../../common/access.js';
+import { getToday } from '../../common/dates.js';
+import { ConflictError, NotFoundError } from '../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { FileServices } from '../files/files.module.js';
+import type { FileDownload } from '../files/files.service.js';
+import type { UserServices } from '../users/users.module.js';
+import type { ContractNotifier } from './contractNotifier.js';
+import { assertValidTerm, mapContractViolation } from './contractRules.js';
+import { authorizeListScope, canReadContract } from './contracts.access.js';
+import { CONTRACT_WRITES_PER_USER } from './contracts.limits.js';
+import {
+  deleteContractRow,
+  findContract,
+  findContractId,
+  insertContract,
+  listContractPage,
+  lockContract,
+  updateContractRow,
+  type ContractRow,
+} from './contracts.repository.js';
+import {
+  contractCursorSchema,
+  type Contract,
+  type ContractFields,
+  type CreateContractBody,
+  type ListContractsQuery,
+} from './contracts.schemas.js';
+
+async function getVisibleContract(
+  db: Database,
+  user: AuthenticatedUser,
+  contractId: string,
+): Promise<ContractRow> {
+  const row = await findContract(db, contractId);
+  if (!row || !canReadContract(user, row)) {
+    throw new NotFoundError('Contract', contractId);
+  }
+  return row;
+}
+
+async function lockManagedContract(
+  transaction: Transaction,
+  user: AuthenticatedUser,
+  contractId: string,
+): Promise<ContractRow> {
+  await lockContract(transaction, contractId);
+  const row = await getVisibleContract(transaction, user, contractId);
+  assertManager(user, row.section);
+  return row;
+}
+
+export class ContractService {
+  private readonly writeLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: FileServices & UserServices,
+    private readonly notifier: ContractNotifier,
+  ) {
+    this.writeLimiter = new RateLimiter(dependencies.pool, CONTRACT_WRITES_PER_USER);
+  }
+
+  async listContracts(user: AuthenticatedUser, query: ListContractsQuery): Promise<Page<Contract>> {
+    const rows = await listContractPage(this.dependencies.db, authorizeListScope(user, query), {
+      ...query,
+      cursor: decodeCursor(query.cursor, contractCursorSchema),
+      limit: query.limit + 1,
+      today: getToday(this.dependencies),
+    });
+    const page = createPage(rows, query.limit, ({ lastActiveDate, id }) => ({
+      lastActiveDate,
+      id,
+    }));
+    return { ...page, items: page.items.map(row => this.toContract(row, user)) };
+  }
+
+  async getContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
+    return this.toContract(await getVisibleContract(this.dependencies.db, user, contractId), user);
+  }
+
+  async openPdf(user: AuthenticatedUser, contractId: string): Promise<FileDownload> {
+    const { fileId } = await getVisibleContract(this.dependencies.db, user, contractId);
+    return this.services.fileService.openFile(fileId);
+  }
+
+  /** A repeated `clientId` updates the contract that it created, so a corrected retry loses nothing. */
+  createContract(user: AuthenticatedUser, body: CreateContractBody): Promise<Contract> {
+    const { pdfUrl: fileId, section, clientId, ...columns } = body;
+    const key = { authorId: user.id, section, clientId };
+    assertManager(user, section);
+    assertValidTerm(body);
+
+    return this.runWrite(user, async transaction => {
+      // Serialises concurrent requests that have the same clientId.
+      await this.services.userService.lockUser(transaction, user.id);
+      const existingId = await findContractId(transaction, key);
+      if (existingId) {
+        return this.applyFields(transaction, user, existingId, body);
+      }
+
+      await this.attachPdf(transaction, user, fileId);
+      const id = await mapContractViolation(
+        insertContract(transaction, { ...columns, ...key, fileId }),
+        body,
+      );
+      const row = await getVisibleContract(transaction, user, id);
+      await this.notifier.notifyAdded(transaction, row);
+      return this.toContract(row, user);
+    });
+  }
+
+  updateContract(
+    user: AuthenticatedUser,
+    contractId: string,
+    fields: ContractFields,
+  ): Promise<Contract> {
+    assertValidTerm(fields);
+    return this.runWrite(user, transaction =>
+      this.applyFields(transaction, user, contractId, fields),
+    );
+  }
+
+  endContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
+    return this.runWrite(user, async transaction => {
+      const row = await lockManagedContract(transaction, user, contractId);
+      const today = getToday(this.dependencies);
+      if (row.lastActiveDate < today) {
+        throw new ConflictError('contract_ended', `Contract ${contractId} has status "ended"`);
+      }
+      await updateContractRow(transaction, contractId, { terminationDate: today });
+      return this.publishUpdate(transaction, user, row);
+    });
+  }
+
+  /** Undoes `endContract`. A contract whose term is over stays ended. */
+  reopenContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
+    return this.runWrite(user, async transaction => {
+      const row = await lockManagedContract(transaction, user, contractId);
+      await updateContractRow(transaction, contractId, { terminationDate: null });
+      return this.publishUpdate(transaction, user, row);
+    });
+  }
+
+  deleteContract(user: AuthenticatedUser, contractId: string): Promise<void> {
+    return this.runWrite(user, async transaction => {
+      const row = await lockManagedContract(transaction, user, contractId);
+      await deleteContractRow(transaction, contractId);
+      await this.services.fileService.deleteFiles(transaction, [row.fileId]);
+      await this.notifier.notifyRemoved(transaction, row);
+    });
+  }
+
+  private async runWrite<Result>(
+    user: AuthenticatedUser,
+    write: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    await this.writeLimiter.countRequest(user.id);
+    return this.dependencies.db.transaction().execute(write);
+  }
+
+  private async attachPdf(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    fileId: string,
+  ): Promise<void> {
+    const { fileService } = this.services;
+    await fileService.attachFiles(transaction, { userId: user.id, fileIds: [fileId], kind: 'pdf' });
+  }
+
+  private async applyFields(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    contractId: string,
+    fields: ContractFields,
+  ): Promise<Contract> {
+    const row = await lockManagedContract(transaction, user, contractId);
+    const { pdfUrl: fileId = row.fileId, ...columns } = fields;
+    if (fileId !== row.fileId) {
+      await this.attachPdf(transaction, user, fileId);
+      await this.services.fileService.deleteFiles(transaction, [row.fileId]);
+    }
+    await mapContractViolation(
+      updateContractRow(transaction, contractId, { ...columns, fileId }),
+      fields,
+    );
+    return this.publishUpdate(transaction, user, row);
+  }
+
+  /** Returns the contract as it is after the update. */
+  private async publishUpdate(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    previousRow: ContractRow,
+  ): Promise<Contract> {
+    const row = await getVisibleContract(transaction, user, previousRow.id);
+    await this.notifier.notifyUpdated(transaction, previousRow, row);
+    return this.toContract(row, user);
+  }
+
+  private toContract(row: ContractRow, user: AuthenticatedUser): Contract {
+    const { fileId: _fileId, lastActiveDate, ...fields } = row;
+    return {
+      ...fields,
+      membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
+      landlordName: this.dependencies.config.OPERATOR_NAME,
+      status: lastActiveDate < getToday(this.dependencies) ? 'ended' : 'active',
+      pdfUrl: `/contracts/${row.id}/pdf`,
+    };
+  }
+}
