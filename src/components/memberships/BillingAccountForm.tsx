@@ -2,15 +2,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RENTAL_SECTIONS } from '../../config/sections';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
 import { getAccountKind } from '../../utils/memberships';
 import { AppText, Button, Card, FormLayout, FormTextField, ScreenHeader } from '../common';
 import { FormEmailField } from '../common/FormEmailField';
+import { PropertyField } from '../properties/PropertyField';
 import { ClassField } from './ClassField';
 
-type AccountValues = { name: string; externalId: string; classId: string; contactEmails: string[] };
+type AccountValues = {
+  name: string;
+  externalId: string;
+  classId: string;
+  propertyId: string;
+  contactEmails: string[];
+};
 
 type BillingAccountFormProps = {
   section: Section;
@@ -33,6 +41,7 @@ export function BillingAccountForm({
       name: account?.name ?? '',
       externalId: account?.externalId ?? '',
       classId: account?.classId ?? '',
+      propertyId: account?.propertyId ?? '',
       contactEmails: padEmails(account?.contactEmails ?? []),
     },
   });
@@ -45,7 +54,12 @@ export function BillingAccountForm({
     const contactEmails = values.contactEmails.filter(email => email.trim() !== '');
     // Empty fields move to the end, so that the index in a server error names the right field.
     form.setValue('contactEmails', padEmails(contactEmails));
-    return onSubmit({ ...values, classId: values.classId || null, contactEmails });
+    return onSubmit({
+      ...values,
+      classId: values.classId || null,
+      propertyId: values.propertyId || null,
+      contactEmails,
+    });
   }
 
   return (
@@ -85,6 +99,14 @@ export function BillingAccountForm({
             label={t('accounts.class')}
             initialTitle={account?.className}
             noneLabel={t('accounts.noClass')}
+          />
+        )}
+        {RENTAL_SECTIONS.includes(section) && (
+          <PropertyField
+            control={form.control}
+            name="propertyId"
+            section={section}
+            initialTitle={account?.propertyLabel}
           />
         )}
       </Card>

@@ -19,6 +19,7 @@ export function BillingAccountSummary({ account }: BillingAccountSummaryProps): 
       <Divider />
       <DetailRow label={t(`accounts.${kind}.externalId`)} value={account.externalId} />
       <DetailRow label={t('accounts.class')} value={account.className} />
+      <DetailRow label={t('properties.property')} value={account.propertyLabel} />
       {account.contactEmails.map(email => (
         <DetailRow key={email} label={t('members.email')} value={email} />
       ))}

@@ -16,6 +16,7 @@ import {
 import { BillingAccountSummary } from '../../components/memberships/BillingAccountSummary';
 import { InvitationCard } from '../../components/memberships/InvitationCard';
 import { MemberCard } from '../../components/memberships/MemberCard';
+import { RENTAL_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useBillingAccount } from '../../hooks/memberships/useBillingAccounts';
 import { useInvitations } from '../../hooks/memberships/useInvitations';
@@ -24,6 +25,7 @@ import { useRefreshMemberships } from '../../hooks/memberships/useMembershipMuta
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
 import { getAccountKind, isManager } from '../../utils/memberships';
+import { AccountContractsLink } from '../contracts/AccountContractsLink';
 import { MemberSheet } from '../memberships/MemberSheet';
 
 export function BillingAccountDetailScreen({
@@ -57,6 +59,7 @@ export function BillingAccountDetailScreen({
   const listHeader = (
     <>
       <BillingAccountSummary account={account} />
+      {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
       {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
       {invitations.map(invitation => (
         <InvitationCard

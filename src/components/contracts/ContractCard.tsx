@@ -1,0 +1,50 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { StyleSheet, View } from 'react-native';
+import { SECTION_APPEARANCE } from '../../config/sections';
+import { spacing } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { Contract } from '../../types/contracts';
+import { describeRemainingTime, describeTerm } from '../../utils/contracts';
+import { describeSize } from '../../utils/properties';
+import { joinDetails } from '../../utils/text';
+import { AppText, Card, Divider, IconTile, ListRow } from '../common';
+import { ContractStatusBadge } from './ContractStatusBadge';
+
+type ContractCardProps = {
+  contract: Contract;
+  /** Staff know a contract by its tenant, and a tenant by its property. */
+  titleField: 'tenant' | 'property';
+  onPress: () => void;
+};
+
+export function ContractCard({
+  contract,
+  titleField,
+  onPress,
+}: ContractCardProps): React.JSX.Element {
+  const calendar = useCalendar();
+  const { section, status, number, tenantName, property } = contract;
+  const tone = status === 'active' ? SECTION_APPEARANCE[section].tone : 'neutral';
+  const texts =
+    titleField === 'property' && property
+      ? { title: property.label, subtitle: joinDetails(number, describeSize(property)) }
+      : { title: tenantName, subtitle: joinDetails(number, property?.label) };
+
+  return (
+    <Card onPress={onPress}>
+      <ListRow leading={<IconTile icon={FileText} tone={tone} />} {...texts} />
+      <Divider />
+      <View style={styles.footer}>
+        <AppText variant="captionMedium" color="mutedText" style={styles.term}>
+          {joinDetails(describeTerm(contract, calendar), describeRemainingTime(contract, calendar))}
+        </AppText>
+        <ContractStatusBadge status={status} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  term: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import type { Contract } from '../../types/contracts';
+import { describeRemainingTime, describeTerm, getElapsedPercent } from '../../utils/contracts';
+import { AppText, Card, DetailRow, Divider, Overline, ProgressBar } from '../common';
+import { ContractStatusBadge } from './ContractStatusBadge';
+
+type ContractTermCardProps = { contract: Contract };
+
+export function ContractTermCard({ contract }: ContractTermCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { status, startDate, endDate, terminationDate } = contract;
+  const remainingTime = describeRemainingTime(contract, calendar);
+
+  return (
+    <Card>
+      <View>
+        <View style={styles.heading}>
+          <Overline>{t('contracts.term.title')}</Overline>
+          <ContractStatusBadge status={status} />
+        </View>
+        <AppText variant="title" color={status === 'active' ? 'link' : 'text'}>
+          {remainingTime ?? describeTerm(contract, calendar)}
+        </AppText>
+      </View>
+      {remainingTime === null ? (
+        <Divider />
+      ) : (
+        <ProgressBar
+          label={t('contracts.term.title')}
+          percent={getElapsedPercent(contract, calendar)}
+        />
+      )}
+      <DetailRow label={t('contracts.fields.startDate')} value={calendar.formatDate(startDate)} />
+      <DetailRow label={t('contracts.fields.endDate')} value={calendar.formatDate(endDate)} />
+      <DetailRow
+        label={t('contracts.term.endedEarly')}
+        value={terminationDate && calendar.formatDate(terminationDate)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,49 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { getTermEndDate } from '../../utils/contracts';
+import { Card, ChipGroup, FormDateField } from '../common';
+import type { ContractValues } from './contractValues';
+
+const TERM_YEAR_COUNTS = [1, 2, 3, 5];
+
+type TermFieldsProps = { form: UseFormReturn<ContractValues> };
+
+export function TermFields({ form }: TermFieldsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+
+  return (
+    <Card title={t('contracts.term.title')}>
+      <FormDateField
+        control={form.control}
+        name="startDate"
+        label={t('contracts.fields.startDate')}
+        isRequired
+        hasYearButtons
+      />
+      <FormDateField
+        control={form.control}
+        name="endDate"
+        label={t('contracts.fields.endDate')}
+        validate={(date, values) =>
+          date < values.startDate ? t('fieldErrors.contract_end_before_start') : undefined
+        }
+        isRequired
+        hasYearButtons
+      />
+      <ChipGroup
+        label={t('contracts.term.length')}
+        options={TERM_YEAR_COUNTS.map(count => ({
+          value: getTermEndDate(startDate, count, calendar),
+          label: t('contracts.term.years', { count }),
+        }))}
+        value={endDate}
+        onChange={date =>
+          form.setValue('endDate', date, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DetailRow,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { ContractTermCard } from '../../components/contracts/ContractTermCard';
+import { PropertyCard } from '../../components/properties/PropertyCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useDeleteContract } from '../../hooks/contracts/useContractMutations';
+import { useContract } from '../../hooks/contracts/useContracts';
+import type { ScreenProps } from '../../navigation/types';
+import { isManager } from '../../utils/memberships';
+import { AskStaffCard } from '../threads/AskStaffCard';
+import { ContractActionButton } from './ContractActionButton';
+import { ReadContractButton } from './ReadContractButton';
+import { RecordActions } from './RecordActions';
+
+export function ContractDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ContractDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { contractId } = route.params;
+  const user = useCurrentUser();
+  const contractQuery = useContract(contractId);
+  const deleteContract = useDeleteContract(contractId);
+  const title = t('contracts.contract');
+
+  if (contractQuery.isNotFound) {
+    return <RemovedRecordScreen title={title} message={t('contracts.notFound')} />;
+  }
+  if (!contractQuery.data) {
+    return <ScreenFallback title={title} query={contractQuery} />;
+  }
+
+  const contract = contractQuery.data;
+  const canEdit = isManager(user, contract.section);
+  const headerActions = (
+    <RecordActions
+      resource="contracts"
+      onEdit={() => navigation.navigate('EditContract', { contractId })}
+      onRemove={deleteContract.mutateAsync}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title={title} subtitle={contract.number} action={canEdit && headerActions} />
+      }
+      footer={<ReadContractButton contract={contract} />}
+      onRefresh={contractQuery.refetch}
+    >
+      <StaleDataBanner query={contractQuery} />
+      {contract.property && <PropertyCard property={contract.property} />}
+      <ContractTermCard contract={contract} />
+      <Card title={t('contracts.parties')}>
+        <DetailRow label={t('contracts.landlord')} value={contract.landlordName} />
+        <DetailRow label={t('contracts.tenant')} value={contract.tenantName} />
+      </Card>
+      {contract.membershipId !== null && (
+        <AskStaffCard
+          section={contract.section}
+          title={t('contracts.ask')}
+          draftText={t('contracts.askDraft', { number: contract.number })}
+        />
+      )}
+      {canEdit && contract.status === 'active' && (
+        <ContractActionButton contractId={contractId} action="end" />
+      )}
+      {canEdit && contract.terminationDate !== null && (
+        <ContractActionButton contractId={contractId} action="reopen" />
+      )}
+    </ScreenLayout>
+  );
+}

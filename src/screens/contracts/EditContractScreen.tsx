@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenFallback } from '../../components/common';
+import { ContractForm } from '../../components/contracts/ContractForm';
+import { useEditedContract, useUpdateContract } from '../../hooks/contracts/useContractMutations';
+import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../utils/toasts';
+
+export function EditContractScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditContract'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const contractQuery = useEditedContract(route.params.contractId);
+  const updateContract = useUpdateContract(route.params.contractId);
+
+  if (!contractQuery.data) {
+    return <ScreenFallback title={t('contracts.edit')} query={contractQuery} />;
+  }
+
+  const contract = contractQuery.data;
+  const { billingAccountId, property, number, startDate, endDate } = contract;
+  return (
+    <ContractForm
+      mode="edit"
+      section={contract.section}
+      initialValues={{
+        billingAccountId,
+        propertyId: property?.id ?? '',
+        number,
+        startDate,
+        endDate,
+      }}
+      initialTitles={{
+        tenant: contract.tenantName,
+        property: property?.label,
+        pdf: contract.pdfName,
+      }}
+      onSubmit={async fields => {
+        await updateContract.mutateAsync({ ...fields, pdfUrl: fields.pdfUrl || undefined });
+        showToast(t('contracts.saved'));
+        navigation.goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ContractForm } from '../../components/contracts/ContractForm';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useCreateContract } from '../../hooks/contracts/useContractMutations';
+import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../utils/toasts';
+
+export function NewContractScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewContract'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section, accountId = '', accountName, propertyId = '', propertyLabel } = route.params;
+  const calendar = useCalendar();
+  const createContract = useCreateContract(section);
+
+  return (
+    <ContractForm
+      mode="new"
+      section={section}
+      initialValues={{
+        billingAccountId: accountId,
+        propertyId,
+        number: '',
+        startDate: calendar.getToday(),
+        endDate: '',
+      }}
+      initialTitles={{ tenant: accountName, property: propertyLabel }}
+      onSubmit={async fields => {
+        const contract = await createContract.mutateAsync(fields);
+        showToast(t('contracts.added'));
+        navigation.replace('ContractDetail', { contractId: contract.id });
+      }}
+    />
+  );
+}

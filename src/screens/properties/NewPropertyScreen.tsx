@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { PropertyForm } from '../../components/properties/PropertyForm';
+import { useCreateProperty } from '../../hooks/properties/useProperties';
+import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../utils/toasts';
+
+export function NewPropertyScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewProperty'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  const createProperty = useCreateProperty(section);
+
+  return (
+    <PropertyForm
+      section={section}
+      onSubmit={async fields => {
+        const property = await createProperty.mutateAsync(fields);
+        showToast(t('properties.added'));
+        navigation.replace('PropertyDetail', { section, propertyId: property.id });
+      }}
+    />
+  );
+}

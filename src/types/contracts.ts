@@ -1,0 +1,14 @@
+import type { QueryParams, RequestBody, Schemas } from './api';
+
+export type Contract = Schemas['Contract'];
+export type ContractFields = RequestBody<'updateContract'>;
+export type ContractFilter = QueryParams<'listContracts'>;
+export type ContractStatus = Schemas['ContractStatus'];
+export type NewContract = RequestBody<'createContract'>;
+
+export type ContractAction = 'end' | 'reopen';
+
+export type Property = Schemas['Property'];
+export type PropertyFields = RequestBody<'updateProperty'>;
+export type PropertyFilter = QueryParams<'listProperties'>;
+export type RentedProperty = NonNullable<Contract['property']>;

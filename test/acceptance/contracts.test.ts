@@ -1,0 +1,187 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { endSession } from '../../src/services/session';
+import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilCached } from '../support/queryCache';
+import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { callApi, callFactory } from '../support/testServer';
+
+const proxy = setUpApiProxy();
+
+function createManager() {
+  return callFactory('createManager', { section: 'apartment' });
+}
+
+async function renderAsManager(path) {
+  return renderApp({ user: await createManager(), initialUrl: `quadra://${path}` });
+}
+
+async function openPdfFromHome({ property, contract }) {
+  await pressButton('Apartment');
+  await pressControl('tab', 'Contracts');
+  await pressButton(property.label);
+  await pressButton('Read the contract');
+  return screen.findByLabelText(`Contract ${contract.number}.pdf`);
+}
+
+async function renderOpenedPdf() {
+  const tenancy = await callFactory('createTenantWithContract');
+  const platform = await renderApp({ user: tenancy.tenant, apiBaseUrl: proxy.url });
+  await openPdfFromHome(tenancy);
+  return { tenancy, platform };
+}
+
+async function pickFile({ documentPicker, fileStore }, content) {
+  documentPicker.nextFile = fileStore.createFile('Lease.pdf', 'application/pdf', content);
+  await pressButton('Choose a PDF');
+}
+
+describe('a tenant', () => {
+  it('sees the parties, the dates and the property', async () => {
+    const { tenant, contract } = await callFactory('createTenantWithContract', {
+      endDate: '2099-03-31',
+    });
+
+    await renderApp({ user: tenant, initialUrl: `quadra://contracts/${contract.id}` });
+
+    expect(await screen.findByText('Linden District Services')).toBeOnTheScreen();
+    expect(screen.getByText('31 Mar 2099')).toBeOnTheScreen();
+    expect(screen.getByText('68.5 m²')).toBeOnTheScreen();
+    expect(screen.getByText('3 rooms')).toBeOnTheScreen();
+  });
+
+  it('sees the progress of a download', async () => {
+    const { tenant, contract } = await callFactory('createTenantWithContract');
+    const { fileStore } = await renderApp({
+      user: tenant,
+      initialUrl: `quadra://contracts/${contract.id}`,
+    });
+    fileStore.downloadFile = ({ onProgress, signal }) =>
+      new Promise((_resolve, reject) => {
+        onProgress({ receivedBytes: 5 * 2 ** 20, totalBytes: 20 * 2 ** 20 });
+        signal.addEventListener('abort', reject);
+      });
+
+    await pressButton('Read the contract');
+
+    expect(await screen.findByText('5.0 MB of 20.0 MB')).toBeOnTheScreen();
+  });
+
+  it('reads an opened PDF after an offline restart', async () => {
+    const { tenancy, platform } = await renderOpenedPdf();
+    await waitUntilCached(tenancy.tenant, tenancy.contract.number);
+    proxy.isReachable = false;
+
+    await restartApp(platform, { apiBaseUrl: proxy.url });
+
+    expect(await openPdfFromHome(tenancy)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
+  });
+
+  it('keeps no PDF after sign-out', async () => {
+    const { platform } = await renderOpenedPdf();
+
+    await endSession(platform);
+
+    expect(platform.fileStore.downloads.size).toBe(0);
+  });
+
+  it('keeps no PDF after a revocation', async () => {
+    const { tenancy, platform } = await renderOpenedPdf();
+    const path = `/memberships/${tenancy.tenant.membershipId}/revoke`;
+
+    await callApi(await createManager(), 'POST', path);
+
+    await waitFor(() => expect(platform.fileStore.downloads.size).toBe(0));
+  });
+});
+
+it('shows no Contracts tab in the School hub', async () => {
+  await renderApp({ user: await callFactory('createParent') });
+
+  await pressButton('School');
+
+  await screen.findByRole('tab', { name: 'Invoices' });
+  expect(screen.queryByRole('tab', { name: 'Contracts' })).not.toBeOnTheScreen();
+});
+
+describe('a manager', () => {
+  it("adds a contract for the tenant's property", async () => {
+    const property = await callFactory('createProperty');
+    const name = randomUUID();
+    await callFactory('createBillingAccount', {
+      section: 'apartment',
+      name,
+      propertyId: property.id,
+    });
+    const platform = await renderAsManager('staff/apartment/contracts');
+
+    await pressButton('New contract');
+    await pressButton('Tenant: Choose');
+    await fillField('Name or household ID', name);
+    await pressControl('radio', name);
+    await fillField('Contract number', randomUUID());
+    await pressControl('radio', '2 years');
+    await pickFile(platform, '%PDF-1.4\n%%EOF\n');
+    await screen.findByRole('button', { name: 'Lease.pdf', disabled: false });
+    await pressButton('Add contract');
+
+    expect(await screen.findByText('23 months left')).toBeOnTheScreen();
+    expect(screen.getByText(property.label)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['is not a PDF', () => 'Name,Rent', /^This file isn’t a PDF/],
+    ['is over 20 MB', () => Buffer.alloc(20 * 2 ** 20 + 1), /20 MB/],
+  ])('is told that a file %s', async (_description, createContent, expectedMessage) => {
+    const platform = await renderAsManager('staff/apartment/contracts');
+    await pressButton('New contract');
+
+    await pickFile(platform, createContent());
+
+    expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+  });
+
+  it('ends a contract early', async () => {
+    const { contract } = await callFactory('createTenantWithContract');
+    await renderAsManager(`contracts/${contract.id}`);
+
+    await pressButton('End contract early');
+    await pressButton('End today');
+
+    expect(await screen.findByText('Ended early')).toBeOnTheScreen();
+  });
+
+  it('corrects a number without choosing the PDF again', async () => {
+    const { contract } = await callFactory('createTenantWithContract');
+    const number = randomUUID();
+    await renderAsManager(`contracts/${contract.id}`);
+
+    await pressButton('Edit contract');
+    await fillField('Contract number', number);
+    await pressButton('Save');
+
+    expect(await screen.findByText(number)).toBeOnTheScreen();
+  });
+
+  it('adds a property whose area has a decimal comma', async () => {
+    await renderAsManager('staff/apartment/properties');
+
+    await pressButton('New property');
+    await fillField('Address', randomUUID());
+    await fillField('Area in m²', '47,25');
+    await pressButton('Save');
+
+    expect(await screen.findByText('47.25 m²')).toBeOnTheScreen();
+  });
+
+  it('is told why a property in use cannot be removed', async () => {
+    const { property } = await callFactory('createTenantWithContract');
+    await renderAsManager(`staff/apartment/properties/${property.id}`);
+
+    await pressButton('Remove property');
+    await pressButton('Remove');
+
+    expect(await screen.findByText(/because a contract refers to it/)).toBeOnTheScreen();
+  });
+});
