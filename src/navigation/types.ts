@@ -19,7 +19,8 @@ import type { ThreadParamList } from './routes/threadRoutes';
 
 export type ContactKind = 'email' | 'phone';
 
-export type HubTabName = 'services' | 'invoices' | 'documents' | 'listings' | 'news' | 'chat';
+export type HubTabName =
+  'services' | 'invoices' | 'contracts' | 'documents' | 'listings' | 'news' | 'chat';
 
 export type TabParamList = {
   Home: undefined;

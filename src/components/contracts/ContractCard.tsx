@@ -25,6 +25,7 @@ export function ContractCard({
   const calendar = useCalendar();
   const { section, status, number, tenantName, property } = contract;
   const tone = status === 'active' ? SECTION_APPEARANCE[section].tone : 'neutral';
+  const remainingTime = describeRemainingTime(contract, calendar);
   const texts =
     titleField === 'property' && property
       ? { title: property.label, subtitle: joinDetails(number, describeSize(property)) }
@@ -35,9 +36,14 @@ export function ContractCard({
       <ListRow leading={<IconTile icon={FileText} tone={tone} />} {...texts} />
       <Divider />
       <View style={styles.footer}>
-        <AppText variant="captionMedium" color="mutedText" style={styles.term}>
-          {joinDetails(describeTerm(contract, calendar), describeRemainingTime(contract, calendar))}
-        </AppText>
+        <View style={styles.term}>
+          <AppText variant="captionStrong">{describeTerm(contract, calendar)}</AppText>
+          {remainingTime !== null && (
+            <AppText variant="caption" color="mutedText">
+              {remainingTime}
+            </AppText>
+          )}
+        </View>
         <ContractStatusBadge status={status} />
       </View>
     </Card>
@@ -46,5 +52,5 @@ export function ContractCard({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  term: { flex: 1 },
+  term: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

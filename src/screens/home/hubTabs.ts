@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
+import { RENTAL_SECTIONS } from '../../config/sections';
 import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
 import { getActiveMemberships, getOwnAccounts, hasRole } from '../../utils/memberships';
 import { ThreadList } from '../chats/ThreadList';
+import { ContractsTab } from '../contracts/ContractsTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { InvoicesTab } from '../invoices/InvoicesTab';
 import { ListingsTab } from '../listings/ListingsTab';
@@ -25,6 +27,10 @@ function isExpertHub({ section, user }: HubContext): boolean {
   return section === 'expert' && hasRole(user, section, 'member');
 }
 
+function hasAccount({ section, user }: HubContext): boolean {
+  return getOwnAccounts(user, section).length > 0;
+}
+
 /** Selected when the route names no tab. A user who lacks it gets the first available one. */
 export const DEFAULT_HUB_TAB: HubTabName = 'invoices';
 
@@ -35,10 +41,11 @@ export const HUB_TABS: HubTab[] = [
     Content: ServicesTab,
     isAvailable: ({ section, requestSections }) => requestSections.includes(section),
   },
+  { name: 'invoices', Content: InvoicesTab, isAvailable: hasAccount },
   {
-    name: 'invoices',
-    Content: InvoicesTab,
-    isAvailable: ({ section, user }) => getOwnAccounts(user, section).length > 0,
+    name: 'contracts',
+    Content: ContractsTab,
+    isAvailable: context => RENTAL_SECTIONS.includes(context.section) && hasAccount(context),
   },
   { name: 'documents', Content: DocumentsTab, isAvailable: isExpertHub },
   { name: 'listings', Content: ListingsTab, isAvailable: isExpertHub },
