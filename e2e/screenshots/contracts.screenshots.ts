@@ -1,0 +1,77 @@
+import { test } from '@playwright/test';
+import { callFactory } from '../../test/support/testServer';
+import { clickButton, getButton, signIn } from '../support/app';
+import { saveScreenshot } from '../support/screenshots';
+
+test("a tenant's contracts", async ({ page, context }) => {
+  await signIn(page, 'tenant@example.com');
+  await page.goto('/sections/apartment/contracts');
+  await saveScreenshot(page, 'contracts-list', 'Parking space P-22');
+  await clickButton(page, '14 Linden Court');
+  await saveScreenshot(page, 'contracts-detail', 'Read the contract');
+
+  const session = await context.newCDPSession(page);
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: 3000,
+    uploadThroughput: -1,
+  });
+  await clickButton(page, 'Read the contract');
+  await saveScreenshot(page, 'contracts-pdf-progress', /KB of/);
+  await getButton(page, 'Share').waitFor();
+  await session.detach();
+  await clickButton(page, 'Back');
+  await context.setOffline(true);
+  await clickButton(page, 'Read the contract');
+  await saveScreenshot(page, 'contracts-pdf-offline', 'Share');
+});
+
+test('an office lease', async ({ page }) => {
+  await signIn(page, 'office@example.com');
+  await page.goto('/sections/office/contracts');
+  await clickButton(page, 'suite 207');
+  await saveScreenshot(page, 'contracts-office', 'Read the contract');
+});
+
+test('a tenant without a contract', async ({ page }) => {
+  await signIn(page, (await callFactory('createTenant')).email);
+  await page.goto('/sections/apartment/contracts');
+  await saveScreenshot(page, 'contracts-empty', 'No contracts yet');
+  // The preview has no system text size.
+  await page.addStyleTag({ content: '[role="tab"] [dir="auto"] { zoom: 2 }' });
+  await saveScreenshot(page, 'contracts-large-tabs', 'No contracts yet');
+});
+
+test("a manager's contracts", async ({ page }) => {
+  await signIn(page, (await callFactory('createManager', { section: 'apartment' })).email);
+  await page.goto('/staff/apartment/contracts');
+  await saveScreenshot(page, 'contracts-staff-list', 'Okafor household');
+  await clickButton(page, 'Okafor household');
+  await clickButton(page, 'End contract early');
+  await saveScreenshot(page, 'contracts-staff-end', 'End today');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Edit contract');
+  await getButton(page, 'Tap to replace').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'contracts-staff-edit', 'Signed contract');
+  await clickButton(page, 'Last day');
+  await saveScreenshot(page, 'contracts-staff-date', 'Next year');
+
+  await page.goto('/staff/apartment/contracts');
+  await clickButton(page, 'New contract');
+  await clickButton(page, 'Add contract');
+  await saveScreenshot(page, 'contracts-staff-errors', 'Fill in this field.');
+});
+
+test("a manager's properties", async ({ page }) => {
+  await signIn(page, (await callFactory('createManager', { section: 'apartment' })).email);
+  await page.goto('/staff/apartment/properties');
+  await saveScreenshot(page, 'properties-list', 'No contract');
+  await clickButton(page, '14 Linden Court');
+  await saveScreenshot(page, 'properties-detail', 'Active');
+  await clickButton(page, 'Edit property');
+  await saveScreenshot(page, 'properties-form', 'Address');
+  await page.goto('/staff/apartment/accounts');
+  await clickButton(page, 'Okafor household');
+  await saveScreenshot(page, 'properties-account', '3 Linden Court, ground floor');
+});
