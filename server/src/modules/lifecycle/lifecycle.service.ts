@@ -48,7 +48,15 @@ export class LifecycleService {
       await bookingCancellationService.applyRevocation(transaction, member);
       await documentService.applyRevocation(transaction, member);
       await listingWriteService.applyRevocation(transaction, member);
-      for (const topic of ['invoices', 'requests', 'threads', 'news', 'events', 'rooms']) {
+      for (const topic of [
+        'invoices',
+        'requests',
+        'threads',
+        'news',
+        'events',
+        'rooms',
+        'contracts',
+      ]) {
         await pushService.publishChange(transaction, { userIds: [member.userId], topic });
       }
     });
