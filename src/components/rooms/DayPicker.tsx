@@ -92,8 +92,8 @@ export function DayPicker({ date, minDate, maxDate, onChange }: DayPickerProps):
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  container: { gap: spacing.xs, marginTop: -spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
   month: { flex: 1 },
   days: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Room, RoomFields } from '../../types/rooms';
@@ -27,6 +27,7 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
       openTo: room?.openTo ?? '18:00',
     },
   });
+  const openingTime = useWatch({ control: form.control, name: 'openFrom' });
 
   function validateCapacity(text: string): string | undefined {
     const limit = limits.roomMaxCapacity;
@@ -73,7 +74,7 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
           name="openTo"
           label={t('rooms.form.openTo')}
           hint={t('rooms.form.openingHoursHint')}
-          times={times.slice(1)}
+          times={times.filter(time => time > openingTime)}
           validate={(openTo, { openFrom }) =>
             openTo > openFrom ? undefined : t('fieldErrors.room_closes_before_opening')
           }
