@@ -17,10 +17,10 @@ test("an expert's documents", async ({ page, context }) => {
 
   await clickButton(page, 'Mentoring agreement');
   await expect(getButton(page, 'Share PDF')).toBeVisible();
-  await saveScreenshot(page, 'documents-awaiting', 'Sign');
   await clickButton(page, 'Decline');
   await saveScreenshot(page, 'documents-decline', 'Decline to sign');
   await clickButton(page, 'Back');
+  await saveScreenshot(page, 'documents-awaiting', 'Sign');
   await context.setOffline(true);
   await saveScreenshot(page, 'documents-offline', 'Signing needs an internet connection.');
 });

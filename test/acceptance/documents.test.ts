@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { enterCode } from '../support/signIn';
 import { callApi, callFactory, getLatestCode } from '../support/testServer';
 
 const LOCK_TITLE = 'Signing is locked for 15 minutes';
@@ -26,16 +27,19 @@ async function requestCode(expert) {
   return getLatestCode(expert.email);
 }
 
+function listWrongCodes(code) {
+  return ['111111', '222222', '333333', '444444'].filter(candidate => candidate !== code);
+}
+
 async function enterThreeWrongCodes(expert) {
-  const code = await requestCode(expert);
-  const wrongCodes = ['111111', '222222', '333333', '444444'].filter(value => value !== code);
-  await fillField('6-digit code', wrongCodes[0]);
+  const wrongCodes = listWrongCodes(await requestCode(expert));
+  await enterCode(wrongCodes[0]);
   await screen.findByText(/^2 attempts left/);
   await screen.findByText(/^That code isn’t right/);
-  await fillField('6-digit code', wrongCodes[1]);
+  await enterCode(wrongCodes[1]);
   await screen.findByText(/^1 attempt left/);
   await screen.findByText(/^That code isn’t right/);
-  await fillField('6-digit code', wrongCodes[2]);
+  await enterCode(wrongCodes[2]);
 }
 
 describe('an expert', () => {
@@ -45,10 +49,22 @@ describe('an expert', () => {
     await pressButton('Expert');
     await pressButton('Mentoring agreement');
 
-    await fillField('6-digit code', await requestCode(expert));
+    await enterCode(await requestCode(expert));
 
     expect(await screen.findByText('Signed by Amara Okafor')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Sign' })).toBeNull();
+  });
+
+  it('pastes the right code after a wrong one without erasing it', async () => {
+    const { expert } = await renderDocument();
+    const code = await requestCode(expert);
+    const [wrongCode] = listWrongCodes(code);
+    await enterCode(wrongCode);
+    await screen.findByText(/^That code isn’t right/);
+
+    await enterCode(wrongCode + code);
+
+    expect(await screen.findByText('Signed by Amara Okafor')).toBeOnTheScreen();
   });
 
   it('is locked out for 15 minutes after three wrong codes (acceptance check 9)', async () => {
@@ -67,7 +83,7 @@ describe('an expert', () => {
 
     await restartApp(platform, getLinkOptions(document));
 
-    expect(await screen.findByText(/Try again in 14:\d\d/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Time left: 14:\d\d/)).toBeOnTheScreen();
   });
 
   it('can sign again when the countdown ends', async () => {

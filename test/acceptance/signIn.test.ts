@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomInt, randomUUID } from 'node:crypto';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { requestEmailCode, signInByEmail } from '../support/signIn';
+import { enterCode, requestEmailCode, signInByEmail } from '../support/signIn';
 import { callFactory, getLatestCode } from '../support/testServer';
 
 it('asks a new user for a name, and then greets them by it', async () => {
@@ -24,7 +24,7 @@ it('signs in by phone', async () => {
   await pressButton('Send code');
   await screen.findByLabelText('6-digit code');
 
-  await fillField('6-digit code', await getLatestCode(phone));
+  await enterCode(await getLatestCode(phone));
 
   expect(await screen.findByRole('heading', { name: 'Elena' })).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ it('accepts a code that is pasted with spaces', async () => {
   await renderApp();
   const code = await requestEmailCode(email);
 
-  await fillField('6-digit code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
+  await enterCode(` ${code.slice(0, 3)} ${code.slice(3)} `);
 
   expect(await screen.findByRole('heading', { name: 'Elena' })).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ it('explains a wrong code', async () => {
   await renderApp();
   const code = await requestEmailCode(`${randomUUID()}@example.org`);
 
-  await fillField('6-digit code', `${(Number(code[0]) + 1) % 10}${code.slice(1)}`);
+  await enterCode(`${(Number(code[0]) + 1) % 10}${code.slice(1)}`);
 
   expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
 });

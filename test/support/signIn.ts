@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from './renderApp';
 import { getLatestCode } from './testServer';
 
@@ -9,8 +9,13 @@ export async function requestEmailCode(email) {
   return getLatestCode(email);
 }
 
+/** Unlike `fillField`, this sends one event, because a complete code can unmount the input. */
+export async function enterCode(text) {
+  await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), text);
+}
+
 export async function signInByEmail(email) {
-  await fillField('6-digit code', await requestEmailCode(email));
+  await enterCode(await requestEmailCode(email));
 }
 
 export async function signOut() {

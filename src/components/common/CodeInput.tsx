@@ -11,6 +11,14 @@ type CodeInputProps = FieldProps & {
   onChange: (code: string) => void;
 };
 
+/** Digits that are typed or pasted after a complete code replace it. */
+function parseCode(text: string, previousCode: string, length: number): string {
+  const digits = text.replace(/\D/g, '');
+  const isAppended =
+    previousCode.length === length && digits.length > length && digits.startsWith(previousCode);
+  return (isAppended ? digits.slice(length) : digits).slice(0, length);
+}
+
 /** One transparent input covers the boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({
   length,
@@ -43,7 +51,7 @@ export function CodeInput({
         <TextInput
           aria-label={fieldProps.label}
           value={value}
-          onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, length))}
+          onChangeText={text => onChange(parseCode(text, value, length))}
           autoComplete="one-time-code"
           inputMode="numeric"
           autoFocus

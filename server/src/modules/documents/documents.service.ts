@@ -114,12 +114,13 @@ export class DocumentService {
     if (!signature) {
       throw new NotFoundError('Signature of document', documentId);
     }
-    const content = {
+    return {
+      name: `${getPdfName(document)}.p7s`,
+      mediaType: SIGNATURE_MEDIA_TYPE,
       stream: Readable.from(signature),
       byteCount: signature.length,
       etag: `"${documentId}-signature"`,
     };
-    return { ...content, name: `${getPdfName(document)}.p7s`, mediaType: SIGNATURE_MEDIA_TYPE };
   }
 
   /** A repeated `clientId` returns the original document. */
