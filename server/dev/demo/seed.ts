@@ -31,10 +31,10 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedNews(dependencies);
   await seedArticles(dependencies);
   await seedEvents(dependencies);
-  await sortNotifications(dependencies);
   await seedContracts(dependencies);
   await seedRooms(dependencies);
   await seedDocuments(dependencies);
   await seedListings(dependencies);
+  await sortNotifications(dependencies);
   await markOldNotificationsRead(dependencies);
 }
