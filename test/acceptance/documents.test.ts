@@ -158,10 +158,12 @@ describe('staff', () => {
   it('send a PDF to an expert, titled after its file', async () => {
     const displayName = `Expert ${randomUUID().slice(0, 8)}`;
     const expert = await callFactory('createMember', { section: 'expert', displayName });
+    await callFactory('createMember', { section: 'expert' });
     await pickFile('%PDF-1.7\n%%EOF\n');
     await screen.findByText('Jury terms.pdf');
     await pressButton('Expert: Choose');
     await fillField('Search by name or email', displayName);
+    await waitFor(() => expect(screen.getAllByRole('radio', { name: /@/ })).toHaveLength(1));
     await pressControl('radio', displayName);
 
     await pressButton('Send for signing');
