@@ -1,13 +1,18 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+
+const moduleNames = readdirSync(`${import.meta.dirname}/src/modules`).filter(
+  name => name !== 'index.ts',
+);
 
 const developmentImports = {
   regex: '^\\..*/(dev|test|bench)/',
   message: 'src/ must not import from dev/, test/ or bench/.',
 };
 const foreignRepositoryImports = {
-  regex: '^(\\.\\./)+[a-zA-Z]+/.*\\.repository\\.js$',
+  regex: `^(\\.\\./)+(${moduleNames.join('|')})/.*\\.repository\\.js$`,
   message: "Call another module's service, not its repository.",
 };
 const repositoryImports = {

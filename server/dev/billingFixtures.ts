@@ -2,7 +2,7 @@ import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
 import type { AuthenticatedUser } from '../src/common/access.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
-import type { InvoiceDraft } from '../src/modules/billing/invoiceCreation.service.js';
+import type { InvoiceDraft } from '../src/modules/billing/issuing/invoiceCreation.service.js';
 import { createServices, type Services } from '../src/services.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
 

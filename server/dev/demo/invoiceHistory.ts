@@ -1,6 +1,6 @@
 import { addDays, addMilliseconds, DAY_MS, getToday, MINUTE_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import type { DraftLine } from '../../src/modules/billing/invoiceLines.js';
+import type { DraftLine } from '../../src/modules/billing/issuing/invoiceLines.js';
 import { BillingFixtures } from '../billingFixtures.js';
 import { FakeClock } from '../fakeClock.js';
 import type { DemoAccount } from './accounts.js';

@@ -1,6 +1,6 @@
 import { addDays } from '../../src/common/dates.js';
 import type { Database } from '../../src/database/connection.js';
-import type { DraftLine } from '../../src/modules/billing/invoiceLines.js';
+import type { DraftLine } from '../../src/modules/billing/issuing/invoiceLines.js';
 import { DEMO_ACCOUNTS, type DemoAccount } from './accounts.js';
 import { createDemoId } from './ids.js';
 import { defineLine, type DemoInvoice, type InvoiceOutcome } from './invoiceHistory.js';

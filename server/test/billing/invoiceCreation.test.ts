@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { calculateInvoice } from '../../src/modules/billing/invoiceLines.js';
+import { calculateInvoice } from '../../src/modules/billing/issuing/invoiceLines.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { clock, db, factories } from '../support/testServer.js';
 

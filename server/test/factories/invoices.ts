@@ -1,6 +1,6 @@
 import { BillingFixtures } from '../../dev/billingFixtures.js';
 import { addDays, getLocalDate } from '../../src/common/dates.js';
-import { findInvoice } from '../../src/modules/billing/invoices.repository.js';
+import { findInvoice } from '../../src/modules/billing/invoices/invoices.repository.js';
 import { createUserFactories } from './users.js';
 
 const CHECKOUT_STATUSES = { pending: 'open', failed: 'declined', paid: 'succeeded' };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { invoiceTotalsSchema } from '../billing/invoices.schemas.js';
+import { invoiceTotalsSchema } from '../billing/invoices/invoices.schemas.js';
 import { unreadMessagesSchema } from '../chats/threads.schemas.js';
 import { newsItemSchema } from '../news/news.schemas.js';
 import { unreadCountSchema } from '../notifications/notifications.schemas.js';
@@ -11,12 +11,10 @@ export const homeSchema = z
     invoiceTotals: invoiceTotalsSchema,
     unreadCounts: z.array(unreadCountSchema).meta({ description: 'Unread notifications' }),
     unreadMessages: unreadMessagesSchema,
-    tileCounts: z
-      .array(unreadCountSchema)
-      .meta({
-        description:
-          "Unread messages in the caller's own threads, plus unread notifications of other categories",
-      }),
+    tileCounts: z.array(unreadCountSchema).meta({
+      description:
+        "Unread messages in the caller's own threads, plus unread notifications of other categories",
+    }),
     latestNews: z.array(newsItemSchema),
   })
   .meta({ id: 'Home' });

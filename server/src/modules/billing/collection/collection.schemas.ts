@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import {
+  billingSectionSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from '../../../common/schemas.js';
+import { BILLING_LIMITS } from '../billing.limits.js';
+
+const noteSchema = createTextSchema(BILLING_LIMITS.invoiceNoteMaxLength).meta({
+  description: "Shown in the invoice's history, also to the account's members",
+});
+
+export const voidInvoiceBodySchema = z.object({ reason: noteSchema });
+
+export const recordPaymentBodySchema = z.object({
+  method: z.enum(['cash', 'bank_transfer']),
+  paidOn: dateSchema.optional().meta({ description: 'When the money arrived; today by default' }),
+  note: noteSchema.optional(),
+});
+export type RecordPaymentBody = z.infer<typeof recordPaymentBodySchema>;
+
+export const reversePaymentBodySchema = z.object({ paymentId: idSchema, reason: noteSchema });
+export type ReversePaymentBody = z.infer<typeof reversePaymentBodySchema>;
+
+export const markRefundedBodySchema = z.object({ paymentId: idSchema });
+
+export const remindOverdueBodySchema = z.object({ section: billingSectionSchema });
+
+export const sentRemindersSchema = z
+  .object({ invoiceCount: z.int() })
+  .meta({ id: 'SentReminders' });
+export type SentReminders = z.infer<typeof sentRemindersSchema>;

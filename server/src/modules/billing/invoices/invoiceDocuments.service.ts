@@ -1,0 +1,93 @@
+import type { AuthenticatedUser } from '../../../common/access.js';
+import { formatDate, getLocalDate } from '../../../common/dates.js';
+import { ConflictError } from '../../../common/errors.js';
+import { RateLimiter } from '../../../common/rateLimiter.js';
+import type { Dependencies } from '../../../dependencies.js';
+import { PDF_DOWNLOADS_PER_USER } from '../billing.limits.js';
+import { describeBankTransfer } from './invoiceMessages.js';
+import { renderInvoicePdf, type LabelledValue } from './invoicePdf.js';
+import type { InvoiceDetail } from './invoices.schemas.js';
+import type { InvoiceService } from './invoices.service.js';
+
+type PdfFile = { name: string; content: Buffer };
+
+function describeRecipient({
+  section,
+  billingAccountName,
+  className,
+}: InvoiceDetail): LabelledValue {
+  return {
+    label: section === 'school' ? 'Student' : 'Billed to',
+    value: className ? `${billingAccountName}, ${className}` : billingAccountName,
+  };
+}
+
+export class InvoiceDocumentService {
+  private readonly downloadLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly invoiceService: InvoiceService,
+  ) {
+    this.downloadLimiter = new RateLimiter(dependencies.pool, PDF_DOWNLOADS_PER_USER);
+  }
+
+  async createInvoicePdf(user: AuthenticatedUser, invoiceId: string): Promise<PdfFile> {
+    await this.downloadLimiter.countRequest(user.id);
+    const invoice = await this.invoiceService.getInvoice(user, invoiceId);
+
+    const content = await renderInvoicePdf(this.dependencies.config, {
+      heading: invoice.status === 'void' ? 'Void invoice' : 'Invoice',
+      invoice,
+      details: [
+        describeRecipient(invoice),
+        { label: 'Issued', value: formatDate(invoice.issueDate) },
+        { label: 'Due', value: formatDate(invoice.dueDate) },
+      ],
+      totalLabel: 'Total',
+      note: this.getPaymentInstructions(invoice),
+    });
+    return { name: `Invoice ${invoice.number}.pdf`, content };
+  }
+
+  async createReceiptPdf(user: AuthenticatedUser, invoiceId: string): Promise<PdfFile> {
+    await this.downloadLimiter.countRequest(user.id);
+    const invoice = await this.invoiceService.getInvoice(user, invoiceId);
+    if (!invoice.paidAt) {
+      throw new ConflictError(
+        'invoice_not_paid',
+        `Invoice ${invoice.id} has status "${invoice.status}"`,
+      );
+    }
+
+    const content = await renderInvoicePdf(this.dependencies.config, {
+      heading: 'Receipt',
+      invoice,
+      details: [
+        describeRecipient(invoice),
+        { label: 'Paid on', value: this.formatLocalDate(invoice.paidAt) },
+        { label: 'Paid by', value: invoice.paidBy },
+        { label: 'Reference', value: invoice.paymentRef },
+      ],
+      totalLabel: 'Total paid',
+      note: 'This invoice is paid in full. Thank you.',
+    });
+    return { name: `Receipt ${invoice.number}.pdf`, content };
+  }
+
+  private getPaymentInstructions(invoice: InvoiceDetail): string {
+    if (invoice.voidReason) {
+      return `This invoice is void, so there is nothing to pay. Reason: ${invoice.voidReason}`;
+    }
+    if (invoice.paidAt) {
+      return `Paid on ${this.formatLocalDate(invoice.paidAt)}. There is nothing more to pay.`;
+    }
+    return (
+      describeBankTransfer(this.dependencies.config, invoice.number) ?? 'Pay in the Quadra app.'
+    );
+  }
+
+  private formatLocalDate(timestamp: string): string {
+    return formatDate(getLocalDate(new Date(timestamp), this.dependencies.config.TIME_ZONE));
+  }
+}

@@ -1,0 +1,124 @@
+import { formatDate } from '../../../common/dates.js';
+import { formatAmount, sumAmounts } from '../../../common/money.js';
+import type { Config } from '../../../config.js';
+import type { InvoiceSummary } from './invoices.repository.js';
+
+export type InvoiceMessageKind =
+  | 'issued'
+  | 'paid'
+  | 'declined'
+  | 'voided'
+  | 'reversed'
+  | 'due_soon'
+  | 'overdue'
+  | 'refund_due'
+  | 'refunded';
+
+/** The invoices of one section that one message covers. */
+export type InvoiceGroup = [InvoiceSummary, ...InvoiceSummary[]];
+
+type InvoiceMessage = { subject: string; email: { subject: string; text: string } };
+
+const MAX_LISTED_INVOICE_COUNT = 50;
+
+const EMAIL_TEXTS: Record<InvoiceMessageKind, { heading: string; introduction: string }> = {
+  issued: { heading: 'New invoice', introduction: 'We have invoiced you for the following.' },
+  paid: {
+    heading: 'Receipt',
+    introduction: 'Thank you. We have received the payment for the following.',
+  },
+  declined: {
+    heading: 'Payment declined',
+    introduction:
+      'The bank declined your payment, and nothing was charged. Please try again or use another card.',
+  },
+  voided: {
+    heading: 'Invoice voided',
+    introduction: 'We have withdrawn this invoice, so there is nothing to pay.',
+  },
+  reversed: {
+    heading: 'Payment reversed',
+    introduction:
+      'We have reversed a payment that we had recorded for this invoice. Its history in the app gives the reason.',
+  },
+  due_soon: {
+    heading: 'Payment reminder',
+    introduction:
+      'This is a reminder that the following is still to be paid. If you have just paid, please ignore it.',
+  },
+  overdue: {
+    heading: 'Payment overdue',
+    introduction:
+      'The due date for the following has passed. If you have just paid, please ignore this reminder.',
+  },
+  refund_due: {
+    heading: 'Refund due',
+    introduction:
+      'An online payment arrived after the following was already paid or void. Return the money to the payer, then mark it as refunded in Billing.',
+  },
+  refunded: {
+    heading: 'Payment refunded',
+    introduction: 'We have refunded your payment, because this invoice was already paid or void.',
+  },
+};
+
+function describeState({ status, dueDate, paymentReference, voidReason }: InvoiceSummary): string {
+  if (status === 'void') {
+    return `Void: ${voidReason}`;
+  }
+  if (status === 'paid') {
+    return paymentReference ? `Paid, reference ${paymentReference}` : 'Nothing to pay';
+  }
+  return `Due ${formatDate(dueDate)}`;
+}
+
+function describeInvoice(invoice: InvoiceSummary): string {
+  return [
+    `${invoice.title} for ${invoice.billingAccountName}`,
+    `Invoice ${invoice.number}: ${formatAmount(invoice.amount, invoice.currency)}`,
+    describeState(invoice),
+  ].join('\n');
+}
+
+/** Returns null when no bank account is configured. */
+export function describeBankTransfer(
+  { OPERATOR_NAME, BANK_IBAN, BANK_BIC }: Config,
+  reference: string,
+): string | null {
+  if (!BANK_IBAN) {
+    return null;
+  }
+  const account = BANK_BIC ? `IBAN ${BANK_IBAN}, BIC ${BANK_BIC}` : `IBAN ${BANK_IBAN}`;
+  return `To pay by bank transfer: ${OPERATOR_NAME}\n${account}\nUse ${reference} as the reference.`;
+}
+
+/** The total is the sum of `invoices`, never a payment's amount, which can include other accounts. */
+export function composeInvoiceMessage(
+  config: Config,
+  kind: InvoiceMessageKind,
+  invoices: InvoiceGroup,
+): InvoiceMessage {
+  const [{ title, billingAccountName, currency }] = invoices;
+  const { heading, introduction } = EMAIL_TEXTS[kind];
+  const total = formatAmount(sumAmounts(invoices.map(invoice => invoice.amount)), currency);
+  const description =
+    invoices.length === 1 ? `${title} for ${billingAccountName}` : `${invoices.length} invoices`;
+  const unlistedCount = invoices.length - MAX_LISTED_INVOICE_COUNT;
+  const hasOpenInvoice = invoices.some(invoice => invoice.closedAt === null);
+
+  const paragraphs = [
+    introduction,
+    ...invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(describeInvoice),
+    unlistedCount > 0 && `And ${unlistedCount} more.`,
+    invoices.length > 1 && `Total: ${total}`,
+    hasOpenInvoice
+      ? 'Open the Quadra app to see the details and pay.'
+      : 'Invoices and receipts are in the Quadra app.',
+    hasOpenInvoice && describeBankTransfer(config, 'the invoice number'),
+    config.OPERATOR_NAME,
+  ];
+  return {
+    subject: `${description} · ${total}`,
+    email: { subject: `${heading}: ${description}`, text: paragraphs.filter(Boolean).join('\n\n') },
+  };
+}

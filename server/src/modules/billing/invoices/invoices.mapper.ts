@@ -1,0 +1,48 @@
+import { findAccountMembership, type AuthenticatedUser } from '../../../common/access.js';
+import { createPage, type Page } from '../../../common/pagination.js';
+import type { InvoiceRow, InvoiceSummary } from './invoices.repository.js';
+import type { Invoice, InvoiceCursor } from './invoices.schemas.js';
+
+/** `today` is the current date in the configured time zone. */
+export function getInvoiceStatus(row: InvoiceSummary, today: string): Invoice['status'] {
+  return row.status === 'unpaid' && row.dueDate < today ? 'overdue' : row.status;
+}
+
+export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: string): Invoice {
+  return {
+    id: row.id,
+    membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
+    billingAccountId: row.billingAccountId,
+    billingAccountName: row.billingAccountName,
+    className: row.className,
+    section: row.section,
+    number: row.number,
+    title: row.title,
+    lines: row.lines,
+    amount: row.amount,
+    currency: row.currency,
+    issueDate: row.issueDate,
+    dueDate: row.dueDate,
+    status: getInvoiceStatus(row, today),
+    paidAt: row.status === 'paid' && row.closedAt ? row.closedAt.toISOString() : null,
+    paymentRef: row.paymentReference,
+    voidReason: row.voidReason,
+  };
+}
+
+function toInvoiceCursor({ id, dueDate, closedAt }: InvoiceRow): InvoiceCursor {
+  return closedAt
+    ? { group: 'closed', closedAt: closedAt.toISOString(), id }
+    : { group: 'open', dueDate, id };
+}
+
+/** `rows` is the result of a query for `limit + 1` rows. */
+export function toInvoicePage(
+  rows: InvoiceRow[],
+  limit: number,
+  user: AuthenticatedUser,
+  today: string,
+): Page<Invoice> {
+  const page = createPage(rows, limit, toInvoiceCursor);
+  return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
+}

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../../common/pagination.js';
+import {
+  amountSchema,
+  dateSchema,
+  idSchema,
+  sectionSchema,
+  timestampSchema,
+} from '../../../common/schemas.js';
+
+const invoiceLineSchema = z
+  .object({ title: z.string(), qty: z.int(), price: amountSchema, total: amountSchema })
+  .meta({ id: 'InvoiceLine' });
+export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
+
+const invoiceStatusSchema = z
+  .enum(['unpaid', 'overdue', 'pending', 'failed', 'paid', 'void'])
+  .meta({ id: 'InvoiceStatus' });
+
+export const invoiceSchema = z
+  .object({
+    id: idSchema,
+    membershipId: idSchema
+      .nullable()
+      .meta({ description: "The caller's own membership; null for staff" }),
+    billingAccountId: idSchema,
+    billingAccountName: z.string(),
+    className: z.string().nullable(),
+    section: sectionSchema,
+    number: z.string(),
+    title: z.string(),
+    lines: z.array(invoiceLineSchema),
+    amount: amountSchema,
+    currency: z.string(),
+    issueDate: dateSchema,
+    dueDate: dateSchema,
+    status: invoiceStatusSchema,
+    paidAt: timestampSchema.nullable(),
+    paymentRef: z.string().nullable(),
+    voidReason: z.string().nullable(),
+  })
+  .meta({ id: 'Invoice' });
+export type Invoice = z.infer<typeof invoiceSchema>;
+
+const invoiceEventSchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum([
+      'issued',
+      'voided',
+      'reminder_sent',
+      'refunded',
+      'payment_succeeded',
+      'payment_declined',
+      'payment_cancelled',
+      'payment_expired',
+      'payment_recorded',
+      'payment_reversed',
+    ]),
+    actorName: z.string().nullable(),
+    note: z.string().nullable(),
+    paymentId: idSchema.nullable(),
+    paymentRef: z.string().nullable(),
+    paymentMethod: z.enum(['online', 'cash', 'bank_transfer']).nullable(),
+    refundDue: z
+      .boolean()
+      .meta({ description: 'The payment succeeded after the invoice was paid or void' }),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'InvoiceEvent' });
+export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
+
+const openPaymentSchema = z.object({
+  id: idSchema,
+  payerName: z.string().nullable(),
+  isOwn: z.boolean().meta({ description: 'The caller is the payer, and can continue or cancel' }),
+});
+
+export const invoiceDetailSchema = z
+  .object({
+    ...invoiceSchema.shape,
+    openPayment: openPaymentSchema.nullable(),
+    paidBy: z.string().nullable().meta({ description: 'The name of the user who paid online' }),
+    history: z.array(invoiceEventSchema).meta({ description: 'Newest first' }),
+  })
+  .meta({ id: 'InvoiceDetail' });
+export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
+
+export const invoiceTotalsSchema = z
+  .object({
+    outstandingAmount: amountSchema,
+    outstandingCount: z.int(),
+    overdueAmount: amountSchema,
+    overdueCount: z.int(),
+    pendingCount: z.int(),
+    nextDueDate: dateSchema
+      .nullable()
+      .meta({ description: 'The earliest due date that has not passed' }),
+  })
+  .meta({ id: 'InvoiceTotals' });
+export type InvoiceTotals = z.infer<typeof invoiceTotalsSchema>;
+
+export const invoiceScopeSchema = z.object({
+  section: sectionSchema.optional(),
+  billingAccountId: idSchema.optional(),
+});
+export type InvoiceScope = z.infer<typeof invoiceScopeSchema>;
+
+export const listInvoicesQuerySchema = z.object({
+  ...pageQuerySchema.shape,
+  ...invoiceScopeSchema.shape,
+  status: z.enum(['open', 'unpaid', 'overdue', 'paid']).optional().meta({
+    description: 'open is unpaid, pending or failed; unpaid and overdue divide those by due date',
+  }),
+});
+export type ListInvoicesQuery = z.infer<typeof listInvoicesQuerySchema>;
+
+export const invoiceCursorSchema = z.discriminatedUnion('group', [
+  z.object({ group: z.literal('open'), dueDate: dateSchema, id: idSchema }),
+  z.object({ group: z.literal('closed'), closedAt: timestampSchema, id: idSchema }),
+]);
+export type InvoiceCursor = z.infer<typeof invoiceCursorSchema>;

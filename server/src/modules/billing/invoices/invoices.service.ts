@@ -1,0 +1,68 @@
+import { getBillingAccountIds, type AuthenticatedUser } from '../../../common/access.js';
+import { getToday } from '../../../common/dates.js';
+import { decodeCursor, type Page } from '../../../common/pagination.js';
+import type { Dependencies } from '../../../dependencies.js';
+import { listInvoiceEvents } from './invoiceEvents.repository.js';
+import { listInvoicePage } from './invoicePages.repository.js';
+import { assertInvoiceVisible } from './invoices.access.js';
+import { toInvoice, toInvoicePage } from './invoices.mapper.js';
+import { findInvoice, sumOpenInvoices } from './invoices.repository.js';
+import {
+  invoiceCursorSchema,
+  type Invoice,
+  type InvoiceDetail,
+  type InvoiceScope,
+  type InvoiceTotals,
+  type ListInvoicesQuery,
+} from './invoices.schemas.js';
+import { listOpenPayments } from '../payments/payments.repository.js';
+
+export class InvoiceService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Lists the open invoices of the user's billing accounts, followed by the closed ones. */
+  async listInvoices(user: AuthenticatedUser, query: ListInvoicesQuery): Promise<Page<Invoice>> {
+    const { status, limit } = query;
+    const today = getToday(this.dependencies);
+    const rows = await listInvoicePage(this.dependencies.db, {
+      billingAccountIds: getBillingAccountIds(user, query),
+      status,
+      today,
+      cursor: decodeCursor(query.cursor, invoiceCursorSchema),
+      limit: limit + 1,
+    });
+    return toInvoicePage(rows, limit, user, today);
+  }
+
+  getTotals(user: AuthenticatedUser, scope: InvoiceScope): Promise<InvoiceTotals> {
+    return sumOpenInvoices(
+      this.dependencies.db,
+      getBillingAccountIds(user, scope),
+      getToday(this.dependencies),
+    );
+  }
+
+  /** Reads one snapshot, so that the status, the open payment and the history agree. */
+  getInvoice(user: AuthenticatedUser, invoiceId: string): Promise<InvoiceDetail> {
+    const snapshot = this.dependencies.db.transaction().setIsolationLevel('repeatable read');
+    return snapshot.execute(async transaction => {
+      const row = await findInvoice(transaction, invoiceId);
+      assertInvoiceVisible(user, invoiceId, row);
+
+      const history = await listInvoiceEvents(transaction, invoiceId);
+      const [payment] =
+        row.status === 'pending' ? await listOpenPayments(transaction, [invoiceId]) : [];
+      const success = history.find(
+        event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
+      );
+      return {
+        ...toInvoice(row, user, getToday(this.dependencies)),
+        openPayment: payment
+          ? { id: payment.id, payerName: payment.payerName, isOwn: payment.payerId === user.id }
+          : null,
+        paidBy: success?.actorName ?? null,
+        history,
+      };
+    });
+  }
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import type { Section } from '../../../common/schemas.js';
+import type { Database, Transaction } from '../../../database/connection.js';
+import type { InvoiceRow } from '../invoices/invoices.repository.js';
+
+export type InvoiceKey = Pick<InvoiceRow, 'billingAccountId' | 'title' | 'dueDate'>;
+export type DuplicateInvoice = InvoiceKey & Pick<InvoiceRow, 'id' | 'number' | 'amount'>;
+
+type NewInvoice = InvoiceKey &
+  Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'amount' | 'status' | 'closedAt'>;
+
+/** Reserves `count` numbers and returns the first. The counter stays locked until the commit. */
+export async function reserveInvoiceNumbers(
+  transaction: Transaction,
+  section: Section,
+  year: number,
+  count: number,
+): Promise<number> {
+  const { lastNumber } = await transaction
+    .insertInto('invoiceCounters')
+    .values({ section, year, lastNumber: count })
+    .onConflict(conflict =>
+      conflict
+        .columns(['section', 'year'])
+        .doUpdateSet(eb => ({ lastNumber: eb('invoiceCounters.lastNumber', '+', count) })),
+    )
+    .returning('lastNumber')
+    .executeTakeFirstOrThrow();
+  return lastNumber - count + 1;
+}
+
+/** `invoices` is sent as one JSON value, because a statement has at most 65,535 parameters. */
+export async function insertInvoices(
+  transaction: Transaction,
+  { section, currency, issueDate }: Pick<InvoiceRow, 'section' | 'currency' | 'issueDate'>,
+  invoices: NewInvoice[],
+): Promise<void> {
+  await sql`
+    insert into invoices (section, currency, issue_date,
+      id, billing_account_id, number, title, lines, amount, due_date, status, closed_at)
+    select ${section}::section, ${currency}, ${issueDate}::date, invoice.*
+    from json_to_recordset(${JSON.stringify(invoices)}) as invoice (
+      id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, amount numeric,
+      "dueDate" date, status invoice_status, "closedAt" timestamptz
+    )
+  `.execute(transaction);
+}
+
+export async function listDuplicateInvoices(
+  db: Database,
+  keys: InvoiceKey[],
+): Promise<DuplicateInvoice[]> {
+  const { rows } = await sql<DuplicateInvoice>`
+    select id, number, billing_account_id, title, due_date, amount
+    from invoices
+    where status <> 'void' and (billing_account_id, lower(title), due_date) in (
+      select key_account_id, lower(key_title), key_due_date from unnest(
+        ${keys.map(key => key.billingAccountId)}::uuid[],
+        ${keys.map(key => key.title)}::text[],
+        ${keys.map(key => key.dueDate)}::date[]
+      ) as keys (key_account_id, key_title, key_due_date)
+    )
+  `.execute(db);
+  return rows;
+}

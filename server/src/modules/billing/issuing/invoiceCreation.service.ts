@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { getLocalDate } from '../../../common/dates.js';
+import { toCents } from '../../../common/money.js';
+import type { BillingSection } from '../../../common/schemas.js';
+import type { Database, Transaction } from '../../../database/connection.js';
+import type { Dependencies } from '../../../dependencies.js';
+import {
+  insertInvoices,
+  listDuplicateInvoices,
+  reserveInvoiceNumbers,
+  type DuplicateInvoice,
+  type InvoiceKey,
+} from './invoiceCreation.repository.js';
+import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
+import { calculateInvoice, type DraftLine } from './invoiceLines.js';
+import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
+import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
+
+export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
+
+type InvoiceBatch = { section: BillingSection; issuerId: string | null; drafts: InvoiceDraft[] };
+
+export class InvoiceCreationService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly notifier: InvoiceNotifier,
+  ) {}
+
+  /**
+   * Numbers and stores `drafts`, notifies the accounts' members, and returns the ids in order.
+   * The caller checks access.
+   */
+  async createInvoices(
+    transaction: Transaction,
+    { section, issuerId, drafts }: InvoiceBatch,
+  ): Promise<string[]> {
+    const { clock, config } = this.dependencies;
+    const now = clock.now();
+    const issueDate = getLocalDate(now, config.TIME_ZONE);
+    const year = Number(issueDate.slice(0, 4));
+    const firstNumber = await reserveInvoiceNumbers(transaction, section, year, drafts.length);
+
+    const invoices = drafts.map((draft, index) => {
+      const { lines, amount } = calculateInvoice(draft.lines);
+      const isPaid = toCents(amount) === 0n;
+      return {
+        id: randomUUID(),
+        billingAccountId: draft.billingAccountId,
+        number: formatInvoiceNumber(section, year, firstNumber + index),
+        title: draft.title,
+        lines,
+        amount,
+        dueDate: draft.dueDate,
+        status: isPaid ? 'paid' : 'unpaid',
+        closedAt: isPaid ? now : null,
+      } as const;
+    });
+    const invoiceIds = invoices.map(invoice => invoice.id);
+
+    await insertInvoices(transaction, { section, currency: config.CURRENCY, issueDate }, invoices);
+    await insertInvoiceEvents(transaction, invoiceIds, {
+      kind: 'issued',
+      actorId: issuerId,
+      createdAt: now,
+    });
+    await this.notifier.notifyMembers(transaction, 'issued', invoiceIds);
+    return invoiceIds;
+  }
+
+  /** Lists the invoices, except void ones, whose account, title and due date equal one of `keys`. */
+  findDuplicates(db: Database, keys: InvoiceKey[]): Promise<DuplicateInvoice[]> {
+    return listDuplicateInvoices(db, keys);
+  }
+}

@@ -1,0 +1,28 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeJsonBody, describeJsonResponse } from '../../../common/openapi.js';
+import { idParamsSchema } from '../../../common/schemas.js';
+import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
+import {
+  issueClassInvoicesBodySchema,
+  issuedInvoicesSchema,
+  issueInvoiceBodySchema,
+} from './issuing.schemas.js';
+
+export const issuingOperations: RouteConfig[] = [
+  {
+    operationId: 'issueInvoice',
+    method: 'post',
+    path: '/invoices',
+    request: { body: describeJsonBody(issueInvoiceBodySchema) },
+    responses: { 201: describeJsonResponse('The issued invoice', invoiceDetailSchema) },
+  },
+  {
+    operationId: 'issueClassInvoices',
+    method: 'post',
+    path: '/classes/{id}/invoices',
+    request: { params: idParamsSchema, body: describeJsonBody(issueClassInvoicesBodySchema) },
+    responses: {
+      201: describeJsonResponse('Every student of the class has an invoice', issuedInvoicesSchema),
+    },
+  },
+];

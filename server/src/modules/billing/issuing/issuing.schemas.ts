@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import {
+  amountSchema,
+  clientIdSchema,
+  createLineSchema,
+  dateSchema,
+  idSchema,
+} from '../../../common/schemas.js';
+import { BILLING_LIMITS } from '../billing.limits.js';
+
+const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
+
+const draftLineSchema = z.object({
+  title: titleSchema,
+  qty: z.int().min(1).max(BILLING_LIMITS.invoiceLineMaxQuantity),
+  price: z
+    .string()
+    .regex(/^-?(0|[1-9]\d{0,9})\.\d{2}$/)
+    .meta({ description: 'A decimal with two places; negative for a discount', example: '4.30' }),
+});
+
+const invoiceContentSchema = z.object({
+  clientId: clientIdSchema.meta({
+    description: 'A repeated request with this value issues nothing, and returns the first result',
+  }),
+  title: titleSchema,
+  dueDate: dateSchema,
+  lines: z.array(draftLineSchema).min(1).max(BILLING_LIMITS.invoiceLineMaxCount),
+});
+
+export const issueInvoiceBodySchema = z.object({
+  ...invoiceContentSchema.shape,
+  billingAccountId: idSchema,
+});
+export type IssueInvoiceBody = z.infer<typeof issueInvoiceBodySchema>;
+
+export const issueClassInvoicesBodySchema = z.object({
+  ...invoiceContentSchema.shape,
+  expectedCount: z.int().min(0).optional().meta({
+    description: 'The number of students that the manager confirmed; any other answers 409',
+  }),
+});
+export type IssueClassInvoicesBody = z.infer<typeof issueClassInvoicesBodySchema>;
+
+export const issuedInvoicesSchema = z
+  .object({ invoiceCount: z.int(), totalAmount: amountSchema })
+  .meta({ id: 'IssuedInvoices' });
+export type IssuedInvoices = z.infer<typeof issuedInvoicesSchema>;

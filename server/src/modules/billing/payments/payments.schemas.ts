@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { createLineSchema, idSchema } from '../../../common/schemas.js';
+import { BILLING_LIMITS } from '../billing.limits.js';
+
+const RETURN_URL_MAX_LENGTH = 500;
+
+export const payInvoiceBodySchema = z.object({
+  returnUrl: createLineSchema(RETURN_URL_MAX_LENGTH)
+    .optional()
+    .meta({ description: 'Must start with one of RETURN_URL_PREFIXES' }),
+});
+
+export const payInvoicesBodySchema = z.object({
+  ...payInvoiceBodySchema.shape,
+  invoiceIds: z
+    .array(idSchema)
+    .min(1)
+    .max(BILLING_LIMITS.paymentMaxInvoiceCount)
+    .refine(ids => new Set(ids).size === ids.length, 'Expected each id once')
+    .meta({ description: 'Invoices of one section' }),
+});
+
+export const checkoutLinkSchema = z.object({ checkoutUrl: z.url() }).meta({ id: 'CheckoutLink' });
+export type CheckoutLink = z.infer<typeof checkoutLinkSchema>;
+
+export const webhookBodySchema = z.instanceof(Buffer);

@@ -1,0 +1,173 @@
+import type { AuthenticatedUser } from '../../../common/access.js';
+import { addMilliseconds, MINUTE_MS } from '../../../common/dates.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+  ValidationError,
+} from '../../../common/errors.js';
+import { RateLimiter } from '../../../common/rateLimiter.js';
+import type { Transaction } from '../../../database/connection.js';
+import type { Dependencies } from '../../../dependencies.js';
+import { PAYMENTS_PER_USER } from '../billing.limits.js';
+import { insertCheckout, type CheckoutRow } from './checkouts.repository.js';
+import type { CheckoutService } from './checkouts.service.js';
+import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
+import {
+  assertAccountMember,
+  assertInvoiceOpen,
+  assertInvoiceVisible,
+  isInvoiceVisible,
+} from '../invoices/invoices.access.js';
+import { listInvoicesById, lockInvoices, updateInvoices } from '../invoices/invoices.repository.js';
+import { createPaymentDetails } from './paymentDetails.js';
+import {
+  insertPayment,
+  listAllocatedInvoiceIds,
+  listOpenPayments,
+  type OpenPayment,
+} from './payments.repository.js';
+import type { CheckoutLink } from './payments.schemas.js';
+
+const CHECKOUT_LIFETIME_MS = 30 * MINUTE_MS;
+
+/** `invoiceIds` has no duplicates. */
+type PaymentRequest = { invoiceIds: string[]; returnUrl?: string };
+
+function assertSamePayment(
+  openPayment: OpenPayment,
+  user: AuthenticatedUser,
+  invoiceIds: string[],
+): void {
+  const hasSameInvoices =
+    openPayment.invoiceIds.length === invoiceIds.length &&
+    invoiceIds.every(id => openPayment.invoiceIds.includes(id));
+  if (openPayment.payerId !== user.id || !hasSameInvoices) {
+    throw new ConflictError(
+      'payment_in_progress',
+      `Payment ${openPayment.id} is open for another payer or another set of invoices`,
+      {
+        payerName: openPayment.payerName,
+      },
+    );
+  }
+}
+
+/** The payer's actions. */
+export class PaymentService {
+  private readonly paymentLimiter: RateLimiter;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly checkoutService: CheckoutService,
+    private readonly notifier: InvoiceNotifier,
+  ) {
+    this.paymentLimiter = new RateLimiter(dependencies.pool, PAYMENTS_PER_USER);
+  }
+
+  async startPayment(user: AuthenticatedUser, request: PaymentRequest): Promise<CheckoutLink> {
+    this.checkoutService.requireProvider();
+    const returnUrl = this.resolveReturnUrl(request);
+    await this.paymentLimiter.countRequest(user.id);
+
+    // The payment is committed before the provider is called, so that an early webhook finds it.
+    const paymentId = await this.dependencies.db
+      .transaction()
+      .execute(transaction =>
+        this.findOrCreatePayment(transaction, user, request.invoiceIds, returnUrl),
+      );
+    return this.checkoutService.openCheckout(await this.checkoutService.getCheckout(paymentId));
+  }
+
+  async continuePayment(user: AuthenticatedUser, paymentId: string): Promise<CheckoutLink> {
+    const checkout = await this.getOwnCheckout(user, paymentId);
+    if (checkout.status !== 'open') {
+      throw new ConflictError(
+        'payment_not_open',
+        `Payment ${paymentId} has status "${checkout.status}"`,
+      );
+    }
+    return this.checkoutService.openCheckout(checkout);
+  }
+
+  /** Does nothing when the payment has already ended. */
+  async cancelPayment(user: AuthenticatedUser, paymentId: string): Promise<void> {
+    const checkout = await this.getOwnCheckout(user, paymentId);
+    if (checkout.status === 'open') {
+      await this.checkoutService.cancelCheckout(checkout);
+    }
+  }
+
+  private async findOrCreatePayment(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    invoiceIds: string[],
+    returnUrl: string,
+  ): Promise<string> {
+    const invoices = await lockInvoices(transaction, invoiceIds);
+    for (const invoiceId of invoiceIds) {
+      const invoice = invoices.find(({ id }) => id === invoiceId);
+      assertInvoiceVisible(user, invoiceId, invoice);
+      assertAccountMember(user, invoice);
+      assertInvoiceOpen(invoice);
+    }
+
+    const [openPayment] = await listOpenPayments(transaction, invoiceIds);
+    if (openPayment) {
+      assertSamePayment(openPayment, user, invoiceIds);
+      return openPayment.id;
+    }
+
+    const now = this.dependencies.clock.now();
+    const paymentId = await insertPayment(
+      transaction,
+      {
+        ...createPaymentDetails(invoices),
+        method: 'online',
+        status: 'open',
+        createdBy: user.id,
+        createdAt: now,
+      },
+      invoices,
+    );
+    await insertCheckout(transaction, {
+      paymentId,
+      returnUrl,
+      expiresAt: addMilliseconds(now, CHECKOUT_LIFETIME_MS),
+    });
+    await updateInvoices(transaction, invoiceIds, { status: 'pending' });
+    await this.notifier.publishChange(transaction, invoices);
+    return paymentId;
+  }
+
+  private async getOwnCheckout(user: AuthenticatedUser, paymentId: string): Promise<CheckoutRow> {
+    const { db } = this.dependencies;
+    const invoices = await listInvoicesById(db, await listAllocatedInvoiceIds(db, paymentId));
+    if (!invoices.some(invoice => isInvoiceVisible(user, invoice))) {
+      throw new NotFoundError('Payment', paymentId);
+    }
+    const checkout = await this.checkoutService.getCheckout(paymentId);
+    if (checkout.payerId !== user.id) {
+      throw new ForbiddenError(`User ${user.id} is not the payer of payment ${paymentId}`);
+    }
+    return checkout;
+  }
+
+  private resolveReturnUrl({ invoiceIds, returnUrl }: PaymentRequest): string {
+    const prefixes = this.dependencies.config.RETURN_URL_PREFIXES;
+    if (returnUrl === undefined) {
+      return invoiceIds.length === 1
+        ? `${prefixes[0]}invoices/${invoiceIds[0]}`
+        : `${prefixes[0]}invoices`;
+    }
+    if (!prefixes.some(prefix => returnUrl.startsWith(prefix))) {
+      throw new ValidationError({
+        returnUrl: {
+          code: 'invalid',
+          message: `Expected a URL that starts with ${prefixes.join(' or ')}`,
+        },
+      });
+    }
+    return returnUrl;
+  }
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../../common/pagination.js';
+import { amountSchema, billingSectionSchema, searchSchema } from '../../../common/schemas.js';
+
+export const billingPeriodSchema = z.object({
+  section: billingSectionSchema,
+  month: z
+    .string()
+    .regex(/^2[01]\d{2}-(0[1-9]|1[0-2])$/)
+    .optional()
+    .meta({
+      description:
+        'Selects the invoices that became paid or void in this month, and the open ones issued by its end',
+      example: '2027-01',
+    }),
+});
+export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
+
+export const billingFilterSchema = z.object({
+  ...billingPeriodSchema.shape,
+  status: z.enum(['overdue', 'unpaid', 'paid', 'refund_due', 'void']).optional(),
+  search: searchSchema.optional().meta({
+    description:
+      "Part of an account's or a class's name, an account's externalId, or an invoice number",
+  }),
+});
+export type BillingFilter = z.infer<typeof billingFilterSchema>;
+
+export const listSectionInvoicesQuerySchema = z.object({
+  ...pageQuerySchema.shape,
+  ...billingFilterSchema.shape,
+});
+export type ListSectionInvoicesQuery = z.infer<typeof listSectionInvoicesQuerySchema>;
+
+export const billingTotalsSchema = z
+  .object({
+    invoicedAmount: amountSchema.meta({
+      description: 'The sum of the collected, unpaid and overdue amounts',
+    }),
+    collectedAmount: amountSchema,
+    unpaidAmount: amountSchema,
+    unpaidCount: z.int(),
+    overdueAmount: amountSchema,
+    overdueCount: z.int(),
+    refundDueCount: z.int().meta({ description: 'Invoices with a refund due, in any month' }),
+  })
+  .meta({ id: 'BillingTotals' });
+export type BillingTotals = z.infer<typeof billingTotalsSchema>;
