@@ -28,7 +28,7 @@ async function listReports(platform) {
 }
 
 describe('a guest', () => {
-  it('sees only Reference, Events, City report, Support and Sign in, without a tab bar', async () => {
+  it('sees only Reference, Events, City report, Support and Sign in, without a tab bar (acceptance check 1)', async () => {
     await renderApp();
 
     await pressButton('Continue as guest');

@@ -3,7 +3,7 @@ import { renderInvoice, startCheckout } from '../support/invoices';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory, submitCheckout } from '../support/testServer';
 
-it('shows a confirmed invoice of 1,250.50 as paid, with no Pay button', async () => {
+it('shows a confirmed invoice of 1,250.50 as paid, with no Pay button (acceptance check 7)', async () => {
   const { parent, invoice } = await callFactory('createParentWithInvoice', { amount: '1250.50' });
   const platform = await renderApp({ user: parent });
   await pressButton('School');
@@ -16,7 +16,7 @@ it('shows a confirmed invoice of 1,250.50 as paid, with no Pay button', async ()
   expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
 });
 
-it('shows a declined invoice as failed, and lets it be paid again', async () => {
+it('shows a declined invoice as failed, and lets it be paid again (acceptance check 8)', async () => {
   const { platform, invoiceUrl } = await renderInvoice();
   await submitCheckout(await startCheckout(platform), 'decline');
   await platform.links.emit(invoiceUrl);

@@ -19,7 +19,7 @@ async function getRequest(user, request) {
 describe('the author', () => {
   const proxy = setUpApiProxy();
 
-  it('cancels a new request, which staff can then no longer accept', async () => {
+  it('cancels a new request, which staff can then no longer accept (acceptance check 11)', async () => {
     const { author, staff, request } = await callFactory('createRequest');
     await renderRequest(author, request);
 

@@ -28,7 +28,7 @@ async function renderForm(section, type) {
 }
 
 describe('navigation', () => {
-  it('shows a new user the empty list with a New request action', async () => {
+  it('shows a new user the empty list with a New request action (acceptance check 12)', async () => {
     await renderApp({ user: await callFactory('createUser') });
 
     await pressControl('tab', 'Requests');
@@ -67,11 +67,12 @@ describe('navigation', () => {
 });
 
 describe('car pass', () => {
-  it('is new when submitted, and gets a 6-character code when staff accept it', async () => {
+  it('is new when submitted, and gets a 6-character code when staff accept it (acceptance check 3)', async () => {
     const staff = await callFactory('createStaff');
     const { user, platform, calendar } = await renderForm('apartment', 'car_pass');
     await fillField('Number plate', 'AB123');
     await chooseTime(calendar, 'Start', { dayCount: 1, hour: '10' });
+    await chooseTime(calendar, 'End', { dayCount: 1, hour: '12' });
     await sendForm('Request pass');
     await screen.findByText('New');
     await waitUntilPushRegistered(platform);
@@ -83,7 +84,7 @@ describe('car pass', () => {
     expect(screen.getByText(/^AB123 · .*, 10:00–12:00$/)).toBeOnTheScreen();
   });
 
-  it('blocks a 30-hour window without asking the server', async () => {
+  it('blocks a 30-hour window without asking the server (acceptance check 4)', async () => {
     const { calendar } = await renderForm('apartment', 'car_pass');
     await fillField('Number plate', 'AB123');
     await chooseTime(calendar, 'Start', { dayCount: 1, hour: '10' });
@@ -156,7 +157,7 @@ it('marks a cleaning slot as booked when someone else was faster', async () => {
 });
 
 describe('problem report', () => {
-  it('saves the point chosen on the map when location is denied', async () => {
+  it('saves the point chosen on the map when location is denied (acceptance check 5)', async () => {
     const { user, platform } = await renderForm('apartment', 'problem');
     platform.geolocation.promptAnswer = 'denied';
     await pressControl('radio', 'Shared areas');

@@ -49,7 +49,7 @@ async function sendText(text) {
 }
 
 describe('offline', () => {
-  it('shows a message as queued, and delivers it once after reconnecting', async () => {
+  it('shows a message as queued, and delivers it once after reconnecting (acceptance check 10)', async () => {
     const { parent, thread, platform } = await renderOfflineThread();
     await sendText('Thank you');
     await screen.findByText('Queued');
