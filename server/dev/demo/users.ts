@@ -59,6 +59,12 @@ export const DEMO_USERS = {
     { section: 'apartment', role: 'executor' },
     { section: 'office', role: 'executor' },
   ]),
+  staff: defineUser(
+    'staff',
+    'Marta Keller',
+    'Staff of every section',
+    sectionSchema.options.map(section => ({ section, role: 'staff' })),
+  ),
   manager: defineUser(
     'manager',
     'Hanna Berg',
