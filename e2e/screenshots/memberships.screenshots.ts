@@ -36,7 +36,7 @@ test('own memberships and account deletion', async ({ page }) => {
   await clickButton(page, 'Delete account');
   await saveScreenshot(page, 'delete-account', 'What happens');
   await clickButton(page, 'Delete my account');
-  await clickButton(page, 'Yes, delete it');
+  await clickButton(page, 'Yes, delete');
   await page.getByLabel('Email address').waitFor();
 });
 

@@ -31,7 +31,7 @@ test('school forms', async ({ page }) => {
   await page.getByLabel('Comment').fill('For the swimming club, by next Friday if possible.');
   await saveScreenshot(page, 'form-certificate', 'Which certificate?');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Discard');
+  await clickButton(page, 'Yes, discard');
 
   await clickButton(page, 'Application');
   await clickButton(page, 'Send application');
@@ -62,20 +62,20 @@ test('apartment forms', async ({ page }) => {
   await clickButton(page, 'Request pass');
   await saveScreenshot(page, 'form-car-pass', 'A car pass can last at most 24 hours.');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Discard');
+  await clickButton(page, 'Yes, discard');
 
   await clickButton(page, 'Cleaning');
   await chooseOption(page, '16:00–18:00');
   await saveScreenshot(page, 'form-cleaning', 'Book cleaning');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Discard');
+  await clickButton(page, 'Yes, discard');
 
   await clickButton(page, 'Taxi');
   await pickPoint(page, 'Pickup', { x: -60, y: 50 });
   await selectTab(page, 'Later');
   await saveScreenshot(page, 'form-taxi', 'Departure');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Discard');
+  await clickButton(page, 'Yes, discard');
 
   await clickButton(page, 'Problem report');
   await saveScreenshot(page, 'form-problem', 'Plumbing');

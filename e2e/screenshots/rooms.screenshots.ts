@@ -68,7 +68,7 @@ test("a manager's rooms", async ({ page }) => {
   await clickDay(page, 3);
   await saveScreenshot(page, 'rooms-staff-day', '10:00–11:30');
   await clickButton(page, 'Remove room');
-  await clickButton(page, 'Yes, remove it');
+  await clickButton(page, 'Yes, remove');
   await saveScreenshot(page, 'rooms-staff-remove', 'Remove anyway');
   await clickButton(page, 'Keep room');
 

@@ -147,7 +147,7 @@ describe('a manager', () => {
     await renderAsManager(`contracts/${contract.id}`);
 
     await pressButton('End contract early');
-    await pressButton('End today');
+    await pressButton('Yes, end today');
 
     expect(await screen.findByText('Ended early')).toBeOnTheScreen();
   });
@@ -180,7 +180,7 @@ describe('a manager', () => {
     await renderAsManager(`staff/apartment/properties/${property.id}`);
 
     await pressButton('Remove property');
-    await pressButton('Remove');
+    await pressButton('Yes, remove');
 
     expect(await screen.findByText(/because a contract refers to it/)).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ async function enterCode(code) {
   await pressButton('Link membership');
 }
 
-describe('acceptance check 2: a user with no memberships', () => {
+describe('a user with no memberships (acceptance check 2)', () => {
   it('sees a pending membership after entering a valid code', async () => {
     const { code } = await callFactory('createInvitation');
     await renderApp({ user: await callFactory('createUser') });
@@ -145,7 +145,7 @@ it('deletes the account and returns to sign-in', async () => {
 
   await pressButton('Delete account');
   await pressButton('Delete my account');
-  await pressButton('Yes, delete it');
+  await pressButton('Yes, delete');
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   expect((await callApi(parent, 'GET', '/me')).status).toBe(401);

@@ -134,7 +134,7 @@ it('removes an item after a confirmation', async () => {
   const { staff } = await renderAsStaff(`news/${item.id}`);
 
   await pressButton('Remove post');
-  await pressButton('Remove');
+  await pressButton('Yes, remove');
   await screen.findByText('Post removed');
 
   expect((await callApi(staff, 'GET', `/news/${item.id}`)).status).toBe(404);

@@ -52,7 +52,7 @@ describe('an office tenant', () => {
     expect(screen.getByText('11:00–12:30')).toBeOnTheScreen();
   });
 
-  it('is refused 14:30–15:30 once 14:00–15:00 is booked, and the grid refreshes', async () => {
+  it('is refused 14:30–15:30 once 14:00–15:00 is booked, and the grid refreshes (acceptance check 6)', async () => {
     const room = await callFactory('createRoom');
     await openTomorrowGrid(room.id);
     await selectSlots('14:30', '15:00');
@@ -65,7 +65,7 @@ describe('an office tenant', () => {
     expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
   });
 
-  it('is refused an occupied slot, and the grid refreshes', async () => {
+  it('is refused an occupied slot, and the grid refreshes (acceptance check 6)', async () => {
     const { roomId } = await callFactory('createBooking');
     await openTomorrowGrid(roomId);
     await screen.findByRole('checkbox', { name: '14:30 · Booked' });
@@ -176,7 +176,7 @@ describe('an office manager', () => {
     const manager = await openAsManager(`rooms/${booking.roomId}/bookings`);
 
     await pressButton('Remove room');
-    await pressButton('Yes, remove it');
+    await pressButton('Yes, remove');
     await pressButton('Remove anyway');
 
     await screen.findByText('Room removed');

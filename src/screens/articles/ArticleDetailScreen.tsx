@@ -1,22 +1,19 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
 import { ReadingCard } from '../../components/common/ReadingCard';
-import { RemoveButton } from '../../components/common/RemoveButton';
+import { RecordActions } from '../../components/common/RecordActions';
 import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { useArticle, useArticleActions } from '../../hooks/articles/useArticles';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ScreenProps } from '../../navigation/types';
 import { isStaff } from '../../utils/memberships';
-import { showToast } from '../../utils/toasts';
 
 export function ArticleDetailScreen({
   route,
@@ -29,12 +26,6 @@ export function ArticleDetailScreen({
   const articleQuery = useArticle(articleId);
   const { removeArticle } = useArticleActions();
 
-  async function removeAndGoBack(): Promise<void> {
-    await removeArticle(articleId);
-    showToast(t('articles.removed'));
-    navigation.goBack();
-  }
-
   if (articleQuery.isNotFound) {
     return <RemovedRecordScreen title={t('articles.title')} message={t('articles.notFound')} />;
   }
@@ -44,11 +35,6 @@ export function ArticleDetailScreen({
 
   const { topic, title, body, updatedAt } = articleQuery.data;
   const canEdit = user !== null && isStaff(user, 'city');
-  const removeDialog = {
-    title: t('articles.removeTitle'),
-    message: t('articles.removeMessage'),
-    confirmLabel: t('articles.confirmRemove'),
-  };
   return (
     <ScreenLayout
       header={
@@ -56,23 +42,14 @@ export function ArticleDetailScreen({
           title={t('articles.title')}
           action={
             canEdit && (
-              <RemoveButton
-                label={t('articles.remove')}
-                dialog={removeDialog}
-                onRemove={removeAndGoBack}
+              <RecordActions
+                resource="articles"
+                onEdit={() => navigation.navigate('EditArticle', { articleId })}
+                onRemove={() => removeArticle(articleId)}
               />
             )
           }
         />
-      }
-      footer={
-        canEdit && (
-          <Button
-            icon={Pencil}
-            label={t('articles.edit')}
-            onPress={() => navigation.navigate('EditArticle', { articleId })}
-          />
-        )
       }
       onRefresh={articleQuery.refetch}
     >

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
@@ -18,7 +19,11 @@ export function ManageArticlesScreen({
     <ScreenLayout
       header={<ScreenHeader title={t('articles.title')} subtitle={t('articles.visibility')} />}
       footer={
-        <Button label={t('articles.new')} onPress={() => navigation.navigate('NewArticle')} />
+        <Button
+          icon={Plus}
+          label={t('articles.new')}
+          onPress={() => navigation.navigate('NewArticle')}
+        />
       }
       isScrollable={false}
     >

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Upload from 'lucide-react-native/icons/upload';
@@ -100,6 +101,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
             onPress={() => navigation.navigate('Import', { section, kind: 'invoices' })}
           />
           <Button
+            icon={Plus}
             label={t('billing.issue.title')}
             onPress={() => navigation.navigate('NewInvoice', { section })}
           />

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ScreenHeader, ScreenLayout } from '../../components/common';
@@ -32,6 +33,7 @@ export function BillingAccountsScreen({
               onPress={() => navigation.navigate('Import', { section, kind: 'accounts' })}
             />
             <Button
+              icon={Plus}
               label={t(`accounts.${getAccountKind(section)}.new`)}
               onPress={() => navigation.navigate('NewBillingAccount', { section })}
             />

@@ -1,15 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ConfirmDialog,
-  IconButton,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components/common';
+import { IconButton, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
+import { RemoveButton } from '../../components/common/RemoveButton';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useClass, useDeleteClass } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
 import { describeClass } from '../../utils/classes';
@@ -26,11 +19,12 @@ export function ClassDetailScreen({
   const canEdit = isManager(useCurrentUser(), 'school');
   const classQuery = useClass(classId);
   const deleteClass = useDeleteClass(classId);
-  const { openDialog, dialogProps } = useConfirmedAction(async () => {
+
+  async function removeClass(): Promise<void> {
     await deleteClass.mutateAsync();
     showToast(t('classes.remove.done'));
     navigation.goBack();
-  });
+  }
 
   if (!classQuery.data) {
     return <ScreenFallback title={t('accounts.class')} query={classQuery} />;
@@ -45,20 +39,27 @@ export function ClassDetailScreen({
           subtitle={describeClass(classQuery.data)}
           action={
             canEdit && (
-              <IconButton
-                icon={Pencil}
-                label={t('classes.edit')}
-                onPress={() => navigation.navigate('EditClass', { classId })}
-              />
+              <>
+                <IconButton
+                  icon={Pencil}
+                  label={t('classes.edit')}
+                  onPress={() => navigation.navigate('EditClass', { classId })}
+                />
+                {studentCount === 0 && (
+                  <RemoveButton
+                    label={t('classes.remove.action')}
+                    dialog={{
+                      title: t('classes.remove.title', { name }),
+                      message: t('classes.remove.message'),
+                      confirmLabel: t('classes.remove.confirm'),
+                    }}
+                    onRemove={removeClass}
+                  />
+                )}
+              </>
             )
           }
         />
-      }
-      footer={
-        canEdit &&
-        studentCount === 0 && (
-          <Button variant="secondary" label={t('classes.remove.action')} onPress={openDialog} />
-        )
       }
       isScrollable={false}
     >
@@ -66,12 +67,6 @@ export function ClassDetailScreen({
         section="school"
         classId={classId}
         emptyMessage={t('classes.noStudentsMessage')}
-      />
-      <ConfirmDialog
-        {...dialogProps}
-        title={t('classes.remove.title', { name })}
-        message={t('classes.remove.message')}
-        confirmLabel={t('classes.remove.confirm')}
       />
     </ScreenLayout>
   );

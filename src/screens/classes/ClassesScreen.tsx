@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
 import School from 'lucide-react-native/icons/school';
 import { useTranslation } from 'react-i18next';
 import {
@@ -30,7 +31,11 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
       header={<ScreenHeader title={t('classes.title')} subtitle={t('sections.school')} />}
       footer={
         canEdit && (
-          <Button label={t('classes.new')} onPress={() => navigation.navigate('NewClass')} />
+          <Button
+            icon={Plus}
+            label={t('classes.new')}
+            onPress={() => navigation.navigate('NewClass')}
+          />
         )
       }
       isScrollable={false}

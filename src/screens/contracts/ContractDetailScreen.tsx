@@ -7,6 +7,7 @@ import {
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { RecordActions } from '../../components/common/RecordActions';
 import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
@@ -18,7 +19,6 @@ import { isManager } from '../../utils/memberships';
 import { AskStaffCard } from '../threads/AskStaffCard';
 import { ContractActionButton } from './ContractActionButton';
 import { ReadContractButton } from './ReadContractButton';
-import { RecordActions } from './RecordActions';
 
 export function ContractDetailScreen({
   route,

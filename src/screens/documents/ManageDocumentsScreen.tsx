@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -42,6 +43,7 @@ export function ManageDocumentsScreen({
       footer={
         signingState.isAvailable ? (
           <Button
+            icon={Plus}
             label={t('documents.send.title')}
             onPress={() => navigation.navigate('SendDocument')}
           />

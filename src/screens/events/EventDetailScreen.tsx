@@ -7,22 +7,28 @@ import {
   StaleDataBanner,
 } from '../../components/common';
 import { BodyText } from '../../components/common/BodyText';
+import { RecordActions } from '../../components/common/RecordActions';
 import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useDeleteEvent } from '../../hooks/events/useEventMutations';
 import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
 import { getEventStatus } from '../../utils/events';
 import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
-import { EventEditorActions } from './EventEditorActions';
 import { ReminderActions } from './ReminderActions';
 
-export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): React.JSX.Element {
+export function EventDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'EventDetail'>): React.JSX.Element {
   const { t } = useTranslation();
+  const { eventId } = route.params;
   const user = useSessionUser();
-  const eventQuery = useEvent(route.params.eventId);
+  const eventQuery = useEvent(eventId);
+  const deleteEvent = useDeleteEvent(eventId);
   const refreshEvents = useRefreshEvents();
   useReminderSync();
 
@@ -41,7 +47,15 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): React.
         <ScreenHeader
           title={t('events.event')}
           subtitle={t(`sections.${section}`)}
-          action={canEditEvents(user, section) && <EventEditorActions eventId={event.id} />}
+          action={
+            canEditEvents(user, section) && (
+              <RecordActions
+                resource="events"
+                onEdit={() => navigation.navigate('EditEvent', { eventId })}
+                onRemove={() => deleteEvent.mutateAsync()}
+              />
+            )
+          }
         />
       }
       footer={

@@ -1,4 +1,5 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ScreenHeader, ScreenLayout } from '../../components/common';
 import { SearchableList } from '../../components/common/SearchableList';
@@ -23,6 +24,7 @@ export function InvitationsScreen({
       header={<ScreenHeader title={t('invitations.title')} subtitle={t(`sections.${section}`)} />}
       footer={
         <Button
+          icon={Plus}
           label={t('invitations.new')}
           onPress={() => navigation.navigate('NewInvitation', { section })}
         />

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
@@ -26,6 +27,7 @@ export function ManageNewsScreen({
       header={<ScreenHeader title={t('news.title')} subtitle={t(`news.sections.${section}`)} />}
       footer={
         <Button
+          icon={Plus}
           label={t('news.new')}
           onPress={() => navigation.navigate('NewNewsItem', { section })}
         />

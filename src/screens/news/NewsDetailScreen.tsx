@@ -1,14 +1,12 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
 import { ReadingCard } from '../../components/common/ReadingCard';
-import { RemoveButton } from '../../components/common/RemoveButton';
+import { RecordActions } from '../../components/common/RecordActions';
 import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { NEWS_KIND_ICONS } from '../../components/news/newsAppearance';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
@@ -17,7 +15,6 @@ import { useNewsActions, useNewsItem } from '../../hooks/news/useNews';
 import type { ScreenProps } from '../../navigation/types';
 import { isStaff } from '../../utils/memberships';
 import { joinDetails } from '../../utils/text';
-import { showToast } from '../../utils/toasts';
 
 export function NewsDetailScreen({
   route,
@@ -29,12 +26,6 @@ export function NewsDetailScreen({
   const calendar = useCalendar();
   const itemQuery = useNewsItem(newsItemId);
   const { deleteItem } = useNewsActions();
-
-  async function removeAndGoBack(): Promise<void> {
-    await deleteItem(newsItemId);
-    showToast(t('news.removed'));
-    navigation.goBack();
-  }
 
   if (itemQuery.isNotFound) {
     return (
@@ -50,11 +41,6 @@ export function NewsDetailScreen({
 
   const { section, kind, title, body, publishedAt, editedAt } = itemQuery.data;
   const canEdit = user !== null && isStaff(user, section);
-  const removeDialog = {
-    title: t('news.removeTitle'),
-    message: t(`news.kinds.${kind}.removeMessage`),
-    confirmLabel: t('news.confirmRemove'),
-  };
   return (
     <ScreenLayout
       header={
@@ -63,23 +49,17 @@ export function NewsDetailScreen({
           subtitle={t(`news.sections.${section}`)}
           action={
             canEdit && (
-              <RemoveButton
-                label={t('news.remove')}
-                dialog={removeDialog}
-                onRemove={removeAndGoBack}
+              <RecordActions
+                resource="news"
+                removeMessage={
+                  kind === 'announcement' ? t('news.removeDialog.announcementMessage') : undefined
+                }
+                onEdit={() => navigation.navigate('EditNewsItem', { newsItemId })}
+                onRemove={() => deleteItem(newsItemId)}
               />
             )
           }
         />
-      }
-      footer={
-        canEdit && (
-          <Button
-            icon={Pencil}
-            label={t('news.edit')}
-            onPress={() => navigation.navigate('EditNewsItem', { newsItemId })}
-          />
-        )
       }
       onRefresh={itemQuery.refetch}
     >

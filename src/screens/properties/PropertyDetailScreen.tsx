@@ -9,6 +9,7 @@ import {
   ScreenHeader,
   ScreenLayout,
 } from '../../components/common';
+import { RecordActions } from '../../components/common/RecordActions';
 import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
@@ -17,7 +18,6 @@ import { useContracts, useRefreshContracts } from '../../hooks/contracts/useCont
 import { useDeleteProperty, useProperty } from '../../hooks/properties/useProperties';
 import type { ScreenProps } from '../../navigation/types';
 import { isManager } from '../../utils/memberships';
-import { RecordActions } from '../contracts/RecordActions';
 
 export function PropertyDetailScreen({
   route,

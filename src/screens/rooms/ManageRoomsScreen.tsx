@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
@@ -17,7 +18,13 @@ export function ManageRoomsScreen({ navigation }: ScreenProps<'ManageRooms'>): R
     <ScreenLayout
       header={<ScreenHeader title={t('rooms.title')} subtitle={t('rooms.staffHint')} />}
       footer={
-        canEdit && <Button label={t('rooms.new')} onPress={() => navigation.navigate('NewRoom')} />
+        canEdit && (
+          <Button
+            icon={Plus}
+            label={t('rooms.new')}
+            onPress={() => navigation.navigate('NewRoom')}
+          />
+        )
       }
       isScrollable={false}
     >

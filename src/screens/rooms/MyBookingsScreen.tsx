@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -37,7 +38,9 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
           />
         </ScreenHeader>
       }
-      footer={<Button label={t('rooms.book')} onPress={() => navigation.popTo('Rooms')} />}
+      footer={
+        <Button icon={Plus} label={t('rooms.book')} onPress={() => navigation.popTo('Rooms')} />
+      }
       isScrollable={false}
     >
       <PagedList

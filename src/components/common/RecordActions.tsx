@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/common';
-import { RemoveButton } from '../../components/common/RemoveButton';
 import { showToast } from '../../utils/toasts';
+import { IconButton } from './IconButton';
+import { RemoveButton } from './RemoveButton';
 
 type RecordActionsProps = {
-  resource: 'contracts' | 'properties';
+  /** The locale bundle that holds the labels. */
+  resource: 'articles' | 'contracts' | 'events' | 'news' | 'properties';
+  /** Replaces the bundle's `removeDialog.message`. */
+  removeMessage?: string;
   onEdit: () => void;
-  onRemove: () => Promise<void>;
+  onRemove: () => Promise<unknown>;
 };
 
-/** A manager's header actions on a contract or a property. A removal closes the screen. */
+/** The Edit and Remove actions in the header of a record's screen. A removal closes the screen. */
 export function RecordActions({
   resource,
+  removeMessage,
   onEdit,
   onRemove,
 }: RecordActionsProps): React.JSX.Element {
@@ -33,7 +37,7 @@ export function RecordActions({
         label={t(`${resource}.remove`)}
         dialog={{
           title: t(`${resource}.removeDialog.title`),
-          message: t(`${resource}.removeDialog.message`),
+          message: removeMessage ?? t(`${resource}.removeDialog.message`),
           confirmLabel: t(`${resource}.removeDialog.confirm`),
         }}
         onRemove={removeRecord}
