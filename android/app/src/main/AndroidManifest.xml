@@ -29,7 +29,7 @@
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="true">
+    android:supportsRtl="false">
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
