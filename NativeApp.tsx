@@ -1,11 +1,12 @@
 import { API_BASE_URL } from '@env';
+import { useState } from 'react';
 import { App } from './App';
 import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { imageResizer } from './src/platform/native/imageResizer';
-import { links } from './src/platform/native/links';
+import { createLinks } from './src/platform/native/links';
 import { localNotifications } from './src/platform/native/localNotifications';
 import { mapPlatform } from './src/platform/native/mapPlatform';
 import { createNetworkMonitor } from './src/platform/native/networkMonitor';
@@ -21,25 +22,29 @@ import { LongPollPushService } from './src/services/longPollPushService';
 
 const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
 
-const platform: Platform = {
-  ...mapPlatform,
-  appLifecycle,
-  documentPicker,
-  fileStore,
-  imageResizer,
-  links,
-  localNotifications,
-  networkMonitor: createNetworkMonitor(apiBaseUrl),
-  photoPicker,
-  pushService: new LongPollPushService(),
-  reminderScheduler,
-  splashScreen,
-  textSharing,
-  tokenStorage,
-  PdfView,
-  Skeleton,
-};
+function createPlatform(): Platform {
+  return {
+    ...mapPlatform,
+    appLifecycle,
+    documentPicker,
+    fileStore,
+    imageResizer,
+    links: createLinks(),
+    localNotifications,
+    networkMonitor: createNetworkMonitor(apiBaseUrl),
+    photoPicker,
+    pushService: new LongPollPushService(),
+    reminderScheduler,
+    splashScreen,
+    textSharing,
+    tokenStorage,
+    PdfView,
+    Skeleton,
+  };
+}
 
 export function NativeApp(): React.JSX.Element {
+  // Android can start a new activity, with a new initial URL, in a process that is still running.
+  const [platform] = useState(createPlatform);
   return <App platform={platform} apiBaseUrl={apiBaseUrl} />;
 }

@@ -1,25 +1,27 @@
 import { Linking } from 'react-native';
 import type { Links } from '../types';
 
-let isInitialUrlConsumed = false;
+export function createLinks(): Links {
+  let isInitialUrlConsumed = false;
 
-export const links: Links = {
-  prefix: 'quadra://',
+  return {
+    prefix: 'quadra://',
 
-  async openUrl(url) {
-    await Linking.openURL(url);
-  },
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
 
-  async consumeInitialUrl() {
-    if (isInitialUrlConsumed) {
-      return null;
-    }
-    isInitialUrlConsumed = true;
-    return (await Linking.getInitialURL()) ?? null;
-  },
+    async consumeInitialUrl() {
+      if (isInitialUrlConsumed) {
+        return null;
+      }
+      isInitialUrlConsumed = true;
+      return (await Linking.getInitialURL()) ?? null;
+    },
 
-  subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => subscription.remove();
-  },
-};
+    subscribe(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
+  };
+}
