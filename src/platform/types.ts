@@ -21,7 +21,7 @@ export interface AppLifecycle {
 export interface Links {
   /** The start of every URL that opens this app. It ends with a slash. */
   prefix: string;
-  /** Opens `url` in the system browser. */
+  /** Opens `url` in the app that handles its scheme. Rejects when the phone has none. */
   openUrl(url: string): Promise<void>;
   /** Returns the URL that launched the app on the first call, and null afterwards. */
   consumeInitialUrl(): Promise<string | null>;
@@ -48,7 +48,7 @@ export type DownloadResult = { status: number; file: LocalFile | null; etag: str
 export interface FileStore {
   /**
    * Saves the response to private storage. Rejects, and keeps nothing, when the server is
-   * unreachable, the body is incomplete or `signal` aborts.
+   * unreachable, the body is incomplete or `signal` aborts. A full disk is a `StorageFullError`.
    */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   /** Opens the share sheet. Dismissing it is not an error. */

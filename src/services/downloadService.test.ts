@@ -1,3 +1,6 @@
+import '../config/i18n';
+import { StorageFullError } from '../platform/StorageFullError';
+import { getErrorMessage } from '../utils/errorMessages';
 import { downloadFile } from './downloadService';
 
 const remoteFile = { path: '/contracts/1/pdf', name: 'Contract.pdf', mimeType: 'application/pdf' };
@@ -29,4 +32,13 @@ it('completes a slow download that keeps receiving data', async () => {
 
 it('times out after 15 seconds without data', async () => {
   expect(await runDownload(16_000)).toMatchObject({ code: 'timeout' });
+});
+
+it('reports a full disk instead of a lost connection', async () => {
+  jest.useRealTimers();
+  const fileStore = { downloadFile: jest.fn().mockRejectedValue(new StorageFullError()) };
+
+  const message = await downloadFile(fileStore, remoteFile).catch(getErrorMessage);
+
+  expect(message).toContain('storage is full');
 });

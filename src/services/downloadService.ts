@@ -1,3 +1,4 @@
+import { StorageFullError } from '../platform/StorageFullError';
 import type { DownloadProgress, DownloadResult, FileStore, LocalFile } from '../platform/types';
 import { ApiError } from '../utils/apiError';
 import { apiClient, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './apiClient';
@@ -15,6 +16,8 @@ export type DownloadOptions = {
 
 // The access token must never be sent to another host.
 const RELATIVE_URL_ONLY = { allowAbsoluteUrls: false };
+
+const INSUFFICIENT_STORAGE_STATUS = 507;
 
 export function createStatusError(path: string, status: number): ApiError {
   return new ApiError({
@@ -50,10 +53,12 @@ export async function requestFile(
       },
     });
   } catch (error) {
-    throw new ApiError({
-      code: controller.signal.aborted ? 'timeout' : 'unreachable',
-      detail: `Download of ${path} failed: ${String(error)}`,
-    });
+    const detail = `Download of ${path} failed: ${String(error)}`;
+    if (error instanceof StorageFullError) {
+      // An ApiError without a status would be shown as a lost connection.
+      throw new ApiError({ code: 'storage_full', status: INSUFFICIENT_STORAGE_STATUS, detail });
+    }
+    throw new ApiError({ code: controller.signal.aborted ? 'timeout' : 'unreachable', detail });
   } finally {
     clearTimeout(idleTimer);
   }

@@ -1,5 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { StorageFullError } from '../StorageFullError';
 import { fileStore } from './fileStore';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -18,6 +19,7 @@ beforeEach(() => {
   contentByPath.clear();
   Object.assign(BlobUtil.fs, {
     mkdir: async () => true,
+    writeFile: async (path, content) => contentByPath.set(path, content),
     exists: async path => listPathsUnder(path).length > 0,
     stat: async path => ({ size: contentByPath.get(path).length }),
     unlink: async path => listPathsUnder(path).forEach(child => contentByPath.delete(child)),
@@ -105,6 +107,36 @@ it.each([
   await expect(downloadFile(response)).rejects.toThrow(expectedMessage);
 
   expect(contentByPath.size).toBe(0);
+});
+
+it.each([
+  ['an interruption, as on Android', { error: new Error('Download interrupted.') }],
+  ['a truncated file, as on iOS', { headers: { 'Content-Length': '9' } }],
+])('detects a full disk behind %s', async (_description, response) => {
+  BlobUtil.fs.writeFile = jest.fn().mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(downloadFile(response)).rejects.toBeInstanceOf(StorageFullError);
+});
+
+it('truncates a name that exceeds 255 bytes', async () => {
+  const { file } = await downloadFile({}, { name: `${'Д'.repeat(200)}.p7s`, isPersisted: false });
+
+  expect(file.uri).toBe(`file:///Caches/downloads/${'Д'.repeat(60)}.p7s`);
+});
+
+it('keeps two downloads whose long ASCII names differ only at the end', async () => {
+  await downloadFile({}, { name: `${'a'.repeat(120)}-full.jpg`, isPersisted: false });
+  await downloadFile({}, { name: `${'a'.repeat(120)}-thumbnail.jpg`, isPersisted: false });
+
+  expect(contentByPath.size).toBe(2);
+});
+
+it('tells the share sheet that a dismissal is not an error', async () => {
+  const { file } = await downloadFile({});
+
+  await fileStore.shareFile(file);
+
+  expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
 });
 
 it('cancels the native task when the signal aborts', async () => {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { createClientId } from '../../utils/clientId';
+import { StorageFullError } from '../StorageFullError';
 import type { DownloadRequest, FileStore, LocalFile } from '../types';
 import { downloadToPath } from './downloadToPath';
 
@@ -11,8 +12,11 @@ const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 const PERSISTED_URI_PREFIX = 'persisted:';
 const PERSISTED_DOWNLOADS = 'downloads';
 
-// A file name has at most 255 bytes, and a character up to 4.
-const BASE_NAME_MAX_LENGTH = 60;
+// A file name has at most 255 bytes, including its extension.
+const BASE_NAME_MAX_BYTES = 240;
+const UTF8_CHARACTER_MAX_BYTES = 4;
+
+const STORAGE_PROBE_BYTES = 256 * 1024;
 
 function getExtension(name: string): string {
   return /\.\w+$/.exec(name)?.[0] ?? '';
@@ -21,7 +25,9 @@ function getExtension(name: string): string {
 function truncateFileName(name: string): string {
   const extension = getExtension(name);
   const baseName = name.slice(0, name.length - extension.length);
-  return Array.from(baseName).slice(0, BASE_NAME_MAX_LENGTH).join('') + extension;
+  const isAscii = /^[ -~]*$/.test(baseName);
+  const maxLength = isAscii ? BASE_NAME_MAX_BYTES : BASE_NAME_MAX_BYTES / UTF8_CHARACTER_MAX_BYTES;
+  return Array.from(baseName).slice(0, maxLength).join('') + extension;
 }
 
 function sanitizeFileName(name: string): string {
@@ -78,7 +84,7 @@ async function createPersistedDirectory(): Promise<string> {
 
 /** Returns a free path in the download directory: iOS neither moves nor copies over a file. */
 async function clearDownloadPath(name: string): Promise<string> {
-  const path = `${DOWNLOAD_DIRECTORY}/${sanitizeFileName(name)}`;
+  const path = `${DOWNLOAD_DIRECTORY}/${truncateFileName(sanitizeFileName(name))}`;
   await createDirectoryIfMissing(DOWNLOAD_DIRECTORY);
   await deletePathIfPresent(path);
   return path;
@@ -108,21 +114,43 @@ async function getShareableUri({ uri, name }: LocalFile): Promise<string> {
   if (persistedPath === null) {
     return uri;
   }
-  const path = await clearDownloadPath(truncateFileName(name));
+  const path = await clearDownloadPath(name);
   await BlobUtil.fs.cp(persistedPath, path);
   return `file://${path}`;
 }
 
+/**
+ * Writes a probe file. BlobUtil reports a download's failed write as an interrupted transfer, and on
+ * Android its `df` includes reserved blocks that an app cannot use.
+ */
+async function isStorageFull(): Promise<boolean> {
+  const probePath = `${BlobUtil.fs.dirs.CacheDir}/${createClientId()}.probe`;
+  try {
+    await BlobUtil.fs.writeFile(probePath, '0'.repeat(STORAGE_PROBE_BYTES), 'utf8');
+    return false;
+  } catch {
+    return true;
+  } finally {
+    await deletePathIfPresent(probePath);
+  }
+}
+
 export const fileStore: FileStore = {
   async downloadFile(request) {
-    const temporaryPath = await clearDownloadPath(`${createClientId()}.part`);
+    const temporaryPath = `${DOWNLOAD_DIRECTORY}/${createClientId()}.part`;
     try {
+      await createDirectoryIfMissing(DOWNLOAD_DIRECTORY);
       const { status, etag } = await downloadToPath(temporaryPath, request);
       if (status !== 200) {
         return { status, etag, file: null };
       }
       const uri = await moveDownload(temporaryPath, request);
       return { status, etag, file: { uri, name: request.name, mimeType: request.mimeType } };
+    } catch (error) {
+      if (await isStorageFull()) {
+        throw new StorageFullError(`No free space for ${temporaryPath}: ${String(error)}`);
+      }
+      throw error;
     } finally {
       await deletePathIfPresent(temporaryPath);
     }
