@@ -5,6 +5,7 @@ import { version as appVersion } from '../../app.json';
 import { useSessionStore } from '../stores/sessionStore';
 import { storage } from '../stores/storage';
 import { isAccessError } from '../utils/apiError';
+import { serializeQueryCache } from './serializeQueryCache';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -44,6 +45,7 @@ export function createPersistOptions(
 ): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
     key: getStorageKey(userId),
+    serialize: serializeQueryCache,
     storage: {
       getItem: key => storage.getItem(key),
       removeItem: key => storage.removeItem(key),
