@@ -40,7 +40,12 @@ export function ConfirmDialog({
       animationType="fade"
       onRequestClose={onDismiss}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
+      {/* By default, the first tap over an open keyboard would only dismiss the keyboard. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.container}
+      >
         <View style={styles.dialog}>
           <AppText role="heading" variant="heading" align="center">
             {title}

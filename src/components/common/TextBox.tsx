@@ -37,6 +37,8 @@ export function TextBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.mutedText}
+        // iOS scrolls the form to the caret only when the input does not scroll by itself.
+        scrollEnabled={!inputProps.multiline}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
