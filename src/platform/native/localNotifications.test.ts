@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { localNotifications } from './localNotifications';
 import { registerNotificationHandlers } from './notificationPresses';
@@ -26,6 +26,17 @@ function collectPresses() {
   unsubscribe();
   return presses;
 }
+
+it.each([
+  ['AUTHORIZED', true],
+  ['DENIED', false],
+  ['NOT_DETERMINED', false],
+])('maps the status %s to hasPermission %s', async (status, hasPermission) => {
+  const authorizationStatus = AuthorizationStatus[status];
+  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+
+  expect(await localNotifications.hasPermission()).toBe(hasPermission);
+});
 
 it('keeps a press for the first listener that subscribes after it', async () => {
   await emitBackgroundEvent(EventType.PRESS);

@@ -1,0 +1,54 @@
+import { Platform, TurboModuleRegistry } from 'react-native';
+
+const pick = jest.fn();
+jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({ pick });
+// The library reads its native module when it is imported.
+const { documentPicker } = require('./documentPicker');
+
+const uri = 'content://downloads/1';
+
+it('maps the picked document to a file', async () => {
+  pick.mockResolvedValue([{ uri, name: 'Lease.pdf', type: 'application/pdf', size: 512 }]);
+
+  expect(await documentPicker.pickDocument('pdf')).toEqual({
+    uri,
+    name: 'Lease.pdf',
+    mimeType: 'application/pdf',
+    byteCount: 512,
+  });
+});
+
+it('accepts a document whose provider reports no metadata', async () => {
+  pick.mockResolvedValue([{ uri, name: null, type: null, size: null }]);
+
+  expect(await documentPicker.pickDocument('spreadsheet')).toEqual({
+    uri,
+    name: 'spreadsheet',
+    mimeType: 'application/octet-stream',
+    byteCount: null,
+  });
+});
+
+it('returns null when the user cancels', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+  expect(await documentPicker.pickDocument('pdf')).toBeNull();
+});
+
+it('rejects on any other error', async () => {
+  const error = { code: 'UNABLE_TO_OPEN_FILE_TYPE' };
+  pick.mockRejectedValue(error);
+
+  await expect(documentPicker.pickDocument('pdf')).rejects.toBe(error);
+});
+
+it.each([
+  ['pdf', { android: 'application/pdf', ios: 'com.adobe.pdf' }],
+  ['spreadsheet', { android: 'text/csv', ios: 'public.comma-separated-values-text' }],
+])("requests a %s by the platform's type identifier", async (kind, expectedTypes) => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+  await documentPicker.pickDocument(kind);
+
+  expect(pick.mock.lastCall[0].type).toContain(Platform.select(expectedTypes));
+});
