@@ -4,10 +4,10 @@ import {
   type Route,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
-import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
+import { UserBackgroundSync } from './BackgroundSync';
 import { NotificationHandler } from './NotificationHandler';
+import { PositionSharingHandler } from './PositionSharingHandler';
 import { ReminderHandler } from './ReminderHandler';
-import { RequestHandler } from './RequestHandler';
 import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -18,7 +18,6 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [currentRoute, setCurrentRoute] = useState<Route<string>>();
   const updateCurrentRoute = (): void => setCurrentRoute(navigationRef.getCurrentRoute());
-  useOfflineAccessCheck();
 
   return (
     <NavigationContainer
@@ -31,7 +30,8 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
       {children}
       {currentRoute && <NotificationHandler currentRoute={currentRoute} />}
       {currentRoute && <ReminderHandler />}
-      <RequestHandler />
+      <PositionSharingHandler />
+      <UserBackgroundSync />
     </NavigationContainer>
   );
 }

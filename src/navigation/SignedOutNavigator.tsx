@@ -5,6 +5,7 @@ import { useHasAccessToken } from '../hooks/auth/useSessionUser';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { GuestHomeScreen } from '../screens/home/GuestHomeScreen';
+import { GuestBackgroundSync } from './BackgroundSync';
 import { featureScreens } from './featureScreens';
 import { resolveSignedOutLink } from './guestLinks';
 import { NotificationHandler } from './NotificationHandler';
@@ -58,6 +59,7 @@ export function SignedOutNavigator(): React.JSX.Element {
         </Stack.Group>
       </Stack.Navigator>
       {isGuest && isReady && <ReminderHandler />}
+      {isGuest && <GuestBackgroundSync />}
     </NavigationContainer>
   );
 }

@@ -13,6 +13,8 @@ function sendJson(res, status, body) {
 export class ApiProxy {
   url = '';
   isReachable = true;
+  /** The method and path of each request, in order of arrival. */
+  receivedRequests = [];
   private interceptors = new Map();
   private server = createServer((req, res) => this.handleRequest(req, res));
 
@@ -25,6 +27,7 @@ export class ApiProxy {
     this.server.closeAllConnections();
     await once(this.server.close(), 'close');
     this.interceptors.clear();
+    this.receivedRequests = [];
     this.isReachable = true;
   }
 
@@ -57,6 +60,7 @@ export class ApiProxy {
     const [path] = req.url.split('?');
     const key = this.interceptors.has(path) ? path : `${req.method} ${path}`;
     const interceptor = this.interceptors.get(key);
+    this.receivedRequests.push(`${req.method} ${path}`);
 
     if (!this.isReachable) {
       res.destroy();

@@ -7,11 +7,17 @@ const CONFIG_STALE_TIME_MS = 15 * 60 * 1000;
 
 export const ServerConfigContext = createContext<ServerConfig | null>(null);
 
-export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
+/** `refetchOnMount` applies to a stale cached response. A missing one is always fetched. */
+export function useServerConfigQuery({
+  refetchOnMount,
+}: {
+  refetchOnMount: boolean;
+}): UseQueryResult<ServerConfig> {
   return useQuery({
     queryKey: ['config'],
     queryFn: getServerConfig,
     staleTime: CONFIG_STALE_TIME_MS,
+    refetchOnMount,
   });
 }
 

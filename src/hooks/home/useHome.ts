@@ -22,9 +22,18 @@ export function useHome(): UseQueryResult<Home> {
   });
 }
 
+function useCachedHomeQuery(): UseQueryResult<Home> {
+  return useQuery({ queryKey: HOME_QUERY_KEY, queryFn: fetchHome, enabled: false });
+}
+
 /** Reads Home's latest response, without a request of its own. */
 export function useCachedHome(): Home | undefined {
-  return useQuery({ queryKey: HOME_QUERY_KEY, queryFn: fetchHome, enabled: false }).data;
+  return useCachedHomeQuery().data;
+}
+
+/** Returns true once a request for Home has succeeded or failed since the caller was mounted. */
+export function useIsHomeFetched(): boolean {
+  return useCachedHomeQuery().isFetchedAfterMount;
 }
 
 /** Returns the number of unread notifications. */

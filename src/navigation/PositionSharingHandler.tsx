@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { usePassPrefetch } from '../hooks/requests/usePasses';
 import { useJobTracking } from '../hooks/requests/usePositionSharing';
 import { setTrackedJob, usePositionSharingStore } from '../stores/positionSharingStore';
 
@@ -8,10 +7,9 @@ function JobTracker({ requestId }: { requestId: string }): null {
   return null;
 }
 
-/** Caches passes and shares a job's position on every screen, until the user signs out. */
-export function RequestHandler(): React.JSX.Element | null {
+/** Shares a job's position on every screen, until the user signs out. */
+export function PositionSharingHandler(): React.JSX.Element | null {
   const requestId = usePositionSharingStore(state => state.requestId);
-  usePassPrefetch();
   useEffect(() => () => setTrackedJob(null), []);
   return requestId ? <JobTracker key={requestId} requestId={requestId} /> : null;
 }

@@ -1,0 +1,24 @@
+import { useServerConfigQuery } from '../hooks/common/useServerConfig';
+import { useReminderSync } from '../hooks/events/useReminderSync';
+import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
+import { useIsHomeFetched } from '../hooks/home/useHome';
+import { usePassPrefetch } from '../hooks/requests/usePasses';
+
+function UserSync(): null {
+  useServerConfigQuery({ refetchOnMount: true });
+  usePassPrefetch();
+  useReminderSync();
+  useOfflineAccessCheck();
+  return null;
+}
+
+/** Refreshes the stored data that Home does not show, once Home's own request has finished. */
+export function UserBackgroundSync(): React.JSX.Element | null {
+  return useIsHomeFetched() ? <UserSync /> : null;
+}
+
+/** A guest's Home makes no request, so nothing is deferred. */
+export function GuestBackgroundSync(): null {
+  useReminderSync();
+  return null;
+}

@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { storage } from '../../src/stores/storage';
+import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilPushRegistered } from '../support/push';
+import { readStoredQueries, waitUntilCached } from '../support/queryCache';
+import { renderApp } from '../support/renderApp';
+import { resetStoresInMemory } from '../support/stores';
+import { callApi, callFactory } from '../support/testServer';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+const proxy = setUpApiProxy();
+
+async function ageStoredQueries(user, ageMs) {
+  const agedQueries = (await readStoredQueries(user)).replace(
+    /"dataUpdatedAt":\d+/g,
+    `"dataUpdatedAt":${Date.now() - ageMs}`,
+  );
+  await storage.setItem(`queries:${user.id}`, agedQueries);
+}
+
+/** Starts the app of a parent who used it an hour ago, and holds its request for Home. */
+async function startWithCachedHome() {
+  const { parent } = await callFactory('createParentWithInvoice');
+  const { body: home } = await callApi(parent, 'GET', '/home');
+  const platform = await renderApp({ user: parent });
+  await waitUntilCached(parent, '"invoiceTotals"');
+  await screen.unmountAsync();
+  await resetStoresInMemory();
+  await ageStoredQueries(parent, HOUR_MS);
+
+  const homeRequest = proxy.holdRequest('/home');
+  await renderApp({ platform, apiBaseUrl: proxy.url });
+  return { platform, home, answerHome: await homeRequest };
+}
+
+function listRequestsExceptLongPoll() {
+  return proxy.receivedRequests.filter(request => request !== 'GET /push').sort();
+}
+
+it('shows the cached Home before the server answers', async () => {
+  await startWithCachedHome();
+
+  expect(await screen.findByText('€1,250.50')).toBeOnTheScreen();
+});
+
+it('sends one request for Home, and defers the others', async () => {
+  const { platform } = await startWithCachedHome();
+
+  await waitUntilPushRegistered(platform);
+
+  expect(listRequestsExceptLongPoll()).toEqual(['GET /home']);
+});
+
+it('refreshes the settings and the passes after Home has loaded', async () => {
+  const { home, answerHome } = await startWithCachedHome();
+
+  await answerHome(200, home);
+
+  await waitFor(() =>
+    expect(listRequestsExceptLongPoll()).toEqual(['GET /config', 'GET /home', 'GET /passes']),
+  );
+});
+
+it('refreshes the passes after Home has failed', async () => {
+  const { answerHome } = await startWithCachedHome();
+
+  await answerHome(500, { status: 500, code: 'internal_error' });
+
+  await waitFor(() => expect(proxy.receivedRequests).toContain('GET /passes'));
+});
