@@ -1,36 +1,30 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { storage } from '../../src/stores/storage';
 import { setUpApiProxy } from '../support/apiProxy';
 import { waitUntilPushRegistered } from '../support/push';
-import { readStoredQueries, waitUntilCached } from '../support/queryCache';
-import { renderApp } from '../support/renderApp';
-import { resetStoresInMemory } from '../support/stores';
+import { waitUntilCached } from '../support/queryCache';
+import { renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
 const HOUR_MS = 60 * 60 * 1000;
 
 const proxy = setUpApiProxy();
 
-async function ageStoredQueries(user, ageMs) {
-  const agedQueries = (await readStoredQueries(user)).replace(
-    /"dataUpdatedAt":\d+/g,
-    `"dataUpdatedAt":${Date.now() - ageMs}`,
-  );
-  await storage.setItem(`queries:${user.id}`, agedQueries);
+function mockEarlierClock(offsetMs) {
+  const getTimeMs = Date.now;
+  return jest.spyOn(Date, 'now').mockImplementation(() => getTimeMs() - offsetMs);
 }
 
 /** Starts the app of a parent who used it an hour ago, and holds its request for Home. */
 async function startWithCachedHome() {
   const { parent } = await callFactory('createParentWithInvoice');
   const { body: home } = await callApi(parent, 'GET', '/home');
+  const clock = mockEarlierClock(HOUR_MS);
   const platform = await renderApp({ user: parent });
   await waitUntilCached(parent, '"invoiceTotals"');
-  await screen.unmountAsync();
-  await resetStoresInMemory();
-  await ageStoredQueries(parent, HOUR_MS);
+  clock.mockRestore();
 
   const homeRequest = proxy.holdRequest('/home');
-  await renderApp({ platform, apiBaseUrl: proxy.url });
+  await restartApp(platform, { apiBaseUrl: proxy.url });
   return { platform, home, answerHome: await homeRequest };
 }
 
