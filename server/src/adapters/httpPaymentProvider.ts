@@ -16,7 +16,7 @@ const checkoutResultSchema = z.object({
   currency: z.string(),
 });
 
-export type HttpPaymentProviderOptions = {
+type HttpPaymentProviderOptions = {
   baseUrl: string;
   apiKey: string;
   webhookSecret: string;

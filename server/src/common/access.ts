@@ -24,6 +24,14 @@ export function hasRole(user: AuthenticatedUser, section: Section, role: Members
   );
 }
 
+/** True for an admin and for every role in `section`. `user` is null for a caller without a token. */
+export function hasSectionAccess(user: AuthenticatedUser | null, section: Section): boolean {
+  return (
+    user !== null &&
+    (user.isAdmin || user.memberships.some(membership => membership.section === section))
+  );
+}
+
 export function isManager(user: AuthenticatedUser, section: Section): boolean {
   return user.isAdmin || hasRole(user, section, 'manager');
 }

@@ -1,6 +1,6 @@
-import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
+import { streamBody } from './streams.js';
 
 export type CsvFile = { name: string; chunks: AsyncIterable<string> };
 
@@ -17,13 +17,6 @@ export function formatCsvRows(rows: (string | null)[][]): string {
   });
 }
 
-/** Reads `file.chunks` only as fast as the client receives them, and stops if it disconnects. */
-export async function streamCsvFile(res: Response, file: CsvFile): Promise<void> {
-  try {
-    await pipeline(file.chunks, res.attachment(file.name));
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error;
-    }
-  }
+export function streamCsvFile(res: Response, file: CsvFile): Promise<void> {
+  return streamBody(res.attachment(file.name), file.chunks);
 }

@@ -7,8 +7,3 @@ import { sql, type RawBuilder } from 'kysely';
 export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql<Value>`any(${values})`;
 }
-
-/** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */
-export function createSubstringPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}

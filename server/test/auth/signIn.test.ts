@@ -194,3 +194,21 @@ describe('delete_expired_codes', () => {
     ).toEqual([]);
   });
 });
+
+it('does not lock the user against inserts that reference it', async () => {
+  const user = await factories.createUser();
+  // A foreign key check takes this lock.
+  const referenceQuery = db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', user.id)
+    .forKeyShare()
+    .noWait();
+
+  const rows = await db.transaction().execute(async transaction => {
+    await services.userService.findOrCreateUser(transaction, { kind: 'email', value: user.email });
+    return referenceQuery.execute();
+  });
+
+  expect(rows).toEqual([{ id: user.id }]);
+});

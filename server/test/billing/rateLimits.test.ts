@@ -1,14 +1,10 @@
 import { expect, it } from 'vitest';
-import { db, factories, requestAs } from '../support/testServer.js';
+import { setRateLimitUsage } from '../support/rateLimitUsage.js';
+import { factories, requestAs } from '../support/testServer.js';
 
 async function createManagerWithUsage(limitName, requestCount) {
   const manager = await factories.createManager();
-  const counter = {
-    key: `${limitName}:${manager.id}`,
-    points: requestCount,
-    expire: Date.now() + 3_600_000,
-  };
-  await db.insertInto('rateLimits').values(counter).execute();
+  await setRateLimitUsage(`${limitName}:${manager.id}`, requestCount);
   return manager;
 }
 

@@ -10,7 +10,8 @@ import {
 import { listNotifications } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { capturePushMessage } from '../support/push.js';
-import { clock, createAppWith, db, factories, requestAs } from '../support/testServer.js';
+import { setRateLimitUsage } from '../support/rateLimitUsage.js';
+import { clock, createAppWith, factories, requestAs } from '../support/testServer.js';
 
 function markRead(user, threadId, messageId?) {
   return requestAs(user).post(`/threads/${threadId}/read`).send({ messageId });
@@ -101,10 +102,9 @@ describe('POST /threads/:id/messages', () => {
   it.each([
     [999, 201],
     [1000, 429],
-  ])('answers a user who sent %i messages this hour with %i', async (points, expectedStatus) => {
+  ])('answers a user who sent %i messages this hour with %i', async (sentCount, expectedStatus) => {
     const { parent, threadId } = await createOfficeThread();
-    const counter = { key: `messagesPerUser:${parent.id}`, points, expire: Date.now() + DAY_MS };
-    await db.insertInto('rateLimits').values(counter).execute();
+    await setRateLimitUsage(`messagesPerUser:${parent.id}`, sentCount);
 
     const response = await sendMessage(parent, threadId);
 

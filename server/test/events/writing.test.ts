@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { api, db, factories, requestAs } from '../support/testServer.js';
+import { setRateLimitUsage } from '../support/rateLimitUsage.js';
+import { api, factories, requestAs } from '../support/testServer.js';
 
 const fields = {
   title: 'School play',
@@ -76,12 +77,7 @@ describe('POST /events', () => {
 
   it('returns 429 after 300 writes in an hour', async () => {
     const staff = await createStaff();
-    const counter = {
-      key: `eventWritesPerUser:${staff.id}`,
-      points: 300,
-      expire: Date.now() + 3_600_000,
-    };
-    await db.insertInto('rateLimits').values(counter).execute();
+    await setRateLimitUsage(`eventWritesPerUser:${staff.id}`, 300);
 
     const response = await postEvent(staff);
 

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MEGABYTE } from '../../src/common/limits.js';
 import { attachFiles, createImage, MINIMAL_PDF, uploadFile } from '../support/files.js';
+import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { api, db, factories, requestAs } from '../support/testServer.js';
 
 const PHOTO = await createImage().jpeg().toBuffer();
@@ -10,11 +11,6 @@ beforeEach(() => db.deleteFrom('rateLimits').execute());
 async function uploadPdf(content, name = 'Certificate.pdf') {
   const staff = await factories.createMember({ role: 'staff' });
   return { staff, response: await uploadFile(staff, content, { kind: 'pdf', name }) };
-}
-
-function setRequestCount(key, requestCount) {
-  const counter = { key, points: requestCount, expire: Date.now() + 3_600_000 };
-  return db.insertInto('rateLimits').values(counter).execute();
 }
 
 describe('access', () => {
@@ -74,7 +70,7 @@ describe('rate limits', () => {
     ['uploadsPerGuest', 30, 429, factories.createGuest],
   ])('with %s at %i, answers %i', async (limitName, requestCount, expectedStatus, createUser) => {
     const user = await createUser();
-    await setRequestCount(`${limitName}:${user.id}`, requestCount);
+    await setRateLimitUsage(`${limitName}:${user.id}`, requestCount);
 
     const response = await uploadFile(user, PHOTO);
 
@@ -87,7 +83,7 @@ describe('rate limits', () => {
   ])(
     'after %i guest uploads from one address, answers %i',
     async (requestCount, expectedStatus) => {
-      await setRequestCount('guestUploadsPerIp:127.0.0.1', requestCount);
+      await setRateLimitUsage('guestUploadsPerIp:127.0.0.1', requestCount);
 
       const response = await uploadFile(await factories.createGuest(), PHOTO);
 

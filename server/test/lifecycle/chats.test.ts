@@ -7,6 +7,7 @@ import {
   sendMessage,
 } from '../support/chats.js';
 import { listNotifications } from '../support/notifications.js';
+import { capturePushMessage } from '../support/push.js';
 import { api, clock, db, factories, messageLog, requestAs, runJob } from '../support/testServer.js';
 
 function listStoredFiles(user) {
@@ -20,20 +21,54 @@ describe('revoking a membership', () => {
       .expect(204);
   }
 
-  it.each(['parent', 'mentor'])('closes the class thread and its photos to the %s', async role => {
-    const { threadId, otherParent, [role]: member } = await factories.createClassThread();
-    const message = await factories.createMessage({
-      threadId,
-      senderId: otherParent.id,
-      picture: 'pothole',
+  describe.each(['parent', 'mentor'])('of the %s in a class thread', role => {
+    async function revokeParticipant() {
+      const { threadId, otherParent, [role]: member } = await factories.createClassThread();
+      const message = await factories.createMessage({
+        threadId,
+        senderId: otherParent.id,
+        picture: 'pothole',
+      });
+      await revokeMembership(member);
+      return { threadId, member, message };
+    }
+
+    it('removes the thread from the list', async () => {
+      const { member } = await revokeParticipant();
+
+      expect(await fetchItems(member, '/threads')).toEqual([]);
     });
 
-    await revokeMembership(member);
+    it('hides the messages', async () => {
+      const { threadId, member } = await revokeParticipant();
 
-    expect(await fetchItems(member, '/threads')).toEqual([]);
-    expect((await requestAs(member).get(`/threads/${threadId}/messages`)).status).toBe(404);
-    expect((await requestAs(member).get(message.attachmentUrl)).status).toBe(404);
-    expect((await sendMessage(member, threadId)).status).toBe(404);
+      expect((await requestAs(member).get(`/threads/${threadId}/messages`)).status).toBe(404);
+    });
+
+    it('hides the photos', async () => {
+      const { member, message } = await revokeParticipant();
+
+      expect((await requestAs(member).get(message.attachmentUrl)).status).toBe(404);
+    });
+
+    it('refuses a new message', async () => {
+      const { threadId, member } = await revokeParticipant();
+
+      expect((await sendMessage(member, threadId)).status).toBe(404);
+    });
+  });
+
+  it('keeps the notification of a thread that the user can still read', async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+    await factories.addChild({ parentId: parent.id });
+    await sendMessage(staff, threadId);
+
+    await revokeMembership(parent);
+
+    expect(await listNotifications(parent)).toMatchObject([
+      { kind: 'membership_revoked' },
+      { refId: threadId },
+    ]);
   });
 
   it('deletes the notification that quotes the class thread', async () => {
@@ -65,6 +100,15 @@ describe('revoking a membership', () => {
 });
 
 describe('deleting an account', () => {
+  it('publishes the closing of a thread that the user has not answered', async () => {
+    const { parent, mentor } = await factories.createClassThread();
+    await factories.createThread({ userId: parent.id, kind: 'mentor', mentorId: mentor.id });
+
+    const message = await capturePushMessage(parent, () => requestAs(mentor).delete('/me'));
+
+    expect(message.topics).toEqual(['threads']);
+  });
+
   it('erases the threads that the user opened', async () => {
     const { parent, staff, threadId } = await createOfficeThread();
     await sendMessage(parent, threadId);

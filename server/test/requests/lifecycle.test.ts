@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { changeMembership } from '../support/memberships.js';
+import { listNotifications } from '../support/notifications.js';
 import {
   getRequest,
   postRequestAction,
@@ -76,6 +77,14 @@ describe('revoking a membership', () => {
 });
 
 describe('deleting an account', () => {
+  it('deletes the staff’s notifications about the user’s requests', async () => {
+    const { author, staff } = await factories.createRequest();
+
+    await requestAs(author).delete('/me');
+
+    expect(await listNotifications(staff)).toEqual([]);
+  });
+
   it('erases the user’s passes', async () => {
     const { author, staff, request } = await factories.createRequest({ status: 'accepted' });
 

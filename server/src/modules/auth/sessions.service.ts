@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { AuthenticatedUser } from '../../common/access.js';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../common/dates.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../common/dates.js';
 import { UnauthorizedError } from '../../common/errors.js';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -18,7 +18,7 @@ import {
 const TOKEN_BYTE_COUNT = 32;
 const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Recording every use would add a write to every request.
-const LAST_USE_PRECISION_MS = 60 * MINUTE_MS;
+const LAST_USE_PRECISION_MS = HOUR_MS;
 
 function hashAccessToken(accessToken: string): Buffer {
   return createHash('sha256').update(accessToken).digest();

@@ -1,8 +1,8 @@
 import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { FileService } from '../files/files.service.js';
-import { deleteInaccessibleNotifications } from './chatNotifications.repository.js';
+import type { FileServices } from '../files/files.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.repository.js';
 import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
@@ -13,6 +13,8 @@ import {
   listListingThreadIds,
   listOrphanedThreadIds,
   listOwnedThreadIds,
+  listParticipantThreadIds,
+  listReceivedThreadIds,
   listThreadsById,
   lockThreads,
   refreshLastMessageTimes,
@@ -33,24 +35,29 @@ function findSupportThread(
 export class ChatLifecycleService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly fileService: FileService,
+    private readonly services: FileServices & NotificationServices,
     private readonly notifier: ChatNotifier,
   ) {}
 
   /** Access is derived from active memberships, so only the quotes in notifications remain. */
-  applyRevocation(
+  async applyRevocation(
     transaction: Transaction,
-    membership: { userId: string; section: Section },
+    { userId, section }: { userId: string; section: Section },
   ): Promise<void> {
-    return deleteInaccessibleNotifications(transaction, membership);
+    await this.services.notificationService.deleteScopeNotifications(
+      transaction,
+      { userId, section, category: 'messages' },
+      await listParticipantThreadIds(transaction, userId),
+    );
   }
 
   /** Erases the threads that the user opened, and the user's messages in all other threads. */
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     const ownedIds = await listOwnedThreadIds(transaction, userId);
-    const threadIds = [
-      ...new Set([...ownedIds, ...(await listThreadIdsBySender(transaction, userId))]),
-    ];
+    // The listings step changes received threads, and a second ordered lock could deadlock.
+    const receivedIds = await listReceivedThreadIds(transaction, userId);
+    const writtenIds = await listThreadIdsBySender(transaction, userId);
+    const threadIds = [...new Set([...ownedIds, ...receivedIds, ...writtenIds])];
     await lockThreads(transaction, threadIds);
     await this.notifier.publishThreadChanges(
       transaction,
@@ -140,7 +147,7 @@ export class ChatLifecycleService {
     const messages = await deleteMessages(transaction, threadIds, filter);
     const photoIds = messages.flatMap(message => message.photoId ?? []);
     const reportedIds = messages.filter(message => message.reportedAt).map(message => message.id);
-    await this.fileService.deleteFiles(transaction, photoIds);
+    await this.services.fileService.deleteFiles(transaction, photoIds);
     await this.notifier.deleteNotifications(transaction, [...threadIds, ...reportedIds]);
   }
 }

@@ -1,4 +1,3 @@
-import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
@@ -7,8 +6,6 @@ import { MESSAGE_PREVIEW_LENGTH } from './chats.limits.js';
 import type { MessageRow } from './messages.repository.js';
 import { isSentToInbox } from './threads.access.js';
 import type { ThreadRow } from './threads.repository.js';
-
-const THREADS_TOPIC = 'threads';
 
 function getSenderName(message: MessageRow): string {
   return message.senderName ?? 'Guest';
@@ -31,7 +28,9 @@ export class ChatNotifier {
     thread: ThreadRow,
     message: MessageRow,
   ): Promise<void> {
-    const staffIds = thread.isInInbox ? await this.listStaffIds(transaction, thread.section) : [];
+    const staffIds = thread.isInInbox
+      ? await this.services.membershipService.listStaffIds(transaction, thread.section)
+      : [];
     const recipientIds = isSentToInbox(thread, message) ? staffIds : thread.memberIds;
 
     await this.deleteNotifications(transaction, [thread.id]);
@@ -70,32 +69,22 @@ export class ChatNotifier {
   }
 
   /** `refIds` are the ids of threads or of reported messages. */
-  async deleteNotifications(transaction: Transaction, refIds: string[]): Promise<void> {
+  deleteNotifications(transaction: Transaction, refIds: string[]): Promise<void> {
     const { notificationService } = this.services;
-    for (const refId of refIds) {
-      await notificationService.deleteRecordNotifications(transaction, {
-        refId,
-        topic: THREADS_TOPIC,
-      });
-    }
+    return notificationService.deleteRecordNotifications(transaction, { refIds, topic: 'threads' });
   }
 
   /** Publishes to the participants and to the sections' staff, who see the inboxes and the reports. */
   async publishThreadChanges(transaction: Transaction, threads: ThreadRow[]): Promise<void> {
     const userIds = threads.flatMap(thread => thread.memberIds);
     for (const section of new Set(threads.map(thread => thread.section))) {
-      userIds.push(...(await this.listStaffIds(transaction, section)));
+      userIds.push(...(await this.services.membershipService.listStaffIds(transaction, section)));
     }
     await this.publishToUsers(transaction, userIds);
   }
 
   publishToUsers(transaction: Transaction, userIds: string[]): Promise<void> {
-    return this.services.pushService.publishChange(transaction, { userIds, topic: THREADS_TOPIC });
-  }
-
-  private listStaffIds(transaction: Transaction, section: Section): Promise<string[]> {
-    const { membershipService } = this.services;
-    return membershipService.listSectionUserIds(transaction, section, ['staff', 'manager']);
+    return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
   }
 
   private notifyUsers(
@@ -109,7 +98,7 @@ export class ChatNotifier {
         ...content,
         userId,
         category: 'messages',
-        topic: THREADS_TOPIC,
+        topic: 'threads',
       })),
     );
   }

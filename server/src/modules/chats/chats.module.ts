@@ -35,7 +35,7 @@ export function createChatServices(
   const notifier = new ChatNotifier(services);
   const limiter = new RateLimiter(dependencies.pool, THREAD_ACTIONS_PER_USER);
   return {
-    chatLifecycleService: new ChatLifecycleService(dependencies, fileService, notifier),
+    chatLifecycleService: new ChatLifecycleService(dependencies, services, notifier),
     messageReportService: new MessageReportService(dependencies, fileService, notifier, limiter),
     messageService: new MessageService(dependencies, services, notifier),
     readMarkService: new ReadMarkService(dependencies, notificationService, notifier, limiter),

@@ -95,6 +95,22 @@ export async function listOwnedThreadIds(db: Database, ownerId: string): Promise
   return rows.map(row => row.id);
 }
 
+export async function listReceivedThreadIds(db: Database, recipientId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('threads')
+    .select('id')
+    .where('recipientId', '=', recipientId)
+    .execute();
+  return rows.map(row => row.id);
+}
+
+export async function listParticipantThreadIds(db: Database, userId: string): Promise<string[]> {
+  const { rows } = await sql<{ threadId: string }>`
+    select thread_id from thread_participants where user_id = ${userId}
+  `.execute(db);
+  return rows.map(row => row.threadId);
+}
+
 export async function listListingThreadIds(db: Database, listingIds: string[]): Promise<string[]> {
   const rows = await db
     .selectFrom('threads')

@@ -6,9 +6,6 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { ContractRow } from './contracts.repository.js';
 
-// Covers properties too.
-const TOPIC = 'contracts';
-
 const EMAIL_SUBJECTS = {
   contract_added: 'New contract',
   contract_pdf_replaced: 'New document for contract',
@@ -35,7 +32,7 @@ function composeNotification(
     userId,
     kind,
     category: 'documents',
-    topic: TOPIC,
+    topic: 'contracts',
     section,
     refId: id,
     subject,
@@ -65,7 +62,7 @@ export class ContractNotifier {
 
     await this.services.notificationService.renameRecordNotifications(transaction, {
       refId: contract.id,
-      topic: TOPIC,
+      topic: 'contracts',
       subject: getSubject(contract),
     });
     if (contract.fileId !== previous.fileId) {
@@ -76,8 +73,8 @@ export class ContractNotifier {
 
   async notifyRemoved(transaction: Transaction, contract: ContractRow): Promise<void> {
     await this.services.notificationService.deleteRecordNotifications(transaction, {
-      refId: contract.id,
-      topic: TOPIC,
+      refIds: [contract.id],
+      topic: 'contracts',
     });
     await this.publishChange(transaction, contract.section, [contract.billingAccountId]);
   }
@@ -90,12 +87,9 @@ export class ContractNotifier {
   ): Promise<void> {
     const { membershipService, pushService } = this.services;
     const members = await membershipService.listAccountMembers(transaction, billingAccountIds);
-    const staffIds = await membershipService.listSectionUserIds(transaction, section, [
-      'staff',
-      'manager',
-    ]);
+    const staffIds = await membershipService.listStaffIds(transaction, section);
     const userIds = [...staffIds, ...members.map(member => member.userId)];
-    await pushService.publishChange(transaction, { userIds, topic: TOPIC });
+    await pushService.publishChange(transaction, { userIds, topic: 'contracts' });
   }
 
   private async notifyMembers(

@@ -3,7 +3,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Contracts, DB } from '../../database/schema.generated.js';
-import { matchSearchText } from '../memberships/listExpressions.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type { Contract, ContractCursor, ListContractsQuery } from './contracts.schemas.js';
 import type { RentedProperty } from './properties.schemas.js';
 

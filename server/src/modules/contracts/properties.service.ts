@@ -10,7 +10,6 @@ import { ConflictError, NotFoundError, ValidationError } from '../../common/erro
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
-import { mapUniqueViolation } from '../../database/uniqueViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UserService } from '../users/users.service.js';
 import type { ContractNotifier } from './contractNotifier.js';
@@ -31,9 +30,12 @@ import {
   type PropertyFields,
 } from './properties.schemas.js';
 
-function createLabelError(label: string): ValidationError {
-  return new ValidationError({
-    label: { code: 'property_label_taken', message: `label "${label}" is in use` },
+/** Awaits a `statement` that writes `label`, and reports a duplicate at its field. */
+function mapLabelViolation<Result>(statement: Promise<Result>, label: string): Promise<Result> {
+  return mapConstraintViolation(statement, {
+    properties_label_key: new ValidationError({
+      label: { code: 'property_label_taken', message: `label "${label}" is in use` },
+    }),
   });
 }
 
@@ -77,10 +79,7 @@ export class PropertyService {
     const propertyId = await this.dependencies.db.transaction().execute(async transaction => {
       // Concurrent requests that have the same clientId would otherwise conflict on the label.
       await this.userService.lockUser(transaction, user.id);
-      const id = await mapUniqueViolation(
-        upsertProperty(transaction, user.id, body),
-        createLabelError(body.label),
-      );
+      const id = await mapLabelViolation(upsertProperty(transaction, user.id, body), body.label);
       await this.notifier.publishChange(transaction, body.section);
       return id;
     });
@@ -94,10 +93,7 @@ export class PropertyService {
   ): Promise<Property> {
     const { section } = await this.authorizeWrite(user, propertyId);
     await this.dependencies.db.transaction().execute(async transaction => {
-      await mapUniqueViolation(
-        updatePropertyRow(transaction, propertyId, fields),
-        createLabelError(fields.label),
-      );
+      await mapLabelViolation(updatePropertyRow(transaction, propertyId, fields), fields.label);
       const accountIds = await listPropertyAccountIds(transaction, propertyId);
       await this.notifier.publishChange(transaction, section, accountIds);
     });

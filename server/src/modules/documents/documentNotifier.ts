@@ -4,8 +4,6 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { DocumentRow } from './documents.repository.js';
 
-const DOCUMENTS_TOPIC = 'documents';
-
 function composeEmail({ status, title, expertName }: DocumentRow): NotificationDraft['email'] {
   switch (status) {
     case 'awaiting':
@@ -37,7 +35,7 @@ function composeNotification(userId: string, document: DocumentRow): Notificatio
     userId,
     kind: `document_${status}`,
     category: 'documents',
-    topic: DOCUMENTS_TOPIC,
+    topic: 'documents',
     section: 'expert',
     refId: id,
     subject: userId === expertId ? title : `${title} · ${expertName}`,
@@ -63,26 +61,23 @@ export class DocumentNotifier {
   async notifyStatus(transaction: Transaction, document: DocumentRow): Promise<void> {
     const { membershipService, notificationService, pushService } = this.services;
     if (document.status === 'withdrawn') {
-      await this.deleteNotifications(transaction, document.id);
+      await this.deleteNotifications(transaction, [document.id]);
     }
-    const staffIds = await membershipService.listSectionUserIds(transaction, 'expert', [
-      'staff',
-      'manager',
-    ]);
+    const staffIds = await membershipService.listStaffIds(transaction, 'expert');
     await notificationService.createNotifications(
       transaction,
       getNotifiedUserIds(document, staffIds).map(userId => composeNotification(userId, document)),
     );
     await pushService.publishChange(transaction, {
       userIds: [document.expertId, ...staffIds],
-      topic: DOCUMENTS_TOPIC,
+      topic: 'documents',
     });
   }
 
-  deleteNotifications(transaction: Transaction, documentId: string): Promise<void> {
+  deleteNotifications(transaction: Transaction, documentIds: string[]): Promise<void> {
     return this.services.notificationService.deleteRecordNotifications(transaction, {
-      refId: documentId,
-      topic: DOCUMENTS_TOPIC,
+      refIds: documentIds,
+      topic: 'documents',
     });
   }
 }

@@ -19,7 +19,7 @@ function isRecipient(user: AuthenticatedUser, { expertId, status }: DocumentRow)
   return expertId === user.id && hasRole(user, 'expert', 'member') && status !== 'withdrawn';
 }
 
-export function assertVisible(
+export function assertDocumentVisible(
   user: AuthenticatedUser,
   documentId: string,
   document: DocumentRow | undefined,
@@ -41,7 +41,7 @@ export function assertAwaitingUser(
   documentId: string,
   document: DocumentRow | undefined,
 ): asserts document is DocumentRow {
-  assertVisible(user, documentId, document);
+  assertDocumentVisible(user, documentId, document);
   if (document.expertId !== user.id) {
     throw new ForbiddenError(`Document ${documentId} was not sent to user ${user.id}`);
   }

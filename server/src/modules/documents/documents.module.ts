@@ -5,13 +5,18 @@ import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
+import { DocumentLifecycleService } from './documentLifecycle.service.js';
 import { DocumentNotifier } from './documentNotifier.js';
 import { documentOperations } from './documents.openapi.js';
 import { createDocumentsRouter } from './documents.routes.js';
 import { DocumentService } from './documents.service.js';
 import { SigningService } from './signing.service.js';
 
-export type DocumentServices = { documentService: DocumentService; signingService: SigningService };
+export type DocumentServices = {
+  documentLifecycleService: DocumentLifecycleService;
+  documentService: DocumentService;
+  signingService: SigningService;
+};
 
 export function createDocumentServices(
   dependencies: Dependencies,
@@ -19,6 +24,11 @@ export function createDocumentServices(
 ): DocumentServices {
   const notifier = new DocumentNotifier(services);
   return {
+    documentLifecycleService: new DocumentLifecycleService(
+      dependencies,
+      services.fileService,
+      notifier,
+    ),
     documentService: new DocumentService(dependencies, services, notifier),
     signingService: new SigningService(dependencies, services, notifier),
   };

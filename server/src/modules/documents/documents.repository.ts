@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB, Documents, DocumentStatus } from '../../database/schema.generated.js';
-import { matchSearchText } from '../memberships/listExpressions.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type { DocumentCursor, Recipient, RecipientCursor } from './documents.schemas.js';
 
 export type DocumentRow = Omit<Selectable<Documents>, 'clientId' | 'signature' | 'signerName'> & {

@@ -9,26 +9,23 @@ import type { FileServices } from '../files/files.module.js';
 import type { FileDownload } from '../files/files.service.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { UserServices } from '../users/users.module.js';
-import type { Membership } from '../users/users.schemas.js';
 import type { DocumentNotifier } from './documentNotifier.js';
 import {
   assertAwaiting,
   assertAwaitingUser,
-  assertVisible,
+  assertDocumentVisible,
   isExpertMembership,
 } from './documents.access.js';
 import { DOCUMENT_WRITES_PER_USER } from './documents.limits.js';
 import { toSignDocument } from './documents.mapper.js';
 import {
   closeDocument,
-  deleteUnsignedDocuments,
   findDocument,
   findSentDocument,
   findSignature,
   insertDocument,
   listDocumentPage,
   listRecipientPage,
-  lockAwaitingDocuments,
   lockDocument,
   type DocumentOutcome,
   type DocumentRow,
@@ -44,7 +41,6 @@ import {
   type SignDocument,
 } from './documents.schemas.js';
 import { requireSigner } from './signerAvailability.js';
-import { deleteFailureRecord } from './signing.repository.js';
 
 /** A path separator would cut the name short in Content-Disposition. */
 function getPdfName({ title }: DocumentRow): string {
@@ -177,42 +173,16 @@ export class DocumentService {
     await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const document = await lockDocument(transaction, documentId);
-      assertVisible(user, documentId, document);
+      assertDocumentVisible(user, documentId, document);
       assertStaff(user, 'expert');
       assertAwaiting(document);
       return this.applyOutcome(transaction, documentId, { status: 'withdrawn' });
     });
   }
 
-  /** One step of a revocation: withdraws the documents that a former expert can no longer sign. */
-  async applyRevocation(
-    transaction: Transaction,
-    membership: Pick<Membership, 'userId' | 'section' | 'role'>,
-  ): Promise<void> {
-    if (!isExpertMembership(membership)) {
-      return;
-    }
-    for (const { id } of await lockAwaitingDocuments(transaction, membership.userId)) {
-      await this.applyOutcome(transaction, id, { status: 'withdrawn' });
-    }
-  }
-
-  /** One step of an account deletion. Signed documents are retained. */
-  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
-    const documents = await deleteUnsignedDocuments(transaction, userId);
-    for (const { id } of documents) {
-      await this.notifier.deleteNotifications(transaction, id);
-    }
-    await this.services.fileService.deleteFiles(
-      transaction,
-      documents.map(document => document.fileId),
-    );
-    await deleteFailureRecord(transaction, userId);
-  }
-
   private async getVisibleRow(user: AuthenticatedUser, documentId: string): Promise<DocumentRow> {
     const document = await findDocument(this.dependencies.db, documentId);
-    assertVisible(user, documentId, document);
+    assertDocumentVisible(user, documentId, document);
     return document;
   }
 

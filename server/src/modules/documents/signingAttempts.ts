@@ -11,7 +11,7 @@ import {
 
 const { signingLockMinutes, signingMaxAttemptCount } = DOCUMENT_LIMITS;
 
-export type AttemptState = Omit<SigningState, 'isAvailable'>;
+type AttemptState = Omit<SigningState, 'isAvailable'>;
 
 function toAttemptState({ failureCount, lockedUntil }: FailureRecord, now: Date): AttemptState {
   if (!lockedUntil) {

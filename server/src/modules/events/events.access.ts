@@ -1,13 +1,10 @@
-import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { assertStaff, hasSectionAccess, type AuthenticatedUser } from '../../common/access.js';
 import { eventSectionSchema, type EventSection } from './events.schemas.js';
 
 /** `user` is null for a caller without a token. */
-export function getReadableSections(user: AuthenticatedUser | null): EventSection[] {
+export function listReadableSections(user: AuthenticatedUser | null): EventSection[] {
   return eventSectionSchema.options.filter(
-    section =>
-      section === 'all' ||
-      user?.isAdmin ||
-      user?.memberships.some(membership => membership.section === section),
+    section => section === 'all' || hasSectionAccess(user, section),
   );
 }
 

@@ -1,10 +1,10 @@
 import type { AuthenticatedUser } from '../../common/access.js';
-import { addDays, DAY_MS, getLocalInstant } from '../../common/dates.js';
+import { DAY_MS, getLocalDayRange } from '../../common/dates.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
-import { assertEventEditor, getReadableSections } from './events.access.js';
+import { assertEventEditor, listReadableSections } from './events.access.js';
 import { EVENT_LIMITS, EVENT_WRITES_PER_USER } from './events.limits.js';
 import {
   deleteEventRow,
@@ -52,14 +52,14 @@ export class EventService {
     { section, from, to, cursor, limit }: ListEventsQuery,
   ): Promise<Page<CalendarEvent>> {
     const { db, clock, config } = this.dependencies;
-    const readableSections = getReadableSections(user);
+    const readableSections = listReadableSections(user);
     if (section && !readableSections.includes(section)) {
       throw new NotFoundError('Section', section);
     }
     const events = await listEventPage(db, {
       sections: section ? [section] : readableSections,
-      rangeStart: from ? getLocalInstant(from, '00:00', config.TIME_ZONE) : clock.now(),
-      rangeEnd: to ? getLocalInstant(addDays(to, 1), '00:00', config.TIME_ZONE) : undefined,
+      rangeStart: from ? getLocalDayRange(from, config.TIME_ZONE).start : clock.now(),
+      rangeEnd: to ? getLocalDayRange(to, config.TIME_ZONE).end : undefined,
       cursor: decodeCursor(cursor, eventCursorSchema),
       limit: limit + 1,
     });
@@ -68,7 +68,7 @@ export class EventService {
 
   /** Omits the events that do not exist or that `user` cannot read. */
   findEvents(user: AuthenticatedUser | null, eventIds: string[]): Promise<CalendarEvent[]> {
-    return listEventsById(this.dependencies.db, eventIds, getReadableSections(user));
+    return listEventsById(this.dependencies.db, eventIds, listReadableSections(user));
   }
 
   async getEvent(user: AuthenticatedUser | null, eventId: string): Promise<CalendarEvent> {

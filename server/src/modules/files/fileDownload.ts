@@ -1,6 +1,6 @@
-import { pipeline } from 'node:stream/promises';
 import type { ResponseConfig } from '@asteasolutions/zod-to-openapi';
 import type { Request, Response } from 'express';
+import { streamBody } from '../../common/streams.js';
 import type { FileDownload } from './files.service.js';
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } } as const;
@@ -10,11 +10,6 @@ export const STORED_FILE_RESPONSE: ResponseConfig = {
   description: 'The content of the file',
   content: { 'image/jpeg': BINARY_CONTENT, 'application/pdf': BINARY_CONTENT },
 };
-
-function isClientDisconnect(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
-  return code === 'ERR_STREAM_PREMATURE_CLOSE' || code === 'ERR_STREAM_UNABLE_TO_PIPE';
-}
 
 /** Unlike `req.fresh`, this ignores "Cache-Control: no-cache", which fetch adds to a conditional request. */
 function hasCurrentCopy(req: Request, etag: string): boolean {
@@ -34,11 +29,7 @@ export async function sendStoredFile(res: Response, file: FileDownload): Promise
       res.end();
       return;
     }
-    await pipeline(file.stream, res);
-  } catch (error) {
-    if (!isClientDisconnect(error)) {
-      throw error;
-    }
+    await streamBody(res, file.stream);
   } finally {
     file.stream.destroy();
   }

@@ -47,7 +47,7 @@ const FILE_FORMATS = {
   pdf: { extension: 'pdf', mediaType: 'application/pdf' },
 };
 
-export type StoredFile = Pick<FileRow, 'id' | 'name' | 'byteCount'>;
+type StoredFile = Pick<FileRow, 'id' | 'name' | 'byteCount'>;
 export type FileDownload = FileContent & { name: string; mediaType: string; etag: string };
 
 function getStorageKey(fileId: string, variant: FileVariant): string {

@@ -84,9 +84,9 @@ export async function findSourceTable(
 
 export function listCommittedImports(
   db: Database,
-  filter: ImportTarget & { createdBy: string; cursor: ImportCursor | undefined; rowCount: number },
+  filter: ImportTarget & { createdBy: string; cursor: ImportCursor | undefined; limit: number },
 ): Promise<ImportRow[]> {
-  const { createdBy, section, kind, cursor, rowCount } = filter;
+  const { createdBy, section, kind, cursor, limit } = filter;
   let query = db
     .selectFrom('imports')
     .select(IMPORT_COLUMNS)
@@ -100,7 +100,7 @@ export function listCommittedImports(
   return query
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(rowCount)
+    .limit(limit)
     .$narrowType<{ section: BillingSection }>()
     .execute();
 }

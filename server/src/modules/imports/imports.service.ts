@@ -1,5 +1,5 @@
 import { assertManager, isManager, type AuthenticatedUser } from '../../common/access.js';
-import { addDays, getLocalDate } from '../../common/dates.js';
+import { addDays, getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
@@ -45,20 +45,19 @@ function toImport(row: ImportRow): Import {
 
 /** An import is visible only to the manager who uploaded it. */
 export class ImportService {
-  private readonly rateLimiter: RateLimiter;
+  private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly importers: Importers,
     private readonly importRunService: ImportRunService,
   ) {
-    this.rateLimiter = new RateLimiter(dependencies.pool, IMPORT_REQUESTS_PER_USER);
+    this.writeLimiter = new RateLimiter(dependencies.pool, IMPORT_REQUESTS_PER_USER);
   }
 
   createTemplate(user: AuthenticatedUser, target: ImportTarget): string {
-    const { clock, config } = this.dependencies;
     assertManager(user, target.section);
-    const today = getLocalDate(clock.now(), config.TIME_ZONE);
+    const today = getToday(this.dependencies);
     return formatTemplate(target, addDays(today, TEMPLATE_DUE_IN_DAYS));
   }
 
@@ -70,7 +69,7 @@ export class ImportService {
   ): Promise<ImportDetail> {
     const { db, clock, config } = this.dependencies;
     assertManager(user, target.section);
-    await this.rateLimiter.countRequest(user.id);
+    await this.writeLimiter.countRequest(user.id);
 
     const file = await receiveFile();
     const { table, omissions } = await readTable(file, createLayout(target, config.CURRENCY));
@@ -100,7 +99,7 @@ export class ImportService {
       ...query,
       createdBy: user.id,
       cursor: decodeCursor(query.cursor, importCursorSchema),
-      rowCount: query.limit + 1,
+      limit: query.limit + 1,
     });
     return createPage(rows.map(toImport), query.limit, ({ createdAt, id }) => ({ createdAt, id }));
   }
@@ -113,7 +112,7 @@ export class ImportService {
   ): Promise<ImportDetail> {
     const { db, clock } = this.dependencies;
     const row = await this.getOwnImport(user, id);
-    await this.rateLimiter.countRequest(user.id);
+    await this.writeLimiter.countRequest(user.id);
     const table = await findSourceTable(db, id, 'draft');
     if (!table) {
       throw new ConflictError('import_already_committed', `Import ${id} is not a draft`);
@@ -132,7 +131,7 @@ export class ImportService {
   /** Starts the import in the background. A repeated call only returns its current state. */
   async commitImport(user: AuthenticatedUser, id: string): Promise<ImportDetail> {
     const { preview } = await this.getOwnImport(user, id);
-    await this.rateLimiter.countRequest(user.id);
+    await this.writeLimiter.countRequest(user.id);
     if (!isCommittable(preview)) {
       throw new ConflictError(
         'import_not_ready',

@@ -1,4 +1,5 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
@@ -9,6 +10,7 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { RequestServices } from '../requests/requests.module.js';
 import type { RoomServices } from '../rooms/rooms.module.js';
 import type { UserServices } from '../users/users.module.js';
+import type { Membership } from '../users/users.schemas.js';
 
 export type FeatureServices = AuthServices &
   ChatServices &
@@ -20,69 +22,54 @@ export type FeatureServices = AuthServices &
   RoomServices &
   UserServices;
 
+/** The steps of a feature that stores records of a user. */
+type FeatureLifecycle = {
+  applyRevocation(transaction: Transaction, membership: Membership): Promise<void>;
+  deleteUserData(transaction: Transaction, userId: string): Promise<void>;
+};
+
 /** Operations that span features. Each is one transaction, in which every feature has a step. */
 export class LifecycleService {
+  /** Both operations use this order, so that they lock the features' tables in the same order. */
+  private readonly features: FeatureLifecycle[];
+
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FeatureServices,
-  ) {}
+  ) {
+    this.features = [
+      services.requestLifecycleService,
+      services.chatLifecycleService,
+      services.bookingCancellationService,
+      services.documentLifecycleService,
+      services.listingWriteService,
+    ];
+  }
 
   revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
-    const {
-      bookingCancellationService,
-      chatLifecycleService,
-      documentService,
-      listingWriteService,
-      membershipStatusService,
-      pushService,
-      requestLifecycleService,
-    } = this.services;
+    const { membershipStatusService } = this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
         user,
         membershipId,
       );
-      await requestLifecycleService.applyRevocation(transaction, member);
-      await chatLifecycleService.applyRevocation(transaction, member);
-      await bookingCancellationService.applyRevocation(transaction, member);
-      await documentService.applyRevocation(transaction, member);
-      await listingWriteService.applyRevocation(transaction, member);
-      for (const topic of [
-        'invoices',
-        'requests',
-        'threads',
-        'news',
-        'events',
-        'rooms',
-        'contracts',
-      ]) {
-        await pushService.publishChange(transaction, { userIds: [member.userId], topic });
+      for (const feature of this.features) {
+        await feature.applyRevocation(transaction, member);
       }
     });
   }
 
   /** Payment records, signed documents and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
-    const {
-      bookingCancellationService,
-      chatLifecycleService,
-      documentService,
-      listingWriteService,
-      membershipStatusService,
-      notificationService,
-      requestLifecycleService,
-      sessionService,
-      userService,
-    } = this.services;
+    const { membershipStatusService, notificationService, sessionService, userService } =
+      this.services;
     return this.dependencies.db.transaction().execute(async transaction => {
       await userService.lockUser(transaction, userId);
       await membershipStatusService.deleteUserData(transaction, userId);
-      await requestLifecycleService.deleteUserData(transaction, userId);
-      await chatLifecycleService.deleteUserData(transaction, userId);
-      await bookingCancellationService.deleteUserData(transaction, userId);
-      await documentService.deleteUserData(transaction, userId);
-      await listingWriteService.deleteUserData(transaction, userId);
+      for (const feature of this.features) {
+        await feature.deleteUserData(transaction, userId);
+      }
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);

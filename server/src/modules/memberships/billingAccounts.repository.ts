@@ -3,6 +3,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB } from '../../database/schema.generated.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type {
   BillingAccount,
   BillingAccountDraft,
@@ -10,12 +11,7 @@ import type {
   CreateBillingAccountBody,
   ListBillingAccountsQuery,
 } from './billingAccounts.schemas.js';
-import {
-  getNameSortKey,
-  matchAfterName,
-  matchSearchText,
-  type NameCursor,
-} from './listExpressions.js';
+import { getNameSortKey, matchAfterName, type NameCursor } from './listExpressions.js';
 
 function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts', BillingAccount> {
   return db

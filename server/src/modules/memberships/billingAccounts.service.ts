@@ -34,6 +34,7 @@ import { withdrawContactInvitations } from './invitations.repository.js';
 import type { AccountContact } from './invitations.schemas.js';
 import type { InvitationService } from './invitations.service.js';
 import { nameCursorSchema, toNameCursor } from './listExpressions.js';
+import type { MembershipNotifier } from './membershipNotifier.js';
 import { ACCOUNT_WRITES_PER_USER } from './memberships.limits.js';
 
 function assertAccountVisible(
@@ -88,12 +89,22 @@ function listContacts(
     .map(email => ({ billingAccountId, email }));
 }
 
+/** Lists those of `previousAccounts` that have another class in `accounts`. */
+function listMovedStudents(
+  previousAccounts: BillingAccount[],
+  accounts: BillingAccount[],
+): BillingAccount[] {
+  const classIds = new Map(accounts.map(({ id, classId }) => [id, classId]));
+  return previousAccounts.filter(({ id, classId }) => classIds.get(id) !== classId);
+}
+
 export class BillingAccountService {
   private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly invitationService: InvitationService,
+    private readonly notifier: MembershipNotifier,
   ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, ACCOUNT_WRITES_PER_USER);
   }
@@ -153,6 +164,9 @@ export class BillingAccountService {
       await assertClassAssignable(transaction, account.section, fields.classId);
 
       await mapAccountViolation(updateBillingAccount(transaction, accountId, fields), fields);
+      if (fields.classId !== account.classId) {
+        await this.notifier.publishClassChange(transaction, [account]);
+      }
       const removedContacts = listContacts(accountId, account.contactEmails, fields.contactEmails);
       await withdrawContactInvitations(transaction, removedContacts);
       await this.invitationService.inviteContacts(transaction, {
@@ -200,6 +214,12 @@ export class BillingAccountService {
     await insertMissingClasses(transaction, [...classNames]);
     await upsertBillingAccounts(transaction, section, drafts);
     await withdrawContactInvitations(transaction, removedContacts);
-    return listAccountsByExternalId(transaction, section, externalIds);
+
+    const accounts = await listAccountsByExternalId(transaction, section, externalIds);
+    await this.notifier.publishClassChange(
+      transaction,
+      listMovedStudents(previousAccounts, accounts),
+    );
+    return accounts;
   }
 }

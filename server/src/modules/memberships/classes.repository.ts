@@ -1,13 +1,9 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type { ClassFields, SchoolClass } from './classes.schemas.js';
-import {
-  getNameSortKey,
-  matchAfterName,
-  matchSearchText,
-  type NameCursor,
-} from './listExpressions.js';
+import { getNameSortKey, matchAfterName, type NameCursor } from './listExpressions.js';
 
 type ClassPageFilter = { search?: string; cursor: NameCursor | undefined; limit: number };
 

@@ -10,7 +10,7 @@ import { ConflictError, NotFoundError, ValidationError } from '../../common/erro
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Database, Transaction } from '../../database/connection.js';
-import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import { listAccountsByClass } from './billingAccounts.repository.js';
 import {
@@ -22,6 +22,7 @@ import {
 } from './classes.repository.js';
 import type { ClassFields, ListClassesQuery, SchoolClass } from './classes.schemas.js';
 import { nameCursorSchema, toNameCursor } from './listExpressions.js';
+import type { MembershipNotifier } from './membershipNotifier.js';
 import { CLASS_WRITES_PER_USER } from './memberships.limits.js';
 import { lockMentorMembership } from './memberships.repository.js';
 
@@ -66,12 +67,11 @@ async function saveClass(
   classId: string,
   { name, mentorId }: ClassFields,
 ): Promise<void> {
-  await mapUniqueViolation(
-    upsertClass(transaction, classId, { name, mentorId }),
-    new ValidationError({
+  await mapConstraintViolation(upsertClass(transaction, classId, { name, mentorId }), {
+    classes_name_key: new ValidationError({
       name: { code: 'class_name_taken', message: `A class named "${name}" exists` },
     }),
-  );
+  });
 }
 
 async function assertMentor(transaction: Transaction, mentorId: string | null): Promise<void> {
@@ -88,7 +88,10 @@ async function assertMentor(transaction: Transaction, mentorId: string | null): 
 export class ClassService {
   private readonly writeLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly notifier: MembershipNotifier,
+  ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, CLASS_WRITES_PER_USER);
   }
 
@@ -113,6 +116,7 @@ export class ClassService {
     await this.dependencies.db.transaction().execute(async transaction => {
       await assertMentor(transaction, fields.mentorId);
       await saveClass(transaction, classId, fields);
+      await this.notifier.publishMentorChange(transaction, [fields.mentorId]);
     });
     return this.getClass(user, classId);
   }
@@ -128,6 +132,9 @@ export class ClassService {
       // Locking the current mentor's membership could deadlock with its revocation.
       if (fields.mentorId !== mentorId) {
         await assertMentor(transaction, fields.mentorId);
+        await this.notifier.publishMentorChange(transaction, [mentorId, fields.mentorId]);
+        const students = await listAccountsByClass(transaction, classId);
+        await this.notifier.publishClassChange(transaction, students);
       }
       await saveClass(transaction, classId, fields);
     });
@@ -136,11 +143,12 @@ export class ClassService {
 
   deleteClass(user: AuthenticatedUser, classId: string): Promise<void> {
     return this.dependencies.db.transaction().execute(async transaction => {
-      const { studentCount } = await lockEditableClass(transaction, user, classId);
+      const { mentorId, studentCount } = await lockEditableClass(transaction, user, classId);
       if (studentCount > 0) {
         throw new ConflictError('class_not_empty', `Class ${classId} has ${studentCount} students`);
       }
       await deleteClassRow(transaction, classId);
+      await this.notifier.publishMentorChange(transaction, [mentorId]);
     });
   }
 }

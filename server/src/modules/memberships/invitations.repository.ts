@@ -2,12 +2,12 @@ import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from '
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB, Invitations, MembershipRole } from '../../database/schema.generated.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type {
   AccountContact,
   InvitationCursor,
   ListInvitationsQuery,
 } from './invitations.schemas.js';
-import { matchSearchText } from './listExpressions.js';
 
 export type InvitationRow = Selectable<Invitations> & {
   billingAccountName: string | null;

@@ -31,7 +31,7 @@ import {
   type InvitationOptions,
   type ListInvitationsQuery,
 } from './invitations.schemas.js';
-import { createInvitationEmail } from './membershipEmails.js';
+import { composeInvitationEmail } from './membershipEmails.js';
 import { assertCanGrantRole, canGrantRole, getGrantableRoles } from './memberships.access.js';
 import { INVITATIONS_PER_USER, MEMBERSHIP_LIMITS } from './memberships.limits.js';
 
@@ -49,13 +49,13 @@ function assertInvitationVisible(
 }
 
 export class InvitationService {
-  private readonly limiter: RateLimiter;
+  private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly emailService: EmailService,
   ) {
-    this.limiter = new RateLimiter(dependencies.pool, INVITATIONS_PER_USER);
+    this.writeLimiter = new RateLimiter(dependencies.pool, INVITATIONS_PER_USER);
   }
 
   getOptions(user: AuthenticatedUser, section: Section): InvitationOptions {
@@ -97,7 +97,7 @@ export class InvitationService {
     if (billingAccountId && (await findBillingAccount(db, billingAccountId))?.section !== section) {
       throw new NotFoundError('Billing account', billingAccountId);
     }
-    await this.limiter.countRequest(user.id);
+    await this.writeLimiter.countRequest(user.id);
 
     const terms = { section, role, createdBy: user.id };
     const [invitation] = await db
@@ -114,7 +114,7 @@ export class InvitationService {
     invitationId: string,
     email: string,
   ): Promise<void> {
-    await this.limiter.countRequest(user.id);
+    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const invitation = await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { email });
@@ -171,7 +171,7 @@ export class InvitationService {
     const { config } = this.dependencies;
     const emails = invitations.flatMap(invitation =>
       invitation.email
-        ? { to: invitation.email, ...createInvitationEmail(invitation, config) }
+        ? { to: invitation.email, ...composeInvitationEmail(invitation, config) }
         : [],
     );
     return this.emailService.enqueueEmails(transaction, emails);

@@ -1,7 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { createLineSchema, idSchema } from '../../common/schemas.js';
-import { createSubstringPattern } from '../../database/expressions.js';
 import { MEMBERSHIP_LIMITS } from './memberships.limits.js';
 
 type NamedTable = 'billingAccounts' | 'classes';
@@ -26,11 +25,4 @@ export function matchAfterName(
   cursor: NameCursor | undefined,
 ): RawBuilder<boolean> {
   return cursor ? sql`(${getNameSortKey(table)}) > (${cursor.name}, ${cursor.id})` : sql`true`;
-}
-
-/** Matches a row when one of `columns` contains `search`, ignoring case. */
-export function matchSearchText(columns: string[], search: string): RawBuilder<boolean> {
-  const pattern = createSubstringPattern(search);
-  const conditions = columns.map(column => sql`${sql.ref(column)} ilike ${pattern}`);
-  return sql`(${sql.join(conditions, sql` or `)})`;
 }

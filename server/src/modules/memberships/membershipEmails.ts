@@ -26,7 +26,7 @@ export function getMemberName(member: MemberRow): string {
   return member.displayName ?? 'A new member';
 }
 
-export function createInvitationEmail(
+export function composeInvitationEmail(
   invitation: InsertedInvitation,
   { OPERATOR_NAME, TIME_ZONE }: Config,
 ): EmailContent {
@@ -43,14 +43,14 @@ export function createInvitationEmail(
   };
 }
 
-export function createApprovalEmail(member: MemberRow, { OPERATOR_NAME }: Config): EmailContent {
+export function composeApprovalEmail(member: MemberRow, { OPERATOR_NAME }: Config): EmailContent {
   return {
     subject: 'Your Quadra membership is approved',
     text: `${OPERATOR_NAME} approved your membership for ${getScopeName(member)}. Open the Quadra app to get started.`,
   };
 }
 
-export function createMemberJoinedEmail(
+export function composeMemberJoinedEmail(
   member: MemberRow,
   { OPERATOR_NAME }: Config,
 ): EmailContent {

@@ -1,10 +1,10 @@
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import type { NotificationDraft, PushTopic } from '../notifications/notifications.schemas.js';
 import {
-  createApprovalEmail,
-  createMemberJoinedEmail,
+  composeApprovalEmail,
+  composeMemberJoinedEmail,
   getMemberName,
   getScopeName,
 } from './membershipEmails.js';
@@ -15,7 +15,19 @@ import {
   type MemberRow,
 } from './memberships.repository.js';
 
-function createNotification(userId: string, kind: string, member: MemberRow): NotificationDraft {
+/** The topics whose lists depend on the caller's memberships. */
+const ACCESS_TOPICS: PushTopic[] = [
+  'contracts',
+  'documents',
+  'events',
+  'invoices',
+  'news',
+  'requests',
+  'rooms',
+  'threads',
+];
+
+function composeNotification(userId: string, kind: string, member: MemberRow): NotificationDraft {
   const scopeName = getScopeName(member);
   return {
     userId,
@@ -45,7 +57,7 @@ export class MembershipNotifier {
       transaction,
       reviewerIds
         .filter(userId => userId !== member.userId)
-        .map(userId => createNotification(userId, 'membership_requested', member)),
+        .map(userId => composeNotification(userId, 'membership_requested', member)),
     );
     await this.services.pushService.publishChange(transaction, {
       userIds: reviewerIds,
@@ -61,36 +73,57 @@ export class MembershipNotifier {
       members.flatMap(member => member.billingAccountId ?? []),
     );
     const approvalNotifications = members.map(member => ({
-      ...createNotification(member.userId, 'membership_approved', member),
-      email: createApprovalEmail(member, config),
+      ...composeNotification(member.userId, 'membership_approved', member),
+      email: composeApprovalEmail(member, config),
     }));
     const joinNotifications = members.flatMap(member =>
       accountMembers
         .filter(({ billingAccountId }) => billingAccountId === member.billingAccountId)
         .filter(({ userId }) => userId !== member.userId)
         .map(({ userId }) => ({
-          ...createNotification(userId, 'member_joined', member),
-          email: createMemberJoinedEmail(member, config),
+          ...composeNotification(userId, 'member_joined', member),
+          email: composeMemberJoinedEmail(member, config),
         })),
     );
     await this.services.notificationService.createNotifications(transaction, [
       ...approvalNotifications,
       ...joinNotifications,
     ]);
-    await this.services.pushService.publishChange(transaction, {
-      userIds: members.map(member => member.userId),
-      topic: 'threads',
-    });
+    await this.publishAccessChange(transaction, members);
   }
 
-  notifyEnded(
-    transaction: Transaction,
-    members: MemberRow[],
-    kind: 'membership_rejected' | 'membership_revoked',
-  ): Promise<void> {
+  notifyRejected(transaction: Transaction, members: MemberRow[]): Promise<void> {
     return this.services.notificationService.createNotifications(
       transaction,
-      members.map(member => createNotification(member.userId, kind, member)),
+      members.map(member => composeNotification(member.userId, 'membership_rejected', member)),
     );
+  }
+
+  async notifyRevoked(transaction: Transaction, member: MemberRow): Promise<void> {
+    await this.services.notificationService.createNotifications(transaction, [
+      composeNotification(member.userId, 'membership_revoked', member),
+    ]);
+    await this.publishAccessChange(transaction, [member]);
+  }
+
+  /** Call it when a class gains or loses a mentor, who thereby joins or leaves its thread. */
+  publishMentorChange(transaction: Transaction, mentorIds: (string | null)[]): Promise<void> {
+    const userIds = mentorIds.filter(mentorId => mentorId !== null);
+    return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
+  }
+
+  /** Call it when the class or the mentor of `students` changes, and with it their families' chats. */
+  async publishClassChange(transaction: Transaction, students: { id: string }[]): Promise<void> {
+    const billingAccountIds = students.map(student => student.id);
+    const members = await listActiveAccountMembers(transaction, billingAccountIds);
+    const userIds = members.map(member => member.userId);
+    await this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
+  }
+
+  private publishAccessChange(transaction: Transaction, members: MemberRow[]): Promise<void> {
+    const events = members.flatMap(({ userId }) =>
+      ACCESS_TOPICS.map(topic => ({ userId, topic, notificationId: null })),
+    );
+    return this.services.pushService.publishEvents(transaction, events);
   }
 }

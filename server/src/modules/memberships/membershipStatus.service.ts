@@ -66,7 +66,7 @@ export class MembershipStatusService {
     return this.dependencies.db.transaction().execute(async transaction => {
       const members = await lockReviewableMembers(transaction, user, membershipIds);
       await this.markRevoked(transaction, members, { revokedBy: user.id, isRejected: true });
-      await this.notifier.notifyEnded(transaction, members, 'membership_rejected');
+      await this.notifier.notifyRejected(transaction, members);
     });
   }
 
@@ -88,7 +88,7 @@ export class MembershipStatusService {
     if (!isStillMentor) {
       await clearClassMentor(transaction, member.userId);
     }
-    await this.notifier.notifyEnded(transaction, [member], 'membership_revoked');
+    await this.notifier.notifyRevoked(transaction, member);
     return member;
   }
 

@@ -34,8 +34,8 @@ export function createMembershipServices(
   const invitationService = new InvitationService(dependencies, services.emailService);
   const notifier = new MembershipNotifier(dependencies, services);
   return {
-    billingAccountService: new BillingAccountService(dependencies, invitationService),
-    classService: new ClassService(dependencies),
+    billingAccountService: new BillingAccountService(dependencies, invitationService, notifier),
+    classService: new ClassService(dependencies, notifier),
     invitationService,
     membershipLinkService: new MembershipLinkService(dependencies, services.userService, notifier),
     membershipService: new MembershipService(dependencies),

@@ -4,7 +4,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB, MembershipRole, Memberships } from '../../database/schema.generated.js';
-import { matchSearchText } from './listExpressions.js';
+import { matchSearchText } from '../../database/textSearch.js';
 import type {
   ListMembersQuery,
   Member,

@@ -68,4 +68,9 @@ export class MembershipService {
   ): Promise<string[]> {
     return listUserIdsByRole(db, { section, roles, includesAdmins: roles.includes('manager') });
   }
+
+  /** Lists the users for whom `isStaff` is true. The caller checks access. */
+  listStaffIds(db: Database, section: Section): Promise<string[]> {
+    return this.listSectionUserIds(db, section, ['staff', 'manager']);
+  }
 }

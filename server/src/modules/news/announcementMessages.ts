@@ -1,6 +1,6 @@
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { NewsRow } from './news.repository.js';
-import { NEWS_TOPIC, type NewsSection } from './news.schemas.js';
+import type { NewsSection } from './news.schemas.js';
 
 // The email queue stores one copy of the text per recipient.
 const EMAIL_BODY_MAX_LENGTH = 1000;
@@ -33,7 +33,7 @@ export function composeNotifications(
     userId,
     kind: 'announcement_published',
     category: 'announcements',
-    topic: NEWS_TOPIC,
+    topic: 'news',
     section,
     refId: id,
     subject: title,

@@ -1,13 +1,10 @@
-import type { AuthenticatedUser } from '../../common/access.js';
+import { hasSectionAccess, type AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError } from '../../common/errors.js';
 import { newsSectionSchema, type NewsSection } from './news.schemas.js';
 
 /** `user` is null for a caller without a token. City news is public. */
 export function canReadNews(user: AuthenticatedUser | null, section: NewsSection): boolean {
-  if (section === 'city' || user?.isAdmin) {
-    return true;
-  }
-  return user !== null && user.memberships.some(membership => membership.section === section);
+  return section === 'city' || hasSectionAccess(user, section);
 }
 
 export function listReadableSections(user: AuthenticatedUser | null): NewsSection[] {

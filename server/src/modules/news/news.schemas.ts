@@ -10,8 +10,6 @@ import {
 } from '../../common/schemas.js';
 import { NEWS_LIMITS } from './news.limits.js';
 
-export const NEWS_TOPIC = 'news';
-
 export const newsSectionSchema = sectionSchema.exclude(['expert']).meta({ id: 'NewsSection' });
 export type NewsSection = z.infer<typeof newsSectionSchema>;
 

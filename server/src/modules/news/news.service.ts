@@ -19,7 +19,6 @@ import {
   type NewsRow,
 } from './news.repository.js';
 import {
-  NEWS_TOPIC,
   newsCursorSchema,
   type CreateNewsBody,
   type ListNewsQuery,
@@ -116,7 +115,7 @@ export class NewsService {
       if (text.title !== row.title) {
         await this.notificationService.renameRecordNotifications(transaction, {
           refId: id,
-          topic: NEWS_TOPIC,
+          topic: 'news',
           subject: text.title,
         });
       }
@@ -130,8 +129,8 @@ export class NewsService {
       await lockEditableItem(transaction, user, id);
       await deleteNewsRow(transaction, id);
       await this.notificationService.deleteRecordNotifications(transaction, {
-        refId: id,
-        topic: NEWS_TOPIC,
+        refIds: [id],
+        topic: 'news',
       });
     });
   }

@@ -12,6 +12,8 @@ export type NotificationRow = Selectable<Notifications>;
 
 export type NotificationFilter = { userId: string; id?: string; refId?: string };
 
+export type NotificationScope = Pick<NotificationDraft, 'userId' | 'section' | 'category'>;
+
 export async function insertNotifications(
   transaction: Transaction,
   rows: (NotificationDraft & { id: string })[],
@@ -121,13 +123,28 @@ export async function updateSubjectByRefId(
 }
 
 /** Returns the user id of each deleted notification. */
-export async function deleteByRefId(transaction: Transaction, refId: string): Promise<string[]> {
+export async function deleteByRefIds(
+  transaction: Transaction,
+  refIds: string[],
+): Promise<string[]> {
   const rows = await transaction
     .deleteFrom('notifications')
-    .where('refId', '=', refId)
+    .where('refId', '=', matchAny(refIds))
     .returning('userId')
     .execute();
   return rows.map(row => row.userId);
+}
+
+export async function deleteByScope(
+  transaction: Transaction,
+  scope: NotificationScope,
+  retainedRefIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where(eb => eb.and(scope))
+    .where(eb => eb.not(eb('refId', '=', matchAny(retainedRefIds))))
+    .execute();
 }
 
 export async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {

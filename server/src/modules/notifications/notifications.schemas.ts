@@ -17,13 +17,27 @@ export const notificationCategorySchema = z
   .meta({ id: 'NotificationCategory' });
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
+/** The first element of the query keys that the app refetches. */
+export type PushTopic =
+  | 'contracts'
+  | 'documents'
+  | 'events'
+  | 'invitations'
+  | 'invoices'
+  | 'listings'
+  | 'memberships'
+  | 'news'
+  | 'notifications'
+  | 'requests'
+  | 'rooms'
+  | 'threads';
+
 export type NotificationDraft = {
   userId: string;
   /** The app derives the headline, the icon and the link from it. */
   kind: string;
   category: NotificationCategory;
-  /** The first element of the query keys that the user's app refetches, such as "invoices". */
-  topic: string;
+  topic: PushTopic;
   section: Section;
   /** The id of the record that the notification opens. */
   refId: string;

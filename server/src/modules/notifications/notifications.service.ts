@@ -7,7 +7,8 @@ import type { EmailService } from './emails.service.js';
 import { toNotification } from './notifications.mapper.js';
 import {
   countUnreadByCategory,
-  deleteByRefId,
+  deleteByRefIds,
+  deleteByScope,
   deleteUserRows,
   findNotification,
   insertNotifications,
@@ -15,6 +16,7 @@ import {
   markNotificationsRead,
   updateSubjectByRefId,
   type NotificationFilter,
+  type NotificationScope,
 } from './notifications.repository.js';
 import {
   notificationCursorSchema,
@@ -23,9 +25,9 @@ import {
   type MarkReadBody,
   type Notification,
   type NotificationDraft,
+  type PushTopic,
 } from './notifications.schemas.js';
 import { listEmailRecipients } from './preferences.repository.js';
-import { NOTIFICATIONS_TOPIC } from './push.schemas.js';
 import type { PushService } from './push.service.js';
 
 export class NotificationService {
@@ -58,13 +60,22 @@ export class NotificationService {
     await this.publishRecordChange(transaction, userIds, topic);
   }
 
-  /** Deletes every notification about the record `refId`. */
+  /** Deletes every notification about the records `refIds`. */
   async deleteRecordNotifications(
     transaction: Transaction,
-    { refId, topic }: Pick<NotificationDraft, 'refId' | 'topic'>,
+    { refIds, topic }: { refIds: string[]; topic: PushTopic },
   ): Promise<void> {
-    const userIds = await deleteByRefId(transaction, refId);
+    const userIds = await deleteByRefIds(transaction, refIds);
     await this.publishRecordChange(transaction, userIds, topic);
+  }
+
+  /** Deletes the notifications in `scope`, except those about the records `retainedRefIds`. */
+  deleteScopeNotifications(
+    transaction: Transaction,
+    scope: NotificationScope,
+    retainedRefIds: string[],
+  ): Promise<void> {
+    return deleteByScope(transaction, scope, retainedRefIds);
   }
 
   async listNotifications(
@@ -100,10 +111,10 @@ export class NotificationService {
   private async publishRecordChange(
     transaction: Transaction,
     userIds: string[],
-    topic: string,
+    topic: PushTopic,
   ): Promise<void> {
     await this.pushService.publishChange(transaction, { userIds, topic });
-    await this.pushService.publishChange(transaction, { userIds, topic: NOTIFICATIONS_TOPIC });
+    await this.pushService.publishChange(transaction, { userIds, topic: 'notifications' });
   }
 
   private markMatchingRead(filter: NotificationFilter): Promise<void> {
@@ -112,7 +123,7 @@ export class NotificationService {
       if (markedCount > 0) {
         await this.pushService.publishChange(transaction, {
           userIds: [filter.userId],
-          topic: NOTIFICATIONS_TOPIC,
+          topic: 'notifications',
         });
       }
     });

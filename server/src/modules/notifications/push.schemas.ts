@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { PUSH_LIMITS } from './notifications.limits.js';
-import { notificationSchema } from './notifications.schemas.js';
+import { notificationSchema, type PushTopic } from './notifications.schemas.js';
 
-export const NOTIFICATIONS_TOPIC = 'notifications';
-
-export type PushEvent = { userId: string; topic: string; notificationId: string | null };
+export type PushEvent = { userId: string; topic: PushTopic; notificationId: string | null };
 
 export const pollQuerySchema = z.object({
   // The text of a PostgreSQL snapshot: "xmin:xmax:ids of the transactions in progress".

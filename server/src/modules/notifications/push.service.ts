@@ -1,9 +1,10 @@
-import { addMilliseconds, MINUTE_MS } from '../../common/dates.js';
+import { addMilliseconds, HOUR_MS } from '../../common/dates.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { PUSH_LIMITS } from './notifications.limits.js';
 import { toNotification } from './notifications.mapper.js';
 import { listAlerts } from './notifications.repository.js';
+import type { PushTopic } from './notifications.schemas.js';
 import type { PollRegistry } from './pollRegistry.js';
 import {
   deleteEventsBefore,
@@ -12,15 +13,9 @@ import {
   summarizeEventsSince,
   type EventSummary,
 } from './push.repository.js';
-import {
-  NOTIFICATIONS_TOPIC,
-  type PollQuery,
-  type PollResult,
-  type PushEvent,
-  type PushMessage,
-} from './push.schemas.js';
+import type { PollQuery, PollResult, PushEvent, PushMessage } from './push.schemas.js';
 
-const EVENT_RETENTION_MS = 60 * MINUTE_MS;
+const EVENT_RETENTION_MS = HOUR_MS;
 
 export class PushService {
   constructor(
@@ -31,7 +26,7 @@ export class PushService {
   /** On commit, the apps of `userIds` refetch Home and the queries whose key starts with `topic`. */
   publishChange(
     transaction: Transaction,
-    { userIds, topic }: { userIds: string[]; topic: string },
+    { userIds, topic }: { userIds: string[]; topic: PushTopic },
   ): Promise<void> {
     const events = [...new Set(userIds)].map(userId => ({ userId, topic, notificationId: null }));
     return this.publishEvents(transaction, events);
@@ -87,7 +82,7 @@ export class PushService {
     const { db } = this.dependencies;
     const alerts = await listAlerts(db, notificationIds, PUSH_LIMITS.alertsPerMessageMaxCount);
     return {
-      topics: [...new Set([...topics, NOTIFICATIONS_TOPIC])],
+      topics: [...new Set([...topics, 'notifications'])],
       alerts: alerts.reverse().map(toNotification),
     };
   }

@@ -1,4 +1,4 @@
-import { addDays, getLocalInstant } from '../../common/dates.js';
+import { getLocalDayRange } from '../../common/dates.js';
 import { generateAlphanumericCode } from '../../common/randomCodes.js';
 import type { Transaction } from '../../database/connection.js';
 import { insertPass } from './passes.repository.js';
@@ -20,14 +20,10 @@ function getPassTerms({ type, fields }: RequestContent, timeZone: string): PassT
         validFrom: new Date(fields.validFrom),
         validTo: new Date(fields.validTo),
       };
-    case 'guest_pass':
-      return {
-        kind: 'guest',
-        plate: null,
-        guestName: fields.guestName,
-        validFrom: getLocalInstant(fields.date, '00:00', timeZone),
-        validTo: getLocalInstant(addDays(fields.date, 1), '00:00', timeZone),
-      };
+    case 'guest_pass': {
+      const { start: validFrom, end: validTo } = getLocalDayRange(fields.date, timeZone);
+      return { kind: 'guest', plate: null, guestName: fields.guestName, validFrom, validTo };
+    }
     default:
       return null;
   }

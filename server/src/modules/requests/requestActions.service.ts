@@ -24,7 +24,7 @@ const TRANSITIONS = {
   cancel: { status: 'cancelled', kind: 'cancelled' },
 } as const;
 
-export type RequestTransition = keyof typeof TRANSITIONS;
+type RequestTransition = keyof typeof TRANSITIONS;
 
 function assertBelowLimit(events: RequestEventRow[], kind: RequestEventKind, limit: number): void {
   if (events.filter(event => event.kind === kind).length >= limit) {

@@ -7,7 +7,7 @@ import {
 } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
-import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
@@ -99,7 +99,7 @@ export class RequestCreationService {
     const photoIds = [...new Set(body.photos)];
     await fileService.attachFiles(transaction, { userId, fileIds: photoIds, kind: 'photo' });
 
-    const requestId = await mapUniqueViolation(
+    const requestId = await mapConstraintViolation(
       insertRequest(transaction, {
         userId,
         clientId,
@@ -112,7 +112,12 @@ export class RequestCreationService {
         createdAt: now,
         updatedAt: now,
       }),
-      new ConflictError('slot_taken', 'Another cleaning has the same fields.date and fields.slot'),
+      {
+        requests_cleaning_slot_key: new ConflictError(
+          'slot_taken',
+          'Another cleaning has the same fields.date and fields.slot',
+        ),
+      },
     );
     await this.eventService.recordEvent(transaction, [requestId], {
       kind: 'submitted',

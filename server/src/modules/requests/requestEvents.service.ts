@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import { insertRequestEvents, type NewRequestEvent } from './requestEvents.repository.js';
-import { composeNotification, REQUESTS_TOPIC } from './requestMessages.js';
+import { composeNotification } from './requestMessages.js';
 import { listRequestsById, updateRequests, type RequestRow } from './requests.repository.js';
 
 type SectionTeam = { staffIds: string[]; executorIds: string[] };
@@ -82,21 +82,16 @@ export class RequestEventService {
       assigneeId ? [userId, assigneeId] : [userId],
     );
     for (const section of new Set(requests.map(request => request.section))) {
-      userIds.push(...(await this.listStaffIds(transaction, section)));
+      userIds.push(...(await this.services.membershipService.listStaffIds(transaction, section)));
     }
-    await this.services.pushService.publishChange(transaction, { userIds, topic: REQUESTS_TOPIC });
+    await this.services.pushService.publishChange(transaction, { userIds, topic: 'requests' });
   }
 
   private async getTeam(transaction: Transaction, section: Section): Promise<SectionTeam> {
     const { membershipService } = this.services;
     return {
-      staffIds: await this.listStaffIds(transaction, section),
+      staffIds: await membershipService.listStaffIds(transaction, section),
       executorIds: await membershipService.listSectionUserIds(transaction, section, ['executor']),
     };
-  }
-
-  private listStaffIds(transaction: Transaction, section: Section): Promise<string[]> {
-    const { membershipService } = this.services;
-    return membershipService.listSectionUserIds(transaction, section, ['staff', 'manager']);
   }
 }

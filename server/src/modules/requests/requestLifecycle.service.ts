@@ -3,6 +3,7 @@ import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
 import { ASSIGNABLE_ROLES, deletePositions } from './assignees.repository.js';
 import { revokePasses } from './passes.repository.js';
 import { listRequestEvents, updateEventActor } from './requestEvents.repository.js';
@@ -21,7 +22,7 @@ type RevokedMembership = { id: string; userId: string; section: Section };
 export class RequestLifecycleService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly services: FileServices & MembershipServices,
+    private readonly services: FileServices & MembershipServices & NotificationServices,
     private readonly eventService: RequestEventService,
   ) {}
 
@@ -47,6 +48,10 @@ export class RequestLifecycleService {
     const events = await listRequestEvents(transaction, requestIds);
 
     await deleteRequests(transaction, requestIds);
+    await this.services.notificationService.deleteRecordNotifications(transaction, {
+      refIds: requestIds,
+      topic: 'requests',
+    });
     await this.services.fileService.deleteFiles(transaction, [
       ...requests.flatMap(request => request.photoIds),
       ...events.flatMap(event => event.fileId ?? []),

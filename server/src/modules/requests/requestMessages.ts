@@ -3,8 +3,6 @@ import type { NotificationDraft } from '../notifications/notifications.schemas.j
 import type { RequestType } from './requestCatalog.js';
 import type { RequestRow } from './requests.repository.js';
 
-export const REQUESTS_TOPIC = 'requests';
-
 const TYPE_NAMES: Record<RequestType, string> = {
   car_pass: 'Car pass',
   guest_pass: 'Guest pass',
@@ -52,7 +50,7 @@ export function composeNotification(
     userId,
     kind,
     category: 'requests',
-    topic: REQUESTS_TOPIC,
+    topic: 'requests',
     section: request.section,
     refId: request.id,
     subject,

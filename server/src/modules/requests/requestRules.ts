@@ -5,31 +5,31 @@ import type { CarPassFields, TaxiFields } from './requestFields.schemas.js';
 import { REQUEST_LIMITS } from './requests.limits.js';
 import type { CreateRequestBody } from './requests.schemas.js';
 
-function refuseField(path: string, code: string, message: string, limit?: number): never {
+function throwFieldError(path: string, code: string, message: string, limit?: number): never {
   throw new ValidationError({ [path]: { code, message, limit } });
 }
 
 function assertTimeWithinDays(path: string, time: string, now: Date, dayCount: number): void {
   if (Date.parse(time) > now.getTime() + dayCount * DAY_MS) {
-    refuseField(path, 'too_far_ahead', `${time} is more than ${dayCount} days ahead`, dayCount);
+    throwFieldError(path, 'too_far_ahead', `${time} is more than ${dayCount} days ahead`, dayCount);
   }
 }
 
 function assertBookableDate(date: string, today: string): void {
   const { requestMaxDaysAhead: dayCount } = REQUEST_LIMITS;
   if (date < today) {
-    refuseField('fields.date', 'date_in_past', `Date ${date} is before ${today}`);
+    throwFieldError('fields.date', 'date_in_past', `Date ${date} is before ${today}`);
   }
   if (date > addDays(today, dayCount)) {
     const message = `Date ${date} is more than ${dayCount} days after ${today}`;
-    refuseField('fields.date', 'too_far_ahead', message, dayCount);
+    throwFieldError('fields.date', 'too_far_ahead', message, dayCount);
   }
 }
 
 function assertCleaningDate(date: string, today: string): void {
   const earliestDate = addDays(today, REQUEST_LIMITS.cleaningMinDaysAhead);
   if (date < earliestDate) {
-    refuseField('fields.date', 'cleaning_too_soon', `Date ${date} is before ${earliestDate}`);
+    throwFieldError('fields.date', 'cleaning_too_soon', `Date ${date} is before ${earliestDate}`);
   }
   assertBookableDate(date, today);
 }
@@ -38,14 +38,14 @@ function assertCarPassWindow({ validFrom, validTo }: CarPassFields, now: Date): 
   const { carPassMaxDaysAhead, carPassMaxHours } = REQUEST_LIMITS;
   const durationMs = Date.parse(validTo) - Date.parse(validFrom);
   if (durationMs <= 0) {
-    refuseField('fields.validTo', 'end_before_start', `${validTo} is not after ${validFrom}`);
+    throwFieldError('fields.validTo', 'end_before_start', `${validTo} is not after ${validFrom}`);
   }
   if (durationMs > carPassMaxHours * HOUR_MS) {
     const message = `${validTo} is more than ${carPassMaxHours} hours after ${validFrom}`;
-    refuseField('fields.validTo', 'pass_too_long', message, carPassMaxHours);
+    throwFieldError('fields.validTo', 'pass_too_long', message, carPassMaxHours);
   }
   if (new Date(validTo) <= now) {
-    refuseField('fields.validTo', 'time_in_past', `${validTo} has passed`);
+    throwFieldError('fields.validTo', 'time_in_past', `${validTo} has passed`);
   }
   assertTimeWithinDays('fields.validFrom', validFrom, now, carPassMaxDaysAhead);
 }
@@ -65,11 +65,11 @@ function hasIdenticalStops({
 function assertTaxiOrder(fields: TaxiFields, now: Date): void {
   for (const stop of ['pickup', 'dropoff'] as const) {
     if (!fields[stop] && !fields[`${stop}Address`]) {
-      refuseField(`fields.${stop}`, 'location_required', `Expected ${stop} or ${stop}Address`);
+      throwFieldError(`fields.${stop}`, 'location_required', `Expected ${stop} or ${stop}Address`);
     }
   }
   if (hasIdenticalStops(fields)) {
-    refuseField('fields.dropoff', 'same_as_pickup', 'Expected dropoff to differ from pickup');
+    throwFieldError('fields.dropoff', 'same_as_pickup', 'Expected dropoff to differ from pickup');
   }
 
   const { pickupTime } = fields;
@@ -77,7 +77,7 @@ function assertTaxiOrder(fields: TaxiFields, now: Date): void {
     return;
   }
   if (new Date(pickupTime) < now) {
-    refuseField('fields.pickupTime', 'time_in_past', `${pickupTime} has passed`);
+    throwFieldError('fields.pickupTime', 'time_in_past', `${pickupTime} has passed`);
   }
   assertTimeWithinDays('fields.pickupTime', pickupTime, now, REQUEST_LIMITS.requestMaxDaysAhead);
 }
@@ -85,7 +85,11 @@ function assertTaxiOrder(fields: TaxiFields, now: Date): void {
 /** Checks the rules that involve several fields or the current time. The schemas check the rest. */
 export function assertRequestRules(body: CreateRequestBody, now: Date, timeZone: string): void {
   if (!REQUEST_CATALOG.typesBySection[body.section].includes(body.type)) {
-    refuseField('type', 'type_not_offered', `Section "${body.section}" has no type "${body.type}"`);
+    throwFieldError(
+      'type',
+      'type_not_offered',
+      `Section "${body.section}" has no type "${body.type}"`,
+    );
   }
 
   const today = getLocalDate(now, timeZone);
@@ -101,7 +105,7 @@ export function assertRequestRules(body: CreateRequestBody, now: Date, timeZone:
     case 'problem':
     case 'city_problem':
       if (!body.location && !body.fields.place) {
-        refuseField('location', 'location_required', 'Expected location or fields.place');
+        throwFieldError('location', 'location_required', 'Expected location or fields.place');
       }
   }
 }

@@ -1,4 +1,4 @@
-import { assertStaff, isStaff, type AuthenticatedUser } from '../../common/access.js';
+import { assertStaff, hasSectionAccess, type AuthenticatedUser } from '../../common/access.js';
 import { addDays, getToday } from '../../common/dates.js';
 import { ForbiddenError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
@@ -98,8 +98,7 @@ export class RequestService {
   }
 
   async getCleaningDay(user: AuthenticatedUser, date: string): Promise<CleaningDay> {
-    const isMember = user.memberships.some(({ section }) => section === 'apartment');
-    if (!isMember && !isStaff(user, 'apartment')) {
+    if (!hasSectionAccess(user, 'apartment')) {
       throw new ForbiddenError(`User ${user.id} has no membership in section "apartment"`);
     }
     const earliestDate = addDays(getToday(this.dependencies), REQUEST_LIMITS.cleaningMinDaysAhead);

@@ -8,7 +8,6 @@ import {
   markBookingsCancelled,
 } from './bookings.repository.js';
 import type { Booking, CancellationReason } from './bookings.schemas.js';
-import { ROOMS_TOPIC } from './rooms.schemas.js';
 
 /** Cancels bookings inside the caller's transaction. The caller checks access. */
 export class BookingCancellationService {
@@ -33,7 +32,7 @@ export class BookingCancellationService {
     );
     await this.services.pushService.publishChange(transaction, {
       userIds: bookings.map(booking => booking.userId),
-      topic: ROOMS_TOPIC,
+      topic: 'rooms',
     });
     await this.services.notificationService.createNotifications(
       transaction,

@@ -2,7 +2,6 @@ import { formatDate, formatLocalTime, getLocalDate } from '../../common/dates.js
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import { parseTimeRange } from './bookingRules.js';
 import type { Booking, CancellationReason } from './bookings.schemas.js';
-import { ROOMS_TOPIC } from './rooms.schemas.js';
 
 /** The owner already knows of the other reasons: a revocation has its own notification. */
 const EXPLANATIONS: Partial<Record<CancellationReason, string>> = {
@@ -34,7 +33,7 @@ export function composeCancellationNotifications(
       userId: booking.userId,
       kind: 'booking_cancelled',
       category: 'bookings',
-      topic: ROOMS_TOPIC,
+      topic: 'rooms',
       section: 'office',
       refId: booking.id,
       subject,

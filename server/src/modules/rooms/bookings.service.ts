@@ -30,7 +30,6 @@ import {
 import { assertRoomsVisible, canReadBooking, getTenantMembership } from './rooms.access.js';
 import { BOOKING_WRITES_PER_USER, ROOM_LIMITS } from './rooms.limits.js';
 import { findRoom, lockRoom } from './rooms.repository.js';
-import { ROOMS_TOPIC } from './rooms.schemas.js';
 
 function getCursor({ start, id }: Booking): BookingCursor {
   return { start, id };
@@ -174,7 +173,7 @@ export class BookingService {
         `Room ${roomId} has a booking between ${body.start} and ${body.end}`,
       );
     }
-    await pushService.publishChange(transaction, { userIds: [userId], topic: ROOMS_TOPIC });
+    await pushService.publishChange(transaction, { userIds: [userId], topic: 'rooms' });
     return bookingId;
   }
 }

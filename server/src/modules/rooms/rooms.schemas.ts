@@ -9,8 +9,6 @@ import {
 } from '../../common/schemas.js';
 import { ROOM_LIMITS } from './rooms.limits.js';
 
-export const ROOMS_TOPIC = 'rooms';
-
 const roomNameSchema = createLineSchema(ROOM_LIMITS.roomNameMaxLength);
 
 const openingTimeSchema = z

@@ -5,7 +5,7 @@ import { ConflictError, NotFoundError, ValidationError } from '../../common/erro
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
-import { mapUniqueViolation } from '../../database/uniqueViolation.js';
+import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
@@ -28,7 +28,6 @@ import {
 } from './rooms.repository.js';
 import {
   roomCursorSchema,
-  ROOMS_TOPIC,
   type CreateRoomBody,
   type ListRoomsQuery,
   type Room,
@@ -37,9 +36,12 @@ import {
   type RoomFields,
 } from './rooms.schemas.js';
 
-function createDuplicateNameError(name: string): ValidationError {
-  return new ValidationError({
-    name: { code: 'room_name_taken', message: `Another room has the name "${name}"` },
+/** Awaits a `statement` that writes `name`, and reports a duplicate at its field. */
+function mapNameViolation<Result>(statement: Promise<Result>, name: string): Promise<Result> {
+  return mapConstraintViolation(statement, {
+    rooms_name_key: new ValidationError({
+      name: { code: 'room_name_taken', message: `Another room has the name "${name}"` },
+    }),
   });
 }
 
@@ -102,10 +104,7 @@ export class RoomService {
     { clientId, ...fields }: CreateRoomBody,
   ): Promise<Room> {
     const room = await this.runManagerChange(user, transaction =>
-      mapUniqueViolation(
-        insertRoom(transaction, { ...fields, clientId }),
-        createDuplicateNameError(fields.name),
-      ),
+      mapNameViolation(insertRoom(transaction, { ...fields, clientId }), fields.name),
     );
     if (isDeepStrictEqual(room, { ...fields, id: room.id })) {
       return room;
@@ -122,10 +121,7 @@ export class RoomService {
     const { clock, config } = this.dependencies;
     assertRoomsVisible(user);
     return this.runManagerChange(user, async transaction => {
-      const room = await mapUniqueViolation(
-        updateRoomRow(transaction, roomId, fields),
-        createDuplicateNameError(fields.name),
-      );
+      const room = await mapNameViolation(updateRoomRow(transaction, roomId, fields), fields.name);
       if (!room) {
         throw new NotFoundError('Room', roomId);
       }
@@ -171,7 +167,7 @@ export class RoomService {
         'staff',
         'manager',
       ]);
-      await pushService.publishChange(transaction, { userIds, topic: ROOMS_TOPIC });
+      await pushService.publishChange(transaction, { userIds, topic: 'rooms' });
       return result;
     });
   }

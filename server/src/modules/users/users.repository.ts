@@ -15,7 +15,9 @@ export async function upsertUser(db: Database, contact: Contact): Promise<string
   const user = await db
     .insertInto('users')
     .values(columns)
-    .onConflict(conflict => conflict.column(contact.kind).doUpdateSet(columns))
+    // The update changes nothing. Setting a unique column would block every insert that references
+    // the user, and a guest merge could then deadlock with a reply in the user's thread.
+    .onConflict(conflict => conflict.column(contact.kind).doUpdateSet({ isGuest: false }))
     .returning('id')
     .executeTakeFirstOrThrow();
   return user.id;

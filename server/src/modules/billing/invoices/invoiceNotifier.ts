@@ -11,7 +11,6 @@ import {
 } from './invoiceMessages.js';
 import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository.js';
 
-const TOPIC = 'invoices';
 const NOTIFICATION_BATCH_SIZE = 1000;
 
 /** A user who can see `invoice`. */
@@ -98,7 +97,7 @@ export class InvoiceNotifier {
       userId,
       kind: invoices.length === 1 ? `invoice_${kind}` : `invoices_${kind}`,
       category: 'billing',
-      topic: TOPIC,
+      topic: 'invoices',
       section: invoices[0].section,
       refId: invoices[0].id,
       ...composeInvoiceMessage(this.dependencies.config, kind, invoices),
@@ -134,6 +133,6 @@ export class InvoiceNotifier {
 
   private publishToViewers(transaction: Transaction, viewers: Viewer[]): Promise<void> {
     const userIds = viewers.map(viewer => viewer.userId);
-    return this.services.pushService.publishChange(transaction, { userIds, topic: TOPIC });
+    return this.services.pushService.publishChange(transaction, { userIds, topic: 'invoices' });
   }
 }

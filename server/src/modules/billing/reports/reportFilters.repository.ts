@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database } from '../../../database/connection.js';
-import { createSubstringPattern } from '../../../database/expressions.js';
+import { matchSearchText } from '../../../database/textSearch.js';
 import type { BillingFilter } from './reports.schemas.js';
 
 /** An invoice matches a search when it has one of these accounts or one of these numbers. */
@@ -22,16 +22,22 @@ export async function searchAccountIds(
   section: Section,
   search: string,
 ): Promise<string[]> {
-  const pattern = createSubstringPattern(search);
   const accounts = await db
     .selectFrom('billingAccounts')
     .select('id')
     .where('section', '=', section)
     .where(eb =>
       eb.or([
-        eb('name', 'ilike', pattern),
+        matchSearchText(['name'], search),
         eb(sql`lower(external_id)`, '=', sql`lower(${search})`),
-        eb('classId', 'in', db.selectFrom('classes').select('id').where('name', 'ilike', pattern)),
+        eb(
+          'classId',
+          'in',
+          db
+            .selectFrom('classes')
+            .select('id')
+            .where(matchSearchText(['name'], search)),
+        ),
       ]),
     )
     .execute();

@@ -1,5 +1,5 @@
 import { splitIntoBatches } from '../../../common/collections.js';
-import { getLocalDate } from '../../../common/dates.js';
+import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import type { Database } from '../../../database/connection.js';
@@ -44,7 +44,7 @@ export class InvoiceImporter implements Importer {
   ) {}
 
   async createPlan(db: Database, source: ImportSource): Promise<ImportPlan> {
-    const { clock, config } = this.dependencies;
+    const { config } = this.dependencies;
     const { section, createdBy: issuerId } = source;
     const readers = createRowReaders(source.table);
     const numberParser = new NumberParser(config.CURRENCY);
@@ -58,7 +58,7 @@ export class InvoiceImporter implements Importer {
     const invoices = await this.checkDuplicates(db, readInvoices(readers, schemas, accounts));
     const newInvoices = invoices.filter(invoice => invoice.issuedAmount === undefined);
     const duplicates = invoices.filter(invoice => invoice.issuedAmount !== undefined);
-    const today = getLocalDate(clock.now(), config.TIME_ZONE);
+    const today = getToday(this.dependencies);
 
     const report = {
       ...collectErrors(readers),
