@@ -43,7 +43,7 @@ export async function startDevTools(port: number, clock: Clock, logger: Logger):
   });
 
   const drainTimeoutMs = 0;
-  const server = await startHttpServer(app, '127.0.0.1', port, drainTimeoutMs);
+  const server = await startHttpServer(app, '127.0.0.1', port, { drainTimeoutMs });
   const url = `http://localhost:${server.port}`;
   const paymentProvider = new HttpPaymentProvider({
     baseUrl: `${url}/provider`,

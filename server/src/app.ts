@@ -10,6 +10,7 @@ import {
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { createModuleDispatcher } from './moduleDispatcher.js';
 import { API_MODULES } from './modules/index.js';
 import type { RouterContext } from './routerContext.js';
 import { createServices, type Services } from './services.js';
@@ -37,9 +38,7 @@ export function createApp(
   app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
   app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));
 
-  for (const createRouter of API_MODULES.flatMap(apiModule => apiModule.routerFactories)) {
-    app.use(createRouter(context));
-  }
+  app.use(createModuleDispatcher(API_MODULES, context));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

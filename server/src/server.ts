@@ -1,5 +1,6 @@
 import { createApp } from './app.js';
 import { startHttpServer, type RunningServer } from './common/httpServer.js';
+import { createMessageClasses } from './common/messageClasses.js';
 import type { Dependencies } from './dependencies.js';
 import { createServices } from './services.js';
 import { startWorker } from './worker.js';
@@ -8,7 +9,8 @@ import { startWorker } from './worker.js';
 export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
   const services = createServices(dependencies);
-  const httpServer = await startHttpServer(createApp(dependencies, services), HOST, PORT);
+  const app = createApp(dependencies, services);
+  const httpServer = await startHttpServer(app, HOST, PORT, createMessageClasses(app));
   await services.pushListener.start();
   const worker = await startWorker(dependencies, services);
 

@@ -19,7 +19,7 @@ import { roomsModule } from './rooms/rooms.module.js';
 import { systemModule } from './system/system.module.js';
 import { usersModule } from './users/users.module.js';
 
-/** Express tries the routers in this order, so the most frequently requested come first. */
+/** Modules that share a first path segment are tried in this order. */
 export const API_MODULES: ApiModule[] = [
   billingModule,
   homeModule,
