@@ -10,7 +10,10 @@ function getFirstSegment(path: string): string {
  * Passes a request only to the modules with an OpenAPI operation under its first path segment.
  * Express would otherwise try every router in turn, at one event loop iteration each.
  */
-export function createModuleDispatcher(apiModules: ApiModule[], context: RouterContext): RequestHandler {
+export function createModuleDispatcher(
+  apiModules: ApiModule[],
+  context: RouterContext,
+): RequestHandler {
   const routersBySegment = new Map<string, Router>();
   for (const { operations, routerFactories } of apiModules) {
     const moduleRouters = routerFactories.map(createRouter => createRouter(context));

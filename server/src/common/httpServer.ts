@@ -22,7 +22,10 @@ export async function startHttpServer(
   port: number,
   { drainTimeoutMs = DRAIN_TIMEOUT_MS, ...serverOptions }: HttpServerOptions = {},
 ): Promise<RunningServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...serverOptions }, listener);
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...serverOptions },
+    listener,
+  );
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {

@@ -25,7 +25,9 @@ it('reports the status of a refused call', async () => {
 });
 
 it('times out when the provider does not answer', async () => {
-  const unresponsiveServer = await startHttpServer(() => undefined, '127.0.0.1', 0, { drainTimeoutMs: 0 });
+  const unresponsiveServer = await startHttpServer(() => undefined, '127.0.0.1', 0, {
+    drainTimeoutMs: 0,
+  });
   onTestFinished(unresponsiveServer.stop);
   const provider = new HttpPaymentProvider({
     ...options,
