@@ -26,12 +26,21 @@ function hasSupportedYear(isoDate: string): boolean {
   return isoDate >= '1970' && isoDate < '2200';
 }
 
+// ISO 8601 also allows fractions of any length and offsets up to 23:59, which PostgreSQL rejects.
+function hasSupportedFractionAndOffset(timestamp: string): boolean {
+  return /T[\d:]+(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/.test(timestamp);
+}
+
 export const dateSchema = z.iso
   .date()
   .refine(hasSupportedYear, 'Expected a year from 1970 to 2199');
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(hasSupportedYear, 'Expected a year from 1970 to 2199');
+  .refine(hasSupportedYear, 'Expected a year from 1970 to 2199')
+  .refine(
+    hasSupportedFractionAndOffset,
+    'Expected at most 9 fractional digits and an offset under 15 hours',
+  );
 
 export const emailSchema = z
   .string()

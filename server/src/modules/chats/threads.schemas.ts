@@ -81,7 +81,6 @@ export const inboxQuerySchema = pageQuerySchema.extend({
 });
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
-// Parsed to a Date, because PostgreSQL rejects some UTC offsets that ISO 8601 allows.
 export const cursorTimeSchema = timestampSchema.transform(timestamp => new Date(timestamp));
 
 export const threadCursorSchema = z.object({

@@ -42,7 +42,7 @@ export const listEventsQuerySchema = pageQuerySchema
   });
 export type ListEventsQuery = z.infer<typeof listEventsQuerySchema>;
 
-export const eventCursorSchema = z.object({ start: z.iso.datetime(), id: idSchema });
+export const eventCursorSchema = z.object({ start: timestampSchema, id: idSchema });
 export type EventCursor = z.infer<typeof eventCursorSchema>;
 
 export const eventBatchQuerySchema = z.object({
