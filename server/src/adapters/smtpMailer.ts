@@ -4,6 +4,21 @@ import type { Email, Mailer } from './mailer.js';
 // Shorter than the app's 15 s request timeout, because sign-in codes are sent inline.
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** A reply to DATA can quote the email, and with it a code, which would then reach the log. */
+function omitContentReply(error: unknown): unknown {
+  if (
+    error instanceof Error &&
+    'command' in error &&
+    error.command === 'DATA' &&
+    'responseCode' in error
+  ) {
+    return new Error(
+      `The SMTP server rejected the email's content with reply code ${String(error.responseCode)}`,
+    );
+  }
+  return error;
+}
+
 export class SmtpMailer implements Mailer {
   private readonly transporter: Transporter;
 
@@ -20,6 +35,10 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendEmail(email: Email): Promise<void> {
-    await this.transporter.sendMail(email);
+    try {
+      await this.transporter.sendMail(email);
+    } catch (error) {
+      throw omitContentReply(error);
+    }
   }
 }
