@@ -8,6 +8,7 @@ export const BILLING_LIMITS = {
   paymentMaxInvoiceCount: 50,
 } as const;
 
+/** Starting, continuing and cancelling a payment share this limit. */
 export const PAYMENTS_PER_USER: RateLimit = {
   name: 'paymentsPerUser',
   requestCount: 300,

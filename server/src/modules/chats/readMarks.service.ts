@@ -57,7 +57,7 @@ export class ReadMarkService {
       return laterSenderIds.length === 0;
     });
     if (isFullyRead) {
-      await this.notificationService.markAllRead(user.id, { refId: threadId });
+      await this.notificationService.markRecordNotificationsRead(user.id, threadId);
     }
   }
 

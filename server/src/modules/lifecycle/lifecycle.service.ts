@@ -1,10 +1,12 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
 import type { DocumentServices } from '../documents/documents.module.js';
 import type { ListingServices } from '../listings/listings.module.js';
+import { MEMBERSHIP_CHANGES_PER_USER } from '../memberships/memberships.limits.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
@@ -32,11 +34,13 @@ type FeatureLifecycle = {
 export class LifecycleService {
   /** Both operations use this order, so that they lock the features' tables in the same order. */
   private readonly features: FeatureLifecycle[];
+  private readonly revocationLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FeatureServices,
   ) {
+    this.revocationLimiter = new RateLimiter(dependencies.pool, MEMBERSHIP_CHANGES_PER_USER);
     this.features = [
       services.requestLifecycleService,
       services.chatLifecycleService,
@@ -46,9 +50,10 @@ export class LifecycleService {
     ];
   }
 
-  revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
+  async revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
     const { membershipStatusService } = this.services;
-    return this.dependencies.db.transaction().execute(async transaction => {
+    await this.revocationLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
         user,

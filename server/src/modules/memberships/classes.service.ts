@@ -141,8 +141,9 @@ export class ClassService {
     return this.getClass(user, classId);
   }
 
-  deleteClass(user: AuthenticatedUser, classId: string): Promise<void> {
-    return this.dependencies.db.transaction().execute(async transaction => {
+  async deleteClass(user: AuthenticatedUser, classId: string): Promise<void> {
+    await this.writeLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
       const { mentorId, studentCount } = await lockEditableClass(transaction, user, classId);
       if (studentCount > 0) {
         throw new ConflictError('class_not_empty', `Class ${classId} has ${studentCount} students`);

@@ -122,8 +122,9 @@ export class InvitationService {
     });
   }
 
-  withdrawInvitation(user: AuthenticatedUser, invitationId: string): Promise<void> {
-    return this.dependencies.db.transaction().execute(async transaction => {
+  async withdrawInvitation(user: AuthenticatedUser, invitationId: string): Promise<void> {
+    await this.writeLimiter.countRequest(user.id);
+    await this.dependencies.db.transaction().execute(async transaction => {
       await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { status: 'withdrawn' });
     });

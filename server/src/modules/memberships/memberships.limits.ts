@@ -28,6 +28,13 @@ export const INVITATIONS_PER_USER: RateLimit = {
   windowSeconds: HOUR_SECONDS,
 };
 
+/** Approvals, rejections and revocations share this limit. A bulk review counts once. */
+export const MEMBERSHIP_CHANGES_PER_USER: RateLimit = {
+  name: 'membershipChangesPerUser',
+  requestCount: 2000,
+  windowSeconds: HOUR_SECONDS,
+};
+
 export const ACCOUNT_WRITES_PER_USER: RateLimit = {
   name: 'accountWritesPerUser',
   requestCount: 600,

@@ -12,3 +12,9 @@ export const PREFERENCE_UPDATES_PER_USER: RateLimit = {
   requestCount: 300,
   windowSeconds: HOUR_SECONDS,
 };
+
+export const READ_MARKS_PER_USER: RateLimit = {
+  name: 'notificationReadMarksPerUser',
+  requestCount: 5000,
+  windowSeconds: HOUR_SECONDS,
+};

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { EmailService } from './emails.service.js';
+import { READ_MARKS_PER_USER } from './notifications.limits.js';
 import { toNotification } from './notifications.mapper.js';
 import {
   countUnreadByCategory,
@@ -31,11 +33,15 @@ import { listEmailRecipients } from './preferences.repository.js';
 import type { PushService } from './push.service.js';
 
 export class NotificationService {
+  private readonly readMarkLimiter: RateLimiter;
+
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
     private readonly emailService: EmailService,
-  ) {}
+  ) {
+    this.readMarkLimiter = new RateLimiter(dependencies.pool, READ_MARKS_PER_USER);
+  }
 
   /** Stores `drafts`, publishes their topics and queues their emails, all on commit. */
   async createNotifications(transaction: Transaction, drafts: NotificationDraft[]): Promise<void> {
@@ -94,14 +100,21 @@ export class NotificationService {
   }
 
   async markRead(userId: string, id: string): Promise<void> {
+    await this.readMarkLimiter.countRequest(userId);
     if (!(await findNotification(this.dependencies.db, { userId, id }))) {
       throw new NotFoundError('Notification', id);
     }
     await this.markMatchingRead({ userId, id });
   }
 
-  markAllRead(userId: string, body: MarkReadBody): Promise<void> {
-    return this.markMatchingRead({ ...body, userId });
+  async markAllRead(userId: string, body: MarkReadBody): Promise<void> {
+    await this.readMarkLimiter.countRequest(userId);
+    await this.markMatchingRead({ ...body, userId });
+  }
+
+  /** For another module's action that has its own rate limit, such as reading a thread. */
+  markRecordNotificationsRead(userId: string, refId: string): Promise<void> {
+    return this.markMatchingRead({ userId, refId });
   }
 
   deleteUserData(transaction: Transaction, userId: string): Promise<void> {

@@ -80,6 +80,7 @@ export class PaymentService {
   }
 
   async continuePayment(user: AuthenticatedUser, paymentId: string): Promise<CheckoutLink> {
+    await this.paymentLimiter.countRequest(user.id);
     const checkout = await this.getOwnCheckout(user, paymentId);
     if (checkout.status !== 'open') {
       throw new ConflictError(
@@ -92,6 +93,7 @@ export class PaymentService {
 
   /** Does nothing when the payment has already ended. */
   async cancelPayment(user: AuthenticatedUser, paymentId: string): Promise<void> {
+    await this.paymentLimiter.countRequest(user.id);
     const checkout = await this.getOwnCheckout(user, paymentId);
     if (checkout.status === 'open') {
       await this.checkoutService.cancelCheckout(checkout);
