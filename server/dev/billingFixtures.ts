@@ -1,9 +1,9 @@
 import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
-import type { AuthenticatedUser } from '../src/common/access.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
 import type { InvoiceDraft } from '../src/modules/billing/issuing/invoiceCreation.service.js';
 import { createServices, type Services } from '../src/services.js';
+import { loadCaller } from './callers.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
 
 /** Puts invoices into a given state, for demo data and test factories. */
@@ -39,7 +39,7 @@ export class BillingFixtures {
     status: CheckoutResult['status'],
   ): Promise<string> {
     const { checkoutUrl } = await this.services.paymentService.startPayment(
-      await this.authenticateUser(payerId),
+      await loadCaller(this.dependencies.db, payerId),
       { invoiceIds: [invoiceId] },
     );
     const paymentId = getPaymentId(checkoutUrl);
@@ -48,19 +48,19 @@ export class BillingFixtures {
   }
 
   async voidInvoice(managerId: string, invoiceId: string, reason: string): Promise<void> {
-    const manager = await this.authenticateUser(managerId);
+    const manager = await loadCaller(this.dependencies.db, managerId);
     await this.services.collectionService.voidInvoice(manager, invoiceId, reason);
   }
 
   async recordTransfer(managerId: string, invoiceId: string): Promise<void> {
-    const manager = await this.authenticateUser(managerId);
+    const manager = await loadCaller(this.dependencies.db, managerId);
     await this.services.collectionService.recordPayment(manager, invoiceId, {
       method: 'bank_transfer',
     });
   }
 
   async sendReminder(managerId: string, invoiceId: string): Promise<void> {
-    const manager = await this.authenticateUser(managerId);
+    const manager = await loadCaller(this.dependencies.db, managerId);
     await this.services.invoiceReminderService.sendReminder(manager, invoiceId);
   }
 
@@ -76,12 +76,5 @@ export class BillingFixtures {
     const checkout = await checkoutService.getCheckout(paymentId);
     const { body, headers } = signWebhook({ ...checkout, status });
     await checkoutService.handleWebhook(Buffer.from(body), headers);
-  }
-
-  private async authenticateUser(userId: string): Promise<AuthenticatedUser> {
-    const { sessionService } = this.services;
-    return sessionService.authenticateToken(
-      await sessionService.issueToken(this.dependencies.db, userId),
-    );
   }
 }

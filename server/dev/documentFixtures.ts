@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import type { Dependencies } from '../src/dependencies.js';
 import type { SignDocument } from '../src/modules/documents/documents.schemas.js';
 import { createServices, type Services } from '../src/services.js';
-import { loadCaller } from './chatFixtures.js';
+import { loadCaller } from './callers.js';
 import { uploadDemoPdf, type DemoDocument } from './demo/files.js';
 import { MessageLog } from './messageLog.js';
 

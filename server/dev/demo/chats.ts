@@ -10,7 +10,8 @@ import {
 import type { Dependencies } from '../../src/dependencies.js';
 import { SessionService } from '../../src/modules/auth/sessions.service.js';
 import { createServices, type Services } from '../../src/services.js';
-import { getClassThreadId, loadCaller } from '../chatFixtures.js';
+import { loadCaller } from '../callers.js';
+import { getClassThreadId } from '../chatFixtures.js';
 import { FakeClock } from '../fakeClock.js';
 import { DEMO_CLASSES } from './accounts.js';
 import {

@@ -1,22 +1,14 @@
 import { DateTime } from 'luxon';
-import type { AuthenticatedUser } from '../../src/common/access.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { Property } from '../../src/modules/contracts/properties.schemas.js';
 import { createServices } from '../../src/services.js';
+import { loadCaller } from '../callers.js';
 import { composeAgreement } from './contractDocument.js';
 import { uploadDemoPdf } from './files.js';
-import { discardQueuedJobs, sortNotifications } from './notifications.js';
 import { DEMO_TENANCIES, type DemoTenancy, type DemoTerm } from './tenancies.js';
 import { DEMO_USERS } from './users.js';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
-
-const AUTHOR: AuthenticatedUser = {
-  id: DEMO_USERS.manager.id,
-  isAdmin: true,
-  isGuest: false,
-  memberships: [],
-};
 
 type Tenant = NonNullable<DemoTenancy['tenant']>;
 type SeededTenancy = DemoTenancy & { propertyId: string; account: Tenant & { id: string } };
@@ -65,10 +57,11 @@ async function seedContract(
     signingDate: signingTime.toFormat(DATE_FORMAT),
   });
 
-  const upload = await uploadDemoPdf(dependencies, AUTHOR.id, document);
+  const author = await loadCaller(dependencies.db, DEMO_USERS.manager.id);
+  const upload = await uploadDemoPdf(dependencies, author.id, document);
   const signingClock = { now: (): Date => signingTime.toJSDate() };
   const { contractService } = createServices({ ...dependencies, clock: signingClock });
-  await contractService.createContract(AUTHOR, {
+  await contractService.createContract(author, {
     ...fields,
     propertyId,
     billingAccountId: account.id,
@@ -79,10 +72,11 @@ async function seedContract(
 
 export async function seedContracts(dependencies: Dependencies): Promise<void> {
   const { propertyService } = createServices(dependencies);
+  const author = await loadCaller(dependencies.db, DEMO_USERS.manager.id);
   let serialNumber = 110;
 
   for (const tenancy of DEMO_TENANCIES) {
-    const property = await propertyService.createProperty(AUTHOR, {
+    const property = await propertyService.createProperty(author, {
       ...tenancy.property,
       section: tenancy.section,
       clientId: tenancy.property.label,
@@ -97,6 +91,4 @@ export async function seedContracts(dependencies: Dependencies): Promise<void> {
       await seedContract(dependencies, seededTenancy, term, serialNumber);
     }
   }
-  await discardQueuedJobs(dependencies);
-  await sortNotifications(dependencies);
 }

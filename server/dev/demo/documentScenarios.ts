@@ -1,6 +1,6 @@
 import type { DemoDocument } from './files.js';
 
-export type DocumentScenario = DemoDocument & { ageHours: number } & (
+type DocumentScenario = DemoDocument & { ageHours: number } & (
     { status: 'awaiting' | 'signed' | 'withdrawn' } | { status: 'declined'; reason: string }
   );
 

@@ -3,7 +3,6 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { DocumentFixtures } from '../documentFixtures.js';
 import { FakeClock } from '../fakeClock.js';
 import { DOCUMENT_SCENARIOS } from './documentScenarios.js';
-import { discardQueuedJobs } from './notifications.js';
 import { DEMO_USERS } from './users.js';
 
 const RESPONSE_DELAY_MS = 5 * HOUR_MS;
@@ -26,5 +25,4 @@ export async function seedDocuments(dependencies: Dependencies): Promise<void> {
       await fixtures.withdrawDocument(document, manager.id);
     }
   }
-  await discardQueuedJobs(dependencies);
 }

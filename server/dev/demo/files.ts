@@ -16,10 +16,7 @@ export async function renderDemoPicture(picture: DemoPicture): Promise<Buffer> {
   return sharp(svg).jpeg({ quality: 92 }).toBuffer();
 }
 
-export async function renderDemoPdf(
-  config: Config,
-  { title, paragraphs }: DemoDocument,
-): Promise<Buffer> {
+async function renderDemoPdf(config: Config, { title, paragraphs }: DemoDocument): Promise<Buffer> {
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({ size: 'A4', margin: 64, info: { Title: title } });
   for (const weight of ['Regular', 'Bold']) {

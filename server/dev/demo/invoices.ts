@@ -1,13 +1,10 @@
-import { addMilliseconds, DAY_MS, getToday } from '../../src/common/dates.js';
+import { getToday } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { CLASSMATE_INVOICES, seedClassmates } from './classmates.js';
 import { defineLine, replayInvoiceHistory, type DemoInvoice } from './invoiceHistory.js';
-import { discardQueuedJobs } from './notifications.js';
 import { listRentInvoices, seedNeighbours } from './rentInvoices.js';
 import { DEMO_USERS } from './users.js';
-
-const UNREAD_NOTIFICATION_MAX_AGE_MS = 15 * DAY_MS;
 
 const { mia, leo, omar } = DEMO_ACCOUNTS;
 const { parent, parent2, student } = DEMO_USERS;
@@ -84,17 +81,6 @@ const DEMO_INVOICES: DemoInvoice[] = [
   },
 ];
 
-/** Discards the queued emails, and marks all but the recent notifications as read. */
-async function discardOldMessages(dependencies: Dependencies): Promise<void> {
-  const { db, clock } = dependencies;
-  await discardQueuedJobs(dependencies);
-  await db
-    .updateTable('notifications')
-    .set({ read: true })
-    .where('createdAt', '<', addMilliseconds(clock.now(), -UNREAD_NOTIFICATION_MAX_AGE_MS))
-    .execute();
-}
-
 export async function seedInvoices(dependencies: Dependencies): Promise<void> {
   await seedClassmates(dependencies.db);
   await seedNeighbours(dependencies.db);
@@ -103,5 +89,4 @@ export async function seedInvoices(dependencies: Dependencies): Promise<void> {
     ...CLASSMATE_INVOICES,
     ...listRentInvoices(getToday(dependencies)),
   ]);
-  await discardOldMessages(dependencies);
 }

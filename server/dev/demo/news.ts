@@ -1,15 +1,15 @@
 import { addDays, addMilliseconds, formatDate, getToday, HOUR_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createServices } from '../../src/services.js';
+import { loadCaller } from '../callers.js';
 import { FakeClock } from '../fakeClock.js';
 import { listDemoNews } from './newsItems.js';
-import { discardQueuedJobs } from './notifications.js';
 import { DEMO_USERS } from './users.js';
 
 export async function seedNews(dependencies: Dependencies): Promise<void> {
   const clock = new FakeClock();
   const { announcementService, newsService } = createServices({ ...dependencies, clock });
-  const author = { id: DEMO_USERS.manager.id, isAdmin: true, isGuest: false, memberships: [] };
+  const author = await loadCaller(dependencies.db, DEMO_USERS.manager.id);
   const today = getToday(dependencies);
   const items = listDemoNews(dayCount => formatDate(addDays(today, dayCount)));
 
@@ -22,5 +22,4 @@ export async function seedNews(dependencies: Dependencies): Promise<void> {
     });
     await announcementService.deliverAnnouncements();
   }
-  await discardQueuedJobs(dependencies);
 }

@@ -28,7 +28,7 @@ export type DemoScenario = RequestContent & {
 };
 
 /** `dayOffset` counts days from today, and `time` is HH:mm. */
-export type DemoCalendar = {
+type DemoCalendar = {
   getDate: (dayOffset: number) => string;
   getTimestamp: (dayOffset: number, time: string) => string;
 };

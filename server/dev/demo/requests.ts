@@ -10,9 +10,9 @@ import {
 } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createServices, type Services } from '../../src/services.js';
+import { loadCaller } from '../callers.js';
 import { FakeClock } from '../fakeClock.js';
 import { uploadDemoPdf, uploadDemoPhoto } from './files.js';
-import { createDemoId } from './ids.js';
 import {
   listDemoScenarios,
   type DemoLogin,
@@ -23,16 +23,7 @@ import { DEMO_USERS } from './users.js';
 
 const STEP_INTERVAL_MS = 4 * MINUTE_MS;
 
-function getDemoCaller(login: DemoLogin): AuthenticatedUser {
-  const memberships = DEMO_USERS[login].memberships.map((membership, index) => ({
-    id: createDemoId(`${login} membership ${index}`),
-    billingAccountId: null,
-    ...membership,
-  }));
-  return { id: DEMO_USERS[login].id, isAdmin: false, isGuest: false, memberships };
-}
-
-/** Plays scenarios through the real services, on a clock that is set to the past. */
+/** Runs scenarios through the real services, on a clock that is set to the past. */
 class RequestSeeder {
   private readonly clock = new FakeClock();
   private readonly services: Services;
@@ -41,8 +32,8 @@ class RequestSeeder {
     this.services = createServices({ ...dependencies, clock: this.clock });
   }
 
-  async playScenario({ login, picture, ageInHours, steps, ...body }: DemoScenario): Promise<void> {
-    const author = getDemoCaller(login);
+  async seedScenario({ login, picture, ageInHours, steps, ...body }: DemoScenario): Promise<void> {
+    const author = await this.loadDemoCaller(login);
     const photo = picture && (await uploadDemoPhoto(this.dependencies, author.id, picture));
 
     this.clock.setTime(addMilliseconds(this.dependencies.clock.now(), -ageInHours * HOUR_MS));
@@ -57,17 +48,23 @@ class RequestSeeder {
     }
   }
 
+  private loadDemoCaller(login: DemoLogin): Promise<AuthenticatedUser> {
+    return loadCaller(this.dependencies.db, DEMO_USERS[login].id);
+  }
+
   private async applyStep(id: string, author: AuthenticatedUser, step: DemoStep): Promise<void> {
     const { assigneeService, requestActionService } = this.services;
-    const manager = getDemoCaller('manager');
-    const executor = getDemoCaller('executor');
+    const manager = await this.loadDemoCaller('manager');
+    const executor = await this.loadDemoCaller('executor');
     switch (step.action) {
       case 'assign':
         return assigneeService.assignRequest(manager, id, executor.id);
       case 'share_position':
         return assigneeService.setPosition(executor, id, step.position);
       case 'comment':
-        return requestActionService.addComment(getDemoCaller(step.login), id, { text: step.text });
+        return requestActionService.addComment(await this.loadDemoCaller(step.login), id, {
+          text: step.text,
+        });
       case 'attach': {
         const pdf = await uploadDemoPdf(this.dependencies, manager.id, step.document);
         return requestActionService.addAttachment(manager, id, pdf.id);
@@ -92,7 +89,7 @@ export async function seedRequests(dependencies: Dependencies): Promise<void> {
 
   const seeder = new RequestSeeder(dependencies);
   for (const scenario of listDemoScenarios({ getDate, getTimestamp })) {
-    await seeder.playScenario(scenario);
+    await seeder.seedScenario(scenario);
   }
   await db
     .updateTable('notifications')

@@ -9,7 +9,7 @@ import { seedInvoices } from './invoices.js';
 import { seedListings } from './listings.js';
 import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
-import { markOldNotificationsRead, sortNotifications } from './notifications.js';
+import { discardQueuedJobs, markOldNotificationsRead, sortNotifications } from './notifications.js';
 import { seedRequests } from './requests.js';
 import { seedRooms } from './rooms.js';
 import { seedUsers } from './users.js';
@@ -35,6 +35,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedRooms(dependencies);
   await seedDocuments(dependencies);
   await seedListings(dependencies);
+  await discardQueuedJobs(dependencies);
   await sortNotifications(dependencies);
   await markOldNotificationsRead(dependencies);
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/common/dates.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { listStoredPaths } from '../support/files.js';
+import { revokeMembership } from '../support/memberships.js';
 import { deliverQueuedEmails, listNotifications } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
@@ -43,11 +44,6 @@ async function createLaterDocument(overrides) {
 
 async function listDocuments(user, query = {}) {
   return (await fetchAllPages(user, '/documents', query)).flat();
-}
-
-async function revokeMembership({ membershipId }) {
-  const manager = await factories.createManager({ section });
-  await requestAs(manager).post(`/memberships/${membershipId}/revoke`).expect(204);
 }
 
 describe('POST /documents', () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { getClassThreadId, loadCaller } from '../../dev/chatFixtures.js';
+import { loadCaller } from '../../dev/callers.js';
+import { getClassThreadId } from '../../dev/chatFixtures.js';
 import { uploadDemoPhoto } from '../../dev/demo/files.js';
 import { createServices } from '../../src/services.js';
 import { createUserFactories } from './users.js';

@@ -1,12 +1,12 @@
 import { BillingFixtures } from '../../dev/billingFixtures.js';
-import { addDays, getLocalDate } from '../../src/common/dates.js';
+import { addDays, getToday } from '../../src/common/dates.js';
 import { findInvoice } from '../../src/modules/billing/invoices/invoices.repository.js';
 import { createUserFactories } from './users.js';
 
 const CHECKOUT_STATUSES = { pending: 'open', failed: 'declined', paid: 'succeeded' };
 
 export function createInvoiceFactories(dependencies) {
-  const { db, clock, config } = dependencies;
+  const { db } = dependencies;
   const fixtures = new BillingFixtures(dependencies);
   const { createParent, createManager } = createUserFactories(dependencies);
 
@@ -32,7 +32,7 @@ export function createInvoiceFactories(dependencies) {
     amount = '1250.50',
     lines = [{ title: 'Tuition', qty: 1, price: amount }],
     dueInDays = 7,
-    dueDate = addDays(getLocalDate(clock.now(), config.TIME_ZONE), dueInDays),
+    dueDate = addDays(getToday(dependencies), dueInDays),
   }) {
     const invoiceId = await fixtures.issueInvoice(
       section,

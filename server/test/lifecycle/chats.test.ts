@@ -6,6 +6,7 @@ import {
   fetchThread,
   sendMessage,
 } from '../support/chats.js';
+import { revokeMembership } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
 import { api, clock, db, factories, messageLog, requestAs, runJob } from '../support/testServer.js';
@@ -15,12 +16,6 @@ function listStoredFiles(user) {
 }
 
 describe('revoking a membership', () => {
-  async function revokeMembership({ membershipId }) {
-    await requestAs(await factories.createManager())
-      .post(`/memberships/${membershipId}/revoke`)
-      .expect(204);
-  }
-
   describe.each(['parent', 'mentor'])('of the %s in a class thread', role => {
     async function revokeParticipant() {
       const { threadId, otherParent, [role]: member } = await factories.createClassThread();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { revokeMembership } from '../support/memberships.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { db, factories, requestAs } from '../support/testServer.js';
@@ -24,11 +25,6 @@ function postListing(overrides = {}, user = expert) {
 
 function postAction(action, user = expert) {
   return requestAs(user).post(`/listings/${listing.id}/${action}`);
-}
-
-async function revokeMembership(membershipId, section = 'expert') {
-  const manager = await factories.createManager({ section });
-  await requestAs(manager).post(`/memberships/${membershipId}/revoke`).expect(204);
 }
 
 beforeEach(async () => {
@@ -223,7 +219,7 @@ describe('an archived listing', () => {
 
 describe('lifecycle', () => {
   it('keeps the listings hidden when a revoked expert joins again', async () => {
-    await revokeMembership(expert.membershipId);
+    await revokeMembership(expert);
 
     await factories.createMembership({ userId: expert.id, section: 'expert', role: 'member' });
 
@@ -231,7 +227,7 @@ describe('lifecycle', () => {
   });
 
   it('refuses a restore from a revoked expert', async () => {
-    await revokeMembership(expert.membershipId);
+    await revokeMembership(expert);
 
     expect((await postAction('restore')).status).toBe(403);
   });
@@ -239,7 +235,7 @@ describe('lifecycle', () => {
   it("keeps the listings when the expert's school membership is revoked", async () => {
     const membership = await factories.createMembership({ userId: expert.id, role: 'member' });
 
-    await revokeMembership(membership.id, 'school');
+    await revokeMembership({ membershipId: membership.id });
 
     expect(await listTitles()).toEqual(['Patent advice']);
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { changeMembership } from '../support/memberships.js';
+import { revokeMembership } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
 import {
   getRequest,
@@ -11,10 +11,6 @@ import {
 import { clock, db, factories, requestAs, services } from '../support/testServer.js';
 
 describe('revoking a membership', () => {
-  async function revokeMembership(member) {
-    await changeMembership(await factories.createAdmin(), 'revoke', member).expect(204);
-  }
-
   it.each([
     ['2027-01-09T10:59:59Z', 'revoked'],
     ['2027-01-09T11:00:00Z', 'expired'],

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { revokeMembership } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
 import {
@@ -174,13 +175,8 @@ describe('POST /bookings/:id/cancel', () => {
 });
 
 describe('lifecycle', () => {
-  async function revokeMembership(membershipId, section = 'office') {
-    const manager = await factories.createManager({ section });
-    await requestAs(manager).post(`/memberships/${membershipId}/revoke`).expect(204);
-  }
-
   it('cancels a future booking on revocation', async () => {
-    await revokeMembership(tenant.membershipId);
+    await revokeMembership(tenant);
 
     expect(await fetchBooking(staff, booking)).toMatchObject({
       status: 'cancelled',
@@ -191,7 +187,7 @@ describe('lifecycle', () => {
   it('keeps a past booking on revocation', async () => {
     clock.setTime('2027-01-10T09:00:00Z');
 
-    await revokeMembership(tenant.membershipId);
+    await revokeMembership(tenant);
 
     expect(await fetchBooking(staff, booking)).toMatchObject({ status: 'active' });
   });
@@ -199,14 +195,14 @@ describe('lifecycle', () => {
   it('keeps a booking when a membership of another section is revoked', async () => {
     const membership = await factories.createMembership({ userId: tenant.id, role: 'member' });
 
-    await revokeMembership(membership.id, 'school');
+    await revokeMembership({ membershipId: membership.id });
 
     expect(await fetchBooking(staff, booking)).toMatchObject({ status: 'active' });
   });
 
   it('leaves no active booking when a booking races with the revocation', async () => {
     await Promise.all([
-      revokeMembership(tenant.membershipId),
+      revokeMembership(tenant),
       postBooking(tenant, room, '09:00', '10:00'),
       postBooking(tenant, room, '10:00', '11:00'),
     ]);

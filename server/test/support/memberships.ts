@@ -1,5 +1,5 @@
 import { deliverQueuedEmails } from './notifications.js';
-import { messageLog, requestAs } from './testServer.js';
+import { factories, messageLog, requestAs } from './testServer.js';
 
 export function linkMembership(user, code) {
   return requestAs(user).post('/memberships/link').send({ code });
@@ -8,6 +8,10 @@ export function linkMembership(user, code) {
 /** `action` is "approve", "reject" or "revoke". */
 export function changeMembership(user, action, member) {
   return requestAs(user).post(`/memberships/${member.membershipId}/${action}`);
+}
+
+export async function revokeMembership(member) {
+  await changeMembership(await factories.createAdmin(), 'revoke', member).expect(204);
 }
 
 export async function listOwnMemberships(user) {
