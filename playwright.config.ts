@@ -42,7 +42,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'node --import tsx test/main.ts --demo-data',
+      command: 'node --import tsx test/main.ts',
       cwd: 'server',
       env: ports,
       url: `${process.env.TEST_API_URL}/health`,

@@ -1,8 +1,8 @@
 import { createFakePlatform } from '../../test/fakes/platform';
 import { setUpApiProxy } from '../../test/support/apiProxy';
+import { getCalendar } from '../../test/support/calendar';
 import { callFactory } from '../../test/support/testServer';
 import { listReminders } from '../stores/reminderStore';
-import { DistrictCalendar } from '../utils/dates';
 import { configureApiClient } from './apiClient';
 import { setReminder, syncReminders } from './reminders';
 import { endSession, startGuestSession, startSession } from './session';
@@ -10,7 +10,11 @@ import { endSession, startGuestSession, startSession } from './session';
 const HOUR_MS = 3_600_000;
 
 const proxy = setUpApiProxy();
-const calendar = new DistrictCalendar('Europe/Berlin');
+let calendar;
+
+beforeAll(async () => {
+  calendar = await getCalendar();
+});
 
 beforeEach(() => configureApiClient(proxy.url, jest.fn()));
 

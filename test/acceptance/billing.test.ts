@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
-// The test files share one database, so each test searches for a name of its own.
 function generateName() {
   return `Ana ${randomUUID().slice(0, 8)}`;
 }

@@ -5,8 +5,6 @@ import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
-// Test files share one database, so each test finds its events by a unique title.
-
 const HOUR_MS = 3_600_000;
 
 const proxy = setUpApiProxy();

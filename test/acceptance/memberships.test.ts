@@ -42,7 +42,7 @@ it('keeps an unknown code in its field with an error', async () => {
 
 it('approves the selected members together', async () => {
   const section = 'expert';
-  // A member without a name is listed by email, which is unique in the shared database.
+  // A member without a name is listed by email, which is unique.
   const overrides = { section, role: 'member', displayName: null };
   const firstMember = await callFactory('createPendingMember', overrides);
   const secondMember = await callFactory('createPendingMember', overrides);

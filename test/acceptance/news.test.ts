@@ -6,8 +6,6 @@ import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
-// All test files share one database. These tests use the office section, because others count
-// the notifications of school parents.
 const section = 'office';
 const FEED_URL = 'quadra://sections/office/news';
 

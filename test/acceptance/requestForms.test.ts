@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { getCalendar } from '../support/calendar';
 import { pickPoint, tapMap } from '../support/map';
 import { choosePhotos, createJpeg } from '../support/photos';
 import { waitUntilPushRegistered } from '../support/push';
@@ -8,7 +8,6 @@ import { fillField, pressButton, pressControl, renderApp } from '../support/rend
 import {
   chooseTime,
   fillCityReport,
-  getCalendar,
   listOwnRequests,
   pressDay,
   sendForm,
@@ -24,7 +23,7 @@ async function renderForm(section, type) {
   const user = await callFactory('createAuthor', { section });
   const initialUrl = `quadra://requests/new/${section}/${type}`;
   const platform = await renderApp({ user, initialUrl, apiBaseUrl: proxy.url });
-  return { user, platform, calendar: await getCalendar(user) };
+  return { user, platform, calendar: await getCalendar() };
 }
 
 describe('navigation', () => {
@@ -141,8 +140,7 @@ it('orders a taxi for now between two map points', async () => {
 });
 
 it('marks a cleaning slot as booked when someone else was faster', async () => {
-  // A slot is unique in the database, which both Jest projects share.
-  const dayCount = Platform.select({ ios: 17, android: 18 });
+  const dayCount = 17;
   const { calendar } = await renderForm('apartment', 'cleaning');
   await pressDay(calendar, dayCount);
   await pressControl('radio', '14:00–16:00');

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { DistrictCalendar } from '../../src/utils/dates';
 import { setUpApiProxy } from '../support/apiProxy';
+import { getCalendar } from '../support/calendar';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
 const CONFLICT_MESSAGE = 'That time is already booked. Please choose another.';
 
-const calendar = new DistrictCalendar('Europe/Berlin');
 const proxy = setUpApiProxy();
 
-function selectTomorrow() {
+async function selectTomorrow() {
+  const calendar = await getCalendar();
   return pressControl('radio', calendar.formatDay(calendar.addDays(calendar.getToday(), 1)));
 }
 
@@ -37,8 +37,7 @@ async function fetchCancellationReason(user, booking) {
 
 describe('an office tenant', () => {
   it('books a range from the Office hub', async () => {
-    // Test files share one database, and this name sorts onto the first page.
-    const room = await callFactory('createRoom', { name: `Atrium ${Math.random()}` });
+    const room = await callFactory('createRoom');
     const user = await callFactory('createOfficeTenant');
     await renderApp({ user, initialUrl: 'quadra://sections/office/services' });
     await pressButton('Meeting rooms');
@@ -147,7 +146,7 @@ describe('an office tenant', () => {
 
 describe('an office manager', () => {
   it('adds a room', async () => {
-    const name = `Annex ${Math.random()}`;
+    const name = 'Annex';
     await openAsManager('staff/office/rooms');
     await pressButton('New room');
     await fillField('Name', name);

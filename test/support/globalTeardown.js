@@ -1,6 +1,6 @@
 const { once } = require('node:events');
 
-module.exports = async function stopTestServer() {
-  global.serverProcess.kill();
-  await once(global.serverProcess, 'exit');
+module.exports = async function stopServerLauncher() {
+  global.launcherProcess.kill();
+  await once(global.launcherProcess, 'exit');
 };

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { DistrictCalendar } from '../../src/utils/dates';
 import { fillField, pressButton, pressControl } from './renderApp';
 import { callApi } from './testServer';
-
-export async function getCalendar(user) {
-  const { body: config } = await callApi(user, 'GET', '/config');
-  return new DistrictCalendar(config.timeZone);
-}
 
 /** Presses the day `dayCount` days ahead, which is in the visible month or the next one. */
 export async function pressDay(calendar, dayCount) {

@@ -2,6 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import { useDeferredLinkStore } from '../../src/stores/deferredLinkStore';
 import { useDraftStore } from '../../src/stores/draftStore';
 import { useOfflineFileStore } from '../../src/stores/offlineFileStore';
+import { useOpenThreadStore } from '../../src/stores/openThreadStore';
+import { usePhotoUploadStore } from '../../src/stores/photoUploadStore';
+import { usePositionSharingStore } from '../../src/stores/positionSharingStore';
 import { updateItems, useDeliveryStore, useQueueStore } from '../../src/stores/queueStore';
 import { useReminderStore } from '../../src/stores/reminderStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
@@ -12,6 +15,9 @@ const STORES = [
   useDeliveryStore,
   useDraftStore,
   useOfflineFileStore,
+  useOpenThreadStore,
+  usePhotoUploadStore,
+  usePositionSharingStore,
   useQueueStore,
   useReminderStore,
   useSessionStore,

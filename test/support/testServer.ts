@@ -5,12 +5,25 @@ function sendRequest(url, init = {}) {
   return fetch(url, { ...init, headers: { ...init.headers, connection: 'close' } });
 }
 
-async function callDevTools(path, init?) {
-  const response = await sendRequest(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
+async function fetchJson(url, init?) {
+  const response = await sendRequest(url, init);
   if (!response.ok) {
-    throw new Error(`${path} answered with status ${response.status}: ${await response.text()}`);
+    throw new Error(`${url} answered with status ${response.status}: ${await response.text()}`);
   }
   return response.json();
+}
+
+function callDevTools(path, init?) {
+  return fetchJson(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
+}
+
+/** Starts a server with an empty database for this Jest test file. Returns a function that stops it. */
+export async function startTestServer() {
+  const serversUrl = `${process.env.TEST_LAUNCHER_URL}/servers`;
+  const { id, apiUrl, devToolsUrl } = await fetchJson(serversUrl, { method: 'POST' });
+  process.env.TEST_API_URL = apiUrl;
+  process.env.TEST_DEV_TOOLS_URL = devToolsUrl;
+  return () => sendRequest(`${serversUrl}/${id}`, { method: 'DELETE' });
 }
 
 /** Calls a function of `server/test/factories/`. */
