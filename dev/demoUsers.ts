@@ -1,6 +1,6 @@
 import axios from 'axios';
 import type { Platform } from '../src/platform/types';
-import { requestCode } from '../src/services/authService';
+import { requestCode } from '../src/services/api/authService';
 import { endSession, signIn } from '../src/services/session';
 import { useSessionStore } from '../src/stores/sessionStore';
 

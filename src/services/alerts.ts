@@ -1,7 +1,7 @@
 import type { LocalNotifications } from '../platform/types';
 import { storage } from '../stores/storage';
 import type { Notification, PermissionStatus } from '../types/notifications';
-import { describeNotification } from '../utils/notifications';
+import { describeNotification } from '../utils/notifications/notifications';
 
 // Android reports "denied" before the first request too, so the app records that it has asked.
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { NetworkMonitor, Unsubscribe } from '../platform/types';
-import { checkHealth } from './systemService';
+import { checkHealth } from './api/systemService';
 
 const RECONNECT_INTERVAL_MS = 5000;
 

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { PushListener, PushService, Unsubscribe } from '../platform/types';
 import type { PollResult } from '../types/notifications';
 import { getBackoffDelayMs } from '../utils/backoff';
-import { pollPushMessage } from './notificationService';
+import { pollPushMessage } from './api/notificationService';
 
 // Merges a burst of changes into one message, and so into one refetch.
 const POLL_INTERVAL_MS = 250;

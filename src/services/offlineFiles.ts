@@ -9,7 +9,7 @@ import {
 import { useSessionStore } from '../stores/sessionStore';
 import type { User } from '../types/api';
 import { ApiError, isAccessError } from '../utils/apiError';
-import { getActiveMemberships } from '../utils/memberships';
+import { getActiveMemberships } from '../utils/memberships/memberships';
 import {
   checkFileAccess,
   createStatusError,

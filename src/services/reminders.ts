@@ -2,11 +2,11 @@ import type { ReminderScheduler } from '../platform/types';
 import { deleteStoredReminder, listReminders, storeReminder } from '../stores/reminderStore';
 import type { CalendarEvent, LeadTime, Reminder } from '../types/events';
 import type { DistrictCalendar } from '../utils/dates';
-import { formatDayAndTime, getEventStatus } from '../utils/events';
+import { formatDayAndTime, getEventStatus } from '../utils/events/events';
+import { getTriggerTimeMs } from '../utils/events/reminders';
 import { Mutex } from '../utils/mutex';
-import { getTriggerTimeMs } from '../utils/reminders';
 import { joinDetails } from '../utils/text';
-import { findEvents } from './eventService';
+import { findEvents } from './api/eventService';
 
 // Each change writes to both the scheduler and the store, so changes must not interleave.
 const reminderMutex = new Mutex();

@@ -1,6 +1,6 @@
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { RequestDetail } from '../types/requests';
-import { isPassUsable } from '../utils/requests';
+import { isPassUsable } from '../utils/requests/requests';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

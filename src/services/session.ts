@@ -6,7 +6,7 @@ import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import type { RequestBody, Session } from '../types/api';
 import { Mutex } from '../utils/mutex';
-import { createGuestToken, verifyCode } from './authService';
+import { createGuestToken, verifyCode } from './api/authService';
 import { eraseDownloads } from './offlineFiles';
 import { eraseQueryCache } from './queryCache';
 import { claimItems, removeItems } from './queue/items';

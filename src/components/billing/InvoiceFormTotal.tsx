@@ -2,7 +2,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues } from '../../types/billing';
-import { sumDraftLines, toDraftLines } from '../../utils/invoiceForm';
+import { sumDraftLines, toDraftLines } from '../../utils/invoices/invoiceForm';
 import { toCents } from '../../utils/money';
 import { Amount, ListRow } from '../common';
 

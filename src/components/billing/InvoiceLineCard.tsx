@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues } from '../../types/billing';
-import { parseQuantity } from '../../utils/invoiceForm';
+import { parseQuantity } from '../../utils/invoices/invoiceForm';
 import { parseTypedAmount } from '../../utils/money';
 import { Card, FormTextField, IconButton, Overline } from '../common';
 

@@ -4,7 +4,7 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues } from '../../types/billing';
-import { EMPTY_LINE } from '../../utils/invoiceForm';
+import { EMPTY_LINE } from '../../utils/invoices/invoiceForm';
 import { AppText, Button, ButtonRow } from '../common';
 import { InvoiceLineCard } from './InvoiceLineCard';
 

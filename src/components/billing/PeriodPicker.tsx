@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { getMonth } from '../../utils/dates';
-import { AppText, BottomSheet, IconButton } from '../common';
-import { OptionRow } from '../common/OptionRow';
+import { AppText, BottomSheet, IconButton, OptionRow } from '../common';
 
 const MONTH_COUNT = 24;
 

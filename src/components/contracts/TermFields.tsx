@@ -1,7 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { getTermEndDate } from '../../utils/contracts';
+import { getTermEndDate } from '../../utils/contracts/contracts';
 import { Card, ChipGroup, FormDateField } from '../common';
 import type { ContractValues } from './contractValues';
 

@@ -4,7 +4,7 @@ import { DOCUMENT_APPEARANCE } from '../../config/documentStatuses';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { SignDocument } from '../../types/documents';
-import { describeOtherParty, type DocumentAudience } from '../../utils/documents';
+import { describeOtherParty, type DocumentAudience } from '../../utils/documents/documents';
 import { AppText, Card, Divider, IconTile, ListRow } from '../common';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 

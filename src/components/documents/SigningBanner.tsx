@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { SigningState } from '../../types/documents';
-import { formatCountdown } from '../../utils/documents';
+import { formatCountdown } from '../../utils/documents/documents';
 import { Banner } from '../common';
 
 type SigningBannerProps = { state: SigningState };

@@ -9,8 +9,8 @@ import { spacing, type ColorName } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useReminder } from '../../hooks/events/useReminders';
 import type { CalendarEvent } from '../../types/events';
-import { formatEventPeriod } from '../../utils/events';
-import { getOwnerSection } from '../../utils/eventSections';
+import { formatEventPeriod } from '../../utils/events/events';
+import { getOwnerSection } from '../../utils/events/eventSections';
 import { AppText, Badge, Card, Icon } from '../common';
 import { DateTile } from './DateTile';
 

@@ -8,8 +8,8 @@ import {
   formatEventDuration,
   formatEventHours,
   isMultiDay,
-} from '../../utils/events';
-import { describeAudience } from '../../utils/eventSections';
+} from '../../utils/events/events';
+import { describeAudience } from '../../utils/events/eventSections';
 import { AppText, Card } from '../common';
 
 const TWO_COLUMN_MAX_FONT_SCALE = 1.4;

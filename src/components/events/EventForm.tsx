@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { EventFields, EventSection } from '../../types/events';
-import { validateEventEnd } from '../../utils/events';
-import { describeAudience } from '../../utils/eventSections';
+import { validateEventEnd } from '../../utils/events/events';
+import { describeAudience } from '../../utils/events/eventSections';
 import { Card, FormLayout, FormTextField, FormTimeField, ScreenHeader } from '../common';
 
 type EventFormProps = {

@@ -4,8 +4,8 @@ import { SECTION_APPEARANCE } from '../../config/sections';
 import { createThemedStyles, shadows, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { CalendarEvent } from '../../types/events';
-import { formatRelativeStart, getEventStatus } from '../../utils/events';
-import { getOwnerSection } from '../../utils/eventSections';
+import { formatRelativeStart, getEventStatus } from '../../utils/events/events';
+import { getOwnerSection } from '../../utils/events/eventSections';
 import { AppText, Badge, Card, DecorativeCircles, Icon } from '../common';
 import { DateTile } from './DateTile';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { NewsItem } from '../../types/news';
-import { formatAge } from '../../utils/news';
+import { formatAge } from '../../utils/news/news';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, Divider, Icon, ListRow, Touchable } from '../common';
 

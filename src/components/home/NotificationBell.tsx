@@ -1,8 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../common';
-import { UnreadBadge } from '../common/UnreadBadge';
+import { IconButton, UnreadBadge } from '../common';
 
 type NotificationBellProps = {
   unreadCount: number;

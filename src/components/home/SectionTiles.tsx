@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { BILLING_SECTIONS, SECTION_APPEARANCE } from '../../config/sections';
 import type { Section, User } from '../../types/api';
 import type { UnreadCount } from '../../types/notifications';
-import { getOwnAccounts, hasRole } from '../../utils/memberships';
-import { countUnread } from '../../utils/notifications';
+import { getOwnAccounts, hasRole } from '../../utils/memberships/memberships';
+import { countUnread } from '../../utils/notifications/notifications';
 import { joinNames } from '../../utils/text';
 import { TileGrid } from './TileGrid';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ImportReport, ImportTarget } from '../../types/imports';
-import { formatRecordCount } from '../../utils/imports';
+import { formatRecordCount } from '../../utils/imports/imports';
 import { formatAmount } from '../../utils/money';
 import { Card, DetailRow } from '../common';
 

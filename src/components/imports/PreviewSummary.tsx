@@ -2,7 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ImportReport, ImportTarget } from '../../types/imports';
-import { formatRecordCount, hasChanges } from '../../utils/imports';
+import { formatRecordCount, hasChanges } from '../../utils/imports/imports';
 import { joinDetails } from '../../utils/text';
 import { Amount, AppText, SummaryCard } from '../common';
 import { ImportCountsCard } from './ImportCountsCard';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { ImportRowError, ImportTarget } from '../../types/imports';
-import { getRowErrorMessage } from '../../utils/imports';
+import { getRowErrorMessage } from '../../utils/imports/imports';
 import { AppText } from '../common';
 
 type RowErrorItemProps = { error: ImportRowError; section: ImportTarget['section'] };

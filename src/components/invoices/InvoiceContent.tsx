@@ -1,11 +1,11 @@
 import type { InvoiceDetail } from '../../types/invoices';
-import { isInvoiceOpen } from '../../utils/invoices';
+import { isInvoiceOpen } from '../../utils/invoices/invoices';
+import { BankTransferCard } from './BankTransferCard';
 import { ClosedInvoiceSummary } from './ClosedInvoiceSummary';
 import { InvoiceHistory } from './InvoiceHistory';
 import { InvoiceLineList } from './InvoiceLineList';
 import { PayableInvoiceSummary } from './PayableInvoiceSummary';
 import { PendingInvoiceSummary } from './PendingInvoiceSummary';
-import { BankTransferCard } from './BankTransferCard';
 
 type InvoiceContentProps = { invoice: InvoiceDetail };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { InvoiceFilter, InvoiceTotals } from '../../types/invoices';
-import type { OwnAccount } from '../../utils/memberships';
+import type { OwnAccount } from '../../utils/memberships/memberships';
 import { appendCount } from '../../utils/text';
 import { ChipGroup } from '../common';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invoice } from '../../types/invoices';
-import { describeTimeUntilDue } from '../../utils/invoices';
+import { describeTimeUntilDue } from '../../utils/invoices/invoices';
 import { joinDetails } from '../../utils/text';
 import { Amount, Banner, Card, DetailRow, Divider, Overline } from '../common';
 import { AccountRow } from './AccountRow';

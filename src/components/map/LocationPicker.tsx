@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePointSelection } from '../../hooks/map/usePointSelection';
 import type { MapViewHandle } from '../../platform/mapTypes';
 import type { MapMarker, MapPoint } from '../../types/map';
-import { formatPoint } from '../../utils/mapProjection';
+import { formatPoint } from '../../utils/map/mapProjection';
 import { AppText, Button } from '../common';
 import { LocationFailureBanner } from './LocationFailureBanner';
 import { MapModal } from './MapModal';

@@ -1,8 +1,8 @@
 import { Image, StyleSheet } from 'react-native';
 import { useThemedTileUri } from '../../hooks/map/useThemedTileUri';
 import type { Offset, TileRange } from '../../types/map';
-import { TILE_SIZE } from '../../utils/mapProjection';
-import { listTiles } from '../../utils/mapTiles';
+import { TILE_SIZE } from '../../utils/map/mapProjection';
+import { listTiles } from '../../utils/map/mapTiles';
 
 // Tiles overlap by about one pixel of a phone: at a fractional zoom, their edges would leave a seam.
 const IMAGE_SIZE = TILE_SIZE + 0.4;

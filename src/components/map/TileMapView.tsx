@@ -7,14 +7,14 @@ import { useMapCamera, type MapTransform } from '../../hooks/map/useMapCamera';
 import { useMapGestures } from '../../hooks/map/useMapGestures';
 import type { MapViewProps } from '../../platform/mapTypes';
 import type { MapMarker, TileRange, Viewport } from '../../types/map';
-import { fitCamera, focusCamera, zoomCamera } from '../../utils/mapCamera';
-import { projectPoint } from '../../utils/mapProjection';
+import { fitCamera, focusCamera, zoomCamera } from '../../utils/map/mapCamera';
+import { projectPoint } from '../../utils/map/mapProjection';
 import {
   DISTRICT_CORNERS,
   DISTRICT_NORTH_WEST,
   getBoundingBox,
   getParentTileRange,
-} from '../../utils/mapTiles';
+} from '../../utils/map/mapTiles';
 import { MapFrame } from './MapFrame';
 import { PositionedMapPin } from './MapPin';
 import { TileGrid } from './TileGrid';

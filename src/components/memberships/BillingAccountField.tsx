@@ -5,10 +5,9 @@ import { useSearchText } from '../../hooks/common/useSearchText';
 import { useBillingAccounts } from '../../hooks/memberships/useBillingAccounts';
 import type { Section } from '../../types/api';
 import type { BillingAccount } from '../../types/memberships';
-import { getAccountKind } from '../../utils/memberships';
+import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
-import { EmptyState } from '../common';
-import { FormRecordField, type RecordPickerProps } from '../common/FormRecordField';
+import { EmptyState, FormRecordField, type RecordPickerProps } from '../common';
 
 type BillingAccountFieldProps<Values extends FieldValues> = RecordPickerProps<
   Values,

@@ -6,9 +6,8 @@ import { RENTAL_SECTIONS } from '../../config/sections';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
-import { getAccountKind } from '../../utils/memberships';
-import { AppText, Button, Card, FormLayout, FormTextField, ScreenHeader } from '../common';
-import { FormEmailField } from '../common/FormEmailField';
+import { getAccountKind } from '../../utils/memberships/memberships';
+import { AppText, Button, Card, FormEmailField, FormLayout, FormTextField, ScreenHeader } from '../common';
 import { PropertyField } from '../properties/PropertyField';
 import { ClassField } from './ClassField';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import type { BillingAccount } from '../../types/memberships';
-import { getAccountKind } from '../../utils/memberships';
+import { getAccountKind } from '../../utils/memberships/memberships';
 import { Card, DetailRow, Divider, IconTile, ListRow } from '../common';
 
 type BillingAccountSummaryProps = { account: BillingAccount };

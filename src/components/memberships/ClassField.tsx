@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useClasses } from '../../hooks/memberships/useClasses';
 import type { SchoolClass } from '../../types/memberships';
-import { EmptyState } from '../common';
-import { FormRecordField, type RecordPickerProps } from '../common/FormRecordField';
+import { EmptyState, FormRecordField, type RecordPickerProps } from '../common';
 
 /** Picks a class. The value is its id. */
 export function ClassField<Values extends FieldValues>(

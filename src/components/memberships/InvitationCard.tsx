@@ -3,7 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invitation } from '../../types/memberships';
-import { describeRole } from '../../utils/members';
+import { describeRole } from '../../utils/memberships/members';
 import { Card, IconTile, ListRow } from '../common';
 
 type InvitationCardProps = { invitation: Invitation; onPress: () => void };

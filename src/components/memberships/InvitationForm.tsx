@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RequestBody, Section } from '../../types/api';
 import type { InvitationRole } from '../../types/memberships';
-import { getRoleKey } from '../../utils/members';
-import { getAccountKind } from '../../utils/memberships';
-import { Card, FormLayout, FormSelectField, ScreenHeader } from '../common';
-import { FormEmailField } from '../common/FormEmailField';
+import { getRoleKey } from '../../utils/memberships/members';
+import { getAccountKind } from '../../utils/memberships/memberships';
+import { Card, FormEmailField, FormLayout, FormSelectField, ScreenHeader } from '../common';
 import { BillingAccountField } from './BillingAccountField';
 
 type InvitationValues = { role: string; billingAccountId: string; email: string };

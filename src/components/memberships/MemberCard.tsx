@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Member } from '../../types/memberships';
-import { describeRole, getMemberName, needsIdentityCheck } from '../../utils/members';
+import { describeRole, getMemberName, needsIdentityCheck } from '../../utils/memberships/members';
 import { AppText, Avatar, Badge, Card, Icon, SelectionMark, Touchable } from '../common';
 
 type MemberCardProps = {

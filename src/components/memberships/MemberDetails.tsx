@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Member } from '../../types/memberships';
-import { needsIdentityCheck } from '../../utils/members';
+import { needsIdentityCheck } from '../../utils/memberships/members';
 import { Banner, DetailRow, Divider } from '../common';
 import { RoleDetails } from './RoleDetails';
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useMentors } from '../../hooks/memberships/useMembers';
 import type { Member } from '../../types/memberships';
-import { getMemberName } from '../../utils/members';
+import { getMemberName } from '../../utils/memberships/members';
 import { joinDetails } from '../../utils/text';
-import { EmptyState } from '../common';
-import { FormRecordField, type RecordPickerProps } from '../common/FormRecordField';
+import { EmptyState, FormRecordField, type RecordPickerProps } from '../common';
 
 /** Picks a mentor. The value is the mentor's user id. */
 export function MentorField<Values extends FieldValues>(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Invitation, Member } from '../../types/memberships';
-import { getRoleName } from '../../utils/members';
-import { getAccountKind } from '../../utils/memberships';
+import { getRoleName } from '../../utils/memberships/members';
+import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 import { DetailRow } from '../common';
 

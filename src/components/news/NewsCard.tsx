@@ -5,7 +5,7 @@ import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { NewsItem } from '../../types/news';
 import { getExcerpt } from '../../utils/bodyText';
-import { formatAge } from '../../utils/news';
+import { formatAge } from '../../utils/news/news';
 import { joinDetails } from '../../utils/text';
 import { AppText, Badge, Card, IconTile } from '../common';
 

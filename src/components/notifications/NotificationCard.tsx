@@ -4,7 +4,7 @@ import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { NotificationLink } from '../../platform/types';
 import type { Notification } from '../../types/notifications';
-import { describeNotification } from '../../utils/notifications';
+import { describeNotification } from '../../utils/notifications/notifications';
 import { AppText, Card, IconTile } from '../common';
 
 type NotificationCardProps = {

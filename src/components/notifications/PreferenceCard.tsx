@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORY_APPEARANCE } from '../../config/notificationCategories';
 import type { NotificationPreference, PreferenceChange } from '../../types/notifications';
-import { Card, Divider, IconTile, ListRow } from '../common';
-import { SwitchRow } from '../common/SwitchRow';
+import { Card, Divider, IconTile, ListRow, SwitchRow } from '../common';
 
 type PreferenceCardProps = {
   preference: NotificationPreference;

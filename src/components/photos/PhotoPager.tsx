@@ -3,7 +3,7 @@ import { Animated, Image, StyleSheet, useWindowDimensions, View } from 'react-na
 import { GestureDetector } from 'react-native-gesture-handler';
 import { usePhotoGestures } from '../../hooks/photos/usePhotoGestures';
 import { useRemotePhoto } from '../../hooks/photos/useRemotePhoto';
-import type { Size } from '../../utils/zoom';
+import type { Size } from '../../utils/photos/zoom';
 
 type FullPhotoProps = { path: string; onLoad: (size: Size) => void };
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
 import type { RentedProperty } from '../../types/contracts';
-import { formatArea } from '../../utils/properties';
+import { formatArea } from '../../utils/contracts/properties';
 import { AppText, Card, Icon } from '../common';
 import { PropertyIllustration } from './PropertyIllustration';
 

@@ -4,7 +4,7 @@ import { useSearchText } from '../../hooks/common/useSearchText';
 import { useProperties } from '../../hooks/properties/useProperties';
 import type { Section } from '../../types/api';
 import type { Property } from '../../types/contracts';
-import { describeSize } from '../../utils/properties';
+import { describeSize } from '../../utils/contracts/properties';
 import { FormRecordField, type RecordPickerProps } from '../common';
 import { NoProperties } from './NoProperties';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { Property, PropertyFields } from '../../types/contracts';
-import { normalizeArea, validateArea, validateRoomCount } from '../../utils/properties';
+import { normalizeArea, validateArea, validateRoomCount } from '../../utils/contracts/properties';
 import { Card, FormLayout, FormTextField, ScreenHeader } from '../common';
 
 type PropertyValues = Record<keyof PropertyFields, string>;

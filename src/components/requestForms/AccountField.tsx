@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import type { Section } from '../../types/api';
 import type { CommonRequestValues } from '../../types/requestForms';
-import { getAccountKind, getOwnAccounts } from '../../utils/memberships';
+import { getAccountKind, getOwnAccounts } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
-import { Card } from '../common';
-import { FormChipField } from '../common/FormChipField';
+import { Card, FormChipField } from '../common';
 
 type AccountFieldProps = { section: Section };
 

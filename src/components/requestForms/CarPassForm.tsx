@@ -9,9 +9,8 @@ import {
   normalizePlate,
   validateCarPassEnd,
   validateCarPassStart,
-} from '../../utils/requestRules';
-import { Card, FormTextField } from '../common';
-import { FormTimeField } from '../common/FormTimeField';
+} from '../../utils/requests/requestRules';
+import { Card, FormTextField, FormTimeField } from '../common';
 import { RequestFormLayout } from './RequestFormLayout';
 
 const DEFAULT_DURATION_HOURS = 2;

@@ -6,7 +6,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
 import type { CleaningSlot } from '../../types/requests';
 import { getMonth } from '../../utils/dates';
-import { getDateRanges, validateMinDate } from '../../utils/requestRules';
+import { getDateRanges, validateMinDate } from '../../utils/requests/requestRules';
 import { Card, Field, MonthGrid } from '../common';
 import { CleaningSlotField } from './CleaningSlotField';
 import { RequestFormLayout } from './RequestFormLayout';

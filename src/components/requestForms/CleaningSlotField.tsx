@@ -5,9 +5,8 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { usePickerField, type FormPickerProps } from '../../hooks/common/usePickerField';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useCleaningDay } from '../../hooks/requestForms/useCleaningDay';
-import { formatCleaningSlot } from '../../utils/requests';
-import { Field, QueryFallback } from '../common';
-import { SlotGrid } from '../common/SlotGrid';
+import { formatCleaningSlot } from '../../utils/requests/requests';
+import { Field, QueryFallback, SlotGrid } from '../common';
 
 const SLOT_BLOCK_HEIGHTS = [41, 41, 41];
 

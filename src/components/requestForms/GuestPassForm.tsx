@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
-import { getDateRanges, getTextRules, validateMinDate } from '../../utils/requestRules';
+import { getDateRanges, getTextRules, validateMinDate } from '../../utils/requests/requestRules';
 import { Card, FormDateField, FormTextField } from '../common';
 import { RequestFormLayout } from './RequestFormLayout';
 

@@ -2,9 +2,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
-import { getTextRules } from '../../utils/requestRules';
-import { Card, FormTextField } from '../common';
-import { FormChipField } from '../common/FormChipField';
+import { getTextRules } from '../../utils/requests/requestRules';
+import { Card, FormChipField, FormTextField } from '../common';
 import { RequestFormLayout } from './RequestFormLayout';
 
 type SchoolOfficeValues = CommonRequestValues & { kind: string; comment: string };

@@ -5,7 +5,7 @@ import { REQUEST_TYPE_APPEARANCE } from '../../config/requestTypes';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Pass } from '../../types/requests';
-import { formatPassValidity, isPassUsable } from '../../utils/requests';
+import { formatPassValidity, isPassUsable } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
 import { AppText, Banner, Icon, SummaryCard } from '../common';
 

@@ -6,7 +6,7 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { PassVerification } from '../../types/requests';
-import { describeAuthor, formatPassValidity } from '../../utils/requests';
+import { describeAuthor, formatPassValidity } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, DetailRow, StatusCard } from '../common';
 

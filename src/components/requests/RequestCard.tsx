@@ -8,7 +8,7 @@ import {
   formatEventTime,
   formatRequestReference,
   isPassUsable,
-} from '../../utils/requests';
+} from '../../utils/requests/requests';
 import { getFirstName, joinDetails } from '../../utils/text';
 import { AppText, Card, Divider } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';

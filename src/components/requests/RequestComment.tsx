@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { RequestEvent } from '../../types/requests';
-import { formatEventTime } from '../../utils/requests';
+import { formatEventTime } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { RequestDetail } from '../../types/requests';
-import { getAccountKind } from '../../utils/memberships';
-import { getFreeText, listFieldRows } from '../../utils/requestDetails';
+import { getAccountKind } from '../../utils/memberships/memberships';
+import { getFreeText, listFieldRows } from '../../utils/requests/requestDetails';
 import { AppText, Card, DetailRow, Divider } from '../common';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { StatusHeading } from './StatusHeading';

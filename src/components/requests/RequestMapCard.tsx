@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useMinutesSince } from '../../hooks/common/useMinutesSince';
 import type { RequestDetail } from '../../types/requests';
-import { listMapMarkers } from '../../utils/requestDetails';
+import { listMapMarkers } from '../../utils/requests/requestDetails';
 import { IconTile, ListRow } from '../common';
 import { MapCard } from '../map/MapCard';
 

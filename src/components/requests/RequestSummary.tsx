@@ -5,7 +5,7 @@ import { REQUEST_TYPE_APPEARANCE } from '../../config/requestTypes';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { RequestContent } from '../../types/requests';
-import { describeRequest } from '../../utils/requests';
+import { describeRequest } from '../../utils/requests/requests';
 import { AppText, IconTile } from '../common';
 
 type RequestSummaryProps = { content: RequestContent; badge: ReactNode };

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { RequestDetail } from '../../types/requests';
-import { formatEventTime } from '../../utils/requests';
-import { listTimelineSteps, type TimelineStep } from '../../utils/requestDetails';
+import { listTimelineSteps, type TimelineStep } from '../../utils/requests/requestDetails';
+import { formatEventTime } from '../../utils/requests/requests';
 import { Card, IconTile, ListRow } from '../common';
 import { StatusHeading } from './StatusHeading';
 

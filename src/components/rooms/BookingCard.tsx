@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import type { Booking } from '../../types/rooms';
-import { getBookingPhase } from '../../utils/bookings';
+import { getBookingPhase } from '../../utils/rooms/bookings';
 import { Badge, Card, ListRow } from '../common';
 import { BOOKING_APPEARANCE } from './bookingAppearance';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Booking, BookingPhase } from '../../types/rooms';
-import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/bookings';
+import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/rooms/bookings';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, DetailRow, StatusCard } from '../common';
 import { BOOKING_APPEARANCE } from './bookingAppearance';

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Room, RoomFields } from '../../types/rooms';
-import { listTimesOfDay } from '../../utils/bookings';
+import { listTimesOfDay } from '../../utils/rooms/bookings';
 import { Card, FormLayout, FormTextField } from '../common';
 import { OpeningTimeField } from './OpeningTimeField';
 

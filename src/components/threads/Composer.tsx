@@ -6,7 +6,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import type { LocalFile, PhotoSource } from '../../platform/types';
 import type { MessageContent } from '../../types/threads';
-import { splitIntoMessages } from '../../utils/messages';
+import { splitIntoMessages } from '../../utils/threads/messages';
 import { showErrorToast } from '../../utils/toasts';
 import { AppText, IconButton } from '../common';
 import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';

@@ -5,7 +5,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ThreadKind } from '../../types/chats';
 import type { ThreadMessage } from '../../types/threads';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { isSameGroup } from '../../utils/messages';
+import { isSameGroup } from '../../utils/threads/messages';
 import { AppText, Avatar, Button } from '../common';
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';

@@ -1,7 +1,7 @@
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import type { Thread, ThreadTarget } from '../../types/chats';
-import { describeTarget, describeThread } from '../../utils/threads';
+import { describeTarget, describeThread } from '../../utils/threads/threads';
 import { IconButton, ScreenHeader } from '../common';
 
 type ThreadHeaderProps = {

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { getInvoiceListPath } from '../../utils/invoices';
+import { getInvoiceListPath } from '../../utils/invoices/invoices';
 import type { NotificationKind } from './types';
 
 type GetPath = NotificationKind['getPath'];

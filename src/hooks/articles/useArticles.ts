@@ -6,7 +6,7 @@ import {
   listArticles,
   listArticleTopics,
   updateArticle,
-} from '../../services/articleService';
+} from '../../services/api/articleService';
 import type { Article, ArticleDraft, ArticleFields, ArticleFilter } from '../../types/articles';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

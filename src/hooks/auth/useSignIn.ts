@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { requestCode } from '../../services/authService';
+import { requestCode } from '../../services/api/authService';
 import { signIn } from '../../services/session';
 import type { RequestBody } from '../../types/api';
 

@@ -4,7 +4,7 @@ import {
   getBillingTotals,
   getExportPath,
   listSectionInvoices,
-} from '../../services/billingService';
+} from '../../services/api/billingService';
 import type { BillingFilter, BillingPeriod, BillingTotals } from '../../types/billing';
 import type { Invoice } from '../../types/invoices';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -6,7 +6,7 @@ import {
   sendOverdueReminders,
   sendReminder,
   voidInvoice,
-} from '../../services/billingService';
+} from '../../services/api/billingService';
 import type { RequestBody } from '../../types/api';
 import type { BillingSection, SentReminders } from '../../types/billing';
 import { useInvoiceMutation } from '../invoices/useInvoiceMutation';

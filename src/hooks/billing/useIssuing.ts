@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { issueClassInvoices, issueInvoice } from '../../services/billingService';
-import { getClass } from '../../services/classService';
+import { issueClassInvoices, issueInvoice } from '../../services/api/billingService';
+import { getClass } from '../../services/api/classService';
 import type { InvoiceDraft, IssuedInvoices } from '../../types/billing';
 import type { InvoiceDetail } from '../../types/invoices';
 import type { SchoolClass } from '../../types/memberships';

@@ -4,7 +4,7 @@ import {
   listReportedMessages,
   listThreadContacts,
   listThreads,
-} from '../../services/chatService';
+} from '../../services/api/chatService';
 import type { Section } from '../../types/api';
 import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
 import { useHasAccessToken } from '../auth/useSessionUser';

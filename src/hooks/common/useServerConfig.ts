@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { getServerConfig } from '../../services/systemService';
+import { getServerConfig } from '../../services/api/systemService';
 import type { ServerConfig } from '../../types/api';
 
 const CONFIG_STALE_TIME_MS = 15 * 60 * 1000;

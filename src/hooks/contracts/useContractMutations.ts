@@ -6,7 +6,7 @@ import {
   getContract,
   sendContractAction,
   updateContract,
-} from '../../services/contractService';
+} from '../../services/api/contractService';
 import type { Section } from '../../types/api';
 import type { Contract, ContractAction, ContractFields } from '../../types/contracts';
 import { createClientId } from '../../utils/clientId';

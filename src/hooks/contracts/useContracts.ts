@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { getContract, getContractPdfPath, listContracts } from '../../services/contractService';
+import { getContract, getContractPdfPath, listContracts } from '../../services/api/contractService';
 import { eraseOfflineCopy } from '../../services/offlineFiles';
 import type { Contract, ContractFilter } from '../../types/contracts';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

@@ -6,7 +6,7 @@ import {
   requestSigningCode,
   signDocument,
   withdrawDocument,
-} from '../../services/documentService';
+} from '../../services/api/documentService';
 import type { CodeDelivery, NewDocument, SignDocument } from '../../types/documents';
 import { ApiError } from '../../utils/apiError';
 import { createClientId } from '../../utils/clientId';

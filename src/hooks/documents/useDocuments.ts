@@ -1,4 +1,4 @@
-import { getDocument, listDocuments, listRecipients } from '../../services/documentService';
+import { getDocument, listDocuments, listRecipients } from '../../services/api/documentService';
 import type { DocumentFilter, DocumentRecipient, SignDocument } from '../../types/documents';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createEvent, deleteEvent, updateEvent } from '../../services/eventService';
+import { createEvent, deleteEvent, updateEvent } from '../../services/api/eventService';
 import type { CalendarEvent, EventFields, EventSection } from '../../types/events';
 import { createClientId } from '../../utils/clientId';
 import { getEventQueryKey, useRefreshEvents } from './useEvents';

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { getEvent, listAllEvents, listEvents } from '../../services/eventService';
+import { getEvent, listAllEvents, listEvents } from '../../services/api/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
-import { getCalendarSections } from '../../utils/eventSections';
+import { getCalendarSections } from '../../utils/events/eventSections';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';
 import { useEditedRecord } from '../common/useEditedRecord';

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getHome } from '../../services/homeService';
+import { getHome } from '../../services/api/homeService';
 import { updateSessionUser } from '../../stores/sessionStore';
 import type { Home } from '../../types/api';
-import { countUnread } from '../../utils/notifications';
+import { countUnread } from '../../utils/notifications/notifications';
 import { getTotalsPollInterval } from '../invoices/polling';
 
 export const HOME_QUERY_KEY = ['home'];

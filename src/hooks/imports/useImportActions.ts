@@ -6,10 +6,10 @@ import {
   commitImport,
   createImport,
   getTemplatePath,
-} from '../../services/importService';
+} from '../../services/api/importService';
 import type { ImportDetail, ImportFormats, ImportTarget } from '../../types/imports';
 import { assertFileSize } from '../../utils/fileSize';
-import { getImportSubject } from '../../utils/imports';
+import { getImportSubject } from '../../utils/imports/imports';
 import { showErrorToast } from '../../utils/toasts';
 import { useServerConfig } from '../common/useServerConfig';
 import { useShareRemoteFile } from '../files/useShareRemoteFile';

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getInvoice, getInvoiceTotals, listInvoices } from '../../services/invoiceService';
+import { getInvoice, getInvoiceTotals, listInvoices } from '../../services/api/invoiceService';
 import type { Page } from '../../types/api';
 import type {
   Invoice,

@@ -5,9 +5,9 @@ import {
   continuePayment,
   payInvoice,
   payInvoices,
-} from '../../services/checkoutService';
+} from '../../services/api/checkoutService';
 import type { Section } from '../../types/api';
-import { getInvoiceListPath } from '../../utils/invoices';
+import { getInvoiceListPath } from '../../utils/invoices/invoices';
 import { useInvoiceMutation } from './useInvoiceMutation';
 
 export function usePayInvoice(): UseMutationResult<void, Error, string> {

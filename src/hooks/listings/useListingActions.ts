@@ -5,7 +5,7 @@ import {
   createListing,
   setListingStatus,
   updateListing,
-} from '../../services/listingService';
+} from '../../services/api/listingService';
 import type { ListingContent, ListingDraft, ListingStatus } from '../../types/listings';
 import { showErrorToast, showToast } from '../../utils/toasts';
 import { useRefreshListings } from './useListings';

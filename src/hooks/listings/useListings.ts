@@ -5,7 +5,7 @@ import {
   listListingFields,
   listListings,
   listOwnListings,
-} from '../../services/listingService';
+} from '../../services/api/listingService';
 import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../../types/listings';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

@@ -1,5 +1,5 @@
 import { act, renderHookAsync } from '@testing-library/react-native';
-import { panCamera } from '../../utils/mapCamera';
+import { panCamera } from '../../utils/map/mapCamera';
 import { useMapCamera } from './useMapCamera';
 
 const initialCamera = { center: { lat: 52.43, lon: 13.53 }, zoom: 17 };

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing, PixelRatio } from 'react-native';
 import type { Camera, Offset, TileRange, Viewport } from '../../types/map';
-import { clampCamera, interpolateCamera } from '../../utils/mapCamera';
-import { getOffsetInViewport } from '../../utils/mapProjection';
-import { DISTRICT_NORTH_WEST, getVisibleTileRange, isSameTileRange } from '../../utils/mapTiles';
+import { clampCamera, interpolateCamera } from '../../utils/map/mapCamera';
+import { getOffsetInViewport } from '../../utils/map/mapProjection';
+import { DISTRICT_NORTH_WEST, getVisibleTileRange, isSameTileRange } from '../../utils/map/mapTiles';
 
 const ANIMATION_DURATION_MS = 300;
 

@@ -8,8 +8,8 @@ import {
   type ComposedGesture,
 } from 'react-native-gesture-handler';
 import type { MapPoint, Viewport } from '../../types/map';
-import { panCamera, zoomCamera } from '../../utils/mapCamera';
-import { getPointAtOffset } from '../../utils/mapProjection';
+import { panCamera, zoomCamera } from '../../utils/map/mapCamera';
+import { getPointAtOffset } from '../../utils/map/mapProjection';
 import type { MapCamera } from './useMapCamera';
 
 const DOUBLE_TAP_DELAY_MS = 250;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { LocationFailure, MapPoint } from '../../types/map';
-import { isInDistrict } from '../../utils/mapTiles';
+import { isInDistrict } from '../../utils/map/mapTiles';
 import { useRequestLocationPermission } from './useLocationPermission';
 
 type LocationResult =

@@ -4,7 +4,7 @@ import {
   getBillingAccount,
   listBillingAccounts,
   updateBillingAccount,
-} from '../../services/billingAccountService';
+} from '../../services/api/billingAccountService';
 import type { Section } from '../../types/api';
 import type {
   BillingAccount,

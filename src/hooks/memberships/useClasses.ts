@@ -11,7 +11,7 @@ import {
   getClass,
   listClasses,
   updateClass,
-} from '../../services/classService';
+} from '../../services/api/classService';
 import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { CLASSES_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';

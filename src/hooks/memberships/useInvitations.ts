@@ -13,10 +13,10 @@ import {
   listInvitations,
   sendInvitation,
   withdrawInvitation,
-} from '../../services/invitationService';
+} from '../../services/api/invitationService';
 import type { RequestBody, Section } from '../../types/api';
 import type { Invitation, InvitationFilter, InvitationOptions } from '../../types/memberships';
-import { getScopeName } from '../../utils/members';
+import { getScopeName } from '../../utils/memberships/members';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -5,7 +5,7 @@ import {
   linkMembership,
   listMembers,
   reviewMemberships,
-} from '../../services/membershipService';
+} from '../../services/api/membershipService';
 import type { RequestBody, Section } from '../../types/api';
 import type {
   Member,

@@ -5,7 +5,7 @@ import {
   listNews,
   publishNewsItem,
   updateNewsItem,
-} from '../../services/newsService';
+} from '../../services/api/newsService';
 import type { Home } from '../../types/api';
 import type { NewsDraft, NewsFilter, NewsItem, NewsText } from '../../types/news';
 import { useEditedRecord } from '../common/useEditedRecord';

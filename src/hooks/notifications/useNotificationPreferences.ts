@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { listPreferences, updatePreference } from '../../services/notificationService';
+import { listPreferences, updatePreference } from '../../services/api/notificationService';
 import type { NotificationPreference, PreferenceChange } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 

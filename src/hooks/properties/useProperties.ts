@@ -6,7 +6,7 @@ import {
   getProperty,
   listProperties,
   updateProperty,
-} from '../../services/propertyService';
+} from '../../services/api/propertyService';
 import type { Section } from '../../types/api';
 import type { Property, PropertyFields, PropertyFilter } from '../../types/contracts';
 import { createClientId } from '../../utils/clientId';

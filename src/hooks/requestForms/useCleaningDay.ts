@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getCleaningDay } from '../../services/requestService';
+import { getCleaningDay } from '../../services/api/requestService';
 import type { CleaningDay } from '../../types/requests';
 import { REQUESTS_QUERY_KEY } from '../requests/useRefreshRequests';
 

@@ -1,4 +1,4 @@
-import { listRequests } from '../../services/requestService';
+import { listRequests } from '../../services/api/requestService';
 import type { UnsentRequest } from '../../types/requestForms';
 import type { RequestFilter, ServiceRequest } from '../../types/requests';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';

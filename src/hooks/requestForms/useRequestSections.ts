@@ -1,6 +1,6 @@
 import { SECTIONS } from '../../config/sections';
 import type { Section } from '../../types/api';
-import { getActiveMemberships } from '../../utils/memberships';
+import { getActiveMemberships } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useServerConfig } from '../common/useServerConfig';
 

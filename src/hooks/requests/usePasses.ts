@@ -7,10 +7,10 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
-import { listUsablePasses, verifyPass } from '../../services/passService';
+import { listUsablePasses, verifyPass } from '../../services/api/passService';
 import type { Section } from '../../types/api';
 import type { Pass, PassVerification, RequestDetail } from '../../types/requests';
-import { formatPassValidity } from '../../utils/requests';
+import { formatPassValidity } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
 import { REQUESTS_QUERY_KEY } from './useRefreshRequests';

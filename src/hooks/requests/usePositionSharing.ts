@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import {
   deleteAssigneePosition,
   updateAssigneePosition,
-} from '../../services/requestActionService';
+} from '../../services/api/requestActionService';
 import { setTrackedJob, usePositionSharingStore } from '../../stores/positionSharingStore';
 import type { LocationFailure, MapPoint } from '../../types/map';
 import { showErrorToast } from '../../utils/toasts';

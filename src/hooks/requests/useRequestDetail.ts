@@ -6,8 +6,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sendRequestCommand, type RequestCommand } from '../../services/requestActionService';
-import { getRequest } from '../../services/requestService';
+import { sendRequestCommand, type RequestCommand } from '../../services/api/requestActionService';
+import { getRequest } from '../../services/api/requestService';
 import type { RequestDetail } from '../../types/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { REQUESTS_QUERY_KEY, useRefreshRequests } from './useRefreshRequests';

@@ -4,7 +4,7 @@ import {
   listAssignees,
   listJobs,
   listRequestQueue,
-} from '../../services/requestService';
+} from '../../services/api/requestService';
 import type { Section } from '../../types/api';
 import type {
   Assignee,

@@ -11,7 +11,7 @@ import {
   getBooking,
   listOwnBookings,
   listRoomBookings,
-} from '../../services/bookingService';
+} from '../../services/api/bookingService';
 import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
 import { createClientId } from '../../utils/clientId';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createRoom, removeRoom, updateRoom } from '../../services/roomService';
+import { createRoom, removeRoom, updateRoom } from '../../services/api/roomService';
 import type { Room, RoomChangeOptions, RoomFields } from '../../types/rooms';
 import { ApiError } from '../../utils/apiError';
 import { createClientId } from '../../utils/clientId';

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getRoom, getRoomDay, listRooms } from '../../services/roomService';
+import { getRoom, getRoomDay, listRooms } from '../../services/api/roomService';
 import type { Room, RoomDay } from '../../types/rooms';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

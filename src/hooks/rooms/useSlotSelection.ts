@@ -5,7 +5,7 @@ import {
   isRangeFree,
   selectSlot,
   type SlotSelection,
-} from '../../utils/slotSelection';
+} from '../../utils/rooms/slotSelection';
 import { useServerConfig } from '../common/useServerConfig';
 
 type SlotSelectionState = { selection: SlotSelection; toggleSlot: (slot: RoomSlot) => void };

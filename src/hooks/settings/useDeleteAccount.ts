@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
+import { deleteAccount } from '../../services/api/userService';
 import { endSession } from '../../services/session';
-import { deleteAccount } from '../../services/userService';
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const platform = usePlatform();

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { updateProfile } from '../../services/userService';
+import { updateProfile } from '../../services/api/userService';
 import { updateSessionUser } from '../../stores/sessionStore';
 import type { RequestBody, User } from '../../types/api';
 

@@ -1,7 +1,7 @@
 import { appendDraft, saveDraft, selectDraft, useDraftStore } from '../../stores/draftStore';
 import { GUEST_OWNER_ID } from '../../stores/sessionStore';
 import type { ThreadAddress } from '../../types/threads';
-import { getThreadKey } from '../../utils/threadAddress';
+import { getThreadKey } from '../../utils/threads/threadAddress';
 import { useSessionUser } from '../auth/useSessionUser';
 
 type Draft = {

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { markReadThrough } from '../../services/messageService';
+import { markReadThrough } from '../../services/api/messageService';
 import type { Message } from '../../types/chats';
-import { useIsOnline } from '../common/useIsOnline';
 import { useRefreshThreads } from '../chats/useThreadLists';
+import { useIsOnline } from '../common/useIsOnline';
 
 function useIsForeground(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

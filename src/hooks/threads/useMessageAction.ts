@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { removeMessage } from '../../services/chatService';
-import { reportMessage } from '../../services/messageService';
+import { removeMessage } from '../../services/api/chatService';
+import { reportMessage } from '../../services/api/messageService';
 import type { MessageAction } from '../../types/threads';
 import { useRefreshThreads } from '../chats/useThreadLists';
 import { useQueue } from '../queue/useQueue';

@@ -1,9 +1,9 @@
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { listMessages } from '../../services/messageService';
+import { listMessages } from '../../services/api/messageService';
 import type { Page } from '../../types/api';
 import type { Message } from '../../types/chats';
-import { mergeLatestPage } from '../../utils/messages';
+import { mergeLatestPage } from '../../utils/threads/messages';
 import { getLatestMessagesKey } from './messageCache';
 
 export type OlderMessages = {

@@ -6,12 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
-import { openThread } from '../../services/messageService';
+import { openThread } from '../../services/api/messageService';
 import type { Page } from '../../types/api';
 import type { Thread } from '../../types/chats';
 import type { ThreadAddress } from '../../types/threads';
 import { isAccessError } from '../../utils/apiError';
-import { getThreadKey, hasAddress } from '../../utils/threadAddress';
+import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { THREADS_QUERY_KEY } from '../chats/useThreadLists';
 

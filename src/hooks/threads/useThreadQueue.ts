@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Thread } from '../../types/chats';
 import type { MessageContent, ThreadAddress, UnsentMessage } from '../../types/threads';
-import { getThreadKey, hasAddress } from '../../utils/threadAddress';
+import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useQueue, useQueueEntries } from '../queue/useQueue';
 

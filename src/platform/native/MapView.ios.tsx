@@ -6,7 +6,7 @@ import { MapFrame } from '../../components/map/MapFrame';
 import { MAP_PIN_HEIGHT, MapPin } from '../../components/map/MapPin';
 import { useThemedTileUri } from '../../hooks/map/useThemedTileUri';
 import type { Camera, Viewport } from '../../types/map';
-import { clampCamera, fitCamera, focusCamera, zoomCamera } from '../../utils/mapCamera';
+import { clampCamera, fitCamera, focusCamera, zoomCamera } from '../../utils/map/mapCamera';
 import type { MapViewProps } from '../mapTypes';
 import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
 

@@ -1,6 +1,6 @@
 import type { Region } from 'react-native-maps';
 import type { Camera, Viewport } from '../../types/map';
-import { getPointAtOffset, TILE_SIZE } from '../../utils/mapProjection';
+import { getPointAtOffset, TILE_SIZE } from '../../utils/map/mapProjection';
 
 export function convertCameraToRegion(camera: Camera, viewport: Viewport): Region {
   const northWest = getPointAtOffset({ x: 0, y: 0 }, camera, viewport);

@@ -1,19 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
-import {
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { ReadingCard } from '../../components/common/ReadingCard';
-import { RecordActions } from '../../components/common/RecordActions';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { ReadingCard, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { useArticle, useArticleActions } from '../../hooks/articles/useArticles';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ScreenProps } from '../../navigation/types';
-import { isStaff } from '../../utils/memberships';
+import { isStaff } from '../../utils/memberships/memberships';
 
 export function ArticleDetailScreen({
   route,

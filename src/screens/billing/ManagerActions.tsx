@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/common';
 import { useSendReminder } from '../../hooks/billing/useCollection';
 import type { InvoiceDetail } from '../../types/invoices';
-import { findRecordedPaymentId } from '../../utils/invoices';
+import { findRecordedPaymentId } from '../../utils/invoices/invoices';
 import { showToast } from '../../utils/toasts';
 
 type ManagerActionsProps = { invoice: InvoiceDetail };

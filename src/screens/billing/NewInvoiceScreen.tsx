@@ -21,7 +21,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ScreenProps } from '../../navigation/types';
 import type { InvoiceDraft, InvoiceFormValues } from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
-import { EMPTY_LINE, sumDraftLines, toDraftLines } from '../../utils/invoiceForm';
+import { EMPTY_LINE, sumDraftLines, toDraftLines } from '../../utils/invoices/invoiceForm';
 import { formatAmount, toCents } from '../../utils/money';
 import { showToast } from '../../utils/toasts';
 

@@ -24,7 +24,7 @@ import { useMembers } from '../../hooks/memberships/useMembers';
 import { useRefreshMemberships } from '../../hooks/memberships/useMembershipMutation';
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
-import { getAccountKind, isManager } from '../../utils/memberships';
+import { getAccountKind, isManager } from '../../utils/memberships/memberships';
 import { AccountContractsLink } from '../contracts/AccountContractsLink';
 import { MemberSheet } from '../memberships/MemberSheet';
 

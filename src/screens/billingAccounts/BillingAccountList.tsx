@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Card, EmptyState, ListRow } from '../../components/common';
-import { SearchableList } from '../../components/common/SearchableList';
+import { Avatar, Badge, Card, EmptyState, ListRow, SearchableList } from '../../components/common';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useBillingAccounts } from '../../hooks/memberships/useBillingAccounts';
 import type { Section } from '../../types/api';
-import { getAccountKind } from '../../utils/memberships';
+import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 
 type BillingAccountListProps = { section: Section; classId?: string; emptyMessage: string };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ScreenHeader, ScreenLayout } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
-import { getAccountKind, isManager } from '../../utils/memberships';
+import { getAccountKind, isManager } from '../../utils/memberships/memberships';
 import { BillingAccountList } from './BillingAccountList';
 
 export function BillingAccountsScreen({

@@ -6,7 +6,7 @@ import {
   useUpdateBillingAccount,
 } from '../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../navigation/types';
-import { getAccountKind } from '../../utils/memberships';
+import { getAccountKind } from '../../utils/memberships/memberships';
 
 export function EditBillingAccountScreen({
   route,

@@ -5,7 +5,7 @@ import { ScreenHeader, ScreenLayout } from '../../components/common';
 import { INBOX_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
-import { isStaff } from '../../utils/memberships';
+import { isStaff } from '../../utils/memberships/memberships';
 import { ThreadList } from './ThreadList';
 
 export function ChatsScreen(): React.JSX.Element {

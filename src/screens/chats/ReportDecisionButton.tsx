@@ -3,7 +3,7 @@ import { Button, ConfirmDialog } from '../../components/common';
 import { useRefreshThreads } from '../../hooks/chats/useThreadLists';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { dismissMessageReport, removeMessage } from '../../services/chatService';
+import { dismissMessageReport, removeMessage } from '../../services/api/chatService';
 import { showToast } from '../../utils/toasts';
 
 const DECISIONS = {

@@ -7,7 +7,7 @@ import { ThreadCard } from '../../components/chats/ThreadCard';
 import { EmptyState, PagedList, QueryFallback } from '../../components/common';
 import { useRefreshThreads, useThreadContacts, useThreads } from '../../hooks/chats/useThreadLists';
 import type { Section } from '../../types/api';
-import { listUnusedContacts } from '../../utils/threads';
+import { listUnusedContacts } from '../../utils/threads/threads';
 
 const CONTACT_BLOCK_HEIGHTS = [68, 68];
 

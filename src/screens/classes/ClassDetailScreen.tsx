@@ -1,12 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
-import { RemoveButton } from '../../components/common/RemoveButton';
+import { IconButton, RemoveButton, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useClass, useDeleteClass } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
-import { describeClass } from '../../utils/classes';
-import { isManager } from '../../utils/memberships';
+import { describeClass } from '../../utils/memberships/classes';
+import { isManager } from '../../utils/memberships/memberships';
 import { showToast } from '../../utils/toasts';
 import { BillingAccountList } from '../billingAccounts/BillingAccountList';
 

@@ -2,23 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import School from 'lucide-react-native/icons/school';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Icon,
-  IconTile,
-  ListRow,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components/common';
-import { SearchableList } from '../../components/common/SearchableList';
+import { Button, Card, EmptyState, Icon, IconTile, ListRow, ScreenHeader, ScreenLayout, SearchableList } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useClasses } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
-import { describeClass } from '../../utils/classes';
-import { isManager } from '../../utils/memberships';
+import { describeClass } from '../../utils/memberships/classes';
+import { isManager } from '../../utils/memberships/memberships';
 
 export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  DetailRow,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { RecordActions } from '../../components/common/RecordActions';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { Card, DetailRow, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useDeleteContract } from '../../hooks/contracts/useContractMutations';
 import { useContract } from '../../hooks/contracts/useContracts';
 import type { ScreenProps } from '../../navigation/types';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
 import { AskStaffCard } from '../threads/AskStaffCard';
 import { ContractActionButton } from './ContractActionButton';
 import { ReadContractButton } from './ReadContractButton';

@@ -5,7 +5,7 @@ import { EmptyState, PagedList } from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { useContracts } from '../../hooks/contracts/useContracts';
 import type { Section } from '../../types/api';
-import { getStaffTarget } from '../../utils/threadAddress';
+import { getStaffTarget } from '../../utils/threads/threadAddress';
 
 type ContractsTabProps = { section: Section };
 

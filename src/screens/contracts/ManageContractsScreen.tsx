@@ -16,7 +16,7 @@ import { useSearchText } from '../../hooks/common/useSearchText';
 import { useContracts } from '../../hooks/contracts/useContracts';
 import type { ScreenProps } from '../../navigation/types';
 import type { ContractStatus } from '../../types/contracts';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
 
 const STATUSES: ContractStatus[] = ['active', 'ended'];
 

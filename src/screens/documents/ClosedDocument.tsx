@@ -18,7 +18,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ListedRecordQuery } from '../../hooks/common/useListedRecord';
 import { useShareRemoteFile } from '../../hooks/files/useShareRemoteFile';
 import type { SignDocument } from '../../types/documents';
-import { getPdfFile, getSignatureFile } from '../../utils/documents';
+import { getPdfFile, getSignatureFile } from '../../utils/documents/documents';
 
 type ClosedDocumentProps = { document: SignDocument; query: ListedRecordQuery<SignDocument> };
 

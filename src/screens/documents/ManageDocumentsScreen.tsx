@@ -18,7 +18,7 @@ import { useDocuments } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
 import type { ScreenProps } from '../../navigation/types';
 import type { DocumentStatus } from '../../types/documents';
-import { isStaff } from '../../utils/memberships';
+import { isStaff } from '../../utils/memberships/memberships';
 
 export function ManageDocumentsScreen({
   navigation,

@@ -1,15 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  EmptyState,
-  FormLayout,
-  FormRecordField,
-  FormTextField,
-  ScreenHeader,
-} from '../../components/common';
-import { FormPdfField } from '../../components/common/FormPdfField';
+import { Card, EmptyState, FormLayout, FormPdfField, FormRecordField, FormTextField, ScreenHeader } from '../../components/common';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useSendDocument } from '../../hooks/documents/useDocumentMutations';

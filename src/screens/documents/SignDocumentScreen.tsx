@@ -11,7 +11,7 @@ import { useRequestSigningCode, useSignDocument } from '../../hooks/documents/us
 import { useDocument } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
 import type { ScreenProps } from '../../navigation/types';
-import { canSign } from '../../utils/documents';
+import { canSign } from '../../utils/documents/documents';
 
 export function SignDocumentScreen({
   route,

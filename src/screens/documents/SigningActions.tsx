@@ -6,7 +6,7 @@ import { SigningBanner } from '../../components/documents/SigningBanner';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useRequestSigningCode } from '../../hooks/documents/useDocumentMutations';
 import { useSigningState } from '../../hooks/documents/useSigningState';
-import { canSign } from '../../utils/documents';
+import { canSign } from '../../utils/documents/documents';
 import { showErrorToast } from '../../utils/toasts';
 
 type SigningActionsProps = { documentId: string; isPdfLoaded: boolean };

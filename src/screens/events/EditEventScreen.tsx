@@ -5,7 +5,7 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useUpdateEvent } from '../../hooks/events/useEventMutations';
 import { useEditedEvent } from '../../hooks/events/useEvents';
 import type { ScreenProps } from '../../navigation/types';
-import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
+import { canEditEvents, getOwnerSection } from '../../utils/events/eventSections';
 import { showToast } from '../../utils/toasts';
 
 export function EditEventScreen({

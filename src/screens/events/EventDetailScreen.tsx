@@ -1,14 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { BodyText } from '../../components/common/BodyText';
-import { RecordActions } from '../../components/common/RecordActions';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { BodyText, Card, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
@@ -16,8 +7,8 @@ import { useDeleteEvent } from '../../hooks/events/useEventMutations';
 import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
-import { getEventStatus } from '../../utils/events';
-import { canEditEvents, getOwnerSection } from '../../utils/eventSections';
+import { getEventStatus } from '../../utils/events/events';
+import { canEditEvents, getOwnerSection } from '../../utils/events/eventSections';
 import { ReminderActions } from './ReminderActions';
 
 export function EventDetailScreen({

@@ -12,7 +12,7 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
-import { canEditEvents, getCalendarSections, toEventSection } from '../../utils/eventSections';
+import { canEditEvents, getCalendarSections, toEventSection } from '../../utils/events/eventSections';
 import { MonthView } from './MonthView';
 import { UpcomingEventList } from './UpcomingEventList';
 

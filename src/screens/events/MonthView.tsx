@@ -16,7 +16,7 @@ import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
 import { useMonthEvents, useRefreshEvents } from '../../hooks/events/useEvents';
 import type { EventSection } from '../../types/events';
 import { getMonth } from '../../utils/dates';
-import { groupEventsByDate } from '../../utils/events';
+import { groupEventsByDate } from '../../utils/events/events';
 import { joinDetails } from '../../utils/text';
 
 const AGENDA_BLOCK_HEIGHTS = [100, 100];

@@ -5,8 +5,8 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCreateEvent } from '../../hooks/events/useEventMutations';
 import type { ScreenProps } from '../../navigation/types';
-import { getDefaultPeriod } from '../../utils/events';
-import { canEditEvents, toEventSection } from '../../utils/eventSections';
+import { getDefaultPeriod } from '../../utils/events/events';
+import { canEditEvents, toEventSection } from '../../utils/events/eventSections';
 import { showToast } from '../../utils/toasts';
 
 export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): React.JSX.Element {

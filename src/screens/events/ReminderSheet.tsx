@@ -12,7 +12,7 @@ import {
 } from '../../hooks/events/useReminders';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import type { CalendarEvent, LeadTime } from '../../types/events';
-import { formatTriggerTime, listAvailableLeadTimes } from '../../utils/reminders';
+import { formatTriggerTime, listAvailableLeadTimes } from '../../utils/events/reminders';
 import { PermissionDeniedNotice } from './PermissionDeniedNotice';
 
 type ReminderSheetProps = { event: CalendarEvent; onDismiss: () => void };

@@ -6,7 +6,7 @@ import { EventCard } from '../../components/events/EventCard';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useRefreshEvents, useUpcomingEvents } from '../../hooks/events/useEvents';
 import type { EventSection } from '../../types/events';
-import { getUpcomingGroupTitle } from '../../utils/events';
+import { getUpcomingGroupTitle } from '../../utils/events/events';
 
 type UpcomingEventListProps = {
   section: EventSection | undefined;

@@ -12,14 +12,14 @@ import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
-import { getUnreadMessageCounts } from '../../utils/home';
 import {
   getActiveMemberships,
   getBillingSections,
   getStaffSections,
-} from '../../utils/memberships';
-import { countUnread } from '../../utils/notifications';
+} from '../../utils/memberships/memberships';
+import { countUnread } from '../../utils/notifications/notifications';
 import { getFirstName } from '../../utils/text';
+import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 
 export function HomeScreen(): React.JSX.Element {
   const navigation = useNavigation();

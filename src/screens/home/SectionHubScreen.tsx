@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader, ScreenLayout, SegmentedControl } from '../../components/common';
-import { UnavailableScreen } from '../../components/common/UnavailableScreen';
+import { ScreenHeader, ScreenLayout, SegmentedControl, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
 import type { ScreenProps } from '../../navigation/types';
-import { getOwnAccounts } from '../../utils/memberships';
+import { getOwnAccounts } from '../../utils/memberships/memberships';
 import { joinDetails, joinNames } from '../../utils/text';
 import { DEFAULT_HUB_TAB, HUB_TABS } from './hubTabs';
 

@@ -6,8 +6,8 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { useMemberTotals } from '../../hooks/memberships/useMembers';
 import type { ScreenProps } from '../../navigation/types';
-import { getUnreadMessageCounts } from '../../utils/home';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
+import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 
 export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { ChooseFileButton } from '../../components/imports/ChooseFileButton';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useCommitImport, useUploadImport } from '../../hooks/imports/useImportActions';
 import type { ImportDetail } from '../../types/imports';
-import { formatRecordCount, hasChanges } from '../../utils/imports';
+import { formatRecordCount, hasChanges } from '../../utils/imports/imports';
 
 type ImportActionsProps = {
   importDetail: ImportDetail;

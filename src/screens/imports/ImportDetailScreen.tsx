@@ -11,7 +11,7 @@ import { ImportPreview } from '../../components/imports/ImportPreview';
 import { useChooseImportFormats } from '../../hooks/imports/useImportActions';
 import { useImport } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
-import { getImportSubject } from '../../utils/imports';
+import { getImportSubject } from '../../utils/imports/imports';
 import { ImportActions } from './ImportActions';
 
 export function ImportDetailScreen({

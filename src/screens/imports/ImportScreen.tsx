@@ -11,7 +11,7 @@ import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImport
 import { useRecentImports } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
 import { toMegabytes } from '../../utils/fileSize';
-import { getImportSubject } from '../../utils/imports';
+import { getImportSubject } from '../../utils/imports/imports';
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormLayout, ScreenHeader } from '../../components/common';
-import { FormEmailField } from '../../components/common/FormEmailField';
+import { Card, FormEmailField, FormLayout, ScreenHeader } from '../../components/common';
 import { useSendInvitation } from '../../hooks/memberships/useInvitations';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/toasts';

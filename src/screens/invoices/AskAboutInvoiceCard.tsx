@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuCard } from '../../components/common';
 import { useDraft } from '../../hooks/threads/useDraft';
 import type { InvoiceDetail } from '../../types/invoices';
-import { getStaffTarget } from '../../utils/threadAddress';
+import { getStaffTarget } from '../../utils/threads/threadAddress';
 
 export function AskAboutInvoiceCard({ invoice }: { invoice: InvoiceDetail }): React.JSX.Element {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { useInvoices, useInvoiceTotals } from '../../hooks/invoices/useInvoices'
 import { useRefreshInvoices } from '../../hooks/invoices/useRefreshInvoices';
 import type { Section } from '../../types/api';
 import type { InvoiceFilter } from '../../types/invoices';
-import { describeOwnInvoice, isInvoiceOpen } from '../../utils/invoices';
-import { getOwnAccounts } from '../../utils/memberships';
+import { describeOwnInvoice, isInvoiceOpen } from '../../utils/invoices/invoices';
+import { getOwnAccounts } from '../../utils/memberships/memberships';
 import { PayAllSheet } from './PayAllSheet';
 
 type InvoicesTabProps = {

@@ -1,17 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Amount,
-  AppText,
-  Banner,
-  BottomSheet,
-  ChipGroup,
-  Divider,
-  ListRow,
-  QueryFallback,
-} from '../../components/common';
-import { OptionRow } from '../../components/common/OptionRow';
+import { Amount, AppText, Banner, BottomSheet, ChipGroup, Divider, ListRow, OptionRow, QueryFallback } from '../../components/common';
 import { PayButton } from '../../components/invoices/PayButton';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
@@ -20,7 +10,7 @@ import { useInvoiceSelection } from '../../hooks/invoices/useInvoiceSelection';
 import { usePayInvoices } from '../../hooks/invoices/usePayment';
 import type { InvoiceScope } from '../../types/invoices';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { describeOwnInvoice } from '../../utils/invoices';
+import { describeOwnInvoice } from '../../utils/invoices/invoices';
 
 type PayAllSheetProps = { scope: InvoiceScope; showsAccount: boolean; onDismiss: () => void };
 

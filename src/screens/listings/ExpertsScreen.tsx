@@ -17,7 +17,7 @@ import {
   useRefreshListings,
 } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../navigation/types';
-import { hasRole } from '../../utils/memberships';
+import { hasRole } from '../../utils/memberships/memberships';
 
 export function ExpertsScreen({ navigation }: ScreenProps<'Experts'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,18 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Banner,
-  Card,
-  ListRow,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { ReadingCard } from '../../components/common/ReadingCard';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { Avatar, Banner, Card, ListRow, ReadingCard, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useListing } from '../../hooks/listings/useListings';

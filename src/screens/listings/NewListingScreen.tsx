@@ -8,7 +8,7 @@ import { useListingFields } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListingContent } from '../../types/listings';
 import { createClientId } from '../../utils/clientId';
-import { hasRole } from '../../utils/memberships';
+import { hasRole } from '../../utils/memberships/memberships';
 import { showToast } from '../../utils/toasts';
 
 export function NewListingScreen({ navigation }: ScreenProps<'NewListing'>): React.JSX.Element {

@@ -3,7 +3,7 @@ import { Button, ConfirmDialog } from '../../components/common';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useReviewMembers } from '../../hooks/memberships/useMembers';
 import type { Member, ReviewAction } from '../../types/memberships';
-import { getMemberName, needsIdentityCheck } from '../../utils/members';
+import { getMemberName, needsIdentityCheck } from '../../utils/memberships/members';
 import { showToast } from '../../utils/toasts';
 
 type BulkReviewButtonProps = { action: ReviewAction; members: Member[] };

@@ -6,7 +6,7 @@ import { Banner, Button, ButtonRow } from '../../components/common';
 import { useChangeMembership } from '../../hooks/memberships/useMembers';
 import type { Member, MembershipAction } from '../../types/memberships';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { getMemberName } from '../../utils/members';
+import { getMemberName } from '../../utils/memberships/members';
 import { showToast } from '../../utils/toasts';
 
 type MemberActionsProps = { member: Member; onSuccess: () => void };

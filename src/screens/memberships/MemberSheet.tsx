@@ -1,7 +1,7 @@
 import { BottomSheet } from '../../components/common';
 import { MemberDetails } from '../../components/memberships/MemberDetails';
 import type { Member } from '../../types/memberships';
-import { getMemberName } from '../../utils/members';
+import { getMemberName } from '../../utils/memberships/members';
 import { MemberActions } from './MemberActions';
 
 type MemberSheetProps = { member: Member; onDismiss: () => void };

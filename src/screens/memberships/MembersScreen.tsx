@@ -1,14 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ButtonRow,
-  EmptyState,
-  ScreenHeader,
-  ScreenLayout,
-  SegmentedControl,
-} from '../../components/common';
-import { SearchableList } from '../../components/common/SearchableList';
+import { ButtonRow, EmptyState, ScreenHeader, ScreenLayout, SearchableList, SegmentedControl } from '../../components/common';
 import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSelectionBar } from '../../components/memberships/MemberSelectionBar';
 import { useSearchText } from '../../hooks/common/useSearchText';

@@ -6,8 +6,8 @@ import { NewsKindFilter } from '../../components/news/NewsKindFilter';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import type { NewsKind } from '../../types/news';
-import { isStaff } from '../../utils/memberships';
-import { isNewsSection } from '../../utils/news';
+import { isStaff } from '../../utils/memberships/memberships';
+import { isNewsSection } from '../../utils/news/news';
 import { NewsList } from './NewsList';
 
 export function ManageNewsScreen({

@@ -5,7 +5,7 @@ import { NewsForm } from '../../components/news/NewsForm';
 import { useNewsActions } from '../../hooks/news/useNews';
 import type { ScreenProps } from '../../navigation/types';
 import { createClientId } from '../../utils/clientId';
-import { isNewsSection } from '../../utils/news';
+import { isNewsSection } from '../../utils/news/news';
 import { showToast } from '../../utils/toasts';
 
 export function NewNewsItemScreen({

@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { ReadingCard } from '../../components/common/ReadingCard';
-import { RecordActions } from '../../components/common/RecordActions';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { ReadingCard, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { NEWS_KIND_ICONS } from '../../components/news/newsAppearance';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useNewsActions, useNewsItem } from '../../hooks/news/useNews';
 import type { ScreenProps } from '../../navigation/types';
-import { isStaff } from '../../utils/memberships';
+import { isStaff } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 
 export function NewsDetailScreen({

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, ScreenHeader, ScreenLayout } from '../../components/common';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import type { ScreenProps } from '../../navigation/types';
-import { getNewsSections } from '../../utils/news';
+import { getNewsSections } from '../../utils/news/news';
 import { NewsList } from './NewsList';
 
 export function NewsScreen({ route, navigation }: ScreenProps<'News'>): React.JSX.Element {

@@ -16,8 +16,8 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useProperties } from '../../hooks/properties/useProperties';
 import type { ScreenProps } from '../../navigation/types';
-import { isManager } from '../../utils/memberships';
-import { describeSize } from '../../utils/properties';
+import { describeSize } from '../../utils/contracts/properties';
+import { isManager } from '../../utils/memberships/memberships';
 
 export function PropertiesScreen({
   route,

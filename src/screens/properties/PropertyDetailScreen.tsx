@@ -1,23 +1,14 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  PagedList,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components/common';
-import { RecordActions } from '../../components/common/RecordActions';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { Button, EmptyState, PagedList, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useContracts, useRefreshContracts } from '../../hooks/contracts/useContracts';
 import { useDeleteProperty, useProperty } from '../../hooks/properties/useProperties';
 import type { ScreenProps } from '../../navigation/types';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
 
 export function PropertyDetailScreen({
   route,

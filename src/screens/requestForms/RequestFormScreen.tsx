@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnavailableScreen } from '../../components/common/UnavailableScreen';
+import { UnavailableScreen } from '../../components/common';
 import { RequestForm } from '../../components/requestForms/RequestForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
@@ -10,9 +10,9 @@ import { useSubmitRequest } from '../../hooks/requestForms/useSubmitRequest';
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalFile } from '../../platform/types';
 import type { CommonRequestValues, RequestDraft, UnsentRequest } from '../../types/requestForms';
-import { getOwnAccounts, type OwnAccount } from '../../utils/memberships';
+import { getOwnAccounts, type OwnAccount } from '../../utils/memberships/memberships';
 import { showToast } from '../../utils/toasts';
-import { openQueuedRequestList, openSentRequest } from './formExits';
+import { openQueuedRequestList, openSentRequest } from './formNavigation';
 
 /** A user with several accounts gets no default, so that no request is for the wrong child. */
 function getCommonValues(

@@ -8,7 +8,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { usePdfUpload } from '../../hooks/files/usePdfUpload';
 import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
 import type { RequestDetail } from '../../types/requests';
-import { formatEventTime } from '../../utils/requests';
+import { formatEventTime } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
 
 type RequestDocumentsProps = { request: RequestDetail };

@@ -19,7 +19,7 @@ import { useRefreshRequests } from '../../hooks/requests/useRefreshRequests';
 import { useRequestQueue, useRequestQueueTotals } from '../../hooks/requests/useWorkLists';
 import type { ScreenProps } from '../../navigation/types';
 import type { Section } from '../../types/api';
-import { getStaffSections } from '../../utils/memberships';
+import { getStaffSections } from '../../utils/memberships/memberships';
 
 export function RequestQueueScreen({
   route,

@@ -12,8 +12,8 @@ import { RequestCard } from '../../components/requests/RequestCard';
 import { RequestComment } from '../../components/requests/RequestComment';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
-import { listEvents } from '../../utils/requestDetails';
-import { formatRequestReference } from '../../utils/requests';
+import { listEvents } from '../../utils/requests/requestDetails';
+import { formatRequestReference } from '../../utils/requests/requests';
 
 type RequestTextFormProps = {
   action: 'comment' | 'reject';

@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ScreenFallback,
-  ScreenHeader,
-  ScreenLayout,
-  StaleDataBanner,
-} from '../../components/common';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { Button, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { BookingSummary } from '../../components/rooms/BookingSummary';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useBooking } from '../../hooks/rooms/useBookings';
 import type { ScreenProps } from '../../navigation/types';
-import { getBookingPhase } from '../../utils/bookings';
+import { getBookingPhase } from '../../utils/rooms/bookings';
 import { CancelBookingButton } from './CancelBookingButton';
 
 /** As route BookingResult, it ends the booking flow with a Done button. */

@@ -12,7 +12,7 @@ import { useUpdateRoom } from '../../hooks/rooms/useRoomMutations';
 import { useEditedRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
 import type { RoomFields } from '../../types/rooms';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
 import { showToast } from '../../utils/toasts';
 
 export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): React.JSX.Element {

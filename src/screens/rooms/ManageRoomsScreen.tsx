@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
-import { isManager, isStaff } from '../../utils/memberships';
+import { isManager, isStaff } from '../../utils/memberships/memberships';
 import { RoomList } from './RoomList';
 
 export function ManageRoomsScreen({ navigation }: ScreenProps<'ManageRooms'>): React.JSX.Element {

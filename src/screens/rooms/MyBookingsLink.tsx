@@ -5,7 +5,7 @@ import { MenuCard } from '../../components/common';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useOwnBookings } from '../../hooks/rooms/useBookings';
-import { getBookingPhase } from '../../utils/bookings';
+import { getBookingPhase } from '../../utils/rooms/bookings';
 
 export function MyBookingsLink(): React.JSX.Element {
   const { t } = useTranslation();

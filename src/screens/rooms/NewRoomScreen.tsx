@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCreateRoom } from '../../hooks/rooms/useRoomMutations';
 import type { ScreenProps } from '../../navigation/types';
 import type { RoomFields } from '../../types/rooms';
-import { isManager } from '../../utils/memberships';
+import { isManager } from '../../utils/memberships/memberships';
 import { showToast } from '../../utils/toasts';
 
 export function NewRoomScreen({ navigation }: ScreenProps<'NewRoom'>): React.JSX.Element {

@@ -17,7 +17,7 @@ import { useCreateBooking } from '../../hooks/rooms/useBookings';
 import { useRefreshRooms, useRoomDay } from '../../hooks/rooms/useRooms';
 import { useSlotSelection } from '../../hooks/rooms/useSlotSelection';
 import type { Booking, Room, RoomSlot } from '../../types/rooms';
-import { getFirstBookableDate } from '../../utils/bookings';
+import { getFirstBookableDate } from '../../utils/rooms/bookings';
 import { showErrorToast, showToast } from '../../utils/toasts';
 
 const GRID_BLOCK_HEIGHTS = [22, 41, 41, 41, 41];

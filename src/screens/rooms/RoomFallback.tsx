@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenFallback } from '../../components/common';
-import { RemovedRecordScreen } from '../../components/common/RemovedRecordScreen';
+import { RemovedRecordScreen, ScreenFallback } from '../../components/common';
 import type { ListedRecordQuery } from '../../hooks/common/useListedRecord';
 import type { Room } from '../../types/rooms';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Overline, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
-import { hasRole } from '../../utils/memberships';
+import { hasRole } from '../../utils/memberships/memberships';
 import { MyBookingsLink } from './MyBookingsLink';
 import { RoomList } from './RoomList';
 

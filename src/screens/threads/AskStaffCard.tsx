@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuCard } from '../../components/common';
 import { useDraft } from '../../hooks/threads/useDraft';
 import type { Section } from '../../types/api';
-import { getStaffTarget } from '../../utils/threadAddress';
+import { getStaffTarget } from '../../utils/threads/threadAddress';
 
 type AskStaffCardProps = { section: Section; title: string; draftText: string };
 

@@ -8,7 +8,7 @@ import { MessageQuote } from '../../components/threads/MessageQuote';
 import { useMessageAction } from '../../hooks/threads/useMessageAction';
 import type { MessageAction, ThreadMessage } from '../../types/threads';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { listMessageActions } from '../../utils/messages';
+import { listMessageActions } from '../../utils/threads/messages';
 import { showToast } from '../../utils/toasts';
 
 type MessageSheetProps = {

@@ -1,5 +1,5 @@
 import type { ScreenProps } from '../../navigation/types';
-import { getThreadKey, parseThreadAddress } from '../../utils/threadAddress';
+import { getThreadKey, parseThreadAddress } from '../../utils/threads/threadAddress';
 import { ThreadView } from './ThreadView';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread' | 'Support'>): React.JSX.Element {

@@ -14,7 +14,7 @@ import { useThread } from '../../hooks/threads/useThread';
 import { useThreadQueue } from '../../hooks/threads/useThreadQueue';
 import type { MessageContent, ThreadAddress, ThreadMessage } from '../../types/threads';
 import { isAccessError } from '../../utils/apiError';
-import { listThreadMessages } from '../../utils/messages';
+import { listThreadMessages } from '../../utils/threads/messages';
 import { DraftComposer } from './DraftComposer';
 import { ThreadMessages } from './ThreadMessages';
 

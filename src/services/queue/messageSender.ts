@@ -1,5 +1,5 @@
 import type { QueueSender } from '../../types/queue';
-import { openThread, sendMessage } from '../messageService';
+import { openThread, sendMessage } from '../api/messageService';
 
 export const messageSender: QueueSender<'message'> = {
   topics: ['threads'],

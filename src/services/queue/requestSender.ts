@@ -1,6 +1,6 @@
 import type { QueueItem, QueueSender } from '../../types/queue';
 import type { RequestDetail } from '../../types/requests';
-import { createRequest, getRequest, listRequests } from '../requestService';
+import { createRequest, getRequest, listRequests } from '../api/requestService';
 import { QueueItemError } from './failures';
 
 const IMMEDIATE_TAXI_MAX_AGE_MS = 10 * 60 * 1000;

@@ -1,0 +1,35 @@
+import type { Page, QueryParams } from '../../types/api';
+import type { Booking, NewBooking } from '../../types/rooms';
+import { apiClient } from '../apiClient';
+import { getRoomPath } from './roomService';
+
+export async function listOwnBookings(params: QueryParams<'listBookings'>): Promise<Page<Booking>> {
+  const { data } = await apiClient.get<Page<Booking>>('/bookings', { params });
+  return data;
+}
+
+export async function listRoomBookings(
+  roomId: string,
+  params: QueryParams<'listRoomBookings'>,
+): Promise<Page<Booking>> {
+  const { data } = await apiClient.get<Page<Booking>>(`${getRoomPath(roomId)}/bookings`, {
+    params,
+  });
+  return data;
+}
+
+export async function getBooking(bookingId: string): Promise<Booking> {
+  // bookingId can come from a deep link.
+  const { data } = await apiClient.get<Booking>(`/bookings/${encodeURIComponent(bookingId)}`);
+  return data;
+}
+
+export async function createBooking(booking: NewBooking): Promise<Booking> {
+  const { data } = await apiClient.post<Booking>('/bookings', booking);
+  return data;
+}
+
+export async function cancelBooking(bookingId: string): Promise<Booking> {
+  const { data } = await apiClient.post<Booking>(`/bookings/${bookingId}/cancel`);
+  return data;
+}

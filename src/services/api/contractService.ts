@@ -1,0 +1,53 @@
+import type { Page } from '../../types/api';
+import type {
+  Contract,
+  ContractAction,
+  ContractFields,
+  ContractFilter,
+  NewContract,
+} from '../../types/contracts';
+import { apiClient } from '../apiClient';
+
+/** `contractId` can come from a deep link. */
+function getContractPath(contractId: string): string {
+  return `/contracts/${encodeURIComponent(contractId)}`;
+}
+
+export function getContractPdfPath(contractId: string): string {
+  return `${getContractPath(contractId)}/pdf`;
+}
+
+export async function listContracts(params: ContractFilter): Promise<Page<Contract>> {
+  const { data } = await apiClient.get<Page<Contract>>('/contracts', { params });
+  return data;
+}
+
+export async function getContract(contractId: string): Promise<Contract> {
+  const { data } = await apiClient.get<Contract>(getContractPath(contractId));
+  return data;
+}
+
+export async function createContract(body: NewContract): Promise<Contract> {
+  const { data } = await apiClient.post<Contract>('/contracts', body);
+  return data;
+}
+
+export async function updateContract(
+  contractId: string,
+  fields: ContractFields,
+): Promise<Contract> {
+  const { data } = await apiClient.put<Contract>(getContractPath(contractId), fields);
+  return data;
+}
+
+export async function sendContractAction(
+  contractId: string,
+  action: ContractAction,
+): Promise<Contract> {
+  const { data } = await apiClient.post<Contract>(`${getContractPath(contractId)}/${action}`);
+  return data;
+}
+
+export async function deleteContract(contractId: string): Promise<void> {
+  await apiClient.delete(getContractPath(contractId));
+}

@@ -1,0 +1,73 @@
+import type { Page, QueryParams, RequestBody } from '../../types/api';
+import type {
+  CodeDelivery,
+  DocumentFilter,
+  DocumentRecipient,
+  NewDocument,
+  SignDocument,
+  SigningState,
+} from '../../types/documents';
+import { apiClient } from '../apiClient';
+
+/** `documentId` can come from a deep link. */
+function getDocumentPath(documentId: string): string {
+  return `/documents/${encodeURIComponent(documentId)}`;
+}
+
+export async function listDocuments(params: DocumentFilter): Promise<Page<SignDocument>> {
+  const { data } = await apiClient.get<Page<SignDocument>>('/documents', { params });
+  return data;
+}
+
+export async function listRecipients(
+  params: QueryParams<'listDocumentRecipients'>,
+): Promise<Page<DocumentRecipient>> {
+  const { data } = await apiClient.get<Page<DocumentRecipient>>('/documents/recipients', {
+    params,
+  });
+  return data;
+}
+
+export async function getDocument(documentId: string): Promise<SignDocument> {
+  const { data } = await apiClient.get<SignDocument>(getDocumentPath(documentId));
+  return data;
+}
+
+export async function getSigningState(): Promise<SigningState> {
+  const { data } = await apiClient.get<SigningState>('/documents/signing-state');
+  return data;
+}
+
+export async function createDocument(document: NewDocument): Promise<SignDocument> {
+  const { data } = await apiClient.post<SignDocument>('/documents', document);
+  return data;
+}
+
+export async function requestSigningCode(documentId: string): Promise<CodeDelivery> {
+  const { data } = await apiClient.post<CodeDelivery>(`${getDocumentPath(documentId)}/sign/code`);
+  return data;
+}
+
+export async function signDocument(
+  documentId: string,
+  body: RequestBody<'signDocument'>,
+): Promise<SignDocument> {
+  const { data } = await apiClient.post<SignDocument>(`${getDocumentPath(documentId)}/sign`, body);
+  return data;
+}
+
+export async function declineDocument(
+  documentId: string,
+  body: RequestBody<'declineDocument'>,
+): Promise<SignDocument> {
+  const { data } = await apiClient.post<SignDocument>(
+    `${getDocumentPath(documentId)}/decline`,
+    body,
+  );
+  return data;
+}
+
+export async function withdrawDocument(documentId: string): Promise<SignDocument> {
+  const { data } = await apiClient.post<SignDocument>(`${getDocumentPath(documentId)}/withdraw`);
+  return data;
+}

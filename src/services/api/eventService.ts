@@ -1,0 +1,53 @@
+import type { Page } from '../../types/api';
+import type {
+  CalendarEvent,
+  EventBatch,
+  EventFields,
+  EventFilter,
+  NewEvent,
+} from '../../types/events';
+import { apiClient } from '../apiClient';
+
+export async function listEvents(params: EventFilter): Promise<Page<CalendarEvent>> {
+  const { data } = await apiClient.get<Page<CalendarEvent>>('/events', { params });
+  return data;
+}
+
+/** Follows the cursor to the last page. */
+export async function listAllEvents(filter: EventFilter): Promise<CalendarEvent[]> {
+  const events: CalendarEvent[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await listEvents({ ...filter, cursor });
+    events.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return events;
+}
+
+/** Omits the events that were removed or that the caller can no longer read. */
+export async function findEvents(eventIds: string[]): Promise<CalendarEvent[]> {
+  const params = { ids: eventIds.join(',') };
+  const { data } = await apiClient.get<EventBatch>('/events/batch', { params });
+  return data.items;
+}
+
+export async function getEvent(eventId: string): Promise<CalendarEvent> {
+  // eventId can come from a deep link.
+  const { data } = await apiClient.get<CalendarEvent>(`/events/${encodeURIComponent(eventId)}`);
+  return data;
+}
+
+export async function createEvent(event: NewEvent): Promise<CalendarEvent> {
+  const { data } = await apiClient.post<CalendarEvent>('/events', event);
+  return data;
+}
+
+export async function updateEvent(eventId: string, fields: EventFields): Promise<CalendarEvent> {
+  const { data } = await apiClient.put<CalendarEvent>(`/events/${eventId}`, fields);
+  return data;
+}
+
+export async function deleteEvent(eventId: string): Promise<void> {
+  await apiClient.delete(`/events/${eventId}`);
+}

@@ -1,0 +1,44 @@
+import type { FileStore, LocalFile } from '../../platform/types';
+import type { Page } from '../../types/api';
+import type { Import, ImportDetail, ImportFormats, ImportTarget } from '../../types/imports';
+import { apiClient } from '../apiClient';
+import { postFile } from '../uploadService';
+
+export function getTemplatePath({ section, kind }: ImportTarget): string {
+  return `/imports/template?section=${section}&kind=${kind}`;
+}
+
+export async function listImports(target: ImportTarget, limit: number): Promise<Page<Import>> {
+  const { data } = await apiClient.get<Page<Import>>('/imports', { params: { ...target, limit } });
+  return data;
+}
+
+export function createImport(
+  fileStore: FileStore,
+  file: LocalFile,
+  target: ImportTarget,
+): Promise<ImportDetail> {
+  return postFile(fileStore, { path: '/imports', params: target, file });
+}
+
+export async function getImport(importId: string): Promise<ImportDetail> {
+  // importId can come from a deep link.
+  const { data } = await apiClient.get<ImportDetail>(`/imports/${encodeURIComponent(importId)}`);
+  return data;
+}
+
+export async function chooseImportFormats(
+  importId: string,
+  formats: ImportFormats,
+): Promise<ImportDetail> {
+  const { data } = await apiClient.post<ImportDetail>(
+    `/imports/${importId}/choose-formats`,
+    formats,
+  );
+  return data;
+}
+
+export async function commitImport(importId: string): Promise<ImportDetail> {
+  const { data } = await apiClient.post<ImportDetail>(`/imports/${importId}/commit`);
+  return data;
+}

@@ -1,0 +1,32 @@
+import type { RequestBody } from '../../types/api';
+import type { RequestDetail, RequestTransition } from '../../types/requests';
+import { apiClient } from '../apiClient';
+import { getRequestPath } from './requestService';
+
+/** `action` is the last segment of the endpoint's path. */
+export type RequestCommand =
+  | { action: RequestTransition | 'revoke-pass'; body?: undefined }
+  | { action: 'reject'; body: RequestBody<'rejectRequest'> }
+  | { action: 'assign'; body: RequestBody<'assignRequest'> }
+  | { action: 'comments'; body: RequestBody<'addRequestComment'> }
+  | { action: 'attachments'; body: RequestBody<'addRequestAttachment'> };
+
+export async function sendRequestCommand(
+  requestId: string,
+  { action, body }: RequestCommand,
+): Promise<RequestDetail> {
+  const path = `${getRequestPath(requestId)}/${action}`;
+  const { data } = await apiClient.post<RequestDetail>(path, body);
+  return data;
+}
+
+export async function updateAssigneePosition(
+  requestId: string,
+  position: RequestBody<'updateAssigneePosition'>,
+): Promise<void> {
+  await apiClient.put(`${getRequestPath(requestId)}/position`, position);
+}
+
+export async function deleteAssigneePosition(requestId: string): Promise<void> {
+  await apiClient.delete(`${getRequestPath(requestId)}/position`);
+}

@@ -1,0 +1,66 @@
+import { SECTIONS } from '../../config/sections';
+import type { Membership, Section, User } from '../../types/api';
+import { getFirstName } from '../text';
+
+export type OwnAccount = {
+  id: string;
+  section: Section;
+  shortName: string;
+  className: string | null;
+};
+
+export function getActiveMemberships(user: User): Membership[] {
+  return user.memberships.filter(membership => membership.status === 'active');
+}
+
+/** Returns what a billing account of `section` stands for. */
+export function getAccountKind(section: Section): 'student' | 'household' | 'company' {
+  if (section === 'school') {
+    return 'student';
+  }
+  return section === 'apartment' ? 'household' : 'company';
+}
+
+/** A family knows a student by first name. A household or a company keeps its full name. */
+export function getAccountShortName(section: Section, accountName: string): string {
+  return section === 'school' ? getFirstName(accountName) : accountName;
+}
+
+/** Lists the billing accounts that `user` is an active member of, in `section` or in any section. */
+export function getOwnAccounts(user: User, section?: Section): OwnAccount[] {
+  return getActiveMemberships(user)
+    .filter(membership => !section || membership.section === section)
+    .flatMap(({ billingAccountId: id, billingAccountName: name, className, ...membership }) =>
+      id && name
+        ? {
+            id,
+            section: membership.section,
+            shortName: getAccountShortName(membership.section, name),
+            className,
+          }
+        : [],
+    );
+}
+
+export function getBillingSections(user: User): Section[] {
+  return SECTIONS.filter(section => getOwnAccounts(user, section).length > 0);
+}
+
+export function hasRole(user: User, section: Section, role: Membership['role']): boolean {
+  return getActiveMemberships(user).some(
+    membership => membership.section === section && membership.role === role,
+  );
+}
+
+export function isManager(user: User, section: Section): boolean {
+  return user.roles.includes('admin') || hasRole(user, section, 'manager');
+}
+
+/** A manager can do whatever staff can. */
+export function isStaff(user: User, section: Section): boolean {
+  return isManager(user, section) || hasRole(user, section, 'staff');
+}
+
+export function getStaffSections(user: User): Section[] {
+  return SECTIONS.filter(section => isStaff(user, section));
+}

@@ -1,0 +1,87 @@
+import { t } from 'i18next';
+import type { CleaningSlot, Pass, RequestContent, ServiceRequest } from '../../types/requests';
+import type { DistrictCalendar } from '../dates';
+import { joinDetails } from '../text';
+
+type Period = Pick<Pass, 'validFrom' | 'validTo'>;
+
+/** "10:00–12:00" */
+export function formatCleaningSlot(slot: CleaningSlot): string {
+  return slot.replace('-', '–');
+}
+
+/** "Sat 9 Jan, 10:00" */
+export function formatDayAndTime(timestamp: string, calendar: DistrictCalendar): string {
+  return `${calendar.formatDay(timestamp)}, ${calendar.formatTime(timestamp)}`;
+}
+
+/** "Today, 09:02", or "7 Jan, 09:02" on another day. */
+export function formatEventTime(timestamp: string, calendar: DistrictCalendar): string {
+  return calendar.countDaysUntil(timestamp) === 0
+    ? t('requests.todayAt', { time: calendar.formatTime(timestamp) })
+    : calendar.formatDateTime(timestamp);
+}
+
+export function formatPickupTime(
+  pickupTime: string | null | undefined,
+  calendar: DistrictCalendar,
+): string {
+  return pickupTime ? formatDayAndTime(pickupTime, calendar) : t('requests.immediatePickup');
+}
+
+/** "Sat 9 Jan, 10:00–12:00". A period that ends on another day names both days. */
+function formatPeriod({ validFrom, validTo }: Period, calendar: DistrictCalendar): string {
+  const start = formatDayAndTime(validFrom, calendar);
+  return calendar.formatDay(validFrom) === calendar.formatDay(validTo)
+    ? `${start}–${calendar.formatTime(validTo)}`
+    : `${start} – ${formatDayAndTime(validTo, calendar)}`;
+}
+
+export function formatPassValidity(pass: Pass, calendar: DistrictCalendar): string {
+  return pass.kind === 'guest'
+    ? t('passes.allDay', { day: calendar.formatDay(pass.validFrom) })
+    : formatPeriod(pass, calendar);
+}
+
+/** Uses the phone's clock, so that a cached pass expires offline too. */
+export function isPassUsable(pass: Pass): boolean {
+  return !pass.isRevoked && Date.now() < Date.parse(pass.validTo);
+}
+
+/** The line under a request's title, such as "AB123 · Sat 9 Jan, 10:00–12:00". */
+export function describeRequest(
+  { type, fields }: RequestContent,
+  calendar: DistrictCalendar,
+): string {
+  switch (type) {
+    case 'car_pass':
+      return joinDetails(fields.plate, formatPeriod(fields, calendar));
+    case 'guest_pass':
+      return joinDetails(fields.guestName, calendar.formatDay(fields.date));
+    case 'taxi':
+      return joinDetails(formatPickupTime(fields.pickupTime, calendar), fields.dropoffAddress);
+    case 'cleaning':
+      return `${calendar.formatDay(fields.date)}, ${formatCleaningSlot(fields.slot)}`;
+    case 'problem':
+    case 'city_problem':
+      return joinDetails(t(`requests.categories.${fields.category}`), fields.place);
+    default:
+      return t(`requests.kinds.${fields.kind}`);
+  }
+}
+
+/** "Sofia Marin · Linden Court 14" */
+export function describeAuthor({
+  authorName,
+  billingAccountName,
+}: Pick<ServiceRequest, 'authorName' | 'billingAccountName'>): string {
+  return joinDetails(
+    authorName ?? t('requests.guest'),
+    billingAccountName === authorName ? null : billingAccountName,
+  );
+}
+
+/** "Apartment · request 1048" */
+export function formatRequestReference({ section, number }: ServiceRequest): string {
+  return joinDetails(t(`sections.${section}`), t('requests.number', { number }));
+}

@@ -1,0 +1,27 @@
+import { DistrictCalendar } from '../dates';
+import { getBookingPhase, getFirstBookableDate } from './bookings';
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ['17:00', '2027-01-08T16:29+01:00', '2027-01-08'],
+  ['17:00', '2027-01-08T16:30+01:00', '2027-01-09'],
+  ['24:00', '2027-01-08T23:29+01:00', '2027-01-08'],
+])('a room that closes at %s can at %s first be booked on %s', (openTo, time, expectedDate) => {
+  jest.useFakeTimers({ now: new Date(time) });
+
+  expect(getFirstBookableDate({ openTo }, 30, new DistrictCalendar('Europe/Berlin'))).toBe(
+    expectedDate,
+  );
+});
+
+it.each([
+  ['active', '2027-01-08T12:59Z', 'upcoming'],
+  ['active', '2027-01-08T13:00Z', 'inProgress'],
+  ['active', '2027-01-08T14:00Z', 'ended'],
+  ['cancelled', '2027-01-08T12:59Z', 'cancelled'],
+])('a booking from 13:00Z to 14:00Z with status %s is at %s %s', (status, time, expectedPhase) => {
+  const booking = { status, start: '2027-01-08T13:00Z', end: '2027-01-08T14:00Z' };
+
+  expect(getBookingPhase(booking, Date.parse(time))).toBe(expectedPhase);
+});
