@@ -2,7 +2,7 @@ import type { ReminderScheduler } from '../platform/types';
 import { deleteStoredReminder, listReminders, storeReminder } from '../stores/reminderStore';
 import type { CalendarEvent, LeadTime, Reminder } from '../types/events';
 import type { DistrictCalendar } from '../utils/dates';
-import { formatDayAndTime, getEventStatus } from '../utils/events/events';
+import { getEventStatus } from '../utils/events/events';
 import { getTriggerTimeMs } from '../utils/events/reminders';
 import { Mutex } from '../utils/mutex';
 import { joinDetails } from '../utils/text';
@@ -20,7 +20,7 @@ async function scheduleReminder(
   await scheduler.scheduleReminder({
     id,
     title,
-    body: joinDetails(formatDayAndTime(start, calendar), place),
+    body: joinDetails(calendar.formatDayAndTime(start), place),
     triggerTimeMs: getTriggerTimeMs(start, leadTime),
   });
   await storeReminder({ eventId: id, title, start, place, leadTime });

@@ -12,3 +12,6 @@ export type Property = Schemas['Property'];
 export type PropertyFields = RequestBody<'updateProperty'>;
 export type PropertyFilter = QueryParams<'listProperties'>;
 export type RentedProperty = NonNullable<Contract['property']>;
+
+/** The contract form's values. An empty string stands for no value. */
+export type ContractValues = Record<keyof ContractFields, string>;

@@ -1,4 +1,4 @@
-export type TextBlock = { text: string; isListItem: boolean };
+type TextBlock = { text: string; isListItem: boolean };
 
 const LIST_MARKER = /^[-•*] +/;
 const BLOCK_SEPARATOR = /\n\s*\n|\n(?=[-•*] )/;

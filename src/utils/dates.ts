@@ -3,6 +3,8 @@ import type { Moment } from 'moment';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MINUTES = 60;
+export const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
@@ -130,5 +132,10 @@ export class DistrictCalendar {
   /** "15 Jan, 09:43" */
   formatDateTime(value: string): string {
     return `${this.formatShortDate(value)}, ${this.formatTime(value)}`;
+  }
+
+  /** "Fri 15 Jan, 09:43" */
+  formatDayAndTime(value: string): string {
+    return `${this.formatWeekday(value)} ${this.formatDateTime(value)}`;
   }
 }

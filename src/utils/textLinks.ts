@@ -1,4 +1,4 @@
-export type TextSegment = { text: string; url?: string };
+type TextSegment = { text: string; url?: string };
 
 type LinkPattern = {
   pattern: RegExp;

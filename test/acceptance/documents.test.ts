@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
 import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { enterCode } from '../support/signIn';
@@ -101,8 +102,7 @@ describe('an expert', () => {
     const { platform } = await renderDocument();
     await screen.findByRole('button', { name: 'Sign', disabled: false });
 
-    proxy.isReachable = false;
-    await platform.networkMonitor.emit(false);
+    await setOnline(platform, proxy, false);
 
     expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
   });

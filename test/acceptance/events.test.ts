@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakes/platform';
 import { setUpApiProxy } from '../support/apiProxy';
+import { returnToForeground } from '../support/device';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
@@ -121,8 +122,7 @@ describe('reminders', () => {
     const { start, end } = await createEvent({ dayCount: 70 });
     await callApi(await createCityStaff(), 'PUT', `/events/${event.id}`, { ...event, start, end });
 
-    await platform.appLifecycle.emit(false);
-    await platform.appLifecycle.emit(true);
+    await returnToForeground(platform);
 
     await waitFor(() =>
       expect(scheduler.reminders).toMatchObject([{ triggerTimeMs: Date.parse(start) - HOUR_MS }]),

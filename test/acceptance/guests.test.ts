@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addItem } from '../../src/services/queue/items';
 import { storage } from '../../src/stores/storage';
 import { setUpApiProxy } from '../support/apiProxy';
+import { returnToForeground } from '../support/device';
 import { waitUntilPushRegistered } from '../support/push';
 import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { signInByEmail } from '../support/signIn';
@@ -16,8 +17,7 @@ async function storeReport(platform) {
 
 async function sendReport(platform) {
   await storeReport(platform);
-  await platform.appLifecycle.emit(false);
-  await platform.appLifecycle.emit(true);
+  await returnToForeground(platform);
   await waitUntilQueueEmpty();
 }
 

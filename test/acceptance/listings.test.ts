@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
 import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { waitUntilQueueEmpty } from '../support/stores';
@@ -115,8 +116,7 @@ it('disables Contact while offline', async () => {
   const platform = await renderApp({ user: reader, initialUrl: listingUrl, apiBaseUrl: proxy.url });
   await screen.findByText('Contact');
 
-  proxy.isReachable = false;
-  await platform.networkMonitor.emit(false);
+  await setOnline(platform, proxy, false);
 
   expect(screen.getByRole('button', { name: 'Contact' })).toBeDisabled();
 });

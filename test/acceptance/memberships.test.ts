@@ -139,6 +139,21 @@ it("assigns a class's mentor", async () => {
   expect(await screen.findByText(`No students · ${displayName}`)).toBeOnTheScreen();
 });
 
+it('starts an edit from the name that a colleague has just saved', async () => {
+  const { id, name } = await callFactory('createClass');
+  await renderApp({
+    user: await callFactory('createManager'),
+    initialUrl: `quadra://classes/${id}`,
+  });
+  await screen.findByText(name);
+  const colleague = await callFactory('createManager');
+  await callApi(colleague, 'PUT', `/classes/${id}`, { name: '6C', mentorId: null });
+
+  await pressButton('Edit class');
+
+  expect(await screen.findByLabelText('Class name')).toHaveDisplayValue('6C');
+});
+
 it('deletes the account and returns to sign-in', async () => {
   const parent = await callFactory('createParent');
   await renderApp({ user: parent, initialUrl: 'quadra://settings' });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { returnToForeground } from '../support/device';
 import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
@@ -118,8 +119,7 @@ it('keeps the typed text when a colleague removes the item', async () => {
   const { staff, platform } = await renderAsStaff(`news/${item.id}/edit`);
   await fillField('Text', 'The test is postponed.');
   await callApi(staff, 'DELETE', `/news/${item.id}`);
-  await platform.appLifecycle.emit(false);
-  await platform.appLifecycle.emit(true);
+  await returnToForeground(platform);
 
   await pressButton('Save');
   await screen.findByText('This is no longer available to you.');
@@ -136,4 +136,19 @@ it('removes an item after a confirmation', async () => {
   await screen.findByText('Post removed');
 
   expect((await callApi(staff, 'GET', `/news/${item.id}`)).status).toBe(404);
+});
+
+it('keeps the post open when a save finishes after the user has gone back to it', async () => {
+  const item = await createItem();
+  await renderAsStaff(`news/${item.id}`);
+  await pressButton('Edit post');
+  const requestHeld = proxy.holdRequest(`PUT /news/${item.id}`);
+  await pressButton('Save');
+  const sendResponse = await requestHeld;
+  await pressButton('Back');
+
+  await sendResponse(200, item);
+
+  await screen.findByText('Post saved');
+  expect(screen.getByRole('button', { name: 'Edit post' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { returnToForeground } from '../support/device';
 import { renderInvoice } from '../support/invoices';
 import { waitUntilPushRegistered } from '../support/push';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
@@ -139,17 +140,23 @@ describe('the settings', () => {
     );
   });
 
-  it('lead to the system settings after a refusal, and show the change made there', async () => {
-    const { localNotifications, appLifecycle } = (await renderSettings()).platform;
+  it('lead to the system settings after a refusal', async () => {
+    const { localNotifications } = (await renderSettings()).platform;
     localNotifications.isPromptAccepted = false;
+
     await pressButton('Allow alerts');
-
     await pressButton('Open phone settings');
-    await appLifecycle.emit(false);
-    localNotifications.isGranted = true;
-    await appLifecycle.emit(true);
 
-    expect(localNotifications.areSystemSettingsOpen).toBe(true);
+    await waitFor(() => expect(localNotifications.areSystemSettingsOpen).toBe(true));
+  });
+
+  it('show a permission that was granted in the system settings', async () => {
+    const { platform } = await renderSettings();
+    await screen.findByText('Allow alerts');
+    platform.localNotifications.isGranted = true;
+
+    await returnToForeground(platform);
+
     expect(await screen.findByText('Alerts are on for this phone')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
 import { renderInvoice } from '../support/invoices';
 import { waitUntilCached } from '../support/queryCache';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
@@ -11,8 +12,7 @@ async function renderInvoiceOffline() {
   const { platform } = await renderInvoice({}, { apiBaseUrl: proxy.url });
   await screen.findByText('Unpaid');
   await screen.findByText('My services', { includeHiddenElements: true });
-  proxy.isReachable = false;
-  await platform.networkMonitor.emit(false);
+  await setOnline(platform, proxy, false);
 }
 
 it('disables Pay while offline', async () => {

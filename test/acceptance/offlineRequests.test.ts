@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { updateItems } from '../../src/stores/queueStore';
 import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
 import { choosePhotos, createJpeg } from '../support/photos';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
@@ -15,17 +16,12 @@ const WEEK_MINUTES = 7 * 24 * 60;
 
 const proxy = setUpApiProxy();
 
-async function setOnline(platform, isOnline) {
-  proxy.isReachable = isOnline;
-  await platform.networkMonitor.emit(isOnline);
-}
-
 async function renderOffline(initialUrl) {
   const user = await callFactory('createTenant');
   const platform = await renderApp({ user, initialUrl, apiBaseUrl: proxy.url });
   await screen.findByText(/^No (reports|requests) yet$/);
   await waitUntilCached(user, '"timeZone"');
-  await setOnline(platform, false);
+  await setOnline(platform, proxy, false);
   return { user, platform };
 }
 
@@ -61,7 +57,7 @@ it('delivers a report with photos once, after an offline restart', async () => {
   await restartApp(platform, { initialUrl: REPORTS_URL, apiBaseUrl: proxy.url });
   await screen.findByText('Queued');
 
-  await setOnline(platform, true);
+  await setOnline(platform, proxy, true);
 
   await screen.findByText('New');
   expect(await listOwnRequests(user)).toMatchObject([
@@ -78,12 +74,12 @@ it.each([
     const { platform } = await renderOffline(SERVICES_URL);
     await queueRequest();
     const disconnected = proxy.disconnectBeforeResponse('POST /requests');
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
     await disconnected;
     await setQueueAge(WEEK_MINUTES);
     await restartApp(platform, { initialUrl: SERVICES_URL, apiBaseUrl: proxy.url });
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     await waitUntilQueueEmpty();
     expect(await screen.findAllByText(summary)).toHaveLength(1);
@@ -98,10 +94,10 @@ it('delivers three reports once each and in order, across a restart and a discon
   await restartApp(platform, { apiBaseUrl: proxy.url });
 
   const disconnected = proxy.disconnectBeforeResponse('POST /requests');
-  await setOnline(platform, true);
+  await setOnline(platform, proxy, true);
   await disconnected;
-  await setOnline(platform, false);
-  await setOnline(platform, true);
+  await setOnline(platform, proxy, false);
+  await setOnline(platform, proxy, true);
 
   await waitUntilQueueEmpty();
   const texts = (await listOwnRequests(user)).map(request => request.fields.text);
@@ -113,7 +109,7 @@ it('sends a request on Retry after server errors have failed it', async () => {
   await queueCarPass();
   const problem = { status: 500, code: 'unexpected' };
   await updateItems(items => items.map(item => ({ ...item, problem })));
-  await setOnline(platform, true);
+  await setOnline(platform, proxy, true);
 
   await pressButton('Retry');
 
@@ -126,7 +122,7 @@ describe('a queued taxi for now', () => {
     await queueTaxi();
     await setQueueAge(9.5);
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     expect(await screen.findByText('New')).toBeOnTheScreen();
   });
@@ -136,7 +132,7 @@ describe('a queued taxi for now', () => {
     await queueTaxi();
     await setQueueAge(10.01);
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     expect(await screen.findByText(/so no taxi is coming/)).toBeOnTheScreen();
     expect(await listOwnRequests(user)).toEqual([]);
@@ -150,7 +146,7 @@ describe('a refused report', () => {
       text: 'The lamp flickers.',
       photos: [await createJpeg(), 'text'],
     });
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
     await screen.findByText(/isn’t a photo that Quadra can read/);
     return { user, platform };
   }
@@ -184,11 +180,11 @@ describe('a refused report', () => {
     await fillCityReport();
     const requestHeld = proxy.holdRequest('POST /requests');
     await pressButton('Send report');
-    const respond = await requestHeld;
+    const sendResponse = await requestHeld;
     await pressButton('Back');
 
     proxy.respondOnce('POST /requests', 403, { status: 403, code: 'forbidden' });
-    await respond(403, { status: 403, code: 'forbidden' });
+    await sendResponse(403, { status: 403, code: 'forbidden' });
 
     expect(await screen.findByText('Failed')).toBeOnTheScreen();
   });

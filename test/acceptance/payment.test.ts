@@ -16,11 +16,17 @@ it('shows a confirmed invoice of 1,250.50 as paid, with no Pay button (acceptanc
   expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
 });
 
-it('shows a declined invoice as failed, and lets it be paid again (acceptance check 8)', async () => {
+it('shows a declined invoice as failed (acceptance check 8)', async () => {
   const { platform, invoiceUrl } = await renderInvoice();
+
   await submitCheckout(await startCheckout(platform), 'decline');
   await platform.links.emit(invoiceUrl);
+
   expect(await screen.findByText('Failed')).toBeOnTheScreen();
+});
+
+it('lets a failed invoice be paid again (acceptance check 8)', async () => {
+  const { platform, invoiceUrl } = await renderInvoice({ status: 'failed' });
 
   await submitCheckout(await startCheckout(platform), 'confirm');
   await platform.links.emit(invoiceUrl);

@@ -24,9 +24,9 @@ async function openTomorrowGrid(roomId) {
   await selectTomorrow();
 }
 
-async function openAsManager(path) {
+async function renderAsManager(path) {
   const user = await callFactory('createManager', { section: 'office' });
-  await renderApp({ user, initialUrl: `quadra://${path}` });
+  await renderApp({ user, apiBaseUrl: proxy.url, initialUrl: `quadra://${path}` });
   return user;
 }
 
@@ -147,7 +147,7 @@ describe('an office tenant', () => {
 describe('an office manager', () => {
   it('adds a room', async () => {
     const name = 'Annex';
-    await openAsManager('staff/office/rooms');
+    await renderAsManager('staff/office/rooms');
     await pressButton('New room');
     await fillField('Name', name);
     await fillField('Seats', '12');
@@ -157,9 +157,25 @@ describe('an office manager', () => {
     expect(await screen.findByRole('button', { name })).toHaveTextContent(/12 seats/);
   });
 
+  it('saves a correction that is made after a lost response', async () => {
+    await renderAsManager('staff/office/rooms');
+    await pressButton('New room');
+    await fillField('Name', 'Loft');
+    await fillField('Seats', '12');
+    proxy.disconnectBeforeResponse('POST /rooms');
+    await pressButton('Add room');
+    await screen.findByText(/^We can’t reach Quadra/);
+    proxy.isReachable = true;
+
+    await fillField('Seats', '14');
+    await pressButton('Add room');
+
+    expect(await screen.findByRole('button', { name: 'Loft' })).toHaveTextContent(/14 seats/);
+  });
+
   it('confirms the cancellation that shorter hours cause', async () => {
     const booking = await callFactory('createBooking');
-    const manager = await openAsManager(`rooms/${booking.roomId}/edit`);
+    const manager = await renderAsManager(`rooms/${booking.roomId}/edit`);
     await pressButton(/Closes at/);
     await pressControl('radio', '14:00');
 
@@ -172,7 +188,7 @@ describe('an office manager', () => {
 
   it('confirms twice to remove a room that has a booking', async () => {
     const booking = await callFactory('createBooking');
-    const manager = await openAsManager(`rooms/${booking.roomId}/bookings`);
+    const manager = await renderAsManager(`rooms/${booking.roomId}/bookings`);
 
     await pressButton('Remove room');
     await pressButton('Yes, remove');

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
 import { choosePhotos, createJpeg } from '../support/photos';
 import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
@@ -25,16 +26,11 @@ async function renderThread() {
   return { ...records, platform, options, sendRoute: `POST /threads/${thread.id}/messages` };
 }
 
-async function setOnline(platform, isOnline) {
-  proxy.isReachable = isOnline;
-  await platform.networkMonitor.emit(isOnline);
-}
-
 async function renderOfflineThread() {
   const context = await renderThread();
   await waitUntilCached(context.parent, '"latestMessages"');
   await waitUntilCached(context.parent, '"canSend"');
-  await setOnline(context.platform, false);
+  await setOnline(context.platform, proxy, false);
   return context;
 }
 
@@ -54,7 +50,7 @@ describe('offline', () => {
     await sendText('Thank you');
     await screen.findByText('Queued');
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     await waitUntilQueueEmpty();
     expect(await findMessage(/^You, Thank you, .* Sent$/)).toBeOnTheScreen();
@@ -65,12 +61,12 @@ describe('offline', () => {
     const { platform, options, sendRoute } = await renderOfflineThread();
     await sendText('Thank you');
     const disconnected = proxy.disconnectBeforeResponse(sendRoute);
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
     await disconnected;
     await setQueueAge(WEEK_MINUTES);
     await restartApp(platform, options);
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     await waitUntilQueueEmpty();
     expect(await screen.findAllByText('Thank you')).toHaveLength(1);
@@ -84,10 +80,10 @@ describe('offline', () => {
     await restartApp(platform, options);
 
     const disconnected = proxy.disconnectBeforeResponse(sendRoute);
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
     await disconnected;
-    await setOnline(platform, false);
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, false);
+    await setOnline(platform, proxy, true);
 
     await waitUntilQueueEmpty();
     expect(await listSentTexts(parent, thread)).toEqual(['Welcome back', 'One', 'Two', 'Three']);
@@ -142,7 +138,7 @@ describe('a failed message', () => {
     await pressButton('Back');
     proxy.respondOnce(sendRoute, 409, { status: 409, code: 'thread_closed' });
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     expect(await screen.findByText(/^A message wasn’t sent/)).toBeOnTheScreen();
   });
@@ -225,7 +221,7 @@ describe('reading', () => {
     const { membershipId } = parent;
     await callFactory('setMembershipStatus', { membershipId, status: 'revoked' });
 
-    await setOnline(platform, true);
+    await setOnline(platform, proxy, true);
 
     await screen.findByText('This is no longer available to you.');
     expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen();

@@ -10,7 +10,7 @@ function sendJson(res, status, body) {
  * A reverse proxy for the test server that simulates outages, delays and other responses.
  * Each `path` parameter can start with a method, as in "POST /requests".
  */
-export class ApiProxy {
+class ApiProxy {
   url = '';
   isReachable = true;
   /** The method and path of each request, in order of arrival. */

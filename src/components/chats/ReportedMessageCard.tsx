@@ -1,11 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ReportedMessage } from '../../types/chats';
 import { joinDetails } from '../../utils/text';
-import { AppText, Avatar, Badge, Card, ListRow } from '../common';
+import { AppText, Avatar, Badge, Card, ListRow, Quote } from '../common';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 type ReportedMessageCardProps = PropsWithChildren<{ message: ReportedMessage }>;
@@ -16,7 +15,6 @@ export function ReportedMessageCard({
   children,
 }: ReportedMessageCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const styles = useStyles();
   const calendar = useCalendar();
   const senderName = message.senderName ?? t('chats.guest');
 
@@ -34,13 +32,13 @@ export function ReportedMessageCard({
             />
           }
         />
-        <View style={styles.quote}>
+        <Quote>
           {message.attachmentUrl !== null && <PhotoStrip paths={[message.attachmentUrl]} />}
           {message.text !== '' && <AppText variant="message">{message.text}</AppText>}
           <AppText variant="timestamp" color="mutedText" align="right">
             {calendar.formatDateTime(message.sentAt)}
           </AppText>
-        </View>
+        </Quote>
         {message.isOwn && (
           <AppText variant="caption" color="mutedText">
             {t('chats.reports.ownMessage')}
@@ -51,12 +49,3 @@ export function ReportedMessageCard({
     </View>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  quote: {
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
-  },
-}));

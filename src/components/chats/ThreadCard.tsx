@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Thread } from '../../types/chats';
-import { describeThread, formatLastMessage, formatLastMessageTime } from '../../utils/threads/threads';
+import {
+  describeThread,
+  formatLastMessage,
+  formatLastMessageTime,
+} from '../../utils/threads/threads';
 import { AppText, Card, Icon, UnreadBadge } from '../common';
 import { ThreadIcon } from './ThreadIcon';
 

@@ -5,7 +5,7 @@ import { BottomSheet } from './BottomSheet';
 import { OptionRow } from './OptionRow';
 import { PickerField } from './PickerField';
 
-export type SelectOption = { value: string; label: string; description?: string };
+type SelectOption = { value: string; label: string; description?: string };
 
 type FormSelectFieldProps<Values extends FieldValues> = FormPickerProps<Values> & {
   options: SelectOption[];

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 import { IconButton } from './IconButton';
 import { RemoveButton } from './RemoveButton';
@@ -27,7 +28,7 @@ export function RecordActions({
   async function removeRecord(): Promise<void> {
     await onRemove();
     showToast(t(`${resource}.removed`));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   return (

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export type Slot = {
+type Slot = {
   value: string;
   label: string;
   isSelected: boolean;

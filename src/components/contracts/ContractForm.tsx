@@ -3,12 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
-import type { ContractFields } from '../../types/contracts';
+import type { ContractFields, ContractValues } from '../../types/contracts';
 import type { BillingAccount } from '../../types/memberships';
 import { AppText, Card, FormLayout, FormPdfField, FormTextField, ScreenHeader } from '../common';
 import { BillingAccountField } from '../memberships/BillingAccountField';
 import { PropertyField } from '../properties/PropertyField';
-import type { ContractValues } from './contractValues';
 import { TermFields } from './TermFields';
 
 type ContractFormProps = {

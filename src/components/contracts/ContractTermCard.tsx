@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Contract } from '../../types/contracts';
-import { describeRemainingTime, describeTerm, getElapsedPercent } from '../../utils/contracts/contracts';
+import {
+  describeRemainingTime,
+  describeTerm,
+  getElapsedPercent,
+} from '../../utils/contracts/contracts';
 import { AppText, Card, DetailRow, Divider, Overline, ProgressBar } from '../common';
 import { ContractStatusBadge } from './ContractStatusBadge';
 

@@ -1,9 +1,9 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import type { ContractValues } from '../../types/contracts';
 import { getTermEndDate } from '../../utils/contracts/contracts';
 import { Card, ChipGroup, FormDateField } from '../common';
-import type { ContractValues } from './contractValues';
 
 const TERM_YEAR_COUNTS = [1, 2, 3, 5];
 

@@ -3,13 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { CalendarEvent } from '../../types/events';
-import {
-  formatDayAndTime,
-  formatEventDuration,
-  formatEventHours,
-  isMultiDay,
-} from '../../utils/events/events';
+import { formatEventDuration, isMultiDay } from '../../utils/events/events';
 import { describeAudience } from '../../utils/events/eventSections';
+import { formatTimeRange } from '../../utils/timeRanges';
 import { AppText, Card } from '../common';
 
 const TWO_COLUMN_MAX_FONT_SCALE = 1.4;
@@ -25,14 +21,14 @@ export function EventDetailGrid({ event }: EventDetailGridProps): React.JSX.Elem
         <>
           <GridCell
             label={t('events.fields.start')}
-            value={formatDayAndTime(event.start, calendar)}
+            value={calendar.formatDayAndTime(event.start)}
           />
-          <GridCell label={t('events.fields.end')} value={formatDayAndTime(event.end, calendar)} />
+          <GridCell label={t('events.fields.end')} value={calendar.formatDayAndTime(event.end)} />
         </>
       ) : (
         <>
           <GridCell label={t('events.details.date')} value={calendar.formatDay(event.start)} />
-          <GridCell label={t('events.details.time')} value={formatEventHours(event, calendar)} />
+          <GridCell label={t('events.details.time')} value={formatTimeRange(event, calendar)} />
         </>
       )}
       <GridCell label={t('events.details.duration')} value={formatEventDuration(event, calendar)} />

@@ -5,7 +5,7 @@ import type { UnreadCount } from '../../types/notifications';
 import { getOwnAccounts, hasRole } from '../../utils/memberships/memberships';
 import { countUnread } from '../../utils/notifications/notifications';
 import { joinNames } from '../../utils/text';
-import { TileGrid } from './TileGrid';
+import { ServiceTileGrid } from './ServiceTileGrid';
 
 const HUB_SECTIONS: Section[] = [...BILLING_SECTIONS, 'expert'];
 
@@ -37,7 +37,7 @@ export function SectionTiles({
     return null;
   }
   return (
-    <TileGrid
+    <ServiceTileGrid
       title={t('home.services')}
       tiles={sections.map(section => ({
         ...SECTION_APPEARANCE[section],

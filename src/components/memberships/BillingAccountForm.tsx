@@ -7,7 +7,15 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
 import { getAccountKind } from '../../utils/memberships/memberships';
-import { AppText, Button, Card, FormEmailField, FormLayout, FormTextField, ScreenHeader } from '../common';
+import {
+  AppText,
+  Button,
+  Card,
+  FormEmailField,
+  FormLayout,
+  FormTextField,
+  ScreenHeader,
+} from '../common';
 import { PropertyField } from '../properties/PropertyField';
 import { ClassField } from './ClassField';
 

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ClassFields, SchoolClass } from '../../types/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 import { Banner, Card, FormLayout, FormTextField, ScreenHeader } from '../common';
 import { MentorField } from './MentorField';
@@ -30,7 +31,7 @@ export function ClassForm({ schoolClass, onSubmit }: ClassFormProps): React.JSX.
       onSubmit={async ({ name, mentorId }) => {
         await onSubmit({ name, mentorId: mentorId || null });
         showToast(t('classes.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     >
       <Card>

@@ -6,7 +6,7 @@ import type { Section } from '../../types/api';
 import type { Property } from '../../types/contracts';
 import { describeSize } from '../../utils/contracts/properties';
 import { FormRecordField, type RecordPickerProps } from '../common';
-import { NoProperties } from './NoProperties';
+import { PropertiesEmptyState } from './PropertiesEmptyState';
 
 type PropertyFieldProps<Values extends FieldValues> = Pick<
   RecordPickerProps<Values, Property>,
@@ -32,7 +32,7 @@ export function PropertyField<Values extends FieldValues>({
         query,
         searchText,
         searchPlaceholder: t('properties.search'),
-        emptyState: <NoProperties />,
+        emptyState: <PropertiesEmptyState />,
       }}
     />
   );

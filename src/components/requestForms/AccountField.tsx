@@ -14,7 +14,7 @@ export function AccountField({ section }: AccountFieldProps): React.JSX.Element 
   const { t } = useTranslation();
   const { control } = useFormContext<CommonRequestValues>();
   const user = useSessionUser();
-  const accounts = user ? getOwnAccounts(user, section) : [];
+  const accounts = getOwnAccounts(user, section);
 
   if (accounts.length < 2) {
     return null;

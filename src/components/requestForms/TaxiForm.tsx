@@ -4,7 +4,11 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { LocationValue } from '../../types/map';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
-import { getDateRanges, validateDropoff, validatePickupTime } from '../../utils/requests/requestRules';
+import {
+  getDateRanges,
+  validateDropoff,
+  validatePickupTime,
+} from '../../utils/requests/requestRules';
 import { Card, Field, FormTimeField, SegmentedControl } from '../common';
 import { FormLocationField } from '../map/FormLocationField';
 import { RequestFormLayout } from './RequestFormLayout';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useMinutesSince } from '../../hooks/common/useMinutesSince';
 import type { RequestDetail } from '../../types/requests';
+import { HOUR_MINUTES } from '../../utils/dates';
 import { listMapMarkers } from '../../utils/requests/requestDetails';
 import { IconTile, ListRow } from '../common';
 import { MapCard } from '../map/MapCard';
 
 const STALE_POSITION_MINUTES = 5;
-const MINUTES_PER_HOUR = 60;
 
 type RequestMapCardProps = { request: RequestDetail };
 
@@ -47,7 +47,7 @@ function PositionAge({ name, recordedAt }: PositionAgeProps): React.JSX.Element 
       title={name}
       titleVariant="label"
       subtitle={
-        minuteCount < MINUTES_PER_HOUR
+        minuteCount < HOUR_MINUTES
           ? t('requests.position.age', { count: minuteCount })
           : t('requests.position.recordedAt', { time: calendar.formatDateTime(recordedAt) })
       }

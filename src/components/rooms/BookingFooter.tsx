@@ -4,8 +4,8 @@ import { spacing, typography } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { TimeRange } from '../../types/rooms';
-import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/rooms/bookings';
 import { joinDetails } from '../../utils/text';
+import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/timeRanges';
 import { AppText, Button } from '../common';
 
 type BookingFooterProps = {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Booking, BookingPhase } from '../../types/rooms';
-import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/rooms/bookings';
 import { joinDetails } from '../../utils/text';
+import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/timeRanges';
 import { AppText, Card, DetailRow, StatusCard } from '../common';
 import { BOOKING_APPEARANCE } from './bookingAppearance';
 

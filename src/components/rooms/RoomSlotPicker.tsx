@@ -5,8 +5,8 @@ import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { RoomSlot } from '../../types/rooms';
-import { formatDuration } from '../../utils/rooms/bookings';
 import { containsSlot, type SlotSelection } from '../../utils/rooms/slotSelection';
+import { formatDuration } from '../../utils/timeRanges';
 import { AppText, EmptyState, SlotGrid } from '../common';
 
 const COLUMN_COUNT = 4;

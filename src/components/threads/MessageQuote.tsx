@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ThreadMessage } from '../../types/threads';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../common';
+import { AppText, Quote } from '../common';
 
 /** A message's sender, time and text. The text can be selected and copied. */
 export function MessageQuote({ message }: { message: ThreadMessage }): React.JSX.Element {
   const { t } = useTranslation();
-  const styles = useStyles();
   const calendar = useCalendar();
   const { isOwn, isRemoved, senderName, sentAt, status, text } = message;
 
   return (
-    <View style={styles.quote}>
+    <Quote>
       <AppText variant="captionMedium" color="mutedText">
         {joinDetails(
           isOwn ? t('threads.you') : (senderName ?? t('chats.guest')),
@@ -25,15 +22,6 @@ export function MessageQuote({ message }: { message: ThreadMessage }): React.JSX
       <AppText selectable variant="message">
         {text || t(isRemoved ? 'threads.removed' : 'chats.photo')}
       </AppText>
-    </View>
+    </Quote>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  quote: {
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
-  },
-}));

@@ -1,25 +1,13 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import {
-  createArticle,
-  deleteArticle,
-  getArticle,
-  listArticles,
-  listArticleTopics,
-  updateArticle,
-} from '../../services/api/articleService';
-import type { Article, ArticleDraft, ArticleFields, ArticleFilter } from '../../types/articles';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getArticle, listArticles, listArticleTopics } from '../../services/api/articleService';
+import type { Article, ArticleFilter } from '../../types/articles';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useRefresh } from '../common/useRefresh';
 
-const ARTICLES_QUERY_KEY = 'articles';
-const LIST_QUERY_KEY = [ARTICLES_QUERY_KEY, 'list'];
-
-type ArticleActions = {
-  publishArticle: (draft: ArticleDraft) => Promise<void>;
-  saveArticle: (articleId: string, fields: ArticleFields) => Promise<void>;
-  removeArticle: (articleId: string) => Promise<void>;
-};
+export const ARTICLES_TOPIC = 'articles';
+const LIST_QUERY_KEY = [ARTICLES_TOPIC, 'list'];
 
 export function useArticles(filter: ArticleFilter): PagedQuery<Article> {
   return usePagedQuery({
@@ -32,7 +20,7 @@ export function useArticles(filter: ArticleFilter): PagedQuery<Article> {
 /** Returns no topics until they have loaded. */
 export function useArticleTopics(): string[] {
   const { data: topics } = useQuery({
-    queryKey: [ARTICLES_QUERY_KEY, 'topics'],
+    queryKey: [ARTICLES_TOPIC, 'topics'],
     queryFn: listArticleTopics,
   });
   return topics ?? [];
@@ -41,7 +29,7 @@ export function useArticleTopics(): string[] {
 export function useArticle(articleId: string): ListedRecordQuery<Article> {
   return useListedRecord({
     id: articleId,
-    queryKey: [ARTICLES_QUERY_KEY, 'detail', articleId],
+    queryKey: [ARTICLES_TOPIC, 'detail', articleId],
     fetchRecord: getArticle,
     listQueryKey: LIST_QUERY_KEY,
   });
@@ -51,27 +39,6 @@ export function useEditedArticle(articleId: string): UseQueryResult<Article> {
   return useEditedRecord(articleId, getArticle);
 }
 
-/** Returns a function that refetches the lists, the topics and the open article. */
-export function useRefreshArticles(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [ARTICLES_QUERY_KEY] });
-}
-
-export function useArticleActions(): ArticleActions {
-  const refreshArticles = useRefreshArticles();
-  return {
-    async publishArticle(draft) {
-      await createArticle(draft);
-      await refreshArticles();
-    },
-    async saveArticle(articleId, fields) {
-      await updateArticle(articleId, fields);
-      await refreshArticles();
-    },
-    async removeArticle(articleId) {
-      await deleteArticle(articleId);
-      // Not awaited, so that the article's screen closes before its refetch answers 404.
-      void refreshArticles();
-    },
-  };
+export function useRefreshArticles(): () => Promise<unknown> {
+  return useRefresh([ARTICLES_TOPIC]);
 }

@@ -9,20 +9,20 @@ import type { BillingFilter, BillingPeriod, BillingTotals } from '../../types/bi
 import type { Invoice } from '../../types/invoices';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useShareRemoteFile } from '../files/useShareRemoteFile';
-import { INVOICES_QUERY_KEY } from '../invoices/useRefreshInvoices';
+import { INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
 
 type InvoiceExport = { isExporting: boolean; shareExport: () => void };
 
 export function useBillingTotals(period: BillingPeriod): UseQueryResult<BillingTotals> {
   return useQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'sectionTotals', period],
+    queryKey: [INVOICES_TOPIC, 'sectionTotals', period],
     queryFn: () => getBillingTotals(period),
   });
 }
 
 export function useSectionInvoices(filter: BillingFilter): PagedQuery<Invoice> {
   return usePagedQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'sectionList', filter],
+    queryKey: [INVOICES_TOPIC, 'sectionList', filter],
     fetchPage: cursor => listSectionInvoices({ ...filter, cursor }),
     isPersisted: !filter.search,
   });

@@ -9,32 +9,33 @@ import {
 } from '../../services/api/billingService';
 import type { RequestBody } from '../../types/api';
 import type { BillingSection, SentReminders } from '../../types/billing';
-import { useInvoiceMutation } from '../invoices/useInvoiceMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
 type InvoiceAction<Variables> = UseMutationResult<void, Error, Variables>;
 
-const FORM_OPTIONS = { showsErrorToast: false };
-
 export function useRecordPayment(invoiceId: string): InvoiceAction<RequestBody<'recordPayment'>> {
-  return useInvoiceMutation(payment => recordPayment(invoiceId, payment), FORM_OPTIONS);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, payment => recordPayment(invoiceId, payment));
 }
 
 export function useReversePayment(invoiceId: string): InvoiceAction<RequestBody<'reversePayment'>> {
-  return useInvoiceMutation(reversal => reversePayment(invoiceId, reversal), FORM_OPTIONS);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, reversal => reversePayment(invoiceId, reversal));
 }
 
 export function useVoidInvoice(invoiceId: string): InvoiceAction<string> {
-  return useInvoiceMutation(reason => voidInvoice(invoiceId, reason), FORM_OPTIONS);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, reason => voidInvoice(invoiceId, reason));
 }
 
 export function useMarkRefunded(invoiceId: string): InvoiceAction<string> {
-  return useInvoiceMutation(paymentId => markRefunded(invoiceId, paymentId));
+  return useSaveMutation(INVOICE_RELATED_TOPICS, paymentId => markRefunded(invoiceId, paymentId), {
+    showsErrorToast: true,
+  });
 }
 
 export function useSendReminder(): InvoiceAction<string> {
-  return useInvoiceMutation(sendReminder);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, sendReminder, { showsErrorToast: true });
 }
 
 export function useSendOverdueReminders(): UseMutationResult<SentReminders, Error, BillingSection> {
-  return useInvoiceMutation(sendOverdueReminders);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, sendOverdueReminders, { showsErrorToast: true });
 }

@@ -1,30 +1,26 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { issueClassInvoices, issueInvoice } from '../../services/api/billingService';
 import { getClass } from '../../services/api/classService';
 import type { InvoiceDraft, IssuedInvoices } from '../../types/billing';
 import type { InvoiceDetail } from '../../types/invoices';
 import type { SchoolClass } from '../../types/memberships';
-import { createClientId } from '../../utils/clientId';
-import { useInvoiceMutation } from '../invoices/useInvoiceMutation';
+import { useClientId } from '../common/useClientId';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
 type AccountDraft = InvoiceDraft & { billingAccountId: string };
 type ClassDraft = InvoiceDraft & { classId: string };
 
-// Each hook keeps one clientId while its form is open, so a retry after a lost response issues nothing.
-
 export function useIssueInvoice(): UseMutationResult<InvoiceDetail, Error, AccountDraft> {
-  const [clientId] = useState(createClientId);
-  return useInvoiceMutation(draft => issueInvoice({ ...draft, clientId }), {
-    showsErrorToast: false,
-  });
+  const clientId = useClientId();
+  return useSaveMutation(INVOICE_RELATED_TOPICS, draft => issueInvoice({ ...draft, clientId }));
 }
 
 /** Passes the class's current size to `confirmClass`. The result is null when that is declined. */
 export function useIssueClassInvoices(
   confirmClass: (schoolClass: SchoolClass) => Promise<boolean>,
 ): UseMutationResult<IssuedInvoices | null, Error, ClassDraft> {
-  const [clientId] = useState(createClientId);
+  const clientId = useClientId();
 
   async function confirmAndIssue({
     classId,
@@ -39,5 +35,5 @@ export function useIssueClassInvoices(
     return issueClassInvoices(classId, { ...draft, clientId, expectedCount });
   }
 
-  return useInvoiceMutation(confirmAndIssue, { showsErrorToast: false });
+  return useSaveMutation(INVOICE_RELATED_TOPICS, confirmAndIssue);
 }

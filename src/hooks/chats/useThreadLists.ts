@@ -9,33 +9,34 @@ import type { Section } from '../../types/api';
 import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { useRefreshTopics } from '../notifications/useRefreshTopics';
+import { useRefresh } from '../common/useRefresh';
+import { HOME_TOPIC } from '../home/useHome';
 
-export const THREADS_QUERY_KEY = 'threads';
+export const THREADS_TOPIC = 'threads';
 
-/** Returns a function that refetches Home and every query about threads and messages. */
+export const THREAD_RELATED_TOPICS = [THREADS_TOPIC, HOME_TOPIC];
+
 export function useRefreshThreads(): () => Promise<unknown> {
-  const refreshTopics = useRefreshTopics();
-  return () => refreshTopics([THREADS_QUERY_KEY]);
+  return useRefresh(THREAD_RELATED_TOPICS);
 }
 
 export function useThreads(section?: Section): PagedQuery<Thread> {
   return usePagedQuery({
-    queryKey: [THREADS_QUERY_KEY, 'list', 'own', { section }],
+    queryKey: [THREADS_TOPIC, 'list', 'own', { section }],
     fetchPage: cursor => listThreads({ section, cursor }),
   });
 }
 
 export function useInbox(filter: InboxFilter): PagedQuery<Thread> {
   return usePagedQuery({
-    queryKey: [THREADS_QUERY_KEY, 'list', 'inbox', filter],
+    queryKey: [THREADS_TOPIC, 'list', 'inbox', filter],
     fetchPage: cursor => listInbox({ ...filter, cursor }),
   });
 }
 
 export function useThreadContacts(): UseQueryResult<ThreadContact[]> {
   return useQuery({
-    queryKey: [THREADS_QUERY_KEY, 'contacts'],
+    queryKey: [THREADS_TOPIC, 'contacts'],
     queryFn: listThreadContacts,
     enabled: useHasAccessToken(),
   });
@@ -43,7 +44,7 @@ export function useThreadContacts(): UseQueryResult<ThreadContact[]> {
 
 export function useReportedMessages(section: Section): PagedQuery<ReportedMessage> {
   return usePagedQuery({
-    queryKey: [THREADS_QUERY_KEY, 'reported', section],
+    queryKey: [THREADS_TOPIC, 'reported', section],
     fetchPage: cursor => listReportedMessages({ section, cursor }),
   });
 }

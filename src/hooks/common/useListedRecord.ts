@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Page } from '../../types/api';
 import { isAccessError } from '../../utils/apiError';
 
-export type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
+type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
 
 export type ListedRecordQuery<Item> = CachedCopy<Item> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'> & {

@@ -1,38 +1,43 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { UseMutationResult } from '@tanstack/react-query';
 import {
   createContract,
   deleteContract,
-  getContract,
   sendContractAction,
   updateContract,
 } from '../../services/api/contractService';
 import type { Section } from '../../types/api';
 import type { Contract, ContractAction, ContractFields } from '../../types/contracts';
-import { createClientId } from '../../utils/clientId';
-import { useEditedRecord } from '../common/useEditedRecord';
-import { useDeleteRecord, useSaveRecord, type DeleteMutation } from './useRecordMutations';
+import { useClientId } from '../common/useClientId';
+import {
+  useDeleteMutation,
+  useSaveMutation,
+  type DeleteMutation,
+} from '../common/useWriteMutations';
+import { CONTRACT_RELATED_TOPICS, getContractQueryKey } from './useContracts';
 
 type ContractMutation<Variables> = UseMutationResult<Contract, Error, Variables>;
 
-export function useEditedContract(contractId: string): UseQueryResult<Contract> {
-  return useEditedRecord(contractId, getContract);
+function useSaveContract<Variables>(
+  mutationFn: (variables: Variables) => Promise<Contract>,
+): ContractMutation<Variables> {
+  return useSaveMutation(CONTRACT_RELATED_TOPICS, mutationFn, {
+    getResultKey: ({ id }) => getContractQueryKey(id),
+  });
 }
 
-/** Every attempt has the same client id, so a retry after a lost response creates no second contract. */
 export function useCreateContract(section: Section): ContractMutation<Required<ContractFields>> {
-  const [clientId] = useState(createClientId);
-  return useSaveRecord('contract', fields => createContract({ ...fields, section, clientId }));
+  const clientId = useClientId();
+  return useSaveContract(fields => createContract({ ...fields, section, clientId }));
 }
 
 export function useUpdateContract(contractId: string): ContractMutation<ContractFields> {
-  return useSaveRecord('contract', fields => updateContract(contractId, fields));
+  return useSaveContract(fields => updateContract(contractId, fields));
 }
 
 export function useContractAction(contractId: string): ContractMutation<ContractAction> {
-  return useSaveRecord('contract', action => sendContractAction(contractId, action));
+  return useSaveContract(action => sendContractAction(contractId, action));
 }
 
 export function useDeleteContract(contractId: string): DeleteMutation {
-  return useDeleteRecord(() => deleteContract(contractId));
+  return useDeleteMutation(CONTRACT_RELATED_TOPICS, () => deleteContract(contractId));
 }

@@ -1,32 +1,29 @@
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import { getContract, getContractPdfPath, listContracts } from '../../services/api/contractService';
 import { eraseOfflineCopy } from '../../services/offlineFiles';
 import type { Contract, ContractFilter } from '../../types/contracts';
+import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { BILLING_ACCOUNTS_QUERY_KEY } from '../memberships/useMembershipMutation';
+import { useRefresh } from '../common/useRefresh';
+import { BILLING_ACCOUNTS_TOPIC } from '../memberships/useRefreshMemberships';
 
 /** The push topic of contracts and of properties. */
-export const CONTRACTS_QUERY_KEY = 'contracts';
+export const CONTRACTS_TOPIC = 'contracts';
 
-const LIST_QUERY_KEY = [CONTRACTS_QUERY_KEY, 'list'];
+const LIST_QUERY_KEY = [CONTRACTS_TOPIC, 'list'];
 
-export type RecordKind = 'contract' | 'property';
-
-export function getRecordQueryKey(kind: RecordKind, recordId: string): QueryKey {
-  return [CONTRACTS_QUERY_KEY, kind, recordId];
+export function getContractQueryKey(contractId: string): QueryKey {
+  return [CONTRACTS_TOPIC, 'detail', contractId];
 }
 
-/** Returns a function that refetches contracts, properties and the accounts that show them. */
+/** A billing account shows its property. */
+export const CONTRACT_RELATED_TOPICS = [CONTRACTS_TOPIC, BILLING_ACCOUNTS_TOPIC];
+
 export function useRefreshContracts(): () => Promise<unknown> {
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: [CONTRACTS_QUERY_KEY] }),
-      queryClient.invalidateQueries({ queryKey: [BILLING_ACCOUNTS_QUERY_KEY] }),
-    ]);
+  return useRefresh(CONTRACT_RELATED_TOPICS);
 }
 
 export function useContracts(filter: ContractFilter): PagedQuery<Contract> {
@@ -42,7 +39,7 @@ export function useContract(contractId: string): ListedRecordQuery<Contract> {
   const { fileStore } = usePlatform();
   const query = useListedRecord({
     id: contractId,
-    queryKey: getRecordQueryKey('contract', contractId),
+    queryKey: getContractQueryKey(contractId),
     fetchRecord: getContract,
     listQueryKey: LIST_QUERY_KEY,
   });
@@ -53,4 +50,8 @@ export function useContract(contractId: string): ListedRecordQuery<Contract> {
     }
   }, [fileStore, contractId, query.isNotFound]);
   return query;
+}
+
+export function useEditedContract(contractId: string): UseQueryResult<Contract> {
+  return useEditedRecord(contractId, getContract);
 }

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import {
   createDocument,
   declineDocument,
@@ -9,18 +8,17 @@ import {
 } from '../../services/api/documentService';
 import type { CodeDelivery, NewDocument, SignDocument } from '../../types/documents';
 import { ApiError } from '../../utils/apiError';
-import { createClientId } from '../../utils/clientId';
-import { useRefreshTopics } from '../notifications/useRefreshTopics';
-import { DOCUMENTS_TOPIC, getDocumentQueryKey } from './useDocuments';
+import { useClientId } from '../common/useClientId';
+import { getDocumentQueryKey, useRefreshDocuments } from './useDocuments';
 
 type DocumentMutation<Variables> = UseMutationResult<SignDocument, Error, Variables>;
 
 /** A refusal means that a status or the attempt count has changed, so it is shown after a refetch. */
 function useRefreshOnRefusal(): (error: Error) => Promise<void> {
-  const refreshTopics = useRefreshTopics();
+  const refreshDocuments = useRefreshDocuments();
   return async error => {
     if (error instanceof ApiError && error.isServerReachable) {
-      await refreshTopics([DOCUMENTS_TOPIC]);
+      await refreshDocuments();
     }
   };
 }
@@ -29,21 +27,20 @@ function useDocumentMutation<Variables = void>(
   mutationFn: (variables: Variables) => Promise<SignDocument>,
 ): DocumentMutation<Variables> {
   const queryClient = useQueryClient();
-  const refreshTopics = useRefreshTopics();
+  const refreshDocuments = useRefreshDocuments();
   const refreshOnRefusal = useRefreshOnRefusal();
   return useMutation({
     mutationFn,
     onSuccess: document => {
       queryClient.setQueryData(getDocumentQueryKey(document.id), document);
-      void refreshTopics([DOCUMENTS_TOPIC]);
+      void refreshDocuments();
     },
     onError: refreshOnRefusal,
   });
 }
 
-/** Every attempt has the same client id, so a retry after a lost response sends no second document. */
 export function useSendDocument(): DocumentMutation<Omit<NewDocument, 'clientId'>> {
-  const [clientId] = useState(createClientId);
+  const clientId = useClientId();
   return useDocumentMutation(fields => createDocument({ ...fields, clientId }));
 }
 

@@ -2,6 +2,8 @@ import { getDocument, listDocuments, listRecipients } from '../../services/api/d
 import type { DocumentFilter, DocumentRecipient, SignDocument } from '../../types/documents';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useRefresh } from '../common/useRefresh';
+import { HOME_TOPIC } from '../home/useHome';
 
 export const DOCUMENTS_TOPIC = 'documents';
 const LIST_QUERY_KEY = [DOCUMENTS_TOPIC, 'list'];
@@ -32,4 +34,8 @@ export function useRecipients(search: string | undefined): PagedQuery<DocumentRe
     fetchPage: cursor => listRecipients({ search, cursor }),
     isPersisted: false,
   });
+}
+
+export function useRefreshDocuments(): () => Promise<unknown> {
+  return useRefresh([DOCUMENTS_TOPIC, HOME_TOPIC]);
 }

@@ -1,38 +1,31 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { createEvent, deleteEvent, updateEvent } from '../../services/api/eventService';
 import type { CalendarEvent, EventFields, EventSection } from '../../types/events';
-import { createClientId } from '../../utils/clientId';
-import { getEventQueryKey, useRefreshEvents } from './useEvents';
+import { useClientId } from '../common/useClientId';
+import {
+  useDeleteMutation,
+  useSaveMutation,
+  type DeleteMutation,
+} from '../common/useWriteMutations';
+import { EVENTS_TOPIC, getEventQueryKey } from './useEvents';
 
-type SaveMutation = UseMutationResult<CalendarEvent, Error, EventFields>;
+type EventMutation = UseMutationResult<CalendarEvent, Error, EventFields>;
 
-function useSaveEvent(mutationFn: (fields: EventFields) => Promise<CalendarEvent>): SaveMutation {
-  const queryClient = useQueryClient();
-  const refreshEvents = useRefreshEvents();
-  return useMutation({
-    mutationFn,
-    onSuccess: event => {
-      queryClient.setQueryData(getEventQueryKey(event.id), event);
-      void refreshEvents();
-    },
+function useSaveEvent(mutationFn: (fields: EventFields) => Promise<CalendarEvent>): EventMutation {
+  return useSaveMutation([EVENTS_TOPIC], mutationFn, {
+    getResultKey: ({ id }) => getEventQueryKey(id),
   });
 }
 
-/** Every attempt has the same client id, so a retry after a lost response creates no second event. */
-export function useCreateEvent(section: EventSection): SaveMutation {
-  const [clientId] = useState(createClientId);
+export function useCreateEvent(section: EventSection): EventMutation {
+  const clientId = useClientId();
   return useSaveEvent(fields => createEvent({ ...fields, section, clientId }));
 }
 
-export function useUpdateEvent(eventId: string): SaveMutation {
+export function useUpdateEvent(eventId: string): EventMutation {
   return useSaveEvent(fields => updateEvent(eventId, fields));
 }
 
-export function useDeleteEvent(eventId: string): UseMutationResult<void, Error, void> {
-  const refreshEvents = useRefreshEvents();
-  return useMutation({
-    mutationFn: () => deleteEvent(eventId),
-    onSettled: () => void refreshEvents(),
-  });
+export function useDeleteEvent(eventId: string): DeleteMutation {
+  return useDeleteMutation([EVENTS_TOPIC], () => deleteEvent(eventId));
 }

@@ -1,20 +1,21 @@
 import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { getEvent, listAllEvents, listEvents } from '../../services/api/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
-import { getCalendarSections } from '../../utils/events/eventSections';
+import { getReadableSections } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useRefresh } from '../common/useRefresh';
 import { useServerConfig } from '../common/useServerConfig';
 
-export const EVENTS_QUERY_KEY = 'events';
-const LIST_QUERY_KEY = [EVENTS_QUERY_KEY, 'list'];
+export const EVENTS_TOPIC = 'events';
+const LIST_QUERY_KEY = [EVENTS_TOPIC, 'list'];
 
 export function getEventQueryKey(eventId: string): QueryKey {
-  return [EVENTS_QUERY_KEY, 'detail', eventId];
+  return [EVENTS_TOPIC, 'detail', eventId];
 }
 
 /** Caches the whole month as one page, so that selecting a day or a section needs no request. */
@@ -51,14 +52,13 @@ export function useEditedEvent(eventId: string): UseQueryResult<CalendarEvent> {
 }
 
 /** Returns a function that refetches the events on screen and synchronizes the reminders. */
-export function useRefreshEvents(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [EVENTS_QUERY_KEY] });
+export function useRefreshEvents(): () => Promise<unknown> {
+  return useRefresh([EVENTS_TOPIC]);
 }
 
 /** Erases the cached events and synchronizes the reminders when the user gains or loses a section. */
 export function useResetEventsOnAccessChange(): void {
   const queryClient = useQueryClient();
-  const sections = getCalendarSections(useSessionUser());
-  useOnChange(sections.join(), () => queryClient.resetQueries({ queryKey: [EVENTS_QUERY_KEY] }));
+  const sections = getReadableSections(useSessionUser());
+  useOnChange(sections.join(), () => queryClient.resetQueries({ queryKey: [EVENTS_TOPIC] }));
 }

@@ -5,7 +5,8 @@ import type { Home } from '../../types/api';
 import { countUnread } from '../../utils/notifications/notifications';
 import { getTotalsPollInterval } from '../invoices/polling';
 
-export const HOME_QUERY_KEY = ['home'];
+export const HOME_TOPIC = 'home';
+export const HOME_QUERY_KEY = [HOME_TOPIC];
 
 /** Also refreshes the session's user, so that a new or revoked membership applies everywhere. */
 async function fetchHome(): Promise<Home> {

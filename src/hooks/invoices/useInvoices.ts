@@ -11,11 +11,11 @@ import type {
 import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { getInvoicePollInterval, getTotalsPollInterval } from './polling';
-import { INVOICES_QUERY_KEY, useRefreshInvoices } from './useRefreshInvoices';
+import { INVOICES_TOPIC, useRefreshInvoices } from './useRefreshInvoices';
 
 export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
   return usePagedQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'list', filter],
+    queryKey: [INVOICES_TOPIC, 'list', filter],
     fetchPage: cursor => listInvoices({ ...filter, cursor }),
   });
 }
@@ -23,7 +23,7 @@ export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
 /** Loads the `limit` open invoices that are due first. */
 export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryResult<Page<Invoice>> {
   return useQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'open', scope, limit],
+    queryKey: [INVOICES_TOPIC, 'open', scope, limit],
     queryFn: () => listInvoices({ ...scope, status: 'open', limit }),
     // A cached list could offer a total that changes just before the payer confirms it.
     gcTime: 0,
@@ -34,7 +34,7 @@ export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryRes
 /** Polls while a payment is pending, and refreshes the lists when one starts or ends. */
 export function useInvoiceTotals(scope: InvoiceScope): UseQueryResult<InvoiceTotals> {
   const totalsQuery = useQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'totals', scope],
+    queryKey: [INVOICES_TOPIC, 'totals', scope],
     queryFn: () => getInvoiceTotals(scope),
     placeholderData: keepPreviousData,
     refetchInterval: query => getTotalsPollInterval(query.state.data),
@@ -46,7 +46,7 @@ export function useInvoiceTotals(scope: InvoiceScope): UseQueryResult<InvoiceTot
 /** Polls while the invoice is pending, and refreshes the lists and Home when its status changes. */
 export function useInvoice(invoiceId: string): UseQueryResult<InvoiceDetail> {
   const invoiceQuery = useQuery({
-    queryKey: [INVOICES_QUERY_KEY, 'detail', invoiceId],
+    queryKey: [INVOICES_TOPIC, 'detail', invoiceId],
     queryFn: () => getInvoice(invoiceId),
     refetchInterval: query => getInvoicePollInterval(query.state.data),
   });

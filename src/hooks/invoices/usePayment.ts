@@ -8,16 +8,19 @@ import {
 } from '../../services/api/checkoutService';
 import type { Section } from '../../types/api';
 import { getInvoiceListPath } from '../../utils/invoices/invoices';
-import { useInvoiceMutation } from './useInvoiceMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { INVOICE_RELATED_TOPICS } from './useRefreshInvoices';
 
 export function usePayInvoice(): UseMutationResult<void, Error, string> {
   const { links } = usePlatform();
-  return useInvoiceMutation(async (invoiceId: string) => {
-    const { checkoutUrl } = await payInvoice(invoiceId, {
-      returnUrl: `${links.prefix}invoices/${invoiceId}`,
-    });
+
+  async function openCheckout(invoiceId: string): Promise<void> {
+    const returnUrl = `${links.prefix}invoices/${invoiceId}`;
+    const { checkoutUrl } = await payInvoice(invoiceId, { returnUrl });
     await links.openUrl(checkoutUrl);
-  });
+  }
+
+  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout, { showsErrorToast: true });
 }
 
 /** The checkout returns to the invoice list of `section`. */
@@ -32,17 +35,20 @@ export function usePayInvoices(
     await links.openUrl(checkoutUrl);
   }
 
-  return useInvoiceMutation(openCheckout, { showsErrorToast: false });
+  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout);
 }
 
 export function useContinuePayment(): UseMutationResult<void, Error, string> {
   const { links } = usePlatform();
-  return useInvoiceMutation(async (paymentId: string) => {
+
+  async function openCheckout(paymentId: string): Promise<void> {
     const { checkoutUrl } = await continuePayment(paymentId);
     await links.openUrl(checkoutUrl);
-  });
+  }
+
+  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout, { showsErrorToast: true });
 }
 
 export function useCancelPayment(): UseMutationResult<void, Error, string> {
-  return useInvoiceMutation(cancelPayment);
+  return useSaveMutation(INVOICE_RELATED_TOPICS, cancelPayment, { showsErrorToast: true });
 }

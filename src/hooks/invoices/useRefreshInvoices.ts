@@ -1,15 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { HOME_QUERY_KEY } from '../home/useHome';
+import { useRefresh } from '../common/useRefresh';
+import { HOME_TOPIC } from '../home/useHome';
 
 /** The first element of the key of every query that depends on an invoice's status. */
-export const INVOICES_QUERY_KEY = 'invoices';
+export const INVOICES_TOPIC = 'invoices';
 
-/** Returns a function that refetches invoice lists, details, totals and Home. */
+export const INVOICE_RELATED_TOPICS = [INVOICES_TOPIC, HOME_TOPIC];
+
 export function useRefreshInvoices(): () => Promise<unknown> {
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: [INVOICES_QUERY_KEY] }),
-      queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY }),
-    ]);
+  return useRefresh(INVOICE_RELATED_TOPICS);
 }

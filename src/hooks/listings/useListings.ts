@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   getListing,
   getListingTotals,
@@ -10,9 +10,10 @@ import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../..
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useRefresh } from '../common/useRefresh';
 
-const LISTINGS_QUERY_KEY = 'listings';
-const LIST_QUERY_KEY = [LISTINGS_QUERY_KEY, 'list'];
+export const LISTINGS_TOPIC = 'listings';
+const LIST_QUERY_KEY = [LISTINGS_TOPIC, 'list'];
 
 export function usePublicListings(filter: ListingFilter): PagedQuery<Listing> {
   return usePagedQuery({
@@ -30,13 +31,13 @@ export function useOwnListings(status: ListingStatus | undefined): PagedQuery<Li
 }
 
 export function useListingTotals(): ListingTotals | undefined {
-  return useQuery({ queryKey: [LISTINGS_QUERY_KEY, 'totals'], queryFn: getListingTotals }).data;
+  return useQuery({ queryKey: [LISTINGS_TOPIC, 'totals'], queryFn: getListingTotals }).data;
 }
 
 /** Returns no fields until they have loaded. */
 export function useListingFields(): string[] {
   const { data } = useQuery({
-    queryKey: [LISTINGS_QUERY_KEY, 'fields'],
+    queryKey: [LISTINGS_TOPIC, 'fields'],
     queryFn: listListingFields,
   });
   return data ?? [];
@@ -45,7 +46,7 @@ export function useListingFields(): string[] {
 export function useListing(listingId: string): ListedRecordQuery<Listing> {
   return useListedRecord({
     id: listingId,
-    queryKey: [LISTINGS_QUERY_KEY, 'detail', listingId],
+    queryKey: [LISTINGS_TOPIC, 'detail', listingId],
     fetchRecord: getListing,
     listQueryKey: LIST_QUERY_KEY,
   });
@@ -55,7 +56,6 @@ export function useEditedListing(listingId: string): UseQueryResult<Listing> {
   return useEditedRecord(listingId, getListing);
 }
 
-export function useRefreshListings(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [LISTINGS_QUERY_KEY] });
+export function useRefreshListings(): () => Promise<unknown> {
+  return useRefresh([LISTINGS_TOPIC]);
 }

@@ -1,7 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { LocationFailure, MapPoint } from '../../types/map';
+import { useIsForeground } from '../common/useIsForeground';
 import { useLocationPermission, useRequestLocationPermission } from './useLocationPermission';
 
 type LocationWatchOptions = {
@@ -20,7 +20,7 @@ export function useLocationWatch({
   onPosition,
 }: LocationWatchOptions): LocationFailure | null {
   const { geolocation } = usePlatform();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const permission = useLocationPermission();
   const { mutate: requestPermission, isIdle, isPending } = useRequestLocationPermission();
   const [isUnavailable, setIsUnavailable] = useState(false);

@@ -3,7 +3,11 @@ import { Animated, Easing, PixelRatio } from 'react-native';
 import type { Camera, Offset, TileRange, Viewport } from '../../types/map';
 import { clampCamera, interpolateCamera } from '../../utils/map/mapCamera';
 import { getOffsetInViewport } from '../../utils/map/mapProjection';
-import { DISTRICT_NORTH_WEST, getVisibleTileRange, isSameTileRange } from '../../utils/map/mapTiles';
+import {
+  DISTRICT_NORTH_WEST,
+  getVisibleTileRange,
+  isSameTileRange,
+} from '../../utils/map/mapTiles';
 
 const ANIMATION_DURATION_MS = 300;
 

@@ -11,14 +11,16 @@ import type {
   BillingAccountFields,
   BillingAccountFilter,
 } from '../../types/memberships';
+import { useEditedRecord } from '../common/useEditedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { BILLING_ACCOUNTS_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { BILLING_ACCOUNTS_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 type AccountMutation = UseMutationResult<BillingAccount, Error, BillingAccountFields>;
 
 export function useBillingAccounts(filter: BillingAccountFilter): PagedQuery<BillingAccount> {
   return usePagedQuery({
-    queryKey: [BILLING_ACCOUNTS_QUERY_KEY, 'list', filter],
+    queryKey: [BILLING_ACCOUNTS_TOPIC, 'list', filter],
     fetchPage: cursor => listBillingAccounts({ ...filter, cursor }),
     isPersisted: !filter.search,
   });
@@ -26,15 +28,23 @@ export function useBillingAccounts(filter: BillingAccountFilter): PagedQuery<Bil
 
 export function useBillingAccount(accountId: string): UseQueryResult<BillingAccount> {
   return useQuery({
-    queryKey: [BILLING_ACCOUNTS_QUERY_KEY, 'detail', accountId],
+    queryKey: [BILLING_ACCOUNTS_TOPIC, 'detail', accountId],
     queryFn: () => getBillingAccount(accountId),
   });
 }
 
 export function useCreateBillingAccount(section: Section): AccountMutation {
-  return useMembershipMutation(fields => createBillingAccount({ ...fields, section }));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields =>
+    createBillingAccount({ ...fields, section }),
+  );
 }
 
 export function useUpdateBillingAccount(accountId: string): AccountMutation {
-  return useMembershipMutation(fields => updateBillingAccount(accountId, fields));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields =>
+    updateBillingAccount(accountId, fields),
+  );
+}
+
+export function useEditedBillingAccount(accountId: string): UseQueryResult<BillingAccount> {
+  return useEditedRecord(accountId, getBillingAccount);
 }

@@ -13,12 +13,14 @@ import {
   updateClass,
 } from '../../services/api/classService';
 import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
+import { useEditedRecord } from '../common/useEditedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { CLASSES_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { CLASSES_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 export function useClasses(filter: ClassFilter = {}): PagedQuery<SchoolClass> {
   return usePagedQuery({
-    queryKey: [CLASSES_QUERY_KEY, 'list', filter],
+    queryKey: [CLASSES_TOPIC, 'list', filter],
     fetchPage: cursor => listClasses({ ...filter, cursor }),
     isPersisted: !filter.search,
   });
@@ -26,17 +28,17 @@ export function useClasses(filter: ClassFilter = {}): PagedQuery<SchoolClass> {
 
 export function useClass(classId: string): UseQueryResult<SchoolClass> {
   return useQuery({
-    queryKey: [CLASSES_QUERY_KEY, 'detail', classId],
+    queryKey: [CLASSES_TOPIC, 'detail', classId],
     queryFn: () => getClass(classId),
   });
 }
 
 export function useCreateClass(): UseMutationResult<void, Error, ClassFields> {
-  return useMembershipMutation(createClass);
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, createClass);
 }
 
 export function useUpdateClass(classId: string): UseMutationResult<void, Error, ClassFields> {
-  return useMembershipMutation(fields => updateClass(classId, fields));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields => updateClass(classId, fields));
 }
 
 /** Refetches only the lists, because the deleted class would answer 404. */
@@ -44,6 +46,10 @@ export function useDeleteClass(classId: string): UseMutationResult<void, Error, 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteClass(classId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [CLASSES_QUERY_KEY, 'list'] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [CLASSES_TOPIC, 'list'] }),
   });
+}
+
+export function useEditedClass(classId: string): UseQueryResult<SchoolClass> {
+  return useEditedRecord(classId, getClass);
 }

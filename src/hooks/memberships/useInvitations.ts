@@ -20,13 +20,14 @@ import { getScopeName } from '../../utils/memberships/members';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { INVITATIONS_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { INVITATIONS_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 // Invitations hold their codes, so they stay out of the unencrypted offline cache.
 
 export function useInvitations(filter: InvitationFilter): PagedQuery<Invitation> {
   return usePagedQuery({
-    queryKey: [INVITATIONS_QUERY_KEY, 'list', filter],
+    queryKey: [INVITATIONS_TOPIC, 'list', filter],
     fetchPage: cursor => listInvitations({ ...filter, cursor }),
     isPersisted: false,
   });
@@ -34,7 +35,7 @@ export function useInvitations(filter: InvitationFilter): PagedQuery<Invitation>
 
 export function useInvitation(invitationId: string): UseQueryResult<Invitation> {
   return useQuery({
-    queryKey: [INVITATIONS_QUERY_KEY, 'detail', invitationId],
+    queryKey: [INVITATIONS_TOPIC, 'detail', invitationId],
     queryFn: () => getInvitation(invitationId),
     meta: { isPersisted: false },
   });
@@ -42,7 +43,7 @@ export function useInvitation(invitationId: string): UseQueryResult<Invitation> 
 
 export function useInvitationOptions(section: Section): UseQueryResult<InvitationOptions> {
   return useQuery({
-    queryKey: [INVITATIONS_QUERY_KEY, 'options', section],
+    queryKey: [INVITATIONS_TOPIC, 'options', section],
     queryFn: () => getInvitationOptions(section),
   });
 }
@@ -52,17 +53,17 @@ export function useCreateInvitation(): UseMutationResult<
   Error,
   RequestBody<'createInvitation'>
 > {
-  return useMembershipMutation(createInvitation);
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, createInvitation);
 }
 
 export function useSendInvitation(
   invitationId: string,
 ): UseMutationResult<void, Error, RequestBody<'sendInvitation'>> {
-  return useMembershipMutation(body => sendInvitation(invitationId, body));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, body => sendInvitation(invitationId, body));
 }
 
 export function useWithdrawInvitation(invitationId: string): UseMutationResult<void, Error, void> {
-  return useMembershipMutation(() => withdrawInvitation(invitationId));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, () => withdrawInvitation(invitationId));
 }
 
 export function useShareInvitation(): UseMutationResult<void, Error, Invitation> {

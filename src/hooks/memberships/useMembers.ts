@@ -15,11 +15,12 @@ import type {
   ReviewAction,
 } from '../../types/memberships';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { MEMBERSHIPS_QUERY_KEY, useMembershipMutation } from './useMembershipMutation';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { MEMBERSHIP_RELATED_TOPICS, MEMBERSHIPS_TOPIC } from './useRefreshMemberships';
 
 export function useMembers(filter: MemberFilter): PagedQuery<Member> {
   return usePagedQuery({
-    queryKey: [MEMBERSHIPS_QUERY_KEY, 'list', filter],
+    queryKey: [MEMBERSHIPS_TOPIC, 'list', filter],
     fetchPage: cursor => listMembers({ ...filter, cursor }),
     isPersisted: !filter.search,
   });
@@ -29,7 +30,7 @@ export function useMembers(filter: MemberFilter): PagedQuery<Member> {
 export function useMentors(search: string | undefined): PagedQuery<Member> {
   const filter: MemberFilter = { section: 'school', status: 'active', group: 'mentors', search };
   return usePagedQuery({
-    queryKey: [MEMBERSHIPS_QUERY_KEY, 'mentors', filter],
+    queryKey: [MEMBERSHIPS_TOPIC, 'mentors', filter],
     async fetchPage(cursor) {
       const page = await listMembers({ ...filter, cursor });
       return { ...page, items: page.items.map(member => ({ ...member, id: member.userId })) };
@@ -40,17 +41,17 @@ export function useMentors(search: string | undefined): PagedQuery<Member> {
 
 export function useMemberTotals(section: Section): UseQueryResult<MemberTotals> {
   return useQuery({
-    queryKey: [MEMBERSHIPS_QUERY_KEY, 'totals', section],
+    queryKey: [MEMBERSHIPS_TOPIC, 'totals', section],
     queryFn: () => getMemberTotals(section),
   });
 }
 
 export function useLinkMembership(): UseMutationResult<void, Error, RequestBody<'linkMembership'>> {
-  return useMembershipMutation(linkMembership);
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, linkMembership);
 }
 
 export function useReviewMembers(action: ReviewAction): UseMutationResult<void, Error, Member[]> {
-  return useMembershipMutation(members =>
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, members =>
     reviewMemberships(action, { membershipIds: members.map(member => member.id) }),
   );
 }
@@ -58,5 +59,7 @@ export function useReviewMembers(action: ReviewAction): UseMutationResult<void, 
 export function useChangeMembership(
   membershipId: string,
 ): UseMutationResult<void, Error, MembershipAction> {
-  return useMembershipMutation(action => changeMembership(membershipId, action));
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, action =>
+    changeMembership(membershipId, action),
+  );
 }

@@ -10,22 +10,20 @@ import {
 import type { Notification } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { useUnreadCount } from '../home/useHome';
-import { useRefreshTopics } from './useRefreshTopics';
+import { useRefresh } from '../common/useRefresh';
+import { HOME_TOPIC, useUnreadCount } from '../home/useHome';
 
-const NOTIFICATIONS_QUERY_KEY = 'notifications';
+const NOTIFICATIONS_TOPIC = 'notifications';
 
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery({
-    queryKey: [NOTIFICATIONS_QUERY_KEY],
+    queryKey: [NOTIFICATIONS_TOPIC],
     fetchPage: cursor => listNotifications({ cursor }),
   });
 }
 
-/** Returns a function that refetches the list and the unread counts. */
 export function useRefreshNotifications(): () => Promise<unknown> {
-  const refreshTopics = useRefreshTopics();
-  return () => refreshTopics([NOTIFICATIONS_QUERY_KEY]);
+  return useRefresh([NOTIFICATIONS_TOPIC, HOME_TOPIC]);
 }
 
 /** Returns a function that opens a notification's record. Offline, the notification stays unread. */

@@ -1,20 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import { showAlerts } from '../../services/alerts';
 import { useOpenThreadStore } from '../../stores/openThreadStore';
 import type { PushMessage } from '../../types/notifications';
+import { refreshTopics } from '../common/useRefresh';
+import { HOME_TOPIC } from '../home/useHome';
 import { useOpenNotification } from './useNotifications';
-import { useRefreshTopics } from './useRefreshTopics';
 
 /** Refetches what each message names, and shows its alerts, except those about the open record. */
 export function usePushMessages(openRecordId: string | undefined): void {
   const { pushService, localNotifications } = usePlatform();
-  const refreshTopics = useRefreshTopics();
+  const queryClient = useQueryClient();
 
   const handleMessage = useEffectEvent(({ topics, alerts }: PushMessage) => {
     const openIds = [openRecordId, useOpenThreadStore.getState().threadId];
     const unseenAlerts = alerts.filter(alert => !openIds.includes(alert.refId));
-    void refreshTopics(topics);
+    void refreshTopics(queryClient, [HOME_TOPIC, ...topics]);
     void showAlerts(localNotifications, unseenAlerts);
   });
 

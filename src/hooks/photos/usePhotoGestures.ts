@@ -7,7 +7,13 @@ import {
   useTapGesture,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
-import { clampZoom, INITIAL_ZOOM, scaleZoom, type Zoom, type ZoomBounds } from '../../utils/photos/zoom';
+import {
+  clampZoom,
+  INITIAL_ZOOM,
+  scaleZoom,
+  type Zoom,
+  type ZoomBounds,
+} from '../../utils/photos/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_MAX_DISTANCE = 24;

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCleaningDay } from '../../services/api/requestService';
 import type { CleaningDay } from '../../types/requests';
-import { REQUESTS_QUERY_KEY } from '../requests/useRefreshRequests';
+import { REQUESTS_TOPIC } from '../requests/useRefreshRequests';
 
 export function useCleaningDay(date: string): UseQueryResult<CleaningDay> {
   return useQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'cleaningDay', date],
+    queryKey: [REQUESTS_TOPIC, 'cleaningDay', date],
     queryFn: () => getCleaningDay(date),
     meta: { isPersisted: false },
   });

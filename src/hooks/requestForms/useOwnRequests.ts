@@ -4,7 +4,7 @@ import type { RequestFilter, ServiceRequest } from '../../types/requests';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
 import type { PagedQuery } from '../common/usePagedQuery';
 import { useQueueEntries } from '../queue/useQueue';
-import { REQUESTS_QUERY_KEY } from '../requests/useRefreshRequests';
+import { REQUESTS_TOPIC } from '../requests/useRefreshRequests';
 
 export type OwnRequestFilter = Pick<RequestFilter, 'section'> & { status?: 'open' | 'closed' };
 
@@ -17,7 +17,7 @@ type OwnRequests = {
 export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
   const entries = useQueueEntries('request');
   const query = useOwnPagedQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'own', filter],
+    queryKey: [REQUESTS_TOPIC, 'own', filter],
     fetchPage: cursor => listRequests({ ...filter, cursor }),
   });
 

@@ -1,6 +1,6 @@
 import { SECTIONS } from '../../config/sections';
 import type { Section } from '../../types/api';
-import { getActiveMemberships } from '../../utils/memberships/memberships';
+import { hasMembership } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useServerConfig } from '../common/useServerConfig';
 
@@ -8,10 +8,9 @@ import { useServerConfig } from '../common/useServerConfig';
 export function useRequestSections(): Section[] {
   const user = useSessionUser();
   const { typesBySection } = useServerConfig().requests;
-  const ownSections = user ? getActiveMemberships(user).map(({ section }) => section) : [];
 
   return SECTIONS.filter(
     section =>
-      typesBySection[section].length > 0 && (section === 'city' || ownSections.includes(section)),
+      typesBySection[section].length > 0 && (section === 'city' || hasMembership(user, section)),
   );
 }

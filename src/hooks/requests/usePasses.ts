@@ -13,14 +13,14 @@ import type { Pass, PassVerification, RequestDetail } from '../../types/requests
 import { formatPassValidity } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
-import { REQUESTS_QUERY_KEY } from './useRefreshRequests';
+import { REQUESTS_TOPIC } from './useRefreshRequests';
 import { getRequestQueryOptions } from './useRequestDetail';
 
 /** Caches the request of each usable pass, so that one that was never opened is readable offline. */
 export function usePassPrefetch(): void {
   const queryClient = useQueryClient();
   const { data: page, dataUpdatedAt } = useQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'passes'],
+    queryKey: [REQUESTS_TOPIC, 'passes'],
     queryFn: listUsablePasses,
     meta: { isPersisted: false },
   });

@@ -1,10 +1,11 @@
-import { useRefreshTopics } from '../notifications/useRefreshTopics';
+import { useRefresh } from '../common/useRefresh';
+import { HOME_TOPIC } from '../home/useHome';
 
 /** The first element of the key of every query that depends on a request. */
-export const REQUESTS_QUERY_KEY = 'requests';
+export const REQUESTS_TOPIC = 'requests';
 
-/** Returns a function that refetches request lists, details, totals and Home. */
+export const REQUEST_RELATED_TOPICS = [REQUESTS_TOPIC, HOME_TOPIC];
+
 export function useRefreshRequests(): () => Promise<unknown> {
-  const refreshTopics = useRefreshTopics();
-  return () => refreshTopics([REQUESTS_QUERY_KEY]);
+  return useRefresh(REQUEST_RELATED_TOPICS);
 }

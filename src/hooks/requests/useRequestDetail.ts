@@ -1,7 +1,5 @@
 import {
-  useMutation,
   useQuery,
-  useQueryClient,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
@@ -9,8 +7,8 @@ import {
 import { sendRequestCommand, type RequestCommand } from '../../services/api/requestActionService';
 import { getRequest } from '../../services/api/requestService';
 import type { RequestDetail } from '../../types/requests';
-import { showErrorToast } from '../../utils/toasts';
-import { REQUESTS_QUERY_KEY, useRefreshRequests } from './useRefreshRequests';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { REQUEST_RELATED_TOPICS, REQUESTS_TOPIC } from './useRefreshRequests';
 
 const POSITION_POLL_INTERVAL_MS = 10_000;
 
@@ -19,7 +17,7 @@ export function getRequestQueryOptions(requestId: string): {
   queryFn: () => Promise<RequestDetail>;
 } {
   return {
-    queryKey: [REQUESTS_QUERY_KEY, 'detail', requestId],
+    queryKey: [REQUESTS_TOPIC, 'detail', requestId],
     queryFn: () => getRequest(requestId),
   };
 }
@@ -33,21 +31,16 @@ export function useRequestDetail(requestId: string): UseQueryResult<RequestDetai
   });
 }
 
-/**
- * Refreshes requests after a failure too, because a conflict means that the screen is out of date.
- * `showsErrorToast` is false for a form or a dialog, which shows the error itself.
- */
 export function useRequestCommand(
   requestId: string,
-  { showsErrorToast = true } = {},
+  { showsErrorToast = false } = {},
 ): UseMutationResult<RequestDetail, Error, RequestCommand> {
-  const queryClient = useQueryClient();
-  const refreshRequests = useRefreshRequests();
-  const { queryKey } = getRequestQueryOptions(requestId);
-  return useMutation({
-    mutationFn: (command: RequestCommand) => sendRequestCommand(requestId, command),
-    onSuccess: request => queryClient.setQueryData(queryKey, request),
-    onError: error => showsErrorToast && showErrorToast(error),
-    onSettled: () => void refreshRequests(),
-  });
+  return useSaveMutation(
+    REQUEST_RELATED_TOPICS,
+    command => sendRequestCommand(requestId, command),
+    {
+      getResultKey: () => getRequestQueryOptions(requestId).queryKey,
+      showsErrorToast,
+    },
+  );
 }

@@ -15,11 +15,11 @@ import type {
   ServiceRequest,
 } from '../../types/requests';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { REQUESTS_QUERY_KEY } from './useRefreshRequests';
+import { REQUESTS_TOPIC } from './useRefreshRequests';
 
 export function useRequestQueue(filter: RequestQueueFilter): PagedQuery<ServiceRequest> {
   return usePagedQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'queue', filter],
+    queryKey: [REQUESTS_TOPIC, 'queue', filter],
     fetchPage: cursor => listRequestQueue({ ...filter, cursor }),
   });
 }
@@ -28,7 +28,7 @@ export function useRequestQueueTotals(
   scope: RequestQueueScope,
 ): UseQueryResult<RequestQueueTotals> {
   return useQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'totals', scope],
+    queryKey: [REQUESTS_TOPIC, 'totals', scope],
     queryFn: () => getRequestQueueTotals(scope),
     placeholderData: keepPreviousData,
   });
@@ -36,14 +36,14 @@ export function useRequestQueueTotals(
 
 export function useJobs(filter: RequestFilter): PagedQuery<ServiceRequest> {
   return usePagedQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'jobs', filter],
+    queryKey: [REQUESTS_TOPIC, 'jobs', filter],
     fetchPage: cursor => listJobs({ ...filter, cursor }),
   });
 }
 
 export function useAssignees(section: Section): PagedQuery<Assignee> {
   return usePagedQuery({
-    queryKey: [REQUESTS_QUERY_KEY, 'assignees', section],
+    queryKey: [REQUESTS_TOPIC, 'assignees', section],
     fetchPage: cursor => listAssignees({ section, cursor }),
     isPersisted: false,
   });

@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryKey,
-  type UseMutationResult,
-} from '@tanstack/react-query';
-import { useState } from 'react';
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import {
   cancelBooking,
   createBooking,
@@ -13,15 +7,16 @@ import {
   listRoomBookings,
 } from '../../services/api/bookingService';
 import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
-import { createClientId } from '../../utils/clientId';
+import { useClientId } from '../common/useClientId';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { ROOMS_QUERY_KEY, useRefreshRooms } from './useRooms';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { ROOMS_TOPIC } from './useRooms';
 
-const LIST_QUERY_KEY = [ROOMS_QUERY_KEY, 'bookings'];
+const LIST_QUERY_KEY = [ROOMS_TOPIC, 'bookings'];
 
 function getBookingQueryKey(bookingId: string): QueryKey {
-  return [ROOMS_QUERY_KEY, 'booking', bookingId];
+  return [ROOMS_TOPIC, 'booking', bookingId];
 }
 
 export function useOwnBookings(filter: BookingFilter): PagedQuery<Booking> {
@@ -48,27 +43,22 @@ export function useBooking(bookingId: string): ListedRecordQuery<Booking> {
   });
 }
 
-/** Refetches after a failure too, because a refusal means that the screen is out of date. */
-function useBookingMutation<Variables>(
+function useSaveBooking<Variables>(
   mutationFn: (variables: Variables) => Promise<Booking>,
 ): UseMutationResult<Booking, Error, Variables> {
-  const queryClient = useQueryClient();
-  const refreshRooms = useRefreshRooms();
-  return useMutation({
-    mutationFn,
-    onSuccess: booking => queryClient.setQueryData(getBookingQueryKey(booking.id), booking),
-    onSettled: () => void refreshRooms(),
+  return useSaveMutation([ROOMS_TOPIC], mutationFn, {
+    getResultKey: ({ id }) => getBookingQueryKey(id),
   });
 }
 
 /** Attempts at one range share a client id, so a retry after a lost response is not a conflict. */
 export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, TimeRange> {
-  const [clientIdPrefix] = useState(createClientId);
-  return useBookingMutation(({ start, end }: TimeRange) =>
+  const clientIdPrefix = useClientId();
+  return useSaveBooking(({ start, end }: TimeRange) =>
     createBooking({ roomId, start, end, clientId: `${clientIdPrefix}/${start}/${end}` }),
   );
 }
 
 export function useCancelBooking(): UseMutationResult<Booking, Error, string> {
-  return useBookingMutation(cancelBooking);
+  return useSaveBooking(cancelBooking);
 }

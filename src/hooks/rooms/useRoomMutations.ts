@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { createRoom, removeRoom, updateRoom } from '../../services/api/roomService';
 import type { Room, RoomChangeOptions, RoomFields } from '../../types/rooms';
 import { ApiError } from '../../utils/apiError';
-import { createClientId } from '../../utils/clientId';
-import { useRefreshRooms } from './useRooms';
+import { useClientId } from '../common/useClientId';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { ROOMS_TOPIC, useRefreshRooms } from './useRooms';
 
 /** `conflictCount` is the number of bookings that prevented the change, or 0 when it was made. */
 type RoomChangeResult = { conflictCount: number };
@@ -30,14 +30,9 @@ function useRoomChange<Variables>(
   return useMutation({ mutationFn: attemptChange, onSuccess: () => void refreshRooms() });
 }
 
-/** Every attempt has the same client id, so a retry after a lost response creates no second room. */
 export function useCreateRoom(): UseMutationResult<Room, Error, RoomFields> {
-  const [clientId] = useState(createClientId);
-  const refreshRooms = useRefreshRooms();
-  return useMutation({
-    mutationFn: fields => createRoom({ ...fields, clientId }),
-    onSuccess: () => void refreshRooms(),
-  });
+  const clientId = useClientId();
+  return useSaveMutation([ROOMS_TOPIC], fields => createRoom({ ...fields, clientId }));
 }
 
 export function useUpdateRoom(

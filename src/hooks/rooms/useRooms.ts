@@ -1,12 +1,13 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getRoom, getRoomDay, listRooms } from '../../services/api/roomService';
 import type { Room, RoomDay } from '../../types/rooms';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
+import { useRefresh } from '../common/useRefresh';
 
-export const ROOMS_QUERY_KEY = 'rooms';
-const LIST_QUERY_KEY = [ROOMS_QUERY_KEY, 'list'];
+export const ROOMS_TOPIC = 'rooms';
+const LIST_QUERY_KEY = [ROOMS_TOPIC, 'list'];
 
 export function useRooms(): PagedQuery<Room> {
   return usePagedQuery({ queryKey: LIST_QUERY_KEY, fetchPage: cursor => listRooms({ cursor }) });
@@ -15,7 +16,7 @@ export function useRooms(): PagedQuery<Room> {
 export function useRoom(roomId: string): ListedRecordQuery<Room> {
   return useListedRecord({
     id: roomId,
-    queryKey: [ROOMS_QUERY_KEY, 'detail', roomId],
+    queryKey: [ROOMS_TOPIC, 'detail', roomId],
     fetchRecord: getRoom,
     listQueryKey: LIST_QUERY_KEY,
   });
@@ -28,14 +29,12 @@ export function useEditedRoom(roomId: string): UseQueryResult<Room> {
 /** Availability is soon out of date, so it is kept out of the offline cache. */
 export function useRoomDay(roomId: string, date: string): UseQueryResult<RoomDay> {
   return useQuery({
-    queryKey: [ROOMS_QUERY_KEY, 'day', roomId, date],
+    queryKey: [ROOMS_TOPIC, 'day', roomId, date],
     queryFn: () => getRoomDay(roomId, date),
     meta: { isPersisted: false },
   });
 }
 
-/** Returns a function that refetches the rooms, grids and bookings on screen. */
-export function useRefreshRooms(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [ROOMS_QUERY_KEY] });
+export function useRefreshRooms(): () => Promise<unknown> {
+  return useRefresh([ROOMS_TOPIC]);
 }

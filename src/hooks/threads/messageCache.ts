@@ -1,10 +1,10 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Page } from '../../types/api';
 import type { Message } from '../../types/chats';
-import { THREADS_QUERY_KEY } from '../chats/useThreadLists';
+import { THREADS_TOPIC } from '../chats/useThreadLists';
 
 export function getLatestMessagesKey(threadId: string | undefined): QueryKey {
-  return [THREADS_QUERY_KEY, 'latestMessages', threadId];
+  return [THREADS_TOPIC, 'latestMessages', threadId];
 }
 
 /** Keeps a sent message in its thread when the connection is lost before the next refetch. */

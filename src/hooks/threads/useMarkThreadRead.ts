@@ -1,14 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { markReadThrough } from '../../services/api/messageService';
 import type { Message } from '../../types/chats';
 import { useRefreshThreads } from '../chats/useThreadLists';
+import { useIsForeground } from '../common/useIsForeground';
 import { useIsOnline } from '../common/useIsOnline';
-
-function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-}
 
 /** Marks the thread as read through `visibleMessage`, but only while the user can see the screen. */
 export function useMarkThreadRead(visibleMessage: Message | undefined, unreadCount: number): void {

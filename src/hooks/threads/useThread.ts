@@ -13,16 +13,16 @@ import type { ThreadAddress } from '../../types/threads';
 import { isAccessError } from '../../utils/apiError';
 import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
 import { useHasAccessToken } from '../auth/useSessionUser';
-import { THREADS_QUERY_KEY } from '../chats/useThreadLists';
+import { THREADS_TOPIC } from '../chats/useThreadLists';
 
 type ThreadState = { threadQuery: UseQueryResult<Thread>; thread: Thread | undefined };
 
 function findCachedThread(queryClient: QueryClient, address: ThreadAddress): Thread | undefined {
   const openedThreads = queryClient
-    .getQueriesData<Thread>({ queryKey: [THREADS_QUERY_KEY, 'detail'] })
+    .getQueriesData<Thread>({ queryKey: [THREADS_TOPIC, 'detail'] })
     .flatMap(([, thread]) => thread ?? []);
   const listedThreads = queryClient
-    .getQueriesData<InfiniteData<Page<Thread>>>({ queryKey: [THREADS_QUERY_KEY, 'list'] })
+    .getQueriesData<InfiniteData<Page<Thread>>>({ queryKey: [THREADS_TOPIC, 'list'] })
     .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? []);
   return [...listedThreads, ...openedThreads].find(thread => hasAddress(thread, address));
 }
@@ -35,7 +35,7 @@ export function useThread(address: ThreadAddress): ThreadState {
   const queryClient = useQueryClient();
   const [cachedThread] = useState(() => findCachedThread(queryClient, address));
   const threadQuery = useQuery({
-    queryKey: [THREADS_QUERY_KEY, 'detail', getThreadKey(address)],
+    queryKey: [THREADS_TOPIC, 'detail', getThreadKey(address)],
     queryFn: () => openThread(address),
     enabled: useHasAccessToken() || 'threadId' in address,
   });

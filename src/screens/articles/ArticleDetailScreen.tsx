@@ -1,7 +1,15 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
-import { ReadingCard, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
-import { useArticle, useArticleActions } from '../../hooks/articles/useArticles';
+import {
+  ReadingCard,
+  RecordActions,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
+import { useDeleteArticle } from '../../hooks/articles/useArticleMutations';
+import { useArticle } from '../../hooks/articles/useArticles';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,17 +24,20 @@ export function ArticleDetailScreen({
   const user = useSessionUser();
   const calendar = useCalendar();
   const articleQuery = useArticle(articleId);
-  const { removeArticle } = useArticleActions();
+  const deleteArticle = useDeleteArticle(articleId);
 
-  if (articleQuery.isNotFound) {
-    return <RemovedRecordScreen title={t('articles.title')} message={t('articles.notFound')} />;
-  }
   if (!articleQuery.data) {
-    return <ScreenFallback title={t('articles.title')} query={articleQuery} />;
+    return (
+      <RecordFallback
+        title={t('articles.title')}
+        query={articleQuery}
+        notFoundMessage={t('articles.notFound')}
+      />
+    );
   }
 
   const { topic, title, body, updatedAt } = articleQuery.data;
-  const canEdit = user !== null && isStaff(user, 'city');
+  const canEdit = isStaff(user, 'city');
   return (
     <ScreenLayout
       header={
@@ -37,7 +48,7 @@ export function ArticleDetailScreen({
               <RecordActions
                 resource="articles"
                 onEdit={() => navigation.navigate('EditArticle', { articleId })}
-                onRemove={() => removeArticle(articleId)}
+                onRemove={deleteArticle.mutateAsync}
               />
             )
           }

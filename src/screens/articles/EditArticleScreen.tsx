@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ArticleForm } from '../../components/articles/ArticleForm';
 import { ScreenFallback } from '../../components/common';
-import {
-  useArticleActions,
-  useArticleTopics,
-  useEditedArticle,
-} from '../../hooks/articles/useArticles';
+import { useUpdateArticle } from '../../hooks/articles/useArticleMutations';
+import { useArticleTopics, useEditedArticle } from '../../hooks/articles/useArticles';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditArticleScreen({
@@ -17,7 +15,7 @@ export function EditArticleScreen({
   const { articleId } = route.params;
   const articleQuery = useEditedArticle(articleId);
   const topics = useArticleTopics();
-  const { saveArticle } = useArticleActions();
+  const updateArticle = useUpdateArticle(articleId);
 
   if (!articleQuery.data) {
     return <ScreenFallback title={t('articles.edit')} query={articleQuery} />;
@@ -27,9 +25,9 @@ export function EditArticleScreen({
       article={articleQuery.data}
       topics={topics}
       onSubmit={async fields => {
-        await saveArticle(articleId, fields);
+        await updateArticle.mutateAsync(fields);
         showToast(t('articles.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

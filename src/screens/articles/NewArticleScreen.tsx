@@ -1,24 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleForm } from '../../components/articles/ArticleForm';
-import { useArticleActions, useArticleTopics } from '../../hooks/articles/useArticles';
+import { useCreateArticle } from '../../hooks/articles/useArticleMutations';
+import { useArticleTopics } from '../../hooks/articles/useArticles';
 import type { ScreenProps } from '../../navigation/types';
-import { createClientId } from '../../utils/clientId';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewArticleScreen({ navigation }: ScreenProps<'NewArticle'>): React.JSX.Element {
   const { t } = useTranslation();
-  const [clientId] = useState(createClientId);
   const topics = useArticleTopics();
-  const { publishArticle } = useArticleActions();
+  const createArticle = useCreateArticle();
 
   return (
     <ArticleForm
       topics={topics}
       onSubmit={async fields => {
-        await publishArticle({ ...fields, clientId });
+        await createArticle.mutateAsync(fields);
         showToast(t('articles.published'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

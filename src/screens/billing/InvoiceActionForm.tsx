@@ -13,6 +13,7 @@ import {
 } from '../../components/common';
 import { useInvoice } from '../../hooks/invoices/useInvoices';
 import { formatAmount } from '../../utils/money';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 type InvoiceActionFormProps<Values extends FieldValues> = PropsWithChildren<{
@@ -43,9 +44,7 @@ export function InvoiceActionForm<Values extends FieldValues>({
   async function submitAction(values: Values): Promise<void> {
     await onSubmit(values);
     showToast(t(`billing.${action}.done`));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   return (

@@ -23,6 +23,7 @@ import type { InvoiceDraft, InvoiceFormValues } from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
 import { EMPTY_LINE, sumDraftLines, toDraftLines } from '../../utils/invoices/invoiceForm';
 import { formatAmount, toCents } from '../../utils/money';
+import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 14;
@@ -63,9 +64,7 @@ export function NewInvoiceScreen({
   async function issueToAccount(billingAccountId: string, draft: InvoiceDraft): Promise<void> {
     const { id, number } = await issueInvoice.mutateAsync({ ...draft, billingAccountId });
     showToast(t('billing.issue.done', { number }));
-    if (navigation.isFocused()) {
-      navigation.replace('InvoiceDetail', { invoiceId: id });
-    }
+    replaceScreen(navigation, 'InvoiceDetail', { invoiceId: id });
   }
 
   async function issueToClass(classId: string, draft: InvoiceDraft): Promise<void> {
@@ -75,9 +74,7 @@ export function NewInvoiceScreen({
     }
     const total = formatAmount(issued.totalAmount, currency);
     showToast(t('billing.issue.classDone', { count: issued.invoiceCount, total }));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   async function submitInvoice({ recipientId, ...values }: InvoiceFormValues): Promise<void> {

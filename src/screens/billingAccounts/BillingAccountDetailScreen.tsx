@@ -21,7 +21,7 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useBillingAccount } from '../../hooks/memberships/useBillingAccounts';
 import { useInvitations } from '../../hooks/memberships/useInvitations';
 import { useMembers } from '../../hooks/memberships/useMembers';
-import { useRefreshMemberships } from '../../hooks/memberships/useMembershipMutation';
+import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
 import { getAccountKind, isManager } from '../../utils/memberships/memberships';

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { BillingAccountForm } from '../../components/memberships/BillingAccountForm';
 import {
-  useBillingAccount,
+  useEditedBillingAccount,
   useUpdateBillingAccount,
 } from '../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../navigation/types';
 import { getAccountKind } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 
 export function EditBillingAccountScreen({
   route,
@@ -14,7 +15,7 @@ export function EditBillingAccountScreen({
 }: ScreenProps<'EditBillingAccount'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section, accountId } = route.params;
-  const accountQuery = useBillingAccount(accountId);
+  const accountQuery = useEditedBillingAccount(accountId);
   const updateAccount = useUpdateBillingAccount(accountId);
 
   if (!accountQuery.data) {
@@ -27,7 +28,7 @@ export function EditBillingAccountScreen({
       account={accountQuery.data}
       onSubmit={async fields => {
         await updateAccount.mutateAsync(fields);
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

@@ -1,6 +1,7 @@
 import { BillingAccountForm } from '../../components/memberships/BillingAccountForm';
 import { useCreateBillingAccount } from '../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../navigation/types';
+import { replaceScreen } from '../../utils/navigation';
 
 export function NewBillingAccountScreen({
   route,
@@ -14,7 +15,7 @@ export function NewBillingAccountScreen({
       section={section}
       onSubmit={async fields => {
         const account = await createAccount.mutateAsync(fields);
-        navigation.replace('BillingAccountDetail', { section, accountId: account.id });
+        replaceScreen(navigation, 'BillingAccountDetail', { section, accountId: account.id });
       }}
     />
   );

@@ -1,17 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '../../components/common';
-import { useRefreshThreads } from '../../hooks/chats/useThreadLists';
+import { useDecideReport, type ReportDecision } from '../../hooks/chats/useDecideReport';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { dismissMessageReport, removeMessage } from '../../services/api/chatService';
 import { showToast } from '../../utils/toasts';
 
-const DECISIONS = {
-  dismiss: { sendDecision: dismissMessageReport, variant: 'secondary', confirmVariant: 'primary' },
-  remove: { sendDecision: removeMessage, variant: 'destructive', confirmVariant: 'destructive' },
-} as const;
-
-type ReportDecisionButtonProps = { messageId: string; decision: keyof typeof DECISIONS };
+type ReportDecisionButtonProps = { messageId: string; decision: ReportDecision };
 
 export function ReportDecisionButton({
   messageId,
@@ -19,18 +13,17 @@ export function ReportDecisionButton({
 }: ReportDecisionButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const refreshThreads = useRefreshThreads();
-  const { sendDecision, variant, confirmVariant } = DECISIONS[decision];
+  const decideReport = useDecideReport(messageId);
+  const isRemoval = decision === 'remove';
   const { openDialog, dialogProps } = useConfirmedAction(async () => {
-    // A refusal means that another manager decided first, so the list is refetched then too.
-    await sendDecision(messageId).finally(refreshThreads);
+    await decideReport.mutateAsync(decision);
     showToast(t(`chats.reports.${decision}.done`));
   });
 
   return (
     <>
       <Button
-        variant={variant}
+        variant={isRemoval ? 'destructive' : 'secondary'}
         label={t(`chats.reports.${decision}.label`)}
         isDisabled={!isOnline}
         onPress={openDialog}
@@ -40,7 +33,7 @@ export function ReportDecisionButton({
         title={t(`chats.reports.${decision}.title`)}
         message={t(`chats.reports.${decision}.message`)}
         confirmLabel={t(`chats.reports.${decision}.confirm`)}
-        confirmVariant={confirmVariant}
+        confirmVariant={isRemoval ? 'destructive' : 'primary'}
       />
     </>
   );

@@ -1,11 +1,18 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { IconButton, RemoveButton, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  IconButton,
+  RemoveButton,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useClass, useDeleteClass } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
 import { describeClass } from '../../utils/memberships/classes';
 import { isManager } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 import { BillingAccountList } from '../billingAccounts/BillingAccountList';
 
@@ -22,7 +29,7 @@ export function ClassDetailScreen({
   async function removeClass(): Promise<void> {
     await deleteClass.mutateAsync();
     showToast(t('classes.remove.done'));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   if (!classQuery.data) {

@@ -2,7 +2,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import School from 'lucide-react-native/icons/school';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Icon, IconTile, ListRow, ScreenHeader, ScreenLayout, SearchableList } from '../../components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  IconTile,
+  ListRow,
+  ScreenHeader,
+  ScreenLayout,
+  SearchableList,
+} from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useClasses } from '../../hooks/memberships/useClasses';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { ClassForm } from '../../components/memberships/ClassForm';
-import { useClass, useUpdateClass } from '../../hooks/memberships/useClasses';
+import { useEditedClass, useUpdateClass } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
 
 export function EditClassScreen({ route }: ScreenProps<'EditClass'>): React.JSX.Element {
   const { t } = useTranslation();
   const { classId } = route.params;
-  const classQuery = useClass(classId);
+  const classQuery = useEditedClass(classId);
   const updateClass = useUpdateClass(classId);
 
   if (!classQuery.data) {

@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Card, DetailRow, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
+import {
+  Card,
+  DetailRow,
+  RecordActions,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
@@ -22,11 +30,14 @@ export function ContractDetailScreen({
   const deleteContract = useDeleteContract(contractId);
   const title = t('contracts.contract');
 
-  if (contractQuery.isNotFound) {
-    return <RemovedRecordScreen title={title} message={t('contracts.notFound')} />;
-  }
   if (!contractQuery.data) {
-    return <ScreenFallback title={title} query={contractQuery} />;
+    return (
+      <RecordFallback
+        title={title}
+        query={contractQuery}
+        notFoundMessage={t('contracts.notFound')}
+      />
+    );
   }
 
   const contract = contractQuery.data;

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { ContractForm } from '../../components/contracts/ContractForm';
-import { useEditedContract, useUpdateContract } from '../../hooks/contracts/useContractMutations';
+import { useUpdateContract } from '../../hooks/contracts/useContractMutations';
+import { useEditedContract } from '../../hooks/contracts/useContracts';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditContractScreen({
@@ -38,7 +40,7 @@ export function EditContractScreen({
       onSubmit={async fields => {
         await updateContract.mutateAsync({ ...fields, pdfUrl: fields.pdfUrl || undefined });
         showToast(t('contracts.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

@@ -3,6 +3,7 @@ import { ContractForm } from '../../components/contracts/ContractForm';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCreateContract } from '../../hooks/contracts/useContractMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewContractScreen({
@@ -29,7 +30,7 @@ export function NewContractScreen({
       onSubmit={async fields => {
         const contract = await createContract.mutateAsync(fields);
         showToast(t('contracts.added'));
-        navigation.replace('ContractDetail', { contractId: contract.id });
+        replaceScreen(navigation, 'ContractDetail', { contractId: contract.id });
       }}
     />
   );

@@ -1,12 +1,18 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormLayout, FormTextField, ScreenHeader } from '../../components/common';
+import {
+  Card,
+  FormLayout,
+  FormTextField,
+  RecordFallback,
+  ScreenHeader,
+} from '../../components/common';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useDeclineDocument } from '../../hooks/documents/useDocumentMutations';
 import { useDocument } from '../../hooks/documents/useDocuments';
 import type { ScreenProps } from '../../navigation/types';
-import { DocumentFallback } from './DocumentFallback';
+import { closeScreen } from '../../utils/navigation';
 
 export function DeclineDocumentScreen({
   route,
@@ -20,14 +26,18 @@ export function DeclineDocumentScreen({
   const form = useForm({ defaultValues: { reason: '' } });
 
   if (!documentQuery.data) {
-    return <DocumentFallback query={documentQuery} />;
+    return (
+      <RecordFallback
+        title={t('documents.document')}
+        query={documentQuery}
+        notFoundMessage={t('documents.removedMessage')}
+      />
+    );
   }
 
   async function submitReason({ reason }: { reason: string }): Promise<void> {
     await declineDocument.mutateAsync(reason);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   return (

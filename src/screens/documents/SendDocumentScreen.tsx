@@ -1,13 +1,22 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, FormLayout, FormPdfField, FormRecordField, FormTextField, ScreenHeader } from '../../components/common';
+import {
+  Card,
+  EmptyState,
+  FormLayout,
+  FormPdfField,
+  FormRecordField,
+  FormTextField,
+  ScreenHeader,
+} from '../../components/common';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useSendDocument } from '../../hooks/documents/useDocumentMutations';
 import { useRecipients } from '../../hooks/documents/useDocuments';
 import type { UploadedPdf } from '../../hooks/files/usePdfUpload';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { joinDetails } from '../../utils/text';
 import { showToast } from '../../utils/toasts';
 
@@ -30,9 +39,7 @@ export function SendDocumentScreen({ navigation }: ScreenProps<'SendDocument'>):
   async function submitDocument(values: typeof DEFAULT_VALUES): Promise<void> {
     const { expertName } = await sendDocument.mutateAsync(values);
     showToast(t('documents.send.done', { name: expertName }));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   return (

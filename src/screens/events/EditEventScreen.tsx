@@ -5,7 +5,9 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useUpdateEvent } from '../../hooks/events/useEventMutations';
 import { useEditedEvent } from '../../hooks/events/useEvents';
 import type { ScreenProps } from '../../navigation/types';
-import { canEditEvents, getOwnerSection } from '../../utils/events/eventSections';
+import { getOwnerSection } from '../../utils/events/eventSections';
+import { isStaff } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditEventScreen({
@@ -22,7 +24,7 @@ export function EditEventScreen({
   if (!event) {
     return <ScreenFallback title={t('events.edit')} query={eventQuery} />;
   }
-  if (!canEditEvents(user, getOwnerSection(event.section))) {
+  if (!isStaff(user, getOwnerSection(event.section))) {
     return <UnavailableScreen title={t('events.edit')} />;
   }
   return (
@@ -34,7 +36,7 @@ export function EditEventScreen({
       onSubmit={async fields => {
         await updateEvent.mutateAsync(fields);
         showToast(t('events.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

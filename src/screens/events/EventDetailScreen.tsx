@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { BodyText, Card, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
+import {
+  BodyText,
+  Card,
+  RecordActions,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
@@ -8,7 +16,8 @@ import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
 import { getEventStatus } from '../../utils/events/events';
-import { canEditEvents, getOwnerSection } from '../../utils/events/eventSections';
+import { getOwnerSection } from '../../utils/events/eventSections';
+import { isStaff } from '../../utils/memberships/memberships';
 import { ReminderActions } from './ReminderActions';
 
 export function EventDetailScreen({
@@ -23,11 +32,14 @@ export function EventDetailScreen({
   const refreshEvents = useRefreshEvents();
   useReminderSync();
 
-  if (eventQuery.isNotFound) {
-    return <RemovedRecordScreen title={t('events.event')} message={t('events.notFound')} />;
-  }
   if (!eventQuery.data) {
-    return <ScreenFallback title={t('events.event')} query={eventQuery} />;
+    return (
+      <RecordFallback
+        title={t('events.event')}
+        query={eventQuery}
+        notFoundMessage={t('events.notFound')}
+      />
+    );
   }
 
   const event = eventQuery.data;
@@ -39,11 +51,11 @@ export function EventDetailScreen({
           title={t('events.event')}
           subtitle={t(`sections.${section}`)}
           action={
-            canEditEvents(user, section) && (
+            isStaff(user, section) && (
               <RecordActions
                 resource="events"
                 onEdit={() => navigation.navigate('EditEvent', { eventId })}
-                onRemove={() => deleteEvent.mutateAsync()}
+                onRemove={deleteEvent.mutateAsync}
               />
             )
           }

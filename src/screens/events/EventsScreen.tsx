@@ -12,7 +12,8 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
-import { canEditEvents, getCalendarSections, toEventSection } from '../../utils/events/eventSections';
+import { toEventSection } from '../../utils/events/eventSections';
+import { getReadableSections, isStaff } from '../../utils/memberships/memberships';
 import { MonthView } from './MonthView';
 import { UpcomingEventList } from './UpcomingEventList';
 
@@ -34,7 +35,7 @@ export function EventsScreen({
   useReminderSync();
 
   const openEvent = (eventId: string): void => navigation.navigate('EventDetail', { eventId });
-  const sections = getCalendarSections(user);
+  const sections = getReadableSections(user);
   // A revocation or a link can select a section that the user cannot read.
   const section = sections.find(candidate => candidate === selectedSection);
   const eventSection = section && toEventSection(section);
@@ -67,7 +68,7 @@ export function EventsScreen({
       }
       footer={
         section &&
-        canEditEvents(user, section) && (
+        isStaff(user, section) && (
           <Button
             icon={Plus}
             label={t('events.new')}

@@ -6,7 +6,9 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCreateEvent } from '../../hooks/events/useEventMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { getDefaultPeriod } from '../../utils/events/events';
-import { canEditEvents, toEventSection } from '../../utils/events/eventSections';
+import { toEventSection } from '../../utils/events/eventSections';
+import { isStaff } from '../../utils/memberships/memberships';
+import { replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): React.JSX.Element {
@@ -16,7 +18,7 @@ export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): 
   const user = useSessionUser();
   const createEvent = useCreateEvent(toEventSection(section));
 
-  if (!canEditEvents(user, section)) {
+  if (!isStaff(user, section)) {
     return <UnavailableScreen title={t('events.new')} />;
   }
   return (
@@ -33,7 +35,7 @@ export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): 
       onSubmit={async fields => {
         const event = await createEvent.mutateAsync(fields);
         showToast(t('events.published'));
-        navigation.replace('EventDetail', { eventId: event.id });
+        replaceScreen(navigation, 'EventDetail', { eventId: event.id });
       }}
     />
   );

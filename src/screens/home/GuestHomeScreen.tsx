@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ScreenLayout } from '../../components/common';
 import { GuestIntroCard } from '../../components/home/GuestIntroCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
-import { TileGrid } from '../../components/home/TileGrid';
+import { ServiceTileGrid } from '../../components/home/ServiceTileGrid';
 import { PUBLIC_SERVICES } from '../../config/publicServices';
 import { spacing } from '../../config/theme';
 
@@ -27,7 +27,7 @@ export function GuestHomeScreen(): React.JSX.Element {
       }
     >
       <GuestIntroCard />
-      <TileGrid
+      <ServiceTileGrid
         title={t('guests.services')}
         tiles={PUBLIC_SERVICES.map(({ name, icon, tone, route }) => ({
           icon,

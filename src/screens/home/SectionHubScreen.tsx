@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader, ScreenLayout, SegmentedControl, UnavailableScreen } from '../../components/common';
+import {
+  ScreenHeader,
+  ScreenLayout,
+  SegmentedControl,
+  UnavailableScreen,
+} from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
 import type { ScreenProps } from '../../navigation/types';

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { RENTAL_SECTIONS } from '../../config/sections';
 import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
-import { getActiveMemberships, getOwnAccounts, hasRole } from '../../utils/memberships/memberships';
+import { getOwnAccounts, hasMembership, hasRole } from '../../utils/memberships/memberships';
 import { ThreadList } from '../chats/ThreadList';
 import { ContractsTab } from '../contracts/ContractsTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
@@ -20,7 +20,7 @@ type HubTab = {
 };
 
 function isSectionMember({ section, user }: HubContext): boolean {
-  return getActiveMemberships(user).some(membership => membership.section === section);
+  return hasMembership(user, section);
 }
 
 function isExpertHub({ section, user }: HubContext): boolean {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '../../components/common';
 import { ChooseFileButton } from '../../components/imports/ChooseFileButton';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useCommitImport, useUploadImport } from '../../hooks/imports/useImportActions';
+import { useCommitImport, useUploadImport } from '../../hooks/imports/useImportMutations';
 import type { ImportDetail } from '../../types/imports';
 import { formatRecordCount, hasChanges } from '../../utils/imports/imports';
 

@@ -8,7 +8,7 @@ import {
 import { FormatQuestionCard } from '../../components/imports/FormatQuestionCard';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
 import { ImportPreview } from '../../components/imports/ImportPreview';
-import { useChooseImportFormats } from '../../hooks/imports/useImportActions';
+import { useChooseImportFormats } from '../../hooks/imports/useImportMutations';
 import { useImport } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
 import { getImportSubject } from '../../utils/imports/imports';

@@ -7,7 +7,7 @@ import { ColumnGuideCard } from '../../components/imports/ColumnGuideCard';
 import { ImportStatusCard } from '../../components/imports/ImportStatusCard';
 import { RecentImports } from '../../components/imports/RecentImports';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImportActions';
+import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImportMutations';
 import { useRecentImports } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
 import { toMegabytes } from '../../utils/fileSize';

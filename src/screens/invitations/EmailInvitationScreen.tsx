@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormEmailField, FormLayout, ScreenHeader } from '../../components/common';
 import { useSendInvitation } from '../../hooks/memberships/useInvitations';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EmailInvitationScreen({
@@ -21,7 +22,7 @@ export function EmailInvitationScreen({
       onSubmit={async ({ email }) => {
         await sendInvitation.mutateAsync({ email });
         showToast(t('invitations.sent', { email }));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     >
       <Card>

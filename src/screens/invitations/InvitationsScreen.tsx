@@ -1,7 +1,13 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ScreenHeader, ScreenLayout, SearchableList } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  ScreenHeader,
+  ScreenLayout,
+  SearchableList,
+} from '../../components/common';
 import { InvitationCard } from '../../components/memberships/InvitationCard';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';

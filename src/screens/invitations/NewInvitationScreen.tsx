@@ -3,6 +3,7 @@ import { ScreenFallback } from '../../components/common';
 import { InvitationForm } from '../../components/memberships/InvitationForm';
 import { useCreateInvitation, useInvitationOptions } from '../../hooks/memberships/useInvitations';
 import type { ScreenProps } from '../../navigation/types';
+import { replaceScreen } from '../../utils/navigation';
 
 export function NewInvitationScreen({
   route,
@@ -22,7 +23,7 @@ export function NewInvitationScreen({
       roles={optionsQuery.data.roles.filter(role => !accountId || role.hasBillingAccount)}
       onSubmit={async body => {
         const invitation = await createInvitation.mutateAsync(body);
-        navigation.replace('InvitationDetail', { invitationId: invitation.id });
+        replaceScreen(navigation, 'InvitationDetail', { invitationId: invitation.id });
       }}
     />
   );

@@ -22,7 +22,7 @@ import { findRecordedPaymentId, isInvoiceOpen } from '../../utils/invoices/invoi
 import { isManager } from '../../utils/memberships/memberships';
 import { ManagerActions } from '../billing/ManagerActions';
 import { RefundDueCard } from '../billing/RefundDueCard';
-import { AskAboutInvoiceCard } from './AskAboutInvoiceCard';
+import { AskStaffCard } from '../threads/AskStaffCard';
 import { OpenPaymentActions } from './OpenPaymentActions';
 
 export function InvoiceDetailScreen({
@@ -110,7 +110,13 @@ export function InvoiceDetailScreen({
       <StaleDataBanner query={invoiceQuery} />
       {isManaged && <RefundDueCard invoice={invoice} />}
       <InvoiceContent invoice={invoice} />
-      {invoice.membershipId !== null && <AskAboutInvoiceCard invoice={invoice} />}
+      {invoice.membershipId !== null && (
+        <AskStaffCard
+          section={invoice.section}
+          title={t('invoices.ask')}
+          draftText={t('invoices.askDraft', { number: invoice.number })}
+        />
+      )}
       {hasManagerActions && !hasManagerFooter && (
         <Card title={t('staff.title')}>
           <ManagerActions invoice={invoice} />

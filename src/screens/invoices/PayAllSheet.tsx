@@ -1,7 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, AppText, Banner, BottomSheet, ChipGroup, Divider, ListRow, OptionRow, QueryFallback } from '../../components/common';
+import {
+  Amount,
+  AppText,
+  Banner,
+  BottomSheet,
+  ChipGroup,
+  Divider,
+  ListRow,
+  OptionRow,
+  QueryFallback,
+} from '../../components/common';
 import { PayButton } from '../../components/invoices/PayButton';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';

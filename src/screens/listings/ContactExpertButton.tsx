@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '../../components/common';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useContactExpert } from '../../hooks/listings/useListingActions';
+import { useContactExpert } from '../../hooks/listings/useListingMutations';
 
 type ContactExpertButtonProps = { listingId: string; onThreadOpened: (threadId: string) => void };
 

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { ListingForm } from '../../components/listings/ListingForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useListingEditor } from '../../hooks/listings/useListingActions';
+import { useUpdateListing } from '../../hooks/listings/useListingMutations';
 import { useEditedListing, useListingFields } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListingContent } from '../../types/listings';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditListingScreen({
@@ -17,12 +18,12 @@ export function EditListingScreen({
   const user = useCurrentUser();
   const listingQuery = useEditedListing(listingId);
   const fields = useListingFields();
-  const { saveListing } = useListingEditor();
+  const updateListing = useUpdateListing(listingId);
 
   async function submitListing(content: ListingContent): Promise<void> {
-    await saveListing(listingId, content);
+    await updateListing.mutateAsync(content);
     showToast(t('listings.saved'));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   if (!listingQuery.data) {

@@ -1,7 +1,17 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Banner, Card, ListRow, ReadingCard, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
+import {
+  Avatar,
+  Banner,
+  Card,
+  ListRow,
+  ReadingCard,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useListing } from '../../hooks/listings/useListings';
@@ -20,11 +30,14 @@ export function ListingDetailScreen({
   const listingQuery = useListing(listingId);
   const listing = listingQuery.data;
 
-  if (listingQuery.isNotFound) {
-    return <RemovedRecordScreen title={t('listings.listing')} message={t('listings.notFound')} />;
-  }
   if (!listing) {
-    return <ScreenFallback title={t('listings.listing')} query={listingQuery} />;
+    return (
+      <RecordFallback
+        title={t('listings.listing')}
+        query={listingQuery}
+        notFoundMessage={t('listings.notFound')}
+      />
+    );
   }
 
   const expertName = listing.expertName ?? t('sections.expert');

@@ -1,27 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '../../components/common';
 import { ListingForm } from '../../components/listings/ListingForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useListingEditor } from '../../hooks/listings/useListingActions';
+import { useCreateListing } from '../../hooks/listings/useListingMutations';
 import { useListingFields } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListingContent } from '../../types/listings';
-import { createClientId } from '../../utils/clientId';
 import { hasRole } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewListingScreen({ navigation }: ScreenProps<'NewListing'>): React.JSX.Element {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [clientId] = useState(createClientId);
   const fields = useListingFields();
-  const { publishListing } = useListingEditor();
+  const createListing = useCreateListing();
 
   async function submitListing(content: ListingContent): Promise<void> {
-    await publishListing({ ...content, clientId });
+    await createListing.mutateAsync(content);
     showToast(t('listings.published'));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   if (!hasRole(user, 'expert', 'member')) {

@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/common';
-import { useSetListingStatus } from '../../hooks/listings/useListingActions';
+import { useSetListingStatus } from '../../hooks/listings/useListingMutations';
 import type { Listing } from '../../types/listings';
 
 type OwnListingActionsProps = {

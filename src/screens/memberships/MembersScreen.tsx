@@ -1,14 +1,21 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow, EmptyState, ScreenHeader, ScreenLayout, SearchableList, SegmentedControl } from '../../components/common';
+import {
+  ButtonRow,
+  EmptyState,
+  ScreenHeader,
+  ScreenLayout,
+  SearchableList,
+  SegmentedControl,
+} from '../../components/common';
 import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSelectionBar } from '../../components/memberships/MemberSelectionBar';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useMembers, useMemberTotals } from '../../hooks/memberships/useMembers';
 import { useMemberSelection } from '../../hooks/memberships/useMemberSelection';
-import { useRefreshMemberships } from '../../hooks/memberships/useMembershipMutation';
+import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
 import { BulkReviewButton } from './BulkReviewButton';

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
-import { useEditedNewsItem, useNewsActions } from '../../hooks/news/useNews';
+import { useEditedNewsItem } from '../../hooks/news/useNews';
+import { useUpdateNewsItem } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditNewsItemScreen({
@@ -12,7 +14,7 @@ export function EditNewsItemScreen({
   const { t } = useTranslation();
   const { newsItemId } = route.params;
   const itemQuery = useEditedNewsItem(newsItemId);
-  const { updateItem } = useNewsActions();
+  const updateItem = useUpdateNewsItem(newsItemId);
 
   if (!itemQuery.data) {
     return <ScreenFallback title={t('news.edit')} query={itemQuery} />;
@@ -22,9 +24,9 @@ export function EditNewsItemScreen({
       section={itemQuery.data.section}
       item={itemQuery.data}
       onSubmit={async ({ title, body }) => {
-        await updateItem(newsItemId, { title, body });
+        await updateItem.mutateAsync({ title, body });
         showToast(t('news.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

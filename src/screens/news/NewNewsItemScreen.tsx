@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
-import { useNewsActions } from '../../hooks/news/useNews';
+import { useCreateNewsItem } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
-import { createClientId } from '../../utils/clientId';
+import { closeScreen } from '../../utils/navigation';
 import { isNewsSection } from '../../utils/news/news';
 import { showToast } from '../../utils/toasts';
 
@@ -14,8 +13,7 @@ export function NewNewsItemScreen({
 }: ScreenProps<'NewNewsItem'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section } = route.params;
-  const [clientId] = useState(createClientId);
-  const { publishItem } = useNewsActions();
+  const createItem = useCreateNewsItem();
 
   if (!isNewsSection(section)) {
     return <UnavailableScreen title={t('news.new')} />;
@@ -24,9 +22,9 @@ export function NewNewsItemScreen({
     <NewsForm
       section={section}
       onSubmit={async values => {
-        await publishItem({ ...values, section, clientId });
+        await createItem.mutateAsync({ ...values, section });
         showToast(t(`news.kinds.${values.kind}.published`));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ReadingCard, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
+import {
+  ReadingCard,
+  RecordActions,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
 import { NEWS_KIND_ICONS } from '../../components/news/newsAppearance';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useNewsActions, useNewsItem } from '../../hooks/news/useNews';
+import { useNewsItem } from '../../hooks/news/useNews';
+import { useDeleteNewsItem } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { isStaff } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
@@ -17,22 +25,20 @@ export function NewsDetailScreen({
   const user = useSessionUser();
   const calendar = useCalendar();
   const itemQuery = useNewsItem(newsItemId);
-  const { deleteItem } = useNewsActions();
+  const deleteItem = useDeleteNewsItem(newsItemId);
 
-  if (itemQuery.isNotFound) {
+  if (!itemQuery.data) {
     return (
-      <RemovedRecordScreen
+      <RecordFallback
         title={t('news.title')}
-        message={t(user ? 'news.notFound' : 'news.notFoundForGuest')}
+        query={itemQuery}
+        notFoundMessage={t(user ? 'news.notFound' : 'news.notFoundForGuest')}
       />
     );
   }
-  if (!itemQuery.data) {
-    return <ScreenFallback title={t('news.title')} query={itemQuery} />;
-  }
 
   const { section, kind, title, body, publishedAt, editedAt } = itemQuery.data;
-  const canEdit = user !== null && isStaff(user, section);
+  const canEdit = isStaff(user, section);
   return (
     <ScreenLayout
       header={
@@ -47,7 +53,7 @@ export function NewsDetailScreen({
                   kind === 'announcement' ? t('news.removeDialog.announcementMessage') : undefined
                 }
                 onEdit={() => navigation.navigate('EditNewsItem', { newsItemId })}
-                onRemove={() => deleteItem(newsItemId)}
+                onRemove={deleteItem.mutateAsync}
               />
             )
           }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { PropertyForm } from '../../components/properties/PropertyForm';
-import { useEditedProperty, useUpdateProperty } from '../../hooks/properties/useProperties';
+import { useEditedProperty } from '../../hooks/properties/useProperties';
+import { useUpdateProperty } from '../../hooks/properties/usePropertyMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditPropertyScreen({
@@ -23,7 +25,7 @@ export function EditPropertyScreen({
       onSubmit={async fields => {
         await updateProperty.mutateAsync(fields);
         showToast(t('properties.saved'));
-        navigation.goBack();
+        closeScreen(navigation);
       }}
     />
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { PropertyForm } from '../../components/properties/PropertyForm';
-import { useCreateProperty } from '../../hooks/properties/useProperties';
+import { useCreateProperty } from '../../hooks/properties/usePropertyMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewPropertyScreen({
@@ -18,7 +19,7 @@ export function NewPropertyScreen({
       onSubmit={async fields => {
         const property = await createProperty.mutateAsync(fields);
         showToast(t('properties.added'));
-        navigation.replace('PropertyDetail', { section, propertyId: property.id });
+        replaceScreen(navigation, 'PropertyDetail', { section, propertyId: property.id });
       }}
     />
   );

@@ -10,7 +10,7 @@ import {
   ScreenLayout,
   SearchableList,
 } from '../../components/common';
-import { NoProperties } from '../../components/properties/NoProperties';
+import { PropertiesEmptyState } from '../../components/properties/PropertiesEmptyState';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
@@ -67,7 +67,7 @@ export function PropertiesScreen({
             />
           </Card>
         )}
-        emptyState={<NoProperties />}
+        emptyState={<PropertiesEmptyState />}
       />
     </ScreenLayout>
   );

@@ -1,12 +1,21 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, PagedList, RecordActions, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  RecordActions,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useContracts, useRefreshContracts } from '../../hooks/contracts/useContracts';
-import { useDeleteProperty, useProperty } from '../../hooks/properties/useProperties';
+import { useProperty } from '../../hooks/properties/useProperties';
+import { useDeleteProperty } from '../../hooks/properties/usePropertyMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { isManager } from '../../utils/memberships/memberships';
 
@@ -23,11 +32,14 @@ export function PropertyDetailScreen({
   const deleteProperty = useDeleteProperty(propertyId);
   const title = t('properties.property');
 
-  if (propertyQuery.isNotFound) {
-    return <RemovedRecordScreen title={title} message={t('properties.notFound')} />;
-  }
   if (!propertyQuery.data) {
-    return <ScreenFallback title={title} query={propertyQuery} />;
+    return (
+      <RecordFallback
+        title={title}
+        query={propertyQuery}
+        notFoundMessage={t('properties.notFound')}
+      />
+    );
   }
 
   const property = propertyQuery.data;

@@ -62,7 +62,7 @@ export function RequestFormScreen({
     <RequestForm
       section={section}
       type={type}
-      commonValues={getCommonValues(user ? getOwnAccounts(user, section) : [], failedRequest)}
+      commonValues={getCommonValues(getOwnAccounts(user, section), failedRequest)}
       failedRequest={failedRequest}
       onSubmit={submitDraft}
     />

@@ -6,7 +6,7 @@ import { RequestTextForm } from './RequestTextForm';
 
 export function AddCommentScreen({ route }: ScreenProps<'AddComment'>): React.JSX.Element {
   const { requestId } = route.params;
-  const command = useRequestCommand(requestId, { showsErrorToast: false });
+  const command = useRequestCommand(requestId);
   const lastAttempt = useRef({ text: '', clientId: '' });
 
   /** A retry keeps its client id unless the text was edited, so a lost response adds no duplicate. */

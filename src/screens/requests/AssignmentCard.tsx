@@ -13,7 +13,7 @@ type AssignmentCardProps = { request: RequestDetail };
 export function AssignmentCard({ request }: AssignmentCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const command = useRequestCommand(request.id);
+  const command = useRequestCommand(request.id, { showsErrorToast: true });
   const isAssigned = request.assigneeId !== null;
   const hint = t(isAssigned ? 'requests.assignee' : 'requests.unassigned');
 

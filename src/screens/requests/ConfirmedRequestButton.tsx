@@ -15,7 +15,7 @@ export function ConfirmedRequestButton({
   action,
 }: ConfirmedRequestButtonProps): React.JSX.Element {
   const { t } = useTranslation();
-  const command = useRequestCommand(requestId, { showsErrorToast: false });
+  const command = useRequestCommand(requestId);
   const { openDialog, dialogProps } = useConfirmedAction(() => command.mutateAsync({ action }));
   const isDestructive = action !== 'complete';
 

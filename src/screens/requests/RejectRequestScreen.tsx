@@ -4,7 +4,7 @@ import { RequestTextForm } from './RequestTextForm';
 
 export function RejectRequestScreen({ route }: ScreenProps<'RejectRequest'>): React.JSX.Element {
   const { requestId } = route.params;
-  const command = useRequestCommand(requestId, { showsErrorToast: false });
+  const command = useRequestCommand(requestId);
   return (
     <RequestTextForm
       action="reject"

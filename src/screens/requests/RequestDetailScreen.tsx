@@ -14,7 +14,7 @@ import { RequestMapCard } from '../../components/requests/RequestMapCard';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
 import type { ScreenProps } from '../../navigation/types';
-import { listEvents } from '../../utils/requests/requestDetails';
+import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatRequestReference, isPassUsable } from '../../utils/requests/requests';
 import { AssignmentCard } from './AssignmentCard';
 import { ConfirmedRequestButton } from './ConfirmedRequestButton';
@@ -35,7 +35,7 @@ export function RequestDetailScreen({
   }
   const request = requestQuery.data;
   const { isOwn, actions, pass } = request;
-  const [rejection] = listEvents(request, 'rejected');
+  const [rejection] = listRequestEvents(request, 'rejected');
   const canAssign = actions.includes('assign');
   const ownPass = isOwn && pass && isPassUsable(pass) ? pass : null;
   const isFollowingAssignee = isOwn && request.assigneePosition !== null;
@@ -79,7 +79,7 @@ export function RequestDetailScreen({
       {!isFollowingAssignee && <RequestMapCard request={request} />}
       <RequestConversation
         assigneeName={canAssign ? null : request.assigneeName}
-        comments={listEvents(request, 'commented')}
+        comments={listRequestEvents(request, 'commented')}
         onAddComment={() => navigation.navigate('AddComment', { requestId })}
       />
       {!isOwn && (

@@ -18,7 +18,7 @@ export function RequestDocuments({ request }: RequestDocumentsProps): React.JSX.
   const { t } = useTranslation();
   const navigation = useNavigation();
   const calendar = useCalendar();
-  const command = useRequestCommand(request.id);
+  const command = useRequestCommand(request.id, { showsErrorToast: true });
   const upload = usePdfUpload(({ url }) =>
     command.mutate({ action: 'attachments', body: { url } }),
   );

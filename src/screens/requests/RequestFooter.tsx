@@ -19,7 +19,7 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: requestId, actions } = request;
-  const command = useRequestCommand(requestId);
+  const command = useRequestCommand(requestId, { showsErrorToast: true });
   const sharePass = useSharePass();
   const nextAction = actions.find(action => action === 'accept' || action === 'start');
 

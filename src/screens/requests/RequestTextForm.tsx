@@ -12,7 +12,8 @@ import { RequestCard } from '../../components/requests/RequestCard';
 import { RequestComment } from '../../components/requests/RequestComment';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
-import { listEvents } from '../../utils/requests/requestDetails';
+import { closeScreen } from '../../utils/navigation';
+import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatRequestReference } from '../../utils/requests/requests';
 
 type RequestTextFormProps = {
@@ -38,13 +39,11 @@ export function RequestTextForm({
     return <ScreenFallback title={title} query={requestQuery} />;
   }
   const request = requestQuery.data;
-  const latestComment = listEvents(request, 'commented').at(-1);
+  const latestComment = listRequestEvents(request, 'commented').at(-1);
 
   async function submitText({ text }: { text: string }): Promise<void> {
     await onSubmit(text);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { RecordFallback } from '../../components/common';
 import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
 import { RoomDayGrid } from './RoomDayGrid';
-import { RoomFallback } from './RoomFallback';
 
 export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -10,7 +10,13 @@ export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): 
   const room = roomQuery.data;
 
   if (!room) {
-    return <RoomFallback title={t('rooms.book')} query={roomQuery} />;
+    return (
+      <RecordFallback
+        title={t('rooms.book')}
+        query={roomQuery}
+        notFoundMessage={t('rooms.notFound')}
+      />
+    );
   }
   return (
     <RoomDayGrid

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, RemovedRecordScreen, ScreenFallback, ScreenHeader, ScreenLayout, StaleDataBanner } from '../../components/common';
+import {
+  Button,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+  StaleDataBanner,
+} from '../../components/common';
 import { BookingSummary } from '../../components/rooms/BookingSummary';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useBooking } from '../../hooks/rooms/useBookings';
@@ -17,11 +23,14 @@ export function BookingDetailScreen({
   const bookingQuery = useBooking(route.params.bookingId);
   const booking = bookingQuery.data;
 
-  if (bookingQuery.isNotFound) {
-    return <RemovedRecordScreen title={t('bookings.booking')} message={t('bookings.notFound')} />;
-  }
   if (!booking) {
-    return <ScreenFallback title={t('bookings.booking')} query={bookingQuery} />;
+    return (
+      <RecordFallback
+        title={t('bookings.booking')}
+        query={bookingQuery}
+        notFoundMessage={t('bookings.notFound')}
+      />
+    );
   }
 
   const phase = getBookingPhase(booking, nowMs);

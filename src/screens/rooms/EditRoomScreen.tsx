@@ -13,6 +13,7 @@ import { useEditedRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
 import type { RoomFields } from '../../types/rooms';
 import { isManager } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): React.JSX.Element {
@@ -32,7 +33,7 @@ export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): 
       await updateRoom.mutateAsync({ fields, onConflict: 'cancel_bookings' });
     }
     showToast(t('rooms.saved'));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   if (!isManager(user, 'office')) {

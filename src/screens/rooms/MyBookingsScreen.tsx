@@ -16,7 +16,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { useOwnBookings } from '../../hooks/rooms/useBookings';
 import type { ScreenProps } from '../../navigation/types';
 import type { BookingFilter } from '../../types/rooms';
-import { formatTimeRange } from '../../utils/rooms/bookings';
+import { formatTimeRange } from '../../utils/timeRanges';
 
 const FILTERS: BookingFilter[] = ['upcoming', 'past', 'cancelled'];
 

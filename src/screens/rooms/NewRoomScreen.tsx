@@ -6,6 +6,7 @@ import { useCreateRoom } from '../../hooks/rooms/useRoomMutations';
 import type { ScreenProps } from '../../navigation/types';
 import type { RoomFields } from '../../types/rooms';
 import { isManager } from '../../utils/memberships/memberships';
+import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 export function NewRoomScreen({ navigation }: ScreenProps<'NewRoom'>): React.JSX.Element {
@@ -16,7 +17,7 @@ export function NewRoomScreen({ navigation }: ScreenProps<'NewRoom'>): React.JSX
   async function saveRoom(fields: RoomFields): Promise<void> {
     await createRoom.mutateAsync(fields);
     showToast(t('rooms.added'));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   if (!isManager(user, 'office')) {

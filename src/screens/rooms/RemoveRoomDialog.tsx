@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/common';
 import { useRemoveRoom } from '../../hooks/rooms/useRoomMutations';
 import type { Room } from '../../types/rooms';
+import { closeScreen } from '../../utils/navigation';
 import { showErrorToast, showToast } from '../../utils/toasts';
 
 type RemoveRoomDialogProps = { room: Room; onDismiss: () => void };
@@ -25,7 +26,7 @@ export function RemoveRoomDialog({ room, onDismiss }: RemoveRoomDialogProps): Re
         return;
       }
       showToast(t('rooms.removed'));
-      navigation.goBack();
+      closeScreen(navigation);
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,7 +1,14 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, EmptyState, PagedList, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  Avatar,
+  EmptyState,
+  PagedList,
+  RecordFallback,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components/common';
 import { BookingCard } from '../../components/rooms/BookingCard';
 import { DayPicker } from '../../components/rooms/DayPicker';
 import { RoomCard } from '../../components/rooms/RoomCard';
@@ -11,9 +18,8 @@ import { useRoomBookings } from '../../hooks/rooms/useBookings';
 import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
 import { isManager } from '../../utils/memberships/memberships';
-import { formatTimeRange } from '../../utils/rooms/bookings';
 import { joinDetails } from '../../utils/text';
-import { RoomFallback } from './RoomFallback';
+import { formatTimeRange } from '../../utils/timeRanges';
 import { RoomManagerActions } from './RoomManagerActions';
 
 export function RoomBookingsScreen({
@@ -30,7 +36,13 @@ export function RoomBookingsScreen({
   const room = roomQuery.data;
 
   if (!room) {
-    return <RoomFallback title={t('rooms.schedule.title')} query={roomQuery} />;
+    return (
+      <RecordFallback
+        title={t('rooms.schedule.title')}
+        query={roomQuery}
+        notFoundMessage={t('rooms.notFound')}
+      />
+    );
   }
   return (
     <ScreenLayout

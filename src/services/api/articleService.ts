@@ -7,6 +7,7 @@ import type {
   ArticleTopics,
 } from '../../types/articles';
 import { apiClient } from '../apiClient';
+import { isSavedAs } from './savedFields';
 
 // articleId can come from a deep link.
 function getArticlePath(articleId: string): string {
@@ -28,16 +29,10 @@ export async function getArticle(articleId: string): Promise<Article> {
   return data;
 }
 
-export async function createArticle(draft: ArticleDraft): Promise<void> {
-  const { topic, title, body } = draft;
-  const { data: article } = await apiClient.post<Article>('/articles', draft);
-  // A retry after a lost response returns the first attempt's text, which may have been corrected since.
-  if (
-    article.topic !== topic.trim() ||
-    article.title !== title.trim() ||
-    article.body !== body.trim()
-  ) {
-    await updateArticle(article.id, { topic, title, body });
+export async function createArticle({ clientId, ...fields }: ArticleDraft): Promise<void> {
+  const { data: article } = await apiClient.post<Article>('/articles', { clientId, ...fields });
+  if (!isSavedAs(article, fields)) {
+    await updateArticle(article.id, fields);
   }
 }
 

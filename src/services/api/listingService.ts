@@ -11,6 +11,7 @@ import type {
   OwnListingFilter,
 } from '../../types/listings';
 import { apiClient } from '../apiClient';
+import { isSavedAs } from './savedFields';
 
 const STATUS_ACTIONS: Record<ListingStatus, string> = { active: 'restore', archived: 'archive' };
 
@@ -46,12 +47,7 @@ export async function getListing(listingId: string): Promise<Listing> {
 
 export async function createListing({ clientId, ...content }: ListingDraft): Promise<void> {
   const { data: listing } = await apiClient.post<Listing>('/listings', { clientId, ...content });
-  // A replayed clientId returns the first attempt's text, which may have been corrected since.
-  if (
-    listing.title !== content.title.trim() ||
-    listing.field.toLowerCase() !== content.field.trim().toLowerCase() ||
-    listing.description !== content.description.trim()
-  ) {
+  if (!isSavedAs(listing, content)) {
     await updateListing(listing.id, content);
   }
 }

@@ -1,6 +1,7 @@
 import type { Page } from '../../types/api';
 import type { NewsDraft, NewsFilter, NewsItem, NewsText } from '../../types/news';
 import { apiClient } from '../apiClient';
+import { isSavedAs } from './savedFields';
 
 // newsItemId can come from a deep link.
 function getItemPath(newsItemId: string): string {
@@ -22,8 +23,7 @@ export async function getNewsItem(newsItemId: string): Promise<NewsItem> {
 export async function publishNewsItem(draft: NewsDraft): Promise<void> {
   const { title, body } = draft;
   const { data: item } = await apiClient.post<NewsItem>('/news', draft);
-  // A retry after a lost response returns the first attempt's text, which may have been corrected since.
-  if (item.title !== title.trim() || item.body !== body.trim()) {
+  if (!isSavedAs(item, { title, body })) {
     await updateNewsItem(item.id, { title, body });
   }
 }

@@ -1,6 +1,7 @@
 import type { Page, QueryParams } from '../../types/api';
 import type { NewRoom, Room, RoomChangeOptions, RoomDay, RoomFields } from '../../types/rooms';
 import { apiClient } from '../apiClient';
+import { isSavedAs } from './savedFields';
 
 /** `roomId` can come from a deep link. */
 export function getRoomPath(roomId: string): string {
@@ -24,9 +25,9 @@ export async function getRoomDay(roomId: string, date: string): Promise<RoomDay>
   return data;
 }
 
-export async function createRoom(room: NewRoom): Promise<Room> {
-  const { data } = await apiClient.post<Room>('/rooms', room);
-  return data;
+export async function createRoom({ clientId, ...fields }: NewRoom): Promise<Room> {
+  const { data: room } = await apiClient.post<Room>('/rooms', { clientId, ...fields });
+  return isSavedAs(room, fields) ? room : updateRoom(room.id, fields, {});
 }
 
 export async function updateRoom(

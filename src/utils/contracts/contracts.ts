@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { Contract } from '../../types/contracts';
 import type { DistrictCalendar } from '../dates';
+import { clampValue } from '../numbers';
 
 // Up to this many remaining days are shown as days, and more as months.
 const DAY_COUNT_MAX = 90;
@@ -27,7 +28,7 @@ export function getElapsedPercent(
 ): number {
   const elapsedDayCount = -calendar.countDaysUntil(startDate);
   const totalDayCount = elapsedDayCount + calendar.countDaysUntil(endDate) + 1;
-  return Math.min(Math.max(elapsedDayCount / totalDayCount, 0), 1) * 100;
+  return clampValue(elapsedDayCount / totalDayCount, 0, 1) * 100;
 }
 
 /** "Starts 1 Feb 2027", "Until 31 Jan 2028" or "Ended 31 Dec 2026" */

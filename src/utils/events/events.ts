@@ -1,15 +1,8 @@
 import { t } from 'i18next';
 import type { CalendarEvent, EventPeriod, EventStatus } from '../../types/events';
-import type { DistrictCalendar } from '../dates';
+import { DAY_MINUTES, type DistrictCalendar } from '../dates';
 import { getFieldErrorMessage } from '../errorMessages';
-
-const MINUTE_MS = 60_000;
-const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
-
-function getDurationMinutes({ start, end }: EventPeriod): number {
-  return Math.ceil((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
-}
+import { formatDuration, formatTimeRange, getDurationMinutes } from '../timeRanges';
 
 /** `end` is exclusive, so an event that ends at midnight is not on the following date. */
 function getLastDate({ end }: EventPeriod, calendar: DistrictCalendar): string {
@@ -47,21 +40,11 @@ export function groupEventsByDate(
   return eventsByDate;
 }
 
-/** "Fri 15 Jan, 18:00" */
-export function formatDayAndTime(timestamp: string, calendar: DistrictCalendar): string {
-  return `${calendar.formatWeekday(timestamp)} ${calendar.formatDateTime(timestamp)}`;
-}
-
-/** "18:00–20:00" */
-export function formatEventHours({ start, end }: EventPeriod, calendar: DistrictCalendar): string {
-  return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
-}
-
 /** "Fri, 18:00–20:00", or "15 Jan, 10:00 – 17 Jan, 18:00" */
 export function formatEventPeriod(event: EventPeriod, calendar: DistrictCalendar): string {
   return isMultiDay(event, calendar)
     ? `${calendar.formatDateTime(event.start)} – ${calendar.formatDateTime(event.end)}`
-    : `${calendar.formatWeekday(event.start)}, ${formatEventHours(event, calendar)}`;
+    : `${calendar.formatWeekday(event.start)}, ${formatTimeRange(event, calendar)}`;
 }
 
 /** "1 h 30 min". From 24 hours on, it counts the dates that the event is on: "3 days". */
@@ -73,14 +56,7 @@ export function formatEventDuration(event: EventPeriod, calendar: DistrictCalend
       count: lastDayOffset - calendar.countDaysUntil(event.start) + 1,
     });
   }
-  const hours = Math.floor(totalMinutes / HOUR_MINUTES);
-  const minutes = totalMinutes % HOUR_MINUTES;
-  if (hours === 0) {
-    return t('events.duration.minutes', { minutes });
-  }
-  return minutes === 0
-    ? t('events.duration.hours', { hours })
-    : t('events.duration.hoursAndMinutes', { hours, minutes });
+  return formatDuration(totalMinutes);
 }
 
 /** "Happening now", "Tomorrow", "In 5 days" */

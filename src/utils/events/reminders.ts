@@ -1,8 +1,5 @@
 import type { LeadTime } from '../../types/events';
-import type { DistrictCalendar } from '../dates';
-import { formatDayAndTime } from './events';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS, type DistrictCalendar } from '../dates';
 
 const LEAD_TIMES: LeadTime[] = ['atStart', 'quarterHour', 'hour', 'day'];
 const LEAD_MINUTES: Record<LeadTime, number> = {
@@ -26,5 +23,5 @@ export function formatTriggerTime(
   leadTime: LeadTime,
   calendar: DistrictCalendar,
 ): string {
-  return formatDayAndTime(new Date(getTriggerTimeMs(start, leadTime)).toISOString(), calendar);
+  return calendar.formatDayAndTime(new Date(getTriggerTimeMs(start, leadTime)).toISOString());
 }

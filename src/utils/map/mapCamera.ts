@@ -1,5 +1,6 @@
 import tileset from '../../assets/map/tileset.json';
 import type { Camera, MapMarker, MapPoint, Offset, Viewport } from '../../types/map';
+import { clampValue } from '../numbers';
 import { getPointAtOffset, projectPoint, unprojectOffset } from './mapProjection';
 import { DISTRICT_CORNERS, getBoundingBox, getTiledBox, isInDistrict } from './mapTiles';
 
@@ -8,10 +9,6 @@ const STREET_ZOOM = 17;
 
 // A marker stands above its point, and its label extends to both sides.
 const MARKER_PADDING = { top: 68, bottom: 16, horizontal: 44 };
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the highest bundled zoom level at which markers at `points` fit in `viewport`. */
 function getFittingZoom(points: MapPoint[], viewport: Viewport): number {

@@ -2,7 +2,7 @@ import tileset from '../../assets/map/tileset.json';
 import type { Camera, MapPoint, TileRange, Viewport } from '../../types/map';
 import { getViewportOrigin, projectPoint, TILE_SIZE } from './mapProjection';
 
-export type Box = { left: number; top: number; right: number; bottom: number };
+type Box = { left: number; top: number; right: number; bottom: number };
 
 const { north, south, west, east } = tileset.bounds;
 

@@ -9,8 +9,13 @@ export type OwnAccount = {
   className: string | null;
 };
 
-export function getActiveMemberships(user: User): Membership[] {
-  return user.memberships.filter(membership => membership.status === 'active');
+/** In this module, `user` is null for a guest. */
+export function getActiveMemberships(user: User | null): Membership[] {
+  return user?.memberships.filter(membership => membership.status === 'active') ?? [];
+}
+
+export function hasMembership(user: User | null, section: Section): boolean {
+  return getActiveMemberships(user).some(membership => membership.section === section);
 }
 
 /** Returns what a billing account of `section` stands for. */
@@ -27,7 +32,7 @@ export function getAccountShortName(section: Section, accountName: string): stri
 }
 
 /** Lists the billing accounts that `user` is an active member of, in `section` or in any section. */
-export function getOwnAccounts(user: User, section?: Section): OwnAccount[] {
+export function getOwnAccounts(user: User | null, section?: Section): OwnAccount[] {
   return getActiveMemberships(user)
     .filter(membership => !section || membership.section === section)
     .flatMap(({ billingAccountId: id, billingAccountName: name, className, ...membership }) =>
@@ -42,25 +47,32 @@ export function getOwnAccounts(user: User, section?: Section): OwnAccount[] {
     );
 }
 
-export function getBillingSections(user: User): Section[] {
+export function getBillingSections(user: User | null): Section[] {
   return SECTIONS.filter(section => getOwnAccounts(user, section).length > 0);
 }
 
-export function hasRole(user: User, section: Section, role: Membership['role']): boolean {
+export function hasRole(user: User | null, section: Section, role: Membership['role']): boolean {
   return getActiveMemberships(user).some(
     membership => membership.section === section && membership.role === role,
   );
 }
 
-export function isManager(user: User, section: Section): boolean {
-  return user.roles.includes('admin') || hasRole(user, section, 'manager');
+export function isManager(user: User | null, section: Section): boolean {
+  return user?.roles.includes('admin') || hasRole(user, section, 'manager');
 }
 
 /** A manager can do whatever staff can. */
-export function isStaff(user: User, section: Section): boolean {
+export function isStaff(user: User | null, section: Section): boolean {
   return isManager(user, section) || hasRole(user, section, 'staff');
 }
 
-export function getStaffSections(user: User): Section[] {
+export function getStaffSections(user: User | null): Section[] {
   return SECTIONS.filter(section => isStaff(user, section));
+}
+
+/** Lists the sections whose news and events `user` can read. */
+export function getReadableSections(user: User | null): Section[] {
+  return SECTIONS.filter(
+    section => section === 'city' || hasMembership(user, section) || isStaff(user, section),
+  );
 }

@@ -2,24 +2,16 @@ import { t } from 'i18next';
 import type { User } from '../../types/api';
 import type { NewsSection } from '../../types/news';
 import type { DistrictCalendar } from '../dates';
-import { getActiveMemberships, isStaff } from '../memberships/memberships';
+import { getReadableSections } from '../memberships/memberships';
 
-/** In display order. */
 const NEWS_SECTIONS: NewsSection[] = ['school', 'apartment', 'office', 'city'];
 
 export function isNewsSection(section: string): section is NewsSection {
   return NEWS_SECTIONS.some(newsSection => newsSection === section);
 }
 
-/** Lists the sections whose news `user` reads. `user` is null for a guest. */
 export function getNewsSections(user: User | null): NewsSection[] {
-  if (!user) {
-    return ['city'];
-  }
-  const memberSections = getActiveMemberships(user).map(membership => membership.section);
-  return NEWS_SECTIONS.filter(
-    section => section === 'city' || memberSections.includes(section) || isStaff(user, section),
-  );
+  return getReadableSections(user).filter(isNewsSection);
 }
 
 /** "Just now", "5 minutes ago", "2 hours ago", "Yesterday" or "15 Jan" */

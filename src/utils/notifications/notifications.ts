@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
-import { NOTIFICATION_KINDS } from '../../config/notificationKinds';
-import type { NotificationKind } from '../../config/notificationKinds/types';
+import { NOTIFICATION_KINDS, type NotificationKind } from '../../config/notificationKinds';
 import type { Section } from '../../types/api';
 import type { Notification, UnreadCount } from '../../types/notifications';
 

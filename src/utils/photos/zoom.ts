@@ -1,4 +1,6 @@
-export type Point = { x: number; y: number };
+import { clampValue } from '../numbers';
+
+type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 
 /** `x` and `y` are the offset of the photo's centre from the viewport's centre. */
@@ -9,10 +11,6 @@ export type ZoomBounds = { viewport: Size; photo: Size };
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 const MAX_SCALE = 5;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Stops the photo's edges at the viewport's. At scale 1 the photo just fits the viewport. */
 export function clampZoom({ scale, x, y }: Zoom, { viewport, photo }: ZoomBounds): Zoom {

@@ -3,7 +3,7 @@ import type { MapMarker } from '../../types/map';
 import type { RequestContent, RequestDetail, RequestEvent } from '../../types/requests';
 import type { DistrictCalendar } from '../dates';
 import { getFirstName } from '../text';
-import { formatCleaningSlot, formatDayAndTime, formatPickupTime } from './requests';
+import { formatCleaningSlot, formatPickupTime } from './requests';
 
 const PROGRESS_STEPS = ['submitted', 'accepted', 'started', 'completed'] as const;
 
@@ -26,7 +26,10 @@ export function listTimelineSteps({ status, events }: RequestDetail): TimelineSt
     : steps;
 }
 
-export function listEvents(request: RequestDetail, kind: RequestEvent['kind']): RequestEvent[] {
+export function listRequestEvents(
+  request: RequestDetail,
+  kind: RequestEvent['kind'],
+): RequestEvent[] {
   return request.events.filter(event => event.kind === kind);
 }
 
@@ -39,8 +42,8 @@ export function listFieldRows(
     case 'car_pass':
       return [
         [t('requests.fields.plate'), fields.plate],
-        [t('requests.fields.validFrom'), formatDayAndTime(fields.validFrom, calendar)],
-        [t('requests.fields.validTo'), formatDayAndTime(fields.validTo, calendar)],
+        [t('requests.fields.validFrom'), calendar.formatDayAndTime(fields.validFrom)],
+        [t('requests.fields.validTo'), calendar.formatDayAndTime(fields.validTo)],
       ];
     case 'guest_pass':
       return [

@@ -10,11 +10,6 @@ export function formatCleaningSlot(slot: CleaningSlot): string {
   return slot.replace('-', '–');
 }
 
-/** "Sat 9 Jan, 10:00" */
-export function formatDayAndTime(timestamp: string, calendar: DistrictCalendar): string {
-  return `${calendar.formatDay(timestamp)}, ${calendar.formatTime(timestamp)}`;
-}
-
 /** "Today, 09:02", or "7 Jan, 09:02" on another day. */
 export function formatEventTime(timestamp: string, calendar: DistrictCalendar): string {
   return calendar.countDaysUntil(timestamp) === 0
@@ -26,15 +21,15 @@ export function formatPickupTime(
   pickupTime: string | null | undefined,
   calendar: DistrictCalendar,
 ): string {
-  return pickupTime ? formatDayAndTime(pickupTime, calendar) : t('requests.immediatePickup');
+  return pickupTime ? calendar.formatDayAndTime(pickupTime) : t('requests.immediatePickup');
 }
 
 /** "Sat 9 Jan, 10:00–12:00". A period that ends on another day names both days. */
 function formatPeriod({ validFrom, validTo }: Period, calendar: DistrictCalendar): string {
-  const start = formatDayAndTime(validFrom, calendar);
+  const start = calendar.formatDayAndTime(validFrom);
   return calendar.formatDay(validFrom) === calendar.formatDay(validTo)
     ? `${start}–${calendar.formatTime(validTo)}`
-    : `${start} – ${formatDayAndTime(validTo, calendar)}`;
+    : `${start} – ${calendar.formatDayAndTime(validTo)}`;
 }
 
 export function formatPassValidity(pass: Pass, calendar: DistrictCalendar): string {

@@ -1,30 +1,5 @@
-import { t } from 'i18next';
-import type { Booking, BookingPhase, Room, TimeRange } from '../../types/rooms';
-import { MINUTE_MS, type DistrictCalendar } from '../dates';
-
-const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
-
-export function getDurationMinutes({ start, end }: TimeRange): number {
-  return (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
-}
-
-/** "30 min", "4 h" or "1 h 30 min" */
-export function formatDuration(totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / HOUR_MINUTES);
-  const minutes = totalMinutes % HOUR_MINUTES;
-  if (hours === 0) {
-    return t('bookings.duration.minutes', { minutes });
-  }
-  return minutes === 0
-    ? t('bookings.duration.hours', { hours })
-    : t('bookings.duration.hoursAndMinutes', { hours, minutes });
-}
-
-/** "11:00–12:30" */
-export function formatTimeRange({ start, end }: TimeRange, calendar: DistrictCalendar): string {
-  return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
-}
+import type { Booking, BookingPhase, Room } from '../../types/rooms';
+import { DAY_MINUTES, HOUR_MINUTES, MINUTE_MS, type DistrictCalendar } from '../dates';
 
 export function getBookingPhase({ status, start, end }: Booking, nowMs: number): BookingPhase {
   if (status === 'cancelled') {

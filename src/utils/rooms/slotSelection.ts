@@ -1,5 +1,5 @@
 import type { RoomSlot, TimeRange } from '../../types/rooms';
-import { getDurationMinutes } from './bookings';
+import { getDurationMinutes } from '../timeRanges';
 
 export type SlotSelection = {
   range: TimeRange | null;

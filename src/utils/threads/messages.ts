@@ -1,7 +1,12 @@
 import type { LocalFile } from '../../platform/types';
 import type { Page } from '../../types/api';
 import type { Message, Thread } from '../../types/chats';
-import type { MessageAction, MessageContent, ThreadMessage, UnsentMessage } from '../../types/threads';
+import type {
+  MessageAction,
+  MessageContent,
+  ThreadMessage,
+  UnsentMessage,
+} from '../../types/threads';
 
 const GROUP_MAX_INTERVAL_MS = 5 * 60 * 1000;
 

@@ -7,7 +7,7 @@ import { getFirstName, joinDetails, joinNames } from '../text';
 
 const WEEKDAY_MAX_AGE_DAYS = 6;
 
-export type ThreadDescription = { title: string; subtitle: string };
+type ThreadDescription = { title: string; subtitle: string };
 
 /** Names whom `target` reaches. `contactName` is the mentor's name. */
 export function describeTarget(

@@ -2,7 +2,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common';
 
-export function NoProperties(): React.JSX.Element {
+export function PropertiesEmptyState(): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -6,21 +6,21 @@ import {
   setListingStatus,
   updateListing,
 } from '../../services/api/listingService';
-import type { ListingContent, ListingDraft, ListingStatus } from '../../types/listings';
+import type { ListingContent, ListingStatus } from '../../types/listings';
 import { showErrorToast, showToast } from '../../utils/toasts';
-import { useRefreshListings } from './useListings';
+import { useClientId } from '../common/useClientId';
+import { useSaveMutation } from '../common/useWriteMutations';
+import { LISTINGS_TOPIC, useRefreshListings } from './useListings';
 
-type ListingEditor = {
-  publishListing: (draft: ListingDraft) => Promise<void>;
-  saveListing: (listingId: string, content: ListingContent) => Promise<void>;
-};
+type ListingMutation = UseMutationResult<void, Error, ListingContent>;
 
-export function useListingEditor(): ListingEditor {
-  const refreshListings = useRefreshListings();
-  return {
-    publishListing: draft => createListing(draft).then(refreshListings),
-    saveListing: (listingId, content) => updateListing(listingId, content).then(refreshListings),
-  };
+export function useCreateListing(): ListingMutation {
+  const clientId = useClientId();
+  return useSaveMutation([LISTINGS_TOPIC], content => createListing({ ...content, clientId }));
+}
+
+export function useUpdateListing(listingId: string): ListingMutation {
+  return useSaveMutation([LISTINGS_TOPIC], content => updateListing(listingId, content));
 }
 
 export function useSetListingStatus(

@@ -4,13 +4,13 @@ import { AppText, Card, IconTile, MenuCard, UnreadBadge, type MenuItem } from '.
 
 type Tile = MenuItem & { tone: Tone; subtitle: string };
 
-type TileGridProps = {
+type ServiceTileGridProps = {
   title: string;
   tiles: Tile[];
 };
 
 /** Tiles in two columns. With an odd count, the last one is a full-width row. */
-export function TileGrid({ title, tiles }: TileGridProps): React.JSX.Element {
+export function ServiceTileGrid({ title, tiles }: ServiceTileGridProps): React.JSX.Element {
   const pairedCount = tiles.length - (tiles.length % 2);
   return (
     <>

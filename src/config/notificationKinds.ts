@@ -1,0 +1,114 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Play from 'lucide-react-native/icons/play';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Ticket from 'lucide-react-native/icons/ticket';
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import X from 'lucide-react-native/icons/x';
+import type { Section } from '../types/api';
+import { getInvoiceListPath } from '../utils/invoices/invoices';
+import { DOCUMENT_APPEARANCE } from './documentStatuses';
+import type { Tone } from './theme';
+
+/** Returns the link path of the screen that shows the record. */
+type GetPath = (notification: { refId: string; section: Section }) => string;
+
+/** A kind's headline is the translation `notificationKinds.{kind}`. */
+export type NotificationKind = { icon: LucideIcon; tone: Tone; getPath: GetPath };
+
+const getBillingPath: GetPath = ({ section }) => `staff/${section}/billing`;
+const getContractPath: GetPath = ({ refId }) => `contracts/${refId}`;
+const getDocumentPath: GetPath = ({ refId }) => `documents/${refId}`;
+const getInvoicePath: GetPath = ({ refId }) => `invoices/${refId}`;
+const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
+const getMembershipsPath: GetPath = () => 'memberships';
+const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
+const getThreadPath: GetPath = ({ refId }) => `threads/${refId}`;
+
+export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
+  // A kind that starts with "invoices" covers several invoices, so it opens a list.
+  invoice_issued: { icon: ReceiptText, tone: 'info', getPath: getInvoicePath },
+  invoices_issued: { icon: ReceiptText, tone: 'info', getPath: getInvoicesPath },
+  invoice_paid: { icon: Check, tone: 'success', getPath: getInvoicePath },
+  invoices_paid: { icon: Check, tone: 'success', getPath: getInvoicesPath },
+  invoice_declined: { icon: X, tone: 'danger', getPath: getInvoicePath },
+  invoices_declined: { icon: X, tone: 'danger', getPath: getInvoicesPath },
+  invoice_due_soon: { icon: BellRing, tone: 'warning', getPath: getInvoicePath },
+  invoices_due_soon: { icon: BellRing, tone: 'warning', getPath: getInvoicesPath },
+  invoice_overdue: { icon: BellRing, tone: 'danger', getPath: getInvoicePath },
+  invoices_overdue: { icon: BellRing, tone: 'danger', getPath: getInvoicesPath },
+  invoice_refund_due: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
+  invoices_refund_due: { icon: Undo2, tone: 'warning', getPath: getBillingPath },
+  invoice_refunded: { icon: Undo2, tone: 'success', getPath: getInvoicePath },
+  invoice_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
+  invoice_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicePath },
+
+  membership_requested: {
+    icon: Clock,
+    tone: 'warning',
+    getPath: ({ section }) => `staff/${section}/members`,
+  },
+  membership_approved: { icon: UserRoundCheck, tone: 'success', getPath: getMembershipsPath },
+  membership_rejected: { icon: UserRoundX, tone: 'danger', getPath: getMembershipsPath },
+  membership_revoked: { icon: Ban, tone: 'neutral', getPath: getMembershipsPath },
+  member_joined: { icon: UserRoundPlus, tone: 'info', getPath: getMembershipsPath },
+
+  request_submitted: { icon: ClipboardList, tone: 'info', getPath: getRequestPath },
+  request_accepted: { icon: Check, tone: 'info', getPath: getRequestPath },
+  request_started: { icon: Play, tone: 'warning', getPath: getRequestPath },
+  request_completed: { icon: Check, tone: 'success', getPath: getRequestPath },
+  request_rejected: { icon: X, tone: 'danger', getPath: getRequestPath },
+  request_cancelled: { icon: Ban, tone: 'neutral', getPath: getRequestPath },
+  request_assigned: { icon: UserRoundCheck, tone: 'info', getPath: getRequestPath },
+  request_unassigned: { icon: UserRoundX, tone: 'warning', getPath: getRequestPath },
+  request_commented: { icon: MessageCircle, tone: 'info', getPath: getRequestPath },
+  request_attached: { icon: FileText, tone: 'success', getPath: getRequestPath },
+  request_pass_issued: { icon: Ticket, tone: 'success', getPath: getRequestPath },
+  request_pass_revoked: { icon: TicketX, tone: 'danger', getPath: getRequestPath },
+  job_assigned: { icon: ClipboardCheck, tone: 'warning', getPath: getRequestPath },
+  // A former assignee can no longer open the request.
+  job_unassigned: { icon: UserRoundX, tone: 'neutral', getPath: () => 'jobs' },
+
+  message_received: { icon: MessageCircle, tone: 'info', getPath: getThreadPath },
+  class_message_received: { icon: MessagesSquare, tone: 'info', getPath: getThreadPath },
+  message_reported: {
+    icon: Flag,
+    tone: 'warning',
+    getPath: ({ section }) => `staff/${section}/reported-messages`,
+  },
+
+  announcement_published: {
+    icon: Megaphone,
+    tone: 'warning',
+    getPath: ({ refId }) => `news/${refId}`,
+  },
+
+  booking_cancelled: {
+    icon: CalendarX,
+    tone: 'danger',
+    getPath: ({ refId }) => `bookings/${refId}`,
+  },
+
+  document_awaiting: { ...DOCUMENT_APPEARANCE.awaiting, getPath: getDocumentPath },
+  document_signed: { ...DOCUMENT_APPEARANCE.signed, getPath: getDocumentPath },
+  document_declined: { ...DOCUMENT_APPEARANCE.declined, getPath: getDocumentPath },
+  document_withdrawn: { ...DOCUMENT_APPEARANCE.withdrawn, getPath: getDocumentPath },
+
+  contract_added: { icon: FileText, tone: 'info', getPath: getContractPath },
+  contract_pdf_replaced: { icon: FileText, tone: 'info', getPath: getContractPath },
+};
