@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -34,15 +35,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
+    <AppModal aria-label={title} visible={isVisible} transparent onRequestClose={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -72,7 +65,7 @@ export function BottomSheet({
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

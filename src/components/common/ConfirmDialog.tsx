@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 
@@ -31,15 +32,7 @@ export function ConfirmDialog({
   const styles = useStyles();
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
+    <AppModal aria-label={title} visible={isVisible} transparent onRequestClose={onDismiss}>
       {/* By default, the first tap over an open keyboard would only dismiss the keyboard. */}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -66,7 +59,7 @@ export function ConfirmDialog({
           />
         </View>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 }
 

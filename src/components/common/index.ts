@@ -1,4 +1,5 @@
 export * from './Amount';
+export * from './AppModal';
 export * from './AppText';
 export * from './Avatar';
 export * from './Badge';

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tileset from '../../assets/map/tileset.json';
@@ -9,7 +9,7 @@ import { createThemedStyles, radius, shadows, spacing } from '../../config/theme
 import type { MapViewHandle } from '../../platform/mapTypes';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { MapMarker, MapPoint } from '../../types/map';
-import { AppText, HeaderBar, IconButton } from '../common';
+import { AppModal, AppText, HeaderBar, IconButton } from '../common';
 import { ZoomControls } from './ZoomControls';
 
 type MapModalProps = {
@@ -39,13 +39,7 @@ export function MapModal({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onDismiss}
-    >
+    <AppModal aria-label={title} onRequestClose={onDismiss}>
       {/* On Android a modal is a separate window, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={[styles.screen, { paddingBottom: insets.bottom }]}>
         <HeaderBar>
@@ -72,7 +66,7 @@ export function MapModal({
           {footer}
         </ScrollView>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, StatusBar, View } from 'react-native';
+import { ActivityIndicator, StatusBar, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, useColors } from '../../config/theme';
 import { useRemotePhoto } from '../../hooks/photos/useRemotePhoto';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { AppText, Banner, Button, IconButton } from '../common';
+import { AppModal, AppText, Banner, Button, IconButton } from '../common';
 import { PhotoPager } from './PhotoPager';
 
 type PhotoViewerProps = {
@@ -39,13 +39,7 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
+    <AppModal aria-label={title} onRequestClose={onDismiss}>
       <StatusBar barStyle="light-content" />
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
@@ -89,7 +83,7 @@ export function PhotoViewer({
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 
