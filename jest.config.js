@@ -20,5 +20,7 @@ module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  // Each worker's server opens about ten of PostgreSQL's default 100 connections.
+  maxWorkers: 4,
   testTimeout: 120_000,
 };

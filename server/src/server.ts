@@ -6,11 +6,17 @@ import { createServices } from './services.js';
 import { startWorker } from './worker.js';
 
 /** Starts the HTTP API, the push listener and the job worker. The caller owns `dependencies.pool`. */
-export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
+export async function startServer(
+  dependencies: Dependencies,
+  drainTimeoutMs?: number,
+): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
   const services = createServices(dependencies);
   const app = createApp(dependencies, services);
-  const httpServer = await startHttpServer(app, HOST, PORT, createMessageClasses(app));
+  const httpServer = await startHttpServer(app, HOST, PORT, {
+    ...createMessageClasses(app),
+    drainTimeoutMs,
+  });
   await services.pushListener.start();
   const worker = await startWorker(dependencies, services);
 

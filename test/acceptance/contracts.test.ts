@@ -109,7 +109,7 @@ describe('a manager', () => {
   it("adds a contract for the tenant's property", async () => {
     const property = await callFactory('createProperty');
     // This name sorts first, so it is on the picker's first page.
-    const name = '0 Abbey Road';
+    const name = 'Abbey Road 1';
     await callFactory('createBillingAccount', {
       section: 'apartment',
       name,

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { createFakePlatform } from '../fakes/platform';
 import { setUpApiProxy } from '../support/apiProxy';
 import { returnToForeground } from '../support/device';
@@ -11,7 +12,7 @@ const HOUR_MS = 3_600_000;
 const proxy = setUpApiProxy();
 
 function generateTitle() {
-  return `Concert ${Math.random().toString(36).slice(2)}`;
+  return `Concert ${randomUUID().slice(0, 8)}`;
 }
 
 function createEvent(overrides = {}) {

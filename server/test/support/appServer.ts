@@ -36,7 +36,9 @@ export async function startAppServer(environment, seedData?) {
     res.json((await factories[req.params.name](req.body)) ?? null);
   });
 
-  const server = await startServer(dependencies);
+  // A client can leave a connection that never sends a request, which a drain would wait for.
+  const drainTimeoutMs = 0;
+  const server = await startServer(dependencies, drainTimeoutMs);
   const apiUrl = `http://127.0.0.1:${server.port}`;
   devTools.simulator.registerWebhook(`${apiUrl}/webhooks/payments`);
 
