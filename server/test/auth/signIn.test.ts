@@ -3,6 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '../../src/common/dates.js';
 import { generateEmail } from '../factories/users.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { receiveCode, verifyCode } from '../support/signIn.js';
 import {
   api,
   clock,
@@ -17,15 +18,6 @@ import {
 
 function requestCode(body) {
   return api.post('/auth/code/request').send(body);
-}
-
-function verifyCode(body) {
-  return api.post('/auth/code/verify').send(body);
-}
-
-async function receiveCode(email = generateEmail()) {
-  await requestCode({ email }).expect(204);
-  return { email, code: messageLog.findLatestCode(email) };
 }
 
 async function storeCode(code, email = generateEmail()) {

@@ -206,7 +206,7 @@ describe('bulk creation', () => {
     async (status, changes, expectedAmounts) => {
       const { invoice } = await factories.createParentWithInvoice({ status });
 
-      const duplicates = await services.invoiceCreationService.findDuplicates(db, [
+      const duplicates = await services.invoiceCreationService.listDuplicates(db, [
         { ...invoice, ...changes },
       ]);
 

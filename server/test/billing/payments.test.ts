@@ -5,6 +5,7 @@ import {
   getInvoiceStatus,
   listAllocations,
   sendWebhook,
+  startCombinedPayment,
   startPayment,
 } from '../support/payments.js';
 import {
@@ -13,7 +14,6 @@ import {
   dependencies,
   factories,
   requestAs,
-  services,
   simulator,
 } from '../support/testServer.js';
 
@@ -95,10 +95,7 @@ describe('POST /invoices/:id/pay', () => {
     const secondInvoice = await factories.createInvoice({
       billingAccountId: parent.billingAccountId,
     });
-    const payer = await services.sessionService.authenticateToken(parent.accessToken);
-    await services.paymentService.startPayment(payer, {
-      invoiceIds: [invoice.id, secondInvoice.id],
-    });
+    await startCombinedPayment(parent, [invoice, secondInvoice]);
 
     const response = await requestAs(parent).post(`/invoices/${invoice.id}/pay`);
 

@@ -89,12 +89,19 @@ describe('scheduled reminders', () => {
 });
 
 describe('POST /invoices/:id/remind', () => {
-  it('reminds the parent and records the manager', async () => {
+  it('reminds the parent', async () => {
     const { manager, parent, invoice } = await createManagedInvoice();
 
     await postInvoiceAction(manager, invoice, 'remind');
 
     expect(await listReminders(parent)).toEqual(['invoice_due_soon']);
+  });
+
+  it('records the manager in the history', async () => {
+    const { manager, parent, invoice } = await createManagedInvoice();
+
+    await postInvoiceAction(manager, invoice, 'remind');
+
     expect((await getInvoice(parent, invoice)).history[0]).toMatchObject({
       kind: 'reminder_sent',
       actorName: 'Hanna Berg',

@@ -7,6 +7,7 @@ import {
   fetchThread,
   sendMessage,
 } from '../support/chats.js';
+import { runConcurrently } from '../support/concurrency.js';
 import { listNotifications } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { capturePushMessage } from '../support/push.js';
@@ -74,10 +75,8 @@ describe('POST /threads/:id/messages', () => {
   it('stores concurrent replays once', async () => {
     const { parent, threadId } = await createOfficeThread();
 
-    await Promise.all(
-      Array.from({ length: 12 }, () =>
-        sendMessage(parent, threadId, { clientId: 'first' }).expect(201),
-      ),
+    await runConcurrently(12, () =>
+      sendMessage(parent, threadId, { clientId: 'first' }).expect(201),
     );
 
     expect(await fetchMessageTexts(parent, threadId)).toHaveLength(1);

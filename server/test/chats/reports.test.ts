@@ -86,7 +86,7 @@ describe('an unreported class message', () => {
 });
 
 describe('POST /messages/:id/remove', () => {
-  it('erases the text and the photo', async () => {
+  it('leaves a placeholder without content', async () => {
     const { threadId, parent, manager, message } = await createReportedMessage({
       picture: 'pothole',
     });
@@ -96,6 +96,15 @@ describe('POST /messages/:id/remove', () => {
     expect(await fetchItems(parent, `/threads/${threadId}/messages`)).toMatchObject([
       { isRemoved: true, text: '', attachmentUrl: null },
     ]);
+  });
+
+  it('stops serving the photo', async () => {
+    const { parent, manager, message } = await createReportedMessage({
+      picture: 'pothole',
+    });
+
+    await postAction(manager, message, 'remove').expect(204);
+
     expect((await requestAs(parent).get(message.attachmentUrl)).status).toBe(404);
   });
 
@@ -139,12 +148,19 @@ describe('POST /messages/:id/remove', () => {
 });
 
 describe('POST /messages/:id/dismiss', () => {
-  it('closes the report and keeps the message', async () => {
-    const { threadId, parent, manager, message } = await createReportedMessage();
+  it('closes the report', async () => {
+    const { manager, message } = await createReportedMessage();
 
     await postAction(manager, message, 'dismiss').expect(204);
 
     expect(await findReport(manager, message)).toBeUndefined();
+  });
+
+  it('keeps the message', async () => {
+    const { threadId, parent, manager, message } = await createReportedMessage();
+
+    await postAction(manager, message, 'dismiss').expect(204);
+
     expect(await fetchMessageTexts(parent, threadId)).toEqual(['Buy now']);
   });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createOfficeThread, fetchItems, fetchThread, sendMessage } from '../support/chats.js';
+import { runConcurrently } from '../support/concurrency.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { clock, factories, requestAs, services } from '../support/testServer.js';
 
@@ -8,10 +9,8 @@ describe('POST /threads', () => {
   it('opens one thread for concurrent calls with one target', async () => {
     const parent = await factories.createParent();
 
-    const responses = await Promise.all(
-      Array.from({ length: 5 }, () =>
-        requestAs(parent).post('/threads').send({ kind: 'admin' }).expect(200),
-      ),
+    const responses = await runConcurrently(5, () =>
+      requestAs(parent).post('/threads').send({ kind: 'admin' }).expect(200),
     );
 
     expect(new Set(responses.map(response => response.body.id)).size).toBe(1);
@@ -227,12 +226,19 @@ describe('openExpertThread', () => {
     ]);
   });
 
-  it('opens one thread for each listing', async () => {
+  it('returns the same thread for the same listing', async () => {
     const { listing } = await createListing();
     const user = await factories.createUser();
     const threadId = await openExpertThread(user, listing);
 
     expect(await openExpertThread(user, listing)).toBe(threadId);
+  });
+
+  it('opens another thread for another listing', async () => {
+    const { listing } = await createListing();
+    const user = await factories.createUser();
+    const threadId = await openExpertThread(user, listing);
+
     expect(await openExpertThread(user, { ...listing, id: randomUUID() })).not.toBe(threadId);
   });
 });

@@ -195,10 +195,15 @@ describe('access', () => {
     expect((await requestAs(expert).get(`/documents/${document.id}/signature`)).status).toBe(404);
   });
 
-  it('hides a withdrawn document from its expert', async () => {
-    const { expert, document } = await factories.createDocument({ status: 'withdrawn' });
+  it("omits a withdrawn document from its expert's list", async () => {
+    const { expert } = await factories.createDocument({ status: 'withdrawn' });
 
     expect(await listDocuments(expert)).toEqual([]);
+  });
+
+  it("hides a withdrawn document's PDF from its expert", async () => {
+    const { expert, document } = await factories.createDocument({ status: 'withdrawn' });
+
     expect((await requestAs(expert).get(document.pdfUrl)).status).toBe(404);
   });
 });
@@ -249,12 +254,19 @@ describe('revocation', () => {
     expect((await requestAs(staff).get(`/documents/${document.id}`)).body.status).toBe('withdrawn');
   });
 
-  it("ends the expert's access", async () => {
-    const { expert, document } = await factories.createDocument({ status: 'signed' });
+  it("empties the expert's list", async () => {
+    const { expert } = await factories.createDocument({ status: 'signed' });
 
     await revokeMembership(expert);
 
     expect(await listDocuments(expert)).toEqual([]);
+  });
+
+  it("ends the expert's access to the PDF", async () => {
+    const { expert, document } = await factories.createDocument({ status: 'signed' });
+
+    await revokeMembership(expert);
+
     expect((await requestAs(expert).get(document.pdfUrl)).status).toBe(404);
   });
 
@@ -280,7 +292,7 @@ describe('account deletion', () => {
     expect((await requestAs(staff).get(document.signatureUrl)).status).toBe(200);
   });
 
-  it('erases an unsigned document with its PDF', async () => {
+  it('erases an unsigned document', async () => {
     const draft = await prepareDocument();
     const { body: document } = await sendDocument(draft);
 
@@ -288,6 +300,15 @@ describe('account deletion', () => {
     await runJob('purge_files');
 
     expect((await requestAs(draft.staff).get(`/documents/${document.id}`)).status).toBe(404);
+  });
+
+  it("purges an unsigned document's PDF", async () => {
+    const draft = await prepareDocument();
+    await sendDocument(draft);
+
+    await requestAs(draft.expert).delete('/me').expect(204);
+    await runJob('purge_files');
+
     expect(await listStoredPaths(draft.upload)).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { MEGABYTE } from '../../src/common/limits.js';
 import {
   createDraft,
   createLessonLines,
@@ -10,7 +11,6 @@ import {
 } from '../support/imports.js';
 import { factories, requestAs } from '../support/testServer.js';
 
-const MEGABYTE = 1024 * 1024;
 const ROW = '1001;Trip;2027-03-04;85.50';
 const HEADER_CELLS = INVOICE_HEADER.split(';');
 const TYPED_CELLS = [1001, 'Trip', { value: new Date('2027-03-04'), format: 'dd/mm/yyyy' }, 85.5];

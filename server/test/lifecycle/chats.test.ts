@@ -9,7 +9,8 @@ import {
 import { revokeMembership } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
-import { api, clock, db, factories, messageLog, requestAs, runJob } from '../support/testServer.js';
+import { signInFromGuest } from '../support/signIn.js';
+import { clock, db, factories, requestAs, runJob } from '../support/testServer.js';
 
 function listStoredFiles(user) {
   return db.selectFrom('files').select('id').where('uploadedBy', '=', user.id).execute();
@@ -75,12 +76,19 @@ describe('revoking a membership', () => {
     expect(await listNotifications(parent)).toMatchObject([{ kind: 'membership_revoked' }]);
   });
 
-  it("makes the member's office thread read-only for staff", async () => {
+  it("reports the member's office thread as read-only to staff", async () => {
     const { parent, staff, threadId } = await createOfficeThread();
 
     await revokeMembership(parent);
 
     expect(await fetchThread(staff, threadId)).toMatchObject({ canSend: false });
+  });
+
+  it("refuses a reply in the member's office thread", async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+
+    await revokeMembership(parent);
+
     expect((await sendMessage(staff, threadId)).body.code).toBe('thread_closed');
   });
 
@@ -111,6 +119,14 @@ describe('deleting an account', () => {
     await requestAs(parent).delete('/me').expect(204);
 
     expect((await requestAs(staff).get(`/threads/${threadId}`)).status).toBe(404);
+  });
+
+  it("deletes the notifications about the user's threads", async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+    await sendMessage(parent, threadId);
+
+    await requestAs(parent).delete('/me').expect(204);
+
     expect(await listNotifications(staff)).toEqual([]);
   });
 
@@ -158,15 +174,6 @@ describe('signing in with a guest token', () => {
     return (await sendMessage(sender, id, body).expect(201)).body;
   }
 
-  async function signInFrom(guest, { email }) {
-    await api.post('/auth/code/request').send({ email });
-    const code = messageLog.findLatestCode(email);
-    await api
-      .post('/auth/code/verify')
-      .send({ email, code, guestToken: guest.accessToken })
-      .expect(200);
-  }
-
   async function createGuestAndUser() {
     return { guest: await factories.createGuest(), user: await factories.createUser() };
   }
@@ -175,7 +182,7 @@ describe('signing in with a guest token', () => {
     const { guest, user } = await createGuestAndUser();
     const { threadId } = await writeToSupport(guest, { text: 'Hello' });
 
-    await signInFrom(guest, user);
+    await signInFromGuest(guest, user.email);
 
     expect(await fetchItems(user, '/threads')).toMatchObject([
       { id: threadId, lastMessage: { text: 'Hello', isOwn: true } },
@@ -188,7 +195,7 @@ describe('signing in with a guest token', () => {
     await writeToSupport(guest, { text: 'Two' });
     await writeToSupport(user, { text: 'Three' });
 
-    await signInFrom(guest, user);
+    await signInFromGuest(guest, user.email);
     await writeToSupport(user, { text: 'Four' });
 
     expect(await fetchMessageTexts(user, threadId)).toEqual(['One', 'Two', 'Three', 'Four']);
@@ -203,7 +210,7 @@ describe('signing in with a guest token', () => {
     await factories.markThreadRead({ threadId, userId: guest.id });
     await sendMessage(staff, threadId);
 
-    await signInFrom(guest, user);
+    await signInFromGuest(guest, user.email);
 
     expect(await fetchThread(user, userThreadId)).toMatchObject({ unreadCount: 1 });
   });
@@ -211,7 +218,7 @@ describe('signing in with a guest token', () => {
   it("answers the user's replay of a guest's message with the original", async () => {
     const { guest, user } = await createGuestAndUser();
     const original = await writeToSupport(guest, { clientId: 'first' });
-    await signInFrom(guest, user);
+    await signInFromGuest(guest, user.email);
 
     expect(await writeToSupport(user, { clientId: 'first' })).toMatchObject({ id: original.id });
   });
@@ -221,7 +228,7 @@ describe('signing in with a guest token', () => {
     const { threadId } = await writeToSupport(user, { clientId: 'first', text: 'One' });
     await writeToSupport(guest, { clientId: 'first', text: 'Two' });
 
-    await signInFrom(guest, user);
+    await signInFromGuest(guest, user.email);
 
     expect(await fetchMessageTexts(user, threadId)).toEqual(['One', 'Two']);
   });

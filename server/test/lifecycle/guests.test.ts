@@ -1,16 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../src/common/dates.js';
 import { generateEmail } from '../factories/users.js';
-import {
-  api,
-  clock,
-  db,
-  factories,
-  messageLog,
-  requestAs,
-  runJob,
-  services,
-} from '../support/testServer.js';
+import { receiveCode, signInFromGuest, verifyCode } from '../support/signIn.js';
+import { clock, db, factories, requestAs, runJob, services } from '../support/testServer.js';
 
 async function createGuestReport(overrides = {}) {
   const guest = await factories.createGuest();
@@ -29,24 +21,10 @@ async function listRequestIds(user) {
 }
 
 describe('signing in with a guest token', () => {
-  async function receiveCode(email = generateEmail()) {
-    await api.post('/auth/code/request').send({ email }).expect(204);
-    return { email, code: messageLog.findLatestCode(email) };
-  }
-
-  function verifyCode(credentials, guest) {
-    return api.post('/auth/code/verify').send({ ...credentials, guestToken: guest.accessToken });
-  }
-
-  async function signInFrom(guest, email?) {
-    const { body } = await verifyCode(await receiveCode(email), guest).expect(200);
-    return body;
-  }
-
   it("moves the guest's report to a new user", async () => {
     const { guest, request } = await createGuestReport();
 
-    const session = await signInFrom(guest);
+    const session = await signInFromGuest(guest);
 
     expect(await listRequestIds(session)).toEqual([request.id]);
   });
@@ -55,14 +33,14 @@ describe('signing in with a guest token', () => {
     const { author } = await factories.createRequest({ type: 'city_problem', clientId: 'same-id' });
     const { guest } = await createGuestReport({ clientId: 'same-id' });
 
-    const session = await signInFrom(guest, author.email);
+    const session = await signInFromGuest(guest, author.email);
 
     expect(await listRequestIds(session)).toHaveLength(2);
   });
 
   it("returns the guest's report when the user resends its client id", async () => {
     const { guest, request } = await createGuestReport({ clientId: 'lost-response' });
-    const session = await signInFrom(guest);
+    const session = await signInFromGuest(guest);
 
     const response = await postReport(session, { clientId: 'lost-response' });
 
@@ -72,7 +50,7 @@ describe('signing in with a guest token', () => {
   it('lets the user attach a photo that the guest uploaded', async () => {
     const guest = await factories.createGuest();
     const upload = await factories.createPhotoUpload({ userId: guest.id });
-    const session = await signInFrom(guest);
+    const session = await signInFromGuest(guest);
 
     const response = await postReport(session, { photos: [upload.url] });
 
@@ -81,7 +59,7 @@ describe('signing in with a guest token', () => {
 
   it('revokes the guest token', async () => {
     const guest = await factories.createGuest();
-    await signInFrom(guest);
+    await signInFromGuest(guest);
 
     const response = await postReport(guest);
 
@@ -120,7 +98,7 @@ describe('signing in with a guest token', () => {
   it("ignores a user's token in place of a guest token", async () => {
     const { author, request } = await factories.createRequest({ type: 'city_problem' });
 
-    await signInFrom(author);
+    await signInFromGuest(author);
 
     expect(await listRequestIds(author)).toEqual([request.id]);
   });
@@ -132,7 +110,7 @@ describe('signing in with a guest token', () => {
     const { guest } = await createGuestReport();
     clock.advanceTime(dayCount * DAY_MS);
 
-    const session = await signInFrom(guest);
+    const session = await signInFromGuest(guest);
 
     expect(await listRequestIds(session)).toHaveLength(expectedCount);
   });

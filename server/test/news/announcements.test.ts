@@ -1,6 +1,7 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { DELIVER_ANNOUNCEMENTS_JOB } from '../../src/modules/news/announcements.repository.js';
 import { createTaskList } from '../../src/worker.js';
+import { runConcurrently } from '../support/concurrency.js';
 import { NEWS_TEXT, publishNewsItem } from '../support/news.js';
 import { deliverQueuedEmails, listNotifications, runQueuedJobs } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
@@ -53,8 +54,6 @@ beforeEach(async () => {
   await db.deleteFrom('memberships').execute();
   manager = await factories.createManager();
 });
-
-afterEach(() => vi.restoreAllMocks());
 
 describe('recipients', () => {
   it('responds before anyone is notified', async () => {
@@ -136,7 +135,7 @@ describe('recipients', () => {
 describe('exactly once', () => {
   it('notifies once when the request is repeated concurrently', async () => {
     const parent = await factories.createParent();
-    await Promise.all(Array.from({ length: 5 }, () => publishAnnouncement({ clientId: 'retry' })));
+    await runConcurrently(5, () => publishAnnouncement({ clientId: 'retry' }));
 
     await runJob(DELIVER_ANNOUNCEMENTS_JOB);
 
@@ -156,7 +155,7 @@ describe('exactly once', () => {
     await insertSchoolMembers(2100);
     const announcement = await publishAnnouncement();
 
-    await Promise.all(Array.from({ length: 3 }, () => runJob(DELIVER_ANNOUNCEMENTS_JOB)));
+    await runConcurrently(3, () => runJob(DELIVER_ANNOUNCEMENTS_JOB));
 
     expect(await countNotifications(announcement)).toEqual({ rowCount: 2100, userCount: 2100 });
   });

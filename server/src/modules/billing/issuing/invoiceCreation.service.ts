@@ -68,7 +68,7 @@ export class InvoiceCreationService {
   }
 
   /** Lists the invoices, except void ones, whose account, title and due date equal one of `keys`. */
-  findDuplicates(db: Database, keys: InvoiceKey[]): Promise<DuplicateInvoice[]> {
+  listDuplicates(db: Database, keys: InvoiceKey[]): Promise<DuplicateInvoice[]> {
     return listDuplicateInvoices(db, keys);
   }
 }

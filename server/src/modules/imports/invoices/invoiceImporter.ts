@@ -98,7 +98,7 @@ export class InvoiceImporter implements Importer {
   }
 
   private async checkDuplicates(db: Database, invoices: FileInvoice[]): Promise<CheckedInvoice[]> {
-    const duplicates = await this.services.invoiceCreationService.findDuplicates(db, invoices);
+    const duplicates = await this.services.invoiceCreationService.listDuplicates(db, invoices);
     const amounts = new Map(duplicates.map(invoice => [formatInvoiceKey(invoice), invoice.amount]));
     return invoices.map(invoice => ({
       ...invoice,
