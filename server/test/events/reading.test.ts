@@ -138,11 +138,11 @@ it('pages events of two sections with one start, each id once', async () => {
   expect(pages.flat().map(event => event.id)).toEqual([...publicIds, ...schoolIds].sort());
 });
 
-it('accepts a cursor in year 0', async () => {
+it('returns 422 for a cursor in year 0', async () => {
   const position = { start: '0000-01-01T00:00:00Z', id: randomUUID() };
   const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
 
-  expect(await listTitles(api, { cursor })).toEqual([]);
+  expect((await api.get('/events').query({ cursor })).status).toBe(422);
 });
 
 it.each([
