@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { DAY_MS } from '../../src/common/dates.js';
-import { api, clock, db, factories, requestAs, runJob } from '../support/testServer.js';
+import { api, clock, db, factories, requestAs, runJob, services } from '../support/testServer.js';
 
 it('returns 401 without an access token', async () => {
   const response = await api.get('/me');
@@ -46,5 +46,20 @@ it('deletes only the expired tokens in the cleanup job', async () => {
 
   expect(await db.selectFrom('accessTokens').select('userId').execute()).toEqual([
     { userId: activeUser.id },
+  ]);
+});
+
+it('authenticates each of several concurrent tokens separately', async () => {
+  const [firstUser, secondUser] = [await factories.createUser(), await factories.createUser()];
+  const accessTokens = [firstUser.accessToken, 'unknown', secondUser.accessToken];
+
+  const results = await Promise.allSettled(
+    accessTokens.map(accessToken => services.sessionService.authenticateToken(accessToken)),
+  );
+
+  expect(results).toMatchObject([
+    { value: { id: firstUser.id } },
+    { reason: { status: 401 } },
+    { value: { id: secondUser.id } },
   ]);
 });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { Database } from '../../database/connection.js';
 
-type TokenOwner = AuthenticatedUser & { lastUsedAt: Date };
+type TokenOwner = AuthenticatedUser & { tokenHash: Buffer; lastUsedAt: Date };
 
 export async function insertAccessToken(
   db: Database,
@@ -11,13 +11,13 @@ export async function insertAccessToken(
   await db.insertInto('accessTokens').values(token).execute();
 }
 
-/** Runs on every request, so it loads the token, the user and the memberships in one round trip. */
-export async function findTokenOwner(
-  db: Database,
-  tokenHash: Buffer,
-): Promise<TokenOwner | undefined> {
+/**
+ * Runs on every request, so it loads the tokens, their users and the memberships in one round trip.
+ * The subquery hides the length of `tokenHashes` from the planner, so that one plan is reused.
+ */
+export async function listTokenOwners(db: Database, tokenHashes: Buffer[]): Promise<TokenOwner[]> {
   const { rows } = await sql<TokenOwner>`
-    select users.id, users.is_guest, 'admin' = any(users.roles) as is_admin, last_used_at, (
+    select users.id, users.is_guest, 'admin' = any(users.roles) as is_admin, token_hash, last_used_at, (
       select coalesce(json_agg(json_build_object(
         'id', id, 'section', section, 'role', role, 'billingAccountId', billing_account_id
       )), '[]')
@@ -26,9 +26,9 @@ export async function findTokenOwner(
     ) as memberships
     from access_tokens
     join users on users.id = access_tokens.user_id
-    where access_tokens.token_hash = ${tokenHash}
+    where token_hash = any((select ${tokenHashes}::bytea[])::bytea[])
   `.execute(db);
-  return rows[0];
+  return rows;
 }
 
 export async function updateTokenLastUse(

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { AuthenticatedUser } from '../../common/access.js';
+import { createBatchLoader } from '../../common/batchLoader.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../common/dates.js';
 import { UnauthorizedError } from '../../common/errors.js';
 import type { Database } from '../../database/connection.js';
@@ -9,9 +10,9 @@ import {
   deleteGuestToken,
   deleteTokensUnusedSince,
   deleteUserTokens,
-  findTokenOwner,
   insertAccessToken,
   listGuestIdsWithoutToken,
+  listTokenOwners,
   updateTokenLastUse,
 } from './sessions.repository.js';
 
@@ -25,6 +26,11 @@ function hashAccessToken(accessToken: string): Buffer {
 }
 
 export class SessionService {
+  /** Concurrent requests share one query. */
+  private readonly loadTokenOwners = createBatchLoader((tokenHashes: Buffer[]) =>
+    listTokenOwners(this.dependencies.db, tokenHashes),
+  );
+
   constructor(private readonly dependencies: Dependencies) {}
 
   async issueToken(db: Database, userId: string): Promise<string> {
@@ -40,7 +46,8 @@ export class SessionService {
   async authenticateToken(accessToken: string): Promise<AuthenticatedUser> {
     const { db, clock } = this.dependencies;
     const tokenHash = hashAccessToken(accessToken);
-    const owner = await findTokenOwner(db, tokenHash);
+    const owners = await this.loadTokenOwners(tokenHash);
+    const owner = owners.find(candidate => candidate.tokenHash.equals(tokenHash));
     if (!owner) {
       throw new UnauthorizedError('The access token is unknown or revoked');
     }
