@@ -6,12 +6,13 @@ const MAX_STATEMENT_COUNT = 500;
 
 const statementNames = new Map<string, string>();
 
+/** A substring search is planned for each pattern, because it can match one row or all of them. */
+function isPreparable(sql: string): boolean {
+  return /^\s*select/i.test(sql) && !sql.includes(' ilike ');
+}
+
 function getStatementName(sql: string): string | undefined {
-  if (
-    !statementNames.has(sql) &&
-    /^\s*select/i.test(sql) &&
-    statementNames.size < MAX_STATEMENT_COUNT
-  ) {
+  if (!statementNames.has(sql) && isPreparable(sql) && statementNames.size < MAX_STATEMENT_COUNT) {
     statementNames.set(sql, `select_${statementNames.size}`);
   }
   return statementNames.get(sql);

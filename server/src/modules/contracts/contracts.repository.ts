@@ -2,6 +2,7 @@ import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from '
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
+import { filterPageByAny } from '../../database/pageFilters.js';
 import type { Contracts, DB } from '../../database/schema.generated.js';
 import { matchSearchText } from '../../database/textSearch.js';
 import type { Contract, ContractCursor, ListContractsQuery } from './contracts.schemas.js';
@@ -67,15 +68,6 @@ export function listContractPage(
   if (status) {
     query = query.where('lastActiveDate', status === 'active' ? '>=' : '<', today);
   }
-  if (search) {
-    query = query.where(sql<boolean>`(
-      ${matchSearchText(['contracts.number'], search)}
-      or contracts.billing_account_id in (
-        select id from billing_accounts where ${matchSearchText(['name', 'externalId'], search)}
-      )
-      or contracts.property_id in (select id from properties where ${matchSearchText(['label'], search)})
-    )`);
-  }
   if (cursor) {
     query = query.where(
       sql`(last_active_date, contracts.id)`,
@@ -83,11 +75,18 @@ export function listContractPage(
       sql`(${cursor.lastActiveDate}, ${cursor.id})`,
     );
   }
-  return query
+  query = query
     .orderBy('lastActiveDate', direction)
     .orderBy('contracts.id', direction)
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  if (search) {
+    query = filterPageByAny(query, 'contracts.id', [
+      matchSearchText(['contracts.number'], search),
+      matchSearchText(['billingAccounts.name', 'billingAccounts.externalId'], search),
+      sql`contracts.property_id in (select id from properties where ${matchSearchText(['label'], search)})`,
+    ]);
+  }
+  return query.execute();
 }
 
 export function findContract(db: Database, id: string): Promise<ContractRow | undefined> {

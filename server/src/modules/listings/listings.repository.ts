@@ -61,15 +61,18 @@ export function listListingPage(
   return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
 }
 
+/** Skips from each field to the next in the index, because DISTINCT would read every listing. */
 export async function listPublicFields(db: Database, limit: number): Promise<string[]> {
-  const rows = await db
-    .selectFrom('listings')
-    .select('field')
-    .distinct()
-    .where(IS_PUBLIC)
-    .orderBy('field')
-    .limit(limit)
-    .execute();
+  const { rows } = await sql<{ field: string }>`
+    with recursive fields as (
+      (select field from listings where ${IS_PUBLIC} order by field limit 1)
+      union all
+      select next_field.field from fields, lateral (
+        select field from listings where ${IS_PUBLIC} and field > fields.field order by field limit 1
+      ) as next_field
+    )
+    select field from fields limit ${limit}
+  `.execute(db);
   return rows.map(row => row.field);
 }
 

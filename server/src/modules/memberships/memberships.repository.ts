@@ -3,6 +3,7 @@ import type { ActiveMembership } from '../../common/access.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
+import { filterPageByAny } from '../../database/pageFilters.js';
 import type { DB, MembershipRole, Memberships } from '../../database/schema.generated.js';
 import { matchSearchText } from '../../database/textSearch.js';
 import type {
@@ -69,20 +70,22 @@ export function listMemberPage(
   if (group === 'mentors') {
     query = query.where(isMentorMembership);
   }
-  if (search) {
-    const columns = ['users.displayName', 'users.email', 'users.phone', 'billingAccounts.name'];
-    query = query.where(matchSearchText(columns, search));
-  }
   if (cursor) {
     query = query.where(
       sql<boolean>`(memberships.created_at, memberships.id) < (${cursor.createdAt}, ${cursor.id})`,
     );
   }
-  return query
+  query = query
     .orderBy('memberships.createdAt', 'desc')
     .orderBy('memberships.id', 'desc')
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  if (search) {
+    query = filterPageByAny(query, 'memberships.id', [
+      matchSearchText(['users.displayName', 'users.email', 'users.phone'], search),
+      matchSearchText(['billingAccounts.name'], search),
+    ]);
+  }
+  return query.execute();
 }
 
 export function countMembers(db: Database, section: Section): Promise<MemberTotals> {

@@ -30,6 +30,9 @@ export async function listInvoicePage(
   const dueBefore = status === 'overdue' ? today : 'infinity';
   const lastOpen = cursor?.group === 'open' ? cursor : OPEN_GROUP_START;
   const lastClosed = cursor?.group === 'closed' ? cursor : CLOSED_GROUP_START;
+  // Subqueries hide these values from the planner, which would otherwise plan every execution.
+  const accountIds = sql`(select ${billingAccountIds}::uuid[])::uuid[]`;
+  const rowLimit = sql`(select ${limit}::integer)`;
 
   const { rows } = await sql<InvoiceRow>`
     select page.*, billing_accounts.name as billing_account_name,
@@ -41,21 +44,21 @@ export async function listInvoicePage(
           and due_date >= ${dueFrom} and due_date < ${dueBefore}
           and (due_date, id) > (${lastOpen.dueDate}, ${lastOpen.id})
         order by due_date, id
-        limit ${limit}
+        limit ${rowLimit}
       ) union all (
         select * from invoices
         where ${includesClosed} and billing_account_id = billing_accounts.id
           and closed_at is not null and (status = 'paid' or ${includesVoid})
           and (closed_at, id) < (${lastClosed.closedAt}, ${lastClosed.id})
         order by closed_at desc, id desc
-        limit ${limit}
+        limit ${rowLimit}
       )
     ) as page
-    where billing_accounts.id = any(${billingAccountIds})
+    where billing_accounts.id = any(${accountIds})
     order by closed_at desc nulls first,
       case when closed_at is null then (due_date, page.id) end,
       page.id desc
-    limit ${limit}
+    limit ${rowLimit}
   `.execute(db);
   return rows;
 }
