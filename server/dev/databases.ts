@@ -4,7 +4,7 @@ import { readEnvironment } from '../src/config.js';
 import { assertDatabaseReachable } from '../src/database/connection.js';
 import { createDevConfig } from './config.js';
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -19,7 +19,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Runs `sql` in the "postgres" database of the server that `databaseUrl` names. */
-async function runMaintenanceQuery(
+export async function runMaintenanceQuery(
   databaseUrl: string,
   sql: string,
   values?: string[],

@@ -17,6 +17,30 @@ export type LocalDeployment = {
   stop: () => Promise<void>;
 };
 
+type LocalResources = {
+  databaseUrl: string;
+  storageDirectory: string;
+  smtpUrl: string;
+  devToolsUrl: string;
+};
+
+/** Returns every production setting. The signing key is created in `resources.storageDirectory`. */
+export async function createProductionEnvironment(
+  resources: LocalResources,
+): Promise<NodeJS.ProcessEnv> {
+  return {
+    ...DEV_ENVIRONMENT,
+    ...(await createSigningFilesIfMissing(resources.storageDirectory)),
+    DATABASE_URL: resources.databaseUrl,
+    FILE_STORAGE_DIRECTORY: resources.storageDirectory,
+    SMTP_URL: resources.smtpUrl,
+    MAIL_FROM: 'quadra@example.org',
+    PAYMENT_PROVIDER_URL: `${resources.devToolsUrl}/provider`,
+    PAYMENT_PROVIDER_API_KEY: SIMULATOR_CREDENTIALS.apiKey,
+    PAYMENT_WEBHOOK_SECRET: SIMULATOR_CREDENTIALS.webhookSecret,
+  };
+}
+
 /**
  * Runs the production entry point that `nodeArguments` name, on an empty temporary database and
  * with the checkout simulator as its payment provider.
@@ -31,17 +55,15 @@ export async function startLocalDeployment(
     await createTemporaryFileStorage();
   const devTools = await startDevTools(0, systemClock, pino({ level: 'silent' }));
 
-  const server = await startServerProcess(nodeArguments, {
-    ...DEV_ENVIRONMENT,
-    ...(await createSigningFilesIfMissing(storageDirectory)),
-    DATABASE_URL: databaseUrl,
-    FILE_STORAGE_DIRECTORY: storageDirectory,
-    SMTP_URL: smtpUrl,
-    MAIL_FROM: 'quadra@example.org',
-    PAYMENT_PROVIDER_URL: `${devTools.url}/provider`,
-    PAYMENT_PROVIDER_API_KEY: SIMULATOR_CREDENTIALS.apiKey,
-    PAYMENT_WEBHOOK_SECRET: SIMULATOR_CREDENTIALS.webhookSecret,
-  });
+  const server = await startServerProcess(
+    nodeArguments,
+    await createProductionEnvironment({
+      databaseUrl,
+      storageDirectory,
+      smtpUrl,
+      devToolsUrl: devTools.url,
+    }),
+  );
   devTools.simulator.registerWebhook(`${server.url}/webhooks/payments`);
 
   return {

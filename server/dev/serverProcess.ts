@@ -9,7 +9,9 @@ const STARTUP_POLL_INTERVAL_MS = 100;
 export type ServerProcess = {
   url: string;
   readRssMegabytes: () => number;
-  stop: (signal?: NodeJS.Signals) => Promise<void>;
+  isRunning: () => boolean;
+  /** Resolves with the exit code, which is null when a signal ended the process. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
 
 export async function findFreePort(): Promise<number> {
@@ -25,12 +27,15 @@ function isHealthy(url: string): Promise<boolean> {
   );
 }
 
-/** Runs Node with `nodeArguments` in the server's directory, and waits until it answers GET /health. */
+/**
+ * Runs Node with `nodeArguments` in the server's directory, and waits until it answers GET /health
+ * on `environment.PORT`, or on a free port.
+ */
 export async function startServerProcess(
   nodeArguments: string[],
   environment: NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
-  const port = await findFreePort();
+  const port = environment.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, nodeArguments, {
     cwd: new URL('..', import.meta.url),
@@ -38,10 +43,11 @@ export async function startServerProcess(
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(child, 'exit');
+  const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
 
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isHealthy(url))) {
-    if (child.exitCode !== null || Date.now() > deadline) {
+    if (!isRunning() || Date.now() > deadline) {
       child.kill();
       throw new Error(`"node ${nodeArguments.join(' ')}" did not start listening`);
     }
@@ -52,9 +58,11 @@ export async function startServerProcess(
     url,
     readRssMegabytes: () =>
       Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024,
+    isRunning,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;
+      return child.exitCode;
     },
   };
 }

@@ -20,6 +20,10 @@ await runEntryPoint(async () => {
   await assertDatabaseMigrated(config.DATABASE_URL);
   const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
 
+  // graphile-worker does not await the query that records a job's result. Without this listener,
+  // a connection that is dropped during that query would terminate the process.
+  process.on('unhandledRejection', error => logger.error({ err: error }, 'Unhandled rejection'));
+
   const server = await startServer({ config, pool, db, logger, clock: systemClock, ...adapters });
   logger.info({ port: server.port }, 'Server is listening');
 

@@ -12,13 +12,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
   const services = createServices(dependencies);
+  await services.pushListener.start();
+  const worker = await startWorker(dependencies, services);
+  // Listening comes last, so that a health check passes only after a complete start.
   const app = createApp(dependencies, services);
   const httpServer = await startHttpServer(app, HOST, PORT, {
     ...createMessageClasses(app),
     drainTimeoutMs,
   });
-  await services.pushListener.start();
-  const worker = await startWorker(dependencies, services);
 
   return {
     port: httpServer.port,

@@ -74,6 +74,10 @@ export class CheckoutSimulator {
     return checkout;
   }
 
+  listCharges(): SimulatedCheckout[] {
+    return [...this.checkouts.values()].filter(checkout => checkout.status === 'succeeded');
+  }
+
   /** Leaves a checkout that has already ended unchanged. Sends no webhook. */
   endCheckout(paymentId: string, status: FinalCheckoutStatus): SimulatedCheckout | undefined {
     const checkout = this.findCheckout(paymentId);
