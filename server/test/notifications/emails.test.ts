@@ -26,6 +26,17 @@ function skipRetryDelays() {
   );
 }
 
+async function enqueueLockedEmail(lockAgeSeconds) {
+  const [email] = createEmails(1);
+  await enqueueEmails([email]);
+  await pool.query(
+    `update graphile_worker._private_jobs
+     set attempts = 1, locked_by = 'other-worker', locked_at = now() - make_interval(secs => $1)`,
+    [lockAgeSeconds],
+  );
+  return email;
+}
+
 it('delivers every email once after an SMTP outage', async () => {
   const smtpPort = await findFreePort();
   const mailer = new SmtpMailer(`smtp://127.0.0.1:${smtpPort}`, 'quadra@example.org');
@@ -41,6 +52,24 @@ it('delivers every email once after an SMTP outage', async () => {
 
   const expectedRecipients = emails.map(email => email.to).sort();
   expect(smtpServer.emails.map(email => email.to).sort()).toEqual(expectedRecipients);
+});
+
+it('sends an email that a killed process locked over a minute ago', async () => {
+  const email = await enqueueLockedEmail(61);
+
+  await createTaskList(services).retry_stalled_emails();
+  await deliverQueuedEmails();
+
+  expect(messageLog.listMessages(email.to)).toEqual([email]);
+});
+
+it('does not repeat an email that another process is still sending', async () => {
+  const email = await enqueueLockedEmail(5);
+
+  await createTaskList(services).retry_stalled_emails();
+  await deliverQueuedEmails();
+
+  expect(messageLog.listMessages(email.to)).toEqual([]);
 });
 
 it('sends nothing when the transaction rolls back', async () => {

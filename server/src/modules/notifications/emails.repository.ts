@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Email } from '../../adapters/mailer.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 
 export const SEND_EMAIL_JOB = 'send_email';
 
@@ -24,4 +24,17 @@ export async function insertEmailJobs(
       ) as email ("to", subject, text)
     ))
   `.execute(transaction);
+}
+
+/**
+ * graphile-worker unlocks by worker, not by job. That repeats no other kind of job, because each
+ * of those has a single attempt.
+ */
+export async function unlockEmailJobs(db: Database, lockTimeoutSeconds: number): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where task_identifier = ${SEND_EMAIL_JOB}
+      and locked_at < now() - make_interval(secs => ${lockTimeoutSeconds})
+  `.execute(db);
 }

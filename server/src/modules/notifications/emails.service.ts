@@ -3,7 +3,7 @@ import type { Email } from '../../adapters/mailer.js';
 import { splitIntoBatches } from '../../common/collections.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { insertEmailJobs } from './emails.repository.js';
+import { insertEmailJobs, unlockEmailJobs } from './emails.repository.js';
 
 // With graphile-worker's exponential backoff, 40 attempts span a week.
 const MAX_ATTEMPT_COUNT = 40;
@@ -16,6 +16,9 @@ const BULK_MIN_EMAIL_COUNT = 20;
 
 // Bounds the memory that one statement's parameters use.
 const INSERT_BATCH_SIZE = 2000;
+
+// Six times the SMTP timeout. graphile-worker's own lock timeout is 4 hours.
+const LOCK_TIMEOUT_SECONDS = 60;
 
 const emailPayloadSchema = z.object({ to: z.string(), subject: z.string(), text: z.string() });
 
@@ -36,5 +39,10 @@ export class EmailService {
   /** Rejects when the mailer fails, so that the job is retried. */
   sendQueuedEmail(payload: unknown): Promise<void> {
     return this.dependencies.mailer.sendEmail(emailPayloadSchema.parse(payload));
+  }
+
+  /** Retries the emails whose process was killed, or lost its database connection, while sending. */
+  retryStalledEmails(): Promise<void> {
+    return unlockEmailJobs(this.dependencies.db, LOCK_TIMEOUT_SECONDS);
   }
 }

@@ -6,6 +6,11 @@ export function createNotificationJobs({ emailService, pushService }: Services):
   return [
     { name: SEND_EMAIL_JOB, run: payload => emailService.sendQueuedEmail(payload) },
     {
+      name: 'retry_stalled_emails',
+      schedule: '* * * * *',
+      run: () => emailService.retryStalledEmails(),
+    },
+    {
       name: 'delete_expired_push_events',
       schedule: '*/15 * * * *',
       run: () => pushService.deleteExpiredEvents(),
