@@ -8,8 +8,8 @@ const moduleNames = readdirSync(`${import.meta.dirname}/src/modules`).filter(
 );
 
 const developmentImports = {
-  regex: '^\\..*/(dev|test|bench)/',
-  message: 'src/ must not import from dev/, test/ or bench/.',
+  regex: '^\\..*/(dev|test|bench|faults)/',
+  message: 'src/ must not import from dev/, test/, bench/ or faults/.',
 };
 const foreignRepositoryImports = {
   regex: `^(\\.\\./)+(${moduleNames.join('|')})/.*\\.repository\\.js$`,
@@ -29,7 +29,7 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   {
-    files: ['{src,dev,bench}/**/*.ts'],
+    files: ['{src,dev,bench,faults}/**/*.ts'],
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
