@@ -23,7 +23,7 @@ describe('LongPollPushService', () => {
     getSpy.mockRestore();
   });
 
-  async function answerNextPoll(status, body) {
+  async function respondToNextPoll(status, body) {
     const sendResponse = await proxy.holdRequest('/push');
     await sendResponse(status, body);
   }
@@ -35,14 +35,14 @@ describe('LongPollPushService', () => {
   it('delivers a message after a failed poll', async () => {
     const nextMessage = new Promise(resolve => pushService.onMessage(resolve));
 
-    await answerNextPoll(500, { status: 500, code: 'internal_error' });
-    await answerNextPoll(200, { cursor: '7:7:', message });
+    await respondToNextPoll(500, { status: 500, code: 'internal_error' });
+    await respondToNextPoll(200, { cursor: '7:7:', message });
 
     expect(await nextMessage).toEqual(message);
   });
 
   it('stays online when a gateway times a poll out', async () => {
-    await answerNextPoll(504, 'Gateway Timeout');
+    await respondToNextPoll(504, 'Gateway Timeout');
     await getSpy.mock.results[0].value.catch(() => undefined);
 
     expect(onlineManager.isOnline()).toBe(true);
@@ -61,7 +61,7 @@ describe('LongPollPushService', () => {
   });
 
   it('resumes from its cursor when the app returns to the foreground', async () => {
-    await answerNextPoll(200, { cursor: '7:7:' });
+    await respondToNextPoll(200, { cursor: '7:7:' });
     await proxy.holdRequest('/push');
 
     focusManager.setFocused(false);

@@ -25,7 +25,7 @@ async function startWithCachedHome() {
 
   const homeRequest = proxy.holdRequest('/home');
   await restartApp(platform, { apiBaseUrl: proxy.url });
-  return { platform, home, answerHome: await homeRequest };
+  return { platform, home, sendHomeResponse: await homeRequest };
 }
 
 function listRequestsExceptLongPoll() {
@@ -47,9 +47,9 @@ it('sends one request for Home, and defers the others', async () => {
 });
 
 it('refreshes the settings and the passes after Home has loaded', async () => {
-  const { home, answerHome } = await startWithCachedHome();
+  const { home, sendHomeResponse } = await startWithCachedHome();
 
-  await answerHome(200, home);
+  await sendHomeResponse(200, home);
 
   await waitFor(() =>
     expect(listRequestsExceptLongPoll()).toEqual(['GET /config', 'GET /home', 'GET /passes']),
@@ -57,9 +57,9 @@ it('refreshes the settings and the passes after Home has loaded', async () => {
 });
 
 it('refreshes the passes after Home has failed', async () => {
-  const { answerHome } = await startWithCachedHome();
+  const { sendHomeResponse } = await startWithCachedHome();
 
-  await answerHome(500, { status: 500, code: 'internal_error' });
+  await sendHomeResponse(500, { status: 500, code: 'internal_error' });
 
   await waitFor(() => expect(proxy.receivedRequests).toContain('GET /passes'));
 });

@@ -73,14 +73,22 @@ describe('a guest', () => {
     expect(await screen.findByText('Accepted')).toBeOnTheScreen();
   });
 
-  it('gets a token on the first write, and keeps it only in the keychain', async () => {
+  it('gets a token on the first write', async () => {
+    const platform = await renderApp({ guest: {} });
+    await screen.findByText('Open to everyone');
+
+    await sendReport(platform);
+
+    expect(await listReports(platform)).toHaveLength(1);
+  });
+
+  it('keeps the token only in the keychain', async () => {
     const platform = await renderApp({ guest: {} });
     await screen.findByText('Open to everyone');
 
     await sendReport(platform);
 
     const entries = await storage.getMany(await storage.getAllKeys());
-    expect(await listReports(platform)).toHaveLength(1);
     expect(JSON.stringify(entries)).not.toContain(await platform.tokenStorage.getToken());
   });
 

@@ -181,7 +181,7 @@ describe('the composer', () => {
 });
 
 describe('reading', () => {
-  it('shows a new message without an alert, and marks it read', async () => {
+  async function receiveMessageInOpenThread() {
     const { parent, manager, thread } = await createOfficeThread();
     const platform = await renderApp({ user: parent, initialUrl: 'quadra://threads?kind=admin' });
     await screen.findByText('No messages yet');
@@ -190,7 +190,18 @@ describe('reading', () => {
     await postMessage(manager, thread, 'The trip is on Friday');
 
     await screen.findByText('The trip is on Friday');
+    return { parent, thread, platform };
+  }
+
+  it('marks a new message in the open thread as read', async () => {
+    const { parent, thread } = await receiveMessageInOpenThread();
+
     await waitFor(async () => expect(await getUnreadCount(parent, thread)).toBe(0));
+  });
+
+  it('shows no alert for a new message in the open thread', async () => {
+    const { platform } = await receiveMessageInOpenThread();
+
     expect(platform.localNotifications.shownNotifications).toEqual([]);
   });
 
