@@ -38,7 +38,7 @@ export const DEMO_ACCOUNTS = {
   tilda: defineAccount('school', 'S-1004', 'Tilda Ekberg', '2A'),
   yusuf: defineAccount('school', 'S-1005', 'Yusuf Arslan', '7C'),
   noor: defineAccount('school', 'S-1006', 'Noor Rahman', '2A'),
-  household: defineAccount('apartment', 'A-0014', 'Linden Court 14'),
+  household: defineAccount('apartment', 'A-0014', 'Marin household'),
   company: defineAccount('office', 'O-0207', 'Brightline Robotics'),
 };
 

@@ -59,7 +59,7 @@ export const DEMO_TENANCIES: DemoTenancy[] = [
       rooms: 2,
       description: 'A furnished apartment with a view of the canal.',
     },
-    tenant: { externalId: 'A-0502', name: 'Alder Yard 2' },
+    tenant: { externalId: 'A-0502', name: 'Lindgren household' },
     terms: [{ startMonthOffset: -5, monthCount: 12, rent: '760.00' }],
   },
   {
