@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 export async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
     .disableRules('scrollable-region-focusable')
     .exclude('iframe')
