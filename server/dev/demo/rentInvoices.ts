@@ -33,9 +33,9 @@ function defineTenancy(
 }
 
 const NEIGHBOURS = [
-  defineTenancy('apartment', 'A-0502', 'Alder Yard 2', '760.00', [TRANSFERRED, TRANSFERRED]),
-  defineTenancy('apartment', 'A-0505', 'Alder Yard 5', '1240.00', [UNPAID, UNPAID]),
-  defineTenancy('apartment', 'A-0508', 'Alder Yard 8', '1015.00', [TRANSFERRED, TRANSFERRED]),
+  defineTenancy('apartment', 'A-0502', 'Lindgren household', '760.00', [TRANSFERRED, TRANSFERRED]),
+  defineTenancy('apartment', 'A-0505', 'Duarte household', '1240.00', [UNPAID, UNPAID]),
+  defineTenancy('apartment', 'A-0508', 'Kowalski household', '1015.00', [TRANSFERRED, TRANSFERRED]),
   defineTenancy('office', 'O-0511', 'Kestrel Optics', '2150.00', [TRANSFERRED, TRANSFERRED]),
   defineTenancy('office', 'O-0514', 'Tidewater Analytics', '1480.00', [UNPAID, UNPAID]),
 ];

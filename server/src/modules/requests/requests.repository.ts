@@ -65,6 +65,12 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
         .select('name')
         .whereRef('billingAccounts.id', '=', 'memberships.billingAccountId')
         .as('billingAccountName'),
+      eb
+        .selectFrom('billingAccounts')
+        .innerJoin('properties', 'properties.id', 'billingAccounts.propertyId')
+        .select('properties.label')
+        .whereRef('billingAccounts.id', '=', 'memberships.billingAccountId')
+        .as('propertyLabel'),
     ]);
 }
 

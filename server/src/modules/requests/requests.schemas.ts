@@ -46,6 +46,7 @@ const requestBaseSchema = z.object({
   section: sectionSchema,
   billingAccountId: idSchema.nullable(),
   billingAccountName: z.string().nullable(),
+  propertyLabel: z.string().nullable().meta({ description: 'The address of the billing account' }),
   photos: z.array(z.string()).meta({ description: 'Paths that need the bearer token' }),
   location: coordinatesSchema.nullable(),
   status: requestStatusSchema,
