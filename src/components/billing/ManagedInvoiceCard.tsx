@@ -12,8 +12,8 @@ export function ManagedInvoiceCard({
   return (
     <InvoiceCard
       invoice={invoice}
-      title={joinDetails(invoice.billingAccountName, invoice.className)}
-      subtitle={invoice.title}
+      title={invoice.billingAccountName}
+      subtitle={joinDetails(invoice.className, invoice.title)}
       onPress={onPress}
     />
   );

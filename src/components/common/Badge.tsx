@@ -11,7 +11,7 @@ export function Badge({ label, tone }: BadgeProps): React.JSX.Element {
   const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Background`] }]}>
-      <AppText variant="badge" color={tone}>
+      <AppText variant="badge" color={tone} numberOfLines={1}>
         {label}
       </AppText>
     </View>

@@ -13,5 +13,5 @@ export function ButtonRow({ children }: PropsWithChildren): React.JSX.Element {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

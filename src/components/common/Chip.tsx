@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { createThemedStyles, radius } from '../../config/theme';
+import { View, type ViewProps } from 'react-native';
+import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -7,16 +7,18 @@ type ChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 };
 
 /** One option of a radio group. */
-export function Chip({ label, isSelected, onPress }: ChipProps): React.JSX.Element {
+export function Chip({ label, isSelected, onPress, onLayout }: ChipProps): React.JSX.Element {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -29,7 +31,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): React.JSX.Eleme
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { flexShrink: 1, justifyContent: 'center' },
+  target: { flexShrink: 1, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 7,

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { Chip } from './Chip';
@@ -10,18 +11,29 @@ export type SelectionProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A single-choice filter. It scrolls sideways, across the screen's gutter. */
+/** A single-choice filter. It scrolls sideways, across the screen's gutter, to its initial value. */
 export function ChipGroup<Value extends string | undefined>({
   label,
   options,
   value,
   onChange,
 }: SelectionProps<Value>): React.JSX.Element {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [selectedChipEnd, setSelectedChipEnd] = useState(0);
+  const scrollOffset = Math.max(selectedChipEnd + spacing.lg - visibleWidth, 0);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
       style={styles.scrollView}
     >
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -31,6 +43,11 @@ export function ChipGroup<Value extends string | undefined>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (option.value === value) {
+                setSelectedChipEnd(layout.x + layout.width);
+              }
+            }}
           />
         ))}
       </View>

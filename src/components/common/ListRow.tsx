@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../../config/theme';
 import { AppText } from './AppText';
 
-// Below this width for the text, the trailing content moves to its own line.
-const TEXT_MIN_WIDTH = 96;
+// The trailing content moves to its own line when it leaves the text less than a width in this range.
+const TEXT_WIDTH_RANGE = { min: 96, max: 168 };
+// Half a character's average width, so that a title fits in two lines.
+const WIDTH_PER_TITLE_CHARACTER = 4;
+
+function getRequiredTextWidth(title: string, fontScale: number): number {
+  const width = Math.max(TEXT_WIDTH_RANGE.min, title.length * WIDTH_PER_TITLE_CHARACTER);
+  return Math.min(width * fontScale, TEXT_WIDTH_RANGE.max);
+}
 
 type ListRowProps = {
   title: string;
@@ -23,11 +30,12 @@ export function ListRow({
   leading,
   trailing,
 }: ListRowProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: getRequiredTextWidth(title, fontScale) }]}>
           <AppText variant={titleVariant} color={titleColor}>
             {title}
           </AppText>
@@ -53,6 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: TEXT_MIN_WIDTH, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,17 @@ export function QueryFallback({
       <View accessible role="progressbar" aria-label={t('common.loading')}>
         <Skeleton blockHeights={blockHeights} />
       </View>
+    );
+  }
+
+  if (query.error instanceof ApiError && query.error.status === 403) {
+    return (
+      <EmptyState
+        icon={Lock}
+        tone="neutral"
+        title={t('common.unavailableTitle')}
+        message={getErrorMessage(query.error)}
+      />
     );
   }
 
