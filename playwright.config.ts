@@ -26,7 +26,7 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${ports.PREVIEW_PORT}`,
@@ -37,8 +37,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.screenshots.ts' },
-    { name: 'bench', testMatch: '*.bench.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', workers: 1 },
+    { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
   ],
   webServer: [
     {

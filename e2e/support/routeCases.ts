@@ -66,7 +66,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     button: 'Delete account',
   }),
   Members: defineCase('staff', '/staff/school/members', 'Emre Arslan'),
-  Invitations: defineCase('staff', '/staff/school/invitations', 'new@example.com'),
+  Invitations: defineCase('staff', '/staff/school/invitations', /^Parent of Omar Haddad/),
   NewInvitation: defineCase('staff', '/staff/school/invitations', 'Create invitation', {
     button: 'New invitation',
   }),

@@ -3,7 +3,10 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 export async function listAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder would otherwise send and compile its 1 MB source for every screen of a page.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? '/* already loaded */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
