@@ -158,6 +158,16 @@ describe('an executor', () => {
     await waitFor(() => expect(platform.geolocation.watchCount).toBe(0));
   });
 
+  it('sees the address of a cleaning job', async () => {
+    const property = await callFactory('createProperty');
+    const author = await callFactory('createTenant', { propertyId: property.id });
+    const { executor, request } = await callFactory('createJob', { author, type: 'cleaning' });
+
+    await renderRequest(executor, request);
+
+    expect(await screen.findByText(property.label)).toBeOnTheScreen();
+  });
+
   it('checks a pass by its code', async () => {
     const { executor, request } = await callFactory('createJob', { type: 'car_pass' });
     await renderApp({ user: executor, initialUrl: 'quadra://passes/check' });

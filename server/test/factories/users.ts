@@ -69,9 +69,10 @@ export function createUserFactories(dependencies) {
   async function createTenant({
     section = 'apartment',
     accountName = 'Linden Court 14',
+    propertyId = null,
     ...overrides
   } = {}) {
-    const account = await createBillingAccount({ section, name: accountName });
+    const account = await createBillingAccount({ section, name: accountName, propertyId });
     return createMember({
       displayName: 'Sofia Marin',
       ...overrides,

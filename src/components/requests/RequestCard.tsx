@@ -70,7 +70,7 @@ type DetailLineProps = { text: string; value: string; isValueEmphasized?: boolea
 function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.JSX.Element {
   return (
     <View style={styles.line}>
-      <AppText variant="caption" color="mutedText" style={styles.lineText}>
+      <AppText variant="caption" color="mutedText" numberOfLines={3} style={styles.lineText}>
         {text}
       </AppText>
       <AppText

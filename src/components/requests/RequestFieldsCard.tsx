@@ -12,7 +12,7 @@ type RequestFieldsCardProps = { request: RequestDetail };
 export function RequestFieldsCard({ request }: RequestFieldsCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { isOwn, authorName, section, billingAccountName, photos } = request;
+  const { isOwn, authorName, section, billingAccountName, propertyLabel, photos } = request;
   const freeText = getFreeText(request);
 
   return (
@@ -25,6 +25,7 @@ export function RequestFieldsCard({ request }: RequestFieldsCardProps): React.JS
         label={t(`requests.fields.${getAccountKind(section)}`)}
         value={billingAccountName}
       />
+      <DetailRow label={t('requests.fields.address')} value={propertyLabel} />
       {listFieldRows(request, calendar).map(([label, value]) => (
         <DetailRow key={label} label={label} value={value} />
       ))}
