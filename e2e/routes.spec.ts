@@ -7,7 +7,7 @@ import { ALL_ROUTE_CASES } from './support/routeCases';
 import { navigateInPage, openRoute, recordConsoleErrors, waitUntilLoaded } from './support/routes';
 import { listAccessibilityViolations, listOverflowingTexts } from './support/screenChecks';
 
-const LOGINS = new Set(ALL_ROUTE_CASES.map(({ login }) => login));
+const LOGINS = new Set(ALL_ROUTE_CASES.map(({ login }) => login).sort());
 
 test.describe.configure({ mode: 'parallel' });
 test.use({ viewport: { width: 320, height: 844 } });

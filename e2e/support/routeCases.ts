@@ -30,7 +30,7 @@ type SeparateRoute =
 
 type RouteName = Exclude<keyof StackParamList | keyof TabParamList, SeparateRoute>;
 
-const UNPAID_INVOICES = '/billing/invoices?section=school&status=unpaid';
+const OVERDUE_INVOICES = '/billing/invoices?section=school&status=overdue&search=Conti';
 const STUDENTS = '/billing-accounts?section=school&search=S-1001';
 const PROPERTIES = '/properties?section=office';
 const AWAITING_DOCUMENTS = '/documents?status=awaiting';
@@ -51,16 +51,16 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   InvoiceDetail: defineCase('parent', '/invoices/:id', 'Total', {
     list: '/invoices?status=unpaid',
   }),
-  Billing: defineCase('manager', '/staff/school/billing', 'Dario Conti'),
+  Billing: defineCase('manager', '/staff/school/billing', /% of .* invoiced$/),
   NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
   RecordPayment: defineCase('manager', '/invoices/:id/record-payment', /€/, {
-    list: UNPAID_INVOICES,
+    list: OVERDUE_INVOICES,
   }),
   ReversePayment: defineCase('manager', '/invoices/:id', /€/, {
     list: '/billing/invoices?section=school&status=paid&search=Vogel',
     button: 'Reverse payment',
   }),
-  VoidInvoice: defineCase('manager', '/invoices/:id/void', /€/, { list: UNPAID_INVOICES }),
+  VoidInvoice: defineCase('manager', '/invoices/:id/void', /€/, { list: OVERDUE_INVOICES }),
   Memberships: defineCase('parent', '/memberships', 'Active'),
   DeleteAccount: defineCase('student', '/settings', 'Delete my account', {
     button: 'Delete account',
@@ -90,9 +90,9 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   Classes: defineCase('manager', '/staff/school/classes', '5B'),
   NewClass: defineCase('manager', '/staff/school/classes', 'Save', { button: 'New class' }),
-  ClassDetail: defineCase('manager', '/classes/:id', 'Leo Novak', { list: '/classes' }),
+  ClassDetail: defineCase('manager', '/classes/:id', 'Leo Novak', { list: '/classes?search=2A' }),
   EditClass: defineCase('manager', '/classes/:id', 'Save', {
-    list: '/classes',
+    list: '/classes?search=2A',
     button: 'Edit class',
   }),
   Import: defineCase('manager', '/staff/school/import/invoices', 'Use your spreadsheet'),

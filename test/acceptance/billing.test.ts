@@ -124,3 +124,12 @@ describe('collecting', () => {
     expect(csv.match(/SCH-[\d-]+/g)).toEqual([invoice.number]);
   });
 });
+
+it('offers no retry to staff who open a link to Billing', async () => {
+  const user = await callFactory('createStaff', { section: 'school' });
+
+  await renderApp({ user, initialUrl: 'quadra://staff/school/billing' });
+
+  expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+});
