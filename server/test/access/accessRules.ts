@@ -1,0 +1,39 @@
+import { ACCOUNT_RULES } from './rules/account.js';
+import { BILLING_RULES } from './rules/billing.js';
+import { CHAT_RULES } from './rules/chats.js';
+import { CONTRACT_RULES } from './rules/contracts.js';
+import { DOCUMENT_RULES } from './rules/documents.js';
+import { IMPORT_RULES } from './rules/imports.js';
+import { LISTING_RULES } from './rules/listings.js';
+import { MEMBERSHIP_RULES } from './rules/memberships.js';
+import { PUBLICATION_RULES } from './rules/publications.js';
+import { REQUEST_RULES } from './rules/requests.js';
+import { ROOM_RULES } from './rules/rooms.js';
+
+/**
+ * One rule for each operationId in openapi.json:
+ * - `createScenario` creates the users of one section and the `record` that the operation concerns.
+ * - `permitted` names the scenario's least privileged user who can call the operation.
+ * - `createRequest` returns a valid request for a scenario and a caller. The default is empty.
+ * - `expected` has the outcome for each other caller. `revoked` is the permitted user after the
+ *   revocation of their memberships.
+ * - `containsRecord` tells whether a response includes the record. A list needs none.
+ */
+export const ACCESS_RULES = {
+  ...ACCOUNT_RULES,
+  ...BILLING_RULES,
+  ...CHAT_RULES,
+  ...CONTRACT_RULES,
+  ...DOCUMENT_RULES,
+  ...IMPORT_RULES,
+  ...LISTING_RULES,
+  ...MEMBERSHIP_RULES,
+  ...PUBLICATION_RULES,
+  ...REQUEST_RULES,
+  ...ROOM_RULES,
+};
+
+/** Without `caller`, returns the request of the permitted user. */
+export async function createValidRequest(rule, scenario, caller?) {
+  return rule.createRequest?.(scenario, caller ?? scenario[rule.permitted]) ?? {};
+}

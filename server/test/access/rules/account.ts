@@ -1,0 +1,110 @@
+import { generateEmail } from '../../factories/users.js';
+import { createImage } from '../../support/files.js';
+import { factories, messageLog, requestAs, services } from '../../support/testServer.js';
+import { createSectionUsers } from '../callers.js';
+import {
+  ALLOWED,
+  ANY_USER,
+  containsRecordId,
+  FILTERED,
+  PUBLIC,
+  refuseOthers,
+} from '../outcomes.js';
+import { targetRecord } from '../requestBuilders.js';
+import { createUpload } from '../uploads.js';
+
+async function createUserScenario() {
+  const member = await factories.createParent();
+  return { section: 'school', member, record: member };
+}
+
+async function createNotificationScenario() {
+  const scenario = await createUserScenario();
+  const { body: poll } = await requestAs(scenario.member).get('/push');
+  await factories.createNotification({ userId: scenario.member.id });
+  const { body: page } = await requestAs(scenario.member).get('/notifications');
+  return { ...scenario, record: page.items[0], pushCursor: poll.cursor };
+}
+
+async function createUploadScenario() {
+  const users = await createSectionUsers('school');
+  return { ...users, record: await createUpload(users.member, 'photo') };
+}
+
+async function createVerifyCodeRequest() {
+  const email = generateEmail();
+  const guest = await factories.createGuest();
+  await services.signInService.requestCode({ email }, '127.0.0.1');
+  return { body: { email, code: messageLog.findLatestCode(email), guestToken: guest.accessToken } };
+}
+
+const PUBLIC_OPERATION = {
+  createScenario: createUserScenario,
+  permitted: 'member',
+  expected: PUBLIC,
+};
+const OWN_ACCOUNT = { ...PUBLIC_OPERATION, expected: ANY_USER };
+const OWN_PROFILE = {
+  ...OWN_ACCOUNT,
+  expected: refuseOthers(FILTERED, { revoked: ALLOWED }),
+  containsRecord: containsRecordId,
+};
+const OWN_NOTIFICATION = { createScenario: createNotificationScenario, permitted: 'member' };
+
+export const ACCOUNT_RULES = {
+  getConfig: PUBLIC_OPERATION,
+  checkLiveness: PUBLIC_OPERATION,
+  checkReadiness: PUBLIC_OPERATION,
+  createGuestSession: PUBLIC_OPERATION,
+  requestCode: { ...PUBLIC_OPERATION, createRequest: () => ({ body: { email: generateEmail() } }) },
+  verifyCode: { ...PUBLIC_OPERATION, createRequest: createVerifyCodeRequest },
+
+  getHome: OWN_PROFILE,
+  getProfile: OWN_PROFILE,
+  updateProfile: { ...OWN_PROFILE, createRequest: () => ({ body: { displayName: 'Elena Berg' } }) },
+  signOut: OWN_ACCOUNT,
+  deleteAccount: OWN_ACCOUNT,
+
+  listNotificationPreferences: OWN_ACCOUNT,
+  updateNotificationPreference: {
+    ...OWN_ACCOUNT,
+    createRequest: () => ({
+      params: { category: 'billing' },
+      body: { isAlertEnabled: false, isEmailEnabled: false },
+    }),
+  },
+  listNotifications: {
+    ...OWN_NOTIFICATION,
+    expected: refuseOthers(FILTERED, { revoked: ALLOWED }),
+  },
+  pollPushMessage: {
+    ...OWN_NOTIFICATION,
+    createRequest: ({ pushCursor }) => ({ query: { cursor: pushCursor, waitSeconds: 0 } }),
+    expected: refuseOthers(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
+    containsRecord: containsRecordId,
+  },
+  markNotificationRead: {
+    ...OWN_NOTIFICATION,
+    createRequest: targetRecord(),
+    expected: refuseOthers(404, { guest: 404, revoked: ALLOWED }),
+  },
+  markNotificationsRead: {
+    ...OWN_NOTIFICATION,
+    createRequest: ({ record }) => ({ body: { refId: record.refId } }),
+    expected: ANY_USER,
+  },
+
+  createUpload: {
+    ...OWN_ACCOUNT,
+    createRequest: async () => ({
+      file: { name: 'photo.jpg', content: await createImage().jpeg().toBuffer() },
+    }),
+    expected: { ...ANY_USER, guest: ALLOWED },
+  },
+  downloadUpload: {
+    createScenario: createUploadScenario,
+    permitted: 'member',
+    createRequest: targetRecord(),
+    expected: refuseOthers(404, { guest: 404, manager: 404, revoked: ALLOWED }),
+  },
+};

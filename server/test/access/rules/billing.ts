@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import { signWebhook, SIMULATOR_CREDENTIALS } from '../../../dev/simulator/checkoutSimulator.js';
+import { listAllocations, startPayment } from '../../support/payments.js';
+import { factories } from '../../support/testServer.js';
+import { createSectionUsers } from '../callers.js';
+import { ALLOWED, FILTERED, PUBLIC, refuseOthers } from '../outcomes.js';
+import { targetRecord, targetSection } from '../requestBuilders.js';
+import { createClassScenario } from './memberships.js';
+
+async function createInvoiceScenario(status = 'unpaid') {
+  const users = await createSectionUsers('school');
+  const { billingAccountId } = users.member;
+  const record = await factories.createInvoice({ billingAccountId, status, dueInDays: -3 });
+  return { ...users, record, allocations: await listAllocations(record) };
+}
+
+async function createPaymentScenario() {
+  const scenario = await createInvoiceScenario();
+  const checkout = await startPayment(scenario.member, scenario.record);
+  return { ...scenario, checkout, record: { id: checkout.paymentId } };
+}
+
+function createInvoiceContent() {
+  const lines = [{ title: 'Tuition', qty: 2, price: '120.50' }];
+  return { clientId: randomUUID(), title: 'Spring term', dueDate: '2027-02-01', lines };
+}
+
+/** The signature is computed when the request is sent, so that it also covers a changed body. */
+function createWebhookRequest({ checkout }) {
+  const sentAt = new Date();
+  const { body, headers } = signWebhook({ ...checkout, status: 'succeeded' }, { sentAt });
+  const webhook = new Webhook(SIMULATOR_CREDENTIALS.webhookSecret);
+  return {
+    body: JSON.parse(body),
+    createHeaders: bodyText => ({
+      ...headers,
+      'webhook-signature': webhook.sign(headers['webhook-id'], sentAt, bodyText),
+    }),
+  };
+}
+
+const READ_INVOICE = {
+  createScenario: createInvoiceScenario,
+  permitted: 'member',
+  createRequest: targetRecord(),
+  expected: refuseOthers(404, { executor: 404, staff: 404, manager: ALLOWED }),
+};
+const READ_OWN_INVOICES = {
+  ...READ_INVOICE,
+  createRequest: ({ member }) => ({ query: { billingAccountId: member.billingAccountId } }),
+  expected: refuseOthers(FILTERED, { executor: FILTERED, staff: FILTERED }),
+};
+const PAY_INVOICE = {
+  ...READ_INVOICE,
+  expected: refuseOthers(404, { executor: 404, staff: 404, manager: 403 }),
+};
+const MANAGE_INVOICE = {
+  ...READ_INVOICE,
+  permitted: 'manager',
+  expected: refuseOthers(404, { member: 403, executor: 404, staff: 404 }),
+};
+const MANAGE_SECTION = {
+  ...MANAGE_INVOICE,
+  createRequest: targetSection(),
+  expected: refuseOthers(403, { executor: 403, staff: 403 }),
+};
+// Staff can read the billing account or the class that the request names.
+const ISSUE_INVOICE = {
+  ...MANAGE_INVOICE,
+  expected: refuseOthers(404, { member: 403, executor: 404, staff: 403 }),
+};
+
+export const BILLING_RULES = {
+  listInvoices: READ_OWN_INVOICES,
+  getInvoiceTotals: {
+    ...READ_OWN_INVOICES,
+    containsRecord: ({ body }) => body.outstandingCount > 0,
+  },
+  getInvoice: READ_INVOICE,
+  downloadInvoice: READ_INVOICE,
+  downloadReceipt: { ...READ_INVOICE, createScenario: () => createInvoiceScenario('paid') },
+
+  payInvoice: {
+    ...PAY_INVOICE,
+    createRequest: targetRecord({ body: { returnUrl: 'quadra://invoices' } }),
+  },
+  payInvoices: {
+    ...PAY_INVOICE,
+    createRequest: ({ record }) => ({
+      body: { invoiceIds: [record.id], returnUrl: 'quadra://invoices' },
+    }),
+  },
+  continuePayment: { ...PAY_INVOICE, createScenario: createPaymentScenario },
+  cancelPayment: { ...PAY_INVOICE, createScenario: createPaymentScenario },
+  // The provider's signature authorizes a webhook, whatever token comes with it.
+  receivePaymentWebhook: {
+    createScenario: createPaymentScenario,
+    permitted: 'member',
+    createRequest: createWebhookRequest,
+    expected: PUBLIC,
+  },
+
+  issueInvoice: {
+    ...ISSUE_INVOICE,
+    createRequest: ({ member }) => ({
+      body: { ...createInvoiceContent(), billingAccountId: member.billingAccountId },
+    }),
+  },
+  issueClassInvoices: {
+    ...ISSUE_INVOICE,
+    createScenario: createClassScenario,
+    createRequest: ({ record }) => ({
+      params: { id: record.id },
+      body: { ...createInvoiceContent(), expectedCount: 1 },
+    }),
+  },
+
+  voidInvoice: {
+    ...MANAGE_INVOICE,
+    createRequest: targetRecord({ body: { reason: 'Duplicate' } }),
+  },
+  sendInvoiceReminder: MANAGE_INVOICE,
+  recordPayment: {
+    ...MANAGE_INVOICE,
+    createRequest: targetRecord({ body: { method: 'cash', paidOn: '2027-01-08', note: 'Desk' } }),
+  },
+  reversePayment: {
+    ...MANAGE_INVOICE,
+    createScenario: () => createInvoiceScenario('recorded'),
+    createRequest: ({ record, allocations }) => ({
+      params: { id: record.id },
+      body: { paymentId: allocations[0].paymentId, reason: 'Wrong invoice' },
+    }),
+  },
+  markRefunded: {
+    ...MANAGE_INVOICE,
+    createScenario: () => createInvoiceScenario('refund_due'),
+    createRequest: ({ record, allocations }) => ({
+      params: { id: record.id },
+      body: { paymentId: allocations.find(allocation => allocation.refundDue).paymentId },
+    }),
+  },
+
+  getBillingTotals: MANAGE_SECTION,
+  listSectionInvoices: {
+    ...MANAGE_SECTION,
+    createRequest: ({ section, record }) => ({ query: { section, search: record.number } }),
+  },
+  exportInvoices: MANAGE_SECTION,
+  sendOverdueReminders: {
+    ...MANAGE_SECTION,
+    createRequest: ({ section }) => ({ body: { section } }),
+  },
+};

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { factories } from '../../support/testServer.js';
+import { createSectionUsers } from '../callers.js';
+import { ALLOWED, ANY_USER, FILTERED, refuseOthers } from '../outcomes.js';
+import { targetRecord } from '../requestBuilders.js';
+
+const LISTING_CONTENT = { title: 'Patent advice', field: 'Law', description: 'A first search.' };
+
+async function createListingScenario(status = 'active') {
+  const users = await createSectionUsers('expert');
+  const record = await factories.createListing({ expertId: users.member.id, status });
+  return { ...users, parent: await factories.createParent(), record };
+}
+
+const READ_LISTINGS = {
+  createScenario: createListingScenario,
+  permitted: 'parent',
+  expected: ANY_USER,
+};
+const READ_OWN_LISTINGS = {
+  ...READ_LISTINGS,
+  permitted: 'member',
+  expected: refuseOthers(403, { otherFamily: FILTERED }),
+};
+const WRITE_LISTING = {
+  ...READ_OWN_LISTINGS,
+  createRequest: targetRecord(),
+  expected: refuseOthers(403, { manager: 403 }),
+};
+
+export const LISTING_RULES = {
+  listListings: READ_LISTINGS,
+  listListingFields: READ_LISTINGS,
+  getListing: { ...READ_LISTINGS, createRequest: targetRecord() },
+  contactExpert: { ...READ_LISTINGS, createRequest: targetRecord() },
+
+  listOwnListings: READ_OWN_LISTINGS,
+  getListingTotals: { ...READ_OWN_LISTINGS, containsRecord: ({ body }) => body.activeCount > 0 },
+  createListing: {
+    ...WRITE_LISTING,
+    createRequest: () => ({ body: { ...LISTING_CONTENT, clientId: randomUUID() } }),
+    expected: refuseOthers(403, { otherFamily: ALLOWED, manager: 403 }),
+  },
+  updateListing: { ...WRITE_LISTING, createRequest: targetRecord({ body: LISTING_CONTENT }) },
+  archiveListing: WRITE_LISTING,
+  // Only its expert sees an archived listing.
+  restoreListing: {
+    ...WRITE_LISTING,
+    createScenario: () => createListingScenario('archived'),
+    expected: refuseOthers(404, { manager: 404, revoked: 403 }),
+  },
+};

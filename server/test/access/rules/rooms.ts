@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { TOMORROW } from '../../support/rooms.js';
+import { factories } from '../../support/testServer.js';
+import { createSectionUsers } from '../callers.js';
+import { ALLOWED, FILTERED, refuseOthers } from '../outcomes.js';
+import { targetRecord } from '../requestBuilders.js';
+
+async function createRoomScenario() {
+  return { ...(await createSectionUsers('office')), record: await factories.createRoom() };
+}
+
+async function createBookingScenario() {
+  const users = await createSectionUsers('office');
+  return { ...users, record: await factories.createBooking({ tenant: users.member }) };
+}
+
+function createRoomFields() {
+  return { name: randomUUID(), capacity: 8, openFrom: '09:00', openTo: '17:00' };
+}
+
+async function createBookingRequest() {
+  const room = await factories.createRoom();
+  const interval = { start: `${TOMORROW}T10:00:00+01:00`, end: `${TOMORROW}T11:00:00+01:00` };
+  return { body: { ...interval, roomId: room.id, clientId: randomUUID() } };
+}
+
+const READ_ROOMS = {
+  createScenario: createRoomScenario,
+  permitted: 'member',
+  expected: refuseOthers(404, { otherFamily: ALLOWED, executor: 404, staff: ALLOWED }),
+};
+const WRITE_ROOM = {
+  createScenario: createRoomScenario,
+  permitted: 'manager',
+  expected: refuseOthers(404, { otherFamily: 403, executor: 404, staff: 403 }),
+};
+const USE_BOOKING = {
+  createScenario: createBookingScenario,
+  permitted: 'member',
+  createRequest: targetRecord(),
+  expected: refuseOthers(404, { executor: 404 }),
+};
+
+export const ROOM_RULES = {
+  listRooms: READ_ROOMS,
+  getRoom: { ...READ_ROOMS, createRequest: targetRecord() },
+  getRoomDay: { ...READ_ROOMS, createRequest: targetRecord({ query: { date: TOMORROW } }) },
+  createRoom: {
+    ...WRITE_ROOM,
+    createRequest: () => ({ body: { ...createRoomFields(), clientId: randomUUID() } }),
+    expected: refuseOthers(403, { executor: 403, staff: 403 }),
+  },
+  updateRoom: {
+    ...WRITE_ROOM,
+    createRequest: ({ record }) => ({ params: { id: record.id }, body: createRoomFields() }),
+  },
+  removeRoom: { ...WRITE_ROOM, createRequest: targetRecord() },
+
+  createBooking: {
+    ...READ_ROOMS,
+    createRequest: createBookingRequest,
+    expected: refuseOthers(404, { otherFamily: ALLOWED, executor: 404, staff: 403 }),
+  },
+  listBookings: {
+    createScenario: createBookingScenario,
+    permitted: 'member',
+    expected: refuseOthers(404, { otherFamily: FILTERED, executor: 404 }),
+  },
+  getBooking: { ...USE_BOOKING, expected: refuseOthers(404, { executor: 404, staff: ALLOWED }) },
+  cancelBooking: USE_BOOKING,
+  listRoomBookings: {
+    createScenario: createBookingScenario,
+    permitted: 'staff',
+    createRequest: ({ record }) => ({ params: { id: record.roomId }, query: { date: TOMORROW } }),
+    expected: refuseOthers(404, { otherFamily: 403, executor: 404 }),
+  },
+};

@@ -1,0 +1,50 @@
+const id = '00000000-0000-4000-8000-000000000000';
+const date = '2027-01-08';
+const timestamp = '2027-01-08T09:00:00.000Z';
+
+const BY_CREATION = [{ createdAt: timestamp, id }];
+const BY_NAME = [{ name: 'Linden', id }];
+const BY_START = [{ start: timestamp, id }];
+const INVOICE_CURSORS = [
+  { group: 'open', dueDate: date, id },
+  { group: 'closed', closedAt: timestamp, id },
+];
+const REQUEST_CURSORS = [{ createdAt: timestamp, number: 1 }];
+const THREAD_CURSORS = [{ lastMessageAt: timestamp, id }];
+
+/** The content of each kind of cursor that a paged operation accepts, by operationId. */
+export const VALID_CURSORS = {
+  listArticles: [{ rank: 0, topic: 'Transport', title: 'Parking', id }],
+  listAssignees: BY_NAME,
+  listBillingAccounts: BY_NAME,
+  listBookings: BY_START,
+  listClasses: BY_NAME,
+  listContracts: [{ lastActiveDate: date, id }],
+  listDocumentRecipients: BY_NAME,
+  listDocuments: [{ isAwaiting: true, createdAt: timestamp, id }],
+  listEvents: BY_START,
+  listImports: BY_CREATION,
+  listInbox: THREAD_CURSORS,
+  listInvitations: [{ expiresAt: timestamp, id }],
+  listInvoices: INVOICE_CURSORS,
+  listJobs: REQUEST_CURSORS,
+  listListings: BY_CREATION,
+  listMembers: BY_CREATION,
+  listMessages: [{ sequenceNumber: 1 }],
+  listNews: [{ publishedAt: timestamp, id }],
+  listNotifications: [{ sequenceNumber: '1' }],
+  listOwnListings: BY_CREATION,
+  listPasses: [{ validTo: timestamp, id }],
+  listProperties: [{ label: 'Linden Court', id }],
+  listReportedMessages: [{ reportedAt: timestamp, id }],
+  listRequestQueue: REQUEST_CURSORS,
+  listRequests: REQUEST_CURSORS,
+  listRoomBookings: BY_START,
+  listRooms: [{ name: 'Linden' }],
+  listSectionInvoices: INVOICE_CURSORS,
+  listThreads: THREAD_CURSORS,
+};
+
+export function encodeCursor(content) {
+  return Buffer.from(JSON.stringify(content)).toString('base64url');
+}
