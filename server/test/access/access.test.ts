@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { API_MODULES } from '../../src/modules/index.js';
+import { revokeMembership } from '../support/memberships.js';
 import { db, services } from '../support/testServer.js';
 import { ACCESS_RULES, createValidRequest } from './accessRules.js';
-import { createUnrelatedCallers, revokeMemberships } from './callers.js';
+import { createUnrelatedCallers } from './callers.js';
 import { OPERATIONS, sendRequest } from './operations.js';
 import { ALLOWED, getOutcome, PUBLIC } from './outcomes.js';
 
@@ -81,7 +82,7 @@ describe.each(Object.keys(ACCESS_RULES))('%s', operationId => {
 
   it('applies a revocation on the next call', async () => {
     const scenario = await createScenario();
-    await revokeMemberships(scenario[permitted]);
+    await revokeMembership(scenario[permitted]);
 
     const outcome = await fetchOutcome(operationId, scenario, scenario[permitted]);
 

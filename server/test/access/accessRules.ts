@@ -16,7 +16,7 @@ import { ROOM_RULES } from './rules/rooms.js';
  * - `permitted` names the scenario's least privileged user who can call the operation.
  * - `createRequest` returns a valid request for a scenario and a caller. The default is empty.
  * - `expected` has the outcome for each other caller. `revoked` is the permitted user after the
- *   revocation of their memberships.
+ *   revocation of their membership.
  * - `containsRecord` tells whether a response includes the record. A list needs none.
  */
 export const ACCESS_RULES = {

@@ -1,5 +1,5 @@
 import { sectionSchema } from '../../src/common/schemas.js';
-import { db, factories, services } from '../support/testServer.js';
+import { db, factories } from '../support/testServer.js';
 
 /** A parent, a tenant, an expert or, in section "city", a user without a membership. */
 function createSectionMember(section) {
@@ -37,14 +37,4 @@ export async function createUnrelatedCallers(section) {
     createOtherSectionStaff(section),
   ]);
   return { noToken: null, guest, otherFamily, otherSectionStaff };
-}
-
-/** Revokes every membership of `user` as an admin does, with all of its side effects. */
-export async function revokeMemberships(user) {
-  const { lifecycleService, sessionService } = services;
-  const admin = await sessionService.authenticateToken((await factories.createAdmin()).accessToken);
-  const { memberships } = await sessionService.authenticateToken(user.accessToken);
-  for (const membership of memberships) {
-    await lifecycleService.revokeMembership(admin, membership.id);
-  }
 }
