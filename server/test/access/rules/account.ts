@@ -1,6 +1,7 @@
 import { generateEmail } from '../../factories/users.js';
 import { createImage } from '../../support/files.js';
-import { factories, messageLog, requestAs, services } from '../../support/testServer.js';
+import { receiveCode } from '../../support/signIn.js';
+import { factories, requestAs } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
 import {
   ALLOWED,
@@ -32,10 +33,8 @@ async function createUploadScenario() {
 }
 
 async function createVerifyCodeRequest() {
-  const email = generateEmail();
   const guest = await factories.createGuest();
-  await services.signInService.requestCode({ email }, '127.0.0.1');
-  return { body: { email, code: messageLog.findLatestCode(email), guestToken: guest.accessToken } };
+  return { body: { ...(await receiveCode()), guestToken: guest.accessToken } };
 }
 
 const PUBLIC_OPERATION = {
