@@ -3,7 +3,7 @@ import path from 'node:path';
 import tileset from '../../assets/map/tileset.json';
 import { DISTRICT_NORTH_WEST, getVisibleTileRange, isInDistrict, listTiles } from './mapTiles';
 
-const TILE_DIRECTORY = path.join(__dirname, '../assets/map/tiles');
+const TILE_DIRECTORY = path.join(__dirname, '../../assets/map/tiles');
 const { bounds, minZoom, maxZoom } = tileset;
 const zoomLevels = Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
 
