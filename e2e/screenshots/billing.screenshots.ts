@@ -30,7 +30,7 @@ test('collecting', async ({ page }) => {
 
   await page.goto('/staff/school/billing');
   await chooseOption(page, 'To refund');
-  await page.getByLabel('Student, class or invoice number').fill('5b');
+  await page.getByLabel('Student, class or invoice').fill('5b');
   await saveScreenshot(page, 'billing-search', 'All time');
   await clickButton(page, 'Benedikt Vogel');
   await saveScreenshot(page, 'billing-refund', 'Mark as refunded');

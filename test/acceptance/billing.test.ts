@@ -114,7 +114,7 @@ describe('collecting', () => {
     const account = await callFactory('createBillingAccount', { name: generateName() });
     const invoice = await callFactory('createInvoice', { billingAccountId: account.id });
     const { fileStore } = await renderAsManager('staff/school/billing');
-    await fillField('Student, class or invoice number', account.name);
+    await fillField('Student, class or invoice', account.name);
     await screen.findByText('All time');
 
     await pressButton('Export this list as a spreadsheet');
