@@ -163,7 +163,8 @@ describe('staff', () => {
     await screen.findByText('Jury terms.pdf');
     await pressButton('Expert: Choose');
     await fillField('Search by name or email', displayName);
-    await waitFor(() => expect(screen.getAllByRole('radio', { name: /@/ })).toHaveLength(1));
+    // A failing getAllByRole prints the whole tree on each attempt, which blocks the search request.
+    await waitFor(() => expect(screen.queryAllByText(/@example\.org/).length).toBe(1));
     await pressControl('radio', displayName);
 
     await pressButton('Send for signing');
