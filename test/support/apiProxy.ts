@@ -31,6 +31,12 @@ class ApiProxy {
     this.isReachable = true;
   }
 
+  /** Drops the active requests, and refuses new ones until `isReachable` is set again. */
+  disconnect() {
+    this.isReachable = false;
+    this.server.closeAllConnections();
+  }
+
   /** Answers the next request for `path` without forwarding it. */
   respondOnce(path, status, body) {
     this.interceptors.set(path, res => sendJson(res, status, body));
@@ -48,8 +54,7 @@ class ApiProxy {
     return new Promise(resolve => {
       this.interceptors.set(path, (res, req) =>
         this.forwardRequest(req, res, () => {
-          this.isReachable = false;
-          this.server.closeAllConnections();
+          this.disconnect();
           resolve();
         }),
       );
