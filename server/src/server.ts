@@ -1,6 +1,5 @@
 import { createApp } from './app.js';
 import { startHttpServer, type RunningServer } from './common/httpServer.js';
-import { createMessageClasses } from './common/messageClasses.js';
 import type { Dependencies } from './dependencies.js';
 import { createServices } from './services.js';
 import { startWorker } from './worker.js';
@@ -16,10 +15,7 @@ export async function startServer(
   const worker = await startWorker(dependencies, services);
   // Listening comes last, so that a health check passes only after a complete start.
   const app = createApp(dependencies, services);
-  const httpServer = await startHttpServer(app, HOST, PORT, {
-    ...createMessageClasses(app),
-    drainTimeoutMs,
-  });
+  const httpServer = await startHttpServer(app, HOST, PORT, { drainTimeoutMs });
 
   return {
     port: httpServer.port,

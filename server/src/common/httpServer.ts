@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type ServerOptions } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { StartupError } from './startup.js';
 
@@ -8,7 +8,7 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than the usual 60 s of clients and proxies, so that they never reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-type HttpServerOptions = ServerOptions & { drainTimeoutMs?: number };
+type HttpServerOptions = { drainTimeoutMs?: number };
 
 export type RunningServer = {
   port: number;
@@ -20,12 +20,9 @@ export async function startHttpServer(
   listener: RequestListener,
   host: string,
   port: number,
-  { drainTimeoutMs = DRAIN_TIMEOUT_MS, ...serverOptions }: HttpServerOptions = {},
+  { drainTimeoutMs = DRAIN_TIMEOUT_MS }: HttpServerOptions = {},
 ): Promise<RunningServer> {
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...serverOptions },
-    listener,
-  );
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
