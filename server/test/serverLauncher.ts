@@ -12,6 +12,9 @@ function selectTimeZone() {
   return new Date().getUTCHours() < 18 ? 'Europe/Berlin' : 'America/New_York';
 }
 
+// graphile-worker does not await a job's last query, which rejects if its server has just stopped.
+process.on('unhandledRejection', error => console.error(error));
+
 await runEntryPoint(async () => {
   const templateUrl = await createTemporaryDatabase();
   await migrateDatabase(templateUrl);

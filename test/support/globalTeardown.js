@@ -1,6 +1,10 @@
 const { once } = require('node:events');
 
 module.exports = async function stopServerLauncher() {
-  global.launcherProcess.kill();
-  await once(global.launcherProcess, 'exit');
+  const { launcherProcess } = global;
+  // Waiting for an exit that has already happened would end Jest with code 0, whatever the results.
+  if (!launcherProcess.kill()) {
+    throw new Error(`The server launcher exited early with code ${launcherProcess.exitCode}`);
+  }
+  await once(launcherProcess, 'exit');
 };
