@@ -235,7 +235,7 @@ describe('reading', () => {
     await setOnline(platform, proxy, true);
 
     await screen.findByText('This is no longer available to you.');
-    expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
   });
 });
 
