@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCreateNewsItem } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { isNewsSection } from '../../utils/news/news';
 import { showToast } from '../../utils/toasts';
@@ -13,9 +15,10 @@ export function NewNewsItemScreen({
 }: ScreenProps<'NewNewsItem'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section } = route.params;
+  const user = useCurrentUser();
   const createItem = useCreateNewsItem();
 
-  if (!isNewsSection(section)) {
+  if (!isNewsSection(section) || !isStaff(user, section)) {
     return <UnavailableScreen title={t('news.new')} />;
   }
   return (
