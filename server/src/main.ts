@@ -11,7 +11,8 @@ await runEntryPoint(async () => {
   const environment = readEnvironment();
   const config = parseConfig(environment);
   const adapters = createProductionAdapters(environment);
-  const logger = pino({ level: config.LOG_LEVEL });
+  // A PostgreSQL error quotes the failing row in these fields, and a row can hold an invitation code.
+  const logger = pino({ level: config.LOG_LEVEL, redact: ['err.detail', 'err.where'] });
   if (!adapters.documentSigner) {
     logger.warn('Document signing is disabled: SIGNING_KEY_FILE is not set');
   }

@@ -4,7 +4,6 @@ import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 import { HttpError, NotFoundError, ValidationError } from '../common/errors.js';
 import { toFieldErrors } from '../common/fieldErrors.js';
-import { redactDatabaseRows } from '../common/logger.js';
 import type { Problem } from '../common/schemas.js';
 
 /** Matches the 4xx errors of Express and its body parsers. */
@@ -42,11 +41,10 @@ export const rejectUnknownRoute: RequestHandler = req => {
 };
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  const errorLogger = redactDatabaseRows(logger);
   return (error: unknown, req, res, next) => {
     const { status, code, message, extensions } = toHttpError(error);
     if (status === 500) {
-      errorLogger.error({ err: error, method: req.method, path: req.path }, 'Request failed');
+      logger.error({ err: error, method: req.method, path: req.path }, 'Request failed');
     }
     if (res.headersSent) {
       next(error);

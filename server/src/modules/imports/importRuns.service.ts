@@ -1,5 +1,4 @@
 import { addMilliseconds } from '../../common/dates.js';
-import { redactDatabaseRows } from '../../common/logger.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { isCommittable, type Importers } from './importer.js';
@@ -52,7 +51,7 @@ export class ImportRunService {
         await db.transaction().execute(transaction => this.saveRecords(transaction, row));
       }
     } catch (error) {
-      redactDatabaseRows(logger).error({ err: error, importId }, 'Import failed');
+      logger.error({ err: error, importId }, 'Import failed');
       await updateImport(db, importId, ['running'], { status: 'failed', updatedAt: clock.now() });
     }
   }
