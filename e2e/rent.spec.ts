@@ -16,6 +16,8 @@ test('a manager issues a rent invoice to a household', async ({ page }) => {
     .getByLabel(/^Search|^Name/)
     .fill(accountName);
   await page.getByRole('radio', { name: accountName }).click();
+  // The closing sheet returns the focus to its field, which would interrupt the typing below.
+  await expect(page.getByRole('radio', { name: accountName })).toBeHidden();
   await page.getByLabel('Title').fill('March rent');
   await page.getByLabel('Description, line 1').fill('Rent');
   await page.getByLabel('Price (EUR), line 1').fill('980');
