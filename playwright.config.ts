@@ -26,7 +26,7 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
-  workers: 2,
+  workers: 3,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${ports.PREVIEW_PORT}`,

@@ -7,6 +7,8 @@ export default defineConfig({
     // A worker loads the libraries once, which takes longer than most test files do.
     isolate: false,
     setupFiles: 'test/support/resetModules.ts',
+    // Each worker opens about ten of PostgreSQL's default 100 connections.
+    maxWorkers: 4,
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
