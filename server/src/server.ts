@@ -11,6 +11,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
   const services = createServices(dependencies);
+  await services.invoiceService.assertCurrencyUnchanged();
   await services.pushListener.start();
   const worker = await startWorker(dependencies, services);
   // Listening comes last, so that a health check passes only after a complete start.

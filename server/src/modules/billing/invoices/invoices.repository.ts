@@ -126,3 +126,9 @@ export async function updateInvoices(
     .where('id', '=', matchAny(invoiceIds))
     .execute();
 }
+
+/** All invoices have one currency, so any row gives it. */
+export async function findInvoiceCurrency(db: Database): Promise<string | undefined> {
+  const invoice = await db.selectFrom('invoices').select('currency').limit(1).executeTakeFirst();
+  return invoice?.currency;
+}

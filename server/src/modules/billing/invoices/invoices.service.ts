@@ -1,12 +1,13 @@
 import { getBillingAccountIds, type AuthenticatedUser } from '../../../common/access.js';
 import { getToday } from '../../../common/dates.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
+import { StartupError } from '../../../common/startup.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
 import { toInvoice, toInvoicePage } from './invoices.mapper.js';
-import { findInvoice, sumOpenInvoices } from './invoices.repository.js';
+import { findInvoice, findInvoiceCurrency, sumOpenInvoices } from './invoices.repository.js';
 import {
   invoiceCursorSchema,
   type Invoice,
@@ -40,6 +41,17 @@ export class InvoiceService {
       getBillingAccountIds(user, scope),
       getToday(this.dependencies),
     );
+  }
+
+  /** Totals add the amounts of many invoices, which is correct only within one currency. */
+  async assertCurrencyUnchanged(): Promise<void> {
+    const { db, config } = this.dependencies;
+    const currency = await findInvoiceCurrency(db);
+    if (currency && currency !== config.CURRENCY) {
+      throw new StartupError(
+        `CURRENCY is ${config.CURRENCY}, but the existing invoices are in ${currency}`,
+      );
+    }
   }
 
   /** Reads one snapshot, so that the status, the open payment and the history agree. */
