@@ -24,7 +24,7 @@ test('the article editor', async ({ page }) => {
   await saveScreenshot(page, 'reference-manage', 'Emergency numbers');
 
   await clickButton(page, 'The free shuttle');
-  await saveScreenshot(page, 'reference-article-staff', 'Edit article');
+  await saveScreenshot(page, 'reference-article-staff', /^Updated/);
   await clickButton(page, 'Edit article');
   await saveScreenshot(page, 'reference-edit', 'Title');
 

@@ -49,7 +49,7 @@ test("a manager's contracts", async ({ page }) => {
   await saveScreenshot(page, 'contracts-staff-list', 'Okafor household');
   await clickButton(page, 'Okafor household');
   await clickButton(page, 'End contract early');
-  await saveScreenshot(page, 'contracts-staff-end', 'End today');
+  await saveScreenshot(page, 'contracts-staff-end', 'End this contract today?');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Edit contract');
   await getButton(page, 'Tap to replace').scrollIntoViewIfNeeded();

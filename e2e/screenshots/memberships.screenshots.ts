@@ -101,7 +101,7 @@ test('classes', async ({ page }) => {
   await saveScreenshot(page, 'class-form', 'Class name');
   await clickButton(page, 'Save');
   await clickButton(page, /^10A/);
-  await saveScreenshot(page, 'class-empty', 'Remove class');
+  await saveScreenshot(page, 'class-empty', '10A');
   await clickButton(page, 'Remove class');
   await clickButton(page, 'Yes, remove');
   await page.getByRole('button', { name: 'New class' }).waitFor();
