@@ -20,6 +20,11 @@ const repositoryImports = {
   message: 'A route calls a service, not a repository.',
 };
 
+const namedZodImport = {
+  selector: "ImportDeclaration[source.value='zod'] > ImportSpecifier[imported.name='z']",
+  message: "Use import * as z: the named export defeats tree shaking of zod's locales.",
+};
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -29,12 +34,13 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   {
-    files: ['{src,dev,bench,faults}/**/*.ts'],
+    files: ['{src,dev,bench,faults}/**/*.ts', 'build.ts'],
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': ['error', namedZodImport],
     },
   },
   {

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
 import type { Logger } from 'pino';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Clock } from '../src/adapters/clock.js';
 import { HttpPaymentProvider } from '../src/adapters/httpPaymentProvider.js';
 import { startHttpServer } from '../src/common/httpServer.js';

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { getCountries } from 'libphonenumber-js';
-import { z } from 'zod';
+import * as z from 'zod';
 import { StartupError } from './common/startup.js';
+import { ENVIRONMENT_FILE } from './paths.js';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -50,9 +51,8 @@ export const databaseEnvironmentSchema = environmentSchema.pick({ DATABASE_URL: 
 
 /** Returns the process environment, completed by `server/.env`. An empty value counts as unset. */
 export function readEnvironment(): NodeJS.ProcessEnv {
-  const environmentFile = new URL('../.env', import.meta.url);
-  if (existsSync(environmentFile)) {
-    process.loadEnvFile(environmentFile);
+  if (existsSync(ENVIRONMENT_FILE)) {
+    process.loadEnvFile(ENVIRONMENT_FILE);
   }
   return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const APP_ASSET_DIRECTORY = fileURLToPath(new URL('../../../src/assets', import.meta.url));
 

@@ -1,5 +1,5 @@
 import { Router, type Response } from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 import { amountSchema, idParamsSchema } from '../../src/common/schemas.js';
 import { CHECKOUT_ACTIONS, WEBHOOK_DELAY_MS } from './actions.js';
 import {

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { Webhook } from 'standardwebhooks';
-import { z } from 'zod';
+import * as z from 'zod';
 import { amountSchema, idSchema } from '../common/schemas.js';
 import type { CheckoutRequest, CheckoutResult, PaymentProvider } from './paymentProvider.js';
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import * as z from 'zod';
 import { StartupError } from '../common/startup.js';
 import { parseEnvironment } from '../config.js';
 import type { Adapters } from '../dependencies.js';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { FieldError } from './schemas.js';
 
 const MAX_FIELD_ERROR_COUNT = 100;

@@ -1,5 +1,5 @@
 import type { ResponseConfig, RouteConfig, ZodRequestBody } from '@asteasolutions/zod-to-openapi';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** For an operation behind `allowAnonymous`. */
 export const OPTIONAL_SECURITY: RouteConfig['security'] = [{}, { bearerAuth: [] }];

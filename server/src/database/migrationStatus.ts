@@ -1,12 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { StartupError } from '../common/startup.js';
+import { MIGRATIONS_DIRECTORY } from '../paths.js';
 
 // This module does not use node-pg-migrate, which would add 25 MB to every server process.
-
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 async function listAppliedMigrations(databaseUrl: string): Promise<string[]> {
   const client = new pg.Client(databaseUrl);

@@ -2,7 +2,7 @@ import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import { pino } from 'pino';
 import { createWorkerLogger } from '../common/jobs.js';
-import { MIGRATIONS_DIRECTORY } from './migrationStatus.js';
+import { MIGRATIONS_DIRECTORY } from '../paths.js';
 
 // Both libraries also report every failure by throwing.
 const silentLogger = pino({ level: 'silent' });

@@ -44,10 +44,10 @@ async function startMailServer() {
   };
 }
 
-/** Runs src/main.ts at its most verbose level on the test database, and collects all of its output. */
+/** Runs dist/main.js at its most verbose level on the test database, and collects all of its output. */
 export async function startProductionServer() {
   const mailServer = await startMailServer();
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: new URL('../..', import.meta.url),
     env: {
       ...DEV_ENVIRONMENT,

@@ -27,7 +27,7 @@ const INVOICE_LINES = [
 ];
 
 const smtpServer = await startSmtpServer();
-const deployment = await startLocalDeployment(['--import', 'tsx', 'src/main.ts'], smtpServer.url);
+const deployment = await startLocalDeployment(['dist/main.js'], smtpServer.url);
 
 afterAll(async () => {
   await deployment.stop();
@@ -35,14 +35,10 @@ afterAll(async () => {
 });
 
 function createAdmin(email) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli/createAdmin.ts', email],
-    {
-      cwd: new URL('../..', import.meta.url),
-      env: { DATABASE_URL: deployment.databaseUrl },
-    },
-  );
+  return promisify(execFile)(process.execPath, ['dist/createAdmin.js', email], {
+    cwd: new URL('../..', import.meta.url),
+    env: { DATABASE_URL: deployment.databaseUrl },
+  });
 }
 
 /** Waits for an email to `recipient` that matches `codePattern`, and returns the match. */

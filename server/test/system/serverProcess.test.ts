@@ -8,7 +8,7 @@ const WAIT_OPTIONS = { timeout: 15_000 };
 async function startDeployment() {
   const smtpServer = await startSmtpServer();
   onTestFinished(smtpServer.stop);
-  const deployment = await startLocalDeployment(['--import', 'tsx', 'src/main.ts'], smtpServer.url);
+  const deployment = await startLocalDeployment(['dist/main.js'], smtpServer.url);
   onTestFinished(deployment.stop);
   return { ...deployment, emails: smtpServer.emails };
 }

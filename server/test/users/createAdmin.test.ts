@@ -4,13 +4,9 @@ import { expect, it } from 'vitest';
 import { db, dependencies, factories, requestAs } from '../support/testServer.js';
 
 function runCreateAdmin(email) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli/createAdmin.ts', email],
-    {
-      env: { DATABASE_URL: dependencies.config.DATABASE_URL },
-    },
-  );
+  return promisify(execFile)(process.execPath, ['dist/createAdmin.js', email], {
+    env: { DATABASE_URL: dependencies.config.DATABASE_URL },
+  });
 }
 
 it('creates an admin with a lowercase address', async () => {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pageQuerySchema } from '../../common/pagination.js';
 import { idSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
 import { membershipRoleSchema } from '../users/users.schemas.js';

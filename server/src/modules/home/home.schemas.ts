@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { invoiceTotalsSchema } from '../billing/invoices/invoices.schemas.js';
 import { unreadMessagesSchema } from '../chats/threads.schemas.js';
 import { newsItemSchema } from '../news/news.schemas.js';

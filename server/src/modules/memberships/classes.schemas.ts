@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pageQuerySchema } from '../../common/pagination.js';
 import { createLineSchema, idSchema, searchSchema } from '../../common/schemas.js';
 import { MEMBERSHIP_LIMITS } from './memberships.limits.js';

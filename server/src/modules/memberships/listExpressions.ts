@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createLineSchema, idSchema } from '../../common/schemas.js';
 import { MEMBERSHIP_LIMITS } from './memberships.limits.js';
 

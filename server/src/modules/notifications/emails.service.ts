@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Email } from '../../adapters/mailer.js';
 import { splitIntoBatches } from '../../common/collections.js';
 import type { Transaction } from '../../database/connection.js';

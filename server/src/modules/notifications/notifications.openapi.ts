@@ -1,5 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { z } from 'zod';
+import * as z from 'zod';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Email } from '../../adapters/mailer.js';
 import type { pageQuerySchema } from '../../common/pagination.js';
 import { idSchema, sectionSchema, timestampSchema, type Section } from '../../common/schemas.js';

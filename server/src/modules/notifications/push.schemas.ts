@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PUSH_LIMITS } from './notifications.limits.js';
 import { notificationSchema, type PushTopic } from './notifications.schemas.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { pageQuerySchema } from '../../common/pagination.js';
 import { idSchema, searchSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
 import { normalizeIdentifier } from './requestFields.schemas.js';

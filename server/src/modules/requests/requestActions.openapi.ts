@@ -1,5 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {

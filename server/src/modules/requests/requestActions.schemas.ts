@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LIMITS } from '../../common/limits.js';
 import { pageQuerySchema } from '../../common/pagination.js';
 import { clientIdSchema, createTextSchema, idSchema, sectionSchema } from '../../common/schemas.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { requestCatalogSchema } from '../requests/requestCatalog.js';
 import { PUBLIC_LIMITS } from './publicLimits.js';
 

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { formatAmount } from '../../../common/money.js';
 import type { Config } from '../../../config.js';
+import { FONTS_DIRECTORY } from '../../../paths.js';
 import type { Invoice } from './invoices.schemas.js';
 
 /** A row whose `value` is null is omitted. */
@@ -18,10 +20,8 @@ type InvoicePdfContent = {
 type Column = { x: number; width: number; align: 'left' | 'right' };
 
 // The standard PDF fonts have no Cyrillic or Latin Extended glyphs.
-const REGULAR_FONT = readFileSync(
-  new URL('../../../../assets/fonts/Inter-Regular.ttf', import.meta.url),
-);
-const BOLD_FONT = readFileSync(new URL('../../../../assets/fonts/Inter-Bold.ttf', import.meta.url));
+const REGULAR_FONT = readFileSync(join(FONTS_DIRECTORY, 'Inter-Regular.ttf'));
+const BOLD_FONT = readFileSync(join(FONTS_DIRECTORY, 'Inter-Bold.ttf'));
 
 const COLORS = { primary: '#1B4F72', text: '#1A1A2E', mutedText: '#5F6672', border: '#E5E7EB' };
 const MARGIN = 56;

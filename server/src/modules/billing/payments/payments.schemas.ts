@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createLineSchema, idSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailSchema } from '../../../common/schemas.js';
 import type { BillingAccountDraft } from '../../memberships/billingAccounts.schemas.js';
 import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { DateOrder } from '../imports.schemas.js';
 import type { Cell } from '../spreadsheet/sheet.js';
 

@@ -8,8 +8,8 @@ const TYPED_NUMBER_DECIMAL_COUNT = 5;
 
 // Thousands are grouped by the other separator, a space or an apostrophe; India also groups by two.
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  point: /^(-?)(\d+|[1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3}|(?=\.))(?:\.(\d+))?$/,
-  comma: /^(-?)(\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+|(?=,))(?:,(\d+))?$/,
+  point: /^(-?)(\d+|[1-9]\d{0,2}(?:[, '\u2019]\d{2,3})*[, '\u2019]\d{3}|(?=\.))(?:\.(\d+))?$/,
+  comma: /^(-?)(\d+|[1-9]\d{0,2}(?:[. '\u2019]\d{3})+|(?=,))(?:,(\d+))?$/,
 };
 
 /** Reads numbers as spreadsheets display them, with or without the signs of one currency. */
@@ -62,7 +62,7 @@ export class NumberParser {
     // Two spaces are not a thousands separator, so "12€50" and "1€500" stay invalid.
     return (currencySign ? upperCaseText.replace(currencySign, '  ') : upperCaseText)
       .trim()
-      .replace(/[−–]/, '-')
+      .replace(/[\u2212\u2013]/, '-')
       .replace(/^\((.*?) *\)$/, '-$1')
       .replace(/^(.*\d) ?-$/, '-$1')
       .replace(/^- +/, '-')

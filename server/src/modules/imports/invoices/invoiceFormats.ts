@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_AMOUNT } from '../../../common/money.js';
 import { dateSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { toFieldErrors } from '../../../common/fieldErrors.js';
 import { createLineSchema } from '../../../common/schemas.js';
 import type { RowError } from '../imports.schemas.js';

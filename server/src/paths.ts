@@ -1,0 +1,8 @@
+import { join } from 'node:path';
+
+// This module is one level below the server's directory, both in src/ and bundled into dist/.
+const SERVER_DIRECTORY = join(import.meta.dirname, '..');
+
+export const ENVIRONMENT_FILE = join(SERVER_DIRECTORY, '.env');
+export const FONTS_DIRECTORY = join(SERVER_DIRECTORY, 'assets', 'fonts');
+export const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
