@@ -61,6 +61,7 @@ export function FormPdfField<Values extends FieldValues>({
         style={[styles.box, !fileName && styles.emptyBox, error !== undefined && styles.invalidBox]}
       >
         <ListRow
+          isClamped
           leading={
             <IconTile icon={fileName ? FileCheck : FileUp} tone={fileName ? 'success' : 'info'} />
           }

@@ -52,7 +52,11 @@ export function FormRecordField<Values extends FieldValues, Item extends { id: s
     return (
       <Touchable role="radio" aria-checked={isSelected} onPress={() => selectItem(item)}>
         <Card>
-          <ListRow leading={<SelectionMark shape="radio" isSelected={isSelected} />} {...text} />
+          <ListRow
+            isClamped
+            leading={<SelectionMark shape="radio" isSelected={isSelected} />}
+            {...text}
+          />
         </Card>
       </Touchable>
     );

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 const TEXT_WIDTH_RANGE = { min: 96, max: 168 };
 // Half a character's average width, so that a title fits in two lines.
 const WIDTH_PER_TITLE_CHARACTER = 4;
+const CLAMPED_LINE_COUNT = 2;
 
 function getRequiredTextWidth(title: string, fontScale: number): number {
   const width = Math.max(TEXT_WIDTH_RANGE.min, title.length * WIDTH_PER_TITLE_CHARACTER);
@@ -20,6 +21,8 @@ type ListRowProps = {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Truncates a long title and subtitle. Use it when another screen shows the whole text. */
+  isClamped?: boolean;
 };
 
 export function ListRow({
@@ -29,18 +32,21 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  isClamped = false,
 }: ListRowProps): React.JSX.Element {
   const { fontScale } = useWindowDimensions();
+  // Larger text gets more lines, so that it is truncated no earlier.
+  const numberOfLines = isClamped ? Math.ceil(CLAMPED_LINE_COUNT * fontScale) : undefined;
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: getRequiredTextWidth(title, fontScale) }]}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText variant={titleVariant} color={titleColor} numberOfLines={numberOfLines}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="mutedText">
+            <AppText variant="caption" color="mutedText" numberOfLines={numberOfLines}>
               {subtitle}
             </AppText>
           ) : null}

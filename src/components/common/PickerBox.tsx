@@ -42,7 +42,12 @@ export function PickerBox({
       onPress={openPicker}
       style={[styles.box, isInvalid && styles.invalidBox, style]}
     >
-      <AppText variant="bodyLarge" color={valueText ? 'text' : 'mutedText'} style={styles.text}>
+      <AppText
+        variant="bodyLarge"
+        color={valueText ? 'text' : 'mutedText'}
+        numberOfLines={2}
+        style={styles.text}
+      >
         {text}
       </AppText>
       <Icon icon={icon} color="mutedText" size={18} />

@@ -33,7 +33,7 @@ export function ContractCard({
 
   return (
     <Card onPress={onPress}>
-      <ListRow leading={<IconTile icon={FileText} tone={tone} />} {...texts} />
+      <ListRow isClamped leading={<IconTile icon={FileText} tone={tone} />} {...texts} />
       <Divider />
       <View style={styles.footer}>
         <View style={styles.term}>

@@ -27,6 +27,7 @@ export function DocumentCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
+        isClamped
         leading={<IconTile {...DOCUMENT_APPEARANCE[status]} />}
         title={title}
         subtitle={describeOtherParty(document, audience)}

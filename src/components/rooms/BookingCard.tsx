@@ -24,6 +24,7 @@ export function BookingCard({
   return (
     <Card onPress={onPress}>
       <ListRow
+        isClamped
         {...rowProps}
         trailing={
           <Badge label={t(`bookings.phases.${phase}`)} tone={BOOKING_APPEARANCE[phase].tone} />

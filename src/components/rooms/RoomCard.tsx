@@ -10,6 +10,7 @@ export function RoomCard({ room, onPress }: RoomCardProps): React.JSX.Element {
   return (
     <Card onPress={onPress}>
       <ListRow
+        isClamped={onPress !== undefined}
         leading={<IconTile icon={Presentation} tone="office" />}
         title={room.name}
         subtitle={t('rooms.openingHours', { openFrom: room.openFrom, openTo: room.openTo })}

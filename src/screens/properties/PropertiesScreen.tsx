@@ -54,6 +54,7 @@ export function PropertiesScreen({
             }
           >
             <ListRow
+              isClamped
               leading={<IconTile {...SECTION_APPEARANCE[property.section]} />}
               title={property.label}
               subtitle={describeSize(property)}
