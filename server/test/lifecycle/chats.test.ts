@@ -16,6 +16,12 @@ function listStoredFiles(user) {
   return db.selectFrom('files').select('id').where('uploadedBy', '=', user.id).execute();
 }
 
+async function reportClassMessage() {
+  const { threadId, parent, mentor } = await factories.createClassThread();
+  const message = await factories.createMessage({ threadId, senderId: parent.id });
+  await factories.reportMessage({ messageId: message.id, userId: mentor.id });
+}
+
 describe('revoking a membership', () => {
   describe.each(['parent', 'mentor'])('of the %s in a class thread', role => {
     async function revokeParticipant() {
@@ -74,6 +80,53 @@ describe('revoking a membership', () => {
     await revokeMembership(parent);
 
     expect(await listNotifications(parent)).toMatchObject([{ kind: 'membership_revoked' }]);
+  });
+
+  it("keeps an inbox notification when a staff member's parent membership is revoked", async () => {
+    const { parent, threadId } = await createOfficeThread();
+    const staffParent = await factories.createParent();
+    await factories.createMembership({ userId: staffParent.id, role: 'staff' });
+    await sendMessage(parent, threadId);
+
+    await revokeMembership(staffParent);
+
+    expect(await listNotifications(staffParent)).toMatchObject([
+      { kind: 'membership_revoked' },
+      { refId: threadId },
+    ]);
+  });
+
+  it("deletes an inbox notification when a parent's staff membership is revoked", async () => {
+    const { parent, staff, threadId } = await createOfficeThread();
+    await factories.addChild({ parentId: staff.id });
+    await sendMessage(parent, threadId);
+
+    await revokeMembership(staff);
+
+    expect(await listNotifications(staff)).toMatchObject([{ kind: 'membership_revoked' }]);
+  });
+
+  it("keeps a report notification when a manager's parent membership is revoked", async () => {
+    const managerParent = await factories.createParent();
+    await factories.createMembership({ userId: managerParent.id, role: 'manager' });
+    await reportClassMessage();
+
+    await revokeMembership(managerParent);
+
+    expect(await listNotifications(managerParent)).toMatchObject([
+      { kind: 'membership_revoked' },
+      { kind: 'message_reported' },
+    ]);
+  });
+
+  it("deletes a report notification when a staff member's manager membership is revoked", async () => {
+    const manager = await factories.createMember({ role: 'manager' });
+    await factories.createMembership({ userId: manager.id, role: 'staff' });
+    await reportClassMessage();
+
+    await revokeMembership(manager);
+
+    expect(await listNotifications(manager)).toMatchObject([{ kind: 'membership_revoked' }]);
   });
 
   it("reports the member's office thread as read-only to staff", async () => {

@@ -2,14 +2,17 @@ import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.repository.js';
+import { listReportedMessageIds } from './messageReports.repository.js';
 import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
 import { deleteReadMarks } from './readMarks.repository.js';
 import {
   deleteThreadRows,
   findThread,
+  listInboxThreadIds,
   listListingThreadIds,
   listOrphanedThreadIds,
   listOwnedThreadIds,
@@ -35,7 +38,7 @@ function findSupportThread(
 export class ChatLifecycleService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly services: FileServices & NotificationServices,
+    private readonly services: FileServices & MembershipServices & NotificationServices,
     private readonly notifier: ChatNotifier,
   ) {}
 
@@ -47,7 +50,7 @@ export class ChatLifecycleService {
     await this.services.notificationService.deleteScopeNotifications(
       transaction,
       { userId, section, category: 'messages' },
-      await listParticipantThreadIds(transaction, userId),
+      await this.listReadableRefIds(transaction, userId, section),
     );
   }
 
@@ -116,6 +119,24 @@ export class ChatLifecycleService {
       await lockThreads(transaction, threadIds);
       await this.deleteThreads(transaction, threadIds);
     });
+  }
+
+  /** Lists the ids of the user's threads, and of the inbox threads and reports that they can read. */
+  private async listReadableRefIds(
+    transaction: Transaction,
+    userId: string,
+    section: Section,
+  ): Promise<string[]> {
+    const { membershipService } = this.services;
+    const staffIds = await membershipService.listStaffIds(transaction, section);
+    const managerIds = await membershipService.listSectionUserIds(transaction, section, [
+      'manager',
+    ]);
+    return [
+      ...(await listParticipantThreadIds(transaction, userId)),
+      ...(staffIds.includes(userId) ? await listInboxThreadIds(transaction, section) : []),
+      ...(managerIds.includes(userId) ? await listReportedMessageIds(transaction, section) : []),
+    ];
   }
 
   private async mergeThreads(

@@ -21,6 +21,17 @@ export async function insertReport(
   return row !== undefined;
 }
 
+export async function listReportedMessageIds(db: Database, section: Section): Promise<string[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
+    .select('messages.id')
+    .where('threads.section', '=', section)
+    .where('reportedAt', 'is not', null)
+    .execute();
+  return rows.map(row => row.id);
+}
+
 export function listReportedMessagePage(
   db: Database,
   section: Section,

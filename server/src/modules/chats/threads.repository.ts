@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Threads } from '../../database/schema.generated.js';
@@ -109,6 +110,16 @@ export async function listParticipantThreadIds(db: Database, userId: string): Pr
     select thread_id from thread_participants where user_id = ${userId}
   `.execute(db);
   return rows.map(row => row.threadId);
+}
+
+export async function listInboxThreadIds(db: Database, section: Section): Promise<string[]> {
+  const rows = await db
+    .selectFrom('threads')
+    .select('id')
+    .where('section', '=', section)
+    .where('isInInbox', '=', true)
+    .execute();
+  return rows.map(row => row.id);
 }
 
 export async function listListingThreadIds(db: Database, listingIds: string[]): Promise<string[]> {
