@@ -27,7 +27,8 @@ export function DocumentCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
-        isClamped
+        // The screen of an awaiting document truncates the title too.
+        isClamped={status !== 'awaiting'}
         leading={<IconTile {...DOCUMENT_APPEARANCE[status]} />}
         title={title}
         subtitle={describeOtherParty(document, audience)}

@@ -14,7 +14,9 @@ export function ListingCard({ listing, onPress }: ListingCardProps): React.JSX.E
   return (
     <Card onPress={onPress}>
       <View style={styles.summary}>
-        <AppText variant="cardTitle">{listing.title}</AppText>
+        <AppText variant="cardTitle" numberOfLines={2}>
+          {listing.title}
+        </AppText>
         <AppText variant="caption" color="mutedText" numberOfLines={2}>
           {getExcerpt(listing.description)}
         </AppText>
@@ -22,7 +24,7 @@ export function ListingCard({ listing, onPress }: ListingCardProps): React.JSX.E
       <Divider />
       <View style={styles.footer}>
         <Avatar name={expertName} />
-        <AppText variant="label" style={styles.expertName}>
+        <AppText variant="label" numberOfLines={2} style={styles.expertName}>
           {expertName}
         </AppText>
         <View style={styles.field}>

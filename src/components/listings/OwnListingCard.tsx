@@ -27,8 +27,10 @@ export function OwnListingCard({
       <Card onPress={onPress} style={styles.card}>
         <IconTile icon={isActive ? Award : Archive} tone={isActive ? 'warning' : 'neutral'} />
         <View style={styles.summary}>
-          <AppText variant="cardTitle">{title}</AppText>
-          <AppText variant="caption" color="mutedText">
+          <AppText variant="cardTitle" numberOfLines={3}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
             {joinDetails(field, calendar.formatShortDate(createdAt))}
           </AppText>
           <View style={styles.status}>
