@@ -170,7 +170,7 @@ describe('a manager', () => {
     await pressButton('New property');
     await fillField('Address', randomUUID());
     await fillField('Area in m²', '47,25');
-    await pressButton('Save');
+    await pressButton('Add property');
 
     expect(await screen.findByText('47.25 m²')).toBeOnTheScreen();
   });
@@ -183,5 +183,73 @@ describe('a manager', () => {
     await pressButton('Yes, remove');
 
     expect(await screen.findByText(/because a contract refers to it/)).toBeOnTheScreen();
+  });
+});
+
+describe('overlapping contracts', () => {
+  /** Opens a second contract for a property that `otherContract` covers today. */
+  async function renderSecondContract(term) {
+    const { property, contract: otherContract } = await callFactory('createTenantWithContract');
+    const { contract } = await callFactory('createTenantWithContract', {
+      propertyId: property.id,
+      ...term,
+    });
+    await renderAsManager(`contracts/${contract.id}`);
+    return otherContract;
+  }
+
+  async function submitOverlappingContract() {
+    // This name sorts early, so it is on the picker's first page.
+    const accountName = `Abbey Road ${randomUUID()}`;
+    const { property, contract } = await callFactory('createTenantWithContract', { accountName });
+    const platform = await renderAsManager(`staff/apartment/properties/${property.id}`);
+    await pressButton('New contract');
+    await pressButton('Tenant: Choose');
+    await pressControl('radio', accountName);
+    await fillField('Contract number', randomUUID());
+    await pressControl('radio', '1 year');
+    await pickFile(platform, '%PDF-1.4\n%%EOF\n');
+    await screen.findByRole('button', { name: 'Lease.pdf', disabled: false });
+    await pressButton('Add contract');
+    return contract;
+  }
+
+  it('names the other contract before one is added', async () => {
+    const otherContract = await submitOverlappingContract();
+
+    expect(
+      await screen.findByText(`Contract ${otherContract.number} with`, { exact: false }),
+    ).toBeOnTheScreen();
+  });
+
+  it('adds the contract after confirmation', async () => {
+    await submitOverlappingContract();
+
+    await pressButton('Add anyway');
+
+    expect(await screen.findByText('Contract added')).toBeOnTheScreen();
+  });
+
+  it('does not ask when the property and the dates are unchanged', async () => {
+    await renderSecondContract({});
+
+    await pressButton('Edit contract');
+    await fillField('Contract number', randomUUID());
+    await pressButton('Save');
+
+    expect(await screen.findByText('Contract saved')).toBeOnTheScreen();
+  });
+
+  it('names the other contract before one is reopened', async () => {
+    const otherContract = await renderSecondContract({
+      startDate: '2020-01-01',
+      terminationDate: '2020-06-01',
+    });
+
+    await pressButton('Reopen contract');
+
+    expect(
+      await screen.findByText(`Contract ${otherContract.number} with`, { exact: false }),
+    ).toBeOnTheScreen();
   });
 });

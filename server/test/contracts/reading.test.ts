@@ -155,6 +155,25 @@ describe('GET /contracts', () => {
     expect(contracts.map(contract => contract.endDate)).toEqual(expectedEndDates);
   });
 
+  it.each([
+    ['ends the day before', { startDate: '2027-01-01', endDate: '2027-02-28' }, 0],
+    ['ends on the first day of', { startDate: '2027-01-01', endDate: '2027-03-01' }, 1],
+    ['starts on the last day of', { startDate: '2027-03-31' }, 1],
+    ['starts the day after', { startDate: '2027-04-01' }, 0],
+    ['was ended early on the first day of', { terminationDate: '2027-03-01' }, 0],
+    [
+      'was ended before its start in',
+      { startDate: '2027-03-20', terminationDate: '2027-03-10' },
+      0,
+    ],
+  ])('filters a contract that %s the date range', async (_description, term, expectedCount) => {
+    const { tenant } = await factories.createTenantWithContract(term);
+
+    const contracts = await listContracts(tenant, { from: '2027-03-01', to: '2027-03-31' });
+
+    expect(contracts).toHaveLength(expectedCount);
+  });
+
   it.each(['number', 'accountName', 'label'])('finds a contract by its %s', async field => {
     const accountName = randomUUID();
     const { contract, property } = await factories.createTenantWithContract({ accountName });

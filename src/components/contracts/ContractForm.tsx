@@ -1,17 +1,33 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useOverlapLookup } from '../../hooks/contracts/useOverlapLookup';
 import type { Section } from '../../types/api';
-import type { ContractFields, ContractValues } from '../../types/contracts';
+import type { Contract, ContractFields, ContractValues } from '../../types/contracts';
 import type { BillingAccount } from '../../types/memberships';
-import { AppText, Card, FormLayout, FormPdfField, FormTextField, ScreenHeader } from '../common';
+import { describeOverlap } from '../../utils/contracts/contracts';
+import {
+  AppText,
+  Card,
+  ConfirmDialog,
+  FormLayout,
+  FormPdfField,
+  FormTextField,
+  ScreenHeader,
+} from '../common';
 import { BillingAccountField } from '../memberships/BillingAccountField';
 import { PropertyField } from '../properties/PropertyField';
 import { TermFields } from './TermFields';
 
+/** An existing overlap is reported again only when one of these changes. */
+const OVERLAP_FIELDS = ['propertyId', 'startDate', 'endDate'] as const;
+
 type ContractFormProps = {
-  mode: 'new' | 'edit';
+  /** Undefined for a new contract. */
+  contractId?: string;
   section: Section;
   initialValues: Omit<ContractValues, 'pdfUrl'>;
   /** The names of the records that the form starts with. */
@@ -21,16 +37,20 @@ type ContractFormProps = {
 };
 
 export function ContractForm({
-  mode,
+  contractId,
   section,
   initialValues,
   initialTitles,
   onSubmit,
 }: ContractFormProps): React.JSX.Element {
   const { t } = useTranslation();
+  const calendar = useCalendar();
   const { limits } = useServerConfig();
   const form = useForm<ContractValues>({ defaultValues: { ...initialValues, pdfUrl: '' } });
   const [prefillAccount, setPrefillAccount] = useState<BillingAccount | null>(null);
+  const overlapLookup = useOverlapLookup();
+  const { question, requestConfirmation } = useConfirmation<Contract>();
+  const mode = contractId === undefined ? 'new' : 'edit';
 
   /** Never replaces a property that the manager chose. */
   function prefillProperty(account: BillingAccount | null): void {
@@ -41,12 +61,23 @@ export function ContractForm({
     }
   }
 
+  async function submitContract(values: ContractValues): Promise<void> {
+    const fields = { ...values, propertyId: values.propertyId || null };
+    if (OVERLAP_FIELDS.some(name => values[name] !== initialValues[name])) {
+      const otherContract = await overlapLookup.mutateAsync({ ...fields, section, id: contractId });
+      if (otherContract && !(await requestConfirmation(otherContract))) {
+        return;
+      }
+    }
+    await onSubmit(fields);
+  }
+
   return (
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(`contracts.${mode}`)} subtitle={t(`sections.${section}`)} />}
       submitLabel={t(mode === 'new' ? 'contracts.add' : 'common.save')}
-      onSubmit={values => onSubmit({ ...values, propertyId: values.propertyId || null })}
+      onSubmit={submitContract}
     >
       <Card>
         <BillingAccountField
@@ -90,6 +121,18 @@ export function ContractForm({
         <AppText variant="caption" color="mutedText" align="center">
           {t('contracts.notifyHint')}
         </AppText>
+      )}
+      {question && (
+        <ConfirmDialog
+          isVisible
+          title={t('contracts.overlap.title')}
+          message={describeOverlap(question.subject, calendar)}
+          confirmLabel={t(`contracts.overlap.confirm.${mode}`)}
+          confirmVariant="primary"
+          dismissLabel={t('common.discardDialog.dismiss')}
+          onConfirm={() => question.answer(true)}
+          onDismiss={() => question.answer(false)}
+        />
       )}
     </FormLayout>
   );

@@ -44,7 +44,7 @@ export function PropertyForm({
           subtitle={t(`sections.${section}`)}
         />
       }
-      submitLabel={t('common.save')}
+      submitLabel={t(property ? 'common.save' : 'properties.add')}
       onSubmit={values => onSubmit(toFields(values))}
     >
       <Card>

@@ -73,10 +73,10 @@ export function ContractDetailScreen({
         />
       )}
       {canEdit && contract.status === 'active' && (
-        <ContractActionButton contractId={contractId} action="end" />
+        <ContractActionButton contract={contract} action="end" />
       )}
       {canEdit && contract.terminationDate !== null && (
-        <ContractActionButton contractId={contractId} action="reopen" />
+        <ContractActionButton contract={contract} action="reopen" />
       )}
     </ScreenLayout>
   );

@@ -23,7 +23,7 @@ export function EditContractScreen({
   const { billingAccountId, property, number, startDate, endDate } = contract;
   return (
     <ContractForm
-      mode="edit"
+      contractId={contract.id}
       section={contract.section}
       initialValues={{
         billingAccountId,

@@ -17,7 +17,6 @@ export function NewContractScreen({
 
   return (
     <ContractForm
-      mode="new"
       section={section}
       initialValues={{
         billingAccountId: accountId,

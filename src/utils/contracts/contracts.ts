@@ -31,12 +31,15 @@ export function getElapsedPercent(
   return clampValue(elapsedDayCount / totalDayCount, 0, 1) * 100;
 }
 
+function getLastDate({ endDate, terminationDate }: Term): string {
+  return terminationDate && terminationDate < endDate ? terminationDate : endDate;
+}
+
 /** "Starts 1 Feb 2027", "Until 31 Jan 2028" or "Ended 31 Dec 2026" */
 export function describeTerm(term: Term, calendar: DistrictCalendar): string {
-  const { status, startDate, endDate, terminationDate } = term;
+  const { status, startDate, endDate } = term;
   if (status === 'ended') {
-    const lastDate = terminationDate && terminationDate < endDate ? terminationDate : endDate;
-    return t('contracts.term.ended', { date: calendar.formatDate(lastDate) });
+    return t('contracts.term.ended', { date: calendar.formatDate(getLastDate(term)) });
   }
   return startDate > calendar.getToday()
     ? t('contracts.term.starts', { date: calendar.formatDate(startDate) })
@@ -58,4 +61,13 @@ export function describeRemainingTime(
   }
   const monthCount = calendar.parseDate(endDate).diff(calendar.parseDate(today), 'months');
   return t('contracts.term.monthsLeft', { monthCount });
+}
+
+export function describeOverlap(otherContract: Contract, calendar: DistrictCalendar): string {
+  return t('contracts.overlap.message', {
+    tenant: otherContract.tenantName,
+    number: otherContract.number,
+    startDate: calendar.formatDate(otherContract.startDate),
+    endDate: calendar.formatDate(getLastDate(otherContract)),
+  });
 }

@@ -15,7 +15,10 @@ export type ContractRow = Omit<Contract, 'membershipId' | 'landlordName' | 'stat
 
 export type ContractScope = { section?: Section; billingAccountIds?: string[] };
 
-type ContractFilter = Pick<ListContractsQuery, 'status' | 'propertyId' | 'search' | 'limit'> & {
+type ContractFilter = Pick<
+  ListContractsQuery,
+  'status' | 'propertyId' | 'from' | 'to' | 'search' | 'limit'
+> & {
   cursor: ContractCursor | undefined;
   today: string;
 };
@@ -52,7 +55,7 @@ function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', Cont
 export function listContractPage(
   db: Database,
   { section, billingAccountIds }: ContractScope,
-  { status, propertyId, search, cursor, limit, today }: ContractFilter,
+  { status, propertyId, from, to, search, cursor, limit, today }: ContractFilter,
 ): Promise<ContractRow[]> {
   const direction = status === 'active' ? 'asc' : 'desc';
   let query = selectContracts(db);
@@ -64,6 +67,13 @@ export function listContractPage(
   }
   if (propertyId) {
     query = query.where('contracts.propertyId', '=', propertyId);
+  }
+  if (from) {
+    // A contract that was ended before its first day covers no date.
+    query = query.where('lastActiveDate', '>=', from).whereRef('lastActiveDate', '>=', 'startDate');
+  }
+  if (to) {
+    query = query.where('startDate', '<=', to);
   }
   if (status) {
     query = query.where('lastActiveDate', status === 'active' ? '>=' : '<', today);

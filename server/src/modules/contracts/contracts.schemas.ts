@@ -46,6 +46,8 @@ export const listContractsQuerySchema = pageQuerySchema.extend({
   status: contractStatusSchema.optional(),
   billingAccountId: idSchema.optional(),
   propertyId: idSchema.optional(),
+  from: dateSchema.optional().meta({ description: 'Omits contracts that end before this date' }),
+  to: dateSchema.optional().meta({ description: 'Omits contracts that start after this date' }),
   search: searchSchema.optional().meta({ description: 'Part of a number, a tenant or an address' }),
 });
 export type ListContractsQuery = z.infer<typeof listContractsQuerySchema>;
