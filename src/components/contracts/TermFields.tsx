@@ -20,6 +20,7 @@ export function TermFields({ form }: TermFieldsProps): React.JSX.Element {
         control={form.control}
         name="startDate"
         label={t('contracts.fields.startDate')}
+        dependentField="endDate"
         isRequired
         hasYearButtons
       />

@@ -68,6 +68,7 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
           name="openFrom"
           label={t('rooms.form.openFrom')}
           times={times.slice(0, -1)}
+          dependentField="openTo"
         />
         <OpeningTimeField
           control={form.control}

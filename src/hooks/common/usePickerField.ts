@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -15,6 +16,8 @@ export type FormPickerProps<Values extends FieldValues> = {
   isRequired?: boolean;
   /** Returns an error message or undefined. */
   validate?: (value: string, formValues: Values) => string | undefined;
+  /** A field whose `validate` reads this value. After a submission, it is revalidated with it. */
+  dependentField?: FieldPath<Values>;
 };
 
 type PickerFieldState = {
@@ -32,13 +35,18 @@ export function usePickerField<Values extends FieldValues>({
   hint,
   isRequired = false,
   validate,
+  dependentField,
 }: FormPickerProps<Values>): PickerFieldState {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { required: isRequired && t('fieldErrors.choice_required'), validate },
+    rules: {
+      required: isRequired && t('fieldErrors.choice_required'),
+      validate,
+      deps: dependentField,
+    },
   });
 
   function selectValue(value: string): void {
