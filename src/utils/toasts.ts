@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { showMessage } from 'react-native-flash-message';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 import { ApiError } from './apiError';
 import { getErrorMessage } from './errorMessages';
 
@@ -8,6 +8,10 @@ const TOAST_DURATIONS_MS = { success: 2500, danger: 5000 };
 export function showToast(message: string, type: 'success' | 'danger' = 'success'): void {
   showMessage({ message, type, duration: TOAST_DURATIONS_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  hideMessage();
 }
 
 export function showErrorToast(error: unknown): void {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { getCalendar } from '../support/calendar';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
@@ -74,6 +74,29 @@ describe('an office tenant', () => {
 
     expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
     expect(await screen.findByRole('checkbox', { name: '16:00 · Booked' })).toBeOnTheScreen();
+  });
+
+  it('no longer sees a refusal after selecting a free slot', async () => {
+    const { roomId } = await callFactory('createBooking');
+    await openTomorrowGrid(roomId);
+    await pressControl('checkbox', '14:30 · Booked');
+    await screen.findByText(CONFLICT_MESSAGE);
+
+    await pressControl('checkbox', '15:00');
+
+    // The timeout is shorter than the toast's own duration.
+    await waitFor(() => expect(screen.queryByText(CONFLICT_MESSAGE)).not.toBeOnTheScreen(), {
+      timeout: 3000,
+    });
+  });
+
+  it('is told why a range over 4 hours restarts', async () => {
+    const room = await callFactory('createRoom');
+    await openTomorrowGrid(room.id);
+
+    await selectSlots('10:00', '14:00');
+
+    expect(await screen.findByText(/^A booking lasts up to 4 h/)).toBeOnTheScreen();
   });
 
   it('finds the booking in the grid after a lost response', async () => {
@@ -155,6 +178,29 @@ describe('an office manager', () => {
     await pressButton('Add room');
 
     expect(await screen.findByRole('button', { name })).toHaveTextContent(/12 seats/);
+  });
+
+  it('clears the closing time error by correcting the opening time', async () => {
+    await renderAsManager('rooms/new');
+    await pressButton(/Opens at/);
+    await pressControl('radio', '19:00');
+    await pressButton('Add room');
+    await screen.findByText('Choose a time after the room opens.');
+
+    await pressButton(/Opens at/);
+    await pressControl('radio', '08:00');
+
+    expect(
+      await screen.findByText('These hours apply to every day of the week.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not offered the booking grid', async () => {
+    const room = await callFactory('createRoom');
+
+    await renderAsManager(`rooms/${room.id}`);
+
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
   });
 
   it('saves a correction that is made after a lost response', async () => {

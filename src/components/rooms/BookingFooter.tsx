@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, typography } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { TimeRange } from '../../types/rooms';
+import type { SlotSelection } from '../../utils/rooms/slotSelection';
 import { joinDetails } from '../../utils/text';
 import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/timeRanges';
 import { AppText, Button } from '../common';
@@ -11,6 +13,7 @@ import { AppText, Button } from '../common';
 type BookingFooterProps = {
   date: string;
   range: TimeRange | null;
+  restartReason: SlotSelection['restartReason'];
   isLoading: boolean;
   onConfirm: () => void;
 };
@@ -18,18 +21,25 @@ type BookingFooterProps = {
 export function BookingFooter({
   date,
   range,
+  restartReason,
   isLoading,
   onConfirm,
 }: BookingFooterProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const isOnline = useIsOnline();
+  const maxDuration = formatDuration(useServerConfig().limits.bookingMaxMinutes);
   const durationText = range
     ? formatDuration(getDurationMinutes(range))
     : t('rooms.grid.noSelection');
 
   return (
     <>
+      {restartReason && (
+        <AppText role="alert" variant="caption" color="warning">
+          {t(`rooms.grid.hints.${restartReason}`, { maxDuration })}
+        </AppText>
+      )}
       <View aria-live="polite" style={styles.summary}>
         <AppText variant="caption" color="mutedText" style={styles.day}>
           {joinDetails(calendar.formatDay(date), durationText)}

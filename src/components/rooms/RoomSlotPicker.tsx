@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import type { RoomSlot } from '../../types/rooms';
-import { containsSlot, type SlotSelection } from '../../utils/rooms/slotSelection';
+import type { RoomSlot, TimeRange } from '../../types/rooms';
+import { containsSlot } from '../../utils/rooms/slotSelection';
 import { formatDuration } from '../../utils/timeRanges';
 import { AppText, EmptyState, SlotGrid } from '../common';
 
@@ -13,23 +13,18 @@ const COLUMN_COUNT = 4;
 
 type RoomSlotPickerProps = {
   slots: RoomSlot[];
-  selection: SlotSelection;
+  range: TimeRange | null;
   /** Also called for an occupied slot. */
   onPress: (slot: RoomSlot) => void;
 };
 
-export function RoomSlotPicker({
-  slots,
-  selection,
-  onPress,
-}: RoomSlotPickerProps): React.JSX.Element {
+export function RoomSlotPicker({ slots, range, onPress }: RoomSlotPickerProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { limits } = useServerConfig();
-  const { range, restartReason } = selection;
   const minDuration = formatDuration(limits.bookingStepMinutes);
   const maxDuration = formatDuration(limits.bookingMaxMinutes);
-  const defaultHint = slots.some(slot => slot.status === 'free') ? 'select' : 'fullyBooked';
+  const hint = slots.some(slot => slot.status === 'free') ? 'select' : 'fullyBooked';
 
   if (slots.length === 0) {
     return (
@@ -66,8 +61,8 @@ export function RoomSlotPicker({
         }))}
         onPress={onPress}
       />
-      <AppText aria-live="polite" variant="caption" color={restartReason ? 'warning' : 'mutedText'}>
-        {t(`rooms.grid.hints.${restartReason ?? defaultHint}`, { maxDuration })}
+      <AppText variant="caption" color="mutedText">
+        {t(`rooms.grid.hints.${hint}`)}
       </AppText>
     </>
   );

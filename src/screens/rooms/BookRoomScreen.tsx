@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { RecordFallback } from '../../components/common';
+import { RecordFallback, UnavailableScreen } from '../../components/common';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
+import { hasRole } from '../../utils/memberships/memberships';
 import { RoomDayGrid } from './RoomDayGrid';
 
 export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const roomQuery = useRoom(route.params.roomId);
   const room = roomQuery.data;
 
+  if (!hasRole(user, 'office', 'member')) {
+    return <UnavailableScreen title={t('rooms.book')} />;
+  }
   if (!room) {
     return (
       <RecordFallback

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, type ButtonVariant } from '../../components/common';
+import { AppText, Button, ConfirmDialog, type ButtonVariant } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
@@ -28,6 +28,11 @@ export function CancelBookingButton({
         isDisabled={!isOnline}
         onPress={openDialog}
       />
+      {!isOnline && (
+        <AppText variant="caption" color="mutedText" align="center">
+          {t('bookings.offline')}
+        </AppText>
+      )}
       <ConfirmDialog
         {...dialogProps}
         title={t('bookings.cancelDialog.title')}

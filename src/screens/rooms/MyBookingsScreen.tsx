@@ -9,23 +9,30 @@ import {
   ScreenHeader,
   ScreenLayout,
   SegmentedControl,
+  UnavailableScreen,
 } from '../../components/common';
 import { DateTile } from '../../components/events/DateTile';
 import { BookingCard } from '../../components/rooms/BookingCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useOwnBookings } from '../../hooks/rooms/useBookings';
 import type { ScreenProps } from '../../navigation/types';
 import type { BookingFilter } from '../../types/rooms';
+import { hasRole } from '../../utils/memberships/memberships';
 import { formatTimeRange } from '../../utils/timeRanges';
 
 const FILTERS: BookingFilter[] = ['upcoming', 'past', 'cancelled'];
 
 export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const calendar = useCalendar();
   const [filter, setFilter] = useState<BookingFilter>('upcoming');
   const bookingsQuery = useOwnBookings(filter);
 
+  if (!hasRole(user, 'office', 'member')) {
+    return <UnavailableScreen title={t('bookings.title')} />;
+  }
   return (
     <ScreenLayout
       header={
@@ -46,6 +53,7 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
       <PagedList
         key={filter}
         query={bookingsQuery}
+        getGroupTitle={booking => calendar.formatMonthName(booking.start)}
         renderItem={booking => (
           <BookingCard
             booking={booking}

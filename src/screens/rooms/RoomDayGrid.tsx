@@ -18,7 +18,7 @@ import { useRefreshRooms, useRoomDay } from '../../hooks/rooms/useRooms';
 import { useSlotSelection } from '../../hooks/rooms/useSlotSelection';
 import type { Booking, Room, RoomSlot } from '../../types/rooms';
 import { getFirstBookableDate } from '../../utils/rooms/bookings';
-import { showErrorToast, showToast } from '../../utils/toasts';
+import { hideToast, showErrorToast, showToast } from '../../utils/toasts';
 
 const GRID_BLOCK_HEIGHTS = [22, 41, 41, 41, 41];
 
@@ -41,6 +41,8 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
 
   function handleSlotPress(slot: RoomSlot): void {
     if (slot.status === 'free') {
+      // An earlier refusal would otherwise seem to be about this slot, or about the confirmed booking.
+      hideToast();
       toggleSlot(slot);
       return;
     }
@@ -65,6 +67,7 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
         <BookingFooter
           date={date}
           range={createBooking.isPending ? createBooking.variables : selection.range}
+          restartReason={selection.restartReason}
           isLoading={createBooking.isPending}
           onConfirm={confirmBooking}
         />
@@ -80,7 +83,7 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
         onChange={setDate}
       />
       {dayQuery.data ? (
-        <RoomSlotPicker slots={futureSlots} selection={selection} onPress={handleSlotPress} />
+        <RoomSlotPicker slots={futureSlots} range={selection.range} onPress={handleSlotPress} />
       ) : (
         <QueryFallback query={dayQuery} blockHeights={GRID_BLOCK_HEIGHTS} />
       )}
