@@ -99,6 +99,15 @@ it('tells the manager about a refund due', async () => {
   expect(await listNotificationKinds(manager)).toEqual(['invoice_refund_due']);
 });
 
+it('omits the reference of the retained payment from a refund email', async () => {
+  const { manager, invoice } = await createManagedInvoice({ status: 'refund_due' });
+  const { paymentRef } = await getInvoice(manager, invoice);
+
+  const [email] = await listEmails(manager, 'Refund due');
+
+  expect(email.text).not.toContain(paymentRef);
+});
+
 it.each([
   ['reverse-payment', 'recorded', 'invoice_reversed'],
   ['mark-refunded', 'refund_due', 'invoice_refunded'],

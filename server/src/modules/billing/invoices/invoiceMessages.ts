@@ -54,7 +54,7 @@ const EMAIL_TEXTS: Record<InvoiceMessageKind, { heading: string; introduction: s
   refund_due: {
     heading: 'Refund due',
     introduction:
-      'An online payment arrived after the following was already paid or void. Return the money to the payer, then mark it as refunded in Billing.',
+      'An online payment arrived after the following was already paid or void. The invoice in Billing shows the payer and the reference. Return the money, then mark it as refunded.',
   },
   refunded: {
     heading: 'Payment refunded',
@@ -72,12 +72,14 @@ function describeState({ status, dueDate, paymentReference, voidReason }: Invoic
   return `Due ${formatDate(dueDate)}`;
 }
 
-function describeInvoice(invoice: InvoiceSummary): string {
-  return [
+function describeInvoice(invoice: InvoiceSummary, kind: InvoiceMessageKind): string {
+  const lines = [
     `${invoice.title} for ${invoice.billingAccountName}`,
     `Invoice ${invoice.number}: ${formatAmount(invoice.amount, invoice.currency)}`,
-    describeState(invoice),
-  ].join('\n');
+  ];
+  // The state names the payment that is kept, which a reader could mistake for the refunded one.
+  const isRefund = kind === 'refund_due' || kind === 'refunded';
+  return (isRefund ? lines : [...lines, describeState(invoice)]).join('\n');
 }
 
 /** Returns null when no bank account is configured. */
@@ -108,7 +110,7 @@ export function composeInvoiceMessage(
 
   const paragraphs = [
     introduction,
-    ...invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(describeInvoice),
+    ...invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(invoice => describeInvoice(invoice, kind)),
     unlistedCount > 0 && `And ${unlistedCount} more.`,
     invoices.length > 1 && `Total: ${total}`,
     hasOpenInvoice
