@@ -119,6 +119,11 @@ export class DistrictCalendar {
     return date.isSame(this.getNow(), 'year') ? date.format('MMMM') : this.formatMonth(value);
   }
 
+  /** "Jan 2027" */
+  formatShortMonthAndYear(value: string): string {
+    return this.parseDate(value).format('MMM YYYY');
+  }
+
   /** "Jan" */
   formatShortMonth(value: string): string {
     return this.parseDate(value).format('MMM');

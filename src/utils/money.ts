@@ -1,3 +1,6 @@
+/** The API's amounts have at most 12 digits. */
+export const MAX_AMOUNT = '9999999999.99';
+
 // Constructing an Intl.NumberFormat is far slower than using one.
 const currencyFormats = new Map<string, Intl.NumberFormat>();
 

@@ -53,6 +53,29 @@ describe('issuing', () => {
     expect(await screen.findByText('Write it like 1250.50 or 1250,50.')).toBeOnTheScreen();
   });
 
+  it('shows an error for a total above the maximum amount', async () => {
+    await renderAsManager('staff/school/billing/new');
+    await fillInvoice('9999999999.99');
+
+    await fillField('Quantity, line 1', '2');
+
+    expect(await screen.findByText('The total is too large.')).toBeOnTheScreen();
+  });
+
+  it('issues the invoice after a refused total is corrected', async () => {
+    const account = await callFactory('createBillingAccount', { name: generateName() });
+    await renderAsManager('staff/school/billing/new');
+    await chooseRecipient('Student', account.name);
+    await fillInvoice('9999999999.99');
+    await fillField('Quantity, line 1', '2');
+    await pressButton('Issue invoice');
+
+    await fillField('Price (EUR), line 1', '10');
+    await pressButton('Issue invoice');
+
+    expect(await screen.findByText('Amount due')).toBeOnTheScreen();
+  });
+
   it('invoices a class after confirming the count and the total', async () => {
     const schoolClass = await callFactory('createClass');
     await callFactory('createBillingAccount', { classId: schoolClass.id });
@@ -125,11 +148,25 @@ describe('collecting', () => {
   });
 });
 
-it('offers no retry to staff who open a link to Billing', async () => {
-  const user = await callFactory('createStaff', { section: 'school' });
+describe('access', () => {
+  it.each([
+    ['billing', 'New invoice'],
+    ['billing/new', 'Issue invoice'],
+    ['import/invoices', 'Choose a file'],
+  ])('refuses staff who open a link to %s', async (path, actionName) => {
+    const user = await callFactory('createStaff', { section: 'school' });
 
-  await renderApp({ user, initialUrl: 'quadra://staff/school/billing' });
+    await renderApp({ user, initialUrl: `quadra://staff/school/${path}` });
 
-  expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: actionName })).not.toBeOnTheScreen();
+  });
+
+  it('refuses a parent who opens a link to void their own invoice', async () => {
+    const { parent, invoice } = await callFactory('createParentWithInvoice');
+
+    await renderApp({ user: parent, initialUrl: `quadra://invoices/${invoice.id}/void` });
+
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+  });
 });

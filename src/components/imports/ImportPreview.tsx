@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import type { ImportDetail, ImportReport } from '../../types/imports';
+import { hasChanges } from '../../utils/imports/imports';
 import { Banner, Overline } from '../common';
 import { ExpandableListCard } from './ExpandableListCard';
 import { ImportCountsCard } from './ImportCountsCard';
@@ -17,6 +18,7 @@ export function ImportPreview({ importDetail, report }: ImportPreviewProps): Rea
   const warnings = <ImportWarnings omissions={omissions} report={report} />;
 
   if (report.errorCount > 0) {
+    const hasValidRows = hasChanges(report) || report.duplicateCount > 0;
     return (
       <>
         <Banner
@@ -31,8 +33,12 @@ export function ImportPreview({ importDetail, report }: ImportPreviewProps): Rea
           totalCount={report.errorCount}
           renderItem={error => <RowErrorItem error={error} section={section} />}
         />
-        <Overline>{t('imports.validRows')}</Overline>
-        <ImportCountsCard target={importDetail} report={report} />
+        {hasValidRows && (
+          <>
+            <Overline>{t('imports.validRows')}</Overline>
+            <ImportCountsCard target={importDetail} report={report} />
+          </>
+        )}
         {warnings}
       </>
     );

@@ -18,7 +18,9 @@ import {
   ScreenHeader,
   ScreenLayout,
   SearchBox,
+  UnavailableScreen,
 } from '../../components/common';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import {
   useBillingTotals,
   useInvoiceExport,
@@ -30,6 +32,7 @@ import { useRefreshInvoices } from '../../hooks/invoices/useRefreshInvoices';
 import type { ScreenProps } from '../../navigation/types';
 import type { BillingFilter, BillingSection } from '../../types/billing';
 import { getMonth } from '../../utils/dates';
+import { isManager } from '../../utils/memberships/memberships';
 import { appendCount, joinDetails } from '../../utils/text';
 import { OverdueRemindersButton } from './OverdueRemindersButton';
 
@@ -38,6 +41,7 @@ const SUMMARY_BLOCK_HEIGHTS = [128, 70];
 
 export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const calendar = useCalendar();
   // The staff hub links here only from a billing section, and the server refuses any other.
   const section = route.params.section as BillingSection;
@@ -75,6 +79,9 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
     );
   }
 
+  if (!isManager(user, section)) {
+    return <UnavailableScreen title={t('billing.title')} />;
+  }
   return (
     <ScreenLayout
       header={
@@ -82,7 +89,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           title={t('billing.title')}
           subtitle={joinDetails(
             t(`sections.${section}`),
-            month ? calendar.formatMonth(month) : t('billing.allTime'),
+            month ? calendar.formatShortMonthAndYear(month) : t('billing.allTime'),
           )}
           action={
             <>

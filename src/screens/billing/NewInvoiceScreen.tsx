@@ -11,9 +11,11 @@ import {
   FormTextField,
   ScreenHeader,
   SegmentedControl,
+  UnavailableScreen,
 } from '../../components/common';
 import { BillingAccountField } from '../../components/memberships/BillingAccountField';
 import { ClassField } from '../../components/memberships/ClassField';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useIssueClassInvoices, useIssueInvoice } from '../../hooks/billing/useIssuing';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmation } from '../../hooks/common/useConfirmation';
@@ -21,8 +23,14 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ScreenProps } from '../../navigation/types';
 import type { InvoiceDraft, InvoiceFormValues } from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
-import { EMPTY_LINE, sumDraftLines, toDraftLines } from '../../utils/invoices/invoiceForm';
-import { formatAmount, toCents } from '../../utils/money';
+import {
+  EMPTY_LINE,
+  sumDraftLines,
+  toDraftLines,
+  validateTotal,
+} from '../../utils/invoices/invoiceForm';
+import { isManager } from '../../utils/memberships/memberships';
+import { formatAmount } from '../../utils/money';
 import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
@@ -36,6 +44,7 @@ export function NewInvoiceScreen({
   navigation,
 }: ScreenProps<'NewInvoice'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const { section } = route.params;
   const { limits, currency } = useServerConfig();
   const calendar = useCalendar();
@@ -79,8 +88,9 @@ export function NewInvoiceScreen({
 
   async function submitInvoice({ recipientId, ...values }: InvoiceFormValues): Promise<void> {
     const draft = { ...values, lines: toDraftLines(values.lines) };
-    if (toCents(sumDraftLines(draft.lines)) < 0) {
-      showToast(t('billing.lines.discountTooLarge'), 'danger');
+    const totalError = validateTotal(sumDraftLines(draft.lines));
+    if (totalError) {
+      showToast(totalError, 'danger');
     } else if (recipientKind === 'class') {
       await issueToClass(recipientId, draft);
     } else {
@@ -88,6 +98,9 @@ export function NewInvoiceScreen({
     }
   }
 
+  if (!isManager(user, section)) {
+    return <UnavailableScreen title={t('billing.issue.title')} />;
+  }
   return (
     <FormLayout
       form={form}

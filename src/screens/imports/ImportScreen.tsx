@@ -1,20 +1,23 @@
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { Button, ScreenHeader, ScreenLayout } from '../../components/common';
+import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { ChooseFileButton } from '../../components/imports/ChooseFileButton';
 import { ColumnGuideCard } from '../../components/imports/ColumnGuideCard';
 import { ImportStatusCard } from '../../components/imports/ImportStatusCard';
 import { RecentImports } from '../../components/imports/RecentImports';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImportMutations';
 import { useRecentImports } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
 import { toMegabytes } from '../../utils/fileSize';
 import { getImportSubject } from '../../utils/imports/imports';
+import { isManager } from '../../utils/memberships/memberships';
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const { limits } = useServerConfig();
   const target = route.params;
   const subject = getImportSubject(target);
@@ -26,6 +29,9 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
     }
   });
 
+  if (!isManager(user, target.section)) {
+    return <UnavailableScreen title={t('imports.title')} />;
+  }
   return (
     <ScreenLayout
       header={

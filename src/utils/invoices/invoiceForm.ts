@@ -1,5 +1,6 @@
+import { t } from 'i18next';
 import type { InvoiceDraft, LineFormValues } from '../../types/billing';
-import { multiplyAmount, parseTypedAmount, sumAmounts } from '../money';
+import { MAX_AMOUNT, multiplyAmount, parseTypedAmount, sumAmounts, toCents } from '../money';
 
 export const EMPTY_LINE: LineFormValues = { title: '', qty: '1', price: '', isDiscount: false };
 
@@ -19,4 +20,12 @@ export function toDraftLines(lines: LineFormValues[]): InvoiceDraft['lines'] {
 
 export function sumDraftLines(lines: InvoiceDraft['lines']): string {
   return sumAmounts(lines.map(({ price, qty }) => multiplyAmount(price, qty)));
+}
+
+/** Returns the error message for a `total` that cannot be invoiced. */
+export function validateTotal(total: string): string | undefined {
+  if (toCents(total) < 0) {
+    return t('billing.lines.discountTooLarge');
+  }
+  return toCents(total) > toCents(MAX_AMOUNT) ? t('fieldErrors.total_too_large') : undefined;
 }
