@@ -73,6 +73,22 @@ describe('invoice detail', () => {
     expect(screen.getByText('-€149.50')).toBeOnTheScreen();
   });
 
+  it('names the student on a pending invoice', async () => {
+    await renderInvoice({ status: 'pending' });
+
+    expect(await screen.findByText(/^Mia Novak/)).toBeOnTheScreen();
+  });
+
+  it("offers no retry for another family's invoice", async () => {
+    const { invoice } = await callFactory('createParentWithInvoice');
+    const otherParent = await callFactory('createParent');
+
+    await renderApp({ user: otherParent, initialUrl: `quadra://invoices/${invoice.id}` });
+
+    await screen.findByText('This is no longer available to you.');
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+
   it('shows the reason in place of Pay on a void invoice', async () => {
     const { invoice } = await renderInvoice({ status: 'void' });
 

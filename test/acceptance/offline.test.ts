@@ -15,6 +15,30 @@ async function renderInvoiceOffline() {
   await setOnline(platform, proxy, false);
 }
 
+async function renderInvoiceListOffline() {
+  const { parent } = await callFactory('createParentWithInvoice');
+  await callFactory('createInvoice', { billingAccountId: parent.billingAccountId, title: 'Trip' });
+  const platform = await renderApp({ user: parent, apiBaseUrl: proxy.url });
+  await pressButton('View invoices');
+  await screen.findByText('Spring term');
+  await screen.findByText('Pay all');
+  await setOnline(platform, proxy, false);
+}
+
+it('hides Pay all while offline', async () => {
+  await renderInvoiceListOffline();
+
+  expect(screen.queryByText('Pay all')).not.toBeOnTheScreen();
+});
+
+it('opens an invoice from the cached list while offline', async () => {
+  await renderInvoiceListOffline();
+
+  await pressButton('Spring term');
+
+  expect(await screen.findByText('Tuition')).toBeOnTheScreen();
+});
+
 it('disables Pay while offline', async () => {
   await renderInvoiceOffline();
 

@@ -45,6 +45,16 @@ it('returns to the list when the return link starts the app', async () => {
   expect(await screen.findByText('Past invoices')).toBeOnTheScreen();
 });
 
+it('shows the whole payment on each of its pending invoices', async () => {
+  await renderSelection();
+  await pressButton('Pay €1,335.60');
+  await screen.findAllByText('Pending');
+
+  await pressButton('Photocopy');
+
+  expect(await screen.findByText(/one payment of €1,335.60 for 3 invoices/)).toBeOnTheScreen();
+});
+
 it('keeps the selection and shows the error when the checkout cannot open', async () => {
   await renderSelection({ apiBaseUrl: proxy.url });
   await pressControl('checkbox', 'Photocopy');

@@ -80,6 +80,16 @@ it('offers Pay again after the payer cancels', async () => {
   expect(await screen.findByRole('button', { name: 'Pay €1,250.50' })).toBeEnabled();
 });
 
+it('does not attribute a cancellation to the payer when a manager voids the invoice', async () => {
+  const { parent, invoice } = await callFactory('createParentWithInvoice', { status: 'pending' });
+  const manager = await callFactory('createManager');
+  await callApi(manager, 'POST', `/invoices/${invoice.id}/void`, { reason: 'Wrong student' });
+
+  await renderApp({ user: parent, initialUrl: `quadra://invoices/${invoice.id}` });
+
+  expect(await screen.findByText(/ · started by Elena Novak$/)).toBeOnTheScreen();
+});
+
 it('tells the second parent who is paying', async () => {
   const { invoice } = await renderInvoice();
   await screen.findByText('Unpaid');

@@ -35,6 +35,24 @@ it('opens one checkout for the sum, which returns to the list', async () => {
   expect(checkout).toMatchObject({ amount: '1335.50', returnUrl: 'quadra://invoices' });
 });
 
+it('shows the payer the total of the open payment', async () => {
+  const { parent, invoices, leoInvoice } = await createFamilyOfTwo();
+  await startCombinedPayment(parent, invoices);
+
+  const { openPayment } = await getInvoice(parent, leoInvoice);
+
+  expect(openPayment.total).toEqual({ amount: '1335.50', invoiceCount: 2 });
+});
+
+it('hides the total of the open payment from the other parent', async () => {
+  const { parent, secondParent, invoices, leoInvoice } = await createFamilyOfTwo();
+  await startCombinedPayment(parent, invoices);
+
+  const { openPayment } = await getInvoice(secondParent, leoInvoice);
+
+  expect(openPayment.total).toBeNull();
+});
+
 it('pays every invoice of the checkout', async () => {
   const { parent, miaInvoice, leoInvoice } = await payForBothChildren();
 

@@ -10,6 +10,7 @@ type OptionRowProps = {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
+  isClamped?: boolean;
   isSelected: boolean;
   onPress: () => void;
 };

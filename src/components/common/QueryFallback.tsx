@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
-import { ApiError } from '../../utils/apiError';
+import { ApiError, isAccessError } from '../../utils/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { EmptyState } from './EmptyState';
 
@@ -31,12 +31,12 @@ export function QueryFallback({
     );
   }
 
-  if (query.error instanceof ApiError && query.error.status === 403) {
+  if (query.error instanceof ApiError && isAccessError(query.error)) {
     return (
       <EmptyState
         icon={Lock}
         tone="neutral"
-        title={t('common.unavailableTitle')}
+        title={t(query.error.status === 403 ? 'common.unavailableTitle' : 'common.loadFailed')}
         message={getErrorMessage(query.error)}
       />
     );

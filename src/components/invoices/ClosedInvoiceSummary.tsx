@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { InvoiceDetail } from '../../types/invoices';
 import { Amount, Card, DetailRow, StatusCard } from '../common';
-import { AccountRow } from './AccountRow';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
+import { InvoiceDetailRows } from './InvoiceDetailRows';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 type ClosedInvoiceSummaryProps = { invoice: InvoiceDetail };
@@ -26,7 +26,7 @@ export function ClosedInvoiceSummary({ invoice }: ClosedInvoiceSummaryProps): Re
         <InvoiceStatusBadge status={status} />
       </StatusCard>
       <Card>
-        <AccountRow invoice={invoice} />
+        <InvoiceDetailRows invoice={invoice} />
         <DetailRow label={t('invoices.paidBy')} value={invoice.paidBy} />
         <DetailRow
           label={t('invoices.paymentDate')}

@@ -23,6 +23,7 @@ export function InvoiceCard({
         leading={<IconTile {...INVOICE_APPEARANCE[status]} />}
         title={title}
         subtitle={subtitle}
+        isClamped
         trailing={
           <>
             <Amount

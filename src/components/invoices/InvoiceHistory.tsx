@@ -28,7 +28,7 @@ const EVENT_APPEARANCE: Record<InvoiceEvent['kind'], { icon: LucideIcon; tone: T
 
 type InvoiceHistoryProps = { events: InvoiceEvent[] };
 
-export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Element {
+export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const calendar = useCalendar();
 
@@ -37,6 +37,17 @@ export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Eleme
     return isCashPayment ? t('invoices.cashRecorded') : t(`invoices.events.${kind}`);
   }
 
+  /** These events name the payer, even when a manager's action or the timeout ended the payment. */
+  function describeActor({ kind, actorName }: InvoiceEvent): string | null {
+    const isUnfinishedPayment = kind === 'payment_cancelled' || kind === 'payment_expired';
+    return actorName && isUnfinishedPayment
+      ? t('invoices.startedBy', { name: actorName })
+      : actorName;
+  }
+
+  if (events.length === 0) {
+    return null;
+  }
   return (
     <Card title={t('invoices.history')}>
       {events.map(event => (
@@ -47,7 +58,7 @@ export function InvoiceHistory({ events }: InvoiceHistoryProps): React.JSX.Eleme
           titleVariant="label"
           subtitle={joinDetails(
             calendar.formatDateTime(event.createdAt),
-            event.actorName,
+            describeActor(event),
             event.note,
           )}
           trailing={event.refundDue && <Badge label={t('invoices.refundDue')} tone="warning" />}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../types/invoices';
 import { formatAmount } from '../../utils/money';
@@ -9,7 +10,9 @@ type OutstandingCardProps = { totals: InvoiceTotals; onPayAll: () => void };
 export function OutstandingCard({ totals, onPayAll }: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency, isOnlinePaymentEnabled } = useServerConfig();
-  const canPayAll = isOnlinePaymentEnabled && totals.outstandingCount - totals.pendingCount > 1;
+  const isOnline = useIsOnline();
+  const payableCount = totals.outstandingCount - totals.pendingCount;
+  const canPayAll = isOnline && isOnlinePaymentEnabled && payableCount > 1;
 
   function getCaption(): string {
     if (totals.overdueCount > 0) {

@@ -1,12 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invoice } from '../../types/invoices';
-import { describeTimeUntilDue } from '../../utils/invoices/invoices';
-import { joinDetails } from '../../utils/text';
-import { Amount, Banner, Card, DetailRow, Divider, Overline } from '../common';
-import { AccountRow } from './AccountRow';
+import { Amount, Banner, Card, Divider, Overline } from '../common';
+import { InvoiceDetailRows } from './InvoiceDetailRows';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 type PayableInvoiceSummaryProps = { invoice: Invoice };
@@ -14,8 +11,7 @@ type PayableInvoiceSummaryProps = { invoice: Invoice };
 /** The summary of an unpaid, overdue or failed invoice. */
 export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const calendar = useCalendar();
-  const { amount, currency, dueDate, status } = invoice;
+  const { amount, currency, status } = invoice;
 
   return (
     <>
@@ -38,12 +34,7 @@ export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): 
           <Amount amount={amount} currency={currency} variant="display" color="link" />
         </View>
         <Divider />
-        <AccountRow invoice={invoice} />
-        <DetailRow
-          label={t('invoices.due')}
-          value={joinDetails(calendar.formatDate(dueDate), describeTimeUntilDue(dueDate, calendar))}
-          valueColor={calendar.countDaysUntil(dueDate) < 0 ? 'danger' : 'text'}
-        />
+        <InvoiceDetailRows invoice={invoice} />
       </Card>
     </>
   );

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Page } from '../../types/api';
 import { isAccessError } from '../../utils/apiError';
 
-type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
+export type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
 
 export type ListedRecordQuery<Item> = CachedCopy<Item> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'> & {
@@ -27,7 +27,7 @@ type ListedRecordOptions<Item> = {
   otherCopy?: CachedCopy<Item>;
 };
 
-function findListedCopies<Item extends { id: string }>(
+export function findListedCopies<Item extends { id: string }>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   id: string,
@@ -38,6 +38,13 @@ function findListedCopies<Item extends { id: string }>(
       data: list?.pages.flatMap(page => page.items).find(item => item.id === id),
       dataUpdatedAt: queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0,
     }));
+}
+
+export function findNewestCopy<Item>(copies: CachedCopy<Item>[]): CachedCopy<Item> {
+  const [newestCopy] = copies
+    .filter(copy => copy.data !== undefined)
+    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
+  return newestCopy ?? { data: undefined, dataUpdatedAt: 0 };
 }
 
 /**
@@ -67,17 +74,15 @@ export function useListedRecord<Item extends { id: string }>({
     }
   }, [isNotFound]);
 
-  const [newestCopy] = [
+  const copies = [
     { data, dataUpdatedAt },
     ...findListedCopies<Item>(queryClient, listQueryKey, id),
-  ]
-    .concat(otherCopy ?? [])
-    .filter(copy => copy.data !== undefined)
-    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
+  ];
+  const newestCopy = findNewestCopy(copies.concat(otherCopy ?? []));
 
   return {
-    data: isNotFound ? undefined : newestCopy?.data,
-    dataUpdatedAt: newestCopy?.dataUpdatedAt ?? 0,
+    data: isNotFound ? undefined : newestCopy.data,
+    dataUpdatedAt: newestCopy.dataUpdatedAt,
     error,
     isFetching,
     isNotFound,

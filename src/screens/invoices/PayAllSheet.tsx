@@ -88,6 +88,7 @@ export function PayAllSheet({
             trailing={
               <Amount amount={invoice.amount} currency={invoice.currency} variant="label" />
             }
+            isClamped
             isSelected={selectedIds.includes(invoice.id)}
             onPress={() => selection.toggleInvoice(invoice.id)}
           />

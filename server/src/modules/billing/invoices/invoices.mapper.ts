@@ -1,7 +1,8 @@
 import { findAccountMembership, type AuthenticatedUser } from '../../../common/access.js';
 import { createPage, type Page } from '../../../common/pagination.js';
+import type { OpenPayment } from '../payments/payments.repository.js';
 import type { InvoiceRow, InvoiceSummary } from './invoices.repository.js';
-import type { Invoice, InvoiceCursor } from './invoices.schemas.js';
+import type { Invoice, InvoiceCursor, InvoiceDetail } from './invoices.schemas.js';
 
 /** `today` is the current date in the configured time zone. */
 export function getInvoiceStatus(row: InvoiceSummary, today: string): Invoice['status'] {
@@ -45,4 +46,17 @@ export function toInvoicePage(
 ): Page<Invoice> {
   const page = createPage(rows, limit, toInvoiceCursor);
   return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
+}
+
+export function toOpenPayment(
+  { id, amount, payerId, payerName, invoiceIds }: OpenPayment,
+  user: AuthenticatedUser,
+): InvoiceDetail['openPayment'] {
+  const isOwn = payerId === user.id;
+  return {
+    id,
+    payerName,
+    isOwn,
+    total: isOwn ? { amount, invoiceCount: invoiceIds.length } : null,
+  };
 }

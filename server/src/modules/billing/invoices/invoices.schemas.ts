@@ -74,6 +74,9 @@ const openPaymentSchema = z.object({
   id: idSchema,
   payerName: z.string().nullable(),
   isOwn: z.boolean().meta({ description: 'The caller is the payer, and can continue or cancel' }),
+  total: z.object({ amount: amountSchema, invoiceCount: z.int() }).nullable().meta({
+    description: 'Null unless the caller is the payer, because a payment can cover other accounts',
+  }),
 });
 
 export const invoiceDetailSchema = z

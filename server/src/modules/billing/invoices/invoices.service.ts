@@ -6,7 +6,7 @@ import type { Dependencies } from '../../../dependencies.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
-import { toInvoice, toInvoicePage } from './invoices.mapper.js';
+import { toInvoice, toInvoicePage, toOpenPayment } from './invoices.mapper.js';
 import { findInvoice, findInvoiceCurrency, sumOpenInvoices } from './invoices.repository.js';
 import {
   invoiceCursorSchema,
@@ -69,9 +69,7 @@ export class InvoiceService {
       );
       return {
         ...toInvoice(row, user, getToday(this.dependencies)),
-        openPayment: payment
-          ? { id: payment.id, payerName: payment.payerName, isOwn: payment.payerId === user.id }
-          : null,
+        openPayment: payment ? toOpenPayment(payment, user) : null,
         paidBy: success?.actorName ?? null,
         history,
       };

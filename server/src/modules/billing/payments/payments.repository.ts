@@ -10,6 +10,7 @@ export type InvoicePayment = PaymentRow & { refundDue: boolean };
 
 export type OpenPayment = {
   id: string;
+  amount: string;
   payerId: string;
   payerName: string | null;
   invoiceIds: string[];
@@ -77,6 +78,7 @@ export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<Op
     .innerJoin('users', 'users.id', 'payments.createdBy')
     .select([
       'payments.id',
+      'payments.amount',
       'users.id as payerId',
       'users.displayName as payerName',
       sql<
