@@ -31,6 +31,7 @@ export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
           {index > 0 && <Divider />}
           <Touchable onPress={() => onPress()} style={styles.item}>
             <ListRow
+              isClamped
               leading={<IconTile icon={icon} tone={tone} />}
               title={title}
               titleColor={tone === 'danger' ? 'danger' : 'text'}

@@ -44,6 +44,7 @@ export function LatestNews({
             {index > 0 && <Divider />}
             <Touchable onPress={() => onSelect(id)} style={styles.item}>
               <ListRow
+                isClamped
                 title={title}
                 subtitle={joinDetails(
                   t(`news.sections.${section}`),

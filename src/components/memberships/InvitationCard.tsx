@@ -17,9 +17,10 @@ export function InvitationCard({ invitation, onPress }: InvitationCardProps): Re
   return (
     <Card onPress={onPress}>
       <ListRow
+        isClamped
         leading={<IconTile icon={invitation.email ? Mail : Ticket} tone="office" />}
         title={describeRole(invitation)}
-        subtitle={`${recipient}\n${expiry}`}
+        subtitle={`${expiry}\n${recipient}`}
       />
     </Card>
   );

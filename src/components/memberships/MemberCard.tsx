@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Member } from '../../types/memberships';
 import { describeRole, getMemberName, needsIdentityCheck } from '../../utils/memberships/members';
-import { AppText, Avatar, Badge, Card, Icon, SelectionMark, Touchable } from '../common';
+import { AppText, Avatar, Badge, Card, Icon, ListRow, SelectionMark, Touchable } from '../common';
 
 type MemberCardProps = {
   member: Member;
@@ -34,11 +34,8 @@ export function MemberCard({ member, selection, onPress }: MemberCardProps): Rea
       <Touchable onPress={onPress} style={[styles.row, selection && styles.rowAfterCheckbox]}>
         {!selection && <Avatar name={name} />}
         <View style={styles.text}>
-          <AppText variant="cardTitle">{name}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {describeRole(member)}
-          </AppText>
-          <AppText variant="caption" color="mutedText">
+          <ListRow isClamped title={name} subtitle={describeRole(member)} />
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
             {member.email ?? member.phone}
           </AppText>
           {hasBadge && (

@@ -35,7 +35,12 @@ export function NotificationCard({
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" color={read ? 'mutedText' : 'text'} style={styles.text}>
+          <AppText
+            variant="caption"
+            color={read ? 'mutedText' : 'text'}
+            numberOfLines={3}
+            style={styles.text}
+          >
             {subject}
           </AppText>
           {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}

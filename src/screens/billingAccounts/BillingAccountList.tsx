@@ -29,6 +29,7 @@ export function BillingAccountList({
       renderItem={({ id: accountId, name, className, externalId, memberCount }) => (
         <Card onPress={() => navigation.navigate('BillingAccountDetail', { section, accountId })}>
           <ListRow
+            isClamped
             leading={<Avatar name={name} />}
             title={name}
             subtitle={joinDetails(className, externalId)}

@@ -47,6 +47,7 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
         renderItem={schoolClass => (
           <Card onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}>
             <ListRow
+              isClamped
               leading={<IconTile icon={School} tone="success" />}
               title={schoolClass.name}
               subtitle={describeClass(schoolClass)}
