@@ -99,7 +99,7 @@ test('classes', async ({ page }) => {
   await clickButton(page, 'Mentor: No mentor');
   await page.getByRole('radio', { name: /^Ingrid Larsen/ }).click();
   await saveScreenshot(page, 'class-form', 'Class name');
-  await clickButton(page, 'Save');
+  await clickButton(page, 'Add class');
   await clickButton(page, /^10A/);
   await saveScreenshot(page, 'class-empty', '10A');
   await clickButton(page, 'Remove class');

@@ -89,7 +89,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     button: 'Edit student',
   }),
   Classes: defineCase('manager', '/staff/school/classes', '5B'),
-  NewClass: defineCase('manager', '/staff/school/classes', 'Save', { button: 'New class' }),
+  NewClass: defineCase('manager', '/staff/school/classes', 'Add class', { button: 'New class' }),
   ClassDetail: defineCase('manager', '/classes/:id', 'Leo Novak', { list: '/classes?search=2A' }),
   EditClass: defineCase('manager', '/classes/:id', 'Save', {
     list: '/classes?search=2A',

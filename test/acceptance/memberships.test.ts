@@ -120,7 +120,7 @@ it("invites a new household's contact", async () => {
   await fillField('Household name', 'Birch Lane 3');
   await fillField('Household ID', manager.id);
   await fillField('Email 1', 'lena@example.org');
-  await pressButton('Save');
+  await pressButton('Add household');
 
   expect(await screen.findByText('Tenant · Birch Lane 3')).toBeOnTheScreen();
 });

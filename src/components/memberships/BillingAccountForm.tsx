@@ -73,7 +73,7 @@ export function BillingAccountForm({
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(`accounts.${kind}.${account ? 'edit' : 'new'}`)} />}
-      submitLabel={t('common.save')}
+      submitLabel={t(account ? 'common.save' : `accounts.${kind}.add`)}
       onSubmit={submitValues}
     >
       <Card>

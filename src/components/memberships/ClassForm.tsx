@@ -27,10 +27,10 @@ export function ClassForm({ schoolClass, onSubmit }: ClassFormProps): React.JSX.
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(schoolClass ? 'classes.edit' : 'classes.new')} />}
-      submitLabel={t('common.save')}
+      submitLabel={t(schoolClass ? 'common.save' : 'classes.add')}
       onSubmit={async ({ name, mentorId }) => {
         await onSubmit({ name, mentorId: mentorId || null });
-        showToast(t('classes.saved'));
+        showToast(t(schoolClass ? 'classes.saved' : 'classes.added'));
         closeScreen(navigation);
       }}
     >
