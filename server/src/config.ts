@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { getCountries } from 'libphonenumber-js';
+import { getCountries } from 'libphonenumber-js/max';
 import * as z from 'zod';
 import { StartupError } from './common/startup.js';
 import { ENVIRONMENT_FILE } from './paths.js';

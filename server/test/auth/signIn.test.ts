@@ -31,6 +31,7 @@ describe('POST /auth/code/request', () => {
   it.each([
     [{ email: 'no-at-sign' }, 'email', 'invalid_email'],
     [{ phone: '12' }, 'phone', 'invalid_phone'],
+    [{ phone: '+49 151 2345' }, 'phone', 'invalid_phone'],
     [{ email: 42 }, 'email', 'invalid'],
     [{}, 'email', 'required'],
   ])('returns a field error for %j', async (body, field, expectedCode) => {

@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+// With the default metadata, isValid checks little more than a number's length.
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
 import { ValidationError } from '../../common/errors.js';
 import type { Contact } from '../users/users.schemas.js';
 import type { RequestCodeBody } from './auth.schemas.js';
