@@ -15,7 +15,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import School from 'lucide-react-native/icons/school';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { Section } from '../types/api';
+import type { Section, User } from '../types/api';
+import { canInvite, isManager } from '../utils/memberships/memberships';
 import { BILLING_SECTIONS, INBOX_SECTIONS, RENTAL_SECTIONS, SECTIONS } from './sections';
 import type { Tone } from './theme';
 
@@ -41,7 +42,8 @@ type StaffTool = {
   icon: LucideIcon;
   tone: Tone;
   sections: Section[];
-  isManagerOnly?: boolean;
+  /** Undefined for a tool that all of the section's staff have. */
+  hasAccess?: (user: User, section: Section) => boolean;
 };
 
 type StaffToolGroup = { name: 'work' | 'premises' | 'content' | 'people'; tools: StaffTool[] };
@@ -55,7 +57,7 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
         icon: ReceiptText,
         tone: 'success',
         sections: BILLING_SECTIONS,
-        isManagerOnly: true,
+        hasAccess: isManager,
       },
       {
         route: 'RequestQueue',
@@ -71,7 +73,7 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
         icon: Flag,
         tone: 'neutral',
         sections: SECTIONS,
-        isManagerOnly: true,
+        hasAccess: isManager,
       },
     ],
   },
@@ -100,7 +102,13 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
     name: 'people',
     tools: [
       { route: 'Members', icon: UsersRound, tone: 'info', sections: SECTIONS },
-      { route: 'Invitations', icon: MailPlus, tone: 'office', sections: SECTIONS },
+      {
+        route: 'Invitations',
+        icon: MailPlus,
+        tone: 'office',
+        sections: SECTIONS,
+        hasAccess: canInvite,
+      },
       { route: 'BillingAccounts', icon: Contact, tone: 'warning', sections: BILLING_SECTIONS },
       { route: 'Classes', icon: School, tone: 'success', sections: ['school'] },
     ],

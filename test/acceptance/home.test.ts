@@ -36,3 +36,24 @@ it("shows the Inbox's unread count in the staff hub", async () => {
   const inboxButton = await screen.findByRole('button', { name: 'Inbox' });
   expect(await within(inboxButton).findByLabelText(/^\d+ unread$/)).toBeOnTheScreen();
 });
+
+it.each([
+  'staff/school',
+  'staff/school/members',
+  'staff/school/invitations',
+  'staff/school/accounts',
+  'staff/school/classes',
+])('shows a parent no staff controls at %s', async path => {
+  await renderApp({ user: await callFactory('createParent'), initialUrl: `quadra://${path}` });
+
+  expect(await screen.findByText(/^It needs an active membership/)).toBeOnTheScreen();
+});
+
+it('omits Invitations for city staff, who can grant no role', async () => {
+  const staff = await callFactory('createMember', { section: 'city', role: 'staff' });
+
+  await renderApp({ user: staff, initialUrl: 'quadra://staff/city' });
+
+  expect(await screen.findByRole('button', { name: 'Members' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Invitations' })).not.toBeOnTheScreen();
+});

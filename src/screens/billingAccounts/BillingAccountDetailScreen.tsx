@@ -12,6 +12,7 @@ import {
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
+  UnavailableScreen,
 } from '../../components/common';
 import { BillingAccountSummary } from '../../components/memberships/BillingAccountSummary';
 import { InvitationCard } from '../../components/memberships/InvitationCard';
@@ -24,7 +25,7 @@ import { useMembers } from '../../hooks/memberships/useMembers';
 import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
-import { getAccountKind, isManager } from '../../utils/memberships/memberships';
+import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
 import { AccountContractsLink } from '../contracts/AccountContractsLink';
 import { MemberSheet } from '../memberships/MemberSheet';
 
@@ -34,7 +35,8 @@ export function BillingAccountDetailScreen({
 }: ScreenProps<'BillingAccountDetail'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section, accountId } = route.params;
-  const canEdit = isManager(useCurrentUser(), section);
+  const user = useCurrentUser();
+  const canEdit = isManager(user, section);
   const accountQuery = useBillingAccount(accountId);
   const membersQuery = useMembers({ section, billingAccountId: accountId });
   const invitationsQuery = useInvitations({ section, billingAccountId: accountId });
@@ -43,6 +45,9 @@ export function BillingAccountDetailScreen({
   const kind = getAccountKind(section);
   const title = t(`accounts.${kind}.label`);
 
+  if (!isStaff(user, section)) {
+    return <UnavailableScreen title={title} />;
+  }
   if (!accountQuery.data) {
     return <ScreenFallback title={title} query={accountQuery} />;
   }

@@ -1,10 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  Button,
+  ButtonRow,
+  ScreenHeader,
+  ScreenLayout,
+  UnavailableScreen,
+} from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
-import { getAccountKind, isManager } from '../../utils/memberships/memberships';
+import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
 import { BillingAccountList } from './BillingAccountList';
 
 export function BillingAccountsScreen({
@@ -13,16 +19,16 @@ export function BillingAccountsScreen({
 }: ScreenProps<'BillingAccounts'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section } = route.params;
-  const canEdit = isManager(useCurrentUser(), section);
+  const user = useCurrentUser();
+  const canEdit = isManager(user, section);
+  const title = t('staff.tools.BillingAccounts.title', { context: section });
 
+  if (!isStaff(user, section)) {
+    return <UnavailableScreen title={title} />;
+  }
   return (
     <ScreenLayout
-      header={
-        <ScreenHeader
-          title={t('staff.tools.BillingAccounts.title', { context: section })}
-          subtitle={t(`sections.${section}`)}
-        />
-      }
+      header={<ScreenHeader title={title} subtitle={t(`sections.${section}`)} />}
       footer={
         canEdit && (
           <ButtonRow>

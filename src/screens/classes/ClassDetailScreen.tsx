@@ -6,12 +6,13 @@ import {
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
+  UnavailableScreen,
 } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useClass, useDeleteClass } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
 import { describeClass } from '../../utils/memberships/classes';
-import { isManager } from '../../utils/memberships/memberships';
+import { isManager, isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 import { BillingAccountList } from '../billingAccounts/BillingAccountList';
@@ -22,7 +23,8 @@ export function ClassDetailScreen({
 }: ScreenProps<'ClassDetail'>): React.JSX.Element {
   const { t } = useTranslation();
   const { classId } = route.params;
-  const canEdit = isManager(useCurrentUser(), 'school');
+  const user = useCurrentUser();
+  const canEdit = isManager(user, 'school');
   const classQuery = useClass(classId);
   const deleteClass = useDeleteClass(classId);
 
@@ -32,6 +34,9 @@ export function ClassDetailScreen({
     closeScreen(navigation);
   }
 
+  if (!isStaff(user, 'school')) {
+    return <UnavailableScreen title={t('accounts.class')} />;
+  }
   if (!classQuery.data) {
     return <ScreenFallback title={t('accounts.class')} query={classQuery} />;
   }

@@ -12,20 +12,25 @@ import {
   ScreenHeader,
   ScreenLayout,
   SearchableList,
+  UnavailableScreen,
 } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useClasses } from '../../hooks/memberships/useClasses';
 import type { ScreenProps } from '../../navigation/types';
 import { describeClass } from '../../utils/memberships/classes';
-import { isManager } from '../../utils/memberships/memberships';
+import { isManager, isStaff } from '../../utils/memberships/memberships';
 
 export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX.Element {
   const { t } = useTranslation();
-  const canEdit = isManager(useCurrentUser(), 'school');
+  const user = useCurrentUser();
+  const canEdit = isManager(user, 'school');
   const searchText = useSearchText();
   const classesQuery = useClasses({ search: searchText.search });
 
+  if (!isStaff(user, 'school')) {
+    return <UnavailableScreen title={t('classes.title')} />;
+  }
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('classes.title')} subtitle={t('sections.school')} />}

@@ -1,12 +1,18 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuCard, Overline, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  MenuCard,
+  Overline,
+  ScreenHeader,
+  ScreenLayout,
+  UnavailableScreen,
+} from '../../components/common';
 import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { useMemberTotals } from '../../hooks/memberships/useMembers';
 import type { ScreenProps } from '../../navigation/types';
-import { isManager } from '../../utils/memberships/memberships';
+import { isStaff } from '../../utils/memberships/memberships';
 import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 
 export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): React.JSX.Element {
@@ -16,11 +22,15 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
   const pendingCount = useMemberTotals(section).data?.pendingCount ?? 0;
   const { inboxCount } = getUnreadMessageCounts(useCachedHome(), section);
 
+  if (!isStaff(user, section)) {
+    return <UnavailableScreen title={t('staff.title')} />;
+  }
+
   const groups = STAFF_TOOL_GROUPS.map(({ name, tools }) => ({
     name,
     items: tools
       .filter(tool => tool.sections.includes(section))
-      .filter(tool => !tool.isManagerOnly || isManager(user, section))
+      .filter(tool => !tool.hasAccess || tool.hasAccess(user, section))
       .map(tool => ({
         icon: tool.icon,
         tone: tool.tone,

@@ -7,12 +7,15 @@ import {
   ScreenHeader,
   ScreenLayout,
   SearchableList,
+  UnavailableScreen,
 } from '../../components/common';
 import { InvitationCard } from '../../components/memberships/InvitationCard';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useInvitations } from '../../hooks/memberships/useInvitations';
 import type { ScreenProps } from '../../navigation/types';
+import { canInvite } from '../../utils/memberships/memberships';
 
 export function InvitationsScreen({
   route,
@@ -20,10 +23,14 @@ export function InvitationsScreen({
 }: ScreenProps<'Invitations'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section } = route.params;
+  const user = useCurrentUser();
   const { limits } = useServerConfig();
   const searchText = useSearchText();
   const invitationsQuery = useInvitations({ section, search: searchText.search });
 
+  if (!canInvite(user, section)) {
+    return <UnavailableScreen title={t('invitations.title')} />;
+  }
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('invitations.title')} subtitle={t(`sections.${section}`)} />}

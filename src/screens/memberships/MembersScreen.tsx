@@ -8,9 +8,11 @@ import {
   ScreenLayout,
   SearchableList,
   SegmentedControl,
+  UnavailableScreen,
 } from '../../components/common';
 import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSelectionBar } from '../../components/memberships/MemberSelectionBar';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useMembers, useMemberTotals } from '../../hooks/memberships/useMembers';
@@ -18,12 +20,14 @@ import { useMemberSelection } from '../../hooks/memberships/useMemberSelection';
 import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
 import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
+import { canInvite, isStaff } from '../../utils/memberships/memberships';
 import { BulkReviewButton } from './BulkReviewButton';
 import { MemberSheet } from './MemberSheet';
 
 export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section } = route.params;
+  const user = useCurrentUser();
   const { limits } = useServerConfig();
   const [status, setStatus] = useState<'pending' | 'active'>('pending');
   const [openMember, setOpenMember] = useState<Member | null>(null);
@@ -36,6 +40,14 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
   const { selectedMembers } = selection;
   const refreshMemberships = useRefreshMemberships();
 
+  if (!isStaff(user, section)) {
+    return <UnavailableScreen title={t('members.title')} />;
+  }
+
+  const inviteAction = {
+    label: t('members.invite'),
+    onPress: () => navigation.navigate('NewInvitation', { section }),
+  };
   const tabs = (['pending', 'active'] as const).map(value => ({
     value,
     label: t(`members.${value}Tab`, { total: totals?.[`${value}Count`] ?? '' }).trim(),
@@ -94,10 +106,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
             icon={UsersRound}
             title={t(`members.empty.${status}.title`)}
             message={t(`members.empty.${status}.message`)}
-            action={{
-              label: t('members.invite'),
-              onPress: () => navigation.navigate('NewInvitation', { section }),
-            }}
+            action={canInvite(user, section) ? inviteAction : undefined}
           />
         }
       />

@@ -66,6 +66,11 @@ export function isStaff(user: User | null, section: Section): boolean {
   return isManager(user, section) || hasRole(user, section, 'staff');
 }
 
+/** City has only the roles that a manager grants. */
+export function canInvite(user: User | null, section: Section): boolean {
+  return section === 'city' ? isManager(user, section) : isStaff(user, section);
+}
+
 export function getStaffSections(user: User | null): Section[] {
   return SECTIONS.filter(section => isStaff(user, section));
 }
