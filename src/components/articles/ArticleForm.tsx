@@ -1,8 +1,15 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Article, ArticleFields } from '../../types/articles';
-import { Card, ChipGroup, FormLayout, FormTextField, ScreenHeader } from '../common';
+import {
+  Card,
+  ChipGroup,
+  FormLayout,
+  FormTextField,
+  ScreenHeader,
+  TitleAndBodyFields,
+} from '../common';
 
 type ArticleFormProps = {
   /** Undefined for a new article. */
@@ -57,26 +64,13 @@ export function ArticleForm({ article, topics, onSubmit }: ArticleFormProps): Re
           />
         )}
       </Card>
-      <Card>
-        <FormTextField
-          control={form.control}
-          name="title"
-          rules={{ isRequired: true, maxLength: limits.articleTitleMaxLength }}
-          label={t('articles.articleTitle')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('body')}
+      <FormProvider {...form}>
+        <TitleAndBodyFields
+          titleLabel={t('articles.articleTitle')}
+          titleMaxLength={limits.articleTitleMaxLength}
+          bodyMaxLength={limits.articleBodyMaxLength}
         />
-        <FormTextField
-          control={form.control}
-          name="body"
-          rules={{ isRequired: true, maxLength: limits.articleBodyMaxLength }}
-          label={t('bodyText.label')}
-          hint={t('bodyText.hint')}
-          multiline
-          numberOfLines={10}
-        />
-      </Card>
+      </FormProvider>
     </FormLayout>
   );
 }

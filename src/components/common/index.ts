@@ -61,6 +61,7 @@ export * from './SummaryCard';
 export * from './SwitchRow';
 export * from './TextBox';
 export * from './TimeSheet';
+export * from './TitleAndBodyFields';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './UnavailableScreen';

@@ -1,11 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
-import { useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { NewsItem, NewsKind, NewsSection, NewsText } from '../../types/news';
-import { Banner, Card, FormLayout, FormTextField, OptionRow, ScreenHeader } from '../common';
+import { Banner, Card, FormLayout, OptionRow, ScreenHeader, TitleAndBodyFields } from '../common';
 import { NEWS_KINDS } from './newsAppearance';
 
 type NewsFormValues = NewsText & { kind: NewsKind };
@@ -58,26 +58,13 @@ export function NewsForm({ section, item, onSubmit }: NewsFormProps): React.JSX.
       {item?.kind === 'announcement' && (
         <Banner icon={Info} tone="neutral" message={t('news.editHint')} />
       )}
-      <Card>
-        <FormTextField
-          control={form.control}
-          name="title"
-          rules={{ isRequired: true, maxLength: limits.newsTitleMaxLength }}
-          label={t('news.headline')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('body')}
+      <FormProvider {...form}>
+        <TitleAndBodyFields
+          titleLabel={t('news.headline')}
+          titleMaxLength={limits.newsTitleMaxLength}
+          bodyMaxLength={limits.newsBodyMaxLength}
         />
-        <FormTextField
-          control={form.control}
-          name="body"
-          rules={{ isRequired: true, maxLength: limits.newsBodyMaxLength }}
-          label={t('bodyText.label')}
-          hint={t('bodyText.hint')}
-          multiline
-          numberOfLines={10}
-        />
-      </Card>
+      </FormProvider>
     </FormLayout>
   );
 }
