@@ -114,6 +114,15 @@ it('shows the new text after an edit', async () => {
   expect(await screen.findByText('The test is postponed.')).toBeOnTheScreen();
 });
 
+it('shows a member no edit form', async () => {
+  const item = await createItem();
+  const tenant = await callFactory('createTenant', { section });
+
+  await renderApp({ user: tenant, initialUrl: `quadra://news/${item.id}/edit` });
+
+  expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+});
+
 it('keeps the typed text when a colleague removes the item', async () => {
   const item = await createItem();
   const { staff, platform } = await renderAsStaff(`news/${item.id}/edit`);

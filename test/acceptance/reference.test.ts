@@ -52,3 +52,12 @@ it('asks before it discards an edit', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('shows the staff of another section no edit form', async () => {
+  const article = await callFactory('createArticle');
+  const staff = await callFactory('createMember', { section: 'school', role: 'staff' });
+
+  await renderApp({ user: staff, initialUrl: `quadra://articles/${article.id}/edit` });
+
+  expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+});

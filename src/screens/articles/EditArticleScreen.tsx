@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ArticleForm } from '../../components/articles/ArticleForm';
-import { ScreenFallback } from '../../components/common';
+import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { useUpdateArticle } from '../../hooks/articles/useArticleMutations';
 import { useArticleTopics, useEditedArticle } from '../../hooks/articles/useArticles';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
+import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
@@ -13,12 +15,16 @@ export function EditArticleScreen({
 }: ScreenProps<'EditArticle'>): React.JSX.Element {
   const { t } = useTranslation();
   const { articleId } = route.params;
+  const user = useCurrentUser();
   const articleQuery = useEditedArticle(articleId);
   const topics = useArticleTopics();
   const updateArticle = useUpdateArticle(articleId);
 
   if (!articleQuery.data) {
     return <ScreenFallback title={t('articles.edit')} query={articleQuery} />;
+  }
+  if (!isStaff(user, 'city')) {
+    return <UnavailableScreen title={t('articles.edit')} />;
   }
   return (
     <ArticleForm

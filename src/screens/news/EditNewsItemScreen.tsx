@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenFallback } from '../../components/common';
+import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useEditedNewsItem } from '../../hooks/news/useNews';
 import { useUpdateNewsItem } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
+import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
@@ -13,11 +15,15 @@ export function EditNewsItemScreen({
 }: ScreenProps<'EditNewsItem'>): React.JSX.Element {
   const { t } = useTranslation();
   const { newsItemId } = route.params;
+  const user = useCurrentUser();
   const itemQuery = useEditedNewsItem(newsItemId);
   const updateItem = useUpdateNewsItem(newsItemId);
 
   if (!itemQuery.data) {
     return <ScreenFallback title={t('news.edit')} query={itemQuery} />;
+  }
+  if (!isStaff(user, itemQuery.data.section)) {
+    return <UnavailableScreen title={t('news.edit')} />;
   }
   return (
     <NewsForm
