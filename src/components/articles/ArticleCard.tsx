@@ -25,11 +25,13 @@ export function ArticleCard({
       <IconTile icon={FileText} tone={tone} />
       <View style={styles.text}>
         {showsTopic && (
-          <AppText variant="overline" color={tone}>
+          <AppText variant="overline" color={tone} numberOfLines={1}>
             {article.topic}
           </AppText>
         )}
-        <AppText variant="cardTitle">{article.title}</AppText>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {article.title}
+        </AppText>
         <AppText variant="caption" color="mutedText" numberOfLines={2}>
           {getExcerpt(article.body)}
         </AppText>

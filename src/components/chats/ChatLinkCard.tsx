@@ -23,6 +23,7 @@ export function ChatLinkCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
+        isClamped
         leading={icon}
         title={title}
         subtitle={subtitle}

@@ -22,6 +22,7 @@ export function ReportedMessageCard({
     <View role="group" aria-label={t('chats.reports.messageFrom', { name: senderName })}>
       <Card>
         <ListRow
+          isClamped
           leading={<Avatar name={senderName} />}
           title={senderName}
           subtitle={joinDetails(t(`chats.kinds.${message.threadKind}`), message.threadTitle)}

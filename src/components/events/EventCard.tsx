@@ -36,11 +36,13 @@ export function EventCard({
     <Card onPress={onPress} style={styles.card}>
       <DateTile date={date} tone={tone} />
       <View style={styles.content}>
-        <AppText variant="cardTitle">{event.title}</AppText>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {event.title}
+        </AppText>
         <IconCaption icon={Clock} text={formatEventPeriod(event, calendar)} />
         <View style={styles.locationRow}>
           <View style={styles.location}>
-            <IconCaption icon={MapPin} text={event.place} />
+            <IconCaption icon={MapPin} text={event.place} numberOfLines={2} />
           </View>
           <View style={styles.badge}>
             <Badge label={t(`sections.${section}`)} tone={tone} />
@@ -54,15 +56,30 @@ export function EventCard({
   );
 }
 
-type IconCaptionProps = { icon: LucideIcon; text: string; color?: ColorName };
+type IconCaptionProps = {
+  icon: LucideIcon;
+  text: string;
+  color?: ColorName;
+  numberOfLines?: number;
+};
 
-function IconCaption({ icon, text, color = 'mutedText' }: IconCaptionProps): React.JSX.Element {
+function IconCaption({
+  icon,
+  text,
+  color = 'mutedText',
+  numberOfLines,
+}: IconCaptionProps): React.JSX.Element {
   return (
     <View style={styles.caption}>
       <View style={styles.captionIcon}>
         <Icon icon={icon} color={color} size={14} />
       </View>
-      <AppText variant="caption" color={color} style={styles.captionText}>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.captionText}
+      >
         {text}
       </AppText>
     </View>

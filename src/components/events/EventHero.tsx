@@ -32,7 +32,9 @@ export function EventHero({ event }: EventHeroProps): React.JSX.Element {
         {event.title}
       </AppText>
       <View style={styles.locationRow}>
-        <Icon icon={MapPin} color="mutedOnPrimary" size={16} />
+        <View style={styles.locationIcon}>
+          <Icon icon={MapPin} color="mutedOnPrimary" size={16} />
+        </View>
         <AppText selectable color="mutedOnPrimary" style={styles.location}>
           {event.place}
         </AppText>
@@ -56,6 +58,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     marginBottom: spacing.lg,
   },
-  locationRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  locationRow: { flexDirection: 'row', gap: 6 },
+  locationIcon: { paddingTop: 2 },
   location: { flex: 1 },
 }));

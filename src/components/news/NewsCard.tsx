@@ -33,7 +33,9 @@ export function NewsCard({ item, onPress }: NewsCardProps): React.JSX.Element {
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" numberOfLines={3}>
+          {title}
+        </AppText>
         <AppText color="mutedText" numberOfLines={2}>
           {getExcerpt(body)}
         </AppText>
