@@ -70,3 +70,12 @@ test('the latest message stays visible when a keyboard shortens the screen', asy
 
   await expect(getVisibleText(page, 'Message 5000')).toBeInViewport({ ratio: 1 });
 });
+
+test('the latest message stays visible when the photo buttons open', async ({ page }) => {
+  await openLongThread(page);
+
+  await getButton(page, 'Add a photo').click();
+
+  await expect(getButton(page, 'Choose photos')).toBeVisible();
+  await expect(getVisibleText(page, 'Message 5000')).toBeInViewport({ ratio: 1 });
+});

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type Ref } from 'react';
+import { useMemo, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -31,6 +32,7 @@ type MessageListProps = MessageHandlers & {
   olderMessages: OlderMessages;
   threadKind: ThreadKind | undefined;
   onIsAtEndChange: (isAtEnd: boolean) => void;
+  onHeightDecrease: () => void;
 };
 
 export function MessageList({
@@ -38,12 +40,21 @@ export function MessageList({
   messages,
   olderMessages,
   onIsAtEndChange,
+  onHeightDecrease,
   ...rowProps
 }: MessageListProps): React.JSX.Element {
   // A row's day and sender name depend on the message before it. The oldest loaded message is
   // therefore hidden until the next page arrives, so that no visible row changes its height.
   const hiddenCount = olderMessages.status === 'none' ? 0 : 1;
   const visibleMessages = useMemo(() => messages.slice(hiddenCount), [messages, hiddenCount]);
+  const heightRef = useRef(0);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < heightRef.current) {
+      onHeightDecrease();
+    }
+    heightRef.current = layout.height;
+  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -67,6 +78,7 @@ export function MessageList({
       maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={1}
+      onLayout={handleLayout}
       onScroll={handleScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -47,6 +47,13 @@ export function ThreadMessages({
     setOpenPhotoPath(path);
   }
 
+  /** FlashList does not always follow its end when the composer or a banner reduces its height. */
+  function keepEndVisible(): void {
+    if (isAtEnd) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <>
       <MessageList
@@ -55,6 +62,7 @@ export function ThreadMessages({
         olderMessages={history.olderMessages}
         threadKind={thread?.kind}
         onIsAtEndChange={setIsAtEnd}
+        onHeightDecrease={keepEndVisible}
         onOpenPhoto={openPhoto}
         onOpenOptions={openSheet}
         onRetry={onRetry}
