@@ -35,6 +35,18 @@ it('counts a new message on the Chats tab without a refresh', async () => {
   expect(await within(tab).findByLabelText('1 unread')).toBeOnTheScreen();
 });
 
+it("counts a reply on a guest's Support tile without a refresh", async () => {
+  const guest = await callFactory('createGuest');
+  const staff = await callFactory('createMember', { section: 'city', role: 'staff' });
+  const thread = await callFactory('createThread', { userId: guest.id, kind: 'support' });
+  await waitUntilPushRegistered(await renderApp({ guest }));
+
+  await callFactory('createMessage', { threadId: thread.id, senderId: staff.id });
+
+  const tile = await screen.findByRole('button', { name: 'Support' });
+  expect(await within(tile).findByLabelText('1 unread')).toBeOnTheScreen();
+});
+
 it('lists a contact as a thread after the first message', async () => {
   const { parent } = await callFactory('createClassThread');
   await renderApp({ user: parent, initialUrl: 'quadra://chats' });

@@ -8,6 +8,7 @@ import {
 import type { Section } from '../../types/api';
 import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
 import { useHasAccessToken } from '../auth/useSessionUser';
+import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
 import { HOME_TOPIC } from '../home/useHome';
@@ -21,7 +22,7 @@ export function useRefreshThreads(): () => Promise<unknown> {
 }
 
 export function useThreads(section?: Section): PagedQuery<Thread> {
-  return usePagedQuery({
+  return useOwnPagedQuery({
     queryKey: [THREADS_TOPIC, 'list', 'own', { section }],
     fetchPage: cursor => listThreads({ section, cursor }),
   });

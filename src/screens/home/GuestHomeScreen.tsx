@@ -8,10 +8,12 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { ServiceTileGrid } from '../../components/home/ServiceTileGrid';
 import { PUBLIC_SERVICES } from '../../config/publicServices';
 import { spacing } from '../../config/theme';
+import { useThreads } from '../../hooks/chats/useThreadLists';
 
 export function GuestHomeScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const supportThread = useThreads().data?.find(thread => thread.kind === 'support');
 
   return (
     <ScreenLayout
@@ -34,6 +36,7 @@ export function GuestHomeScreen(): React.JSX.Element {
           tone,
           title: t(`publicServices.${name}.title`),
           subtitle: t(`publicServices.${name}.hint`),
+          unreadCount: name === 'support' ? supportThread?.unreadCount : undefined,
           onPress: () => navigation.navigate(route),
         }))}
       />
