@@ -1,0 +1,56 @@
+import { failAsUnreachable } from '../../../test/fakes/FakeQueueServer';
+import { countPersistedFiles, createDraft, enqueueDrafts, enqueueOffline, queue, restartQueue, server, setOnline, setUpQueue, tearDownQueue } from '../../../test/support/offlineQueue';
+import { listOwnItems, useDeliveryStore } from '../../stores/queueStore';
+
+beforeEach(setUpQueue);
+afterEach(tearDownQueue);
+
+describe('photos', () => {
+  it('deletes its copies after sending', async () => {
+    const draft = createDraft('first', ['a.jpg']);
+    await enqueueOffline(draft);
+    const countWhileQueued = countPersistedFiles();
+
+    await setOnline(true);
+
+    expect(countWhileQueued).toBe(1);
+    expect(countPersistedFiles()).toBe(0);
+  });
+
+  it('continues with the interrupted photo after a restart', async () => {
+    server.uploadPhoto.mockResolvedValueOnce('/uploads/a.jpg');
+    server.uploadPhoto.mockImplementationOnce(failAsUnreachable);
+    await enqueueDrafts(createDraft('first', ['a.jpg', 'b.jpg']));
+
+    await restartQueue();
+
+    expect(server.listUploadAttempts()).toEqual(['a.jpg', 'b.jpg', 'b.jpg']);
+    expect(server.records).toMatchObject([{ photoUrls: ['/uploads/a.jpg', '/uploads/b.jpg'] }]);
+  });
+
+  it('uploads again when an upload has expired', async () => {
+    server.refuseNextItem({ status: 409, code: 'upload_expired' });
+
+    await enqueueDrafts(createDraft('first', ['a.jpg']));
+
+    expect(server.listUploadAttempts()).toEqual(['a.jpg', 'a.jpg']);
+    expect(server.listTexts()).toEqual(['first']);
+  });
+
+  it("reports the progress of all of an item's photos together", async () => {
+    server.uploadPhoto.mockResolvedValueOnce('/uploads/a.jpg');
+    server.uploadPhoto.mockImplementationOnce((_file, report) => new Promise(() => report(0.5)));
+
+    await enqueueDrafts(createDraft('first', ['a.jpg', 'b.jpg']));
+
+    expect(useDeliveryStore.getState().uploadProgress).toBe(0.75);
+  });
+
+  it('does not send an item that is discarded during its upload', async () => {
+    server.uploadPhoto.mockImplementationOnce(() => queue.discardItem(listOwnItems()[0].clientId));
+
+    await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
+
+    expect(server.listTexts()).toEqual(['second']);
+  });
+});
