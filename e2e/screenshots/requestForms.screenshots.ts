@@ -13,6 +13,11 @@ function chooseOption(page, name) {
   return page.getByRole('radio', { name }).first().click();
 }
 
+async function dismissToast(page, text) {
+  await page.getByText(text).click();
+  await page.getByText(text).waitFor({ state: 'hidden' });
+}
+
 async function pickPoint(page, label, offset) {
   await clickButton(page, `${label}: choose on map`);
   await tapMap(page, offset);
@@ -102,8 +107,7 @@ test('a city report that is queued and then refused', async ({ page, context }) 
 
   await context.setOffline(true);
   await clickButton(page, 'Send report');
-  await page.getByText(/^Saved\./).click();
-  await page.getByText(/^Saved\./).waitFor({ state: 'hidden' });
+  await dismissToast(page, /^Saved\./);
   await saveScreenshot(page, 'reports-queued', 'Queued');
 
   const fieldErrors = { file: { code: 'photo_damaged' } };
@@ -111,6 +115,7 @@ test('a city report that is queued and then refused', async ({ page, context }) 
     route.fulfill({ status: 422, json: { status: 422, code: 'validation_failed', fieldErrors } }),
   );
   await context.setOffline(false);
+  await dismissToast(page, /^A request wasn’t sent/);
   await saveScreenshot(page, 'reports-failed', 'Failed');
   await clickButton(page, 'Edit');
   await saveScreenshot(page, 'form-edit', 'This wasn’t sent');

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { useSessionUser } from '../hooks/auth/useSessionUser';
 import { useRefetchAfterSend } from '../hooks/queue/useQueue';
+import { useFailedRequestToast } from '../hooks/requestForms/useFailedRequestToast';
 import { useFailedMessageToast } from '../hooks/threads/useFailedMessageToast';
 import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { SignedInContainer } from './SignedInContainer';
@@ -15,6 +16,7 @@ export function RootNavigator(): React.JSX.Element {
   const theme = useNavigationTheme();
   useRefetchAfterSend();
   useFailedMessageToast();
+  useFailedRequestToast();
 
   return (
     <>

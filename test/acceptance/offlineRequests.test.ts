@@ -116,7 +116,26 @@ it('sends a request on Retry after server errors have failed it', async () => {
   expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
+it('reports a refusal while another screen is open', async () => {
+  const { platform } = await renderOffline(SERVICES_URL);
+  await queueCarPass();
+  await pressButton('Back');
+  proxy.respondOnce('POST /requests', 403, { status: 403, code: 'forbidden' });
+
+  await setOnline(platform, proxy, true);
+
+  expect(await screen.findByText(/^A request wasn’t sent/)).toBeOnTheScreen();
+});
+
 describe('a queued taxi for now', () => {
+  it('shows when it expires', async () => {
+    await renderOffline(SERVICES_URL);
+
+    await queueTaxi();
+
+    expect(await screen.findByText(/^Expires at \d\d:\d\d if not sent$/)).toBeOnTheScreen();
+  });
+
   it('is sent when it is under 10 minutes old', async () => {
     const { platform } = await renderOffline(SERVICES_URL);
     await queueTaxi();

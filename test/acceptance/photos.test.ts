@@ -20,6 +20,20 @@ it('adds five of six picked photos, and says so', async () => {
   expect(screen.getAllByLabelText(/^Remove photo/)).toHaveLength(5);
 });
 
+it('does not send the report while its photos are being prepared', async () => {
+  const { platform } = await renderReportForm();
+  jest
+    .spyOn(platform.imageResizer, 'resizeToJpeg')
+    .mockReturnValueOnce(new Promise(() => undefined));
+  await fillCityReport();
+  await choosePhotos(platform, ['photo']);
+  await screen.findByText('Getting your photos ready…');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Wait until your photos are ready.')).toBeOnTheScreen();
+});
+
 it('explains a denied camera permission', async () => {
   const { platform } = await renderReportForm();
   platform.photoPicker.nextResult = { failure: 'denied' };

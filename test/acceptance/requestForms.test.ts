@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { getCalendar } from '../support/calendar';
 import { pickPoint, tapMap } from '../support/map';
@@ -125,6 +125,27 @@ it('requests a certificate for the child that the parent picks', async () => {
   expect(await listOwnRequests(parent)).toMatchObject([
     { billingAccountId: secondChild.id, fields: { kind: 'transcript' } },
   ]);
+});
+
+it('requires a comment for "Something else"', async () => {
+  await renderForm('school', 'application');
+  await pressControl('radio', 'Something else');
+
+  await pressButton('Send application');
+
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+});
+
+it("clears the drop-off's error when the pickup changes", async () => {
+  await renderForm('apartment', 'taxi');
+  await fillField('Pickup', 'Technopark');
+  await fillField('Drop-off', 'Technopark');
+  await pressButton('Order taxi');
+  await screen.findByText(/must be different/);
+
+  await fillField('Pickup', 'Linden Court');
+
+  await waitFor(() => expect(screen.queryByText(/must be different/)).not.toBeOnTheScreen());
 });
 
 it('orders a taxi for now between two map points', async () => {

@@ -7,6 +7,7 @@ import {
   useController,
   type Control,
   type FieldError,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -36,6 +37,8 @@ type FormLocationFieldProps<Values extends FieldValues> = {
   maxLength?: number;
   /** Returns an error message or undefined. */
   validate?: (value: LocationValue, formValues: Values) => string | undefined;
+  /** A field whose `validate` reads this value. After a submission, it is revalidated with it. */
+  dependentField?: FieldPath<Values>;
 };
 
 /** A 422 can name the field or one of its two parts. */
@@ -54,13 +57,14 @@ export function FormLocationField<Values extends FieldValues>({
   isRequired = false,
   maxLength,
   validate,
+  dependentField,
 }: FormLocationFieldProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: validateLocation },
+    rules: { validate: validateLocation, deps: dependentField },
   });
   const { point, text }: LocationValue = field.value;
 

@@ -27,7 +27,11 @@ export function FormPhotoField<Values extends FieldValues>({
 }: FormPhotoFieldProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
   const limit = useServerConfig().limits.photoMaxCount;
-  const { field, fieldState, formState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({
+    control,
+    name,
+    rules: { validate: validatePhotos },
+  });
   const photos: LocalFile[] = field.value;
   const uploads = usePhotoUploadStore();
   const picker = usePhotoPicker(pickedPhotos => field.onChange([...photos, ...pickedPhotos]));
@@ -39,6 +43,13 @@ export function FormPhotoField<Values extends FieldValues>({
       ? t('photos.uploadError', { position: index + 1, message: getErrorMessage(refusal) })
       : [];
   });
+
+  /** New photos are validated while their pick is still pending, so only the previous list is refused. */
+  function validatePhotos(value: LocalFile[]): string | undefined {
+    return picker.isPending && value.length === photos.length
+      ? t('photos.stillPreparing')
+      : undefined;
+  }
 
   function getHint(): string {
     if (picker.isPending) {
@@ -53,7 +64,7 @@ export function FormPhotoField<Values extends FieldValues>({
     <Field
       label={t('photos.label')}
       hint={getHint()}
-      error={uploadError ?? fieldState.error?.message ?? picker.errorMessage}
+      error={uploadError ?? picker.errorMessage ?? fieldState.error?.message}
     >
       {photos.length > 0 && (
         <PhotoGrid>

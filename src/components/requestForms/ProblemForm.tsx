@@ -83,6 +83,7 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
           control={form.control}
           name="location"
           label={t('requestForms.problem.location')}
+          tone="danger"
           maxLength={limits.addressMaxLength}
           isRequired
         />

@@ -24,7 +24,7 @@ export function SchoolOfficeForm(props: SchoolOfficeFormProps): React.JSX.Elemen
       comment: fields?.comment ?? '',
     },
   });
-  const selectedKind = useWatch({ control: form.control, name: 'kind' });
+  const isOtherKind = useWatch({ control: form.control, name: 'kind' }) === 'other';
 
   function toRequestInput({ kind, comment }: SchoolOfficeValues): RequestInput {
     // The field offers only the kinds of `type`, which the compiler cannot correlate.
@@ -47,17 +47,16 @@ export function SchoolOfficeForm(props: SchoolOfficeFormProps): React.JSX.Elemen
             value,
             label: t(`requests.kinds.${value}`),
           }))}
+          dependentField="comment"
           isRequired
         />
         <FormTextField
           control={form.control}
           name="comment"
-          rules={getTextRules(limits).comment}
+          rules={{ ...getTextRules(limits).comment, isRequired: isOtherKind }}
           label={t('requestForms.comment')}
           placeholder={t(`requestForms.types.${type}.commentPlaceholder`)}
-          hint={t(
-            selectedKind === 'other' ? 'requestForms.otherKindHint' : 'requestForms.commentHint',
-          )}
+          hint={t(isOtherKind ? 'requestForms.otherKindHint' : 'requestForms.commentHint')}
           multiline
         />
       </Card>

@@ -54,7 +54,7 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
   const { field: timing } = useController({ control, name: 'timing' });
   const [pickup, dropoff] = useWatch({ control, name: ['pickup', 'dropoff'] });
   const pickupMarker = { label: t('requestForms.taxi.pickup'), tone: 'success' } as const;
-  const dropoffMarker = { label: t('requestForms.taxi.dropoff'), tone: 'info' } as const;
+  const dropoffMarker = { label: t('requestForms.taxi.dropoff'), tone: 'danger' } as const;
 
   function selectTiming(value: TaxiValues['timing']): void {
     timing.onChange(value);
@@ -100,6 +100,7 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
           {...pickupMarker}
           otherMarker={dropoff.point && { ...dropoffMarker, point: dropoff.point }}
           maxLength={limits.addressMaxLength}
+          dependentField="dropoff"
           isRequired
         />
       </Card>

@@ -2,9 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../config/theme';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import type { UnsentRequest } from '../../types/requestForms';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { getSendDeadline } from '../../utils/requests/requestRules';
 import { AppText, Badge, Banner, Button, ButtonRow, Card, ConfirmDialog, Divider } from '../common';
 import { RequestSummary } from '../requests/RequestSummary';
 import { UploadProgress } from './UploadProgress';
@@ -29,8 +31,10 @@ export function UnsentRequestCard({
   onDiscard,
 }: UnsentRequestCardProps): React.JSX.Element {
   const { t } = useTranslation();
+  const calendar = useCalendar();
   const { openDialog, dialogProps } = useConfirmedAction(onDiscard);
   const { payload, status, error, uploadProgress } = request;
+  const deadline = getSendDeadline(request)?.toISOString();
   const discardLabel = t('requestForms.unsent.discard');
   // A request that the server has refused would be refused again without an edit.
   const canRetry = (error?.status ?? 0) >= 500;
@@ -50,7 +54,9 @@ export function UnsentRequestCard({
             <Divider />
             <View style={styles.queuedRow}>
               <AppText variant="caption" color="mutedText" style={styles.queuedText}>
-                {t('requestForms.unsent.queuedHint')}
+                {deadline
+                  ? t('requestForms.unsent.deadlineHint', { time: calendar.formatTime(deadline) })
+                  : t('requestForms.unsent.queuedHint')}
               </AppText>
               <Button variant="text" label={discardLabel} onPress={openDialog} />
             </View>

@@ -1,5 +1,18 @@
 import storedQueueV1 from '../../../test/fixtures/queue.v1.json';
-import { advanceTime, countPersistedFiles, createDraft, DAY_MS, enqueueDrafts, enqueueOffline, queue, restartQueue, server, setOnline, setUpQueue, tearDownQueue } from '../../../test/support/offlineQueue';
+import {
+  advanceTime,
+  countPersistedFiles,
+  createDraft,
+  DAY_MS,
+  enqueueDrafts,
+  enqueueOffline,
+  queue,
+  restartQueue,
+  server,
+  setOnline,
+  setUpQueue,
+  tearDownQueue,
+} from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { storage } from '../../stores/storage';

@@ -1,5 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
-import { advanceTime, createDraft, DAY_MS, enqueueDrafts, enqueueOffline, queue, server, setOnline, setUpQueue, tearDownQueue } from '../../../test/support/offlineQueue';
+import {
+  advanceTime,
+  createDraft,
+  DAY_MS,
+  enqueueDrafts,
+  enqueueOffline,
+  queue,
+  server,
+  setOnline,
+  setUpQueue,
+  tearDownQueue,
+} from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { ApiError } from '../../utils/apiError';

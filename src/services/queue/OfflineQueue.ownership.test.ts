@@ -1,4 +1,16 @@
-import { countPersistedFiles, createDraft, enqueueDrafts, enqueueOffline, platform, server, setOnline, setUpQueue, signInAs, tearDownQueue, USER_ID } from '../../../test/support/offlineQueue';
+import {
+  countPersistedFiles,
+  createDraft,
+  enqueueDrafts,
+  enqueueOffline,
+  platform,
+  server,
+  setOnline,
+  setUpQueue,
+  signInAs,
+  tearDownQueue,
+  USER_ID,
+} from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { ApiError } from '../../utils/apiError';

@@ -1,5 +1,16 @@
 import { failAsUnreachable } from '../../../test/fakes/FakeQueueServer';
-import { countPersistedFiles, createDraft, enqueueDrafts, enqueueOffline, queue, restartQueue, server, setOnline, setUpQueue, tearDownQueue } from '../../../test/support/offlineQueue';
+import {
+  countPersistedFiles,
+  createDraft,
+  enqueueDrafts,
+  enqueueOffline,
+  queue,
+  restartQueue,
+  server,
+  setOnline,
+  setUpQueue,
+  tearDownQueue,
+} from '../../../test/support/offlineQueue';
 import { listOwnItems, useDeliveryStore } from '../../stores/queueStore';
 
 beforeEach(setUpQueue);

@@ -96,7 +96,8 @@ it.each([
 
 it.each([
   [{ point: { lat: 52.43, lon: 13.53 }, text: 'Gate B' }, SAME_STOP],
-  [{ point: { lat: 52.43, lon: 13.5301 }, text: 'Gate A' }, undefined],
+  [{ point: { lat: 52.43004, lon: 13.53004 }, text: '' }, SAME_STOP],
+  [{ point: { lat: 52.43, lon: 13.5302 }, text: 'Gate A' }, undefined],
   [{ point: null, text: ' gate a' }, SAME_STOP],
   [{ point: null, text: 'Gate B' }, undefined],
 ])('validates the drop-off %j', (dropoff, expectedMessage) => {

@@ -1,6 +1,7 @@
 import type { ServerConfig } from '../../types/api';
-import type { LocationValue } from '../../types/map';
-import type { DistrictCalendar } from '../dates';
+import type { LocationValue, MapPoint } from '../../types/map';
+import type { QueueItem } from '../../types/queue';
+import { MINUTE_MS, type DistrictCalendar } from '../dates';
 import { getFieldErrorMessage } from '../errorMessages';
 import type { TextRules } from '../validation';
 
@@ -14,6 +15,11 @@ type DateRange = { minDate: string; maxDate: string };
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;
+
+const IMMEDIATE_TAXI_MAX_AGE_MS = 10 * MINUTE_MS;
+
+// About 10 metres. Two taps or two GPS readings of one spot do not give equal coordinates.
+const SAME_POINT_TOLERANCE_DEGREES = 0.0001;
 
 const PLATE_PATTERN = /^[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}]*$/u;
 
@@ -104,10 +110,20 @@ export function validatePickupTime(pickupTime: string, limits: Limits): string |
   return validateNotPast(pickupTime) ?? validateDaysAhead(pickupTime, limits.requestMaxDaysAhead);
 }
 
+/** Returns the time after which a queued taxi order for "Now" fails. Other requests have none. */
+export function getSendDeadline({ payload, createdAt }: QueueItem<'request'>): Date | null {
+  const isImmediateOrder = payload.type === 'taxi' && !payload.fields.pickupTime;
+  return isImmediateOrder ? new Date(Date.parse(createdAt) + IMMEDIATE_TAXI_MAX_AGE_MS) : null;
+}
+
+function isSamePoint(first: MapPoint, second: MapPoint): boolean {
+  return Math.hypot(first.lat - second.lat, first.lon - second.lon) < SAME_POINT_TOLERANCE_DEGREES;
+}
+
 export function validateDropoff(dropoff: LocationValue, pickup: LocationValue): string | undefined {
   const isSameStop =
     dropoff.point && pickup.point
-      ? dropoff.point.lat === pickup.point.lat && dropoff.point.lon === pickup.point.lon
+      ? isSamePoint(dropoff.point, pickup.point)
       : dropoff.text.trim().toLowerCase() === pickup.text.trim().toLowerCase();
   return isSameStop ? getFieldErrorMessage({ code: 'same_as_pickup' }) : undefined;
 }
