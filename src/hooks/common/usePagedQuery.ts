@@ -13,6 +13,7 @@ export type PagedQueryOptions<Item> = {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   /** False keeps the list out of the offline cache, as for search results. */
   isPersisted?: boolean;
+  isEnabled?: boolean;
 };
 
 /** An item that moved between two page requests is in both pages; its later copy is kept. */
@@ -26,6 +27,7 @@ export function usePagedQuery<Item extends { id: string }>({
   queryKey,
   fetchPage,
   isPersisted,
+  isEnabled = true,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -33,6 +35,7 @@ export function usePagedQuery<Item extends { id: string }>({
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages<Item>,
+    enabled: isEnabled,
     meta: { isPersisted },
   });
 }

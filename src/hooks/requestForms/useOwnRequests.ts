@@ -2,7 +2,7 @@ import { listRequests } from '../../services/api/requestService';
 import type { UnsentRequest } from '../../types/requestForms';
 import type { RequestFilter, ServiceRequest } from '../../types/requests';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
-import type { PagedQuery } from '../common/usePagedQuery';
+import type { PagedQuery, PagedQueryOptions } from '../common/usePagedQuery';
 import { useQueueEntries } from '../queue/useQueue';
 import { REQUESTS_TOPIC } from '../requests/useRefreshRequests';
 
@@ -14,12 +14,18 @@ type OwnRequests = {
   unsentRequests: UnsentRequest[];
 };
 
-export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
-  const entries = useQueueEntries('request');
-  const query = useOwnPagedQuery({
+export function getOwnRequestsQueryOptions(
+  filter: OwnRequestFilter,
+): PagedQueryOptions<ServiceRequest> {
+  return {
     queryKey: [REQUESTS_TOPIC, 'own', filter],
     fetchPage: cursor => listRequests({ ...filter, cursor }),
-  });
+  };
+}
+
+export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
+  const entries = useQueueEntries('request');
+  const query = useOwnPagedQuery(getOwnRequestsQueryOptions(filter));
 
   function isListed({ clientId, payload, status }: UnsentRequest): boolean {
     const isInSection = !filter.section || payload.section === filter.section;

@@ -13,6 +13,8 @@ import type { Pass, PassVerification, RequestDetail } from '../../types/requests
 import { formatPassValidity } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { getOwnRequestsQueryOptions } from '../requestForms/useOwnRequests';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 import { getRequestQueryOptions } from './useRequestDetail';
 
@@ -24,6 +26,9 @@ export function usePassPrefetch(): void {
     queryFn: listUsablePasses,
     meta: { isPersisted: false },
   });
+
+  // The Requests tab leads to the passes, so its unfiltered list is cached with them.
+  usePagedQuery({ ...getOwnRequestsQueryOptions({}), isEnabled: Boolean(page?.items.length) });
 
   // dataUpdatedAt is a dependency so that a failed prefetch is repeated after the next refetch.
   useEffect(() => {
