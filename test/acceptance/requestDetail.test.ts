@@ -45,15 +45,32 @@ describe('the author', () => {
   it('reads a pass offline that was never opened', async () => {
     const { author, request } = await callFactory('createRequest', { status: 'accepted' });
     const platform = await renderApp({ user: author, apiBaseUrl: proxy.url });
-    await waitUntilCached(author, request.pass.code);
+    await waitUntilCached(author, '["requests","detail"');
+    await waitUntilCached(author, '["requests","own"');
     proxy.isReachable = false;
+    await restartApp(platform, { apiBaseUrl: proxy.url });
 
-    await restartApp(platform, {
-      apiBaseUrl: proxy.url,
-      initialUrl: `quadra://requests/${request.id}`,
-    });
+    await pressControl('tab', 'Requests');
+    await pressButton('Car pass');
 
     expect(await screen.findByText(request.pass.code)).toBeOnTheScreen();
+  });
+
+  it('sees in the list that a pass was revoked', async () => {
+    const { author, staff, request } = await callFactory('createRequest', { status: 'accepted' });
+    await callApi(staff, 'POST', `/requests/${request.id}/revoke-pass`);
+
+    await renderApp({ user: author, initialUrl: 'quadra://requests' });
+
+    expect(await screen.findByText('Pass revoked')).toBeOnTheScreen();
+  });
+
+  it.each(['requests/:id/reject', 'passes/check'])('is refused the link %s', async path => {
+    const { author, request } = await callFactory('createRequest');
+
+    await renderApp({ user: author, initialUrl: `quadra://${path.replace(':id', request.id)}` });
+
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
   });
 
   it('adds a comment', async () => {
@@ -104,6 +121,17 @@ describe('staff', () => {
     expect(await screen.findByRole('button', { name: displayName })).toBeOnTheScreen();
   });
 
+  it('are asked before the work starts, since Start work replaces Accept', async () => {
+    const { staff, request } = await callFactory('createRequest');
+    await renderRequest(staff, request);
+    await pressButton('Accept');
+
+    await pressButton('Start work');
+
+    await screen.findByText('Start the work now?');
+    expect((await getRequest(staff, request)).status).toBe('accepted');
+  });
+
   it('reject a request with a reason', async () => {
     const { staff, request } = await callFactory('createRequest');
     await renderRequest(staff, request);
@@ -133,6 +161,7 @@ describe('an executor', () => {
     const platform = await renderApp({ user: job.executor, initialUrl: 'quadra://jobs' });
     await pressButton('Taxi');
     await pressButton('Start work');
+    await pressButton('Yes, start');
     await fireEventAsync(await screen.findByLabelText('Share my position'), 'valueChange', true);
     await waitFor(() => expect(platform.geolocation.watchCount).toBe(1));
     return { ...job, platform };
@@ -156,6 +185,14 @@ describe('an executor', () => {
     await pressButton('Yes, it’s done');
 
     await waitFor(() => expect(platform.geolocation.watchCount).toBe(0));
+  });
+
+  it('is told why a new job cannot be started', async () => {
+    const { executor, request } = await callFactory('createJob', { status: 'new' });
+
+    await renderRequest(executor, request);
+
+    expect(await screen.findByText(/once staff accept this request/)).toBeOnTheScreen();
   });
 
   it('sees the address of a cleaning job', async () => {

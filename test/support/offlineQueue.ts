@@ -80,4 +80,3 @@ export async function enqueueOffline(...drafts) {
 export function countPersistedFiles() {
   return platform.fileStore.persistedFiles.size;
 }
-

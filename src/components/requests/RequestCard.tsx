@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ServiceRequest } from '../../types/requests';
 import {
   describeAuthor,
+  describePass,
   formatEventTime,
   formatRequestReference,
   isPassUsable,
@@ -13,6 +14,8 @@ import { getFirstName, joinDetails } from '../../utils/text';
 import { AppText, Card, Divider } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { RequestSummary } from './RequestSummary';
+
+const DETAIL_LINE_COUNT = 2;
 
 type RequestCardProps = {
   request: ServiceRequest;
@@ -30,7 +33,6 @@ export function RequestCard({
   const calendar = useCalendar();
   const { number, section, billingAccountName, assigneeName, pass } = request;
   const studentName = section === 'school' ? getFirstName(billingAccountName ?? '') : null;
-  const passCode = pass && isPassUsable(pass) ? t('passes.codeIs', { code: pass.code }) : null;
   const creationTime = formatEventTime(request.createdAt, calendar);
 
   return (
@@ -41,8 +43,8 @@ export function RequestCard({
         {audience === 'author' ? (
           <DetailLine
             text={joinDetails(studentName, formatRequestReference(request))}
-            value={passCode ?? creationTime}
-            isValueEmphasized={passCode !== null}
+            value={pass ? describePass(pass) : creationTime}
+            isValueEmphasized={pass !== null && isPassUsable(pass)}
           />
         ) : (
           <DetailLine
@@ -68,9 +70,15 @@ export function RequestCard({
 type DetailLineProps = { text: string; value: string; isValueEmphasized?: boolean };
 
 function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <AppText variant="caption" color="mutedText" numberOfLines={3} style={styles.lineText}>
+      <AppText
+        variant="caption"
+        color="mutedText"
+        numberOfLines={Math.ceil(DETAIL_LINE_COUNT * fontScale)}
+        style={styles.lineText}
+      >
         {text}
       </AppText>
       <AppText

@@ -43,6 +43,7 @@ function PositionAge({ name, recordedAt }: PositionAgeProps): React.JSX.Element 
 
   return (
     <ListRow
+      isClamped
       leading={<IconTile icon={Navigation} tone={tone} size="small" />}
       title={name}
       titleVariant="label"

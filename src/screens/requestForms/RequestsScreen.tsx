@@ -42,6 +42,7 @@ export function RequestsScreen(): React.JSX.Element {
       isScrollable={false}
     >
       <OwnRequestList
+        key={status}
         filter={{ section, status: status === 'all' ? undefined : status }}
         header={
           (sections.length > 1 || section) && (

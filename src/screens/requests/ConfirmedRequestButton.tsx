@@ -6,7 +6,7 @@ import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
 
 type ConfirmedRequestButtonProps = {
   requestId: string;
-  action: 'cancel' | 'complete' | 'revoke-pass';
+  action: 'cancel' | 'start' | 'complete' | 'revoke-pass';
 };
 
 /** The button of an action that cannot be undone, with its confirmation dialog. */
@@ -17,12 +17,13 @@ export function ConfirmedRequestButton({
   const { t } = useTranslation();
   const command = useRequestCommand(requestId);
   const { openDialog, dialogProps } = useConfirmedAction(() => command.mutateAsync({ action }));
-  const isDestructive = action !== 'complete';
+  const isDestructive = action === 'cancel' || action === 'revoke-pass';
+  const variant = action === 'start' ? 'primary' : 'accent';
 
   return (
     <View>
       <Button
-        variant={isDestructive ? 'secondary' : 'accent'}
+        variant={isDestructive ? 'secondary' : variant}
         label={t(`requests.confirmations.${action}.action`)}
         onPress={openDialog}
       />
@@ -31,7 +32,7 @@ export function ConfirmedRequestButton({
         title={t(`requests.confirmations.${action}.title`)}
         message={t(`requests.confirmations.${action}.message`)}
         confirmLabel={t(`requests.confirmations.${action}.confirm`)}
-        confirmVariant={isDestructive ? 'destructive' : 'accent'}
+        confirmVariant={isDestructive ? 'destructive' : variant}
         dismissLabel={t(`requests.confirmations.${action}.dismiss`)}
       />
     </View>

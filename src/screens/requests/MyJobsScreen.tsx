@@ -40,6 +40,7 @@ export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): React.JSX.E
       isScrollable={false}
     >
       <PagedList
+        key={status}
         query={jobsQuery}
         header={
           isSharingPosition && (

@@ -2,15 +2,25 @@ import Search from 'lucide-react-native/icons/search';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { Button, Card, FormTextField, ScreenHeader, ScreenLayout } from '../../components/common';
+import {
+  Button,
+  Card,
+  FormTextField,
+  ScreenHeader,
+  ScreenLayout,
+  UnavailableScreen,
+} from '../../components/common';
 import { PassVerdict } from '../../components/requests/PassVerdict';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useVerifyPass } from '../../hooks/requests/usePasses';
 import type { ScreenProps } from '../../navigation/types';
 import { showFormError } from '../../utils/formErrors';
+import { canCheckPasses } from '../../utils/requests/requests';
 
 export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.Element {
   const { t } = useTranslation();
+  const user = useSessionUser();
   const { limits } = useServerConfig();
   const section = route.params?.section;
   const verifyPass = useVerifyPass(section);
@@ -34,6 +44,9 @@ export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.
     form.setFocus('codeOrPlate');
   }
 
+  if (!canCheckPasses(user)) {
+    return <UnavailableScreen title={t('staff.tools.PassCheck.title')} />;
+  }
   return (
     <ScreenLayout
       header={

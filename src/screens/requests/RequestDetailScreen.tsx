@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -39,6 +40,7 @@ export function RequestDetailScreen({
   const canAssign = actions.includes('assign');
   const ownPass = isOwn && pass && isPassUsable(pass) ? pass : null;
   const isFollowingAssignee = isOwn && request.assigneePosition !== null;
+  const isAssigneeWaiting = request.status === 'new' && !isOwn && !actions.includes('accept');
 
   // The author comes for the progress, and staff for what was asked, so the order differs.
   return (
@@ -64,6 +66,9 @@ export function RequestDetailScreen({
           title={t('requests.rejectedTitle')}
           message={rejection.text ?? t('requests.membershipEnded')}
         />
+      )}
+      {isAssigneeWaiting && (
+        <Banner icon={Clock} tone="info" message={t('requests.awaitingAcceptance')} />
       )}
       {pass && <PassCard pass={pass} />}
       {actions.includes('share_position') && <PositionSharingCard requestId={requestId} />}

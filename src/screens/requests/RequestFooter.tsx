@@ -21,7 +21,6 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
   const { id: requestId, actions } = request;
   const command = useRequestCommand(requestId, { showsErrorToast: true });
   const sharePass = useSharePass();
-  const nextAction = actions.find(action => action === 'accept' || action === 'start');
 
   return (
     <ButtonRow>
@@ -35,14 +34,15 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
           onPress={() => navigation.navigate('RejectRequest', { requestId })}
         />
       )}
-      {nextAction && (
+      {actions.includes('accept') && (
         <Button
-          variant={nextAction === 'accept' ? 'accent' : 'primary'}
-          label={t(`requests.${nextAction}`)}
+          variant="accent"
+          label={t('requests.accept')}
           isLoading={command.isPending}
-          onPress={() => command.mutate({ action: nextAction })}
+          onPress={() => command.mutate({ action: 'accept' })}
         />
       )}
+      {actions.includes('start') && <ConfirmedRequestButton requestId={requestId} action="start" />}
       {actions.includes('complete') && (
         <ConfirmedRequestButton requestId={requestId} action="complete" />
       )}

@@ -60,6 +60,7 @@ export function RequestQueueScreen({
       isScrollable={false}
     >
       <PagedList
+        key={section}
         query={queueQuery}
         onRefresh={refreshRequests}
         header={

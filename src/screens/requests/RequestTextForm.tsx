@@ -7,11 +7,14 @@ import {
   FormTextField,
   ScreenFallback,
   ScreenHeader,
+  UnavailableScreen,
 } from '../../components/common';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { RequestComment } from '../../components/requests/RequestComment';
+import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
+import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatRequestReference } from '../../utils/requests/requests';
@@ -30,6 +33,7 @@ export function RequestTextForm({
 }: RequestTextFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useSessionUser();
   const { limits } = useServerConfig();
   const requestQuery = useRequestDetail(requestId);
   const form = useForm({ defaultValues: { text: '' } });
@@ -39,6 +43,9 @@ export function RequestTextForm({
     return <ScreenFallback title={title} query={requestQuery} />;
   }
   const request = requestQuery.data;
+  if (action === 'reject' && !isStaff(user, request.section)) {
+    return <UnavailableScreen title={title} />;
+  }
   const latestComment = listRequestEvents(request, 'commented').at(-1);
 
   async function submitText({ text }: { text: string }): Promise<void> {

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
+import type { User } from '../../types/api';
 import type { CleaningSlot, Pass, RequestContent, ServiceRequest } from '../../types/requests';
 import type { DistrictCalendar } from '../dates';
+import { getActiveMemberships, getStaffSections } from '../memberships/memberships';
 import { joinDetails } from '../text';
 
 type Period = Pick<Pass, 'validFrom' | 'validTo'>;
@@ -43,6 +45,19 @@ export function isPassUsable(pass: Pass): boolean {
   return !pass.isRevoked && Date.now() < Date.parse(pass.validTo);
 }
 
+/** "Code K7M2QX", or why the pass no longer works. */
+export function describePass(pass: Pass): string {
+  if (isPassUsable(pass)) {
+    return t('passes.codeIs', { code: pass.code });
+  }
+  return t(pass.isRevoked ? 'passes.revoked' : 'passes.expired');
+}
+
+export function canCheckPasses(user: User | null): boolean {
+  const isExecutor = getActiveMemberships(user).some(({ role }) => role === 'executor');
+  return isExecutor || getStaffSections(user).length > 0;
+}
+
 /** The line under a request's title, such as "AB123 · Sat 9 Jan, 10:00–12:00". */
 export function describeRequest(
   { type, fields }: RequestContent,
@@ -52,7 +67,7 @@ export function describeRequest(
     case 'car_pass':
       return joinDetails(fields.plate, formatPeriod(fields, calendar));
     case 'guest_pass':
-      return joinDetails(fields.guestName, calendar.formatDay(fields.date));
+      return joinDetails(calendar.formatDay(fields.date), fields.guestName);
     case 'taxi':
       return joinDetails(formatPickupTime(fields.pickupTime, calendar), fields.dropoffAddress);
     case 'cleaning':
