@@ -142,6 +142,17 @@ describe('a manager', () => {
     expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
   });
 
+  it('cannot choose a last day before the first day', async () => {
+    const term = { startDate: '2099-03-10', endDate: '2099-03-31' };
+    const { contract } = await callFactory('createTenantWithContract', term);
+    await renderAsManager(`contracts/${contract.id}`);
+    await pressButton('Edit contract');
+
+    await pressButton(/^Last day/);
+
+    expect(await screen.findByRole('radio', { name: '9 Mar 2099' })).toBeDisabled();
+  });
+
   it('ends a contract early', async () => {
     const { contract } = await callFactory('createTenantWithContract');
     await renderAsManager(`contracts/${contract.id}`);

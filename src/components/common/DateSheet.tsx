@@ -29,24 +29,27 @@ export function DateSheet({
 }: DateSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const [month, setMonth] = useState(
-    getMonth(gridProps.selectedDate || gridProps.minDate || calendar.getToday()),
+  const { selectedDate, minDate } = gridProps;
+  const [requestedMonth, setRequestedMonth] = useState(
+    getMonth(selectedDate || minDate || calendar.getToday()),
   );
+  // A month before `minDate` has no date to select.
+  const month = minDate && requestedMonth < getMonth(minDate) ? getMonth(minDate) : requestedMonth;
 
   return (
     <BottomSheet isVisible title={title} onDismiss={onDismiss}>
-      <MonthGrid {...gridProps} month={month} onMonthChange={setMonth} />
+      <MonthGrid {...gridProps} month={month} onMonthChange={setRequestedMonth} />
       {hasYearButtons && (
         <ButtonRow>
           <Button
             variant="text"
             label={t('common.previousYear')}
-            onPress={() => setMonth(calendar.addMonths(month, -MONTHS_PER_YEAR))}
+            onPress={() => setRequestedMonth(calendar.addMonths(month, -MONTHS_PER_YEAR))}
           />
           <Button
             variant="text"
             label={t('common.nextYear')}
-            onPress={() => setMonth(calendar.addMonths(month, MONTHS_PER_YEAR))}
+            onPress={() => setRequestedMonth(calendar.addMonths(month, MONTHS_PER_YEAR))}
           />
         </ButtonRow>
       )}

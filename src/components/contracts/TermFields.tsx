@@ -28,6 +28,7 @@ export function TermFields({ form }: TermFieldsProps): React.JSX.Element {
         control={form.control}
         name="endDate"
         label={t('contracts.fields.endDate')}
+        minDate={startDate}
         validate={(date, values) =>
           date < values.startDate ? t('fieldErrors.contract_end_before_start') : undefined
         }
