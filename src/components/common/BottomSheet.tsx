@@ -50,7 +50,7 @@ export function BottomSheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.fill}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },

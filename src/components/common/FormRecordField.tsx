@@ -52,11 +52,7 @@ export function FormRecordField<Values extends FieldValues, Item extends { id: s
     return (
       <Touchable role="radio" aria-checked={isSelected} onPress={() => selectItem(item)}>
         <Card>
-          <ListRow
-            isClamped
-            leading={<SelectionMark shape="radio" isSelected={isSelected} />}
-            {...text}
-          />
+          <ListRow leading={<SelectionMark shape="radio" isSelected={isSelected} />} {...text} />
         </Card>
       </Touchable>
     );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DOCUMENT_APPEARANCE } from '../../config/documentStatuses';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { SignDocument } from '../../types/documents';
@@ -17,7 +18,7 @@ export function DocumentOutcome({ document }: DocumentOutcomeProps): React.JSX.E
   return (
     <>
       <StatusCard {...DOCUMENT_APPEARANCE[status]}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant="title" align="center" style={styles.title}>
           {document.title}
         </AppText>
         <AppText variant="cardTitle" color={DOCUMENT_APPEARANCE[status].tone} align="center">
@@ -38,3 +39,7 @@ export function DocumentOutcome({ document }: DocumentOutcomeProps): React.JSX.E
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { alignSelf: 'stretch' },
+});
