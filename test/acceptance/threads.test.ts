@@ -4,7 +4,7 @@ import { setOnline } from '../support/device';
 import { choosePhotos, createJpeg } from '../support/photos';
 import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
-import { fillField, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { signInByEmail } from '../support/signIn';
 import { setQueueAge, waitUntilQueueEmpty } from '../support/stores';
 import { callApi, callFactory } from '../support/testServer';
@@ -141,6 +141,20 @@ describe('a failed message', () => {
     await setOnline(platform, proxy, true);
 
     expect(await screen.findByText(/^A message wasn’t sent/)).toBeOnTheScreen();
+  });
+
+  it('opens from Chats after a revocation has removed its thread from the list', async () => {
+    const { parent, platform } = await renderOfflineThread();
+    await sendText('Thank you');
+    await pressButton('Back');
+    const { membershipId } = parent;
+    await callFactory('setMembershipStatus', { membershipId, status: 'revoked' });
+    await setOnline(platform, proxy, true);
+
+    await pressControl('tab', 'Chats');
+    await pressButton(/^1 message wasn’t sent/);
+
+    expect(await findMessage(/^You, Thank you, .* Not sent$/)).toBeOnTheScreen();
   });
 });
 

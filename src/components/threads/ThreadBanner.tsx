@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { isAccessError } from '../../utils/apiError';
 import { Banner, Touchable } from '../common';
 
 type ThreadBannerProps = { query: UseQueryResult; hasMessages: boolean };
@@ -21,7 +22,7 @@ export function ThreadBanner({ query, hasMessages }: ThreadBannerProps): React.J
       </View>
     );
   }
-  if (query.isError && hasMessages) {
+  if (query.isError && !isAccessError(query.error) && hasMessages) {
     return (
       <Touchable onPress={() => query.refetch()} style={styles.container}>
         <Banner icon={CircleAlert} tone="neutral" message={t('threads.refreshFailed')} />

@@ -6,6 +6,7 @@ import { INBOX_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { isStaff } from '../../utils/memberships/memberships';
+import { FailedMessagesBanner } from './FailedMessagesBanner';
 import { ThreadList } from './ThreadList';
 
 export function ChatsScreen(): React.JSX.Element {
@@ -24,6 +25,7 @@ export function ChatsScreen(): React.JSX.Element {
   );
   return (
     <ScreenLayout header={<ScreenHeader title={t('tabs.Chats')} isRoot />} isScrollable={false}>
+      <FailedMessagesBanner />
       <ThreadList header={inboxSections.length > 0 ? inboxLinks : undefined} />
     </ScreenLayout>
   );

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner, Touchable } from '../../components/common';
+import { spacing } from '../../config/theme';
+import { useQueueEntries } from '../../hooks/queue/useQueue';
+
+/** Opens the thread of the oldest failed message, which no list shows after a revocation. */
+export function FailedMessagesBanner(): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const failedEntries = useQueueEntries('message').filter(entry => entry.status === 'failed');
+  const [oldestEntry] = failedEntries;
+
+  if (!oldestEntry) {
+    return null;
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Thread', oldestEntry.payload.address)}
+      style={styles.container}
+    >
+      <Banner
+        icon={CircleAlert}
+        tone="danger"
+        message={t('chats.failedMessages', { count: failedEntries.length })}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});
