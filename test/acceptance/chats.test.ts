@@ -59,6 +59,17 @@ it('lists a contact as a thread after the first message', async () => {
   expect(await screen.findByText('You: Mia is ill today')).toBeOnTheScreen();
 });
 
+it('names the mentor in a thread that is first opened offline', async () => {
+  const { parent } = await callFactory('createClassThread');
+  await renderApp({ user: parent, apiBaseUrl: proxy.url, initialUrl: 'quadra://chats' });
+  await screen.findByText('Ingrid Larsen');
+  proxy.isReachable = false;
+
+  await pressButton('Ingrid Larsen');
+
+  expect(await screen.findByRole('heading', { name: 'Ingrid Larsen' })).toBeOnTheScreen();
+});
+
 it('keeps the list readable after an offline restart', async () => {
   const { parent } = await createClassMessage();
   const options = { apiBaseUrl: proxy.url, initialUrl: 'quadra://chats' };

@@ -7,16 +7,21 @@ import { IconButton, ScreenHeader } from '../common';
 type ThreadHeaderProps = {
   thread: Thread | undefined;
   target: ThreadTarget | undefined;
+  /** Names `target` while there is no `thread`. */
+  contactName: string | null | undefined;
   onOpenListing: (listingId: string) => void;
 };
 
 export function ThreadHeader({
   thread,
   target,
+  contactName,
   onOpenListing,
 }: ThreadHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
-  const description = thread ? describeThread(thread) : target && describeTarget(target);
+  const description = thread
+    ? describeThread(thread)
+    : target && describeTarget(target, contactName);
   const listingId = thread?.listingId;
   return (
     <ScreenHeader

@@ -8,14 +8,19 @@ import {
 import { useState } from 'react';
 import { openThread } from '../../services/api/messageService';
 import type { Page } from '../../types/api';
-import type { Thread } from '../../types/chats';
+import type { Thread, ThreadContact } from '../../types/chats';
 import type { ThreadAddress } from '../../types/threads';
 import { isAccessError } from '../../utils/apiError';
 import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { THREADS_TOPIC } from '../chats/useThreadLists';
 
-type ThreadState = { threadQuery: UseQueryResult<Thread>; thread: Thread | undefined };
+type ThreadState = {
+  threadQuery: UseQueryResult<Thread>;
+  thread: Thread | undefined;
+  /** The contact that `address` names, if the list of contacts has been loaded. */
+  contact: ThreadContact | undefined;
+};
 
 function findCachedThread(queryClient: QueryClient, address: ThreadAddress): Thread | undefined {
   const openedThreads = queryClient
@@ -25,6 +30,14 @@ function findCachedThread(queryClient: QueryClient, address: ThreadAddress): Thr
     .getQueriesData<InfiniteData<Page<Thread>>>({ queryKey: [THREADS_TOPIC, 'list'] })
     .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? []);
   return [...listedThreads, ...openedThreads].find(thread => hasAddress(thread, address));
+}
+
+function findCachedContact(
+  queryClient: QueryClient,
+  address: ThreadAddress,
+): ThreadContact | undefined {
+  const contacts = queryClient.getQueryData<ThreadContact[]>([THREADS_TOPIC, 'contacts']);
+  return contacts?.find(({ target }) => getThreadKey(target) === getThreadKey(address));
 }
 
 /**
@@ -43,5 +56,6 @@ export function useThread(address: ThreadAddress): ThreadState {
   return {
     threadQuery,
     thread: isAccessError(threadQuery.error) ? undefined : (threadQuery.data ?? cachedThread),
+    contact: findCachedContact(queryClient, address),
   };
 }

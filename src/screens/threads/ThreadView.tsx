@@ -22,7 +22,7 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   const { t } = useTranslation();
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
-  const { thread, threadQuery } = useThread(address);
+  const { thread, threadQuery, contact } = useThread(address);
   const threadId = 'threadId' in address ? address.threadId : thread?.id;
   const target = 'threadId' in address ? thread?.target : address;
   const history = useMessageHistory(threadId);
@@ -77,6 +77,7 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
         <ThreadHeader
           thread={thread}
           target={target}
+          contactName={contact?.contactName}
           onOpenListing={listingId => navigation.navigate('ListingDetail', { listingId })}
         />
       }
