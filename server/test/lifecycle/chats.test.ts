@@ -137,6 +137,14 @@ describe('revoking a membership', () => {
     expect(await fetchThread(staff, threadId)).toMatchObject({ canSend: false });
   });
 
+  it("publishes the closing of the member's office thread to staff", async () => {
+    const { parent, staff } = await createOfficeThread();
+
+    const message = await capturePushMessage(staff, () => revokeMembership(parent));
+
+    expect(message.topics).toEqual(['threads']);
+  });
+
   it("refuses a reply in the member's office thread", async () => {
     const { parent, staff, threadId } = await createOfficeThread();
 

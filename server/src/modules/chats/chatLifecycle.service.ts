@@ -9,6 +9,7 @@ import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.
 import { listReportedMessageIds } from './messageReports.repository.js';
 import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
 import { deleteReadMarks } from './readMarks.repository.js';
+import { isThreadOpen } from './threads.access.js';
 import {
   deleteThreadRows,
   findThread,
@@ -42,7 +43,10 @@ export class ChatLifecycleService {
     private readonly notifier: ChatNotifier,
   ) {}
 
-  /** Access is derived from active memberships, so only the quotes in notifications remain. */
+  /**
+   * Access is derived from active memberships, so no thread is updated. This deletes the quotes in
+   * notifications, and publishes the closing of the user's private threads.
+   */
   async applyRevocation(
     transaction: Transaction,
     { userId, section }: { userId: string; section: Section },
@@ -51,6 +55,15 @@ export class ChatLifecycleService {
       transaction,
       { userId, section, category: 'messages' },
       await this.listReadableRefIds(transaction, userId, section),
+    );
+
+    const privateThreads = await listThreadsById(transaction, [
+      ...(await listOwnedThreadIds(transaction, userId)),
+      ...(await listReceivedThreadIds(transaction, userId)),
+    ]);
+    await this.notifier.publishThreadChanges(
+      transaction,
+      privateThreads.filter(thread => thread.section === section && !isThreadOpen(thread)),
     );
   }
 
