@@ -24,7 +24,11 @@ export function ThreadBanner({ query, hasMessages }: ThreadBannerProps): React.J
   }
   if (query.isError && !isAccessError(query.error) && hasMessages) {
     return (
-      <Touchable onPress={() => query.refetch()} style={styles.container}>
+      <Touchable
+        aria-label={t('threads.refreshFailed')}
+        onPress={() => query.refetch()}
+        style={styles.container}
+      >
         <Banner icon={CircleAlert} tone="neutral" message={t('threads.refreshFailed')} />
       </Touchable>
     );

@@ -16,16 +16,15 @@ export function FailedMessagesBanner(): React.JSX.Element | null {
   if (!oldestEntry) {
     return null;
   }
+
+  const message = t('chats.failedMessages', { count: failedEntries.length });
   return (
     <Touchable
+      aria-label={message}
       onPress={() => navigation.navigate('Thread', oldestEntry.payload.address)}
       style={styles.container}
     >
-      <Banner
-        icon={CircleAlert}
-        tone="danger"
-        message={t('chats.failedMessages', { count: failedEntries.length })}
-      />
+      <Banner icon={CircleAlert} tone="danger" message={message} />
     </Touchable>
   );
 }
