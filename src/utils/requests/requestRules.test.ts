@@ -58,10 +58,10 @@ it.each([
   ['problemText', 9, 'Use at least 10 characters.'],
   ['problemText', 10, undefined],
   ['problemText', 2000, undefined],
-  ['problemText', 2001, 'Use at most 2000 characters.'],
+  ['problemText', 2001, 'Use at most 2,000 characters.'],
   ['comment', 0, undefined],
   ['comment', 2000, undefined],
-  ['comment', 2001, 'Use at most 2000 characters.'],
+  ['comment', 2001, 'Use at most 2,000 characters.'],
 ])('validates a %s of %i characters', (field, length, expectedMessage) => {
   expect(validateText('a'.repeat(length), getTextRules(limits)[field])).toBe(expectedMessage);
 });
