@@ -49,6 +49,15 @@ it('shows a changed name in Settings', async () => {
   expect(await screen.findByText('Elena Weber')).toBeOnTheScreen();
 });
 
+it('asks before discarding a changed name', async () => {
+  await renderApp({ user: await callFactory('createUser'), initialUrl: 'quadra://settings/name' });
+  await fillField('Full name', 'Elena Weber');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe("an earlier user's late response", () => {
   const proxy = setUpApiProxy();
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { RequestBody } from '../../types/api';
 import { showFormError } from '../../utils/formErrors';
-import { Button, Card, FormTextField, ScreenLayout } from '../common';
+import { Card, FormLayout, FormTextField } from '../common';
 
 type DisplayNameFormProps = {
   header: ReactNode;
@@ -28,12 +28,7 @@ export function DisplayNameForm({
   );
 
   return (
-    <ScreenLayout
-      header={header}
-      footer={
-        <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-      }
-    >
+    <FormLayout form={form} header={header} submitLabel={submitLabel} onSubmit={onSubmit}>
       <Card>
         <FormTextField
           control={form.control}
@@ -49,6 +44,6 @@ export function DisplayNameForm({
           onSubmitEditing={() => submitForm()}
         />
       </Card>
-    </ScreenLayout>
+    </FormLayout>
   );
 }
