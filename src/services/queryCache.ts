@@ -4,7 +4,7 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 import { version as appVersion } from '../../app.json';
 import { useSessionStore } from '../stores/sessionStore';
 import { storage } from '../stores/storage';
-import { isAccessError } from '../utils/apiError';
+import { ApiError, isAccessError } from '../utils/apiError';
 import { serializeQueryCache } from './serializeQueryCache';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -22,6 +22,15 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
   );
 }
 
+/**
+ * A timeout marks the app offline, and the next health check marks it online again. Refetching then
+ * would replace the retry button with the skeleton for as long as the endpoint is slow.
+ */
+function shouldRefetchOnReconnect({ state: { data, error } }: Query): boolean {
+  const hasTimedOut = error instanceof ApiError && error.code === 'timeout';
+  return data !== undefined || !hasTimedOut;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
@@ -34,7 +43,12 @@ export function createQueryClient(): QueryClient {
     }),
     // With networkMode "always", an offline request fails and is reported instead of being paused.
     defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: shouldRefetchOnReconnect,
+        retry: false,
+        gcTime: Infinity,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
