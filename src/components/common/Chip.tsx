@@ -6,12 +6,20 @@ import { Touchable } from './Touchable';
 type ChipProps = {
   label: string;
   isSelected: boolean;
+  /** Truncates a longer label. Without it, the label wraps. */
+  maxWidth?: number;
   onPress: () => void;
   onLayout?: ViewProps['onLayout'];
 };
 
 /** One option of a radio group. */
-export function Chip({ label, isSelected, onPress, onLayout }: ChipProps): React.JSX.Element {
+export function Chip({
+  label,
+  isSelected,
+  maxWidth,
+  onPress,
+  onLayout,
+}: ChipProps): React.JSX.Element {
   const styles = useStyles();
   return (
     <Touchable
@@ -19,10 +27,14 @@ export function Chip({ label, isSelected, onPress, onLayout }: ChipProps): React
       aria-checked={isSelected}
       onPress={() => onPress()}
       onLayout={onLayout}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'mutedText'}>
+        <AppText
+          variant="captionStrong"
+          color={isSelected ? 'onPrimary' : 'mutedText'}
+          numberOfLines={maxWidth ? 1 : undefined}
+        >
           {label}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { Chip } from './Chip';
 
@@ -18,6 +18,7 @@ export function ChipGroup<Value extends string | undefined>({
   value,
   onChange,
 }: SelectionProps<Value>): React.JSX.Element {
+  const { width: screenWidth } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const [selectedChipEnd, setSelectedChipEnd] = useState(0);
@@ -42,6 +43,7 @@ export function ChipGroup<Value extends string | undefined>({
             key={String(option.value)}
             label={option.label}
             isSelected={option.value === value}
+            maxWidth={screenWidth - 2 * spacing.lg}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent: { layout } }) => {
               if (option.value === value) {
