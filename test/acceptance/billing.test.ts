@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { setUpApiProxy } from '../support/apiProxy';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
@@ -7,11 +8,14 @@ function generateName() {
   return `Ana ${randomUUID().slice(0, 8)}`;
 }
 
-async function renderAsManager(path) {
-  return renderApp({ user: await callFactory('createManager'), initialUrl: `quadra://${path}` });
+async function renderAsManager(path, renderOptions = {}) {
+  const user = await callFactory('createManager');
+  return renderApp({ user, initialUrl: `quadra://${path}`, ...renderOptions });
 }
 
 describe('issuing', () => {
+  const proxy = setUpApiProxy();
+
   async function chooseRecipient(label, name) {
     await pressButton(`${label}: Choose`);
     // The unfiltered list would be replaced during the press, when the debounced search applies.
@@ -74,6 +78,22 @@ describe('issuing', () => {
     await pressButton('Issue invoice');
 
     expect(await screen.findByText('Amount due')).toBeOnTheScreen();
+  });
+
+  it('warns that a change after a lost response is not on the invoice', async () => {
+    const account = await callFactory('createBillingAccount', { name: generateName() });
+    await renderAsManager('staff/school/billing/new', { apiBaseUrl: proxy.url });
+    await chooseRecipient('Student', account.name);
+    await fillInvoice('5');
+    proxy.disconnectBeforeResponse('/invoices');
+    await pressButton('Issue invoice');
+    await screen.findByText(/^We can’t reach Quadra/);
+    proxy.isReachable = true;
+
+    await fillField('Price (EUR), line 1', '6');
+    await pressButton('Issue invoice');
+
+    expect(await screen.findByText(/was issued before your last changes/)).toBeOnTheScreen();
   });
 
   it('invoices a class after confirming the count and the total', async () => {

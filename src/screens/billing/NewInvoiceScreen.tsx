@@ -25,6 +25,7 @@ import type { InvoiceDraft, InvoiceFormValues } from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
 import {
   EMPTY_LINE,
+  matchesDraft,
   sumDraftLines,
   toDraftLines,
   validateTotal,
@@ -71,9 +72,14 @@ export function NewInvoiceScreen({
   }
 
   async function issueToAccount(billingAccountId: string, draft: InvoiceDraft): Promise<void> {
-    const { id, number } = await issueInvoice.mutateAsync({ ...draft, billingAccountId });
-    showToast(t('billing.issue.done', { number }));
-    replaceScreen(navigation, 'InvoiceDetail', { invoiceId: id });
+    const invoice = await issueInvoice.mutateAsync({ ...draft, billingAccountId });
+    // A retry after a lost response returns the first invoice, even if the form has changed since.
+    if (invoice.billingAccountId === billingAccountId && matchesDraft(invoice, draft)) {
+      showToast(t('billing.issue.done', { number: invoice.number }));
+    } else {
+      showToast(t('billing.issue.changesIgnored', { number: invoice.number }), 'danger');
+    }
+    replaceScreen(navigation, 'InvoiceDetail', { invoiceId: invoice.id });
   }
 
   async function issueToClass(classId: string, draft: InvoiceDraft): Promise<void> {

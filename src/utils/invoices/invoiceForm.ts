@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { InvoiceDraft, LineFormValues } from '../../types/billing';
+import type { Invoice } from '../../types/invoices';
 import { MAX_AMOUNT, multiplyAmount, parseTypedAmount, sumAmounts, toCents } from '../money';
 
 export const EMPTY_LINE: LineFormValues = { title: '', qty: '1', price: '', isDiscount: false };
@@ -20,6 +21,14 @@ export function toDraftLines(lines: LineFormValues[]): InvoiceDraft['lines'] {
 
 export function sumDraftLines(lines: InvoiceDraft['lines']): string {
   return sumAmounts(lines.map(({ price, qty }) => multiplyAmount(price, qty)));
+}
+
+export function matchesDraft({ title, dueDate, amount }: Invoice, draft: InvoiceDraft): boolean {
+  return (
+    title === draft.title.trim() &&
+    dueDate === draft.dueDate &&
+    amount === sumDraftLines(draft.lines)
+  );
 }
 
 /** Returns the error message for a `total` that cannot be invoiced. */
