@@ -36,6 +36,16 @@ describe('invoice list', () => {
     expect(screen.queryByText('Spring term')).not.toBeOnTheScreen();
   });
 
+  it('names the selected child when only that child has nothing to pay', async () => {
+    const { parent } = await callFactory('createParentWithInvoice');
+    await callFactory('addChild', { parentId: parent.id, name: 'Leo Novak' });
+    await renderApp({ user: parent, initialUrl: 'quadra://invoices' });
+
+    await pressControl('radio', 'Leo');
+
+    expect(await screen.findByText('Nothing to pay for Leo')).toBeOnTheScreen();
+  });
+
   it('explains an empty filter', async () => {
     await renderListOfTwoChildren();
 
@@ -104,6 +114,15 @@ describe('invoice detail', () => {
 
     expect(await screen.findByText(config.bankAccount.iban)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
+  });
+
+  it('suggests no other card after a decline when the server has no payment provider', async () => {
+    const { body: config } = await callApi({}, 'GET', '/config');
+    proxy.respondOnce('/config', 200, { ...config, isOnlinePaymentEnabled: false });
+
+    await renderInvoice({ status: 'failed' }, { apiBaseUrl: proxy.url });
+
+    expect(await screen.findByText(/The invoice can be paid again/)).toBeOnTheScreen();
   });
 
   it.each([

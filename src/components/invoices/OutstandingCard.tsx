@@ -5,9 +5,18 @@ import type { InvoiceTotals } from '../../types/invoices';
 import { formatAmount } from '../../utils/money';
 import { Amount, SummaryCard } from '../common';
 
-type OutstandingCardProps = { totals: InvoiceTotals; onPayAll: () => void };
+type OutstandingCardProps = {
+  totals: InvoiceTotals;
+  /** Set when `totals` covers only one of the member's accounts. */
+  accountName: string | undefined;
+  onPayAll: () => void;
+};
 
-export function OutstandingCard({ totals, onPayAll }: OutstandingCardProps): React.JSX.Element {
+export function OutstandingCard({
+  totals,
+  accountName,
+  onPayAll,
+}: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency, isOnlinePaymentEnabled } = useServerConfig();
   const isOnline = useIsOnline();
@@ -18,7 +27,10 @@ export function OutstandingCard({ totals, onPayAll }: OutstandingCardProps): Rea
     if (totals.overdueCount > 0) {
       return t('invoices.overdueAmount', { amount: formatAmount(totals.overdueAmount, currency) });
     }
-    return totals.outstandingCount > 0 ? t('invoices.nothingOverdue') : t('invoices.allPaid');
+    if (totals.outstandingCount > 0) {
+      return t('invoices.nothingOverdue');
+    }
+    return accountName ? t('invoices.accountPaid', { name: accountName }) : t('invoices.allPaid');
   }
 
   return (

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Invoice } from '../../types/invoices';
 import { Amount, Banner, Card, Divider, Overline } from '../common';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
@@ -11,7 +12,9 @@ type PayableInvoiceSummaryProps = { invoice: Invoice };
 /** The summary of an unpaid, overdue or failed invoice. */
 export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { isOnlinePaymentEnabled } = useServerConfig();
   const { amount, currency, status } = invoice;
+  const canPayOnline = isOnlinePaymentEnabled && invoice.membershipId !== null;
 
   return (
     <>
@@ -20,9 +23,7 @@ export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): 
           icon={CircleAlert}
           tone="danger"
           title={t('payments.declinedTitle')}
-          message={t(
-            invoice.membershipId ? 'payments.declinedMessage' : 'payments.declinedStaffMessage',
-          )}
+          message={t(canPayOnline ? 'payments.declinedRetryMessage' : 'payments.declinedMessage')}
         />
       )}
       <Card>

@@ -64,8 +64,10 @@ export function InvoiceDetailScreen({
         />
       );
     }
-    if (invoice.openPayment) {
-      return invoice.openPayment.isOwn && <OpenPaymentActions paymentId={invoice.openPayment.id} />;
+    if (invoice.status === 'pending') {
+      return (
+        invoice.openPayment?.isOwn && <OpenPaymentActions paymentId={invoice.openPayment.id} />
+      );
     }
     if (invoice.status === 'void' || !invoice.membershipId || !isOnlinePaymentEnabled) {
       return null;

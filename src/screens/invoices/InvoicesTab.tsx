@@ -33,6 +33,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const { data: totals } = useInvoiceTotals(scope);
   const refreshInvoices = useRefreshInvoices();
   const accounts = getOwnAccounts(user, section);
+  const selectedAccount = accounts.find(account => account.id === filter.billingAccountId);
   const showsAccount = accounts.length > 1;
   const statusKey = filter.status ?? 'all';
 
@@ -43,7 +44,13 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
         onRefresh={refreshInvoices}
         header={
           <>
-            {totals && <OutstandingCard totals={totals} onPayAll={() => setIsPayingAll(true)} />}
+            {totals && (
+              <OutstandingCard
+                totals={totals}
+                accountName={selectedAccount?.shortName}
+                onPayAll={() => setIsPayingAll(true)}
+              />
+            )}
             <InvoiceFilters
               filter={filter}
               totals={totals}
