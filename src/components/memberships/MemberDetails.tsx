@@ -37,6 +37,7 @@ export function MemberDetails({ member }: MemberDetailsProps): React.JSX.Element
           )}
         />
       )}
+      <DetailRow label={t('members.name')} value={member.displayName} />
       <RoleDetails assignment={member} />
       <DetailRow label={t('members.email')} value={member.email} />
       <DetailRow label={t('members.phone')} value={member.phone} />

@@ -65,7 +65,7 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
             icon={School}
             tone="success"
             title={t('classes.emptyTitle')}
-            message={t('classes.emptyMessage')}
+            message={t(canEdit ? 'classes.emptyMessageForManager' : 'classes.emptyMessage')}
           />
         }
       />

@@ -1,21 +1,30 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ButtonRow } from '../../components/common';
 import { useChangeMembership } from '../../hooks/memberships/useMembers';
 import type { Member, MembershipAction } from '../../types/memberships';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { getMemberName } from '../../utils/memberships/members';
 import { showToast } from '../../utils/toasts';
 
-type MemberActionsProps = { member: Member; onSuccess: () => void };
+export type DestructiveAction = Exclude<MembershipAction, 'approve'>;
 
-/** The footer of a sheet. It confirms and shows errors inline, because a sheet covers toasts. */
-export function MemberActions({ member, onSuccess }: MemberActionsProps): React.JSX.Element {
+type MemberActionsProps = {
+  member: Member;
+  actionToConfirm: DestructiveAction | null;
+  onActionToConfirmChange: (action: DestructiveAction | null) => void;
+  onSuccess: () => void;
+};
+
+/** The footer of a sheet. It shows errors inline, because a sheet covers toasts. */
+export function MemberActions({
+  member,
+  actionToConfirm,
+  onActionToConfirmChange,
+  onSuccess,
+}: MemberActionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useChangeMembership(member.id);
-  const [actionToConfirm, setActionToConfirm] = useState<'reject' | 'revoke' | null>(null);
 
   function runAction(action: MembershipAction): void {
     mutate(action, {
@@ -26,15 +35,9 @@ export function MemberActions({ member, onSuccess }: MemberActionsProps): React.
     });
   }
 
-  function renderConfirmation(action: 'reject' | 'revoke'): ReactElement {
+  function renderConfirmation(action: DestructiveAction): ReactElement {
     return (
       <>
-        <Banner
-          icon={TriangleAlert}
-          tone="danger"
-          title={t(`members.${action}.title`, { name: getMemberName(member), count: 1 })}
-          message={t(`members.${action}.message`)}
-        />
         <Button
           variant="destructive"
           label={t(`members.${action}.confirm`)}
@@ -45,7 +48,7 @@ export function MemberActions({ member, onSuccess }: MemberActionsProps): React.
           variant="secondary"
           label={t('common.cancel')}
           isDisabled={isPending}
-          onPress={() => setActionToConfirm(null)}
+          onPress={() => onActionToConfirmChange(null)}
         />
       </>
     );
@@ -59,7 +62,7 @@ export function MemberActions({ member, onSuccess }: MemberActionsProps): React.
           variant="secondary"
           label={t(`members.${destructiveAction}.action`)}
           isDisabled={isPending}
-          onPress={() => setActionToConfirm(destructiveAction)}
+          onPress={() => onActionToConfirmChange(destructiveAction)}
         />
         {member.canReview && (
           <Button
