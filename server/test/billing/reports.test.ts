@@ -106,6 +106,7 @@ describe('GET /billing/invoices', () => {
     ['0002', ['Second']],
     ['SCH-2026-0002', []],
     ['%', []],
+    ['％', []],
   ])('searches for "%s"', async (search, expectedTitles) => {
     await factories.createParentWithInvoice({ title: 'First' });
     const account = await factories.createBillingAccount({ name: 'Omar Haddad' });

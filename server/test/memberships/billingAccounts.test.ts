@@ -148,6 +148,9 @@ it("pages a class's students in alphabetical order", async () => {
 
 it.each([
   ['yusuf', { name: 'Yusuf Demir' }],
+  ['lukasz zolc', { name: 'Łukasz Żółć' }],
+  ['Chloé', { name: 'Chloe Martin' }],
+  ['андрей', { name: 'Андрей Соколов' }],
   ['s-77', { externalId: 'S-7741' }],
 ])('finds an account by "%s"', async (search, overrides) => {
   const { id } = await factories.createBillingAccount(overrides);

@@ -57,6 +57,7 @@ it("counts the section's memberships by status", async () => {
 
 it.each([
   ['okonk', { displayName: 'Zara Okonkwo' }],
+  ['novotny', { displayName: 'Petr Novotný' }],
   ['wenzel', { childName: 'Tim Wenzel' }],
   ['r.silva@', { email: 'r.silva@example.org' }],
   ['%', { displayName: '100% Cotton' }],

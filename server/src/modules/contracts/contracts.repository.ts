@@ -91,9 +91,12 @@ export function listContractPage(
     .limit(limit);
   if (search) {
     query = filterPageByAny(query, 'contracts.id', [
-      matchSearchText(['contracts.number'], search),
-      matchSearchText(['billingAccounts.name', 'billingAccounts.externalId'], search),
-      sql`contracts.property_id in (select id from properties where ${matchSearchText(['label'], search)})`,
+      matchSearchText({ literal: ['contracts.number'] }, search),
+      matchSearchText(
+        { folded: ['billingAccounts.foldedName'], literal: ['billingAccounts.externalId'] },
+        search,
+      ),
+      sql`contracts.property_id in (select id from properties where ${matchSearchText({ folded: ['foldedLabel'] }, search)})`,
     ]);
   }
   return query.execute();

@@ -36,7 +36,7 @@ export function listPropertyPage(
 ): Promise<Property[]> {
   let query = selectProperties(db, today).where('section', '=', section);
   if (search) {
-    query = query.where(matchSearchText(['label'], search));
+    query = query.where(matchSearchText({ folded: ['foldedLabel'] }, search));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(label, id) > (${cursor.label}, ${cursor.id})`);

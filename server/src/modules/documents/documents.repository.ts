@@ -174,7 +174,9 @@ export function listRecipientPage(
     .where('role', '=', 'member')
     .where('status', '=', 'active');
   if (search) {
-    query = query.where(matchSearchText(['displayName', 'email', 'phone'], search));
+    query = query.where(
+      matchSearchText({ folded: ['foldedName'], literal: ['email', 'phone'] }, search),
+    );
   }
   if (cursor) {
     query = query.where(sql<boolean>`(${sortName}, experts.id) > (${cursor.name}, ${cursor.id})`);

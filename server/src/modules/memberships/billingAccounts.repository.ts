@@ -47,7 +47,10 @@ export function listBillingAccountPage(
     query = query.where('billingAccounts.classId', '=', classId);
   }
   if (search) {
-    const columns = ['billingAccounts.name', 'billingAccounts.externalId', 'classes.name'];
+    const columns = {
+      folded: ['billingAccounts.foldedName', 'classes.foldedName'],
+      literal: ['billingAccounts.externalId'],
+    };
     query = query.where(matchSearchText(columns, search));
   }
   return query.orderBy(getNameSortKey('billingAccounts')).limit(limit).execute();

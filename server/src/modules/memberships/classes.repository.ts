@@ -10,7 +10,7 @@ type ClassPageFilter = { search?: string; cursor: NameCursor | undefined; limit:
 function selectClasses(db: Database): SelectQueryBuilder<DB, 'classes', SchoolClass> {
   return db
     .selectFrom('classes')
-    .selectAll()
+    .select(['id', 'name', 'mentorId'])
     .select([
       sql<string | null>`(select display_name from users where id = mentor_id)`.as('mentorName'),
       sql<number>`(select count(*)::integer from billing_accounts where class_id = classes.id)`.as(
@@ -25,7 +25,7 @@ export function listClassPage(
 ): Promise<SchoolClass[]> {
   let query = selectClasses(db).where(matchAfterName('classes', cursor));
   if (search) {
-    query = query.where(matchSearchText(['classes.name'], search));
+    query = query.where(matchSearchText({ folded: ['classes.foldedName'] }, search));
   }
   return query.orderBy(getNameSortKey('classes')).limit(limit).execute();
 }

@@ -56,7 +56,12 @@ export function listOpenInvitationPage(
     query = query.where('invitations.billingAccountId', '=', billingAccountId);
   }
   if (search) {
-    query = query.where(matchSearchText(['invitations.email', 'billingAccounts.name'], search));
+    query = query.where(
+      matchSearchText(
+        { folded: ['billingAccounts.foldedName'], literal: ['invitations.email'] },
+        search,
+      ),
+    );
   }
   if (cursor) {
     query = query.where(

@@ -81,8 +81,11 @@ export function listMemberPage(
     .limit(limit);
   if (search) {
     query = filterPageByAny(query, 'memberships.id', [
-      matchSearchText(['users.displayName', 'users.email', 'users.phone'], search),
-      matchSearchText(['billingAccounts.name'], search),
+      matchSearchText(
+        { folded: ['users.foldedName'], literal: ['users.email', 'users.phone'] },
+        search,
+      ),
+      matchSearchText({ folded: ['billingAccounts.foldedName'] }, search),
     ]);
   }
   return query.execute();

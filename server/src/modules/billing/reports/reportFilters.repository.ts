@@ -28,7 +28,7 @@ export async function searchAccountIds(
     .where('section', '=', section)
     .where(eb =>
       eb.or([
-        matchSearchText(['name'], search),
+        matchSearchText({ folded: ['foldedName'] }, search),
         eb(sql`lower(external_id)`, '=', sql`lower(${search})`),
         eb(
           'classId',
@@ -36,7 +36,7 @@ export async function searchAccountIds(
           db
             .selectFrom('classes')
             .select('id')
-            .where(matchSearchText(['name'], search)),
+            .where(matchSearchText({ folded: ['foldedName'] }, search)),
         ),
       ]),
     )
