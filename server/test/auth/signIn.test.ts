@@ -116,6 +116,15 @@ describe('POST /auth/code/verify', () => {
     expect(response.body).toMatchObject({ status: 429, code: 'too_many_attempts' });
   });
 
+  it('reports that the fifth wrong code was the last attempt', async () => {
+    const email = await storeCode('111111');
+    await runConcurrently(4, () => verifyCode({ email, code: '222222' }));
+
+    const response = await verifyCode({ email, code: '222222' });
+
+    expect(response.body.fieldErrors.code.code).toBe('last_attempt_incorrect');
+  });
+
   it('stores a phone number in E.164', async () => {
     await requestCode({ phone: '0151 234-56789' });
 

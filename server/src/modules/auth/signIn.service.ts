@@ -78,13 +78,16 @@ export class SignInService {
     const { db, config } = this.dependencies;
     const contact = parseContact(body, config.PHONE_COUNTRY);
     await this.ipVerificationLimiter.countRequest(ipAddress);
-    await this.countAttempt(contact);
+    const isLastAttempt = (await this.countAttempt(contact)) === MAX_ATTEMPTS_PER_CODE;
 
     const codeHash = this.oneTimeCodeService.hashCode(contact.value, body.code);
     const session = await db.transaction().execute(async transaction => {
       if (!(await deleteMatchingCode(transaction, contact.value, codeHash))) {
         throw new ValidationError({
-          code: { code: 'code_incorrect', message: 'The code does not match' },
+          code: {
+            code: isLastAttempt ? 'last_attempt_incorrect' : 'code_incorrect',
+            message: 'The code does not match',
+          },
         });
       }
       const userId = await this.userService.findOrCreateUser(transaction, contact);
@@ -105,7 +108,7 @@ export class SignInService {
   }
 
   /** Commits the attempt before the comparison, so that concurrent guesses cannot exceed the limit. */
-  private async countAttempt(contact: Contact): Promise<void> {
+  private async countAttempt(contact: Contact): Promise<number> {
     const { db, clock } = this.dependencies;
     const attemptCount = await incrementAttemptCount(db, contact.value, clock.now());
     if (attemptCount === undefined) {
@@ -122,5 +125,6 @@ export class SignInService {
         `A code allows ${MAX_ATTEMPTS_PER_CODE} attempts`,
       );
     }
+    return attemptCount;
   }
 }
