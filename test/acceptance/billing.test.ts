@@ -113,6 +113,26 @@ describe('issuing', () => {
       await screen.findByText('2 invoices were issued, for €39.98 in total.'),
     ).toBeOnTheScreen();
   });
+
+  it('warns that a new price after a lost response is not on the class’s invoices', async () => {
+    const schoolClass = await callFactory('createClass');
+    await callFactory('createBillingAccount', { classId: schoolClass.id });
+    await renderAsManager('staff/school/billing/new', { apiBaseUrl: proxy.url });
+    await pressControl('tab', 'Whole class');
+    await chooseRecipient('Class', schoolClass.name);
+    await fillInvoice('5');
+    proxy.disconnectBeforeResponse(`/classes/${schoolClass.id}/invoices`);
+    await pressButton('Issue to the class');
+    await pressButton('Issue 1 invoice');
+    await screen.findByText(/^We can’t reach Quadra/);
+    proxy.isReachable = true;
+
+    await fillField('Price (EUR), line 1', '6');
+    await pressButton('Issue to the class');
+    await pressButton('Issue 1 invoice');
+
+    expect(await screen.findByText(/invoiced €5.00 before your last changes/)).toBeOnTheScreen();
+  });
 });
 
 describe('collecting', () => {

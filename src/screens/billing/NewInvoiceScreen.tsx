@@ -31,7 +31,7 @@ import {
   validateTotal,
 } from '../../utils/invoices/invoiceForm';
 import { isManager } from '../../utils/memberships/memberships';
-import { formatAmount } from '../../utils/money';
+import { formatAmount, multiplyAmount } from '../../utils/money';
 import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
@@ -87,8 +87,13 @@ export function NewInvoiceScreen({
     if (!issued) {
       return;
     }
-    const total = formatAmount(issued.totalAmount, currency);
-    showToast(t('billing.issue.classDone', { count: issued.invoiceCount, total }));
+    const { invoiceCount: count, totalAmount } = issued;
+    const total = formatAmount(totalAmount, currency);
+    if (totalAmount === multiplyAmount(sumDraftLines(draft.lines), count)) {
+      showToast(t('billing.issue.classDone', { count, total }));
+    } else {
+      showToast(t('billing.issue.classChangesIgnored', { total }), 'danger');
+    }
     closeScreen(navigation);
   }
 
