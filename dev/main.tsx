@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
-import { showDemoUsers } from './demoUsers';
+import { showDemoUsers, showStatus } from './demoUsers';
 import { browserPlatform } from './platform';
 import { enablePushScriptButton } from './pushScript';
 
@@ -12,5 +12,5 @@ function PreviewApp(): React.JSX.Element {
 AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 
-void showDemoUsers(browserPlatform);
+showDemoUsers(browserPlatform).catch(error => showStatus(String(error)));
 enablePushScriptButton();
