@@ -22,5 +22,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   // Each worker's server opens about ten of PostgreSQL's default 100 connections.
   maxWorkers: 4,
+  // A worker's heap grows with each file, and a large heap delays its exit.
+  workerIdleMemoryLimit: '500MB',
   testTimeout: 120_000,
 };
