@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { AppText } from './AppText';
 
 // A longer value would form a narrow right-aligned column, so it goes under its label.
@@ -13,10 +14,11 @@ type DetailRowProps = {
 };
 
 export function DetailRow({ label, value, valueColor }: DetailRowProps): React.JSX.Element | null {
+  const isLargeText = useIsLargeText();
   if (value === null) {
     return null;
   }
-  if (value.length > INLINE_VALUE_MAX_LENGTH) {
+  if (isLargeText || value.length > INLINE_VALUE_MAX_LENGTH) {
     return (
       <View style={styles.column}>
         <AppText variant="caption" color="mutedText">

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { CalendarEvent } from '../../types/events';
 import { formatEventDuration, isMultiDay } from '../../utils/events/events';
 import { describeAudience } from '../../utils/events/eventSections';
 import { formatTimeRange } from '../../utils/timeRanges';
 import { AppText, Card } from '../common';
-
-const TWO_COLUMN_MAX_FONT_SCALE = 1.4;
 
 type EventDetailGridProps = { event: CalendarEvent };
 
@@ -40,9 +39,9 @@ export function EventDetailGrid({ event }: EventDetailGridProps): React.JSX.Elem
 type GridCellProps = { label: string; value: string };
 
 function GridCell({ label, value }: GridCellProps): React.JSX.Element {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={[styles.cell, fontScale > TWO_COLUMN_MAX_FONT_SCALE && styles.wideCell]}>
+    <Card style={[styles.cell, isLargeText && styles.wideCell]}>
       <AppText variant="caption" color="mutedText">
         {label}
       </AppText>

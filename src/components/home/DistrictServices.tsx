@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PUBLIC_SERVICES, type PublicService } from '../../config/publicServices';
 import { createThemedStyles, fonts, radius, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { AppText, Card, Icon, IconTile, Touchable, UnreadBadge } from '../common';
 
 type DistrictServicesProps = {
@@ -18,6 +19,7 @@ export function DistrictServices({
 }: DistrictServicesProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <AppText role="heading" variant="heading">
@@ -26,7 +28,11 @@ export function DistrictServices({
       <Card style={styles.card}>
         <View style={styles.row}>
           {PUBLIC_SERVICES.map(({ name, icon, tone, route }) => (
-            <Touchable key={name} onPress={() => onSelect(route)} style={styles.tile}>
+            <Touchable
+              key={name}
+              onPress={() => onSelect(route)}
+              style={[styles.tile, isLargeText && styles.wideTile]}
+            >
               <View>
                 <IconTile icon={icon} tone={tone} />
                 <View style={styles.badge}>
@@ -58,6 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   tile: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: spacing.sm },
+  wideTile: { minWidth: '50%' },
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.sm },
   label: { fontFamily: fonts.semiBold },
   expertsLink: {
