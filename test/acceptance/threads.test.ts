@@ -249,7 +249,7 @@ describe('reading', () => {
     await setOnline(platform, proxy, true);
 
     await screen.findByText('This is no longer available to you.');
-    await waitFor(() => expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen());
+    expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen();
   });
 });
 

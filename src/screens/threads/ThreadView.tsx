@@ -29,16 +29,17 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   const { entries, enqueueMessage, retryMessage } = useThreadQueue(address, thread);
   const [editedClientId, setEditedClientId] = useState<string | null>(null);
   const editedEntry = entries.find(entry => entry.clientId === editedClientId);
-  const messages = useMemo(
-    () => listThreadMessages(history.messages ?? [], entries, thread),
-    [history.messages, entries, thread],
-  );
-  useSuppressThreadAlerts(threadId);
 
   // The screen shows the state of the thread's query first, and then that of its messages.
   const query = thread ? history.latestQuery : threadQuery;
   const hasLostAccess = isAccessError(query.error);
   const isReadOnly = hasLostAccess || thread?.canSend === false;
+  const sentMessages = hasLostAccess ? undefined : history.messages;
+  const messages = useMemo(
+    () => listThreadMessages(sentMessages ?? [], entries, thread),
+    [sentMessages, entries, thread],
+  );
+  useSuppressThreadAlerts(threadId);
 
   async function sendMessage(content: MessageContent): Promise<void> {
     await enqueueMessage(content, editedEntry?.clientId);
