@@ -73,6 +73,15 @@ describe('the author', () => {
     expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
   });
 
+  it('is offered no retry when the server forbids the staff queue', async () => {
+    const { author, request } = await callFactory('createRequest');
+
+    await renderApp({ user: author, initialUrl: `quadra://staff/${request.section}/requests` });
+
+    expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+
   it('adds a comment', async () => {
     const { author, request } = await callFactory('createRequest');
     await renderRequest(author, request);
