@@ -14,6 +14,7 @@ import { useRefresh } from '../common/useRefresh';
 import { HOME_TOPIC } from '../home/useHome';
 
 export const THREADS_TOPIC = 'threads';
+export const THREAD_CONTACTS_QUERY_KEY = [THREADS_TOPIC, 'contacts'];
 
 export const THREAD_RELATED_TOPICS = [THREADS_TOPIC, HOME_TOPIC];
 
@@ -37,7 +38,7 @@ export function useInbox(filter: InboxFilter): PagedQuery<Thread> {
 
 export function useThreadContacts(): UseQueryResult<ThreadContact[]> {
   return useQuery({
-    queryKey: [THREADS_TOPIC, 'contacts'],
+    queryKey: THREAD_CONTACTS_QUERY_KEY,
     queryFn: listThreadContacts,
     enabled: useHasAccessToken(),
   });

@@ -13,7 +13,7 @@ import type { ThreadAddress } from '../../types/threads';
 import { isAccessError } from '../../utils/apiError';
 import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
 import { useHasAccessToken } from '../auth/useSessionUser';
-import { THREADS_TOPIC } from '../chats/useThreadLists';
+import { THREAD_CONTACTS_QUERY_KEY, THREADS_TOPIC } from '../chats/useThreadLists';
 
 type ThreadState = {
   threadQuery: UseQueryResult<Thread>;
@@ -36,7 +36,7 @@ function findCachedContact(
   queryClient: QueryClient,
   address: ThreadAddress,
 ): ThreadContact | undefined {
-  const contacts = queryClient.getQueryData<ThreadContact[]>([THREADS_TOPIC, 'contacts']);
+  const contacts = queryClient.getQueryData<ThreadContact[]>(THREAD_CONTACTS_QUERY_KEY);
   return contacts?.find(({ target }) => getThreadKey(target) === getThreadKey(address));
 }
 
