@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../../config/theme';
+import { useClampedLineCount } from '../../hooks/common/useClampedLineCount';
 import { AppText } from './AppText';
 
 // The trailing content moves to its own line when it leaves the text less than a width in this range.
 const TEXT_WIDTH_RANGE = { min: 96, max: 168 };
 // Half a character's average width, so that a title fits in two lines.
 const WIDTH_PER_TITLE_CHARACTER = 4;
-const CLAMPED_LINE_COUNT = 2;
 
 function getRequiredTextWidth(title: string, fontScale: number): number {
   const width = Math.max(TEXT_WIDTH_RANGE.min, title.length * WIDTH_PER_TITLE_CHARACTER);
@@ -35,8 +35,8 @@ export function ListRow({
   isClamped = false,
 }: ListRowProps): React.JSX.Element {
   const { fontScale } = useWindowDimensions();
-  // Larger text gets more lines, so that it is truncated no earlier.
-  const numberOfLines = isClamped ? Math.ceil(CLAMPED_LINE_COUNT * fontScale) : undefined;
+  const clampedLineCount = useClampedLineCount();
+  const numberOfLines = isClamped ? clampedLineCount : undefined;
   return (
     <View style={styles.row}>
       {leading}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useClampedLineCount } from '../../hooks/common/useClampedLineCount';
 import type { ServiceRequest } from '../../types/requests';
 import {
   describeAuthor,
@@ -14,8 +15,6 @@ import { getFirstName, joinDetails } from '../../utils/text';
 import { AppText, Card, Divider } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { RequestSummary } from './RequestSummary';
-
-const DETAIL_LINE_COUNT = 2;
 
 type RequestCardProps = {
   request: ServiceRequest;
@@ -70,13 +69,13 @@ export function RequestCard({
 type DetailLineProps = { text: string; value: string; isValueEmphasized?: boolean };
 
 function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.JSX.Element {
-  const { fontScale } = useWindowDimensions();
+  const lineCount = useClampedLineCount();
   return (
     <View style={styles.line}>
       <AppText
         variant="caption"
         color="mutedText"
-        numberOfLines={Math.ceil(DETAIL_LINE_COUNT * fontScale)}
+        numberOfLines={lineCount}
         style={styles.lineText}
       >
         {text}
