@@ -15,18 +15,20 @@ export let server;
 export let queue;
 let stopQueue;
 
-/** Signs in as USER_ID and starts an empty queue, with fake timers. */
-export async function setUpQueue() {
-  jest.useFakeTimers();
-  platform = createFakePlatform();
-  server = new FakeQueueServer();
-  await signInAs(USER_ID);
-  await startQueue();
-}
+/** Before each test, signs in as USER_ID and starts an empty queue, with fake timers. */
+export function setUpQueue() {
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    platform = createFakePlatform();
+    server = new FakeQueueServer();
+    await signInAs(USER_ID);
+    await startQueue();
+  });
 
-export function tearDownQueue() {
-  stopQueue();
-  jest.useRealTimers();
+  afterEach(() => {
+    stopQueue();
+    jest.useRealTimers();
+  });
 }
 
 export function advanceTime(durationMs = 0) {

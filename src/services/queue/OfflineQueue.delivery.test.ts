@@ -11,14 +11,12 @@ import {
   server,
   setOnline,
   setUpQueue,
-  tearDownQueue,
 } from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { storage } from '../../stores/storage';
 
-beforeEach(setUpQueue);
-afterEach(tearDownQueue);
+setUpQueue();
 
 describe('submitItem', () => {
   it("resolves with the server's record when online", async () => {

@@ -9,15 +9,13 @@ import {
   server,
   setOnline,
   setUpQueue,
-  tearDownQueue,
 } from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { ApiError } from '../../utils/apiError';
 import { MAX_SERVER_ERROR_COUNT, QueueItemError } from './failures';
 
-beforeEach(setUpQueue);
-afterEach(tearDownQueue);
+setUpQueue();
 
 describe('retries', () => {
   it('retries after a 5xx, and keeps later items behind it', async () => {

@@ -8,7 +8,6 @@ import {
   setOnline,
   setUpQueue,
   signInAs,
-  tearDownQueue,
   USER_ID,
 } from '../../../test/support/offlineQueue';
 import { readStoredQueueItems } from '../../../test/support/stores';
@@ -16,8 +15,7 @@ import { listOwnItems } from '../../stores/queueStore';
 import { ApiError } from '../../utils/apiError';
 import { endSession, expireSession, startGuestSession, startSession } from '../session';
 
-beforeEach(setUpQueue);
-afterEach(tearDownQueue);
+setUpQueue();
 
 describe('ownership', () => {
   it('erases the items and their photos at sign-out', async () => {

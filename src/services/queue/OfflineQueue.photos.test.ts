@@ -9,12 +9,10 @@ import {
   server,
   setOnline,
   setUpQueue,
-  tearDownQueue,
 } from '../../../test/support/offlineQueue';
 import { listOwnItems, useDeliveryStore } from '../../stores/queueStore';
 
-beforeEach(setUpQueue);
-afterEach(tearDownQueue);
+setUpQueue();
 
 describe('photos', () => {
   it('deletes its copies after sending', async () => {
