@@ -10,7 +10,12 @@ const BUNDLED_PACKAGES = ['kysely', 'libphonenumber-js', 'luxon', 'nodemailer', 
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/cli/createAdmin.ts', 'src/cli/migrate.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/threads/threadMain.ts',
+    'src/cli/createAdmin.ts',
+    'src/cli/migrate.ts',
+  ],
   outdir: OUTPUT_DIRECTORY,
   // src/paths.ts requires a flat output directory.
   entryNames: '[name]',

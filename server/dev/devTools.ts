@@ -7,6 +7,7 @@ import { startHttpServer } from '../src/common/httpServer.js';
 import type { Adapters } from '../src/dependencies.js';
 import { DEMO_USERS } from './demo/users.js';
 import { renderIndexPage } from './indexPage.js';
+import { inlineTaskRunner } from './inlineTaskRunner.js';
 import { MessageLog } from './messageLog.js';
 import { CheckoutSimulator, SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
 import { createCheckoutPageRouter, createProviderApiRouter } from './simulator/routes.js';
@@ -54,7 +55,12 @@ export async function startDevTools(port: number, clock: Clock, logger: Logger):
     url,
     messageLog,
     simulator,
-    adapters: { mailer: messageLog, smsSender: messageLog, paymentProvider },
+    adapters: {
+      mailer: messageLog,
+      smsSender: messageLog,
+      paymentProvider,
+      taskRunner: inlineTaskRunner,
+    },
     stop: server.stop,
   };
 }

@@ -8,6 +8,7 @@ import type { PaymentProvider } from './adapters/paymentProvider.js';
 import type { SmsSender } from './adapters/smsSender.js';
 import type { Config } from './config.js';
 import type { Database } from './database/connection.js';
+import type { TaskRunner } from './threads/threadTasks.js';
 
 export type Adapters = {
   fileStorage: FileStorage;
@@ -18,6 +19,7 @@ export type Adapters = {
   paymentProvider: PaymentProvider | null;
   /** Null disables sending and signing documents. */
   documentSigner: DocumentSigner | null;
+  taskRunner: TaskRunner;
 };
 
 /** Everything that an entry point supplies to the application. */

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { StartupError } from '../common/startup.js';
 import { parseEnvironment } from '../config.js';
 import type { Adapters } from '../dependencies.js';
+import { ThreadPool } from '../threads/threadPool.js';
 import { CmsDocumentSigner } from './cmsDocumentSigner.js';
 import { DirectoryFileStorage } from './directoryFileStorage.js';
 import type { DocumentSigner } from './documentSigner.js';
@@ -83,5 +84,6 @@ export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapte
     paymentProvider: createPaymentProvider(environment),
     fileStorage: createFileStorage(environment),
     documentSigner: createDocumentSigner(environment),
+    taskRunner: new ThreadPool(),
   };
 }

@@ -79,3 +79,12 @@ export class ServiceUnavailableError extends HttpError {
     super(503, code, message);
   }
 }
+
+const BUSY_RETRY_AFTER_SECONDS = 5;
+
+/** The request changed nothing, and can be repeated after the delay in `Retry-After`. */
+export class ServerBusyError extends HttpError {
+  constructor(message: string) {
+    super(503, 'server_busy', message, { retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS });
+  }
+}

@@ -5,7 +5,7 @@ import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { PDF_DOWNLOADS_PER_USER } from '../billing.limits.js';
 import { describeBankTransfer } from './invoiceMessages.js';
-import { renderInvoicePdf, type LabelledValue } from './invoicePdf.js';
+import type { InvoicePdfContent, LabelledValue } from './invoicePdf.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
 import type { InvoiceService } from './invoices.service.js';
 
@@ -36,7 +36,7 @@ export class InvoiceDocumentService {
     await this.downloadLimiter.countRequest(user.id);
     const invoice = await this.invoiceService.getInvoice(user, invoiceId);
 
-    const content = await renderInvoicePdf(this.dependencies.config, {
+    const content = await this.renderPdf({
       heading: invoice.status === 'void' ? 'Void invoice' : 'Invoice',
       invoice,
       details: [
@@ -60,7 +60,7 @@ export class InvoiceDocumentService {
       );
     }
 
-    const content = await renderInvoicePdf(this.dependencies.config, {
+    const content = await this.renderPdf({
       heading: 'Receipt',
       invoice,
       details: [
@@ -73,6 +73,12 @@ export class InvoiceDocumentService {
       note: 'This invoice is paid in full. Thank you.',
     });
     return { name: `Receipt ${invoice.number}.pdf`, content };
+  }
+
+  private async renderPdf(content: Omit<InvoicePdfContent, 'issuer'>): Promise<Buffer> {
+    const { config, taskRunner } = this.dependencies;
+    const issuer = { name: config.OPERATOR_NAME, address: config.OPERATOR_ADDRESS };
+    return Buffer.from(await taskRunner.runTask('renderInvoicePdf', { ...content, issuer }));
   }
 
   private getPaymentInstructions(invoice: InvoiceDetail): string {

@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { formatAmount } from '../../../common/money.js';
-import type { Config } from '../../../config.js';
 import { FONTS_DIRECTORY } from '../../../paths.js';
 import type { Invoice } from './invoices.schemas.js';
 
 /** A row whose `value` is null is omitted. */
 export type LabelledValue = { label: string; value: string | null };
 
-type InvoicePdfContent = {
+export type InvoicePdfContent = {
+  issuer: { name: string; address: string };
   heading: string;
   invoice: Invoice;
   details: LabelledValue[];
@@ -69,16 +69,10 @@ function drawDivider(pdf: PDFKit.PDFDocument): void {
 
 function drawHeader(
   pdf: PDFKit.PDFDocument,
-  config: Config,
-  { heading, invoice }: InvoicePdfContent,
+  { issuer, heading, invoice }: InvoicePdfContent,
 ): void {
-  pdf.font('bold').fontSize(12).fillColor(COLORS.text).text(config.OPERATOR_NAME);
-  pdf
-    .font('regular')
-    .fontSize(10)
-    .fillColor(COLORS.mutedText)
-    .text(config.OPERATOR_ADDRESS)
-    .moveDown(3);
+  pdf.font('bold').fontSize(12).fillColor(COLORS.text).text(issuer.name);
+  pdf.font('regular').fontSize(10).fillColor(COLORS.mutedText).text(issuer.address).moveDown(3);
   pdf.font('bold').fontSize(26).fillColor(COLORS.primary).text(heading);
   pdf
     .font('regular')
@@ -119,21 +113,18 @@ function drawLines(pdf: PDFKit.PDFDocument, { invoice, totalLabel }: InvoicePdfC
   drawRow(pdf, TOTAL_COLUMNS, [totalLabel, formatAmount(amount, currency)]);
 }
 
-export async function renderInvoicePdf(
-  config: Config,
-  content: InvoicePdfContent,
-): Promise<Buffer> {
-  // Imported on first use, because it adds 16 MB to the process.
+export async function renderInvoicePdf(content: InvoicePdfContent): Promise<Uint8Array> {
+  // Imported on first use, because it adds 16 MB to a thread that may run another task.
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
-    info: { Title: `${content.heading} ${content.invoice.number}`, Author: config.OPERATOR_NAME },
+    info: { Title: `${content.heading} ${content.invoice.number}`, Author: content.issuer.name },
   });
   pdf.registerFont('regular', REGULAR_FONT);
   pdf.registerFont('bold', BOLD_FONT);
 
-  drawHeader(pdf, config, content);
+  drawHeader(pdf, content);
   drawDetails(pdf, content.details);
   drawLines(pdf, content);
   pdf
