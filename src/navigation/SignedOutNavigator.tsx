@@ -10,6 +10,7 @@ import { featureScreens } from './featureScreens';
 import { resolveSignedOutLink } from './guestLinks';
 import { NotificationHandler } from './NotificationHandler';
 import { ReminderHandler } from './ReminderHandler';
+import { getRouteId } from './getRouteId';
 import { Stack } from './Stack';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -55,7 +56,7 @@ export function SignedOutNavigator(): React.JSX.Element {
         {/* The change of key removes Welcome from the stack when guest mode starts. */}
         <Stack.Group navigationKey={isGuest ? 'guest' : 'welcome'}>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} getId={getRouteId} />
         </Stack.Group>
       </Stack.Navigator>
       {isGuest && isReady && <ReminderHandler />}

@@ -17,15 +17,16 @@ import { requestFormScreens } from './routes/requestFormRoutes';
 import { requestScreens } from './routes/requestRoutes';
 import { roomScreens } from './routes/roomRoutes';
 import { threadScreens } from './routes/threadRoutes';
+import { getRouteId } from './getRouteId';
 import { Stack } from './Stack';
 
 /** Every screen above Home, for members and guests. guestLinks.ts limits what a guest's link opens. */
 export const featureScreens = (
   <>
     <Stack.Screen name="EditName" component={EditNameScreen} />
-    <Stack.Screen name="SectionHub" component={SectionHubScreen} />
-    <Stack.Screen name="StaffHub" component={StaffHubScreen} />
-    <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+    <Stack.Screen name="SectionHub" component={SectionHubScreen} getId={getRouteId} />
+    <Stack.Screen name="StaffHub" component={StaffHubScreen} getId={getRouteId} />
+    <Stack.Screen name="PdfViewer" component={PdfViewerScreen} getId={getRouteId} />
     {billingScreens}
     {membershipScreens}
     {importScreens}

@@ -5,6 +5,7 @@ import { ManageArticlesScreen } from '../../screens/articles/ManageArticlesScree
 import { NewArticleScreen } from '../../screens/articles/NewArticleScreen';
 import { ReferenceScreen } from '../../screens/articles/ReferenceScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type ArticleParamList = {
@@ -26,13 +27,9 @@ export const articleLinks: PathConfigMap<ArticleParamList> = {
 export const articleScreens = (
   <>
     <Stack.Screen name="Reference" component={ReferenceScreen} />
-    <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} />
-    <Stack.Screen name="ManageArticles" component={ManageArticlesScreen} />
+    <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="ManageArticles" component={ManageArticlesScreen} getId={getRouteId} />
     <Stack.Screen name="NewArticle" component={NewArticleScreen} />
-    <Stack.Screen
-      name="EditArticle"
-      component={EditArticleScreen}
-      getId={({ params }) => params.articleId}
-    />
+    <Stack.Screen name="EditArticle" component={EditArticleScreen} getId={getRouteId} />
   </>
 );

@@ -8,6 +8,7 @@ import { InvoiceDetailScreen } from '../../screens/invoices/InvoiceDetailScreen'
 import { InvoicesScreen } from '../../screens/invoices/InvoicesScreen';
 import type { Section } from '../../types/api';
 import type { BillingSection } from '../../types/billing';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type BillingParamList = {
@@ -33,11 +34,11 @@ export const billingLinks: PathConfigMap<BillingParamList> = {
 export const billingScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
-    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
-    <Stack.Screen name="Billing" component={BillingScreen} />
-    <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} />
-    <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} />
-    <Stack.Screen name="ReversePayment" component={ReversePaymentScreen} />
-    <Stack.Screen name="VoidInvoice" component={VoidInvoiceScreen} />
+    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="Billing" component={BillingScreen} getId={getRouteId} />
+    <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} getId={getRouteId} />
+    <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} getId={getRouteId} />
+    <Stack.Screen name="ReversePayment" component={ReversePaymentScreen} getId={getRouteId} />
+    <Stack.Screen name="VoidInvoice" component={VoidInvoiceScreen} getId={getRouteId} />
   </>
 );

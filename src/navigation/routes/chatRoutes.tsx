@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { InboxScreen } from '../../screens/chats/InboxScreen';
 import { ReportedMessagesScreen } from '../../screens/chats/ReportedMessagesScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type ChatParamList = {
@@ -16,7 +17,7 @@ export const chatLinks: PathConfigMap<ChatParamList> = {
 
 export const chatScreens = (
   <>
-    <Stack.Screen name="Inbox" component={InboxScreen} />
-    <Stack.Screen name="ReportedMessages" component={ReportedMessagesScreen} />
+    <Stack.Screen name="Inbox" component={InboxScreen} getId={getRouteId} />
+    <Stack.Screen name="ReportedMessages" component={ReportedMessagesScreen} getId={getRouteId} />
   </>
 );

@@ -8,6 +8,7 @@ import { NewPropertyScreen } from '../../screens/properties/NewPropertyScreen';
 import { PropertiesScreen } from '../../screens/properties/PropertiesScreen';
 import { PropertyDetailScreen } from '../../screens/properties/PropertyDetailScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 /** The optional values preselect a tenant and a property. The list filters by the tenant only. */
@@ -39,13 +40,13 @@ export const contractLinks: PathConfigMap<ContractParamList> = {
 
 export const contractScreens = (
   <>
-    <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
-    <Stack.Screen name="ManageContracts" component={ManageContractsScreen} />
-    <Stack.Screen name="NewContract" component={NewContractScreen} />
-    <Stack.Screen name="EditContract" component={EditContractScreen} />
-    <Stack.Screen name="Properties" component={PropertiesScreen} />
-    <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
-    <Stack.Screen name="NewProperty" component={NewPropertyScreen} />
-    <Stack.Screen name="EditProperty" component={EditPropertyScreen} />
+    <Stack.Screen name="ContractDetail" component={ContractDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="ManageContracts" component={ManageContractsScreen} getId={getRouteId} />
+    <Stack.Screen name="NewContract" component={NewContractScreen} getId={getRouteId} />
+    <Stack.Screen name="EditContract" component={EditContractScreen} getId={getRouteId} />
+    <Stack.Screen name="Properties" component={PropertiesScreen} getId={getRouteId} />
+    <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="NewProperty" component={NewPropertyScreen} getId={getRouteId} />
+    <Stack.Screen name="EditProperty" component={EditPropertyScreen} getId={getRouteId} />
   </>
 );

@@ -6,6 +6,7 @@ import { SendDocumentScreen } from '../../screens/documents/SendDocumentScreen';
 import { SignDocumentScreen } from '../../screens/documents/SignDocumentScreen';
 import type { Section } from '../../types/api';
 import type { CodeDelivery } from '../../types/documents';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type DocumentParamList = {
@@ -23,10 +24,10 @@ export const documentLinks: PathConfigMap<DocumentParamList> = {
 
 export const documentScreens = (
   <>
-    <Stack.Screen name="ManageDocuments" component={ManageDocumentsScreen} />
+    <Stack.Screen name="ManageDocuments" component={ManageDocumentsScreen} getId={getRouteId} />
     <Stack.Screen name="SendDocument" component={SendDocumentScreen} />
-    <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
-    <Stack.Screen name="SignDocument" component={SignDocumentScreen} />
-    <Stack.Screen name="DeclineDocument" component={DeclineDocumentScreen} />
+    <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="SignDocument" component={SignDocumentScreen} getId={getRouteId} />
+    <Stack.Screen name="DeclineDocument" component={DeclineDocumentScreen} getId={getRouteId} />
   </>
 );

@@ -4,6 +4,7 @@ import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
 import { EventsScreen } from '../../screens/events/EventsScreen';
 import { NewEventScreen } from '../../screens/events/NewEventScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type EventParamList = {
@@ -27,10 +28,10 @@ export const eventLinks: PathConfigMap<EventParamList> = {
 export const eventScreens = (
   <>
     <Stack.Screen name="Events" component={EventsScreen} />
-    <Stack.Screen name="SectionEvents" component={EventsScreen} />
-    <Stack.Screen name="ManageEvents" component={EventsScreen} />
-    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-    <Stack.Screen name="NewEvent" component={NewEventScreen} />
-    <Stack.Screen name="EditEvent" component={EditEventScreen} />
+    <Stack.Screen name="SectionEvents" component={EventsScreen} getId={getRouteId} />
+    <Stack.Screen name="ManageEvents" component={EventsScreen} getId={getRouteId} />
+    <Stack.Screen name="EventDetail" component={EventDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="NewEvent" component={NewEventScreen} getId={getRouteId} />
+    <Stack.Screen name="EditEvent" component={EditEventScreen} getId={getRouteId} />
   </>
 );

@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { ImportDetailScreen } from '../../screens/imports/ImportDetailScreen';
 import { ImportScreen } from '../../screens/imports/ImportScreen';
 import type { ImportTarget } from '../../types/imports';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type ImportParamList = {
@@ -16,7 +17,7 @@ export const importLinks: PathConfigMap<ImportParamList> = {
 
 export const importScreens = (
   <>
-    <Stack.Screen name="Import" component={ImportScreen} />
-    <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} getId={getRouteId} />
+    <Stack.Screen name="ImportDetail" component={ImportDetailScreen} getId={getRouteId} />
   </>
 );

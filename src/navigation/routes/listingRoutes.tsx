@@ -3,6 +3,7 @@ import { EditListingScreen } from '../../screens/listings/EditListingScreen';
 import { ExpertsScreen } from '../../screens/listings/ExpertsScreen';
 import { ListingDetailScreen } from '../../screens/listings/ListingDetailScreen';
 import { NewListingScreen } from '../../screens/listings/NewListingScreen';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type ListingParamList = {
@@ -22,12 +23,8 @@ export const listingLinks: PathConfigMap<ListingParamList> = {
 export const listingScreens = (
   <>
     <Stack.Screen name="Experts" component={ExpertsScreen} />
-    <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+    <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={getRouteId} />
     <Stack.Screen name="NewListing" component={NewListingScreen} />
-    <Stack.Screen
-      name="EditListing"
-      component={EditListingScreen}
-      getId={({ params }) => params.listingId}
-    />
+    <Stack.Screen name="EditListing" component={EditListingScreen} getId={getRouteId} />
   </>
 );

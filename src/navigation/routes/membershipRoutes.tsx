@@ -15,6 +15,7 @@ import { MembershipsScreen } from '../../screens/memberships/MembershipsScreen';
 import { MembersScreen } from '../../screens/memberships/MembersScreen';
 import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type MembershipParamList = {
@@ -50,18 +51,26 @@ export const membershipScreens = (
   <>
     <Stack.Screen name="Memberships" component={MembershipsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="Members" component={MembersScreen} />
-    <Stack.Screen name="Invitations" component={InvitationsScreen} />
-    <Stack.Screen name="NewInvitation" component={NewInvitationScreen} />
-    <Stack.Screen name="InvitationDetail" component={InvitationDetailScreen} />
-    <Stack.Screen name="EmailInvitation" component={EmailInvitationScreen} />
-    <Stack.Screen name="BillingAccounts" component={BillingAccountsScreen} />
-    <Stack.Screen name="NewBillingAccount" component={NewBillingAccountScreen} />
-    <Stack.Screen name="BillingAccountDetail" component={BillingAccountDetailScreen} />
-    <Stack.Screen name="EditBillingAccount" component={EditBillingAccountScreen} />
-    <Stack.Screen name="Classes" component={ClassesScreen} />
+    <Stack.Screen name="Members" component={MembersScreen} getId={getRouteId} />
+    <Stack.Screen name="Invitations" component={InvitationsScreen} getId={getRouteId} />
+    <Stack.Screen name="NewInvitation" component={NewInvitationScreen} getId={getRouteId} />
+    <Stack.Screen name="InvitationDetail" component={InvitationDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="EmailInvitation" component={EmailInvitationScreen} getId={getRouteId} />
+    <Stack.Screen name="BillingAccounts" component={BillingAccountsScreen} getId={getRouteId} />
+    <Stack.Screen name="NewBillingAccount" component={NewBillingAccountScreen} getId={getRouteId} />
+    <Stack.Screen
+      name="BillingAccountDetail"
+      component={BillingAccountDetailScreen}
+      getId={getRouteId}
+    />
+    <Stack.Screen
+      name="EditBillingAccount"
+      component={EditBillingAccountScreen}
+      getId={getRouteId}
+    />
+    <Stack.Screen name="Classes" component={ClassesScreen} getId={getRouteId} />
     <Stack.Screen name="NewClass" component={NewClassScreen} />
-    <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
-    <Stack.Screen name="EditClass" component={EditClassScreen} />
+    <Stack.Screen name="ClassDetail" component={ClassDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="EditClass" component={EditClassScreen} getId={getRouteId} />
   </>
 );

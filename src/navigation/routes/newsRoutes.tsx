@@ -5,6 +5,7 @@ import { NewNewsItemScreen } from '../../screens/news/NewNewsItemScreen';
 import { NewsDetailScreen } from '../../screens/news/NewsDetailScreen';
 import { NewsScreen } from '../../screens/news/NewsScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type NewsParamList = {
@@ -25,14 +26,10 @@ export const newsLinks: PathConfigMap<NewsParamList> = {
 
 export const newsScreens = (
   <>
-    <Stack.Screen name="News" component={NewsScreen} />
-    <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
-    <Stack.Screen name="ManageNews" component={ManageNewsScreen} />
-    <Stack.Screen name="NewNewsItem" component={NewNewsItemScreen} />
-    <Stack.Screen
-      name="EditNewsItem"
-      component={EditNewsItemScreen}
-      getId={({ params }) => params.newsItemId}
-    />
+    <Stack.Screen name="News" component={NewsScreen} getId={getRouteId} />
+    <Stack.Screen name="NewsDetail" component={NewsDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="ManageNews" component={ManageNewsScreen} getId={getRouteId} />
+    <Stack.Screen name="NewNewsItem" component={NewNewsItemScreen} getId={getRouteId} />
+    <Stack.Screen name="EditNewsItem" component={EditNewsItemScreen} getId={getRouteId} />
   </>
 );

@@ -4,6 +4,7 @@ import { NewRequestScreen } from '../../screens/requestForms/NewRequestScreen';
 import { RequestFormScreen } from '../../screens/requestForms/RequestFormScreen';
 import type { Section } from '../../types/api';
 import type { RequestType } from '../../types/requests';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type RequestFormParamList = {
@@ -22,12 +23,7 @@ export const requestFormLinks: PathConfigMap<RequestFormParamList> = {
 export const requestFormScreens = (
   <>
     <Stack.Screen name="NewRequest" component={NewRequestScreen} />
-    <Stack.Screen
-      name="RequestForm"
-      component={RequestFormScreen}
-      // A link to another form opens a new screen, instead of changing the one being filled in.
-      getId={({ params }) => [params.section, params.type, params.draft].join('/')}
-    />
+    <Stack.Screen name="RequestForm" component={RequestFormScreen} getId={getRouteId} />
     <Stack.Screen name="MyReports" component={MyReportsScreen} />
   </>
 );

@@ -6,6 +6,7 @@ import { RejectRequestScreen } from '../../screens/requests/RejectRequestScreen'
 import { RequestDetailScreen } from '../../screens/requests/RequestDetailScreen';
 import { RequestQueueScreen } from '../../screens/requests/RequestQueueScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type RequestParamList = {
@@ -28,11 +29,11 @@ export const requestLinks: PathConfigMap<RequestParamList> = {
 
 export const requestScreens = (
   <>
-    <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
-    <Stack.Screen name="AddComment" component={AddCommentScreen} />
-    <Stack.Screen name="RejectRequest" component={RejectRequestScreen} />
-    <Stack.Screen name="RequestQueue" component={RequestQueueScreen} />
-    <Stack.Screen name="PassCheck" component={PassCheckScreen} />
+    <Stack.Screen name="RequestDetail" component={RequestDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="AddComment" component={AddCommentScreen} getId={getRouteId} />
+    <Stack.Screen name="RejectRequest" component={RejectRequestScreen} getId={getRouteId} />
+    <Stack.Screen name="RequestQueue" component={RequestQueueScreen} getId={getRouteId} />
+    <Stack.Screen name="PassCheck" component={PassCheckScreen} getId={getRouteId} />
     <Stack.Screen name="MyJobs" component={MyJobsScreen} />
   </>
 );

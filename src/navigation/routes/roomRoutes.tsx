@@ -8,6 +8,7 @@ import { NewRoomScreen } from '../../screens/rooms/NewRoomScreen';
 import { RoomBookingsScreen } from '../../screens/rooms/RoomBookingsScreen';
 import { RoomsScreen } from '../../screens/rooms/RoomsScreen';
 import type { Section } from '../../types/api';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type RoomParamList = {
@@ -37,13 +38,13 @@ export const roomLinks: PathConfigMap<RoomParamList> = {
 export const roomScreens = (
   <>
     <Stack.Screen name="Rooms" component={RoomsScreen} />
-    <Stack.Screen name="BookRoom" component={BookRoomScreen} />
+    <Stack.Screen name="BookRoom" component={BookRoomScreen} getId={getRouteId} />
     <Stack.Screen name="MyBookings" component={MyBookingsScreen} />
-    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
-    <Stack.Screen name="BookingResult" component={BookingDetailScreen} />
-    <Stack.Screen name="ManageRooms" component={ManageRoomsScreen} />
+    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="BookingResult" component={BookingDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="ManageRooms" component={ManageRoomsScreen} getId={getRouteId} />
     <Stack.Screen name="NewRoom" component={NewRoomScreen} />
-    <Stack.Screen name="RoomBookings" component={RoomBookingsScreen} />
-    <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+    <Stack.Screen name="RoomBookings" component={RoomBookingsScreen} getId={getRouteId} />
+    <Stack.Screen name="EditRoom" component={EditRoomScreen} getId={getRouteId} />
   </>
 );

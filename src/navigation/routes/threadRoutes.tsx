@@ -1,6 +1,7 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { ThreadScreen } from '../../screens/threads/ThreadScreen';
 import type { ThreadAddress } from '../../types/threads';
+import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
 export type ThreadParamList = {
@@ -16,7 +17,7 @@ export const threadLinks: PathConfigMap<ThreadParamList> = {
 
 export const threadScreens = (
   <>
-    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Thread" component={ThreadScreen} getId={getRouteId} />
     <Stack.Screen name="Support" component={ThreadScreen} />
   </>
 );
