@@ -73,7 +73,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...createRequestServices(dependencies, accessLayer),
     ...createChatServices(dependencies, accessLayer),
     ...createNewsServices(dependencies, accessLayer),
-    ...createArticleServices(dependencies),
+    ...createArticleServices(dependencies, baseLayer),
     ...createEventServices(dependencies),
     ...createContractServices(dependencies, accessLayer),
     ...createRoomServices(dependencies, accessLayer),

@@ -1,19 +1,24 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError } from 'axios';
 import { useSessionStore } from '../stores/sessionStore';
-import type { Problem } from '../types/api';
+import type { Creation, Problem } from '../types/api';
 import { ApiError } from '../utils/apiError';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
     /** Networks drop silent connections, so this request's failure does not mark the app offline. */
     isLongPoll?: boolean;
+    /** Marks a POST that stores nothing the user will see, such as a check or an upload. */
+    isRepeatable?: boolean;
+    /** Set by the request interceptor. */
+    sendState?: { sentAtMs: number; wasOnline: boolean };
   }
 }
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
+const READ_METHODS = ['get', 'head'];
 
 export const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -25,14 +30,40 @@ export function getAuthorizationHeaders(): Record<string, string> {
   return accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
 }
 
-function toApiError({ response, code, message }: AxiosError<Problem | undefined>): ApiError {
+/** Android reports a timeout as a network error, so the elapsed time decides too. */
+function hasTimedOut({ code, config }: AxiosError): boolean {
+  const elapsedMs = Date.now() - (config?.sendState?.sentAtMs ?? Date.now());
+  return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout ?? REQUEST_TIMEOUT_MS);
+}
+
+/** A write that started offline is reported as unreachable, because it most likely never left. */
+function mayHaveBeenSaved({ config }: AxiosError): boolean {
+  const isWrite = !READ_METHODS.includes(config?.method ?? 'get') && !config?.isRepeatable;
+  return isWrite && config?.sendState?.wasOnline === true;
+}
+
+function toApiError(error: AxiosError<Problem | undefined>): ApiError {
+  const { response, message } = error;
   if (response?.data?.code) {
     return new ApiError(response.data);
   }
   if (response && !GATEWAY_ERROR_STATUSES.includes(response.status)) {
     return new ApiError({ code: 'unexpected', status: response.status, detail: message });
   }
-  return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', detail: message });
+  return new ApiError({
+    code: hasTimedOut(error) ? 'timeout' : 'unreachable',
+    detail: message,
+    isOutcomeUnknown: mayHaveBeenSaved(error),
+  });
+}
+
+/** Sends a create whose `body` has a client id. */
+export async function postCreation<Item>(
+  path: string,
+  body: { clientId?: string },
+): Promise<Creation<Item>> {
+  const { data, headers } = await apiClient.post<Item>(path, body);
+  return { record: data, isReplay: headers['idempotent-replayed'] === 'true' };
 }
 
 export function configureApiClient(baseUrl: string, onUnauthorized: () => void): void {
@@ -41,6 +72,7 @@ export function configureApiClient(baseUrl: string, onUnauthorized: () => void):
   apiClient.interceptors.request.clear();
   apiClient.interceptors.request.use(request => {
     request.headers.set(getAuthorizationHeaders());
+    request.sendState = { sentAtMs: Date.now(), wasOnline: onlineManager.isOnline() };
     return request;
   });
 

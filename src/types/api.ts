@@ -19,6 +19,17 @@ export type Page<Item> = Omit<
   'items'
 > & { items: Item[] };
 
+/** The result of a create with a client id. */
+export type Creation<Item> = {
+  record: Item;
+  /** True when an earlier attempt created `record`, and this attempt's values were not applied. */
+  isReplay: boolean;
+};
+
+/** The body of a PUT, without the `version` that `useRecordEditor` adds. */
+export type EditableFields<Name extends keyof operations> = Omit<RequestBody<Name>, 'version'>;
+export type Versioned<Fields> = Fields & { version: number };
+
 export type FieldError = Schemas['FieldError'];
 export type Home = Schemas['Home'];
 export type Membership = Schemas['Membership'];

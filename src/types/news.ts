@@ -1,9 +1,9 @@
-import type { QueryParams, RequestBody, Schemas } from './api';
+import type { EditableFields, QueryParams, RequestBody, Schemas } from './api';
 
 export type NewsItem = Schemas['NewsItem'];
 export type NewsKind = Schemas['NewsKind'];
 export type NewsSection = Schemas['NewsSection'];
 
 export type NewsFilter = QueryParams<'listNews'>;
-export type NewsText = RequestBody<'updateNewsItem'>;
+export type NewsText = EditableFields<'updateNewsItem'>;
 export type NewsDraft = RequestBody<'publishNewsItem'>;

@@ -1,6 +1,10 @@
 import type { Problem } from '../types/api';
 
-export type ApiProblem = Partial<Problem> & Pick<Problem, 'code' | 'detail'>;
+export type ApiProblem = Partial<Problem> &
+  Pick<Problem, 'code' | 'detail'> & {
+    /** True for a write that got no response, so the server may have saved it. */
+    isOutcomeUnknown?: boolean;
+  };
 
 /** A failed request. `status` is undefined when no response came from the server. */
 export class ApiError extends Error {
@@ -18,6 +22,27 @@ export class ApiError extends Error {
   get isServerReachable(): boolean {
     return this.status !== undefined;
   }
+}
+
+/** An earlier attempt of a create was saved, with other values than the latest attempt's. */
+export class AlreadySavedError extends Error {
+  readonly recordSummary: string;
+  readonly recordPath: string;
+
+  constructor({ summary, path }: { summary: string; path: string }) {
+    super(`An earlier attempt created the record at "${path}"`);
+    this.recordSummary = summary;
+    this.recordPath = path;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** True when the server rejected the request, and so saved nothing. */
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }
 
 /** The record is outside the caller's scope, or no longer exists. */

@@ -11,6 +11,9 @@ export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
     return t('errors.unexpected');
   }
+  if (error.problem.isOutcomeUnknown) {
+    return t('errors.outcome_unknown');
+  }
 
   const { fieldErrors = {}, retryAfterSeconds = 0, payerName, params } = error.problem;
   const [fieldError] = Object.values(fieldErrors);

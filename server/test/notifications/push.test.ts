@@ -41,7 +41,7 @@ async function openPolls(user, pollCount = 1) {
     Array.from({ length: pollCount }, () => pollPush(user, { cursor, waitSeconds: 25 })),
   );
   onTestFinished(async () => {
-    pollRegistry.wakePolls(user.id);
+    pollRegistry.wakePolls([user.id]);
     await results;
   });
   await waitUntilPollCount(user, pollCount);

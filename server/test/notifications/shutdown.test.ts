@@ -30,5 +30,7 @@ it('refuses a new poll once the shutdown has begun', () => {
 
   pollRegistry.close();
 
-  expect(() => pollRegistry.openPoll('user', 0)).toThrow('The server is shutting down');
+  expect(() => pollRegistry.openPoll({ userId: 'user', audiences: [] }, 0)).toThrow(
+    'The server is shutting down',
+  );
 });

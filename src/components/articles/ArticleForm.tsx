@@ -1,6 +1,8 @@
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LabelledValue } from '../../types/forms';
 import type { Article, ArticleFields } from '../../types/articles';
 import {
   Card,
@@ -15,18 +17,22 @@ type ArticleFormProps = {
   /** Undefined for a new article. */
   article?: Article;
   topics: string[];
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: ArticleFields) => Promise<unknown>;
 };
 
-export function ArticleForm({ article, topics, onSubmit }: ArticleFormProps): React.JSX.Element {
+export function ArticleForm({
+  article,
+  topics,
+  remoteChanges,
+  onSubmit,
+}: ArticleFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const form = useForm<ArticleFields>({
-    defaultValues: {
-      topic: article?.topic ?? '',
-      title: article?.title ?? '',
-      body: article?.body ?? '',
-    },
+  const form = useRecordForm<ArticleFields>({
+    topic: article?.topic ?? '',
+    title: article?.title ?? '',
+    body: article?.body ?? '',
   });
   const enteredTopic = useWatch({ control: form.control, name: 'topic' });
 
@@ -39,6 +45,7 @@ export function ArticleForm({ article, topics, onSubmit }: ArticleFormProps): Re
           subtitle={t('articles.visibility')}
         />
       }
+      remoteChanges={remoteChanges}
       submitLabel={t(article ? 'common.save' : 'articles.publish')}
       onSubmit={onSubmit}
     >

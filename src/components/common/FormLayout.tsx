@@ -1,11 +1,21 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useLinkTo,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../hooks/common/useConfirmation';
+import type { LabelledValue } from '../../types/forms';
+import { AlreadySavedError, hasErrorCode } from '../../utils/apiError';
 import { showFormError, type FieldNamesByApiPath } from '../../utils/formErrors';
+import { closeScreen } from '../../utils/navigation';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
+import { RemoteChanges } from './RemoteChanges';
 import { ScreenLayout } from './ScreenLayout';
 
 type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
@@ -14,6 +24,8 @@ type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
   header: ReactNode;
   /** Shown above the submit button. */
   summary?: ReactNode;
+  /** From `useRecordEditor`. */
+  remoteChanges?: LabelledValue[];
   submitLabel: string;
   submitVariant?: ButtonVariant;
   /** Saves the values and leaves the screen. A rejection is shown, and the values are kept. */
@@ -26,6 +38,7 @@ export function FormLayout<Values extends FieldValues>({
   fieldNames,
   header,
   summary,
+  remoteChanges,
   submitLabel,
   submitVariant,
   onSubmit,
@@ -36,10 +49,21 @@ export function FormLayout<Values extends FieldValues>({
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  const linkTo = useLinkTo();
+  const { question, requestConfirmation } = useConfirmation<AlreadySavedError>();
 
-  const submitForm = form.handleSubmit(values =>
-    onSubmit(values).catch(error => showFormError(form, error, fieldNames)),
-  );
+  async function handleError(error: unknown): Promise<void> {
+    if (error instanceof AlreadySavedError) {
+      if (await requestConfirmation(error)) {
+        closeScreen(navigation);
+        linkTo(`/${error.recordPath}`);
+      }
+    } else if (!remoteChanges || !hasErrorCode(error, 'version_conflict')) {
+      showFormError(form, error, fieldNames);
+    }
+  }
+
+  const submitForm = form.handleSubmit(values => onSubmit(values).catch(handleError));
 
   return (
     <ScreenLayout
@@ -47,6 +71,7 @@ export function FormLayout<Values extends FieldValues>({
       footer={
         <>
           {summary}
+          {remoteChanges && remoteChanges.length > 0 && <RemoteChanges changes={remoteChanges} />}
           {/* The invalid field may have been scrolled out of view. */}
           {Object.keys(errors).length > 0 && (
             <AppText variant="captionMedium" color="danger" align="center">
@@ -63,6 +88,18 @@ export function FormLayout<Values extends FieldValues>({
       }
     >
       {children}
+      {question && (
+        <ConfirmDialog
+          isVisible
+          title={t('alreadySaved.title')}
+          message={t('alreadySaved.message', { summary: question.subject.recordSummary })}
+          confirmLabel={t('alreadySaved.open')}
+          confirmVariant="primary"
+          dismissLabel={t('alreadySaved.stay')}
+          onConfirm={() => question.answer(true)}
+          onDismiss={() => question.answer(false)}
+        />
+      )}
       {blockedAction && (
         <ConfirmDialog
           isVisible

@@ -1,9 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LabelledValue } from '../../types/forms';
 import type { NewsItem, NewsKind, NewsSection, NewsText } from '../../types/news';
 import { Banner, Card, FormLayout, OptionRow, ScreenHeader, TitleAndBodyFields } from '../common';
 import { NEWS_KINDS } from './newsAppearance';
@@ -14,14 +16,22 @@ type NewsFormProps = {
   section: NewsSection;
   /** Undefined for a new item. */
   item?: NewsItem;
+  remoteChanges?: LabelledValue[];
   onSubmit: (values: NewsFormValues) => Promise<unknown>;
 };
 
-export function NewsForm({ section, item, onSubmit }: NewsFormProps): React.JSX.Element {
+export function NewsForm({
+  section,
+  item,
+  remoteChanges,
+  onSubmit,
+}: NewsFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const form = useForm<NewsFormValues>({
-    defaultValues: { kind: item?.kind ?? 'news', title: item?.title ?? '', body: item?.body ?? '' },
+  const form = useRecordForm<NewsFormValues>({
+    kind: item?.kind ?? 'news',
+    title: item?.title ?? '',
+    body: item?.body ?? '',
   });
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
 
@@ -34,6 +44,7 @@ export function NewsForm({ section, item, onSubmit }: NewsFormProps): React.JSX.
           subtitle={t(`news.sections.${section}`)}
         />
       }
+      remoteChanges={remoteChanges}
       submitLabel={item ? t('common.save') : t(`news.kinds.${kindField.value}.publish`)}
       onSubmit={onSubmit}
     >

@@ -1,23 +1,37 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { createArticle, deleteArticle, updateArticle } from '../../services/api/articleService';
-import type { ArticleFields } from '../../types/articles';
-import { useClientId } from '../common/useClientId';
+import { t } from 'i18next';
 import {
-  useDeleteMutation,
-  useSaveMutation,
-  type DeleteMutation,
-} from '../common/useWriteMutations';
+  createArticle,
+  deleteArticle,
+  getArticle,
+  updateArticle,
+} from '../../services/api/articleService';
+import type { Article, ArticleFields } from '../../types/articles';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
+import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
 import { ARTICLES_TOPIC } from './useArticles';
 
-type ArticleMutation = UseMutationResult<void, Error, ArticleFields>;
-
-export function useCreateArticle(): ArticleMutation {
-  const clientId = useClientId();
-  return useSaveMutation([ARTICLES_TOPIC], fields => createArticle({ ...fields, clientId }));
+export function useCreateArticle(): UseMutationResult<Article, Error, ArticleFields> {
+  return useCreateMutation([ARTICLES_TOPIC], draft => createArticle(draft), {
+    describeSaved: ({ id, title }) => ({ summary: title, path: `articles/${id}` }),
+    correctSaved: ({ id, version }, fields) => updateArticle(id, { ...fields, version }),
+  });
 }
 
-export function useUpdateArticle(articleId: string): ArticleMutation {
-  return useSaveMutation([ARTICLES_TOPIC], fields => updateArticle(articleId, fields));
+export function useArticleEditor(articleId: string): RecordEditor<Article, ArticleFields> {
+  return useRecordEditor<Article, ArticleFields>({
+    id: articleId,
+    topics: [ARTICLES_TOPIC],
+    fetchRecord: getArticle,
+    updateRecord: updateArticle,
+    getFields: article => article,
+    describeFields: ({ topic, title, body }) => [
+      { label: t('articles.topic'), value: topic },
+      { label: t('articles.articleTitle'), value: title },
+      { label: t('bodyText.label'), value: body },
+    ],
+  });
 }
 
 export function useDeleteArticle(articleId: string): DeleteMutation {

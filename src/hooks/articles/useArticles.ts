@@ -1,7 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { getArticle, listArticles, listArticleTopics } from '../../services/api/articleService';
 import type { Article, ArticleFilter } from '../../types/articles';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -33,10 +32,6 @@ export function useArticle(articleId: string): ListedRecordQuery<Article> {
     fetchRecord: getArticle,
     listQueryKey: LIST_QUERY_KEY,
   });
-}
-
-export function useEditedArticle(articleId: string): UseQueryResult<Article> {
-  return useEditedRecord(articleId, getArticle);
 }
 
 export function useRefreshArticles(): () => Promise<unknown> {

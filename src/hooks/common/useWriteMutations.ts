@@ -9,7 +9,7 @@ import { useRefresh } from './useRefresh';
 
 export type DeleteMutation = UseMutationResult<void, Error, void>;
 
-type SaveOptions<Result> = {
+export type SaveOptions<Result> = {
   /** Caches the result under this key. The mutation then resolves without waiting for the refetch. */
   getResultKey?: (result: Result) => QueryKey;
   /** False by default, because a form, a sheet or a dialog shows the error itself. */

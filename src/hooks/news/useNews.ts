@@ -1,8 +1,7 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { getNewsItem, listNews } from '../../services/api/newsService';
 import type { Home } from '../../types/api';
 import type { NewsFilter, NewsItem } from '../../types/news';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { HOME_QUERY_KEY } from '../home/useHome';
@@ -29,8 +28,4 @@ export function useNewsItem(newsItemId: string): ListedRecordQuery<NewsItem> {
       dataUpdatedAt: homeState.dataUpdatedAt,
     },
   });
-}
-
-export function useEditedNewsItem(newsItemId: string): UseQueryResult<NewsItem> {
-  return useEditedRecord(newsItemId, getNewsItem);
 }

@@ -1,24 +1,47 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { deleteNewsItem, publishNewsItem, updateNewsItem } from '../../services/api/newsService';
-import type { NewsDraft, NewsText } from '../../types/news';
-import { useClientId } from '../common/useClientId';
+import { t } from 'i18next';
 import {
-  useDeleteMutation,
-  useSaveMutation,
-  type DeleteMutation,
-} from '../common/useWriteMutations';
+  deleteNewsItem,
+  getNewsItem,
+  publishNewsItem,
+  updateNewsItem,
+} from '../../services/api/newsService';
+import type { NewsDraft, NewsItem, NewsText } from '../../types/news';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
+import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
 import { HOME_TOPIC } from '../home/useHome';
 import { NEWS_TOPIC } from './useNews';
 
 const NEWS_RELATED_TOPICS = [NEWS_TOPIC, HOME_TOPIC];
 
-export function useCreateNewsItem(): UseMutationResult<void, Error, Omit<NewsDraft, 'clientId'>> {
-  const clientId = useClientId();
-  return useSaveMutation(NEWS_RELATED_TOPICS, draft => publishNewsItem({ ...draft, clientId }));
+export function useCreateNewsItem(): UseMutationResult<
+  NewsItem,
+  Error,
+  Omit<NewsDraft, 'clientId'>
+> {
+  return useCreateMutation(NEWS_RELATED_TOPICS, draft => publishNewsItem(draft), {
+    describeSaved: ({ id, kind, title }) => ({
+      summary: t(`news.kinds.${kind}.savedSummary`, { title }),
+      path: `news/${id}`,
+    }),
+    correctSaved: ({ id, kind: savedKind, version }, { kind, title, body }) =>
+      kind === savedKind ? updateNewsItem(id, { title, body, version }) : null,
+  });
 }
 
-export function useUpdateNewsItem(newsItemId: string): UseMutationResult<void, Error, NewsText> {
-  return useSaveMutation(NEWS_RELATED_TOPICS, text => updateNewsItem(newsItemId, text));
+export function useNewsItemEditor(newsItemId: string): RecordEditor<NewsItem, NewsText> {
+  return useRecordEditor<NewsItem, NewsText>({
+    id: newsItemId,
+    topics: NEWS_RELATED_TOPICS,
+    fetchRecord: getNewsItem,
+    updateRecord: updateNewsItem,
+    getFields: item => item,
+    describeFields: ({ title, body }) => [
+      { label: t('news.headline'), value: title },
+      { label: t('bodyText.label'), value: body },
+    ],
+  });
 }
 
 export function useDeleteNewsItem(newsItemId: string): DeleteMutation {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ArticleForm } from '../../components/articles/ArticleForm';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
-import { useUpdateArticle } from '../../hooks/articles/useArticleMutations';
-import { useArticleTopics, useEditedArticle } from '../../hooks/articles/useArticles';
+import { useArticleEditor } from '../../hooks/articles/useArticleMutations';
+import { useArticleTopics } from '../../hooks/articles/useArticles';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import { isStaff } from '../../utils/memberships/memberships';
@@ -16,9 +16,8 @@ export function EditArticleScreen({
   const { t } = useTranslation();
   const { articleId } = route.params;
   const user = useCurrentUser();
-  const articleQuery = useEditedArticle(articleId);
+  const { query: articleQuery, remoteChanges, saveRecord } = useArticleEditor(articleId);
   const topics = useArticleTopics();
-  const updateArticle = useUpdateArticle(articleId);
 
   if (!articleQuery.data) {
     return <ScreenFallback title={t('articles.edit')} query={articleQuery} />;
@@ -30,8 +29,9 @@ export function EditArticleScreen({
     <ArticleForm
       article={articleQuery.data}
       topics={topics}
+      remoteChanges={remoteChanges}
       onSubmit={async fields => {
-        await updateArticle.mutateAsync(fields);
+        await saveRecord(fields);
         showToast(t('articles.saved'));
         closeScreen(navigation);
       }}

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useEditedNewsItem } from '../../hooks/news/useNews';
-import { useUpdateNewsItem } from '../../hooks/news/useNewsMutations';
+import { useNewsItemEditor } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
@@ -16,8 +15,7 @@ export function EditNewsItemScreen({
   const { t } = useTranslation();
   const { newsItemId } = route.params;
   const user = useCurrentUser();
-  const itemQuery = useEditedNewsItem(newsItemId);
-  const updateItem = useUpdateNewsItem(newsItemId);
+  const { query: itemQuery, remoteChanges, saveRecord } = useNewsItemEditor(newsItemId);
 
   if (!itemQuery.data) {
     return <ScreenFallback title={t('news.edit')} query={itemQuery} />;
@@ -29,8 +27,9 @@ export function EditNewsItemScreen({
     <NewsForm
       section={itemQuery.data.section}
       item={itemQuery.data}
+      remoteChanges={remoteChanges}
       onSubmit={async ({ title, body }) => {
-        await updateItem.mutateAsync({ title, body });
+        await saveRecord({ title, body });
         showToast(t('news.saved'));
         closeScreen(navigation);
       }}

@@ -1,4 +1,4 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page, Versioned } from '../../types/api';
 import type {
   Article,
   ArticleDraft,
@@ -6,8 +6,7 @@ import type {
   ArticleFilter,
   ArticleTopics,
 } from '../../types/articles';
-import { apiClient } from '../apiClient';
-import { isSavedAs } from './savedFields';
+import { apiClient, postCreation } from '../apiClient';
 
 // articleId can come from a deep link.
 function getArticlePath(articleId: string): string {
@@ -29,15 +28,16 @@ export async function getArticle(articleId: string): Promise<Article> {
   return data;
 }
 
-export async function createArticle({ clientId, ...fields }: ArticleDraft): Promise<void> {
-  const { data: article } = await apiClient.post<Article>('/articles', { clientId, ...fields });
-  if (!isSavedAs(article, fields)) {
-    await updateArticle(article.id, fields);
-  }
+export function createArticle(draft: ArticleDraft): Promise<Creation<Article>> {
+  return postCreation('/articles', draft);
 }
 
-export async function updateArticle(articleId: string, fields: ArticleFields): Promise<void> {
-  await apiClient.put(getArticlePath(articleId), fields);
+export async function updateArticle(
+  articleId: string,
+  body: Versioned<ArticleFields>,
+): Promise<Article> {
+  const { data } = await apiClient.put<Article>(getArticlePath(articleId), body);
+  return data;
 }
 
 export async function deleteArticle(articleId: string): Promise<void> {

@@ -1,7 +1,6 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page, Versioned } from '../../types/api';
 import type { NewsDraft, NewsFilter, NewsItem, NewsText } from '../../types/news';
-import { apiClient } from '../apiClient';
-import { isSavedAs } from './savedFields';
+import { apiClient, postCreation } from '../apiClient';
 
 // newsItemId can come from a deep link.
 function getItemPath(newsItemId: string): string {
@@ -20,16 +19,16 @@ export async function getNewsItem(newsItemId: string): Promise<NewsItem> {
   return data;
 }
 
-export async function publishNewsItem(draft: NewsDraft): Promise<void> {
-  const { title, body } = draft;
-  const { data: item } = await apiClient.post<NewsItem>('/news', draft);
-  if (!isSavedAs(item, { title, body })) {
-    await updateNewsItem(item.id, { title, body });
-  }
+export function publishNewsItem(draft: NewsDraft): Promise<Creation<NewsItem>> {
+  return postCreation('/news', draft);
 }
 
-export async function updateNewsItem(newsItemId: string, text: NewsText): Promise<void> {
-  await apiClient.put(getItemPath(newsItemId), text);
+export async function updateNewsItem(
+  newsItemId: string,
+  body: Versioned<NewsText>,
+): Promise<NewsItem> {
+  const { data } = await apiClient.put<NewsItem>(getItemPath(newsItemId), body);
+  return data;
 }
 
 export async function deleteNewsItem(newsItemId: string): Promise<void> {

@@ -1,13 +1,14 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
-  articleFieldsSchema,
   articleSchema,
   articleTopicsSchema,
   createArticleBodySchema,
   listArticlesQuerySchema,
+  updateArticleBodySchema,
 } from './articles.schemas.js';
 
 const articleResponse = describeJsonResponse('The article', articleSchema);
@@ -31,7 +32,7 @@ export const articleOperations: RouteConfig[] = [
     method: 'post',
     path: '/articles',
     request: { body: describeJsonBody(createArticleBodySchema) },
-    responses: { 201: articleResponse },
+    responses: { 201: describeCreationResponse('The article', articleSchema) },
   },
   {
     operationId: 'listArticleTopics',
@@ -52,7 +53,7 @@ export const articleOperations: RouteConfig[] = [
     operationId: 'updateArticle',
     method: 'put',
     path: '/articles/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(articleFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateArticleBodySchema) },
     responses: { 200: articleResponse },
   },
   {

@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import type { Articles } from '../../database/schema.generated.js';
 import { matchWordPrefixes } from '../../database/textSearch.js';
 import type {
@@ -13,7 +13,7 @@ export type ArticleRow = Omit<Article, 'updatedAt'> & { updatedAt: Date };
 
 type ArticleFilter = Omit<ListArticlesQuery, 'cursor'> & { cursor: ArticleCursor | undefined };
 
-const ARTICLE_COLUMNS = ['id', 'topic', 'title', 'body', 'updatedAt'] as const;
+const ARTICLE_COLUMNS = ['id', 'topic', 'title', 'body', 'updatedAt', 'version'] as const;
 
 /** Sorts by rank, topic and title. The rank is 1 when `search` does not match the title, else 0. */
 export function listArticlePage(
@@ -80,32 +80,52 @@ export function findArticle(db: Database, id: string): Promise<ArticleRow | unde
   return db.selectFrom('articles').select(ARTICLE_COLUMNS).where('id', '=', id).executeTakeFirst();
 }
 
-/** Returns the original row when the author already has an article with `values.clientId`. */
-export function insertArticle(db: Database, values: Insertable<Articles>): Promise<ArticleRow> {
-  return (
-    db
-      .insertInto('articles')
-      .values(values)
-      // The update changes nothing. Unlike DO NOTHING, it returns the conflicting row.
-      .onConflict(conflict =>
-        conflict.columns(['authorId', 'clientId']).doUpdateSet({ clientId: values.clientId }),
-      )
-      .returning(ARTICLE_COLUMNS)
-      .executeTakeFirstOrThrow()
-  );
+export function getArticleByClientId(
+  db: Database,
+  authorId: string,
+  clientId: string,
+): Promise<ArticleRow> {
+  return db
+    .selectFrom('articles')
+    .select(ARTICLE_COLUMNS)
+    .where('authorId', '=', authorId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
+}
+
+export function lockArticle(transaction: Transaction, id: string): Promise<ArticleRow | undefined> {
+  return transaction
+    .selectFrom('articles')
+    .select(ARTICLE_COLUMNS)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+/** Returns undefined when the author already has an article with `values.clientId`. */
+export function insertArticle(
+  db: Database,
+  values: Insertable<Articles>,
+): Promise<ArticleRow | undefined> {
+  return db
+    .insertInto('articles')
+    .values(values)
+    .onConflict(conflict => conflict.columns(['authorId', 'clientId']).doNothing())
+    .returning(ARTICLE_COLUMNS)
+    .executeTakeFirst();
 }
 
 export function updateArticleRow(
   db: Database,
   id: string,
   values: ArticleFields & { updatedAt: Date },
-): Promise<ArticleRow | undefined> {
+): Promise<ArticleRow> {
   return db
     .updateTable('articles')
     .set(values)
     .where('id', '=', id)
     .returning(ARTICLE_COLUMNS)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }
 
 /** Returns whether the article existed. */

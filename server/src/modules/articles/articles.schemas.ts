@@ -8,6 +8,7 @@ import {
   searchSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { ARTICLE_LIMITS } from './articles.limits.js';
 
 const topicSchema = createLineSchema(ARTICLE_LIMITS.articleTopicMaxLength);
@@ -20,6 +21,7 @@ export const articleSchema = z
     title: z.string(),
     body: z.string(),
     updatedAt: timestampSchema,
+    version: versionSchema,
   })
   .meta({ id: 'Article' });
 export type Article = z.infer<typeof articleSchema>;
@@ -42,7 +44,7 @@ export const articleCursorSchema = z.object({
 });
 export type ArticleCursor = z.infer<typeof articleCursorSchema>;
 
-export const articleFieldsSchema = z.object({
+const articleFieldsSchema = z.object({
   topic: topicSchema,
   title: titleSchema,
   body: createTextSchema(ARTICLE_LIMITS.articleBodyMaxLength),
@@ -51,3 +53,8 @@ export type ArticleFields = z.infer<typeof articleFieldsSchema>;
 
 export const createArticleBodySchema = articleFieldsSchema.extend({ clientId: clientIdSchema });
 export type CreateArticleBody = z.infer<typeof createArticleBodySchema>;
+
+export const updateArticleBodySchema = articleFieldsSchema.extend({
+  version: expectedVersionSchema,
+});
+export type UpdateArticleBody = z.infer<typeof updateArticleBodySchema>;

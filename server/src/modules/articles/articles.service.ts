@@ -1,16 +1,22 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
+import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { PushService } from '../notifications/push.service.js';
 import { ARTICLE_WRITES_PER_USER, LISTED_TOPICS_MAX_COUNT } from './articles.limits.js';
 import {
   deleteArticleRow,
   findArticle,
   findEqualTopic,
+  getArticleByClientId,
   insertArticle,
   listArticlePage,
   listTopicNames,
+  lockArticle,
   updateArticleRow,
   type ArticleRow,
 } from './articles.repository.js';
@@ -18,13 +24,13 @@ import {
   articleCursorSchema,
   type Article,
   type ArticleCursor,
-  type ArticleFields,
   type CreateArticleBody,
   type ListArticlesQuery,
+  type UpdateArticleBody,
 } from './articles.schemas.js';
 
-function toArticle({ id, topic, title, body, updatedAt }: ArticleRow): Article {
-  return { id, topic, title, body, updatedAt: updatedAt.toISOString() };
+function toArticle({ id, topic, title, body, updatedAt, version }: ArticleRow): Article {
+  return { id, topic, title, body, updatedAt: updatedAt.toISOString(), version };
 }
 
 function toCursor({ rank, topic, title, id }: ArticleCursor): ArticleCursor {
@@ -35,7 +41,10 @@ function toCursor({ rank, topic, title, id }: ArticleCursor): ArticleCursor {
 export class ArticleService {
   private readonly writeLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pushService: PushService,
+  ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, ARTICLE_WRITES_PER_USER);
   }
 
@@ -62,34 +71,59 @@ export class ArticleService {
   }
 
   /** Returns the original article when `body.clientId` is replayed. */
-  async createArticle(user: AuthenticatedUser, body: CreateArticleBody): Promise<Article> {
+  async createArticle(
+    user: AuthenticatedUser,
+    body: CreateArticleBody,
+  ): Promise<Creation<Article>> {
     const { db, clock } = this.dependencies;
     await this.authorizeWrite(user);
     const topic = await this.resolveTopic(body.topic, null);
     const values = { ...body, topic, authorId: user.id, updatedAt: clock.now() };
-    return toArticle(await insertArticle(db, values));
+
+    return db.transaction().execute(async transaction => {
+      const insertedRow = await insertArticle(transaction, values);
+      const row = insertedRow ?? (await getArticleByClientId(transaction, user.id, body.clientId));
+      await this.broadcastChange(transaction);
+      return { record: toArticle(row), isReplay: !insertedRow };
+    });
   }
 
   async updateArticle(
     user: AuthenticatedUser,
     id: string,
-    fields: ArticleFields,
+    { version, ...fields }: UpdateArticleBody,
   ): Promise<Article> {
     const { db, clock } = this.dependencies;
     await this.authorizeWrite(user);
     const topic = await this.resolveTopic(fields.topic, id);
-    const row = await updateArticleRow(db, id, { ...fields, topic, updatedAt: clock.now() });
-    if (!row) {
-      throw new NotFoundError('Article', id);
-    }
-    return toArticle(row);
+    const values = { ...fields, topic, updatedAt: clock.now() };
+
+    return db.transaction().execute(async transaction => {
+      const row = await lockArticle(transaction, id);
+      if (!row) {
+        throw new NotFoundError('Article', id);
+      }
+      assertCurrentVersion(row, version);
+      await this.broadcastChange(transaction);
+      return toArticle(await updateArticleRow(transaction, id, values));
+    });
   }
 
   async deleteArticle(user: AuthenticatedUser, id: string): Promise<void> {
     await this.authorizeWrite(user);
-    if (!(await deleteArticleRow(this.dependencies.db, id))) {
-      throw new NotFoundError('Article', id);
-    }
+    await this.dependencies.db.transaction().execute(async transaction => {
+      if (!(await deleteArticleRow(transaction, id))) {
+        throw new NotFoundError('Article', id);
+      }
+      await this.broadcastChange(transaction);
+    });
+  }
+
+  private broadcastChange(transaction: Transaction): Promise<void> {
+    return this.pushService.broadcastChange(transaction, {
+      audience: 'everyone',
+      topic: 'articles',
+    });
   }
 
   private async authorizeWrite(user: AuthenticatedUser): Promise<void> {

@@ -12,7 +12,11 @@ export type NewsServices = { announcementService: AnnouncementService; newsServi
 
 export function createNewsServices(
   dependencies: Dependencies,
-  { membershipService, notificationService }: MembershipServices & NotificationServices,
+  {
+    membershipService,
+    notificationService,
+    pushService,
+  }: MembershipServices & NotificationServices,
 ): NewsServices {
   return {
     announcementService: new AnnouncementService(
@@ -20,7 +24,7 @@ export function createNewsServices(
       membershipService,
       notificationService,
     ),
-    newsService: new NewsService(dependencies, notificationService),
+    newsService: new NewsService(dependencies, notificationService, pushService),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse, OPTIONAL_SECURITY } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
@@ -6,7 +7,7 @@ import {
   createNewsBodySchema,
   listNewsQuerySchema,
   newsItemSchema,
-  newsTextSchema,
+  updateNewsBodySchema,
 } from './news.schemas.js';
 
 const itemResponse = describeJsonResponse('The news item or announcement', newsItemSchema);
@@ -27,7 +28,7 @@ export const newsOperations: RouteConfig[] = [
     method: 'post',
     path: '/news',
     request: { body: describeJsonBody(createNewsBodySchema) },
-    responses: { 201: itemResponse },
+    responses: { 201: describeCreationResponse('The published item', newsItemSchema) },
   },
   {
     operationId: 'getNewsItem',
@@ -41,7 +42,7 @@ export const newsOperations: RouteConfig[] = [
     operationId: 'updateNewsItem',
     method: 'put',
     path: '/news/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(newsTextSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateNewsBodySchema) },
     responses: { 200: itemResponse },
   },
   {

@@ -14,7 +14,17 @@ type NewsFilter = { sections: NewsSection[]; kind?: NewsKind; cursor?: NewsCurso
 function selectNews(db: Database): SelectQueryBuilder<DB, 'newsItems', NewsRow> {
   return db
     .selectFrom('newsItems')
-    .select(['id', 'section', 'kind', 'title', 'body', 'authorId', 'publishedAt', 'editedAt'])
+    .select([
+      'id',
+      'section',
+      'kind',
+      'title',
+      'body',
+      'authorId',
+      'publishedAt',
+      'editedAt',
+      'version',
+    ])
     .$narrowType<{ section: NewsSection }>();
 }
 
@@ -78,12 +88,17 @@ export function insertNewsItem(
     .executeTakeFirst();
 }
 
-export async function updateNewsRow(
+export function updateNewsRow(
   transaction: Transaction,
   id: string,
   values: NewsText & { editedAt: Date },
-): Promise<void> {
-  await transaction.updateTable('newsItems').set(values).where('id', '=', id).execute();
+): Promise<{ version: number }> {
+  return transaction
+    .updateTable('newsItems')
+    .set(values)
+    .where('id', '=', id)
+    .returning('version')
+    .executeTakeFirstOrThrow();
 }
 
 export async function deleteNewsRow(transaction: Transaction, id: string): Promise<void> {

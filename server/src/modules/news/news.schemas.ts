@@ -8,6 +8,7 @@ import {
   sectionSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { NEWS_LIMITS } from './news.limits.js';
 
 export const newsSectionSchema = sectionSchema.exclude(['expert']).meta({ id: 'NewsSection' });
@@ -24,6 +25,7 @@ export const newsItemSchema = z
     body: z.string(),
     publishedAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
+    version: versionSchema,
   })
   .meta({ id: 'NewsItem' });
 export type NewsItem = z.infer<typeof newsItemSchema>;
@@ -43,11 +45,14 @@ export const newsCursorSchema = z.object({
 });
 export type NewsCursor = z.infer<typeof newsCursorSchema>;
 
-export const newsTextSchema = z.object({
+const newsTextSchema = z.object({
   title: createLineSchema(NEWS_LIMITS.newsTitleMaxLength),
   body: createTextSchema(NEWS_LIMITS.newsBodyMaxLength),
 });
 export type NewsText = z.infer<typeof newsTextSchema>;
+
+export const updateNewsBodySchema = newsTextSchema.extend({ version: expectedVersionSchema });
+export type UpdateNewsBody = z.infer<typeof updateNewsBodySchema>;
 
 export const createNewsBodySchema = newsTextSchema.extend({
   clientId: clientIdSchema,

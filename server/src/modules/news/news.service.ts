@@ -1,12 +1,20 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { NotificationService } from '../notifications/notifications.service.js';
+import type { PushService } from '../notifications/push.service.js';
 import { insertDelivery } from './announcements.repository.js';
-import { assertNewsReader, canReadNews, listReadableSections } from './news.access.js';
+import {
+  assertNewsReader,
+  canReadNews,
+  getNewsAudience,
+  listReadableSections,
+} from './news.access.js';
 import { ANNOUNCEMENTS_PER_USER, NEWS_WRITES_PER_USER } from './news.limits.js';
 import {
   deleteNewsRow,
@@ -23,7 +31,8 @@ import {
   type CreateNewsBody,
   type ListNewsQuery,
   type NewsItem,
-  type NewsText,
+  type NewsSection,
+  type UpdateNewsBody,
 } from './news.schemas.js';
 
 function toNewsItem({ authorId, publishedAt, editedAt, ...fields }: NewsRow): NewsItem {
@@ -54,6 +63,7 @@ export class NewsService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notificationService: NotificationService,
+    private readonly pushService: PushService,
   ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, NEWS_WRITES_PER_USER);
     this.announcementLimiter = new RateLimiter(dependencies.pool, ANNOUNCEMENTS_PER_USER);
@@ -81,7 +91,7 @@ export class NewsService {
   }
 
   /** Returns the original item when `body.clientId` is replayed. A job notifies the members. */
-  async publishItem(user: AuthenticatedUser, body: CreateNewsBody): Promise<NewsItem> {
+  async publishItem(user: AuthenticatedUser, body: CreateNewsBody): Promise<Creation<NewsItem>> {
     const { db, clock } = this.dependencies;
     const isAnnouncement = body.kind === 'announcement';
     assertStaff(user, body.section);
@@ -96,12 +106,18 @@ export class NewsService {
       if (insertedRow && isAnnouncement) {
         await insertDelivery(transaction, insertedRow.id);
       }
-      return toNewsItem(await getNewsItemByClientId(transaction, user.id, body.clientId));
+      const row = await getNewsItemByClientId(transaction, user.id, body.clientId);
+      await this.broadcastChange(transaction, row.section);
+      return { record: toNewsItem(row), isReplay: !insertedRow };
     });
   }
 
   /** An edited announcement updates its notifications, and alerts nobody again. */
-  async updateItem(user: AuthenticatedUser, id: string, text: NewsText): Promise<NewsItem> {
+  async updateItem(
+    user: AuthenticatedUser,
+    id: string,
+    { version, ...text }: UpdateNewsBody,
+  ): Promise<NewsItem> {
     const { db, clock } = this.dependencies;
     await this.writeLimiter.countRequest(user.id);
 
@@ -110,8 +126,10 @@ export class NewsService {
       if (text.title === row.title && text.body === row.body) {
         return toNewsItem(row);
       }
+      assertCurrentVersion(row, version);
       const values = { ...text, editedAt: clock.now() };
-      await updateNewsRow(transaction, id, values);
+      const updatedRow = await updateNewsRow(transaction, id, values);
+      await this.broadcastChange(transaction, row.section);
       if (text.title !== row.title) {
         await this.notificationService.renameRecordNotifications(transaction, {
           refId: id,
@@ -119,19 +137,25 @@ export class NewsService {
           subject: text.title,
         });
       }
-      return toNewsItem({ ...row, ...values });
+      return toNewsItem({ ...row, ...values, ...updatedRow });
     });
   }
 
   async deleteItem(user: AuthenticatedUser, id: string): Promise<void> {
     await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
-      await lockEditableItem(transaction, user, id);
+      const row = await lockEditableItem(transaction, user, id);
       await deleteNewsRow(transaction, id);
+      await this.broadcastChange(transaction, row.section);
       await this.notificationService.deleteRecordNotifications(transaction, {
         refIds: [id],
         topic: 'news',
       });
     });
+  }
+
+  private broadcastChange(transaction: Transaction, section: NewsSection): Promise<void> {
+    const audience = getNewsAudience(section);
+    return this.pushService.broadcastChange(transaction, { audience, topic: 'news' });
   }
 }

@@ -22,7 +22,7 @@ export function createNotificationsRouter({
     const query = pollQuerySchema.parse(req.query);
     const disconnection = new AbortController();
     res.on('close', () => disconnection.abort());
-    res.json(await pushService.waitForMessage(res.locals.user.id, query, disconnection.signal));
+    res.json(await pushService.waitForMessage(res.locals.user, query, disconnection.signal));
   });
 
   router.get('/notifications', requireUser, async (req, res) => {

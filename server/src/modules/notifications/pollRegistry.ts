@@ -1,5 +1,7 @@
 import { ServiceUnavailableError, TooManyRequestsError } from '../../common/errors.js';
 import { PUSH_LIMITS } from './notifications.limits.js';
+import type { PushRecipient } from './push.schemas.js';
+import { WakeQueue } from './wakeQueue.js';
 
 type PollOutcome = 'woken' | 'closed';
 
@@ -11,58 +13,68 @@ export type OpenPoll = {
 
 /** The polls that wait in this process. Each holds a timer, and no database connection. */
 export class PollRegistry {
-  private readonly pollsByUserId = new Map<string, Set<OpenPoll>>();
+  /** An address is a user id or an audience. */
+  private readonly pollsByAddress = new Map<string, Set<OpenPoll>>();
+  private readonly wakeQueue = new WakeQueue<OpenPoll>(poll => poll.finish('woken'));
   private isClosed = false;
 
   /** Registers a poll that finishes as "closed" after `timeoutMs`, unless it is woken first. */
-  openPoll(userId: string, timeoutMs: number): OpenPoll {
+  openPoll({ userId, audiences }: PushRecipient, timeoutMs: number): OpenPoll {
     if (this.isClosed) {
       throw new ServiceUnavailableError('shutting_down', 'The server is shutting down');
     }
-    const polls = this.pollsByUserId.get(userId) ?? new Set();
-    if (polls.size >= PUSH_LIMITS.openPollsPerUserMaxCount) {
+    const pollCount = this.countPolls(userId);
+    if (pollCount >= PUSH_LIMITS.openPollsPerUserMaxCount) {
       throw new TooManyRequestsError(
         'too_many_polls',
-        `User ${userId} already has ${polls.size} open polls`,
+        `User ${userId} already has ${pollCount} open polls`,
         PUSH_LIMITS.waitMaxSeconds,
       );
     }
 
+    const addresses = [userId, ...audiences];
     let resolveOutcome: (outcome: PollOutcome) => void;
     const timer = setTimeout(() => poll.finish('closed'), timeoutMs);
     const poll: OpenPoll = {
       outcome: new Promise(resolve => (resolveOutcome = resolve)),
       finish: outcome => {
         clearTimeout(timer);
-        if (polls.delete(poll) && polls.size === 0) {
-          this.pollsByUserId.delete(userId);
-        }
+        addresses.forEach(address => this.removePoll(address, poll));
+        this.wakeQueue.removePoll(poll);
         resolveOutcome(outcome);
       },
     };
-    this.pollsByUserId.set(userId, polls.add(poll));
+    addresses.forEach(address => this.addPoll(address, poll));
     return poll;
   }
 
   countPolls(userId: string): number {
-    return this.pollsByUserId.get(userId)?.size ?? 0;
+    return this.pollsByAddress.get(userId)?.size ?? 0;
   }
 
-  wakePolls(userId: string): void {
-    this.pollsByUserId.get(userId)?.forEach(poll => poll.finish('woken'));
+  wakePolls(addresses: string[]): void {
+    this.wakeQueue.wakePolls(addresses.flatMap(address => this.listPolls(address)));
   }
 
-  wakeAllPolls(): void {
-    this.finishAllPolls('woken');
-  }
-
-  /** Finishes every poll, and refuses new ones. */
+  /** Finishes every poll, and rejects new ones. */
   close(): void {
     this.isClosed = true;
-    this.finishAllPolls('closed');
+    this.listPolls('everyone').forEach(poll => poll.finish('closed'));
   }
 
-  private finishAllPolls(outcome: PollOutcome): void {
-    this.pollsByUserId.forEach(polls => polls.forEach(poll => poll.finish(outcome)));
+  private listPolls(address: string): OpenPoll[] {
+    return [...(this.pollsByAddress.get(address) ?? [])];
+  }
+
+  private addPoll(address: string, poll: OpenPoll): void {
+    const polls = this.pollsByAddress.get(address) ?? new Set();
+    this.pollsByAddress.set(address, polls.add(poll));
+  }
+
+  private removePoll(address: string, poll: OpenPoll): void {
+    const polls = this.pollsByAddress.get(address);
+    if (polls?.delete(poll) && polls.size === 0) {
+      this.pollsByAddress.delete(address);
+    }
   }
 }

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
-import type { PushEvent } from './push.schemas.js';
+import type { PushTopic } from './notifications.schemas.js';
+import type { PushEvent, PushRecipient } from './push.schemas.js';
+import type { PushAudience } from './pushAudiences.js';
 
-/** Its payload is a comma-separated list of user ids. */
+/** Its payload is an audience, or a comma-separated list of user ids. */
 export const PUSH_CHANNEL = 'push_events';
 
 // A NOTIFY payload must be shorter than 8000 bytes.
@@ -35,6 +37,21 @@ export async function insertPushEvents(
   `.execute(transaction);
 }
 
+export async function insertAudienceEvent(
+  transaction: Transaction,
+  { audience, topic }: { audience: PushAudience; topic: PushTopic },
+  createdAt: Date,
+): Promise<void> {
+  await sql`
+    with inserted as (
+      insert into push_events (audience, topic, created_at)
+      values (${audience}, ${topic}, ${createdAt})
+      returning audience
+    )
+    select pg_notify(${PUSH_CHANNEL}, audience) from inserted
+  `.execute(transaction);
+}
+
 export async function getCurrentSnapshot(db: Database): Promise<string> {
   const { snapshot } = await db
     .selectNoFrom(sql<string>`pg_current_snapshot()::text`.as('snapshot'))
@@ -48,7 +65,7 @@ export async function getCurrentSnapshot(db: Database): Promise<string> {
  */
 export function summarizeEventsSince(
   db: Database,
-  userId: string,
+  { userId, audiences }: PushRecipient,
   snapshot: string,
 ): Promise<EventSummary> {
   const [, firstUnfinishedId, inProgressIds] = snapshot.split(':');
@@ -62,7 +79,7 @@ export function summarizeEventsSince(
           'notificationIds',
         ),
       ])
-      .where('userId', '=', userId)
+      .where(sql<boolean>`(user_id = ${userId} or audience = any(${audiences}))`)
       .where(
         sql<boolean>`(
           transaction_id >= ${firstUnfinishedId}::xid8

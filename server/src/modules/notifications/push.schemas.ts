@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { PUSH_LIMITS } from './notifications.limits.js';
 import { notificationSchema, type PushTopic } from './notifications.schemas.js';
+import type { PushAudience } from './pushAudiences.js';
 
 export type PushEvent = { userId: string; topic: PushTopic; notificationId: string | null };
+
+export type PushRecipient = { userId: string; audiences: PushAudience[] };
 
 export const pollQuerySchema = z.object({
   // The text of a PostgreSQL snapshot: "xmin:xmax:ids of the transactions in progress".

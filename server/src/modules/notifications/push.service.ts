@@ -1,3 +1,4 @@
+import type { AuthenticatedUser } from '../../common/access.js';
 import { addMilliseconds, HOUR_MS } from '../../common/dates.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -9,11 +10,19 @@ import type { PollRegistry } from './pollRegistry.js';
 import {
   deleteEventsBefore,
   getCurrentSnapshot,
+  insertAudienceEvent,
   insertPushEvents,
   summarizeEventsSince,
   type EventSummary,
 } from './push.repository.js';
-import type { PollQuery, PollResult, PushEvent, PushMessage } from './push.schemas.js';
+import type {
+  PollQuery,
+  PollResult,
+  PushEvent,
+  PushMessage,
+  PushRecipient,
+} from './push.schemas.js';
+import { listAudiences, type PushAudience } from './pushAudiences.js';
 
 const EVENT_RETENTION_MS = HOUR_MS;
 
@@ -32,6 +41,14 @@ export class PushService {
     return this.publishEvents(transaction, events);
   }
 
+  /** As `publishChange`, for everyone in `audience`, with one row whatever their number. */
+  broadcastChange(
+    transaction: Transaction,
+    change: { audience: PushAudience; topic: PushTopic },
+  ): Promise<void> {
+    return insertAudienceEvent(transaction, change, this.dependencies.clock.now());
+  }
+
   async publishEvents(transaction: Transaction, events: PushEvent[]): Promise<void> {
     if (events.length > 0) {
       await insertPushEvents(transaction, events, this.dependencies.clock.now());
@@ -40,7 +57,7 @@ export class PushService {
 
   /** Resolves when the user has events after `cursor`, after `waitSeconds`, or when `signal` aborts. */
   async waitForMessage(
-    userId: string,
+    user: AuthenticatedUser,
     { cursor, waitSeconds }: PollQuery,
     signal: AbortSignal,
   ): Promise<PollResult> {
@@ -48,15 +65,16 @@ export class PushService {
       return { cursor: await getCurrentSnapshot(this.dependencies.db) };
     }
 
+    const recipient = { userId: user.id, audiences: listAudiences(user) };
     // The poll is opened before the first read, so that a commit during that read wakes it.
-    const poll = this.pollRegistry.openPoll(userId, waitSeconds * 1000);
+    const poll = this.pollRegistry.openPoll(recipient, waitSeconds * 1000);
     signal.addEventListener('abort', () => poll.finish('closed'));
     try {
-      const result = await this.readMessage(userId, cursor);
+      const result = await this.readMessage(recipient, cursor);
       if (result.message || (await poll.outcome) === 'closed') {
         return result;
       }
-      return await this.readMessage(userId, result.cursor);
+      return await this.readMessage(recipient, result.cursor);
     } finally {
       poll.finish('closed');
     }
@@ -67,8 +85,8 @@ export class PushService {
     return deleteEventsBefore(db, addMilliseconds(clock.now(), -EVENT_RETENTION_MS));
   }
 
-  private async readMessage(userId: string, cursor: string): Promise<PollResult> {
-    const summary = await summarizeEventsSince(this.dependencies.db, userId, cursor);
+  private async readMessage(recipient: PushRecipient, cursor: string): Promise<PollResult> {
+    const summary = await summarizeEventsSince(this.dependencies.db, recipient, cursor);
     if (summary.topics.length === 0) {
       return { cursor: summary.snapshot };
     }

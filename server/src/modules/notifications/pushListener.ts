@@ -7,7 +7,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 const RECONNECT_DELAY_MS = 1000;
 
-/** The process's one LISTEN connection. It wakes the polls of the users that a NOTIFY names. */
+/** The process's one LISTEN connection. It wakes the polls that a NOTIFY addresses. */
 export class PushListener {
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
@@ -26,7 +26,7 @@ export class PushListener {
       await client.connect();
       await client.query(`LISTEN ${PUSH_CHANNEL}`);
       // PostgreSQL does not keep the notifications that were sent while no connection listened.
-      this.pollRegistry.wakeAllPolls();
+      this.pollRegistry.wakePolls(['everyone']);
     } catch (error) {
       this.logFailure(error);
       await client.end();
@@ -50,7 +50,7 @@ export class PushListener {
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     client.on('notification', ({ payload = '' }) => {
-      payload.split(',').forEach(userId => this.pollRegistry.wakePolls(userId));
+      this.pollRegistry.wakePolls(payload.split(','));
     });
     client.on('error', error => this.logFailure(error));
     client.once('end', () => {

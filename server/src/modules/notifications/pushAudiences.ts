@@ -1,0 +1,26 @@
+import {
+  hasSectionAccess,
+  isManager,
+  isStaff,
+  type AuthenticatedUser,
+} from '../../common/access.js';
+import { sectionSchema, type Section } from '../../common/schemas.js';
+
+/** "section" is every role in a section. "staff" includes its managers, and all include admins. */
+export type PushAudience = 'everyone' | `${'section' | 'staff' | 'managers'}:${Section}`;
+
+export function listAudiences(user: AuthenticatedUser): PushAudience[] {
+  const audiences: PushAudience[] = ['everyone'];
+  for (const section of sectionSchema.options) {
+    if (hasSectionAccess(user, section)) {
+      audiences.push(`section:${section}`);
+    }
+    if (isStaff(user, section)) {
+      audiences.push(`staff:${section}`);
+    }
+    if (isManager(user, section)) {
+      audiences.push(`managers:${section}`);
+    }
+  }
+  return audiences;
+}
