@@ -37,14 +37,14 @@ class RequestSeeder {
     const photo = picture && (await uploadDemoPhoto(this.dependencies, author.id, picture));
 
     this.clock.setTime(addMilliseconds(this.dependencies.clock.now(), -ageInHours * HOUR_MS));
-    const requestId = await this.services.requestCreationService.createRequest(
+    const { record } = await this.services.requestCreationService.createRequest(
       author,
       { ...body, photos: photo && [photo.id] },
       '127.0.0.1',
     );
     for (const step of steps) {
       this.clock.advanceTime(STEP_INTERVAL_MS);
-      await this.applyStep(requestId, author, step);
+      await this.applyStep(record.id, author, step);
     }
   }
 

@@ -79,14 +79,16 @@ export function createRequestFactories(dependencies) {
    * `author` is a user with an access token. Other overrides are those of `createRequestBody`.
    */
   async function createRequest({ author, status = 'new', assigneeId, ...overrides } = {}) {
-    const { assigneeService, requestActionService, sessionService } = services;
+    const { assigneeService, requestActionService, requestCreationService, sessionService } =
+      services;
     const body = createRequestBodySchema.parse(createRequestBody(overrides));
     author ??= await createAuthor(body);
     const staff = await createStaff({ section: body.section });
     const authorUser = await sessionService.authenticateToken(author.accessToken);
     const staffUser = await sessionService.authenticateToken(staff.accessToken);
 
-    const id = await services.requestCreationService.createRequest(authorUser, body, '127.0.0.1');
+    const creation = await requestCreationService.createRequest(authorUser, body, '127.0.0.1');
+    const { id } = creation.record;
     if (assigneeId) {
       await assigneeService.assignRequest(staffUser, id, assigneeId);
     }

@@ -68,6 +68,22 @@ describe('the child of a school request', () => {
 });
 
 describe('replay', () => {
+  it('is marked in the response', async () => {
+    const { author, request } = await factories.createRequest();
+
+    const response = await submitRequest({ author, clientId: request.clientId });
+
+    expect(response.headers['idempotent-replayed']).toBe('true');
+  });
+
+  it('is marked in all but one of 20 concurrent responses', async () => {
+    const overrides = { author: await factories.createTenant(), clientId: 'first' };
+
+    const responses = await runConcurrently(20, () => submitRequest(overrides));
+
+    expect(responses.filter(({ headers }) => headers['idempotent-replayed'])).toHaveLength(19);
+  });
+
   it('returns the original a week later, when its dates are no longer valid', async () => {
     const { author, request } = await factories.createRequest();
     clock.advanceTime(7 * DAY_MS);

@@ -1,4 +1,5 @@
 import type { ActiveMembership, AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import {
   ConflictError,
   ForbiddenError,
@@ -6,7 +7,7 @@ import {
   ValidationError,
 } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
@@ -17,6 +18,17 @@ import { assertRequestRules } from './requestRules.js';
 import { GUEST_REPORTS_PER_IP, REQUESTS_PER_USER } from './requests.limits.js';
 import { findRequestId, insertRequest } from './requests.repository.js';
 import type { CreateRequestBody } from './requests.schemas.js';
+
+type RequestCreation = Creation<{ id: string }>;
+
+async function findOriginal(
+  db: Database,
+  userId: string,
+  clientId: string,
+): Promise<RequestCreation | undefined> {
+  const id = await findRequestId(db, { userId, clientId });
+  return id ? { record: { id }, isReplay: true } : undefined;
+}
 
 /** Returns the id of the membership that entitles its user to the request. */
 function selectMembershipId(
@@ -60,16 +72,15 @@ export class RequestCreationService {
     this.guestLimiter = new RateLimiter(dependencies.pool, GUEST_REPORTS_PER_IP);
   }
 
-  findReplayedRequestId(user: AuthenticatedUser, clientId: string): Promise<string | undefined> {
-    return findRequestId(this.dependencies.db, { userId: user.id, clientId });
+  findReplay(user: AuthenticatedUser, clientId: string): Promise<RequestCreation | undefined> {
+    return findOriginal(this.dependencies.db, user.id, clientId);
   }
 
-  /** Returns the request's id. */
   async createRequest(
     user: AuthenticatedUser,
     body: CreateRequestBody,
     ipAddress: string,
-  ): Promise<string> {
+  ): Promise<RequestCreation> {
     await this.userLimiter.countRequest(user.id);
     if (user.isGuest) {
       await this.guestLimiter.countRequest(ipAddress);
@@ -78,9 +89,8 @@ export class RequestCreationService {
     return this.dependencies.db.transaction().execute(async transaction => {
       // A concurrent replay waits for this lock, and then finds the original.
       await this.services.userService.lockUser(transaction, user.id);
-      const key = { userId: user.id, clientId: body.clientId };
-      const originalId = await findRequestId(transaction, key);
-      return originalId ?? this.submitRequest(transaction, user.id, body);
+      const replay = await findOriginal(transaction, user.id, body.clientId);
+      return replay ?? this.submitRequest(transaction, user.id, body);
     });
   }
 
@@ -88,7 +98,7 @@ export class RequestCreationService {
     transaction: Transaction,
     userId: string,
     body: CreateRequestBody,
-  ): Promise<string> {
+  ): Promise<RequestCreation> {
     const { fileService, membershipService } = this.services;
     const { clientId, section, type, fields, location } = body;
     const now = this.dependencies.clock.now();
@@ -123,6 +133,6 @@ export class RequestCreationService {
       kind: 'submitted',
       actorId: userId,
     });
-    return requestId;
+    return { record: { id: requestId }, isReplay: false };
   }
 }

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import {
   describeFileResponse,
   describeJsonBody,
@@ -31,7 +32,7 @@ export const requestOperations: RouteConfig[] = [
     path: '/requests',
     request: { body: describeJsonBody(createRequestBodySchema) },
     responses: {
-      201: describeJsonResponse(
+      201: describeCreationResponse(
         'The new request, or the original of a replay',
         requestDetailSchema,
       ),

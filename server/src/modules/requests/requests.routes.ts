@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendCreation } from '../../common/creation.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import type { RouterContext } from '../../routerContext.js';
 import { sendStoredFile } from '../files/fileDownload.js';
@@ -28,12 +29,13 @@ export function createRequestsRouter({
     const { user } = res.locals;
     // A replay is answered before validation, because the original may no longer pass it.
     const { clientId } = replayKeySchema.parse(req.body);
-    let requestId = await requestCreationService.findReplayedRequestId(user, clientId);
-    if (!requestId) {
+    let creation = await requestCreationService.findReplay(user, clientId);
+    if (!creation) {
       const body = createRequestBodySchema.parse(req.body);
-      requestId = await requestCreationService.createRequest(user, body, String(req.ip));
+      creation = await requestCreationService.createRequest(user, body, String(req.ip));
     }
-    res.status(201).json(await requestService.getRequest(user, requestId));
+    const record = await requestService.getRequest(user, creation.record.id);
+    sendCreation(res, { record, isReplay: creation.isReplay });
   });
 
   router.get('/requests', requireUserOrGuest, async (req, res) => {
