@@ -3,8 +3,10 @@ import type { Logger } from 'pino';
 
 export type JobDefinition = {
   name: string;
-  /** A cron expression in UTC, for a recurring job. */
+  /** A cron expression in UTC, for a recurring job. Its runs never overlap, in any process. */
   schedule?: string;
+  /** For a job without a schedule, the number of its own workers in each process. Default: 1. */
+  concurrency?: number;
   run: (payload: unknown) => Promise<void>;
 };
 

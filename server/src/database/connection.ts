@@ -7,10 +7,11 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../common/startup.js';
+import { createClientConfig, createPool, type DatabaseTimeouts } from './pool.js';
 import { enablePreparedStatements } from './preparedStatements.js';
 import type { DB } from './schema.generated.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const POOL_SIZE = 10;
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<DB>;
@@ -22,18 +23,9 @@ pg.types.setTypeParser(pg.types.builtins.DATE, date => date);
 export function connectDatabase(
   databaseUrl: string,
   logger: Logger,
+  timeouts?: DatabaseTimeouts,
 ): { pool: pg.Pool; db: Database } {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-
-  // An unhandled "error" event from a dropped connection would terminate the process.
-  const logConnectionError = (error: Error): void =>
-    logger.error(`PostgreSQL connection failed: ${error.message}`);
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
-
+  const pool = createPool(databaseUrl, logger, { size: POOL_SIZE, timeouts });
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
@@ -42,10 +34,7 @@ export function connectDatabase(
 }
 
 export async function assertDatabaseReachable(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const client = new pg.Client(createClientConfig(databaseUrl));
   try {
     await client.connect();
   } catch (error) {

@@ -1,10 +1,10 @@
 import pg from 'pg';
+import { createClientConfig, setSessionTimeouts } from '../../database/pool.js';
+import { startHeartbeat } from '../../database/sockets.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PollRegistry } from './pollRegistry.js';
 import { PUSH_CHANNEL } from './push.repository.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
-const KEEP_ALIVE_DELAY_MS = 30_000;
 const RECONNECT_DELAY_MS = 1000;
 
 /** The process's one LISTEN connection. It wakes the polls that a NOTIFY addresses. */
@@ -24,7 +24,10 @@ export class PushListener {
     this.client = client;
     try {
       await client.connect();
+      await setSessionTimeouts(client);
       await client.query(`LISTEN ${PUSH_CHANNEL}`);
+      const stopHeartbeat = startHeartbeat(client);
+      client.once('end', stopHeartbeat);
       // PostgreSQL does not keep the notifications that were sent while no connection listened.
       this.pollRegistry.wakePolls(['everyone']);
     } catch (error) {
@@ -43,11 +46,8 @@ export class PushListener {
 
   private createClient(): pg.Client {
     const client = new pg.Client({
-      connectionString: this.dependencies.config.DATABASE_URL,
+      ...createClientConfig(this.dependencies.config.DATABASE_URL),
       application_name: 'quadra_push_listener',
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     client.on('notification', ({ payload = '' }) => {
       this.pollRegistry.wakePolls(payload.split(','));
