@@ -4,7 +4,7 @@ import { SEND_EMAIL_JOB } from './emails.repository.js';
 
 export function createNotificationJobs({ emailService, pushService }: Services): JobDefinition[] {
   return [
-    { name: SEND_EMAIL_JOB, run: payload => emailService.sendQueuedEmail(payload) },
+    { name: SEND_EMAIL_JOB, concurrency: 8, run: payload => emailService.sendQueuedEmail(payload) },
     {
       name: 'retry_stalled_emails',
       schedule: '* * * * *',
