@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Email, Mailer } from '../src/adapters/mailer.js';
 import type { Sms, SmsSender } from '../src/adapters/smsSender.js';
+import { normalizeEmailAddress } from '../src/common/emailAddresses.js';
 
 const MAX_MESSAGE_COUNT = 5000;
 
@@ -23,7 +24,8 @@ export class MessageLog implements Mailer, SmsSender {
 
   /** Lists the messages to `recipient`, or to anyone, newest first. */
   listMessages(recipient?: string): Email[] {
-    return this.messages.filter(message => !recipient || message.to === recipient);
+    const storedRecipient = recipient && normalizeEmailAddress(recipient);
+    return this.messages.filter(message => !recipient || message.to === storedRecipient);
   }
 
   findLatestCode(recipient: string): string | undefined {

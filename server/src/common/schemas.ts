@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isEmailAddress, normalizeEmailAddress } from './emailAddresses.js';
 import { LIMITS } from './limits.js';
 
 const CLIENT_ID_MAX_LENGTH = 100;
@@ -45,12 +46,12 @@ export const timestampSchema = z.iso
 export const emailSchema = z
   .string()
   .trim()
-  .toLowerCase()
   .max(LIMITS.emailMaxLength, { abort: true })
-  .refine(email => z.regexes.email.test(email), {
+  .refine(isEmailAddress, {
     message: 'Expected an email address',
     params: { code: 'invalid_email' },
-  });
+  })
+  .overwrite(normalizeEmailAddress);
 
 /** One trimmed, non-empty line. PostgreSQL cannot store NUL characters or lone surrogates. */
 export function createLineSchema(maxLength: number): z.ZodString {
