@@ -8,7 +8,9 @@ export type SentReminders = Schemas['SentReminders'];
 export type BillingFilter = QueryParams<'exportInvoices'>;
 export type BillingPeriod = QueryParams<'getBillingTotals'>;
 
-export type InvoiceDraft = Pick<RequestBody<'issueInvoice'>, 'title' | 'dueDate' | 'lines'>;
+export type InvoiceDraft = Pick<RequestBody<'issueInvoice'>, 'title' | 'dueDate'> & {
+  lines: Omit<Schemas['InvoiceLine'], 'total'>[];
+};
 
 /** A line as it is typed. A discount's `price` is positive, because a decimal keypad has no minus. */
 export type LineFormValues = { title: string; qty: string; price: string; isDiscount: boolean };

@@ -31,10 +31,19 @@ function toFieldError(issue: z.core.$ZodIssue): FieldError {
   }
 }
 
+/** A value that matches no option of a union gets the issues of the option with the fewest. */
+function expandUnionIssue(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+  const options = issue.code === 'invalid_union' ? issue.errors : [];
+  const [closestOption] = options.toSorted((left, right) => left.length - right.length);
+  return (
+    closestOption?.map(inner => ({ ...inner, path: [...issue.path, ...inner.path] })) ?? [issue]
+  );
+}
+
 /** Returns the first issue of each field. A refinement sets its code with `params: { code, limit }`. */
 export function toFieldErrors(error: z.ZodError): Record<string, FieldError> {
   const fieldErrors: Record<string, FieldError> = {};
-  for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT)) {
+  for (const issue of error.issues.slice(0, MAX_FIELD_ERROR_COUNT).flatMap(expandUnionIssue)) {
     fieldErrors[issue.path.join('.') || 'body'] ??= toFieldError(issue);
   }
   return fieldErrors;

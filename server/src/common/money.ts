@@ -25,6 +25,28 @@ export function multiplyAmount(amount: string, quantity: number): string {
   return fromCents(toCents(amount) * BigInt(quantity));
 }
 
+/** Returns `decimal` as a fraction whose denominator is a power of ten. */
+function toFraction(decimal: string): { numerator: bigint; denominator: bigint } {
+  if (!/^-?\d+(\.\d+)?$/.test(decimal)) {
+    throw new RangeError(`Value "${decimal}" is not a decimal`);
+  }
+  const [, fractionDigits = ''] = decimal.split('.');
+  return {
+    numerator: BigInt(decimal.replace('.', '')),
+    denominator: 10n ** BigInt(fractionDigits.length),
+  };
+}
+
+/** Returns the product of two decimals of any precision as an amount. Half a cent rounds away from zero. */
+export function multiplyDecimals(multiplicand: string, multiplier: string): string {
+  const left = toFraction(multiplicand);
+  const right = toFraction(multiplier);
+  const numerator = left.numerator * right.numerator * 100n;
+  const denominator = left.denominator * right.denominator;
+  const halfCent = (numerator < 0n ? -denominator : denominator) / 2n;
+  return fromCents((numerator + halfCent) / denominator);
+}
+
 export function formatAmount(amount: string, currency: string): string {
   const format =
     currencyFormats.get(currency) ?? new Intl.NumberFormat('en', { style: 'currency', currency });

@@ -5,6 +5,9 @@ export const BILLING_LIMITS = {
   invoiceLineMaxQuantity: 10_000,
   invoiceNoteMaxLength: 300,
   invoiceTitleMaxLength: 120,
+  measuredLineMaxDecimalCount: 6,
+  measuredLineMaxQuantity: 999_999_999,
+  measuredLineUnitMaxLength: 12,
   paymentMaxInvoiceCount: 50,
 } as const;
 

@@ -4,6 +4,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { MembershipRole } from '../../database/schema.generated.js';
 import type { Dependencies } from '../../dependencies.js';
+import { groupByFamily, joinIntoBatches } from './families.js';
 import { canReviewMember, canRevokeMember } from './memberships.access.js';
 import {
   countMembers,
@@ -53,6 +54,20 @@ export class MembershipService {
   /** Lists active members. The caller checks access. */
   listAccountMembers(db: Database, billingAccountIds: string[]): Promise<AccountMember[]> {
     return listActiveAccountMembers(db, billingAccountIds);
+  }
+
+  /**
+   * Splits `items` so that all those of one user are in one batch, and a message per batch is one
+   * message per user. Only a batch of a single family can exceed `batchSize`.
+   */
+  async splitByFamily<Item extends { billingAccountId: string }>(
+    db: Database,
+    items: Item[],
+    batchSize: number,
+  ): Promise<Item[][]> {
+    const accountIds = new Set(items.map(item => item.billingAccountId));
+    const members = await listActiveAccountMembers(db, [...accountIds]);
+    return joinIntoBatches(groupByFamily(items, members), batchSize);
   }
 
   /** The lock delays a concurrent revocation until `transaction` ends. */

@@ -6,6 +6,7 @@ import type { InvoiceRow } from '../invoices/invoices.repository.js';
 export type InvoiceKey = Pick<InvoiceRow, 'billingAccountId' | 'title' | 'dueDate'>;
 export type DuplicateInvoice = InvoiceKey & Pick<InvoiceRow, 'id' | 'number' | 'amount'>;
 
+type SharedColumns = Pick<InvoiceRow, 'section' | 'currency' | 'issueDate' | 'batchId'>;
 type NewInvoice = InvoiceKey &
   Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'amount' | 'status' | 'closedAt'>;
 
@@ -32,13 +33,13 @@ export async function reserveInvoiceNumbers(
 /** `invoices` is sent as one JSON value, because a statement has at most 65,535 parameters. */
 export async function insertInvoices(
   transaction: Transaction,
-  { section, currency, issueDate }: Pick<InvoiceRow, 'section' | 'currency' | 'issueDate'>,
+  { section, currency, issueDate, batchId }: SharedColumns,
   invoices: NewInvoice[],
 ): Promise<void> {
   await sql`
-    insert into invoices (section, currency, issue_date,
+    insert into invoices (section, currency, issue_date, batch_id,
       id, billing_account_id, number, title, lines, amount, due_date, status, closed_at)
-    select ${section}::section, ${currency}, ${issueDate}::date, invoice.*
+    select ${section}::section, ${currency}, ${issueDate}::date, ${batchId}::uuid, invoice.*
     from json_to_recordset(${JSON.stringify(invoices)}) as invoice (
       id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, amount numeric,
       "dueDate" date, status invoice_status, "closedAt" timestamptz

@@ -3,6 +3,7 @@ import { getLocalDate } from '../../../common/dates.js';
 import { toCents } from '../../../common/money.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
+import type { InvoiceBatchKind } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import {
   insertInvoices,
@@ -15,10 +16,16 @@ import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
+import { insertInvoiceBatch } from './issuing.repository.js';
 
 export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
 
-type InvoiceBatch = { section: BillingSection; issuerId: string | null; drafts: InvoiceDraft[] };
+/** `name` is that of the account, the class or the imported file. */
+export type BatchSource = { id: string; kind: InvoiceBatchKind; name: string };
+
+type InvoiceIssue = { section: BillingSection; drafts: InvoiceDraft[] } & (
+  { issuerId: string; batch: BatchSource } | { issuerId: string | null; batch?: undefined }
+);
 
 export class InvoiceCreationService {
   constructor(
@@ -28,11 +35,11 @@ export class InvoiceCreationService {
 
   /**
    * Numbers and stores `drafts`, notifies the accounts' members, and returns the ids in order.
-   * The caller checks access.
+   * Calls with the same `batch` add to one batch. The caller checks access.
    */
   async createInvoices(
     transaction: Transaction,
-    { section, issuerId, drafts }: InvoiceBatch,
+    { section, issuerId, drafts, batch }: InvoiceIssue,
   ): Promise<string[]> {
     const { clock, config } = this.dependencies;
     const now = clock.now();
@@ -57,7 +64,14 @@ export class InvoiceCreationService {
     });
     const invoiceIds = invoices.map(invoice => invoice.id);
 
-    await insertInvoices(transaction, { section, currency: config.CURRENCY, issueDate }, invoices);
+    if (batch) {
+      await insertInvoiceBatch(transaction, { ...batch, section, issuerId, createdAt: now });
+    }
+    await insertInvoices(
+      transaction,
+      { section, currency: config.CURRENCY, issueDate, batchId: batch?.id ?? null },
+      invoices,
+    );
     await insertInvoiceEvents(transaction, invoiceIds, {
       kind: 'issued',
       actorId: issuerId,

@@ -1,5 +1,6 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { describeJsonBody, describeJsonResponse } from '../../../common/openapi.js';
+import { describeCreationResponse } from '../../../common/creation.js';
+import { describeJsonBody } from '../../../common/openapi.js';
 import { idParamsSchema } from '../../../common/schemas.js';
 import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
 import {
@@ -14,7 +15,7 @@ export const issuingOperations: RouteConfig[] = [
     method: 'post',
     path: '/invoices',
     request: { body: describeJsonBody(issueInvoiceBodySchema) },
-    responses: { 201: describeJsonResponse('The issued invoice', invoiceDetailSchema) },
+    responses: { 201: describeCreationResponse('The issued invoice', invoiceDetailSchema) },
   },
   {
     operationId: 'issueClassInvoices',
@@ -22,7 +23,10 @@ export const issuingOperations: RouteConfig[] = [
     path: '/classes/{id}/invoices',
     request: { params: idParamsSchema, body: describeJsonBody(issueClassInvoicesBodySchema) },
     responses: {
-      201: describeJsonResponse('Every student of the class has an invoice', issuedInvoicesSchema),
+      201: describeCreationResponse(
+        'Every student of the class has an invoice',
+        issuedInvoicesSchema,
+      ),
     },
   },
 ];

@@ -1,30 +1,42 @@
-import type { Transaction } from '../../../database/connection.js';
+import type { Insertable, Selectable } from 'kysely';
+import type { Database, Transaction } from '../../../database/connection.js';
+import type { InvoiceBatches } from '../../../database/schema.generated.js';
 
-type BatchKey = { issuerId: string; clientId: string };
-
-/**
- * Creates the batch unless it exists, and locks it, so that a concurrent repeat waits for the commit.
- * Returns the ids of its invoices, which are empty for a new batch.
- */
-export async function lockInvoiceBatch(transaction: Transaction, key: BatchKey): Promise<string[]> {
-  const { invoiceIds } = await transaction
+/** Returns false when the batch exists. A concurrent insert of the same batch waits for the commit. */
+export async function insertInvoiceBatch(
+  transaction: Transaction,
+  batch: Insertable<InvoiceBatches>,
+): Promise<boolean> {
+  const row = await transaction
     .insertInto('invoiceBatches')
-    .values(key)
-    .onConflict(conflict => conflict.columns(['issuerId', 'clientId']).doUpdateSet(key))
-    .returning('invoiceIds')
-    .executeTakeFirstOrThrow();
-  return invoiceIds;
+    .values(batch)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
-export async function updateInvoiceBatch(
-  transaction: Transaction,
-  { issuerId, clientId }: BatchKey,
-  invoiceIds: string[],
-): Promise<void> {
-  await transaction
-    .updateTable('invoiceBatches')
-    .set({ invoiceIds })
+export function getRequestBatch(
+  db: Database,
+  issuerId: string,
+  clientId: string,
+): Promise<Selectable<InvoiceBatches>> {
+  return db
+    .selectFrom('invoiceBatches')
+    .selectAll()
     .where('issuerId', '=', issuerId)
     .where('clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
+}
+
+export function listBatchInvoices(
+  db: Database,
+  batchId: string,
+): Promise<{ id: string; amount: string }[]> {
+  return db
+    .selectFrom('invoices')
+    .select(['id', 'amount'])
+    .where('batchId', '=', batchId)
+    .orderBy('number')
     .execute();
 }

@@ -7,6 +7,7 @@ import {
   idSchema,
 } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
+import { measuredLineSchema } from './measuredLines.js';
 
 const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
 
@@ -25,7 +26,10 @@ const invoiceContentSchema = z.object({
   }),
   title: titleSchema,
   dueDate: dateSchema,
-  lines: z.array(draftLineSchema).min(1).max(BILLING_LIMITS.invoiceLineMaxCount),
+  lines: z
+    .array(z.union([draftLineSchema, measuredLineSchema]))
+    .min(1)
+    .max(BILLING_LIMITS.invoiceLineMaxCount),
 });
 
 export const issueInvoiceBodySchema = z.object({

@@ -1,18 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
+import type { Creation } from '../../../common/creation.js';
 import { ConflictError } from '../../../common/errors.js';
 import { sumAmounts } from '../../../common/money.js';
 import type { RateLimiter } from '../../../common/rateLimiter.js';
 import { billingSectionSchema, type BillingSection } from '../../../common/schemas.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
-import type { InvoiceCreationService } from './invoiceCreation.service.js';
-import { listInvoiceSummaries } from '../invoices/invoices.repository.js';
-import { lockInvoiceBatch, updateInvoiceBatch } from './issuing.repository.js';
+import type { BatchSource, InvoiceCreationService } from './invoiceCreation.service.js';
+import { getRequestBatch, insertInvoiceBatch, listBatchInvoices } from './issuing.repository.js';
 import type {
   IssueClassInvoicesBody,
   IssuedInvoices,
   IssueInvoiceBody,
 } from './issuing.schemas.js';
+import { createDraftLine } from './measuredLines.js';
+
+type Recipient = Omit<BatchSource, 'id'> & { section: BillingSection; accountIds: string[] };
 
 function assertRecipientCount(count: number, expectedCount: number | undefined): void {
   if (count === 0) {
@@ -34,60 +38,72 @@ export class IssuingService {
     private readonly actionLimiter: RateLimiter,
   ) {}
 
-  /** Returns the invoice's id. */
-  async issueInvoice(user: AuthenticatedUser, body: IssueInvoiceBody): Promise<string> {
-    const { billingAccountService } = this.services;
-    const account = await billingAccountService.getAccount(user, body.billingAccountId);
-    const section = billingSectionSchema.parse(account.section);
-    const [invoiceId] = await this.issueBatch(user, section, [account.id], body);
-    if (invoiceId === undefined) {
-      throw new Error(`The batch with clientId "${body.clientId}" has no invoice`);
+  /** The record is the invoice's id. */
+  async issueInvoice(user: AuthenticatedUser, body: IssueInvoiceBody): Promise<Creation<string>> {
+    const recipient = await this.getAccountRecipient(user, body.billingAccountId);
+    const { record: batchId, isReplay } = await this.issueBatch(user, recipient, body);
+    const [invoice] = await listBatchInvoices(this.dependencies.db, batchId);
+    if (!invoice) {
+      throw new Error(`Invoice batch ${batchId} has no invoice`);
     }
-    return invoiceId;
+    return { record: invoice.id, isReplay };
   }
 
   async issueClassInvoices(
     user: AuthenticatedUser,
     classId: string,
     body: IssueClassInvoicesBody,
-  ): Promise<IssuedInvoices> {
-    const { db } = this.dependencies;
-    const { billingAccountService, classService } = this.services;
-    const schoolClass = await classService.getClass(user, classId);
-    const students = await billingAccountService.listClassAccounts(db, schoolClass.id);
-    const studentIds = students.map(student => student.id);
-
-    const invoiceIds = await this.issueBatch(user, 'school', studentIds, body);
-    const invoices = await listInvoiceSummaries(db, invoiceIds);
-    return {
-      invoiceCount: invoices.length,
-      totalAmount: sumAmounts(invoices.map(invoice => invoice.amount)),
-    };
+  ): Promise<Creation<IssuedInvoices>> {
+    const recipient = await this.getClassRecipient(user, classId);
+    const { record: batchId, isReplay } = await this.issueBatch(user, recipient, body);
+    const invoices = await listBatchInvoices(this.dependencies.db, batchId);
+    const totalAmount = sumAmounts(invoices.map(invoice => invoice.amount));
+    return { record: { invoiceCount: invoices.length, totalAmount }, isReplay };
   }
 
-  private async issueBatch(
+  private async getAccountRecipient(
     user: AuthenticatedUser,
-    section: BillingSection,
-    accountIds: string[],
-    { clientId, expectedCount, title, dueDate, lines }: IssueClassInvoicesBody,
-  ): Promise<string[]> {
+    accountId: string,
+  ): Promise<Recipient> {
+    const account = await this.services.billingAccountService.getAccount(user, accountId);
+    const section = billingSectionSchema.parse(account.section);
     assertManager(user, section);
-    await this.actionLimiter.countRequest(user.id);
-    const batchKey = { issuerId: user.id, clientId };
+    return { kind: 'account', name: account.name, section, accountIds: [accountId] };
+  }
 
-    return this.dependencies.db.transaction().execute(async transaction => {
-      const existingIds = await lockInvoiceBatch(transaction, batchKey);
-      if (existingIds.length > 0) {
-        return existingIds;
+  private async getClassRecipient(user: AuthenticatedUser, classId: string): Promise<Recipient> {
+    const { billingAccountService, classService } = this.services;
+    const { name } = await classService.getClass(user, classId);
+    assertManager(user, 'school');
+    const students = await billingAccountService.listClassAccounts(this.dependencies.db, classId);
+    return { kind: 'class', name, section: 'school', accountIds: students.map(({ id }) => id) };
+  }
+
+  /** The record is the batch's id. */
+  private async issueBatch(
+    { id: issuerId }: AuthenticatedUser,
+    { section, kind, name, accountIds }: Recipient,
+    { clientId, expectedCount, title, dueDate, ...body }: IssueClassInvoicesBody,
+  ): Promise<Creation<string>> {
+    const { db, clock } = this.dependencies;
+    await this.actionLimiter.countRequest(issuerId);
+    const batch = { id: randomUUID(), kind, name };
+    const lines = body.lines.map(line => ('quantity' in line ? createDraftLine(line) : line));
+
+    return db.transaction().execute(async transaction => {
+      const row = { ...batch, section, issuerId, clientId, createdAt: clock.now() };
+      if (!(await insertInvoiceBatch(transaction, row))) {
+        const { id } = await getRequestBatch(transaction, issuerId, clientId);
+        return { record: id, isReplay: true };
       }
       assertRecipientCount(accountIds.length, expectedCount);
-      const invoiceIds = await this.invoiceCreationService.createInvoices(transaction, {
+      await this.invoiceCreationService.createInvoices(transaction, {
         section,
-        issuerId: user.id,
+        issuerId,
+        batch,
         drafts: accountIds.map(billingAccountId => ({ billingAccountId, title, dueDate, lines })),
       });
-      await updateInvoiceBatch(transaction, batchKey, invoiceIds);
-      return invoiceIds;
+      return { record: batch.id, isReplay: false };
     });
   }
 }
