@@ -13,6 +13,7 @@ await build({
   entryPoints: [
     'src/main.ts',
     'src/threads/threadMain.ts',
+    'src/cli/afterRestore.ts',
     'src/cli/createAdmin.ts',
     'src/cli/migrate.ts',
   ],

@@ -13,7 +13,8 @@ export const DEV_ENVIRONMENT = {
   PHONE_COUNTRY: 'DE',
   OPERATOR_NAME: 'Linden District Services',
   OPERATOR_ADDRESS: '1 Campus Square, Linden District',
-  BANK_IBAN: 'DE00 0000 0000 0000 0000 00',
+  // The checksum is correct, and no bank has this code.
+  BANK_IBAN: 'DE36 0000 0000 0000 0000 00',
   BANK_BIC: 'TESTDEXX',
   CODE_HASH_KEY: 'development-only-code-hash-key-000',
 };

@@ -4,6 +4,7 @@ import { systemClock } from '../src/adapters/clock.js';
 import { DirectoryFileStorage } from '../src/adapters/directoryFileStorage.js';
 import { createDocumentSigner } from '../src/adapters/productionAdapters.js';
 import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
+import { exitOnUnhandledRejection } from '../src/common/unhandledRejections.js';
 import { readEnvironment } from '../src/config.js';
 import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
@@ -46,6 +47,7 @@ await runEntryPoint(async () => {
   };
   await seedDemoData(dependencies);
 
+  exitOnUnhandledRejection(logger);
   const server = await startServer(dependencies);
   devTools.simulator.registerWebhook(`http://127.0.0.1:${server.port}/webhooks/payments`);
   console.log(`API:       http://localhost:${server.port}`);

@@ -9,6 +9,8 @@ import {
 } from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { createLoadShedder } from './middleware/loadShedder.js';
+import { createProxyDetector } from './middleware/proxyDetector.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createModuleDispatcher } from './moduleDispatcher.js';
 import { API_MODULES } from './modules/index.js';
@@ -19,7 +21,7 @@ export function createApp(
   dependencies: Dependencies,
   services: Services = createServices(dependencies),
 ): Express {
-  const { config, logger } = dependencies;
+  const { config, logger, pool } = dependencies;
   const context: RouterContext = {
     ...services,
     requireUser: createRequireUser(services.sessionService),
@@ -28,12 +30,14 @@ export function createApp(
   };
 
   const app = express();
-  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT ?? 'loopback');
   app.disable('etag');
 
   app.use(createRequestLogger(logger));
+  app.use(createProxyDetector(dependencies));
   app.use(helmet());
   app.use(disableCaching);
+  app.use(createLoadShedder(pool));
   // A webhook's signature covers its exact bytes, so its body is not parsed as JSON.
   app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
   app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { electronicFormatIBAN, isValidBIC, isValidIBAN } from 'ibantools';
 import { getCountries } from 'libphonenumber-js/max';
 import * as z from 'zod';
 import { StartupError } from './common/startup.js';
@@ -21,11 +22,15 @@ function isTwoDecimalCurrency(currency: string): boolean {
   return format.resolvedOptions().maximumFractionDigits === 2;
 }
 
+function isIban(iban: string): boolean {
+  return isValidIBAN(electronicFormatIBAN(iban) ?? '');
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone'),
   CURRENCY: z
@@ -41,13 +46,20 @@ const environmentSchema = z.object({
     .transform(prefixes => prefixes.split(','))
     // Without the slash, "https://app.example" would also match "https://app.example.other.test".
     .pipe(z.array(z.string().trim().endsWith('/'))),
-  BANK_IBAN: z.string().optional(),
-  BANK_BIC: z.string().optional(),
+  BANK_IBAN: z
+    .string()
+    .refine(isIban, 'Expected an IBAN with a correct length and checksum')
+    .optional(),
+  BANK_BIC: z.string().refine(isValidBIC, 'Expected a BIC of 8 or 11 characters').optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;
 
 export const databaseEnvironmentSchema = environmentSchema.pick({ DATABASE_URL: true });
+export const restoreEnvironmentSchema = environmentSchema.pick({
+  DATABASE_URL: true,
+  TIME_ZONE: true,
+});
 
 /** Returns the process environment, completed by `server/.env`. An empty value counts as unset. */
 export function readEnvironment(): NodeJS.ProcessEnv {

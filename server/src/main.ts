@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { systemClock } from './adapters/clock.js';
 import { createProductionAdapters } from './adapters/productionAdapters.js';
 import { runEntryPoint, stopOnSignal } from './common/startup.js';
+import { exitOnUnhandledRejection } from './common/unhandledRejections.js';
 import { parseConfig, readEnvironment } from './config.js';
 import { assertDatabaseReachable, connectDatabase } from './database/connection.js';
 import { assertDatabaseMigrated } from './database/migrationStatus.js';
@@ -21,10 +22,7 @@ await runEntryPoint(async () => {
   await assertDatabaseMigrated(config.DATABASE_URL);
   const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
 
-  // graphile-worker does not await the query that records a job's result. Without this listener,
-  // a connection that is dropped during that query would terminate the process.
-  process.on('unhandledRejection', error => logger.error({ err: error }, 'Unhandled rejection'));
-
+  exitOnUnhandledRejection(logger);
   const server = await startServer({ config, pool, db, logger, clock: systemClock, ...adapters });
   logger.info({ port: server.port }, 'Server is listening');
 

@@ -5,6 +5,9 @@ import { ZodError } from 'zod';
 import { HttpError, NotFoundError, ValidationError } from '../common/errors.js';
 import { toFieldErrors } from '../common/fieldErrors.js';
 import type { Problem } from '../common/schemas.js';
+import { isDatabaseUnavailableError } from '../database/availability.js';
+
+const DATABASE_RETRY_AFTER_SECONDS = 5;
 
 /** Matches the 4xx errors of Express and its body parsers. */
 function isExpressClientError(error: unknown): error is Error & { status: number } {
@@ -22,6 +25,12 @@ function toHttpError(error: unknown): HttpError {
   }
   if (error instanceof ZodError) {
     return new ValidationError(toFieldErrors(error));
+  }
+  if (isDatabaseUnavailableError(error)) {
+    // Unlike ServerBusyError, this does not promise that nothing changed: a commit may be unconfirmed.
+    return new HttpError(503, 'database_unavailable', 'PostgreSQL is unreachable or too slow', {
+      retryAfterSeconds: DATABASE_RETRY_AFTER_SECONDS,
+    });
   }
   if (!isExpressClientError(error)) {
     return new HttpError(500, 'internal_error', 'An unexpected error occurred');
@@ -43,7 +52,7 @@ export const rejectUnknownRoute: RequestHandler = req => {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, req, res, next) => {
     const { status, code, message, extensions } = toHttpError(error);
-    if (status === 500) {
+    if (status >= 500 && !(error instanceof HttpError)) {
       logger.error({ err: error, method: req.method, path: req.path }, 'Request failed');
     }
     if (res.headersSent) {

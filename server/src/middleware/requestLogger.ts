@@ -7,7 +7,13 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     const startTime = performance.now();
     res.on('finish', () => {
       const durationMs = Math.round(performance.now() - startTime);
-      logger.info({ method, path, status: res.statusCode, durationMs }, 'Request completed');
+      const { user }: Partial<typeof res.locals> = res.locals;
+      // The author of a write identifies what to repeat after a backup is restored.
+      const userId = method === 'GET' ? undefined : user?.id;
+      logger.info(
+        { method, path, status: res.statusCode, durationMs, userId },
+        'Request completed',
+      );
     });
     next();
   };

@@ -18,9 +18,16 @@ it.each([
   ['CURRENCY', 'KWD'],
   ['CURRENCY', 'euro'],
   ['TIME_ZONE', 'Europe/Nowhere'],
+  ['BANK_IBAN', 'DE89 3704 0044 0532 0130 01'],
+  ['BANK_IBAN', 'DE89 3704 0044'],
+  ['BANK_BIC', 'COBADE'],
   ['RETURN_URL_PREFIXES', 'https://app.example.org'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => createDevConfig({ [name]: value })).toThrow(name);
+});
+
+it.each(['DE89 3704 0044 0532 0130 00', 'GB82WEST12345698765432'])('accepts BANK_IBAN=%s', iban => {
+  expect(createDevConfig({ BANK_IBAN: iban }).BANK_IBAN).toBe(iban);
 });
 
 it('requires a payment provider or a bank account', () => {

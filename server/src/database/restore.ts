@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { billingSectionSchema } from '../common/schemas.js';
+import type { Database, Transaction } from './connection.js';
+
+type RestoreOptions = {
+  /** The year in today's invoice numbers. No later invoice has an earlier one. */
+  year: number;
+  skippedNumberCount: number;
+};
+
+async function deleteCredentials(transaction: Transaction): Promise<void> {
+  await transaction.deleteFrom('accessTokens').execute();
+  await transaction.deleteFrom('signInCodes').execute();
+  await transaction.deleteFrom('signingCodes').execute();
+}
+
+/** A section with no counter may have issued its first invoices of `year` after the backup. */
+async function advanceInvoiceCounters(
+  transaction: Transaction,
+  { year, skippedNumberCount }: RestoreOptions,
+): Promise<void> {
+  const sections = billingSectionSchema.options;
+  await transaction
+    .insertInto('invoiceCounters')
+    .values(sections.map(section => ({ section, year, lastNumber: skippedNumberCount })))
+    .onConflict(conflict =>
+      conflict.columns(['section', 'year']).doUpdateSet(eb => ({
+        lastNumber: eb('invoiceCounters.lastNumber', '+', skippedNumberCount),
+      })),
+    )
+    .execute();
+}
+
+async function advanceRequestCounter(
+  transaction: Transaction,
+  skippedNumberCount: number,
+): Promise<void> {
+  await sql`
+    select setval(sequence_name, nextval(sequence_name) - 1 + ${skippedNumberCount})
+    from pg_get_serial_sequence('requests', 'number') as sequence_name
+  `.execute(transaction);
+}
+
+/** Ends every session, and skips the numbers that may have been issued after the backup. */
+export function finishRestore(db: Database, options: RestoreOptions): Promise<void> {
+  return db.transaction().execute(async transaction => {
+    await deleteCredentials(transaction);
+    await advanceInvoiceCounters(transaction, options);
+    await advanceRequestCounter(transaction, options.skippedNumberCount);
+  });
+}
