@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { fonts, radius, spacing, useColors, type Tone } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -9,10 +10,21 @@ type BannerProps = {
   tone: Tone;
   title?: string;
   message: string;
+  /** True by default for an error or a warning. */
+  isAnnounced?: boolean;
 };
 
-export function Banner({ icon, tone, title, message }: BannerProps): React.JSX.Element {
+export function Banner({
+  icon,
+  tone,
+  title,
+  message,
+  isAnnounced = tone === 'danger' || tone === 'warning',
+}: BannerProps): React.JSX.Element {
   const colors = useColors();
+  // The message under a title can hold a countdown, which would be announced every second.
+  useAnnouncement(isAnnounced ? (title ?? message) : undefined);
+
   return (
     <View
       accessible

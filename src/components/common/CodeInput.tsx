@@ -55,7 +55,8 @@ export function CodeInput({
           autoComplete="one-time-code"
           inputMode="numeric"
           autoFocus
-          caretHidden
+          // `caretHidden` would also remove Android's Paste menu.
+          selectionColor="transparent"
           style={styles.input}
         />
       </View>

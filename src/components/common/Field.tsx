@@ -22,7 +22,7 @@ export function Field({
       <AppText variant="label">{label}</AppText>
       {children}
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="captionMedium" color="danger">
+        <AppText role="alert" variant="captionMedium" color="danger">
           {error}
         </AppText>
       )}

@@ -15,12 +15,13 @@ function Toast({ message }: MessageComponentProps): React.JSX.Element {
         icon={isError ? CircleAlert : CircleCheck}
         tone={isError ? 'danger' : 'success'}
         message={message.message}
+        isAnnounced={false}
       />
     </View>
   );
 }
 
-/** Displays the messages of `showToast`. */
+/** Displays the messages of `showToast`, which also announces them. */
 export function ToastHost(): React.JSX.Element {
   const insets = useSafeAreaInsets();
   return <FlashMessage position="top" statusBarHeight={insets.top} MessageComponent={Toast} />;
