@@ -74,7 +74,7 @@ export type PickedFile = LocalFile & { byteCount: number | null };
 export type DocumentKind = 'pdf' | 'spreadsheet';
 
 export interface DocumentPicker {
-  /** Returns null when the user cancels. */
+  /** Returns a copy that stays readable without its provider, or null when the user cancels. */
   pickDocument(kind: DocumentKind): Promise<PickedFile | null>;
 }
 
@@ -144,7 +144,15 @@ export interface SplashScreen {
   hide(): Promise<void>;
 }
 
-export type PdfViewProps = { file: LocalFile; onError: () => void };
+export type PdfViewProps = {
+  file: LocalFile;
+  /** Called when `file` is displayed, and again after each new layout of its pages. */
+  onLoad?: () => void;
+  /** Called when `file` is damaged or needs a password. */
+  onError: () => void;
+  /** `url` is the PDF author's text, with any scheme. The view itself follows links to its pages. */
+  onLinkPress: (url: string) => void;
+};
 
 export type SkeletonProps = { blockHeights: number[] };
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { Platform } from '../../src/platform/types';
 import { LongPollPushService } from '../../src/services/longPollPushService';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
@@ -6,6 +5,7 @@ import { FakeEventSource } from './FakeEventSource';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
+import { FakePdfView } from './FakePdfView';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeReminderScheduler } from './FakeReminderScheduler';
 import { FakeTextSharing } from './FakeTextSharing';
@@ -29,7 +29,7 @@ export function createFakePlatform() {
     splashScreen: { hide: async () => undefined },
     textSharing: new FakeTextSharing(),
     tokenStorage: new FakeTokenStorage(),
-    PdfView: ({ file }) => <View accessible aria-label={file.name} />,
+    PdfView: FakePdfView,
     Skeleton: () => null,
   } satisfies Platform;
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fonts, spacing } from '../../config/theme';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import { splitBlocks } from '../../utils/bodyText';
 import { splitLinks } from '../../utils/textLinks';
-import { showToast } from '../../utils/toasts';
 import { AppText } from './AppText';
 
 type BodyTextProps = { text: string };
@@ -37,14 +36,15 @@ export function BodyText({ text }: BodyTextProps): React.JSX.Element {
 
 function TextLink({ text, url }: { text: string; url: string }): React.JSX.Element {
   const { t } = useTranslation();
-  const { links } = usePlatform();
-
-  function openLink(): void {
-    links.openUrl(url).catch(() => showToast(t('bodyText.linkFailed'), 'danger'));
-  }
-
+  const openLink = useOpenLink(t('bodyText.linkFailed'));
   return (
-    <AppText role="link" variant="bodyLarge" color="link" onPress={openLink} style={styles.link}>
+    <AppText
+      role="link"
+      variant="bodyLarge"
+      color="link"
+      onPress={() => openLink(url)}
+      style={styles.link}
+    >
       {/* Non-breaking spaces keep a phone number on one line. */}
       {text.replace(/ /g, '\u00a0')}
     </AppText>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import type { PdfState } from '../../hooks/files/usePdf';
 import { usePlatform } from '../../platform/PlatformContext';
 import { EmptyState, QueryFallback, StaleDataBanner } from '../common';
@@ -14,6 +15,7 @@ type PdfContentProps = { pdf: PdfState };
 export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps): React.JSX.Element {
   const { t } = useTranslation();
   const { PdfView } = usePlatform();
+  const openLink = useOpenLink(t('files.linkFailed'));
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
 
   if (!query.data || !file) {
@@ -48,7 +50,11 @@ export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps):
           />
         </View>
       )}
-      <PdfView file={{ ...file, uri: resolvedUri }} onError={() => setUnreadableUri(resolvedUri)} />
+      <PdfView
+        file={{ ...file, uri: resolvedUri }}
+        onError={() => setUnreadableUri(resolvedUri)}
+        onLinkPress={openLink}
+      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import billing from './billing.json';
 import chats from './chats.json';
 import common from './common.json';
 import contracts from './contracts.json';
+import device from './device.json';
 import documents from './documents.json';
 import events from './events.json';
 import guests from './guests.json';
@@ -31,6 +32,7 @@ export const translationBundles = [
   chats,
   common,
   contracts,
+  device,
   documents,
   events,
   guests,
@@ -58,6 +60,7 @@ export type Translations = typeof articles &
   typeof chats &
   typeof common &
   typeof contracts &
+  typeof device &
   typeof documents &
   typeof events &
   typeof guests &

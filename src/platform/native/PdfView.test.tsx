@@ -25,3 +25,21 @@ it('reports a file that cannot be rendered', async () => {
 
   expect(onError).toHaveBeenCalled();
 });
+
+it('reports a file that is displayed', async () => {
+  const onLoad = jest.fn();
+  await renderAsync(<PdfView file={file} onLoad={onLoad} />);
+
+  screen.root.props.onLoadComplete(1, file.uri);
+
+  expect(onLoad).toHaveBeenCalledWith();
+});
+
+it('reports a pressed link', async () => {
+  const onLinkPress = jest.fn();
+  await renderAsync(<PdfView file={file} onLinkPress={onLinkPress} />);
+
+  screen.root.props.onPressLink('https://example.org/terms');
+
+  expect(onLinkPress).toHaveBeenCalledWith('https://example.org/terms');
+});

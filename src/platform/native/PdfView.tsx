@@ -2,10 +2,17 @@ import Pdf from 'react-native-pdf';
 import { createThemedStyles } from '../../config/theme';
 import type { PdfViewProps } from '../types';
 
-export function PdfView({ file, onError }: PdfViewProps): React.JSX.Element {
+export function PdfView({ file, onLoad, onError, onLinkPress }: PdfViewProps): React.JSX.Element {
   const styles = useStyles();
   return (
-    <Pdf source={{ uri: file.uri }} trustAllCerts={false} onError={onError} style={styles.pdf} />
+    <Pdf
+      source={{ uri: file.uri }}
+      trustAllCerts={false}
+      onLoadComplete={() => onLoad?.()}
+      onError={onError}
+      onPressLink={onLinkPress}
+      style={styles.pdf}
+    />
   );
 }
 

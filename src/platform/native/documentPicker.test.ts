@@ -1,17 +1,23 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
 
 const pick = jest.fn();
-jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({ pick });
+const keepLocalCopy = jest.fn();
+jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({ pick, keepLocalCopy });
 // The library reads its native module when it is imported.
 const { documentPicker } = require('./documentPicker');
 
 const uri = 'content://downloads/1';
+const localUri = 'file:///cache/7f3a/document';
 
-it('maps the picked document to a file', async () => {
+beforeEach(() => {
+  keepLocalCopy.mockResolvedValue([{ status: 'success', sourceUri: uri, localUri }]);
+});
+
+it('returns a local copy of the picked document', async () => {
   pick.mockResolvedValue([{ uri, name: 'Lease.pdf', type: 'application/pdf', size: 512 }]);
 
   expect(await documentPicker.pickDocument('pdf')).toEqual({
-    uri,
+    uri: localUri,
     name: 'Lease.pdf',
     mimeType: 'application/pdf',
     byteCount: 512,
@@ -22,10 +28,19 @@ it('accepts a document whose provider reports no metadata', async () => {
   pick.mockResolvedValue([{ uri, name: null, type: null, size: null }]);
 
   expect(await documentPicker.pickDocument('spreadsheet')).toEqual({
-    uri,
+    uri: localUri,
     name: 'spreadsheet',
     mimeType: 'application/octet-stream',
     byteCount: null,
+  });
+});
+
+it('rejects a document that its provider cannot deliver', async () => {
+  pick.mockResolvedValue([{ uri, name: 'Lease.pdf', type: 'application/pdf', size: 512 }]);
+  keepLocalCopy.mockResolvedValue([{ status: 'error', sourceUri: uri, copyError: 'No network' }]);
+
+  await expect(documentPicker.pickDocument('pdf')).rejects.toMatchObject({
+    problem: { fieldErrors: { file: { code: 'file_unavailable' } } },
   });
 });
 

@@ -1,4 +1,11 @@
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { createFileError } from '../../utils/fileErrors';
 import type { DocumentKind, DocumentPicker } from '../types';
 
 const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {
@@ -7,12 +14,28 @@ const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {
   spreadsheet: [types.csv, types.xlsx, types.xls, types.plainText].flat(),
 };
 
+/**
+ * A cloud provider's `content://` stream can fail or report no length during an upload, and React
+ * Native reports both as a network error.
+ */
+async function copyToCache(uri: string): Promise<string> {
+  // The name on disk is constant, because a provider's display name can contain "/".
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw createFileError('file_unavailable', copy.copyError);
+  }
+  return copy.localUri;
+}
+
 export const documentPicker: DocumentPicker = {
   async pickDocument(kind) {
     try {
       const [{ uri, name, type, size }] = await pick({ type: DOCUMENT_TYPES[kind] });
       return {
-        uri,
+        uri: await copyToCache(uri),
         name: name ?? kind,
         mimeType: type ?? 'application/octet-stream',
         byteCount: size,
