@@ -74,7 +74,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...createChatServices(dependencies, accessLayer),
     ...createNewsServices(dependencies, accessLayer),
     ...createArticleServices(dependencies, baseLayer),
-    ...createEventServices(dependencies),
+    ...createEventServices(dependencies, baseLayer),
     ...createContractServices(dependencies, accessLayer),
     ...createRoomServices(dependencies, accessLayer),
     ...createDocumentServices(dependencies, accessLayer),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { capturePushMessage } from '../support/push.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { api, factories, requestAs } from '../support/testServer.js';
 
@@ -25,7 +27,12 @@ describe('POST /events', () => {
   it('stores the fields', async () => {
     const response = await postEvent(await createStaff());
 
-    expect(response.body).toEqual({ ...fields, id: expect.any(String), section: 'school' });
+    expect(response.body).toEqual({
+      ...fields,
+      id: expect.any(String),
+      section: 'school',
+      version: 1,
+    });
   });
 
   it.each([
@@ -52,7 +59,20 @@ describe('POST /events', () => {
 
     const retry = await postEvent(staff, { clientId: 'form-1', place: 'Gym' });
 
-    expect(retry.body).toEqual({ ...original.body, place: 'Gym' });
+    expect(retry.body).toEqual({ ...original.body, place: 'Gym', version: 2 });
+  });
+
+  it('returns an edited event unchanged to a retry, marked as a replay', async () => {
+    const staff = await createStaff();
+    const { body: event } = await postEvent(staff, { clientId: 'form-1' });
+    await requestAs(await createStaff())
+      .put(`/events/${event.id}`)
+      .send({ ...event, place: 'Library' });
+
+    const retry = await postEvent(staff, { clientId: 'form-1', place: 'Gym' });
+
+    expect(retry.body.place).toBe('Library');
+    expect(retry.headers['idempotent-replayed']).toBe('true');
   });
 
   it('accepts a duration of exactly 92 days', async () => {
@@ -139,3 +159,60 @@ it.each([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+describe('version', () => {
+  it('returns 409 for an edit that would move an event back', async () => {
+    const staff = await createStaff('city');
+    const event = await factories.createEvent();
+    await requestAs(staff)
+      .put(`/events/${event.id}`)
+      .send({ ...event, start: fields.start, end: fields.end });
+
+    const response = await requestAs(staff)
+      .put(`/events/${event.id}`)
+      .send({ ...event, place: 'Gym' });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'version_conflict' });
+  });
+
+  it('accepts one of 10 concurrent edits', async () => {
+    const staff = await createStaff('city');
+    const event = await factories.createEvent();
+
+    const responses = await runConcurrently(10, () =>
+      requestAs(staff)
+        .put(`/events/${event.id}`)
+        .send({ ...event, place: 'Gym' }),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 200: 1, 409: 9 });
+  });
+});
+
+describe('push', () => {
+  it.each([
+    ['school', ['events']],
+    ['office', undefined],
+  ])(
+    'gives a member of %s the topics %j for a new school event',
+    async (section, expectedTopics) => {
+      const staff = await createStaff();
+      const member = await factories.createMember({ section });
+
+      const message = await capturePushMessage(member, () => postEvent(staff));
+
+      expect(message?.topics).toEqual(expectedTopics);
+    },
+  );
+
+  it.each(['put', 'delete'])('reaches a guest after a %s of a public event', async method => {
+    const client = requestAs(await createStaff('city'));
+    const event = await factories.createEvent();
+
+    const message = await capturePushMessage(await factories.createGuest(), () =>
+      client[method](`/events/${event.id}`).send(fields),
+    );
+
+    expect(message.topics).toEqual(['events']);
+  });
+});

@@ -24,7 +24,7 @@ export function createEventFactories(dependencies) {
     authorId,
     ...overrides
   } = {}) {
-    return upsertEvent(dependencies.db, authorId ?? (await createUser()).id, {
+    const { record } = await upsertEvent(dependencies.db, authorId ?? (await createUser()).id, {
       clientId: randomUUID(),
       section: 'all',
       title: 'Open-air concert',
@@ -34,6 +34,7 @@ export function createEventFactories(dependencies) {
       end: addMilliseconds(new Date(start), 2 * HOUR_MS).toISOString(),
       ...overrides,
     });
+    return record;
   }
 
   /** Creates "Workshop 1" to "Workshop `count`", `countPerDay` a day from tomorrow. */

@@ -1,4 +1,5 @@
 import { assertStaff, hasSectionAccess, type AuthenticatedUser } from '../../common/access.js';
+import type { PushAudience } from '../notifications/pushAudiences.js';
 import { eventSectionSchema, type EventSection } from './events.schemas.js';
 
 /** `user` is null for a caller without a token. */
@@ -6,6 +7,10 @@ export function listReadableSections(user: AuthenticatedUser | null): EventSecti
   return eventSectionSchema.options.filter(
     section => section === 'all' || hasSectionAccess(user, section),
   );
+}
+
+export function getAudience(section: EventSection): PushAudience {
+  return section === 'all' ? 'everyone' : `section:${section}`;
 }
 
 /** Public events belong to the staff of section "city". */

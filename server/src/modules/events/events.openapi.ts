@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse, OPTIONAL_SECURITY } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
@@ -7,8 +8,8 @@ import {
   createEventBodySchema,
   eventBatchQuerySchema,
   eventBatchSchema,
-  eventFieldsSchema,
   listEventsQuerySchema,
+  updateEventBodySchema,
 } from './events.schemas.js';
 
 const eventResponse = describeJsonResponse('The event', calendarEventSchema);
@@ -32,7 +33,7 @@ export const eventOperations: RouteConfig[] = [
     method: 'post',
     path: '/events',
     request: { body: describeJsonBody(createEventBodySchema) },
-    responses: { 201: eventResponse },
+    responses: { 201: describeCreationResponse('The event', calendarEventSchema) },
   },
   {
     operationId: 'getEventBatch',
@@ -59,7 +60,7 @@ export const eventOperations: RouteConfig[] = [
     operationId: 'updateEvent',
     method: 'put',
     path: '/events/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(eventFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateEventBodySchema) },
     responses: { 200: eventResponse },
   },
   {

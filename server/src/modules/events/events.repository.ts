@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
+import type { Creation } from '../../common/creation.js';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
-import type { Database } from '../../database/connection.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB } from '../../database/schema.generated.js';
 import { EVENT_LIMITS } from './events.limits.js';
@@ -33,6 +34,7 @@ function toEvent({
   place,
   startsAt,
   endsAt,
+  version,
 }: EventRow): CalendarEvent {
   return {
     id,
@@ -42,6 +44,7 @@ function toEvent({
     place,
     start: startsAt.toISOString(),
     end: endsAt.toISOString(),
+    version,
   };
 }
 
@@ -98,36 +101,65 @@ export async function listEventsById(
   return rows.map(toEvent);
 }
 
-/** A repeated `clientId` updates its event: the author may have edited the form before the retry. */
+/**
+ * A repeated `clientId` updates its event, since the author may have edited the form before the
+ * retry. An event that has been updated is left as it is, so that no retry undoes a later edit.
+ */
 export async function upsertEvent(
   db: Database,
   authorId: string,
   { section, clientId, ...fields }: CreateEventBody,
-): Promise<CalendarEvent> {
+): Promise<Creation<CalendarEvent>> {
+  const key = { authorId, section, clientId };
   const columns = toColumns(fields);
-  const row = await db
+  const savedRow = await db
     .insertInto('events')
-    .values({ ...columns, authorId, section, clientId })
+    .values({ ...columns, ...key })
     .onConflict(conflict =>
-      conflict.columns(['authorId', 'section', 'clientId']).doUpdateSet(columns),
+      conflict
+        .columns(['authorId', 'section', 'clientId'])
+        .doUpdateSet(columns)
+        .where('events.version', '=', 1),
     )
     .returningAll()
+    .executeTakeFirst();
+  if (savedRow) {
+    return { record: toEvent(savedRow), isReplay: false };
+  }
+
+  const row = await db
+    .selectFrom('events')
+    .selectAll()
+    .where(eb => eb.and(key))
     .executeTakeFirstOrThrow();
-  return toEvent(row);
+  return { record: toEvent(row), isReplay: true };
+}
+
+export async function lockEvent(
+  transaction: Transaction,
+  eventId: string,
+): Promise<CalendarEvent | undefined> {
+  const row = await transaction
+    .selectFrom('events')
+    .selectAll()
+    .where('id', '=', eventId)
+    .forUpdate()
+    .executeTakeFirst();
+  return row && toEvent(row);
 }
 
 export async function updateEventRow(
-  db: Database,
+  transaction: Transaction,
   eventId: string,
   fields: EventFields,
-): Promise<CalendarEvent | undefined> {
-  const row = await db
+): Promise<CalendarEvent> {
+  const row = await transaction
     .updateTable('events')
     .set(toColumns(fields))
     .where('id', '=', eventId)
     .returningAll()
-    .executeTakeFirst();
-  return row && toEvent(row);
+    .executeTakeFirstOrThrow();
+  return toEvent(row);
 }
 
 export async function deleteEventRow(db: Database, eventId: string): Promise<void> {

@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { EVENT_LIMITS } from './events.limits.js';
 
 export const eventSectionSchema = z
@@ -24,6 +25,7 @@ export const calendarEventSchema = z
     place: z.string(),
     start: timestampSchema,
     end: timestampSchema.meta({ description: 'Exclusive' }),
+    version: versionSchema,
   })
   .meta({ id: 'Event' });
 export type CalendarEvent = z.infer<typeof calendarEventSchema>;
@@ -68,6 +70,11 @@ export type EventFields = z.infer<typeof eventFieldsSchema>;
 
 export const createEventBodySchema = eventFieldsSchema.extend({
   section: eventSectionSchema,
-  clientId: clientIdSchema,
+  clientId: clientIdSchema.meta({
+    description: 'A repeated call with this value updates its event, while that has version 1',
+  }),
 });
 export type CreateEventBody = z.infer<typeof createEventBodySchema>;
+
+export const updateEventBodySchema = eventFieldsSchema.extend({ version: expectedVersionSchema });
+export type UpdateEventBody = z.infer<typeof updateEventBodySchema>;

@@ -1,15 +1,20 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { DAY_MS, getLocalDayRange } from '../../common/dates.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
+import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { assertEventEditor, listReadableSections } from './events.access.js';
+import type { PushService } from '../notifications/push.service.js';
+import { assertEventEditor, getAudience, listReadableSections } from './events.access.js';
 import { EVENT_LIMITS, EVENT_WRITES_PER_USER } from './events.limits.js';
 import {
   deleteEventRow,
   listEventPage,
   listEventsById,
+  lockEvent,
   updateEventRow,
   upsertEvent,
 } from './events.repository.js';
@@ -18,7 +23,9 @@ import {
   type CalendarEvent,
   type CreateEventBody,
   type EventFields,
+  type EventSection,
   type ListEventsQuery,
+  type UpdateEventBody,
 } from './events.schemas.js';
 
 function assertValidDuration({ start, end }: EventFields): void {
@@ -43,7 +50,10 @@ function assertValidDuration({ start, end }: EventFields): void {
 export class EventService {
   private readonly writeLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pushService: PushService,
+  ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, EVENT_WRITES_PER_USER);
   }
 
@@ -79,33 +89,53 @@ export class EventService {
     return event;
   }
 
-  async createEvent(user: AuthenticatedUser, body: CreateEventBody): Promise<CalendarEvent> {
+  async createEvent(
+    user: AuthenticatedUser,
+    body: CreateEventBody,
+  ): Promise<Creation<CalendarEvent>> {
     assertEventEditor(user, body.section);
     assertValidDuration(body);
     await this.writeLimiter.countRequest(user.id);
-    return upsertEvent(this.dependencies.db, user.id, body);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      await this.broadcastChange(transaction, body.section);
+      return upsertEvent(transaction, user.id, body);
+    });
   }
 
   async updateEvent(
     user: AuthenticatedUser,
     eventId: string,
-    fields: EventFields,
+    { version, ...fields }: UpdateEventBody,
   ): Promise<CalendarEvent> {
     const { section } = await this.getEvent(user, eventId);
     assertEventEditor(user, section);
     assertValidDuration(fields);
     await this.writeLimiter.countRequest(user.id);
-    const event = await updateEventRow(this.dependencies.db, eventId, fields);
-    if (!event) {
-      throw new NotFoundError('Event', eventId);
-    }
-    return event;
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const event = await lockEvent(transaction, eventId);
+      if (!event) {
+        throw new NotFoundError('Event', eventId);
+      }
+      assertCurrentVersion(event, version);
+      await this.broadcastChange(transaction, section);
+      return updateEventRow(transaction, eventId, fields);
+    });
   }
 
   async deleteEvent(user: AuthenticatedUser, eventId: string): Promise<void> {
     const { section } = await this.getEvent(user, eventId);
     assertEventEditor(user, section);
     await this.writeLimiter.countRequest(user.id);
-    await deleteEventRow(this.dependencies.db, eventId);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      await deleteEventRow(transaction, eventId);
+      await this.broadcastChange(transaction, section);
+    });
+  }
+
+  private broadcastChange(transaction: Transaction, section: EventSection): Promise<void> {
+    return this.pushService.broadcastChange(transaction, {
+      audience: getAudience(section),
+      topic: 'events',
+    });
   }
 }
