@@ -31,7 +31,7 @@ it.each([
   ['delete', '/me'],
   ['get', '/home'],
   ['get', '/invoices'],
-  ['get', '/notifications'],
+  ['get', '/notification-preferences'],
   ['post', '/memberships/link'],
 ])('returns 403 to a guest for %s %s', async (method, path) => {
   const guest = await factories.createGuest();

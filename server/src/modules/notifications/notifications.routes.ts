@@ -25,12 +25,12 @@ export function createNotificationsRouter({
     res.json(await pushService.waitForMessage(res.locals.user, query, disconnection.signal));
   });
 
-  router.get('/notifications', requireUser, async (req, res) => {
+  router.get('/notifications', requireUserOrGuest, async (req, res) => {
     const query = pageQuerySchema.parse(req.query);
     res.json(await notificationService.listNotifications(res.locals.user.id, query));
   });
 
-  router.post('/notifications/read', requireUser, async (req, res) => {
+  router.post('/notifications/read', requireUserOrGuest, async (req, res) => {
     const body = markReadBodySchema.parse(req.body ?? {});
     await notificationService.markAllRead(res.locals.user.id, body);
     res.status(204).end();

@@ -74,7 +74,7 @@ export const ACCOUNT_RULES = {
   },
   listNotifications: {
     ...OWN_NOTIFICATION,
-    expected: refuseOthers(FILTERED, { revoked: ALLOWED }),
+    expected: refuseOthers(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
   },
   pollPushMessage: {
     ...OWN_NOTIFICATION,
@@ -90,7 +90,7 @@ export const ACCOUNT_RULES = {
   markNotificationsRead: {
     ...OWN_NOTIFICATION,
     createRequest: ({ record }) => ({ body: { refId: record.refId } }),
-    expected: ANY_USER,
+    expected: { ...ANY_USER, guest: ALLOWED },
   },
 
   createUpload: {
