@@ -78,11 +78,19 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   request_unassigned: { icon: UserRoundX, tone: 'warning', getPath: getRequestPath },
   request_commented: { icon: MessageCircle, tone: 'info', getPath: getRequestPath },
   request_attached: { icon: FileText, tone: 'success', getPath: getRequestPath },
+  request_attachment_removed: { icon: Undo2, tone: 'neutral', getPath: getRequestPath },
+  request_closed: { icon: Ban, tone: 'neutral', getPath: getRequestPath },
+  request_deleted: {
+    icon: Ban,
+    tone: 'neutral',
+    getPath: ({ section }) => `staff/${section}/requests`,
+  },
   request_pass_issued: { icon: Ticket, tone: 'success', getPath: getRequestPath },
   request_pass_revoked: { icon: TicketX, tone: 'danger', getPath: getRequestPath },
   job_assigned: { icon: ClipboardCheck, tone: 'warning', getPath: getRequestPath },
   // A former assignee can no longer open the request.
   job_unassigned: { icon: UserRoundX, tone: 'neutral', getPath: () => 'jobs' },
+  job_deleted: { icon: Ban, tone: 'neutral', getPath: () => 'jobs' },
 
   message_received: { icon: MessageCircle, tone: 'info', getPath: getThreadPath },
   class_message_received: { icon: MessagesSquare, tone: 'info', getPath: getThreadPath },

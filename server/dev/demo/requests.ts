@@ -52,7 +52,7 @@ class RequestSeeder {
     return loadCaller(this.dependencies.db, DEMO_USERS[login].id);
   }
 
-  private async applyStep(id: string, author: AuthenticatedUser, step: DemoStep): Promise<void> {
+  private async applyStep(id: string, author: AuthenticatedUser, step: DemoStep): Promise<unknown> {
     const { assigneeService, requestActionService } = this.services;
     const manager = await this.loadDemoCaller('manager');
     const executor = await this.loadDemoCaller('executor');

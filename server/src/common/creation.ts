@@ -12,11 +12,15 @@ export type Creation<Item> = {
   isReplay: boolean;
 };
 
-export function sendCreation(res: Response, { record, isReplay }: Creation<unknown>): void {
+export function sendCreation(
+  res: Response,
+  { record, isReplay }: Creation<unknown>,
+  status = 201,
+): void {
   if (isReplay) {
     res.setHeader(REPLAY_HEADER, 'true');
   }
-  res.status(201).json(record);
+  res.status(status).json(record);
 }
 
 export function describeCreationResponse(description: string, schema: z.ZodType): ResponseConfig {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
 import { createRequestBodySchema } from '../../src/modules/requests/requests.schemas.js';
 import { createServices } from '../../src/services.js';
+import { createFileFactories } from './files.js';
 import { createUserFactories } from './users.js';
 
 const DEFAULT_SECTIONS = {
@@ -25,6 +26,7 @@ export function createRequestFactories(dependencies) {
   const services = createServices(dependencies);
   const { createMember, createParent, createTenant, createUser } =
     createUserFactories(dependencies);
+  const { createPdfUpload } = createFileFactories(dependencies);
 
   function getDefaultFields(type) {
     const date = addDays(getToday(dependencies), 1);
@@ -107,5 +109,23 @@ export function createRequestFactories(dependencies) {
     return { executor, ...(await createRequest(job)) };
   }
 
-  return { createRequestBody, createAuthor, createStaff, createExecutor, createRequest, createJob };
+  /** As `createRequest`, for a certificate to which the staff member has attached a PDF. */
+  async function createAttachedRequest() {
+    const { author, staff, request } = await createRequest({ type: 'certificate' });
+    const { id: fileId } = await createPdfUpload({ userId: staff.id });
+    const staffUser = await services.sessionService.authenticateToken(staff.accessToken);
+    await services.requestActionService.addAttachment(staffUser, request.id, fileId);
+    const attachmentUrl = `/requests/${request.id}/attachments/${fileId}`;
+    return { author, staff, request, fileId, attachmentUrl };
+  }
+
+  return {
+    createRequestBody,
+    createAuthor,
+    createStaff,
+    createExecutor,
+    createRequest,
+    createJob,
+    createAttachedRequest,
+  };
 }

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../src/common/dates.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { getRequest, postRequestAction, putPosition } from '../support/requests.js';
-import { clock, factories, requestAs } from '../support/testServer.js';
+import { clock, db, factories, requestAs, services } from '../support/testServer.js';
 
 describe('assignment', () => {
   it.each([
@@ -86,6 +87,44 @@ describe('position', () => {
     const response = await postRequestAction(staff, request, action, body);
 
     expect(response.body.assigneePosition).toBeNull();
+  });
+
+  it.each([
+    [14, expect.objectContaining({ lat: 52.43 })],
+    [15, null],
+  ])(
+    'is returned only until it expires: after %i minutes',
+    async (minuteCount, expectedPosition) => {
+      const { author, request } = await createTrackedJob();
+
+      clock.advanceTime(minuteCount * MINUTE_MS);
+
+      expect((await getRequest(author, request)).assigneePosition).toEqual(expectedPosition);
+    },
+  );
+
+  it.each([
+    [14, 1],
+    [15, 0],
+  ])('after %i minutes has %i rows once the job has run', async (minuteCount, expectedCount) => {
+    const { request } = await createTrackedJob();
+    clock.advanceTime(minuteCount * MINUTE_MS);
+
+    await services.assigneeService.deleteExpiredPositions();
+
+    const query = db
+      .selectFrom('assigneePositions')
+      .selectAll()
+      .where('requestId', '=', request.id);
+    expect(await query.execute()).toHaveLength(expectedCount);
+  });
+
+  it('is deleted when the executor signs out', async () => {
+    const { author, executor, request } = await createTrackedJob();
+
+    await requestAs(executor).post('/auth/sign-out');
+
+    expect((await getRequest(author, request)).assigneePosition).toBeNull();
   });
 
   it('is deleted when the executor stops sharing', async () => {

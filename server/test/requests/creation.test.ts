@@ -26,6 +26,15 @@ describe('access', () => {
   });
 
   it.each([
+    ['cleaning', 'type type_not_offered'],
+    ['problem', 'created'],
+  ])('for a %s from an executor with no home returns "%s"', async (type, expectedResult) => {
+    const author = await factories.createExecutor();
+
+    expect(await getSubmissionResult({ author, type })).toBe(expectedResult);
+  });
+
+  it.each([
     ['city_problem', 'created'],
     ['problem', '403 forbidden'],
   ])('answers a guest’s %s with "%s"', async (type, expectedResult) => {

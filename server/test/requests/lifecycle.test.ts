@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { revokeMembership } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
-import { getRequest, postRequestAction, putPosition, verifyPass } from '../support/requests.js';
+import { capturePushMessage } from '../support/push.js';
+import {
+  getRequest,
+  getSubmissionResult,
+  postRequestAction,
+  putPosition,
+  verifyPass,
+} from '../support/requests.js';
 import { signInFromGuest } from '../support/signIn.js';
 import { clock, factories, requestAs, services } from '../support/testServer.js';
 
@@ -29,12 +36,67 @@ describe('revoking a membership', () => {
     expect((await getRequest(author, request)).pass.isRevoked).toBe(false);
   });
 
-  it('rejects its new requests', async () => {
-    const { author, request } = await factories.createRequest();
+  it.each(['new', 'accepted', 'in_progress'])('rejects its request that is %s', async status => {
+    const { author, request } = await factories.createRequest({ status });
 
     await revokeMembership(author);
 
     expect((await getRequest(author, request)).status).toBe('rejected');
+  });
+
+  it('keeps the status of a request whose pass has ended', async () => {
+    const { author, request } = await factories.createRequest({ status: 'accepted' });
+    clock.setTime(request.pass.validTo);
+
+    await revokeMembership(author);
+
+    expect((await getRequest(author, request)).status).toBe('accepted');
+  });
+
+  it.each(['accepted', 'done'])(
+    'tells the author once about the pass of a request that is %s',
+    async status => {
+      const { author, request } = await factories.createRequest({ status });
+
+      const { alerts } = await capturePushMessage(author, () => revokeMembership(author));
+
+      expect(alerts.filter(alert => alert.refId === request.id)).toMatchObject([
+        { kind: 'request_pass_revoked' },
+      ]);
+    },
+  );
+
+  it('frees the slot of its accepted cleaning', async () => {
+    const { author } = await factories.createJob({ type: 'cleaning' });
+
+    await revokeMembership(author);
+
+    expect(await getSubmissionResult({ type: 'cleaning' })).toBe('created');
+  });
+
+  it.each(['staff', 'executor'])('tells the %s that its job is closed', async role => {
+    const job = await factories.createJob();
+
+    const { alerts } = await capturePushMessage(job[role], () => revokeMembership(job.author));
+
+    expect(alerts).toMatchObject([{ kind: 'request_closed', refId: job.request.id }]);
+  });
+
+  it('stops showing the assignee’s position to the former member', async () => {
+    const { author, executor, request } = await factories.createJob({ status: 'in_progress' });
+    await putPosition(executor, request);
+
+    await revokeMembership(author);
+
+    expect((await getRequest(author, request)).assigneePosition).toBeNull();
+  });
+
+  it('makes a revoked executor’s job list refetch', async () => {
+    const { executor } = await factories.createJob();
+
+    const { topics } = await capturePushMessage(executor, () => revokeMembership(executor));
+
+    expect(topics).toContain('requests');
   });
 
   it('unassigns an executor’s job and deletes the position', async () => {
@@ -69,11 +131,24 @@ describe('revoking a membership', () => {
 
 describe('deleting an account', () => {
   it('deletes the staff’s notifications about the user’s requests', async () => {
-    const { author, staff } = await factories.createRequest();
+    const { author, staff } = await factories.createRequest({ status: 'done' });
 
     await requestAs(author).delete('/me');
 
     expect(await listNotifications(staff)).toEqual([]);
+  });
+
+  it.each([
+    ['staff', 'request_deleted'],
+    ['executor', 'job_deleted'],
+  ])('leaves the %s of an open job only the notification %s', async (role, kind) => {
+    const job = await factories.createJob();
+
+    await requestAs(job.author).delete('/me');
+
+    expect(await listNotifications(job[role])).toMatchObject([
+      { kind, subject: `Taxi · request ${job.request.number}` },
+    ]);
   });
 
   it('erases the user’s passes', async () => {

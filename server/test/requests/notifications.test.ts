@@ -53,6 +53,26 @@ it('makes a colleague’s queue refetch without an alert', async () => {
   expect(message).toEqual({ topics: ['requests'], alerts: [] });
 });
 
+it('makes another tenant’s cleaning slots refetch when one is freed', async () => {
+  const { author, request } = await factories.createRequest({ type: 'cleaning' });
+
+  const message = await capturePushMessage(await factories.createTenant(), () =>
+    postRequestAction(author, request, 'cancel'),
+  );
+
+  expect(message).toEqual({ topics: ['cleaningSlots'], alerts: [] });
+});
+
+it('makes an executor’s pass check refetch when a pass is revoked', async () => {
+  const { staff, request } = await factories.createRequest({ status: 'accepted' });
+
+  const message = await capturePushMessage(await factories.createExecutor(), () =>
+    postRequestAction(staff, request, 'revoke-pass'),
+  );
+
+  expect(message).toEqual({ topics: ['requests'], alerts: [] });
+});
+
 it('emails the author about the outcome only', async () => {
   const { author, request } = await factories.createRequest({ type: 'taxi', status: 'done' });
 

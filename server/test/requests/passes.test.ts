@@ -31,6 +31,20 @@ describe('issuing', () => {
     expect(request.pass).toMatchObject({ kind: 'guest', validFrom, validTo });
   });
 
+  it.each([
+    ['car_pass', '2027-01-09T10:59:59Z', { status: 'accepted' }],
+    ['car_pass', '2027-01-09T11:00:00Z', { status: 409, code: 'pass_period_ended' }],
+    ['guest_pass', '2027-01-09T22:59:59Z', { status: 'accepted' }],
+    ['guest_pass', '2027-01-09T23:00:00Z', { status: 409, code: 'pass_period_ended' }],
+  ])('for a %s that is accepted at %s returns %j', async (type, now, expectedBody) => {
+    const { staff, request } = await factories.createRequest({ type });
+    clock.setTime(now);
+
+    const response = await postRequestAction(staff, request, 'accept');
+
+    expect(response.body).toMatchObject(expectedBody);
+  });
+
   it('issues no pass for a taxi', async () => {
     const { request } = await createPass({ type: 'taxi' });
 

@@ -7,7 +7,7 @@ export function createAuthRouter({
   requireUser,
   guestLifecycleService,
   guestSessionService,
-  sessionService,
+  lifecycleService,
   signInService,
 }: RouterContext): Router {
   const router = Router();
@@ -28,7 +28,7 @@ export function createAuthRouter({
   });
 
   router.post('/auth/sign-out', requireUser, async (req, res) => {
-    await sessionService.revokeToken(getBearerToken(req));
+    await lifecycleService.signOut(res.locals.user.id, getBearerToken(req));
     res.status(204).end();
   });
 

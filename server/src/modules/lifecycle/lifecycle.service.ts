@@ -65,6 +65,12 @@ export class LifecycleService {
     });
   }
 
+  /** The positions go first, because a revoked `accessToken` could not repeat a failed call. */
+  async signOut(userId: string, accessToken: string): Promise<void> {
+    await this.services.assigneeService.deleteUserPositions(userId);
+    await this.services.sessionService.revokeToken(accessToken);
+  }
+
   /** Payment records, signed documents and the name on them are retained. */
   deleteAccount(userId: string): Promise<void> {
     const { membershipStatusService, notificationService, sessionService, userService } =

@@ -20,6 +20,7 @@ export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 /** The first element of the query keys that the app refetches. */
 export type PushTopic =
   | 'articles'
+  | 'cleaningSlots'
   | 'contracts'
   | 'documents'
   | 'events'

@@ -1,9 +1,11 @@
 import { sql, type Selectable } from 'kysely';
+import { addMilliseconds, MINUTE_MS } from '../../common/dates.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { AssigneePositions, MembershipRole } from '../../database/schema.generated.js';
 import type { Assignee, AssigneeCursor } from './requestActions.schemas.js';
+import { POSITION_LIFETIME_MINUTES } from './requests.limits.js';
 import { OPEN_STATUSES } from './requests.schemas.js';
 
 export type PositionRow = Omit<Selectable<AssigneePositions>, 'requestId'>;
@@ -35,11 +37,21 @@ export async function listAssigneePage(
   return rows;
 }
 
-export function findPosition(db: Database, requestId: string): Promise<PositionRow | undefined> {
+/** A position that was recorded at or before this time has expired. */
+function getPositionCutoff(now: Date): Date {
+  return addMilliseconds(now, -POSITION_LIFETIME_MINUTES * MINUTE_MS);
+}
+
+export function findPosition(
+  db: Database,
+  requestId: string,
+  now: Date,
+): Promise<PositionRow | undefined> {
   return db
     .selectFrom('assigneePositions')
     .select(['lat', 'lon', 'recordedAt'])
     .where('requestId', '=', requestId)
+    .where('recordedAt', '>', getPositionCutoff(now))
     .executeTakeFirst();
 }
 
@@ -62,5 +74,12 @@ export async function deletePositions(
   await transaction
     .deleteFrom('assigneePositions')
     .where('requestId', '=', matchAny(requestIds))
+    .execute();
+}
+
+export async function deleteExpiredPositionRows(db: Database, now: Date): Promise<void> {
+  await db
+    .deleteFrom('assigneePositions')
+    .where('recordedAt', '<=', getPositionCutoff(now))
     .execute();
 }

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { MembershipService } from '../memberships/memberships.service.js';
 import {
   ASSIGNABLE_ROLES,
+  deleteExpiredPositionRows,
   deletePositions,
   listAssigneePage,
   upsertPosition,
@@ -19,6 +20,7 @@ import type { RequestEventService } from './requestEvents.service.js';
 import type { Coordinates } from './requestFields.schemas.js';
 import { lockRequestForAction } from './requestLock.js';
 import { POSITION_UPDATES_PER_USER } from './requests.limits.js';
+import { lockRequests } from './requests.repository.js';
 
 export class AssigneeService {
   private readonly positionLimiter: RateLimiter;
@@ -92,5 +94,16 @@ export class AssigneeService {
         await deletePositions(transaction, [requestId]);
       }
     });
+  }
+
+  deleteUserPositions(userId: string): Promise<void> {
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const requestIds = await lockRequests(transaction, { assigneeId: userId }, ['in_progress']);
+      await deletePositions(transaction, requestIds);
+    });
+  }
+
+  deleteExpiredPositions(): Promise<void> {
+    return deleteExpiredPositionRows(this.dependencies.db, this.dependencies.clock.now());
   }
 }

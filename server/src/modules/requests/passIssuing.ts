@@ -1,4 +1,5 @@
 import { getLocalDayRange } from '../../common/dates.js';
+import { ConflictError } from '../../common/errors.js';
 import { generateAlphanumericCode } from '../../common/randomCodes.js';
 import type { Transaction } from '../../database/connection.js';
 import { insertPass } from './passes.repository.js';
@@ -33,11 +34,18 @@ function getPassTerms({ type, fields }: RequestContent, timeZone: string): PassT
 export async function issuePass(
   transaction: Transaction,
   request: RequestRow,
+  now: Date,
   timeZone: string,
 ): Promise<void> {
   const terms = getPassTerms(request.content, timeZone);
   if (!terms) {
     return;
+  }
+  if (terms.validTo <= now) {
+    throw new ConflictError(
+      'pass_period_ended',
+      `The pass of request ${request.id} would have ended at ${terms.validTo.toISOString()}`,
+    );
   }
   let isInserted = false;
   while (!isInserted) {

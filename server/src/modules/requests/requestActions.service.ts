@@ -1,5 +1,5 @@
-import type { AuthenticatedUser } from '../../common/access.js';
-import { ConflictError } from '../../common/errors.js';
+import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import { ConflictError, NotFoundError } from '../../common/errors.js';
 import type { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { RequestEventKind } from '../../database/schema.generated.js';
@@ -9,9 +9,13 @@ import { deletePositions } from './assignees.repository.js';
 import { revokePasses } from './passes.repository.js';
 import { issuePass } from './passIssuing.js';
 import type { AddCommentBody } from './requestActions.schemas.js';
-import { listRequestEvents, type RequestEventRow } from './requestEvents.repository.js';
+import {
+  deleteAttachmentEvent,
+  listRequestEvents,
+  type RequestEventRow,
+} from './requestEvents.repository.js';
 import type { RequestEventService } from './requestEvents.service.js';
-import { lockRequestForAction } from './requestLock.js';
+import { lockRequestForAction, lockVisibleRequest } from './requestLock.js';
 import { REQUEST_LIMITS } from './requests.limits.js';
 import type { RequestRow } from './requests.repository.js';
 import type { RequestAction } from './requests.schemas.js';
@@ -50,9 +54,10 @@ export class RequestActionService {
     transition: RequestTransition,
     reason?: string,
   ): Promise<void> {
+    const { clock, config } = this.dependencies;
     return this.applyAction(user, requestId, transition, async (transaction, request) => {
       if (transition === 'accept') {
-        await issuePass(transaction, request, this.dependencies.config.TIME_ZONE);
+        await issuePass(transaction, request, clock.now(), config.TIME_ZONE);
       } else if (transition === 'reject') {
         await revokePasses(transaction, [requestId]);
       } else if (transition === 'complete') {
@@ -74,11 +79,15 @@ export class RequestActionService {
     });
   }
 
-  addComment(user: AuthenticatedUser, requestId: string, body: AddCommentBody): Promise<void> {
+  addComment(
+    user: AuthenticatedUser,
+    requestId: string,
+    body: AddCommentBody,
+  ): Promise<{ isReplay: boolean }> {
     return this.applyAction(user, requestId, 'comment', async transaction => {
       const events = await listRequestEvents(transaction, [requestId]);
       if (events.some(event => event.actorId === user.id && event.clientId === body.clientId)) {
-        return;
+        return { isReplay: true };
       }
       assertBelowLimit(events, 'commented', REQUEST_LIMITS.requestCommentMaxCount);
       await this.eventService.recordEvent(transaction, [requestId], {
@@ -86,6 +95,7 @@ export class RequestActionService {
         kind: 'commented',
         actorId: user.id,
       });
+      return { isReplay: false };
     });
   }
 
@@ -111,16 +121,37 @@ export class RequestActionService {
     });
   }
 
-  private async applyAction(
+  /** Applies in every status. The file's name is erased too, because it can name another person. */
+  async removeAttachment(
     user: AuthenticatedUser,
     requestId: string,
-    action: RequestAction,
-    changeRequest: (transaction: Transaction, request: RequestRow) => Promise<void>,
+    fileId: string,
   ): Promise<void> {
     await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
+      const { section } = await lockVisibleRequest(transaction, user, requestId);
+      assertStaff(user, section);
+      if (!(await deleteAttachmentEvent(transaction, { requestId, fileId }))) {
+        throw new NotFoundError('Attachment', fileId);
+      }
+      await this.services.fileService.deleteFiles(transaction, [fileId]);
+      await this.eventService.recordEvent(transaction, [requestId], {
+        kind: 'attachment_removed',
+        actorId: user.id,
+      });
+    });
+  }
+
+  private async applyAction<Result>(
+    user: AuthenticatedUser,
+    requestId: string,
+    action: RequestAction,
+    changeRequest: (transaction: Transaction, request: RequestRow) => Promise<Result>,
+  ): Promise<Result> {
+    await this.actionLimiter.countRequest(user.id);
+    return this.dependencies.db.transaction().execute(async transaction => {
       const request = await lockRequestForAction(transaction, user, requestId, action);
-      await changeRequest(transaction, request);
+      return changeRequest(transaction, request);
     });
   }
 }

@@ -33,7 +33,7 @@ async function findOriginal(
 /** Returns the id of the membership that entitles its user to the request. */
 function selectMembershipId(
   memberships: ActiveMembership[],
-  { section, billingAccountId }: CreateRequestBody,
+  { section, type, billingAccountId }: CreateRequestBody,
 ): string | null {
   if (section === 'city') {
     return null;
@@ -55,6 +55,10 @@ function selectMembershipId(
   if (accountMemberships.length > 1) {
     const message = `The caller has ${accountMemberships.length} accounts in section "${section}"`;
     throw new ValidationError({ billingAccountId: { code: 'choice_required', message } });
+  }
+  if (type === 'cleaning' && !membership.billingAccountId) {
+    const message = `Type "cleaning" needs a billing account in section "${section}"`;
+    throw new ValidationError({ type: { code: 'type_not_offered', message } });
   }
   return membership.id;
 }

@@ -38,6 +38,18 @@ export function listRequestEvents(db: Database, requestIds: string[]): Promise<R
     .execute();
 }
 
+/** Returns false when the request has no such attachment. */
+export async function deleteAttachmentEvent(
+  transaction: Transaction,
+  key: { requestId: string; fileId: string },
+): Promise<boolean> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('requestEvents')
+    .where(eb => eb.and(key))
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
 export async function updateEventActor(
   transaction: Transaction,
   requestIds: string[],

@@ -5,17 +5,29 @@ import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import { insertRequestEvents, type NewRequestEvent } from './requestEvents.repository.js';
-import { composeNotification } from './requestMessages.js';
+import {
+  composeDeletionNotifications,
+  composeNotification,
+  getNotificationKind,
+  isClosedByRevocation,
+} from './requestMessages.js';
+import { isPending } from './requestRules.js';
 import { listRequestsById, updateRequests, type RequestRow } from './requests.repository.js';
 
 type SectionTeam = { staffIds: string[]; executorIds: string[] };
 
 type RequestChange = Partial<Pick<RequestRow, 'status' | 'assigneeId'>>;
 
-function isRelevantToStaff({ kind, actorId }: NewRequestEvent, staffIds: string[]): boolean {
+/** These take or free the slot of a cleaning. */
+const SLOT_EVENT_KINDS: NewRequestEvent['kind'][] = ['submitted', 'rejected', 'cancelled'];
+
+function isRelevantToStaff(event: NewRequestEvent, staffIds: string[]): boolean {
+  const { kind, actorId } = event;
   const isStaffAction = actorId !== null && staffIds.includes(actorId);
   const isWorkForOthers = !isStaffAction && (kind === 'commented' || kind === 'unassigned');
-  return kind === 'submitted' || kind === 'cancelled' || isWorkForOthers;
+  return (
+    kind === 'submitted' || kind === 'cancelled' || isWorkForOthers || isClosedByRevocation(event)
+  );
 }
 
 function listRecipientIds(
@@ -58,12 +70,15 @@ export class RequestEventService {
       const team = await this.getTeam(transaction, section);
       const notifications = sectionRequests.flatMap(request =>
         listRecipientIds(request, event, team).map(userId =>
-          composeNotification(userId, request, event.kind),
+          composeNotification(userId, request, getNotificationKind(userId, request, event)),
         ),
       );
       await this.services.notificationService.createNotifications(transaction, notifications);
     }
     await this.publishChange(transaction, requests);
+    if (SLOT_EVENT_KINDS.includes(event.kind)) {
+      await this.publishSlotChange(transaction, requests);
+    }
   }
 
   notifyFormerAssignee(
@@ -72,26 +87,58 @@ export class RequestEventService {
     userId: string,
   ): Promise<void> {
     return this.services.notificationService.createNotifications(transaction, [
-      { ...composeNotification(userId, request, 'unassigned'), kind: 'job_unassigned' },
+      composeNotification(userId, request, 'job_unassigned'),
     ]);
   }
 
-  /** Makes the open apps of everyone who can see `requests` refetch. */
+  /** Tells staff and assignees about those of the erased `requests` that were pending. */
+  async publishDeletion(transaction: Transaction, requests: RequestRow[]): Promise<void> {
+    const now = this.dependencies.clock.now();
+    const pendingRequests = requests.filter(request => isPending(request, now));
+    for (const [section, sectionRequests] of groupBy(pendingRequests, request => request.section)) {
+      const staffIds = await this.services.membershipService.listStaffIds(transaction, section);
+      await this.services.notificationService.createNotifications(
+        transaction,
+        sectionRequests.flatMap(request => composeDeletionNotifications(request, staffIds)),
+      );
+    }
+    await this.publishChange(transaction, requests);
+    await this.publishSlotChange(transaction, pendingRequests);
+  }
+
+  /** Makes the open apps of everyone who can see `requests`, or check their passes, refetch. */
   async publishChange(transaction: Transaction, requests: RequestRow[]): Promise<void> {
+    const { pushService } = this.services;
     const userIds = requests.flatMap(({ userId, assigneeId }) =>
       assigneeId ? [userId, assigneeId] : [userId],
     );
-    for (const section of new Set(requests.map(request => request.section))) {
-      userIds.push(...(await this.services.membershipService.listStaffIds(transaction, section)));
+    for (const [section, sectionRequests] of groupBy(requests, request => request.section)) {
+      const audience = `staff:${section}` as const;
+      await pushService.broadcastChange(transaction, { audience, topic: 'requests' });
+      if (sectionRequests.some(request => request.pass)) {
+        userIds.push(...(await this.listExecutorIds(transaction, section)));
+      }
     }
-    await this.services.pushService.publishChange(transaction, { userIds, topic: 'requests' });
+    await pushService.publishChange(transaction, { userIds, topic: 'requests' });
+  }
+
+  private async publishSlotChange(transaction: Transaction, requests: RequestRow[]): Promise<void> {
+    if (requests.some(request => request.content.type === 'cleaning')) {
+      await this.services.pushService.broadcastChange(transaction, {
+        audience: 'section:apartment',
+        topic: 'cleaningSlots',
+      });
+    }
+  }
+
+  private listExecutorIds(transaction: Transaction, section: Section): Promise<string[]> {
+    return this.services.membershipService.listSectionUserIds(transaction, section, ['executor']);
   }
 
   private async getTeam(transaction: Transaction, section: Section): Promise<SectionTeam> {
-    const { membershipService } = this.services;
     return {
-      staffIds: await membershipService.listStaffIds(transaction, section),
-      executorIds: await membershipService.listSectionUserIds(transaction, section, ['executor']),
+      staffIds: await this.services.membershipService.listStaffIds(transaction, section),
+      executorIds: await this.listExecutorIds(transaction, section),
     };
   }
 }

@@ -8,6 +8,7 @@ import { ASSIGNABLE_ROLES, deletePositions } from './assignees.repository.js';
 import { revokePasses } from './passes.repository.js';
 import { listRequestEvents, updateEventActor } from './requestEvents.repository.js';
 import type { RequestEventService } from './requestEvents.service.js';
+import { isPending } from './requestRules.js';
 import {
   deleteRequests,
   listRequestsById,
@@ -56,7 +57,7 @@ export class RequestLifecycleService {
       ...requests.flatMap(request => request.photoIds),
       ...events.flatMap(event => event.fileId ?? []),
     ]);
-    await this.eventService.publishChange(transaction, requests);
+    await this.eventService.publishDeletion(transaction, requests);
     await this.unassignJobs(transaction, { assigneeId: userId });
   }
 
@@ -73,23 +74,28 @@ export class RequestLifecycleService {
     await this.eventService.publishChange(transaction, requests);
   }
 
-  /** New requests are rejected, so that staff cannot issue a pass to a former member. */
+  /** Rejects the pending requests, which frees their cleaning slots, and revokes the usable passes. */
   private async withdrawRequests(
     transaction: Transaction,
     key: { userId: string; membershipId: string },
   ): Promise<void> {
+    const now = this.dependencies.clock.now();
     const requestIds = await lockRequests(transaction, key);
-    const validAfter = this.dependencies.clock.now();
-    const revokedIds = await revokePasses(transaction, requestIds, { validAfter });
-    await this.eventService.recordEvent(transaction, revokedIds, {
-      kind: 'pass_revoked',
-      actorId: null,
-    });
+    const requests = await listRequestsById(transaction, requestIds);
+    const pendingIds = requests.filter(request => isPending(request, now)).map(({ id }) => id);
+    const revokedIds = await revokePasses(transaction, requestIds, { validAfter: now });
+
+    await deletePositions(transaction, pendingIds);
     await this.eventService.recordEvent(
       transaction,
-      await lockRequests(transaction, key, ['new']),
+      pendingIds,
       { kind: 'rejected', actorId: null },
       { status: 'rejected' },
+    );
+    await this.eventService.recordEvent(
+      transaction,
+      revokedIds.filter(id => !pendingIds.includes(id)),
+      { kind: 'pass_revoked', actorId: null },
     );
   }
 
@@ -105,5 +111,11 @@ export class RequestLifecycleService {
       { kind: 'unassigned', actorId: null },
       { assigneeId: null },
     );
+    if (requestIds.length > 0) {
+      await this.services.pushService.publishChange(transaction, {
+        userIds: [key.assigneeId],
+        topic: 'requests',
+      });
+    }
   }
 }

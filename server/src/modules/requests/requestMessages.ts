@@ -1,6 +1,6 @@
-import type { RequestEventKind } from '../../database/schema.generated.js';
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { RequestType } from './requestCatalog.js';
+import type { NewRequestEvent } from './requestEvents.repository.js';
 import type { RequestRow } from './requests.repository.js';
 
 const TYPE_NAMES: Record<RequestType, string> = {
@@ -20,30 +20,42 @@ const EMAIL_HEADLINES: Record<string, string> = {
   request_pass_issued: 'Your pass is ready',
   request_pass_revoked: 'Your pass was revoked',
   request_attached: 'Your document is ready',
+  request_attachment_removed: 'A document was taken back',
   request_completed: 'Your request is done',
   request_rejected: 'Your request was rejected',
 };
 
-function getNotificationKind(
+/** A rejection without an actor comes from the revocation of the author's membership. */
+export function isClosedByRevocation({ kind, actorId }: NewRequestEvent): boolean {
+  return kind === 'rejected' && actorId === null;
+}
+
+export function getNotificationKind(
   userId: string,
   request: RequestRow,
-  eventKind: RequestEventKind,
+  event: NewRequestEvent,
 ): string {
-  if (eventKind === 'assigned' && userId === request.assigneeId) {
+  const isAuthor = userId === request.userId;
+  if (event.kind === 'assigned' && userId === request.assigneeId) {
     return 'job_assigned';
   }
-  if (eventKind === 'accepted' && request.pass && userId === request.userId) {
+  if (event.kind === 'accepted' && request.pass && isAuthor) {
     return 'request_pass_issued';
   }
-  return `request_${eventKind}`;
+  if (isClosedByRevocation(event) && !isAuthor) {
+    return 'request_closed';
+  }
+  if (isClosedByRevocation(event) && request.pass) {
+    return 'request_pass_revoked';
+  }
+  return `request_${event.kind}`;
 }
 
 export function composeNotification(
   userId: string,
   request: RequestRow,
-  eventKind: RequestEventKind,
+  kind: string,
 ): NotificationDraft {
-  const kind = getNotificationKind(userId, request, eventKind);
   const subject = `${TYPE_NAMES[request.content.type]} · request ${request.number}`;
   const headline = userId === request.userId ? EMAIL_HEADLINES[kind] : undefined;
   return {
@@ -61,4 +73,17 @@ export function composeNotification(
         }
       : undefined,
   };
+}
+
+export function composeDeletionNotifications(
+  request: RequestRow,
+  staffIds: string[],
+): NotificationDraft[] {
+  const { assigneeId } = request;
+  const staffNotifications = staffIds
+    .filter(userId => userId !== assigneeId)
+    .map(userId => composeNotification(userId, request, 'request_deleted'));
+  return assigneeId
+    ? [...staffNotifications, composeNotification(assigneeId, request, 'job_deleted')]
+    : staffNotifications;
 }

@@ -3,7 +3,8 @@ import { ValidationError } from '../../common/errors.js';
 import { REQUEST_CATALOG } from './requestCatalog.js';
 import type { CarPassFields, TaxiFields } from './requestFields.schemas.js';
 import { REQUEST_LIMITS } from './requests.limits.js';
-import type { CreateRequestBody } from './requests.schemas.js';
+import type { RequestRow } from './requests.repository.js';
+import { OPEN_STATUSES, type CreateRequestBody } from './requests.schemas.js';
 
 function throwFieldError(path: string, code: string, message: string, limit?: number): never {
   throw new ValidationError({ [path]: { code, message, limit } });
@@ -108,4 +109,9 @@ export function assertRequestRules(body: CreateRequestBody, now: Date, timeZone:
         throwFieldError('location', 'location_required', 'Expected location or fields.place');
       }
   }
+}
+
+/** True for an open request, unless its pass has ended: that one stays accepted, with nothing to do. */
+export function isPending({ status, pass }: RequestRow, now: Date): boolean {
+  return OPEN_STATUSES.includes(status) && (!pass || now < new Date(pass.validTo));
 }

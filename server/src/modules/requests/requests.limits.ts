@@ -16,6 +16,8 @@ export const REQUEST_LIMITS = {
   requestMaxDaysAhead: 365,
 } as const;
 
+export const POSITION_LIFETIME_MINUTES = 15;
+
 export const REQUESTS_PER_USER: RateLimit = {
   name: 'requestsPerUser',
   requestCount: 120,

@@ -16,6 +16,7 @@ import { RequestCreationService } from './requestCreation.service.js';
 import { RequestEventService } from './requestEvents.service.js';
 import { RequestFileService } from './requestFiles.service.js';
 import { RequestLifecycleService } from './requestLifecycle.service.js';
+import { createRequestJobs } from './requests.jobs.js';
 import { REQUEST_ACTIONS_PER_USER } from './requests.limits.js';
 import { requestOperations } from './requests.openapi.js';
 import { createRequestsRouter } from './requests.routes.js';
@@ -52,4 +53,5 @@ export function createRequestServices(
 export const requestsModule: ApiModule = {
   routerFactories: [createRequestsRouter, createRequestActionsRouter, createPassesRouter],
   operations: [...requestOperations, ...requestActionOperations, ...passOperations],
+  createJobs: createRequestJobs,
 };

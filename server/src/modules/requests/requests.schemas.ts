@@ -12,6 +12,7 @@ import { uploadUrlSchema } from '../files/files.schemas.js';
 import { passSchema } from './passes.schemas.js';
 import { cleaningSlotSchema, requestTypeSchema } from './requestCatalog.js';
 import { coordinatesSchema, requestContentSchema } from './requestFields.schemas.js';
+import { POSITION_LIFETIME_MINUTES } from './requests.limits.js';
 
 export const requestStatusSchema = z
   .enum(['new', 'accepted', 'in_progress', 'done', 'rejected', 'cancelled'])
@@ -74,6 +75,7 @@ const requestEventSchema = z
       'unassigned',
       'commented',
       'attached',
+      'attachment_removed',
       'pass_revoked',
     ]),
     actorName: z.string().nullable(),
@@ -96,7 +98,10 @@ export const requestDetailSchema = z
     events: z.array(requestEventSchema).meta({ description: 'Oldest first' }),
     assigneePosition: z
       .object({ ...coordinatesSchema.shape, recordedAt: timestampSchema })
-      .nullable(),
+      .nullable()
+      .meta({
+        description: `Null from ${POSITION_LIFETIME_MINUTES} minutes after its last update`,
+      }),
   })
   .and(requestContentSchema)
   .meta({ id: 'RequestDetail' });

@@ -92,7 +92,7 @@ export class RequestService {
       assertRequestVisible(user, requestId, row);
 
       const events = await listRequestEvents(transaction, [requestId]);
-      const position = await findPosition(transaction, requestId);
+      const position = await findPosition(transaction, requestId, this.dependencies.clock.now());
       return toRequestDetail(user, row, events, position);
     });
   }

@@ -136,6 +136,12 @@ export const REQUEST_RULES = {
       body: { url: (await createUpload(caller, 'pdf')).url },
     }),
   },
+  removeRequestAttachment: {
+    ...READ_FILE,
+    createScenario: createAttachmentScenario,
+    permitted: 'staff',
+    expected: refuseOthers(404, { member: 403, executor: 404 }),
+  },
   revokePass: STAFF_ACTION,
 
   listJobs: {
