@@ -132,7 +132,11 @@ describe('POST /classes/:id/invoices', () => {
 
     const response = await issueToClass(manager, classId, { expectedCount: 3 });
 
-    expect(response.body).toEqual({ invoiceCount: 3, totalAmount: '59.97' });
+    expect(response.body).toEqual({
+      invoiceCount: 3,
+      totalAmount: '59.97',
+      batch: expect.objectContaining({ kind: 'class', invoiceCount: 3 }),
+    });
   });
 
   it('returns the first result for a repeat, even after the class has grown', async () => {
@@ -143,7 +147,11 @@ describe('POST /classes/:id/invoices', () => {
 
     const response = await issueToClass(manager, classId, body);
 
-    expect(response.body).toEqual({ invoiceCount: 2, totalAmount: '39.98' });
+    expect(response.body).toEqual({
+      invoiceCount: 2,
+      totalAmount: '39.98',
+      batch: expect.objectContaining({ kind: 'class', invoiceCount: 2 }),
+    });
     expect(await countInvoices(students[0].id)).toBe(1);
   });
 

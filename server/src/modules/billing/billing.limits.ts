@@ -11,6 +11,9 @@ export const BILLING_LIMITS = {
   paymentMaxInvoiceCount: 50,
 } as const;
 
+/** Bounds the memory and the lock time of an action on many invoices. */
+export const INVOICES_PER_TRANSACTION = 500;
+
 /** Starting, continuing and cancelling a payment share this limit. */
 export const PAYMENTS_PER_USER: RateLimit = {
   name: 'paymentsPerUser',

@@ -3,6 +3,9 @@ import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import { batchOperations } from './batches/batches.openapi.js';
+import { createBatchesRouter } from './batches/batches.routes.js';
+import { InvoiceBatchService } from './batches/batches.service.js';
 import { BILLING_ACTIONS_PER_USER } from './billing.limits.js';
 import { CheckoutService } from './payments/checkouts.service.js';
 import { collectionOperations } from './collection/collection.openapi.js';
@@ -32,6 +35,7 @@ export type BillingServices = {
   billingReportService: BillingReportService;
   checkoutService: CheckoutService;
   collectionService: CollectionService;
+  invoiceBatchService: InvoiceBatchService;
   invoiceCreationService: InvoiceCreationService;
   invoiceDocumentService: InvoiceDocumentService;
   invoiceReminderService: InvoiceReminderService;
@@ -51,22 +55,32 @@ export function createBillingServices(
   const invoiceCreationService = new InvoiceCreationService(dependencies, notifier);
   const settlementService = new SettlementService(dependencies, notifier);
   const checkoutService = new CheckoutService(dependencies, settlementService);
+  const collectionService = new CollectionService(
+    dependencies,
+    checkoutService,
+    notifier,
+    actionLimiter,
+    services.membershipService,
+  );
+  const invoiceBatchService = new InvoiceBatchService(dependencies, collectionService);
   return {
     billingReportService: new BillingReportService(dependencies),
     checkoutService,
-    collectionService: new CollectionService(
-      dependencies,
-      checkoutService,
-      notifier,
-      actionLimiter,
-    ),
+    collectionService,
+    invoiceBatchService,
     invoiceCreationService,
     invoiceDocumentService: new InvoiceDocumentService(dependencies, invoiceService),
-    invoiceReminderService: new InvoiceReminderService(dependencies, notifier, actionLimiter),
+    invoiceReminderService: new InvoiceReminderService(
+      dependencies,
+      notifier,
+      actionLimiter,
+      services,
+    ),
     invoiceService,
     issuingService: new IssuingService(
       dependencies,
       invoiceCreationService,
+      invoiceBatchService,
       services,
       actionLimiter,
     ),
@@ -81,6 +95,7 @@ export const billingModule: ApiModule = {
     createPaymentsRouter,
     createReportsRouter,
     createIssuingRouter,
+    createBatchesRouter,
     createCollectionRouter,
   ],
   operations: [
@@ -88,6 +103,7 @@ export const billingModule: ApiModule = {
     ...paymentOperations,
     ...reportOperations,
     ...issuingOperations,
+    ...batchOperations,
     ...collectionOperations,
   ],
   createJobs: services => [...createPaymentJobs(services), ...createReminderJobs(services)],

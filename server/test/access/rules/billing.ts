@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { signWebhook, SIMULATOR_CREDENTIALS } from '../../../dev/simulator/checkoutSimulator.js';
 import { listAllocations, startPayment } from '../../support/payments.js';
-import { factories } from '../../support/testServer.js';
+import { factories, requestAs } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
 import { ALLOWED, FILTERED, PUBLIC, refuseOthers } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
@@ -24,6 +24,14 @@ async function createPaymentScenario() {
 function createInvoiceContent() {
   const lines = [{ title: 'Tuition', qty: 2, price: '120.50' }];
   return { clientId: randomUUID(), title: 'Spring term', dueDate: '2027-02-01', lines };
+}
+
+async function createBatchScenario() {
+  const scenario = await createClassScenario();
+  const { body } = await requestAs(scenario.manager)
+    .post(`/classes/${scenario.record.id}/invoices`)
+    .send(createInvoiceContent());
+  return { ...scenario, record: body.batch };
 }
 
 /** The signature is computed when the request is sent, so that it also covers a changed body. */
@@ -69,6 +77,11 @@ const MANAGE_SECTION = {
 const ISSUE_INVOICE = {
   ...MANAGE_INVOICE,
   expected: refuseOthers(404, { member: 403, executor: 404, staff: 403 }),
+};
+const MANAGE_BATCH = {
+  ...MANAGE_INVOICE,
+  createScenario: createBatchScenario,
+  expected: refuseOthers(404, { executor: 404, staff: 404 }),
 };
 
 export const BILLING_RULES = {
@@ -116,6 +129,13 @@ export const BILLING_RULES = {
     }),
   },
 
+  listInvoiceBatches: { ...MANAGE_SECTION, createScenario: createBatchScenario },
+  getInvoiceBatch: MANAGE_BATCH,
+  voidInvoiceBatch: {
+    ...MANAGE_BATCH,
+    createRequest: targetRecord({ body: { reason: 'Duplicate' } }),
+  },
+
   voidInvoice: {
     ...MANAGE_INVOICE,
     createRequest: targetRecord({ body: { reason: 'Duplicate' } }),
@@ -148,6 +168,7 @@ export const BILLING_RULES = {
     createRequest: ({ section, record }) => ({ query: { section, search: record.number } }),
   },
   exportInvoices: MANAGE_SECTION,
+  getReminderRun: MANAGE_SECTION,
   sendOverdueReminders: {
     ...MANAGE_SECTION,
     createRequest: ({ section }) => ({ body: { section } }),

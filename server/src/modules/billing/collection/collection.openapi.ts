@@ -4,7 +4,8 @@ import { idParamsSchema } from '../../../common/schemas.js';
 import {
   markRefundedBodySchema,
   recordPaymentBodySchema,
-  remindOverdueBodySchema,
+  reminderRunSchema,
+  reminderScopeSchema,
   reversePaymentBodySchema,
   sentRemindersSchema,
   voidInvoiceBodySchema,
@@ -54,10 +55,23 @@ export const collectionOperations: RouteConfig[] = [
     operationId: 'sendOverdueReminders',
     method: 'post',
     path: '/billing/remind-overdue',
-    description: 'Skips invoices that are pending, were reminded today or have no active member.',
-    request: { body: describeJsonBody(remindOverdueBodySchema) },
+    description:
+      'Skips invoices that are pending, were reminded today or have no active member. More than 500 are sent by a job, and a request during that job starts no other.',
+    request: { body: describeJsonBody(reminderScopeSchema) },
     responses: {
       200: describeJsonResponse('The number of invoices with a new reminder', sentRemindersSchema),
+    },
+  },
+  {
+    operationId: 'getReminderRun',
+    method: 'get',
+    path: '/billing/reminder-run',
+    request: { query: reminderScopeSchema },
+    responses: {
+      200: describeJsonResponse(
+        "The section's latest job, or zeros if it had none",
+        reminderRunSchema,
+      ),
     },
   },
 ];

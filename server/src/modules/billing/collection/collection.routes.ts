@@ -4,7 +4,7 @@ import type { RouterContext } from '../../../routerContext.js';
 import {
   markRefundedBodySchema,
   recordPaymentBodySchema,
-  remindOverdueBodySchema,
+  reminderScopeSchema,
   reversePaymentBodySchema,
   voidInvoiceBodySchema,
 } from './collection.schemas.js';
@@ -51,8 +51,13 @@ export function createCollectionRouter({
   });
 
   router.post('/billing/remind-overdue', requireUser, async (req, res) => {
-    const { section } = remindOverdueBodySchema.parse(req.body);
+    const { section } = reminderScopeSchema.parse(req.body);
     res.json(await invoiceReminderService.sendOverdueReminders(res.locals.user, section));
+  });
+
+  router.get('/billing/reminder-run', requireUser, async (req, res) => {
+    const { section } = reminderScopeSchema.parse(req.query);
+    res.json(await invoiceReminderService.getRun(res.locals.user, section));
   });
 
   return router;

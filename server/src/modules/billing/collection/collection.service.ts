@@ -1,11 +1,18 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
 import { getLocalDate, getLocalInstant } from '../../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../../common/errors.js';
+import { sumAmounts } from '../../../common/money.js';
 import type { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
+import type { MembershipService } from '../../memberships/memberships.service.js';
+import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
 import type { CheckoutService } from '../payments/checkouts.service.js';
-import type { RecordPaymentBody, ReversePaymentBody } from './collection.schemas.js';
+import type {
+  RecordPaymentBody,
+  ReversePaymentBody,
+  VoidedInvoices,
+} from './collection.schemas.js';
 import { insertInvoiceEvents, type NewInvoiceEvent } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { assertInvoiceManaged, assertInvoiceOpen } from '../invoices/invoices.access.js';
@@ -55,27 +62,58 @@ async function restoreInvoiceState(
   });
 }
 
-/** The manager's actions on one invoice. */
+/** The manager's actions on issued invoices. */
 export class CollectionService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly checkoutService: CheckoutService,
     private readonly notifier: InvoiceNotifier,
     private readonly actionLimiter: RateLimiter,
+    private readonly membershipService: MembershipService,
   ) {}
 
   async voidInvoice(user: AuthenticatedUser, invoiceId: string, reason: string): Promise<void> {
     await this.applyAction(user, invoiceId, async (transaction, invoice) => {
       assertInvoiceOpen(invoice);
-      await updateInvoices(transaction, [invoiceId], {
-        status: 'void',
-        voidReason: reason,
-        closedAt: this.dependencies.clock.now(),
-      });
-      await this.notifier.notifyMembers(transaction, 'voided', [invoiceId]);
+      await this.markVoid(transaction, [invoiceId], reason);
       return { kind: 'voided', note: reason };
     });
     await this.checkoutService.cancelOpenCheckouts([invoiceId]);
+  }
+
+  /** Skips an invoice that is no longer open. Each member gets one message. The caller checks access. */
+  async voidOpenInvoices(
+    actorId: string,
+    invoices: Pick<InvoiceRow, 'id' | 'billingAccountId'>[],
+    reason: string,
+  ): Promise<VoidedInvoices> {
+    const { db, clock } = this.dependencies;
+    await this.actionLimiter.countRequest(actorId);
+    const chunks = await this.membershipService.splitByFamily(
+      db,
+      invoices,
+      INVOICES_PER_TRANSACTION,
+    );
+
+    const voidedIds: string[] = [];
+    const voidedAmounts: string[] = [];
+    for (const chunk of chunks) {
+      await db.transaction().execute(async transaction => {
+        const lockedInvoices = await lockInvoices(
+          transaction,
+          chunk.map(invoice => invoice.id),
+        );
+        const openInvoices = lockedInvoices.filter(invoice => invoice.closedAt === null);
+        const openIds = openInvoices.map(invoice => invoice.id);
+        await this.markVoid(transaction, openIds, reason);
+        const event = { kind: 'voided', note: reason, actorId, createdAt: clock.now() } as const;
+        await insertInvoiceEvents(transaction, openIds, event);
+        voidedIds.push(...openIds);
+        voidedAmounts.push(...openInvoices.map(invoice => invoice.amount));
+      });
+    }
+    await this.checkoutService.cancelOpenCheckouts(voidedIds);
+    return { invoiceCount: voidedIds.length, totalAmount: sumAmounts(voidedAmounts) };
   }
 
   async recordPayment(
@@ -139,6 +177,16 @@ export class CollectionService {
       await this.notifier.notifyPayer(transaction, 'refunded', [invoiceId], payment.createdBy);
       return { kind: 'refunded', paymentId };
     });
+  }
+
+  private async markVoid(
+    transaction: Transaction,
+    invoiceIds: string[],
+    voidReason: string,
+  ): Promise<void> {
+    const closedAt = this.dependencies.clock.now();
+    await updateInvoices(transaction, invoiceIds, { status: 'void', voidReason, closedAt });
+    await this.notifier.notifyMembers(transaction, 'voided', invoiceIds);
   }
 
   private async applyAction(

@@ -1,5 +1,6 @@
 import type { JobDefinition } from '../../../common/jobs.js';
 import type { Services } from '../../../services.js';
+import { OVERDUE_REMINDERS_JOB } from './reminderRuns.repository.js';
 
 export function createReminderJobs({ invoiceReminderService }: Services): JobDefinition[] {
   return [
@@ -7,6 +8,12 @@ export function createReminderJobs({ invoiceReminderService }: Services): JobDef
       name: 'send_invoice_reminders',
       schedule: '0,30 * * * *',
       run: () => invoiceReminderService.sendScheduledReminders(),
+    },
+    {
+      // A request also starts it at once. The schedule continues a run after a crash.
+      name: OVERDUE_REMINDERS_JOB,
+      schedule: '* * * * *',
+      run: () => invoiceReminderService.continueRuns(),
     },
   ];
 }

@@ -1,53 +1,72 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database } from '../../../database/connection.js';
+import type { DB } from '../../../database/schema.generated.js';
 
-/**
- * Lists the open invoices that match `condition` and whose account has an active member.
- * One account's invoices are adjacent, so that they are reminded in one message.
- */
-async function listRemindableIds(db: Database, condition: RawBuilder<boolean>): Promise<string[]> {
-  const invoices = await db
+export type RemindableInvoice = { id: string; billingAccountId: string };
+
+/** Selects the invoices that match `condition`, await a payment, and have an active member. */
+function selectRemindable(
+  db: Database,
+  condition: RawBuilder<boolean>,
+): SelectQueryBuilder<DB, 'invoices', RemindableInvoice> {
+  return db
     .selectFrom('invoices')
-    .select('id')
+    .select(['id', 'billingAccountId'])
     .where('closedAt', 'is', null)
+    .where('status', '<>', 'pending')
     .where(condition)
     .where(
       'billingAccountId',
       'in',
       db.selectFrom('memberships').select('billingAccountId').where('status', '=', 'active'),
-    )
-    .orderBy('billingAccountId')
-    .execute();
-  return invoices.map(invoice => invoice.id);
+    );
 }
 
 export async function hasReminderRecipient(db: Database, invoiceId: string): Promise<boolean> {
-  const invoiceIds = await listRemindableIds(db, sql`id = ${invoiceId}`);
-  return invoiceIds.length > 0;
+  const invoice = await selectRemindable(db, sql`id = ${invoiceId}`).executeTakeFirst();
+  return invoice !== undefined;
 }
 
-export function listOverdueInvoiceIds(
+/** Matches the invoices that were overdue on `date` and have had no reminder since it began. */
+function matchOverdue(section: Section, date: string): RawBuilder<boolean> {
+  return sql`section = ${section} and due_date < ${date}
+    and (last_reminded_on is null or last_reminded_on < ${date})`;
+}
+
+export function listOverdueInvoices(
   db: Database,
   section: Section,
-  today: string,
-): Promise<string[]> {
-  return listRemindableIds(db, sql`section = ${section} and due_date < ${today}`);
+  date: string,
+): Promise<RemindableInvoice[]> {
+  return selectRemindable(db, matchOverdue(section, date)).execute();
+}
+
+export async function countOverdueInvoices(
+  db: Database,
+  section: Section,
+  date: string,
+): Promise<number> {
+  const { invoiceCount } = await selectRemindable(db, matchOverdue(section, date))
+    .clearSelect()
+    .select(sql<number>`count(*)::integer`.as('invoiceCount'))
+    .executeTakeFirstOrThrow();
+  return invoiceCount;
 }
 
 /**
  * Lists the invoices that have had no reminder since their latest scheduled reminder date, so a
  * missed run is made up by the next. An invoice is not reminded on the day of its issue.
  */
-export function listScheduledInvoiceIds(
+export function listScheduledInvoices(
   db: Database,
   today: string,
   leadDayCount: number,
-): Promise<string[]> {
+): Promise<RemindableInvoice[]> {
   const reminderDate = sql`case when due_date < ${today} then due_date + 1 else due_date - ${leadDayCount}::integer end`;
-  return listRemindableIds(
+  return selectRemindable(
     db,
     sql`issue_date < ${today} and ${reminderDate} <= ${today}
       and (last_reminded_on is null or last_reminded_on < ${reminderDate})`,
-  );
+  ).execute();
 }

@@ -1,26 +1,39 @@
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
-import { groupBy, splitIntoBatches } from '../../../common/collections.js';
+import { groupBy } from '../../../common/collections.js';
 import { getLocalHour, getToday } from '../../../common/dates.js';
 import { ConflictError } from '../../../common/errors.js';
 import type { RateLimiter } from '../../../common/rateLimiter.js';
-import type { BillingSection } from '../../../common/schemas.js';
+import type { BillingSection, Section } from '../../../common/schemas.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
-import type { SentReminders } from './collection.schemas.js';
+import type { MembershipServices } from '../../memberships/memberships.module.js';
+import type { NotificationServices } from '../../notifications/notifications.module.js';
+import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
+import type { ReminderRun, SentReminders } from './collection.schemas.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { assertInvoiceManaged, assertInvoiceOpen } from '../invoices/invoices.access.js';
 import { lockInvoices, updateInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
 import {
+  addRunProgress,
+  enqueueRun,
+  findRun,
+  finishRun,
+  listRunningRuns,
+} from './reminderRuns.repository.js';
+import {
+  countOverdueInvoices,
   hasReminderRecipient,
-  listOverdueInvoiceIds,
-  listScheduledInvoiceIds,
+  listOverdueInvoices,
+  listScheduledInvoices,
+  type RemindableInvoice,
 } from './reminders.repository.js';
 
 const LEAD_DAY_COUNT = 3;
 const FIRST_SENDING_HOUR = 9;
 const LAST_SENDING_HOUR = 19;
-const BATCH_SIZE = 500;
+
+type ProgressRecorder = (transaction: Transaction, sentCount: number) => Promise<void>;
 
 function isRemindable({ status, lastRemindedOn }: InvoiceRow, today: string): boolean {
   return (status === 'unpaid' || status === 'failed') && lastRemindedOn !== today;
@@ -32,6 +45,7 @@ export class InvoiceReminderService {
     private readonly dependencies: Dependencies,
     private readonly notifier: InvoiceNotifier,
     private readonly actionLimiter: RateLimiter,
+    private readonly services: MembershipServices & NotificationServices,
   ) {}
 
   async sendScheduledReminders(): Promise<void> {
@@ -41,18 +55,55 @@ export class InvoiceReminderService {
       return;
     }
     const today = getToday(this.dependencies);
-    await this.sendInBatches(await listScheduledInvoiceIds(db, today, LEAD_DAY_COUNT), null);
+    await this.sendByFamily(await listScheduledInvoices(db, today, LEAD_DAY_COUNT), null);
   }
 
+  /** Sends at once what fits one transaction, and otherwise starts a run for `continueRuns`. */
   async sendOverdueReminders(
     user: AuthenticatedUser,
     section: BillingSection,
   ): Promise<SentReminders> {
-    assertManager(user, section);
+    const { db, clock } = this.dependencies;
+    const latestRun = await this.getRun(user, section);
     await this.actionLimiter.countRequest(user.id);
+    if (latestRun.isRunning) {
+      return { invoiceCount: latestRun.invoiceCount, isQueued: true };
+    }
+
     const today = getToday(this.dependencies);
-    const invoiceIds = await listOverdueInvoiceIds(this.dependencies.db, section, today);
-    return { invoiceCount: await this.sendInBatches(invoiceIds, user.id) };
+    const invoiceCount = await countOverdueInvoices(db, section, today);
+    if (invoiceCount <= INVOICES_PER_TRANSACTION) {
+      const invoices = await listOverdueInvoices(db, section, today);
+      return { invoiceCount: await this.sendByFamily(invoices, user.id), isQueued: false };
+    }
+    await db.transaction().execute(async transaction => {
+      const run = { section, actorId: user.id, invoiceCount, startedOn: today };
+      await enqueueRun(transaction, { ...run, updatedAt: clock.now() });
+      await this.broadcastRunChange(transaction, section);
+    });
+    return { invoiceCount, isQueued: true };
+  }
+
+  async getRun(user: AuthenticatedUser, section: BillingSection): Promise<ReminderRun> {
+    assertManager(user, section);
+    const run = await findRun(this.dependencies.db, section);
+    const { isRunning = false, invoiceCount = 0, sentCount = 0 } = run ?? {};
+    return { isRunning, invoiceCount, sentCount };
+  }
+
+  /** A reminder and the invoice's `lastRemindedOn` commit together, so a repeat sends only the rest. */
+  async continueRuns(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    for (const { section, actorId, startedOn } of await listRunningRuns(db)) {
+      const invoices = await listOverdueInvoices(db, section, startedOn);
+      await this.sendByFamily(invoices, actorId, (transaction, sentCount) =>
+        addRunProgress(transaction, section, { sentCount, updatedAt: clock.now() }),
+      );
+      await db.transaction().execute(async transaction => {
+        await finishRun(transaction, section);
+        await this.broadcastRunChange(transaction, section);
+      });
+    }
   }
 
   async sendReminder(user: AuthenticatedUser, invoiceId: string): Promise<void> {
@@ -78,18 +129,37 @@ export class InvoiceReminderService {
   }
 
   /** Each invoice is checked again under its lock, so that concurrent runs remind it once. */
-  private async sendInBatches(invoiceIds: string[], actorId: string | null): Promise<number> {
-    const today = getToday(this.dependencies);
+  private async sendByFamily(
+    invoices: RemindableInvoice[],
+    actorId: string | null,
+    recordProgress?: ProgressRecorder,
+  ): Promise<number> {
+    const { db } = this.dependencies;
+    const { membershipService } = this.services;
+    const chunks = await membershipService.splitByFamily(db, invoices, INVOICES_PER_TRANSACTION);
+
     let sentCount = 0;
-    for (const batch of splitIntoBatches(invoiceIds, BATCH_SIZE)) {
-      sentCount += await this.dependencies.db.transaction().execute(async transaction => {
-        const lockedInvoices = await lockInvoices(transaction, batch);
-        const invoices = lockedInvoices.filter(invoice => isRemindable(invoice, today));
-        await this.createReminders(transaction, invoices, actorId);
-        return invoices.length;
+    for (const chunk of chunks) {
+      sentCount += await db.transaction().execute(async transaction => {
+        const today = getToday(this.dependencies);
+        const lockedInvoices = await lockInvoices(
+          transaction,
+          chunk.map(invoice => invoice.id),
+        );
+        const dueInvoices = lockedInvoices.filter(invoice => isRemindable(invoice, today));
+        await this.createReminders(transaction, dueInvoices, actorId);
+        await recordProgress?.(transaction, dueInvoices.length);
+        return dueInvoices.length;
       });
     }
     return sentCount;
+  }
+
+  private broadcastRunChange(transaction: Transaction, section: Section): Promise<void> {
+    return this.services.pushService.broadcastChange(transaction, {
+      audience: `managers:${section}`,
+      topic: 'invoices',
+    });
   }
 
   private async createReminders(

@@ -16,7 +16,7 @@ import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
-import { insertInvoiceBatch } from './issuing.repository.js';
+import { insertBatch } from '../batches/batches.repository.js';
 
 export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
 
@@ -65,7 +65,7 @@ export class InvoiceCreationService {
     const invoiceIds = invoices.map(invoice => invoice.id);
 
     if (batch) {
-      await insertInvoiceBatch(transaction, { ...batch, section, issuerId, createdAt: now });
+      await insertBatch(transaction, { ...batch, section, issuerId, createdAt: now });
     }
     await insertInvoices(
       transaction,

@@ -2,9 +2,9 @@ import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { describeCreationResponse } from '../../../common/creation.js';
 import { describeJsonBody } from '../../../common/openapi.js';
 import { idParamsSchema } from '../../../common/schemas.js';
-import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
 import {
   issueClassInvoicesBodySchema,
+  issuedInvoiceSchema,
   issuedInvoicesSchema,
   issueInvoiceBodySchema,
 } from './issuing.schemas.js';
@@ -15,7 +15,7 @@ export const issuingOperations: RouteConfig[] = [
     method: 'post',
     path: '/invoices',
     request: { body: describeJsonBody(issueInvoiceBodySchema) },
-    responses: { 201: describeCreationResponse('The issued invoice', invoiceDetailSchema) },
+    responses: { 201: describeCreationResponse('The issued invoice', issuedInvoiceSchema) },
   },
   {
     operationId: 'issueClassInvoices',

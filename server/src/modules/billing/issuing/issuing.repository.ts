@@ -1,42 +1,32 @@
-import type { Insertable, Selectable } from 'kysely';
+import { sql } from 'kysely';
+import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
-import type { InvoiceBatches } from '../../../database/schema.generated.js';
+import { matchAny } from '../../../database/expressions.js';
+import type { InvoiceRow } from '../invoices/invoices.repository.js';
 
-/** Returns false when the batch exists. A concurrent insert of the same batch waits for the commit. */
-export async function insertInvoiceBatch(
+export type InvoiceContent = Pick<InvoiceRow, 'title' | 'dueDate' | 'amount'>;
+
+/** Makes a request wait for a concurrent one, so that it sees that request's invoices. */
+export async function lockSectionIssuing(
   transaction: Transaction,
-  batch: Insertable<InvoiceBatches>,
-): Promise<boolean> {
-  const row = await transaction
-    .insertInto('invoiceBatches')
-    .values(batch)
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return row !== undefined;
+  section: Section,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${`issuing:${section}`}))`.execute(transaction);
 }
 
-export function getRequestBatch(
+/** Omits void invoices. Titles are compared without case, accents and punctuation. */
+export function listEqualInvoices(
   db: Database,
-  issuerId: string,
-  clientId: string,
-): Promise<Selectable<InvoiceBatches>> {
-  return db
-    .selectFrom('invoiceBatches')
-    .selectAll()
-    .where('issuerId', '=', issuerId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirstOrThrow();
-}
-
-export function listBatchInvoices(
-  db: Database,
-  batchId: string,
-): Promise<{ id: string; amount: string }[]> {
+  billingAccountIds: string[],
+  { title, dueDate, amount }: InvoiceContent,
+): Promise<Pick<InvoiceRow, 'billingAccountId' | 'number'>[]> {
   return db
     .selectFrom('invoices')
-    .select(['id', 'amount'])
-    .where('batchId', '=', batchId)
-    .orderBy('number')
+    .select(['billingAccountId', 'number'])
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('dueDate', '=', dueDate)
+    .where('status', '<>', sql.lit('void'))
+    .where('amount', '=', amount)
+    .where(sql`split_search_words(title)`, '=', sql`split_search_words(${title})`)
     .execute();
 }

@@ -6,7 +6,9 @@ import {
   dateSchema,
   idSchema,
 } from '../../../common/schemas.js';
+import { invoiceBatchSchema } from '../batches/batches.schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
+import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
 import { measuredLineSchema } from './measuredLines.js';
 
 const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
@@ -20,6 +22,13 @@ const draftLineSchema = z.object({
     .meta({ description: 'A decimal with two places; negative for a discount', example: '4.30' }),
 });
 
+const duplicatePolicySchema = z.enum(['issue', 'reject', 'skip']).meta({
+  id: 'DuplicatePolicy',
+  description:
+    'For an account that has an invoice with the same title, dueDate and amount that is not void. issue, the default, invoices it again. reject returns 409 with code invoice_duplicate, and so does skip when no other account is left',
+});
+export type DuplicatePolicy = z.infer<typeof duplicatePolicySchema>;
+
 const invoiceContentSchema = z.object({
   clientId: clientIdSchema.meta({
     description: 'A repeated request with this value issues nothing, and returns the first result',
@@ -30,6 +39,7 @@ const invoiceContentSchema = z.object({
     .array(z.union([draftLineSchema, measuredLineSchema]))
     .min(1)
     .max(BILLING_LIMITS.invoiceLineMaxCount),
+  duplicatePolicy: duplicatePolicySchema.optional(),
 });
 
 export const issueInvoiceBodySchema = z.object({
@@ -46,7 +56,10 @@ export const issueClassInvoicesBodySchema = z.object({
 });
 export type IssueClassInvoicesBody = z.infer<typeof issueClassInvoicesBodySchema>;
 
+export const issuedInvoiceSchema = z
+  .object({ ...invoiceDetailSchema.shape, batch: invoiceBatchSchema })
+  .meta({ id: 'IssuedInvoice' });
+
 export const issuedInvoicesSchema = z
-  .object({ invoiceCount: z.int(), totalAmount: amountSchema })
+  .object({ invoiceCount: z.int(), totalAmount: amountSchema, batch: invoiceBatchSchema })
   .meta({ id: 'IssuedInvoices' });
-export type IssuedInvoices = z.infer<typeof issuedInvoicesSchema>;

@@ -2,18 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
 import type { Creation } from '../../../common/creation.js';
 import { ConflictError } from '../../../common/errors.js';
-import { sumAmounts } from '../../../common/money.js';
 import type { RateLimiter } from '../../../common/rateLimiter.js';
 import { billingSectionSchema, type BillingSection } from '../../../common/schemas.js';
+import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
+import { getBatchIdByClientId, insertBatch } from '../batches/batches.repository.js';
+import type { InvoiceBatch } from '../batches/batches.schemas.js';
+import type { InvoiceBatchService } from '../batches/batches.service.js';
+import { applyDuplicatePolicy } from './duplicateInvoices.js';
 import type { BatchSource, InvoiceCreationService } from './invoiceCreation.service.js';
-import { getRequestBatch, insertInvoiceBatch, listBatchInvoices } from './issuing.repository.js';
-import type {
-  IssueClassInvoicesBody,
-  IssuedInvoices,
-  IssueInvoiceBody,
-} from './issuing.schemas.js';
+import { calculateInvoice } from './invoiceLines.js';
+import { lockSectionIssuing } from './issuing.repository.js';
+import type { IssueClassInvoicesBody, IssueInvoiceBody } from './issuing.schemas.js';
 import { createDraftLine } from './measuredLines.js';
 
 type Recipient = Omit<BatchSource, 'id'> & { section: BillingSection; accountIds: string[] };
@@ -34,31 +35,24 @@ export class IssuingService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly invoiceCreationService: InvoiceCreationService,
+    private readonly batchService: InvoiceBatchService,
     private readonly services: Pick<MembershipServices, 'billingAccountService' | 'classService'>,
     private readonly actionLimiter: RateLimiter,
   ) {}
 
-  /** The record is the invoice's id. */
-  async issueInvoice(user: AuthenticatedUser, body: IssueInvoiceBody): Promise<Creation<string>> {
-    const recipient = await this.getAccountRecipient(user, body.billingAccountId);
-    const { record: batchId, isReplay } = await this.issueBatch(user, recipient, body);
-    const [invoice] = await listBatchInvoices(this.dependencies.db, batchId);
-    if (!invoice) {
-      throw new Error(`Invoice batch ${batchId} has no invoice`);
-    }
-    return { record: invoice.id, isReplay };
+  async issueInvoice(
+    user: AuthenticatedUser,
+    body: IssueInvoiceBody,
+  ): Promise<Creation<InvoiceBatch>> {
+    return this.issueBatch(user, await this.getAccountRecipient(user, body.billingAccountId), body);
   }
 
   async issueClassInvoices(
     user: AuthenticatedUser,
     classId: string,
     body: IssueClassInvoicesBody,
-  ): Promise<Creation<IssuedInvoices>> {
-    const recipient = await this.getClassRecipient(user, classId);
-    const { record: batchId, isReplay } = await this.issueBatch(user, recipient, body);
-    const invoices = await listBatchInvoices(this.dependencies.db, batchId);
-    const totalAmount = sumAmounts(invoices.map(invoice => invoice.amount));
-    return { record: { invoiceCount: invoices.length, totalAmount }, isReplay };
+  ): Promise<Creation<InvoiceBatch>> {
+    return this.issueBatch(user, await this.getClassRecipient(user, classId), body);
   }
 
   private async getAccountRecipient(
@@ -79,31 +73,48 @@ export class IssuingService {
     return { kind: 'class', name, section: 'school', accountIds: students.map(({ id }) => id) };
   }
 
-  /** The record is the batch's id. */
   private async issueBatch(
-    { id: issuerId }: AuthenticatedUser,
-    { section, kind, name, accountIds }: Recipient,
-    { clientId, expectedCount, title, dueDate, ...body }: IssueClassInvoicesBody,
-  ): Promise<Creation<string>> {
-    const { db, clock } = this.dependencies;
-    await this.actionLimiter.countRequest(issuerId);
-    const batch = { id: randomUUID(), kind, name };
-    const lines = body.lines.map(line => ('quantity' in line ? createDraftLine(line) : line));
+    user: AuthenticatedUser,
+    recipient: Recipient,
+    body: IssueClassInvoicesBody,
+  ): Promise<Creation<InvoiceBatch>> {
+    await this.actionLimiter.countRequest(user.id);
+    const { batchId, isReplay } = await this.dependencies.db
+      .transaction()
+      .execute(transaction => this.storeBatch(transaction, user.id, recipient, body));
+    return { record: await this.batchService.getBatch(user, batchId), isReplay };
+  }
 
-    return db.transaction().execute(async transaction => {
-      const row = { ...batch, section, issuerId, clientId, createdAt: clock.now() };
-      if (!(await insertInvoiceBatch(transaction, row))) {
-        const { id } = await getRequestBatch(transaction, issuerId, clientId);
-        return { record: id, isReplay: true };
-      }
-      assertRecipientCount(accountIds.length, expectedCount);
-      await this.invoiceCreationService.createInvoices(transaction, {
-        section,
-        issuerId,
-        batch,
-        drafts: accountIds.map(billingAccountId => ({ billingAccountId, title, dueDate, lines })),
-      });
-      return { record: batch.id, isReplay: false };
+  private async storeBatch(
+    transaction: Transaction,
+    issuerId: string,
+    { section, kind, name, accountIds }: Recipient,
+    body: IssueClassInvoicesBody,
+  ): Promise<{ batchId: string; isReplay: boolean }> {
+    const { clientId, expectedCount, title, dueDate, duplicatePolicy = 'issue' } = body;
+    const batch = { id: randomUUID(), kind, name };
+    const createdAt = this.dependencies.clock.now();
+    if (!(await insertBatch(transaction, { ...batch, section, issuerId, clientId, createdAt }))) {
+      const batchId = await getBatchIdByClientId(transaction, issuerId, clientId);
+      return { batchId, isReplay: true };
+    }
+
+    assertRecipientCount(accountIds.length, expectedCount);
+    const lines = body.lines.map(line => ('quantity' in line ? createDraftLine(line) : line));
+    const content = { title, dueDate, amount: calculateInvoice(lines).amount };
+    await lockSectionIssuing(transaction, section);
+    const invoicedIds = await applyDuplicatePolicy(
+      transaction,
+      accountIds,
+      content,
+      duplicatePolicy,
+    );
+    await this.invoiceCreationService.createInvoices(transaction, {
+      section,
+      issuerId,
+      batch,
+      drafts: invoicedIds.map(billingAccountId => ({ billingAccountId, title, dueDate, lines })),
     });
+    return { batchId: batch.id, isReplay: false };
   }
 }

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { pageQuerySchema } from '../../../common/pagination.js';
+import {
+  amountSchema,
+  dateSchema,
+  idSchema,
+  sectionSchema,
+  timestampSchema,
+} from '../../../common/schemas.js';
+
+export const invoiceBatchSchema = z
+  .object({
+    id: idSchema.meta({ description: "An import's batch has the id of the import" }),
+    section: sectionSchema,
+    kind: z.enum(['account', 'class', 'import']),
+    name: z.string().nullable().meta({
+      description: 'The name of the account, the class or the file at the time of issue, if known',
+    }),
+    issuerName: z.string().nullable(),
+    createdAt: timestampSchema,
+    firstInvoice: z.object({
+      id: idSchema,
+      number: z.string(),
+      title: z.string(),
+      dueDate: dateSchema,
+    }),
+    invoiceCount: z.int(),
+    totalAmount: amountSchema,
+    unpaidCount: z.int().meta({ description: 'Includes overdue, pending and failed invoices' }),
+    unpaidAmount: amountSchema,
+    pendingCount: z.int(),
+    paidCount: z.int(),
+    paidAmount: amountSchema,
+    voidCount: z.int(),
+    voidAmount: amountSchema,
+  })
+  .meta({ id: 'InvoiceBatch', description: 'The invoices that one request or one import issued' });
+export type InvoiceBatch = z.infer<typeof invoiceBatchSchema>;
+
+export const listInvoiceBatchesQuerySchema = z.object({
+  ...pageQuerySchema.shape,
+  section: sectionSchema,
+  invoiceId: idSchema.optional().meta({ description: 'Selects the batch of this invoice' }),
+});
+export type ListInvoiceBatchesQuery = z.infer<typeof listInvoiceBatchesQuerySchema>;
+
+export const batchCursorSchema = z.object({ createdAt: timestampSchema, id: idSchema });
+export type BatchCursor = z.infer<typeof batchCursorSchema>;

@@ -1,0 +1,58 @@
+import { assertManager, isManager, type AuthenticatedUser } from '../../../common/access.js';
+import { NotFoundError } from '../../../common/errors.js';
+import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
+import type { Dependencies } from '../../../dependencies.js';
+import type { VoidedInvoices } from '../collection/collection.schemas.js';
+import type { CollectionService } from '../collection/collection.service.js';
+import {
+  findBatch,
+  listBatchPage,
+  listOpenBatchInvoices,
+  type BatchRow,
+} from './batches.repository.js';
+import {
+  batchCursorSchema,
+  type InvoiceBatch,
+  type ListInvoiceBatchesQuery,
+} from './batches.schemas.js';
+
+function toInvoiceBatch(row: BatchRow): InvoiceBatch {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+/** Only a section's managers see its batches. */
+export class InvoiceBatchService {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly collectionService: CollectionService,
+  ) {}
+
+  async listBatches(
+    user: AuthenticatedUser,
+    query: ListInvoiceBatchesQuery,
+  ): Promise<Page<InvoiceBatch>> {
+    assertManager(user, query.section);
+    const cursor = decodeCursor(query.cursor, batchCursorSchema);
+    const filter = { ...query, cursor, limit: query.limit + 1 };
+    const batches = (await listBatchPage(this.dependencies.db, filter)).map(toInvoiceBatch);
+    return createPage(batches, query.limit, ({ createdAt, id }) => ({ createdAt, id }));
+  }
+
+  async getBatch(user: AuthenticatedUser, batchId: string): Promise<InvoiceBatch> {
+    const row = await findBatch(this.dependencies.db, batchId);
+    if (!row || !isManager(user, row.section)) {
+      throw new NotFoundError('Invoice batch', batchId);
+    }
+    return toInvoiceBatch(row);
+  }
+
+  async voidBatch(
+    user: AuthenticatedUser,
+    batchId: string,
+    reason: string,
+  ): Promise<VoidedInvoices> {
+    const batch = await this.getBatch(user, batchId);
+    const invoices = await listOpenBatchInvoices(this.dependencies.db, batch.id);
+    return this.collectionService.voidOpenInvoices(user.id, invoices, reason);
+  }
+}
