@@ -2,18 +2,29 @@ import type { QueryParams, RequestBody, Schemas } from './api';
 
 export type BillingSection = Schemas['BillingSection'];
 export type BillingTotals = Schemas['BillingTotals'];
-export type IssuedInvoices = Schemas['IssuedInvoices'];
+export type DuplicatePolicy = Schemas['DuplicatePolicy'];
+export type InvoiceBatch = Schemas['InvoiceBatch'];
+export type MeasuredLine = Schemas['MeasuredLine'];
+export type ReminderRun = Schemas['ReminderRun'];
 export type SentReminders = Schemas['SentReminders'];
+export type VoidedInvoices = Schemas['VoidedInvoices'];
 
 export type BillingFilter = QueryParams<'exportInvoices'>;
 export type BillingPeriod = QueryParams<'getBillingTotals'>;
+export type InvoiceBatchFilter = QueryParams<'listInvoiceBatches'>;
 
-export type InvoiceDraft = Pick<RequestBody<'issueInvoice'>, 'title' | 'dueDate'> & {
-  lines: Omit<Schemas['InvoiceLine'], 'total'>[];
+export type RecipientKind = Exclude<InvoiceBatch['kind'], 'import'>;
+
+export type InvoiceDraft = Pick<RequestBody<'issueInvoice'>, 'title' | 'dueDate' | 'lines'> & {
+  recipientKind: RecipientKind;
+  recipientId: string;
 };
 
-/** A line as it is typed. A discount's `price` is positive, because a decimal keypad has no minus. */
-export type LineFormValues = { title: string; qty: string; price: string; isDiscount: boolean };
+/** The recipients who already have an invoice like a draft, the others, and one such invoice's number. */
+export type DuplicateInvoices = { duplicateCount: number; otherCount: number; number: string };
+
+/** A line as it is typed. A discount's price is positive, because a decimal keypad has no minus. */
+export type LineFormValues = Required<MeasuredLine> & { isDiscount: boolean };
 
 export type InvoiceFormValues = {
   /** The id of a billing account or of a class. */

@@ -1,4 +1,10 @@
-import { calculatePercent, formatAmount, parseTypedAmount, sumAmounts } from './money';
+import {
+  calculatePercent,
+  formatAmount,
+  multiplyDecimals,
+  parseTypedAmount,
+  sumAmounts,
+} from './money';
 
 it.each([
   ['1250.50', '€1,250.50'],
@@ -40,4 +46,15 @@ it.each([
   ['0.00', '0.00', 0],
 ])('calculates %s of %s as %i percent', (part, whole, expectedPercent) => {
   expect(calculatePercent(part, whole)).toBe(expectedPercent);
+});
+
+describe('multiplyDecimals', () => {
+  it.each([
+    ['12400', '0.3142', '3896.08'],
+    ['1.005', '1', '1.01'],
+    ['1.004999', '1', '1.00'],
+    ['3', '4', '12.00'],
+  ])('returns %s × %s as %s', (left, right, expectedAmount) => {
+    expect(multiplyDecimals(left, right)).toBe(expectedAmount);
+  });
 });

@@ -31,6 +31,14 @@ export function multiplyAmount(amount: string, factor: number): string {
   return fromCents(toCents(amount) * BigInt(factor));
 }
 
+/** Returns the product of unsigned decimals as an amount. Half a cent rounds up, as on the server. */
+export function multiplyDecimals(left: string, right: string): string {
+  const fractionDigits = [left, right].map(decimal => decimal.split('.')[1]).join('');
+  const denominator = BigInt(`1${'0'.repeat(fractionDigits.length)}`);
+  const numerator = BigInt(left.replace('.', '')) * BigInt(right.replace('.', '')) * 100n;
+  return fromCents((numerator + denominator / 2n) / denominator);
+}
+
 /** Rounds down, so that 100 means that nothing is missing. Returns 0 when `whole` is zero. */
 export function calculatePercent(part: string, whole: string): number {
   return toCents(whole) === 0n ? 0 : Number((toCents(part) * 100n) / toCents(whole));

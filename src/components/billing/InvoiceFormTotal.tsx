@@ -1,7 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues } from '../../types/billing';
-import { sumDraftLines, toDraftLines, validateTotal } from '../../utils/invoices/invoiceForm';
+import { sumLines, validateTotal } from '../../utils/invoices/invoiceForm';
 import { Amount, ListRow } from '../common';
 
 type InvoiceFormTotalProps = { control: Control<InvoiceFormValues>; label: string };
@@ -9,7 +9,7 @@ type InvoiceFormTotalProps = { control: Control<InvoiceFormValues>; label: strin
 export function InvoiceFormTotal({ control, label }: InvoiceFormTotalProps): React.JSX.Element {
   const { currency } = useServerConfig();
   const lines = useWatch({ control, name: 'lines' });
-  const total = sumDraftLines(toDraftLines(lines));
+  const total = sumLines(lines);
   const totalError = validateTotal(total);
 
   return (

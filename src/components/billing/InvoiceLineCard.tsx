@@ -1,29 +1,36 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import type { InvoiceFormValues } from '../../types/billing';
-import { parseQuantity } from '../../utils/invoices/invoiceForm';
-import { parseTypedAmount } from '../../utils/money';
+import type { InvoiceFormValues, LineFormValues } from '../../types/billing';
+import { calculateLineAmount, isMeasuredLine } from '../../utils/invoices/invoiceForm';
+import { countDecimalPlaces, parseTypedDecimal } from '../../utils/invoices/typedDecimals';
+import { formatAmount, parseTypedAmount } from '../../utils/money';
 import { Card, FormTextField, IconButton, Overline } from '../common';
+import { DecimalReadings } from './DecimalReadings';
+
+const NUMBER_FIELDS = ['quantity', 'unitPrice'] as const;
 
 type InvoiceLineCardProps = {
-  control: Control<InvoiceFormValues>;
+  form: UseFormReturn<InvoiceFormValues>;
   index: number;
-  isDiscount: boolean;
+  initialLine: LineFormValues;
   onRemove: (() => void) | undefined;
 };
 
 export function InvoiceLineCard({
-  control,
+  form: { control, setValue },
   index,
-  isDiscount,
+  initialLine,
   onRemove,
 }: InvoiceLineCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits, currency } = useServerConfig();
+  // The form holds no value at the last index while a line is being removed.
+  const line = useWatch({ control, name: `lines.${index}` }) ?? initialLine;
+  const { isDiscount } = initialLine;
   const number = index + 1;
 
   /** Every line has the same visible labels, so a screen reader also gets the line's number. */
@@ -31,16 +38,30 @@ export function InvoiceLineCard({
     return { label, 'aria-label': t('billing.lines.fieldLabel', { label, number }) };
   }
 
+  function validateDecimal(text: string, formatMessage: string): string | undefined {
+    const decimal = parseTypedDecimal(text);
+    const limit = limits.measuredLineMaxDecimalCount;
+    if (decimal === null) {
+      return formatMessage;
+    }
+    return countDecimalPlaces(decimal) > limit
+      ? t('billing.lines.tooPrecise', { limit })
+      : undefined;
+  }
+
   function validateQuantity(text: string): string | undefined {
-    const quantity = parseQuantity(text);
-    const limit = limits.invoiceLineMaxQuantity;
-    return quantity && quantity <= limit
-      ? undefined
-      : t('billing.lines.invalidQuantity', { limit });
+    const quantity = parseTypedDecimal(text);
+    const limit = limits.measuredLineMaxQuantity;
+    return quantity === '0' || Number(quantity) > limit
+      ? t('billing.lines.quantityOutOfRange', { limit })
+      : validateDecimal(text, t('billing.lines.invalidQuantity'));
   }
 
   function validatePrice(text: string): string | undefined {
-    return parseTypedAmount(text) ? undefined : t('billing.lines.invalidAmount');
+    const formatMessage = t('billing.lines.invalidAmount');
+    return isDiscount && !parseTypedAmount(text)
+      ? formatMessage
+      : validateDecimal(text, formatMessage);
   }
 
   return (
@@ -72,9 +93,9 @@ export function InvoiceLineCard({
             <FormTextField
               {...getLabelProps(t('billing.lines.quantity'))}
               control={control}
-              name={`lines.${index}.qty`}
+              name={`lines.${index}.quantity`}
               rules={{ isRequired: true, validate: validateQuantity }}
-              inputMode="numeric"
+              inputMode="decimal"
               selectTextOnFocus
             />
           </View>
@@ -85,13 +106,36 @@ export function InvoiceLineCard({
               t(isDiscount ? 'billing.lines.amountOff' : 'billing.lines.price', { currency }),
             )}
             control={control}
-            name={`lines.${index}.price`}
+            name={`lines.${index}.unitPrice`}
             rules={{ isRequired: true, validate: validatePrice }}
             inputMode="decimal"
             placeholder={t('billing.lines.pricePlaceholder')}
           />
         </View>
       </View>
+      {!isDiscount &&
+        NUMBER_FIELDS.map(name => (
+          <DecimalReadings
+            key={name}
+            text={line[name]}
+            onSelect={text => setValue(`lines.${index}.${name}`, text, { shouldValidate: true })}
+          />
+        ))}
+      {!isDiscount && isMeasuredLine(line, limits.invoiceLineMaxQuantity) && (
+        <FormTextField
+          {...getLabelProps(t('billing.lines.unit'))}
+          control={control}
+          name={`lines.${index}.unit`}
+          rules={{ maxLength: limits.measuredLineUnitMaxLength }}
+          placeholder={t('billing.lines.unitPlaceholder')}
+          hint={t('billing.lines.measuredHint', {
+            amount: formatAmount(calculateLineAmount(line), currency),
+          })}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      )}
     </Card>
   );
 }

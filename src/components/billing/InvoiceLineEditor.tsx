@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues } from '../../types/billing';
@@ -8,21 +8,21 @@ import { EMPTY_LINE } from '../../utils/invoices/invoiceForm';
 import { AppText, Button, ButtonRow } from '../common';
 import { InvoiceLineCard } from './InvoiceLineCard';
 
-type InvoiceLineEditorProps = { control: Control<InvoiceFormValues> };
+type InvoiceLineEditorProps = { form: UseFormReturn<InvoiceFormValues> };
 
-export function InvoiceLineEditor({ control }: InvoiceLineEditorProps): React.JSX.Element {
+export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
   return (
     <>
-      {fields.map(({ id, isDiscount }, index) => (
+      {fields.map(({ id, ...line }, index) => (
         <InvoiceLineCard
           key={id}
-          control={control}
+          form={form}
           index={index}
-          isDiscount={isDiscount}
+          initialLine={line}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}

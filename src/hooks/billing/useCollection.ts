@@ -1,5 +1,6 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import {
+  getReminderRun,
   markRefunded,
   recordPayment,
   reversePayment,
@@ -8,9 +9,11 @@ import {
   voidInvoice,
 } from '../../services/api/billingService';
 import type { RequestBody } from '../../types/api';
-import type { BillingSection, SentReminders } from '../../types/billing';
+import type { BillingSection, ReminderRun, SentReminders } from '../../types/billing';
 import { useSaveMutation } from '../common/useWriteMutations';
-import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
+import { INVOICE_RELATED_TOPICS, INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
+
+const REMINDER_POLL_INTERVAL_MS = 2000;
 
 type InvoiceAction<Variables> = UseMutationResult<void, Error, Variables>;
 
@@ -38,4 +41,14 @@ export function useSendReminder(): InvoiceAction<string> {
 
 export function useSendOverdueReminders(): UseMutationResult<SentReminders, Error, BillingSection> {
   return useSaveMutation(INVOICE_RELATED_TOPICS, sendOverdueReminders, { showsErrorToast: true });
+}
+
+export function useReminderRun(section: BillingSection): ReminderRun | undefined {
+  const { data: run } = useQuery({
+    queryKey: [INVOICES_TOPIC, 'reminderRun', section],
+    queryFn: () => getReminderRun(section),
+    refetchInterval: query => (query.state.data?.isRunning ? REMINDER_POLL_INTERVAL_MS : false),
+    meta: { isPersisted: false },
+  });
+  return run;
 }

@@ -1,39 +1,98 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { issueClassInvoices, issueInvoice } from '../../services/api/billingService';
 import { getClass } from '../../services/api/classService';
-import type { InvoiceDraft, IssuedInvoices } from '../../types/billing';
-import type { InvoiceDetail } from '../../types/invoices';
+import type { Creation } from '../../types/api';
+import type {
+  DuplicateInvoices,
+  DuplicatePolicy,
+  InvoiceBatch,
+  InvoiceDraft,
+} from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
-import { useClientId } from '../common/useClientId';
-import { useSaveMutation } from '../common/useWriteMutations';
+import { hasErrorCode } from '../../utils/apiError';
+import { formatInvoiceCount, getBatchTitle } from '../../utils/invoices/invoiceBatches';
+import { formatAmount } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useServerConfig } from '../common/useServerConfig';
 import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
-type AccountDraft = InvoiceDraft & { billingAccountId: string };
-type ClassDraft = InvoiceDraft & { classId: string };
+type ConfirmedDraft = InvoiceDraft & { expectedCount?: number };
+type IssueRequest = ConfirmedDraft & { clientId: string };
 
-export function useIssueInvoice(): UseMutationResult<InvoiceDetail, Error, AccountDraft> {
-  const clientId = useClientId();
-  return useSaveMutation(INVOICE_RELATED_TOPICS, draft => issueInvoice({ ...draft, clientId }));
+type IssuingDialogs = {
+  confirmClass: (schoolClass: SchoolClass) => Promise<boolean>;
+  selectDuplicatePolicy: (duplicates: DuplicateInvoices) => Promise<DuplicatePolicy>;
+};
+
+function sendRequest(
+  { recipientKind, recipientId, ...content }: IssueRequest,
+  duplicatePolicy: DuplicatePolicy,
+): Promise<Creation<InvoiceBatch>> {
+  return recipientKind === 'class'
+    ? issueClassInvoices(recipientId, { ...content, duplicatePolicy })
+    : issueInvoice({ ...content, duplicatePolicy, billingAccountId: recipientId });
 }
 
-/** Passes the class's current size to `confirmClass`. The result is null when that is declined. */
-export function useIssueClassInvoices(
-  confirmClass: (schoolClass: SchoolClass) => Promise<boolean>,
-): UseMutationResult<IssuedInvoices | null, Error, ClassDraft> {
-  const clientId = useClientId();
+/** The returned function resolves with null when the manager cancels one of the dialogs. */
+export function useIssueInvoices({
+  confirmClass,
+  selectDuplicatePolicy,
+}: IssuingDialogs): (draft: InvoiceDraft) => Promise<InvoiceBatch | null> {
+  const { currency } = useServerConfig();
 
-  async function confirmAndIssue({
-    classId,
-    ...draft
-  }: ClassDraft): Promise<IssuedInvoices | null> {
-    const schoolClass = await getClass(classId);
-    const expectedCount = schoolClass.studentCount;
-    // An empty class has nothing to confirm, and the server refuses it.
-    if (expectedCount > 0 && !(await confirmClass(schoolClass))) {
-      return null;
+  async function sendCheckedRequest(request: IssueRequest): Promise<Creation<InvoiceBatch>> {
+    try {
+      return await sendRequest(request, 'reject');
+    } catch (error) {
+      if (hasErrorCode(error, 'invoice_duplicate')) {
+        const policy = await selectDuplicatePolicy(error.problem.params as DuplicateInvoices);
+        if (policy !== 'reject') {
+          return sendRequest(request, policy);
+        }
+      }
+      throw error;
     }
-    return issueClassInvoices(classId, { ...draft, clientId, expectedCount });
   }
 
-  return useSaveMutation(INVOICE_RELATED_TOPICS, confirmAndIssue);
+  // Both kinds of recipient share one client id, because the form can switch between them.
+  const { mutateAsync } = useCreateMutation<InvoiceBatch, ConfirmedDraft>(
+    INVOICE_RELATED_TOPICS,
+    sendCheckedRequest,
+    {
+      describeSaved: batch => ({
+        summary: joinDetails(
+          getBatchTitle(batch),
+          formatInvoiceCount(batch.invoiceCount),
+          formatAmount(batch.totalAmount, currency),
+        ),
+        path:
+          batch.kind === 'account'
+            ? `invoices/${batch.firstInvoice.id}`
+            : `invoice-batches/${batch.id}`,
+      }),
+    },
+  );
+
+  async function confirmDraft(draft: InvoiceDraft): Promise<ConfirmedDraft | null> {
+    if (draft.recipientKind === 'account') {
+      return draft;
+    }
+    const schoolClass = await getClass(draft.recipientId);
+    const expectedCount = schoolClass.studentCount;
+    // An empty class has nothing to confirm, and the server rejects it.
+    const isConfirmed = expectedCount === 0 || (await confirmClass(schoolClass));
+    return isConfirmed ? { ...draft, expectedCount } : null;
+  }
+
+  return async draft => {
+    const confirmedDraft = await confirmDraft(draft);
+    try {
+      return confirmedDraft && (await mutateAsync(confirmedDraft));
+    } catch (error) {
+      if (hasErrorCode(error, 'invoice_duplicate')) {
+        return null;
+      }
+      throw error;
+    }
+  };
 }

@@ -1,3 +1,4 @@
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,6 +14,7 @@ import {
   ButtonRow,
   ChipGroup,
   EmptyState,
+  IconButton,
   PagedList,
   QueryFallback,
   ScreenHeader,
@@ -94,6 +96,11 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           action={
             <>
               <PeriodPicker month={month} onChange={setMonth} />
+              <IconButton
+                icon={Layers}
+                label={t('billing.batches.title')}
+                onPress={() => navigation.navigate('InvoiceBatches', { section })}
+              />
               <ExportButton isExporting={isExporting} onPress={shareExport} />
             </>
           }

@@ -18,6 +18,7 @@ import { isManager } from '../../utils/memberships/memberships';
 import { formatAmount } from '../../utils/money';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
+import { RelatedBatch } from './RelatedBatch';
 
 type InvoiceActionFormProps<Values extends FieldValues> = PropsWithChildren<{
   action: 'record' | 'reverse' | 'void';
@@ -72,6 +73,7 @@ export function InvoiceActionForm<Values extends FieldValues>({
       <AppText variant="caption" color="mutedText" align="center">
         {t(`billing.${action}.explanation`)}
       </AppText>
+      {action === 'void' && <RelatedBatch invoice={invoice} />}
     </FormLayout>
   );
 }

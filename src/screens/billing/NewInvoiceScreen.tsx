@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClassInvoicesDialog } from '../../components/billing/ClassInvoicesDialog';
+import { DuplicateInvoicesSheet } from '../../components/billing/DuplicateInvoicesSheet';
 import { InvoiceFormTotal } from '../../components/billing/InvoiceFormTotal';
 import { InvoiceLineEditor } from '../../components/billing/InvoiceLineEditor';
 import {
@@ -16,29 +17,27 @@ import {
 import { BillingAccountField } from '../../components/memberships/BillingAccountField';
 import { ClassField } from '../../components/memberships/ClassField';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useIssueClassInvoices, useIssueInvoice } from '../../hooks/billing/useIssuing';
+import { useIssueInvoices } from '../../hooks/billing/useIssuing';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ScreenProps } from '../../navigation/types';
-import type { InvoiceDraft, InvoiceFormValues } from '../../types/billing';
+import type {
+  DuplicateInvoices,
+  DuplicatePolicy,
+  InvoiceBatch,
+  InvoiceFormValues,
+  RecipientKind,
+} from '../../types/billing';
 import type { SchoolClass } from '../../types/memberships';
-import {
-  EMPTY_LINE,
-  matchesDraft,
-  sumDraftLines,
-  toDraftLines,
-  validateTotal,
-} from '../../utils/invoices/invoiceForm';
+import { EMPTY_LINE, sumLines, toDraftLine, validateTotal } from '../../utils/invoices/invoiceForm';
 import { isManager } from '../../utils/memberships/memberships';
-import { formatAmount, multiplyAmount } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 14;
 const RECIPIENT_KINDS = ['account', 'class'] as const;
-
-type RecipientKind = (typeof RECIPIENT_KINDS)[number];
 
 export function NewInvoiceScreen({
   route,
@@ -50,9 +49,12 @@ export function NewInvoiceScreen({
   const { limits, currency } = useServerConfig();
   const calendar = useCalendar();
   const [recipientKind, setRecipientKind] = useState<RecipientKind>('account');
-  const { question, requestConfirmation } = useConfirmation<SchoolClass>();
-  const issueInvoice = useIssueInvoice();
-  const issueClassInvoices = useIssueClassInvoices(requestConfirmation);
+  const classDialog = useConfirmation<SchoolClass>();
+  const duplicatesSheet = useConfirmation<DuplicateInvoices, DuplicatePolicy>();
+  const issueInvoices = useIssueInvoices({
+    confirmClass: classDialog.requestConfirmation,
+    selectDuplicatePolicy: duplicatesSheet.requestConfirmation,
+  });
   const form = useForm<InvoiceFormValues>({
     defaultValues: {
       recipientId: '',
@@ -71,41 +73,26 @@ export function NewInvoiceScreen({
     }
   }
 
-  async function issueToAccount(billingAccountId: string, draft: InvoiceDraft): Promise<void> {
-    const invoice = await issueInvoice.mutateAsync({ ...draft, billingAccountId });
-    // A retry after a lost response returns the first invoice, even if the form has changed since.
-    if (invoice.billingAccountId === billingAccountId && matchesDraft(invoice, draft)) {
-      showToast(t('billing.issue.done', { number: invoice.number }));
+  function showIssuedBatch({ kind, firstInvoice, invoiceCount, totalAmount }: InvoiceBatch): void {
+    if (kind === 'account') {
+      showToast(t('billing.issue.done', { number: firstInvoice.number }));
+      replaceScreen(navigation, 'InvoiceDetail', { invoiceId: firstInvoice.id });
     } else {
-      showToast(t('billing.issue.changesIgnored', { number: invoice.number }), 'danger');
+      const total = formatAmount(totalAmount, currency);
+      showToast(t('billing.issue.classDone', { count: invoiceCount, total }));
+      closeScreen(navigation);
     }
-    replaceScreen(navigation, 'InvoiceDetail', { invoiceId: invoice.id });
   }
 
-  async function issueToClass(classId: string, draft: InvoiceDraft): Promise<void> {
-    const issued = await issueClassInvoices.mutateAsync({ ...draft, classId });
-    if (!issued) {
-      return;
-    }
-    const { invoiceCount: count, totalAmount } = issued;
-    const total = formatAmount(totalAmount, currency);
-    if (totalAmount === multiplyAmount(sumDraftLines(draft.lines), count)) {
-      showToast(t('billing.issue.classDone', { count, total }));
-    } else {
-      showToast(t('billing.issue.classChangesIgnored', { total }), 'danger');
-    }
-    closeScreen(navigation);
-  }
-
-  async function submitInvoice({ recipientId, ...values }: InvoiceFormValues): Promise<void> {
-    const draft = { ...values, lines: toDraftLines(values.lines) };
-    const totalError = validateTotal(sumDraftLines(draft.lines));
+  async function submitInvoice({ lines, ...values }: InvoiceFormValues): Promise<void> {
+    const totalError = validateTotal(sumLines(lines));
     if (totalError) {
       showToast(totalError, 'danger');
-    } else if (recipientKind === 'class') {
-      await issueToClass(recipientId, draft);
-    } else {
-      await issueToAccount(recipientId, draft);
+      return;
+    }
+    const batch = await issueInvoices({ ...values, recipientKind, lines: lines.map(toDraftLine) });
+    if (batch) {
+      showIssuedBatch(batch);
     }
   }
 
@@ -160,12 +147,19 @@ export function NewInvoiceScreen({
           isRequired
         />
       </Card>
-      <InvoiceLineEditor control={control} />
-      {question && (
+      <InvoiceLineEditor form={form} />
+      {classDialog.question && (
         <ClassInvoicesDialog
-          schoolClass={question.subject}
-          invoiceAmount={sumDraftLines(toDraftLines(form.getValues('lines')))}
-          onAnswer={question.answer}
+          schoolClass={classDialog.question.subject}
+          invoiceAmount={sumLines(form.getValues('lines'))}
+          onAnswer={classDialog.question.answer}
+        />
+      )}
+      {duplicatesSheet.question && (
+        <DuplicateInvoicesSheet
+          duplicates={duplicatesSheet.question.subject}
+          recipientKind={recipientKind}
+          onAnswer={duplicatesSheet.question.answer}
         />
       )}
     </FormLayout>

@@ -1,8 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReminderProgress } from '../../components/billing/ReminderProgress';
 import { Button, ConfirmDialog } from '../../components/common';
-import { useSendOverdueReminders } from '../../hooks/billing/useCollection';
+import { useReminderRun, useSendOverdueReminders } from '../../hooks/billing/useCollection';
+import { useOnChange } from '../../hooks/common/useOnChange';
 import type { BillingSection } from '../../types/billing';
 import { showToast } from '../../utils/toasts';
 
@@ -14,15 +16,25 @@ export function OverdueRemindersButton({
   const { t } = useTranslation();
   const sendOverdueReminders = useSendOverdueReminders();
   const [isConfirming, setIsConfirming] = useState(false);
+  const run = useReminderRun(section);
+
+  useOnChange(run && Number(run.isRunning), () => {
+    if (run?.isRunning === false) {
+      showToast(t('billing.remindAll.done', { count: run.sentCount }));
+    }
+  });
 
   function sendReminders(): void {
     setIsConfirming(false);
     sendOverdueReminders.mutate(section, {
-      onSuccess: ({ invoiceCount }) =>
-        showToast(t('billing.remindAll.done', { count: invoiceCount })),
+      onSuccess: ({ invoiceCount: count, isQueued }) =>
+        showToast(t(isQueued ? 'billing.remindAll.queued' : 'billing.remindAll.done', { count })),
     });
   }
 
+  if (run?.isRunning) {
+    return <ReminderProgress run={run} />;
+  }
   return (
     <>
       <Button

@@ -1,14 +1,17 @@
-import type { Page, QueryParams, RequestBody } from '../../types/api';
+import type { Creation, Page, QueryParams, RequestBody } from '../../types/api';
 import type {
   BillingFilter,
   BillingPeriod,
   BillingSection,
   BillingTotals,
-  IssuedInvoices,
+  InvoiceBatch,
+  InvoiceBatchFilter,
+  ReminderRun,
   SentReminders,
+  VoidedInvoices,
 } from '../../types/billing';
-import type { Invoice, InvoiceDetail } from '../../types/invoices';
-import { apiClient } from '../apiClient';
+import type { Invoice } from '../../types/invoices';
+import { apiClient, postCreation } from '../apiClient';
 
 export async function getBillingTotals(params: BillingPeriod): Promise<BillingTotals> {
   const { data } = await apiClient.get<BillingTotals>('/billing/totals', { params });
@@ -26,16 +29,42 @@ export function getExportPath(params: BillingFilter): string {
   return apiClient.getUri({ baseURL: '', url: '/billing/export', params });
 }
 
-export async function issueInvoice(body: RequestBody<'issueInvoice'>): Promise<InvoiceDetail> {
-  const { data } = await apiClient.post<InvoiceDetail>('/invoices', body);
+async function postIssue(
+  path: string,
+  body: { clientId: string },
+): Promise<Creation<InvoiceBatch>> {
+  const { record, isReplay } = await postCreation<{ batch: InvoiceBatch }>(path, body);
+  return { record: record.batch, isReplay };
+}
+
+export function issueInvoice(body: RequestBody<'issueInvoice'>): Promise<Creation<InvoiceBatch>> {
+  return postIssue('/invoices', body);
+}
+
+export function issueClassInvoices(
+  classId: string,
+  body: RequestBody<'issueClassInvoices'>,
+): Promise<Creation<InvoiceBatch>> {
+  return postIssue(`/classes/${classId}/invoices`, body);
+}
+
+export async function listInvoiceBatches(params: InvoiceBatchFilter): Promise<Page<InvoiceBatch>> {
+  const { data } = await apiClient.get<Page<InvoiceBatch>>('/invoice-batches', { params });
   return data;
 }
 
-export async function issueClassInvoices(
-  classId: string,
-  body: RequestBody<'issueClassInvoices'>,
-): Promise<IssuedInvoices> {
-  const { data } = await apiClient.post<IssuedInvoices>(`/classes/${classId}/invoices`, body);
+export async function getInvoiceBatch(batchId: string): Promise<InvoiceBatch> {
+  // batchId can come from a deep link.
+  const { data } = await apiClient.get<InvoiceBatch>(
+    `/invoice-batches/${encodeURIComponent(batchId)}`,
+  );
+  return data;
+}
+
+export async function voidInvoiceBatch(batchId: string, reason: string): Promise<VoidedInvoices> {
+  const { data } = await apiClient.post<VoidedInvoices>(`/invoice-batches/${batchId}/void`, {
+    reason,
+  });
   return data;
 }
 
@@ -67,5 +96,12 @@ export async function sendReminder(invoiceId: string): Promise<void> {
 
 export async function sendOverdueReminders(section: BillingSection): Promise<SentReminders> {
   const { data } = await apiClient.post<SentReminders>('/billing/remind-overdue', { section });
+  return data;
+}
+
+export async function getReminderRun(section: BillingSection): Promise<ReminderRun> {
+  const { data } = await apiClient.get<ReminderRun>('/billing/reminder-run', {
+    params: { section },
+  });
   return data;
 }

@@ -1,34 +1,52 @@
 import { t } from 'i18next';
-import type { InvoiceDraft, LineFormValues } from '../../types/billing';
-import type { Invoice } from '../../types/invoices';
-import { MAX_AMOUNT, multiplyAmount, parseTypedAmount, sumAmounts, toCents } from '../money';
+import type { LineFormValues, MeasuredLine } from '../../types/billing';
+import { MAX_AMOUNT, multiplyAmount, multiplyDecimals, sumAmounts, toCents } from '../money';
+import { countDecimalPlaces, parseTypedDecimal } from './typedDecimals';
 
-export const EMPTY_LINE: LineFormValues = { title: '', qty: '1', price: '', isDiscount: false };
+export const EMPTY_LINE: LineFormValues = {
+  title: '',
+  quantity: '1',
+  unit: '',
+  unitPrice: '',
+  isDiscount: false,
+};
 
-/** Returns null unless `text` is a positive whole number. */
-export function parseQuantity(text: string): number | null {
-  return /^0*[1-9]\d{0,8}$/.test(text.trim()) ? Number(text) : null;
+/** An invalid number counts as zero, so that an unfinished form has a running total. */
+function readNumbers(line: LineFormValues): Pick<MeasuredLine, 'quantity' | 'unitPrice'> {
+  return {
+    quantity: parseTypedDecimal(line.quantity) ?? '0',
+    unitPrice: parseTypedDecimal(line.unitPrice) ?? '0',
+  };
 }
 
-/** An invalid quantity or price counts as zero, so that an unfinished form has a running total. */
-export function toDraftLines(lines: LineFormValues[]): InvoiceDraft['lines'] {
-  return lines.map(({ title, qty, price, isDiscount }) => ({
-    title,
-    qty: parseQuantity(qty) ?? 0,
-    price: multiplyAmount(parseTypedAmount(price) ?? '0.00', isDiscount ? -1 : 1),
-  }));
+export function toDraftLine(line: LineFormValues): MeasuredLine {
+  const { quantity, unitPrice } = readNumbers(line);
+  return {
+    title: line.title,
+    quantity,
+    unit: line.unit.trim() || undefined,
+    unitPrice: line.isDiscount ? `-${unitPrice}` : unitPrice,
+  };
 }
 
-export function sumDraftLines(lines: InvoiceDraft['lines']): string {
-  return sumAmounts(lines.map(({ price, qty }) => multiplyAmount(price, qty)));
-}
-
-export function matchesDraft({ title, dueDate, amount }: Invoice, draft: InvoiceDraft): boolean {
+/** True when the invoice will show the line as one item, with the usage in its description. */
+export function isMeasuredLine(line: LineFormValues, maxQuantity: number): boolean {
+  const { quantity, unitPrice } = readNumbers(line);
   return (
-    title === draft.title.trim() &&
-    dueDate === draft.dueDate &&
-    amount === sumDraftLines(draft.lines)
+    line.unit !== '' ||
+    countDecimalPlaces(quantity) > 0 ||
+    countDecimalPlaces(unitPrice) > 2 ||
+    Number(quantity) > maxQuantity
   );
+}
+
+export function calculateLineAmount(line: LineFormValues): string {
+  const { quantity, unitPrice } = readNumbers(line);
+  return multiplyAmount(multiplyDecimals(quantity, unitPrice), line.isDiscount ? -1 : 1);
+}
+
+export function sumLines(lines: LineFormValues[]): string {
+  return sumAmounts(lines.map(calculateLineAmount));
 }
 
 /** Returns the error message for a `total` that cannot be invoiced. */
