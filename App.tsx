@@ -6,6 +6,7 @@ import { useAppStartup } from './src/hooks/common/useAppStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
 import type { Platform } from './src/platform/types';
+import { CalendarProvider } from './src/providers/CalendarProvider';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { QueueProvider } from './src/providers/QueueProvider';
 import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
@@ -34,7 +35,9 @@ export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | nul
               {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
               <QueryProvider key={userId} userId={userId}>
                 <ServerConfigProvider>
-                  <RootNavigator />
+                  <CalendarProvider>
+                    <RootNavigator />
+                  </CalendarProvider>
                 </ServerConfigProvider>
               </QueryProvider>
             </QueueProvider>

@@ -1,8 +1,15 @@
-import { useMemo } from 'react';
-import { DistrictCalendar } from '../../utils/dates';
-import { useServerConfig } from './useServerConfig';
+import { createContext, useContext } from 'react';
+import type { DistrictCalendar } from '../../utils/dates';
 
+export const CalendarContext = createContext<{ calendar: DistrictCalendar; today: string } | null>(
+  null,
+);
+
+/** The calling component renders again at the district's midnight. */
 export function useCalendar(): DistrictCalendar {
-  const { timeZone } = useServerConfig();
-  return useMemo(() => new DistrictCalendar(timeZone), [timeZone]);
+  const context = useContext(CalendarContext);
+  if (!context) {
+    throw new Error('useCalendar was called outside CalendarProvider');
+  }
+  return context.calendar;
 }

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 const UPDATE_INTERVAL_MS = 10_000;
@@ -7,8 +8,14 @@ export function useCurrentTime(): number {
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const updateTime = (): void => setNowMs(Date.now());
+    const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
+    // Timers do not run while the app is suspended.
+    const unsubscribe = focusManager.subscribe(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, []);
 
   return nowMs;
