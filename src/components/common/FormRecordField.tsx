@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 type OptionText = { title: string; subtitle?: string };
 
 export type RecordPickerProps<Values extends FieldValues, Item> = FormPickerProps<Values> & {
-  /** The title of the record that the form starts with. */
+  /** The title of a value that was not picked in this field, such as the saved one. */
   initialTitle?: string | null;
   /** Adds an option that clears the value. */
   noneLabel?: string;
@@ -39,7 +39,7 @@ export function FormRecordField<Values extends FieldValues, Item extends { id: s
 }: FormRecordFieldProps<Values, Item>): React.JSX.Element {
   const { value, selectValue, fieldProps, sheetProps } = usePickerField(pickerProps);
   const [selectedItem, setSelectedItem] = useState<Item | null>(null);
-  const title = selectedItem ? describeItem(selectedItem).title : initialTitle;
+  const title = selectedItem?.id === value ? describeItem(selectedItem).title : initialTitle;
 
   function selectItem(item: Item | null): void {
     setSelectedItem(item);

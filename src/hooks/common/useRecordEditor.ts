@@ -27,7 +27,8 @@ export type RecordEditor<Item, Fields> = {
 
 function listChanges(before: LabelledValue[], after: LabelledValue[]): LabelledValue[] {
   return after.filter(
-    ({ label, value }) => value !== before.find(field => field.label === label)?.value,
+    ({ label, value, id }) =>
+      !before.some(field => field.label === label && field.value === value && field.id === id),
   );
 }
 
