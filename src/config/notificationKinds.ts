@@ -15,6 +15,7 @@ import Play from 'lucide-react-native/icons/play';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TicketX from 'lucide-react-native/icons/ticket-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -34,6 +35,7 @@ export type NotificationKind = { icon: LucideIcon; tone: Tone; getPath: GetPath 
 const getBillingPath: GetPath = ({ section }) => `staff/${section}/billing`;
 const getContractPath: GetPath = ({ refId }) => `contracts/${refId}`;
 const getDocumentPath: GetPath = ({ refId }) => `documents/${refId}`;
+const getDocumentsPath: GetPath = () => 'staff/expert/documents';
 const getInvoicePath: GetPath = ({ refId }) => `invoices/${refId}`;
 const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
 const getMembershipsPath: GetPath = () => 'memberships';
@@ -116,7 +118,13 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   document_signed: { ...DOCUMENT_APPEARANCE.signed, getPath: getDocumentPath },
   document_declined: { ...DOCUMENT_APPEARANCE.declined, getPath: getDocumentPath },
   document_withdrawn: { ...DOCUMENT_APPEARANCE.withdrawn, getPath: getDocumentPath },
+  document_expert_left: { icon: UserRoundX, tone: 'warning', getPath: getDocumentPath },
+  certificate_expiring: { icon: TriangleAlert, tone: 'warning', getPath: getDocumentsPath },
+  certificate_expired: { icon: TriangleAlert, tone: 'danger', getPath: getDocumentsPath },
 
   contract_added: { icon: FileText, tone: 'info', getPath: getContractPath },
+  contract_dates_changed: { icon: FileText, tone: 'warning', getPath: getContractPath },
+  contract_ended: { icon: FileText, tone: 'neutral', getPath: getContractPath },
+  contract_reopened: { icon: FileText, tone: 'success', getPath: getContractPath },
   contract_pdf_replaced: { icon: FileText, tone: 'info', getPath: getContractPath },
 };

@@ -11,6 +11,8 @@ type CodeEntryFormProps = PropsWithChildren<{
   header: ReactNode;
   /** Where the code was sent. */
   delivery: { kind: 'email' | 'phone'; recipient: string };
+  /** Replaces the text that says that a code has just been sent. */
+  message?: string;
   hint?: string;
   submitLabel: string;
   submitVariant?: ButtonVariant;
@@ -24,6 +26,7 @@ type CodeEntryFormProps = PropsWithChildren<{
 export function CodeEntryForm({
   header,
   delivery: { kind, recipient },
+  message,
   hint,
   submitLabel,
   submitVariant,
@@ -69,7 +72,7 @@ export function CodeEntryForm({
           {t(`auth.${kind}.checkInbox`)}
         </AppText>
         <AppText color="mutedText">
-          {t('auth.codeSent', { recipient, minutes: codeLifetimeMinutes })}
+          {message ?? t('auth.codeSent', { recipient, minutes: codeLifetimeMinutes })}
         </AppText>
         <CodeInput
           label={t('auth.codeLabel')}

@@ -9,10 +9,17 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { EmptyState, QueryFallback, StaleDataBanner } from '../common';
 import { DownloadStatus } from './DownloadStatus';
 
-type PdfContentProps = { pdf: PdfState };
+type PdfContentProps = {
+  pdf: PdfState;
+  /** Called when the viewer has drawn the PDF, or has failed to. */
+  onRenderEnd?: (isRendered: boolean) => void;
+};
 
 /** A PDF with its progress, error and offline states. It fills a ScreenLayout that does not scroll. */
-export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps): React.JSX.Element {
+export function PdfContent({
+  pdf: { query, file, progress },
+  onRenderEnd,
+}: PdfContentProps): React.JSX.Element {
   const { t } = useTranslation();
   const { PdfView } = usePlatform();
   const openLink = useOpenLink(t('files.linkFailed'));
@@ -28,6 +35,12 @@ export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps):
   }
 
   const { resolvedUri, isCurrent, updatedAtMs } = query.data;
+
+  function handleRenderError(): void {
+    setUnreadableUri(resolvedUri);
+    onRenderEnd?.(false);
+  }
+
   if (resolvedUri === unreadableUri) {
     return (
       <ScrollView contentContainerStyle={styles.status}>
@@ -52,7 +65,8 @@ export function PdfContent({ pdf: { query, file, progress } }: PdfContentProps):
       )}
       <PdfView
         file={{ ...file, uri: resolvedUri }}
-        onError={() => setUnreadableUri(resolvedUri)}
+        onLoad={() => onRenderEnd?.(true)}
+        onError={handleRenderError}
         onLinkPress={openLink}
       />
     </>
