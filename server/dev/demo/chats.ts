@@ -74,7 +74,12 @@ class ChatSeeder {
     const draft = { clientId: randomUUID(), text, photoId: photo?.id };
 
     await readMarkService.markThreadRead(caller, threadId);
-    const message = await messageService.sendMessage(caller, threadId, draft, '127.0.0.1');
+    const { record: message } = await messageService.sendMessage(
+      caller,
+      threadId,
+      draft,
+      '127.0.0.1',
+    );
     for (const reporter of options?.reportedBy ?? []) {
       await messageReportService.reportMessage(await this.getCaller(reporter), message.id);
     }

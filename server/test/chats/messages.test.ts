@@ -5,18 +5,14 @@ import {
   fetchItems,
   fetchMessageTexts,
   fetchThread,
+  markRead,
   sendMessage,
 } from '../support/chats.js';
 import { runConcurrently } from '../support/concurrency.js';
-import { listNotifications } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
 import { capturePushMessage } from '../support/push.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { clock, createAppWith, factories, requestAs } from '../support/testServer.js';
-
-function markRead(user, threadId, messageId?) {
-  return requestAs(user).post(`/threads/${threadId}/read`).send({ messageId });
-}
 
 describe('POST /threads/:id/messages', () => {
   it('returns the message with its text unchanged', async () => {
@@ -171,6 +167,35 @@ describe('photos', () => {
   });
 });
 
+describe('a client id', () => {
+  it('is not marked as a replay on its first use', async () => {
+    const { parent, threadId } = await createOfficeThread();
+
+    const response = await sendMessage(parent, threadId);
+
+    expect(response.headers).not.toHaveProperty('idempotent-replayed');
+  });
+
+  it('is marked as a replay on its second use', async () => {
+    const { parent, threadId } = await createOfficeThread();
+    await sendMessage(parent, threadId, { clientId: 'first' });
+
+    const response = await sendMessage(parent, threadId, { clientId: 'first', text: 'Edited' });
+
+    expect(response.headers['idempotent-replayed']).toBe('true');
+  });
+
+  it.each([
+    ['first', [{ text: 'Good morning' }]],
+    ['second', []],
+  ])('"%s" returns %j from GET /messages', async (clientId, expectedItems) => {
+    const { parent, threadId } = await createOfficeThread();
+    await sendMessage(parent, threadId, { clientId: 'first' });
+
+    expect(await fetchItems(parent, `/messages?clientId=${clientId}`)).toMatchObject(expectedItems);
+  });
+});
+
 describe('POST /threads/:id/read', () => {
   it('adds the reader to readBy up to messageId', async () => {
     const { threadId, parent, mentor } = await factories.createClassThread();
@@ -213,53 +238,5 @@ describe('POST /threads/:id/read', () => {
     const pushMessage = await capturePushMessage(mentor, () => markRead(parent, threadId));
 
     expect(pushMessage.topics).toEqual(['threads']);
-  });
-});
-
-describe('message notifications', () => {
-  it('keeps one for a thread, which quotes its last message', async () => {
-    const { parent, staff, threadId } = await createOfficeThread();
-
-    await sendMessage(staff, threadId);
-    await sendMessage(staff, threadId, { text: 'It is\nready' });
-
-    expect(await listNotifications(parent)).toMatchObject([
-      {
-        kind: 'message_received',
-        refId: threadId,
-        subject: 'Hanna Berg: It is ready',
-        read: false,
-      },
-    ]);
-  });
-
-  it('marks it read with the thread', async () => {
-    const { parent, staff, threadId } = await createOfficeThread();
-    await sendMessage(staff, threadId);
-
-    await markRead(parent, threadId);
-
-    expect(await listNotifications(parent)).toMatchObject([{ read: true }]);
-  });
-
-  it("alerts city staff to a guest's support message", async () => {
-    const staff = await factories.createMember({ section: 'city', role: 'staff' });
-    const guest = await factories.createGuest();
-    const { id } = await factories.createThread({ userId: guest.id, kind: 'support' });
-
-    const pushMessage = await capturePushMessage(staff, () => sendMessage(guest, id));
-
-    expect(pushMessage.topics).toContain('threads');
-    expect(pushMessage.alerts).toMatchObject([{ subject: 'Guest: Good morning' }]);
-  });
-
-  it("withdraws a colleague's notification when one of the staff replies", async () => {
-    const { parent, staff, threadId } = await createOfficeThread();
-    const colleague = await factories.createManager();
-    await sendMessage(parent, threadId);
-
-    await sendMessage(staff, threadId);
-
-    expect(await listNotifications(colleague)).toEqual([]);
   });
 });

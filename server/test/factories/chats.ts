@@ -9,7 +9,7 @@ import { createUserFactories } from './users.js';
 export function createChatFactories(dependencies) {
   const { db, clock } = dependencies;
   const services = createServices(dependencies);
-  const { createBillingAccount, createClass, createMember, createParent } =
+  const { createBillingAccount, createClass, createManager, createMember, createParent } =
     createUserFactories(dependencies);
 
   /** Opens the thread of `userId` for a target, such as `{ kind: 'mentor', mentorId }`. */
@@ -38,6 +38,14 @@ export function createChatFactories(dependencies) {
     };
   }
 
+  /** Gives a class the new mentor "Samuel Okafor", and returns him. */
+  async function replaceMentor({ id, name }) {
+    const mentor = await createMember({ displayName: 'Samuel Okafor' });
+    const manager = await loadCaller(db, (await createManager()).id);
+    await services.classService.updateClass(manager, id, { name, mentorId: mentor.id });
+    return mentor;
+  }
+
   /** Sends a message, with its notifications. `picture` names a demo drawing to attach. */
   async function createMessage({
     threadId,
@@ -48,12 +56,14 @@ export function createChatFactories(dependencies) {
   }) {
     const photo = picture && (await uploadDemoPhoto(dependencies, senderId, picture));
     const draft = { clientId, text, photoId: photo?.id };
-    return services.messageService.sendMessage(
-      await loadCaller(db, senderId),
+    const sender = await loadCaller(db, senderId);
+    const creation = await services.messageService.sendMessage(
+      sender,
       threadId,
       draft,
       '127.0.0.1',
     );
+    return creation.record;
   }
 
   /** Appends "Message 1" to "Message `messageCount`", a minute apart and without notifications. */
@@ -83,6 +93,7 @@ export function createChatFactories(dependencies) {
   return {
     createThread,
     createClassThread,
+    replaceMentor,
     createMessage,
     createMessageHistory,
     markThreadRead,

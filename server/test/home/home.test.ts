@@ -44,3 +44,27 @@ it('counts a shared inbox apart from the tiles', async () => {
     unreadMessages: { sections: [{ section: 'school', ownCount: 0, inboxCount: 1 }] },
   });
 });
+
+it("splits the tile's count by category", async () => {
+  const { threadId, mentor, parent } = await factories.createClassThread();
+  await factories.createMessage({ threadId, senderId: mentor.id });
+  await factories.createMessage({ threadId, senderId: mentor.id });
+  await factories.createNotification({ userId: parent.id });
+
+  const { categoryCounts } = await getHome(parent);
+
+  expect(categoryCounts).toEqual([
+    { section: 'school', category: 'billing', count: 1 },
+    { section: 'school', category: 'messages', count: 2 },
+  ]);
+});
+
+it('counts a membership notification only under the bell', async () => {
+  const parent = await factories.createParent();
+  await factories.createNotification({ userId: parent.id, category: 'memberships' });
+
+  expect(await getHome(parent)).toMatchObject({
+    tileCounts: [],
+    unreadCounts: [{ section: 'school', count: 1 }],
+  });
+});

@@ -276,6 +276,56 @@ describe('signing in with a guest token', () => {
     expect(await fetchThread(user, userThreadId)).toMatchObject({ unreadCount: 1 });
   });
 
+  it('notifies the user of a reply that the guest has not read', async () => {
+    const { guest, user } = await createGuestAndUser();
+    const staff = await factories.createManager({ section: 'city' });
+    const { threadId: userThreadId } = await writeToSupport(user, {});
+    const { threadId } = await writeToSupport(guest, {});
+    await sendMessage(staff, threadId, { text: 'It is open' });
+
+    await signInFromGuest(guest, user.email);
+
+    expect(await listNotifications(user)).toMatchObject([
+      { refId: userThreadId, subject: 'Hanna Berg: It is open', read: false },
+    ]);
+  });
+
+  describe("the id of the guest's merged thread", () => {
+    async function mergeThreads() {
+      const { guest, user } = await createGuestAndUser();
+      const staff = await factories.createManager({ section: 'city' });
+      const { threadId } = await writeToSupport(user, { text: 'One' });
+      const { threadId: mergedId } = await writeToSupport(guest, { text: 'Two' });
+      await signInFromGuest(guest, user.email);
+      return { user, staff, threadId, mergedId };
+    }
+
+    it("delivers a reply to the user's thread", async () => {
+      const { user, staff, threadId, mergedId } = await mergeThreads();
+
+      await sendMessage(staff, mergedId, { text: 'Three' });
+
+      expect(await fetchMessageTexts(user, threadId)).toEqual(['One', 'Two', 'Three']);
+    });
+
+    it("returns the user's thread", async () => {
+      const { staff, threadId, mergedId } = await mergeThreads();
+
+      expect(await fetchThread(staff, mergedId)).toMatchObject({
+        id: threadId,
+        mergedThreadIds: [mergedId],
+      });
+    });
+
+    it('returns 404 to another user', async () => {
+      const { mergedId } = await mergeThreads();
+
+      const response = await requestAs(await factories.createUser()).get(`/threads/${mergedId}`);
+
+      expect(response.status).toBe(404);
+    });
+  });
+
   it("answers the user's replay of a guest's message with the original", async () => {
     const { guest, user } = await createGuestAndUser();
     const original = await writeToSupport(guest, { clientId: 'first' });

@@ -95,3 +95,13 @@ it.each([
 
   expect(response.status).toBe(expectedStatus);
 });
+
+it("publishes a changed toggle to the user's other phones", async () => {
+  const user = await factories.createUser();
+
+  const message = await capturePushMessage(user, () =>
+    requestAs(user).patch('/notification-preferences/billing').send({ isAlertEnabled: false }),
+  );
+
+  expect(message.topics).toEqual(['notificationPreferences']);
+});

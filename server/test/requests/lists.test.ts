@@ -106,3 +106,12 @@ describe('jobs', () => {
     expect(await listStatuses(executor, '/requests/jobs')).toEqual([]);
   });
 });
+
+it('returns only the request with the given client id', async () => {
+  const { author, request } = await factories.createRequest();
+  await factories.createRequest({ author });
+
+  const response = await requestAs(author).get('/requests').query({ clientId: request.clientId });
+
+  expect(response.body.items).toMatchObject([{ id: request.id }]);
+});

@@ -7,6 +7,10 @@ export function sendMessage(user, threadId, body = {}) {
     .send({ clientId: randomUUID(), text: 'Good morning', ...body });
 }
 
+export function markRead(user, threadId, messageId?) {
+  return requestAs(user).post(`/threads/${threadId}/read`).send({ messageId });
+}
+
 export async function fetchItems(user, path) {
   const { body } = await requestAs(user).get(path).expect(200);
   return body.items;

@@ -5,14 +5,19 @@ import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { ChatNotifier } from './chatNotifier.js';
-import { copyReadMarks, mergeMessages, updateMessageSender } from './guestMerge.repository.js';
+import {
+  copyReadMarks,
+  insertMergedThread,
+  mergeMessages,
+  updateMessageSender,
+} from './guestMerge.repository.js';
 import { listReportedMessageIds } from './messageReports.repository.js';
 import { deleteMessages, listThreadIdsBySender } from './messages.repository.js';
 import { deleteReadMarks } from './readMarks.repository.js';
 import { isThreadOpen } from './threads.access.js';
 import {
   deleteThreadRows,
-  findThread,
+  findThreadByKey,
   listInboxThreadIds,
   listListingThreadIds,
   listOrphanedThreadIds,
@@ -32,7 +37,7 @@ function findSupportThread(
   transaction: Transaction,
   ownerId: string,
 ): Promise<ThreadRow | undefined> {
-  return findThread(transaction, toThreadKey(ownerId, { kind: 'support' }));
+  return findThreadByKey(transaction, toThreadKey(ownerId, { kind: 'support' }));
 }
 
 /** The steps that follow the end of a membership, a user, a guest or a class, or a listing's change. */
@@ -75,15 +80,17 @@ export class ChatLifecycleService {
     const writtenIds = await listThreadIdsBySender(transaction, userId);
     const threadIds = [...new Set([...ownedIds, ...receivedIds, ...writtenIds])];
     await lockThreads(transaction, threadIds);
-    await this.notifier.publishThreadChanges(
-      transaction,
-      await listThreadsById(transaction, threadIds),
-    );
+    const threads = await listThreadsById(transaction, threadIds);
+    await this.notifier.publishThreadChanges(transaction, threads);
+    await this.notifier.publishEnquiryCounts(transaction, threads);
 
     await this.deleteThreads(transaction, ownedIds);
     await this.eraseMessages(transaction, threadIds, { senderId: userId });
     await refreshLastMessageTimes(transaction, threadIds);
     await deleteReadMarks(transaction, userId);
+    for (const thread of await listThreadsById(transaction, writtenIds)) {
+      await this.notifier.refreshNotifications(transaction, thread);
+    }
   }
 
   /** Gives a guest's support thread to the user who signed in, or merges it into that user's own. */
@@ -106,9 +113,9 @@ export class ChatLifecycleService {
     } else {
       await updateThread(transaction, guestThread.id, { ownerId: userId });
     }
-    await this.notifier.publishThreadChanges(transaction, [
-      { ...guestThread, memberIds: [userId] },
-    ]);
+    const thread = userThread ?? { ...guestThread, ownerId: userId, memberIds: [userId] };
+    await this.notifier.refreshNotifications(transaction, thread);
+    await this.notifier.publishThreadChanges(transaction, [thread]);
   }
 
   /** `title` is null when the listings are deleted. */
@@ -163,16 +170,17 @@ export class ChatLifecycleService {
       inboxUnreadCount: destination.inboxUnreadCount + source.inboxUnreadCount,
     });
     await refreshLastMessageTimes(transaction, [destination.id]);
-    await this.notifier.deleteNotifications(transaction, [destination.id]);
     await this.deleteThreads(transaction, [source.id]);
+    await insertMergedThread(transaction, { id: source.id, threadId: destination.id });
   }
 
   private async deleteThreads(transaction: Transaction, threadIds: string[]): Promise<void> {
     await this.eraseMessages(transaction, threadIds);
     await deleteThreadRows(transaction, threadIds);
+    await this.notifier.deleteNotifications(transaction, threadIds);
   }
 
-  /** Deletes messages with their photos, and the notifications that can refer to them. */
+  /** Deletes messages with their photos, and the notifications about their reports. */
   private async eraseMessages(
     transaction: Transaction,
     threadIds: string[],
@@ -182,6 +190,6 @@ export class ChatLifecycleService {
     const photoIds = messages.flatMap(message => message.photoId ?? []);
     const reportedIds = messages.filter(message => message.reportedAt).map(message => message.id);
     await this.services.fileService.deleteFiles(transaction, photoIds);
-    await this.notifier.deleteNotifications(transaction, [...threadIds, ...reportedIds]);
+    await this.notifier.deleteNotifications(transaction, reportedIds);
   }
 }

@@ -2,16 +2,20 @@ import type { Transaction } from '../../database/connection.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import type { PushAudience } from '../notifications/pushAudiences.js';
 import { MESSAGE_PREVIEW_LENGTH } from './chats.limits.js';
 import type { MessageRow } from './messages.repository.js';
+import { listLastUnreadMessages } from './readMarks.repository.js';
 import { isSentToInbox } from './threads.access.js';
 import type { ThreadRow } from './threads.repository.js';
 
-function getSenderName(message: MessageRow): string {
+type QuotedMessage = Pick<MessageRow, 'senderName' | 'text'>;
+
+function getSenderName(message: QuotedMessage): string {
   return message.senderName ?? 'Guest';
 }
 
-function formatPreview(message: MessageRow): string {
+function formatPreview(message: QuotedMessage): string {
   // Slicing by code point cannot split a surrogate pair.
   const text = Array.from(message.text.replace(/\s+/g, ' '))
     .slice(0, MESSAGE_PREVIEW_LENGTH)
@@ -19,32 +23,47 @@ function formatPreview(message: MessageRow): string {
   return `${getSenderName(message)}: ${text || 'Photo'}`;
 }
 
+function composeMessageNotification(
+  userId: string,
+  thread: ThreadRow,
+  message: QuotedMessage,
+): NotificationDraft {
+  return {
+    userId,
+    kind: thread.kind === 'class' ? 'class_message_received' : 'message_received',
+    category: 'messages',
+    topic: 'threads',
+    section: thread.section,
+    refId: thread.id,
+    subject: formatPreview(message),
+  };
+}
+
 export class ChatNotifier {
   constructor(private readonly services: MembershipServices & NotificationServices) {}
 
-  /** Replaces the thread's notifications, so that they always describe its last message. */
+  /** Replaces the thread's notifications, so that they describe its last message. */
   async notifyMessage(
     transaction: Transaction,
     thread: ThreadRow,
     message: MessageRow,
   ): Promise<void> {
-    const staffIds = thread.isInInbox
-      ? await this.services.membershipService.listStaffIds(transaction, thread.section)
-      : [];
-    const recipientIds = isSentToInbox(thread, message) ? staffIds : thread.memberIds;
+    const recipientIds = isSentToInbox(thread, message)
+      ? await this.listInboxReaderIds(transaction, thread)
+      : thread.memberIds.filter(userId => userId !== message.senderId);
 
     await this.deleteNotifications(transaction, [thread.id]);
-    await this.notifyUsers(
+    await this.services.notificationService.createNotifications(
       transaction,
-      recipientIds.filter(userId => userId !== message.senderId),
-      {
-        kind: thread.kind === 'class' ? 'class_message_received' : 'message_received',
-        section: thread.section,
-        refId: thread.id,
-        subject: formatPreview(message),
-      },
+      recipientIds.map(userId => composeMessageNotification(userId, thread, message)),
     );
-    await this.publishToUsers(transaction, [message.senderId, ...staffIds]);
+    await this.publishToUsers(transaction, [message.senderId]);
+    if (thread.isInInbox) {
+      await this.publishToAudience(transaction, `staff:${thread.section}`);
+    }
+    if (thread.lastMessageAt === null) {
+      await this.publishEnquiryCounts(transaction, [thread]);
+    }
   }
 
   async notifyReport(
@@ -52,20 +71,54 @@ export class ChatNotifier {
     { section }: ThreadRow,
     message: MessageRow,
   ): Promise<void> {
-    const { membershipService } = this.services;
+    const { membershipService, notificationService } = this.services;
     const managerIds = await membershipService.listSectionUserIds(transaction, section, [
       'manager',
     ]);
-    await this.notifyUsers(
+    await notificationService.createNotifications(
       transaction,
-      managerIds.filter(userId => userId !== message.senderId),
-      {
-        kind: 'message_reported',
-        section,
-        refId: message.id,
-        subject: `Sent by ${getSenderName(message)}`,
-      },
+      managerIds
+        .filter(userId => userId !== message.senderId)
+        .map(userId => ({
+          userId,
+          kind: 'message_reported',
+          category: 'messages',
+          topic: 'threads',
+          section,
+          refId: message.id,
+          subject: `Sent by ${getSenderName(message)}`,
+        })),
     );
+    await this.publishToAudience(transaction, `managers:${section}`);
+  }
+
+  /**
+   * Call it after messages were removed or moved. Each reader who has an unread message is left with a
+   * notification that quotes the newest, and nobody else has one.
+   */
+  async refreshNotifications(transaction: Transaction, thread: ThreadRow): Promise<void> {
+    const readerIds = [
+      ...thread.memberIds,
+      ...(await this.listInboxReaderIds(transaction, thread)),
+    ];
+    const messages = await listLastUnreadMessages(transaction, thread.id, readerIds);
+    await this.services.notificationService.replaceThreadNotifications(
+      transaction,
+      thread.id,
+      messages.map(message => composeMessageNotification(message.readerId, thread, message)),
+    );
+  }
+
+  markNotificationsRead(
+    transaction: Transaction,
+    thread: ThreadRow,
+    userIds: string[],
+  ): Promise<void> {
+    const { notificationService } = this.services;
+    return notificationService.markRecordNotificationsRead(transaction, {
+      refId: thread.id,
+      userIds,
+    });
   }
 
   /** `refIds` are the ids of threads or of reported messages. */
@@ -74,32 +127,35 @@ export class ChatNotifier {
     return notificationService.deleteRecordNotifications(transaction, { refIds, topic: 'threads' });
   }
 
+  async listInboxReaderIds(transaction: Transaction, thread: ThreadRow): Promise<string[]> {
+    const staffIds = thread.isInInbox
+      ? await this.services.membershipService.listStaffIds(transaction, thread.section)
+      : [];
+    return staffIds.filter(userId => userId !== thread.ownerId);
+  }
+
   /** Publishes to the participants and to the sections' staff, who see the inboxes and the reports. */
   async publishThreadChanges(transaction: Transaction, threads: ThreadRow[]): Promise<void> {
-    const userIds = threads.flatMap(thread => thread.memberIds);
+    const memberIds = threads.flatMap(thread => thread.memberIds);
+    await this.publishToUsers(transaction, memberIds);
     for (const section of new Set(threads.map(thread => thread.section))) {
-      userIds.push(...(await this.services.membershipService.listStaffIds(transaction, section)));
+      await this.publishToAudience(transaction, `staff:${section}`);
     }
-    await this.publishToUsers(transaction, userIds);
+  }
+
+  /** An expert's listings show the number of their threads that have a message. */
+  publishEnquiryCounts(transaction: Transaction, threads: ThreadRow[]): Promise<void> {
+    const userIds = threads
+      .filter(thread => thread.kind === 'expert')
+      .flatMap(thread => thread.recipientId ?? []);
+    return this.services.pushService.publishChange(transaction, { userIds, topic: 'listings' });
   }
 
   publishToUsers(transaction: Transaction, userIds: string[]): Promise<void> {
     return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
   }
 
-  private notifyUsers(
-    transaction: Transaction,
-    userIds: string[],
-    content: Pick<NotificationDraft, 'kind' | 'section' | 'refId' | 'subject'>,
-  ): Promise<void> {
-    return this.services.notificationService.createNotifications(
-      transaction,
-      [...new Set(userIds)].map(userId => ({
-        ...content,
-        userId,
-        category: 'messages',
-        topic: 'threads',
-      })),
-    );
+  publishToAudience(transaction: Transaction, audience: PushAudience): Promise<void> {
+    return this.services.pushService.broadcastChange(transaction, { audience, topic: 'threads' });
   }
 }

@@ -23,6 +23,8 @@ export function toThread(row: ThreadSummaryRow, callerId: string): Thread {
     lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
     unreadCount: row.unreadCount,
     canSend: isThreadOpen(row),
+    isFormerMentor: row.isFormerMentor,
+    mergedThreadIds: row.mergedThreadIds ?? undefined,
   };
 }
 

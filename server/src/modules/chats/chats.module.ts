@@ -31,14 +31,14 @@ export function createChatServices(
   dependencies: Dependencies,
   services: FileServices & MembershipServices & NotificationServices & UserServices,
 ): ChatServices {
-  const { fileService, notificationService, userService } = services;
+  const { fileService, userService } = services;
   const notifier = new ChatNotifier(services);
   const limiter = new RateLimiter(dependencies.pool, THREAD_ACTIONS_PER_USER);
   return {
     chatLifecycleService: new ChatLifecycleService(dependencies, services, notifier),
     messageReportService: new MessageReportService(dependencies, fileService, notifier, limiter),
     messageService: new MessageService(dependencies, services, notifier),
-    readMarkService: new ReadMarkService(dependencies, notificationService, notifier, limiter),
+    readMarkService: new ReadMarkService(dependencies, notifier, limiter),
     threadContactService: new ThreadContactService(dependencies, userService, limiter),
     threadService: new ThreadService(dependencies),
   };

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import {
   describeFileResponse,
   describeJsonBody,
@@ -10,6 +11,7 @@ import { storedFileQuerySchema } from '../files/files.schemas.js';
 import {
   markThreadReadBodySchema,
   messageSchema,
+  ownMessagesQuerySchema,
   reportedMessageSchema,
   reportedMessagesQuerySchema,
   sendMessageBodySchema,
@@ -89,7 +91,20 @@ export const chatOperations: RouteConfig[] = [
     path: '/threads/{id}/messages',
     request: { params: idParamsSchema, body: describeJsonBody(sendMessageBodySchema) },
     responses: {
-      201: describeJsonResponse('The new message, or the original of a replay', messageSchema),
+      201: describeCreationResponse('The new message, or the original of a replay', messageSchema),
+    },
+  },
+  {
+    operationId: 'listOwnMessages',
+    description: 'Tells whether a message arrived, without sending it again',
+    method: 'get',
+    path: '/messages',
+    request: { query: ownMessagesQuerySchema },
+    responses: {
+      200: describeJsonResponse(
+        "The caller's message with the client id, or no item",
+        createPageSchema(messageSchema),
+      ),
     },
   },
   {

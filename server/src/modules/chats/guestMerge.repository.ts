@@ -65,3 +65,10 @@ export async function mergeMessages(
     on conflict (thread_id, user_id) do update set sequence_number = excluded.sequence_number
   `.execute(transaction);
 }
+
+export async function insertMergedThread(
+  transaction: Transaction,
+  merge: { id: string; threadId: string },
+): Promise<void> {
+  await transaction.insertInto('mergedThreads').values(merge).execute();
+}

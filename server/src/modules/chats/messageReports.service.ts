@@ -15,8 +15,14 @@ import {
   type ReportedMessage,
   type ReportedMessagesQuery,
 } from './messages.schemas.js';
-import { canRemoveMessage, canReviewMessage, isThreadVisible } from './threads.access.js';
-import { findThread, lockThreads, type ThreadRow } from './threads.repository.js';
+import { countInboxMessagesAfter } from './readMarks.repository.js';
+import {
+  canRemoveMessage,
+  canReviewMessage,
+  isSentToInbox,
+  isThreadVisible,
+} from './threads.access.js';
+import { findThread, lockThreads, updateThread, type ThreadRow } from './threads.repository.js';
 
 type Decision = 'remove' | 'dismiss';
 type LockedMessage = { thread: ThreadRow; message: MessageRow };
@@ -26,7 +32,7 @@ async function lockMessage(transaction: Transaction, id: string): Promise<Locked
   const threadId = (await findMessage(transaction, { id }))?.threadId;
   if (threadId) {
     await lockThreads(transaction, [threadId]);
-    const thread = await findThread(transaction, { id: threadId });
+    const thread = await findThread(transaction, threadId);
     const message = await findMessage(transaction, { id, threadId });
     if (thread && message) {
       return { thread, message };
@@ -54,6 +60,15 @@ function assertNotSender(user: AuthenticatedUser, message: MessageRow): void {
   if (message.senderId === user.id) {
     throw new ForbiddenError(`User ${user.id} is the sender of message ${message.id}`);
   }
+}
+
+/** The unread messages of an inbox are the owner's last `inboxUnreadCount`. */
+async function isUnreadInInbox(
+  transaction: Transaction,
+  { thread, message }: LockedMessage,
+): Promise<boolean> {
+  const laterCount = await countInboxMessagesAfter(transaction, thread.id, message.sequenceNumber);
+  return isSentToInbox(thread, message) && laterCount < thread.inboxUnreadCount;
 }
 
 export class MessageReportService {
@@ -135,9 +150,9 @@ export class MessageReportService {
   ): Promise<void> {
     await updateMessage(transaction, message.id, { text: '', photoId: null, isRemoved: true });
     await this.fileService.deleteFiles(transaction, message.photoId ? [message.photoId] : []);
-    // A thread's notifications quote its last message.
-    if (message.sequenceNumber === thread.lastSequenceNumber) {
-      await this.notifier.deleteNotifications(transaction, [thread.id]);
+    if (await isUnreadInInbox(transaction, { thread, message })) {
+      await updateThread(transaction, thread.id, { inboxUnreadCount: thread.inboxUnreadCount - 1 });
     }
+    await this.notifier.refreshNotifications(transaction, thread);
   }
 }

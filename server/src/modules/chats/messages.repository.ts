@@ -14,9 +14,7 @@ export type MessageContentRow = Selectable<Messages> & { senderName: string | nu
 export type MessageRow = MessageContentRow & { readBy: string[] };
 
 type MessageKey =
-  | { id: string; threadId?: string }
-  | { senderId: string; clientId: string }
-  | { threadId: string; photoId: string };
+  { id: string; threadId?: string } | { senderId: string; clientId: string } | { photoId: string };
 
 export const SENDER_NAME = sql<string | null>`
   (select display_name from users where id = messages.sender_id)

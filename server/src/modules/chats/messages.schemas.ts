@@ -42,6 +42,8 @@ export const messageReplayKeySchema = z.object({
   }),
 });
 
+export const ownMessagesQuerySchema = z.object({ clientId: clientIdSchema });
+
 export const sendMessageBodySchema = messageReplayKeySchema
   .extend({
     text: createTextSchema(CHAT_LIMITS.messageMaxLength, 0).default(''),

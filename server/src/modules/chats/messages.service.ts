@@ -1,4 +1,5 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
@@ -55,7 +56,7 @@ export class MessageService {
     const { db } = this.dependencies;
     const cursor = decodeCursor(query.cursor, messageCursorSchema);
     const thread = await getVisibleThread(db, user, threadId);
-    const rows = await listMessagePage(db, threadId, cursor, query.limit + 1);
+    const rows = await listMessagePage(db, thread.id, cursor, query.limit + 1);
     const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
     const items = page.items.map(row =>
       toMessage(row, user.id, canRemoveMessage(user, thread, row)),
@@ -63,10 +64,7 @@ export class MessageService {
     return { ...page, items };
   }
 
-  async findReplayedMessage(
-    user: AuthenticatedUser,
-    clientId: string,
-  ): Promise<Message | undefined> {
+  async findOwnMessage(user: AuthenticatedUser, clientId: string): Promise<Message | undefined> {
     const row = await findMessage(this.dependencies.db, { senderId: user.id, clientId });
     return row && toMessage(row, user.id);
   }
@@ -76,20 +74,20 @@ export class MessageService {
     threadId: string,
     draft: MessageDraft,
     ipAddress: string,
-  ): Promise<Message> {
+  ): Promise<Creation<Message>> {
     await this.userLimiter.countRequest(user.id);
     if (user.isGuest) {
       await this.guestLimiter.countRequest(ipAddress);
     }
 
-    const row = await this.dependencies.db.transaction().execute(async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       // A concurrent replay waits for this lock, and then finds the original.
       await this.services.userService.lockUser(transaction, user.id);
       const key = { senderId: user.id, clientId: draft.clientId };
       const original = await findMessage(transaction, key);
-      return original ?? this.appendMessage(transaction, user, threadId, draft);
+      const row = original ?? (await this.appendMessage(transaction, user, threadId, draft));
+      return { record: toMessage(row, user.id), isReplay: original !== undefined };
     });
-    return toMessage(row, user.id);
   }
 
   async openPhoto(
@@ -100,12 +98,12 @@ export class MessageService {
   ): Promise<FileDownload> {
     const { db } = this.dependencies;
     const [thread, message] = await Promise.all([
-      findThread(db, { id: threadId }),
-      findMessage(db, { threadId, photoId }),
+      findThread(db, threadId),
+      findMessage(db, { photoId }),
     ]);
     const isVisible =
       thread &&
-      message &&
+      message?.threadId === thread.id &&
       (isThreadVisible(user, thread) || canReviewMessage(user, thread, message));
     if (!isVisible) {
       throw new NotFoundError('Photo', photoId);
@@ -121,10 +119,7 @@ export class MessageService {
   ): Promise<MessageRow> {
     const thread = await lockVisibleThread(transaction, user, threadId);
     if (!isThreadOpen(thread)) {
-      throw new ConflictError(
-        'thread_closed',
-        `A participant of thread ${threadId} has lost access`,
-      );
+      throw new ConflictError('thread_closed', `Thread ${thread.id} has canSend false`);
     }
     await this.services.fileService.attachFiles(transaction, {
       userId: user.id,
@@ -134,12 +129,12 @@ export class MessageService {
 
     const message = await insertMessage(transaction, {
       ...draft,
-      threadId,
+      threadId: thread.id,
       sequenceNumber: thread.lastSequenceNumber + 1,
       senderId: user.id,
       sentAt: this.dependencies.clock.now(),
     });
-    await updateThread(transaction, threadId, {
+    await updateThread(transaction, thread.id, {
       lastSequenceNumber: message.sequenceNumber,
       lastMessageAt: message.sentAt,
       inboxUnreadCount: thread.inboxUnreadCount + (isSentToInbox(thread, message) ? 1 : 0),

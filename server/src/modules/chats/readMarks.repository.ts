@@ -1,7 +1,11 @@
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import { UNREAD_MAX_COUNT } from './chats.limits.js';
+import type { MessageRow } from './messages.repository.js';
 
 type ReadMarkKey = { threadId: string; userId: string };
+
+export type UnreadMessageRow = Pick<MessageRow, 'senderName' | 'text'> & { readerId: string };
 
 /** Returns 0 when the user has read nothing. */
 export async function getReadSequenceNumber(db: Database, key: ReadMarkKey): Promise<number> {
@@ -42,6 +46,50 @@ export async function listSenderIdsAfter(
     .limit(UNREAD_MAX_COUNT)
     .execute();
   return rows.map(row => row.senderId);
+}
+
+/** Counts the owner's messages after `sequenceNumber`, except removed ones. */
+export async function countInboxMessagesAfter(
+  db: Database,
+  threadId: string,
+  sequenceNumber: number,
+): Promise<number> {
+  const { messageCount } = await db
+    .selectFrom('messages')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
+    .select(sql<number>`count(*)::integer`.as('messageCount'))
+    .where('threadId', '=', threadId)
+    .where('sequenceNumber', '>', sequenceNumber)
+    .whereRef('senderId', '=', 'ownerId')
+    .where('isRemoved', '=', false)
+    .executeTakeFirstOrThrow();
+  return messageCount;
+}
+
+/** Lists the newest unread message of each of `readerIds` who has one. */
+export async function listLastUnreadMessages(
+  db: Database,
+  threadId: string,
+  readerIds: string[],
+): Promise<UnreadMessageRow[]> {
+  const { rows } = await sql<UnreadMessageRow>`
+    select reader_id, text, (select display_name from users where id = sender_id) as sender_name
+    from threads
+    cross join unnest(${readerIds}::uuid[]) as reader_id
+    left join read_marks on thread_id = threads.id and user_id = reader_id
+    cross join lateral (
+      select text, sender_id from messages
+      where thread_id = threads.id and not is_removed and case
+        when is_in_inbox and reader_id <> owner_id then sender_id = owner_id and inbox_unread_count > 0
+        else sender_id <> reader_id
+      end
+      and sequence_number > coalesce(read_marks.sequence_number, 0)
+      order by sequence_number desc
+      limit 1
+    ) as last_message
+    where threads.id = ${threadId}
+  `.execute(db);
+  return rows;
 }
 
 export async function deleteReadMarks(transaction: Transaction, userId: string): Promise<void> {

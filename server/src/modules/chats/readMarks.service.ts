@@ -3,11 +3,12 @@ import { NotFoundError } from '../../common/errors.js';
 import type { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { NotificationService } from '../notifications/notifications.service.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { findMessage } from './messages.repository.js';
 import {
+  countInboxMessagesAfter,
   getReadSequenceNumber,
+  listLastUnreadMessages,
   listSenderIdsAfter,
   upsertReadMark,
 } from './readMarks.repository.js';
@@ -32,7 +33,6 @@ async function getSequenceNumber(
 export class ReadMarkService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly notificationService: NotificationService,
     private readonly notifier: ChatNotifier,
     private readonly actionLimiter: RateLimiter,
   ) {}
@@ -44,21 +44,21 @@ export class ReadMarkService {
     messageId?: string,
   ): Promise<void> {
     await this.actionLimiter.countRequest(user.id);
-    const isFullyRead = await this.dependencies.db.transaction().execute(async transaction => {
+    await this.dependencies.db.transaction().execute(async transaction => {
       const thread = await lockVisibleThread(transaction, user, threadId);
       const sequenceNumber = await getSequenceNumber(transaction, thread, messageId);
-      await this.advanceReadMark(transaction, { threadId, userId: user.id }, sequenceNumber);
+      const key = { threadId: thread.id, userId: user.id };
+      await this.advanceReadMark(transaction, key, sequenceNumber);
 
-      const laterSenderIds = await listSenderIdsAfter(transaction, threadId, sequenceNumber);
       if (isInboxReader(user, thread)) {
-        const unreadCount = laterSenderIds.filter(senderId => senderId === thread.ownerId).length;
-        await this.reduceInboxUnreadCount(transaction, thread, unreadCount);
+        await this.updateInbox(transaction, thread, sequenceNumber);
+        return;
       }
-      return laterSenderIds.length === 0;
+      const unreadMessages = await listLastUnreadMessages(transaction, thread.id, [user.id]);
+      if (unreadMessages.length === 0) {
+        await this.notifier.markNotificationsRead(transaction, thread, [user.id]);
+      }
     });
-    if (isFullyRead) {
-      await this.notificationService.markRecordNotificationsRead(user.id, threadId);
-    }
   }
 
   private async advanceReadMark(
@@ -76,14 +76,24 @@ export class ReadMarkService {
     await this.notifier.publishToUsers(transaction, [key.userId, ...senderIds]);
   }
 
-  private async reduceInboxUnreadCount(
+  /** What one of the staff has read is read for all of them, under the bell too. */
+  private async updateInbox(
     transaction: Transaction,
     thread: ThreadRow,
-    inboxUnreadCount: number,
+    readSequenceNumber: number,
   ): Promise<void> {
+    const inboxUnreadCount = await countInboxMessagesAfter(
+      transaction,
+      thread.id,
+      readSequenceNumber,
+    );
     if (inboxUnreadCount < thread.inboxUnreadCount) {
       await updateThread(transaction, thread.id, { inboxUnreadCount });
       await this.notifier.publishThreadChanges(transaction, [thread]);
+    }
+    if (inboxUnreadCount === 0) {
+      const staffIds = await this.notifier.listInboxReaderIds(transaction, thread);
+      await this.notifier.markNotificationsRead(transaction, thread, staffIds);
     }
   }
 }

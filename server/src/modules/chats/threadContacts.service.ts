@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { UserService } from '../users/users.service.js';
 import { isThreadVisible } from './threads.access.js';
 import {
-  findThread,
+  findThreadByKey,
   insertThread,
   listMentors,
   listStartedThreads,
@@ -54,7 +54,7 @@ export class ThreadContactService {
   /** Returns the id of the user's thread for `target`, which is created on the first call. */
   async openThread(user: AuthenticatedUser, target: ThreadTarget): Promise<string> {
     const key = toThreadKey(user.id, target);
-    const thread = await findThread(this.dependencies.db, key);
+    const thread = await findThreadByKey(this.dependencies.db, key);
     if (thread && isThreadVisible(user, thread)) {
       return thread.id;
     }
@@ -89,7 +89,7 @@ export class ThreadContactService {
     return this.dependencies.db.transaction().execute(async transaction => {
       // A concurrent call waits for this lock, and then finds the thread.
       await this.userService.lockUser(transaction, key.ownerId);
-      const thread = await findThread(transaction, key);
+      const thread = await findThreadByKey(transaction, key);
       return thread?.id ?? insertThread(transaction, { ...key, title });
     });
   }
@@ -103,6 +103,7 @@ export class ThreadContactService {
         target: { kind: 'mentor', mentorId: mentor.id },
         section: 'school',
         contactName: mentor.displayName,
+        studentNames: mentor.studentNames,
       }));
     const sectionContacts = SECTION_CONTACTS.filter(({ section }) =>
       NON_STAFF_ROLES.some(role => hasRole(user, section, role)),

@@ -3,12 +3,18 @@ import type { Section } from '../../common/schemas.js';
 import type { Database } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
 import { MESSAGE_PREVIEW_LENGTH, UNREAD_MAX_COUNT } from './chats.limits.js';
-import { MEMBER_IDS, type ThreadRow } from './threads.repository.js';
+import {
+  IS_FORMER_MENTOR,
+  matchThreadId,
+  MEMBER_IDS,
+  type ThreadRow,
+} from './threads.repository.js';
 import type { SectionUnreadMessages, Thread, ThreadCursor } from './threads.schemas.js';
 
 export type ThreadSummaryRow = ThreadRow &
   Pick<Thread, 'contactName' | 'ownerMemberships' | 'lastMessage' | 'unreadCount'> & {
     className: string | null;
+    mergedThreadIds: string[] | null;
   };
 
 type PageBounds = { cursor: ThreadCursor | undefined; limit: number };
@@ -55,6 +61,10 @@ function selectSummaries(
     .selectAll()
     .select([
       MEMBER_IDS,
+      IS_FORMER_MENTOR,
+      sql<string[] | null>`
+        (select array_agg(id) from merged_threads where thread_id = threads.id)
+      `.as('mergedThreadIds'),
       OWNER_MEMBERSHIPS.as('ownerMemberships'),
       sql<string | null>`(select name from classes where id = threads.class_id)`.as('className'),
       sql<string | null>`(
@@ -90,7 +100,7 @@ export function findThreadSummary(
   userId: string,
   threadId: string,
 ): Promise<ThreadSummaryRow | undefined> {
-  return selectSummaries(db, userId).where('id', '=', threadId).executeTakeFirst();
+  return selectSummaries(db, userId).where(matchThreadId(threadId)).executeTakeFirst();
 }
 
 /** Class threads without a message come last. */

@@ -13,9 +13,13 @@ export function isThreadVisible(user: AuthenticatedUser, thread: ThreadRow): boo
   return thread.memberIds.includes(user.id) || isInboxReader(user, thread);
 }
 
-/** False when the owner or the recipient has lost access, and so could not read a new message. */
-export function isThreadOpen({ ownerId, recipientId, memberIds }: ThreadRow): boolean {
-  return [ownerId, recipientId].every(userId => userId === null || memberIds.includes(userId));
+/** False when the owner or the recipient has lost access, or is no longer the other's mentor. */
+export function isThreadOpen(thread: ThreadRow): boolean {
+  const { ownerId, recipientId, memberIds, isFormerMentor } = thread;
+  return (
+    !isFormerMentor &&
+    [ownerId, recipientId].every(userId => userId === null || memberIds.includes(userId))
+  );
 }
 
 export function isSentToInbox(thread: ThreadRow, message: MessageRow): boolean {
@@ -56,7 +60,7 @@ export async function getVisibleThread(
   user: AuthenticatedUser,
   threadId: string,
 ): Promise<ThreadRow> {
-  const thread = await findThread(db, { id: threadId });
+  const thread = await findThread(db, threadId);
   assertThreadVisible(user, threadId, thread);
   return thread;
 }
@@ -68,5 +72,7 @@ export async function lockVisibleThread(
   threadId: string,
 ): Promise<ThreadRow> {
   await lockThreads(transaction, [threadId]);
-  return getVisibleThread(transaction, user, threadId);
+  const thread = await getVisibleThread(transaction, user, threadId);
+  // The ids differ when `threadId` was merged into `thread`, which is not locked yet.
+  return thread.id === threadId ? thread : lockVisibleThread(transaction, user, thread.id);
 }

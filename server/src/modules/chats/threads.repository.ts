@@ -1,10 +1,16 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
-import type { Threads } from '../../database/schema.generated.js';
+import type { DB, Threads } from '../../database/schema.generated.js';
 
-export type ThreadRow = Selectable<Threads> & { memberIds: string[] };
+export type ThreadRow = Selectable<Threads> & { memberIds: string[]; isFormerMentor: boolean };
 
 /** The columns that identify a thread which a user opens. */
 export type ThreadKey = Pick<ThreadRow, 'kind' | 'section'> & {
@@ -17,25 +23,38 @@ export const MEMBER_IDS = sql<string[]>`
   array(select user_id from thread_participants where thread_id = threads.id order by user_id)
 `.as('memberIds');
 
-export function findThread(
-  db: Database,
-  key: { id: string } | ThreadKey,
-): Promise<ThreadRow | undefined> {
-  return db
-    .selectFrom('threads')
-    .selectAll()
-    .select(MEMBER_IDS)
+/** True for a mentor thread whose recipient mentors none of the owner's students. */
+export const IS_FORMER_MENTOR =
+  sql<boolean>`threads.kind = 'mentor' and threads.recipient_id not in (
+  select mentor_id from memberships
+  join billing_accounts on billing_accounts.id = billing_account_id
+  join classes on classes.id = billing_accounts.class_id
+  where user_id = threads.owner_id and memberships.status = 'active' and mentor_id is not null
+)`.as('isFormerMentor');
+
+/** Matches the thread `threadId`, or the thread that it was merged into. */
+export function matchThreadId(threadId: string): RawBuilder<boolean> {
+  return sql<boolean>`
+    threads.id = coalesce((select thread_id from merged_threads where id = ${threadId}), ${threadId})
+  `;
+}
+
+function selectThreads(db: Database): SelectQueryBuilder<DB, 'threads', ThreadRow> {
+  return db.selectFrom('threads').selectAll().select([MEMBER_IDS, IS_FORMER_MENTOR]);
+}
+
+export function findThread(db: Database, threadId: string): Promise<ThreadRow | undefined> {
+  return selectThreads(db).where(matchThreadId(threadId)).executeTakeFirst();
+}
+
+export function findThreadByKey(db: Database, key: ThreadKey): Promise<ThreadRow | undefined> {
+  return selectThreads(db)
     .where(eb => eb.and(key))
     .executeTakeFirst();
 }
 
 export function listThreadsById(db: Database, threadIds: string[]): Promise<ThreadRow[]> {
-  return db
-    .selectFrom('threads')
-    .selectAll()
-    .select(MEMBER_IDS)
-    .where('id', '=', matchAny(threadIds))
-    .execute();
+  return selectThreads(db).where('id', '=', matchAny(threadIds)).execute();
 }
 
 export async function insertThread(
@@ -158,14 +177,20 @@ export async function listOrphanedThreadIds(db: Database): Promise<string[]> {
 export function listMentors(
   db: Database,
   billingAccountIds: string[],
-): Promise<{ id: string; displayName: string | null }[]> {
+): Promise<{ id: string; displayName: string | null; studentNames: string[] }[]> {
   return db
     .selectFrom('billingAccounts')
     .innerJoin('classes', 'classes.id', 'billingAccounts.classId')
     .innerJoin('users', 'users.id', 'classes.mentorId')
-    .select(['users.id', 'users.displayName'])
-    .distinct()
+    .select([
+      'users.id',
+      'users.displayName',
+      sql<string[]>`array_agg(billing_accounts.name order by billing_accounts.name)`.as(
+        'studentNames',
+      ),
+    ])
     .where('billingAccounts.id', '=', matchAny(billingAccountIds))
+    .groupBy('users.id')
     .orderBy('users.displayName')
     .execute();
 }

@@ -23,6 +23,10 @@ export const threadContactSchema = z
     target: threadTargetSchema,
     section: sectionSchema,
     contactName: z.string().nullable().meta({ description: "The mentor's name" }),
+    studentNames: z
+      .array(z.string())
+      .optional()
+      .meta({ description: "For a mentor, the caller's students in that mentor's classes" }),
     threadId: idSchema.nullable().meta({ description: 'Null until the thread has a message' }),
   })
   .meta({ id: 'ThreadContact' });
@@ -67,7 +71,15 @@ export const threadSchema = z
     unreadCount: z
       .int()
       .meta({ description: `At most ${UNREAD_MAX_COUNT}. The staff of an inbox share it` }),
-    canSend: z.boolean().meta({ description: 'False when the other person has lost access' }),
+    canSend: z
+      .boolean()
+      .meta({ description: 'False when the other person has lost access, or with isFormerMentor' }),
+    isFormerMentor: z
+      .boolean()
+      .meta({ description: "True when the thread's mentor has none of the owner's students" }),
+    mergedThreadIds: z.array(idSchema).optional().meta({
+      description: 'The guest threads that were merged into this one. Their ids address it too',
+    }),
   })
   .meta({ id: 'Thread' });
 export type Thread = z.infer<typeof threadSchema>;

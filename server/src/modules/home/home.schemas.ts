@@ -2,7 +2,10 @@ import * as z from 'zod';
 import { invoiceTotalsSchema } from '../billing/invoices/invoices.schemas.js';
 import { unreadMessagesSchema } from '../chats/threads.schemas.js';
 import { newsItemSchema } from '../news/news.schemas.js';
-import { unreadCountSchema } from '../notifications/notifications.schemas.js';
+import {
+  categoryUnreadCountSchema,
+  unreadCountSchema,
+} from '../notifications/notifications.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
 export const homeSchema = z
@@ -11,9 +14,10 @@ export const homeSchema = z
     invoiceTotals: invoiceTotalsSchema,
     unreadCounts: z.array(unreadCountSchema).meta({ description: 'Unread notifications' }),
     unreadMessages: unreadMessagesSchema,
-    tileCounts: z.array(unreadCountSchema).meta({
+    tileCounts: z.array(unreadCountSchema).meta({ description: 'The sums of categoryCounts' }),
+    categoryCounts: z.array(categoryUnreadCountSchema).meta({
       description:
-        "Unread messages in the caller's own threads, plus unread notifications of other categories",
+        "Unread messages in the caller's own threads, and unread notifications of the other categories except memberships",
     }),
     latestNews: z.array(newsItemSchema),
   })

@@ -4,11 +4,18 @@ import type { BillingServices } from '../billing/billing.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
 import type { NewsServices } from '../news/news.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import type { UnreadCount } from '../notifications/notifications.schemas.js';
+import type {
+  CategoryUnreadCount,
+  NotificationCategory,
+  UnreadCount,
+} from '../notifications/notifications.schemas.js';
 import type { UserServices } from '../users/users.module.js';
 import type { Home } from './home.schemas.js';
 
 const LATEST_NEWS_COUNT = 3;
+
+/** A tile counts a thread's unread messages and not its notification, and no hub shows memberships. */
+const BELL_ONLY_CATEGORIES: NotificationCategory[] = ['messages', 'memberships'];
 
 export type FeatureServices = BillingServices &
   ChatServices &
@@ -17,12 +24,10 @@ export type FeatureServices = BillingServices &
   UserServices;
 
 function sumBySection(counts: UnreadCount[]): UnreadCount[] {
-  return [...groupBy(counts, ({ section }) => section)]
-    .map(([section, group]) => ({
-      section,
-      count: group.reduce((sum, { count }) => sum + count, 0),
-    }))
-    .filter(({ count }) => count > 0);
+  return [...groupBy(counts, ({ section }) => section)].map(([section, group]) => ({
+    section,
+    count: group.reduce((sum, { count }) => sum + count, 0),
+  }));
 }
 
 export class HomeService {
@@ -39,17 +44,21 @@ export class HomeService {
       newsService.listItems(caller, { limit: LATEST_NEWS_COUNT }),
     ]);
 
-    // An unread thread also has a notification, which a tile must not count a second time.
-    const tileCounts = sumBySection([
-      ...notificationCounts.filter(({ category }) => category !== 'messages'),
-      ...unreadMessages.sections.map(({ section, ownCount }) => ({ section, count: ownCount })),
-    ]);
+    const categoryCounts: CategoryUnreadCount[] = [
+      ...notificationCounts.filter(({ category }) => !BELL_ONLY_CATEGORIES.includes(category)),
+      ...unreadMessages.sections
+        .filter(({ ownCount }) => ownCount > 0)
+        .map(
+          ({ section, ownCount }) => ({ section, category: 'messages', count: ownCount }) as const,
+        ),
+    ];
     return {
       user,
       invoiceTotals,
       unreadCounts: sumBySection(notificationCounts),
       unreadMessages,
-      tileCounts,
+      tileCounts: sumBySection(categoryCounts),
+      categoryCounts,
       latestNews: newsPage.items,
     };
   }

@@ -59,6 +59,8 @@ export class LifecycleService {
         user,
         membershipId,
       );
+      // This step is first, so that it cannot delete a notification that a later step creates.
+      await this.services.notificationService.applyRevocation(transaction, member);
       for (const feature of this.features) {
         await feature.applyRevocation(transaction, member);
       }

@@ -74,10 +74,15 @@ export async function deleteClassRow(transaction: Transaction, classId: string):
   await transaction.deleteFrom('classes').where('id', '=', classId).execute();
 }
 
-export async function clearClassMentor(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
+/** Returns the classes that lost their mentor. */
+export function clearClassMentor(
+  transaction: Transaction,
+  mentorId: string,
+): Promise<{ id: string }[]> {
+  return transaction
     .updateTable('classes')
     .set({ mentorId: null })
-    .where('mentorId', '=', userId)
+    .where('mentorId', '=', mentorId)
+    .returning('id')
     .execute();
 }

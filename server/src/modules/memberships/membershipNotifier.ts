@@ -112,12 +112,15 @@ export class MembershipNotifier {
     return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
   }
 
-  /** Call it when the class or the mentor of `students` changes, and with it their families' chats. */
-  async publishClassChange(transaction: Transaction, students: { id: string }[]): Promise<void> {
-    const billingAccountIds = students.map(student => student.id);
-    const members = await listActiveAccountMembers(transaction, billingAccountIds);
-    const userIds = members.map(member => member.userId);
-    await this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
+  /** Call it with the students or classes that have another class or mentor, and so other chats. */
+  async publishClassChange(transaction: Transaction, records: { id: string }[]): Promise<void> {
+    if (records.length > 0) {
+      const { pushService } = this.services;
+      await pushService.broadcastChange(transaction, {
+        audience: 'section:school',
+        topic: 'threads',
+      });
+    }
   }
 
   private publishAccessChange(transaction: Transaction, members: MemberRow[]): Promise<void> {

@@ -94,7 +94,7 @@ export class MembershipStatusService {
     await this.markRevoked(transaction, [member], { revokedBy: user.id });
     const isStillMentor = await lockMentorMembership(transaction, member.userId);
     if (!isStillMentor) {
-      await clearClassMentor(transaction, member.userId);
+      await this.removeFromClasses(transaction, member.userId);
     }
     await this.notifier.notifyRevoked(transaction, member);
     return member;
@@ -106,8 +106,13 @@ export class MembershipStatusService {
     const members = await lockMembers(transaction, membershipIds);
     const currentMembers = members.filter(member => member.status !== 'revoked');
     await this.markRevoked(transaction, currentMembers, { revokedBy: userId });
-    await clearClassMentor(transaction, userId);
+    await this.removeFromClasses(transaction, userId);
     await clearRedeemedInvitationEmails(transaction, userId);
+  }
+
+  private async removeFromClasses(transaction: Transaction, mentorId: string): Promise<void> {
+    const classes = await clearClassMentor(transaction, mentorId);
+    await this.notifier.publishClassChange(transaction, classes);
   }
 
   private markRevoked(

@@ -7,6 +7,10 @@ export const PUSH_LIMITS = {
   waitMaxSeconds: 25,
 } as const;
 
+export const NOTIFICATION_RETENTION_DAYS = 180;
+
+export const NOTIFICATION_DELETION_BATCH_SIZE = 2000;
+
 export const PREFERENCE_UPDATES_PER_USER: RateLimit = {
   name: 'preferenceUpdatesPerUser',
   requestCount: 300,

@@ -25,7 +25,7 @@ export function createNotificationServices(dependencies: Dependencies): Notifica
   const pushService = new PushService(dependencies, pollRegistry);
   return {
     emailService,
-    notificationPreferenceService: new NotificationPreferenceService(dependencies),
+    notificationPreferenceService: new NotificationPreferenceService(dependencies, pushService),
     notificationService: new NotificationService(dependencies, pushService, emailService),
     pollRegistry,
     pushListener: new PushListener(dependencies, pollRegistry),

@@ -3,6 +3,7 @@ import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Notifications } from '../../database/schema.generated.js';
 import type {
+  NotificationCategory,
   NotificationCursor,
   NotificationDraft,
   CategoryUnreadCount,
@@ -30,6 +31,25 @@ export async function insertNotifications(
       ${rows.map(row => row.refId)}::uuid[],
       ${rows.map(row => row.subject)}::text[]
     )
+  `.execute(transaction);
+}
+
+/** Changes only the subject of an existing notification. Only the category "messages" has this key. */
+export async function upsertMessageNotifications(
+  transaction: Transaction,
+  drafts: NotificationDraft[],
+  createdAt: Date,
+): Promise<void> {
+  await sql`
+    insert into notifications (id, user_id, kind, section, ref_id, subject, category, created_at)
+    select gen_random_uuid(), *, 'messages', ${createdAt} from unnest(
+      ${drafts.map(draft => draft.userId)}::uuid[],
+      ${drafts.map(draft => draft.kind)}::text[],
+      ${drafts.map(draft => draft.section)}::section[],
+      ${drafts.map(draft => draft.refId)}::uuid[],
+      ${drafts.map(draft => draft.subject)}::text[]
+    )
+    on conflict (ref_id, user_id) where category = 'messages' do update set subject = excluded.subject
   `.execute(transaction);
 }
 
@@ -79,6 +99,7 @@ export function countUnreadByCategory(
     .where(eb => eb.not(eb.ref('read')))
     .groupBy(['section', 'category'])
     .orderBy('section')
+    .$narrowType<{ category: NotificationCategory }>()
     .execute();
 }
 
@@ -107,6 +128,23 @@ export async function markNotificationsRead(
   return Number(numUpdatedRows);
 }
 
+/** Returns the user id of each notification that was unread. */
+export async function markReadByRefId(
+  transaction: Transaction,
+  refId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('refId', '=', refId)
+    .where('userId', '=', matchAny(userIds))
+    .where(eb => eb.not(eb.ref('read')))
+    .returning('userId')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
 /** Returns the user id of each updated notification. */
 export async function updateSubjectByRefId(
   transaction: Transaction,
@@ -126,10 +164,12 @@ export async function updateSubjectByRefId(
 export async function deleteByRefIds(
   transaction: Transaction,
   refIds: string[],
+  retainedUserIds: string[] = [],
 ): Promise<string[]> {
   const rows = await transaction
     .deleteFrom('notifications')
     .where('refId', '=', matchAny(refIds))
+    .where(eb => eb.not(eb('userId', '=', matchAny(retainedUserIds))))
     .returning('userId')
     .execute();
   return rows.map(row => row.userId);
@@ -145,6 +185,32 @@ export async function deleteByScope(
     .where(eb => eb.and(scope))
     .where(eb => eb.not(eb('refId', '=', matchAny(retainedRefIds))))
     .execute();
+}
+
+export async function deleteInaccessibleRows(
+  transaction: Transaction,
+  { userId, section }: Omit<NotificationScope, 'category'>,
+): Promise<void> {
+  await sql`
+    delete from notifications where id in (
+      select id from inaccessible_notifications where user_id = ${userId} and section = ${section}
+    )
+  `.execute(transaction);
+}
+
+/** Deletes at most `limit` rows, without waiting for a locked one, and returns their number. */
+export async function deleteCreatedBefore(
+  db: Database,
+  instant: Date,
+  limit: number,
+): Promise<number> {
+  const { numAffectedRows } = await sql`
+    delete from notifications where id = any(array(
+      select id from notifications where created_at < ${instant}
+      order by created_at limit ${limit} for update skip locked
+    ))
+  `.execute(db);
+  return Number(numAffectedRows);
 }
 
 export async function deleteUserRows(transaction: Transaction, userId: string): Promise<void> {

@@ -29,6 +29,7 @@ export type PushTopic =
   | 'listings'
   | 'memberships'
   | 'news'
+  | 'notificationPreferences'
   | 'notifications'
   | 'requests'
   | 'rooms'
@@ -80,7 +81,11 @@ export const unreadCountSchema = z
   .object({ section: sectionSchema, count: z.int() })
   .meta({ id: 'UnreadCount' });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
-export type CategoryUnreadCount = UnreadCount & { category: string };
+
+export const categoryUnreadCountSchema = z
+  .object({ section: sectionSchema, category: notificationCategorySchema, count: z.int() })
+  .meta({ id: 'CategoryUnreadCount' });
+export type CategoryUnreadCount = z.infer<typeof categoryUnreadCountSchema>;
 
 const channelsSchema = z.object({ isAlertEnabled: z.boolean(), isEmailEnabled: z.boolean() });
 

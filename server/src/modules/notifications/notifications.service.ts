@@ -1,22 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { EmailService } from './emails.service.js';
-import { READ_MARKS_PER_USER } from './notifications.limits.js';
+import {
+  NOTIFICATION_DELETION_BATCH_SIZE,
+  NOTIFICATION_RETENTION_DAYS,
+  READ_MARKS_PER_USER,
+} from './notifications.limits.js';
 import { toNotification } from './notifications.mapper.js';
 import {
   countUnreadByCategory,
   deleteByRefIds,
   deleteByScope,
+  deleteCreatedBefore,
+  deleteInaccessibleRows,
   deleteUserRows,
   findNotification,
   insertNotifications,
   listNotificationPage,
   markNotificationsRead,
+  markReadByRefId,
   updateSubjectByRefId,
+  upsertMessageNotifications,
   type NotificationFilter,
   type NotificationScope,
 } from './notifications.repository.js';
@@ -75,6 +84,18 @@ export class NotificationService {
     await this.publishRecordChange(transaction, userIds, topic);
   }
 
+  /** Makes `drafts` the only notifications about `threadId`, without a new alert. */
+  async replaceThreadNotifications(
+    transaction: Transaction,
+    threadId: string,
+    drafts: NotificationDraft[],
+  ): Promise<void> {
+    const userIds = drafts.map(draft => draft.userId);
+    const otherUserIds = await deleteByRefIds(transaction, [threadId], userIds);
+    await upsertMessageNotifications(transaction, drafts, this.dependencies.clock.now());
+    await this.publishRecordChange(transaction, [...userIds, ...otherUserIds], 'threads');
+  }
+
   /** Deletes the notifications in `scope`, except those about the records `retainedRefIds`. */
   deleteScopeNotifications(
     transaction: Transaction,
@@ -113,8 +134,32 @@ export class NotificationService {
   }
 
   /** For another module's action that has its own rate limit, such as reading a thread. */
-  markRecordNotificationsRead(userId: string, refId: string): Promise<void> {
-    return this.markMatchingRead({ userId, refId });
+  async markRecordNotificationsRead(
+    transaction: Transaction,
+    { refId, userIds }: { refId: string; userIds: string[] },
+  ): Promise<void> {
+    await this.pushService.publishChange(transaction, {
+      userIds: await markReadByRefId(transaction, refId, userIds),
+      topic: 'notifications',
+    });
+  }
+
+  /** Each batch is its own transaction, so that no lock is held for long. */
+  async deleteExpiredNotifications(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    const cutoff = addMilliseconds(clock.now(), -NOTIFICATION_RETENTION_DAYS * DAY_MS);
+    let deletedCount: number;
+    do {
+      deletedCount = await deleteCreatedBefore(db, cutoff, NOTIFICATION_DELETION_BATCH_SIZE);
+    } while (deletedCount === NOTIFICATION_DELETION_BATCH_SIZE);
+  }
+
+  /** Deletes the notifications about the records that only the revoked membership gave access to. */
+  applyRevocation(
+    transaction: Transaction,
+    membership: Omit<NotificationScope, 'category'>,
+  ): Promise<void> {
+    return deleteInaccessibleRows(transaction, membership);
   }
 
   deleteUserData(transaction: Transaction, userId: string): Promise<void> {

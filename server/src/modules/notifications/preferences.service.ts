@@ -12,6 +12,7 @@ import {
   upsertPreference,
   type PreferenceRow,
 } from './preferences.repository.js';
+import type { PushService } from './push.service.js';
 
 function toPreference(category: NotificationCategory, row: PreferenceRow | undefined): Preference {
   return {
@@ -24,7 +25,10 @@ function toPreference(category: NotificationCategory, row: PreferenceRow | undef
 export class NotificationPreferenceService {
   private readonly updateLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pushService: PushService,
+  ) {
     this.updateLimiter = new RateLimiter(dependencies.pool, PREFERENCE_UPDATES_PER_USER);
   }
 
@@ -42,7 +46,13 @@ export class NotificationPreferenceService {
     body: UpdatePreferenceBody,
   ): Promise<Preference> {
     await this.updateLimiter.countRequest(userId);
-    const row = await upsertPreference(this.dependencies.db, { ...body, userId, category });
-    return toPreference(category, row);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const row = await upsertPreference(transaction, { ...body, userId, category });
+      await this.pushService.publishChange(transaction, {
+        userIds: [userId],
+        topic: 'notificationPreferences',
+      });
+      return toPreference(category, row);
+    });
   }
 }

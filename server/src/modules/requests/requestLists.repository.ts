@@ -14,7 +14,13 @@ import {
 
 type RequestPageFilter = {
   /** The values of the leading columns of an index. */
-  columns: { userId?: string; assigneeId?: string; section?: Section; type?: RequestType };
+  columns: {
+    userId?: string;
+    assigneeId?: string;
+    section?: Section;
+    type?: RequestType;
+    clientId?: string;
+  };
   visibleSections: Section[] | undefined;
   statuses: RequestStatus[];
   direction: 'asc' | 'desc';

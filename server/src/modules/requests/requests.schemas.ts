@@ -130,6 +130,9 @@ export const listRequestsQuerySchema = z.object({
   ...pageQuerySchema.shape,
   section: sectionSchema.optional(),
   type: requestTypeSchema.optional(),
+  clientId: clientIdSchema
+    .optional()
+    .meta({ description: 'Tells whether a request arrived, without sending it again' }),
   status: z
     .enum(['open', 'closed', ...requestStatusSchema.options])
     .optional()

@@ -115,7 +115,12 @@ export class RequestService {
     { direction, visibleSections, ...userColumns }: ListScope,
   ): Promise<Page<ServiceRequest>> {
     const rows = await listRequestPage(this.dependencies.db, {
-      columns: { ...userColumns, section: query.section, type: query.type },
+      columns: {
+        ...userColumns,
+        section: query.section,
+        type: query.type,
+        clientId: query.clientId,
+      },
       visibleSections,
       statuses: getStatuses(query),
       direction,

@@ -14,6 +14,12 @@ async function createThreadScenario() {
   return { ...users, record, message };
 }
 
+async function createOwnMessageScenario() {
+  const scenario = await createThreadScenario();
+  const { body: record } = await sendMessage(scenario.member, scenario.record.id);
+  return { ...scenario, record };
+}
+
 async function createPhotoScenario() {
   const scenario = await createThreadScenario();
   const photo = await createUpload(scenario.member, 'photo');
@@ -93,6 +99,14 @@ export const CHAT_RULES = {
         attachmentUrl: (await createUpload(caller, 'photo')).url,
       },
     }),
+  },
+  listOwnMessages: {
+    createScenario: createOwnMessageScenario,
+    permitted: 'member',
+    createRequest: ({ record }) => ({ query: { clientId: record.clientId } }),
+    expected: refuseOthers(FILTERED, { guest: FILTERED, executor: FILTERED, staff: FILTERED }),
+    // As with a replay, a revoked member still learns whether their own message arrived.
+    expectedAfterRevocation: ALLOWED,
   },
   downloadThreadPhoto: {
     ...USE_THREAD,
