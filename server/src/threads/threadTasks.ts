@@ -1,10 +1,11 @@
 import { renderInvoicePdf } from '../modules/billing/invoices/invoicePdf.js';
+import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
 
 /**
  * The CPU-bound functions that run outside the event loop. A task's input and result must survive
  * `structuredClone`, so a Buffer arrives as a Uint8Array.
  */
-export const THREAD_TASKS = { renderInvoicePdf };
+export const THREAD_TASKS = { readImportRecords, readImportTable, renderInvoicePdf };
 
 type ThreadTasks = typeof THREAD_TASKS;
 export type TaskName = keyof ThreadTasks;

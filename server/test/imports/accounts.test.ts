@@ -39,7 +39,7 @@ it('creates a student with a class and contact emails', async () => {
 
 it('sends one invitation when the same file is imported twice', async () => {
   const email = generateEmail();
-  const lines = [HEADER, `${randomUUID()},Mia Novak,5B,${email}`];
+  const lines = [HEADER, `${randomUUID()},Ana Ruiz,5B,${email}`];
   await importStudents(lines);
 
   const { report } = await importStudents(lines);
@@ -51,7 +51,7 @@ it('sends one invitation when the same file is imported twice', async () => {
 
 it('invites a contact again after the first invitation has expired', async () => {
   const email = generateEmail();
-  const lines = [HEADER, `${randomUUID()},Mia Novak,5B,${email}`];
+  const lines = [HEADER, `${randomUUID()},Ben Osei,5B,${email}`];
   await importStudents(lines);
   clock.setTime('2027-02-08T09:00:00Z');
 
@@ -80,14 +80,14 @@ it('counts new, changed and unchanged students and their invitations', async () 
 });
 
 it('lists first a row whose ID is stored with another name', async () => {
-  const { externalId } = await factories.createBillingAccount({ name: 'Mia Novak' });
+  const { externalId } = await factories.createBillingAccount({ name: 'Lea Fuchs' });
 
   const { report } = await previewStudents([HEADER, 'S-1,Leo', `${externalId},Omar Haddad`]);
 
   expect(report.renamedRowNumbers).toEqual([3]);
   expect(report.records[0]).toMatchObject({
     accountName: 'Omar Haddad',
-    previousName: 'Mia Novak',
+    previousName: 'Lea Fuchs',
   });
 });
 
@@ -107,7 +107,7 @@ it('keeps the stored class and emails when the file has none', async () => {
 it('keeps no address in the record of a completed import', async () => {
   const email = generateEmail();
 
-  const { id } = await importStudents([HEADER, `${randomUUID()},Mia Novak,5B,${email}`]);
+  const { id } = await importStudents([HEADER, `${randomUUID()},Eli Stern,5B,${email}`]);
 
   const rows = await db.selectFrom('imports').selectAll().where('id', '=', id).execute();
   expect(JSON.stringify(rows)).not.toContain(email);
@@ -116,8 +116,8 @@ it('keeps no address in the record of a completed import', async () => {
 it('merges one row for each parent into one student', async () => {
   const { report } = await previewStudents([
     HEADER,
-    'S-1,Mia,5B,a@example.org',
-    'S-1,Mia,5B,b@example.org',
+    'S-1,Noa,5B,a@example.org',
+    'S-1,Noa,5B,b@example.org',
   ]);
 
   expect(report).toMatchObject({ newCount: 1, invitationCount: 2 });
@@ -144,8 +144,12 @@ it("does not invite a student's own address as a parent", async () => {
   expect(report.invitationCount).toBe(0);
 });
 
-it('does not mistake a company named Total for a totals row', async () => {
-  const { report } = await createDraft(admin, ['Name,ID', 'Total,O-1'], {
+it.each([
+  ['Name,ID', 'Total,O-1'],
+  ['ID,Name', '1001,Total'],
+  ['ID,Name', 'TOTAL,Total Energy'],
+])('does not mistake a company for a totals row in %s: %s', async (header, line) => {
+  const { report } = await createDraft(admin, [header, line], {
     section: 'office',
     kind: 'accounts',
   });
@@ -153,9 +157,24 @@ it('does not mistake a company named Total for a totals row', async () => {
   expect(report.newCount).toBe(1);
 });
 
+it.each(['Total,2', 'Total students:,2', 'TOTAL,2 students', ',Total: 2', '2,Total', ',2'])(
+  'skips the last row %j',
+  async line => {
+    const draft = await previewStudents([HEADER, 'T-1,Kim Lund', 'T-2,Sam Lund', line]);
+
+    expect(draft).toMatchObject({
+      report: { errorCount: 0, newCount: 2 },
+      omissions: { rowNumbers: [4] },
+    });
+  },
+);
+
 it.each([
   [',Mia', ['A2 required']],
   ['S-1,,5B', ['B2 required']],
+  ['1.23457E+11,Mia', ['A2 truncated_id']],
+  ['S-1,Mia,5B,ben&jo@example.org,post@bäckerei.example', []],
+  ['S-1,Mia,5B,ivan@example.xn--p1ai', []],
   ['S-1,#N/A', ['B2 formula_error']],
   [`S-1,${'x'.repeat(120)}`, []],
   [`S-1,${'x'.repeat(121)}`, ['B2 too_long']],
@@ -166,15 +185,18 @@ it.each([
   expect(listErrors(await previewStudents([HEADER, line]))).toEqual(expected);
 });
 
-it.each(['school', 'apartment', 'office'])('imports its own template for %s', async section => {
-  const target = { section, kind: 'accounts' };
-  const template = await requestAs(admin).get('/imports/template').query(target);
+it.each(['school', 'apartment', 'office'])(
+  'imports a row added to the template for %s, and skips the example',
+  async section => {
+    const target = { section, kind: 'accounts' };
+    const template = await requestAs(admin).get('/imports/template').query(target);
 
-  const result = await importFile(admin, [template.text], target);
+    const result = await importFile(admin, [template.text, 'N-1,North,,n@example.org'], target);
 
-  expect(result).toMatchObject({
-    status: 'completed',
-    report: { newCount: 1, invitationCount: 2 },
-    omissions: { headers: [] },
-  });
-});
+    expect(result).toMatchObject({
+      status: 'completed',
+      report: { newCount: 1, invitationCount: 1 },
+      omissions: { headers: [], rowNumbers: [2] },
+    });
+  },
+);

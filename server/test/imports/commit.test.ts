@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { runConcurrently } from '../support/concurrency.js';
 import {
@@ -12,10 +13,20 @@ import {
   runQueuedImports,
   uploadFile,
 } from '../support/imports.js';
+import { deliverQueuedEmails } from '../support/notifications.js';
 import { fetchAllPages } from '../support/pagination.js';
-import { api, clock, factories, requestAs, runJob, services } from '../support/testServer.js';
+import {
+  api,
+  clock,
+  db,
+  factories,
+  messageLog,
+  requestAs,
+  runJob,
+  services,
+} from '../support/testServer.js';
 
-const TWO_BATCH_ROW_COUNT = 501;
+const BATCH_ROW_COUNT = 500;
 
 let manager;
 let student;
@@ -29,13 +40,19 @@ function createLessonDraft(count = 1) {
   return createDraft(manager, createLessonLines(student, count));
 }
 
+/** The first batch is for `student`, and the second for another family. */
+async function createTwoBatchDraft() {
+  const [, otherLine] = createLessonLines(await factories.createBillingAccount(), 1);
+  return createDraft(manager, [...createLessonLines(student, BATCH_ROW_COUNT), otherLine]);
+}
+
 /** Lets the first batch of invoices be saved, and runs `action` before the second. */
 function interceptSecondBatch(action) {
   const { invoiceCreationService } = services;
   const createInvoices = invoiceCreationService.createInvoices.bind(invoiceCreationService);
   vi.spyOn(invoiceCreationService, 'createInvoices')
     .mockImplementationOnce(createInvoices)
-    .mockImplementationOnce((...args) => action().then(() => createInvoices(...args)));
+    .mockImplementationOnce((...args) => action(args[0]).then(() => createInvoices(...args)));
 }
 
 it('stores no invoice before the commit', async () => {
@@ -65,13 +82,46 @@ it('issues rows with one student, title and due date as one invoice', async () =
 });
 
 it('reports its progress while its transaction is open', async () => {
-  const draft = await createLessonDraft(TWO_BATCH_ROW_COUNT);
+  const draft = await createTwoBatchDraft();
   const getProgress = async () => (await getImport(manager, draft)).progressPercent;
   interceptSecondBatch(async () => await expect.poll(getProgress, { timeout: 20_000 }).toBe(66));
 
   const result = await runDraft(manager, draft);
 
   expect(result).toMatchObject({ status: 'completed', progressPercent: 100 });
+});
+
+describe('a file that is sorted by fee', () => {
+  /** The rows of the parent's two children are more than one batch apart. */
+  async function importForParent() {
+    const parent = await factories.createParent({ billingAccountId: student.id });
+    const sibling = await factories.addChild({ parentId: parent.id });
+    const [header, ...otherLines] = createLessonLines(
+      await factories.createBillingAccount(),
+      BATCH_ROW_COUNT,
+    );
+    await importFile(manager, [
+      header,
+      `${student.externalId};Bus;2027-03-04;45`,
+      ...otherLines,
+      `${sibling.externalId};Tuition;2027-03-04;300`,
+    ]);
+    return parent;
+  }
+
+  it('gives a parent one notification', async () => {
+    const { body } = await requestAs(await importForParent()).get('/notifications');
+
+    expect(body.items).toMatchObject([{ kind: 'invoices_issued' }]);
+  });
+
+  it('gives a parent one email', async () => {
+    const parent = await importForParent();
+
+    await deliverQueuedEmails();
+
+    expect(messageLog.listMessages(parent.email)).toHaveLength(1);
+  });
 });
 
 describe('duplicates', () => {
@@ -134,11 +184,26 @@ describe('duplicates', () => {
     expect(await listStoredInvoices(student)).toHaveLength(50);
   });
 
-  it('returns to the preview when it would issue more than the manager confirmed', async () => {
+  it('does not issue again an invoice that was voided after the preview', async () => {
     await importFile(manager, createLessonLines(student, 1));
     const draft = await createLessonDraft(2);
     const [invoice] = await listStoredInvoices(student);
     await requestAs(manager).post(`/invoices/${invoice.id}/void`).send({ reason: 'Wrong' });
+
+    const result = await runDraft(manager, draft);
+
+    expect(result).toMatchObject({ status: 'completed', report: { newCount: 1 } });
+  });
+
+  it('returns to the preview when it would issue more than the manager confirmed', async () => {
+    await importFile(manager, createLessonLines(student, 1));
+    const draft = await createLessonDraft(2);
+    await db
+      .updateTable('billingAccounts')
+      .set({ externalId: student.id })
+      .where('id', '=', student.id)
+      .execute();
+    await factories.createBillingAccount({ externalId: student.externalId });
 
     const result = await runDraft(manager, draft);
 
@@ -149,7 +214,7 @@ describe('duplicates', () => {
 describe('failure', () => {
   async function createFailedImport() {
     interceptSecondBatch(() => Promise.reject(new Error('Connection lost')));
-    return importFile(manager, createLessonLines(student, TWO_BATCH_ROW_COUNT));
+    return runDraft(manager, await createTwoBatchDraft());
   }
 
   it('stores nothing when the last batch fails', async () => {
@@ -162,7 +227,43 @@ describe('failure', () => {
   it('completes when it is committed again', async () => {
     await runDraft(manager, await createFailedImport());
 
-    expect(await listStoredInvoices(student)).toHaveLength(TWO_BATCH_ROW_COUNT);
+    expect(await listStoredInvoices(student)).toHaveLength(BATCH_ROW_COUNT);
+  });
+
+  it('reports a failure when its connection is terminated', async () => {
+    interceptSecondBatch(transaction =>
+      sql`select pg_terminate_backend(pg_backend_pid())`.execute(transaction),
+    );
+
+    const result = await runDraft(manager, await createTwoBatchDraft());
+
+    expect(result.status).toBe('failed');
+  });
+
+  it('saves a failure when the database is available again', async () => {
+    const draft = await createLessonDraft();
+    await commitDraft(manager, draft);
+    const throwConnectionError = () => {
+      throw new Error('Connection terminated unexpectedly');
+    };
+    vi.spyOn(db, 'transaction').mockImplementationOnce(throwConnectionError);
+    vi.spyOn(db, 'updateTable').mockImplementationOnce(throwConnectionError);
+
+    await services.importRunService.runImport(draft.id);
+
+    expect((await getImport(manager, draft)).status).toBe('failed');
+  });
+
+  it('reports at once an import whose transaction ended in a crash', async () => {
+    const draft = await createLessonDraft();
+
+    await db
+      .updateTable('imports')
+      .set({ status: 'running', progressPercent: 40 })
+      .where('id', '=', draft.id)
+      .execute();
+
+    expect((await getImport(manager, draft)).status).toBe('failed');
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseDate } from '../../src/modules/imports/formats/dates.js';
-import { NumberParser } from '../../src/modules/imports/formats/numbers.js';
+import { NumberParser, parsePercent } from '../../src/modules/imports/formats/numbers.js';
 
 describe('parseAmount', () => {
   const parser = new NumberParser('EUR');
@@ -73,5 +73,18 @@ describe('parseDate', () => {
     46450,
   ])('refuses %j in a day-first file', cell => {
     expect(parseDate(cell, 'day_first')).toBeNull();
+  });
+});
+
+describe('parsePercent', () => {
+  it.each([
+    ['10%', '0.10'],
+    ['12,5 %', '0.125'],
+    [5, '0.05'],
+    ['100', '1.00'],
+    ['100.5', null],
+    ['half', null],
+  ])('returns for %j the rate %j', (cell, expected) => {
+    expect(parsePercent(cell)).toBe(expected);
   });
 });

@@ -1,12 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { commitDraft, createDraft, INVOICE_HEADER, listErrors } from '../support/imports.js';
+import {
+  chooseFormats,
+  commitDraft,
+  createDraft,
+  INVOICE_HEADER,
+  listErrors,
+} from '../support/imports.js';
 import { factories, requestAs } from '../support/testServer.js';
 
 const FULL_HEADER = 'Student ID;Title;Due date;Item;Quantity;Price;Amount;Currency';
 
 const manager = await factories.createManager();
 await factories.createBillingAccount({ externalId: 'S-1' });
-await factories.createBillingAccount({ externalId: 'EXAMPLE-1' });
+await factories.createBillingAccount({ externalId: 'S-2' });
 await factories.createBillingAccount({ externalId: 'A-1', section: 'apartment' });
 
 function previewPrices(prices) {
@@ -17,11 +23,6 @@ function previewPrices(prices) {
 function previewDates(dates) {
   const lines = dates.map((date, index) => `S-1;Fee ${index};${date};10`);
   return createDraft(manager, [INVOICE_HEADER, ...lines]);
-}
-
-async function chooseFormats(draft, formats) {
-  const path = `/imports/${draft.id}/choose-formats`;
-  return (await requestAs(manager).post(path).send(formats).expect(200)).body;
 }
 
 describe('amount format', () => {
@@ -49,6 +50,23 @@ describe('amount format', () => {
         ],
       },
     ]);
+  });
+
+  it('is asked about when the only certain amount would give others three decimals', async () => {
+    const draft = await previewPrices(['1.250', '1.400', '12.50']);
+
+    expect(draft.questions).toMatchObject([{ name: 'decimalSeparator', example: '1.250' }]);
+    expect(draft.report).toBeUndefined();
+  });
+
+  it('is asked about with the exact value of a cell that has a fraction of a cent', async () => {
+    const { questions } = await previewPrices(['1.459']);
+
+    expect(questions[0].options[0]).toEqual({
+      format: 'point',
+      exampleValue: null,
+      exactValue: '1.459',
+    });
   });
 });
 
@@ -78,7 +96,9 @@ describe('date format', () => {
     ['day_first', '2027-03-04'],
     ['month_first', '2027-04-03'],
   ])('follows the answer %s', async (dateOrder, dueDate) => {
-    const { report } = await chooseFormats(await previewDates(['04/03/2027']), { dateOrder });
+    const { report } = await chooseFormats(manager, await previewDates(['04/03/2027']), {
+      dateOrder,
+    });
 
     expect(report.records).toMatchObject([{ dueDate }]);
   });
@@ -86,9 +106,9 @@ describe('date format', () => {
 
 it('keeps the first answer when the second is given', async () => {
   const draft = await createDraft(manager, [INVOICE_HEADER, 'S-1;Fee;04/03/2027;2.000']);
-  await chooseFormats(draft, { dateOrder: 'month_first' });
+  await chooseFormats(manager, draft, { dateOrder: 'month_first' });
 
-  const { report } = await chooseFormats(draft, { decimalSeparator: 'comma' });
+  const { report } = await chooseFormats(manager, draft, { decimalSeparator: 'comma' });
 
   expect(report.records).toMatchObject([{ dueDate: '2027-04-03', amount: '2000.00' }]);
 });
@@ -110,10 +130,13 @@ it.each([
   ['S-1;;0000-01-01;;;five', ['B2 required', 'C2 invalid_date', 'F2 invalid_amount']],
   [`S-1;${'x'.repeat(120)};2027-03-04;;;5`, []],
   [`S-1;${'x'.repeat(121)};2027-03-04;;;5`, ['B2 too_long']],
-  ['S-1;Fee;2027-03-04;;0;5', ['E2 too_small']],
-  ['S-1;Fee;2027-03-04;;1.5;5', ['E2 invalid_quantity']],
-  ['S-1;Fee;2027-03-04;;10000;5', []],
-  ['S-1;Fee;2027-03-04;;10001;5', ['E2 too_large']],
+  ['S-1;Fee;2027-03-04;;0;5', ['E2 invalid_quantity']],
+  ['S-1;Fee;2027-03-04;;-1;5', ['E2 invalid_quantity']],
+  ['S-1;Fee;2027-03-04;;999999999;5', []],
+  ['S-1;Fee;2027-03-04;;1000000000;5', ['E2 invalid_quantity']],
+  ['S-1;Fee;2027-03-04;;1;33.3333', ['F2 invalid_amount']],
+  ['S-1;Fee;2027-03-04;;2;0.1234567', ['F2 invalid_amount']],
+  ['S-9;Fee;soon;;;5', ['A2 unknown_account', 'C2 invalid_date']],
   ['S-1;Fee;2027-03-04;;;-5', ['F2 negative_total']],
   ['S-1;Fee;2027-03-04;;;9999999999.99', []],
   ['S-1;Fee;2027-03-04;;;10000000000', ['F2 total_too_large']],
@@ -131,6 +154,31 @@ it("does not report a discount because its invoice's other row is invalid", asyn
 
   expect(listErrors(await createDraft(manager, [FULL_HEADER, ...lines]))).toEqual([
     'F2 invalid_amount',
+  ]);
+});
+
+describe('a discount without its item', () => {
+  const OTHER_LINES = ['S-2;Term;2027-03-04;Tuition;1;900', 'S-2;Term;2027-03-04;Discount;1;-50'];
+
+  it.each([
+    ['Trem;2027-03-04', 'Term;2027-03-04', ['B2 separated_discount']],
+    ['Term;2027-03-04', 'Trem;2027-03-04', ['B3 separated_discount']],
+    ['Term;2027-03-31', 'Term;2027-03-04', ['C2 separated_discount']],
+    [';2027-03-04', 'Term;2027-03-04', ['B2 required']],
+  ])('is reported for the item %s and the discount %s as %j', async (item, discount, expected) => {
+    const lines = [`S-1;${item};Tuition;1;900`, `S-1;${discount};Discount;1;-50`];
+
+    const draft = await createDraft(manager, [FULL_HEADER, ...lines, ...OTHER_LINES]);
+
+    expect(listErrors(draft)).toEqual(expected);
+  });
+});
+
+it('reports a discount that exceeds its invoice at the discount', async () => {
+  const lines = ['S-1;Fee;2027-03-04;Tuition;1;90', 'S-1;Fee;2027-03-04;Discount;1;-500'];
+
+  expect(listErrors(await createDraft(manager, [FULL_HEADER, ...lines]))).toEqual([
+    'F3 negative_total',
   ]);
 });
 
@@ -162,10 +210,10 @@ it('counts the invoices that are already past due', async () => {
   expect((await previewDates(['2027-01-07', '2027-01-08'])).report.pastDueCount).toBe(1);
 });
 
-it('accepts its own template', async () => {
+it('accepts a row added to its template, and skips the examples', async () => {
   const template = await requestAs(manager).get('/imports/template?section=school&kind=invoices');
 
-  const { report } = await createDraft(manager, [template.text]);
+  const { report } = await createDraft(manager, [template.text, 'S-1,Trip,2027-03-04,,,85.50']);
 
-  expect(report).toMatchObject({ errorCount: 0, newCount: 1, totalAmount: '1136.00' });
+  expect(report).toMatchObject({ errorCount: 0, newCount: 1, totalAmount: '85.50' });
 });

@@ -21,6 +21,38 @@ export async function createDraft(user, content, options?) {
   return body;
 }
 
+/** `columns` maps each column letter to its field. */
+export function createColumnChoice(columns, rowFilters: object[] = []) {
+  const assignments = Object.entries(columns).map(([columnLetter, field]) => ({
+    field,
+    columnLetter,
+  }));
+  return { assignments, rowFilters };
+}
+
+async function postAnswer(user, draft, action, body) {
+  return (await requestAs(user).post(`/imports/${draft.id}/${action}`).send(body).expect(200)).body;
+}
+
+export function chooseColumns(user, draft, columns, rowFilters?) {
+  return postAnswer(user, draft, 'choose-columns', createColumnChoice(columns, rowFilters));
+}
+
+export function chooseFormats(user, draft, formats) {
+  return postAnswer(user, draft, 'choose-formats', formats);
+}
+
+export function answerDecision(user, draft, answer) {
+  return postAnswer(user, draft, 'decide', answer);
+}
+
+/** Returns the column questions of a draft in the form "weak_match price D". */
+export function listColumnQuestions({ mapping }) {
+  return mapping.questions.map(({ kind, field, columnLetters }) =>
+    [kind, field, ...columnLetters].filter(Boolean).join(' '),
+  );
+}
+
 export function commitDraft(user, draft) {
   return requestAs(user).post(`/imports/${draft.id}/commit`);
 }

@@ -1,23 +1,36 @@
+import { setTimeout } from 'node:timers/promises';
 import { addMilliseconds } from '../../common/dates.js';
+import { toCents } from '../../common/money.js';
+import { isDatabaseUnavailableError } from '../../database/availability.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { isCommittable, type Importers } from './importer.js';
+import { DecisionList } from './decisions.js';
+import { isCommittable, type ImportPlanner } from './importPlanner.js';
 import { IMPORT_STALL_TIMEOUT_MS, UNFINISHED_IMPORT_LIFETIME_MS } from './imports.limits.js';
 import {
   deleteUnfinishedImports,
   failStalledImports,
   findImport,
-  findSourceTable,
+  findTableJson,
   insertImportJob,
-  lockSectionImports,
+  lockRunningImport,
+  tryLockSectionImports,
   updateImport,
   updateProgress,
   type ImportDetailRow,
 } from './imports.repository.js';
 import type { ImportPreview } from './imports.schemas.js';
+import type { FileContent } from './importTasks.js';
 
-function getNewCount(preview: ImportPreview): number {
-  return preview.report?.newCount ?? 0;
+const SECTION_LOCK_RETRY_SECONDS = 2;
+const FAILURE_SAVE_ATTEMPT_COUNT = 60;
+const FAILURE_SAVE_INTERVAL_MS = 1000;
+
+function exceedsPreview({ report }: ImportPreview, { report: confirmed }: ImportPreview): boolean {
+  return (
+    (report?.newCount ?? 0) > (confirmed?.newCount ?? 0) ||
+    toCents(report?.totalAmount ?? '0.00') > toCents(confirmed?.totalAmount ?? '0.00')
+  );
 }
 
 /** A completed import is kept indefinitely, so it holds counts and no names or addresses. */
@@ -29,7 +42,7 @@ function omitRecords({ report }: ImportPreview): ImportPreview {
 export class ImportRunService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly importers: Importers,
+    private readonly planner: ImportPlanner,
   ) {}
 
   /** Does nothing when the import is already running or completed. */
@@ -44,15 +57,17 @@ export class ImportRunService {
   }
 
   async runImport(importId: string): Promise<void> {
-    const { db, clock, logger } = this.dependencies;
+    const { db, logger } = this.dependencies;
     try {
       const row = await findImport(db, importId);
-      if (row) {
-        await db.transaction().execute(transaction => this.saveRecords(transaction, row));
+      const tableJson = await findTableJson(db, importId, 'running');
+      if (row && tableJson) {
+        const content = await this.planner.readContent(row, tableJson);
+        await db.transaction().execute(transaction => this.saveRecords(transaction, row, content));
       }
     } catch (error) {
       logger.error({ err: error, importId }, 'Import failed');
-      await updateImport(db, importId, ['running'], { status: 'failed', updatedAt: clock.now() });
+      await this.saveFailure(importId);
     }
   }
 
@@ -62,17 +77,38 @@ export class ImportRunService {
     await deleteUnfinishedImports(db, addMilliseconds(clock.now(), -UNFINISHED_IMPORT_LIFETIME_MS));
   }
 
-  private async saveRecords(transaction: Transaction, row: ImportDetailRow): Promise<void> {
+  /** Retries while the database is unavailable, which is the usual cause of the failure. */
+  private async saveFailure(importId: string, attemptNumber = 1): Promise<void> {
+    const { db, clock } = this.dependencies;
+    try {
+      await updateImport(db, importId, ['running'], { status: 'failed', updatedAt: clock.now() });
+    } catch (error) {
+      if (!isDatabaseUnavailableError(error) || attemptNumber === FAILURE_SAVE_ATTEMPT_COUNT) {
+        throw error;
+      }
+      await setTimeout(FAILURE_SAVE_INTERVAL_MS);
+      await this.saveFailure(importId, attemptNumber + 1);
+    }
+  }
+
+  private async saveRecords(
+    transaction: Transaction,
+    row: ImportDetailRow,
+    content: FileContent,
+  ): Promise<void> {
     const { clock } = this.dependencies;
-    await lockSectionImports(transaction, row.section);
-    const table = await findSourceTable(transaction, row.id, 'running');
-    if (!table) {
+    if (!(await tryLockSectionImports(transaction, row.section))) {
+      await insertImportJob(transaction, row.id, SECTION_LOCK_RETRY_SECONDS);
+      return;
+    }
+    if (!(await lockRunningImport(transaction, row.id))) {
       return;
     }
 
     // The database may have changed since the preview. The manager confirms a larger import again.
-    const plan = await this.importers[row.kind].createPlan(transaction, { ...row, table });
-    if (!isCommittable(plan.preview) || getNewCount(plan.preview) > getNewCount(row.preview)) {
+    const decisions = new DecisionList(row.decisionActions);
+    const plan = await this.planner.createPlan(transaction, row, content, decisions);
+    if (!isCommittable(plan.preview) || exceedsPreview(plan.preview, row.preview)) {
       await updateImport(transaction, row.id, ['running'], {
         status: 'draft',
         preview: JSON.stringify(plan.preview),
@@ -92,6 +128,8 @@ export class ImportRunService {
       preview: JSON.stringify(omitRecords(plan.preview)),
       progressPercent: 100,
       sourceTable: null,
+      columnChoice: null,
+      decisionActions: '{}',
       updatedAt: clock.now(),
     });
     if (!isCompleted) {

@@ -1,38 +1,45 @@
+import { setImmediate } from 'node:timers/promises';
+import { splitIntoBatches } from '../../common/collections.js';
 import type { BillingSection } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
-import { PREVIEW_MAX_ERROR_COUNT } from './imports.limits.js';
-import type { ImportFormats, ImportKind, ImportPreview, ImportReport } from './imports.schemas.js';
-import type { RowReader } from './spreadsheet/rowReader.js';
-import type { Table } from './spreadsheet/table.js';
+import type { DecisionList } from './decisions.js';
+import type { ImportReport, RowError } from './imports.schemas.js';
 
 export const RECORDS_PER_STEP = 500;
 
-export type ImportSource = {
+export type ImportContext = {
+  db: Database;
+  importId: string;
   section: BillingSection;
+  fileName: string;
   createdBy: string;
-  table: Table;
-  formats: ImportFormats;
+  decisions: DecisionList;
 };
 
-/** What an import would change in the database as it is now. */
-export type ImportPlan = {
-  preview: ImportPreview;
-  /** Each step saves one batch of records. */
-  steps: ((transaction: Transaction) => Promise<unknown>)[];
+/** Saves one batch of records. */
+export type ImportStep = (transaction: Transaction) => Promise<unknown>;
+
+/** What a file's valid records would change in the database as it is now. */
+export type RecordPlan = {
+  report: Omit<ImportReport, 'errorCount' | 'errors'>;
+  /** The errors that only a comparison with the database shows. */
+  errors: RowError[];
+  steps: ImportStep[];
 };
 
-export interface Importer {
-  /** Writes nothing. */
-  createPlan(db: Database, source: ImportSource): Promise<ImportPlan>;
+/** Yields to the event loop between batches, so that a large file delays no other request. */
+export async function mapInBatches<Item, Result>(
+  items: Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const batch of splitIntoBatches(items, RECORDS_PER_STEP)) {
+    results.push(...batch.map(mapItem));
+    await setImmediate();
+  }
+  return results;
 }
 
-export type Importers = Record<ImportKind, Importer>;
-
-export function isCommittable(preview: ImportPreview): boolean {
-  return preview.report?.errorCount === 0;
-}
-
-export function collectErrors(readers: RowReader[]): Pick<ImportReport, 'errorCount' | 'errors'> {
-  const errors = readers.flatMap(reader => reader.errors);
-  return { errorCount: errors.length, errors: errors.slice(0, PREVIEW_MAX_ERROR_COUNT) };
+export function sortByRow<Item extends { rowNumber: number }>(items: Item[]): Item[] {
+  return items.toSorted((left, right) => left.rowNumber - right.rowNumber);
 }

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { BillingServices } from '../billing/billing.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import { AccountImporter } from './accounts/accountImporter.js';
+import { ImportPlanner } from './importPlanner.js';
 import { ImportRunService } from './importRuns.service.js';
 import { createImportJobs } from './imports.jobs.js';
 import { importOperations } from './imports.openapi.js';
@@ -16,14 +17,15 @@ export function createImportServices(
   dependencies: Dependencies,
   services: BillingServices & MembershipServices,
 ): ImportServices {
-  const importers = {
-    accounts: new AccountImporter(services),
-    invoices: new InvoiceImporter(dependencies, services),
-  };
-  const importRunService = new ImportRunService(dependencies, importers);
+  const planner = new ImportPlanner(
+    dependencies,
+    new AccountImporter(services),
+    new InvoiceImporter(dependencies, services),
+  );
+  const importRunService = new ImportRunService(dependencies, planner);
   return {
     importRunService,
-    importService: new ImportService(dependencies, importers, importRunService),
+    importService: new ImportService(dependencies, planner, importRunService),
   };
 }
 

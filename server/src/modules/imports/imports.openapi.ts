@@ -7,7 +7,9 @@ import {
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import { FILE_UPLOAD_BODY } from '../../middleware/fileUpload.js';
+import { columnChoiceSchema } from './columns/columns.schemas.js';
 import {
+  decisionAnswerSchema,
   importDetailSchema,
   importFormatsSchema,
   importSchema,
@@ -57,6 +59,18 @@ export const importOperations: RouteConfig[] = [
     },
   },
   {
+    operationId: 'chooseImportColumns',
+    method: 'post',
+    path: '/imports/{id}/choose-columns',
+    request: { params: idParamsSchema, body: describeJsonBody(columnChoiceSchema) },
+    responses: {
+      200: describeJsonResponse(
+        "The draft, with its other answers reset. The choice also applies to the caller's later files with the same headers",
+        importDetailSchema,
+      ),
+    },
+  },
+  {
     operationId: 'chooseImportFormats',
     method: 'post',
     path: '/imports/{id}/choose-formats',
@@ -66,6 +80,15 @@ export const importOperations: RouteConfig[] = [
         'The draft. It has a report once every question is answered',
         importDetailSchema,
       ),
+    },
+  },
+  {
+    operationId: 'answerImportDecision',
+    method: 'post',
+    path: '/imports/{id}/decide',
+    request: { params: idParamsSchema, body: describeJsonBody(decisionAnswerSchema) },
+    responses: {
+      200: describeJsonResponse('The draft, with the answer in its report', importDetailSchema),
     },
   },
   {

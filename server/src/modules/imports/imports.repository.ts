@@ -3,6 +3,8 @@ import type { BillingSection } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Imports, ImportStatus } from '../../database/schema.generated.js';
+import type { ConfirmedColumnChoice } from './columns/columns.schemas.js';
+import type { DecisionActions } from './decisions.js';
 import type {
   Import,
   ImportCursor,
@@ -11,21 +13,21 @@ import type {
   ImportTarget,
   Omissions,
 } from './imports.schemas.js';
-import type { Table } from './spreadsheet/table.js';
 
 export type ImportRow = Omit<Import, 'createdAt'> & { createdAt: Date };
 
-export type ImportDetailRow = ImportRow & {
-  createdBy: string;
+/** The manager's answers, and the preview that follows from them. */
+export type DraftState = {
+  columnChoice: ConfirmedColumnChoice | null;
   formats: ImportFormats;
+  decisionActions: DecisionActions;
   omissions: Omissions;
   preview: ImportPreview;
 };
 
-type NewImport = ImportTarget &
-  Pick<ImportDetailRow, 'fileName' | 'omissions' | 'preview' | 'createdBy' | 'createdAt'> & {
-    table: Table;
-  };
+export type ImportDetailRow = ImportRow & DraftState & { createdBy: string };
+
+type NewImport = Omit<ImportDetailRow, 'status' | 'progressPercent'>;
 
 export const RUN_IMPORT_JOB = 'run_import';
 
@@ -39,47 +41,51 @@ const IMPORT_COLUMNS = [
   'createdAt',
 ] as const;
 
-export async function insertImport(
-  db: Database,
-  { table, omissions, preview, ...values }: NewImport,
-): Promise<string> {
-  const { id } = await db
+function serializeDraftState(state: DraftState): Record<keyof DraftState, string> {
+  return {
+    columnChoice: JSON.stringify(state.columnChoice),
+    formats: JSON.stringify(state.formats),
+    decisionActions: JSON.stringify(state.decisionActions),
+    omissions: JSON.stringify(state.omissions),
+    preview: JSON.stringify(state.preview),
+  };
+}
+
+export async function insertImport(db: Database, row: NewImport, tableJson: string): Promise<void> {
+  await db
     .insertInto('imports')
     .values({
-      ...values,
-      sourceTable: JSON.stringify(table),
-      omissions: JSON.stringify(omissions),
-      preview: JSON.stringify(preview),
-      updatedAt: values.createdAt,
+      ...row,
+      ...serializeDraftState(row),
+      sourceTable: tableJson,
+      updatedAt: row.createdAt,
     })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+    .execute();
 }
 
 export function findImport(db: Database, id: string): Promise<ImportDetailRow | undefined> {
   return db
     .selectFrom('imports')
-    .select([...IMPORT_COLUMNS, 'createdBy', 'formats', 'omissions', 'preview'])
+    .select(IMPORT_COLUMNS)
+    .select(['createdBy', 'columnChoice', 'formats', 'decisionActions', 'omissions', 'preview'])
     .where('id', '=', id)
     .$castTo<ImportDetailRow>()
     .executeTakeFirst();
 }
 
 /** Returns undefined unless the import has `status`. */
-export async function findSourceTable(
+export async function findTableJson(
   db: Database,
   id: string,
   status: 'draft' | 'running',
-): Promise<Table | undefined> {
+): Promise<string | undefined> {
   const row = await db
     .selectFrom('imports')
-    .select('sourceTable')
+    .select(sql<string>`source_table::text`.as('tableJson'))
     .where('id', '=', id)
     .where('status', '=', status)
-    .$castTo<{ sourceTable: Table }>()
     .executeTakeFirst();
-  return row?.sourceTable;
+  return row?.tableJson;
 }
 
 export function listCommittedImports(
@@ -121,10 +127,25 @@ export async function updateImport(
   return numUpdatedRows > 0n;
 }
 
+/** Returns false, and changes nothing, unless the import is a draft. */
+export function updateDraft(
+  db: Database,
+  id: string,
+  state: DraftState,
+  updatedAt: Date,
+): Promise<boolean> {
+  return updateImport(db, id, ['draft'], { ...serializeDraftState(state), updatedAt });
+}
+
 /** The job has one attempt, because the manager decides whether to repeat a failed import. */
-export async function insertImportJob(transaction: Transaction, id: string): Promise<void> {
+export async function insertImportJob(
+  transaction: Transaction,
+  id: string,
+  delaySeconds = 0,
+): Promise<void> {
   await sql`
-    select from graphile_worker.add_job(${RUN_IMPORT_JOB}, ${JSON.stringify({ id })}, max_attempts => 1)
+    select from graphile_worker.add_job(${RUN_IMPORT_JOB}, ${JSON.stringify({ id })},
+      run_at => now() + make_interval(secs => ${delaySeconds}), max_attempts => 1)
   `.execute(transaction);
 }
 
@@ -144,12 +165,46 @@ export async function updateProgress(
     .execute();
 }
 
-/** Makes the imports of one section run one after another, so that each sees the other's records. */
-export async function lockSectionImports(
+/**
+ * Makes the imports of one section run one after another, so that each sees the other's records.
+ * Returns false when another import holds the lock.
+ */
+export async function tryLockSectionImports(
   transaction: Transaction,
   section: BillingSection,
-): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${`imports:${section}`}))`.execute(transaction);
+): Promise<boolean> {
+  const { rows } = await sql<{ isLocked: boolean }>`
+    select pg_try_advisory_xact_lock(hashtext(${`imports:${section}`})) as is_locked
+  `.execute(transaction);
+  return rows[0]?.isLocked === true;
+}
+
+/** Returns false unless the import is running. The lock allows updates of its progress. */
+export async function lockRunningImport(transaction: Transaction, id: string): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('imports')
+    .select('id')
+    .where('id', '=', id)
+    .where('status', '=', 'running')
+    .forKeyShare()
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** A run reports progress only while it locks its row, so progress without a lock shows a crash. */
+export async function failInterruptedImports(db: Database): Promise<void> {
+  const interruptedImports = db
+    .selectFrom('imports')
+    .select('id')
+    .where('status', '=', sql.lit('running'))
+    .where('progressPercent', '>', 0)
+    .forUpdate()
+    .skipLocked();
+  await db
+    .updateTable('imports')
+    .set({ status: 'failed' })
+    .where('id', 'in', interruptedImports)
+    .execute();
 }
 
 export async function failStalledImports(db: Database, updatedBefore: Date): Promise<void> {

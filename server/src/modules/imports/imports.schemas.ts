@@ -7,6 +7,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { columnMappingSchema } from './columns/columns.schemas.js';
 
 const importKindSchema = z.enum(['accounts', 'invoices']).meta({ id: 'ImportKind' });
 export type ImportKind = z.infer<typeof importKindSchema>;
@@ -41,6 +42,13 @@ const formatQuestionSchema = z
       z.object({
         format: formatSchema,
         exampleValue: z.string().nullable().meta({ description: 'An ISO date or an amount' }),
+        exactValue: z
+          .string()
+          .optional()
+          .meta({
+            description:
+              'Given when the value has a fraction of a cent, as a quantity or a unit price can',
+          }),
       }),
     ),
     answer: formatSchema.optional(),
@@ -62,6 +70,15 @@ const rowErrorSchema = z
   .meta({ id: 'ImportRowError' });
 export type RowError = z.infer<typeof rowErrorSchema>;
 
+const accountChangeSchema = z
+  .object({
+    field: z.enum(['name', 'className', 'email']),
+    oldValue: z.string().nullable(),
+    newValue: z.string().nullable(),
+  })
+  .meta({ id: 'ImportChange' });
+export type AccountChange = z.infer<typeof accountChangeSchema>;
+
 const importRecordSchema = z
   .object({
     rowNumber: z.int(),
@@ -70,22 +87,89 @@ const importRecordSchema = z
     details: z.array(z.string()),
     dueDate: dateSchema.optional(),
     amount: amountSchema.optional(),
+    changes: z.array(accountChangeSchema).optional().meta({ description: 'Of a stored account' }),
   })
   .meta({ id: 'ImportRecord' });
 export type ImportRecord = z.infer<typeof importRecordSchema>;
+
+const decisionKindSchema = z
+  .enum([
+    'similar_id',
+    'repeated_id',
+    'same_name',
+    'omitted_email',
+    'similar_account',
+    'other_due_date',
+    'similar_title',
+    'voided',
+  ])
+  .meta({ id: 'ImportDecisionKind' });
+export type DecisionKind = z.infer<typeof decisionKindSchema>;
+
+const decisionActionSchema = z.enum(['skip', 'merge', 'apply']).meta({
+  id: 'ImportDecisionAction',
+  description:
+    '`skip` is the default. `apply` imports the record, or removes the omitted address. `merge` updates the similar account from the row',
+});
+export type DecisionAction = z.infer<typeof decisionActionSchema>;
+
+const decisionSchema = z
+  .object({
+    key: z.string(),
+    action: decisionActionSchema,
+    record: importRecordSchema,
+    similarRecord: z
+      .object({
+        name: z.string(),
+        details: z.array(z.string()),
+        dueDate: dateSchema.optional(),
+        amount: amountSchema.optional(),
+        voidReason: z.string().optional(),
+      })
+      .optional(),
+    email: z.string().optional().meta({ description: 'A stored address that the row omits' }),
+  })
+  .meta({ id: 'ImportDecision' });
+export type Decision = z.infer<typeof decisionSchema>;
+
+const decisionGroupSchema = z
+  .object({
+    kind: decisionKindSchema,
+    actions: z.array(decisionActionSchema).meta({ description: 'The possible actions' }),
+    decisionCount: z.int(),
+    commonAction: decisionActionSchema.optional(),
+    decisions: z.array(decisionSchema).meta({ description: 'The first decisions, in row order' }),
+  })
+  .meta({ id: 'ImportDecisionGroup' });
+export type DecisionGroup = z.infer<typeof decisionGroupSchema>;
+
+export const decisionAnswerSchema = z
+  .object({
+    kind: decisionKindSchema,
+    key: z.string().optional().meta({ description: 'Omit it to answer every decision of `kind`' }),
+    action: decisionActionSchema,
+  })
+  .meta({ id: 'ImportDecisionAnswer' });
+export type DecisionAnswer = z.infer<typeof decisionAnswerSchema>;
 
 const importReportSchema = z
   .object({
     newCount: z.int(),
     updatedCount: z.int(),
-    duplicateCount: z.int().meta({ description: 'Records that exist already and are skipped' }),
+    duplicateCount: z.int().meta({ description: 'Records that are skipped as duplicates' }),
+    likelyDuplicateCount: z
+      .int()
+      .optional()
+      .meta({ description: 'The part of `duplicateCount` that a decision can still import' }),
     invitationCount: z.int(),
     pastDueCount: z.int(),
     totalAmount: amountSchema.nullable().meta({ description: 'The sum of the new invoices' }),
     errorCount: z.int(),
     errors: z.array(rowErrorSchema).meta({ description: 'The first errors, in row order' }),
     records: z.array(importRecordSchema).meta({ description: 'The first new or updated records' }),
-    duplicates: z.array(importRecordSchema).meta({ description: 'The first skipped records' }),
+    duplicates: z
+      .array(importRecordSchema)
+      .meta({ description: 'The first skipped records, with likely duplicates last' }),
     changedAmountRowNumbers: z
       .array(z.int())
       .meta({ description: 'Skipped invoices whose amount differs from the issued one' }),
@@ -98,16 +182,19 @@ export type ImportReport = z.infer<typeof importReportSchema>;
 
 const importPreviewSchema = z.object({
   questions: z.array(formatQuestionSchema),
+  mapping: columnMappingSchema.optional(),
+  decisionGroups: z.array(decisionGroupSchema).optional(),
   report: importReportSchema.optional(),
 });
-/** `report` is absent until every question has an answer. */
+/** `report` is absent until the mapping is confirmed and every question has an answer. */
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 const omissionsSchema = z
   .object({
     sheetNames: z.array(z.string()).meta({ description: 'Further sheets with the same columns' }),
     headers: z.array(z.string()).meta({ description: 'Columns that are not imported' }),
-    rowNumbers: z.array(z.int()).meta({ description: 'Totals rows and repeated headers' }),
+    rowNumbers: z.array(z.int()).meta({ description: 'Totals, repeated headers and example rows' }),
+    filteredRowCount: z.int().optional().meta({ description: 'Rows that a row filter excludes' }),
   })
   .meta({ id: 'ImportOmissions' });
 export type Omissions = z.infer<typeof omissionsSchema>;

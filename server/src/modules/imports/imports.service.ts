@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { assertManager, isManager, type AuthenticatedUser } from '../../common/access.js';
 import { addDays, getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
@@ -5,28 +6,35 @@ import { createPage, decodeCursor, type Page } from '../../common/pagination.js'
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UploadedFile } from '../../middleware/fileUpload.js';
-import { isCommittable, type Importers } from './importer.js';
+import { findColumnChoice, saveColumnChoice } from './columns/columnChoices.repository.js';
+import { assertValidChoice } from './columns/columnMapping.js';
+import type { ColumnChoice } from './columns/columns.schemas.js';
+import { assertValidAnswer, DecisionList } from './decisions.js';
+import { isCommittable, type ImportPlanner } from './importPlanner.js';
 import type { ImportRunService } from './importRuns.service.js';
 import { IMPORT_REQUESTS_PER_USER } from './imports.limits.js';
 import {
+  failInterruptedImports,
   findImport,
-  findSourceTable,
+  findTableJson,
   insertImport,
   listCommittedImports,
-  updateImport,
+  updateDraft,
   type ImportDetailRow,
   type ImportRow,
 } from './imports.repository.js';
 import {
   importCursorSchema,
+  type DecisionAnswer,
   type Import,
   type ImportDetail,
   type ImportFormats,
   type ImportTarget,
   type ListImportsQuery,
 } from './imports.schemas.js';
-import { createLayout, formatTemplate } from './layouts.js';
-import { readTable } from './spreadsheet/table.js';
+import { createLayout } from './importTasks.js';
+import { rethrowReadError } from './spreadsheet/sheet.js';
+import { formatTemplate } from './templates.js';
 
 const TEMPLATE_DUE_IN_DAYS = 30;
 
@@ -43,13 +51,17 @@ function toImport(row: ImportRow): Import {
   };
 }
 
+function createNotDraftError(id: string): ConflictError {
+  return new ConflictError('import_already_committed', `Import ${id} is not a draft`);
+}
+
 /** An import is visible only to the manager who uploaded it. */
 export class ImportService {
   private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly importers: Importers,
+    private readonly planner: ImportPlanner,
     private readonly importRunService: ImportRunService,
   ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, IMPORT_REQUESTS_PER_USER);
@@ -67,34 +79,46 @@ export class ImportService {
     target: ImportTarget,
     receiveFile: () => Promise<UploadedFile>,
   ): Promise<ImportDetail> {
-    const { db, clock, config } = this.dependencies;
+    const { db, clock, config, taskRunner } = this.dependencies;
     assertManager(user, target.section);
     await this.writeLimiter.countRequest(user.id);
 
-    const file = await receiveFile();
-    const { table, omissions } = await readTable(file, createLayout(target, config.CURRENCY));
-    const source = { ...target, table, createdBy: user.id };
-    const { preview } = await this.importers[target.kind].createPlan(db, {
-      ...source,
+    const { name: fileName, content: fileContent } = await receiveFile();
+    const layoutOptions = { ...target, currency: config.CURRENCY };
+    const { tableJson, columns, otherSheetNames } = await taskRunner
+      .runTask('readImportTable', {
+        ...layoutOptions,
+        file: { name: fileName, content: fileContent },
+      })
+      .catch(rethrowReadError);
+    const layoutName = createLayout(layoutOptions).name;
+    const columnChoice = await findColumnChoice(db, { userId: user.id, layoutName, columns });
+
+    const source = {
+      ...target,
+      id: randomUUID(),
+      fileName,
+      createdBy: user.id,
+      columnChoice,
       formats: {},
-    });
-    const id = await insertImport(db, {
-      ...source,
-      fileName: file.name,
-      omissions,
-      preview,
-      createdAt: clock.now(),
-    });
-    return this.getImport(user, id);
+    };
+    const content = await this.planner.readContent(source, tableJson);
+    const { preview } = await this.planner.createPlan(db, source, content, new DecisionList({}));
+    const omissions = { ...content.omissions, sheetNames: otherSheetNames };
+    const draft = { ...source, preview, omissions, decisionActions: {}, createdAt: clock.now() };
+    await insertImport(db, draft, tableJson);
+    return this.getImport(user, draft.id);
   }
 
   async getImport(user: AuthenticatedUser, id: string): Promise<ImportDetail> {
+    await failInterruptedImports(this.dependencies.db);
     const row = await this.getOwnImport(user, id);
     return { ...toImport(row), ...row.preview, omissions: row.omissions };
   }
 
   async listImports(user: AuthenticatedUser, query: ListImportsQuery): Promise<Page<Import>> {
     assertManager(user, query.section);
+    await failInterruptedImports(this.dependencies.db);
     const rows = await listCommittedImports(this.dependencies.db, {
       ...query,
       createdBy: user.id,
@@ -104,27 +128,47 @@ export class ImportService {
     return createPage(rows.map(toImport), query.limit, ({ createdAt, id }) => ({ createdAt, id }));
   }
 
-  /** Answers a draft's format questions, and computes its preview again. */
+  /** Also remembers the choice for the manager's next file with the same headers. */
+  async chooseColumns(
+    user: AuthenticatedUser,
+    id: string,
+    choice: ColumnChoice,
+  ): Promise<ImportDetail> {
+    const { db, config } = this.dependencies;
+    const row = await this.getOwnImport(user, id);
+    const { mapping } = row.preview;
+    if (!mapping) {
+      throw createNotDraftError(id);
+    }
+    const layout = createLayout({ ...row, currency: config.CURRENCY });
+    assertValidChoice(choice, mapping, layout);
+
+    const columnChoice = { ...choice, questions: mapping.questions };
+    // The earlier answers were about the cells of other columns.
+    await this.updatePreview({ ...row, columnChoice, formats: {}, decisionActions: {} });
+    const choiceKey = { userId: user.id, layoutName: layout.name, columns: mapping.columns };
+    await saveColumnChoice(db, choiceKey, columnChoice);
+    return this.getImport(user, id);
+  }
+
   async chooseFormats(
     user: AuthenticatedUser,
     id: string,
     answers: ImportFormats,
   ): Promise<ImportDetail> {
-    const { db, clock } = this.dependencies;
     const row = await this.getOwnImport(user, id);
-    await this.writeLimiter.countRequest(user.id);
-    const table = await findSourceTable(db, id, 'draft');
-    if (!table) {
-      throw new ConflictError('import_already_committed', `Import ${id} is not a draft`);
-    }
+    await this.updatePreview({ ...row, formats: { ...row.formats, ...answers } });
+    return this.getImport(user, id);
+  }
 
-    const formats = { ...row.formats, ...answers };
-    const { preview } = await this.importers[row.kind].createPlan(db, { ...row, table, formats });
-    await updateImport(db, id, ['draft'], {
-      formats: JSON.stringify(formats),
-      preview: JSON.stringify(preview),
-      updatedAt: clock.now(),
-    });
+  async answerDecision(
+    user: AuthenticatedUser,
+    id: string,
+    answer: DecisionAnswer,
+  ): Promise<ImportDetail> {
+    const row = await this.getOwnImport(user, id);
+    assertValidAnswer(answer);
+    await this.updatePreview(row, answer);
     return this.getImport(user, id);
   }
 
@@ -140,6 +184,25 @@ export class ImportService {
     }
     await this.importRunService.enqueueImport(id);
     return this.getImport(user, id);
+  }
+
+  /** Stores the answers in `row` and `answer`, with the preview that follows from them. */
+  private async updatePreview(row: ImportDetailRow, answer?: DecisionAnswer): Promise<void> {
+    const { db, clock } = this.dependencies;
+    await this.writeLimiter.countRequest(row.createdBy);
+    const tableJson = await findTableJson(db, row.id, 'draft');
+    if (!tableJson) {
+      throw createNotDraftError(row.id);
+    }
+
+    const content = await this.planner.readContent(row, tableJson);
+    const decisions = new DecisionList(row.decisionActions, answer);
+    const { preview } = await this.planner.createPlan(db, row, content, decisions);
+    const omissions = { ...content.omissions, sheetNames: row.omissions.sheetNames };
+    const state = { ...row, preview, omissions, decisionActions: decisions.getActions() };
+    if (!(await updateDraft(db, row.id, state, clock.now()))) {
+      throw createNotDraftError(row.id);
+    }
   }
 
   private async getOwnImport(user: AuthenticatedUser, id: string): Promise<ImportDetailRow> {

@@ -81,6 +81,10 @@ export function listAccountsByExternalId(
     .execute();
 }
 
+export function listAccountsBySection(db: Database, section: Section): Promise<BillingAccount[]> {
+  return selectAccounts(db).where('billingAccounts.section', '=', section).execute();
+}
+
 export function listAccountsByClass(db: Database, classId: string): Promise<BillingAccount[]> {
   return selectAccounts(db)
     .where('billingAccounts.classId', '=', classId)

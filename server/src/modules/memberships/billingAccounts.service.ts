@@ -17,6 +17,7 @@ import {
   insertBillingAccount,
   listAccountsByClass,
   listAccountsByExternalId,
+  listAccountsBySection,
   listBillingAccountPage,
   lockBillingAccount,
   updateBillingAccount,
@@ -185,6 +186,11 @@ export class BillingAccountService {
     externalIds: string[],
   ): Promise<BillingAccount[]> {
     return listAccountsByExternalId(db, section, externalIds);
+  }
+
+  /** The order is unspecified. The caller checks access. */
+  listSectionAccounts(db: Database, section: Section): Promise<BillingAccount[]> {
+    return listAccountsBySection(db, section);
   }
 
   /** Lists the class's students by name. The caller checks access. */

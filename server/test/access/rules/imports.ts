@@ -1,4 +1,9 @@
-import { commitDraft, createDraft, INVOICE_HEADER } from '../../support/imports.js';
+import {
+  commitDraft,
+  createColumnChoice,
+  createDraft,
+  INVOICE_HEADER,
+} from '../../support/imports.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
 import { refuseOthers } from '../outcomes.js';
@@ -43,6 +48,18 @@ export const IMPORT_RULES = {
   chooseImportFormats: {
     ...MANAGE_IMPORT,
     createRequest: targetRecord({ body: { dateOrder: 'day_first', decimalSeparator: 'point' } }),
+  },
+  chooseImportColumns: {
+    ...MANAGE_IMPORT,
+    createRequest: targetRecord({
+      body: createColumnChoice({ A: 'externalId', B: 'title', C: 'dueDate', D: 'price' }, [
+        { columnLetter: 'B', excludedValues: ['Trip'] },
+      ]),
+    }),
+  },
+  answerImportDecision: {
+    ...MANAGE_IMPORT,
+    createRequest: targetRecord({ body: { kind: 'voided', key: '2', action: 'apply' } }),
   },
   commitImport: MANAGE_IMPORT,
 };

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
 import type { InvoiceRow } from '../invoices/invoices.repository.js';
 
 export type InvoiceKey = Pick<InvoiceRow, 'billingAccountId' | 'title' | 'dueDate'>;
-export type DuplicateInvoice = InvoiceKey & Pick<InvoiceRow, 'id' | 'number' | 'amount'>;
+export type IssuedInvoice = InvoiceKey & Pick<InvoiceRow, 'number' | 'amount' | 'voidReason'>;
+export type DueDateFilter = { billingAccountIds: string[]; firstDate: string; lastDate: string };
 
 type SharedColumns = Pick<InvoiceRow, 'section' | 'currency' | 'issueDate' | 'batchId'>;
 type NewInvoice = InvoiceKey &
@@ -47,20 +49,15 @@ export async function insertInvoices(
   `.execute(transaction);
 }
 
-export async function listDuplicateInvoices(
+export function listInvoicesByDueDate(
   db: Database,
-  keys: InvoiceKey[],
-): Promise<DuplicateInvoice[]> {
-  const { rows } = await sql<DuplicateInvoice>`
-    select id, number, billing_account_id, title, due_date, amount
-    from invoices
-    where status <> 'void' and (billing_account_id, lower(title), due_date) in (
-      select key_account_id, lower(key_title), key_due_date from unnest(
-        ${keys.map(key => key.billingAccountId)}::uuid[],
-        ${keys.map(key => key.title)}::text[],
-        ${keys.map(key => key.dueDate)}::date[]
-      ) as keys (key_account_id, key_title, key_due_date)
-    )
-  `.execute(db);
-  return rows;
+  { billingAccountIds, firstDate, lastDate }: DueDateFilter,
+): Promise<IssuedInvoice[]> {
+  return db
+    .selectFrom('invoices')
+    .select(['billingAccountId', 'title', 'dueDate', 'number', 'amount', 'voidReason'])
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('dueDate', '>=', firstDate)
+    .where('dueDate', '<=', lastDate)
+    .execute();
 }

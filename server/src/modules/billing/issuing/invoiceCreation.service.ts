@@ -7,10 +7,11 @@ import type { InvoiceBatchKind } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import {
   insertInvoices,
-  listDuplicateInvoices,
+  listInvoicesByDueDate,
   reserveInvoiceNumbers,
-  type DuplicateInvoice,
+  type DueDateFilter,
   type InvoiceKey,
+  type IssuedInvoice,
 } from './invoiceCreation.repository.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
@@ -18,6 +19,7 @@ import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
 import { insertBatch } from '../batches/batches.repository.js';
 
+export type { IssuedInvoice };
 export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
 
 /** `name` is that of the account, the class or the imported file. */
@@ -81,8 +83,8 @@ export class InvoiceCreationService {
     return invoiceIds;
   }
 
-  /** Lists the invoices, except void ones, whose account, title and due date equal one of `keys`. */
-  listDuplicates(db: Database, keys: InvoiceKey[]): Promise<DuplicateInvoice[]> {
-    return listDuplicateInvoices(db, keys);
+  /** Includes void invoices. The caller checks access. */
+  listIssuedInvoices(db: Database, filter: DueDateFilter): Promise<IssuedInvoice[]> {
+    return listInvoicesByDueDate(db, filter);
   }
 }

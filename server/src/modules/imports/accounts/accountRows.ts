@@ -2,13 +2,20 @@ import * as z from 'zod';
 import { emailSchema } from '../../../common/schemas.js';
 import type { BillingAccountDraft } from '../../memberships/billingAccounts.schemas.js';
 import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';
-import type { Field } from '../spreadsheet/header.js';
+import { createSimilarityKey } from '../formats/textKeys.js';
 import { createTextCellSchema, type RowReader } from '../spreadsheet/rowReader.js';
+import { getCellText, type Cell } from '../spreadsheet/sheet.js';
+import type { AccountField } from './accountLayout.js';
 
-export type FileAccount = BillingAccountDraft & { rowNumber: number };
+/** `idKey` is the similarity key of `externalId`. */
+export type FileAccount = BillingAccountDraft & { rowNumber: number; idKey: string };
+
+type AccountReader = RowReader<AccountField>;
 
 const { accountNameMaxLength, classNameMaxLength, contactEmailMaxCount, externalIdMaxLength } =
   MEMBERSHIP_LIMITS;
+
+const NAME_FIELDS: AccountField[] = ['firstName', 'name', 'lastName'];
 
 /** Also takes the address out of "Elena Novak <elena@example.org>" and of a mailto: link. */
 function splitEmails(text: string): string[] {
@@ -19,24 +26,25 @@ function splitEmails(text: string): string[] {
     .filter(email => email !== '');
 }
 
-/** A numeric ID in a column with decimals is saved to CSV as "1001.00", and to XLSX as 1001. */
-export const externalIdCellSchema = createTextCellSchema(externalIdMaxLength).transform(id =>
-  id.replace(/^(\d+)[.,]0+$/, '$1'),
-);
+export const externalIdCellSchema = createTextCellSchema(externalIdMaxLength)
+  // A spreadsheet saves a long numeric ID to CSV as "1.23457E+11", which has lost its last digits.
+  .refine(id => !/^\d([.,]\d+)?E\+\d+$/.test(id), { params: { code: 'truncated_id' } })
+  // A numeric ID in a column with decimals is displayed as "1001.00".
+  .transform(id => id.replace(/^(\d+)[.,]0{1,2}$/, '$1'));
 const nameCellSchema = createTextCellSchema(accountNameMaxLength);
 const classNameCellSchema = createTextCellSchema(classNameMaxLength);
-const emailsCellSchema = z.coerce.string().transform(splitEmails).pipe(z.array(emailSchema));
+const emailsCellSchema = z
+  .custom<Cell>()
+  .transform(cell => splitEmails(getCellText(cell)))
+  .pipe(z.array(emailSchema));
 
 /** Beside only one of "First name" and "Last name", the column "Name" holds the other part. */
-function listNameFields(reader: RowReader): Field[] {
-  const hasBothParts = reader.hasColumn('firstName') && reader.hasColumn('lastName');
-  const fields: Field[] = hasBothParts
-    ? ['firstName', 'lastName']
-    : ['firstName', 'name', 'lastName'];
-  return fields.filter(field => reader.hasColumn(field));
+function listNameFields(reader: AccountReader): AccountField[] {
+  const fields = NAME_FIELDS.filter(field => reader.hasColumn(field));
+  return fields.length === NAME_FIELDS.length ? ['name'] : fields;
 }
 
-function readName(reader: RowReader): string {
+function readName(reader: AccountReader): string {
   const fields = listNameFields(reader);
   const name = fields
     .flatMap(field => (reader.isEmpty(field) ? [] : [reader.readCell(field, nameCellSchema)]))
@@ -50,7 +58,7 @@ function readName(reader: RowReader): string {
   return name;
 }
 
-function readAccount(reader: RowReader): FileAccount | undefined {
+function readAccount(reader: AccountReader): FileAccount | undefined {
   const externalId = reader.readCell('externalId', externalIdCellSchema);
   const name = readName(reader);
   const className = reader.readOptionalCell('className', classNameCellSchema) ?? null;
@@ -58,7 +66,8 @@ function readAccount(reader: RowReader): FileAccount | undefined {
   if (externalId === undefined || !reader.isValid) {
     return undefined;
   }
-  return { rowNumber: reader.rowNumber, externalId, name, className, contactEmails };
+  const idKey = createSimilarityKey(externalId);
+  return { rowNumber: reader.rowNumber, externalId, idKey, name, className, contactEmails };
 }
 
 /** Class names ignore case, as they do in the database. */
@@ -72,7 +81,7 @@ export function hasSameNameAndClass(
 }
 
 /** Rows with one ID are one account, because school systems often export a row for each parent. */
-export function readAccounts(readers: RowReader[]): FileAccount[] {
+export function readAccounts(readers: AccountReader[]): FileAccount[] {
   const accounts = new Map<string, FileAccount>();
   for (const reader of readers) {
     const account = readAccount(reader);

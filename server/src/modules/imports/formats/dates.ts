@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { DateOrder } from '../imports.schemas.js';
-import type { Cell } from '../spreadsheet/sheet.js';
+import type { CellValue } from '../spreadsheet/sheet.js';
 
 const DATE_MAX_LENGTH = 60;
 const MONTH_NAMES = [
@@ -51,7 +51,7 @@ function parseMonth(month: string): number {
 }
 
 /** Returns YYYY-MM-DD, or null when the cell is not an existing date. Year 27 is 2027. */
-export function parseDate(cell: Cell, order: DateOrder): string | null {
+export function parseDate(cell: CellValue, order: DateOrder): string | null {
   if (typeof cell === 'number' || cell.length > DATE_MAX_LENGTH) {
     return null;
   }
@@ -67,4 +67,11 @@ export function parseDate(cell: Cell, order: DateOrder): string | null {
     day.padStart(2, '0'),
   ].join('-');
   return z.regexes.date.test(date) ? date : null;
+}
+
+/** True for "March 2027", "Mar-27" and "2027-03-01", which a spreadsheet turns into each other. */
+export function isDateLike(text: string): boolean {
+  return normalizeDateText(text)
+    .split(' ')
+    .every(word => /^\d+$/.test(word) || (word.length >= 3 && parseMonth(word) > 0));
 }

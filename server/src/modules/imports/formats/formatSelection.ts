@@ -1,21 +1,23 @@
 import type { DateOrder, DecimalSeparator, FormatQuestion } from '../imports.schemas.js';
-import type { Cell } from '../spreadsheet/sheet.js';
+import type { CellValue } from '../spreadsheet/sheet.js';
 
-type CellParser<Format> = (cell: Cell, format: Format) => string | null;
+type CellParser<Format> = (cell: CellValue, format: Format) => string | null;
 
 type FormatCandidates<Format> = {
   name: FormatQuestion['name'];
   formats: [Format, Format];
-  cells: Cell[];
+  cells: CellValue[];
   parseCell: CellParser<Format>;
   /** Gives the value that the question shows for its example. The default is `parseCell`. */
   parseExample?: CellParser<Format>;
+  /** For a cell that is valid in both formats: true when few people would mean it in `format`. */
+  isUnusualReading?: (cell: CellValue, format: Format) => boolean;
   answer: Format | undefined;
 };
 
 /**
- * Selects one format for a whole file: the one in which more of its cells are valid. When the counts
- * are equal and the formats give different values, the manager is asked, and `format` is the answer.
+ * Selects one format for a whole file: the one in which more of its cells are valid. The manager is
+ * asked, and `format` is the answer, when the counts are equal or a cell's reading would be unusual.
  */
 export function selectFormat<Format extends DateOrder | DecimalSeparator>({
   name,
@@ -23,20 +25,32 @@ export function selectFormat<Format extends DateOrder | DecimalSeparator>({
   cells,
   parseCell,
   parseExample = parseCell,
+  isUnusualReading,
   answer,
 }: FormatCandidates<Format>): { format: Format | undefined; question?: FormatQuestion } {
   const [firstFormat, secondFormat] = formats;
+  const isValid = (cell: CellValue, format: Format): boolean => parseCell(cell, format) !== null;
   const differingCells = cells.filter(
     cell => parseCell(cell, firstFormat) !== parseCell(cell, secondFormat),
   );
   const countValidCells = (format: Format): number =>
-    differingCells.filter(cell => parseCell(cell, format) !== null).length;
+    differingCells.filter(cell => isValid(cell, format)).length;
   const countDifference = countValidCells(firstFormat) - countValidCells(secondFormat);
+  const likelyFormat = countDifference >= 0 ? firstFormat : secondFormat;
 
-  const [example] = differingCells;
-  if (example === undefined || countDifference !== 0) {
-    return { format: countDifference >= 0 ? firstFormat : secondFormat };
+  const example =
+    countDifference === 0
+      ? differingCells[0]
+      : differingCells
+          .filter(cell => isUnusualReading?.(cell, likelyFormat))
+          .find(cell => formats.every(format => isValid(cell, format)));
+  if (example === undefined) {
+    return { format: likelyFormat };
   }
-  const options = formats.map(format => ({ format, exampleValue: parseExample(example, format) }));
+  const options = formats.map(format => {
+    const exampleValue = parseExample(example, format);
+    const exactValue = exampleValue === null ? parseCell(example, format) : null;
+    return { format, exampleValue, exactValue: exactValue ?? undefined };
+  });
   return { format: answer, question: { name, example: String(example), options, answer } };
 }

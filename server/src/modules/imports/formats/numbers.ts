@@ -1,10 +1,13 @@
 import { fromCents, toCents } from '../../../common/money.js';
 import type { DecimalSeparator } from '../imports.schemas.js';
-import type { Cell } from '../spreadsheet/sheet.js';
+import type { CellValue } from '../spreadsheet/sheet.js';
 
-const NUMBER_MAX_LENGTH = 40;
-// Drops the binary rounding error of a formula such as =0.1+0.2, and keeps a real third decimal.
-const TYPED_NUMBER_DECIMAL_COUNT = 5;
+const NUMBER_MAX_LENGTH = 30;
+// Drops the binary rounding error of a formula such as =0.1+0.2, and keeps a price such as 0.314159.
+const TYPED_NUMBER_FORMAT = new Intl.NumberFormat('en', {
+  useGrouping: false,
+  maximumFractionDigits: 8,
+});
 
 // Thousands are grouped by the other separator, a space or an apostrophe; India also groups by two.
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
@@ -30,9 +33,9 @@ export class NumberParser {
   }
 
   /** Returns a decimal such as "-1250.5", with no trailing zeros, or null for any other text. */
-  parseDecimal(cell: Cell, separator: DecimalSeparator): string | null {
+  parseDecimal(cell: CellValue, separator: DecimalSeparator): string | null {
     if (typeof cell === 'number') {
-      return this.parseDecimal(cell.toFixed(TYPED_NUMBER_DECIMAL_COUNT), 'point');
+      return this.parseDecimal(TYPED_NUMBER_FORMAT.format(cell), 'point');
     }
     const match =
       cell.length <= NUMBER_MAX_LENGTH &&
@@ -47,7 +50,7 @@ export class NumberParser {
   }
 
   /** Returns an amount such as "-1250.50". A fraction of a cent gives null: nothing is rounded. */
-  parseAmount(cell: Cell, separator: DecimalSeparator): string | null {
+  parseAmount(cell: CellValue, separator: DecimalSeparator): string | null {
     const [integer, fraction = ''] = this.parseDecimal(cell, separator)?.split('.') ?? [];
     if (integer === undefined || fraction.length > 2) {
       return null;
@@ -68,4 +71,14 @@ export class NumberParser {
       .replace(/^- +/, '-')
       .replace(/^\+ *(?=\d)/, '');
   }
+}
+
+/** Returns "0.125" for "12.5" and "12,5 %", or null unless the cell is from 0 to 100. */
+export function parsePercent(cell: CellValue): string | null {
+  const [, integer, fraction = ''] = /^(\d{1,3})(?:[.,](\d{1,6}))? ?%?$/.exec(String(cell)) ?? [];
+  if (integer === undefined || Number(`${integer}.${fraction}`) > 100) {
+    return null;
+  }
+  const digits = integer.padStart(3, '0');
+  return `${digits.slice(0, 1)}.${digits.slice(1)}${fraction}`;
 }

@@ -2,29 +2,50 @@ import * as z from 'zod';
 import { MAX_AMOUNT } from '../../../common/money.js';
 import { dateSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
+import { quantitySchema, unitPriceSchema } from '../../billing/issuing/measuredLines.js';
 import { parseDate } from '../formats/dates.js';
 import { selectFormat } from '../formats/formatSelection.js';
-import type { NumberParser } from '../formats/numbers.js';
-import type { FormatQuestion, ImportFormats } from '../imports.schemas.js';
-import type { Field } from '../spreadsheet/header.js';
+import { parsePercent, type NumberParser } from '../formats/numbers.js';
+import type { DecimalSeparator, FormatQuestion, ImportFormats } from '../imports.schemas.js';
 import type { RowReader } from '../spreadsheet/rowReader.js';
-import type { Cell } from '../spreadsheet/sheet.js';
+import { getCellValue, type Cell, type CellValue } from '../spreadsheet/sheet.js';
+import type { InvoiceField } from './invoiceLayout.js';
+
+export type InvoiceReader = RowReader<InvoiceField>;
 
 /** The schemas of the cells whose meaning depends on the file's formats or on the currency. */
-export type InvoiceCellSchemas = {
-  dueDate: z.ZodType<string>;
-  amount: z.ZodType<string>;
-  quantity: z.ZodType<number>;
-  currency: z.ZodType<string>;
+export type InvoiceCellSchemas = Record<
+  'dueDate' | 'amount' | 'unitPrice' | 'quantity' | 'discountRate' | 'currency',
+  z.ZodType<string>
+>;
+
+const UNIT_SUFFIX = new RegExp(
+  `(?<=\\d) ?(\\p{L}{1,${BILLING_LIMITS.measuredLineUnitMaxLength - 1}}[²³]?|m[23])$`,
+  'u',
+);
+// With this separator as the decimal one, "1.250" is 1.25, where most people mean 1,250.
+const THREE_DECIMALS: Record<DecimalSeparator, RegExp> = {
+  point: /\.\d{3}(?!\d)/,
+  comma: /,\d{3}(?!\d)/,
 };
+
+/** Returns "m³" for "7.4 m³". */
+export function findUnit(quantityText: string): string | undefined {
+  return UNIT_SUFFIX.exec(quantityText)?.[1];
+}
+
+function removeUnit(cell: CellValue): CellValue {
+  return typeof cell === 'string' ? cell.replace(UNIT_SUFFIX, '') : cell;
+}
 
 /** `formats` is undefined while a question has no answer. */
 export function selectInvoiceFormats(
-  readers: RowReader[],
+  readers: InvoiceReader[],
   answers: ImportFormats,
   numberParser: NumberParser,
 ): { formats: Required<ImportFormats> | undefined; questions: FormatQuestion[] } {
-  const listCells = (field: Field): Cell[] => readers.map(reader => reader.getCell(field));
+  const listCells = (field: InvoiceField): CellValue[] =>
+    readers.map(reader => getCellValue(reader.getCell(field))).filter(cell => cell !== '');
   const { format: dateOrder, question: dateQuestion } = selectFormat({
     name: 'dateOrder',
     formats: ['day_first', 'month_first'],
@@ -35,9 +56,13 @@ export function selectInvoiceFormats(
   const { format: decimalSeparator, question: numberQuestion } = selectFormat({
     name: 'decimalSeparator',
     formats: ['point', 'comma'],
-    cells: [...listCells('price'), ...listCells('amount'), ...listCells('quantity')],
+    cells: [
+      ...(['price', 'amount', 'discount', 'total'] as const).flatMap(listCells),
+      ...listCells('quantity').map(removeUnit),
+    ],
     parseCell: (cell, separator) => numberParser.parseDecimal(cell, separator),
     parseExample: (cell, separator) => numberParser.parseAmount(cell, separator),
+    isUnusualReading: (cell, separator) => THREE_DECIMALS[separator].test(String(cell)),
     answer: answers.decimalSeparator,
   });
   return {
@@ -46,41 +71,45 @@ export function selectInvoiceFormats(
   };
 }
 
-/** Fails with `errorCode` when `parseCell` returns null. */
-function createParsedCellSchema(
-  parseCell: (cell: Cell) => string | null,
+/** Parses the cell's value, and fails with `errorCode` unless `schema` accepts the result. */
+function createValueCellSchema(
+  parseCell: (cell: CellValue) => string | null,
   errorCode: string,
+  schema: z.ZodType<string> = z.string(),
 ): z.ZodType<string> {
   return z
     .custom<Cell>()
-    .transform(parseCell)
-    .pipe(z.custom<string>(value => value !== null, { params: { code: errorCode } }));
+    .transform(cell => parseCell(getCellValue(cell)))
+    .pipe(
+      z.custom<string>(text => schema.safeParse(text).success, { params: { code: errorCode } }),
+    );
 }
 
 export function createInvoiceCellSchemas(
   { dateOrder, decimalSeparator }: Required<ImportFormats>,
   numberParser: NumberParser,
 ): InvoiceCellSchemas {
+  const parseDecimal = (cell: CellValue): string | null =>
+    numberParser.parseDecimal(cell, decimalSeparator);
   return {
-    dueDate: createParsedCellSchema(
-      cell => dateSchema.safeParse(parseDate(cell, dateOrder)).data ?? null,
-      'invalid_date',
-    ),
-    amount: createParsedCellSchema(
+    dueDate: createValueCellSchema(cell => parseDate(cell, dateOrder), 'invalid_date', dateSchema),
+    amount: createValueCellSchema(
       cell => numberParser.parseAmount(cell, decimalSeparator),
       'invalid_amount',
     ).refine(amount => amount.replace('-', '').length <= MAX_AMOUNT.length, {
       params: { code: 'total_too_large' },
     }),
-    quantity: createParsedCellSchema(
-      cell => numberParser.parseDecimal(cell, decimalSeparator),
+    unitPrice: createValueCellSchema(parseDecimal, 'invalid_amount', unitPriceSchema),
+    quantity: createValueCellSchema(
+      cell => parseDecimal(removeUnit(cell)),
       'invalid_quantity',
-    )
-      .transform(Number)
-      .refine(Number.isInteger, { params: { code: 'invalid_quantity' } })
-      .pipe(z.number().min(1).max(BILLING_LIMITS.invoiceLineMaxQuantity)),
-    currency: z.coerce.string().refine(text => numberParser.isCurrencySign(text), {
-      params: { code: 'wrong_currency' },
-    }),
+      quantitySchema,
+    ),
+    discountRate: createValueCellSchema(parsePercent, 'invalid_percent'),
+    currency: createValueCellSchema(
+      String,
+      'wrong_currency',
+      z.string().refine(text => numberParser.isCurrencySign(text)),
+    ),
   };
 }

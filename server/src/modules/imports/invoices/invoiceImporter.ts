@@ -1,108 +1,182 @@
-import { splitIntoBatches } from '../../../common/collections.js';
+import { groupBy } from '../../../common/collections.js';
 import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
-import type { BillingSection } from '../../../common/schemas.js';
-import type { Database } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { BillingServices } from '../../billing/billing.module.js';
 import type { BillingAccount } from '../../memberships/billingAccounts.schemas.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
-import { externalIdCellSchema } from '../accounts/accountRows.js';
-import { NumberParser } from '../formats/numbers.js';
+import { describeAccount, loadAccountIndex } from '../accounts/accountIndex.js';
+import type { DecisionList } from '../decisions.js';
 import {
-  collectErrors,
+  mapInBatches,
   RECORDS_PER_STEP,
-  type Importer,
-  type ImportPlan,
-  type ImportSource,
+  sortByRow,
+  type ImportContext,
+  type ImportStep,
+  type RecordPlan,
 } from '../importer.js';
 import { PREVIEW_MAX_RECORD_COUNT } from '../imports.limits.js';
-import type { ImportRecord } from '../imports.schemas.js';
-import { createRowReaders, type RowReader } from '../spreadsheet/rowReader.js';
-import { createInvoiceCellSchemas, selectInvoiceFormats } from './invoiceFormats.js';
-import { formatInvoiceKey, readInvoices, type FileInvoice } from './invoiceRows.js';
+import type { ImportRecord, RowError } from '../imports.schemas.js';
+import { getSimilarDateRange, InvoiceMatcher } from './invoiceMatching.js';
+import type { AccountReference, FileInvoice, FileInvoices } from './invoiceRows.js';
 
-/** `issuedAmount` is the amount of the stored invoice that this one duplicates. */
-type CheckedInvoice = FileInvoice & { issuedAmount: string | undefined };
+type AccountInvoice = FileInvoice & { billingAccountId: string; account: BillingAccount };
 
-function toRecords(invoices: FileInvoice[]): ImportRecord[] {
-  return invoices
-    .slice(0, PREVIEW_MAX_RECORD_COUNT)
-    .map(({ rowNumber, accountName, title, dueDate, amount }) => ({
-      rowNumber,
-      accountName,
-      details: [title],
-      dueDate,
-      amount,
-    }));
+type Outcome = 'new' | 'duplicate' | 'changed_amount' | 'likely_duplicate' | 'unknown_account';
+type CheckedInvoice = AccountInvoice & { outcome: Outcome };
+
+function toRecord({ rowNumber, account, title, dueDate, amount }: AccountInvoice): ImportRecord {
+  return { rowNumber, accountName: account.name, details: [title], dueDate, amount };
 }
 
-export class InvoiceImporter implements Importer {
+function toRecords(invoices: AccountInvoice[]): ImportRecord[] {
+  return invoices.slice(0, PREVIEW_MAX_RECORD_COUNT).map(toRecord);
+}
+
+/** An ID such as 701 is billed to the account 0701 only when the manager confirms it. */
+function isAccountConfirmed(invoice: AccountInvoice, decisions: DecisionList): boolean {
+  if (invoice.externalId === invoice.account.externalId) {
+    return true;
+  }
+  const action = decisions.addDecision('similar_account', {
+    record: { ...toRecord(invoice), accountName: invoice.externalId },
+    similarRecord: describeAccount(invoice.account),
+  });
+  return action === 'apply';
+}
+
+function getOutcome(
+  invoice: AccountInvoice,
+  matcher: InvoiceMatcher,
+  decisions: DecisionList,
+): Outcome {
+  const duplicate = matcher.findDuplicate(invoice);
+  if (duplicate) {
+    return duplicate.amount === invoice.amount ? 'duplicate' : 'changed_amount';
+  }
+  if (!isAccountConfirmed(invoice, decisions)) {
+    return 'unknown_account';
+  }
+  const similarity = matcher.findSimilarInvoice(invoice);
+  if (!similarity) {
+    return 'new';
+  }
+  const { title, number, dueDate, amount, voidReason } = similarity.invoice;
+  const action = decisions.addDecision(similarity.kind, {
+    record: toRecord(invoice),
+    similarRecord: {
+      name: title,
+      details: [number],
+      dueDate,
+      amount,
+      voidReason: voidReason ?? undefined,
+    },
+  });
+  return action === 'apply' ? 'new' : 'likely_duplicate';
+}
+
+function toUnknownAccountErrors({ rowNumbers, cell }: AccountReference): RowError[] {
+  return rowNumbers.map(rowNumber => ({ rowNumber, cell, code: 'unknown_account' }));
+}
+
+export class InvoiceImporter {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: BillingServices & MembershipServices,
   ) {}
 
-  async createPlan(db: Database, source: ImportSource): Promise<ImportPlan> {
-    const { config } = this.dependencies;
-    const { section, createdBy: issuerId } = source;
-    const readers = createRowReaders(source.table);
-    const numberParser = new NumberParser(config.CURRENCY);
-    const { formats, questions } = selectInvoiceFormats(readers, source.formats, numberParser);
-    if (!formats) {
-      return { preview: { questions }, steps: [] };
-    }
-
-    const accounts = await this.findAccounts(db, section, readers);
-    const schemas = createInvoiceCellSchemas(formats, numberParser);
-    const invoices = await this.checkDuplicates(db, readInvoices(readers, schemas, accounts));
-    const newInvoices = invoices.filter(invoice => invoice.issuedAmount === undefined);
-    const duplicates = invoices.filter(invoice => invoice.issuedAmount !== undefined);
+  async createPlan(context: ImportContext, file: FileInvoices): Promise<RecordPlan> {
+    const accounts = await this.findAccounts(context, file.accountReferences);
+    const batches = await this.checkInvoices(context, file.invoices, accounts);
+    const invoices = sortByRow(batches.flat());
+    const listInvoices = (outcome: Outcome): CheckedInvoice[] =>
+      invoices.filter(invoice => invoice.outcome === outcome);
+    const newInvoices = listInvoices('new');
+    const changedInvoices = listInvoices('changed_amount');
+    const likelyDuplicates = listInvoices('likely_duplicate');
+    const duplicates = [...changedInvoices, ...listInvoices('duplicate'), ...likelyDuplicates];
+    const unconfirmedIds = new Set(listInvoices('unknown_account').map(item => item.externalId));
     const today = getToday(this.dependencies);
 
-    const report = {
-      ...collectErrors(readers),
-      newCount: newInvoices.length,
-      updatedCount: 0,
-      duplicateCount: duplicates.length,
-      invitationCount: 0,
-      pastDueCount: newInvoices.filter(invoice => invoice.dueDate < today).length,
-      totalAmount: sumAmounts(newInvoices.map(invoice => invoice.amount)),
-      records: toRecords(newInvoices),
-      duplicates: toRecords(duplicates),
-      changedAmountRowNumbers: duplicates
-        .filter(invoice => invoice.amount !== invoice.issuedAmount)
-        .map(invoice => invoice.rowNumber),
-      renamedRowNumbers: [],
-    };
-    const { invoiceCreationService } = this.services;
     return {
-      preview: { questions, report },
-      steps: splitIntoBatches(newInvoices, RECORDS_PER_STEP).map(
-        drafts => transaction =>
-          invoiceCreationService.createInvoices(transaction, { section, issuerId, drafts }),
-      ),
+      report: {
+        newCount: newInvoices.length,
+        updatedCount: 0,
+        duplicateCount: duplicates.length,
+        likelyDuplicateCount: likelyDuplicates.length,
+        invitationCount: 0,
+        pastDueCount: newInvoices.filter(invoice => invoice.dueDate < today).length,
+        totalAmount: sumAmounts(newInvoices.map(invoice => invoice.amount)),
+        records: toRecords(newInvoices),
+        duplicates: toRecords(duplicates),
+        changedAmountRowNumbers: changedInvoices.map(invoice => invoice.rowNumber),
+        renamedRowNumbers: [],
+      },
+      errors: file.accountReferences
+        .filter(({ externalId }) => !accounts.get(externalId) || unconfirmedIds.has(externalId))
+        .flatMap(toUnknownAccountErrors),
+      steps: batches
+        .map(batch => sortByRow(batch.filter(invoice => invoice.outcome === 'new')))
+        .filter(drafts => drafts.length > 0)
+        .map(drafts => this.createStep(context, drafts)),
     };
   }
 
+  /** Maps each ID to its account. An unknown ID maps to a similar one, if that is the only reading. */
   private async findAccounts(
-    db: Database,
-    section: BillingSection,
-    readers: RowReader[],
-  ): Promise<Map<string, BillingAccount>> {
-    const { billingAccountService } = this.services;
-    const cells = new Set(readers.map(reader => reader.getCell('externalId')));
-    const externalIds = [...cells].flatMap(cell => externalIdCellSchema.safeParse(cell).data ?? []);
-    const accounts = await billingAccountService.listByExternalIds(db, section, externalIds);
-    return new Map(accounts.map(account => [account.externalId, account]));
+    context: ImportContext,
+    references: AccountReference[],
+  ): Promise<Map<string, BillingAccount | undefined>> {
+    const externalIds = references.map(reference => reference.externalId);
+    const index = await loadAccountIndex(this.services.billingAccountService, context, externalIds);
+    const referencesByIdKey = groupBy(references, reference => reference.idKey);
+    return new Map(
+      references.map(({ externalId, idKey }) => {
+        const similarAccounts = index.listByIdKey(idKey);
+        const isUnambiguous =
+          similarAccounts.length === 1 && referencesByIdKey.get(idKey)?.length === 1;
+        const similarAccount = isUnambiguous ? similarAccounts[0] : undefined;
+        return [externalId, index.findById(externalId) ?? similarAccount];
+      }),
+    );
   }
 
-  private async checkDuplicates(db: Database, invoices: FileInvoice[]): Promise<CheckedInvoice[]> {
-    const duplicates = await this.services.invoiceCreationService.listDuplicates(db, invoices);
-    const amounts = new Map(duplicates.map(invoice => [formatInvoiceKey(invoice), invoice.amount]));
-    return invoices.map(invoice => ({
-      ...invoice,
-      issuedAmount: amounts.get(formatInvoiceKey(invoice)),
-    }));
+  /** A batch holds all of a parent's invoices, so each parent gets one notification and one email. */
+  private async checkInvoices(
+    { db, decisions }: ImportContext,
+    fileInvoices: FileInvoice[],
+    accounts: Map<string, BillingAccount | undefined>,
+  ): Promise<CheckedInvoice[][]> {
+    const { invoiceCreationService, membershipService } = this.services;
+    const invoices = await mapInBatches(fileInvoices, invoice => {
+      const account = accounts.get(invoice.externalId);
+      return account ? [{ ...invoice, billingAccountId: account.id, account }] : [];
+    });
+    const batches = await membershipService.splitByFamily(db, invoices.flat(), RECORDS_PER_STEP);
+
+    const checkedBatches: CheckedInvoice[][] = [];
+    for (const batch of batches) {
+      const issuedInvoices = await invoiceCreationService.listIssuedInvoices(db, {
+        billingAccountIds: [...new Set(batch.map(invoice => invoice.billingAccountId))],
+        ...getSimilarDateRange(batch),
+      });
+      const matcher = new InvoiceMatcher(issuedInvoices, batch);
+      const checkedInvoices = await mapInBatches(batch, invoice => ({
+        ...invoice,
+        outcome: getOutcome(invoice, matcher, decisions),
+      }));
+      checkedBatches.push(checkedInvoices);
+    }
+    return checkedBatches;
+  }
+
+  private createStep(context: ImportContext, drafts: AccountInvoice[]): ImportStep {
+    return transaction =>
+      this.services.invoiceCreationService.createInvoices(transaction, {
+        section: context.section,
+        issuerId: context.createdBy,
+        batch: { id: context.importId, kind: 'import', name: context.fileName },
+        drafts,
+      });
   }
 }

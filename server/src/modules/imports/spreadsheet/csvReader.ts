@@ -1,11 +1,12 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { compareHeaders, findHeader } from '../columns/header.js';
+import type { Layout } from '../columns/layout.js';
 import {
   CSV_MAX_COLUMN_COUNT,
-  CSV_MAX_RECORD_COUNT,
   CSV_ROW_MAX_LENGTH,
   HEADER_SEARCH_ROW_COUNT,
+  SHEET_MAX_ROW_COUNT,
 } from '../imports.limits.js';
-import { findHeader, type Layout } from './header.js';
 import { ImportFileError, normalizeText, TooManyRowsError, type Sheet } from './sheet.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -20,10 +21,10 @@ const PARSE_OPTIONS = {
   trim: true,
   ignore_last_delimiters: CSV_MAX_COLUMN_COUNT,
   max_record_size: CSV_ROW_MAX_LENGTH,
-  to: CSV_MAX_RECORD_COUNT + 1,
+  to: SHEET_MAX_ROW_COUNT + 1,
 } satisfies Options;
 
-function decodeText(content: Buffer): string {
+function decodeText(content: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(content);
   } catch {
@@ -31,15 +32,16 @@ function decodeText(content: Buffer): string {
   }
 }
 
-/** Returns the delimiter that splits one of the first lines into the most known headers. */
+/** Returns the delimiter that splits one of the first lines into the best header. */
 function findDelimiter(text: string, layout: Layout): string {
   const lines = text.slice(0, CSV_ROW_MAX_LENGTH).split(/\r\n|\r|\n/, HEADER_SEARCH_ROW_COUNT);
   const candidates = DELIMITERS.map(delimiter => {
     const rows = lines.map(line => line.split(delimiter));
-    return { delimiter, columnCount: findHeader(rows, layout).columns.length };
+    return { delimiter, header: findHeader(rows, layout) };
   });
-  return candidates.reduce((best, next) => (next.columnCount > best.columnCount ? next : best))
-    .delimiter;
+  return candidates.reduce((best, next) =>
+    compareHeaders(next.header, best.header) < 0 ? next : best,
+  ).delimiter;
 }
 
 function parseRecords(text: string, delimiter: string): string[][] {
@@ -56,12 +58,12 @@ function parseRecords(text: string, delimiter: string): string[][] {
   }
 }
 
-export function readCsv(content: Buffer, layout: Layout): Sheet {
+export function readCsv(content: Uint8Array, layout: Layout): Sheet {
   const text = decodeText(content)
     .replace(DELIMITER_DECLARATION, '')
     .replace(TRAILING_EMPTY_CELLS, '');
   const records = parseRecords(text, findDelimiter(text, layout));
-  if (records.length > CSV_MAX_RECORD_COUNT) {
+  if (records.length > SHEET_MAX_ROW_COUNT) {
     throw new TooManyRowsError();
   }
   return { name: '', rows: records.map(record => record.map(normalizeText)) };

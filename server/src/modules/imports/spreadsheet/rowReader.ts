@@ -1,27 +1,28 @@
 import * as z from 'zod';
 import { toFieldErrors } from '../../../common/fieldErrors.js';
 import { createLineSchema } from '../../../common/schemas.js';
+import { CELL_EXCERPT_LENGTH } from '../imports.limits.js';
 import type { RowError } from '../imports.schemas.js';
-import type { Column, Field } from './header.js';
-import { formatColumnLetter, type Cell } from './sheet.js';
-import type { Row, Table } from './table.js';
+import { getCellText, getCellValue, type Cell } from './sheet.js';
+import type { Row } from './table.js';
 
-const CELL_EXCERPT_LENGTH = 80;
 const FORMULA_ERROR = /^#(REF!|N\/A|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!)$/;
 
 type ErrorDetails = Omit<RowError, 'rowNumber' | 'cell'>;
 
-/** Also accepts a typed number, such as the ID 1001. */
+type MappedColumn = { field: string; letter: string; header: string; cellIndex: number };
+
+/** Reads the cell's displayed text, so the number 417 in the format 00000 is "00417". */
 export function createTextCellSchema(maxLength: number): z.ZodType<string> {
-  return z.coerce.string().pipe(createLineSchema(maxLength));
+  return z.custom<Cell>().transform(getCellText).pipe(createLineSchema(maxLength));
 }
 
 /** Validates the cells of one row, and collects its errors. */
-export class RowReader {
+export class RowReader<Field extends string = string> {
   readonly errors: RowError[] = [];
 
   constructor(
-    private readonly columns: Column[],
+    private readonly columns: MappedColumn[],
     private readonly row: Row,
   ) {
     if (row.hasExtraCells) {
@@ -38,20 +39,29 @@ export class RowReader {
   }
 
   hasColumn(field: Field): boolean {
-    return this.findCellIndex(field) >= 0;
+    return this.findColumn(field) !== undefined;
   }
 
   getCell(field: Field): Cell {
-    return this.row.cells[this.findCellIndex(field)] ?? '';
+    return this.getCellAt(this.findColumn(field));
+  }
+
+  getText(field: Field): string {
+    return getCellText(this.getCell(field));
+  }
+
+  /** Lists the texts of the mapped cells that are not empty. */
+  listTexts(): string[] {
+    return this.columns.map(column => getCellText(this.getCellAt(column))).filter(Boolean);
   }
 
   isEmpty(field: Field): boolean {
-    return this.getCell(field) === '';
+    return getCellValue(this.getCell(field)) === '';
   }
 
   /** Returns undefined, and adds an error, when the cell is invalid. */
   readCell<Value>(field: Field, schema: z.ZodType<Value>): Value | undefined {
-    return this.readCellAt(this.findCellIndex(field), schema);
+    return this.readCellAt(this.findColumn(field), schema);
   }
 
   /** Also returns undefined, without an error, for an empty cell or an absent column. */
@@ -62,43 +72,53 @@ export class RowReader {
   /** Returns the valid cells of a field that has several columns. */
   readCells<Value>(field: Field, schema: z.ZodType<Value>): Value[] {
     return this.columns
-      .map((column, index) => (column.field === field ? this.readCellAt(index, schema) : undefined))
+      .filter(column => column.field === field)
+      .map(column => this.readCellAt(column, schema))
       .filter(value => value !== undefined);
   }
 
   addError(field: Field, details: ErrorDetails): void {
-    this.addErrorAt(this.findCellIndex(field), details);
+    this.addErrorAt(this.findColumn(field), details);
   }
 
-  private findCellIndex(field: Field): number {
-    return this.columns.findIndex(column => column.field === field);
+  describeCell(field: Field): RowError['cell'] {
+    return this.describeCellAt(this.findColumn(field));
   }
 
-  private readCellAt<Value>(index: number, schema: z.ZodType<Value>): Value | undefined {
-    const cell = this.row.cells[index] ?? '';
-    if (FORMULA_ERROR.test(String(cell))) {
-      this.addErrorAt(index, { code: 'formula_error' });
+  private findColumn(field: Field): MappedColumn | undefined {
+    return this.columns.find(column => column.field === field);
+  }
+
+  private getCellAt(column: MappedColumn | undefined): Cell {
+    return (column && this.row.cells[column.cellIndex]) ?? '';
+  }
+
+  private readCellAt<Value>(
+    column: MappedColumn | undefined,
+    schema: z.ZodType<Value>,
+  ): Value | undefined {
+    const cell = this.getCellAt(column);
+    if (FORMULA_ERROR.test(getCellText(cell))) {
+      this.addErrorAt(column, { code: 'formula_error' });
       return undefined;
     }
     const result = schema.safeParse(cell);
     if (!result.success) {
       const { code = 'invalid', limit } = Object.values(toFieldErrors(result.error))[0] ?? {};
-      this.addErrorAt(index, cell === '' ? { code: 'required' } : { code, limit });
+      this.addErrorAt(column, cell === '' ? { code: 'required' } : { code, limit });
     }
     return result.data;
   }
 
-  private addErrorAt(index: number, details: ErrorDetails): void {
-    const column = this.columns[index];
-    const cell = column && {
-      columnLetter: formatColumnLetter(column.index + 1),
-      header: column.header,
-      text: String(this.row.cells[index]).slice(0, CELL_EXCERPT_LENGTH),
-    };
-    this.errors.push({ rowNumber: this.row.number, cell: cell ?? null, ...details });
+  private describeCellAt(column: MappedColumn | undefined): RowError['cell'] {
+    if (!column) {
+      return null;
+    }
+    const text = getCellText(this.getCellAt(column)).slice(0, CELL_EXCERPT_LENGTH);
+    return { columnLetter: column.letter, header: column.header, text };
   }
-}
 
-export function createRowReaders({ columns, rows }: Table): RowReader[] {
-  return rows.map(row => new RowReader(columns, row));
+  private addErrorAt(column: MappedColumn | undefined, details: ErrorDetails): void {
+    this.errors.push({ rowNumber: this.row.number, cell: this.describeCellAt(column), ...details });
+  }
 }

@@ -3,7 +3,10 @@ import type { Problem } from '../../../common/schemas.js';
 import { IMPORT_LIMITS } from '../imports.limits.js';
 
 /** A number is a typed XLSX cell. A typed XLSX date becomes YYYY-MM-DD, and an empty cell "". */
-export type Cell = string | number;
+export type CellValue = string | number;
+
+/** An object is an XLSX cell whose number format displays `value` as `text`. */
+export type Cell = CellValue | { text: string; value: CellValue };
 
 /** `rows[0]` is the spreadsheet's row 1, even when it is empty. */
 export type Sheet = { name: string; rows: Cell[][] };
@@ -20,6 +23,22 @@ export class TooManyRowsError extends ImportFileError {
     const limit = IMPORT_LIMITS.importMaxRowCount;
     super('import_too_many_rows', `The file has more than ${limit} rows`, { limit });
   }
+}
+
+/** A file within the size limits can still have more cells than the heap of its thread holds. */
+export function rethrowReadError(error: unknown): never {
+  if (error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+    throw new ImportFileError('import_out_of_memory', 'Reading the file exceeded the heap limit');
+  }
+  throw error;
+}
+
+export function getCellText(cell: Cell | undefined): string {
+  return typeof cell === 'object' ? cell.text : String(cell ?? '');
+}
+
+export function getCellValue(cell: Cell | undefined): CellValue {
+  return typeof cell === 'object' ? cell.value : (cell ?? '');
 }
 
 /** Makes texts that look the same in a spreadsheet equal. */
@@ -42,12 +61,4 @@ export function formatColumnLetter(columnNumber: number): string {
   const index = columnNumber - 1;
   const lastLetter = String.fromCharCode(FIRST_LETTER_CODE + (index % LETTER_COUNT));
   return formatColumnLetter(Math.floor(index / LETTER_COUNT)) + lastLetter;
-}
-
-export function parseColumnLetter(letters: string): number {
-  return [...letters].reduce(
-    (columnNumber, letter) =>
-      columnNumber * LETTER_COUNT + letter.charCodeAt(0) - FIRST_LETTER_CODE + 1,
-    0,
-  );
 }

@@ -1,21 +1,24 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
+import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
 import { MEGABYTE } from '../../../common/limits.js';
 import {
   IMPORT_LIMITS,
   WORKBOOK_MAX_CELL_COUNT,
   WORKBOOK_MAX_INFLATED_BYTES,
 } from '../imports.limits.js';
-import {
-  ImportFileError,
-  normalizeText,
-  parseColumnLetter,
-  type Cell,
-  type Sheet,
-} from './sheet.js';
+import { ImportFileError, normalizeText, type Cell, type Sheet } from './sheet.js';
 
-// Matches r="12" of a row and r="C12" of a cell. The last group matches only for an empty cell.
-const REFERENCE_ATTRIBUTE = /\sr\s*=\s*["']([A-Z]*)([^"']*)["']((?: [st]="\w+"){0,2} ?\/>)?/g;
+const ISO_DATE_FORMAT = 'yyyy-mm-dd';
+const PERCENT_FORMAT = new Intl.NumberFormat('en', { style: 'percent', maximumFractionDigits: 6 });
+
+/** SheetJS declares SSF as `any`. */
+const numberFormats = SSF as {
+  format(format: string, value: number, options: { date1904: boolean }): string;
+  is_date(format: string): boolean;
+};
+
+/** Both levels have holes where the sheet is empty. */
+type SparseRows = ((CellObject | undefined)[] | undefined)[];
 
 function assertContentSize(byteCount: number, maxBytes: number): void {
   if (byteCount > maxBytes) {
@@ -27,10 +30,13 @@ function assertContentSize(byteCount: number, maxBytes: number): void {
   }
 }
 
-/** fflate never writes more than an entry's declared size, so a false declaration is harmless. */
-function inflateXmlEntries(content: Buffer): Unzipped {
+/**
+ * Returns the archive uncompressed, because SheetJS inflates without a limit. fflate never writes
+ * more than an entry's declared size, so a false declaration is harmless.
+ */
+function inflateArchive(content: Uint8Array): Uint8Array {
   let inflatedByteCount = 0;
-  return unzipSync(content, {
+  const entries = unzipSync(content, {
     filter({ name, size, originalSize }) {
       const isXml = /\.(xml|rels)$/.test(name);
       inflatedByteCount += isXml ? Math.max(size, originalSize) : 0;
@@ -38,39 +44,42 @@ function inflateXmlEntries(content: Buffer): Unzipped {
       return isXml;
     },
   });
+  return zipSync(entries, { level: 0 });
 }
 
-/** read-excel-file allocates every row, and every cell from A1 to the sheet's last value. */
-function countAllocatedCells(sheetXml: string): number {
-  let lastRow = 0;
-  let lastValueRow = 0;
-  let lastValueColumn = 0;
-  for (const [, letters, digits, emptyCellEnd] of sheetXml.matchAll(REFERENCE_ATTRIBUTE)) {
-    const rowNumber = Number(digits);
-    if (!Number.isInteger(rowNumber)) {
-      throw new RangeError(`Reference "${letters}${digits}" has no row number`);
-    }
-    lastRow = Math.max(lastRow, rowNumber);
-    if (letters && !emptyCellEnd) {
-      lastValueRow = Math.max(lastValueRow, rowNumber);
-      lastValueColumn = Math.max(lastValueColumn, parseColumnLetter(letters));
-    }
-  }
-  return Math.max(lastRow, lastValueRow * lastValueColumn);
+function createInvalidWorkbookError(reason: string): ImportFileError {
+  return new ImportFileError('import_invalid_workbook', `Invalid XLSX file: ${reason}`);
 }
 
-/** Returns an archive that read-excel-file, which has no size limits of its own, can safely read. */
-function prepareArchive(content: Buffer): Buffer {
-  const entries = inflateXmlEntries(content);
-  let cellCount = 0;
-  for (const [name, bytes] of Object.entries(entries)) {
-    const xml = strFromU8(bytes);
-    if (xml.includes('sheetData')) {
-      cellCount += countAllocatedCells(xml);
-      // read-excel-file returns an error cell such as #REF! as empty. As text, it gets a row error.
-      entries[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
-    }
+function parseWorkbook(content: Uint8Array): WorkBook {
+  try {
+    return read(Buffer.from(inflateArchive(content).buffer), {
+      dense: true,
+      cellNF: true,
+      cellFormula: false,
+      cellHTML: false,
+      // Replaces the "short date" format, whose display depends on the computer's locale.
+      dateNF: ISO_DATE_FORMAT,
+    });
+  } catch (error) {
+    throw error instanceof ImportFileError ? error : createInvalidWorkbookError(String(error));
   }
+}
+
+function getSparseRows(workbook: WorkBook, sheetName: string): SparseRows {
+  // SheetJS omits a sheet that it cannot parse.
+  const sheet = workbook.Sheets[sheetName];
+  if (!sheet) {
+    throw createInvalidWorkbookError(`sheet "${sheetName}" cannot be parsed`);
+  }
+  return sheet['!type'] === 'chart' ? [] : (sheet['!data'] ?? []);
+}
+
+function getWidth(rows: SparseRows): number {
+  return rows.reduce((width, row) => Math.max(width, row?.length ?? 0), 0);
+}
+
+function assertCellCount(cellCount: number): void {
   if (cellCount > WORKBOOK_MAX_CELL_COUNT) {
     throw new ImportFileError(
       'import_too_many_cells',
@@ -78,42 +87,46 @@ function prepareArchive(content: Buffer): Buffer {
       { limit: WORKBOOK_MAX_CELL_COUNT },
     );
   }
-  return Buffer.from(zipSync(entries, { level: 0 }).buffer);
 }
 
-function toCell(value: unknown): Cell {
-  if (value instanceof Date) {
-    return Number.isNaN(value.getTime()) ? String(value) : value.toISOString().slice(0, 10);
+function toCell(cell: CellObject, date1904: boolean): Cell {
+  const { t: type, v: value, w: displayedText, z: format = 'General' } = cell;
+  const text = normalizeText(displayedText ?? String(value ?? ''));
+  if (type !== 'n' || typeof value !== 'number' || !Number.isFinite(value)) {
+    return text;
   }
-  if (typeof value === 'string' || typeof value === 'boolean') {
-    return normalizeText(String(value));
+  // These formats would display a long ID as 1.23457E+11.
+  if (format === 'General' || format === '@') {
+    return value;
   }
-  return typeof value === 'number' ? value : '';
+  if (numberFormats.is_date(String(format))) {
+    return { text, value: numberFormats.format(ISO_DATE_FORMAT, value, { date1904 }) };
+  }
+  // "10%" is stored as 0.1, which must not be read as an amount.
+  return { text, value: text.endsWith('%') ? PERCENT_FORMAT.format(value) : value };
 }
 
-async function readSheets(content: Buffer): Promise<Sheet[]> {
-  const sheets = await readXlsxFile(prepareArchive(content));
+/** Returns the visible sheets. */
+export function readWorkbook(content: Uint8Array): Sheet[] {
+  const workbook = parseWorkbook(content);
+  const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
+  const sheets = workbook.SheetNames.filter(
+    (_name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden,
+  ).map(name => ({ name, rows: getSparseRows(workbook, name) }));
+  assertCellCount(sheets.reduce((count, { rows }) => count + rows.length * getWidth(rows), 0));
 
   // Many cells can refer to one long shared string, so the archive's size does not bound the text.
   let textLength = 0;
-  function readCell(value: unknown): Cell {
-    textLength += typeof value === 'string' ? value.length : 0;
+  function readCell(cellObject: CellObject | undefined): Cell {
+    const cell = cellObject ? toCell(cellObject, date1904) : '';
+    textLength += typeof cell === 'number' ? 0 : (cellObject?.w?.length ?? 0);
     assertContentSize(textLength, IMPORT_LIMITS.importFileMaxBytes);
-    return toCell(value);
+    return cell;
   }
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map(row => row.map(readCell)),
-  }));
-}
-
-export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  try {
-    return await readSheets(content);
-  } catch (error) {
-    if (error instanceof ImportFileError) {
-      throw error;
-    }
-    throw new ImportFileError('import_invalid_workbook', `Invalid XLSX file: ${String(error)}`);
-  }
+  return sheets.map(({ name, rows }) => {
+    const width = getWidth(rows);
+    const readRow = (row: SparseRows[number]): Cell[] =>
+      row ? Array.from({ length: width }, (_, index) => readCell(row[index])) : [];
+    return { name, rows: Array.from(rows, readRow) };
+  });
 }
