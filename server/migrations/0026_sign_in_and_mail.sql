@@ -12,6 +12,10 @@ CREATE TABLE email_heartbeats (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 
+-- The app asks a user without a name for one, so a name of only invisible characters is cleared.
+UPDATE users SET display_name = NULL
+WHERE display_name ~ '^[\s\u00AD\u115F\u1160\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0]*$';
+
 -- An email domain is now stored in Unicode. Before, only its punycode spelling was accepted.
 
 -- The decoding procedure of RFC 3492, section 6.2. A label that is not punycode is returned unchanged.

@@ -53,21 +53,33 @@ export const emailSchema = z
   })
   .overwrite(normalizeEmailAddress);
 
-/** One trimmed, non-empty line. PostgreSQL cannot store NUL characters or lone surrogates. */
+// U+2800 is the blank Braille pattern, which Unicode classes as a symbol.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+function clearInvisibleText(text: string): string {
+  return VISIBLE_CHARACTER_PATTERN.test(text) ? text : '';
+}
+
+/**
+ * One trimmed line with a visible character, in which a tab becomes a space. PostgreSQL cannot
+ * store NUL characters or lone surrogates.
+ */
 export function createLineSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite(text => clearInvisibleText(text).replaceAll('\t', ' '))
     .min(1)
     .max(maxLength)
     .refine(text => !/[\p{Cc}\p{Cs}]/u.test(text), 'Expected text without control characters');
 }
 
-/** Trimmed, non-empty text that may have line breaks and tabs. */
+/** Trimmed text with a visible character. It may have line breaks and tabs. */
 export function createTextSchema(maxLength: number, minLength: number = 1): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite(clearInvisibleText)
     .min(minLength)
     .max(maxLength)
     .refine(
@@ -106,6 +118,9 @@ export const problemSchema = z
       .optional()
       .meta({ description: 'Values for the translated message of the code, such as a limit' }),
     retryAfterSeconds: z.int().optional(),
+    isUnlockKeySent: z.boolean().optional().meta({
+      description: 'With status 429 from sign-in: the recipient has a key that lifts the limit',
+    }),
     payerName: z
       .string()
       .nullable()

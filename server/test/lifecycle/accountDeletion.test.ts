@@ -21,6 +21,7 @@ it.each([
   ['phone', '+4915123456789'],
 ])('frees the %s for a new user with no access', async (kind, recipient) => {
   const contact = { [kind]: recipient };
+  await factories.createUser({ roles: ['admin'] });
   await deleteAccount(await factories.createParent({ ...contact, roles: ['admin'] }));
 
   await api.post('/auth/code/request').send(contact);

@@ -10,7 +10,21 @@ it('saves the display name without surrounding spaces', async () => {
 });
 
 it.each([
+  ['a tab as a space', 'Anna\tSchmidt', 'Anna Schmidt'],
+  ['a zero-width non-joiner between letters', 'علی\u200cرضا', 'علی\u200cرضا'],
+])('saves %s', async (_description, displayName, expectedName) => {
+  const user = await factories.createUser();
+
+  const response = await requestAs(user).patch('/me').send({ displayName });
+
+  expect(response.body.displayName).toBe(expectedName);
+});
+
+it.each([
   ['blank', '   ', 'required'],
+  ['a zero-width space', '\u200b', 'required'],
+  ['a Hangul filler and a word joiner', '\u3164 \u2060', 'required'],
+  ['a blank Braille pattern', '\u2800', 'required'],
   ['81 characters long', 'a'.repeat(81), 'too_long'],
   ['terminated by NUL', 'Ana\u0000', 'invalid'],
 ])('rejects a display name that is %s', async (_description, displayName, expectedCode) => {

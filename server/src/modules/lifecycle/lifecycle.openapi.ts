@@ -11,6 +11,7 @@ export const lifecycleOperations: RouteConfig[] = [
   },
   {
     operationId: 'deleteAccount',
+    description: 'Returns 409 "last_admin" to the only admin',
     method: 'delete',
     path: '/me',
     responses: {

@@ -53,6 +53,20 @@ export function lockUserRow(
     .executeTakeFirstOrThrow();
 }
 
+export async function listAdminIds(db: Database): Promise<string[]> {
+  const admins = await db
+    .selectFrom('users')
+    .select('id')
+    .where(sql<boolean>`'admin' = any(roles)`)
+    .execute();
+  return admins.map(admin => admin.id);
+}
+
+/** An advisory lock, because two admins who each hold their own row would deadlock on the other's. */
+export async function lockAdminRole(transaction: Transaction): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('admin_role'))`.execute(transaction);
+}
+
 export async function markUserDeleted(
   transaction: Transaction,
   userId: string,

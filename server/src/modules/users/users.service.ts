@@ -1,4 +1,4 @@
-import { UnauthorizedError } from '../../common/errors.js';
+import { ConflictError, UnauthorizedError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -6,6 +6,8 @@ import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
   insertGuest,
+  listAdminIds,
+  lockAdminRole,
   lockUserRow,
   markUserDeleted,
   updateDisplayName,
@@ -50,7 +52,19 @@ export class UserService {
   }
 
   /** Frees the email and the phone for a new user. The name stays, for retained records. */
-  markDeleted(transaction: Transaction, userId: string): Promise<void> {
-    return markUserDeleted(transaction, userId, this.dependencies.clock.now());
+  async markDeleted(transaction: Transaction, userId: string): Promise<void> {
+    await this.assertNotLastAdmin(transaction, userId);
+    await markUserDeleted(transaction, userId, this.dependencies.clock.now());
+  }
+
+  /** Of two admins who delete their accounts at once, the second waits and is then the last. */
+  private async assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
+    if (!(await listAdminIds(transaction)).includes(userId)) {
+      return;
+    }
+    await lockAdminRole(transaction);
+    if ((await listAdminIds(transaction)).length === 1) {
+      throw new ConflictError('last_admin', `User ${userId} is the only admin`);
+    }
   }
 }
