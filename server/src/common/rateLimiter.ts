@@ -25,20 +25,49 @@ export class RateLimiter {
     });
   }
 
-  /** Throws TooManyRequestsError when `key` is over the limit. Call it outside a transaction. */
-  async countRequest(key: string): Promise<void> {
+  /**
+   * Throws TooManyRequestsError when `key` is over the limit. Call it outside a transaction.
+   * `weight` is the number of requests that this one counts as.
+   */
+  async countRequest(key: string, weight: number = 1): Promise<void> {
     try {
-      await this.limiter.consume(key);
+      await this.limiter.consume(key, weight);
     } catch (rejection) {
-      if (rejection instanceof RateLimiterRes) {
-        const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        throw new TooManyRequestsError(
-          'rate_limited',
-          `Rate limit ${this.limit.name} was exceeded`,
-          retryAfterSeconds,
-        );
-      }
-      throw rejection;
+      throw rejection instanceof RateLimiterRes ? this.createLimitError(rejection) : rejection;
     }
+  }
+
+  /** Like `countRequest`, but the request stays counted only if `action` runs and succeeds. */
+  async runCounted<Result>(key: string, action: () => Promise<Result>): Promise<Result> {
+    const usage = await this.limiter.penalty(key);
+    try {
+      if (usage.consumedPoints > this.limit.requestCount) {
+        throw this.createLimitError(usage);
+      }
+      return await action();
+    } catch (error) {
+      await this.limiter.reward(key);
+      throw error;
+    }
+  }
+
+  /** Throws TooManyRequestsError when `key` has used up the limit, and counts nothing. */
+  async assertAvailable(key: string): Promise<void> {
+    const usage = await this.limiter.get(key);
+    if (usage?.remainingPoints === 0) {
+      throw this.createLimitError(usage);
+    }
+  }
+
+  async resetCount(key: string): Promise<void> {
+    await this.limiter.delete(key);
+  }
+
+  private createLimitError({ msBeforeNext }: RateLimiterRes): TooManyRequestsError {
+    return new TooManyRequestsError(
+      'rate_limited',
+      `Rate limit ${this.limit.name} was exceeded`,
+      Math.ceil(msBeforeNext / 1000),
+    );
   }
 }

@@ -31,3 +31,12 @@ export const GUEST_TOKENS_PER_IP: RateLimit = {
   requestCount: 60,
   windowSeconds: HOUR_SECONDS,
 };
+
+export const UNLOCK_KEYS_PER_RECIPIENT: RateLimit = {
+  name: 'unlockKeysPerRecipient',
+  requestCount: 1,
+  windowSeconds: HOUR_SECONDS,
+};
+
+/** Longer than the window above, so that a recipient who cannot get a new key has a valid one. */
+export const UNLOCK_KEY_LIFETIME_HOURS = 2;

@@ -8,6 +8,7 @@ import { GuestSessionService } from './guestSessions.service.js';
 import { OneTimeCodeService } from './oneTimeCodes.service.js';
 import { SessionService } from './sessions.service.js';
 import { SignInService } from './signIn.service.js';
+import { UnlockKeyService } from './unlockKeys.service.js';
 
 export type AuthServices = {
   guestSessionService: GuestSessionService;
@@ -27,6 +28,7 @@ export function createAuthServices(
     userService,
     sessionService,
     oneTimeCodeService,
+    new UnlockKeyService(dependencies, oneTimeCodeService),
   );
   const guestSessionService = new GuestSessionService(dependencies, userService, sessionService);
   return { guestSessionService, oneTimeCodeService, sessionService, signInService };

@@ -7,7 +7,14 @@ const PHONE_MAX_LENGTH = 40;
 const TOKEN_MAX_LENGTH = 100;
 
 export const requestCodeBodySchema = z
-  .object({ email: emailSchema.optional(), phone: createLineSchema(PHONE_MAX_LENGTH).optional() })
+  .object({
+    email: emailSchema.optional(),
+    phone: createLineSchema(PHONE_MAX_LENGTH).optional(),
+    unlockKey: createLineSchema(TOKEN_MAX_LENGTH).optional().meta({
+      description:
+        'Sent to the recipient with a 429. Its holder has a separate code and separate limits, until one sign-in succeeds',
+    }),
+  })
   .meta({ description: 'Exactly one of email and phone' });
 export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;
 

@@ -35,12 +35,16 @@ export class OneTimeCodeService {
     return createHmac('sha256', CODE_HASH_KEY).update(`${scope}:${code}`).digest();
   }
 
-  /** Bypasses the email queue, so that the user learns of a failure. */
-  async sendCode(contact: Contact, { code, subject, description }: CodeMessage): Promise<void> {
-    const { kind } = contact;
+  sendCode(contact: Contact, { code, subject, description }: CodeMessage): Promise<void> {
     const text =
       `${code} is ${description}. It works for ${LIMITS.codeLifetimeMinutes} minutes. ` +
       'Never share it: our staff will not ask for it.';
+    return this.sendMessage(contact, subject, text);
+  }
+
+  /** Bypasses the email queue, so that the user learns of a failure. */
+  async sendMessage(contact: Contact, subject: string, text: string): Promise<void> {
+    const { kind } = contact;
     try {
       await this.deliverMessage(contact, subject, text);
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.js';
 
+/** `recipient` is an email address, a phone number or the id of an unlock key. */
 type SignInCode = { recipient: string; codeHash: Buffer; expiresAt: Date };
 
 export async function upsertSignInCode(db: Database, code: SignInCode): Promise<void> {

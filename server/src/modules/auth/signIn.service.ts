@@ -1,4 +1,4 @@
-import { TooManyRequestsError, ValidationError } from '../../common/errors.js';
+import { HttpError, TooManyRequestsError, ValidationError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -20,6 +20,7 @@ import {
   incrementAttemptCount,
   upsertSignInCode,
 } from './signIn.repository.js';
+import type { UnlockKeyService } from './unlockKeys.service.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
@@ -39,6 +40,7 @@ export class SignInService {
     private readonly userService: UserService,
     private readonly sessionService: SessionService,
     private readonly oneTimeCodeService: OneTimeCodeService,
+    private readonly unlockKeyService: UnlockKeyService,
   ) {
     const { pool } = dependencies;
     this.ipRequestLimiter = new RateLimiter(pool, CODE_REQUESTS_PER_IP);
@@ -48,7 +50,7 @@ export class SignInService {
   }
 
   async requestCode(body: RequestCodeBody, ipAddress: string): Promise<void> {
-    const { db, config, smsSender } = this.dependencies;
+    const { config, smsSender } = this.dependencies;
     const contact = parseContact(body, config.PHONE_COUNTRY);
     if (contact.kind === 'phone' && !smsSender) {
       throw new ValidationError({
@@ -57,32 +59,79 @@ export class SignInService {
     }
 
     await this.ipRequestLimiter.countRequest(ipAddress);
-    await this.hourlyRecipientLimiter.countRequest(contact.value);
-    await this.dailyRecipientLimiter.countRequest(contact.value);
-
-    const { code, codeHash, expiresAt } = this.oneTimeCodeService.generateCode(contact.value);
-    await upsertSignInCode(db, { recipient: contact.value, codeHash, expiresAt });
-    await this.oneTimeCodeService.sendCode(contact, {
-      code,
-      subject: 'Your Quadra sign-in code',
-      description: 'your Quadra sign-in code',
-    });
+    await this.runInCodeScope(contact, body.unlockKey, scope =>
+      this.hourlyRecipientLimiter.runCounted(scope, () =>
+        this.dailyRecipientLimiter.runCounted(scope, () => this.sendCode(contact, scope)),
+      ),
+    );
   }
 
-  /** The session and the guest merge commit together, so the app has no second step to lose. */
   async verifyCode(
     body: VerifyCodeBody,
     ipAddress: string,
     guestMerger: GuestMerger,
   ): Promise<Session> {
-    const { db, config } = this.dependencies;
-    const contact = parseContact(body, config.PHONE_COUNTRY);
+    const contact = parseContact(body, this.dependencies.config.PHONE_COUNTRY);
     await this.ipVerificationLimiter.countRequest(ipAddress);
-    const isLastAttempt = (await this.countAttempt(contact)) === MAX_ATTEMPTS_PER_CODE;
+    const { userId, accessToken } = await this.runInCodeScope(contact, body.unlockKey, scope =>
+      this.redeemCode({ contact, scope, ...body }, guestMerger),
+    );
+    if (body.unlockKey) {
+      await this.unlockKeyService.consumeKey(contact, body.unlockKey);
+    }
+    return { accessToken, user: await this.userService.getUser(userId) };
+  }
 
-    const codeHash = this.oneTimeCodeService.hashCode(contact.value, body.code);
-    const session = await db.transaction().execute(async transaction => {
-      if (!(await deleteMatchingCode(transaction, contact.value, codeHash))) {
+  async deleteExpiredCodes(): Promise<void> {
+    const { db, clock } = this.dependencies;
+    await deleteCodesExpiredBefore(db, clock.now());
+    await this.unlockKeyService.deleteExpiredKeys();
+  }
+
+  /**
+   * A scope has one code and its own limits. The callers without a key share the recipient's scope,
+   * so when they reach a limit, the recipient is sent a key to a private one.
+   */
+  private async runInCodeScope<Result>(
+    contact: Contact,
+    unlockKey: string | undefined,
+    action: (scope: string) => Promise<Result>,
+  ): Promise<Result> {
+    if (unlockKey) {
+      return action(await this.unlockKeyService.verifyKey(contact, unlockKey));
+    }
+    try {
+      return await action(contact.value);
+    } catch (error) {
+      if (!(error instanceof TooManyRequestsError)) {
+        throw error;
+      }
+      await this.unlockKeyService.ensureKeySent(contact);
+      const { status, code, message, extensions } = error;
+      throw new HttpError(status, code, message, { ...extensions, isUnlockKeySent: true });
+    }
+  }
+
+  /** The code is stored last, so that a failed send keeps the earlier code and its attempt count. */
+  private async sendCode(contact: Contact, scope: string): Promise<void> {
+    const { code, codeHash, expiresAt } = this.oneTimeCodeService.generateCode(scope);
+    await this.oneTimeCodeService.sendCode(contact, {
+      code,
+      subject: 'Your Quadra sign-in code',
+      description: 'your Quadra sign-in code',
+    });
+    await upsertSignInCode(this.dependencies.db, { recipient: scope, codeHash, expiresAt });
+  }
+
+  /** The session and the guest merge commit together, so the app has no second step to lose. */
+  private async redeemCode(
+    { contact, scope, code, guestToken }: VerifyCodeBody & { contact: Contact; scope: string },
+    guestMerger: GuestMerger,
+  ): Promise<{ userId: string; accessToken: string }> {
+    const isLastAttempt = (await this.countAttempt(scope)) === MAX_ATTEMPTS_PER_CODE;
+    const codeHash = this.oneTimeCodeService.hashCode(scope, code);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      if (!(await deleteMatchingCode(transaction, scope, codeHash))) {
         throw new ValidationError({
           code: {
             code: isLastAttempt ? 'last_attempt_incorrect' : 'code_incorrect',
@@ -91,26 +140,17 @@ export class SignInService {
         });
       }
       const userId = await this.userService.findOrCreateUser(transaction, contact);
-      if (body.guestToken) {
-        await guestMerger.mergeGuest(transaction, body.guestToken, userId);
+      if (guestToken) {
+        await guestMerger.mergeGuest(transaction, guestToken, userId);
       }
       return { userId, accessToken: await this.sessionService.issueToken(transaction, userId) };
     });
-    return {
-      accessToken: session.accessToken,
-      user: await this.userService.getUser(session.userId),
-    };
-  }
-
-  deleteExpiredCodes(): Promise<void> {
-    const { db, clock } = this.dependencies;
-    return deleteCodesExpiredBefore(db, clock.now());
   }
 
   /** Commits the attempt before the comparison, so that concurrent guesses cannot exceed the limit. */
-  private async countAttempt(contact: Contact): Promise<number> {
+  private async countAttempt(scope: string): Promise<number> {
     const { db, clock } = this.dependencies;
-    const attemptCount = await incrementAttemptCount(db, contact.value, clock.now());
+    const attemptCount = await incrementAttemptCount(db, scope, clock.now());
     if (attemptCount === undefined) {
       throw new ValidationError({
         code: {
