@@ -18,6 +18,10 @@ export class MessageLog implements Mailer, SmsSender {
     return Promise.resolve();
   }
 
+  sendQueuedEmail(email: Email): Promise<void> {
+    return this.sendEmail(email);
+  }
+
   sendSms(sms: Sms): Promise<void> {
     return this.sendEmail({ ...sms, subject: 'SMS' });
   }

@@ -11,10 +11,11 @@ import type { FileStorage } from './fileStorage.js';
 import { HttpPaymentProvider } from './httpPaymentProvider.js';
 import type { PaymentProvider } from './paymentProvider.js';
 import { parseSigningCredentials } from './signingCredentials.js';
-import { SmtpMailer } from './smtpMailer.js';
+import { DEFAULT_SMTP_CONNECTION_COUNT, SmtpMailer } from './smtpMailer.js';
 
 const mailEnvironmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_MAX_CONNECTIONS: z.coerce.number().int().min(2).default(DEFAULT_SMTP_CONNECTION_COUNT),
   MAIL_FROM: z.string(),
 });
 
@@ -77,9 +78,12 @@ export function createDocumentSigner(environment: NodeJS.ProcessEnv): DocumentSi
 }
 
 export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapters {
-  const { SMTP_URL, MAIL_FROM } = parseEnvironment(mailEnvironmentSchema, environment);
+  const { SMTP_URL, SMTP_MAX_CONNECTIONS, MAIL_FROM } = parseEnvironment(
+    mailEnvironmentSchema,
+    environment,
+  );
   return {
-    mailer: new SmtpMailer(SMTP_URL, MAIL_FROM),
+    mailer: new SmtpMailer(SMTP_URL, MAIL_FROM, SMTP_MAX_CONNECTIONS),
     smsSender: null,
     paymentProvider: createPaymentProvider(environment),
     fileStorage: createFileStorage(environment),

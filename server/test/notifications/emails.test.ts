@@ -3,28 +3,12 @@ import { findFreePort } from '../../dev/serverProcess.js';
 import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
 import { createServices } from '../../src/services.js';
 import { createTaskList } from '../../src/worker.js';
-import { generateEmail } from '../factories/users.js';
+import { createEmails, enqueueEmails, skipRetryDelays } from '../support/emails.js';
 import { deliverQueuedEmails, runQueuedJobs } from '../support/notifications.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { db, dependencies, messageLog, pool, services } from '../support/testServer.js';
 
 beforeEach(() => pool.query('delete from graphile_worker._private_jobs'));
-
-function createEmails(count, subject = 'New invoice') {
-  return Array.from({ length: count }, () => ({ to: generateEmail(), subject, text: 'Hello' }));
-}
-
-function enqueueEmails(emails) {
-  return db
-    .transaction()
-    .execute(transaction => services.emailService.enqueueEmails(transaction, emails));
-}
-
-function skipRetryDelays() {
-  return pool.query(
-    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
-  );
-}
 
 async function enqueueLockedEmail(lockAgeSeconds) {
   const [email] = createEmails(1);

@@ -2,8 +2,15 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A local SMTP server that collects the emails it receives, oldest first. */
-export async function startSmtpServer(port = 0) {
+export function createSmtpError(responseCode) {
+  return Object.assign(new Error('Rejected'), { responseCode });
+}
+
+/**
+ * A local SMTP server that collects the emails it receives, oldest first. It replies to an email
+ * when `acknowledgeEmail` settles. The other options are smtp-server's.
+ */
+export async function startSmtpServer(port = 0, { acknowledgeEmail, ...serverOptions } = {}) {
   const emails = [];
   const headers = [];
   const smtpServer = new SMTPServer({
@@ -13,11 +20,15 @@ export async function startSmtpServer(port = 0) {
     closeTimeout: 100,
     async onData(stream, _session, callback) {
       const { from, to, subject, text, headerLines } = await simpleParser(stream);
+      const email = { from: from.value[0].address, to: to.text, subject, text: text.trim() };
       headers.push(headerLines.map(header => header.line));
-      emails.push({ from: from.value[0].address, to: to.text, subject, text: text.trim() });
-      callback();
+      emails.push(email);
+      await Promise.resolve(acknowledgeEmail?.(email)).then(() => callback(), callback);
     },
+    ...serverOptions,
   });
+  // A client that times out resets its connection, which smtp-server reports as an error.
+  smtpServer.on('error', () => undefined);
   const listener = smtpServer.listen(port, '127.0.0.1');
   await once(listener, 'listening');
 

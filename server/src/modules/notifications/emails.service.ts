@@ -1,9 +1,17 @@
+import { createHash, randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import type { Email } from '../../adapters/mailer.js';
+import { EmailRejectedError, type Email } from '../../adapters/mailer.js';
 import { splitIntoBatches } from '../../common/collections.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { insertEmailJobs, unlockEmailJobs } from './emails.repository.js';
+import {
+  deleteEmailJobs,
+  deleteOldHeartbeats,
+  insertEmailJobs,
+  unlockEmailJobs,
+  upsertHeartbeat,
+  type QueuedEmail,
+} from './emails.repository.js';
 
 // With graphile-worker's exponential backoff, 40 attempts span a week.
 const MAX_ATTEMPT_COUNT = 40;
@@ -17,10 +25,21 @@ const BULK_MIN_EMAIL_COUNT = 20;
 // Bounds the memory that one statement's parameters use.
 const INSERT_BATCH_SIZE = 2000;
 
-// Six times the SMTP timeout. graphile-worker's own lock timeout is 4 hours.
+// graphile-worker's own lock timeout is 4 hours.
 const LOCK_TIMEOUT_SECONDS = 60;
+const HEARTBEAT_INTERVAL_MS = 15_000;
 
-const emailPayloadSchema = z.object({ to: z.string(), subject: z.string(), text: z.string() });
+const emailPayloadSchema = z.object({
+  /** A job that release 0.1 queued has none. */
+  id: z.string().optional(),
+  to: z.string(),
+  subject: z.string(),
+  text: z.string(),
+});
+
+function hashEmail(email: Email): string {
+  return createHash('sha256').update(JSON.stringify(email)).digest('base64url');
+}
 
 export class EmailService {
   constructor(private readonly dependencies: Dependencies) {}
@@ -29,20 +48,52 @@ export class EmailService {
   async enqueueEmails(transaction: Transaction, emails: Email[]): Promise<void> {
     const isBulk = emails.length >= BULK_MIN_EMAIL_COUNT;
     for (const batch of splitIntoBatches(emails, INSERT_BATCH_SIZE)) {
-      await insertEmailJobs(transaction, batch, {
+      const queuedEmails = batch.map(email => ({ ...email, id: randomUUID() }));
+      await insertEmailJobs(transaction, queuedEmails, {
         priority: isBulk ? BULK_EMAIL_PRIORITY : SINGLE_EMAIL_PRIORITY,
         maxAttempts: MAX_ATTEMPT_COUNT,
       });
     }
   }
 
-  /** Rejects when the mailer fails, so that the job is retried. */
-  sendQueuedEmail(payload: unknown): Promise<void> {
-    return this.dependencies.mailer.sendEmail(emailPayloadSchema.parse(payload));
+  /** Rejects after a temporary failure, so that the job is retried. */
+  async sendQueuedEmail(payload: unknown): Promise<void> {
+    const { mailer, logger } = this.dependencies;
+    const { id, ...email } = emailPayloadSchema.parse(payload);
+    const emailId = id ?? hashEmail(email);
+    const heartbeatTimer = setInterval(
+      () => this.recordHeartbeat({ ...email, id: emailId }),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    try {
+      await mailer.sendQueuedEmail(email, emailId);
+    } catch (error) {
+      if (!(error instanceof EmailRejectedError)) {
+        throw error;
+      }
+      logger.warn({ err: error, emailId }, 'Email was rejected permanently');
+    } finally {
+      clearInterval(heartbeatTimer);
+    }
   }
 
   /** Retries the emails whose process was killed, or lost its database connection, while sending. */
-  retryStalledEmails(): Promise<void> {
-    return unlockEmailJobs(this.dependencies.db, LOCK_TIMEOUT_SECONDS);
+  async retryStalledEmails(): Promise<void> {
+    const { db } = this.dependencies;
+    await deleteOldHeartbeats(db, LOCK_TIMEOUT_SECONDS);
+    await unlockEmailJobs(db, LOCK_TIMEOUT_SECONDS);
+  }
+
+  /** Cancels the emails that are queued for the user's address. Call it before that is erased. */
+  deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    return deleteEmailJobs(transaction, userId);
+  }
+
+  /** Shows `retryStalledEmails` that this process still waits for a slow relay. */
+  private recordHeartbeat(email: QueuedEmail): void {
+    const { db, logger } = this.dependencies;
+    upsertHeartbeat(db, email).catch((error: unknown) =>
+      logger.warn({ err: error, emailId: email.id }, 'Email heartbeat failed'),
+    );
   }
 }
