@@ -1,11 +1,16 @@
+import { usePublicRefresh } from '../hooks/common/usePublicRefresh';
 import { useServerConfigQuery } from '../hooks/common/useServerConfig';
+import { useContractPrefetch } from '../hooks/contracts/useContracts';
 import { useReminderSync } from '../hooks/events/useReminderSync';
 import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
 import { useIsHomeFetched } from '../hooks/home/useHome';
+import { useInvoicePrefetch } from '../hooks/invoices/useCachedInvoices';
 import { usePassPrefetch } from '../hooks/requests/usePasses';
 
 function UserSync(): null {
   useServerConfigQuery({ refetchOnMount: true });
+  useInvoicePrefetch();
+  useContractPrefetch();
   usePassPrefetch();
   useReminderSync();
   useOfflineAccessCheck();
@@ -20,5 +25,6 @@ export function UserBackgroundSync(): React.JSX.Element | null {
 /** A guest's Home makes no request, so nothing is deferred. */
 export function GuestBackgroundSync(): null {
   useReminderSync();
+  usePublicRefresh();
   return null;
 }

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { setUpApiProxy } from '../../test/support/apiProxy';
-import { apiClient, configureApiClient } from './apiClient';
+import { apiClient, configureApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
 
 const proxy = setUpApiProxy();
 
@@ -18,3 +19,33 @@ it("reports a gateway's error page as an unreachable server", async () => {
 
   await expect(apiClient.get('/health')).rejects.toMatchObject({ code: 'unreachable' });
 });
+
+it('reports a network error at the timeout as a timeout, as Android sends it', async () => {
+  const requestHeld = proxy.holdRequest('/health');
+  const request = apiClient.get('/health');
+  await requestHeld;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + REQUEST_TIMEOUT_MS);
+
+  proxy.disconnect();
+
+  await expect(request.finally(() => clock.mockRestore())).rejects.toMatchObject({
+    code: 'timeout',
+  });
+});
+
+it.each([
+  ['a write', { method: 'post' }, true, true],
+  ['a read', { method: 'get' }, true, false],
+  ['a repeatable POST', { method: 'post', isRepeatable: true }, true, false],
+  ['a write that starts offline', { method: 'post' }, false, false],
+])(
+  'marks whether the outcome of %s is unknown',
+  async (_name, config, isOnline, isOutcomeUnknown) => {
+    onlineManager.setOnline(isOnline);
+    proxy.isReachable = false;
+
+    await expect(apiClient.request({ url: '/news', ...config })).rejects.toMatchObject({
+      problem: { isOutcomeUnknown },
+    });
+  },
+);

@@ -118,15 +118,25 @@ describe('openRemoteFile', () => {
 describe('eraseInaccessibleCopies', () => {
   it.each([
     [200, ['original']],
-    [503, ['original']],
+    [503, []],
     [404, []],
-  ])('after a membership change and a %i, keeps %j', async (status, expectedContents) => {
+  ])('after a revocation and a %i, keeps %j', async (status, expectedContents) => {
     useSessionStore.setState({ user: { roles: [], memberships: [] } });
     respondWith(status);
 
     await eraseInaccessibleCopies(fileStore);
 
     expect(listStoredContents()).toEqual(expectedContents);
+  });
+
+  it('keeps a copy whose check fails after a new membership', async () => {
+    const memberships = ['tenancy', 'school'].map(id => ({ id, status: 'active' }));
+    useSessionStore.setState({ user: { roles: [], memberships } });
+    respondWith(503);
+
+    await eraseInaccessibleCopies(fileStore);
+
+    expect(listStoredContents()).toEqual(['original']);
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { FileStore } from '../platform/types';
+import type { DownloadResult, FileStore } from '../platform/types';
 import {
   findOfflineCopy,
   listOfflineCopies,
@@ -7,9 +7,8 @@ import {
   type OfflineCopy,
 } from '../stores/offlineFileStore';
 import { useSessionStore } from '../stores/sessionStore';
-import type { User } from '../types/api';
 import { ApiError, isAccessError } from '../utils/apiError';
-import { getActiveMemberships } from '../utils/memberships/memberships';
+import { getAccessKey, hasLostAccess } from '../utils/memberships/accessKey';
 import {
   checkFileAccess,
   createStatusError,
@@ -30,11 +29,6 @@ export type OpenedFile = OfflineCopy & {
 
 type OpenOptions = Pick<DownloadOptions, 'signal' | 'onProgress'>;
 
-/** Returns a value that changes whenever `user` gains or loses a role or a membership. */
-export function getAccessKey(user: User | null): string {
-  return user ? [...user.roles, ...getActiveMemberships(user).map(({ id }) => id)].join() : '';
-}
-
 function createAccessCheck(): OfflineCopy['accessCheck'] {
   return { timeMs: Date.now(), accessKey: getAccessKey(useSessionStore.getState().user) };
 }
@@ -51,12 +45,15 @@ async function replaceCopies(fileStore: FileStore, copies: OfflineCopy[]): Promi
   await Promise.all(removedCopies.map(({ file }) => fileStore.deletePersistedFile(file)));
 }
 
-export function eraseOfflineCopy(fileStore: FileStore, path: string): Promise<void> {
+function eraseOfflineCopy(fileStore: FileStore, path: string): Promise<void> {
   return replaceCopies(fileStore, listOtherCopies(path));
 }
 
 export async function eraseDownloads(fileStore: FileStore): Promise<void> {
-  await Promise.all([useOfflineFileStore.setState({ copies: [] }), fileStore.deleteDownloads()]);
+  await Promise.all([
+    useOfflineFileStore.setState({ copies: [], photos: [] }),
+    fileStore.deleteDownloads(),
+  ]);
 }
 
 /** Returns null when there is no copy, or when its file is missing. */
@@ -66,6 +63,23 @@ async function openStoredCopy(fileStore: FileStore, path: string): Promise<Opene
   return resolvedUri ? { ...copy, resolvedUri, isCurrent: false } : null;
 }
 
+/** Discards a download that completes after sign-out has erased the stored files. */
+export async function requestPersistedFile(
+  fileStore: FileStore,
+  remoteFile: RemoteFile,
+  options: DownloadOptions = {},
+): Promise<DownloadResult> {
+  const { accessToken } = useSessionStore.getState();
+  const download = await requestFile(fileStore, remoteFile, { ...options, isPersisted: true });
+  if (useSessionStore.getState().accessToken === accessToken) {
+    return download;
+  }
+  if (download.file) {
+    await fileStore.deletePersistedFile(download.file);
+  }
+  throw new Error(`The session ended during the download of ${remoteFile.path}`);
+}
+
 async function refreshCopy(
   fileStore: FileStore,
   remoteFile: RemoteFile,
@@ -73,21 +87,15 @@ async function refreshCopy(
   options: OpenOptions,
 ): Promise<OpenedFile> {
   const { path } = remoteFile;
-  const { accessToken } = useSessionStore.getState();
   const accessCheck = createAccessCheck();
-  const download = await requestFile(fileStore, remoteFile, {
+  const download = await requestPersistedFile(fileStore, remoteFile, {
     ...options,
     etag: storedCopy?.etag,
-    isPersisted: true,
   });
 
   const { file, etag } = download.status === 304 && storedCopy ? storedCopy : download;
   if (!file) {
     throw createStatusError(path, download.status);
-  }
-  if (useSessionStore.getState().accessToken !== accessToken) {
-    await fileStore.deletePersistedFile(file);
-    throw new Error(`The session ended during the download of ${path}`);
   }
 
   const copy = { path, file, etag, accessCheck, updatedAtMs: Date.now() };
@@ -126,15 +134,9 @@ export async function openRemoteFile(
   }
 }
 
-/** Asks the server about each copy that was last checked a day ago, or under other memberships. */
-export async function eraseInaccessibleCopies(fileStore: FileStore): Promise<void> {
+async function checkCopies(fileStore: FileStore, copies: OfflineCopy[]): Promise<void> {
   const accessCheck = createAccessCheck();
-  const dueCopies = listOfflineCopies().filter(
-    ({ accessCheck: { accessKey, timeMs } }) =>
-      accessKey !== accessCheck.accessKey || accessCheck.timeMs - timeMs > ACCESS_CHECK_INTERVAL_MS,
-  );
-
-  for (const { path } of dueCopies) {
+  for (const { path, accessCheck: lastCheck } of copies) {
     try {
       await checkFileAccess(path);
       await replaceCopies(
@@ -142,10 +144,28 @@ export async function eraseInaccessibleCopies(fileStore: FileStore): Promise<voi
         listOfflineCopies().map(copy => (copy.path === path ? { ...copy, accessCheck } : copy)),
       );
     } catch (error) {
-      // After any other error the copy stays due, so the next call checks it again.
-      if (isAccessError(error)) {
+      // After a revocation, a copy is kept only if the server confirms it.
+      if (isAccessError(error) || hasLostAccess(lastCheck.accessKey, accessCheck.accessKey)) {
         await eraseOfflineCopy(fileStore, path);
       }
     }
   }
+}
+
+/** Asks the server about each copy that was last checked a day ago, or under other memberships. */
+export function eraseInaccessibleCopies(fileStore: FileStore): Promise<void> {
+  const { accessKey, timeMs } = createAccessCheck();
+  const dueCopies = listOfflineCopies().filter(
+    ({ accessCheck }) =>
+      accessCheck.accessKey !== accessKey || timeMs - accessCheck.timeMs > ACCESS_CHECK_INTERVAL_MS,
+  );
+  return checkCopies(fileStore, dueCopies);
+}
+
+/** Asks the server about each copy whose API path starts with `pathPrefix`. */
+export function eraseWithdrawnCopies(fileStore: FileStore, pathPrefix: string): Promise<void> {
+  return checkCopies(
+    fileStore,
+    listOfflineCopies().filter(({ path }) => path.startsWith(pathPrefix)),
+  );
 }

@@ -1,10 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { version as appVersion } from '../../app.json';
 import { useSessionStore } from '../stores/sessionStore';
 import { storage } from '../stores/storage';
-import { ApiError, isAccessError } from '../utils/apiError';
+import { ApiError } from '../utils/apiError';
+import { enforceCachePolicy } from './cache/cachePolicy';
 import { serializeQueryCache } from './serializeQueryCache';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -32,15 +33,7 @@ function shouldRefetchOnReconnect({ state: { data, error } }: Query): boolean {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
-    queryCache: new QueryCache({
-      onError(error, query) {
-        // The user has lost access to this record, so the cached copy is erased.
-        if (isAccessError(error)) {
-          query.setState({ data: undefined });
-        }
-      },
-    }),
+  const queryClient = new QueryClient({
     // With networkMode "always", an offline request fails and is reported instead of being paused.
     defaultOptions: {
       queries: {
@@ -52,6 +45,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  enforceCachePolicy(queryClient);
+  return queryClient;
 }
 
 export function createPersistOptions(

@@ -10,10 +10,10 @@ export const CACHE_MAX_LENGTH = 600_000;
 
 const LAUNCH_TOPICS: unknown[] = ['config', 'home'];
 
-/** An offline launch needs the server's settings, Home and every usable pass. */
-function isEssentialQuery({ queryKey: [topic], state }: PersistedQuery): boolean {
+/** An offline launch needs the server's settings, Home, the prefetched lists and every usable pass. */
+function isEssentialQuery({ queryKey: [topic], state, meta }: PersistedQuery): boolean {
   const pass = topic === 'requests' ? (state.data as Partial<RequestDetail> | null)?.pass : null;
-  return pass ? isPassUsable(pass) : LAUNCH_TOPICS.includes(topic);
+  return pass ? isPassUsable(pass) : LAUNCH_TOPICS.includes(topic) || meta?.isEssential === true;
 }
 
 function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {

@@ -15,11 +15,14 @@ export type OfflineCopy = {
   accessCheck: { timeMs: number; accessKey: string };
 };
 
+/** A photo never changes, so its copy needs no check. */
+export type OfflinePhoto = Pick<OfflineCopy, 'path' | 'file'> & { accessKey: string };
+
 /** The most recently downloaded or confirmed copy is first. */
-type OfflineFileState = { copies: OfflineCopy[] };
+type OfflineFileState = { copies: OfflineCopy[]; photos: OfflinePhoto[] };
 
 export const useOfflineFileStore = create<OfflineFileState>()(
-  persist((): OfflineFileState => ({ copies: [] }), {
+  persist((): OfflineFileState => ({ copies: [], photos: [] }), {
     name: 'offlineFiles',
     version: 1,
     storage: createJSONStorage(() => storage),

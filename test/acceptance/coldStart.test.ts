@@ -46,13 +46,18 @@ it('sends one request for Home, and defers the others', async () => {
   expect(listRequestsExceptLongPoll()).toEqual(['GET /home']);
 });
 
-it('refreshes the settings and the passes after Home has loaded', async () => {
+it('refreshes the settings, the invoices and the passes after Home has loaded', async () => {
   const { home, sendHomeResponse } = await startWithCachedHome();
 
   await sendHomeResponse(200, home);
 
   await waitFor(() =>
-    expect(listRequestsExceptLongPoll()).toEqual(['GET /config', 'GET /home', 'GET /passes']),
+    expect(listRequestsExceptLongPoll()).toEqual([
+      'GET /config',
+      'GET /home',
+      'GET /invoices',
+      'GET /passes',
+    ]),
   );
 });
 

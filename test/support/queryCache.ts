@@ -9,3 +9,7 @@ export function readStoredQueries(user) {
 export function waitUntilCached(user, text) {
   return waitFor(async () => expect(await readStoredQueries(user)).toContain(text));
 }
+
+export function waitUntilErased(user, text) {
+  return waitFor(async () => expect(await readStoredQueries(user)).not.toContain(text));
+}

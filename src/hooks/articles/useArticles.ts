@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { getArticle, listArticles, listArticleTopics } from '../../services/api/articleService';
 import type { Article, ArticleFilter } from '../../types/articles';
+import { createArticleFilter } from '../../utils/listFilters/publications';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -12,6 +13,7 @@ export function useArticles(filter: ArticleFilter): PagedQuery<Article> {
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, filter],
     fetchPage: cursor => listArticles({ ...filter, cursor }),
+    offlineList: createArticleFilter(filter),
     isPersisted: !filter.search,
   });
 }
@@ -30,7 +32,6 @@ export function useArticle(articleId: string): ListedRecordQuery<Article> {
     id: articleId,
     queryKey: [ARTICLES_TOPIC, 'detail', articleId],
     fetchRecord: getArticle,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

@@ -7,6 +7,8 @@ import {
 } from '../../services/api/billingService';
 import type { BillingFilter, BillingPeriod, BillingTotals } from '../../types/billing';
 import type { Invoice } from '../../types/invoices';
+import { createBillingFilter } from '../../utils/listFilters/invoices';
+import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useShareRemoteFile } from '../files/useShareRemoteFile';
 import { INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
@@ -21,9 +23,11 @@ export function useBillingTotals(period: BillingPeriod): UseQueryResult<BillingT
 }
 
 export function useSectionInvoices(filter: BillingFilter): PagedQuery<Invoice> {
+  const calendar = useCalendar();
   return usePagedQuery({
     queryKey: [INVOICES_TOPIC, 'sectionList', filter],
     fetchPage: cursor => listSectionInvoices({ ...filter, cursor }),
+    offlineList: createBillingFilter(filter, calendar),
     isPersisted: !filter.search,
   });
 }

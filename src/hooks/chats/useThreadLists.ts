@@ -7,6 +7,7 @@ import {
 } from '../../services/api/chatService';
 import type { Section } from '../../types/api';
 import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
+import { createThreadFilter } from '../../utils/listFilters/threads';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -26,6 +27,7 @@ export function useThreads(section?: Section): PagedQuery<Thread> {
   return useOwnPagedQuery({
     queryKey: [THREADS_TOPIC, 'list', 'own', { section }],
     fetchPage: cursor => listThreads({ section, cursor }),
+    offlineList: createThreadFilter({ section }),
   });
 }
 
@@ -33,6 +35,7 @@ export function useInbox(filter: InboxFilter): PagedQuery<Thread> {
   return usePagedQuery({
     queryKey: [THREADS_TOPIC, 'list', 'inbox', filter],
     fetchPage: cursor => listInbox({ ...filter, cursor }),
+    offlineList: createThreadFilter(filter),
   });
 }
 

@@ -1,13 +1,12 @@
 import {
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import type { Page } from '../../types/api';
+import { listRecordQueries } from '../../services/cache/cachedRecords';
+import type { Identified } from '../../types/cache';
 import { isAccessError } from '../../utils/apiError';
 
 export type CachedCopy<Item> = { data: Item | undefined; dataUpdatedAt: number };
@@ -19,44 +18,30 @@ export type ListedRecordQuery<Item> = CachedCopy<Item> &
 
 type ListedRecordOptions<Item> = {
   id: string;
+  /** Starts with the topic of the record's lists, and ends with `id`. */
   queryKey: QueryKey;
   fetchRecord: (id: string) => Promise<Item>;
-  /** The common prefix of the paged lists that may hold the record. */
-  listQueryKey: QueryKey;
-  /** A copy from a query that is not a paged list. */
-  otherCopy?: CachedCopy<Item>;
 };
 
-export function findListedCopies<Item extends { id: string }>(
+export function findNewestCopy<Item extends Identified>(
   queryClient: QueryClient,
-  queryKey: QueryKey,
+  topic: unknown,
   id: string,
-): CachedCopy<Item>[] {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-    .map(([listKey, list]) => ({
-      data: list?.pages.flatMap(page => page.items).find(item => item.id === id),
-      dataUpdatedAt: queryClient.getQueryState(listKey)?.dataUpdatedAt ?? 0,
-    }));
+): CachedCopy<Item> {
+  const [newest] = listRecordQueries(queryClient.getQueryCache(), topic, new Set([id])).sort(
+    (left, right) => right.query.state.dataUpdatedAt - left.query.state.dataUpdatedAt,
+  );
+  return {
+    data: newest?.records.find(record => record.id === id) as Item | undefined,
+    dataUpdatedAt: newest?.query.state.dataUpdatedAt ?? 0,
+  };
 }
 
-export function findNewestCopy<Item>(copies: CachedCopy<Item>[]): CachedCopy<Item> {
-  const [newestCopy] = copies
-    .filter(copy => copy.data !== undefined)
-    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
-  return newestCopy ?? { data: undefined, dataUpdatedAt: 0 };
-}
-
-/**
- * Loads a record that its lists hold in full. `data` is the newest cached copy, so the record opens
- * at once, and offline. A 404 hides every copy and refetches the lists.
- */
-export function useListedRecord<Item extends { id: string }>({
+/** Loads a record that its lists hold in full, so that it opens at once, and offline. */
+export function useListedRecord<Item extends Identified>({
   id,
   queryKey,
   fetchRecord,
-  listQueryKey,
-  otherCopy,
 }: ListedRecordOptions<Item>): ListedRecordQuery<Item> {
   const queryClient = useQueryClient();
   const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
@@ -64,25 +49,11 @@ export function useListedRecord<Item extends { id: string }>({
     queryFn: () => fetchRecord(id),
   });
   const isNotFound = isAccessError(error);
-
-  const refreshLists = useEffectEvent(() =>
-    queryClient.invalidateQueries({ queryKey: listQueryKey }),
-  );
-  useEffect(() => {
-    if (isNotFound) {
-      void refreshLists();
-    }
-  }, [isNotFound]);
-
-  const copies = [
-    { data, dataUpdatedAt },
-    ...findListedCopies<Item>(queryClient, listQueryKey, id),
-  ];
-  const newestCopy = findNewestCopy(copies.concat(otherCopy ?? []));
+  const newestCopy = findNewestCopy<Item>(queryClient, queryKey[0], id);
+  const isListNewer = !isNotFound && newestCopy.dataUpdatedAt > (data ? dataUpdatedAt : 0);
 
   return {
-    data: isNotFound ? undefined : newestCopy.data,
-    dataUpdatedAt: newestCopy.dataUpdatedAt,
+    ...(isListNewer ? newestCopy : { data, dataUpdatedAt }),
     error,
     isFetching,
     isNotFound,

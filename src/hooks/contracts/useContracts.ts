@@ -1,9 +1,9 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { usePlatform } from '../../platform/PlatformContext';
-import { getContract, getContractPdfPath, listContracts } from '../../services/api/contractService';
-import { eraseOfflineCopy } from '../../services/offlineFiles';
+import { getContract, listContracts } from '../../services/api/contractService';
 import type { Contract, ContractFilter } from '../../types/contracts';
+import { createContractFilter } from '../../utils/listFilters/contracts';
+import { getOwnAccounts } from '../../utils/memberships/memberships';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -28,28 +28,30 @@ export function useRefreshContracts(): () => Promise<unknown> {
 
 export function useContracts(filter: ContractFilter): PagedQuery<Contract> {
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, filter],
+    queryKey: [...LIST_QUERY_KEY, filter.scope ?? 'own', filter],
     fetchPage: cursor => listContracts({ ...filter, cursor }),
+    offlineList: createContractFilter(filter),
     isPersisted: !filter.search,
   });
 }
 
-/** A 404 also erases the offline copy of the contract's PDF. */
+/** Keeps a tenant's contracts cached. */
+export function useContractPrefetch(): void {
+  const accounts = getOwnAccounts(useSessionUser());
+  usePagedQuery({
+    queryKey: [...LIST_QUERY_KEY, 'own', {}],
+    fetchPage: cursor => listContracts({ cursor }),
+    isEssential: true,
+    isEnabled: accounts.some(({ section }) => section !== 'school'),
+  });
+}
+
 export function useContract(contractId: string): ListedRecordQuery<Contract> {
-  const { fileStore } = usePlatform();
-  const query = useListedRecord({
+  return useListedRecord({
     id: contractId,
     queryKey: getContractQueryKey(contractId),
     fetchRecord: getContract,
-    listQueryKey: LIST_QUERY_KEY,
   });
-
-  useEffect(() => {
-    if (query.isNotFound) {
-      void eraseOfflineCopy(fileStore, getContractPdfPath(contractId));
-    }
-  }, [fileStore, contractId, query.isNotFound]);
-  return query;
 }
 
 export function useEditedContract(contractId: string): UseQueryResult<Contract> {

@@ -1,5 +1,7 @@
 import { getDocument, listDocuments, listRecipients } from '../../services/api/documentService';
 import type { DocumentFilter, DocumentRecipient, SignDocument } from '../../types/documents';
+import { createDocumentFilter } from '../../utils/listFilters/experts';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -13,9 +15,11 @@ export function getDocumentQueryKey(documentId: string): string[] {
 }
 
 export function useDocuments(filter: DocumentFilter): PagedQuery<SignDocument> {
+  const user = useSessionUser();
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, filter],
+    queryKey: [...LIST_QUERY_KEY, { scope: 'own', ...filter }],
     fetchPage: cursor => listDocuments({ ...filter, cursor }),
+    offlineList: createDocumentFilter(filter, user?.id),
   });
 }
 
@@ -24,7 +28,6 @@ export function useDocument(documentId: string): ListedRecordQuery<SignDocument>
     id: documentId,
     queryKey: getDocumentQueryKey(documentId),
     fetchRecord: getDocument,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

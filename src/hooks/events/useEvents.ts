@@ -1,17 +1,16 @@
-import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { getEvent, listAllEvents, listEvents } from '../../services/api/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
-import { getReadableSections } from '../../utils/memberships/memberships';
-import { useSessionUser } from '../auth/useSessionUser';
+import { createEventFilter } from '../../utils/listFilters/publications';
 import { useCalendar } from '../common/useCalendar';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
-import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
 import { useServerConfig } from '../common/useServerConfig';
 
 export const EVENTS_TOPIC = 'events';
+const EVENTS_QUERY_KEY = [EVENTS_TOPIC];
 const LIST_QUERY_KEY = [EVENTS_TOPIC, 'list'];
 
 export function getEventQueryKey(eventId: string): QueryKey {
@@ -23,11 +22,12 @@ export function useMonthEvents(month: string): PagedQuery<CalendarEvent> {
   const range = useCalendar().getMonthRange(month);
   const limit = useServerConfig().limits.pageMaxSize;
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, 'month', month],
+    queryKey: [...LIST_QUERY_KEY, 'month', { month }],
     fetchPage: async () => ({
       items: await listAllEvents({ ...range, limit }),
       nextCursor: null,
     }),
+    offlineList: { ...createEventFilter(range), sourceKeys: [EVENTS_QUERY_KEY] },
   });
 }
 
@@ -35,6 +35,7 @@ export function useUpcomingEvents(section: EventSection | undefined): PagedQuery
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, 'upcoming', { section }],
     fetchPage: cursor => listEvents({ section, cursor }),
+    offlineList: { ...createEventFilter({ section }), sourceKeys: [EVENTS_QUERY_KEY] },
   });
 }
 
@@ -43,7 +44,6 @@ export function useEvent(eventId: string): ListedRecordQuery<CalendarEvent> {
     id: eventId,
     queryKey: getEventQueryKey(eventId),
     fetchRecord: getEvent,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 
@@ -54,11 +54,4 @@ export function useEditedEvent(eventId: string): UseQueryResult<CalendarEvent> {
 /** Returns a function that refetches the events on screen and synchronizes the reminders. */
 export function useRefreshEvents(): () => Promise<unknown> {
   return useRefresh([EVENTS_TOPIC]);
-}
-
-/** Erases the cached events and synchronizes the reminders when the user gains or loses a section. */
-export function useResetEventsOnAccessChange(): void {
-  const queryClient = useQueryClient();
-  const sections = getReadableSections(useSessionUser());
-  useOnChange(sections.join(), () => queryClient.resetQueries({ queryKey: [EVENTS_TOPIC] }));
 }

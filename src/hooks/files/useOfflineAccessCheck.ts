@@ -1,18 +1,33 @@
+import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { eraseInaccessibleCopies, getAccessKey } from '../../services/offlineFiles';
+import { eraseInaccessibleCopies, eraseWithdrawnCopies } from '../../services/offlineFiles';
+import { eraseInaccessiblePhotos } from '../../services/offlinePhotos';
+import { getAccessKey } from '../../utils/memberships/accessKey';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useIsOnline } from '../common/useIsOnline';
 
-/** Erases the PDFs that the user may no longer read: on launch, reconnect and a membership change. */
+/** Staff can withdraw the PDFs of these records. A topic is also the first segment of their paths. */
+const WITHDRAWABLE_TOPICS = ['contracts', 'documents', 'requests'];
+
+/** Erases the stored files that the user may no longer read. */
 export function useOfflineAccessCheck(): void {
   const { fileStore } = usePlatform();
   const accessKey = getAccessKey(useSessionUser());
   const isOnline = useIsOnline();
 
+  // isOnline is a dependency so that a check that failed is repeated on reconnect.
   useEffect(() => {
-    if (isOnline) {
-      void eraseInaccessibleCopies(fileStore);
-    }
+    void eraseInaccessiblePhotos(fileStore);
+    void eraseInaccessibleCopies(fileStore);
   }, [fileStore, accessKey, isOnline]);
+
+  // As queries, these run on mount, foreground and reconnect, and whenever their topic changes.
+  useQueries({
+    queries: WITHDRAWABLE_TOPICS.map(topic => ({
+      queryKey: [topic, 'offlineCopies'],
+      queryFn: () => eraseWithdrawnCopies(fileStore, `/${topic}/`).then(() => null),
+      meta: { isPersisted: false },
+    })),
+  });
 }

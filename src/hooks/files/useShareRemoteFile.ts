@@ -1,13 +1,28 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
+import type { LocalFile } from '../../platform/types';
 import { downloadFile, type RemoteFile } from '../../services/downloadService';
+import { openRemoteFile } from '../../services/offlineFiles';
 import { showErrorToast } from '../../utils/toasts';
 
-/** Downloads a file from the API, and opens the share sheet with it. */
-export function useShareRemoteFile(): UseMutationResult<void, Error, RemoteFile> {
+/** Opens the share sheet with a file from the API. `usesOfflineCopy` keeps the file for offline use. */
+export function useShareRemoteFile({ usesOfflineCopy = false } = {}): UseMutationResult<
+  void,
+  Error,
+  RemoteFile
+> {
   const { fileStore } = usePlatform();
+
+  async function getLocalFile(remoteFile: RemoteFile): Promise<LocalFile> {
+    if (!usesOfflineCopy) {
+      return downloadFile(fileStore, remoteFile);
+    }
+    const { file } = await openRemoteFile(fileStore, remoteFile);
+    return { ...file, name: remoteFile.name };
+  }
+
   return useMutation({
-    mutationFn: async remoteFile => fileStore.shareFile(await downloadFile(fileStore, remoteFile)),
+    mutationFn: async remoteFile => fileStore.shareFile(await getLocalFile(remoteFile)),
     onError: error => showErrorToast(error),
   });
 }

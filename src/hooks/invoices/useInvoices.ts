@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -14,22 +13,30 @@ import type {
   InvoiceScope,
   InvoiceTotals,
 } from '../../types/invoices';
+import { createInvoiceFilter } from '../../utils/listFilters/invoices';
+import { useCalendar } from '../common/useCalendar';
 import { useIsOnline } from '../common/useIsOnline';
-import { findListedCopies, findNewestCopy, type CachedCopy } from '../common/useListedRecord';
+import { findNewestCopy, type CachedCopy } from '../common/useListedRecord';
 import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { getInvoicePollInterval, getTotalsPollInterval } from './polling';
+import { INVOICE_LIST_KEY, useAreOpenInvoicesCached, useNewestTotals } from './useCachedInvoices';
 import { INVOICES_TOPIC, useRefreshInvoices } from './useRefreshInvoices';
-
-const LIST_QUERY_KEY = [INVOICES_TOPIC, 'list'];
 
 type InvoiceQuery = CachedCopy<InvoiceDetail> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'>;
 
 export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
+  const calendar = useCalendar();
+  const areOpenInvoicesCached = useAreOpenInvoicesCached();
+  const isOpenOnly = filter.status === 'unpaid' || filter.status === 'overdue';
   return usePagedQuery({
-    queryKey: [...LIST_QUERY_KEY, filter],
+    queryKey: [...INVOICE_LIST_KEY, filter],
     fetchPage: cursor => listInvoices({ ...filter, cursor }),
+    offlineList: {
+      ...createInvoiceFilter(filter, calendar),
+      isFullyCached: isOpenOnly && areOpenInvoicesCached,
+    },
   });
 }
 
@@ -45,21 +52,19 @@ export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryRes
 }
 
 /** Polls while a payment is pending, and refreshes the lists when one starts or ends. */
-export function useInvoiceTotals(scope: InvoiceScope): UseQueryResult<InvoiceTotals> {
+export function useInvoiceTotals(scope: InvoiceScope): InvoiceTotals | undefined {
   const totalsQuery = useQuery({
     queryKey: [INVOICES_TOPIC, 'totals', scope],
     queryFn: () => getInvoiceTotals(scope),
-    placeholderData: keepPreviousData,
     refetchInterval: query => getTotalsPollInterval(query.state.data),
   });
   useOnChange(totalsQuery.data?.pendingCount, useRefreshInvoices());
-  return totalsQuery;
+  return useNewestTotals(scope, totalsQuery);
 }
 
 /** A list holds an invoice without its history and payment details. */
 function findListedInvoice(queryClient: QueryClient, invoiceId: string): CachedCopy<InvoiceDetail> {
-  const copies = findListedCopies<Invoice>(queryClient, LIST_QUERY_KEY, invoiceId);
-  const { data, dataUpdatedAt } = findNewestCopy(copies);
+  const { data, dataUpdatedAt } = findNewestCopy<Invoice>(queryClient, INVOICES_TOPIC, invoiceId);
   return { data: data && { ...data, openPayment: null, paidBy: null, history: [] }, dataUpdatedAt };
 }
 

@@ -7,6 +7,7 @@ import {
   listOwnListings,
 } from '../../services/api/listingService';
 import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../../types/listings';
+import { createListingFilter } from '../../utils/listFilters/experts';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -19,6 +20,7 @@ export function usePublicListings(filter: ListingFilter): PagedQuery<Listing> {
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, 'public', filter],
     fetchPage: cursor => listListings({ ...filter, cursor }),
+    offlineList: createListingFilter({ ...filter, status: 'active' }),
     isPersisted: !filter.search,
   });
 }
@@ -27,6 +29,7 @@ export function useOwnListings(status: ListingStatus | undefined): PagedQuery<Li
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, 'own', { status }],
     fetchPage: cursor => listOwnListings({ status, cursor }),
+    offlineList: createListingFilter({ status }),
   });
 }
 
@@ -48,7 +51,6 @@ export function useListing(listingId: string): ListedRecordQuery<Listing> {
     id: listingId,
     queryKey: [LISTINGS_TOPIC, 'detail', listingId],
     fetchRecord: getListing,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

@@ -11,6 +11,7 @@ import type {
   BillingAccountFields,
   BillingAccountFilter,
 } from '../../types/memberships';
+import { createBillingAccountFilter } from '../../utils/listFilters/memberships';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
@@ -22,6 +23,7 @@ export function useBillingAccounts(filter: BillingAccountFilter): PagedQuery<Bil
   return usePagedQuery({
     queryKey: [BILLING_ACCOUNTS_TOPIC, 'list', filter],
     fetchPage: cursor => listBillingAccounts({ ...filter, cursor }),
+    offlineList: createBillingAccountFilter(filter),
     isPersisted: !filter.search,
   });
 }

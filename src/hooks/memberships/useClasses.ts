@@ -13,6 +13,7 @@ import {
   updateClass,
 } from '../../services/api/classService';
 import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
+import { createClassFilter } from '../../utils/listFilters/memberships';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
@@ -22,6 +23,7 @@ export function useClasses(filter: ClassFilter = {}): PagedQuery<SchoolClass> {
   return usePagedQuery({
     queryKey: [CLASSES_TOPIC, 'list', filter],
     fetchPage: cursor => listClasses({ ...filter, cursor }),
+    offlineList: createClassFilter(filter),
     isPersisted: !filter.search,
   });
 }

@@ -14,6 +14,7 @@ import type {
   MemberTotals,
   ReviewAction,
 } from '../../types/memberships';
+import { createMemberFilter } from '../../utils/listFilters/memberships';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
 import { MEMBERSHIP_RELATED_TOPICS, MEMBERSHIPS_TOPIC } from './useRefreshMemberships';
@@ -22,6 +23,7 @@ export function useMembers(filter: MemberFilter): PagedQuery<Member> {
   return usePagedQuery({
     queryKey: [MEMBERSHIPS_TOPIC, 'list', filter],
     fetchPage: cursor => listMembers({ ...filter, cursor }),
+    offlineList: createMemberFilter(filter),
     isPersisted: !filter.search,
   });
 }

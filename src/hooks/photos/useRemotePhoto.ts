@@ -1,16 +1,24 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { LocalFile } from '../../platform/types';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePlatform } from '../../platform/PlatformContext';
+import { openRemotePhoto } from '../../services/offlinePhotos';
 import type { FileVariant } from '../../types/files';
-import { useDownload } from '../files/useDownload';
-
-// A stored photo never changes, so it is downloaded once per launch.
-const PHOTO_CACHE_TIME_MS = Infinity;
 
 /**
  * Downloads a photo to storage that sign-out erases. An `Image` with an Authorization header would
  * leave it in Android's image cache, for the next user of the phone.
  */
-export function useRemotePhoto(photoPath: string, variant: FileVariant): UseQueryResult<LocalFile> {
+export function useRemotePhoto(
+  photoPath: string,
+  variant: FileVariant,
+): UseQueryResult<{ uri: string }> {
+  const { fileStore } = usePlatform();
   const path = `${photoPath}?variant=${variant}`;
-  return useDownload({ path, name: `${path}.jpg`, mimeType: 'image/jpeg' }, PHOTO_CACHE_TIME_MS);
+  const remoteFile = { path, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  return useQuery({
+    queryKey: ['photos', path],
+    queryFn: async () => ({ uri: await openRemotePhoto(fileStore, remoteFile) }),
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
 }

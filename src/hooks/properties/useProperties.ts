@@ -1,6 +1,7 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { getProperty, listProperties } from '../../services/api/propertyService';
 import type { Property, PropertyFilter } from '../../types/contracts';
+import { createPropertyFilter } from '../../utils/listFilters/contracts';
 import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -16,6 +17,7 @@ export function useProperties(filter: PropertyFilter): PagedQuery<Property> {
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, filter],
     fetchPage: cursor => listProperties({ ...filter, cursor }),
+    offlineList: createPropertyFilter(filter),
     isPersisted: !filter.search,
   });
 }
@@ -25,7 +27,6 @@ export function useProperty(propertyId: string): ListedRecordQuery<Property> {
     id: propertyId,
     queryKey: getPropertyQueryKey(propertyId),
     fetchRecord: getProperty,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

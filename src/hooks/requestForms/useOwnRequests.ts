@@ -1,6 +1,8 @@
 import { listRequests } from '../../services/api/requestService';
 import type { UnsentRequest } from '../../types/requestForms';
 import type { RequestFilter, ServiceRequest } from '../../types/requests';
+import { createOwnRequestFilter } from '../../utils/listFilters/requests';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
 import type { PagedQuery, PagedQueryOptions } from '../common/usePagedQuery';
 import { useQueueEntries } from '../queue/useQueue';
@@ -25,7 +27,18 @@ export function getOwnRequestsQueryOptions(
 
 export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
   const entries = useQueueEntries('request');
-  const query = useOwnPagedQuery(getOwnRequestsQueryOptions(filter));
+  const user = useSessionUser();
+  const query = useOwnPagedQuery({
+    ...getOwnRequestsQueryOptions(filter),
+    offlineList: {
+      ...createOwnRequestFilter(filter, user?.id),
+      // A usable pass is cached as a detail, also when it is beyond the list's first page.
+      sourceKeys: [
+        [REQUESTS_TOPIC, 'own'],
+        [REQUESTS_TOPIC, 'detail'],
+      ],
+    },
+  });
 
   function isListed({ clientId, payload, status }: UnsentRequest): boolean {
     const isInSection = !filter.section || payload.section === filter.section;

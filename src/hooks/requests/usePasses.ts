@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -10,35 +11,52 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { listUsablePasses, verifyPass } from '../../services/api/passService';
 import type { Section } from '../../types/api';
 import type { Pass, PassVerification, RequestDetail } from '../../types/requests';
-import { formatPassValidity } from '../../utils/requests/requests';
+import { formatPassValidity, isPassUsable } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { getOwnRequestsQueryOptions } from '../requestForms/useOwnRequests';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 import { getRequestQueryOptions } from './useRequestDetail';
 
+/** Lists the requests whose pass is usable only on the server, or only in the cache, as after a revocation. */
+function listChangedRequestIds(
+  queryClient: QueryClient,
+  usablePasses: Pass[],
+  userId: string | undefined,
+): string[] {
+  const usableIds = usablePasses.map(pass => pass.requestId);
+  const cachedIds = queryClient
+    .getQueriesData<RequestDetail>({ queryKey: [REQUESTS_TOPIC, 'detail'] })
+    .flatMap(([, request]) =>
+      request?.pass && request.userId === userId && isPassUsable(request.pass) ? request.id : [],
+    );
+  return [
+    ...usableIds.filter(id => !cachedIds.includes(id)),
+    ...cachedIds.filter(id => !usableIds.includes(id)),
+  ];
+}
+
 /** Caches the request of each usable pass, so that one that was never opened is readable offline. */
 export function usePassPrefetch(): void {
   const queryClient = useQueryClient();
-  const { data: page, dataUpdatedAt } = useQuery({
+  const userId = useSessionUser()?.id;
+  const { data: passes, dataUpdatedAt } = useQuery({
     queryKey: [REQUESTS_TOPIC, 'passes'],
     queryFn: listUsablePasses,
     meta: { isPersisted: false },
   });
 
   // The Requests tab leads to the passes, so its unfiltered list is cached with them.
-  usePagedQuery({ ...getOwnRequestsQueryOptions({}), isEnabled: Boolean(page?.items.length) });
+  usePagedQuery({ ...getOwnRequestsQueryOptions({}), isEnabled: Boolean(passes?.length) });
 
   // dataUpdatedAt is a dependency so that a failed prefetch is repeated after the next refetch.
   useEffect(() => {
-    for (const { requestId } of page?.items ?? []) {
-      const options = getRequestQueryOptions(requestId);
-      if (!queryClient.getQueryData<RequestDetail>(options.queryKey)?.pass) {
-        void queryClient.prefetchQuery(options);
-      }
+    for (const requestId of passes ? listChangedRequestIds(queryClient, passes, userId) : []) {
+      void queryClient.prefetchQuery(getRequestQueryOptions(requestId));
     }
-  }, [page, dataUpdatedAt, queryClient]);
+  }, [passes, dataUpdatedAt, queryClient, userId]);
 }
 
 export function useSharePass(): UseMutationResult<void, Error, Pass> {

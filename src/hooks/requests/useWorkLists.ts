@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   getRequestQueueTotals,
   listAssignees,
@@ -14,6 +14,7 @@ import type {
   RequestQueueTotals,
   ServiceRequest,
 } from '../../types/requests';
+import { createWorkFilter } from '../../utils/listFilters/requests';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 
@@ -21,6 +22,7 @@ export function useRequestQueue(filter: RequestQueueFilter): PagedQuery<ServiceR
   return usePagedQuery({
     queryKey: [REQUESTS_TOPIC, 'queue', filter],
     fetchPage: cursor => listRequestQueue({ ...filter, cursor }),
+    offlineList: createWorkFilter(filter),
   });
 }
 
@@ -30,7 +32,6 @@ export function useRequestQueueTotals(
   return useQuery({
     queryKey: [REQUESTS_TOPIC, 'totals', scope],
     queryFn: () => getRequestQueueTotals(scope),
-    placeholderData: keepPreviousData,
   });
 }
 
@@ -38,6 +39,7 @@ export function useJobs(filter: RequestFilter): PagedQuery<ServiceRequest> {
   return usePagedQuery({
     queryKey: [REQUESTS_TOPIC, 'jobs', filter],
     fetchPage: cursor => listJobs({ ...filter, cursor }),
+    offlineList: createWorkFilter(filter),
   });
 }
 

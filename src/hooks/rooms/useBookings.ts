@@ -7,6 +7,8 @@ import {
   listRoomBookings,
 } from '../../services/api/bookingService';
 import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
+import { createOwnBookingFilter } from '../../utils/listFilters/bookings';
+import { useSessionUser } from '../auth/useSessionUser';
 import { useClientId } from '../common/useClientId';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -20,9 +22,11 @@ function getBookingQueryKey(bookingId: string): QueryKey {
 }
 
 export function useOwnBookings(filter: BookingFilter): PagedQuery<Booking> {
+  const user = useSessionUser();
   return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, { filter }],
     fetchPage: cursor => listOwnBookings({ filter, cursor }),
+    offlineList: createOwnBookingFilter(filter, user?.id),
   });
 }
 
@@ -39,7 +43,6 @@ export function useBooking(bookingId: string): ListedRecordQuery<Booking> {
     id: bookingId,
     queryKey: getBookingQueryKey(bookingId),
     fetchRecord: getBooking,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

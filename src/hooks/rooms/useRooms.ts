@@ -18,7 +18,6 @@ export function useRoom(roomId: string): ListedRecordQuery<Room> {
     id: roomId,
     queryKey: [ROOMS_TOPIC, 'detail', roomId],
     fetchRecord: getRoom,
-    listQueryKey: LIST_QUERY_KEY,
   });
 }
 

@@ -27,8 +27,8 @@ export function ClosedDocument({ document, query }: ClosedDocumentProps): React.
   const { t } = useTranslation();
   const navigation = useNavigation();
   const calendar = useCalendar();
-  const sharePdf = useShareRemoteFile();
-  const shareSignature = useShareRemoteFile();
+  const sharePdf = useShareRemoteFile({ usesOfflineCopy: true });
+  const shareSignature = useShareRemoteFile({ usesOfflineCopy: true });
   const signatureFile = getSignatureFile(document);
   const statusLabel = t(`documents.statuses.${document.status}.label`);
 

@@ -12,6 +12,7 @@ import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useHome } from '../../hooks/home/useHome';
+import { useNewestTotals } from '../../hooks/invoices/useCachedInvoices';
 import {
   getActiveMemberships,
   getBillingSections,
@@ -25,6 +26,10 @@ export function HomeScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const homeQuery = useHome();
+  const invoiceTotals = useNewestTotals(
+    {},
+    { data: homeQuery.data?.invoiceTotals, dataUpdatedAt: homeQuery.dataUpdatedAt },
+  );
   const displayName = user.displayName ?? '';
   const unreadCounts = homeQuery.data?.unreadCounts ?? [];
   const memberships = getActiveMemberships(user);
@@ -59,8 +64,8 @@ export function HomeScreen(): React.JSX.Element {
       {homeQuery.data ? (
         <>
           <StaleDataBanner query={homeQuery} />
-          {billingSections.length > 0 && (
-            <AmountDueCard totals={homeQuery.data.invoiceTotals} onViewInvoices={openInvoices} />
+          {billingSections.length > 0 && invoiceTotals && (
+            <AmountDueCard totals={invoiceTotals} onViewInvoices={openInvoices} />
           )}
           {memberships.length === 0 && !hasStaffTools && (
             <NoServicesCard

@@ -30,7 +30,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const [isPayingAll, setIsPayingAll] = useState(false);
   const scope = { section, billingAccountId: filter.billingAccountId };
   const invoicesQuery = useInvoices(filter);
-  const { data: totals } = useInvoiceTotals(scope);
+  const totals = useInvoiceTotals(scope);
   const refreshInvoices = useRefreshInvoices();
   const accounts = getOwnAccounts(user, section);
   const selectedAccount = accounts.find(account => account.id === filter.billingAccountId);

@@ -13,10 +13,6 @@ function getContractPath(contractId: string): string {
   return `/contracts/${encodeURIComponent(contractId)}`;
 }
 
-export function getContractPdfPath(contractId: string): string {
-  return `${getContractPath(contractId)}/pdf`;
-}
-
 export async function listContracts(params: ContractFilter): Promise<Page<Contract>> {
   const { data } = await apiClient.get<Page<Contract>>('/contracts', { params });
   return data;

@@ -7,22 +7,15 @@ import type {
   NewEvent,
 } from '../../types/events';
 import { apiClient } from '../apiClient';
+import { listAllItems } from './pagination';
 
 export async function listEvents(params: EventFilter): Promise<Page<CalendarEvent>> {
   const { data } = await apiClient.get<Page<CalendarEvent>>('/events', { params });
   return data;
 }
 
-/** Follows the cursor to the last page. */
-export async function listAllEvents(filter: EventFilter): Promise<CalendarEvent[]> {
-  const events: CalendarEvent[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listEvents({ ...filter, cursor });
-    events.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return events;
+export function listAllEvents(filter: EventFilter): Promise<CalendarEvent[]> {
+  return listAllItems(cursor => listEvents({ ...filter, cursor }));
 }
 
 /** Omits the events that were removed or that the caller can no longer read. */

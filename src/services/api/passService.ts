@@ -1,10 +1,13 @@
 import type { Page, RequestBody } from '../../types/api';
 import type { Pass, PassVerification } from '../../types/requests';
 import { apiClient } from '../apiClient';
+import { listAllItems } from './pagination';
 
-export async function listUsablePasses(): Promise<Page<Pass>> {
-  const { data } = await apiClient.get<Page<Pass>>('/passes');
-  return data;
+export function listUsablePasses(): Promise<Pass[]> {
+  return listAllItems(async cursor => {
+    const { data } = await apiClient.get<Page<Pass>>('/passes', { params: { cursor } });
+    return data;
+  });
 }
 
 export async function verifyPass(body: RequestBody<'verifyPass'>): Promise<PassVerification> {
