@@ -43,7 +43,7 @@ async function generateCredentials(): Promise<PemCredentials> {
 
 /** Returns a signer with a new key that is stored nowhere. */
 export async function createTemporarySigner(): Promise<DocumentSigner> {
-  return new CmsDocumentSigner(parseSigningCredentials(await generateCredentials(), new Date()));
+  return new CmsDocumentSigner(parseSigningCredentials(await generateCredentials()));
 }
 
 /** Generates a key and a certificate in `directory` once, and returns the settings that name them. */

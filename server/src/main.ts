@@ -16,6 +16,10 @@ await runEntryPoint(async () => {
   const logger = pino({ level: config.LOG_LEVEL, redact: ['err.detail', 'err.where'] });
   if (!adapters.documentSigner) {
     logger.warn('Document signing is disabled: SIGNING_KEY_FILE is not set');
+  } else if (!adapters.documentSigner.canSignAt(systemClock.now())) {
+    logger.warn(
+      'Document signing is disabled: SIGNING_CERTIFICATE_FILE has expired or is not valid yet',
+    );
   }
 
   await assertDatabaseReachable(config.DATABASE_URL);

@@ -1,13 +1,19 @@
 import type { DocumentSigner, SignatureRequest } from './documentSigner.js';
-import { isValidAt, type SigningCredentials } from './signingCredentials.js';
+import type { SigningCredentials } from './signingCredentials.js';
 
 /** Signs with the operator's key, which it holds in memory. */
 export class CmsDocumentSigner implements DocumentSigner {
-  constructor(readonly credentials: SigningCredentials) {}
+  readonly expiresAt: Date;
+  private readonly validFrom: Date;
+
+  constructor(readonly credentials: SigningCredentials) {
+    const chain = [credentials.certificate, ...credentials.issuerCertificates];
+    this.validFrom = new Date(Math.max(...chain.map(({ validFrom }) => Date.parse(validFrom))));
+    this.expiresAt = new Date(Math.min(...chain.map(({ validTo }) => Date.parse(validTo))));
+  }
 
   canSignAt(instant: Date): boolean {
-    const { certificate, issuerCertificates } = this.credentials;
-    return [certificate, ...issuerCertificates].every(candidate => isValidAt(candidate, instant));
+    return this.validFrom <= instant && instant <= this.expiresAt;
   }
 
   async createSignature(request: SignatureRequest): Promise<Buffer> {

@@ -7,6 +7,8 @@ export type SignatureRequest = {
 };
 
 export interface DocumentSigner {
+  /** The earliest expiry in the certificate chain. */
+  readonly expiresAt: Date;
   /** False outside the validity period of the certificate chain. */
   canSignAt(instant: Date): boolean;
   /** Returns a detached CMS signature in DER. */

@@ -74,7 +74,7 @@ export function createDocumentSigner(environment: NodeJS.ProcessEnv): DocumentSi
     'SIGNING_CERTIFICATE_FILE',
     settings.SIGNING_CERTIFICATE_FILE,
   );
-  return new CmsDocumentSigner(parseSigningCredentials({ keyPem, certificatePem }, new Date()));
+  return new CmsDocumentSigner(parseSigningCredentials({ keyPem, certificatePem }));
 }
 
 export function createProductionAdapters(environment: NodeJS.ProcessEnv): Adapters {

@@ -58,19 +58,14 @@ function parseCertificates(certificatePem: string): X509Certificate[] {
   }
 }
 
-export function isValidAt({ validFrom, validTo }: X509Certificate, instant: Date): boolean {
-  return new Date(validFrom) <= instant && instant <= new Date(validTo);
-}
-
-/** Throws a StartupError unless the key and the certificates can sign at `now`. */
-export function parseSigningCredentials(
-  { keyPem, certificatePem }: PemCredentials,
-  now: Date,
-): SigningCredentials {
+/** Throws a StartupError for unusable files. An expired certificate passes, since it stops only signing. */
+export function parseSigningCredentials({
+  keyPem,
+  certificatePem,
+}: PemCredentials): SigningCredentials {
   const privateKey = parsePrivateKey(keyPem);
   const keyAlgorithm = getKeyAlgorithm(privateKey);
-  const chain = parseCertificates(certificatePem);
-  const [certificate, ...issuerCertificates] = chain;
+  const [certificate, ...issuerCertificates] = parseCertificates(certificatePem);
   if (!certificate) {
     throw createConfigurationError('SIGNING_CERTIFICATE_FILE has no PEM certificate');
   }
@@ -78,14 +73,6 @@ export function parseSigningCredentials(
     throw createConfigurationError(
       'SIGNING_KEY_FILE does not match the first certificate in SIGNING_CERTIFICATE_FILE',
     );
-  }
-
-  const invalidCertificate = chain.find(candidate => !isValidAt(candidate, now));
-  if (invalidCertificate) {
-    const { subject, validFrom, validTo } = invalidCertificate;
-    const reason =
-      now < new Date(validFrom) ? `is not valid before ${validFrom}` : `expired on ${validTo}`;
-    throw createConfigurationError(`"${subject}" in SIGNING_CERTIFICATE_FILE ${reason}`);
   }
   return { privateKey, keyAlgorithm, certificate, issuerCertificates };
 }
