@@ -2,6 +2,7 @@ import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
 import type { InvoiceDraft } from '../src/modules/billing/issuing/invoiceCreation.service.js';
+import { getCheckout } from '../src/modules/billing/payments/checkouts.repository.js';
 import { createServices, type Services } from '../src/services.js';
 import { loadCaller } from './callers.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
@@ -73,7 +74,7 @@ export class BillingFixtures {
 
   private async deliverWebhook(paymentId: string, status: CheckoutResult['status']): Promise<void> {
     const { checkoutService } = this.services;
-    const checkout = await checkoutService.getCheckout(paymentId);
+    const checkout = await getCheckout(this.dependencies.db, paymentId);
     const { body, headers } = signWebhook({ ...checkout, status });
     await checkoutService.handleWebhook(Buffer.from(body), headers);
   }

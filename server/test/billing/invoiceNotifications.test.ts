@@ -109,16 +109,20 @@ it('omits the reference of the retained payment from a refund email', async () =
 });
 
 it.each([
-  ['reverse-payment', 'recorded', 'invoice_reversed'],
-  ['mark-refunded', 'refund_due', 'invoice_refunded'],
-])('tells the parent about %s', async (action, status, expectedKind) => {
+  ['reverse-payment', 'recorded', ['invoice_reversed']],
+  [
+    'mark-refunded',
+    'refund_due',
+    ['invoice_refunded', 'invoice_overpaid', 'invoice_payment_cancelled'],
+  ],
+])('tells the parent about %s', async (action, status, expectedKinds) => {
   const { manager, parent, invoice } = await createManagedInvoice({ status });
   const [{ paymentId }] = (await getInvoice(manager, invoice)).history;
 
   await postInvoiceAction(manager, invoice, action, { paymentId, reason: 'Wrong student' });
 
   expect(await listNotificationKinds(parent)).toEqual([
-    expectedKind,
+    ...expectedKinds,
     'invoice_paid',
     'invoice_issued',
   ]);

@@ -23,6 +23,8 @@ import { IssuingService } from './issuing/issuing.service.js';
 import { createPaymentJobs } from './payments/payments.jobs.js';
 import { paymentOperations } from './payments/payments.openapi.js';
 import { createPaymentsRouter } from './payments/payments.routes.js';
+import { PaymentReviewService } from './payments/paymentReviews.service.js';
+import { ReconciliationService } from './payments/reconciliation.service.js';
 import { PaymentService } from './payments/payments.service.js';
 import { createReminderJobs } from './collection/reminders.jobs.js';
 import { InvoiceReminderService } from './collection/reminders.service.js';
@@ -41,7 +43,9 @@ export type BillingServices = {
   invoiceReminderService: InvoiceReminderService;
   invoiceService: InvoiceService;
   issuingService: IssuingService;
+  paymentReviewService: PaymentReviewService;
   paymentService: PaymentService;
+  reconciliationService: ReconciliationService;
   settlementService: SettlementService;
 };
 
@@ -54,7 +58,12 @@ export function createBillingServices(
   const invoiceService = new InvoiceService(dependencies);
   const invoiceCreationService = new InvoiceCreationService(dependencies, notifier);
   const settlementService = new SettlementService(dependencies, notifier);
-  const checkoutService = new CheckoutService(dependencies, settlementService);
+  const paymentReviewService = new PaymentReviewService(dependencies, notifier, actionLimiter);
+  const checkoutService = new CheckoutService(
+    dependencies,
+    settlementService,
+    paymentReviewService,
+  );
   const collectionService = new CollectionService(
     dependencies,
     checkoutService,
@@ -84,7 +93,14 @@ export function createBillingServices(
       services,
       actionLimiter,
     ),
+    paymentReviewService,
     paymentService: new PaymentService(dependencies, checkoutService, notifier),
+    reconciliationService: new ReconciliationService(
+      dependencies,
+      checkoutService,
+      settlementService,
+      paymentReviewService,
+    ),
     settlementService,
   };
 }

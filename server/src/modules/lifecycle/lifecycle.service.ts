@@ -3,6 +3,7 @@ import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
+import type { BillingServices } from '../billing/billing.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
 import type { DocumentServices } from '../documents/documents.module.js';
 import type { ListingServices } from '../listings/listings.module.js';
@@ -15,6 +16,7 @@ import type { UserServices } from '../users/users.module.js';
 import type { Membership } from '../users/users.schemas.js';
 
 export type FeatureServices = AuthServices &
+  BillingServices &
   ChatServices &
   DocumentServices &
   ListingServices &
@@ -30,7 +32,10 @@ type FeatureLifecycle = {
   deleteUserData(transaction: Transaction, userId: string): Promise<void>;
 };
 
-/** Operations that span features. Each is one transaction, in which every feature has a step. */
+/**
+ * Operations that span features. Each is one transaction, in which every feature has a step.
+ * Checkouts are cancelled after it, because that calls the payment provider.
+ */
 export class LifecycleService {
   /** Both operations use this order, so that they lock the features' tables in the same order. */
   private readonly features: FeatureLifecycle[];
@@ -53,7 +58,7 @@ export class LifecycleService {
   async revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
     const { membershipStatusService } = this.services;
     await this.revocationLimiter.countRequest(user.id);
-    await this.dependencies.db.transaction().execute(async transaction => {
+    const { userId } = await this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,
         user,
@@ -64,7 +69,9 @@ export class LifecycleService {
       for (const feature of this.features) {
         await feature.applyRevocation(transaction, member);
       }
+      return member;
     });
+    await this.services.checkoutService.cancelFormerMemberCheckouts(userId);
   }
 
   /** The positions go first, because a revoked `accessToken` could not repeat a failed call. */
@@ -74,10 +81,10 @@ export class LifecycleService {
   }
 
   /** Payment records, signed documents and the name on them are retained. */
-  deleteAccount(userId: string): Promise<void> {
+  async deleteAccount(userId: string): Promise<void> {
     const { membershipStatusService, notificationService, sessionService, userService } =
       this.services;
-    return this.dependencies.db.transaction().execute(async transaction => {
+    await this.dependencies.db.transaction().execute(async transaction => {
       await userService.lockUser(transaction, userId);
       await membershipStatusService.deleteUserData(transaction, userId);
       for (const feature of this.features) {
@@ -87,5 +94,6 @@ export class LifecycleService {
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);
     });
+    await this.services.checkoutService.cancelFormerMemberCheckouts(userId);
   }
 }

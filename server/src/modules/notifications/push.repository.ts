@@ -37,15 +37,15 @@ export async function insertPushEvents(
   `.execute(transaction);
 }
 
-export async function insertAudienceEvent(
+export async function insertAudienceEvents(
   transaction: Transaction,
-  { audience, topic }: { audience: PushAudience; topic: PushTopic },
+  { audiences, topic }: { audiences: PushAudience[]; topic: PushTopic },
   createdAt: Date,
 ): Promise<void> {
   await sql`
     with inserted as (
       insert into push_events (audience, topic, created_at)
-      values (${audience}, ${topic}, ${createdAt})
+      values (unnest(${audiences}::text[]), ${topic}, ${createdAt})
       returning audience
     )
     select pg_notify(${PUSH_CHANNEL}, audience) from inserted

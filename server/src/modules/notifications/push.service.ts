@@ -10,7 +10,7 @@ import type { PollRegistry } from './pollRegistry.js';
 import {
   deleteEventsBefore,
   getCurrentSnapshot,
-  insertAudienceEvent,
+  insertAudienceEvents,
   insertPushEvents,
   summarizeEventsSince,
   type EventSummary,
@@ -44,9 +44,18 @@ export class PushService {
   /** As `publishChange`, for everyone in `audience`, with one row whatever their number. */
   broadcastChange(
     transaction: Transaction,
-    change: { audience: PushAudience; topic: PushTopic },
+    { audience, topic }: { audience: PushAudience; topic: PushTopic },
   ): Promise<void> {
-    return insertAudienceEvent(transaction, change, this.dependencies.clock.now());
+    return this.broadcastChanges(transaction, { audiences: [audience], topic });
+  }
+
+  /** As `broadcastChange`, for several audiences in one statement. */
+  broadcastChanges(
+    transaction: Transaction,
+    { audiences, topic }: { audiences: PushAudience[]; topic: PushTopic },
+  ): Promise<void> {
+    const change = { audiences: [...new Set(audiences)], topic };
+    return insertAudienceEvents(transaction, change, this.dependencies.clock.now());
   }
 
   async publishEvents(transaction: Transaction, events: PushEvent[]): Promise<void> {

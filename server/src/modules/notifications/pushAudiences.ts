@@ -1,4 +1,5 @@
 import {
+  getBillingAccountIds,
   hasSectionAccess,
   isManager,
   isStaff,
@@ -6,8 +7,12 @@ import {
 } from '../../common/access.js';
 import { sectionSchema, type Section } from '../../common/schemas.js';
 
-/** "section" is every role in a section. "staff" includes its managers, and all include admins. */
-export type PushAudience = 'everyone' | `${'section' | 'staff' | 'managers'}:${Section}`;
+/**
+ * "section" is every role in a section. "staff" includes its managers, and all three include admins.
+ * "account" is the active members of one billing account.
+ */
+export type PushAudience =
+  'everyone' | `${'section' | 'staff' | 'managers'}:${Section}` | `account:${string}`;
 
 export function listAudiences(user: AuthenticatedUser): PushAudience[] {
   const audiences: PushAudience[] = ['everyone'];
@@ -21,6 +26,9 @@ export function listAudiences(user: AuthenticatedUser): PushAudience[] {
     if (isManager(user, section)) {
       audiences.push(`managers:${section}`);
     }
+  }
+  for (const billingAccountId of getBillingAccountIds(user, {})) {
+    audiences.push(`account:${billingAccountId}`);
   }
   return audiences;
 }

@@ -106,6 +106,7 @@ export const BILLING_RULES = {
   },
   continuePayment: { ...PAY_INVOICE, createScenario: createPaymentScenario },
   cancelPayment: { ...PAY_INVOICE, createScenario: createPaymentScenario },
+  markPaymentChecked: { ...MANAGE_INVOICE, createScenario: createPaymentScenario },
   // The provider's signature authorizes a webhook, whatever token comes with it.
   receivePaymentWebhook: {
     createScenario: createPaymentScenario,

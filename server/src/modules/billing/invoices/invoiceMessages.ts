@@ -7,6 +7,10 @@ export type InvoiceMessageKind =
   | 'issued'
   | 'paid'
   | 'declined'
+  | 'payment_expired'
+  | 'payment_cancelled'
+  | 'payment_review'
+  | 'overpaid'
   | 'voided'
   | 'reversed'
   | 'due_soon'
@@ -31,6 +35,26 @@ const EMAIL_TEXTS: Record<InvoiceMessageKind, { heading: string; introduction: s
     heading: 'Payment declined',
     introduction:
       'The bank declined your payment, and nothing was charged. Please try again or use another card.',
+  },
+  payment_expired: {
+    heading: 'Checkout expired',
+    introduction:
+      'Your checkout for the following has expired, and we have not received the payment. If your bank shows a charge, please write to us before you pay again.',
+  },
+  payment_cancelled: {
+    heading: 'Checkout cancelled',
+    introduction:
+      'Your checkout for the following was cancelled, and we have not received that payment. This happens when one of its invoices is paid in another way, withdrawn, or no longer yours to pay. If your bank shows a charge, please write to us.',
+  },
+  payment_review: {
+    heading: 'Payment to check',
+    introduction:
+      'The payment provider has not confirmed an online payment for the following as expected, so the payer may have been charged without it counting. The invoice in Billing shows what is wrong. Look the payment up at the provider.',
+  },
+  overpaid: {
+    heading: 'We owe you a refund',
+    introduction:
+      'You were charged for the following after it was already paid or withdrawn. We have asked our office to return that money, and will tell you when it has.',
   },
   voided: {
     heading: 'Invoice voided',
@@ -78,7 +102,7 @@ function describeInvoice(invoice: InvoiceSummary, kind: InvoiceMessageKind): str
     `Invoice ${invoice.number}: ${formatAmount(invoice.amount, invoice.currency)}`,
   ];
   // The state names the payment that is kept, which a reader could mistake for the refunded one.
-  const isRefund = kind === 'refund_due' || kind === 'refunded';
+  const isRefund = kind === 'refund_due' || kind === 'overpaid' || kind === 'refunded';
   return (isRefund ? lines : [...lines, describeState(invoice)]).join('\n');
 }
 

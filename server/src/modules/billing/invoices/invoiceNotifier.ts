@@ -4,6 +4,7 @@ import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import type { NotificationServices } from '../../notifications/notifications.module.js';
 import type { NotificationDraft } from '../../notifications/notifications.schemas.js';
+import type { PushAudience } from '../../notifications/pushAudiences.js';
 import {
   composeInvoiceMessage,
   type InvoiceGroup,
@@ -13,8 +14,16 @@ import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository
 
 const NOTIFICATION_BATCH_SIZE = 1000;
 
-/** A user who can see `invoice`. */
-type Viewer = { userId: string; role: 'member' | 'manager'; invoice: InvoiceSummary };
+/** A user to tell about `invoice`. */
+type Recipient = { userId: string; invoice: InvoiceSummary };
+
+function getAccountAudience({ billingAccountId }: InvoiceSummary): PushAudience {
+  return `account:${billingAccountId}`;
+}
+
+function getManagerAudience({ section }: InvoiceSummary): PushAudience {
+  return `managers:${section}`;
+}
 
 /**
  * Tells users about changed invoices. Call it after the change, in the same transaction.
@@ -26,52 +35,59 @@ export class InvoiceNotifier {
     private readonly services: MembershipServices & NotificationServices,
   ) {}
 
-  notifyMembers(
+  async notifyMembers(
     transaction: Transaction,
     kind: InvoiceMessageKind,
     invoiceIds: string[],
   ): Promise<void> {
-    return this.notifyViewers(transaction, kind, invoiceIds, ({ role }) => role === 'member');
+    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
+    await this.notifyRecipients(transaction, kind, await this.listMembers(transaction, invoices));
+    // A notification already publishes its topic to its recipient.
+    await this.broadcastChange(transaction, invoices.map(getManagerAudience));
   }
 
-  notifyManagers(
+  async notifyManagers(
     transaction: Transaction,
     kind: InvoiceMessageKind,
     invoiceIds: string[],
   ): Promise<void> {
-    return this.notifyViewers(transaction, kind, invoiceIds, ({ role }) => role === 'manager');
+    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
+    await this.notifyRecipients(transaction, kind, await this.listManagers(transaction, invoices));
+    await this.publishChange(transaction, invoices);
   }
 
   /** A payer who is no longer a member of the account is not notified. */
-  notifyPayer(
+  async notifyPayer(
     transaction: Transaction,
     kind: InvoiceMessageKind,
     invoiceIds: string[],
     payerId: string,
   ): Promise<void> {
-    const isPayer = ({ role, userId }: Viewer): boolean => role === 'member' && userId === payerId;
-    return this.notifyViewers(transaction, kind, invoiceIds, isPayer);
+    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
+    const members = await this.listMembers(transaction, invoices);
+    await this.notifyRecipients(
+      transaction,
+      kind,
+      members.filter(({ userId }) => userId === payerId),
+    );
+    await this.publishChange(transaction, invoices);
   }
 
   /** For a change that needs no notification. */
-  async publishChange(transaction: Transaction, invoices: InvoiceSummary[]): Promise<void> {
-    await this.publishToViewers(transaction, await this.listViewers(transaction, invoices));
+  publishChange(transaction: Transaction, invoices: InvoiceSummary[]): Promise<void> {
+    return this.broadcastChange(transaction, [
+      ...invoices.map(getAccountAudience),
+      ...invoices.map(getManagerAudience),
+    ]);
   }
 
-  /** Sends each recipient one message for each section, which covers only the invoices they can see. */
-  private async notifyViewers(
+  /** Sends each user one message for each section, which covers only their own invoices. */
+  private async notifyRecipients(
     transaction: Transaction,
     kind: InvoiceMessageKind,
-    invoiceIds: string[],
-    isRecipient: (viewer: Viewer) => boolean,
+    recipients: Recipient[],
   ): Promise<void> {
-    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
-    const viewers = await this.listViewers(transaction, invoices);
-    const groups = groupBy(
-      viewers.filter(isRecipient),
-      ({ userId, invoice }) => `${userId} ${invoice.section}`,
-    );
-
+    const groups = groupBy(recipients, ({ userId, invoice }) => `${userId} ${invoice.section}`);
     for (const batch of splitIntoBatches([...groups.values()], NOTIFICATION_BATCH_SIZE)) {
       const notifications = batch.map(([first, ...others]) =>
         this.composeNotification(first.userId, kind, [
@@ -81,11 +97,6 @@ export class InvoiceNotifier {
       );
       await this.services.notificationService.createNotifications(transaction, notifications);
     }
-    // A notification already publishes its topic to its recipient.
-    await this.publishToViewers(
-      transaction,
-      viewers.filter(viewer => !isRecipient(viewer)),
-    );
   }
 
   private composeNotification(
@@ -104,35 +115,38 @@ export class InvoiceNotifier {
     };
   }
 
-  private async listViewers(
+  private async listMembers(
     transaction: Transaction,
     invoices: InvoiceSummary[],
-  ): Promise<Viewer[]> {
-    const { membershipService } = this.services;
-    const viewers: Viewer[][] = [];
-
+  ): Promise<Recipient[]> {
     const invoicesByAccount = groupBy(invoices, invoice => invoice.billingAccountId);
-    const members = await membershipService.listAccountMembers(transaction, [
+    const members = await this.services.membershipService.listAccountMembers(transaction, [
       ...invoicesByAccount.keys(),
     ]);
-    for (const { userId, billingAccountId } of members) {
-      const accountInvoices = invoicesByAccount.get(billingAccountId) ?? [];
-      viewers.push(accountInvoices.map(invoice => ({ userId, role: 'member', invoice })));
-    }
-
-    for (const [section, sectionInvoices] of groupBy(invoices, invoice => invoice.section)) {
-      const managerIds = await membershipService.listSectionUserIds(transaction, section, [
-        'manager',
-      ]);
-      for (const userId of managerIds) {
-        viewers.push(sectionInvoices.map(invoice => ({ userId, role: 'manager', invoice })));
-      }
-    }
-    return viewers.flat();
+    return members.flatMap(({ userId, billingAccountId }) =>
+      (invoicesByAccount.get(billingAccountId) ?? []).map(invoice => ({ userId, invoice })),
+    );
   }
 
-  private publishToViewers(transaction: Transaction, viewers: Viewer[]): Promise<void> {
-    const userIds = viewers.map(viewer => viewer.userId);
-    return this.services.pushService.publishChange(transaction, { userIds, topic: 'invoices' });
+  private async listManagers(
+    transaction: Transaction,
+    invoices: InvoiceSummary[],
+  ): Promise<Recipient[]> {
+    const { membershipService } = this.services;
+    const managers: Recipient[][] = [];
+    for (const [section, sectionInvoices] of groupBy(invoices, invoice => invoice.section)) {
+      const userIds = await membershipService.listSectionUserIds(transaction, section, ['manager']);
+      managers.push(
+        userIds.flatMap(userId => sectionInvoices.map(invoice => ({ userId, invoice }))),
+      );
+    }
+    return managers.flat();
+  }
+
+  private broadcastChange(transaction: Transaction, audiences: PushAudience[]): Promise<void> {
+    return this.services.pushService.broadcastChanges(transaction, {
+      audiences,
+      topic: 'invoices',
+    });
   }
 }

@@ -48,8 +48,18 @@ export function toInvoicePage(
   return { ...page, items: page.items.map(row => toInvoice(row, user, today)) };
 }
 
+function toOtherInvoice({
+  id,
+  title,
+  billingAccountName,
+  amount,
+}: InvoiceSummary): Pick<Invoice, 'id' | 'title' | 'billingAccountName' | 'amount'> {
+  return { id, title, billingAccountName, amount };
+}
+
 export function toOpenPayment(
-  { id, amount, payerId, payerName, invoiceIds }: OpenPayment,
+  { id, amount, payerId, payerName, invoiceIds, expiresAt }: OpenPayment,
+  otherInvoices: InvoiceSummary[],
   user: AuthenticatedUser,
 ): InvoiceDetail['openPayment'] {
   const isOwn = payerId === user.id;
@@ -58,5 +68,7 @@ export function toOpenPayment(
     payerName,
     isOwn,
     total: isOwn ? { amount, invoiceCount: invoiceIds.length } : null,
+    otherInvoices: isOwn ? otherInvoices.map(toOtherInvoice) : [],
+    expiresAt: expiresAt.toISOString(),
   };
 }

@@ -104,14 +104,26 @@ export function sumOpenInvoices(
  * Every change to an invoice or to one of its payments takes this lock first.
  * Rows are locked in id order so that concurrent multi-invoice payments cannot deadlock.
  */
+function selectLockedInvoices(transaction: Transaction): ReturnType<typeof selectInvoices> {
+  return selectInvoices(transaction).orderBy('invoices.id').forNoKeyUpdate('invoices');
+}
+
 export function lockInvoices(
   transaction: Transaction,
   invoiceIds: string[],
 ): Promise<InvoiceRow[]> {
-  return selectInvoices(transaction)
+  return selectLockedInvoices(transaction)
     .where('invoices.id', '=', matchAny(invoiceIds))
-    .orderBy('invoices.id')
-    .forNoKeyUpdate('invoices')
+    .execute();
+}
+
+export function lockPaymentInvoices(
+  transaction: Transaction,
+  paymentId: string,
+): Promise<InvoiceRow[]> {
+  return selectLockedInvoices(transaction)
+    .innerJoin('paymentAllocations', 'paymentAllocations.invoiceId', 'invoices.id')
+    .where('paymentAllocations.paymentId', '=', paymentId)
     .execute();
 }
 

@@ -7,6 +7,7 @@ import {
   sectionSchema,
   timestampSchema,
 } from '../../../common/schemas.js';
+import { paymentReviewSchema } from '../payments/payments.schemas.js';
 
 const invoiceLineSchema = z
   .object({ title: z.string(), qty: z.int(), price: amountSchema, total: amountSchema })
@@ -38,6 +39,10 @@ export const invoiceSchema = z
     paidAt: timestampSchema.nullable(),
     paymentRef: z.string().nullable(),
     voidReason: z.string().nullable(),
+    hasUnconfirmedPayment: z.boolean().optional().meta({
+      description:
+        'The invoice is open, and an earlier payment that ended without a result from the provider may have been charged. Present in the detail and in the list with status=open',
+    }),
   })
   .meta({ id: 'Invoice' });
 export type Invoice = z.infer<typeof invoiceSchema>;
@@ -77,6 +82,12 @@ const openPaymentSchema = z.object({
   total: z.object({ amount: amountSchema, invoiceCount: z.int() }).nullable().meta({
     description: 'Null unless the caller is the payer, because a payment can cover other accounts',
   }),
+  otherInvoices: z
+    .array(invoiceSchema.pick({ id: true, title: true, billingAccountName: true, amount: true }))
+    .meta({
+      description: 'The rest of what the payment covers. Empty unless the caller is the payer',
+    }),
+  expiresAt: timestampSchema,
 });
 
 export const invoiceDetailSchema = z
@@ -84,6 +95,10 @@ export const invoiceDetailSchema = z
     ...invoiceSchema.shape,
     openPayment: openPaymentSchema.nullable(),
     paidBy: z.string().nullable().meta({ description: 'The name of the user who paid online' }),
+    paymentReviews: z
+      .array(paymentReviewSchema)
+      .optional()
+      .meta({ description: 'The payments to look up at the provider. Present only for a manager' }),
     history: z.array(invoiceEventSchema).meta({ description: 'Newest first' }),
   })
   .meta({ id: 'InvoiceDetail' });

@@ -1,13 +1,19 @@
-import { getBillingAccountIds, type AuthenticatedUser } from '../../../common/access.js';
+import { getBillingAccountIds, isManager, type AuthenticatedUser } from '../../../common/access.js';
 import { getToday } from '../../../common/dates.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
 import { StartupError } from '../../../common/startup.js';
+import type { Database } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
 import { toInvoice, toInvoicePage, toOpenPayment } from './invoices.mapper.js';
-import { findInvoice, findInvoiceCurrency, sumOpenInvoices } from './invoices.repository.js';
+import {
+  findInvoice,
+  findInvoiceCurrency,
+  listInvoiceSummaries,
+  sumOpenInvoices,
+} from './invoices.repository.js';
 import {
   invoiceCursorSchema,
   type Invoice,
@@ -16,7 +22,34 @@ import {
   type InvoiceTotals,
   type ListInvoicesQuery,
 } from './invoices.schemas.js';
+import { listUnconfirmedAllocations } from '../payments/checkouts.repository.js';
+import { listOpenReviews } from '../payments/paymentReviews.repository.js';
 import { listOpenPayments } from '../payments/payments.repository.js';
+
+async function flagUnconfirmedPayments(db: Database, invoices: Invoice[]): Promise<Invoice[]> {
+  const allocations = await listUnconfirmedAllocations(
+    db,
+    invoices.map(invoice => invoice.id),
+  );
+  return invoices.map(invoice => ({
+    ...invoice,
+    hasUnconfirmedPayment: allocations.some(({ invoiceId }) => invoiceId === invoice.id),
+  }));
+}
+
+async function findOpenPayment(
+  db: Database,
+  user: AuthenticatedUser,
+  invoiceId: string,
+): Promise<InvoiceDetail['openPayment']> {
+  const [payment] = await listOpenPayments(db, [invoiceId]);
+  if (!payment) {
+    return null;
+  }
+  const otherIds = payment.invoiceIds.filter(id => id !== invoiceId);
+  const otherInvoices = otherIds.length > 0 ? await listInvoiceSummaries(db, otherIds) : [];
+  return toOpenPayment(payment, otherInvoices, user);
+}
 
 export class InvoiceService {
   constructor(private readonly dependencies: Dependencies) {}
@@ -32,7 +65,11 @@ export class InvoiceService {
       cursor: decodeCursor(query.cursor, invoiceCursorSchema),
       limit: limit + 1,
     });
-    return toInvoicePage(rows, limit, user, today);
+    const page = toInvoicePage(rows, limit, user, today);
+    // The payer selects the invoices of one payment from the open list.
+    return status === 'open'
+      ? { ...page, items: await flagUnconfirmedPayments(this.dependencies.db, page.items) }
+      : page;
   }
 
   getTotals(user: AuthenticatedUser, scope: InvoiceScope): Promise<InvoiceTotals> {
@@ -62,14 +99,19 @@ export class InvoiceService {
       assertInvoiceVisible(user, invoiceId, row);
 
       const history = await listInvoiceEvents(transaction, invoiceId);
-      const [payment] =
-        row.status === 'pending' ? await listOpenPayments(transaction, [invoiceId]) : [];
+      const unconfirmedAllocations =
+        row.closedAt === null ? await listUnconfirmedAllocations(transaction, [invoiceId]) : [];
       const success = history.find(
         event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
       );
       return {
         ...toInvoice(row, user, getToday(this.dependencies)),
-        openPayment: payment ? toOpenPayment(payment, user) : null,
+        hasUnconfirmedPayment: unconfirmedAllocations.length > 0,
+        openPayment:
+          row.status === 'pending' ? await findOpenPayment(transaction, user, invoiceId) : null,
+        paymentReviews: isManager(user, row.section)
+          ? await listOpenReviews(transaction, invoiceId)
+          : undefined,
         paidBy: success?.actorName ?? null,
         history,
       };

@@ -5,14 +5,26 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
+import { NotFoundError } from '../../../common/errors.js';
 import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
 import type { Checkouts, DB } from '../../../database/schema.generated.js';
-import type { PaymentRow } from './payments.repository.js';
+import { selectOpenPaymentIds, type PaymentRow } from './payments.repository.js';
 
 export type CheckoutRow = Selectable<Checkouts> &
   Pick<PaymentRow, 'status' | 'amount' | 'currency' | 'description'> & { payerId: string };
 
-export type UnreconciledCheckout = CheckoutRow & { hasClosedInvoice: boolean };
+export type DueCheckout = CheckoutRow & { isObsolete: boolean };
+
+/** One of the payment's invoices is paid or void, or the payer is no longer a member of its account. */
+const IS_OBSOLETE = sql<boolean>`exists(
+  select from payment_allocations join invoices on invoices.id = invoice_id
+  where payment_id = payments.id and (closed_at is not null or not exists(
+    select from memberships
+    where user_id = payments.created_by and memberships.status = 'active'
+      and billing_account_id = invoices.billing_account_id
+  ))
+)`;
 
 function selectCheckouts(
   db: Database,
@@ -24,6 +36,10 @@ function selectCheckouts(
     .select(['status', 'amount', 'currency', 'description', 'createdBy as payerId']);
 }
 
+function selectUnreconciledCheckouts(db: Database): ReturnType<typeof selectCheckouts> {
+  return selectCheckouts(db).where('isReconciled', '=', sql.lit(false));
+}
+
 export async function insertCheckout(
   transaction: Transaction,
   checkout: Insertable<Checkouts>,
@@ -31,26 +47,72 @@ export async function insertCheckout(
   await transaction.insertInto('checkouts').values(checkout).execute();
 }
 
-export function findCheckout(db: Database, paymentId: string): Promise<CheckoutRow | undefined> {
-  return selectCheckouts(db).where('paymentId', '=', paymentId).executeTakeFirst();
+export function getCheckout(db: Database, paymentId: string): Promise<CheckoutRow> {
+  return selectCheckouts(db)
+    .where('paymentId', '=', paymentId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('Payment', paymentId));
 }
 
-export function listUnreconciledCheckouts(db: Database): Promise<UnreconciledCheckout[]> {
-  const hasClosedInvoice = sql<boolean>`exists(
-    select from payment_allocations join invoices on invoices.id = invoice_id
-    where payment_id = payments.id and closed_at is not null
-  )`;
-  return selectCheckouts(db)
-    .select(hasClosedInvoice.as('hasClosedInvoice'))
-    .where('isReconciled', '=', sql.lit(false))
-    .orderBy('expiresAt')
+/** Lists the checkouts to query or to end at `now`. The one that has waited longest is first. */
+export function listDueCheckouts(db: Database, now: Date): Promise<DueCheckout[]> {
+  const mustEnd = sql<boolean>`payments.status = 'open' and (expires_at <= ${now} or ${IS_OBSOLETE})`;
+  return selectUnreconciledCheckouts(db)
+    .select(IS_OBSOLETE.as('isObsolete'))
+    .where(eb => eb.or([eb('nextCheckAt', '<=', now), mustEnd]))
+    .orderBy('nextCheckAt')
     .execute();
+}
+
+export function listObsoleteCheckouts(db: Database, payerId: string): Promise<CheckoutRow[]> {
+  return selectUnreconciledCheckouts(db)
+    .where('status', '=', 'open')
+    .where('createdBy', '=', payerId)
+    .where(IS_OBSOLETE)
+    .execute();
+}
+
+/** Lists the open checkouts that cover at least one of `invoiceIds`. */
+export function listOpenCheckouts(db: Database, invoiceIds: string[]): Promise<CheckoutRow[]> {
+  return selectCheckouts(db)
+    .where('paymentId', 'in', selectOpenPaymentIds(db, invoiceIds))
+    .execute();
+}
+
+/**
+ * Lists the allocations to `invoiceIds` of payments that may have been charged: they were cancelled
+ * or expired here, and neither the provider nor a manager has confirmed that.
+ */
+export async function listUnconfirmedAllocations(
+  db: Database,
+  invoiceIds: string[],
+): Promise<{ invoiceId: string; paymentId: string }[]> {
+  const { rows } = await sql<{ invoiceId: string; paymentId: string }>`
+    select invoice_id, payment_id
+    from payment_allocations join checkouts using (payment_id)
+    where invoice_id = ${matchAny(invoiceIds)} and payment_status in ('cancelled', 'expired')
+      and not is_reconciled and checkout_url is not null
+      and not exists(
+        select from payment_reviews where payment_id = checkouts.payment_id and checked_by is not null
+      )
+  `.execute(db);
+  return rows;
 }
 
 export async function updateCheckout(
   db: Database,
   paymentId: string,
-  changes: Pick<Updateable<Checkouts>, 'checkoutUrl' | 'isReconciled'>,
+  changes: Pick<Updateable<Checkouts>, 'checkoutUrl' | 'nextCheckAt' | 'failedCheckCount'>,
 ): Promise<void> {
   await db.updateTable('checkouts').set(changes).where('paymentId', '=', paymentId).execute();
+}
+
+/** Returns false when the checkout was already reconciled. */
+export async function markReconciled(db: Database, paymentId: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('checkouts')
+    .set({ isReconciled: true })
+    .where('paymentId', '=', paymentId)
+    .where('isReconciled', '=', false)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }

@@ -1,31 +1,38 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { CheckoutResult, PaymentProvider } from '../../../adapters/paymentProvider.js';
-import { splitIntoBatches } from '../../../common/collections.js';
-import {
-  BadRequestError,
-  ConflictError,
-  NotFoundError,
-  ServiceUnavailableError,
-} from '../../../common/errors.js';
+import type {
+  CheckoutRequest,
+  CheckoutResult,
+  PaymentProvider,
+} from '../../../adapters/paymentProvider.js';
+import { BadRequestError, ConflictError, ServiceUnavailableError } from '../../../common/errors.js';
 import type { Dependencies } from '../../../dependencies.js';
 import {
-  findCheckout,
-  listUnreconciledCheckouts,
+  getCheckout,
+  listObsoleteCheckouts,
+  listOpenCheckouts,
   updateCheckout,
   type CheckoutRow,
-  type UnreconciledCheckout,
 } from './checkouts.repository.js';
-import { listAllocatedInvoiceIds, listOpenPayments } from './payments.repository.js';
+import type { PaymentReviewService } from './paymentReviews.service.js';
+import { listAllocatedInvoiceIds } from './payments.repository.js';
 import type { CheckoutLink } from './payments.schemas.js';
-import type { SettlementService } from './settlement.service.js';
+import type { SettlementOptions, SettlementService } from './settlement.service.js';
 
-const RECONCILIATION_BATCH_SIZE = 20;
+/** The number of concurrent provider calls of one request or one reconciliation run. */
+export const PROVIDER_CONCURRENCY = 20;
+
+/** "disputed" is an unknown checkout or another amount, and "failed" is a call without a result. */
+export type SyncOutcome = 'settled' | 'open' | 'disputed' | 'failed';
+
+/** `checkoutUrl` is null until the provider has created the checkout. */
+export type PayableCheckout = CheckoutRequest & Pick<CheckoutRow, 'checkoutUrl'>;
 
 /** Talks to the payment provider. No method may be called inside a transaction. */
 export class CheckoutService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly settlementService: SettlementService,
+    private readonly reviewService: PaymentReviewService,
   ) {}
 
   requireProvider(): PaymentProvider {
@@ -36,16 +43,8 @@ export class CheckoutService {
     return paymentProvider;
   }
 
-  async getCheckout(paymentId: string): Promise<CheckoutRow> {
-    const checkout = await findCheckout(this.dependencies.db, paymentId);
-    if (!checkout) {
-      throw new NotFoundError('Payment', paymentId);
-    }
-    return checkout;
-  }
-
   /** Creates the checkout at the provider unless it has a URL. A failure cancels the payment. */
-  async openCheckout(checkout: CheckoutRow): Promise<CheckoutLink> {
+  async openCheckout(checkout: PayableCheckout): Promise<CheckoutLink> {
     if (checkout.checkoutUrl) {
       return { checkoutUrl: checkout.checkoutUrl };
     }
@@ -59,7 +58,7 @@ export class CheckoutService {
       return { checkoutUrl };
     } catch (error) {
       logger.error({ err: error, paymentId }, 'Checkout creation failed');
-      await this.settlementService.settlePayment(paymentId, 'cancelled');
+      await this.settlementService.settlePayment(paymentId, 'cancelled', { isPayerRequest: true });
       throw new ServiceUnavailableError(
         'checkout_unavailable',
         `The provider did not create a checkout for payment ${paymentId}`,
@@ -67,94 +66,118 @@ export class CheckoutService {
     }
   }
 
-  /** Asks the provider first, because the charge may have succeeded. Cancels even if it is unreachable. */
-  async cancelCheckout(checkout: CheckoutRow): Promise<void> {
-    await this.syncWithProvider(checkout, provider => provider.cancelCheckout(checkout.paymentId));
-    await this.settlementService.settlePayment(checkout.paymentId, 'cancelled');
+  /** Applies the provider's current state of `checkout`. */
+  refreshCheckout(checkout: CheckoutRow): Promise<SyncOutcome> {
+    return this.syncWithProvider(checkout, 'getCheckoutStatus');
   }
 
-  /** Call it after `invoiceIds` became paid or void. Reconciliation repeats it after a crash. */
-  async cancelOpenCheckouts(invoiceIds: string[]): Promise<void> {
-    for (const payment of await listOpenPayments(this.dependencies.db, invoiceIds)) {
-      await this.cancelCheckout(await this.getCheckout(payment.id));
+  /** Asks the provider first, because the charge may have succeeded. Cancels even if it is unreachable. */
+  async cancelCheckout(checkout: CheckoutRow, options?: SettlementOptions): Promise<SyncOutcome> {
+    const outcome = await this.syncWithProvider(checkout, 'cancelCheckout', options);
+    if (outcome !== 'settled' && checkout.status === 'open') {
+      await this.settlementService.settlePayment(checkout.paymentId, 'cancelled', options);
     }
+    return outcome;
+  }
+
+  /** Call it after `invoiceIds` became paid or void. */
+  async cancelOpenCheckouts(invoiceIds: string[]): Promise<void> {
+    await this.cancelObsoleteCheckouts(await listOpenCheckouts(this.dependencies.db, invoiceIds));
+  }
+
+  /** Call it after `payerId` lost a membership. Checkouts for their other accounts stay open. */
+  async cancelFormerMemberCheckouts(payerId: string): Promise<void> {
+    await this.cancelObsoleteCheckouts(await listObsoleteCheckouts(this.dependencies.db, payerId));
   }
 
   async handleWebhook(body: Buffer, headers: IncomingHttpHeaders): Promise<void> {
     try {
-      await this.applyResult(this.parseWebhook(body, headers));
+      const result = this.parseWebhook(body, headers);
+      const checkout = await getCheckout(this.dependencies.db, result.paymentId);
+      if ((await this.applyResult(checkout, result)) === 'disputed') {
+        throw new BadRequestError(
+          'payment_amount_mismatch',
+          `Payment ${checkout.paymentId} is for ${checkout.amount} ${checkout.currency}, but the provider reported ${result.amount} ${result.currency}`,
+        );
+      }
     } catch (error) {
       this.dependencies.logger.warn({ err: error }, 'Payment webhook was rejected');
       throw error;
     }
   }
 
-  /** Queries the provider about every checkout for which it has not reported a final state. */
-  async reconcileCheckouts(): Promise<void> {
-    const checkouts = await listUnreconciledCheckouts(this.dependencies.db);
-    for (const batch of splitIntoBatches(checkouts, RECONCILIATION_BATCH_SIZE)) {
-      await Promise.all(batch.map(checkout => this.reconcileCheckout(checkout)));
-    }
-  }
-
-  private async reconcileCheckout(checkout: UnreconciledCheckout): Promise<void> {
-    if (checkout.status !== 'open' || checkout.hasClosedInvoice) {
-      await this.cancelCheckout(checkout);
-      return;
-    }
-    await this.syncWithProvider(checkout, provider =>
-      provider.getCheckoutStatus(checkout.paymentId),
+  /** Takes one provider timeout at most. Reconciliation cancels the rest, as it does after a crash. */
+  private async cancelObsoleteCheckouts(checkouts: CheckoutRow[]): Promise<void> {
+    await Promise.all(
+      checkouts.slice(0, PROVIDER_CONCURRENCY).map(checkout => this.cancelCheckout(checkout)),
     );
-    if (this.isExpired(checkout)) {
-      await this.settlementService.settlePayment(checkout.paymentId, 'expired');
-    }
   }
 
-  /** Applies the result of `callProvider`. A failure is only logged: reconciliation retries it. */
+  /** Applies the result of `providerMethod`. A failure is only logged: reconciliation retries it. */
   private async syncWithProvider(
     checkout: CheckoutRow,
-    callProvider: (provider: PaymentProvider) => Promise<CheckoutResult | null>,
-  ): Promise<void> {
-    const { db, logger } = this.dependencies;
+    providerMethod: 'getCheckoutStatus' | 'cancelCheckout',
+    options?: SettlementOptions,
+  ): Promise<SyncOutcome> {
+    const { paymentId } = checkout;
     try {
-      const result = await callProvider(this.requireProvider());
-      if (result) {
-        await this.applyResult(result);
-      } else if (checkout.checkoutUrl === null && this.isExpired(checkout)) {
-        // The provider never created this checkout, and it can no longer be paid.
-        await updateCheckout(db, checkout.paymentId, { isReconciled: true });
-      }
+      const result = await this.requireProvider()[providerMethod](paymentId);
+      return result
+        ? await this.applyResult(checkout, result, options)
+        : await this.applyUnknownCheckout(checkout);
     } catch (error) {
-      logger.error(
-        { err: error, paymentId: checkout.paymentId },
-        'Checkout synchronization failed',
-      );
+      this.dependencies.logger.error({ err: error, paymentId }, 'Checkout synchronization failed');
+      return 'failed';
     }
   }
 
-  private async applyResult({
-    paymentId,
-    status,
-    amount,
-    currency,
-  }: CheckoutResult): Promise<void> {
-    const { db } = this.dependencies;
-    const checkout = await this.getCheckout(paymentId);
+  private async applyResult(
+    checkout: CheckoutRow,
+    { status, amount, currency }: CheckoutResult,
+    options?: SettlementOptions,
+  ): Promise<SyncOutcome> {
+    const { paymentId } = checkout;
     if (amount !== checkout.amount || currency !== checkout.currency) {
-      throw new BadRequestError(
-        'payment_amount_mismatch',
-        `Payment ${paymentId} is for ${checkout.amount} ${checkout.currency}, but the provider reported ${amount} ${currency}`,
-      );
+      await this.reviewService.requestReview({
+        paymentId,
+        reason: 'amount_mismatch',
+        reportedAmount: amount,
+        reportedCurrency: currency,
+      });
+      return 'disputed';
     }
     if (status === 'open') {
-      return;
+      return 'open';
     }
 
-    await this.settlementService.settlePayment(paymentId, status);
-    await updateCheckout(db, paymentId, { isReconciled: true });
-    if (status === 'succeeded') {
-      await this.cancelOpenCheckouts(await listAllocatedInvoiceIds(db, paymentId));
+    await this.settlementService.settlePayment(paymentId, status, {
+      ...options,
+      isProviderResult: true,
+    });
+    // An invoice has one open payment at most, so only a late success can make another one obsolete.
+    if (status === 'succeeded' && checkout.status !== 'open') {
+      await this.cancelOpenCheckouts(
+        await listAllocatedInvoiceIds(this.dependencies.db, paymentId),
+      );
     }
+    return 'settled';
+  }
+
+  private async applyUnknownCheckout({
+    paymentId,
+    checkoutUrl,
+    expiresAt,
+  }: CheckoutRow): Promise<SyncOutcome> {
+    if (checkoutUrl !== null) {
+      await this.reviewService.requestReview({ paymentId, reason: 'unknown_checkout' });
+      return 'disputed';
+    }
+    if (expiresAt > this.dependencies.clock.now()) {
+      return 'failed';
+    }
+    // The provider never created this checkout, and it can no longer be paid.
+    await this.settlementService.settlePayment(paymentId, 'expired', { isProviderResult: true });
+    return 'settled';
   }
 
   private parseWebhook(body: Buffer, headers: IncomingHttpHeaders): CheckoutResult {
@@ -164,9 +187,5 @@ export class CheckoutService {
     } catch (error) {
       throw new BadRequestError('invalid_webhook', `Webhook verification failed: ${String(error)}`);
     }
-  }
-
-  private isExpired(checkout: CheckoutRow): boolean {
-    return checkout.expiresAt <= this.dependencies.clock.now();
   }
 }

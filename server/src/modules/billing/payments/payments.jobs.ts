@@ -1,12 +1,12 @@
 import type { JobDefinition } from '../../../common/jobs.js';
 import type { Services } from '../../../services.js';
 
-export function createPaymentJobs({ checkoutService }: Services): JobDefinition[] {
+export function createPaymentJobs({ reconciliationService }: Services): JobDefinition[] {
   return [
     {
       name: 'reconcile_checkouts',
       schedule: '* * * * *',
-      run: () => checkoutService.reconcileCheckouts(),
+      run: () => reconciliationService.reconcileCheckouts(),
     },
   ];
 }

@@ -51,9 +51,18 @@ export const paymentOperations: RouteConfig[] = [
     request: { params: idParamsSchema },
     responses: {
       204: {
-        description: 'The payment has ended; it succeeded if the provider had already charged it',
+        description:
+          'The payment has ended; it succeeded if the provider had already charged it. If the provider could not be queried, its invoices have hasUnconfirmedPayment',
       },
     },
+  },
+  {
+    operationId: 'markPaymentChecked',
+    method: 'post',
+    path: '/payments/{id}/mark-checked',
+    description: 'A manager has looked the payment up at the provider. Its status does not change.',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The payment has no open review' } },
   },
   {
     operationId: 'receivePaymentWebhook',

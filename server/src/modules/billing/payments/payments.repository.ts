@@ -1,7 +1,8 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
-import type { Payments, PaymentStatus } from '../../../database/schema.generated.js';
+import type { DB, Payments, PaymentStatus } from '../../../database/schema.generated.js';
 
 export type PaymentRow = Selectable<Payments>;
 
@@ -14,6 +15,7 @@ export type OpenPayment = {
   payerId: string;
   payerName: string | null;
   invoiceIds: string[];
+  expiresAt: Date;
 };
 
 /** Inserts the payment with one allocation for each of `invoices`, and returns its id. */
@@ -22,27 +24,19 @@ export async function insertPayment(
   payment: Insertable<Payments>,
   invoices: { id: string; amount: string }[],
 ): Promise<string> {
-  const { id } = await transaction
-    .insertInto('payments')
-    .values(payment)
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const paymentId = randomUUID();
   const allocations = invoices.map(invoice => ({
-    paymentId: id,
+    paymentId,
     paymentStatus: payment.status,
     invoiceId: invoice.id,
     amount: invoice.amount,
   }));
-  await transaction.insertInto('paymentAllocations').values(allocations).execute();
-  return id;
-}
-
-export function getPayment(db: Database, paymentId: string): Promise<PaymentRow> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow();
+  await transaction
+    .with('payment', db => db.insertInto('payments').values({ ...payment, id: paymentId }))
+    .insertInto('paymentAllocations')
+    .values(allocations)
+    .execute();
+  return paymentId;
 }
 
 export function listInvoicePayments(db: Database, invoiceId: string): Promise<InvoicePayment[]> {
@@ -65,20 +59,27 @@ export async function listAllocatedInvoiceIds(db: Database, paymentId: string): 
   return allocations.map(allocation => allocation.invoiceId);
 }
 
-/** Lists the open payments that cover at least one of `invoiceIds`. */
-export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<OpenPayment[]> {
-  const openPaymentIds = db
+export function selectOpenPaymentIds(
+  db: Database,
+  invoiceIds: string[],
+): SelectQueryBuilder<DB, 'paymentAllocations', { paymentId: string }> {
+  return db
     .selectFrom('paymentAllocations')
     .select('paymentId')
     .where('invoiceId', '=', matchAny(invoiceIds))
     .where('paymentStatus', '=', 'open');
+}
 
+/** Lists the open payments that cover at least one of `invoiceIds`. */
+export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<OpenPayment[]> {
   return db
     .selectFrom('payments')
     .innerJoin('users', 'users.id', 'payments.createdBy')
+    .innerJoin('checkouts', 'checkouts.paymentId', 'payments.id')
     .select([
       'payments.id',
       'payments.amount',
+      'checkouts.expiresAt',
       'users.id as payerId',
       'users.displayName as payerName',
       sql<
@@ -87,7 +88,7 @@ export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<Op
         'invoiceIds',
       ),
     ])
-    .where('payments.id', 'in', openPaymentIds)
+    .where('payments.id', 'in', selectOpenPaymentIds(db, invoiceIds))
     .execute();
 }
 
@@ -97,6 +98,22 @@ export async function updatePaymentStatus(
   status: PaymentStatus,
 ): Promise<void> {
   await transaction.updateTable('payments').set({ status }).where('id', '=', paymentId).execute();
+}
+
+/** Returns undefined, and changes nothing, unless the payment has one of `currentStatuses`. */
+export function transitionPayment(
+  transaction: Transaction,
+  paymentId: string,
+  currentStatuses: PaymentStatus[],
+  status: PaymentStatus,
+): Promise<PaymentRow | undefined> {
+  return transaction
+    .updateTable('payments')
+    .set({ status })
+    .where('id', '=', paymentId)
+    .where('status', 'in', currentStatuses)
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export async function setRefundDue(

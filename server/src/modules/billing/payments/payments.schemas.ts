@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createLineSchema, idSchema } from '../../../common/schemas.js';
+import { amountSchema, createLineSchema, idSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
 
 const RETURN_URL_MAX_LENGTH = 500;
@@ -22,5 +22,17 @@ export const payInvoicesBodySchema = z.object({
 
 export const checkoutLinkSchema = z.object({ checkoutUrl: z.url() }).meta({ id: 'CheckoutLink' });
 export type CheckoutLink = z.infer<typeof checkoutLinkSchema>;
+
+export const paymentReviewSchema = z
+  .object({
+    paymentId: idSchema.meta({ description: 'Also identifies the checkout at the provider' }),
+    amount: amountSchema.meta({ description: 'The total of the payment, for all its invoices' }),
+    payerName: z.string().nullable(),
+    reason: z.enum(['amount_mismatch', 'unknown_checkout', 'no_result']),
+    reportedAmount: amountSchema.nullable(),
+    reportedCurrency: z.string().nullable(),
+  })
+  .meta({ id: 'PaymentReview' });
+export type PaymentReview = z.infer<typeof paymentReviewSchema>;
 
 export const webhookBodySchema = z.instanceof(Buffer);

@@ -10,8 +10,13 @@ import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { PAYMENTS_PER_USER } from '../billing.limits.js';
-import { insertCheckout, type CheckoutRow } from './checkouts.repository.js';
-import type { CheckoutService } from './checkouts.service.js';
+import {
+  getCheckout,
+  insertCheckout,
+  listUnconfirmedAllocations,
+  type CheckoutRow,
+} from './checkouts.repository.js';
+import type { CheckoutService, PayableCheckout } from './checkouts.service.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import {
   assertAccountMember,
@@ -71,12 +76,14 @@ export class PaymentService {
     await this.paymentLimiter.countRequest(user.id);
 
     // The payment is committed before the provider is called, so that an early webhook finds it.
-    const paymentId = await this.dependencies.db
+    const checkout = await this.dependencies.db
       .transaction()
       .execute(transaction =>
         this.findOrCreatePayment(transaction, user, request.invoiceIds, returnUrl),
       );
-    return this.checkoutService.openCheckout(await this.checkoutService.getCheckout(paymentId));
+    const checkoutLink = await this.checkoutService.openCheckout(checkout);
+    await this.assertNoEarlierCharge(request.invoiceIds);
+    return checkoutLink;
   }
 
   async continuePayment(user: AuthenticatedUser, paymentId: string): Promise<CheckoutLink> {
@@ -88,6 +95,12 @@ export class PaymentService {
         `Payment ${paymentId} has status "${checkout.status}"`,
       );
     }
+    if (checkout.expiresAt <= this.dependencies.clock.now()) {
+      throw new ConflictError(
+        'payment_not_open',
+        `Payment ${paymentId} expired at ${checkout.expiresAt.toISOString()}`,
+      );
+    }
     return this.checkoutService.openCheckout(checkout);
   }
 
@@ -96,7 +109,7 @@ export class PaymentService {
     await this.paymentLimiter.countRequest(user.id);
     const checkout = await this.getOwnCheckout(user, paymentId);
     if (checkout.status === 'open') {
-      await this.checkoutService.cancelCheckout(checkout);
+      await this.checkoutService.cancelCheckout(checkout, { isPayerRequest: true });
     }
   }
 
@@ -105,7 +118,7 @@ export class PaymentService {
     user: AuthenticatedUser,
     invoiceIds: string[],
     returnUrl: string,
-  ): Promise<string> {
+  ): Promise<PayableCheckout> {
     const invoices = await lockInvoices(transaction, invoiceIds);
     for (const invoiceId of invoiceIds) {
       const invoice = invoices.find(({ id }) => id === invoiceId);
@@ -114,32 +127,42 @@ export class PaymentService {
       assertInvoiceOpen(invoice);
     }
 
-    const [openPayment] = await listOpenPayments(transaction, invoiceIds);
+    const hasPendingInvoice = invoices.some(invoice => invoice.status === 'pending');
+    const [openPayment] = hasPendingInvoice ? await listOpenPayments(transaction, invoiceIds) : [];
     if (openPayment) {
       assertSamePayment(openPayment, user, invoiceIds);
-      return openPayment.id;
+      return getCheckout(transaction, openPayment.id);
     }
 
     const now = this.dependencies.clock.now();
+    const details = createPaymentDetails(invoices);
     const paymentId = await insertPayment(
       transaction,
-      {
-        ...createPaymentDetails(invoices),
-        method: 'online',
-        status: 'open',
-        createdBy: user.id,
-        createdAt: now,
-      },
+      { ...details, method: 'online', status: 'open', createdBy: user.id, createdAt: now },
       invoices,
     );
-    await insertCheckout(transaction, {
-      paymentId,
-      returnUrl,
-      expiresAt: addMilliseconds(now, CHECKOUT_LIFETIME_MS),
-    });
+    const expiresAt = addMilliseconds(now, CHECKOUT_LIFETIME_MS);
+    await insertCheckout(transaction, { paymentId, returnUrl, expiresAt, nextCheckAt: now });
     await updateInvoices(transaction, invoiceIds, { status: 'pending' });
     await this.notifier.publishChange(transaction, invoices);
-    return paymentId;
+    return { ...details, paymentId, returnUrl, expiresAt, checkoutUrl: null };
+  }
+
+  /**
+   * Queries the provider about the payments that ended while it was unreachable. One that was
+   * charged pays its invoices and cancels the new checkout, before the payer receives its URL.
+   */
+  private async assertNoEarlierCharge(invoiceIds: string[]): Promise<void> {
+    const { db } = this.dependencies;
+    const allocations = await listUnconfirmedAllocations(db, invoiceIds);
+    if (allocations.length === 0) {
+      return;
+    }
+    const paymentIds = [...new Set(allocations.map(allocation => allocation.paymentId))];
+    await Promise.all(
+      paymentIds.map(async id => this.checkoutService.cancelCheckout(await getCheckout(db, id))),
+    );
+    (await listInvoicesById(db, invoiceIds)).forEach(assertInvoiceOpen);
   }
 
   private async getOwnCheckout(user: AuthenticatedUser, paymentId: string): Promise<CheckoutRow> {
@@ -148,7 +171,7 @@ export class PaymentService {
     if (!invoices.some(invoice => isInvoiceVisible(user, invoice))) {
       throw new NotFoundError('Payment', paymentId);
     }
-    const checkout = await this.checkoutService.getCheckout(paymentId);
+    const checkout = await getCheckout(db, paymentId);
     if (checkout.payerId !== user.id) {
       throw new ForbiddenError(`User ${user.id} is not the payer of payment ${paymentId}`);
     }

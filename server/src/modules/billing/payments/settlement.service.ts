@@ -4,18 +4,24 @@ import type { PaymentStatus } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
-import { lockInvoices, updateInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
 import {
-  getPayment,
-  listAllocatedInvoiceIds,
-  setRefundDue,
-  updatePaymentStatus,
-  type PaymentRow,
-} from './payments.repository.js';
+  lockPaymentInvoices,
+  updateInvoices,
+  type InvoiceRow,
+} from '../invoices/invoices.repository.js';
+import { markReconciled } from './checkouts.repository.js';
+import { setRefundDue, transitionPayment, type PaymentRow } from './payments.repository.js';
+
+export type SettlementOptions = {
+  /** The provider reported the status, so reconciliation of the checkout ends. */
+  isProviderResult?: boolean;
+  /** The payer's own request ends the payment, so a cancellation needs no notification. */
+  isPayerRequest?: boolean;
+};
 
 /** A success means that money has moved, so it also replaces a decline, a cancellation or an expiry. */
-function canTransition(currentStatus: PaymentStatus, nextStatus: FinalCheckoutStatus): boolean {
-  return nextStatus === 'succeeded' ? currentStatus !== 'succeeded' : currentStatus === 'open';
+function listReplaceableStatuses(status: FinalCheckoutStatus): PaymentStatus[] {
+  return status === 'succeeded' ? ['open', 'declined', 'cancelled', 'expired'] : ['open'];
 }
 
 function getIds(invoices: InvoiceRow[]): string[] {
@@ -29,18 +35,29 @@ export class SettlementService {
   ) {}
 
   /** The only function that ends an online payment. It is idempotent, and calls can come in any order. */
-  async settlePayment(paymentId: string, status: FinalCheckoutStatus): Promise<void> {
+  async settlePayment(
+    paymentId: string,
+    status: FinalCheckoutStatus,
+    { isProviderResult = false, isPayerRequest = false }: SettlementOptions = {},
+  ): Promise<void> {
     const { db, clock } = this.dependencies;
     await db.transaction().execute(async transaction => {
-      const invoiceIds = await listAllocatedInvoiceIds(transaction, paymentId);
-      const invoices = await lockInvoices(transaction, invoiceIds);
-      const payment = await getPayment(transaction, paymentId);
-      if (!canTransition(payment.status, status)) {
+      const invoices = await lockPaymentInvoices(transaction, paymentId);
+      const isNewlyReconciled = isProviderResult && (await markReconciled(transaction, paymentId));
+      const payment = await transitionPayment(
+        transaction,
+        paymentId,
+        listReplaceableStatuses(status),
+        status,
+      );
+      if (!payment) {
+        if (isNewlyReconciled) {
+          await this.notifier.publishChange(transaction, invoices);
+        }
         return;
       }
 
-      await updatePaymentStatus(transaction, paymentId, status);
-      await insertInvoiceEvents(transaction, invoiceIds, {
+      await insertInvoiceEvents(transaction, getIds(invoices), {
         kind: `payment_${status}`,
         paymentId,
         actorId: payment.createdBy,
@@ -53,9 +70,17 @@ export class SettlementService {
       } else if (status === 'declined') {
         await updateInvoices(transaction, pendingIds, { status: 'failed' });
         await this.notifier.notifyPayer(transaction, 'declined', pendingIds, payment.createdBy);
-      } else {
+      } else if (isPayerRequest) {
         await updateInvoices(transaction, pendingIds, { status: 'unpaid' });
         await this.notifier.publishChange(transaction, invoices);
+      } else {
+        await updateInvoices(transaction, pendingIds, { status: 'unpaid' });
+        await this.notifier.notifyPayer(
+          transaction,
+          `payment_${status}`,
+          getIds(invoices),
+          payment.createdBy,
+        );
       }
     });
   }
@@ -79,6 +104,7 @@ export class SettlementService {
     if (closedIds.length > 0) {
       await setRefundDue(transaction, payment.id, closedIds, true);
       await this.notifier.notifyManagers(transaction, 'refund_due', closedIds);
+      await this.notifier.notifyPayer(transaction, 'overpaid', closedIds, payment.createdBy);
     }
   }
 }
