@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test } from '@playwright/test';
+import { callApi, callFactory } from '../../test/support/testServer';
 import { clickButton, signIn } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -48,4 +49,39 @@ test('the news editor', async ({ page }) => {
   await page.getByLabel('Headline').fill('School closes at 13:00 on Friday');
   await clickButton(page, 'Publish and notify');
   await saveScreenshot(page, 'news-new', 'Fill in this field.');
+});
+
+test('a post that a colleague has changed meanwhile', async ({ page }) => {
+  const staff = await callFactory('createMember', { section: 'office', role: 'staff' });
+  const item = await callFactory('createNewsItem', {
+    section: 'office',
+    title: 'Power test on Monday',
+  });
+  await signIn(page, staff.email);
+  await page.goto(`/news/${item.id}/edit`);
+  await page.getByLabel('Text').fill('The lifts will not run between 7:00 and 8:00.');
+  await callApi(staff, 'PUT', `/news/${item.id}`, {
+    title: 'Power test on Tuesday',
+    body: 'The test has moved to Tuesday morning. Please save your work before you leave on Monday.',
+  });
+
+  await clickButton(page, 'Save');
+  await saveScreenshot(page, 'news-changed', 'Changed while you were editing');
+  await clickButton(page, 'Check the form');
+  await saveScreenshot(page, 'news-changed-form', 'See what changed');
+  await callApi(staff, 'DELETE', `/news/${item.id}`);
+});
+
+test('a post whose response was lost', async ({ page }) => {
+  await signIn(page, 'manager@example.com');
+  await page.goto('/staff/office/news/new');
+  await page.getByLabel('Headline').fill('The car park closes on Friday');
+  await page.getByLabel('Text').fill('Please use the north gate.');
+  await page.route('**/api/news', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await clickButton(page, 'Publish');
+  await saveScreenshot(page, 'news-outcome-unknown', /^The connection dropped/);
+
+  await page.getByRole('radio', { name: 'Announcement' }).click();
+  await clickButton(page, 'Publish and notify');
+  await saveScreenshot(page, 'news-already-saved', 'Your earlier version went through');
 });

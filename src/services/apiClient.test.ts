@@ -49,3 +49,9 @@ it.each([
     });
   },
 );
+
+it('repeats a request that a busy server has rejected', async () => {
+  proxy.respondOnce('/health', 503, { status: 503, code: 'server_busy', retryAfterSeconds: 0 });
+
+  await expect(apiClient.get('/health')).resolves.toMatchObject({ status: 200 });
+});

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosError } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { useSessionStore } from '../stores/sessionStore';
 import type { Creation, Problem } from '../types/api';
 import { ApiError } from '../utils/apiError';
@@ -10,6 +10,8 @@ declare module 'axios' {
     isLongPoll?: boolean;
     /** Marks a POST that stores nothing the user will see, such as a check or an upload. */
     isRepeatable?: boolean;
+    /** Set by the response interceptor. */
+    busyRetryCount?: number;
     /** Set by the request interceptor. */
     sendState?: { sentAtMs: number; wasOnline: boolean };
   }
@@ -18,6 +20,7 @@ declare module 'axios' {
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const GATEWAY_ERROR_STATUSES = [502, 503, 504];
+const BUSY_RETRY_MAX_COUNT = 2;
 const READ_METHODS = ['get', 'head'];
 
 export const apiClient = axios.create({
@@ -57,6 +60,20 @@ function toApiError(error: AxiosError<Problem | undefined>): ApiError {
   });
 }
 
+/** A busy server has done nothing, so any request can be repeated. Jitter spreads the repeats. */
+async function repeatAfterBusy(
+  config: AxiosRequestConfig,
+  { problem }: ApiError,
+): Promise<AxiosResponse> {
+  const delayMs = (problem.retryAfterSeconds ?? 1) * 1000 * (1 + Math.random() / 2);
+  await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+  if (config.headers?.Authorization !== getAuthorizationHeaders().Authorization) {
+    // The request must not be sent in the name of a user who has signed in since.
+    throw new ApiError(problem);
+  }
+  return apiClient.request({ ...config, busyRetryCount: (config.busyRetryCount ?? 0) + 1 });
+}
+
 /** Sends a create whose `body` has a client id. */
 export async function postCreation<Item>(
   path: string,
@@ -89,6 +106,14 @@ export function configureApiClient(baseUrl: string, onUnauthorized: () => void):
       const apiError = toApiError(error);
       if (!error.config?.isLongPoll) {
         onlineManager.setOnline(apiError.isServerReachable);
+      }
+      const { config } = error;
+      if (
+        config &&
+        apiError.code === 'server_busy' &&
+        (config.busyRetryCount ?? 0) < BUSY_RETRY_MAX_COUNT
+      ) {
+        return repeatAfterBusy(config, apiError);
       }
 
       // A late 401 for an earlier user's token must not sign the current user out.

@@ -18,10 +18,11 @@ export type DownloadOptions = {
 const RELATIVE_URL_ONLY = { allowAbsoluteUrls: false };
 
 const INSUFFICIENT_STORAGE_STATUS = 507;
+const ERROR_CODES_BY_STATUS: Record<number, string> = { 404: 'not_found', 503: 'server_busy' };
 
 export function createStatusError(path: string, status: number): ApiError {
   return new ApiError({
-    code: status === 404 ? 'not_found' : 'unexpected',
+    code: ERROR_CODES_BY_STATUS[status] ?? 'unexpected',
     status,
     detail: `Download of ${path} answered with status ${status}`,
   });
