@@ -13,6 +13,7 @@ type ConfirmDialogProps = {
   confirmVariant?: ButtonVariant;
   dismissLabel?: string;
   isLoading?: boolean;
+  isShownWhenCovered?: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
 };
@@ -25,6 +26,7 @@ export function ConfirmDialog({
   confirmVariant = 'destructive',
   dismissLabel,
   isLoading,
+  isShownWhenCovered,
   onConfirm,
   onDismiss,
 }: ConfirmDialogProps): React.JSX.Element {
@@ -32,7 +34,13 @@ export function ConfirmDialog({
   const styles = useStyles();
 
   return (
-    <AppModal aria-label={title} visible={isVisible} transparent onRequestClose={onDismiss}>
+    <AppModal
+      aria-label={title}
+      visible={isVisible}
+      isShownWhenCovered={isShownWhenCovered}
+      transparent
+      onRequestClose={onDismiss}
+    >
       {/* By default, the first tap over an open keyboard would only dismiss the keyboard. */}
       <ScrollView
         keyboardShouldPersistTaps="handled"

@@ -103,6 +103,8 @@ export function FormLayout<Values extends FieldValues>({
       {blockedAction && (
         <ConfirmDialog
           isVisible
+          // A link to a tab also removes the screens under the open one.
+          isShownWhenCovered
           title={t('common.discardDialog.title')}
           message={t('common.discardDialog.message')}
           confirmLabel={t('common.discardDialog.confirm')}
