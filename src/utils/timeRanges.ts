@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { Moment } from 'moment';
 import { HOUR_MINUTES, MINUTE_MS, type DistrictCalendar } from './dates';
 
 /** ISO 8601 timestamps. */
@@ -23,4 +24,16 @@ export function formatDuration(totalMinutes: number): string {
 /** "11:00–12:30" */
 export function formatTimeRange({ start, end }: Period, calendar: DistrictCalendar): string {
   return `${calendar.formatTime(start)}–${calendar.formatTime(end)}`;
+}
+
+/** Moves the end by as much local time as the start, so that a clock change does not shift it. */
+export function getMovedEnd(
+  { start, end }: Period,
+  newStart: string,
+  calendar: DistrictCalendar,
+): string {
+  // utc(true) keeps the local date and time, in a zone that has no clock changes.
+  const parseLocalTime = (timestamp: string): Moment => calendar.parseDate(timestamp).utc(true);
+  const movedEnd = parseLocalTime(end).add(parseLocalTime(newStart).diff(parseLocalTime(start)));
+  return calendar.toTimestamp(movedEnd.format('YYYY-MM-DD'), movedEnd.format('HH:mm'));
 }
