@@ -12,7 +12,7 @@ import {
   isPassUsable,
 } from '../../utils/requests/requests';
 import { getFirstName, joinDetails } from '../../utils/text';
-import { AppText, Card, Divider } from '../common';
+import { AppText, Card, Divider, UnreadBadge } from '../common';
 import { RequestStatusBadge } from './RequestStatusBadge';
 import { RequestSummary } from './RequestSummary';
 
@@ -20,12 +20,14 @@ type RequestCardProps = {
   request: ServiceRequest;
   /** Selects the details under the summary. */
   audience?: 'author' | 'assignee' | 'staff';
+  unreadCount?: number;
   onPress?: () => void;
 };
 
 export function RequestCard({
   request,
   audience = 'author',
+  unreadCount = 0,
   onPress,
 }: RequestCardProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -36,7 +38,15 @@ export function RequestCard({
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <RequestSummary content={request} badge={<RequestStatusBadge status={request.status} />} />
+      <RequestSummary
+        content={request}
+        badge={
+          <View style={styles.badges}>
+            <UnreadBadge count={unreadCount} />
+            <RequestStatusBadge status={request.status} />
+          </View>
+        }
+      />
       <Divider />
       <View style={styles.details}>
         {audience === 'author' ? (
@@ -92,6 +102,7 @@ function DetailLine({ text, value, isValueEmphasized }: DetailLineProps): React.
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   details: { gap: spacing.xs },
   line: { flexDirection: 'row', gap: spacing.sm },
   lineText: { flex: 1 },

@@ -12,6 +12,7 @@ import { showErrorToast } from '../../utils/toasts';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
 import { HOME_TOPIC, useUnreadCount } from '../home/useHome';
+import { useUnreadReportIds } from '../requests/useUnreadReportIds';
 
 const NOTIFICATIONS_TOPIC = 'notifications';
 
@@ -49,7 +50,8 @@ export function useMarkAllRead(): UseMutationResult<void, Error, void> {
 
 /** Marks the notifications about `recordId` as read, including those that arrive while it is open. */
 export function useMarkRecordRead(recordId: string | undefined): void {
-  const unreadCount = useUnreadCount();
+  // Home has a user's count. A guest has no Home response.
+  const unreadCount = useUnreadCount() + useUnreadReportIds().length;
   // The server publishes a change when it marks any, so there is nothing to refetch here.
   const { mutate: markRead } = useMutation({ mutationFn: markNotificationsRead });
 

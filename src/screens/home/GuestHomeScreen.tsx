@@ -9,11 +9,16 @@ import { ServiceTileGrid } from '../../components/home/ServiceTileGrid';
 import { PUBLIC_SERVICES } from '../../config/publicServices';
 import { spacing } from '../../config/theme';
 import { useThreads } from '../../hooks/chats/useThreadLists';
+import { useUnreadReportIds } from '../../hooks/requests/useUnreadReportIds';
 
 export function GuestHomeScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const supportThread = useThreads().data?.find(thread => thread.kind === 'support');
+  const unreadCounts: Record<string, number | undefined> = {
+    support: supportThread?.unreadCount,
+    cityReport: useUnreadReportIds().length,
+  };
 
   return (
     <ScreenLayout
@@ -36,7 +41,7 @@ export function GuestHomeScreen(): React.JSX.Element {
           tone,
           title: t(`publicServices.${name}.title`),
           subtitle: t(`publicServices.${name}.hint`),
-          unreadCount: name === 'support' ? supportThread?.unreadCount : undefined,
+          unreadCount: unreadCounts[name],
           onPress: () => navigation.navigate(route),
         }))}
       />

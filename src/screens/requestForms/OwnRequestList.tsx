@@ -6,6 +6,7 @@ import { UnsentRequestCard } from '../../components/requestForms/UnsentRequestCa
 import { RequestCard } from '../../components/requests/RequestCard';
 import { useQueue } from '../../hooks/queue/useQueue';
 import { useOwnRequests, type OwnRequestFilter } from '../../hooks/requestForms/useOwnRequests';
+import { useUnreadReportIds } from '../../hooks/requests/useUnreadReportIds';
 import type { UnsentRequest } from '../../types/requestForms';
 
 type OwnRequestListProps = {
@@ -27,6 +28,7 @@ export function OwnRequestList({
   const navigation = useNavigation();
   const queue = useQueue();
   const { query, unsentRequests } = useOwnRequests(filter);
+  const unreadReportIds = useUnreadReportIds();
   const hasUnsentRequests = unsentRequests.length > 0;
 
   function editRequest({ clientId, payload: { section, type } }: UnsentRequest): void {
@@ -55,6 +57,7 @@ export function OwnRequestList({
       renderItem={request => (
         <RequestCard
           request={request}
+          unreadCount={unreadReportIds.filter(id => id === request.id).length}
           onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
         />
       )}
