@@ -162,8 +162,9 @@ export class NotificationService {
     return deleteInaccessibleRows(transaction, membership);
   }
 
-  deleteUserData(transaction: Transaction, userId: string): Promise<void> {
-    return deleteUserRows(transaction, userId);
+  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    await deleteUserRows(transaction, userId);
+    await this.emailService.deleteUserData(transaction, userId);
   }
 
   private async publishRecordChange(
