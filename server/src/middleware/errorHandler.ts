@@ -8,6 +8,7 @@ import type { Problem } from '../common/schemas.js';
 import { isDatabaseUnavailableError } from '../database/availability.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 
 /** Matches the 4xx errors of Express and its body parsers. */
 function isExpressClientError(error: unknown): error is Error & { status: number } {
@@ -17,6 +18,10 @@ function isExpressClientError(error: unknown): error is Error & { status: number
     typeof error.status === 'number' &&
     error.status < 500
   );
+}
+
+function isDiskFullError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && DISK_FULL_CODES.includes(String(error.code));
 }
 
 function toHttpError(error: unknown): HttpError {
@@ -31,6 +36,9 @@ function toHttpError(error: unknown): HttpError {
     return new HttpError(503, 'database_unavailable', 'PostgreSQL is unreachable or too slow', {
       retryAfterSeconds: DATABASE_RETRY_AFTER_SECONDS,
     });
+  }
+  if (isDiskFullError(error)) {
+    return new HttpError(507, 'server_storage_full', 'The server has no free disk space');
   }
   if (!isExpressClientError(error)) {
     return new HttpError(500, 'internal_error', 'An unexpected error occurred');

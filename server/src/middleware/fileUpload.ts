@@ -1,10 +1,9 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { unescape } from 'node:querystring';
 import type { ZodRequestBody } from '@asteasolutions/zod-to-openapi';
 import type { Request, Response } from 'express';
 import { BadRequestError, FileTooLargeError, ValidationError } from '../common/errors.js';
+import { runWithSpoolDirectory } from '../common/spoolDirectories.js';
 
 const FILE_NAME_MAX_LENGTH = 120;
 
@@ -86,20 +85,14 @@ export async function receiveFile(
  * Like `receiveFile`, but spools the file to disk, so that concurrent uploads use no memory while
  * they arrive or wait. The file is deleted when `processFile` settles.
  */
-export async function runWithSpooledFile<Result>(
+export function runWithSpooledFile<Result>(
   req: Request,
   res: Response,
   maxBytes: number,
   processFile: (file: SpooledFile) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(join(tmpdir(), 'quadra-upload-'));
-  try {
+  return runWithSpoolDirectory(async directory => {
     const { originalname, path } = await parseMultipartFile(req, res, maxBytes, directory);
-    return await processFile({
-      name: sanitizeFileName(originalname),
-      readContent: () => readFile(path),
-    });
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+    return processFile({ name: sanitizeFileName(originalname), readContent: () => readFile(path) });
+  });
 }

@@ -1,11 +1,12 @@
 import { renderInvoicePdf } from '../modules/billing/invoices/invoicePdf.js';
+import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
 
 /**
  * The CPU-bound functions that run outside the event loop. A task's input and result must survive
  * `structuredClone`, so a Buffer arrives as a Uint8Array.
  */
-export const THREAD_TASKS = { readImportRecords, readImportTable, renderInvoicePdf };
+export const THREAD_TASKS = { readImportRecords, readImportTable, renderInvoicePdf, validatePdf };
 
 type ThreadTasks = typeof THREAD_TASKS;
 export type TaskName = keyof ThreadTasks;

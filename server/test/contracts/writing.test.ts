@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { CONTRACT_WRITES_PER_USER } from '../../src/modules/contracts/contracts.limits.js';
 import { listStoredPaths, MINIMAL_PDF, uploadFile } from '../support/files.js';
 import { deliverQueuedEmails, listNotifications } from '../support/notifications.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { factories, messageLog, requestAs, runJob } from '../support/testServer.js';
 
-const AMENDED_PDF = Buffer.from('%PDF-1.7\n% amended\n%%EOF\n');
+const AMENDED_PDF = Buffer.from(createMinimalPdf('amended'));
 
 async function uploadPdf(manager, content = MINIMAL_PDF) {
   return (await uploadFile(manager, content, { kind: 'pdf', name: 'Lease.pdf' })).body;

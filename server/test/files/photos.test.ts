@@ -123,6 +123,30 @@ it.each([
   expect(response.status).toBe(expectedStatus);
 });
 
+it.each([
+  [16_384, 600, 'srgb'],
+  [8192, 25, 'rgb16'],
+])('accepts a panorama of %i × %i pixels in %s', async (width, height, colourspace) => {
+  const content = await createImage({ width, height }).toColourspace(colourspace).png().toBuffer();
+
+  const response = await uploadFile(await factories.createGuest(), content);
+
+  expect(response.status).toBe(201);
+});
+
+it.each([
+  [1_000_000, 1, 'rgb16', 8192],
+  [8193, 25, 'rgb16', 8192],
+  [16_385, 25, 'srgb', 16_384],
+  [25, 16_385, 'srgb', 16_384],
+])('rejects %i × %i pixels in %s from the header', async (width, height, colourspace, limit) => {
+  const content = await createImage({ width, height }).toColourspace(colourspace).png().toBuffer();
+
+  const response = await uploadFile(await factories.createGuest(), content.subarray(0, 200));
+
+  expect(response.body.fieldErrors.file).toMatchObject({ code: 'side_too_long', limit });
+});
+
 it('refuses a small file that declares 60,000 × 60,000 pixels', async () => {
   const content = await createImage().jpeg().toBuffer();
   const frameHeaderIndex = content.indexOf(Buffer.from([0xff, 0xc0]));

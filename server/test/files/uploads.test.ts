@@ -136,7 +136,7 @@ describe('PDFs', () => {
     [20 * MEGABYTE, 201],
     [20 * MEGABYTE + 1, 413],
   ])('answers %i bytes with %i', async (byteCount, expectedStatus) => {
-    const { response } = await uploadPdf(Buffer.alloc(byteCount, MINIMAL_PDF));
+    const { response } = await uploadPdf(Buffer.concat([MINIMAL_PDF], byteCount));
 
     expect(response.status).toBe(expectedStatus);
   });

@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
+import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { db, requestAs, services, storageDirectory } from './testServer.js';
 
-export const MINIMAL_PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
+export const MINIMAL_PDF = Buffer.from(createMinimalPdf());
 
 export function createImage({ width = 64, height = 48, background = 'teal' } = {}) {
   return sharp({ create: { width, height, channels: 4, background } });

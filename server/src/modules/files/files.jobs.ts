@@ -1,6 +1,14 @@
 import type { JobDefinition } from '../../common/jobs.js';
+import { deleteAbandonedSpoolDirectories } from '../../common/spoolDirectories.js';
 import type { Services } from '../../services.js';
 
 export function createFileJobs({ fileService }: Services): JobDefinition[] {
-  return [{ name: 'purge_files', schedule: '*/10 * * * *', run: () => fileService.purgeFiles() }];
+  return [
+    { name: 'purge_files', schedule: '*/10 * * * *', run: () => fileService.purgeFiles() },
+    {
+      name: 'delete_abandoned_uploads',
+      schedule: '*/10 * * * *',
+      run: deleteAbandonedSpoolDirectories,
+    },
+  ];
 }

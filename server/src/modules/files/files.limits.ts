@@ -16,8 +16,13 @@ export const UPLOAD_MAX_BYTES = { photo: FILE_LIMITS.photoMaxBytes, pdf: FILE_LI
 export const PHOTO_MAX_MEGAPIXELS = 25;
 /** A progressive JPEG, an interlaced PNG and a WebP are decoded whole, not line by line. */
 export const BUFFERED_PHOTO_MAX_MEGAPIXELS = 8;
+/** In pixels. The decoder holds hundreds of whole lines, so a 16-bit image gets half of it. */
+export const UPLOADED_PHOTO_MAX_SIDE_LENGTH = 16_384;
 export const PHOTO_DECODE_TIMEOUT_SECONDS = 20;
 export const THUMBNAIL_MAX_SIDE_LENGTH = 480;
+
+/** The inflated size of a PDF's object streams. Page contents and images are not inflated. */
+export const PDF_STRUCTURE_MAX_BYTES = 32 * MEGABYTE;
 
 /** The number of uploads that one server process holds in memory and decodes at a time. */
 export const UPLOAD_PROCESSING_CONCURRENCY = 2;
@@ -42,3 +47,13 @@ export const GUEST_UPLOADS_PER_IP: RateLimit = {
   requestCount: 300,
   windowSeconds: HOUR_SECONDS,
 };
+
+/** A quota counts each stored kilobyte as one request. */
+function createDailyQuota(name: string, megabytes: number): RateLimit {
+  return { name, requestCount: megabytes * 1024, windowSeconds: 24 * HOUR_SECONDS };
+}
+
+export const PHOTO_QUOTA_PER_MEMBER = createDailyQuota('photoQuotaPerMember', 500);
+export const PHOTO_QUOTA_PER_GUEST = createDailyQuota('photoQuotaPerGuest', 40);
+export const GUEST_PHOTO_QUOTA_PER_IP = createDailyQuota('guestPhotoQuotaPerIp', 100);
+export const TOTAL_GUEST_PHOTO_QUOTA = createDailyQuota('totalGuestPhotoQuota', 1024);

@@ -8,6 +8,11 @@ import { createUploadQuerySchema, storedFileQuerySchema, uploadSchema } from './
 export const fileOperations: RouteConfig[] = [
   {
     operationId: 'createUpload',
+    description:
+      'Returns 413 "file_too_large" or "upload_quota_exceeded", and 507 "server_storage_full". ' +
+      'The codes of a 422, in fieldErrors.file, are not_a_photo, heic_unsupported, photo_damaged, ' +
+      'too_many_pixels, side_too_long, not_a_pdf, pdf_damaged, pdf_no_pages, ' +
+      'pdf_password_required and pdf_too_complex',
     method: 'post',
     path: '/uploads',
     request: { query: createUploadQuerySchema, body: FILE_UPLOAD_BODY },

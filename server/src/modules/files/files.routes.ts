@@ -6,15 +6,22 @@ import { sendStoredFile } from './fileDownload.js';
 import { UPLOAD_MAX_BYTES } from './files.limits.js';
 import { createUploadQuerySchema, storedFileQuerySchema } from './files.schemas.js';
 
-export function createFilesRouter({ requireUserOrGuest, fileService }: RouterContext): Router {
+export function createFilesRouter({
+  requireUserOrGuest,
+  fileService,
+  uploadLimitService,
+}: RouterContext): Router {
   const router = Router();
 
   router.post('/uploads', requireUserOrGuest, async (req, res) => {
     const { user } = res.locals;
     const { kind } = createUploadQuerySchema.parse(req.query);
-    await fileService.authorizeUpload(user, kind, String(req.ip));
+    const uploadRequest = { user, kind, ipAddress: String(req.ip) };
+    await uploadLimitService.authorizeUpload(uploadRequest);
     const upload = await runWithSpooledFile(req, res, UPLOAD_MAX_BYTES[kind], file =>
-      fileService.storeUpload(user.id, kind, file),
+      fileService.storeUpload(user.id, kind, file, byteCount =>
+        uploadLimitService.reserveBytes(uploadRequest, byteCount),
+      ),
     );
     res.status(201).json(upload);
   });

@@ -1,25 +1,11 @@
 import type { FileContent } from '../../adapters/fileStorage.js';
-import { isStaff, type AuthenticatedUser } from '../../common/access.js';
 import { addMilliseconds } from '../../common/dates.js';
-import {
-  ConflictError,
-  ForbiddenError,
-  NotFoundError,
-  ValidationError,
-} from '../../common/errors.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
-import { sectionSchema } from '../../common/schemas.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { Semaphore } from '../../common/semaphore.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { SpooledFile } from '../../middleware/fileUpload.js';
-import {
-  GUEST_UPLOADS_PER_IP,
-  UNATTACHED_UPLOAD_LIFETIME_MS,
-  UPLOAD_PROCESSING_CONCURRENCY,
-  UPLOADS_PER_GUEST,
-  UPLOADS_PER_USER,
-} from './files.limits.js';
+import { UNATTACHED_UPLOAD_LIFETIME_MS, UPLOAD_PROCESSING_CONCURRENCY } from './files.limits.js';
 import {
   deleteFileRows,
   expireUnattachedFiles,
@@ -37,7 +23,6 @@ import {
   type FileVariant,
   type Upload,
 } from './files.schemas.js';
-import { assertCompletePdf } from './pdfValidation.js';
 import { createPhotoVariants } from './photoProcessing.js';
 
 const PURGE_BATCH_SIZE = 500;
@@ -47,6 +32,7 @@ const FILE_FORMATS = {
   pdf: { extension: 'pdf', mediaType: 'application/pdf' },
 };
 
+type Variants = { full: Buffer; thumbnail?: Buffer };
 type StoredFile = Pick<FileRow, 'id' | 'name' | 'byteCount'>;
 export type FileDownload = FileContent & { name: string; mediaType: string; etag: string };
 
@@ -60,47 +46,23 @@ function createFileName(uploadedName: string, kind: FileKind): string {
   return `${baseName || kind}.${FILE_FORMATS[kind].extension}`;
 }
 
-async function createVariants(
-  kind: FileKind,
-  content: Buffer,
-): Promise<{ full: Buffer; thumbnail?: Buffer }> {
-  if (kind === 'photo') {
-    return createPhotoVariants(content);
-  }
-  assertCompletePdf(content);
-  return { full: content };
-}
-
 /** Stores files. The module that owns a record authorises and serves the files attached to it. */
 export class FileService {
   private readonly processingSemaphore = new Semaphore(UPLOAD_PROCESSING_CONCURRENCY);
-  private readonly userLimiter: RateLimiter;
-  private readonly guestLimiter: RateLimiter;
-  private readonly guestIpLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
-    this.userLimiter = new RateLimiter(dependencies.pool, UPLOADS_PER_USER);
-    this.guestLimiter = new RateLimiter(dependencies.pool, UPLOADS_PER_GUEST);
-    this.guestIpLimiter = new RateLimiter(dependencies.pool, GUEST_UPLOADS_PER_IP);
-  }
+  constructor(private readonly dependencies: Dependencies) {}
 
-  /** Checks access and rate limits. Call it before the request body is read. */
-  async authorizeUpload(user: AuthenticatedUser, kind: FileKind, ipAddress: string): Promise<void> {
-    if (kind === 'pdf' && !sectionSchema.options.some(section => isStaff(user, section))) {
-      throw new ForbiddenError(`User ${user.id} is not staff, and cannot upload a PDF`);
-    }
-    if (user.isGuest) {
-      await this.guestLimiter.countRequest(user.id);
-      await this.guestIpLimiter.countRequest(ipAddress);
-    } else {
-      await this.userLimiter.countRequest(user.id);
-    }
-  }
-
-  storeUpload(userId: string, kind: FileKind, file: SpooledFile): Promise<Upload> {
-    const { db, clock, fileStorage } = this.dependencies;
+  /** `reserveBytes` receives the size to be stored, and can reject the upload. */
+  storeUpload(
+    userId: string,
+    kind: FileKind,
+    file: SpooledFile,
+    reserveBytes?: (byteCount: number) => Promise<void>,
+  ): Promise<Upload> {
+    const { db, clock } = this.dependencies;
     return this.processingSemaphore.runTask(async () => {
-      const { full, thumbnail } = await createVariants(kind, await file.readContent());
+      const { full, thumbnail } = await this.createVariants(kind, await file.readContent());
+      await reserveBytes?.(full.length + (thumbnail?.length ?? 0));
 
       // The row comes first, so that the purge job also finds the content of an interrupted write.
       const id = await insertFile(db, {
@@ -110,10 +72,7 @@ export class FileService {
         uploadedBy: userId,
         createdAt: clock.now(),
       });
-      await fileStorage.writeFile(getStorageKey(id, 'full'), full);
-      if (thumbnail) {
-        await fileStorage.writeFile(getStorageKey(id, 'thumbnail'), thumbnail);
-      }
+      await this.writeVariants(id, { full, thumbnail });
       return { id, url: `${UPLOAD_URL_PREFIX}${id}` };
     });
   }
@@ -181,18 +140,45 @@ export class FileService {
 
   /** Removes deleted files and expired uploads. An interrupted run is completed by the next one. */
   async purgeFiles(): Promise<void> {
-    const { db, clock, fileStorage } = this.dependencies;
+    const { db, clock } = this.dependencies;
     await expireUnattachedFiles(db, addMilliseconds(clock.now(), -UNATTACHED_UPLOAD_LIFETIME_MS));
 
     let fileIds: string[];
     do {
       fileIds = await listDeletedFileIds(db, PURGE_BATCH_SIZE);
       for (const fileId of fileIds) {
-        await fileStorage.deleteFile(getStorageKey(fileId, 'full'));
-        await fileStorage.deleteFile(getStorageKey(fileId, 'thumbnail'));
+        await this.deleteVariants(fileId);
       }
       await deleteFileRows(db, fileIds);
     } while (fileIds.length === PURGE_BATCH_SIZE);
+  }
+
+  private async createVariants(kind: FileKind, content: Buffer): Promise<Variants> {
+    if (kind === 'photo') {
+      return createPhotoVariants(content);
+    }
+    await this.dependencies.taskRunner.runTask('validatePdf', content);
+    return { full: content };
+  }
+
+  private async writeVariants(fileId: string, { full, thumbnail }: Variants): Promise<void> {
+    const { fileStorage } = this.dependencies;
+    try {
+      await fileStorage.writeFile(getStorageKey(fileId, 'full'), full);
+      if (thumbnail) {
+        await fileStorage.writeFile(getStorageKey(fileId, 'thumbnail'), thumbnail);
+      }
+    } catch (error) {
+      // A partial file would hold the last bytes of a full disk until the upload expires.
+      await this.deleteVariants(fileId);
+      throw error;
+    }
+  }
+
+  private async deleteVariants(fileId: string): Promise<void> {
+    const { fileStorage } = this.dependencies;
+    await fileStorage.deleteFile(getStorageKey(fileId, 'full'));
+    await fileStorage.deleteFile(getStorageKey(fileId, 'thumbnail'));
   }
 
   private async openVariant(row: FileRow, variant: FileVariant): Promise<FileDownload> {

@@ -1,3 +1,4 @@
+import type { Metadata } from 'sharp';
 import { ValidationError } from '../../common/errors.js';
 import {
   BUFFERED_PHOTO_MAX_MEGAPIXELS,
@@ -5,6 +6,7 @@ import {
   PHOTO_DECODE_TIMEOUT_SECONDS,
   PHOTO_MAX_MEGAPIXELS,
   THUMBNAIL_MAX_SIDE_LENGTH,
+  UPLOADED_PHOTO_MAX_SIDE_LENGTH,
 } from './files.limits.js';
 import type { FileVariant } from './files.schemas.js';
 
@@ -31,13 +33,12 @@ function rejectDamagedPhoto(error: unknown): never {
   });
 }
 
-async function assertPixelCount(content: Buffer): Promise<void> {
+async function readHeader(content: Buffer): Promise<Metadata> {
   const { default: sharp } = await import('sharp');
-  // metadata() reads only the header.
-  const { width, height, format, isProgressive } = await sharp(content, { limitInputPixels: false })
-    .metadata()
-    .catch(rejectDamagedPhoto);
+  return sharp(content, { limitInputPixels: false }).metadata().catch(rejectDamagedPhoto);
+}
 
+function assertPixelCount({ width, height, format, isProgressive }: Metadata): void {
   const maxMegapixels =
     isProgressive || format === 'webp' ? BUFFERED_PHOTO_MAX_MEGAPIXELS : PHOTO_MAX_MEGAPIXELS;
   if (width * height > maxMegapixels * PIXELS_PER_MEGAPIXEL) {
@@ -46,6 +47,20 @@ async function assertPixelCount(content: Buffer): Promise<void> {
         code: 'too_many_pixels',
         message: `${width} × ${height} pixels exceed ${maxMegapixels} megapixels`,
         limit: maxMegapixels,
+      },
+    });
+  }
+}
+
+function assertSideLength({ width, height, depth }: Metadata): void {
+  const bytesPerSample = depth === 'ushort' ? 2 : 1;
+  const maxSideLength = UPLOADED_PHOTO_MAX_SIDE_LENGTH / bytesPerSample;
+  if (Math.max(width, height) > maxSideLength) {
+    throw new ValidationError({
+      file: {
+        code: 'side_too_long',
+        message: `${width} × ${height} pixels exceed ${maxSideLength} pixels a side`,
+        limit: maxSideLength,
       },
     });
   }
@@ -69,7 +84,9 @@ async function encodeJpeg(content: Buffer, maxSideLength: number): Promise<Buffe
 /** Validates `content` by decoding all of it. Throws ValidationError for the field "file". */
 export async function createPhotoVariants(content: Buffer): Promise<Record<FileVariant, Buffer>> {
   assertSupportedFormat(content);
-  await assertPixelCount(content);
+  const header = await readHeader(content);
+  assertPixelCount(header);
+  assertSideLength(header);
   const full = await encodeJpeg(content, FILE_LIMITS.photoMaxSideLength);
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_MAX_SIDE_LENGTH) };
 }

@@ -17,7 +17,7 @@ import {
 import type { RequestEventService } from './requestEvents.service.js';
 import { lockRequestForAction, lockVisibleRequest } from './requestLock.js';
 import { REQUEST_LIMITS } from './requests.limits.js';
-import type { RequestRow } from './requests.repository.js';
+import { updateRequests, type RequestRow } from './requests.repository.js';
 import type { RequestAction } from './requests.schemas.js';
 
 const TRANSITIONS = {
@@ -62,6 +62,9 @@ export class RequestActionService {
         await revokePasses(transaction, [requestId]);
       } else if (transition === 'complete') {
         await deletePositions(transaction, [requestId]);
+      }
+      if (transition === 'reject' || transition === 'cancel') {
+        await this.deleteCityReportPhotos(transaction, request);
       }
       const { kind, status } = TRANSITIONS[transition];
       const event = { kind, actorId: user.id, text: reason };
@@ -140,6 +143,17 @@ export class RequestActionService {
         actorId: user.id,
       });
     });
+  }
+
+  /** Anyone can send a city report, so one that is not worked on must not keep its disk space. */
+  private async deleteCityReportPhotos(
+    transaction: Transaction,
+    request: RequestRow,
+  ): Promise<void> {
+    if (request.content.type === 'city_problem') {
+      await updateRequests(transaction, [request.id], { photoIds: [] });
+      await this.services.fileService.deleteFiles(transaction, request.photoIds);
+    }
   }
 
   private async applyAction<Result>(

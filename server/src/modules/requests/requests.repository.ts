@@ -127,7 +127,7 @@ export async function lockRequests(
 export async function updateRequests(
   transaction: Transaction,
   requestIds: string[],
-  state: Pick<Updateable<Requests>, 'status' | 'assigneeId' | 'updatedAt'>,
+  state: Pick<Updateable<Requests>, 'status' | 'assigneeId' | 'photoIds' | 'updatedAt'>,
 ): Promise<void> {
   await transaction
     .updateTable('requests')
