@@ -6,7 +6,8 @@ import { createSocket } from './sockets.js';
 export const DATABASE_TIMEOUTS = {
   /** For opening a connection, and for waiting until the pool has a free one. */
   connectionMs: 10_000,
-  lockMs: 5000,
+  /** Short, because each request that waits for a lock occupies one of the pool's connections. */
+  lockMs: 3000,
   statementMs: 15_000,
   /** Releases the locks of a transaction whose process has frozen or lost its network. */
   idleTransactionMs: 15_000,
