@@ -67,3 +67,9 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
     `DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
 }
+
+/** `source` is the SQL text after FROM. */
+export async function countRows(pool: pg.Pool, source: string): Promise<number> {
+  const { rows } = await pool.query<{ count: string }>(`SELECT count(*) FROM ${source}`);
+  return Number(rows[0]?.count);
+}

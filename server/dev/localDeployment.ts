@@ -7,13 +7,14 @@ import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevTools } from './devTools.js';
 import { startServerProcess, type ServerProcess } from './serverProcess.js';
 import { createSigningFilesIfMissing } from './signingKey.js';
-import { SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
+import { SIMULATOR_CREDENTIALS, type CheckoutSimulator } from './simulator/checkoutSimulator.js';
 import { createTemporaryFileStorage } from './temporaryFileStorage.js';
 
 export type LocalDeployment = {
   databaseUrl: string;
   fileStorage: FileStorage;
   server: ServerProcess;
+  simulator: CheckoutSimulator;
   stop: () => Promise<void>;
 };
 
@@ -35,7 +36,7 @@ export async function createProductionEnvironment(
     FILE_STORAGE_DIRECTORY: resources.storageDirectory,
     SMTP_URL: resources.smtpUrl,
     MAIL_FROM: 'quadra@example.org',
-    PAYMENT_PROVIDER_URL: `${resources.devToolsUrl}/provider`,
+    PAYMENT_PROVIDER_URL: `http://127.0.0.1:${new URL(resources.devToolsUrl).port}/provider`,
     PAYMENT_PROVIDER_API_KEY: SIMULATOR_CREDENTIALS.apiKey,
     PAYMENT_WEBHOOK_SECRET: SIMULATOR_CREDENTIALS.webhookSecret,
   };
@@ -70,6 +71,7 @@ export async function startLocalDeployment(
     databaseUrl,
     fileStorage,
     server,
+    simulator: devTools.simulator,
     async stop() {
       await server.stop();
       await devTools.stop();

@@ -1,5 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { startHttpServer } from '../src/common/httpServer.js';
 
@@ -25,6 +26,13 @@ function isHealthy(url: string): Promise<boolean> {
     response => response.ok,
     () => false,
   );
+}
+
+/** Starting `ps` blocks the caller for milliseconds, which would show in its latency figures. */
+function readRssKilobytes(pid: string): number {
+  return process.platform === 'linux'
+    ? Number(/VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1])
+    : Number(execFileSync('ps', ['-o', 'rss=', '-p', pid]));
 }
 
 /**
@@ -56,8 +64,7 @@ export async function startServerProcess(
 
   return {
     url,
-    readRssMegabytes: () =>
-      Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024,
+    readRssMegabytes: () => readRssKilobytes(String(child.pid)) / 1024,
     isRunning,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -1,14 +1,18 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export type SmtpSink = { url: string; port: number; stop: () => Promise<void> };
 
-/** Accepts every email on a loopback `port`, and passes its MIME source to `onEmail`. */
+/**
+ * Accepts email on a loopback `port`, and passes its MIME source to `onEmail`. If that returns a
+ * promise, the acknowledgement waits for it.
+ */
 export async function startSmtpSink(
-  onEmail: (source: string) => void,
+  onEmail: (source: string) => unknown,
   port = 0,
+  serverOptions: SMTPServerOptions = {},
 ): Promise<SmtpSink> {
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -20,6 +24,7 @@ export async function startSmtpSink(
         .then(onEmail)
         .then(() => callback(), callback);
     },
+    ...serverOptions,
   });
   // A killed client resets its connection, and an unhandled "error" event would end this process.
   smtpServer.on('error', () => undefined);

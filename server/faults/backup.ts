@@ -1,28 +1,31 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
+import { getRelativeDate } from '../bench/support/dates.js';
+import { checkEqual, waitUntil } from '../dev/checks.js';
 import { DEMO_ACCOUNTS } from '../dev/demo/accounts.js';
 import { seedDemoData } from '../dev/demo/seed.js';
 import { DEMO_USERS } from '../dev/demo/users.js';
-import { systemClock } from '../src/adapters/clock.js';
-import { createProductionAdapters } from '../src/adapters/productionAdapters.js';
-import { parseConfig } from '../src/config.js';
+import type { ServerProcess } from '../dev/serverProcess.js';
 import type { Database } from '../src/database/connection.js';
 import { createServices } from '../src/services.js';
-import { callApi } from './support/apiClient.js';
-import { checkEqual, waitUntil } from './support/checks.js';
+import { callApi, parseJsonBody } from './support/apiClient.js';
 import { createOwnedDatabase } from './support/database.js';
 import {
+  connectTrackedDatabase,
+  createDependencies,
   createDeployment,
   createTemporaryDirectory,
-  silentLogger,
   startCompiledServer,
   type Deployment,
 } from './support/deployment.js';
 
 const MANUAL_URL = new URL('../../docs/operations.md', import.meta.url);
+const AFTER_RESTORE_FILE = fileURLToPath(new URL('../dist/afterRestore.js', import.meta.url));
 
 /** Runs the first shell block under `heading` in docs/operations.md. */
 async function runDocumentedCommands(
@@ -42,18 +45,22 @@ async function runDocumentedCommands(
 }
 
 /** Returns the access token of the demo manager. */
-async function seedDeployment({ environment, pool, db, devTools }: Deployment): Promise<string> {
-  const dependencies = {
-    ...createProductionAdapters(environment),
-    ...devTools.adapters,
-    config: parseConfig(environment),
-    pool,
-    db,
-    logger: silentLogger,
-    clock: systemClock,
+function signInManager(deployment: Deployment): Promise<string> {
+  const { sessionService } = createServices(createDependencies(deployment));
+  return sessionService.issueToken(deployment.db, DEMO_USERS.manager.id);
+}
+
+/** Issues an invoice, and returns its number. */
+async function issueInvoice({ url }: ServerProcess, accessToken: string): Promise<string> {
+  const body = {
+    clientId: randomUUID(),
+    billingAccountId: DEMO_ACCOUNTS.mia.id,
+    title: 'Chess club',
+    dueDate: getRelativeDate(14),
+    lines: [{ title: 'Membership', qty: 1, price: '12.00' }],
   };
-  await seedDemoData(dependencies);
-  return createServices(dependencies).sessionService.issueToken(db, DEMO_USERS.manager.id);
+  const response = await callApi(url, { path: '/invoices', accessToken, body });
+  return parseJsonBody<{ number: string }>(response).number;
 }
 
 async function getSamplePaths(
@@ -84,25 +91,38 @@ async function getSamplePaths(
   };
 }
 
-/** Backs up a running server that has the demo data, and compares it with a restored one. */
-export async function runBackupScenario(): Promise<void> {
-  const deployment = await createDeployment();
-  const accessToken = await seedDeployment(deployment);
-  const paths = await getSamplePaths(deployment.db);
-  const originalServer = await startCompiledServer(deployment.environment);
-
+async function backUpAndRestore(deployment: Deployment): Promise<Deployment> {
   const backupDirectory = await createTemporaryDirectory();
-  const restoredEnvironment = {
+  const environment = {
     ...deployment.environment,
     DATABASE_URL: (await createOwnedDatabase()).url,
     FILE_STORAGE_DIRECTORY: join(await createTemporaryDirectory(), 'restored'),
   };
   await runDocumentedCommands('Backup', backupDirectory, deployment.environment);
-  await runDocumentedCommands('Restore', backupDirectory, restoredEnvironment);
-  const restoredServer = await startCompiledServer(restoredEnvironment);
+  await runDocumentedCommands('Restore', backupDirectory, environment);
+  await promisify(execFile)(process.execPath, [AFTER_RESTORE_FILE], { env: environment });
+  return {
+    ...deployment,
+    environment,
+    ...(await connectTrackedDatabase(environment.DATABASE_URL)),
+  };
+}
+
+/** Backs up a running server that has the demo data, and compares it with a restored one. */
+export async function runBackupScenario(): Promise<void> {
+  const database = await createOwnedDatabase();
+  const deployment = await createDeployment(database.url);
+  await seedDemoData(createDependencies(deployment));
+  const originalToken = await signInManager(deployment);
+  const paths = await getSamplePaths(deployment.db);
+  const originalServer = await startCompiledServer(deployment.environment);
+
+  const restoredDeployment = await backUpAndRestore(deployment);
+  const accessToken = await signInManager(restoredDeployment);
+  const restoredServer = await startCompiledServer(restoredDeployment.environment);
 
   for (const [name, path] of Object.entries(paths)) {
-    const original = await callApi(originalServer.url, { path, accessToken });
+    const original = await callApi(originalServer.url, { path, accessToken: originalToken });
     const { status, body } = await callApi(restoredServer.url, { path, accessToken });
     checkEqual(
       `Restored ${name}`,
@@ -113,6 +133,12 @@ export async function runBackupScenario(): Promise<void> {
 
   const search = await callApi(restoredServer.url, { path: paths.search, accessToken });
   checkEqual('The search finds its article', search.body.includes('The free shuttle'), true);
+
+  const oldSession = await callApi(restoredServer.url, { path: '/me', accessToken: originalToken });
+  checkEqual('Status of a session from the backup', oldSession.status, 401);
+  const lostNumber = await issueInvoice(originalServer, originalToken);
+  const nextNumber = await issueInvoice(restoredServer, accessToken);
+  checkEqual(`${nextNumber} repeats the lost ${lostNumber}`, nextNumber === lostNumber, false);
 
   await originalServer.stop();
   const { status } = await callApi(restoredServer.url, {

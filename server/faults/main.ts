@@ -3,20 +3,30 @@ import { MINUTE_MS } from '../src/common/dates.js';
 import { runEntryPoint, StartupError } from '../src/common/startup.js';
 import { readEnvironment } from '../src/config.js';
 import { runBackupScenario } from './backup.js';
+import { runCrashScenario } from './crash.js';
+import { runFrozenBackendScenario } from './frozenBackend.js';
+import { runHangingProviderScenario } from './hangingProvider.js';
+import { runLimitedRelayScenario } from './limitedRelay.js';
 import { runLoadScenario } from './load/load.js';
 import { runOutageScenario } from './outage.js';
 import { runShutdownScenario } from './shutdown.js';
+import { runSilentDatabaseScenario } from './silentDatabase.js';
 import { releaseResources } from './support/resources.js';
 
-const RUN_TIMEOUT_MS = 10 * MINUTE_MS;
+const RUN_TIMEOUT_MS = 20 * MINUTE_MS;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const ABORT_EVENTS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'uncaughtException'];
 
 const SCENARIOS: Record<string, () => Promise<void>> = {
   shutdown: runShutdownScenario,
   outage: runOutageScenario,
+  'silent-database': runSilentDatabaseScenario,
+  'frozen-backend': runFrozenBackendScenario,
+  'hanging-provider': runHangingProviderScenario,
+  'limited-relay': runLimitedRelayScenario,
   backup: runBackupScenario,
   load: runLoadScenario,
+  crash: runCrashScenario,
 };
 
 function assertLoopbackDatabase(): void {

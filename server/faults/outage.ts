@@ -1,19 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
+import { checkEqual, waitUntil } from '../dev/checks.js';
+import { countRows } from '../dev/databases.js';
 import type { ServerProcess } from '../dev/serverProcess.js';
-import {
-  callApi,
-  createPollRequest,
-  parseJsonBody,
-  type ApiResponse,
-} from './support/apiClient.js';
-import { checkEqual, waitUntil } from './support/checks.js';
-import { countRows, type OwnedDatabase } from './support/database.js';
+import { callApi, type ApiResponse } from './support/apiClient.js';
+import { createOwnedDatabase, PUSH_LISTENERS, type OwnedDatabase } from './support/database.js';
 import { createDeployment, startCompiledServer } from './support/deployment.js';
-import { seedPayerPair, type Payer } from './support/payers.js';
+import { pollDuringPayment, seedPayerPair, type Payer } from './support/payers.js';
 
 // Long enough for the push listener and the job worker to fail to reconnect.
 const OUTAGE_DURATION_MS = 3000;
-const PUSH_LISTENERS = `pg_stat_activity WHERE datname = current_database() AND query = 'LISTEN push_events'`;
 
 async function startOutage(database: OwnedDatabase): Promise<void> {
   await database.setConnectionsAllowed(false);
@@ -32,18 +27,10 @@ async function getStatuses(
   };
 }
 
-async function pollDuringPayment(
-  { url }: ServerProcess,
-  { accessToken, invoiceIds }: Payer,
-): Promise<string[] | undefined> {
-  const poll = callApi(url, await createPollRequest(url, accessToken));
-  await callApi(url, { path: `/invoices/${invoiceIds[0]}/pay`, accessToken, body: {} });
-  return parseJsonBody<{ message?: { topics: string[] } }>(await poll).message?.topics;
-}
-
 /** Makes the database refuse every connection, under a server process that is never restarted. */
 export async function runOutageScenario(): Promise<void> {
-  const { environment, database, pool } = await createDeployment();
+  const database = await createOwnedDatabase();
+  const { environment, pool } = await createDeployment(database.url);
   const [payer] = await seedPayerPair(pool);
   const server = await startCompiledServer(environment);
 
@@ -51,7 +38,7 @@ export async function runOutageScenario(): Promise<void> {
   checkEqual('Statuses during the outage', await getStatuses(server, payer), {
     liveness: 200,
     readiness: 503,
-    home: 500,
+    home: 503,
   });
 
   await database.setConnectionsAllowed(true);

@@ -1,18 +1,20 @@
 import { setTimeout } from 'node:timers/promises';
+import { waitUntil } from '../../dev/checks.js';
+import { countRows } from '../../dev/databases.js';
 import type { ServerProcess } from '../../dev/serverProcess.js';
-import { waitUntil } from '../support/checks.js';
-import { countRows } from '../support/database.js';
+import { type OwnedDatabase } from '../support/database.js';
 import {
   startCompiledServer,
   startEmailCollector,
   type Deployment,
 } from '../support/deployment.js';
+import { QUEUED_EMAILS } from '../support/emails.js';
 
 const CONNECTION_DROP_COUNT = 10;
 const CONNECTION_DROP_INTERVAL_MS = 200;
 const OUTAGE_DURATION_MS = 2000;
 
-const FAILED_EMAIL_JOBS = `graphile_worker.jobs WHERE task_identifier = 'send_email' AND last_error IS NOT NULL`;
+const FAILED_EMAIL_JOBS = `${QUEUED_EMAILS} AND last_error IS NOT NULL`;
 
 export type Cluster = Deployment & {
   servers: [ServerProcess, ServerProcess];
@@ -32,14 +34,14 @@ async function killAndRestartServer(
   servers[index] = await startCompiledServer({ ...environment, PORT: port });
 }
 
-async function dropConnectionsRepeatedly({ database }: Cluster): Promise<void> {
+async function dropConnectionsRepeatedly(database: OwnedDatabase): Promise<void> {
   for (let dropCount = 0; dropCount < CONNECTION_DROP_COUNT; dropCount += 1) {
     await database.dropConnections();
     await setTimeout(CONNECTION_DROP_INTERVAL_MS);
   }
 }
 
-async function interruptDatabase({ database }: Cluster): Promise<void> {
+async function interruptDatabase(database: OwnedDatabase): Promise<void> {
   await database.setConnectionsAllowed(false);
   await database.dropConnections();
   await setTimeout(OUTAGE_DURATION_MS);
@@ -57,13 +59,15 @@ async function interruptSmtp(cluster: Cluster): Promise<void> {
   cluster.smtpSink = await startEmailCollector(cluster.emails, cluster.smtpSink.port);
 }
 
-export const FAULTS: Fault[] = [
-  { name: 'SIGKILL of process 1', inject: cluster => killAndRestartServer(cluster, 0) },
-  { name: 'Dropped connections', inject: dropConnectionsRepeatedly },
-  { name: 'SMTP outage', inject: interruptSmtp },
-  { name: 'Database outage', inject: interruptDatabase },
-  {
-    name: 'SIGKILL of process 2, SMTP outage',
-    inject: cluster => Promise.all([killAndRestartServer(cluster, 1), interruptSmtp(cluster)]),
-  },
-];
+export function createFaults(database: OwnedDatabase): Fault[] {
+  return [
+    { name: 'SIGKILL of process 1', inject: cluster => killAndRestartServer(cluster, 0) },
+    { name: 'Dropped connections', inject: () => dropConnectionsRepeatedly(database) },
+    { name: 'SMTP outage', inject: interruptSmtp },
+    { name: 'Database outage', inject: () => interruptDatabase(database) },
+    {
+      name: 'SIGKILL of process 2, SMTP outage',
+      inject: cluster => Promise.all([killAndRestartServer(cluster, 1), interruptSmtp(cluster)]),
+    },
+  ];
+}

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { checkEqual } from '../support/checks.js';
-import { countRows } from '../support/database.js';
+import { checkEqual } from '../../dev/checks.js';
+import { countRows } from '../../dev/databases.js';
 import type { Deployment } from '../support/deployment.js';
 import type { Payer } from '../support/payers.js';
 

@@ -1,19 +1,18 @@
 import type pg from 'pg';
+import { checkEqual, waitUntil } from '../../dev/checks.js';
+import { countRows } from '../../dev/databases.js';
 import { MINUTE_MS } from '../../src/common/dates.js';
-import { checkEqual, waitUntil } from '../support/checks.js';
-import { countRows } from '../support/database.js';
+import { createOwnedDatabase } from '../support/database.js';
 import { createDeployment, startCompiledServer } from '../support/deployment.js';
+import { QUEUED_EMAILS } from '../support/emails.js';
 import { seedPayers, type Payer } from '../support/payers.js';
-import { FAULTS, type Cluster, type Fault } from './faults.js';
+import { createFaults, type Cluster, type Fault } from './faults.js';
 import { checkMessages, checkPayments, checkReceipts } from './invariants.js';
 import { LoadClient } from './loadClient.js';
 
-const ROUND_FAULTS = [...FAULTS, ...FAULTS];
 const PAYER_COUNT = 20;
 /** The number of payments, and of messages, of one payer in one round. */
 const BATCH_SIZE = 5;
-const INVOICES_PER_PAYER = ROUND_FAULTS.length * BATCH_SIZE;
-const MESSAGE_TEXTS = Array.from({ length: INVOICES_PER_PAYER }, (_, index) => `Message ${index}`);
 /** A round's fault starts when this many of its 200 operations are complete. */
 const FAULT_START_OPERATION_COUNT = 70;
 const RECOVERY_TIMEOUT_MS = 4 * MINUTE_MS;
@@ -27,6 +26,10 @@ type RoundReport = {
   lostWebhooks: number;
   retriedEmails: number;
 };
+
+function listMessageTexts(roundCount: number): string[] {
+  return Array.from({ length: roundCount * BATCH_SIZE }, (_, index) => `Message ${index}`);
+}
 
 /** Sends the items of round `roundIndex` one at a time, as the app's queue does. */
 async function sendBatch(
@@ -65,11 +68,12 @@ async function runRound(
 ): Promise<RoundReport> {
   const { servers, devTools, failedEmailCount: earlierFailedEmailCount } = cluster;
   const client = new LoadClient([servers[0].url, servers[1].url], devTools.simulator);
+  const messageTexts = listMessageTexts(roundIndex + 1);
   const [faultTime] = await Promise.all([
     injectDuringLoad(cluster, client, fault),
     ...payers.flatMap(payer => [
       sendBatch(payer.invoiceIds, roundIndex, invoiceId => client.payInvoice(payer, invoiceId)),
-      sendBatch(MESSAGE_TEXTS, roundIndex, text => client.sendMessage(payer, text)),
+      sendBatch(messageTexts, roundIndex, text => client.sendMessage(payer, text)),
     ]),
   ]);
 
@@ -87,10 +91,7 @@ async function runRound(
 async function countUnfinishedWork(pool: pg.Pool): Promise<Record<string, number>> {
   return {
     pendingInvoices: await countRows(pool, `invoices WHERE status = 'pending'`),
-    queuedEmails: await countRows(
-      pool,
-      `graphile_worker.jobs WHERE task_identifier = 'send_email'`,
-    ),
+    queuedEmails: await countRows(pool, QUEUED_EMAILS),
   };
 }
 
@@ -106,11 +107,12 @@ async function waitForRecovery(pool: pg.Pool): Promise<void> {
   console.log(`  Recovery took ${Math.round((Date.now() - startTime) / 1000)} s`);
 }
 
-/** Sends 1,000 payments and 1,000 messages to two server processes, with one fault per round. */
-export async function runLoadScenario(): Promise<void> {
-  const deployment = await createDeployment();
+/** Sends 100 payments and 100 messages to two server processes during each of `faults`. */
+export async function runLoadWithFaults(databaseUrl: string, faults: Fault[]): Promise<void> {
+  const invoicesPerPayer = faults.length * BATCH_SIZE;
+  const deployment = await createDeployment(databaseUrl);
   const { environment, pool } = deployment;
-  const payers = await seedPayers(pool, PAYER_COUNT, INVOICES_PER_PAYER);
+  const payers = await seedPayers(pool, PAYER_COUNT, invoicesPerPayer);
   const cluster: Cluster = {
     ...deployment,
     servers: [await startCompiledServer(environment), await startCompiledServer(environment)],
@@ -118,7 +120,7 @@ export async function runLoadScenario(): Promise<void> {
   };
 
   const reports: RoundReport[] = [];
-  for (const [roundIndex, fault] of ROUND_FAULTS.entries()) {
+  for (const [roundIndex, fault] of faults.entries()) {
     reports.push(await runRound(cluster, payers, roundIndex, fault));
   }
   console.table(reports);
@@ -137,7 +139,13 @@ export async function runLoadScenario(): Promise<void> {
   );
 
   await waitForRecovery(pool);
-  await checkPayments(cluster, PAYER_COUNT * INVOICES_PER_PAYER);
-  await checkMessages(cluster, payers, MESSAGE_TEXTS);
+  await checkPayments(cluster, PAYER_COUNT * invoicesPerPayer);
+  await checkMessages(cluster, payers, listMessageTexts(faults.length));
   await checkReceipts(cluster);
+}
+
+export async function runLoadScenario(): Promise<void> {
+  const database = await createOwnedDatabase();
+  const faults = createFaults(database);
+  await runLoadWithFaults(database.url, [...faults, ...faults]);
 }

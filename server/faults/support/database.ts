@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import type pg from 'pg';
 import { createDevConfig } from '../../dev/config.js';
 import {
   createTemporaryDatabase,
@@ -9,6 +8,9 @@ import {
 } from '../../dev/databases.js';
 import { readEnvironment } from '../../src/config.js';
 import { trackResource } from './resources.js';
+
+export const BLOCKED_QUERIES = `pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+export const PUSH_LISTENERS = `pg_stat_activity WHERE datname = current_database() AND application_name = 'quadra_push_listener'`;
 
 export type OwnedDatabase = {
   /** Connects as the database's owner, a role that is not a superuser. */
@@ -46,10 +48,4 @@ export async function createOwnedDatabase(): Promise<OwnedDatabase> {
     setConnectionsAllowed: isAllowed =>
       runMaintenanceQuery(superuserUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`),
   };
-}
-
-/** `source` is the SQL text after FROM. */
-export async function countRows(pool: pg.Pool, source: string): Promise<number> {
-  const { rows } = await pool.query<{ count: string }>(`SELECT count(*) FROM ${source}`);
-  return Number(rows[0]?.count);
 }

@@ -6,15 +6,16 @@ import { startServerProcess, type ServerProcess } from '../../dev/serverProcess.
 import { startSmtpSink, type SmtpSink } from '../../dev/smtpSink.js';
 import { createTemporaryFileStorage } from '../../dev/temporaryFileStorage.js';
 import { systemClock } from '../../src/adapters/clock.js';
+import { createProductionAdapters } from '../../src/adapters/productionAdapters.js';
+import { parseConfig } from '../../src/config.js';
 import { connectDatabase, type Database } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { createOwnedDatabase, type OwnedDatabase } from './database.js';
+import type { Dependencies } from '../../src/dependencies.js';
 import { trackResource } from './resources.js';
 
 /** What server processes share. */
 export type Deployment = {
   environment: NodeJS.ProcessEnv;
-  database: OwnedDatabase;
   pool: pg.Pool;
   db: Database;
   devTools: DevTools;
@@ -45,12 +46,17 @@ export function startCompiledServer(environment: NodeJS.ProcessEnv): Promise<Ser
   );
 }
 
-/** Creates a migrated database, a storage directory, the checkout simulator and an SMTP sink. */
-export async function createDeployment(): Promise<Deployment> {
-  const database = await createOwnedDatabase();
-  await migrateDatabase(database.url);
-  const { pool, db } = connectDatabase(database.url, silentLogger);
-  await trackResource(Promise.resolve(pool), () => pool.end());
+export function connectTrackedDatabase(
+  databaseUrl: string,
+): Promise<Pick<Deployment, 'pool' | 'db'>> {
+  const connection = connectDatabase(databaseUrl, silentLogger);
+  return trackResource(Promise.resolve(connection), ({ pool }) => pool.end());
+}
+
+/** Migrates the database, and creates a storage directory, the checkout simulator and an SMTP sink. */
+export async function createDeployment(databaseUrl: string): Promise<Deployment> {
+  await migrateDatabase(databaseUrl);
+  const { pool, db } = await connectTrackedDatabase(databaseUrl);
 
   const devTools = await trackResource(startDevTools(0, systemClock, silentLogger), tools =>
     tools.stop(),
@@ -58,10 +64,23 @@ export async function createDeployment(): Promise<Deployment> {
   const emails: string[] = [];
   const smtpSink = await startEmailCollector(emails);
   const environment = await createProductionEnvironment({
-    databaseUrl: database.url,
+    databaseUrl,
     storageDirectory: await createTemporaryDirectory(),
     smtpUrl: smtpSink.url,
     devToolsUrl: devTools.url,
   });
-  return { environment, database, pool, db, devTools, smtpSink, emails };
+  return { environment, pool, db, devTools, smtpSink, emails };
+}
+
+/** For calling the server's services from this process. */
+export function createDependencies({ environment, pool, db, devTools }: Deployment): Dependencies {
+  return {
+    ...createProductionAdapters(environment),
+    ...devTools.adapters,
+    config: parseConfig(environment),
+    pool,
+    db,
+    logger: silentLogger,
+    clock: systemClock,
+  };
 }

@@ -1,5 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 import { seedFamilies } from '../../bench/seeds/families.js';
+import type { ServerProcess } from '../../dev/serverProcess.js';
+import { callApi, createPollRequest, parseJsonBody, type ApiResponse } from './apiClient.js';
+
+const POLL_OPEN_DELAY_MS = 500;
 
 export type Payer = {
   userId: string;
@@ -37,4 +42,22 @@ export async function seedPayers(
 /** Inserts two unrelated parents with one unpaid invoice each. */
 export async function seedPayerPair(pool: pg.Pool): Promise<[Payer, Payer]> {
   return (await seedPayers(pool, 2, 1)) as [Payer, Payer];
+}
+
+export function startPayment(
+  { url }: ServerProcess,
+  { accessToken, invoiceIds }: Payer,
+): Promise<ApiResponse> {
+  return callApi(url, { path: `/invoices/${invoiceIds[0]}/pay`, accessToken, body: {} });
+}
+
+/** Returns the topics that wake a waiting poll when `payer` starts a payment. */
+export async function pollDuringPayment(
+  server: ServerProcess,
+  payer: Payer,
+): Promise<string[] | undefined> {
+  const poll = callApi(server.url, await createPollRequest(server.url, payer.accessToken));
+  await setTimeout(POLL_OPEN_DELAY_MS);
+  await startPayment(server, payer);
+  return parseJsonBody<{ message?: { topics: string[] } }>(await poll).message?.topics;
 }

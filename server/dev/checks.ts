@@ -14,6 +14,12 @@ export function checkEqual<Value>(description: string, actual: Value, expected: 
   process.exitCode = 1;
 }
 
+/** Checks that at most `maxMs` have passed since `startTime`. */
+export function checkElapsedTime(description: string, startTime: number, maxMs: number): void {
+  const elapsedMs = Date.now() - startTime;
+  checkEqual(`${description} after ${elapsedMs} ms, within ${maxMs} ms`, elapsedMs <= maxMs, true);
+}
+
 export async function waitUntil(
   description: string,
   isSatisfied: () => boolean | Promise<boolean>,
