@@ -104,9 +104,13 @@ export const CHAT_RULES = {
     createScenario: createOwnMessageScenario,
     permitted: 'member',
     createRequest: ({ record }) => ({ query: { clientId: record.clientId } }),
-    expected: refuseOthers(FILTERED, { guest: FILTERED, executor: FILTERED, staff: FILTERED }),
-    // As with a replay, a revoked member still learns whether their own message arrived.
-    expectedAfterRevocation: ALLOWED,
+    expected: refuseOthers(FILTERED, {
+      guest: FILTERED,
+      executor: FILTERED,
+      staff: FILTERED,
+      // As with a replay, a revoked member still learns whether their own message arrived.
+      revoked: ALLOWED,
+    }),
   },
   downloadThreadPhoto: {
     ...USE_THREAD,
