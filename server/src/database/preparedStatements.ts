@@ -6,9 +6,9 @@ const MAX_STATEMENT_COUNT = 500;
 
 const statementNames = new Map<string, string>();
 
-/** A substring search is planned for each pattern, because it can match one row or all of them. */
+/** A search is planned for each text, because it can match one row or all of them. */
 function isPreparable(sql: string): boolean {
-  return /^\s*select/i.test(sql) && !sql.includes(' ilike ');
+  return /^\s*select/i.test(sql) && !sql.includes('create_search_query(');
 }
 
 function getStatementName(sql: string): string | undefined {

@@ -14,7 +14,7 @@ function createAccount(user, overrides = {}) {
 function updateAccount(user, account, overrides = {}) {
   return requestAs(user)
     .put(`/billing-accounts/${account.id}`)
-    .send({ ...account, ...overrides });
+    .send({ ...account, version: undefined, ...overrides });
 }
 
 it('creates a student in a class', async () => {

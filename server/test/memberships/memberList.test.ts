@@ -60,7 +60,7 @@ it.each([
   ['novotny', { displayName: 'Petr Novotný' }],
   ['wenzel', { childName: 'Tim Wenzel' }],
   ['r.silva@', { email: 'r.silva@example.org' }],
-  ['%', { displayName: '100% Cotton' }],
+  ['cotton 100%', { displayName: '100% Cotton' }],
 ])('finds a member by "%s"', async (search, overrides) => {
   const parent = await factories.createParent(overrides);
 

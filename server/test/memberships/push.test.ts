@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { importFile } from '../support/imports.js';
-import { changeMembership } from '../support/memberships.js';
+import { changeMembership, linkMembership } from '../support/memberships.js';
 import { capturePushMessage } from '../support/push.js';
 import { factories, requestAs } from '../support/testServer.js';
+
+const ACCOUNT_NAME_TOPICS = ['contracts', 'invoices', 'requests', 'threads'];
+const DIRECTORY_TOPICS = ['billing-accounts', 'classes', 'invitations', 'memberships'];
 
 it.each([
   ['approve', 'createPendingMember'],
@@ -66,7 +69,7 @@ describe("a student's parent", () => {
     await importFile(await factories.createManager(), lines, { kind: 'accounts' });
   }
 
-  it('refetches threads when a manager moves the student', async () => {
+  it('refetches what shows the class when a manager moves the student', async () => {
     const client = requestAs(await factories.createManager());
     const { student, parent } = await createFamily();
     const { id: classId } = await factories.createClass();
@@ -75,15 +78,30 @@ describe("a student's parent", () => {
       client.put(`/billing-accounts/${student.id}`).send({ ...student, classId }),
     );
 
-    expect(message.topics).toEqual(['threads']);
+    expect(message.topics.sort()).toEqual(ACCOUNT_NAME_TOPICS);
   });
 
-  it('refetches threads when an import moves the student', async () => {
+  it('refetches what shows the class when an import moves the student', async () => {
     const { student, parent } = await createFamily();
 
     const message = await capturePushMessage(parent, () => importStudent(student, '6B'));
 
-    expect(message.topics).toEqual(['threads']);
+    expect(message.topics.sort()).toEqual(ACCOUNT_NAME_TOPICS);
+  });
+
+  it.each([
+    ['student', ({ student }) => [`/billing-accounts/${student.id}`, student]],
+    ['class', ({ schoolClass }) => [`/classes/${schoolClass.id}`, schoolClass]],
+  ])('refetches what shows the name of a renamed %s', async (_description, getTarget) => {
+    const client = requestAs(await factories.createManager());
+    const family = await createFamily();
+    const [path, record] = getTarget(family);
+
+    const message = await capturePushMessage(family.parent, () =>
+      client.put(path).send({ ...record, name: 'Renamed' }),
+    );
+
+    expect(message.topics.sort()).toEqual(ACCOUNT_NAME_TOPICS);
   });
 
   it('gets no push when an import keeps the class', async () => {
@@ -94,5 +112,45 @@ describe("a student's parent", () => {
     );
 
     expect(message).toBeUndefined();
+  });
+});
+
+describe("a section's staff", () => {
+  const ACCOUNT = { section: 'school', name: 'Ana Berg' };
+
+  async function captureStaffTopics(action) {
+    return (await capturePushMessage(await factories.createMember({ role: 'staff' }), action))
+      .topics;
+  }
+
+  it.each([
+    ['post', '/billing-accounts', 'createClass', { ...ACCOUNT, externalId: 'S-1' }],
+    ['put', '/billing-accounts/:id', 'createBillingAccount', { ...ACCOUNT, externalId: 'S-2' }],
+    ['post', '/classes', 'createClass', { name: '3A' }],
+    ['put', '/classes/:id', 'createClass', { name: '3B' }],
+    ['delete', '/classes/:id', 'createClass', {}],
+    ['post', '/invitations', 'createInvitation', { section: 'school', role: 'member' }],
+    ['post', '/invitations/:id/send', 'createInvitation', { email: 'ana@example.org' }],
+    ['post', '/invitations/:id/withdraw', 'createInvitation', {}],
+    ['post', '/memberships/:membershipId/approve', 'createPendingMember', {}],
+    ['post', '/memberships/:membershipId/reject', 'createPendingMember', {}],
+    ['post', '/memberships/:membershipId/revoke', 'createParent', {}],
+  ])('refetch the directory after %s %s', async (method, pathPattern, factoryName, body) => {
+    const client = requestAs(await factories.createManager());
+    const record = await factories[factoryName]();
+    const path = pathPattern.replace(/:(\w+)/, (_parameter, name) => record[name]);
+
+    const topics = await captureStaffTopics(() => client[method](path).send(body));
+
+    expect(topics).toEqual(expect.arrayContaining(DIRECTORY_TOPICS));
+  });
+
+  it('refetch the directory when someone enters a code', async () => {
+    const { code } = await factories.createInvitation();
+    const user = await factories.createUser();
+
+    const topics = await captureStaffTopics(() => linkMembership(user, code));
+
+    expect(topics).toEqual(expect.arrayContaining(DIRECTORY_TOPICS));
   });
 });

@@ -42,6 +42,22 @@ describe('a database of release 0.1.0', () => {
         select gen_random_uuid(), id, 'announcement_published', 'announcements', section, id, 'Trip', now()
         from users, unnest('{school,city}'::section[]) as section;
     `);
+    // Invoices 1 and 2 are a class issue, 3 is a single invoice, 4 and 5 are one import each, and 6
+    // has no source. Both files were uploaded before invoice 3 was issued.
+    await client.query(`
+      insert into invoices (billing_account_id, section, number, title, lines, amount, currency, issue_date, due_date, status)
+        select id, 'school', number, 'Museum trip', '[{"qty": 1, "price": "5.00"}]', 5, 'EUR', '2027-01-08', '2027-01-15', 'unpaid'
+        from billing_accounts, generate_series(1, 6) as number;
+      insert into invoice_events (invoice_id, kind, actor_id, created_at)
+        select invoices.id, 'issued', users.id, ('2027-01-08 ' || number || ':00')::timestamptz from invoices, users;
+      insert into invoice_batches (issuer_id, client_id, invoice_ids)
+        select users.id, number = '3', array_agg(invoices.id) from invoices, users where number <= '3' group by 1, 2;
+      insert into imports (section, kind, status, file_name, omissions, preview, created_by, created_at, updated_at)
+        select 'school', 'invoices', 'completed', file_name, '{}', '{}', id, '2027-01-08 02:30', completed_at::timestamptz
+        from users, (values ('fees.csv', '2027-01-08 04:01'), ('lunch.csv', '2027-01-08 05:01')) as file (file_name, completed_at);
+      insert into articles (topic, title, body, author_id, client_id, updated_at)
+        select 'Library', 'Free Wi-Fi', 'Ask at the desk.', id, 'first', now() from users;
+    `);
     await migrateDatabase(databaseUrl);
   });
 
@@ -64,13 +80,34 @@ describe('a database of release 0.1.0', () => {
     expect(rows).toEqual([{ section: 'city' }]);
   });
 
+  it('groups its invoices by class issue and by import', async () => {
+    const { rows } = await client.query(`
+      select kind, name, array_agg(number order by number) as numbers
+      from invoices left join invoice_batches on invoice_batches.id = batch_id
+      group by invoice_batches.id order by numbers
+    `);
+
+    expect(rows).toEqual([
+      { kind: 'class', name: null, numbers: ['1', '2'] },
+      { kind: 'account', name: null, numbers: ['3'] },
+      { kind: 'import', name: 'fees.csv', numbers: ['4'] },
+      { kind: 'import', name: 'lunch.csv', numbers: ['5'] },
+      { kind: null, name: null, numbers: ['6'] },
+    ]);
+  });
+
   it.each([
-    ['users', { display_name: 'Zoë Novotná', folded_name: 'zoe novotna' }],
-    ['classes', { name: '5Č', folded_name: '5c' }],
-    ['billing_accounts', { name: 'Jiří Novotný', folded_name: 'jiri novotny' }],
-    ['properties', { label: 'Große Allee 1', folded_label: 'grosse allee 1' }],
-  ])('keeps its %s and makes them searchable', async (table, expectedRow) => {
-    const { rows } = await client.query(`select * from ${table}`);
+    ['articles', 'search_vector', 'wifi', { title: 'Free Wi-Fi', version: 1 }],
+    ['invoice_titles', 'title_vector', 'trip museum', { title: 'Museum trip' }],
+    ['users', 'search_vector', 'novotna zoe', { display_name: 'Zoë Novotná' }],
+    ['classes', 'name_vector', '5c', { name: '5Č' }],
+    ['billing_accounts', 'name_vector', 'novotny jiri', { name: 'Jiří Novotný' }],
+    ['properties', 'label_vector', 'grosse allee 1', { label: 'Große Allee 1' }],
+  ])('keeps its %s and makes them searchable', async (table, column, search, expectedRow) => {
+    const { rows } = await client.query(
+      `select * from ${table} where ${column} @@ create_search_query($1)`,
+      [search],
+    );
 
     expect(rows).toMatchObject([expectedRow]);
   });

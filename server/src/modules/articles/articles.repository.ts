@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Articles } from '../../database/schema.generated.js';
-import { matchWordPrefixes } from '../../database/textSearch.js';
+import { matchSearch } from '../../database/textSearch.js';
 import type {
   Article,
   ArticleCursor,
@@ -21,7 +21,7 @@ export function listArticlePage(
   { topic, search, cursor, limit }: ArticleFilter,
 ): Promise<(ArticleRow & { rank: number })[]> {
   const rank = search
-    ? sql<number>`case when ${matchWordPrefixes('titleVector', search)} then 0 else 1 end`
+    ? sql<number>`case when ${matchSearch('titleVector', search)} then 0 else 1 end`
     : sql<number>`0`;
 
   let query = db.selectFrom('articles').select(ARTICLE_COLUMNS).select(rank.as('rank'));
@@ -29,7 +29,7 @@ export function listArticlePage(
     query = query.where('topic', '=', topic);
   }
   if (search) {
-    query = query.where(matchWordPrefixes('searchVector', search));
+    query = query.where(matchSearch('searchVector', search));
   }
   if (cursor) {
     const position = sql.join([cursor.topic, cursor.title, cursor.id]);

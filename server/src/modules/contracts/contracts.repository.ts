@@ -2,9 +2,8 @@ import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from '
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
-import { filterPageByAny } from '../../database/pageFilters.js';
 import type { Contracts, DB } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { filterPageBySearch } from '../../database/textSearch.js';
 import type { Contract, ContractCursor, ListContractsQuery } from './contracts.schemas.js';
 import type { RentedProperty } from './properties.schemas.js';
 
@@ -90,14 +89,12 @@ export function listContractPage(
     .orderBy('contracts.id', direction)
     .limit(limit);
   if (search) {
-    query = filterPageByAny(query, 'contracts.id', [
-      matchSearchText({ literal: ['contracts.number'] }, search),
-      matchSearchText(
-        { folded: ['billingAccounts.foldedName'], literal: ['billingAccounts.externalId'] },
-        search,
-      ),
-      sql`contracts.property_id in (select id from properties where ${matchSearchText({ folded: ['foldedLabel'] }, search)})`,
-    ]);
+    return filterPageBySearch(
+      query.leftJoin('properties', 'properties.id', 'contracts.propertyId'),
+      'contracts.id',
+      ['numberVector', 'nameVector', 'externalIdVector', 'labelVector'],
+      search,
+    ).execute();
   }
   return query.execute();
 }

@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { matchSearch } from '../../database/textSearch.js';
 import type {
   CreatePropertyBody,
   ListPropertiesQuery,
@@ -36,7 +36,7 @@ export function listPropertyPage(
 ): Promise<Property[]> {
   let query = selectProperties(db, today).where('section', '=', section);
   if (search) {
-    query = query.where(matchSearchText({ folded: ['foldedLabel'] }, search));
+    query = query.where(matchSearch('labelVector', search));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(label, id) > (${cursor.label}, ${cursor.id})`);

@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB, Documents, DocumentStatus } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { matchSearch } from '../../database/textSearch.js';
 import type { DocumentCursor, Recipient, RecipientCursor } from './documents.schemas.js';
 
 export type DocumentRow = Omit<Selectable<Documents>, 'clientId' | 'signature' | 'signerName'> & {
@@ -174,9 +174,7 @@ export function listRecipientPage(
     .where('role', '=', 'member')
     .where('status', '=', 'active');
   if (search) {
-    query = query.where(
-      matchSearchText({ folded: ['foldedName'], literal: ['email', 'phone'] }, search),
-    );
+    query = query.where(matchSearch('experts.searchVector', search));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(${sortName}, experts.id) > (${cursor.name}, ${cursor.id})`);

@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Listings, ListingStatus } from '../../database/schema.generated.js';
-import { matchWordPrefixes } from '../../database/textSearch.js';
+import { matchSearch } from '../../database/textSearch.js';
 import type { Listing, ListingCursor, ListingTotals } from './listings.schemas.js';
 
 export type ListingRow = Omit<Listing, 'createdAt' | 'updatedAt'> & {
@@ -53,7 +53,7 @@ export function listListingPage(
     query = query.where('field', '=', field);
   }
   if (search) {
-    query = query.where(matchWordPrefixes('searchVector', search));
+    query = query.where(matchSearch('searchVector', search));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`);

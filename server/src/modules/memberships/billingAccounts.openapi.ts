@@ -1,12 +1,13 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
-  billingAccountFieldsSchema,
   billingAccountSchema,
   createBillingAccountBodySchema,
   listBillingAccountsQuerySchema,
+  updateBillingAccountBodySchema,
 } from './billingAccounts.schemas.js';
 
 const accountResponse = describeJsonResponse('The account', billingAccountSchema);
@@ -27,7 +28,7 @@ export const billingAccountOperations: RouteConfig[] = [
     path: '/billing-accounts',
     description: 'Each contact email is sent an invitation.',
     request: { body: describeJsonBody(createBillingAccountBodySchema) },
-    responses: { 201: accountResponse },
+    responses: { 201: describeCreationResponse('The account', billingAccountSchema) },
   },
   {
     operationId: 'getBillingAccount',
@@ -41,7 +42,7 @@ export const billingAccountOperations: RouteConfig[] = [
     method: 'put',
     path: '/billing-accounts/{id}',
     description: "An added contact is invited. A removed contact's open invitation is withdrawn.",
-    request: { params: idParamsSchema, body: describeJsonBody(billingAccountFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateBillingAccountBodySchema) },
     responses: { 200: accountResponse },
   },
 ];

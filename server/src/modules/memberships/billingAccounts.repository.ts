@@ -3,7 +3,7 @@ import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { filterPageBySearch } from '../../database/textSearch.js';
 import type {
   BillingAccount,
   BillingAccountDraft,
@@ -25,6 +25,7 @@ function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts',
       'billingAccounts.name',
       'billingAccounts.classId',
       'billingAccounts.contactEmails',
+      'billingAccounts.version',
       'classes.name as className',
       'billingAccounts.propertyId',
       'properties.label as propertyLabel',
@@ -46,14 +47,12 @@ export function listBillingAccountPage(
   if (classId) {
     query = query.where('billingAccounts.classId', '=', classId);
   }
+  query = query.orderBy(getNameSortKey('billingAccounts')).limit(limit);
   if (search) {
-    const columns = {
-      folded: ['billingAccounts.foldedName', 'classes.foldedName'],
-      literal: ['billingAccounts.externalId'],
-    };
-    query = query.where(matchSearchText(columns, search));
+    const vectorColumns = ['billingAccounts.nameVector', 'externalIdVector', 'classes.nameVector'];
+    query = filterPageBySearch(query, 'billingAccounts.id', vectorColumns, search);
   }
-  return query.orderBy(getNameSortKey('billingAccounts')).limit(limit).execute();
+  return query.execute();
 }
 
 export function findBillingAccount(db: Database, id: string): Promise<BillingAccount | undefined> {
@@ -92,17 +91,29 @@ export function listAccountsByClass(db: Database, classId: string): Promise<Bill
     .execute();
 }
 
-/** Returns the account's id. */
+export function getAccountByClientId(
+  db: Database,
+  authorId: string,
+  clientId: string,
+): Promise<BillingAccount> {
+  return selectAccounts(db)
+    .where('billingAccounts.authorId', '=', authorId)
+    .where('billingAccounts.clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns false when the author has used `clientId` before. */
 export async function insertBillingAccount(
   transaction: Transaction,
-  account: CreateBillingAccountBody,
-): Promise<string> {
-  const { id } = await transaction
+  account: Required<CreateBillingAccountBody> & { authorId: string },
+): Promise<boolean> {
+  const row = await transaction
     .insertInto('billingAccounts')
     .values(account)
+    .onConflict(conflict => conflict.columns(['authorId', 'clientId']).doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function updateBillingAccount(

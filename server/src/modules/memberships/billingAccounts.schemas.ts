@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { pageQuerySchema } from '../../common/pagination.js';
 import {
   billingSectionSchema,
+  clientIdSchema,
   createLineSchema,
   emailSchema,
   idSchema,
   searchSchema,
   sectionSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { MEMBERSHIP_LIMITS } from './memberships.limits.js';
 
 export const billingAccountSchema = z
@@ -22,6 +24,7 @@ export const billingAccountSchema = z
     propertyLabel: z.string().nullable(),
     contactEmails: z.array(z.string()).meta({ description: 'Empty unless the caller is staff' }),
     memberCount: z.int().meta({ description: 'Active members' }),
+    version: versionSchema,
   })
   .meta({ id: 'BillingAccount' });
 export type BillingAccount = z.infer<typeof billingAccountSchema>;
@@ -34,7 +37,7 @@ export const listBillingAccountsQuerySchema = z.object({
 });
 export type ListBillingAccountsQuery = z.infer<typeof listBillingAccountsQuerySchema>;
 
-export const billingAccountFieldsSchema = z.object({
+const billingAccountFieldsSchema = z.object({
   externalId: createLineSchema(MEMBERSHIP_LIMITS.externalIdMaxLength),
   name: createLineSchema(MEMBERSHIP_LIMITS.accountNameMaxLength),
   classId: idSchema.nullable().default(null),
@@ -48,12 +51,18 @@ export const billingAccountFieldsSchema = z.object({
 export type BillingAccountFields = z.infer<typeof billingAccountFieldsSchema>;
 
 export const createBillingAccountBodySchema = billingAccountFieldsSchema.extend({
+  clientId: clientIdSchema.optional(),
   section: sectionSchema.refine(
     section => billingSectionSchema.safeParse(section).success,
     `Expected one of ${billingSectionSchema.options.join(', ')}`,
   ),
 });
 export type CreateBillingAccountBody = z.infer<typeof createBillingAccountBodySchema>;
+
+export const updateBillingAccountBodySchema = billingAccountFieldsSchema.extend({
+  version: expectedVersionSchema,
+});
+export type UpdateBillingAccountBody = z.infer<typeof updateBillingAccountBodySchema>;
 
 /** An account as a file describes it: its class is named, and may not exist yet. */
 export type BillingAccountDraft = Pick<

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   assertManager,
   assertStaff,
@@ -5,15 +6,18 @@ import {
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Section } from '../../common/schemas.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   findBillingAccount,
+  getAccountByClientId,
   insertBillingAccount,
   listAccountsByClass,
   listAccountsByExternalId,
@@ -29,6 +33,7 @@ import type {
   BillingAccountFields,
   CreateBillingAccountBody,
   ListBillingAccountsQuery,
+  UpdateBillingAccountBody,
 } from './billingAccounts.schemas.js';
 import { insertMissingClasses, lockClass } from './classes.repository.js';
 import { withdrawContactInvitations } from './invitations.repository.js';
@@ -90,13 +95,16 @@ function listContacts(
     .map(email => ({ billingAccountId, email }));
 }
 
-/** Lists those of `previousAccounts` that have another class in `accounts`. */
-function listMovedStudents(
+/** Lists those of `previousAccounts` that differ in one of `fieldNames` from their copy in `accounts`. */
+function listChangedAccounts(
   previousAccounts: BillingAccount[],
   accounts: BillingAccount[],
+  fieldNames: (keyof BillingAccount)[],
 ): BillingAccount[] {
-  const classIds = new Map(accounts.map(({ id, classId }) => [id, classId]));
-  return previousAccounts.filter(({ id, classId }) => classIds.get(id) !== classId);
+  const accountsById = new Map(accounts.map(account => [account.id, account]));
+  return previousAccounts.filter(previous =>
+    fieldNames.some(name => accountsById.get(previous.id)?.[name] !== previous[name]),
+  );
 }
 
 export class BillingAccountService {
@@ -133,41 +141,51 @@ export class BillingAccountService {
   /** Also invites the account's contacts. */
   async createAccount(
     user: AuthenticatedUser,
-    body: CreateBillingAccountBody,
-  ): Promise<BillingAccount> {
+    { clientId = randomUUID(), ...body }: CreateBillingAccountBody,
+  ): Promise<Creation<BillingAccount>> {
     assertManager(user, body.section);
     await this.writeLimiter.countRequest(user.id);
 
-    const accountId = await this.dependencies.db.transaction().execute(async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       await assertClassAssignable(transaction, body.section, body.classId);
-      const id = await mapAccountViolation(insertBillingAccount(transaction, body), body);
-      await this.invitationService.inviteContacts(transaction, {
-        inviterId: user.id,
-        section: body.section,
-        contacts: listContacts(id, body.contactEmails),
-      });
-      return id;
+      const values = { ...body, authorId: user.id, clientId };
+      const isInserted = await mapAccountViolation(insertBillingAccount(transaction, values), body);
+      const record = await getAccountByClientId(transaction, user.id, clientId);
+      // A replay can name another section than the first request did.
+      assertManager(user, record.section);
+      if (isInserted) {
+        await this.invitationService.inviteContacts(transaction, {
+          inviterId: user.id,
+          section: body.section,
+          contacts: listContacts(record.id, body.contactEmails),
+        });
+        await this.notifier.publishDirectoryChange(transaction, body.section);
+      }
+      return { record, isReplay: !isInserted };
     });
-    return this.getAccount(user, accountId);
   }
 
   /** Also invites each added contact, and withdraws the open invitation of each removed one. */
   async updateAccount(
     user: AuthenticatedUser,
     accountId: string,
-    fields: BillingAccountFields,
+    { version, ...fields }: UpdateBillingAccountBody,
   ): Promise<BillingAccount> {
     await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const account = await lockBillingAccount(transaction, accountId);
       assertAccountVisible(user, accountId, account);
       assertManager(user, account.section);
+      assertCurrentVersion(account, version);
       await assertClassAssignable(transaction, account.section, fields.classId);
 
       await mapAccountViolation(updateBillingAccount(transaction, accountId, fields), fields);
-      if (fields.classId !== account.classId) {
-        await this.notifier.publishClassChange(transaction, [account]);
-      }
+      await this.publishChanges(
+        transaction,
+        account.section,
+        [account],
+        [{ ...account, ...fields }],
+      );
       const removedContacts = listContacts(accountId, account.contactEmails, fields.contactEmails);
       await withdrawContactInvitations(transaction, removedContacts);
       await this.invitationService.inviteContacts(transaction, {
@@ -222,10 +240,20 @@ export class BillingAccountService {
     await withdrawContactInvitations(transaction, removedContacts);
 
     const accounts = await listAccountsByExternalId(transaction, section, externalIds);
-    await this.notifier.publishClassChange(
-      transaction,
-      listMovedStudents(previousAccounts, accounts),
-    );
+    await this.publishChanges(transaction, section, previousAccounts, accounts);
     return accounts;
+  }
+
+  private async publishChanges(
+    transaction: Transaction,
+    section: Section,
+    previousAccounts: BillingAccount[],
+    accounts: BillingAccount[],
+  ): Promise<void> {
+    const movedStudents = listChangedAccounts(previousAccounts, accounts, ['classId']);
+    const renamedAccounts = listChangedAccounts(previousAccounts, accounts, ['name', 'classId']);
+    await this.notifier.publishClassChange(transaction, movedStudents);
+    await this.notifier.publishNameChange(transaction, section, renamedAccounts);
+    await this.notifier.publishDirectoryChange(transaction, section);
   }
 }

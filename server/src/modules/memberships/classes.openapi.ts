@@ -1,8 +1,14 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
-import { classFieldsSchema, listClassesQuerySchema, schoolClassSchema } from './classes.schemas.js';
+import {
+  createClassBodySchema,
+  listClassesQuerySchema,
+  schoolClassSchema,
+  updateClassBodySchema,
+} from './classes.schemas.js';
 
 const classResponse = describeJsonResponse('The class', schoolClassSchema);
 
@@ -20,8 +26,8 @@ export const classOperations: RouteConfig[] = [
     operationId: 'createClass',
     method: 'post',
     path: '/classes',
-    request: { body: describeJsonBody(classFieldsSchema) },
-    responses: { 201: classResponse },
+    request: { body: describeJsonBody(createClassBodySchema) },
+    responses: { 201: describeCreationResponse('The class', schoolClassSchema) },
   },
   {
     operationId: 'getClass',
@@ -34,7 +40,7 @@ export const classOperations: RouteConfig[] = [
     operationId: 'updateClass',
     method: 'put',
     path: '/classes/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(classFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateClassBodySchema) },
     responses: { 200: classResponse },
   },
   {

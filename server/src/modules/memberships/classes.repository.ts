@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { matchSearch } from '../../database/textSearch.js';
 import type { ClassFields, SchoolClass } from './classes.schemas.js';
 import { getNameSortKey, matchAfterName, type NameCursor } from './listExpressions.js';
 
@@ -10,7 +10,7 @@ type ClassPageFilter = { search?: string; cursor: NameCursor | undefined; limit:
 function selectClasses(db: Database): SelectQueryBuilder<DB, 'classes', SchoolClass> {
   return db
     .selectFrom('classes')
-    .select(['id', 'name', 'mentorId'])
+    .select(['id', 'name', 'mentorId', 'version'])
     .select([
       sql<string | null>`(select display_name from users where id = mentor_id)`.as('mentorName'),
       sql<number>`(select count(*)::integer from billing_accounts where class_id = classes.id)`.as(
@@ -25,7 +25,7 @@ export function listClassPage(
 ): Promise<SchoolClass[]> {
   let query = selectClasses(db).where(matchAfterName('classes', cursor));
   if (search) {
-    query = query.where(matchSearchText({ folded: ['classes.foldedName'] }, search));
+    query = query.where(matchSearch('nameVector', search));
   }
   return query.orderBy(getNameSortKey('classes')).limit(limit).execute();
 }
@@ -45,16 +45,37 @@ export async function lockClass(
   return rows.length > 0;
 }
 
-export async function upsertClass(
+export function getClassByClientId(
+  db: Database,
+  authorId: string,
+  clientId: string,
+): Promise<SchoolClass> {
+  return selectClasses(db)
+    .where('authorId', '=', authorId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns false when the author has used `clientId` before. */
+export async function insertClass(
+  transaction: Transaction,
+  values: ClassFields & { authorId: string; clientId: string },
+): Promise<boolean> {
+  const row = await transaction
+    .insertInto('classes')
+    .values(values)
+    .onConflict(conflict => conflict.columns(['authorId', 'clientId']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function updateClassRow(
   transaction: Transaction,
   classId: string,
   fields: ClassFields,
 ): Promise<void> {
-  await transaction
-    .insertInto('classes')
-    .values({ ...fields, id: classId })
-    .onConflict(conflict => conflict.column('id').doUpdateSet(fields))
-    .execute();
+  await transaction.updateTable('classes').set(fields).where('id', '=', classId).execute();
 }
 
 /** Names are compared without case, and the first spelling in `names` is stored. */

@@ -6,9 +6,11 @@ import {
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -16,11 +18,18 @@ import { listAccountsByClass } from './billingAccounts.repository.js';
 import {
   deleteClassRow,
   findClass,
+  getClassByClientId,
+  insertClass,
   listClassPage,
   lockClass,
-  upsertClass,
+  updateClassRow,
 } from './classes.repository.js';
-import type { ClassFields, ListClassesQuery, SchoolClass } from './classes.schemas.js';
+import type {
+  CreateClassBody,
+  ListClassesQuery,
+  SchoolClass,
+  UpdateClassBody,
+} from './classes.schemas.js';
 import { nameCursorSchema, toNameCursor } from './listExpressions.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
 import { CLASS_WRITES_PER_USER } from './memberships.limits.js';
@@ -62,12 +71,9 @@ async function lockEditableClass(
   return schoolClass;
 }
 
-async function saveClass(
-  transaction: Transaction,
-  classId: string,
-  { name, mentorId }: ClassFields,
-): Promise<void> {
-  await mapConstraintViolation(upsertClass(transaction, classId, { name, mentorId }), {
+/** Awaits a `statement` that writes `name`, and reports a name in use at its field. */
+function mapClassViolation<Result>(statement: Promise<Result>, name: string): Promise<Result> {
+  return mapConstraintViolation(statement, {
     classes_name_key: new ValidationError({
       name: { code: 'class_name_taken', message: `A class named "${name}" exists` },
     }),
@@ -109,34 +115,44 @@ export class ClassService {
     return getVisibleClass(this.dependencies.db, user, classId);
   }
 
-  async createClass(user: AuthenticatedUser, fields: ClassFields): Promise<SchoolClass> {
+  async createClass(
+    user: AuthenticatedUser,
+    { clientId = randomUUID(), ...fields }: CreateClassBody,
+  ): Promise<Creation<SchoolClass>> {
     assertManager(user, 'school');
     await this.writeLimiter.countRequest(user.id);
-    const classId = randomUUID();
-    await this.dependencies.db.transaction().execute(async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       await assertMentor(transaction, fields.mentorId);
-      await saveClass(transaction, classId, fields);
-      await this.notifier.publishMentorChange(transaction, [fields.mentorId]);
+      const values = { ...fields, authorId: user.id, clientId };
+      const isInserted = await mapClassViolation(insertClass(transaction, values), fields.name);
+      const record = await getClassByClientId(transaction, user.id, clientId);
+      await this.notifier.publishMentorChange(transaction, [record.mentorId]);
+      await this.notifier.publishDirectoryChange(transaction, 'school');
+      return { record, isReplay: !isInserted };
     });
-    return this.getClass(user, classId);
   }
 
   async updateClass(
     user: AuthenticatedUser,
     classId: string,
-    fields: ClassFields,
+    { version, ...fields }: UpdateClassBody,
   ): Promise<SchoolClass> {
     await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
-      const { mentorId } = await lockEditableClass(transaction, user, classId);
+      const schoolClass = await lockEditableClass(transaction, user, classId);
+      assertCurrentVersion(schoolClass, version);
+      const students = await listAccountsByClass(transaction, classId);
       // Locking the current mentor's membership could deadlock with its revocation.
-      if (fields.mentorId !== mentorId) {
+      if (fields.mentorId !== schoolClass.mentorId) {
         await assertMentor(transaction, fields.mentorId);
-        await this.notifier.publishMentorChange(transaction, [mentorId, fields.mentorId]);
-        const students = await listAccountsByClass(transaction, classId);
         await this.notifier.publishClassChange(transaction, students);
       }
-      await saveClass(transaction, classId, fields);
+      if (fields.name !== schoolClass.name) {
+        await this.notifier.publishNameChange(transaction, 'school', students);
+      }
+      await mapClassViolation(updateClassRow(transaction, classId, fields), fields.name);
+      await this.notifier.publishMentorChange(transaction, [schoolClass.mentorId, fields.mentorId]);
+      await this.notifier.publishDirectoryChange(transaction, 'school');
     });
     return this.getClass(user, classId);
   }
@@ -150,6 +166,7 @@ export class ClassService {
       }
       await deleteClassRow(transaction, classId);
       await this.notifier.publishMentorChange(transaction, [mentorId]);
+      await this.notifier.publishDirectoryChange(transaction, 'school');
     });
   }
 }

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
@@ -29,7 +30,7 @@ export const invitationOperations: RouteConfig[] = [
     method: 'post',
     path: '/invitations',
     request: { body: describeJsonBody(createInvitationBodySchema) },
-    responses: { 201: describeJsonResponse('The invitation', invitationSchema) },
+    responses: { 201: describeCreationResponse('The invitation', invitationSchema) },
   },
   {
     operationId: 'getInvitationOptions',

@@ -2,20 +2,20 @@ import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from '
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB, Invitations, MembershipRole } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { filterPageBySearch } from '../../database/textSearch.js';
 import type {
   AccountContact,
   InvitationCursor,
   ListInvitationsQuery,
 } from './invitations.schemas.js';
 
-export type InvitationRow = Selectable<Invitations> & {
+export type InvitationRow = Omit<Selectable<Invitations>, 'clientId' | 'emailVector'> & {
   billingAccountName: string | null;
   className: string | null;
   inviterName: string | null;
 };
 
-export type InvitationRecipient = Partial<AccountContact>;
+export type InvitationRecipient = Partial<AccountContact> & { clientId?: string };
 export type InvitationTerms = Pick<InvitationRow, 'section' | 'role' | 'createdBy'>;
 
 export type InsertedInvitation = Pick<
@@ -35,8 +35,17 @@ function selectInvitations(db: Database): SelectQueryBuilder<DB, 'invitations', 
     .innerJoin('users', 'users.id', 'invitations.createdBy')
     .leftJoin('billingAccounts', 'billingAccounts.id', 'invitations.billingAccountId')
     .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
-    .selectAll('invitations')
     .select([
+      'invitations.id',
+      'invitations.code',
+      'invitations.section',
+      'invitations.role',
+      'invitations.billingAccountId',
+      'invitations.email',
+      'invitations.status',
+      'invitations.createdBy',
+      'invitations.createdAt',
+      'invitations.expiresAt',
       'billingAccounts.name as billingAccountName',
       'classes.name as className',
       'users.displayName as inviterName',
@@ -55,28 +64,35 @@ export function listOpenInvitationPage(
   if (billingAccountId) {
     query = query.where('invitations.billingAccountId', '=', billingAccountId);
   }
-  if (search) {
-    query = query.where(
-      matchSearchText(
-        { folded: ['billingAccounts.foldedName'], literal: ['invitations.email'] },
-        search,
-      ),
-    );
-  }
   if (cursor) {
     query = query.where(
       sql<boolean>`(invitations.expires_at, invitations.id) < (${cursor.expiresAt}, ${cursor.id})`,
     );
   }
-  return query
+  query = query
     .orderBy('invitations.expiresAt', 'desc')
     .orderBy('invitations.id', 'desc')
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  if (search) {
+    const vectorColumns = ['invitations.emailVector', 'billingAccounts.nameVector'];
+    query = filterPageBySearch(query, 'invitations.id', vectorColumns, search);
+  }
+  return query.execute();
 }
 
 export function findInvitation(db: Database, id: string): Promise<InvitationRow | undefined> {
   return selectInvitations(db).where('invitations.id', '=', id).executeTakeFirst();
+}
+
+export function getInvitationByClientId(
+  db: Database,
+  createdBy: string,
+  clientId: string,
+): Promise<InvitationRow> {
+  return selectInvitations(db)
+    .where('invitations.createdBy', '=', createdBy)
+    .where('invitations.clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
 }
 
 export function lockInvitation(
@@ -90,6 +106,7 @@ export function lockInvitation(
     .executeTakeFirst();
 }
 
+/** Skips a recipient whose `clientId` the creator has used before. */
 export async function insertInvitations(
   transaction: Transaction,
   terms: InvitationTerms & Pick<InvitationRow, 'createdAt' | 'expiresAt'>,
@@ -97,11 +114,12 @@ export async function insertInvitations(
 ): Promise<InsertedInvitation[]> {
   const { rows } = await sql<InsertedInvitation>`
     insert into invitations
-      (code, billing_account_id, email, section, role, created_by, created_at, expires_at)
-    select code, "billingAccountId", email,
+      (code, billing_account_id, email, client_id, section, role, created_by, created_at, expires_at)
+    select code, "billingAccountId", email, "clientId",
       ${terms.section}, ${terms.role}, ${terms.createdBy}, ${terms.createdAt}, ${terms.expiresAt}
     from json_to_recordset(${JSON.stringify(recipients)})
-      as recipient (code text, "billingAccountId" uuid, email text)
+      as recipient (code text, "billingAccountId" uuid, email text, "clientId" text)
+    on conflict (created_by, client_id) do nothing
     returning id, code, section, email, expires_at,
       (select name from billing_accounts where id = billing_account_id) as billing_account_name
   `.execute(transaction);

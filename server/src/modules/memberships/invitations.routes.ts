@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendCreation } from '../../common/creation.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import type { RouterContext } from '../../routerContext.js';
 import {
@@ -18,7 +19,7 @@ export function createInvitationsRouter({ requireUser, invitationService }: Rout
 
   router.post('/invitations', requireUser, async (req, res) => {
     const body = createInvitationBodySchema.parse(req.body);
-    res.status(201).json(await invitationService.createInvitation(res.locals.user, body));
+    sendCreation(res, await invitationService.createInvitation(res.locals.user, body));
   });
 
   router.get('/invitations/options', requireUser, (req, res) => {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../../common/pagination.js';
 import {
+  clientIdSchema,
   emailSchema,
   idSchema,
   searchSchema,
@@ -49,6 +50,7 @@ export const invitationCursorSchema = z.object({ expiresAt: timestampSchema, id:
 export type InvitationCursor = z.infer<typeof invitationCursorSchema>;
 
 export const createInvitationBodySchema = z.object({
+  clientId: clientIdSchema.optional(),
   section: sectionSchema,
   role: membershipRoleSchema,
   billingAccountId: idSchema.optional(),

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
@@ -13,6 +15,7 @@ import { assertRoleValid, getContactRole, INVITATION_ROLES } from './invitationR
 import { getInvitationStatus, toInvitation } from './invitations.mapper.js';
 import {
   findInvitation,
+  getInvitationByClientId,
   insertInvitations,
   listOpenInvitationPage,
   listUninvitedContacts,
@@ -32,6 +35,7 @@ import {
   type ListInvitationsQuery,
 } from './invitations.schemas.js';
 import { composeInvitationEmail } from './membershipEmails.js';
+import type { MembershipNotifier } from './membershipNotifier.js';
 import { assertCanGrantRole, canGrantRole, getGrantableRoles } from './memberships.access.js';
 import { INVITATIONS_PER_USER, MEMBERSHIP_LIMITS } from './memberships.limits.js';
 
@@ -54,6 +58,7 @@ export class InvitationService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly emailService: EmailService,
+    private readonly notifier: MembershipNotifier,
   ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, INVITATIONS_PER_USER);
   }
@@ -89,9 +94,12 @@ export class InvitationService {
     return toInvitation(invitation, clock.now());
   }
 
-  async createInvitation(user: AuthenticatedUser, body: CreateInvitationBody): Promise<Invitation> {
-    const { db } = this.dependencies;
-    const { section, role, billingAccountId, email } = body;
+  async createInvitation(
+    user: AuthenticatedUser,
+    body: CreateInvitationBody,
+  ): Promise<Creation<Invitation>> {
+    const { db, clock } = this.dependencies;
+    const { section, role, billingAccountId, email, clientId = randomUUID() } = body;
     assertCanGrantRole(user, body);
     assertRoleValid(body);
     if (billingAccountId && (await findBillingAccount(db, billingAccountId))?.section !== section) {
@@ -100,13 +108,14 @@ export class InvitationService {
     await this.writeLimiter.countRequest(user.id);
 
     const terms = { section, role, createdBy: user.id };
-    const [invitation] = await db
-      .transaction()
-      .execute(transaction => this.issueCodes(transaction, terms, [{ billingAccountId, email }]));
-    if (!invitation) {
-      throw new Error('Inserting one invitation returned no row');
-    }
-    return this.getInvitation(user, invitation.id);
+    const recipient = { billingAccountId, email, clientId };
+    return db.transaction().execute(async transaction => {
+      const insertedRows = await this.issueCodes(transaction, terms, [recipient]);
+      const row = await getInvitationByClientId(transaction, user.id, clientId);
+      assertInvitationVisible(user, row.id, row);
+      await this.notifier.publishDirectoryChange(transaction, section);
+      return { record: toInvitation(row, clock.now()), isReplay: insertedRows.length === 0 };
+    });
   }
 
   async sendInvitation(
@@ -119,14 +128,16 @@ export class InvitationService {
       const invitation = await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { email });
       await this.enqueueEmails(transaction, [{ ...invitation, email }]);
+      await this.notifier.publishDirectoryChange(transaction, invitation.section);
     });
   }
 
   async withdrawInvitation(user: AuthenticatedUser, invitationId: string): Promise<void> {
     await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
-      await this.lockOpenInvitation(transaction, user, invitationId);
+      const { section } = await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { status: 'withdrawn' });
+      await this.notifier.publishDirectoryChange(transaction, section);
     });
   }
 

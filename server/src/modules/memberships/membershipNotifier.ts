@@ -1,3 +1,4 @@
+import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
@@ -26,6 +27,12 @@ const ACCESS_TOPICS: PushTopic[] = [
   'rooms',
   'threads',
 ];
+
+/** A section's directory. Its lists show each other's names and counts. */
+const DIRECTORY_TOPICS: PushTopic[] = ['billing-accounts', 'classes', 'invitations', 'memberships'];
+
+/** The topics whose records show the name or the class of a billing account. */
+const ACCOUNT_NAME_TOPICS: PushTopic[] = ['contracts', 'invoices', 'requests', 'threads'];
 
 function composeNotification(userId: string, kind: string, member: MemberRow): NotificationDraft {
   const scopeName = getScopeName(member);
@@ -59,10 +66,7 @@ export class MembershipNotifier {
         .filter(userId => userId !== member.userId)
         .map(userId => composeNotification(userId, 'membership_requested', member)),
     );
-    await this.services.pushService.publishChange(transaction, {
-      userIds: reviewerIds,
-      topic: 'invitations',
-    });
+    await this.publishDirectoryChange(transaction, member.section);
   }
 
   /** Notifies each member, and the other members of that member's billing account. */
@@ -89,7 +93,7 @@ export class MembershipNotifier {
       ...approvalNotifications,
       ...joinNotifications,
     ]);
-    await this.publishAccessChange(transaction, members);
+    await this.publishToMembers(transaction, members, ACCESS_TOPICS);
   }
 
   notifyRejected(transaction: Transaction, members: MemberRow[]): Promise<void> {
@@ -103,7 +107,26 @@ export class MembershipNotifier {
     await this.services.notificationService.createNotifications(transaction, [
       composeNotification(member.userId, 'membership_revoked', member),
     ]);
-    await this.publishAccessChange(transaction, [member]);
+    await this.publishToMembers(transaction, [member], ACCESS_TOPICS);
+  }
+
+  /** Call it after any write to a section's accounts, classes, invitations or memberships. */
+  publishDirectoryChange(transaction: Transaction, section: Section): Promise<void> {
+    return this.broadcastToStaff(transaction, section, DIRECTORY_TOPICS);
+  }
+
+  /** Call it with the accounts whose name or class name has changed. */
+  async publishNameChange(
+    transaction: Transaction,
+    section: Section,
+    accounts: { id: string }[],
+  ): Promise<void> {
+    if (accounts.length > 0) {
+      const accountIds = accounts.map(account => account.id);
+      const members = await listActiveAccountMembers(transaction, accountIds);
+      await this.publishToMembers(transaction, members, ACCOUNT_NAME_TOPICS);
+      await this.broadcastToStaff(transaction, section, ACCOUNT_NAME_TOPICS);
+    }
   }
 
   /** Call it when a class gains or loses a mentor, who thereby joins or leaves its thread. */
@@ -123,9 +146,24 @@ export class MembershipNotifier {
     }
   }
 
-  private publishAccessChange(transaction: Transaction, members: MemberRow[]): Promise<void> {
+  private async broadcastToStaff(
+    transaction: Transaction,
+    section: Section,
+    topics: PushTopic[],
+  ): Promise<void> {
+    const { pushService } = this.services;
+    for (const topic of topics) {
+      await pushService.broadcastChange(transaction, { audience: `staff:${section}`, topic });
+    }
+  }
+
+  private publishToMembers(
+    transaction: Transaction,
+    members: { userId: string }[],
+    topics: PushTopic[],
+  ): Promise<void> {
     const events = members.flatMap(({ userId }) =>
-      ACCESS_TOPICS.map(topic => ({ userId, topic, notificationId: null })),
+      topics.map(topic => ({ userId, topic, notificationId: null })),
     );
     return this.services.pushService.publishEvents(transaction, events);
   }

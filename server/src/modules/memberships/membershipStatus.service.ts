@@ -66,6 +66,7 @@ export class MembershipStatusService {
         approvedAt: clock.now(),
       });
       await this.notifier.notifyApproved(transaction, members);
+      await this.publishStatusChange(transaction, members);
     });
   }
 
@@ -115,12 +116,19 @@ export class MembershipStatusService {
     await this.notifier.publishClassChange(transaction, classes);
   }
 
-  private markRevoked(
+  private async markRevoked(
     transaction: Transaction,
     members: MemberRow[],
     details: { revokedBy: string; isRejected?: boolean },
   ): Promise<void> {
     const revokedAt = this.dependencies.clock.now();
-    return updateMemberships(transaction, members, { ...details, status: 'revoked', revokedAt });
+    await updateMemberships(transaction, members, { ...details, status: 'revoked', revokedAt });
+    await this.publishStatusChange(transaction, members);
+  }
+
+  private async publishStatusChange(transaction: Transaction, members: MemberRow[]): Promise<void> {
+    for (const section of new Set(members.map(member => member.section))) {
+      await this.notifier.publishDirectoryChange(transaction, section);
+    }
   }
 }

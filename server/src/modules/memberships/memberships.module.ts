@@ -31,8 +31,8 @@ export function createMembershipServices(
   dependencies: Dependencies,
   services: NotificationServices & UserServices,
 ): MembershipServices {
-  const invitationService = new InvitationService(dependencies, services.emailService);
   const notifier = new MembershipNotifier(dependencies, services);
+  const invitationService = new InvitationService(dependencies, services.emailService, notifier);
   return {
     billingAccountService: new BillingAccountService(dependencies, invitationService, notifier),
     classService: new ClassService(dependencies, notifier),

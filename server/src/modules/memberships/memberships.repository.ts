@@ -3,9 +3,8 @@ import type { ActiveMembership } from '../../common/access.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
-import { filterPageByAny } from '../../database/pageFilters.js';
 import type { DB, MembershipRole, Memberships } from '../../database/schema.generated.js';
-import { matchSearchText } from '../../database/textSearch.js';
+import { filterPageBySearch } from '../../database/textSearch.js';
 import type {
   ListMembersQuery,
   Member,
@@ -80,13 +79,8 @@ export function listMemberPage(
     .orderBy('memberships.id', 'desc')
     .limit(limit);
   if (search) {
-    query = filterPageByAny(query, 'memberships.id', [
-      matchSearchText(
-        { folded: ['users.foldedName'], literal: ['users.email', 'users.phone'] },
-        search,
-      ),
-      matchSearchText({ folded: ['billingAccounts.foldedName'] }, search),
-    ]);
+    const vectorColumns = ['users.searchVector', 'billingAccounts.nameVector'];
+    query = filterPageBySearch(query, 'memberships.id', vectorColumns, search);
   }
   return query.execute();
 }

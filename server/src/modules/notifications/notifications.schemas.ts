@@ -21,6 +21,8 @@ export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 export type PushTopic =
   | 'articles'
   | 'cleaningSlots'
+  | 'billing-accounts'
+  | 'classes'
   | 'contracts'
   | 'documents'
   | 'events'

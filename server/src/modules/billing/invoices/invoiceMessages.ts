@@ -58,7 +58,7 @@ const EMAIL_TEXTS: Record<InvoiceMessageKind, { heading: string; introduction: s
   },
   voided: {
     heading: 'Invoice voided',
-    introduction: 'We have withdrawn this invoice, so there is nothing to pay.',
+    introduction: 'We have withdrawn the following, so there is nothing to pay for it.',
   },
   reversed: {
     heading: 'Payment reversed',

@@ -1,11 +1,14 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database } from '../../../database/connection.js';
-import { matchSearchText } from '../../../database/textSearch.js';
+import { matchSearch } from '../../../database/textSearch.js';
 import type { BillingFilter } from './reports.schemas.js';
 
-/** An invoice matches a search when it has one of these accounts or one of these numbers. */
-export type SearchMatches = { accountIds: string[]; numbers: string[] };
+/** The accounts and the invoice titles that a text finds. */
+export type TextMatches = { accountIds: string[]; titles: string[] };
+
+/** An invoice is found by its number, by the whole search, or by each of the search's terms. */
+export type SearchMatches = { numbers: string[]; wholeSearch: TextMatches; terms: TextMatches[] };
 
 export type ReportFilter = Omit<BillingFilter, 'search'> & {
   today: string;
@@ -17,31 +20,42 @@ type Condition = RawBuilder<boolean>;
 
 export const HAS_REFUND_DUE: Condition = sql`invoices.id in (select invoice_id from payment_allocations where refund_due)`;
 
-export async function searchAccountIds(
-  db: Database,
-  section: Section,
-  search: string,
-): Promise<string[]> {
+/** Finds an account by its name, its class or its whole `externalId`. */
+async function searchAccountIds(db: Database, section: Section, text: string): Promise<string[]> {
+  const classIds = db.selectFrom('classes').select('id').where(matchSearch('nameVector', text));
   const accounts = await db
     .selectFrom('billingAccounts')
     .select('id')
     .where('section', '=', section)
     .where(eb =>
       eb.or([
-        matchSearchText({ folded: ['foldedName'] }, search),
-        eb(sql`lower(external_id)`, '=', sql`lower(${search})`),
-        eb(
-          'classId',
-          'in',
-          db
-            .selectFrom('classes')
-            .select('id')
-            .where(matchSearchText({ folded: ['foldedName'] }, search)),
-        ),
+        matchSearch('nameVector', text),
+        sql<boolean>`class_id = any(array${classIds})`,
+        eb.and([
+          matchSearch('externalIdVector', text),
+          sql<boolean>`lower(remove_punctuation(external_id)) = lower(remove_punctuation(${text}))`,
+        ]),
       ]),
     )
     .execute();
   return accounts.map(account => account.id);
+}
+
+export async function findTextMatches(
+  db: Database,
+  section: Section,
+  text: string,
+): Promise<TextMatches> {
+  const titleRows = await db
+    .selectFrom('invoiceTitles')
+    .select('title')
+    .where('section', '=', section)
+    .where(matchSearch('titleVector', text))
+    .execute();
+  return {
+    accountIds: await searchAccountIds(db, section, text),
+    titles: titleRows.map(row => row.title),
+  };
 }
 
 export async function listInvoiceYears(db: Database, section: Section): Promise<number[]> {
@@ -69,15 +83,22 @@ function matchStatus({ status, today }: ReportFilter): Condition {
   }
 }
 
-function matchSearch({ searchMatches }: ReportFilter): Condition {
-  return searchMatches
-    ? sql`(billing_account_id = any(${searchMatches.accountIds}) or number = any(${searchMatches.numbers}))`
-    : sql`true`;
+function matchText({ accountIds, titles }: TextMatches): Condition {
+  return sql`(billing_account_id = any(${accountIds}) or title = any(${titles}))`;
+}
+
+function matchFoundInvoices({ searchMatches }: ReportFilter): Condition {
+  if (!searchMatches) {
+    return sql`true`;
+  }
+  const { numbers, wholeSearch, terms } = searchMatches;
+  const hasEveryTerm = terms.length > 0 ? sql.join(terms.map(matchText), sql` and `) : sql`false`;
+  return sql`(number = any(${numbers}) or ${matchText(wholeSearch)} or (${hasEveryTerm}))`;
 }
 
 /** Applies every part of `filter` except its month. */
 export function matchFilter(filter: ReportFilter): Condition {
-  return sql`invoices.section = ${filter.section} and ${matchStatus(filter)} and ${matchSearch(filter)}`;
+  return sql`invoices.section = ${filter.section} and ${matchStatus(filter)} and ${matchFoundInvoices(filter)}`;
 }
 
 function getMonthBounds(month: string): Record<'start' | 'end', RawBuilder<unknown>> {

@@ -21,7 +21,7 @@ export const billingFilterSchema = z.object({
   status: z.enum(['overdue', 'unpaid', 'paid', 'refund_due', 'void']).optional(),
   search: searchSchema.optional().meta({
     description:
-      "Part of an account's or a class's name, an account's externalId, or an invoice number",
+      "Words of the title, the account's name or its class; a whole externalId; or an invoice number",
   }),
 });
 export type BillingFilter = z.infer<typeof billingFilterSchema>;

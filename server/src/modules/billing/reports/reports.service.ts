@@ -5,6 +5,7 @@ import { sumAmounts } from '../../../common/money.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
 import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { BillingSection } from '../../../common/schemas.js';
+import { splitSearchTerms } from '../../../database/textSearch.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { EXPORTS_PER_USER } from '../billing.limits.js';
 import { listExportColumns } from './exportColumns.js';
@@ -12,10 +13,11 @@ import { expandInvoiceNumber } from '../invoices/invoiceNumbers.js';
 import { toInvoicePage } from '../invoices/invoices.mapper.js';
 import { invoiceCursorSchema, type Invoice } from '../invoices/invoices.schemas.js';
 import {
+  findTextMatches,
   listInvoiceYears,
-  searchAccountIds,
   type ReportFilter,
   type SearchMatches,
+  type TextMatches,
 } from './reportFilters.repository.js';
 import {
   countRefundsDue,
@@ -117,8 +119,13 @@ export class BillingReportService {
 
   private async findSearchMatches(section: BillingSection, search: string): Promise<SearchMatches> {
     const { db } = this.dependencies;
+    const terms: TextMatches[] = [];
+    for (const term of splitSearchTerms(search).filter(text => text !== search)) {
+      terms.push(await findTextMatches(db, section, term));
+    }
     return {
-      accountIds: await searchAccountIds(db, section, search),
+      terms,
+      wholeSearch: await findTextMatches(db, section, search),
       numbers: expandInvoiceNumber(section, await listInvoiceYears(db, section), search),
     };
   }
