@@ -57,6 +57,10 @@ export class UserService {
     await markUserDeleted(transaction, userId, this.dependencies.clock.now());
   }
 
+  listAdminIds(transaction: Transaction): Promise<string[]> {
+    return listAdminIds(transaction);
+  }
+
   /** Of two admins who delete their accounts at once, the second waits and is then the last. */
   private async assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
     if (!(await listAdminIds(transaction)).includes(userId)) {
