@@ -12,6 +12,7 @@ import type { LabelledValue } from '../../types/forms';
 import { AlreadySavedError, hasErrorCode } from '../../utils/apiError';
 import { showFormError, type FieldNamesByApiPath } from '../../utils/formErrors';
 import { closeScreen } from '../../utils/navigation';
+import { hideToast } from '../../utils/toasts';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -63,7 +64,11 @@ export function FormLayout<Values extends FieldValues>({
     }
   }
 
-  const submitForm = form.handleSubmit(values => onSubmit(values).catch(handleError));
+  const submitForm = form.handleSubmit(values => {
+    // The previous attempt's error no longer applies.
+    hideToast();
+    return onSubmit(values).catch(handleError);
+  });
 
   return (
     <ScreenLayout
