@@ -27,18 +27,19 @@ export class DocumentFixtures {
   ): Promise<SignDocument> {
     const sender = await loadCaller(this.dependencies.db, senderId);
     const upload = await uploadDemoPdf(this.dependencies, senderId, content);
-    return this.services.documentService.createDocument(sender, {
+    const { record } = await this.services.documentService.createDocument(sender, {
       clientId: randomUUID(),
       expertId,
       title: content.title,
       pdfUrl: upload.id,
     });
+    return record;
   }
 
   async signDocument({ id, expertId }: SignDocument): Promise<SignDocument> {
     const { signingService } = this.services;
     const expert = await loadCaller(this.dependencies.db, expertId);
-    const { recipient } = await signingService.requestCode(expert, id);
+    const { recipient } = await signingService.requestCode(expert, id, { onValidCode: 'replace' });
     const code = this.messageLog.findLatestCode(recipient);
     if (!code) {
       throw new Error(`No code was sent to ${recipient}`);

@@ -76,7 +76,7 @@ export async function seedContracts(dependencies: Dependencies): Promise<void> {
   let serialNumber = 110;
 
   for (const tenancy of DEMO_TENANCIES) {
-    const property = await propertyService.createProperty(author, {
+    const { record: property } = await propertyService.createProperty(author, {
       ...tenancy.property,
       section: tenancy.section,
       clientId: tenancy.property.label,

@@ -81,6 +81,16 @@ describe('POST /contracts', () => {
     expect(response.body).toMatchObject({ id: contract.id, endDate: '2028-06-30' });
   });
 
+  it('returns a replay for a retry after an edit', async () => {
+    const { postContract, putContract } = await addContract();
+    await putContract({ endDate: '2029-12-31' });
+
+    const response = await postContract({ endDate: '2028-06-30' });
+
+    expect(response.headers['idempotent-replayed']).toBe('true');
+    expect(response.body.endDate).toBe('2029-12-31');
+  });
+
   it.each([
     ['section', 'school'],
     ['number', ' '],

@@ -292,14 +292,13 @@ describe('account deletion', () => {
     expect((await requestAs(staff).get(document.signatureUrl)).status).toBe(200);
   });
 
-  it('erases an unsigned document', async () => {
-    const draft = await prepareDocument();
-    const { body: document } = await sendDocument(draft);
+  it.each(['declined', 'withdrawn'])('erases a %s document', async status => {
+    const { expert, staff, document } = await factories.createDocument({ status });
 
-    await requestAs(draft.expert).delete('/me').expect(204);
+    await requestAs(expert).delete('/me').expect(204);
     await runJob('purge_files');
 
-    expect((await requestAs(draft.staff).get(`/documents/${document.id}`)).status).toBe(404);
+    expect((await requestAs(staff).get(`/documents/${document.id}`)).status).toBe(404);
   });
 
   it("purges an unsigned document's PDF", async () => {

@@ -5,6 +5,13 @@ import { countStatuses, runConcurrently } from '../support/concurrency.js';
 import { printSignature, verifySignature } from '../support/openssl.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import {
+  getState,
+  receiveCode,
+  requestCode,
+  startSigning,
+  submitCode,
+} from '../support/signing.js';
+import {
   clock,
   createAppWith,
   db,
@@ -16,24 +23,6 @@ import {
 
 const certificatePem = dependencies.documentSigner.credentials.certificate.toString();
 
-function requestCode({ expert, document }, app?) {
-  return requestAs(expert, app).post(`/documents/${document.id}/sign/code`);
-}
-
-function submitCode({ expert, document }, code, app?) {
-  return requestAs(expert, app).post(`/documents/${document.id}/sign`).send({ code });
-}
-
-async function receiveCode(scenario) {
-  const { body } = await requestCode(scenario).expect(200);
-  const code = messageLog.findLatestCode(body.recipient);
-  return { ...scenario, code, wrongCode: code === '000000' ? '111111' : '000000' };
-}
-
-async function startSigning(overrides?) {
-  return receiveCode(await factories.createDocument(overrides));
-}
-
 function submitWrongCodes(signing, count) {
   return runConcurrently(count, () => submitCode(signing, signing.wrongCode));
 }
@@ -42,10 +31,6 @@ async function createLockedSigning() {
   const signing = await startSigning();
   await submitWrongCodes(signing, 3);
   return signing;
-}
-
-async function getState({ expert }, app?) {
-  return (await requestAs(expert, app).get('/documents/signing-state').expect(200)).body;
 }
 
 async function downloadFiles(user, { pdfUrl, signatureUrl }) {

@@ -1,4 +1,5 @@
 import { DocumentFixtures } from '../../dev/documentFixtures.js';
+import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { addMilliseconds } from '../../src/common/dates.js';
 import { upsertFailureRecord } from '../../src/modules/documents/signing.repository.js';
 import { createUserFactories } from './users.js';
@@ -34,5 +35,10 @@ export function createDocumentFactories(dependencies) {
     return upsertFailureRecord(db, expertId, { failureCount: 3, lockedUntil });
   }
 
-  return { createDocument, lockSigning };
+  /** The text of a PDF, for a document picker to return. */
+  function renderPdf() {
+    return createMinimalPdf();
+  }
+
+  return { createDocument, lockSigning, renderPdf };
 }

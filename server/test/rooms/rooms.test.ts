@@ -64,6 +64,7 @@ describe('POST /rooms', () => {
 
     expect(response.body).toEqual({
       id: expect.any(String),
+      version: 1,
       name: '<b>Kepler</b>',
       capacity: 6,
       openFrom: '08:30',
@@ -76,7 +77,7 @@ describe('POST /rooms', () => {
 
     const retry = await postRoom({ name: 'Curie', clientId: 'form-1', capacity: 4 });
 
-    expect(retry.body).toEqual({ ...original.body, capacity: 4 });
+    expect(retry.body).toEqual({ ...original.body, capacity: 4, version: 2 });
   });
 
   it('refuses the name of another room', async () => {
@@ -123,7 +124,7 @@ describe('with 14:00 to 15:00 booked tomorrow', () => {
   it('accepts hours that still contain the booking', async () => {
     const response = await putRoom({ openTo: '15:00' });
 
-    expect(response.body).toEqual({ ...room, openTo: '15:00' });
+    expect(response.body).toEqual({ ...room, openTo: '15:00', version: 2 });
   });
 
   it.each([

@@ -8,7 +8,10 @@ import type { ContractRow } from './contracts.repository.js';
 
 const EMAIL_SUBJECTS = {
   contract_added: 'New contract',
+  contract_dates_changed: 'New dates for contract',
+  contract_ended: 'Early end of contract',
   contract_pdf_replaced: 'New document for contract',
+  contract_reopened: 'Reopened contract',
 };
 
 type NotificationKind = keyof typeof EMAIL_SUBJECTS;
@@ -17,15 +20,34 @@ function getSubject({ number, property, tenantName }: ContractRow): string {
   return `${number} · ${property?.label ?? tenantName}`;
 }
 
+function describeTerm({ startDate, endDate, terminationDate }: ContractRow): string {
+  const term = `Term: ${formatDate(startDate)} to ${formatDate(endDate)}`;
+  return terminationDate ? `${term}\nEnded early on ${formatDate(terminationDate)}` : term;
+}
+
+function listChangeKinds(previous: ContractRow, contract: ContractRow): NotificationKind[] {
+  const kinds: NotificationKind[] = [];
+  if (contract.startDate !== previous.startDate || contract.endDate !== previous.endDate) {
+    kinds.push('contract_dates_changed');
+  }
+  if (contract.terminationDate !== previous.terminationDate) {
+    kinds.push(contract.terminationDate ? 'contract_ended' : 'contract_reopened');
+  }
+  if (contract.fileId !== previous.fileId) {
+    kinds.push('contract_pdf_replaced');
+  }
+  return kinds;
+}
+
 function composeNotification(
   userId: string,
   kind: NotificationKind,
   contract: ContractRow,
 ): NotificationDraft {
-  const { id, section, number, startDate, endDate } = contract;
+  const { id, section, number } = contract;
   const subject = getSubject(contract);
   const paragraphs = [
-    `Contract ${subject}\nTerm: ${formatDate(startDate)} to ${formatDate(endDate)}`,
+    `Contract ${subject}\n${describeTerm(contract)}`,
     'Open Contracts in the Quadra app to read it.',
   ];
   return {
@@ -65,8 +87,8 @@ export class ContractNotifier {
       topic: 'contracts',
       subject: getSubject(contract),
     });
-    if (contract.fileId !== previous.fileId) {
-      await this.notifyMembers(transaction, 'contract_pdf_replaced', contract);
+    for (const kind of listChangeKinds(previous, contract)) {
+      await this.notifyMembers(transaction, kind, contract);
     }
     await this.publishChange(transaction, contract.section, [contract.billingAccountId]);
   }
@@ -79,6 +101,19 @@ export class ContractNotifier {
     await this.publishChange(transaction, contract.section, [contract.billingAccountId]);
   }
 
+  /** A billing account shows the label of its property. */
+  async notifyPropertyUpdated(
+    transaction: Transaction,
+    section: Section,
+    billingAccountIds: string[],
+  ): Promise<void> {
+    await this.publishChange(transaction, section, billingAccountIds);
+    await this.services.pushService.broadcastChange(transaction, {
+      audience: `staff:${section}`,
+      topic: 'billing-accounts',
+    });
+  }
+
   /** Makes the open apps of the section's staff, and of the accounts' members, refetch. */
   async publishChange(
     transaction: Transaction,
@@ -87,9 +122,12 @@ export class ContractNotifier {
   ): Promise<void> {
     const { membershipService, pushService } = this.services;
     const members = await membershipService.listAccountMembers(transaction, billingAccountIds);
-    const staffIds = await membershipService.listStaffIds(transaction, section);
-    const userIds = [...staffIds, ...members.map(member => member.userId)];
+    const userIds = members.map(member => member.userId);
     await pushService.publishChange(transaction, { userIds, topic: 'contracts' });
+    await pushService.broadcastChange(transaction, {
+      audience: `staff:${section}`,
+      topic: 'contracts',
+    });
   }
 
   private async notifyMembers(

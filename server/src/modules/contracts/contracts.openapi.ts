@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import {
   describeFileResponse,
   describeJsonBody,
@@ -8,9 +9,9 @@ import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
   createContractBodySchema,
-  contractFieldsSchema,
   contractSchema,
   listContractsQuerySchema,
+  updateContractBodySchema,
 } from './contracts.schemas.js';
 
 const contractResponse = describeJsonResponse('The contract', contractSchema);
@@ -30,10 +31,12 @@ export const contractOperations: RouteConfig[] = [
   },
   {
     operationId: 'createContract',
+    description:
+      'A repeated clientId updates its contract while that has version 1. Returns 422 with contract_number_taken, contract_end_before_start or property_unknown',
     method: 'post',
     path: '/contracts',
     request: { body: describeJsonBody(createContractBodySchema) },
-    responses: { 201: contractResponse },
+    responses: { 201: describeCreationResponse('The contract', contractSchema) },
   },
   {
     operationId: 'getContract',
@@ -44,9 +47,10 @@ export const contractOperations: RouteConfig[] = [
   },
   {
     operationId: 'updateContract',
+    description: 'Without pdfUrl, the contract keeps its PDF',
     method: 'put',
     path: '/contracts/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(contractFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateContractBodySchema) },
     responses: { 200: contractResponse },
   },
   {
@@ -58,6 +62,7 @@ export const contractOperations: RouteConfig[] = [
   },
   {
     operationId: 'endContract',
+    description: 'Ends the contract today. Returns 409 contract_ended when it has already ended',
     method: 'post',
     path: '/contracts/{id}/end',
     request: { params: idParamsSchema },
@@ -65,6 +70,7 @@ export const contractOperations: RouteConfig[] = [
   },
   {
     operationId: 'reopenContract',
+    description: 'Undoes an early end. Returns 409 contract_expired when endDate has passed',
     method: 'post',
     path: '/contracts/{id}/reopen',
     request: { params: idParamsSchema },

@@ -7,7 +7,10 @@ import { filterPageBySearch } from '../../database/textSearch.js';
 import type { Contract, ContractCursor, ListContractsQuery } from './contracts.schemas.js';
 import type { RentedProperty } from './properties.schemas.js';
 
-export type ContractRow = Omit<Contract, 'membershipId' | 'landlordName' | 'status' | 'pdfUrl'> & {
+export type ContractRow = Omit<
+  Contract,
+  'membershipId' | 'landlordName' | 'status' | 'pdfUrl' | 'pdfUploadUrl'
+> & {
   fileId: string;
   lastActiveDate: string;
 };
@@ -38,6 +41,7 @@ function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', Cont
       'contracts.terminationDate',
       'contracts.lastActiveDate',
       'contracts.fileId',
+      'contracts.version',
       'billingAccounts.name as tenantName',
       'files.name as pdfName',
       'files.byteCount as pdfByteCount',

@@ -8,11 +8,14 @@ import {
   searchSchema,
   sectionSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { uploadUrlSchema } from '../files/files.schemas.js';
 import { CONTRACT_LIMITS } from './contracts.limits.js';
 import { rentalSectionSchema, rentedPropertySchema } from './properties.schemas.js';
 
-const contractStatusSchema = z.enum(['active', 'ended']).meta({ id: 'ContractStatus' });
+const contractStatusSchema = z
+  .enum(['active', 'ended'])
+  .meta({ id: 'ContractStatus', description: 'A contract is also active before its first day' });
 
 export const contractSchema = z
   .object({
@@ -34,6 +37,11 @@ export const contractSchema = z
     pdfUrl: z.string().meta({ description: 'Relative to the API' }),
     pdfName: z.string(),
     pdfByteCount: z.int(),
+    pdfUploadUrl: z.string().meta({
+      description:
+        'The pdfUrl of the request that attached the PDF. It identifies the PDF, and cannot be downloaded',
+    }),
+    version: versionSchema,
   })
   .meta({ id: 'Contract' });
 export type Contract = z.infer<typeof contractSchema>;
@@ -55,7 +63,7 @@ export type ListContractsQuery = z.infer<typeof listContractsQuerySchema>;
 export const contractCursorSchema = z.object({ lastActiveDate: dateSchema, id: idSchema });
 export type ContractCursor = z.infer<typeof contractCursorSchema>;
 
-export const contractFieldsSchema = z.object({
+const contractFieldsSchema = z.object({
   billingAccountId: idSchema,
   propertyId: idSchema.nullable().default(null),
   number: createLineSchema(CONTRACT_LIMITS.contractNumberMaxLength),
@@ -65,6 +73,11 @@ export const contractFieldsSchema = z.object({
 });
 /** `pdfUrl` has been parsed to a file id. Without it, an update keeps the current PDF. */
 export type ContractFields = z.infer<typeof contractFieldsSchema>;
+
+export const updateContractBodySchema = contractFieldsSchema.extend({
+  version: expectedVersionSchema,
+});
+export type UpdateContractBody = z.infer<typeof updateContractBodySchema>;
 
 export const createContractBodySchema = contractFieldsSchema.extend({
   section: rentalSectionSchema,

@@ -3,13 +3,17 @@ import {
   findAccountMembership,
   type AuthenticatedUser,
 } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
+import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
+import { UPLOAD_URL_PREFIX } from '../files/files.schemas.js';
 import type { FileDownload } from '../files/files.service.js';
 import type { UserServices } from '../users/users.module.js';
 import type { ContractNotifier } from './contractNotifier.js';
@@ -32,6 +36,7 @@ import {
   type ContractFields,
   type CreateContractBody,
   type ListContractsQuery,
+  type UpdateContractBody,
 } from './contracts.schemas.js';
 
 async function getVisibleContract(
@@ -91,8 +96,7 @@ export class ContractService {
     return this.services.fileService.openFile(fileId);
   }
 
-  /** A repeated `clientId` updates the contract that it created, so a corrected retry loses nothing. */
-  createContract(user: AuthenticatedUser, body: CreateContractBody): Promise<Contract> {
+  createContract(user: AuthenticatedUser, body: CreateContractBody): Promise<Creation<Contract>> {
     const { pdfUrl: fileId, section, clientId, ...columns } = body;
     const key = { authorId: user.id, section, clientId };
     assertManager(user, section);
@@ -103,7 +107,11 @@ export class ContractService {
       await this.services.userService.lockUser(transaction, user.id);
       const existingId = await findContractId(transaction, key);
       if (existingId) {
-        return this.applyFields(transaction, user, existingId, body);
+        const existingRow = await lockManagedContract(transaction, user, existingId);
+        const { record, isReplay } = await applyRetry(existingRow, { ...columns, fileId }, () =>
+          this.applyFields(transaction, user, existingRow, { ...columns, pdfUrl: fileId }),
+        );
+        return { record: this.toContract(record, user), isReplay };
       }
 
       await this.attachPdf(transaction, user, fileId);
@@ -113,19 +121,21 @@ export class ContractService {
       );
       const row = await getVisibleContract(transaction, user, id);
       await this.notifier.notifyAdded(transaction, row);
-      return this.toContract(row, user);
+      return { record: this.toContract(row, user), isReplay: false };
     });
   }
 
   updateContract(
     user: AuthenticatedUser,
     contractId: string,
-    fields: ContractFields,
+    { version, ...fields }: UpdateContractBody,
   ): Promise<Contract> {
     assertValidTerm(fields);
-    return this.runWrite(user, transaction =>
-      this.applyFields(transaction, user, contractId, fields),
-    );
+    return this.runWrite(user, async transaction => {
+      const row = await lockManagedContract(transaction, user, contractId);
+      assertCurrentVersion(row, version);
+      return this.toContract(await this.applyFields(transaction, user, row, fields), user);
+    });
   }
 
   endContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
@@ -136,16 +146,22 @@ export class ContractService {
         throw new ConflictError('contract_ended', `Contract ${contractId} has status "ended"`);
       }
       await updateContractRow(transaction, contractId, { terminationDate: today });
-      return this.publishUpdate(transaction, user, row);
+      return this.toContract(await this.publishUpdate(transaction, user, row), user);
     });
   }
 
-  /** Undoes `endContract`. A contract whose term is over stays ended. */
+  /** Undoes `endContract`. */
   reopenContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
     return this.runWrite(user, async transaction => {
       const row = await lockManagedContract(transaction, user, contractId);
+      if (row.endDate < getToday(this.dependencies)) {
+        throw new ConflictError(
+          'contract_expired',
+          `The term of contract ${contractId} ended on ${row.endDate}`,
+        );
+      }
       await updateContractRow(transaction, contractId, { terminationDate: null });
-      return this.publishUpdate(transaction, user, row);
+      return this.toContract(await this.publishUpdate(transaction, user, row), user);
     });
   }
 
@@ -175,20 +191,20 @@ export class ContractService {
     await fileService.attachFiles(transaction, { userId: user.id, fileIds: [fileId], kind: 'pdf' });
   }
 
+  /** `row` must be locked. */
   private async applyFields(
     transaction: Transaction,
     user: AuthenticatedUser,
-    contractId: string,
+    row: ContractRow,
     fields: ContractFields,
-  ): Promise<Contract> {
-    const row = await lockManagedContract(transaction, user, contractId);
+  ): Promise<ContractRow> {
     const { pdfUrl: fileId = row.fileId, ...columns } = fields;
     if (fileId !== row.fileId) {
       await this.attachPdf(transaction, user, fileId);
       await this.services.fileService.deleteFiles(transaction, [row.fileId]);
     }
     await mapContractViolation(
-      updateContractRow(transaction, contractId, { ...columns, fileId }),
+      updateContractRow(transaction, row.id, { ...columns, fileId }),
       fields,
     );
     return this.publishUpdate(transaction, user, row);
@@ -199,20 +215,21 @@ export class ContractService {
     transaction: Transaction,
     user: AuthenticatedUser,
     previousRow: ContractRow,
-  ): Promise<Contract> {
+  ): Promise<ContractRow> {
     const row = await getVisibleContract(transaction, user, previousRow.id);
     await this.notifier.notifyUpdated(transaction, previousRow, row);
-    return this.toContract(row, user);
+    return row;
   }
 
   private toContract(row: ContractRow, user: AuthenticatedUser): Contract {
-    const { fileId: _fileId, lastActiveDate, ...fields } = row;
+    const { fileId, lastActiveDate, ...fields } = row;
     return {
       ...fields,
       membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
       landlordName: this.dependencies.config.OPERATOR_NAME,
       status: lastActiveDate < getToday(this.dependencies) ? 'ended' : 'active',
       pdfUrl: `/contracts/${row.id}/pdf`,
+      pdfUploadUrl: `${UPLOAD_URL_PREFIX}${fileId}`,
     };
   }
 }

@@ -1,12 +1,13 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
   createPropertyBodySchema,
-  propertyFieldsSchema,
   propertySchema,
   listPropertiesQuerySchema,
+  updatePropertyBodySchema,
 } from './properties.schemas.js';
 
 const propertyResponse = describeJsonResponse('The property', propertySchema);
@@ -26,10 +27,12 @@ export const propertyOperations: RouteConfig[] = [
   },
   {
     operationId: 'createProperty',
+    description:
+      'A repeated clientId updates its property while that has version 1. Returns 422 with property_label_taken or invalid_area',
     method: 'post',
     path: '/properties',
     request: { body: describeJsonBody(createPropertyBodySchema) },
-    responses: { 201: propertyResponse },
+    responses: { 201: describeCreationResponse('The property', propertySchema) },
   },
   {
     operationId: 'getProperty',
@@ -42,14 +45,15 @@ export const propertyOperations: RouteConfig[] = [
     operationId: 'updateProperty',
     method: 'put',
     path: '/properties/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(propertyFieldsSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updatePropertyBodySchema) },
     responses: { 200: propertyResponse },
   },
   {
     operationId: 'deleteProperty',
+    description: 'Returns 409 property_has_account or property_has_contract while it is in use',
     method: 'delete',
     path: '/properties/{id}',
     request: { params: idParamsSchema },
-    responses: { 204: { description: 'The property is deleted. One that is in use answers 409' } },
+    responses: { 204: { description: 'The property is deleted' } },
   },
 ];

@@ -1,4 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/textSearch.js';
@@ -21,12 +22,18 @@ function selectProperties(
 ): SelectQueryBuilder<DB, 'properties', Property> {
   return db
     .selectFrom('properties')
-    .select(['id', 'section', 'label', 'area', 'rooms', 'description'])
+    .select(['id', 'section', 'label', 'area', 'rooms', 'description', 'version'])
     .select(
       // PostgreSQL may plan EXISTS here as a scan of every contract; max() is one index lookup.
       sql<boolean>`coalesce((
         select max(last_active_date) from contracts where property_id = properties.id
       ) >= ${today}, false)`.as('hasActiveContract'),
+    )
+    .select(
+      sql<string | null>`(
+        select min(start_date) from contracts
+        where property_id = properties.id and last_active_date >= ${today}
+      )`.as('rentedFrom'),
     );
 }
 
@@ -52,6 +59,17 @@ export function findProperty(
   return selectProperties(db, today).where('id', '=', id).executeTakeFirst();
 }
 
+export function lockProperty(
+  transaction: Transaction,
+  key: { id: string } | { authorId: string; section: Section; clientId: string },
+  today: string,
+): Promise<Property | undefined> {
+  return selectProperties(transaction, today)
+    .where(eb => eb.and(key))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
 /** Lists the billing accounts that have the property, or a contract for it. */
 export async function listPropertyAccountIds(db: Database, propertyId: string): Promise<string[]> {
   const rows = await db
@@ -68,18 +86,14 @@ export async function listPropertyAccountIds(db: Database, propertyId: string): 
   return rows.map(row => row.id);
 }
 
-/** Returns the property's id. A repeated `clientId` updates the property that it created. */
-export async function upsertProperty(
+/** Returns the property's id. */
+export async function insertProperty(
   transaction: Transaction,
-  authorId: string,
-  { section, clientId, ...fields }: CreatePropertyBody,
+  columns: CreatePropertyBody & { authorId: string },
 ): Promise<string> {
   const { id } = await transaction
     .insertInto('properties')
-    .values({ ...fields, authorId, section, clientId })
-    .onConflict(conflict =>
-      conflict.columns(['authorId', 'section', 'clientId']).doUpdateSet(fields),
-    )
+    .values(columns)
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

@@ -4,10 +4,12 @@ import {
   clientIdSchema,
   createLineSchema,
   createTextSchema,
+  dateSchema,
   idSchema,
   searchSchema,
   sectionSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { CONTRACT_LIMITS } from './contracts.limits.js';
 
 export const rentalSectionSchema = sectionSchema.refine(
@@ -42,7 +44,13 @@ export const rentedPropertySchema = z.object({
 export type RentedProperty = z.infer<typeof rentedPropertySchema>;
 
 export const propertySchema = rentedPropertySchema
-  .extend({ hasActiveContract: z.boolean() })
+  .extend({
+    hasActiveContract: z.boolean(),
+    rentedFrom: dateSchema.nullable().meta({
+      description: 'The earliest first day of its active contracts, which can be in the future',
+    }),
+    version: versionSchema,
+  })
   .meta({ id: 'Property' });
 export type Property = z.infer<typeof propertySchema>;
 
@@ -55,13 +63,18 @@ export type ListPropertiesQuery = z.infer<typeof listPropertiesQuerySchema>;
 export const propertyCursorSchema = z.object({ label: labelSchema, id: idSchema });
 export type PropertyCursor = z.infer<typeof propertyCursorSchema>;
 
-export const propertyFieldsSchema = z.object({
+const propertyFieldsSchema = z.object({
   label: labelSchema,
   area: areaSchema,
   rooms: z.number().min(1).max(CONTRACT_LIMITS.propertyMaxRooms).int().nullable().default(null),
   description: createTextSchema(CONTRACT_LIMITS.propertyDescriptionMaxLength, 0).default(''),
 });
 export type PropertyFields = z.infer<typeof propertyFieldsSchema>;
+
+export const updatePropertyBodySchema = propertyFieldsSchema.extend({
+  version: expectedVersionSchema,
+});
+export type UpdatePropertyBody = z.infer<typeof updatePropertyBodySchema>;
 
 export const createPropertyBodySchema = propertyFieldsSchema.extend({
   section: rentalSectionSchema,

@@ -5,10 +5,14 @@ import {
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
+import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
+import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UserService } from '../users/users.service.js';
@@ -17,10 +21,11 @@ import { CONTRACT_WRITES_PER_USER } from './contracts.limits.js';
 import {
   deletePropertyRow,
   findProperty,
+  insertProperty,
   listPropertyAccountIds,
   listPropertyPage,
+  lockProperty,
   updatePropertyRow,
-  upsertProperty,
 } from './properties.repository.js';
 import {
   propertyCursorSchema,
@@ -28,6 +33,7 @@ import {
   type ListPropertiesQuery,
   type Property,
   type PropertyFields,
+  type UpdatePropertyBody,
 } from './properties.schemas.js';
 
 /** Awaits a `statement` that writes `label`, and reports a duplicate at its field. */
@@ -65,39 +71,54 @@ export class PropertyService {
   }
 
   async getProperty(user: AuthenticatedUser, propertyId: string): Promise<Property> {
-    const today = getToday(this.dependencies);
-    const property = await findProperty(this.dependencies.db, propertyId, today);
-    if (!property || !(await this.canReadProperty(user, property))) {
+    const property = await this.loadProperty(this.dependencies.db, propertyId);
+    if (!(await this.canReadProperty(user, property))) {
       throw new NotFoundError('Property', propertyId);
     }
     return property;
   }
 
-  async createProperty(user: AuthenticatedUser, body: CreatePropertyBody): Promise<Property> {
-    assertManager(user, body.section);
+  async createProperty(
+    user: AuthenticatedUser,
+    { section, clientId, ...fields }: CreatePropertyBody,
+  ): Promise<Creation<Property>> {
+    const key = { authorId: user.id, section, clientId };
+    assertManager(user, section);
     await this.writeLimiter.countRequest(user.id);
-    const propertyId = await this.dependencies.db.transaction().execute(async transaction => {
-      // Concurrent requests that have the same clientId would otherwise conflict on the label.
+    return this.dependencies.db.transaction().execute(async transaction => {
+      // Serialises concurrent requests that have the same clientId.
       await this.userService.lockUser(transaction, user.id);
-      const id = await mapLabelViolation(upsertProperty(transaction, user.id, body), body.label);
-      await this.notifier.publishChange(transaction, body.section);
-      return id;
+      const original = await lockProperty(transaction, key, getToday(this.dependencies));
+      if (original) {
+        const storedFields = { ...fields, area: Number(fields.area).toFixed(2) };
+        return applyRetry(original, storedFields, () =>
+          this.applyFields(transaction, original, fields),
+        );
+      }
+
+      const id = await mapLabelViolation(
+        insertProperty(transaction, { ...fields, ...key }),
+        fields.label,
+      );
+      await this.notifier.publishChange(transaction, section);
+      return { record: await this.loadProperty(transaction, id), isReplay: false };
     });
-    return this.getProperty(user, propertyId);
   }
 
   async updateProperty(
     user: AuthenticatedUser,
-    propertyId: string,
-    fields: PropertyFields,
+    id: string,
+    { version, ...fields }: UpdatePropertyBody,
   ): Promise<Property> {
-    const { section } = await this.authorizeWrite(user, propertyId);
-    await this.dependencies.db.transaction().execute(async transaction => {
-      await mapLabelViolation(updatePropertyRow(transaction, propertyId, fields), fields.label);
-      const accountIds = await listPropertyAccountIds(transaction, propertyId);
-      await this.notifier.publishChange(transaction, section, accountIds);
+    await this.authorizeWrite(user, id);
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const property = await lockProperty(transaction, { id }, getToday(this.dependencies));
+      if (!property) {
+        throw new NotFoundError('Property', id);
+      }
+      assertCurrentVersion(property, version);
+      return this.applyFields(transaction, property, fields);
     });
-    return this.getProperty(user, propertyId);
   }
 
   async deleteProperty(user: AuthenticatedUser, propertyId: string): Promise<void> {
@@ -115,6 +136,26 @@ export class PropertyService {
       });
       await this.notifier.publishChange(transaction, section);
     });
+  }
+
+  private async loadProperty(db: Database, propertyId: string): Promise<Property> {
+    const property = await findProperty(db, propertyId, getToday(this.dependencies));
+    if (!property) {
+      throw new NotFoundError('Property', propertyId);
+    }
+    return property;
+  }
+
+  /** The property must be locked. */
+  private async applyFields(
+    transaction: Transaction,
+    { id, section }: Property,
+    fields: PropertyFields,
+  ): Promise<Property> {
+    await mapLabelViolation(updatePropertyRow(transaction, id, fields), fields.label);
+    const accountIds = await listPropertyAccountIds(transaction, id);
+    await this.notifier.notifyPropertyUpdated(transaction, section, accountIds);
+    return this.loadProperty(transaction, id);
   }
 
   private async canReadProperty(user: AuthenticatedUser, property: Property): Promise<boolean> {

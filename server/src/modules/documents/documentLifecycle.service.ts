@@ -8,6 +8,8 @@ import {
   closeDocument,
   deleteUnsignedDocuments,
   lockAwaitingDocuments,
+  type DocumentRow,
+  type WithdrawalCause,
 } from './documents.repository.js';
 import { deleteFailureRecord } from './signing.repository.js';
 
@@ -21,23 +23,47 @@ export class DocumentLifecycleService {
 
   /** Withdraws the documents that a former expert can no longer sign. */
   async applyRevocation(transaction: Transaction, membership: Membership): Promise<void> {
-    if (!isExpertMembership(membership)) {
-      return;
-    }
-    const closedAt = this.dependencies.clock.now();
-    for (const { id } of await lockAwaitingDocuments(transaction, membership.userId)) {
-      const document = await closeDocument(transaction, id, { status: 'withdrawn', closedAt });
-      await this.notifier.notifyStatus(transaction, document);
+    if (isExpertMembership(membership)) {
+      const documents = await lockAwaitingDocuments(transaction, membership.userId);
+      await this.withdrawDocuments(transaction, documents, {
+        withdrawalReason: 'membership_revoked',
+      });
     }
   }
 
-  /** Signed documents are retained. */
+  /** Signed documents are retained. Awaiting ones are withdrawn, and stay listed without their PDF. */
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
-    const documents = await deleteUnsignedDocuments(transaction, userId);
-    const documentIds = documents.map(document => document.id);
-    const fileIds = documents.map(document => document.fileId);
-    await this.notifier.deleteNotifications(transaction, documentIds);
+    const awaitingDocuments = await lockAwaitingDocuments(transaction, userId);
+    const deletedDocuments = await deleteUnsignedDocuments(transaction, userId);
+    await this.withdrawDocuments(transaction, awaitingDocuments, {
+      withdrawalReason: 'account_deleted',
+      fileId: null,
+    });
+    await this.notifier.notifyDeleted(
+      transaction,
+      deletedDocuments.map(document => document.id),
+    );
+
+    const fileIds = [...awaitingDocuments, ...deletedDocuments].flatMap(
+      ({ fileId }) => fileId ?? [],
+    );
     await this.fileService.deleteFiles(transaction, fileIds);
     await deleteFailureRecord(transaction, userId);
+  }
+
+  private async withdrawDocuments(
+    transaction: Transaction,
+    documents: DocumentRow[],
+    cause: WithdrawalCause,
+  ): Promise<void> {
+    const closedAt = this.dependencies.clock.now();
+    for (const { id } of documents) {
+      const document = await closeDocument(transaction, id, {
+        status: 'withdrawn',
+        closedAt,
+        ...cause,
+      });
+      await this.notifier.notifyStatus(transaction, document);
+    }
   }
 }

@@ -4,8 +4,14 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { DocumentRow } from './documents.repository.js';
 
-function composeEmail({ status, title, expertName }: DocumentRow): NotificationDraft['email'] {
-  switch (status) {
+/** "expert_left" is a withdrawal that staff did not make, as its sender learns of it. */
+type DocumentEvent = DocumentRow['status'] | 'expert_left';
+
+function composeEmail(
+  event: DocumentEvent,
+  { title, expertName }: DocumentRow,
+): NotificationDraft['email'] {
+  switch (event) {
     case 'awaiting':
       return {
         subject: `Please sign: ${title}`,
@@ -26,55 +32,101 @@ function composeEmail({ status, title, expertName }: DocumentRow): NotificationD
         subject: `Withdrawn: ${title}`,
         text: `“${title}” was withdrawn. You no longer need to sign it.`,
       };
+    case 'expert_left':
+      return {
+        subject: `Not signed: ${title}`,
+        text: `“${title}” was withdrawn without a signature, because ${expertName} is no longer an expert in Quadra.`,
+      };
   }
 }
 
-function composeNotification(userId: string, document: DocumentRow): NotificationDraft {
-  const { id, expertId, expertName, status, title } = document;
+function composeNotification(
+  userId: string,
+  event: DocumentEvent,
+  document: DocumentRow,
+): NotificationDraft {
+  const { id, expertId, expertName, title } = document;
   return {
     userId,
-    kind: `document_${status}`,
+    kind: `document_${event}`,
     category: 'documents',
     topic: 'documents',
     section: 'expert',
     refId: id,
     subject: userId === expertId ? title : `${title} · ${expertName}`,
-    email: composeEmail(document),
+    email: composeEmail(event, document),
   };
-}
-
-/** The expert's answer goes to the sender, or to all staff when the sender has left. */
-function getNotifiedUserIds(
-  { status, expertId, senderId }: DocumentRow,
-  staffIds: string[],
-): string[] {
-  if (status === 'awaiting' || status === 'withdrawn') {
-    return [expertId];
-  }
-  return staffIds.includes(senderId) ? [senderId] : staffIds;
 }
 
 export class DocumentNotifier {
   constructor(private readonly services: MembershipServices & NotificationServices) {}
 
-  /** Notifies the other party of the document's new status, and refreshes every reader's app. */
+  /** Notifies whoever did not set the document's new status, and refreshes every reader's app. */
   async notifyStatus(transaction: Transaction, document: DocumentRow): Promise<void> {
-    const { membershipService, notificationService, pushService } = this.services;
-    if (document.status === 'withdrawn') {
-      await this.deleteNotifications(transaction, [document.id]);
+    const { status, expertId } = document;
+    if (status === 'awaiting') {
+      await this.notifyUsers(transaction, [expertId], status, document);
+    } else if (status === 'withdrawn') {
+      await this.notifyWithdrawal(transaction, document);
+    } else {
+      await this.notifySender(transaction, status, document);
     }
-    const staffIds = await membershipService.listStaffIds(transaction, 'expert');
-    await notificationService.createNotifications(
+    await this.services.pushService.publishChange(transaction, {
+      userIds: [expertId],
+      topic: 'documents',
+    });
+    await this.broadcastToStaff(transaction);
+  }
+
+  async notifyDeleted(transaction: Transaction, documentIds: string[]): Promise<void> {
+    if (documentIds.length > 0) {
+      await this.deleteNotifications(transaction, documentIds);
+      await this.broadcastToStaff(transaction);
+    }
+  }
+
+  private async notifyWithdrawal(transaction: Transaction, document: DocumentRow): Promise<void> {
+    const { id, expertId, withdrawalReason } = document;
+    await this.deleteNotifications(transaction, [id]);
+    if (withdrawalReason !== 'account_deleted') {
+      await this.notifyUsers(transaction, [expertId], 'withdrawn', document);
+    }
+    if (withdrawalReason) {
+      await this.notifySender(transaction, 'expert_left', document);
+    }
+  }
+
+  /** Notifies all staff when the sender is no longer one of them. */
+  private async notifySender(
+    transaction: Transaction,
+    event: DocumentEvent,
+    document: DocumentRow,
+  ): Promise<void> {
+    const staffIds = await this.services.membershipService.listStaffIds(transaction, 'expert');
+    const userIds = staffIds.includes(document.senderId) ? [document.senderId] : staffIds;
+    await this.notifyUsers(transaction, userIds, event, document);
+  }
+
+  private notifyUsers(
+    transaction: Transaction,
+    userIds: string[],
+    event: DocumentEvent,
+    document: DocumentRow,
+  ): Promise<void> {
+    return this.services.notificationService.createNotifications(
       transaction,
-      getNotifiedUserIds(document, staffIds).map(userId => composeNotification(userId, document)),
+      userIds.map(userId => composeNotification(userId, event, document)),
     );
-    await pushService.publishChange(transaction, {
-      userIds: [document.expertId, ...staffIds],
+  }
+
+  private broadcastToStaff(transaction: Transaction): Promise<void> {
+    return this.services.pushService.broadcastChange(transaction, {
+      audience: 'staff:expert',
       topic: 'documents',
     });
   }
 
-  deleteNotifications(transaction: Transaction, documentIds: string[]): Promise<void> {
+  private deleteNotifications(transaction: Transaction, documentIds: string[]): Promise<void> {
     return this.services.notificationService.deleteRecordNotifications(transaction, {
       refIds: documentIds,
       topic: 'documents',

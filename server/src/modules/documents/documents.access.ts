@@ -29,6 +29,13 @@ export function assertDocumentVisible(
   }
 }
 
+export function getPdfFileId({ id, fileId }: DocumentRow): string {
+  if (!fileId) {
+    throw new NotFoundError('PDF of document', id);
+  }
+  return fileId;
+}
+
 export function assertAwaiting({ id, status }: DocumentRow): void {
   if (status !== 'awaiting') {
     throw new ConflictError(`document_already_${status}`, `Document ${id} has status "${status}"`);

@@ -3,6 +3,8 @@ import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
 export const DOCUMENT_LIMITS = {
   documentDeclineReasonMaxLength: 1000,
   documentTitleMaxLength: 120,
+  /** Admins are warned from this many days before the certificate expires. */
+  signingCertificateWarningDays: 30,
   signingLockMinutes: 15,
   /** Per expert. The last wrong code starts the lock. */
   signingMaxAttemptCount: 3,

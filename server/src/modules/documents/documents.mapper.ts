@@ -18,5 +18,6 @@ export function toSignDocument(row: DocumentRow): SignDocument {
     signedAt: isSigned ? closedAt : null,
     closedAt,
     declineReason,
+    withdrawalReason: row.withdrawalReason,
   };
 }

@@ -5,14 +5,17 @@ import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
+import { CertificateWarningService } from './certificateWarnings.service.js';
 import { DocumentLifecycleService } from './documentLifecycle.service.js';
 import { DocumentNotifier } from './documentNotifier.js';
+import { createDocumentJobs } from './documents.jobs.js';
 import { documentOperations } from './documents.openapi.js';
 import { createDocumentsRouter } from './documents.routes.js';
 import { DocumentService } from './documents.service.js';
 import { SigningService } from './signing.service.js';
 
 export type DocumentServices = {
+  certificateWarningService: CertificateWarningService;
   documentLifecycleService: DocumentLifecycleService;
   documentService: DocumentService;
   signingService: SigningService;
@@ -24,6 +27,7 @@ export function createDocumentServices(
 ): DocumentServices {
   const notifier = new DocumentNotifier(services);
   return {
+    certificateWarningService: new CertificateWarningService(dependencies, services),
     documentLifecycleService: new DocumentLifecycleService(
       dependencies,
       services.fileService,
@@ -37,4 +41,5 @@ export function createDocumentServices(
 export const documentsModule: ApiModule = {
   routerFactories: [createDocumentsRouter],
   operations: documentOperations,
+  createJobs: createDocumentJobs,
 };

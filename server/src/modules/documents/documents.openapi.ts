@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import {
   describeFileResponse,
   describeJsonBody,
@@ -13,6 +14,7 @@ import {
   listDocumentsQuerySchema,
   listRecipientsQuerySchema,
   recipientSchema,
+  requestCodeQuerySchema,
   SIGNATURE_MEDIA_TYPE,
   signDocumentBodySchema,
   signDocumentSchema,
@@ -39,7 +41,7 @@ export const documentOperations: RouteConfig[] = [
     method: 'post',
     path: '/documents',
     request: { body: describeJsonBody(createDocumentBodySchema) },
-    responses: { 201: documentResponse },
+    responses: { 201: describeCreationResponse('The document', signDocumentSchema) },
   },
   {
     operationId: 'listDocumentRecipients',
@@ -84,7 +86,7 @@ export const documentOperations: RouteConfig[] = [
     description: 'Answers 423 with retryAfterSeconds while signing is locked',
     method: 'post',
     path: '/documents/{id}/sign/code',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: requestCodeQuerySchema },
     responses: { 200: describeJsonResponse('Where the code was sent', codeDeliverySchema) },
   },
   {

@@ -9,10 +9,14 @@ export type DocumentRow = Omit<Selectable<Documents>, 'clientId' | 'signature' |
   senderName: string | null;
 };
 
+export type WithdrawalCause =
+  | { withdrawalReason: 'membership_revoked' }
+  | { withdrawalReason: 'account_deleted'; fileId: null };
+
 export type DocumentOutcome =
   | { status: 'signed'; signerName: string; signature: Buffer }
   | { status: 'declined'; declineReason: string }
-  | { status: 'withdrawn' };
+  | ({ status: 'withdrawn' } & Partial<WithdrawalCause>);
 
 type DocumentPageFilter = {
   /** Selects the documents that this expert can see. */
@@ -22,7 +26,7 @@ type DocumentPageFilter = {
   limit: number;
 };
 
-const currentExpertName = sql<string>`coalesce(experts.display_name, experts.email, experts.phone)`;
+const currentExpertName = sql<string>`coalesce(experts.display_name, experts.email, experts.phone, 'Deleted account')`;
 
 function selectDocuments(db: Database): SelectQueryBuilder<DB, 'documents', DocumentRow> {
   return db
@@ -40,6 +44,7 @@ function selectDocuments(db: Database): SelectQueryBuilder<DB, 'documents', Docu
       'documents.createdAt',
       'closedAt',
       'declineReason',
+      'withdrawalReason',
       sql<string>`coalesce(signer_name, ${currentExpertName})`.as('expertName'),
       'senders.displayName as senderName',
     ]);
@@ -148,6 +153,7 @@ export async function findSignature(db: Database, documentId: string): Promise<B
   return row?.signature ?? null;
 }
 
+/** Deletes the expert's declined and withdrawn documents. */
 export function deleteUnsignedDocuments(
   transaction: Transaction,
   expertId: string,
@@ -155,7 +161,7 @@ export function deleteUnsignedDocuments(
   return transaction
     .deleteFrom('documents')
     .where('expertId', '=', expertId)
-    .where('status', '<>', 'signed')
+    .where('status', 'in', ['declined', 'withdrawn'])
     .returning(['id', 'fileId'])
     .execute();
 }

@@ -35,6 +35,10 @@ export const signDocumentSchema = z
       .nullable()
       .meta({ description: 'When it was signed, declined or withdrawn' }),
     declineReason: z.string().nullable(),
+    withdrawalReason: z.enum(['membership_revoked', 'account_deleted']).nullable().meta({
+      description:
+        'Set when the expert left before signing. After account_deleted, pdfUrl returns 404',
+    }),
   })
   .meta({ id: 'SignDocument' });
 export type SignDocument = z.infer<typeof signDocumentSchema>;
@@ -70,8 +74,21 @@ export const declineDocumentBodySchema = z.object({
 
 export const signDocumentBodySchema = z.object({ code: oneTimeCodeSchema });
 
+export const requestCodeQuerySchema = z.object({
+  onValidCode: z
+    .enum(['replace', 'keep'])
+    .default('replace')
+    .meta({ description: 'With "keep", nothing is sent while a delivered code is still valid' }),
+});
+export type RequestCodeQuery = z.infer<typeof requestCodeQuerySchema>;
+
 export const codeDeliverySchema = z
-  .object({ kind: z.enum(['email', 'phone']), recipient: z.string() })
+  .object({
+    kind: z.enum(['email', 'phone']),
+    recipient: z.string(),
+    isNew: z.boolean().meta({ description: 'False when an earlier code was kept' }),
+    remainingSeconds: z.int().meta({ description: 'Until the code expires' }),
+  })
   .meta({ id: 'CodeDelivery' });
 export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
 
@@ -80,6 +97,7 @@ export const signingStateSchema = z
     isAvailable: z
       .boolean()
       .meta({ description: 'False when the operator has no key with a valid certificate' }),
+    certificateExpiresAt: timestampSchema.nullable().meta({ description: 'Null without a key' }),
     remainingAttemptCount: z.int(),
     remainingLockSeconds: z.int().meta({ description: 'Zero when signing is not locked' }),
   })

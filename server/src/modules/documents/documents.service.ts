@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
@@ -14,6 +15,7 @@ import {
   assertAwaiting,
   assertAwaitingUser,
   assertDocumentVisible,
+  getPdfFileId,
   isExpertMembership,
 } from './documents.access.js';
 import { DOCUMENT_WRITES_PER_USER } from './documents.limits.js';
@@ -100,7 +102,7 @@ export class DocumentService {
 
   async openPdf(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
     const document = await this.getVisibleRow(user, documentId);
-    const file = await this.services.fileService.openFile(document.fileId);
+    const file = await this.services.fileService.openFile(getPdfFileId(document));
     return { ...file, name: getPdfName(document) };
   }
 
@@ -119,11 +121,10 @@ export class DocumentService {
     };
   }
 
-  /** A repeated `clientId` returns the original document. */
   async createDocument(
     user: AuthenticatedUser,
     { clientId, expertId, title, pdfUrl: fileId }: CreateDocumentBody,
-  ): Promise<SignDocument> {
+  ): Promise<Creation<SignDocument>> {
     const { db, clock } = this.dependencies;
     const { fileService, userService } = this.services;
     assertStaff(user, 'expert');
@@ -135,7 +136,7 @@ export class DocumentService {
       await userService.lockUser(transaction, user.id);
       const original = await findSentDocument(transaction, user.id, clientId);
       if (original) {
-        return toSignDocument(original);
+        return { record: toSignDocument(original), isReplay: true };
       }
 
       await this.lockActiveExpert(transaction, expertId);
@@ -153,7 +154,7 @@ export class DocumentService {
         createdAt: clock.now(),
       });
       await this.notifier.notifyStatus(transaction, document);
-      return toSignDocument(document);
+      return { record: toSignDocument(document), isReplay: false };
     });
   }
 

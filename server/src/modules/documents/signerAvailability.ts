@@ -2,7 +2,7 @@ import type { DocumentSigner } from '../../adapters/documentSigner.js';
 import { ServiceUnavailableError } from '../../common/errors.js';
 import type { Dependencies } from '../../dependencies.js';
 
-/** Returns null without a key, and once its certificate has expired in a running process. */
+/** Returns null without a key, and outside the validity period of its certificate. */
 export function findAvailableSigner({
   documentSigner,
   clock,

@@ -5,7 +5,7 @@ import type { SigningCodes, SigningFailures } from '../../database/schema.genera
 export type SigningCodeRow = Selectable<SigningCodes>;
 export type FailureRecord = Omit<Selectable<SigningFailures>, 'expertId'>;
 
-/** Replaces the document's previous code. */
+/** Replaces the document's previous code that has the same `isDelivered`. */
 export async function upsertSigningCode(
   transaction: Transaction,
   code: SigningCodeRow,
@@ -13,8 +13,22 @@ export async function upsertSigningCode(
   await transaction
     .insertInto('signingCodes')
     .values(code)
-    .onConflict(conflict => conflict.column('documentId').doUpdateSet(code))
+    .onConflict(conflict => conflict.columns(['documentId', 'isDelivered']).doUpdateSet(code))
     .execute();
+}
+
+export function findValidDeliveredCode(
+  db: Database,
+  documentId: string,
+  now: Date,
+): Promise<SigningCodeRow | undefined> {
+  return db
+    .selectFrom('signingCodes')
+    .selectAll()
+    .where('documentId', '=', documentId)
+    .where('isDelivered', '=', true)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
 }
 
 export function findMatchingCode(

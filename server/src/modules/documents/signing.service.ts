@@ -9,7 +9,7 @@ import type { FileServices } from '../files/files.module.js';
 import type { UserServices } from '../users/users.module.js';
 import type { Contact, User } from '../users/users.schemas.js';
 import type { DocumentNotifier } from './documentNotifier.js';
-import { assertAwaitingUser } from './documents.access.js';
+import { assertAwaitingUser, getPdfFileId } from './documents.access.js';
 import { DOCUMENT_WRITES_PER_USER, SIGNING_CODES_PER_USER } from './documents.limits.js';
 import { toSignDocument } from './documents.mapper.js';
 import {
@@ -18,11 +18,17 @@ import {
   lockDocument,
   type DocumentRow,
 } from './documents.repository.js';
-import type { CodeDelivery, SignDocument, SigningState } from './documents.schemas.js';
+import type {
+  CodeDelivery,
+  RequestCodeQuery,
+  SignDocument,
+  SigningState,
+} from './documents.schemas.js';
 import { findAvailableSigner, requireSigner } from './signerAvailability.js';
 import {
   deleteFailureRecord,
   findMatchingCode,
+  findValidDeliveredCode,
   upsertSigningCode,
   type SigningCodeRow,
 } from './signing.repository.js';
@@ -56,33 +62,39 @@ export class SigningService {
   }
 
   async getState(userId: string): Promise<SigningState> {
-    const { db, clock } = this.dependencies;
-    const attemptState = await getAttemptState(db, userId, clock.now());
-    return { ...attemptState, isAvailable: findAvailableSigner(this.dependencies) !== null };
+    const { db, clock, documentSigner } = this.dependencies;
+    return {
+      ...(await getAttemptState(db, userId, clock.now())),
+      isAvailable: findAvailableSigner(this.dependencies) !== null,
+      certificateExpiresAt: documentSigner?.expiresAt.toISOString() ?? null,
+    };
   }
 
-  /** The PDF is hashed here, so that signing reads no file while it holds row locks. */
-  async requestCode(user: AuthenticatedUser, documentId: string): Promise<CodeDelivery> {
-    const { db } = this.dependencies;
-    const { oneTimeCodeService, userService } = this.services;
+  async requestCode(
+    user: AuthenticatedUser,
+    documentId: string,
+    { onValidCode }: RequestCodeQuery,
+  ): Promise<CodeDelivery> {
+    const { db, clock } = this.dependencies;
     const document = await findDocument(db, documentId);
     assertAwaitingUser(user, documentId, document);
     requireSigner(this.dependencies);
-    await this.codeLimiter.countRequest(user.id);
+    assertUnlocked(await getAttemptState(db, user.id, clock.now()));
 
-    const contact = getContact(await userService.getUser(user.id));
-    const pdfDigest = await this.hashFile(document.fileId);
-    const { code, codeHash, expiresAt } = oneTimeCodeService.generateCode(getCodeScope(documentId));
-    await db.transaction().execute(async transaction => {
-      await this.lockSignableDocument(transaction, user, documentId);
-      await upsertSigningCode(transaction, { documentId, codeHash, pdfDigest, expiresAt });
-    });
-    await oneTimeCodeService.sendCode(contact, {
-      code,
-      subject: 'Your Quadra signing code',
-      description: `your Quadra code to sign “${document.title}”`,
-    });
-    return { kind: contact.kind, recipient: contact.value };
+    const contact = getContact(await this.services.userService.getUser(user.id));
+    const keptCode =
+      onValidCode === 'keep'
+        ? await findValidDeliveredCode(db, documentId, clock.now())
+        : undefined;
+    const expiresAt =
+      keptCode?.expiresAt ??
+      (await this.codeLimiter.runCounted(user.id, () => this.sendNewCode(user, document, contact)));
+    return {
+      kind: contact.kind,
+      recipient: contact.value,
+      isNew: !keptCode,
+      remainingSeconds: Math.ceil((expiresAt.getTime() - clock.now().getTime()) / 1000),
+    };
   }
 
   async signDocument(
@@ -112,6 +124,37 @@ export class SigningService {
     assertUnlocked(result.attemptState);
     const message = `The code does not match. Remaining attempts: ${result.attemptState.remainingAttemptCount}`;
     throw new ValidationError({ code: { code: 'code_incorrect', message } });
+  }
+
+  /** Returns the code's expiry. The PDF is hashed here, so that signing reads no file under row locks. */
+  private async sendNewCode(
+    user: AuthenticatedUser,
+    document: DocumentRow,
+    contact: Contact,
+  ): Promise<Date> {
+    const { oneTimeCodeService } = this.services;
+    const pdfDigest = await this.hashFile(getPdfFileId(document));
+    const { code, codeHash, expiresAt } = oneTimeCodeService.generateCode(
+      getCodeScope(document.id),
+    );
+    const row = { documentId: document.id, codeHash, pdfDigest, expiresAt };
+
+    // A message can arrive although sending it timed out, so a failure leaves both codes valid.
+    await this.storeCode(user, { ...row, isDelivered: false });
+    await oneTimeCodeService.sendCode(contact, {
+      code,
+      subject: 'Your Quadra signing code',
+      description: `your Quadra code to sign “${document.title}”`,
+    });
+    await this.storeCode(user, { ...row, isDelivered: true });
+    return expiresAt;
+  }
+
+  private storeCode(user: AuthenticatedUser, code: SigningCodeRow): Promise<void> {
+    return this.dependencies.db.transaction().execute(async transaction => {
+      await this.lockSignableDocument(transaction, user, code.documentId);
+      await upsertSigningCode(transaction, code);
+    });
   }
 
   /** The lock on the user serializes an expert's attempts, across documents and server processes. */

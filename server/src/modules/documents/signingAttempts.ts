@@ -11,7 +11,7 @@ import {
 
 const { signingLockMinutes, signingMaxAttemptCount } = DOCUMENT_LIMITS;
 
-type AttemptState = Omit<SigningState, 'isAvailable'>;
+type AttemptState = Pick<SigningState, 'remainingAttemptCount' | 'remainingLockSeconds'>;
 
 function toAttemptState({ failureCount, lockedUntil }: FailureRecord, now: Date): AttemptState {
   if (!lockedUntil) {

@@ -1,6 +1,8 @@
 import type { ActiveMembership, AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { ConflictError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { ChatServices } from '../chats/chats.module.js';
@@ -13,12 +15,12 @@ import {
   archiveExpertListings,
   countListings,
   deleteExpertListings,
+  findCreatedListing,
   findEqualField,
   insertListing,
   updateListingRow,
-  type ListingRow,
 } from './listings.repository.js';
-import type { CreateListingBody, Listing, ListingContent } from './listings.schemas.js';
+import type { CreateListingBody, Listing, UpdateListingBody } from './listings.schemas.js';
 
 export type FeatureServices = ChatServices & NotificationServices & UserServices;
 
@@ -52,35 +54,50 @@ export class ListingWriteService {
     this.writeLimiter = new RateLimiter(dependencies.pool, LISTING_WRITES_PER_USER);
   }
 
-  /** Returns the original listing when `body.clientId` is replayed. */
-  createListing(user: AuthenticatedUser, body: CreateListingBody): Promise<Listing> {
+  createListing(user: AuthenticatedUser, body: CreateListingBody): Promise<Creation<Listing>> {
     assertExpert(user);
     const now = this.dependencies.clock.now();
+    const key = { expertId: user.id, clientId: body.clientId };
     return this.runWrite(user.id, async transaction => {
+      const original = await findCreatedListing(transaction, key);
+      if (original) {
+        return { record: toListing(original), isReplay: true };
+      }
       const field = await resolveField(transaction, body.field, null);
-      return insertListing(transaction, {
+      const row = await insertListing(transaction, {
         ...body,
+        ...key,
         field,
-        expertId: user.id,
         createdAt: now,
         updatedAt: now,
       });
+      await assertWithinLimit(transaction, user.id);
+      await this.broadcastChange(transaction);
+      return { record: toListing(row), isReplay: false };
     });
   }
 
-  updateListing(user: AuthenticatedUser, id: string, content: ListingContent): Promise<Listing> {
+  updateListing(
+    user: AuthenticatedUser,
+    id: string,
+    { version, ...content }: UpdateListingBody,
+  ): Promise<Listing> {
+    const { chatLifecycleService, pushService } = this.services;
     const updatedAt = this.dependencies.clock.now();
     return this.runWrite(user.id, async transaction => {
       const listing = await getWritableListing(transaction, user, id);
+      assertCurrentVersion(listing, version);
       if (content.title !== listing.title) {
-        await this.services.chatLifecycleService.renameListingThreads(
-          transaction,
-          [id],
-          content.title,
-        );
+        await chatLifecycleService.renameListingThreads(transaction, [id], content.title);
       }
       const field = await resolveField(transaction, content.field, id);
-      return updateListingRow(transaction, id, { ...content, field, updatedAt });
+      const row = await updateListingRow(transaction, id, { ...content, field, updatedAt });
+      if (row.status === 'active') {
+        await this.broadcastChange(transaction);
+      } else {
+        await pushService.publishChange(transaction, { userIds: [user.id], topic: 'listings' });
+      }
+      return toListing(row);
     });
   }
 
@@ -88,8 +105,16 @@ export class ListingWriteService {
   setStatus(user: AuthenticatedUser, id: string, status: Listing['status']): Promise<Listing> {
     return this.runWrite(user.id, async transaction => {
       const listing = await getWritableListing(transaction, user, id);
+      if (listing.status === status) {
+        return toListing(listing);
+      }
       const field = await resolveField(transaction, listing.field, id);
-      return updateListingRow(transaction, id, { status, field });
+      const row = await updateListingRow(transaction, id, { status, field });
+      if (status === 'active') {
+        await assertWithinLimit(transaction, user.id);
+      }
+      await this.broadcastChange(transaction);
+      return toListing(row);
     });
   }
 
@@ -100,36 +125,34 @@ export class ListingWriteService {
   ): Promise<void> {
     if (section === 'expert' && role === 'member') {
       await archiveExpertListings(transaction, userId);
-      await this.publishChange(transaction, userId);
+      await this.broadcastChange(transaction);
     }
   }
 
   /** Erases the user's listings, and their titles in other users' threads. */
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     const listingIds = await deleteExpertListings(transaction, userId);
-    await this.services.chatLifecycleService.renameListingThreads(transaction, listingIds, null);
+    if (listingIds.length > 0) {
+      await this.services.chatLifecycleService.renameListingThreads(transaction, listingIds, null);
+      await this.broadcastChange(transaction);
+    }
   }
 
-  /** The expert's row lock serializes their writes, so concurrent ones cannot exceed the limit. */
-  private async runWrite(
+  /** The expert's row lock serializes their writes, which the limit and the version check rely on. */
+  private async runWrite<Result>(
     expertId: string,
-    writeRow: (transaction: Transaction) => Promise<ListingRow>,
-  ): Promise<Listing> {
+    write: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
     await this.writeLimiter.countRequest(expertId);
     return this.dependencies.db.transaction().execute(async transaction => {
       await this.services.userService.lockUser(transaction, expertId);
-      const row = await writeRow(transaction);
-      if (row.status === 'active') {
-        await assertWithinLimit(transaction, expertId);
-      }
-      await this.publishChange(transaction, expertId);
-      return toListing(row);
+      return write(transaction);
     });
   }
 
-  private publishChange(transaction: Transaction, expertId: string): Promise<void> {
-    return this.services.pushService.publishChange(transaction, {
-      userIds: [expertId],
+  private broadcastChange(transaction: Transaction): Promise<void> {
+    return this.services.pushService.broadcastChange(transaction, {
+      audience: 'everyone',
       topic: 'listings',
     });
   }

@@ -1,16 +1,17 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import {
   createListingBodySchema,
   listingContactSchema,
-  listingContentSchema,
   listingFieldsSchema,
   listingSchema,
   listingTotalsSchema,
   listListingsQuerySchema,
   listOwnListingsQuerySchema,
+  updateListingBodySchema,
 } from './listings.schemas.js';
 
 const listingResponse = describeJsonResponse('The listing', listingSchema);
@@ -34,7 +35,7 @@ export const listingOperations: RouteConfig[] = [
     method: 'post',
     path: '/listings',
     request: { body: describeJsonBody(createListingBodySchema) },
-    responses: { 201: listingResponse },
+    responses: { 201: describeCreationResponse('The listing', listingSchema) },
   },
   {
     operationId: 'listListingFields',
@@ -72,7 +73,7 @@ export const listingOperations: RouteConfig[] = [
     operationId: 'updateListing',
     method: 'put',
     path: '/listings/{id}',
-    request: { params: idParamsSchema, body: describeJsonBody(listingContentSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(updateListingBodySchema) },
     responses: { 200: listingResponse },
   },
   {

@@ -27,6 +27,7 @@ const LISTING_COLUMNS = [
   'status',
   'createdAt',
   'updatedAt',
+  'version',
 ] as const;
 
 // The membership check also hides a listing that was published while its expert was being revoked.
@@ -121,15 +122,22 @@ export function countListings(db: Database, expertId: string): Promise<ListingTo
     .executeTakeFirstOrThrow();
 }
 
-/** Returns the original row when the expert already has a listing with `values.clientId`. */
+export function findCreatedListing(
+  db: Database,
+  key: { expertId: string; clientId: string },
+): Promise<ListingRow | undefined> {
+  return db
+    .selectFrom('listings')
+    .select(LISTING_COLUMNS)
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+}
+
 export function insertListing(db: Database, values: Insertable<Listings>): Promise<ListingRow> {
   const expertName = db.selectFrom('users').select('displayName').where('id', '=', values.expertId);
   return db
     .insertInto('listings')
     .values({ ...values, expertName })
-    .onConflict(conflict =>
-      conflict.columns(['expertId', 'clientId']).doUpdateSet({ clientId: values.clientId }),
-    )
     .returning(LISTING_COLUMNS)
     .executeTakeFirstOrThrow();
 }

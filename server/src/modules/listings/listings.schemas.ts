@@ -8,6 +8,7 @@ import {
   searchSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { cursorTimeSchema } from '../chats/threads.schemas.js';
 import { LISTING_LIMITS } from './listings.limits.js';
 
@@ -26,6 +27,7 @@ export const listingSchema = z
     status: listingStatusSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema.meta({ description: 'The time of the last edit' }),
+    version: versionSchema,
   })
   .meta({ id: 'ExpertListing' });
 export type Listing = z.infer<typeof listingSchema>;
@@ -62,7 +64,7 @@ export type ListOwnListingsQuery = z.infer<typeof listOwnListingsQuerySchema>;
 export const listingCursorSchema = z.object({ createdAt: cursorTimeSchema, id: idSchema });
 export type ListingCursor = z.infer<typeof listingCursorSchema>;
 
-export const listingContentSchema = z.object({
+const listingContentSchema = z.object({
   title: createLineSchema(LISTING_LIMITS.listingTitleMaxLength).min(
     LISTING_LIMITS.listingTitleMinLength,
   ),
@@ -70,6 +72,11 @@ export const listingContentSchema = z.object({
   description: createTextSchema(LISTING_LIMITS.listingDescriptionMaxLength),
 });
 export type ListingContent = z.infer<typeof listingContentSchema>;
+
+export const updateListingBodySchema = listingContentSchema.extend({
+  version: expectedVersionSchema,
+});
+export type UpdateListingBody = z.infer<typeof updateListingBodySchema>;
 
 export const createListingBodySchema = listingContentSchema.extend({ clientId: clientIdSchema });
 export type CreateListingBody = z.infer<typeof createListingBodySchema>;

@@ -8,6 +8,7 @@ import {
   markBookingsCancelled,
 } from './bookings.repository.js';
 import type { Booking, CancellationReason } from './bookings.schemas.js';
+import { ROOMS_CHANGE } from './rooms.access.js';
 
 /** Cancels bookings inside the caller's transaction. The caller checks access. */
 export class BookingCancellationService {
@@ -30,10 +31,7 @@ export class BookingCancellationService {
       bookings.map(booking => booking.id),
       reason,
     );
-    await this.services.pushService.publishChange(transaction, {
-      userIds: bookings.map(booking => booking.userId),
-      topic: 'rooms',
-    });
+    await this.services.pushService.broadcastChange(transaction, ROOMS_CHANGE);
     await this.services.notificationService.createNotifications(
       transaction,
       composeCancellationNotifications(bookings, reason, this.dependencies.config.TIME_ZONE),
@@ -54,6 +52,9 @@ export class BookingCancellationService {
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     // DELETE locks rows in no defined order, and could deadlock with the removal of a room.
     await lockFutureBookings(transaction, { userId }, this.dependencies.clock.now());
-    await deleteUserBookings(transaction, userId);
+    const deletedCount = await deleteUserBookings(transaction, userId);
+    if (deletedCount > 0) {
+      await this.services.pushService.broadcastChange(transaction, ROOMS_CHANGE);
+    }
   }
 }

@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
@@ -25,7 +26,7 @@ export const bookingOperations: RouteConfig[] = [
     method: 'post',
     path: '/bookings',
     request: { body: describeJsonBody(createBookingBodySchema) },
-    responses: { 201: bookingResponse },
+    responses: { 201: describeCreationResponse('The booking', bookingSchema) },
   },
   {
     operationId: 'getBooking',
@@ -36,6 +37,7 @@ export const bookingOperations: RouteConfig[] = [
   },
   {
     operationId: 'cancelBooking',
+    description: 'A repeated call changes nothing',
     method: 'post',
     path: '/bookings/{id}/cancel',
     request: { params: idParamsSchema },

@@ -192,6 +192,14 @@ export async function markBookingsCancelled(
     .execute();
 }
 
-export async function deleteUserBookings(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.deleteFrom('bookings').where('userId', '=', userId).execute();
+/** Returns the number of deleted bookings. */
+export async function deleteUserBookings(
+  transaction: Transaction,
+  userId: string,
+): Promise<number> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('bookings')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return Number(numDeletedRows);
 }

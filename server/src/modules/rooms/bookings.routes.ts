@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendCreation } from '../../common/creation.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import type { RouterContext } from '../../routerContext.js';
 import {
@@ -17,7 +18,7 @@ export function createBookingsRouter({ requireUser, bookingService }: RouterCont
 
   router.post('/bookings', requireUser, async (req, res) => {
     const body = createBookingBodySchema.parse(req.body);
-    res.status(201).json(await bookingService.createBooking(res.locals.user, body));
+    sendCreation(res, await bookingService.createBooking(res.locals.user, body));
   });
 
   router.get('/bookings/:id', requireUser, async (req, res) => {

@@ -1,4 +1,5 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
 import { getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
@@ -27,7 +28,12 @@ import {
   type ListBookingsQuery,
   type ListRoomBookingsQuery,
 } from './bookings.schemas.js';
-import { assertRoomsVisible, canReadBooking, getTenantMembership } from './rooms.access.js';
+import {
+  assertRoomsVisible,
+  canReadBooking,
+  getTenantMembership,
+  ROOMS_CHANGE,
+} from './rooms.access.js';
 import { BOOKING_WRITES_PER_USER, ROOM_LIMITS } from './rooms.limits.js';
 import { findRoom, lockRoom } from './rooms.repository.js';
 
@@ -101,18 +107,25 @@ export class BookingService {
   }
 
   /** A repeated `clientId` returns the original booking before any validation. */
-  async createBooking(user: AuthenticatedUser, body: CreateBookingBody): Promise<Booking> {
+  async createBooking(
+    user: AuthenticatedUser,
+    body: CreateBookingBody,
+  ): Promise<Creation<Booking>> {
     assertRoomsVisible(user);
     await this.writeLimiter.countRequest(user.id);
-    const bookingId = await this.dependencies.db.transaction().execute(async transaction => {
-      // A concurrent replay waits for this lock, and then finds the original.
-      await this.services.userService.lockUser(transaction, user.id);
-      const originalId = body.clientId
-        ? await findBookingId(transaction, user.id, body.clientId)
-        : undefined;
-      return originalId ?? this.reserveRoom(transaction, user.id, body);
-    });
-    return this.getBooking(user, bookingId);
+    const { bookingId, isReplay } = await this.dependencies.db
+      .transaction()
+      .execute(async transaction => {
+        // A concurrent replay waits for this lock, and then finds the original.
+        await this.services.userService.lockUser(transaction, user.id);
+        const originalId = body.clientId
+          ? await findBookingId(transaction, user.id, body.clientId)
+          : undefined;
+        return originalId
+          ? { bookingId: originalId, isReplay: true }
+          : { bookingId: await this.reserveRoom(transaction, user.id, body), isReplay: false };
+      });
+    return { record: await this.getBooking(user, bookingId), isReplay };
   }
 
   /** Cancelling a cancelled booking changes nothing, so the call is safe to retry. */
@@ -173,7 +186,7 @@ export class BookingService {
         `Room ${roomId} has a booking between ${body.start} and ${body.end}`,
       );
     }
-    await pushService.publishChange(transaction, { userIds: [userId], topic: 'rooms' });
+    await pushService.broadcastChange(transaction, ROOMS_CHANGE);
     return bookingId;
   }
 }

@@ -7,6 +7,9 @@ import {
 import { ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { Booking } from './bookings.schemas.js';
 
+/** Every room or booking write changes a grid that all of the section's tenants and staff can read. */
+export const ROOMS_CHANGE = { audience: 'section:office', topic: 'rooms' } as const;
+
 function isOfficeTenant(user: AuthenticatedUser): boolean {
   return hasRole(user, 'office', 'member');
 }

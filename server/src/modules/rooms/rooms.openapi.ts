@@ -1,4 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { describeCreationResponse } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
 import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
@@ -7,9 +8,12 @@ import {
   roomChangeQuerySchema,
   roomDayQuerySchema,
   roomDaySchema,
-  roomFieldsSchema,
   roomSchema,
+  updateRoomBodySchema,
 } from './rooms.schemas.js';
+
+const BOOKING_CONFLICT_DESCRIPTION =
+  'Returns 409 room_has_bookings with params.bookingCount when it would cancel bookings, unless onConflict allows that';
 
 const roomResponse = describeJsonResponse('The room', roomSchema);
 
@@ -23,10 +27,12 @@ export const roomOperations: RouteConfig[] = [
   },
   {
     operationId: 'createRoom',
+    description:
+      'A repeated clientId updates its room while that has version 1. Names are unique, ignoring case',
     method: 'post',
     path: '/rooms',
     request: { body: describeJsonBody(createRoomBodySchema) },
-    responses: { 201: roomResponse },
+    responses: { 201: describeCreationResponse('The room', roomSchema) },
   },
   {
     operationId: 'getRoom',
@@ -37,17 +43,19 @@ export const roomOperations: RouteConfig[] = [
   },
   {
     operationId: 'updateRoom',
+    description: BOOKING_CONFLICT_DESCRIPTION,
     method: 'put',
     path: '/rooms/{id}',
     request: {
       params: idParamsSchema,
       query: roomChangeQuerySchema,
-      body: describeJsonBody(roomFieldsSchema),
+      body: describeJsonBody(updateRoomBodySchema),
     },
     responses: { 200: roomResponse },
   },
   {
     operationId: 'removeRoom',
+    description: BOOKING_CONFLICT_DESCRIPTION,
     method: 'delete',
     path: '/rooms/{id}',
     request: { params: idParamsSchema, query: roomChangeQuerySchema },

@@ -14,8 +14,15 @@ function removeSeconds(time: string): string {
   return time.slice(0, 'HH:mm'.length);
 }
 
-function toRoom({ id, name, capacity, openFrom, openTo }: RoomRow): Room {
-  return { id, name, capacity, openFrom: removeSeconds(openFrom), openTo: removeSeconds(openTo) };
+function toRoom({ id, name, capacity, openFrom, openTo, version }: RoomRow): Room {
+  return {
+    id,
+    name,
+    capacity,
+    openFrom: removeSeconds(openFrom),
+    openTo: removeSeconds(openTo),
+    version,
+  };
 }
 
 function selectRooms(db: Database): SelectQueryBuilder<DB, 'rooms', RoomRow> {
@@ -51,6 +58,29 @@ export async function lockRoom(
   return row && toRoom(row);
 }
 
+/** Waits for the transactions that hold `lockRoom`, so their bookings are visible afterwards. */
+export async function lockRoomForUpdate(
+  transaction: Transaction,
+  roomId: string,
+): Promise<Room | undefined> {
+  const row = await selectRooms(transaction)
+    .where('id', '=', roomId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return row && toRoom(row);
+}
+
+/** Locks the room that has `clientId`, which may have been removed since. */
+export async function lockCreatedRoom(transaction: Transaction, clientId: string): Promise<Room> {
+  const row = await transaction
+    .selectFrom('rooms')
+    .selectAll()
+    .where('clientId', '=', clientId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return toRoom(row);
+}
+
 /** Loads the room and its active bookings that overlap `day` in one round trip. */
 export async function findRoomOccupancy(
   db: Database,
@@ -78,32 +108,27 @@ export async function findRoomOccupancy(
   };
 }
 
-/** A repeated `clientId` returns the room that it created, unchanged. */
-export async function insertRoom(db: Database, room: CreateRoomBody): Promise<Room> {
+/** Returns undefined when a room has `room.clientId`. */
+export async function insertRoom(db: Database, room: CreateRoomBody): Promise<Room | undefined> {
   const row = await db
     .insertInto('rooms')
     .values(room)
-    // DO NOTHING would return no row.
-    .onConflict(conflict =>
-      conflict.column('clientId').doUpdateSet({ clientId: room.clientId ?? null }),
-    )
+    .onConflict(conflict => conflict.column('clientId').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
-  return toRoom(row);
+    .executeTakeFirst();
+  return row && toRoom(row);
 }
 
-/** Waits for the transactions that hold `lockRoom`, so their bookings are visible afterwards. */
 export async function updateRoomRow(
   transaction: Transaction,
   roomId: string,
   changes: RoomFields | { removedAt: Date },
-): Promise<Room | undefined> {
+): Promise<Room> {
   const row = await transaction
     .updateTable('rooms')
     .set(changes)
     .where('id', '=', roomId)
-    .where('removedAt', 'is', null)
     .returningAll()
-    .executeTakeFirst();
-  return row && toRoom(row);
+    .executeTakeFirstOrThrow();
+  return toRoom(row);
 }

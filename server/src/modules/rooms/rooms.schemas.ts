@@ -7,6 +7,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../../common/schemas.js';
+import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { ROOM_LIMITS } from './rooms.limits.js';
 
 const roomNameSchema = createLineSchema(ROOM_LIMITS.roomNameMaxLength);
@@ -23,6 +24,7 @@ export const roomSchema = z
     capacity: z.int(),
     openFrom: openingTimeSchema,
     openTo: openingTimeSchema,
+    version: versionSchema,
   })
   .meta({ id: 'Room' });
 export type Room = z.infer<typeof roomSchema>;
@@ -33,7 +35,7 @@ export type ListRoomsQuery = z.infer<typeof pageQuerySchema>;
 export const roomCursorSchema = z.object({ name: roomNameSchema });
 export type RoomCursor = z.infer<typeof roomCursorSchema>;
 
-export const roomFieldsSchema = z
+const roomFieldsSchema = z
   .object({
     name: roomNameSchema,
     capacity: z.int().min(1).max(ROOM_LIMITS.roomMaxCapacity),
@@ -46,6 +48,9 @@ export const roomFieldsSchema = z
     params: { code: 'room_closes_before_opening' },
   });
 export type RoomFields = z.infer<typeof roomFieldsSchema>;
+
+export const updateRoomBodySchema = roomFieldsSchema.safeExtend({ version: expectedVersionSchema });
+export type UpdateRoomBody = z.infer<typeof updateRoomBodySchema>;
 
 export const createRoomBodySchema = roomFieldsSchema.safeExtend({
   clientId: clientIdSchema.optional(),

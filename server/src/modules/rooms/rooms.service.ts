@@ -1,14 +1,17 @@
-import { isDeepStrictEqual } from 'node:util';
+import { randomUUID } from 'node:crypto';
 import { assertManager, type AuthenticatedUser } from '../../common/access.js';
+import type { Creation } from '../../common/creation.js';
+import { applyRetry } from '../../common/creationRetry.js';
 import { getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
+import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { UserServices } from '../users/users.module.js';
 import type { BookingCancellationService } from './bookingCancellation.service.js';
 import {
   getOpeningRange,
@@ -17,13 +20,15 @@ import {
   parseTimeRange,
 } from './bookingRules.js';
 import { lockFutureBookings } from './bookings.repository.js';
-import { assertRoomsVisible } from './rooms.access.js';
+import { assertRoomsVisible, ROOMS_CHANGE } from './rooms.access.js';
 import { ROOM_WRITES_PER_USER } from './rooms.limits.js';
 import {
   findRoom,
   findRoomOccupancy,
   insertRoom,
   listRoomPage,
+  lockCreatedRoom,
+  lockRoomForUpdate,
   updateRoomRow,
 } from './rooms.repository.js';
 import {
@@ -34,6 +39,7 @@ import {
   type RoomChangeQuery,
   type RoomDay,
   type RoomFields,
+  type UpdateRoomBody,
 } from './rooms.schemas.js';
 
 /** Awaits a `statement` that writes `name`, and reports a duplicate at its field. */
@@ -59,12 +65,20 @@ function assertCancellationAllowed(
   }
 }
 
+async function lockExistingRoom(transaction: Transaction, roomId: string): Promise<Room> {
+  const room = await lockRoomForUpdate(transaction, roomId);
+  if (!room) {
+    throw new NotFoundError('Room', roomId);
+  }
+  return room;
+}
+
 export class RoomService {
   private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly services: MembershipServices & NotificationServices,
+    private readonly services: NotificationServices & UserServices,
     private readonly cancellationService: BookingCancellationService,
   ) {
     this.writeLimiter = new RateLimiter(dependencies.pool, ROOM_WRITES_PER_USER);
@@ -98,44 +112,37 @@ export class RoomService {
     return { date, slots: listSlots(opening, occupancy.occupiedRanges) };
   }
 
-  /** A repeated `clientId` updates its room: the manager may have edited the form before the retry. */
-  async createRoom(
+  createRoom(
     user: AuthenticatedUser,
-    { clientId, ...fields }: CreateRoomBody,
-  ): Promise<Room> {
-    const room = await this.runManagerChange(user, transaction =>
-      mapNameViolation(insertRoom(transaction, { ...fields, clientId }), fields.name),
-    );
-    if (isDeepStrictEqual(room, { ...fields, id: room.id })) {
-      return room;
-    }
-    return this.updateRoom(user, room.id, fields, { onConflict: 'refuse' });
+    { clientId = randomUUID(), ...fields }: CreateRoomBody,
+  ): Promise<Creation<Room>> {
+    return this.runManagerChange(user, async transaction => {
+      // Concurrent requests that have the same clientId would otherwise conflict on the name.
+      await this.services.userService.lockUser(transaction, user.id);
+      const room = await mapNameViolation(
+        insertRoom(transaction, { ...fields, clientId }),
+        fields.name,
+      );
+      if (room) {
+        return { record: room, isReplay: false };
+      }
+      const original = await lockCreatedRoom(transaction, clientId);
+      return applyRetry(original, fields, () =>
+        this.applyFields(transaction, original.id, fields, { onConflict: 'refuse' }),
+      );
+    });
   }
 
   async updateRoom(
     user: AuthenticatedUser,
     roomId: string,
-    fields: RoomFields,
+    { version, ...fields }: UpdateRoomBody,
     query: RoomChangeQuery,
   ): Promise<Room> {
-    const { clock, config } = this.dependencies;
     assertRoomsVisible(user);
     return this.runManagerChange(user, async transaction => {
-      const room = await mapNameViolation(updateRoomRow(transaction, roomId, fields), fields.name);
-      if (!room) {
-        throw new NotFoundError('Room', roomId);
-      }
-      const bookings = await lockFutureBookings(transaction, { roomId }, clock.now());
-      const conflictingBookings = bookings.filter(
-        booking => !isWithinOpeningHours(parseTimeRange(booking), room, config.TIME_ZONE),
-      );
-      assertCancellationAllowed(roomId, conflictingBookings.length, query);
-      await this.cancellationService.cancelBookings(
-        transaction,
-        conflictingBookings,
-        'hours_changed',
-      );
-      return room;
+      assertCurrentVersion(await lockExistingRoom(transaction, roomId), version);
+      return this.applyFields(transaction, roomId, fields, query);
     });
   }
 
@@ -143,13 +150,34 @@ export class RoomService {
     assertRoomsVisible(user);
     await this.runManagerChange(user, async transaction => {
       const now = this.dependencies.clock.now();
-      if (!(await updateRoomRow(transaction, roomId, { removedAt: now }))) {
-        throw new NotFoundError('Room', roomId);
-      }
+      await lockExistingRoom(transaction, roomId);
+      await updateRoomRow(transaction, roomId, { removedAt: now });
       const bookings = await lockFutureBookings(transaction, { roomId }, now);
       assertCancellationAllowed(roomId, bookings.length, query);
       await this.cancellationService.cancelBookings(transaction, bookings, 'room_removed');
     });
+  }
+
+  /** Updates a locked room, and cancels the bookings outside its new opening hours. */
+  private async applyFields(
+    transaction: Transaction,
+    roomId: string,
+    fields: RoomFields,
+    query: RoomChangeQuery,
+  ): Promise<Room> {
+    const { clock, config } = this.dependencies;
+    const room = await mapNameViolation(updateRoomRow(transaction, roomId, fields), fields.name);
+    const bookings = await lockFutureBookings(transaction, { roomId }, clock.now());
+    const conflictingBookings = bookings.filter(
+      booking => !isWithinOpeningHours(parseTimeRange(booking), room, config.TIME_ZONE),
+    );
+    assertCancellationAllowed(roomId, conflictingBookings.length, query);
+    await this.cancellationService.cancelBookings(
+      transaction,
+      conflictingBookings,
+      'hours_changed',
+    );
+    return room;
   }
 
   /** Runs `change` in a transaction, after which the apps of the section refetch the rooms. */
@@ -157,17 +185,11 @@ export class RoomService {
     user: AuthenticatedUser,
     change: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const { membershipService, pushService } = this.services;
     assertManager(user, 'office');
     await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const result = await change(transaction);
-      const userIds = await membershipService.listSectionUserIds(transaction, 'office', [
-        'member',
-        'staff',
-        'manager',
-      ]);
-      await pushService.publishChange(transaction, { userIds, topic: 'rooms' });
+      await this.services.pushService.broadcastChange(transaction, ROOMS_CHANGE);
       return result;
     });
   }
