@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { callFactory } from '../../test/support/testServer';
+import { callApi, callFactory } from '../../test/support/testServer';
 import { clickButton, getButton, signIn } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -74,4 +74,50 @@ test("a manager's properties", async ({ page }) => {
   await page.goto('/staff/apartment/accounts');
   await clickButton(page, 'Okafor household');
   await saveScreenshot(page, 'properties-account', '3 Linden Court, ground floor');
+});
+
+test('a contract that starts later', async ({ page }) => {
+  const { tenant } = await callFactory('createTenantWithContract');
+  const property = await callFactory('createProperty', { label: '1 Alder Yard, flat 2' });
+  await callFactory('createContract', {
+    billingAccountId: tenant.billingAccountId,
+    propertyId: property.id,
+    startDate: '2030-03-01',
+    endDate: '2031-02-28',
+  });
+  await signIn(page, tenant.email);
+  await page.goto('/sections/apartment/contracts');
+  await saveScreenshot(page, 'contracts-upcoming', 'Starting later');
+  await clickButton(page, property.label);
+  await saveScreenshot(page, 'contracts-upcoming-detail', 'Read the contract');
+});
+
+test('a contract for a tenant who has not joined', async ({ page }) => {
+  const account = await callFactory('createBillingAccount', {
+    section: 'apartment',
+    name: 'Weber household',
+  });
+  await signIn(page, (await callFactory('createManager', { section: 'apartment' })).email);
+  await page.goto(`/staff/apartment/accounts/${account.id}`);
+  await clickButton(page, 'Contracts');
+  await clickButton(page, 'New contract');
+  await page.getByText(/nobody is notified/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'contracts-staff-not-joined', /nobody is notified/);
+});
+
+test('a contract that another manager edits', async ({ page }) => {
+  const manager = await callFactory('createManager', { section: 'apartment' });
+  const { contract } = await callFactory('createTenantWithContract');
+  const { billingAccountId } = await callFactory('createTenant', {
+    accountName: 'Silva household',
+  });
+  await signIn(page, manager.email);
+  await page.goto(`/contracts/${contract.id}`);
+  await clickButton(page, 'Edit contract');
+  await page.getByLabel('Contract number').fill('TA-2027-204');
+  await callApi(manager, 'PUT', `/contracts/${contract.id}`, { ...contract, billingAccountId });
+  await clickButton(page, 'Save');
+  await saveScreenshot(page, 'contracts-staff-conflict', 'Check the form');
+  await clickButton(page, 'Check the form');
+  await saveScreenshot(page, 'contracts-staff-merged', 'See what changed');
 });

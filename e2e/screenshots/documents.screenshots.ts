@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { callFactory } from '../../test/support/testServer';
+import { callApi, callFactory } from '../../test/support/testServer';
 import { clickButton, getButton, signIn } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -39,6 +39,9 @@ test('wrong codes and the lock', async ({ page }) => {
   await page.goto(`/documents/${document.id}`);
   await clickButton(page, /^Sign$/);
   await saveScreenshot(page, 'documents-code', 'Check your email');
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Sign$/);
+  await saveScreenshot(page, 'documents-code-kept', /^We already sent a code/);
   await page.getByLabel('6-digit code').fill('482913');
   await saveScreenshot(page, 'documents-code-wrong', /^2 attempts left/);
 
@@ -71,8 +74,26 @@ test('the staff tools', async ({ page }) => {
   const file = {
     name: 'Summer school agreement.pdf',
     mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7\n%%EOF\n'),
+    buffer: Buffer.from(await callFactory('renderPdf')),
   };
   await (await fileChooser).setFiles(file);
   await saveScreenshot(page, 'documents-staff-send', 'Tap to replace');
+});
+
+test('a document whose expert has left', async ({ page }) => {
+  const { expert, staff } = await callFactory('createDocument');
+  await callApi(expert, 'DELETE', '/me');
+  await signIn(page, staff.email);
+  await page.goto('/notifications');
+  await saveScreenshot(page, 'documents-expert-left-notice', /the expert has left/);
+  await clickButton(page, /the expert has left/);
+  await saveScreenshot(page, 'documents-expert-left', 'Withdrawn before signing');
+});
+
+test('a certificate that is about to expire', async ({ page }) => {
+  await signIn(page, (await callFactory('createManager', { section: 'expert' })).email);
+  // The development certificate expires on 1 January 2049.
+  await page.clock.setSystemTime('2048-12-20T09:00:00Z');
+  await page.goto('/staff/expert/documents');
+  await saveScreenshot(page, 'documents-staff-certificate', /^Signing stops on/);
 });

@@ -79,3 +79,23 @@ test("a manager's rooms", async ({ page }) => {
   await clickButton(page, 'Save');
   await saveScreenshot(page, 'rooms-staff-hours-conflict', 'Save and cancel them');
 });
+
+test('a booking without a response', async ({ page }) => {
+  const room = await callFactory('createRoom', { name: 'Noether' });
+  await signIn(page, (await callFactory('createOfficeTenant')).email);
+  await page.goto(`/rooms/${room.id}`);
+  await clickDay(page, 1);
+  await clickSlot(page, '10:00');
+  await page.route('**/bookings', route => route.abort(), { times: 1 });
+  await clickButton(page, 'Confirm booking');
+  await saveScreenshot(page, 'rooms-unconfirmed', /^We have no confirmation/);
+
+  await page.route('**/bookings', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await clickButton(page, 'Confirm booking');
+  await saveScreenshot(page, 'rooms-unconfirmed-saved', /10:30 went through/);
+  await clickSlot(page, '11:00');
+  await clickButton(page, 'Confirm booking');
+  await saveScreenshot(page, 'rooms-already-booked', 'Open that booking');
+  await clickButton(page, 'Open that booking');
+  await page.getByText('Room booked').waitFor();
+});

@@ -1,15 +1,17 @@
-import type { QueryParams, RequestBody, Schemas } from './api';
+import type { EditableFields, QueryParams, RequestBody, Schemas } from './api';
 
 export type Contract = Schemas['Contract'];
-export type ContractFields = RequestBody<'updateContract'>;
+export type ContractFields = EditableFields<'updateContract'>;
 export type ContractFilter = QueryParams<'listContracts'>;
 export type ContractStatus = Schemas['ContractStatus'];
 export type NewContract = RequestBody<'createContract'>;
 
 export type ContractAction = 'end' | 'reopen';
+/** Divides the status "active" at the first day of the term. */
+export type ContractPhase = ContractStatus | 'upcoming';
 
 export type Property = Schemas['Property'];
-export type PropertyFields = RequestBody<'updateProperty'>;
+export type PropertyFields = EditableFields<'updateProperty'>;
 export type PropertyFilter = QueryParams<'listProperties'>;
 export type RentedProperty = NonNullable<Contract['property']>;
 

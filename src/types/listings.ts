@@ -1,4 +1,4 @@
-import type { QueryParams, RequestBody, Schemas } from './api';
+import type { EditableFields, QueryParams, RequestBody, Schemas } from './api';
 
 export type Listing = Schemas['ExpertListing'];
 export type ListingContact = Schemas['ListingContact'];
@@ -8,5 +8,5 @@ export type ListingTotals = Schemas['ListingTotals'];
 
 export type ListingFilter = QueryParams<'listListings'>;
 export type OwnListingFilter = QueryParams<'listOwnListings'>;
-export type ListingContent = RequestBody<'updateListing'>;
+export type ListingContent = EditableFields<'updateListing'>;
 export type ListingDraft = RequestBody<'createListing'>;

@@ -1,4 +1,4 @@
-import type { QueryParams, RequestBody, Schemas } from './api';
+import type { EditableFields, QueryParams, RequestBody, Schemas } from './api';
 
 export type Booking = Schemas['Booking'];
 export type BookingFilter = NonNullable<QueryParams<'listBookings'>['filter']>;
@@ -7,7 +7,7 @@ export type NewRoom = RequestBody<'createRoom'>;
 export type Room = Schemas['Room'];
 export type RoomChangeOptions = QueryParams<'updateRoom'>;
 export type RoomDay = Schemas['RoomDay'];
-export type RoomFields = RequestBody<'updateRoom'>;
+export type RoomFields = EditableFields<'updateRoom'>;
 export type RoomSlot = Schemas['RoomSlot'];
 
 /** UTC timestamps of one format, which therefore compare as strings. `end` is exclusive. */

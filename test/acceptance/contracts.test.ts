@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { endSession } from '../../src/services/session';
 import { setUpApiProxy } from '../support/apiProxy';
+import { uploadPdf } from '../support/pdfs';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
@@ -122,8 +123,7 @@ describe('a manager', () => {
     await pressControl('radio', name);
     await fillField('Contract number', randomUUID());
     await pressControl('radio', '2 years');
-    await pickFile(platform, '%PDF-1.4\n%%EOF\n');
-    await screen.findByRole('button', { name: 'Lease.pdf', disabled: false });
+    await uploadPdf(platform, 'Lease.pdf');
     await pressButton('Add contract');
 
     expect(await screen.findByText(/^2[34] months left$/)).toBeOnTheScreen();
@@ -219,8 +219,7 @@ describe('overlapping contracts', () => {
     await pressControl('radio', accountName);
     await fillField('Contract number', randomUUID());
     await pressControl('radio', '1 year');
-    await pickFile(platform, '%PDF-1.4\n%%EOF\n');
-    await screen.findByRole('button', { name: 'Lease.pdf', disabled: false });
+    await uploadPdf(platform, 'Lease.pdf');
     await pressButton('Add contract');
     return contract;
   }

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { setUpApiProxy } from '../support/apiProxy';
 import { setOnline } from '../support/device';
+import { pressAndLoseResponse } from '../support/lostResponse';
 import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { waitUntilQueueEmpty } from '../support/stores';
@@ -168,5 +169,50 @@ describe('an expert', () => {
     await pressButton(action);
 
     expect(await screen.findByText(expectedTotal)).toBeOnTheScreen();
+  });
+});
+
+describe('a listing', () => {
+  it('is published once, with a title that is corrected after a lost response', async () => {
+    const expert = await callFactory('createMember', { section: 'expert' });
+    await renderApp({ user: expert, apiBaseUrl: proxy.url, initialUrl: 'quadra://listings/new' });
+    await fillField('Title', 'Tax advise');
+    await fillField('Field', 'Tax');
+    await fillField('Description', 'Annual returns.');
+    await pressAndLoseResponse(proxy, 'Publish', 'POST /listings');
+
+    await fillField('Title', 'Tax advice');
+    await pressButton('Publish');
+
+    await screen.findByText('Listing published');
+    const { body } = await callApi(expert, 'GET', '/listings/own');
+    expect(body.items).toMatchObject([{ title: 'Tax advice' }]);
+  });
+
+  it('keeps the edits from two phones', async () => {
+    const { expert, listing, listingUrl } = await createUniqueListing();
+    const path = `/listings/${listing.id}`;
+    await renderApp({ user: expert, initialUrl: `${listingUrl}/edit` });
+    await fillField('Title', 'Trade marks');
+    await callApi(expert, 'PUT', path, { ...listing, description: 'By appointment.' });
+    await pressButton('Save');
+    await pressButton('Check the form');
+
+    await pressButton('Save');
+
+    await screen.findByText('Listing saved');
+    const { body } = await callApi(expert, 'GET', path);
+    expect(body).toMatchObject({ title: 'Trade marks', description: 'By appointment.' });
+  });
+
+  it("counts a new enquiry on its expert's open screen", async () => {
+    const { expert, listing, reader } = await createUniqueListing();
+    await waitUntilPushRegistered(await renderApp({ user: expert, initialUrl: OWN_LISTINGS_URL }));
+    await screen.findByText('No enquiries yet');
+
+    const { body } = await callApi(reader, 'POST', `/listings/${listing.id}/contact`);
+    await postMessage(reader, { id: body.threadId }, 'Are you free on Monday?');
+
+    expect(await screen.findByText('1 enquiry so far')).toBeOnTheScreen();
   });
 });

@@ -1,17 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
-import { getCalendar } from '../support/calendar';
+import { pressAndLoseResponse } from '../support/lostResponse';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { selectTomorrow } from '../support/rooms';
 import { callApi, callFactory } from '../support/testServer';
 
 const CONFLICT_MESSAGE = 'That time is already booked. Please choose another.';
 
 const proxy = setUpApiProxy();
-
-async function selectTomorrow() {
-  const calendar = await getCalendar();
-  return pressControl('radio', calendar.formatDay(calendar.addDays(calendar.getToday(), 1)));
-}
 
 async function selectSlots(firstTime, lastTime) {
   await pressControl('checkbox', firstTime);
@@ -208,10 +204,7 @@ describe('an office manager', () => {
     await pressButton('New room');
     await fillField('Name', 'Loft');
     await fillField('Seats', '12');
-    proxy.disconnectBeforeResponse('POST /rooms');
-    await pressButton('Add room');
-    await screen.findByText(/^We can’t reach Quadra/);
-    proxy.isReachable = true;
+    await pressAndLoseResponse(proxy, 'Add room', 'POST /rooms');
 
     await fillField('Seats', '14');
     await pressButton('Add room');

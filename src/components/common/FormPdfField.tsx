@@ -16,7 +16,7 @@ import { Touchable } from './Touchable';
 
 type FormPdfFieldProps<Values extends FieldValues> = Omit<FormPickerProps<Values>, 'validate'> & {
   /** The name of the PDF that the record already has. */
-  initialFileName?: string;
+  savedFileName?: string;
   onUploaded?: (pdf: UploadedPdf) => void;
 };
 
@@ -27,18 +27,19 @@ export function FormPdfField<Values extends FieldValues>({
   label,
   hint,
   isRequired = false,
-  initialFileName,
+  savedFileName,
   onUploaded,
 }: FormPdfFieldProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
   const megabytes = toMegabytes(useServerConfig().limits.pdfMaxBytes);
-  const [fileName, setFileName] = useState(initialFileName);
+  const [uploadedFileName, setUploadedFileName] = useState<string>();
   const upload = usePdfUpload(selectUpload);
   const { field, fieldState } = useController({ control, name, rules: { validate: validateUrl } });
+  const fileName = field.value ? uploadedFileName : savedFileName;
 
   function selectUpload(pdf: UploadedPdf): void {
-    setFileName(pdf.name);
+    setUploadedFileName(pdf.name);
     field.onChange(pdf.url);
     onUploaded?.(pdf);
   }

@@ -4,7 +4,11 @@ import { SECTION_APPEARANCE } from '../../config/sections';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Contract } from '../../types/contracts';
-import { describeRemainingTime, describeTerm } from '../../utils/contracts/contracts';
+import {
+  describeRemainingTime,
+  describeTerm,
+  getContractPhase,
+} from '../../utils/contracts/contracts';
 import { describeSize } from '../../utils/contracts/properties';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, Divider, IconTile, ListRow } from '../common';
@@ -23,8 +27,9 @@ export function ContractCard({
   onPress,
 }: ContractCardProps): React.JSX.Element {
   const calendar = useCalendar();
-  const { section, status, number, tenantName, property } = contract;
-  const tone = status === 'active' ? SECTION_APPEARANCE[section].tone : 'neutral';
+  const { section, number, tenantName, property } = contract;
+  const phase = getContractPhase(contract, calendar);
+  const tone = phase === 'active' ? SECTION_APPEARANCE[section].tone : 'neutral';
   const remainingTime = describeRemainingTime(contract, calendar);
   const texts =
     titleField === 'property' && property
@@ -44,7 +49,7 @@ export function ContractCard({
             </AppText>
           )}
         </View>
-        <ContractStatusBadge status={status} />
+        <ContractStatusBadge phase={phase} />
       </View>
     </Card>
   );

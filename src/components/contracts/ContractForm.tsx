@@ -1,16 +1,18 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmation } from '../../hooks/common/useConfirmation';
+import { usePrefilledField } from '../../hooks/common/usePrefilledField';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useOverlapLookup } from '../../hooks/contracts/useOverlapLookup';
 import type { Section } from '../../types/api';
 import type { Contract, ContractFields, ContractValues } from '../../types/contracts';
+import type { LabelledValue } from '../../types/forms';
 import type { BillingAccount } from '../../types/memberships';
 import { describeOverlap } from '../../utils/contracts/contracts';
 import {
-  AppText,
   Card,
   ConfirmDialog,
   FormLayout,
@@ -20,6 +22,7 @@ import {
 } from '../common';
 import { BillingAccountField } from '../memberships/BillingAccountField';
 import { PropertyField } from '../properties/PropertyField';
+import { TenantNotice } from './TenantNotice';
 import { TermFields } from './TermFields';
 
 /** An existing overlap is reported again only when one of these changes. */
@@ -29,9 +32,13 @@ type ContractFormProps = {
   /** Undefined for a new contract. */
   contractId?: string;
   section: Section;
+  /** For an existing contract, these change when someone else's edit is merged. */
   initialValues: Omit<ContractValues, 'pdfUrl'>;
-  /** The names of the records that the form starts with. */
+  /** The names of the records in `initialValues`. */
   initialTitles: { tenant?: string; property?: string; pdf?: string };
+  /** True when the initial property came with the initial tenant, and so follows the tenant. */
+  isPropertyPrefilled?: boolean;
+  remoteChanges?: LabelledValue[];
   /** `pdfUrl` is empty when an existing contract keeps its PDF. */
   onSubmit: (fields: Required<ContractFields>) => Promise<unknown>;
 };
@@ -41,24 +48,31 @@ export function ContractForm({
   section,
   initialValues,
   initialTitles,
+  isPropertyPrefilled = false,
+  remoteChanges,
   onSubmit,
 }: ContractFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { limits } = useServerConfig();
-  const form = useForm<ContractValues>({ defaultValues: { ...initialValues, pdfUrl: '' } });
-  const [prefillAccount, setPrefillAccount] = useState<BillingAccount | null>(null);
+  const form = useRecordForm<ContractValues>({ ...initialValues, pdfUrl: '' });
+  const [accountId, propertyId] = useWatch({
+    control: form.control,
+    name: ['billingAccountId', 'propertyId'],
+  });
+  const propertyField = usePrefilledField(
+    form,
+    'propertyId',
+    isPropertyPrefilled ? initialValues.propertyId : '',
+  );
+  const [selectedAccount, setSelectedAccount] = useState<BillingAccount | null>(null);
   const overlapLookup = useOverlapLookup();
   const { question, requestConfirmation } = useConfirmation<Contract>();
   const mode = contractId === undefined ? 'new' : 'edit';
 
-  /** Never replaces a property that the manager chose. */
-  function prefillProperty(account: BillingAccount | null): void {
-    const propertyId = form.getValues('propertyId');
-    if (propertyId === '' || propertyId === prefillAccount?.propertyId) {
-      form.setValue('propertyId', account?.propertyId ?? '');
-      setPrefillAccount(account);
-    }
+  function selectAccount(account: BillingAccount | null): void {
+    setSelectedAccount(account);
+    propertyField.suggestValue(account?.propertyId ?? '');
   }
 
   async function submitContract(values: ContractValues): Promise<void> {
@@ -76,6 +90,7 @@ export function ContractForm({
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(`contracts.${mode}`)} subtitle={t(`sections.${section}`)} />}
+      remoteChanges={remoteChanges}
       submitLabel={t(mode === 'new' ? 'contracts.add' : 'common.save')}
       onSubmit={submitContract}
     >
@@ -86,15 +101,18 @@ export function ContractForm({
           section={section}
           label={t('contracts.tenant')}
           initialTitle={initialTitles.tenant}
-          onSelect={prefillProperty}
+          onSelect={selectAccount}
           isRequired
         />
         <PropertyField
-          key={prefillAccount?.id}
           control={form.control}
           name="propertyId"
           section={section}
-          initialTitle={prefillAccount?.propertyLabel ?? initialTitles.property}
+          initialTitle={
+            propertyId === selectedAccount?.propertyId
+              ? selectedAccount.propertyLabel
+              : initialTitles.property
+          }
         />
         <FormTextField
           control={form.control}
@@ -113,15 +131,11 @@ export function ContractForm({
           control={form.control}
           name="pdfUrl"
           label={t('contracts.fields.pdf')}
-          initialFileName={initialTitles.pdf}
+          savedFileName={initialTitles.pdf}
           isRequired={mode === 'new'}
         />
       </Card>
-      {mode === 'new' && (
-        <AppText variant="caption" color="mutedText" align="center">
-          {t('contracts.notifyHint')}
-        </AppText>
-      )}
+      {mode === 'new' && accountId !== '' && <TenantNotice accountId={accountId} />}
       {question && (
         <ConfirmDialog
           isVisible

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import type { ContractStatus } from '../../types/contracts';
+import type { Tone } from '../../config/theme';
+import type { ContractPhase } from '../../types/contracts';
 import { Badge } from '../common';
 
-type ContractStatusBadgeProps = { status: ContractStatus };
+const PHASE_TONES: Record<ContractPhase, Tone> = {
+  upcoming: 'info',
+  active: 'success',
+  ended: 'neutral',
+};
 
-export function ContractStatusBadge({ status }: ContractStatusBadgeProps): React.JSX.Element {
+type ContractStatusBadgeProps = { phase: ContractPhase };
+
+export function ContractStatusBadge({ phase }: ContractStatusBadgeProps): React.JSX.Element {
   const { t } = useTranslation();
-  return (
-    <Badge
-      label={t(`contracts.status.${status}`)}
-      tone={status === 'active' ? 'success' : 'neutral'}
-    />
-  );
+  return <Badge label={t(`contracts.status.${phase}`)} tone={PHASE_TONES[phase]} />;
 }

@@ -5,6 +5,7 @@ import type { Contract } from '../../types/contracts';
 import {
   describeRemainingTime,
   describeTerm,
+  getContractPhase,
   getElapsedPercent,
 } from '../../utils/contracts/contracts';
 import { AppText, Card, DetailRow, Divider, Overline, ProgressBar } from '../common';
@@ -15,7 +16,8 @@ type ContractTermCardProps = { contract: Contract };
 export function ContractTermCard({ contract }: ContractTermCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { status, startDate, endDate, terminationDate } = contract;
+  const { startDate, endDate, terminationDate } = contract;
+  const phase = getContractPhase(contract, calendar);
   const remainingTime = describeRemainingTime(contract, calendar);
 
   return (
@@ -23,9 +25,9 @@ export function ContractTermCard({ contract }: ContractTermCardProps): React.JSX
       <View>
         <View style={styles.heading}>
           <Overline>{t('contracts.term.title')}</Overline>
-          <ContractStatusBadge status={status} />
+          <ContractStatusBadge phase={phase} />
         </View>
-        <AppText variant="title" color={status === 'active' ? 'link' : 'text'}>
+        <AppText variant="title" color={phase === 'active' ? 'link' : 'text'}>
           {remainingTime ?? describeTerm(contract, calendar)}
         </AppText>
       </View>

@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useOnChange } from '../../hooks/common/useOnChange';
+import { usePrefilledField } from '../../hooks/common/usePrefilledField';
 import type { ContractValues } from '../../types/contracts';
 import { getTermEndDate } from '../../utils/contracts/contracts';
 import { Card, ChipGroup, FormDateField } from '../common';
@@ -13,6 +16,20 @@ export function TermFields({ form }: TermFieldsProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  const endDateField = usePrefilledField(form, 'endDate');
+  const [chosenYearCount, setChosenYearCount] = useState<number>();
+  const getEndDate = (yearCount: number): string => getTermEndDate(startDate, yearCount, calendar);
+
+  useOnChange(startDate, () => {
+    if (chosenYearCount) {
+      endDateField.suggestValue(getEndDate(chosenYearCount));
+    }
+  });
+
+  function selectTermEnd(date: string): void {
+    setChosenYearCount(TERM_YEAR_COUNTS.find(count => getEndDate(count) === date));
+    endDateField.applyValue(date);
+  }
 
   return (
     <Card title={t('contracts.term.title')}>
@@ -38,13 +55,11 @@ export function TermFields({ form }: TermFieldsProps): React.JSX.Element {
       <ChipGroup
         label={t('contracts.term.length')}
         options={TERM_YEAR_COUNTS.map(count => ({
-          value: getTermEndDate(startDate, count, calendar),
+          value: getEndDate(count),
           label: t('contracts.term.years', { count }),
         }))}
         value={endDate}
-        onChange={date =>
-          form.setValue('endDate', date, { shouldDirty: true, shouldValidate: true })
-        }
+        onChange={selectTermEnd}
       />
     </Card>
   );

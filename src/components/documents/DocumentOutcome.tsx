@@ -10,7 +10,10 @@ type DocumentOutcomeProps = { document: SignDocument };
 export function DocumentOutcome({ document }: DocumentOutcomeProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { status, expertName, closedAt, declineReason } = document;
+  const { status, expertName, closedAt, declineReason, withdrawalReason } = document;
+  const reason = withdrawalReason
+    ? t(`documents.withdrawalReasons.${withdrawalReason}`)
+    : declineReason;
 
   if (status === 'awaiting' || !closedAt) {
     return null;
@@ -31,9 +34,9 @@ export function DocumentOutcome({ document }: DocumentOutcomeProps): React.JSX.E
           })}
         </AppText>
       </StatusCard>
-      {declineReason !== null && (
+      {reason !== null && (
         <Card title={t('documents.decline.label')}>
-          <AppText selectable>{declineReason}</AppText>
+          <AppText selectable>{reason}</AppText>
         </Card>
       )}
     </>

@@ -1,6 +1,8 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LabelledValue } from '../../types/forms';
 import type { Listing, ListingContent } from '../../types/listings';
 import { Card, ChipGroup, FormLayout, FormTextField, ScreenHeader } from '../common';
 
@@ -8,18 +10,20 @@ type ListingFormProps = {
   /** Undefined for a new listing. */
   listing?: Listing;
   suggestedFields: string[];
+  remoteChanges?: LabelledValue[];
   onSubmit: (content: ListingContent) => Promise<unknown>;
 };
 
 export function ListingForm({
   listing,
   suggestedFields,
+  remoteChanges,
   onSubmit,
 }: ListingFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const { title = '', field = '', description = '', status = 'active' } = listing ?? {};
-  const form = useForm<ListingContent>({ defaultValues: { title, field, description } });
+  const form = useRecordForm<ListingContent>({ title, field, description });
   const enteredField = useWatch({ control: form.control, name: 'field' });
 
   function selectField(suggestedField: string): void {
@@ -35,6 +39,7 @@ export function ListingForm({
           subtitle={t(`listings.visibility.${status}`)}
         />
       }
+      remoteChanges={remoteChanges}
       submitLabel={t(listing ? 'common.save' : 'listings.publish')}
       onSubmit={onSubmit}
     >

@@ -1,9 +1,15 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { Property, PropertyFields } from '../../types/contracts';
-import { normalizeArea, validateArea, validateRoomCount } from '../../utils/contracts/properties';
+import type { LabelledValue } from '../../types/forms';
+import {
+  normalizeArea,
+  removeTrailingZeros,
+  validateArea,
+  validateRoomCount,
+} from '../../utils/contracts/properties';
 import { Card, FormLayout, FormTextField, ScreenHeader } from '../common';
 
 type PropertyValues = Record<keyof PropertyFields, string>;
@@ -12,27 +18,31 @@ type PropertyFormProps = {
   section: Section;
   /** Undefined for a new property. */
   property?: Property;
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: PropertyFields) => Promise<unknown>;
 };
 
 function toFields({ area, rooms, ...texts }: PropertyValues): PropertyFields {
-  return { ...texts, area: normalizeArea(area), rooms: rooms.trim() ? Number(rooms) : null };
+  return {
+    ...texts,
+    area: removeTrailingZeros(normalizeArea(area)),
+    rooms: rooms.trim() ? Number(rooms) : null,
+  };
 }
 
 export function PropertyForm({
   section,
   property,
+  remoteChanges,
   onSubmit,
 }: PropertyFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const form = useForm<PropertyValues>({
-    defaultValues: {
-      label: property?.label ?? '',
-      area: property ? String(Number(property.area)) : '',
-      rooms: String(property?.rooms ?? ''),
-      description: property?.description ?? '',
-    },
+  const form = useRecordForm<PropertyValues>({
+    label: property?.label ?? '',
+    area: property ? removeTrailingZeros(property.area) : '',
+    rooms: String(property?.rooms ?? ''),
+    description: property?.description ?? '',
   });
 
   return (
@@ -44,6 +54,7 @@ export function PropertyForm({
           subtitle={t(`sections.${section}`)}
         />
       }
+      remoteChanges={remoteChanges}
       submitLabel={t(property ? 'common.save' : 'properties.add')}
       onSubmit={values => onSubmit(toFields(values))}
     >

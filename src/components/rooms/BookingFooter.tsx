@@ -12,16 +12,14 @@ import { AppText, Button } from '../common';
 
 type BookingFooterProps = {
   date: string;
-  range: TimeRange | null;
-  restartReason: SlotSelection['restartReason'];
+  selection: SlotSelection;
   isLoading: boolean;
-  onConfirm: () => void;
+  onConfirm: (range: TimeRange) => void;
 };
 
 export function BookingFooter({
   date,
-  range,
-  restartReason,
+  selection: { range, restartReason },
   isLoading,
   onConfirm,
 }: BookingFooterProps): React.JSX.Element {
@@ -55,7 +53,7 @@ export function BookingFooter({
         label={t('rooms.grid.confirm')}
         isDisabled={!range || !isOnline}
         isLoading={isLoading}
-        onPress={onConfirm}
+        onPress={() => range && onConfirm(range)}
       />
       {!isOnline && (
         <AppText variant="caption" color="mutedText" align="center">

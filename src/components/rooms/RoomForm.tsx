@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LabelledValue } from '../../types/forms';
 import type { Room, RoomFields } from '../../types/rooms';
 import { listTimesOfDay } from '../../utils/rooms/bookings';
 import { Card, FormLayout, FormTextField } from '../common';
@@ -12,6 +14,7 @@ type RoomFormProps = {
   submitLabel: string;
   /** Undefined for a new room. */
   room?: Room;
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: RoomFields) => Promise<unknown>;
 };
 
@@ -19,13 +22,11 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const times = listTimesOfDay(limits.bookingStepMinutes);
-  const form = useForm({
-    defaultValues: {
-      name: room?.name ?? '',
-      capacity: room?.capacity.toString() ?? '',
-      openFrom: room?.openFrom ?? '09:00',
-      openTo: room?.openTo ?? '18:00',
-    },
+  const form = useRecordForm({
+    name: room?.name ?? '',
+    capacity: room?.capacity.toString() ?? '',
+    openFrom: room?.openFrom ?? '09:00',
+    openTo: room?.openTo ?? '18:00',
   });
   const openingTime = useWatch({ control: form.control, name: 'openFrom' });
 

@@ -1,13 +1,18 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 import {
   createContract,
   deleteContract,
+  getContract,
   sendContractAction,
   updateContract,
 } from '../../services/api/contractService';
 import type { Section } from '../../types/api';
 import type { Contract, ContractAction, ContractFields } from '../../types/contracts';
-import { useClientId } from '../common/useClientId';
+import { describeContractFields, getContractFields } from '../../utils/contracts/contractFields';
+import { useCalendar } from '../common/useCalendar';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import {
   useDeleteMutation,
   useSaveMutation,
@@ -17,25 +22,39 @@ import { CONTRACT_RELATED_TOPICS, getContractQueryKey } from './useContracts';
 
 type ContractMutation<Variables> = UseMutationResult<Contract, Error, Variables>;
 
-function useSaveContract<Variables>(
-  mutationFn: (variables: Variables) => Promise<Contract>,
-): ContractMutation<Variables> {
-  return useSaveMutation(CONTRACT_RELATED_TOPICS, mutationFn, {
-    getResultKey: ({ id }) => getContractQueryKey(id),
-  });
+function getResultKey({ id }: Contract): QueryKey {
+  return getContractQueryKey(id);
 }
 
 export function useCreateContract(section: Section): ContractMutation<Required<ContractFields>> {
-  const clientId = useClientId();
-  return useSaveContract(fields => createContract({ ...fields, section, clientId }));
+  return useCreateMutation(CONTRACT_RELATED_TOPICS, body => createContract({ ...body, section }), {
+    getResultKey,
+    describeSaved: ({ id, number, tenantName }) => ({
+      summary: t('contracts.savedSummary', { number, tenant: tenantName }),
+      path: `contracts/${id}`,
+    }),
+  });
 }
 
-export function useUpdateContract(contractId: string): ContractMutation<ContractFields> {
-  return useSaveContract(fields => updateContract(contractId, fields));
+export function useContractEditor(contractId: string): RecordEditor<Contract, ContractFields> {
+  const calendar = useCalendar();
+  return useRecordEditor<Contract, ContractFields>({
+    id: contractId,
+    topics: CONTRACT_RELATED_TOPICS,
+    fetchRecord: getContract,
+    updateRecord: updateContract,
+    getFields: getContractFields,
+    describeFields: contract => describeContractFields(contract, calendar),
+    getResultKey,
+  });
 }
 
 export function useContractAction(contractId: string): ContractMutation<ContractAction> {
-  return useSaveContract(action => sendContractAction(contractId, action));
+  return useSaveMutation(
+    CONTRACT_RELATED_TOPICS,
+    action => sendContractAction(contractId, action),
+    { getResultKey },
+  );
 }
 
 export function useDeleteContract(contractId: string): DeleteMutation {

@@ -1,10 +1,9 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { getContract, listContracts } from '../../services/api/contractService';
 import type { Contract, ContractFilter } from '../../types/contracts';
 import { createContractFilter } from '../../utils/listFilters/contracts';
 import { getOwnAccounts } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -52,8 +51,4 @@ export function useContract(contractId: string): ListedRecordQuery<Contract> {
     queryKey: getContractQueryKey(contractId),
     fetchRecord: getContract,
   });
-}
-
-export function useEditedContract(contractId: string): UseQueryResult<Contract> {
-  return useEditedRecord(contractId, getContract);
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 import {
   createDocument,
   declineDocument,
@@ -6,10 +7,11 @@ import {
   signDocument,
   withdrawDocument,
 } from '../../services/api/documentService';
+import type { QueryParams } from '../../types/api';
 import type { CodeDelivery, NewDocument, SignDocument } from '../../types/documents';
 import { ApiError } from '../../utils/apiError';
-import { useClientId } from '../common/useClientId';
-import { getDocumentQueryKey, useRefreshDocuments } from './useDocuments';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { DOCUMENTS_TOPIC, getDocumentQueryKey, useRefreshDocuments } from './useDocuments';
 
 type DocumentMutation<Variables> = UseMutationResult<SignDocument, Error, Variables>;
 
@@ -40,16 +42,22 @@ function useDocumentMutation<Variables = void>(
 }
 
 export function useSendDocument(): DocumentMutation<Omit<NewDocument, 'clientId'>> {
-  const clientId = useClientId();
-  return useDocumentMutation(fields => createDocument({ ...fields, clientId }));
+  return useCreateMutation([DOCUMENTS_TOPIC], body => createDocument(body), {
+    getResultKey: ({ id }) => getDocumentQueryKey(id),
+    describeSaved: ({ id, title, expertName }) => ({
+      summary: t('documents.send.savedSummary', { title, name: expertName }),
+      path: `documents/${id}`,
+    }),
+  });
 }
 
 export function useRequestSigningCode(
   documentId: string,
+  params: QueryParams<'requestSigningCode'>,
 ): UseMutationResult<CodeDelivery, Error, void> {
   const refreshOnRefusal = useRefreshOnRefusal();
   return useMutation({
-    mutationFn: () => requestSigningCode(documentId),
+    mutationFn: () => requestSigningCode(documentId, params),
     onError: refreshOnRefusal,
   });
 }

@@ -6,6 +6,7 @@ import { useListedRecord, type ListedRecordQuery } from '../common/useListedReco
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
 import { HOME_TOPIC } from '../home/useHome';
+import { MEMBERSHIPS_TOPIC } from '../memberships/useRefreshMemberships';
 
 export const DOCUMENTS_TOPIC = 'documents';
 const LIST_QUERY_KEY = [DOCUMENTS_TOPIC, 'list'];
@@ -33,7 +34,7 @@ export function useDocument(documentId: string): ListedRecordQuery<SignDocument>
 
 export function useRecipients(search: string | undefined): PagedQuery<DocumentRecipient> {
   return usePagedQuery({
-    queryKey: [DOCUMENTS_TOPIC, 'recipients', search],
+    queryKey: [MEMBERSHIPS_TOPIC, 'documentRecipients', search],
     fetchPage: cursor => listRecipients({ search, cursor }),
     isPersisted: false,
   });

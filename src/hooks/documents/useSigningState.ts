@@ -21,6 +21,7 @@ export function useSigningState(): SigningState {
 
   return {
     isAvailable: data?.isAvailable ?? true,
+    certificateExpiresAt: data?.certificateExpiresAt ?? null,
     remainingAttemptCount:
       data && !hasLockEnded ? data.remainingAttemptCount : signingMaxAttemptCount,
     remainingLockSeconds: Math.min(countdownSeconds, lockSeconds),

@@ -1,32 +1,43 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import {
   contactExpert,
   createListing,
+  getListing,
   setListingStatus,
   updateListing,
 } from '../../services/api/listingService';
-import type { ListingContent, ListingStatus } from '../../types/listings';
+import type { Listing, ListingContent, ListingStatus } from '../../types/listings';
 import { showErrorToast, showToast } from '../../utils/toasts';
-import { useClientId } from '../common/useClientId';
-import { useSaveMutation } from '../common/useWriteMutations';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import { LISTINGS_TOPIC, useRefreshListings } from './useListings';
 
-type ListingMutation = UseMutationResult<void, Error, ListingContent>;
-
-export function useCreateListing(): ListingMutation {
-  const clientId = useClientId();
-  return useSaveMutation([LISTINGS_TOPIC], content => createListing({ ...content, clientId }));
+export function useCreateListing(): UseMutationResult<Listing, Error, ListingContent> {
+  return useCreateMutation([LISTINGS_TOPIC], draft => createListing(draft), {
+    describeSaved: ({ id, title }) => ({ summary: title, path: `listings/${id}` }),
+    correctSaved: ({ id, version }, content) => updateListing(id, { ...content, version }),
+  });
 }
 
-export function useUpdateListing(listingId: string): ListingMutation {
-  return useSaveMutation([LISTINGS_TOPIC], content => updateListing(listingId, content));
+export function useListingEditor(listingId: string): RecordEditor<Listing, ListingContent> {
+  return useRecordEditor<Listing, ListingContent>({
+    id: listingId,
+    topics: [LISTINGS_TOPIC],
+    fetchRecord: getListing,
+    updateRecord: updateListing,
+    getFields: listing => listing,
+    describeFields: ({ title, field, description }) => [
+      { label: t('listings.form.title'), value: title },
+      { label: t('listings.field'), value: field },
+      { label: t('listings.form.description'), value: description },
+    ],
+  });
 }
 
 export function useSetListingStatus(
   listingId: string,
 ): UseMutationResult<void, Error, ListingStatus> {
-  const { t } = useTranslation();
   const refreshListings = useRefreshListings();
   return useMutation({
     mutationFn: status => setListingStatus(listingId, status),

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   getListing,
   getListingTotals,
@@ -8,7 +8,6 @@ import {
 } from '../../services/api/listingService';
 import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../../types/listings';
 import { createListingFilter } from '../../utils/listFilters/experts';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -52,10 +51,6 @@ export function useListing(listingId: string): ListedRecordQuery<Listing> {
     queryKey: [LISTINGS_TOPIC, 'detail', listingId],
     fetchRecord: getListing,
   });
-}
-
-export function useEditedListing(listingId: string): UseQueryResult<Listing> {
-  return useEditedRecord(listingId, getListing);
 }
 
 export function useRefreshListings(): () => Promise<unknown> {

@@ -1,8 +1,7 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { getProperty, listProperties } from '../../services/api/propertyService';
 import type { Property, PropertyFilter } from '../../types/contracts';
 import { createPropertyFilter } from '../../utils/listFilters/contracts';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { CONTRACTS_TOPIC } from '../contracts/useContracts';
@@ -28,8 +27,4 @@ export function useProperty(propertyId: string): ListedRecordQuery<Property> {
     queryKey: getPropertyQueryKey(propertyId),
     fetchRecord: getProperty,
   });
-}
-
-export function useEditedProperty(propertyId: string): UseQueryResult<Property> {
-  return useEditedRecord(propertyId, getProperty);
 }

@@ -1,33 +1,50 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-import { createProperty, deleteProperty, updateProperty } from '../../services/api/propertyService';
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
+import {
+  createProperty,
+  deleteProperty,
+  getProperty,
+  updateProperty,
+} from '../../services/api/propertyService';
 import type { Section } from '../../types/api';
 import type { Property, PropertyFields } from '../../types/contracts';
-import { useClientId } from '../common/useClientId';
 import {
-  useDeleteMutation,
-  useSaveMutation,
-  type DeleteMutation,
-} from '../common/useWriteMutations';
+  describePropertyFields,
+  describeSize,
+  removeTrailingZeros,
+} from '../../utils/contracts/properties';
+import { joinDetails } from '../../utils/text';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
+import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
 import { CONTRACT_RELATED_TOPICS } from '../contracts/useContracts';
 import { getPropertyQueryKey } from './useProperties';
 
-type PropertyMutation = UseMutationResult<Property, Error, PropertyFields>;
+function getResultKey({ id }: Property): QueryKey {
+  return getPropertyQueryKey(id);
+}
 
-function useSaveProperty(
-  mutationFn: (fields: PropertyFields) => Promise<Property>,
-): PropertyMutation {
-  return useSaveMutation(CONTRACT_RELATED_TOPICS, mutationFn, {
-    getResultKey: ({ id }) => getPropertyQueryKey(id),
+export function useCreateProperty(
+  section: Section,
+): UseMutationResult<Property, Error, PropertyFields> {
+  return useCreateMutation(CONTRACT_RELATED_TOPICS, body => createProperty({ ...body, section }), {
+    getResultKey,
+    describeSaved: property => ({
+      summary: joinDetails(property.label, describeSize(property)),
+      path: `staff/${section}/properties/${property.id}`,
+    }),
   });
 }
 
-export function useCreateProperty(section: Section): PropertyMutation {
-  const clientId = useClientId();
-  return useSaveProperty(fields => createProperty({ ...fields, section, clientId }));
-}
-
-export function useUpdateProperty(propertyId: string): PropertyMutation {
-  return useSaveProperty(fields => updateProperty(propertyId, fields));
+export function usePropertyEditor(propertyId: string): RecordEditor<Property, PropertyFields> {
+  return useRecordEditor<Property, PropertyFields>({
+    id: propertyId,
+    topics: CONTRACT_RELATED_TOPICS,
+    fetchRecord: getProperty,
+    updateRecord: updateProperty,
+    getFields: property => ({ ...property, area: removeTrailingZeros(property.area) }),
+    describeFields: describePropertyFields,
+    getResultKey,
+  });
 }
 
 export function useDeleteProperty(propertyId: string): DeleteMutation {

@@ -8,8 +8,11 @@ import {
 } from '../../services/api/bookingService';
 import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
 import { createOwnBookingFilter } from '../../utils/listFilters/bookings';
+import { formatBookingTime } from '../../utils/rooms/bookings';
+import { joinDetails } from '../../utils/text';
 import { useSessionUser } from '../auth/useSessionUser';
-import { useClientId } from '../common/useClientId';
+import { useCalendar } from '../common/useCalendar';
+import { useCreateMutation } from '../common/useCreateMutation';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
@@ -46,22 +49,21 @@ export function useBooking(bookingId: string): ListedRecordQuery<Booking> {
   });
 }
 
-function useSaveBooking<Variables>(
-  mutationFn: (variables: Variables) => Promise<Booking>,
-): UseMutationResult<Booking, Error, Variables> {
-  return useSaveMutation([ROOMS_TOPIC], mutationFn, {
-    getResultKey: ({ id }) => getBookingQueryKey(id),
+function getResultKey({ id }: Booking): QueryKey {
+  return getBookingQueryKey(id);
+}
+
+export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, TimeRange> {
+  const calendar = useCalendar();
+  return useCreateMutation([ROOMS_TOPIC], body => createBooking({ ...body, roomId }), {
+    getResultKey,
+    describeSaved: booking => ({
+      summary: joinDetails(booking.roomName, formatBookingTime(booking, calendar)),
+      path: `bookings/${booking.id}`,
+    }),
   });
 }
 
-/** Attempts at one range share a client id, so a retry after a lost response is not a conflict. */
-export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, TimeRange> {
-  const clientIdPrefix = useClientId();
-  return useSaveBooking(({ start, end }: TimeRange) =>
-    createBooking({ roomId, start, end, clientId: `${clientIdPrefix}/${start}/${end}` }),
-  );
-}
-
 export function useCancelBooking(): UseMutationResult<Booking, Error, string> {
-  return useSaveBooking(cancelBooking);
+  return useSaveMutation([ROOMS_TOPIC], cancelBooking, { getResultKey });
 }

@@ -1,48 +1,64 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { createRoom, removeRoom, updateRoom } from '../../services/api/roomService';
+import { t } from 'i18next';
+import { createRoom, getRoom, removeRoom, updateRoom } from '../../services/api/roomService';
+import type { Versioned } from '../../types/api';
 import type { Room, RoomChangeOptions, RoomFields } from '../../types/rooms';
-import { ApiError } from '../../utils/apiError';
-import { useClientId } from '../common/useClientId';
-import { useSaveMutation } from '../common/useWriteMutations';
+import { hasErrorCode } from '../../utils/apiError';
+import { joinDetails } from '../../utils/text';
+import { useCreateMutation } from '../common/useCreateMutation';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import { ROOMS_TOPIC, useRefreshRooms } from './useRooms';
 
-/** `conflictCount` is the number of bookings that prevented the change, or 0 when it was made. */
-type RoomChangeResult = { conflictCount: number };
-type RoomUpdate = RoomChangeOptions & { fields: RoomFields };
+/** Returns the number of bookings that prevented a change, or 0 for any other error. */
+export function countConflictingBookings(error: unknown): number {
+  return hasErrorCode(error, 'room_has_bookings') ? Number(error.problem.params?.bookingCount) : 0;
+}
 
-function useRoomChange<Variables>(
-  sendChange: (variables: Variables) => Promise<unknown>,
-): UseMutationResult<RoomChangeResult, Error, Variables> {
-  const refreshRooms = useRefreshRooms();
+export function useCreateRoom(): UseMutationResult<Room, Error, RoomFields> {
+  return useCreateMutation([ROOMS_TOPIC], body => createRoom(body), {
+    describeSaved: ({ id, name, capacity }) => ({
+      summary: joinDetails(name, t('rooms.seats', { count: capacity })),
+      path: `rooms/${id}/bookings`,
+    }),
+  });
+}
 
-  async function attemptChange(variables: Variables): Promise<RoomChangeResult> {
+/** A save that would cancel bookings rejects unless `confirmCancellation` resolves to true. */
+export function useRoomEditor(
+  roomId: string,
+  confirmCancellation: (bookingCount: number) => Promise<boolean>,
+): RecordEditor<Room, RoomFields> {
+  async function updateRecord(id: string, body: Versioned<RoomFields>): Promise<Room> {
     try {
-      await sendChange(variables);
-      return { conflictCount: 0 };
+      return await updateRoom(id, body, { onConflict: 'refuse' });
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'room_has_bookings') {
-        return { conflictCount: Number(error.problem.params?.bookingCount) };
+      const bookingCount = countConflictingBookings(error);
+      if (bookingCount > 0 && (await confirmCancellation(bookingCount))) {
+        return updateRoom(id, body, { onConflict: 'cancel_bookings' });
       }
       throw error;
     }
   }
 
-  return useMutation({ mutationFn: attemptChange, onSuccess: () => void refreshRooms() });
+  return useRecordEditor<Room, RoomFields>({
+    id: roomId,
+    topics: [ROOMS_TOPIC],
+    fetchRecord: getRoom,
+    updateRecord,
+    getFields: room => room,
+    describeFields: ({ name, capacity, openFrom, openTo }) => [
+      { label: t('rooms.form.name'), value: name },
+      { label: t('rooms.form.capacity'), value: String(capacity) },
+      { label: t('rooms.form.openFrom'), value: openFrom },
+      { label: t('rooms.form.openTo'), value: openTo },
+    ],
+  });
 }
 
-export function useCreateRoom(): UseMutationResult<Room, Error, RoomFields> {
-  const clientId = useClientId();
-  return useSaveMutation([ROOMS_TOPIC], fields => createRoom({ ...fields, clientId }));
-}
-
-export function useUpdateRoom(
-  roomId: string,
-): UseMutationResult<RoomChangeResult, Error, RoomUpdate> {
-  return useRoomChange(({ fields, ...options }: RoomUpdate) => updateRoom(roomId, fields, options));
-}
-
-export function useRemoveRoom(
-  roomId: string,
-): UseMutationResult<RoomChangeResult, Error, RoomChangeOptions> {
-  return useRoomChange((options: RoomChangeOptions) => removeRoom(roomId, options));
+export function useRemoveRoom(roomId: string): UseMutationResult<void, Error, RoomChangeOptions> {
+  const refreshRooms = useRefreshRooms();
+  return useMutation({
+    mutationFn: options => removeRoom(roomId, options),
+    onSettled: () => void refreshRooms(),
+  });
 }

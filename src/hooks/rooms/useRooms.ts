@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getRoom, getRoomDay, listRooms } from '../../services/api/roomService';
 import type { Room, RoomDay } from '../../types/rooms';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -19,10 +18,6 @@ export function useRoom(roomId: string): ListedRecordQuery<Room> {
     queryKey: [ROOMS_TOPIC, 'detail', roomId],
     fetchRecord: getRoom,
   });
-}
-
-export function useEditedRoom(roomId: string): UseQueryResult<Room> {
-  return useEditedRecord(roomId, getRoom);
 }
 
 /** Availability is soon out of date, so it is kept out of the offline cache. */

@@ -11,9 +11,11 @@ import {
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
 import { PropertyCard } from '../../components/properties/PropertyCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import { useDeleteContract } from '../../hooks/contracts/useContractMutations';
 import { useContract } from '../../hooks/contracts/useContracts';
 import type { ScreenProps } from '../../navigation/types';
+import { canReopen } from '../../utils/contracts/contracts';
 import { isManager } from '../../utils/memberships/memberships';
 import { AskStaffCard } from '../threads/AskStaffCard';
 import { ContractActionButton } from './ContractActionButton';
@@ -26,6 +28,7 @@ export function ContractDetailScreen({
   const { t } = useTranslation();
   const { contractId } = route.params;
   const user = useCurrentUser();
+  const calendar = useCalendar();
   const contractQuery = useContract(contractId);
   const deleteContract = useDeleteContract(contractId);
   const title = t('contracts.contract');
@@ -75,7 +78,7 @@ export function ContractDetailScreen({
       {canEdit && contract.status === 'active' && (
         <ContractActionButton contract={contract} action="end" />
       )}
-      {canEdit && contract.terminationDate !== null && (
+      {canEdit && canReopen(contract, calendar) && (
         <ContractActionButton contract={contract} action="reopen" />
       )}
     </ScreenLayout>

@@ -3,8 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList } from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import { useContracts } from '../../hooks/contracts/useContracts';
 import type { Section } from '../../types/api';
+import { getContractPhase, sortByPhase } from '../../utils/contracts/contracts';
 import { getStaffTarget } from '../../utils/threads/threadAddress';
 
 type ContractsTabProps = { section: Section };
@@ -12,12 +14,14 @@ type ContractsTabProps = { section: Section };
 export function ContractsTab({ section }: ContractsTabProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const calendar = useCalendar();
   const contractsQuery = useContracts({ section });
+  const contracts = contractsQuery.data && sortByPhase(contractsQuery.data, calendar);
 
   return (
     <PagedList
-      query={contractsQuery}
-      getGroupTitle={contract => t(`contracts.groups.${contract.status}`)}
+      query={{ ...contractsQuery, data: contracts }}
+      getGroupTitle={contract => t(`contracts.groups.${getContractPhase(contract, calendar)}`)}
       renderItem={contract => (
         <ContractCard
           contract={contract}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { ContractForm } from '../../components/contracts/ContractForm';
-import { useUpdateContract } from '../../hooks/contracts/useContractMutations';
-import { useEditedContract } from '../../hooks/contracts/useContracts';
+import { useContractEditor } from '../../hooks/contracts/useContractMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
@@ -12,8 +11,11 @@ export function EditContractScreen({
   navigation,
 }: ScreenProps<'EditContract'>): React.JSX.Element {
   const { t } = useTranslation();
-  const contractQuery = useEditedContract(route.params.contractId);
-  const updateContract = useUpdateContract(route.params.contractId);
+  const {
+    query: contractQuery,
+    remoteChanges,
+    saveRecord,
+  } = useContractEditor(route.params.contractId);
 
   if (!contractQuery.data) {
     return <ScreenFallback title={t('contracts.edit')} query={contractQuery} />;
@@ -37,8 +39,9 @@ export function EditContractScreen({
         property: property?.label,
         pdf: contract.pdfName,
       }}
+      remoteChanges={remoteChanges}
       onSubmit={async fields => {
-        await updateContract.mutateAsync({ ...fields, pdfUrl: fields.pdfUrl || undefined });
+        await saveRecord({ ...fields, pdfUrl: fields.pdfUrl || undefined });
         showToast(t('contracts.saved'));
         closeScreen(navigation);
       }}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContractForm } from '../../components/contracts/ContractForm';
 import { useCalendar } from '../../hooks/common/useCalendar';
@@ -13,6 +14,8 @@ export function NewContractScreen({
   const { t } = useTranslation();
   const { section, accountId = '', accountName, propertyId = '', propertyLabel } = route.params;
   const calendar = useCalendar();
+  // Read once, so that the first day does not move while the form is open over midnight.
+  const [startDate] = useState(calendar.getToday());
   const createContract = useCreateContract(section);
 
   return (
@@ -22,10 +25,11 @@ export function NewContractScreen({
         billingAccountId: accountId,
         propertyId,
         number: '',
-        startDate: calendar.getToday(),
+        startDate,
         endDate: '',
       }}
       initialTitles={{ tenant: accountName, property: propertyLabel }}
+      isPropertyPrefilled={accountId !== ''}
       onSubmit={async fields => {
         const contract = await createContract.mutateAsync(fields);
         showToast(t('contracts.added'));

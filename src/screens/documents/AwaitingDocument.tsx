@@ -1,4 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ScreenHeader, ScreenLayout } from '../../components/common';
 import { PdfContent } from '../../components/files/PdfContent';
@@ -22,6 +23,7 @@ export function AwaitingDocument({ document }: AwaitingDocumentProps): React.JSX
   const calendar = useCalendar();
   const pdf = usePdf(getPdfFile(document));
   const shareFile = useShareFile();
+  const [isRendered, setIsRendered] = useState(false);
   const { file } = pdf;
   const isRecipient = document.expertId === user.id;
 
@@ -48,14 +50,17 @@ export function AwaitingDocument({ document }: AwaitingDocumentProps): React.JSX
       footer={
         <>
           {isRecipient && (
-            <SigningActions documentId={document.id} isPdfLoaded={file !== undefined} />
+            <SigningActions
+              documentId={document.id}
+              isPdfDisplayed={file !== undefined && isRendered}
+            />
           )}
           {isStaff(user, 'expert') && <WithdrawActions document={document} />}
         </>
       }
       isScrollable={false}
     >
-      <PdfContent pdf={pdf} />
+      <PdfContent pdf={pdf} onRenderEnd={setIsRendered} />
     </ScreenLayout>
   );
 }

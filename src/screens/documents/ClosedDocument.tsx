@@ -30,6 +30,7 @@ export function ClosedDocument({ document, query }: ClosedDocumentProps): React.
   const sharePdf = useShareRemoteFile({ usesOfflineCopy: true });
   const shareSignature = useShareRemoteFile({ usesOfflineCopy: true });
   const signatureFile = getSignatureFile(document);
+  const hasPdf = document.withdrawalReason !== 'account_deleted';
   const statusLabel = t(`documents.statuses.${document.status}.label`);
 
   function openPdf(): void {
@@ -64,16 +65,18 @@ export function ClosedDocument({ document, query }: ClosedDocumentProps): React.
     >
       <StaleDataBanner query={query} />
       <DocumentOutcome document={document} />
-      <MenuCard
-        items={[
-          {
-            icon: FileText,
-            title: t('documents.files.pdf'),
-            subtitle: t('documents.files.pdfHint'),
-            onPress: openPdf,
-          },
-        ]}
-      />
+      {hasPdf && (
+        <MenuCard
+          items={[
+            {
+              icon: FileText,
+              title: t('documents.files.pdf'),
+              subtitle: t('documents.files.pdfHint'),
+              onPress: openPdf,
+            },
+          ]}
+        />
+      )}
       <Card>
         <DetailRow label={t('documents.sentTo')} value={document.expertName} />
         <DetailRow label={t('documents.sentBy')} value={document.senderName} />

@@ -10,6 +10,7 @@ import {
   ScreenLayout,
   UnavailableScreen,
 } from '../../components/common';
+import { CertificateExpiryBanner } from '../../components/documents/CertificateExpiryBanner';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { SigningBanner } from '../../components/documents/SigningBanner';
 import { DOCUMENT_APPEARANCE, DOCUMENT_STATUSES } from '../../config/documentStatuses';
@@ -56,12 +57,17 @@ export function ManageDocumentsScreen({
       <PagedList
         query={documentsQuery}
         header={
-          <ChipGroup
-            label={t('documents.manage.status')}
-            options={statusOptions}
-            value={status}
-            onChange={setStatus}
-          />
+          <>
+            {signingState.isAvailable && (
+              <CertificateExpiryBanner expiresAt={signingState.certificateExpiresAt} />
+            )}
+            <ChipGroup
+              label={t('documents.manage.status')}
+              options={statusOptions}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
         }
         renderItem={document => (
           <DocumentCard

@@ -10,11 +10,11 @@ import {
   FormTextField,
   ScreenHeader,
 } from '../../components/common';
+import { usePrefilledField } from '../../hooks/common/usePrefilledField';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useSendDocument } from '../../hooks/documents/useDocumentMutations';
 import { useRecipients } from '../../hooks/documents/useDocuments';
-import type { UploadedPdf } from '../../hooks/files/usePdfUpload';
 import type { ScreenProps } from '../../navigation/types';
 import { closeScreen } from '../../utils/navigation';
 import { joinDetails } from '../../utils/text';
@@ -29,12 +29,7 @@ export function SendDocumentScreen({ navigation }: ScreenProps<'SendDocument'>):
   const recipientsQuery = useRecipients(searchText.search);
   const sendDocument = useSendDocument();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
-
-  function suggestTitle({ name }: UploadedPdf): void {
-    if (form.getValues('title').trim() === '') {
-      form.setValue('title', name.replace(/\.pdf$/i, ''), { shouldValidate: true });
-    }
-  }
+  const titleField = usePrefilledField(form, 'title');
 
   async function submitDocument(values: typeof DEFAULT_VALUES): Promise<void> {
     const { expertName } = await sendDocument.mutateAsync(values);
@@ -79,7 +74,7 @@ export function SendDocumentScreen({ navigation }: ScreenProps<'SendDocument'>):
           name="pdfUrl"
           label={t('documents.send.pdf')}
           isRequired
-          onUploaded={suggestTitle}
+          onUploaded={({ name }) => titleField.suggestValue(name.replace(/\.pdf$/i, ''))}
         />
         <FormTextField
           control={form.control}

@@ -11,21 +11,22 @@ import { useRequestSigningCode, useSignDocument } from '../../hooks/documents/us
 import { useDocument } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
 import type { ScreenProps } from '../../navigation/types';
-import { canSign } from '../../utils/documents/documents';
+import { canSign, describeKeptCode } from '../../utils/documents/documents';
 
 export function SignDocumentScreen({
   route,
   navigation,
 }: ScreenProps<'SignDocument'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { documentId, ...delivery } = route.params;
+  const { documentId, ...firstDelivery } = route.params;
   const { signingLockMinutes, signingMaxAttemptCount } = useServerConfig().limits;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const document = useDocument(documentId).data;
   const signingState = useSigningState();
-  const requestCode = useRequestSigningCode(documentId);
+  const requestCode = useRequestSigningCode(documentId, { onValidCode: 'replace' });
   const signDocument = useSignDocument(documentId);
+  const delivery = requestCode.data ?? firstDelivery;
 
   // The document's screen shows every outcome: a signature, a withdrawal or the lock.
   const isFinished = document?.status !== 'awaiting' || !canSign(signingState);
@@ -39,6 +40,7 @@ export function SignDocumentScreen({
     <CodeEntryForm
       header={<ScreenHeader title={t('documents.signing.title')} subtitle={document?.title} />}
       delivery={delivery}
+      message={delivery.isNew ? undefined : describeKeptCode(delivery)}
       hint={t('documents.signing.consent')}
       submitLabel={t('documents.signing.submit')}
       submitVariant="accent"

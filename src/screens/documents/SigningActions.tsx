@@ -9,17 +9,20 @@ import { useSigningState } from '../../hooks/documents/useSigningState';
 import { canSign } from '../../utils/documents/documents';
 import { showErrorToast } from '../../utils/toasts';
 
-type SigningActionsProps = { documentId: string; isPdfLoaded: boolean };
+type SigningActionsProps = { documentId: string; isPdfDisplayed: boolean };
 
 export function SigningActions({
   documentId,
-  isPdfLoaded,
+  isPdfDisplayed,
 }: SigningActionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const signingState = useSigningState();
-  const requestCode = useRequestSigningCode(documentId);
+  const requestCode = useRequestSigningCode(documentId, { onValidCode: 'keep' });
+  const onlineHint = t(
+    isPdfDisplayed ? 'documents.signing.codeHint' : 'documents.signing.notDisplayedHint',
+  );
 
   function startSigning(): void {
     requestCode.mutate(undefined, {
@@ -42,14 +45,14 @@ export function SigningActions({
           variant="accent"
           icon={PenLine}
           label={t('documents.signing.sign')}
-          isDisabled={!isOnline || !isPdfLoaded || !canSign(signingState)}
+          isDisabled={!isOnline || !isPdfDisplayed || !canSign(signingState)}
           isLoading={requestCode.isPending}
           onPress={startSigning}
         />
       </ButtonRow>
       {canSign(signingState) && (
         <AppText variant="caption" color="mutedText" align="center">
-          {t(isOnline ? 'documents.signing.codeHint' : 'documents.signing.offlineHint')}
+          {isOnline ? onlineHint : t('documents.signing.offlineHint')}
         </AppText>
       )}
     </>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { ListingForm } from '../../components/listings/ListingForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import { useUpdateListing } from '../../hooks/listings/useListingMutations';
-import { useEditedListing, useListingFields } from '../../hooks/listings/useListings';
+import { useListingEditor } from '../../hooks/listings/useListingMutations';
+import { useListingFields } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListingContent } from '../../types/listings';
 import { closeScreen } from '../../utils/navigation';
@@ -16,12 +16,11 @@ export function EditListingScreen({
   const { t } = useTranslation();
   const { listingId } = route.params;
   const user = useCurrentUser();
-  const listingQuery = useEditedListing(listingId);
+  const { query: listingQuery, remoteChanges, saveRecord } = useListingEditor(listingId);
   const fields = useListingFields();
-  const updateListing = useUpdateListing(listingId);
 
   async function submitListing(content: ListingContent): Promise<void> {
-    await updateListing.mutateAsync(content);
+    await saveRecord(content);
     showToast(t('listings.saved'));
     closeScreen(navigation);
   }
@@ -33,6 +32,11 @@ export function EditListingScreen({
     return <UnavailableScreen title={t('listings.edit')} />;
   }
   return (
-    <ListingForm listing={listingQuery.data} suggestedFields={fields} onSubmit={submitListing} />
+    <ListingForm
+      listing={listingQuery.data}
+      suggestedFields={fields}
+      remoteChanges={remoteChanges}
+      onSubmit={submitListing}
+    />
   );
 }

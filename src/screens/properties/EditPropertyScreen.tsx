@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { PropertyForm } from '../../components/properties/PropertyForm';
-import { useEditedProperty } from '../../hooks/properties/useProperties';
-import { useUpdateProperty } from '../../hooks/properties/usePropertyMutations';
+import { usePropertyEditor } from '../../hooks/properties/usePropertyMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
@@ -12,8 +11,11 @@ export function EditPropertyScreen({
   navigation,
 }: ScreenProps<'EditProperty'>): React.JSX.Element {
   const { t } = useTranslation();
-  const propertyQuery = useEditedProperty(route.params.propertyId);
-  const updateProperty = useUpdateProperty(route.params.propertyId);
+  const {
+    query: propertyQuery,
+    remoteChanges,
+    saveRecord,
+  } = usePropertyEditor(route.params.propertyId);
 
   if (!propertyQuery.data) {
     return <ScreenFallback title={t('properties.edit')} query={propertyQuery} />;
@@ -22,8 +24,9 @@ export function EditPropertyScreen({
     <PropertyForm
       section={propertyQuery.data.section}
       property={propertyQuery.data}
+      remoteChanges={remoteChanges}
       onSubmit={async fields => {
-        await updateProperty.mutateAsync(fields);
+        await saveRecord(fields);
         showToast(t('properties.saved'));
         closeScreen(navigation);
       }}

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
-  Badge,
   Button,
   Card,
   IconTile,
@@ -10,6 +9,7 @@ import {
   ScreenLayout,
   SearchableList,
 } from '../../components/common';
+import { OccupancyBadge } from '../../components/properties/OccupancyBadge';
 import { PropertiesEmptyState } from '../../components/properties/PropertiesEmptyState';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
@@ -58,13 +58,7 @@ export function PropertiesScreen({
               leading={<IconTile {...SECTION_APPEARANCE[property.section]} />}
               title={property.label}
               subtitle={describeSize(property)}
-              trailing={
-                property.hasActiveContract ? (
-                  <Badge label={t('properties.rented')} tone="success" />
-                ) : (
-                  <Badge label={t('properties.noContract')} tone="neutral" />
-                )
-              }
+              trailing={<OccupancyBadge rentedFrom={property.rentedFrom} />}
             />
           </Card>
         )}

@@ -8,8 +8,7 @@ import {
 import { RoomForm } from '../../components/rooms/RoomForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useConfirmation } from '../../hooks/common/useConfirmation';
-import { useUpdateRoom } from '../../hooks/rooms/useRoomMutations';
-import { useEditedRoom } from '../../hooks/rooms/useRooms';
+import { countConflictingBookings, useRoomEditor } from '../../hooks/rooms/useRoomMutations';
 import type { ScreenProps } from '../../navigation/types';
 import type { RoomFields } from '../../types/rooms';
 import { isManager } from '../../utils/memberships/memberships';
@@ -19,21 +18,25 @@ import { showToast } from '../../utils/toasts';
 export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): React.JSX.Element {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const roomQuery = useEditedRoom(route.params.roomId);
-  const updateRoom = useUpdateRoom(route.params.roomId);
   const { question, requestConfirmation } = useConfirmation<number>();
+  const {
+    query: roomQuery,
+    remoteChanges,
+    saveRecord,
+  } = useRoomEditor(route.params.roomId, requestConfirmation);
   const room = roomQuery.data;
 
   async function saveRoom(fields: RoomFields): Promise<void> {
-    const { conflictCount } = await updateRoom.mutateAsync({ fields });
-    if (conflictCount > 0) {
-      if (!(await requestConfirmation(conflictCount))) {
-        return;
+    try {
+      await saveRecord(fields);
+      showToast(t('rooms.saved'));
+      closeScreen(navigation);
+    } catch (error) {
+      // The manager has seen a booking conflict in the dialog, and chosen to keep editing.
+      if (countConflictingBookings(error) === 0) {
+        throw error;
       }
-      await updateRoom.mutateAsync({ fields, onConflict: 'cancel_bookings' });
     }
-    showToast(t('rooms.saved'));
-    closeScreen(navigation);
   }
 
   if (!isManager(user, 'office')) {
@@ -48,6 +51,7 @@ export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): 
         header={<ScreenHeader title={t('rooms.edit')} subtitle={room.name} />}
         submitLabel={t('common.save')}
         room={room}
+        remoteChanges={remoteChanges}
         onSubmit={saveRoom}
       />
       {question && (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/common';
-import { useRemoveRoom } from '../../hooks/rooms/useRoomMutations';
+import { countConflictingBookings, useRemoveRoom } from '../../hooks/rooms/useRoomMutations';
 import type { Room } from '../../types/rooms';
 import { closeScreen } from '../../utils/navigation';
 import { showErrorToast, showToast } from '../../utils/toasts';
@@ -19,15 +19,15 @@ export function RemoveRoomDialog({ room, onDismiss }: RemoveRoomDialogProps): Re
 
   async function confirmRemoval(): Promise<void> {
     try {
-      const onConflict = hasBookings ? 'cancel_bookings' : 'refuse';
-      const { conflictCount } = await removeRoom.mutateAsync({ onConflict });
+      await removeRoom.mutateAsync({ onConflict: hasBookings ? 'cancel_bookings' : 'refuse' });
+      showToast(t('rooms.removed'));
+      closeScreen(navigation);
+    } catch (error) {
+      const conflictCount = countConflictingBookings(error);
       if (conflictCount > 0) {
         setBookingCount(conflictCount);
         return;
       }
-      showToast(t('rooms.removed'));
-      closeScreen(navigation);
-    } catch (error) {
       showErrorToast(error);
     }
     onDismiss();

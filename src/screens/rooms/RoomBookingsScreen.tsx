@@ -1,5 +1,4 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -14,6 +13,7 @@ import { DayPicker } from '../../components/rooms/DayPicker';
 import { RoomCard } from '../../components/rooms/RoomCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useRoomBookings } from '../../hooks/rooms/useBookings';
 import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,7 +30,7 @@ export function RoomBookingsScreen({
   const { roomId } = route.params;
   const calendar = useCalendar();
   const canEdit = isManager(useCurrentUser(), 'office');
-  const [date, setDate] = useState(calendar.getToday());
+  const [date, setDate] = useSelectedDate();
   const roomQuery = useRoom(roomId);
   const bookingsQuery = useRoomBookings(roomId, date);
   const room = roomQuery.data;

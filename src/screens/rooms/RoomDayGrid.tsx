@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  ConfirmDialog,
   QueryFallback,
   ScreenHeader,
   ScreenLayout,
@@ -10,15 +11,17 @@ import { BookingFooter } from '../../components/rooms/BookingFooter';
 import { DayPicker } from '../../components/rooms/DayPicker';
 import { RoomCard } from '../../components/rooms/RoomCard';
 import { RoomSlotPicker } from '../../components/rooms/RoomSlotPicker';
+import { UnconfirmedBooking } from '../../components/rooms/UnconfirmedBooking';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
+import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import { useCreateBooking } from '../../hooks/rooms/useBookings';
+import { useBookingSubmission } from '../../hooks/rooms/useBookingSubmission';
 import { useRefreshRooms, useRoomDay } from '../../hooks/rooms/useRooms';
 import { useSlotSelection } from '../../hooks/rooms/useSlotSelection';
 import type { Booking, Room, RoomSlot } from '../../types/rooms';
 import { getFirstBookableDate } from '../../utils/rooms/bookings';
-import { hideToast, showErrorToast, showToast } from '../../utils/toasts';
+import { hideToast, showToast } from '../../utils/toasts';
 
 const GRID_BLOCK_HEIGHTS = [22, 41, 41, 41, 41];
 
@@ -26,15 +29,17 @@ type RoomDayGridProps = { room: Room; onBooked: (booking: Booking) => void };
 
 export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Element {
   const { t } = useTranslation();
+  const linkTo = useLinkTo();
   const calendar = useCalendar();
   const nowMs = useCurrentTime();
   const { limits } = useServerConfig();
-  const [date, setDate] = useState(() =>
+  const [date, setDate] = useSelectedDate(
     getFirstBookableDate(room, limits.bookingStepMinutes, calendar),
   );
   const dayQuery = useRoomDay(room.id, date);
   const refreshRooms = useRefreshRooms();
-  const createBooking = useCreateBooking(room.id);
+  const { submitRange, pendingRange, unconfirmedRange, alreadySavedError, clearError } =
+    useBookingSubmission(room.id, onBooked);
   const futureSlots = dayQuery.data?.slots.filter(slot => Date.parse(slot.start) > nowMs) ?? [];
   const { selection, toggleSlot } = useSlotSelection(futureSlots);
   const today = calendar.getToday();
@@ -53,24 +58,24 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
     void dayQuery.refetch();
   }
 
-  function confirmBooking(): void {
-    if (selection.range) {
-      // Unlike onError, the rejection is also reported after the user has left the screen.
-      createBooking.mutateAsync(selection.range, { onSuccess: onBooked }).catch(showErrorToast);
-    }
+  function openSavedBooking(path: string): void {
+    clearError();
+    linkTo(`/${path}`);
   }
 
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('rooms.book')} subtitle={t('rooms.grid.subtitle')} />}
       footer={
-        <BookingFooter
-          date={date}
-          range={createBooking.isPending ? createBooking.variables : selection.range}
-          restartReason={selection.restartReason}
-          isLoading={createBooking.isPending}
-          onConfirm={confirmBooking}
-        />
+        <>
+          {unconfirmedRange && <UnconfirmedBooking roomId={room.id} range={unconfirmedRange} />}
+          <BookingFooter
+            date={date}
+            selection={pendingRange ? { range: pendingRange } : selection}
+            isLoading={pendingRange !== null}
+            onConfirm={submitRange}
+          />
+        </>
       }
       onRefresh={refreshRooms}
     >
@@ -86,6 +91,18 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
         <RoomSlotPicker slots={futureSlots} range={selection.range} onPress={handleSlotPress} />
       ) : (
         <QueryFallback query={dayQuery} blockHeights={GRID_BLOCK_HEIGHTS} />
+      )}
+      {alreadySavedError && (
+        <ConfirmDialog
+          isVisible
+          title={t('rooms.alreadyBooked.title')}
+          message={t('rooms.alreadyBooked.message', { summary: alreadySavedError.recordSummary })}
+          confirmLabel={t('rooms.alreadyBooked.open')}
+          confirmVariant="primary"
+          dismissLabel={t('rooms.alreadyBooked.stay')}
+          onConfirm={() => openSavedBooking(alreadySavedError.recordPath)}
+          onDismiss={clearError}
+        />
       )}
     </ScreenLayout>
   );

@@ -1,6 +1,6 @@
-import type { Page, QueryParams } from '../../types/api';
+import type { Creation, Page, QueryParams } from '../../types/api';
 import type { Booking, NewBooking } from '../../types/rooms';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 import { getRoomPath } from './roomService';
 
 export async function listOwnBookings(params: QueryParams<'listBookings'>): Promise<Page<Booking>> {
@@ -24,9 +24,8 @@ export async function getBooking(bookingId: string): Promise<Booking> {
   return data;
 }
 
-export async function createBooking(booking: NewBooking): Promise<Booking> {
-  const { data } = await apiClient.post<Booking>('/bookings', booking);
-  return data;
+export function createBooking(booking: NewBooking): Promise<Creation<Booking>> {
+  return postCreation('/bookings', booking);
 }
 
 export async function cancelBooking(bookingId: string): Promise<Booking> {

@@ -1,4 +1,4 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page, Versioned } from '../../types/api';
 import type {
   Contract,
   ContractAction,
@@ -6,7 +6,7 @@ import type {
   ContractFilter,
   NewContract,
 } from '../../types/contracts';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 /** `contractId` can come from a deep link. */
 function getContractPath(contractId: string): string {
@@ -23,16 +23,15 @@ export async function getContract(contractId: string): Promise<Contract> {
   return data;
 }
 
-export async function createContract(body: NewContract): Promise<Contract> {
-  const { data } = await apiClient.post<Contract>('/contracts', body);
-  return data;
+export function createContract(body: NewContract): Promise<Creation<Contract>> {
+  return postCreation('/contracts', body);
 }
 
 export async function updateContract(
   contractId: string,
-  fields: ContractFields,
+  body: Versioned<ContractFields>,
 ): Promise<Contract> {
-  const { data } = await apiClient.put<Contract>(getContractPath(contractId), fields);
+  const { data } = await apiClient.put<Contract>(getContractPath(contractId), body);
   return data;
 }
 

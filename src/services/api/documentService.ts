@@ -1,4 +1,4 @@
-import type { Page, QueryParams, RequestBody } from '../../types/api';
+import type { Creation, Page, QueryParams, RequestBody } from '../../types/api';
 import type {
   CodeDelivery,
   DocumentFilter,
@@ -7,7 +7,7 @@ import type {
   SignDocument,
   SigningState,
 } from '../../types/documents';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 /** `documentId` can come from a deep link. */
 function getDocumentPath(documentId: string): string {
@@ -38,13 +38,16 @@ export async function getSigningState(): Promise<SigningState> {
   return data;
 }
 
-export async function createDocument(document: NewDocument): Promise<SignDocument> {
-  const { data } = await apiClient.post<SignDocument>('/documents', document);
-  return data;
+export function createDocument(document: NewDocument): Promise<Creation<SignDocument>> {
+  return postCreation('/documents', document);
 }
 
-export async function requestSigningCode(documentId: string): Promise<CodeDelivery> {
-  const { data } = await apiClient.post<CodeDelivery>(`${getDocumentPath(documentId)}/sign/code`);
+export async function requestSigningCode(
+  documentId: string,
+  params: QueryParams<'requestSigningCode'>,
+): Promise<CodeDelivery> {
+  const path = `${getDocumentPath(documentId)}/sign/code`;
+  const { data } = await apiClient.post<CodeDelivery>(path, undefined, { params });
   return data;
 }
 

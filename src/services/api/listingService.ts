@@ -1,4 +1,4 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page, Versioned } from '../../types/api';
 import type {
   Listing,
   ListingContact,
@@ -10,8 +10,7 @@ import type {
   ListingTotals,
   OwnListingFilter,
 } from '../../types/listings';
-import { apiClient } from '../apiClient';
-import { isSavedAs } from './savedFields';
+import { apiClient, postCreation } from '../apiClient';
 
 const STATUS_ACTIONS: Record<ListingStatus, string> = { active: 'restore', archived: 'archive' };
 
@@ -45,15 +44,16 @@ export async function getListing(listingId: string): Promise<Listing> {
   return data;
 }
 
-export async function createListing({ clientId, ...content }: ListingDraft): Promise<void> {
-  const { data: listing } = await apiClient.post<Listing>('/listings', { clientId, ...content });
-  if (!isSavedAs(listing, content)) {
-    await updateListing(listing.id, content);
-  }
+export function createListing(draft: ListingDraft): Promise<Creation<Listing>> {
+  return postCreation('/listings', draft);
 }
 
-export async function updateListing(listingId: string, content: ListingContent): Promise<void> {
-  await apiClient.put(getListingPath(listingId), content);
+export async function updateListing(
+  listingId: string,
+  body: Versioned<ListingContent>,
+): Promise<Listing> {
+  const { data } = await apiClient.put<Listing>(getListingPath(listingId), body);
+  return data;
 }
 
 export async function setListingStatus(listingId: string, status: ListingStatus): Promise<void> {
@@ -62,6 +62,10 @@ export async function setListingStatus(listingId: string, status: ListingStatus)
 
 /** Returns the id of the user's thread about the listing. */
 export async function contactExpert(listingId: string): Promise<string> {
-  const { data } = await apiClient.post<ListingContact>(`${getListingPath(listingId)}/contact`);
+  const { data } = await apiClient.post<ListingContact>(
+    `${getListingPath(listingId)}/contact`,
+    undefined,
+    { isRepeatable: true },
+  );
   return data.threadId;
 }

@@ -1,6 +1,6 @@
-import type { Page, RequestBody } from '../../types/api';
+import type { Creation, Page, RequestBody, Versioned } from '../../types/api';
 import type { Property, PropertyFields, PropertyFilter } from '../../types/contracts';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 /** `propertyId` can come from a deep link. */
 function getPropertyPath(propertyId: string): string {
@@ -17,16 +17,15 @@ export async function getProperty(propertyId: string): Promise<Property> {
   return data;
 }
 
-export async function createProperty(body: RequestBody<'createProperty'>): Promise<Property> {
-  const { data } = await apiClient.post<Property>('/properties', body);
-  return data;
+export function createProperty(body: RequestBody<'createProperty'>): Promise<Creation<Property>> {
+  return postCreation('/properties', body);
 }
 
 export async function updateProperty(
   propertyId: string,
-  fields: PropertyFields,
+  body: Versioned<PropertyFields>,
 ): Promise<Property> {
-  const { data } = await apiClient.put<Property>(getPropertyPath(propertyId), fields);
+  const { data } = await apiClient.put<Property>(getPropertyPath(propertyId), body);
   return data;
 }
 

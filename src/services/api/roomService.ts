@@ -1,7 +1,6 @@
-import type { Page, QueryParams } from '../../types/api';
+import type { Creation, Page, QueryParams, Versioned } from '../../types/api';
 import type { NewRoom, Room, RoomChangeOptions, RoomDay, RoomFields } from '../../types/rooms';
-import { apiClient } from '../apiClient';
-import { isSavedAs } from './savedFields';
+import { apiClient, postCreation } from '../apiClient';
 
 /** `roomId` can come from a deep link. */
 export function getRoomPath(roomId: string): string {
@@ -25,17 +24,16 @@ export async function getRoomDay(roomId: string, date: string): Promise<RoomDay>
   return data;
 }
 
-export async function createRoom({ clientId, ...fields }: NewRoom): Promise<Room> {
-  const { data: room } = await apiClient.post<Room>('/rooms', { clientId, ...fields });
-  return isSavedAs(room, fields) ? room : updateRoom(room.id, fields, {});
+export function createRoom(room: NewRoom): Promise<Creation<Room>> {
+  return postCreation('/rooms', room);
 }
 
 export async function updateRoom(
   roomId: string,
-  fields: RoomFields,
+  body: Versioned<RoomFields>,
   params: RoomChangeOptions,
 ): Promise<Room> {
-  const { data } = await apiClient.put<Room>(getRoomPath(roomId), fields, { params });
+  const { data } = await apiClient.put<Room>(getRoomPath(roomId), body, { params });
   return data;
 }
 

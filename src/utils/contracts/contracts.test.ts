@@ -2,6 +2,7 @@ import '../../config/i18n';
 import {
   describeRemainingTime,
   describeTerm,
+  getContractPhase,
   getElapsedPercent,
   getTermEndDate,
 } from './contracts';
@@ -54,4 +55,13 @@ it.each([
   ['2026-01-01', '2026-12-31', 100],
 ])('a term from %s to %s has elapsed by %i percent', (startDate, endDate, expectedPercent) => {
   expect(getElapsedPercent({ ...term, startDate, endDate }, calendar)).toBe(expectedPercent);
+});
+
+it.each([
+  [{ startDate: '2027-01-09' }, 'upcoming'],
+  [{ startDate: '2027-01-08', endDate: '2027-01-08' }, 'active'],
+  [{ endDate: '2027-01-07' }, 'ended'],
+  [{ startDate: '2027-03-01', status: 'ended' }, 'ended'],
+])('returns the phase of the term %j', (overrides, expectedPhase) => {
+  expect(getContractPhase({ ...term, ...overrides }, calendar)).toBe(expectedPhase);
 });

@@ -1,12 +1,37 @@
 import { t } from 'i18next';
-import type { Contract } from '../../types/contracts';
+import type { Contract, ContractPhase } from '../../types/contracts';
 import type { DistrictCalendar } from '../dates';
 import { clampValue } from '../numbers';
 
 // Up to this many remaining days are shown as days, and more as months.
 const DAY_COUNT_MAX = 90;
 
+const PHASE_ORDER: ContractPhase[] = ['active', 'upcoming', 'ended'];
+
 type Term = Pick<Contract, 'startDate' | 'endDate' | 'terminationDate' | 'status'>;
+
+/** `status` alone can be a day old in a cached copy. */
+export function getContractPhase(
+  { status, startDate, endDate }: Term,
+  calendar: DistrictCalendar,
+): ContractPhase {
+  const today = calendar.getToday();
+  if (status === 'ended' || endDate < today) {
+    return 'ended';
+  }
+  return startDate > today ? 'upcoming' : 'active';
+}
+
+/** Keeps the order within each phase. */
+export function sortByPhase(contracts: Contract[], calendar: DistrictCalendar): Contract[] {
+  return PHASE_ORDER.flatMap(phase =>
+    contracts.filter(contract => getContractPhase(contract, calendar) === phase),
+  );
+}
+
+export function canReopen({ terminationDate, endDate }: Term, calendar: DistrictCalendar): boolean {
+  return terminationDate !== null && endDate >= calendar.getToday();
+}
 
 /** Returns the last day of a term of `yearCount` years. */
 export function getTermEndDate(
@@ -37,24 +62,23 @@ function getLastDate({ endDate, terminationDate }: Term): string {
 
 /** "Starts 1 Feb 2027", "Until 31 Jan 2028" or "Ended 31 Dec 2026" */
 export function describeTerm(term: Term, calendar: DistrictCalendar): string {
-  const { status, startDate, endDate } = term;
-  if (status === 'ended') {
-    return t('contracts.term.ended', { date: calendar.formatDate(getLastDate(term)) });
+  switch (getContractPhase(term, calendar)) {
+    case 'upcoming':
+      return t('contracts.term.starts', { date: calendar.formatDate(term.startDate) });
+    case 'active':
+      return t('contracts.term.until', { date: calendar.formatDate(term.endDate) });
+    case 'ended':
+      return t('contracts.term.ended', { date: calendar.formatDate(getLastDate(term)) });
   }
-  return startDate > calendar.getToday()
-    ? t('contracts.term.starts', { date: calendar.formatDate(startDate) })
-    : t('contracts.term.until', { date: calendar.formatDate(endDate) });
 }
 
 /** "14 months left". Returns null unless the term is running today. */
-export function describeRemainingTime(
-  { status, startDate, endDate }: Term,
-  calendar: DistrictCalendar,
-): string | null {
-  const today = calendar.getToday();
-  if (status === 'ended' || today < startDate || today > endDate) {
+export function describeRemainingTime(term: Term, calendar: DistrictCalendar): string | null {
+  if (getContractPhase(term, calendar) !== 'active') {
     return null;
   }
+  const { endDate } = term;
+  const today = calendar.getToday();
   const dayCount = calendar.countDaysUntil(endDate);
   if (dayCount <= DAY_COUNT_MAX) {
     return t('contracts.term.daysLeft', { count: dayCount });

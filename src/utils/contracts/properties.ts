@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { RentedProperty } from '../../types/contracts';
+import type { LabelledValue } from '../../types/forms';
 import { getFieldErrorMessage } from '../errorMessages';
 import { joinDetails } from '../text';
 
@@ -14,6 +15,25 @@ export function describeSize({ area, rooms }: RentedProperty): string {
     formatArea(area),
     rooms === null ? null : t('properties.roomCount', { count: rooms }),
   );
+}
+
+export function describePropertyFields({
+  label,
+  area,
+  rooms,
+  description,
+}: RentedProperty): LabelledValue[] {
+  return [
+    { label: t('properties.fields.label'), value: label },
+    { label: t('properties.fieldNames.area'), value: formatArea(area) },
+    { label: t('properties.fieldNames.rooms'), value: rooms?.toString() ?? null },
+    { label: t('properties.fieldNames.description'), value: description },
+  ];
+}
+
+/** "68.5" for "68.50", so that a typed area equals the saved one. */
+export function removeTrailingZeros(area: string): string {
+  return String(Number(area));
 }
 
 /** The decimal keypad has a comma in many regions. */

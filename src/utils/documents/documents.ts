@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { RemoteFile } from '../../services/downloadService';
-import type { SignDocument, SigningState } from '../../types/documents';
+import type { CodeDelivery, SignDocument, SigningState } from '../../types/documents';
 
 export type DocumentAudience = 'expert' | 'staff';
 
@@ -17,6 +17,10 @@ export function describeOtherParty(
 /** "14:05" */
 export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+export function describeKeptCode({ recipient, remainingSeconds }: CodeDelivery): string {
+  return t('documents.signing.keptCode', { recipient, count: Math.floor(remainingSeconds / 60) });
 }
 
 export function canSign({ isAvailable, remainingLockSeconds }: SigningState): boolean {

@@ -1,5 +1,6 @@
-import type { Booking, BookingPhase, Room } from '../../types/rooms';
+import type { Booking, BookingPhase, Room, TimeRange } from '../../types/rooms';
 import { DAY_MINUTES, HOUR_MINUTES, MINUTE_MS, type DistrictCalendar } from '../dates';
+import { formatTimeRange } from '../timeRanges';
 
 export function getBookingPhase({ status, start, end }: Booking, nowMs: number): BookingPhase {
   if (status === 'cancelled') {
@@ -9,6 +10,11 @@ export function getBookingPhase({ status, start, end }: Booking, nowMs: number):
     return 'upcoming';
   }
   return nowMs < Date.parse(end) ? 'inProgress' : 'ended';
+}
+
+/** "Fri 15 Jan, 11:00–12:30" */
+export function formatBookingTime(range: TimeRange, calendar: DistrictCalendar): string {
+  return `${calendar.formatDay(range.start)}, ${formatTimeRange(range, calendar)}`;
 }
 
 /** Returns today, or tomorrow once the room's last slot has started. */

@@ -3,8 +3,8 @@ import { getDurationMinutes } from '../timeRanges';
 
 export type SlotSelection = {
   range: TimeRange | null;
-  /** Set when the range could not be extended to the pressed slot, and restarted there. */
-  restartReason?: 'tooLong' | 'occupied';
+  /** Why the previous range was dropped: it could not be extended, or someone else has booked it. */
+  restartReason?: 'tooLong' | 'occupied' | 'taken';
 };
 
 export const EMPTY_SELECTION: SlotSelection = { range: null };
@@ -13,14 +13,32 @@ export function containsSlot(range: TimeRange, slot: TimeRange): boolean {
   return slot.start >= range.start && slot.end <= range.end;
 }
 
-/** False when a slot of `range` is occupied, or is missing from the consecutive `slots`. */
-export function isRangeFree(range: TimeRange, slots: RoomSlot[]): boolean {
+/** False when a slot of `range` has another status, or is missing from the consecutive `slots`. */
+export function hasRangeStatus(
+  range: TimeRange,
+  slots: RoomSlot[],
+  status: RoomSlot['status'],
+): boolean {
   const rangeSlots = slots.filter(slot => containsSlot(range, slot));
   return (
     rangeSlots[0]?.start === range.start &&
     rangeSlots.at(-1)?.end === range.end &&
-    rangeSlots.every(slot => slot.status === 'free')
+    rangeSlots.every(slot => slot.status === status)
   );
+}
+
+export function isRangeFree(range: TimeRange, slots: RoomSlot[]): boolean {
+  return hasRangeStatus(range, slots, 'free');
+}
+
+/** Empties `selection` while its range is not free in `slots`, as on another day. */
+export function getAvailableSelection(selection: SlotSelection, slots: RoomSlot[]): SlotSelection {
+  const { range } = selection;
+  if (!range || isRangeFree(range, slots)) {
+    return selection;
+  }
+  const isTaken = slots.some(slot => slot.status === 'occupied' && containsSlot(range, slot));
+  return isTaken ? { range: null, restartReason: 'taken' } : EMPTY_SELECTION;
 }
 
 /** Removes the first or the last slot. An inner slot becomes the last. */

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import type { Booking, TimeRange } from '../../types/rooms';
+import { AlreadySavedError, ApiError, hasErrorCode } from '../../utils/apiError';
+import { showErrorToast } from '../../utils/toasts';
+import { useCreateBooking } from './useBookings';
+
+type BookingSubmission = {
+  submitRange: (range: TimeRange) => void;
+  /** Not null while a request is in progress. */
+  pendingRange: TimeRange | null;
+  /** The range of the last request that got no response. */
+  unconfirmedRange: TimeRange | null;
+  /** Set when the submitted range was not booked, because an earlier request had booked another. */
+  alreadySavedError: AlreadySavedError | null;
+  clearError: () => void;
+};
+
+export function useBookingSubmission(
+  roomId: string,
+  onBooked: (booking: Booking) => void,
+): BookingSubmission {
+  const { mutateAsync, isPending, variables, error, reset } = useCreateBooking(roomId);
+  const [unconfirmedRange, setUnconfirmedRange] = useState<TimeRange | null>(null);
+
+  function handleFailure(failure: unknown, range: TimeRange): void {
+    if (failure instanceof AlreadySavedError) {
+      return;
+    }
+    if (failure instanceof ApiError && failure.problem.isOutcomeUnknown) {
+      setUnconfirmedRange(range);
+    } else if (hasErrorCode(failure, 'booking_conflict')) {
+      // A saved earlier request would have been returned instead of the conflict.
+      setUnconfirmedRange(null);
+    }
+    showErrorToast(failure);
+  }
+
+  function submitRange(range: TimeRange): void {
+    // Unlike onError, the rejection is also reported after the user has left the screen.
+    mutateAsync(range, { onSuccess: onBooked }).catch(failure => handleFailure(failure, range));
+  }
+
+  return {
+    submitRange,
+    pendingRange: isPending ? variables : null,
+    unconfirmedRange,
+    alreadySavedError: error instanceof AlreadySavedError ? error : null,
+    clearError: reset,
+  };
+}
