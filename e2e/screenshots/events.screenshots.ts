@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
-import { callFactory } from '../../test/support/testServer';
+import { getCalendar } from '../../test/support/calendar';
+import { callApi, callFactory } from '../../test/support/testServer';
 import { clickButton, signIn } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -50,7 +51,7 @@ test('the Office calendar', async ({ page }) => {
 test('the staff editor', async ({ page }) => {
   await signIn(page, (await callFactory('createManager', { section: 'office' })).email);
   await page.goto('/staff/office/events');
-  await saveScreenshot(page, 'events-staff', 'Nothing on this day');
+  await saveScreenshot(page, 'events-staff', 'No Office events on this day');
   await clickButton(page, 'New event');
   await clickButton(page, 'Publish event');
   await saveScreenshot(page, 'events-staff-new', 'Fill in this field.');
@@ -63,4 +64,37 @@ test('the staff editor', async ({ page }) => {
   await clickButton(page, 'Back');
   await clickButton(page, 'Remove event');
   await saveScreenshot(page, 'events-staff-remove', 'Remove this event?');
+});
+
+test('an all-day event that two people edit', async ({ page }) => {
+  const calendar = await getCalendar();
+  const getMidnight = dayCount =>
+    calendar.toTimestamp(calendar.addDays(calendar.getToday(), dayCount), '00:00');
+  const manager = await callFactory('createManager', { section: 'expert' });
+  const event = await callFactory('createEvent', {
+    section: 'expert',
+    title: 'Open day',
+    start: getMidnight(5),
+    end: getMidnight(6),
+  });
+  await signIn(page, manager.email);
+  await page.goto(`/events/${event.id}`);
+  await saveScreenshot(page, 'events-all-day', 'All day');
+
+  await clickButton(page, 'Edit event');
+  await page.getByLabel('Place').fill('Library');
+  await callApi(manager, 'PUT', `/events/${event.id}`, {
+    ...event,
+    start: getMidnight(19),
+    end: getMidnight(20),
+  });
+  await clickButton(page, 'Save');
+  await saveScreenshot(page, 'events-conflict', 'Changed while you were editing');
+
+  await clickButton(page, 'Check the form');
+  await clickButton(page, /^Start date/);
+  await clickButton(page, 'Previous month');
+  await clickButton(page, 'Previous month');
+  await page.getByRole('radio', { name: /^15 / }).click();
+  await saveScreenshot(page, 'events-past-date', /^This time is in the past/);
 });

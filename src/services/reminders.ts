@@ -2,7 +2,7 @@ import type { ReminderScheduler } from '../platform/types';
 import { deleteStoredReminder, listReminders, storeReminder } from '../stores/reminderStore';
 import type { CalendarEvent, LeadTime, Reminder } from '../types/events';
 import type { DistrictCalendar } from '../utils/dates';
-import { getEventStatus } from '../utils/events/events';
+import { formatEventStart, getEventStatus } from '../utils/events/events';
 import { getTriggerTimeMs } from '../utils/events/reminders';
 import { Mutex } from '../utils/mutex';
 import { joinDetails } from '../utils/text';
@@ -14,13 +14,13 @@ const reminderMutex = new Mutex();
 async function scheduleReminder(
   scheduler: ReminderScheduler,
   calendar: DistrictCalendar,
-  { id, title, start, place }: CalendarEvent,
+  { id, title, start, end, place }: CalendarEvent,
   leadTime: LeadTime,
 ): Promise<void> {
   await scheduler.scheduleReminder({
     id,
     title,
-    body: joinDetails(calendar.formatDayAndTime(start), place),
+    body: joinDetails(formatEventStart({ start, end }, calendar), place),
     triggerTimeMs: getTriggerTimeMs(start, leadTime),
   });
   await storeReminder({ eventId: id, title, start, place, leadTime });

@@ -1,8 +1,8 @@
-import type { QueryParams, RequestBody, Schemas } from './api';
+import type { EditableFields, QueryParams, RequestBody, Schemas } from './api';
 
 export type CalendarEvent = Schemas['Event'];
 export type EventBatch = Schemas['EventBatch'];
-export type EventFields = RequestBody<'updateEvent'>;
+export type EventFields = EditableFields<'updateEvent'>;
 export type EventFilter = QueryParams<'listEvents'>;
 export type EventSection = Schemas['EventSection'];
 export type NewEvent = RequestBody<'createEvent'>;

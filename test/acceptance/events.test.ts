@@ -2,9 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createFakePlatform } from '../fakes/platform';
 import { setUpApiProxy } from '../support/apiProxy';
-import { returnToForeground } from '../support/device';
+import { getCalendar } from '../support/calendar';
+import { returnToForeground, setOnline } from '../support/device';
+import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { pressDay } from '../support/requestForms';
 import { callApi, callFactory } from '../support/testServer';
 
 const HOUR_MS = 3_600_000;
@@ -23,12 +26,16 @@ function createCityStaff() {
   return callFactory('createMember', { section: 'city', role: 'staff' });
 }
 
-async function addGuestReminder() {
-  const event = await createEvent();
-  const platform = await renderApp({ guest: {}, initialUrl: `quadra://events/${event.id}` });
+async function addReminder() {
   await pressButton('Add reminder');
   await pressControl('radio', '1 hour before');
   await screen.findByText('Reminder set');
+}
+
+async function addGuestReminder(guest = {}) {
+  const event = await createEvent();
+  const platform = await renderApp({ guest, initialUrl: `quadra://events/${event.id}` });
+  await addReminder();
   return { event, platform, scheduler: platform.reminderScheduler };
 }
 
@@ -130,6 +137,30 @@ describe('reminders', () => {
     );
   });
 
+  it('follows a moved event while the app is open', async () => {
+    const { event, platform, scheduler } = await addGuestReminder(await callFactory('createGuest'));
+    await waitUntilPushRegistered(platform);
+    const { start, end } = await createEvent({ dayCount: 70 });
+
+    await callApi(await createCityStaff(), 'PUT', `/events/${event.id}`, { ...event, start, end });
+
+    await waitFor(() =>
+      expect(scheduler.reminders).toMatchObject([{ triggerTimeMs: Date.parse(start) - HOUR_MS }]),
+    );
+  });
+
+  it('removes a member’s reminder of an event that is cancelled while the app is open', async () => {
+    const event = await createEvent({ section: 'school' });
+    const user = await callFactory('createParent');
+    const platform = await renderApp({ user, initialUrl: `quadra://events/${event.id}` });
+    await addReminder();
+    await waitUntilPushRegistered(platform);
+
+    await callApi(await callFactory('createManager'), 'DELETE', `/events/${event.id}`);
+
+    await waitFor(() => expect(platform.reminderScheduler.reminders).toEqual([]));
+  });
+
   it('removes the reminder of a cancelled event at launch', async () => {
     const { event, platform, scheduler } = await addGuestReminder();
     await callApi(await createCityStaff(), 'DELETE', `/events/${event.id}`);
@@ -179,6 +210,79 @@ describe('editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Library')).toBeOnTheScreen();
+  });
+
+  /** Opens the edit form, and then lets a colleague save `changes`. */
+  async function editConcurrently(changes) {
+    const event = await createEvent();
+    const user = await createCityStaff();
+    await renderApp({ user, initialUrl: `quadra://events/${event.id}/edit` });
+    await screen.findByLabelText('Place');
+    await callApi(await createCityStaff(), 'PUT', `/events/${event.id}`, { ...event, ...changes });
+    return event;
+  }
+
+  async function saveAfterConflict(event) {
+    await pressButton('Save');
+    await pressButton('Check the form');
+    await pressButton('Save');
+    await screen.findByText('Event saved');
+    return (await callApi(await createCityStaff(), 'GET', `/events/${event.id}`)).body;
+  }
+
+  it('does not move back an event that a colleague has moved', async () => {
+    const { start, end } = await createEvent({ dayCount: 17 });
+    const event = await editConcurrently({ start, end });
+
+    await fillField('Place', 'Library');
+
+    expect(await saveAfterConflict(event)).toMatchObject({ start, end, place: 'Library' });
+  });
+
+  it('keeps a moved start and its end after a colleague’s edit', async () => {
+    const { start, end } = await createEvent({ dayCount: 17 });
+    const event = await editConcurrently({ place: 'Library' });
+
+    await pressButton(/^Start date: /);
+    await pressDay(await getCalendar(), 17);
+
+    expect(await saveAfterConflict(event)).toMatchObject({ start, end, place: 'Library' });
+  });
+
+  it('publishes one event with the values that were corrected after a lost response', async () => {
+    const title = generateTitle();
+    const user = await callFactory('createMember', { section: 'apartment', role: 'staff' });
+    const platform = await renderApp({
+      user,
+      initialUrl: 'quadra://staff/apartment/events/new',
+      apiBaseUrl: proxy.url,
+    });
+    await fillField('Title', title);
+    await fillField('Place', 'Library');
+    void proxy.disconnectBeforeResponse('POST /events');
+    await pressButton('Publish event');
+    await screen.findByText(/can’t tell whether this went through/);
+    await setOnline(platform, proxy, true);
+
+    await fillField('Place', 'Gym');
+    await pressButton('Publish event');
+
+    await screen.findByText('Event published');
+    const { body } = await callApi(user, 'GET', '/events?section=apartment');
+    expect(body.items).toMatchObject([{ title, place: 'Gym' }]);
+  });
+
+  it('warns about a date in the past', async () => {
+    await renderApp({
+      user: await createCityStaff(),
+      initialUrl: 'quadra://staff/city/events/new',
+    });
+
+    await pressButton(/^Start date: /);
+    await pressButton('Previous month');
+    await pressControl('radio', /^15 /);
+
+    expect(await screen.findByText(/^This time is in the past/)).toBeOnTheScreen();
   });
 
   it('removes an event after a confirmation', async () => {

@@ -18,8 +18,7 @@ type FormTimeFieldProps<Values extends FieldValues> = Omit<
 > & {
   minDate?: string;
   maxDate?: string;
-  /** Receives the new value minus the previous one. */
-  onShift?: (offsetMs: number) => void;
+  onChange?: (timestamp: string) => void;
 };
 
 /** A date and a time in the district's zone. The value is an ISO 8601 timestamp, never empty. */
@@ -29,7 +28,7 @@ export function FormTimeField<Values extends FieldValues>({
   label,
   hint,
   validate,
-  onShift,
+  onChange,
   ...dateRange
 }: FormTimeFieldProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
@@ -42,9 +41,8 @@ export function FormTimeField<Values extends FieldValues>({
   const timeLabel = t('common.timeOf', { label });
 
   function selectTimestamp(timestamp: string): void {
-    const offsetMs = Date.parse(timestamp) - Date.parse(field.value);
     field.onChange(timestamp);
-    onShift?.(offsetMs);
+    onChange?.(timestamp);
     setOpenSheet(null);
   }
 

@@ -4,7 +4,13 @@ import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import type { CalendarEvent } from '../../types/events';
-import { formatEventDuration, isMultiDay } from '../../utils/events/events';
+import {
+  formatEventDuration,
+  formatEventEnd,
+  formatEventStart,
+  isAllDay,
+  isMultiDay,
+} from '../../utils/events/events';
 import { describeAudience } from '../../utils/events/eventSections';
 import { formatTimeRange } from '../../utils/timeRanges';
 import { AppText, Card } from '../common';
@@ -18,16 +24,18 @@ export function EventDetailGrid({ event }: EventDetailGridProps): React.JSX.Elem
     <View style={styles.grid}>
       {isMultiDay(event, calendar) ? (
         <>
-          <GridCell
-            label={t('events.fields.start')}
-            value={calendar.formatDayAndTime(event.start)}
-          />
-          <GridCell label={t('events.fields.end')} value={calendar.formatDayAndTime(event.end)} />
+          <GridCell label={t('events.fields.start')} value={formatEventStart(event, calendar)} />
+          <GridCell label={t('events.fields.end')} value={formatEventEnd(event, calendar)} />
         </>
       ) : (
         <>
           <GridCell label={t('events.details.date')} value={calendar.formatDay(event.start)} />
-          <GridCell label={t('events.details.time')} value={formatTimeRange(event, calendar)} />
+          <GridCell
+            label={t('events.details.time')}
+            value={
+              isAllDay(event, calendar) ? t('events.allDay') : formatTimeRange(event, calendar)
+            }
+          />
         </>
       )}
       <GridCell label={t('events.details.duration')} value={formatEventDuration(event, calendar)} />

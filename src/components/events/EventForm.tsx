@@ -1,16 +1,22 @@
-import { useForm } from 'react-hook-form';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { EventFields, EventSection } from '../../types/events';
-import { validateEventEnd } from '../../utils/events/events';
+import type { LabelledValue } from '../../types/forms';
+import { getEventStatus, validateEventEnd } from '../../utils/events/events';
 import { describeAudience } from '../../utils/events/eventSections';
-import { Card, FormLayout, FormTextField, FormTimeField, ScreenHeader } from '../common';
+import { getMovedEnd } from '../../utils/timeRanges';
+import { Banner, Card, FormLayout, FormTextField, FormTimeField, ScreenHeader } from '../common';
 
 type EventFormProps = {
   screenTitle: string;
   submitLabel: string;
   section: EventSection;
-  initialFields: EventFields;
+  fields: EventFields;
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: EventFields) => Promise<unknown>;
 };
 
@@ -18,26 +24,33 @@ export function EventForm({
   screenTitle,
   submitLabel,
   section,
-  initialFields,
+  fields,
+  remoteChanges,
   onSubmit,
 }: EventFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const { title, place, start, end, description } = initialFields;
-  const form = useForm({
-    defaultValues: { title, place, start, end, description: description ?? '' },
+  const calendar = useCalendar();
+  const form = useRecordForm({
+    title: fields.title,
+    place: fields.place,
+    start: fields.start,
+    end: fields.end,
+    description: fields.description ?? '',
   });
+  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
+  const status = getEventStatus({ start, end });
 
-  /** Keeps the duration when the start moves. */
-  function shiftEnd(offsetMs: number): void {
-    const shiftedEnd = new Date(Date.parse(form.getValues('end')) + offsetMs);
-    form.setValue('end', shiftedEnd.toISOString(), { shouldValidate: true });
+  function moveEnd(newStart: string): void {
+    const newEnd = getMovedEnd({ start, end }, newStart, calendar);
+    form.setValue('end', newEnd, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
     <FormLayout
       form={form}
       header={<ScreenHeader title={screenTitle} subtitle={describeAudience(section)} />}
+      remoteChanges={remoteChanges}
       submitLabel={submitLabel}
       onSubmit={values => onSubmit({ ...values, description: values.description.trim() || null })}
     >
@@ -65,7 +78,7 @@ export function EventForm({
           control={form.control}
           name="start"
           label={t('events.fields.start')}
-          onShift={shiftEnd}
+          onChange={moveEnd}
         />
         <FormTimeField
           control={form.control}
@@ -73,6 +86,13 @@ export function EventForm({
           label={t('events.fields.end')}
           validate={(_, values) => validateEventEnd(values, limits.eventMaxDays)}
         />
+        {status !== 'upcoming' && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={t(`events.pastWarnings.${status}`)}
+          />
+        )}
       </Card>
       <Card>
         <FormTextField

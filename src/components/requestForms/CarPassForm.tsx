@@ -1,15 +1,16 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
 import {
-  getDateRanges,
+  getLastSelectableDate,
   getTextRules,
   normalizePlate,
   validateCarPassEnd,
   validateCarPassStart,
 } from '../../utils/requests/requestRules';
+import { getMovedEnd } from '../../utils/timeRanges';
 import { Card, FormTextField, FormTimeField } from '../common';
 import { RequestFormLayout } from './RequestFormLayout';
 
@@ -25,7 +26,6 @@ export function CarPassForm(props: RequestFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const calendar = useCalendar();
-  const startRange = getDateRanges(limits, calendar).carPass;
   const draft = props.failedRequest?.payload;
   const form = useForm<CarPassValues>({
     defaultValues: {
@@ -36,11 +36,11 @@ export function CarPassForm(props: RequestFormProps): React.JSX.Element {
       ...(draft?.type === 'car_pass' && draft.fields),
     },
   });
+  const [validFrom, validTo] = useWatch({ control: form.control, name: ['validFrom', 'validTo'] });
 
-  /** Keeps the duration when the start moves, as calendar apps do. */
-  function shiftEnd(offsetMs: number): void {
-    const validTo = new Date(Date.parse(form.getValues('validTo')) + offsetMs).toISOString();
-    form.setValue('validTo', validTo, { shouldValidate: true });
+  function moveEnd(start: string): void {
+    const end = getMovedEnd({ start: validFrom, end: validTo }, start, calendar);
+    form.setValue('validTo', end, { shouldValidate: true });
   }
 
   return (
@@ -73,9 +73,10 @@ export function CarPassForm(props: RequestFormProps): React.JSX.Element {
           control={form.control}
           name="validFrom"
           label={t('requestForms.carPass.start')}
-          {...startRange}
-          validate={validFrom => validateCarPassStart(validFrom, limits)}
-          onShift={shiftEnd}
+          minDate={calendar.getToday()}
+          maxDate={getLastSelectableDate(validFrom, limits.carPassMaxDaysAhead, calendar)}
+          validate={value => validateCarPassStart(value, limits)}
+          onChange={moveEnd}
         />
         <FormTimeField
           control={form.control}
@@ -85,7 +86,7 @@ export function CarPassForm(props: RequestFormProps): React.JSX.Element {
             hours: limits.carPassMaxHours,
             days: limits.carPassMaxDaysAhead,
           })}
-          minDate={startRange.minDate}
+          minDate={calendar.getDate(validFrom)}
           validate={(_, values) => validateCarPassEnd(values, limits)}
         />
       </Card>

@@ -5,7 +5,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { LocationValue } from '../../types/map';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
 import {
-  getDateRanges,
+  getLastSelectableDate,
   validateDropoff,
   validatePickupTime,
 } from '../../utils/requests/requestRules';
@@ -52,7 +52,10 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
   });
   const { control } = form;
   const { field: timing } = useController({ control, name: 'timing' });
-  const [pickup, dropoff] = useWatch({ control, name: ['pickup', 'dropoff'] });
+  const [pickup, dropoff, pickupTime] = useWatch({
+    control,
+    name: ['pickup', 'dropoff', 'pickupTime'],
+  });
   const pickupMarker = { label: t('requestForms.taxi.pickup'), tone: 'success' } as const;
   const dropoffMarker = { label: t('requestForms.taxi.dropoff'), tone: 'danger' } as const;
 
@@ -88,8 +91,9 @@ export function TaxiForm(props: RequestFormProps): React.JSX.Element {
             control={control}
             name="pickupTime"
             label={t('requestForms.taxi.departure')}
-            {...getDateRanges(limits, calendar).taxi}
-            validate={pickupTime => validatePickupTime(pickupTime, limits)}
+            minDate={calendar.getToday()}
+            maxDate={getLastSelectableDate(pickupTime, limits.requestMaxDaysAhead, calendar)}
+            validate={value => validatePickupTime(value, limits)}
           />
         )}
       </Card>

@@ -1,9 +1,8 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { getEvent, listAllEvents, listEvents } from '../../services/api/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
 import { createEventFilter } from '../../utils/listFilters/publications';
 import { useCalendar } from '../common/useCalendar';
-import { useEditedRecord } from '../common/useEditedRecord';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
@@ -45,10 +44,6 @@ export function useEvent(eventId: string): ListedRecordQuery<CalendarEvent> {
     queryKey: getEventQueryKey(eventId),
     fetchRecord: getEvent,
   });
-}
-
-export function useEditedEvent(eventId: string): UseQueryResult<CalendarEvent> {
-  return useEditedRecord(eventId, getEvent);
 }
 
 /** Returns a function that refetches the events on screen and synchronizes the reminders. */

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { EventForm } from '../../components/events/EventForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
-import { useUpdateEvent } from '../../hooks/events/useEventMutations';
-import { useEditedEvent } from '../../hooks/events/useEvents';
+import { useEventEditor } from '../../hooks/events/useEventMutations';
 import type { ScreenProps } from '../../navigation/types';
 import { getOwnerSection } from '../../utils/events/eventSections';
 import { isStaff } from '../../utils/memberships/memberships';
@@ -17,8 +16,7 @@ export function EditEventScreen({
   const { t } = useTranslation();
   const { eventId } = route.params;
   const user = useSessionUser();
-  const eventQuery = useEditedEvent(eventId);
-  const updateEvent = useUpdateEvent(eventId);
+  const { query: eventQuery, remoteChanges, saveRecord } = useEventEditor(eventId);
   const event = eventQuery.data;
 
   if (!event) {
@@ -32,9 +30,10 @@ export function EditEventScreen({
       screenTitle={t('events.edit')}
       submitLabel={t('common.save')}
       section={event.section}
-      initialFields={event}
+      fields={event}
+      remoteChanges={remoteChanges}
       onSubmit={async fields => {
-        await updateEvent.mutateAsync(fields);
+        await saveRecord(fields);
         showToast(t('events.saved'));
         closeScreen(navigation);
       }}

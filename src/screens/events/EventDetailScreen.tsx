@@ -11,6 +11,7 @@ import {
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useDeleteEvent } from '../../hooks/events/useEventMutations';
 import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
@@ -31,6 +32,8 @@ export function EventDetailScreen({
   const deleteEvent = useDeleteEvent(eventId);
   const refreshEvents = useRefreshEvents();
   useReminderSync();
+  // Rerenders the screen, so that the event starts and ends while it is open.
+  useCurrentTime();
 
   if (!eventQuery.data) {
     return (
@@ -61,9 +64,7 @@ export function EventDetailScreen({
           }
         />
       }
-      footer={
-        getEventStatus(event) === 'upcoming' && <ReminderActions key={event.id} event={event} />
-      }
+      footer={getEventStatus(event) === 'upcoming' && <ReminderActions event={event} />}
       onRefresh={refreshEvents}
     >
       <StaleDataBanner query={eventQuery} />

@@ -9,7 +9,7 @@ import {
   SegmentedControl,
 } from '../../components/common';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
-import { useCalendar } from '../../hooks/common/useCalendar';
+import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
 import type { ScreenProps } from '../../navigation/types';
 import { toEventSection } from '../../utils/events/eventSections';
@@ -27,10 +27,9 @@ export function EventsScreen({
   route,
 }: ScreenProps<'Events' | 'SectionEvents' | 'ManageEvents'>): React.JSX.Element {
   const { t } = useTranslation();
-  const calendar = useCalendar();
   const user = useSessionUser();
   const [viewName, setViewName] = useState<ViewName>('month');
-  const [selectedDate, setSelectedDate] = useState(() => calendar.getToday());
+  const [selectedDate, setSelectedDate] = useSelectedDate();
   const [selectedSection, setSelectedSection] = useState(route.params?.section);
   useReminderSync();
 

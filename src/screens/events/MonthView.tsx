@@ -88,7 +88,12 @@ export function MonthView({
         )}
       </View>
       {eventsQuery.data ? (
-        <DayAgenda date={selectedDate} eventsByDate={eventsByDate} onOpenEvent={onOpenEvent} />
+        <DayAgenda
+          date={selectedDate}
+          section={section}
+          eventsByDate={eventsByDate}
+          onOpenEvent={onOpenEvent}
+        />
       ) : (
         <QueryFallback query={eventsQuery} blockHeights={AGENDA_BLOCK_HEIGHTS} />
       )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '../../components/common';
 import { EventForm } from '../../components/events/EventForm';
@@ -17,6 +18,8 @@ export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): 
   const calendar = useCalendar();
   const user = useSessionUser();
   const createEvent = useCreateEvent(toEventSection(section));
+  // The form follows `fields`, so the default must not move on with the clock.
+  const [defaultPeriod] = useState(() => getDefaultPeriod(date, calendar));
 
   if (!isStaff(user, section)) {
     return <UnavailableScreen title={t('events.new')} />;
@@ -26,12 +29,7 @@ export function NewEventScreen({ navigation, route }: ScreenProps<'NewEvent'>): 
       screenTitle={t('events.new')}
       submitLabel={t('events.publish')}
       section={toEventSection(section)}
-      initialFields={{
-        title: '',
-        place: '',
-        description: null,
-        ...getDefaultPeriod(date, calendar),
-      }}
+      fields={{ title: '', place: '', description: null, ...defaultPeriod }}
       onSubmit={async fields => {
         const event = await createEvent.mutateAsync(fields);
         showToast(t('events.published'));

@@ -7,6 +7,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { useRefreshEvents, useUpcomingEvents } from '../../hooks/events/useEvents';
 import type { EventSection } from '../../types/events';
 import { getUpcomingGroupTitle } from '../../utils/events/events';
+import { getEmptyTitle } from '../../utils/events/eventSections';
 
 type UpcomingEventListProps = {
   section: EventSection | undefined;
@@ -33,7 +34,7 @@ export function UpcomingEventList({
       emptyState={
         <EmptyState
           icon={CalendarDays}
-          title={t('events.emptyTitle')}
+          title={getEmptyTitle('empty', section)}
           message={t('events.emptyMessage')}
         />
       }

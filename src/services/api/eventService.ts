@@ -1,4 +1,4 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page, Versioned } from '../../types/api';
 import type {
   CalendarEvent,
   EventBatch,
@@ -6,7 +6,7 @@ import type {
   EventFilter,
   NewEvent,
 } from '../../types/events';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 import { listAllItems } from './pagination';
 
 export async function listEvents(params: EventFilter): Promise<Page<CalendarEvent>> {
@@ -31,12 +31,14 @@ export async function getEvent(eventId: string): Promise<CalendarEvent> {
   return data;
 }
 
-export async function createEvent(event: NewEvent): Promise<CalendarEvent> {
-  const { data } = await apiClient.post<CalendarEvent>('/events', event);
-  return data;
+export function createEvent(event: NewEvent): Promise<Creation<CalendarEvent>> {
+  return postCreation('/events', event);
 }
 
-export async function updateEvent(eventId: string, fields: EventFields): Promise<CalendarEvent> {
+export async function updateEvent(
+  eventId: string,
+  fields: Versioned<EventFields>,
+): Promise<CalendarEvent> {
   const { data } = await apiClient.put<CalendarEvent>(`/events/${eventId}`, fields);
   return data;
 }

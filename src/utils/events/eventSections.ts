@@ -16,3 +16,13 @@ export function describeAudience(section: EventSection): string {
     ? t('events.publicAudience')
     : t('events.sectionAudience', { section: t(`sections.${section}`) });
 }
+
+/** The title names `section` when it filters the events, because other sections may have some. */
+export function getEmptyTitle(
+  scope: 'empty' | 'emptyDay' | 'emptyMonth',
+  section: EventSection | undefined,
+): string {
+  return section
+    ? t(`events.${scope}SectionTitle`, { section: t(`sections.${getOwnerSection(section)}`) })
+    : t(`events.${scope}Title`);
+}

@@ -37,6 +37,8 @@ it.each([
 it.each([
   ['2027-01-15T17:00', '2027-01-15T23:00', 'Fri, 18:00–00:00'],
   ['2027-01-15T09:00', '2027-01-17T17:00', '15 Jan, 10:00 – 17 Jan, 18:00'],
+  ['2027-01-14T23:00', '2027-01-15T23:00', 'Fri, all day'],
+  ['2027-01-14T23:00', '2027-01-17T23:00', '15 Jan – 17 Jan, all day'],
 ])('formats the period %s to %s UTC as "%s"', (start, end, expectedText) => {
   expect(formatEventPeriod(createPeriod(start, end), calendar)).toBe(expectedText);
 });
@@ -48,6 +50,12 @@ it.each([
   ['2027-01-17T08:00', '3 days'],
 ])('formats the duration from 2027-01-15T09:00 to %s as "%s"', (end, expectedText) => {
   expect(formatEventDuration(createPeriod('2027-01-15T09:00', end), calendar)).toBe(expectedText);
+});
+
+it('formats the duration of a whole day of 23 hours as one day', () => {
+  expect(formatEventDuration(createPeriod('2027-03-27T23:00', '2027-03-28T22:00'), calendar)).toBe(
+    '1 day',
+  );
 });
 
 it.each([

@@ -13,6 +13,10 @@ export function isMultiDay(event: EventPeriod, calendar: DistrictCalendar): bool
   return calendar.getDate(event.start) !== getLastDate(event, calendar);
 }
 
+export function isAllDay({ start, end }: EventPeriod, calendar: DistrictCalendar): boolean {
+  return calendar.formatTime(start) === '00:00' && calendar.formatTime(end) === '00:00';
+}
+
 export function getEventStatus({ start, end }: EventPeriod): EventStatus {
   if (Date.now() < Date.parse(start)) {
     return 'upcoming';
@@ -40,8 +44,34 @@ export function groupEventsByDate(
   return eventsByDate;
 }
 
+/** "Fri 15 Jan, 18:00", or "Fri 15 Jan" for an event of whole days. */
+export function formatEventStart(event: EventPeriod, calendar: DistrictCalendar): string {
+  return isAllDay(event, calendar)
+    ? calendar.formatDay(event.start)
+    : calendar.formatDayAndTime(event.start);
+}
+
+/** As `formatEventStart`. An event of whole days ends on its last date, not on the following one. */
+export function formatEventEnd(event: EventPeriod, calendar: DistrictCalendar): string {
+  return isAllDay(event, calendar)
+    ? calendar.formatDay(getLastDate(event, calendar))
+    : calendar.formatDayAndTime(event.end);
+}
+
+/** "Fri, all day", or "15 Jan – 17 Jan, all day" */
+function formatWholeDays(event: EventPeriod, calendar: DistrictCalendar): string {
+  const lastDay = calendar.formatShortDate(getLastDate(event, calendar));
+  const days = isMultiDay(event, calendar)
+    ? `${calendar.formatShortDate(event.start)} – ${lastDay}`
+    : calendar.formatWeekday(event.start);
+  return t('events.allDayOn', { days });
+}
+
 /** "Fri, 18:00–20:00", or "15 Jan, 10:00 – 17 Jan, 18:00" */
 export function formatEventPeriod(event: EventPeriod, calendar: DistrictCalendar): string {
+  if (isAllDay(event, calendar)) {
+    return formatWholeDays(event, calendar);
+  }
   return isMultiDay(event, calendar)
     ? `${calendar.formatDateTime(event.start)} – ${calendar.formatDateTime(event.end)}`
     : `${calendar.formatWeekday(event.start)}, ${formatTimeRange(event, calendar)}`;
@@ -50,7 +80,7 @@ export function formatEventPeriod(event: EventPeriod, calendar: DistrictCalendar
 /** "1 h 30 min". From 24 hours on, it counts the dates that the event is on: "3 days". */
 export function formatEventDuration(event: EventPeriod, calendar: DistrictCalendar): string {
   const totalMinutes = getDurationMinutes(event);
-  if (totalMinutes >= DAY_MINUTES) {
+  if (totalMinutes >= DAY_MINUTES || isAllDay(event, calendar)) {
     const lastDayOffset = calendar.countDaysUntil(getLastDate(event, calendar));
     return t('events.duration.days', {
       count: lastDayOffset - calendar.countDaysUntil(event.start) + 1,

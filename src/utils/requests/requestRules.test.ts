@@ -2,6 +2,7 @@ import '../../config/i18n';
 import { DistrictCalendar } from '../dates';
 import {
   getDateRanges,
+  getLastSelectableDate,
   getTextRules,
   normalizePlate,
   validateCarPassEnd,
@@ -106,8 +107,15 @@ it.each([
   expect(validateDropoff(dropoff, pickup)).toBe(expectedMessage);
 });
 
+// 30 × 24 hours ahead it is 21:00, because the clocks go back in between.
 it.each([
-  ['carPass', '2027-10-10', '2027-11-09'],
+  ['2027-10-11T21:00+02:00', '2027-11-09'],
+  ['2027-10-11T21:15+02:00', '2027-11-08'],
+])('offers a car pass that starts at %s the days up to %s', (validFrom, expectedDate) => {
+  expect(getLastSelectableDate(validFrom, limits.carPassMaxDaysAhead, calendar)).toBe(expectedDate);
+});
+
+it.each([
   ['cleaning', '2027-10-11', '2028-10-09'],
   ['guestPass', '2027-10-10', '2028-10-09'],
 ])('offers %s dates from %s to %s', (form, minDate, maxDate) => {

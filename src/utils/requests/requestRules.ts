@@ -58,14 +58,12 @@ export function getTextRules(
 export function getDateRanges(
   limits: Limits,
   calendar: DistrictCalendar,
-): Record<'carPass' | 'cleaning' | 'guestPass' | 'taxi', DateRange> {
+): Record<'cleaning' | 'guestPass', DateRange> {
   const today = calendar.getToday();
   const maxDate = calendar.addDays(today, limits.requestMaxDaysAhead);
   return {
-    carPass: { minDate: today, maxDate: calendar.addDays(today, limits.carPassMaxDaysAhead) },
     cleaning: { minDate: calendar.addDays(today, limits.cleaningMinDaysAhead), maxDate },
     guestPass: { minDate: today, maxDate },
-    taxi: { minDate: today, maxDate },
   };
 }
 
@@ -86,6 +84,17 @@ function validateNotPast(timestamp: string): string | undefined {
 function validateDaysAhead(timestamp: string, limit: number): string | undefined {
   const isTooFarAhead = Date.parse(timestamp) > Date.now() + limit * DAY_MS;
   return isTooFarAhead ? getFieldErrorMessage({ code: 'too_far_ahead', limit }) : undefined;
+}
+
+/** Returns the last date on which the time of day of `timestamp` is at most `dayCount` days ahead. */
+export function getLastSelectableDate(
+  timestamp: string,
+  dayCount: number,
+  calendar: DistrictCalendar,
+): string {
+  const latestTimestamp = new Date(Date.now() + dayCount * DAY_MS).toISOString();
+  const isWithinLimit = calendar.formatTime(timestamp) <= calendar.formatTime(latestTimestamp);
+  return calendar.addDays(latestTimestamp, isWithinLimit ? 0 : -1);
 }
 
 export function validateCarPassStart(validFrom: string, limits: Limits): string | undefined {
