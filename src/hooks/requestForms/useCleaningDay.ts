@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCleaningDay } from '../../services/api/requestService';
 import type { CleaningDay } from '../../types/requests';
-import { REQUESTS_TOPIC } from '../requests/useRefreshRequests';
+import { CLEANING_SLOTS_TOPIC } from '../requests/useRefreshRequests';
 
 export function useCleaningDay(date: string): UseQueryResult<CleaningDay> {
   return useQuery({
-    queryKey: [REQUESTS_TOPIC, 'cleaningDay', date],
+    queryKey: [CLEANING_SLOTS_TOPIC, date],
     queryFn: () => getCleaningDay(date),
     meta: { isPersisted: false },
   });

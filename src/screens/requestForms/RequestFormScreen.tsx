@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '../../components/common';
 import { RequestForm } from '../../components/requestForms/RequestForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
-import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useQueueEntries } from '../../hooks/queue/useQueue';
-import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
+import { useRequestTypes } from '../../hooks/requestForms/useRequestTypes';
 import { useSubmitRequest } from '../../hooks/requestForms/useSubmitRequest';
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalFile } from '../../platform/types';
@@ -36,8 +35,7 @@ export function RequestFormScreen({
   const { t } = useTranslation();
   const { section, type, draft: failedClientId } = route.params;
   const user = useSessionUser();
-  const sections = useRequestSections();
-  const { typesBySection } = useServerConfig().requests;
+  const offeredTypes = useRequestTypes(section);
   const entries = useQueueEntries('request');
   // The entry leaves the queue during the submission, while the form is still visible.
   const [failedRequest] = useState(() => entries.find(entry => entry.clientId === failedClientId));
@@ -54,8 +52,7 @@ export function RequestFormScreen({
   }
 
   // The route parameters can come from a deep link.
-  const isOffered = sections.includes(section) && typesBySection[section].includes(type);
-  if (!isOffered && !failedRequest) {
+  if (!offeredTypes.includes(type) && !failedRequest) {
     return <UnavailableScreen title={t('requestForms.newRequest')} />;
   }
   return (

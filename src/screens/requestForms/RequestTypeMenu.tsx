@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuCard } from '../../components/common';
 import { REQUEST_TYPE_APPEARANCE } from '../../config/requestTypes';
-import { useServerConfig } from '../../hooks/common/useServerConfig';
+import { useRequestTypes } from '../../hooks/requestForms/useRequestTypes';
 import type { Section } from '../../types/api';
 
 type RequestTypeMenuProps = { section: Section };
@@ -11,11 +11,11 @@ type RequestTypeMenuProps = { section: Section };
 export function RequestTypeMenu({ section }: RequestTypeMenuProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { typesBySection } = useServerConfig().requests;
+  const types = useRequestTypes(section);
 
   return (
     <MenuCard
-      items={typesBySection[section].map(type => ({
+      items={types.map(type => ({
         ...REQUEST_TYPE_APPEARANCE[type],
         title: t(`requests.types.${type}`),
         subtitle: t(`requestForms.types.${type}.hint`),

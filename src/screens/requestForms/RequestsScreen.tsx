@@ -61,7 +61,13 @@ export function RequestsScreen(): React.JSX.Element {
         emptyState={
           <EmptyState
             icon={ClipboardList}
-            title={t(`requestForms.list.empty.${status}.title`)}
+            title={
+              section
+                ? t(`requestForms.list.empty.${status}.sectionTitle`, {
+                    section: t(`sections.${section}`),
+                  })
+                : t(`requestForms.list.empty.${status}.title`)
+            }
             message={t(`requestForms.list.empty.${status}.message`)}
             action={{
               label: t('requestForms.newRequest'),

@@ -25,7 +25,9 @@ export function ServicesTab({ section }: ServicesTabProps): React.JSX.Element {
       emptyState={
         <EmptyState
           icon={ClipboardList}
-          title={t('requestForms.list.empty.all.title')}
+          title={t('requestForms.list.empty.all.sectionTitle', {
+            section: t(`sections.${section}`),
+          })}
           message={t('requestForms.services.emptyMessage')}
         />
       }
