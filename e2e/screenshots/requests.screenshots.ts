@@ -58,6 +58,69 @@ test('the staff queue', async ({ page }) => {
   await saveScreenshot(page, 'request-queue-empty', 'No matching requests');
 });
 
+test('attaching and removing a PDF', async ({ page }) => {
+  const { staff, request, attachmentUrl } = await callFactory('createAttachedRequest');
+  const download = await page.request.get(process.env.TEST_API_URL + attachmentUrl, {
+    headers: { Authorization: `Bearer ${staff.accessToken}` },
+  });
+  await signIn(page, staff.email);
+  await page.goto(`/requests/${request.id}`);
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Attach a PDF');
+  const file = {
+    name: 'Transcript Mia Novak.pdf',
+    mimeType: 'application/pdf',
+    buffer: await download.body(),
+  };
+  await (await fileChooser).setFiles(file);
+  await saveScreenshot(page, 'request-attach', 'Send this PDF?');
+  await clickButton(page, 'Open it to check');
+  await saveScreenshot(page, 'request-attach-preview', 'Share');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Send PDF');
+
+  await clickButton(page, 'Remove Certificate of enrolment');
+  await saveScreenshot(page, 'request-attachment-remove', 'Yes, remove');
+  await clickButton(page, 'Yes, remove');
+  await saveScreenshot(page, 'request-attachment-removed', 'A document was taken back');
+});
+
+test('a pass whose time is over', async ({ page }) => {
+  const { staff, request } = await callFactory('createEndedPassRequest');
+  await signIn(page, staff.email);
+  await page.goto(`/requests/${request.id}`);
+  await clickButton(page, 'Accept');
+  await saveScreenshot(page, 'request-pass-ended', 'This pass’s time is over');
+  await clickButton(page, 'Reject it');
+  await saveScreenshot(page, 'request-pass-ended-reason', 'Reject this request');
+  await clickButton(page, 'Reject this request');
+  await saveScreenshot(page, 'request-pass-ended-rejected', 'This request was rejected');
+});
+
+test('a guest’s report with an unread reply', async ({ page }) => {
+  await page.goto('/');
+  await clickButton(page, 'Continue as guest');
+  await page.goto('/requests/new/city/city_problem');
+  await page.getByRole('radio', { name: 'Street lighting' }).click();
+  await page.getByLabel('Description').fill('The street lamp is out.');
+  await page.getByLabel('Place', { exact: true }).fill('Mill Lane');
+  const creation = page.waitForResponse(
+    response => response.url().endsWith('/requests') && response.status() === 201,
+  );
+  await clickButton(page, 'Send report');
+  const report = await (await creation).json();
+  await page.getByText('Cancel request').waitFor();
+  await page.goto('/');
+
+  const staff = await callFactory('createStaff', { section: 'city' });
+  await callApi(staff, 'POST', `/requests/${report.id}/comments`, { text: 'Which lamp is it?' });
+  await page.getByLabel('1 unread').waitFor();
+  await saveScreenshot(page, 'guest-home-unread', 'City report');
+  await clickButton(page, 'City report');
+  await saveScreenshot(page, 'guest-reports-unread', 'Your reports');
+});
+
 test.describe('an executor', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 52.43, longitude: 13.53 } });
 
@@ -67,7 +130,7 @@ test.describe('an executor', () => {
     await saveScreenshot(page, `pass-check-${name}`, expectedText);
   }
 
-  test('jobs and pass checks', async ({ page }) => {
+  test('jobs and pass checks', async ({ page, context }) => {
     await signIn(page, 'executor@example.com');
     await page.goto('/jobs');
     await clickButton(page, 'Taxi');
@@ -75,6 +138,11 @@ test.describe('an executor', () => {
     await saveScreenshot(page, 'job-in-progress', 'Mark as done');
     await clickButton(page, 'Back');
     await saveScreenshot(page, 'jobs', /^You are sharing/);
+    await clickButton(page, 'Taxi');
+    await context.setOffline(true);
+    await page.getByRole('switch', { name: 'Share my position' }).click();
+    await saveScreenshot(page, 'job-sharing-stopped-offline', /^Your last position stays/);
+    await context.setOffline(false);
 
     await page.goto('/passes/check');
     await saveScreenshot(page, 'pass-check', 'Check pass');

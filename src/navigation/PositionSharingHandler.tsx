@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useJobTracking } from '../hooks/requests/usePositionSharing';
+import { useJobTracking, usePositionDeletion } from '../hooks/requests/usePositionSharing';
 import { setTrackedJob, usePositionSharingStore } from '../stores/positionSharingStore';
 
 function JobTracker({ requestId }: { requestId: string }): null {
@@ -7,9 +7,26 @@ function JobTracker({ requestId }: { requestId: string }): null {
   return null;
 }
 
-/** Shares a job's position on every screen, until the user signs out. */
-export function PositionSharingHandler(): React.JSX.Element | null {
-  const requestId = usePositionSharingStore(state => state.requestId);
-  useEffect(() => () => setTrackedJob(null), []);
-  return requestId ? <JobTracker key={requestId} requestId={requestId} /> : null;
+function PositionDeleter({ requestId }: { requestId: string }): null {
+  usePositionDeletion(requestId);
+  return null;
+}
+
+/** Shares a job's position on every screen, and deletes it from the server afterwards. */
+export function PositionSharingHandler(): React.JSX.Element {
+  const { requestId, stoppedRequestIds } = usePositionSharingStore();
+
+  useEffect(() => {
+    void usePositionSharingStore.persist.rehydrate();
+    return () => setTrackedJob(null);
+  }, []);
+
+  return (
+    <>
+      {requestId && <JobTracker key={requestId} requestId={requestId} />}
+      {stoppedRequestIds.map(id => (
+        <PositionDeleter key={id} requestId={id} />
+      ))}
+    </>
+  );
 }

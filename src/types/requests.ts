@@ -15,6 +15,8 @@ export type RequestType = Schemas['RequestType'];
 /** The API's "Request", renamed because the Fetch API has a global type of that name. */
 export type ServiceRequest = Schemas['Request'];
 
+export type Attachment = { name: string; url: string; createdAt: string };
+
 export type Pass = NonNullable<ServiceRequest['pass']>;
 
 /** The status changes that need no input. */

@@ -119,6 +119,18 @@ export function createRequestFactories(dependencies) {
     return { author, staff, request, fileId, attachmentUrl };
   }
 
+  /** As `createRequest`, for a guest pass whose day was yesterday. */
+  async function createEndedPassRequest() {
+    const { author, staff, request } = await createRequest({ type: 'guest_pass' });
+    const fields = { ...request.fields, date: addDays(getToday(dependencies), -1) };
+    await dependencies.db
+      .updateTable('requests')
+      .set({ fields })
+      .where('id', '=', request.id)
+      .execute();
+    return { author, staff, request: { ...request, fields } };
+  }
+
   return {
     createRequestBody,
     createAuthor,
@@ -127,5 +139,6 @@ export function createRequestFactories(dependencies) {
     createRequest,
     createJob,
     createAttachedRequest,
+    createEndedPassRequest,
   };
 }

@@ -8,9 +8,8 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
-import { listUsablePasses, verifyPass } from '../../services/api/passService';
-import type { Section } from '../../types/api';
-import type { Pass, PassVerification, RequestDetail } from '../../types/requests';
+import { listUsablePasses } from '../../services/api/passService';
+import type { Pass, RequestDetail } from '../../types/requests';
 import { formatPassValidity, isPassUsable } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useSessionUser } from '../auth/useSessionUser';
@@ -73,10 +72,4 @@ export function useSharePass(): UseMutationResult<void, Error, Pass> {
   }
 
   return useMutation({ mutationFn: sharePass, onError: error => showErrorToast(error) });
-}
-
-export function useVerifyPass(
-  section: Section | undefined,
-): UseMutationResult<PassVerification, Error, string> {
-  return useMutation({ mutationFn: codeOrPlate => verifyPass({ codeOrPlate, section }) });
 }

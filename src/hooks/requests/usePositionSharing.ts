@@ -4,9 +4,14 @@ import {
   deleteAssigneePosition,
   updateAssigneePosition,
 } from '../../services/api/requestActionService';
-import { setTrackedJob, usePositionSharingStore } from '../../stores/positionSharingStore';
+import {
+  removeStoppedJob,
+  setTrackedJob,
+  usePositionSharingStore,
+} from '../../stores/positionSharingStore';
 import type { LocationFailure, MapPoint } from '../../types/map';
-import { showErrorToast } from '../../utils/toasts';
+import { hasErrorCode, isAccessError } from '../../utils/apiError';
+import { useIsOnline } from '../common/useIsOnline';
 import { useLocationWatch } from '../map/useLocationWatch';
 import { useRefreshRequests } from './useRefreshRequests';
 import { useRequestDetail } from './useRequestDetail';
@@ -16,29 +21,46 @@ const POSITION_MUTATION_SCOPE = { id: 'assigneePosition' };
 
 type PositionSharing = {
   isSharing: boolean;
+  /** True while the phone is offline and the server may still show its last position. */
+  isDeletionDeferred: boolean;
   failure: LocationFailure | null;
   setIsSharing: (isSharing: boolean) => void;
 };
 
 /** One job is tracked at a time: starting with another job stops the previous one. */
 export function usePositionSharing(requestId: string): PositionSharing {
-  const { requestId: trackedRequestId, failure } = usePositionSharingStore();
-  const deletePosition = useMutation({
-    mutationFn: deleteAssigneePosition,
+  const { requestId: trackedRequestId, failure, stoppedRequestIds } = usePositionSharingStore();
+  const isOnline = useIsOnline();
+  const isSharing = trackedRequestId === requestId;
+  return {
+    isSharing,
+    isDeletionDeferred: !isOnline && stoppedRequestIds.includes(requestId),
+    failure: isSharing ? failure : null,
+    setIsSharing: shouldShare => setTrackedJob(shouldShare ? requestId : null),
+  };
+}
+
+/** Deletes a stopped job's position from the server, now or on reconnect. */
+export function usePositionDeletion(requestId: string): void {
+  const isOnline = useIsOnline();
+  const refreshRequests = useRefreshRequests();
+  const { mutate: deletePosition } = useMutation({
+    mutationFn: () => deleteAssigneePosition(requestId),
     scope: POSITION_MUTATION_SCOPE,
-    onSuccess: useRefreshRequests(),
-    onError: error => showErrorToast(error),
+    onSuccess: () => void refreshRequests(),
+    onSettled(_, error) {
+      // The server has deleted the position of a job that has ended or was reassigned.
+      if (!error || isAccessError(error) || hasErrorCode(error, 'request_changed')) {
+        removeStoppedJob(requestId);
+      }
+    },
   });
 
-  function setIsSharing(shouldShare: boolean): void {
-    setTrackedJob(shouldShare ? requestId : null);
-    if (trackedRequestId) {
-      deletePosition.mutate(trackedRequestId);
+  useEffect(() => {
+    if (isOnline) {
+      deletePosition();
     }
-  }
-
-  const isSharing = trackedRequestId === requestId;
-  return { isSharing, failure: isSharing ? failure : null, setIsSharing };
+  }, [isOnline, deletePosition]);
 }
 
 /** Sends the phone's position until the job ends or is assigned to someone else. */

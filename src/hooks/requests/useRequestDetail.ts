@@ -4,9 +4,17 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sendRequestCommand, type RequestCommand } from '../../services/api/requestActionService';
+import { t } from 'i18next';
+import {
+  addComment,
+  removeAttachment,
+  sendRequestCommand,
+  type RequestCommand,
+} from '../../services/api/requestActionService';
 import { getRequest } from '../../services/api/requestService';
 import type { RequestDetail } from '../../types/requests';
+import { listRequestEvents } from '../../utils/requests/requestDetails';
+import { useCreateMutation } from '../common/useCreateMutation';
 import { useSaveMutation } from '../common/useWriteMutations';
 import { REQUEST_RELATED_TOPICS, REQUESTS_TOPIC } from './useRefreshRequests';
 
@@ -43,4 +51,30 @@ export function useRequestCommand(
       showsErrorToast,
     },
   );
+}
+
+export function useAddComment(
+  requestId: string,
+): UseMutationResult<RequestDetail, Error, { text: string }> {
+  return useCreateMutation(REQUEST_RELATED_TOPICS, body => addComment(requestId, body), {
+    getResultKey: () => getRequestQueryOptions(requestId).queryKey,
+    describeSaved(request) {
+      const comment = listRequestEvents(request, 'commented')
+        .filter(({ isOwn }) => isOwn)
+        .at(-1);
+      return {
+        summary: t('requests.comment.savedSummary', { text: comment?.text }),
+        path: `requests/${requestId}`,
+      };
+    },
+  });
+}
+
+/** The mutation's variable is the attachment's URL. */
+export function useRemoveAttachment(
+  requestId: string,
+): UseMutationResult<RequestDetail, Error, string> {
+  return useSaveMutation(REQUEST_RELATED_TOPICS, removeAttachment, {
+    getResultKey: () => getRequestQueryOptions(requestId).queryKey,
+  });
 }

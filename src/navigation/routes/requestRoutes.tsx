@@ -12,7 +12,8 @@ import { Stack } from '../Stack';
 export type RequestParamList = {
   RequestDetail: { requestId: string };
   AddComment: { requestId: string };
-  RejectRequest: { requestId: string };
+  /** `cause` selects a suggested reason. */
+  RejectRequest: { requestId: string; cause?: 'endedPass' };
   RequestQueue: { section: Section };
   PassCheck: { section?: Section } | undefined;
   MyJobs: undefined;

@@ -1,8 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
+  Banner,
   Button,
   Card,
   FormTextField,
@@ -12,10 +15,12 @@ import {
 } from '../../components/common';
 import { PassVerdict } from '../../components/requests/PassVerdict';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useOnChange } from '../../hooks/common/useOnChange';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import { useVerifyPass } from '../../hooks/requests/usePasses';
+import { usePassVerification } from '../../hooks/requests/usePassVerification';
 import type { ScreenProps } from '../../navigation/types';
-import { showFormError } from '../../utils/formErrors';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { canCheckPasses } from '../../utils/requests/requests';
 
 export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.Element {
@@ -23,23 +28,24 @@ export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.
   const user = useSessionUser();
   const { limits } = useServerConfig();
   const section = route.params?.section;
-  const verifyPass = useVerifyPass(section);
   const form = useForm({ defaultValues: { codeOrPlate: '' } });
   const typedText = useWatch({ control: form.control, name: 'codeOrPlate' });
-  // The previous visitor's verdict must not stay under the next visitor's code.
-  const verification = verifyPass.variables === typedText ? verifyPass.data : undefined;
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
+  const verificationQuery = usePassVerification(submittedText, section);
+  // After a failed refetch, the pass may have changed.
+  const verification = verificationQuery.isSuccess ? verificationQuery.data : undefined;
+  useOnChange(typedText, () => setSubmittedText(null));
+  useAnnouncement(verification && t(`passes.verdicts.${verification.status}.title`));
 
   const checkPass = form.handleSubmit(({ codeOrPlate }) => {
     Keyboard.dismiss();
-    verifyPass.mutate(codeOrPlate, {
-      onSuccess: ({ status }) =>
-        AccessibilityInfo.announceForAccessibility(t(`passes.verdicts.${status}.title`)),
-      onError: error => showFormError(form, error),
-    });
+    if (codeOrPlate === submittedText) {
+      void verificationQuery.refetch();
+    }
+    setSubmittedText(codeOrPlate);
   });
 
   function startNextCheck(): void {
-    verifyPass.reset();
     form.setValue('codeOrPlate', '');
     form.setFocus('codeOrPlate');
   }
@@ -61,7 +67,7 @@ export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.
         ) : (
           <Button
             label={t('passes.check.submit')}
-            isLoading={verifyPass.isPending}
+            isLoading={verificationQuery.isFetching}
             onPress={checkPass}
           />
         )
@@ -83,6 +89,13 @@ export function PassCheckScreen({ route }: ScreenProps<'PassCheck'>): React.JSX.
           onSubmitEditing={() => checkPass()}
         />
       </Card>
+      {verificationQuery.error && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          message={getErrorMessage(verificationQuery.error)}
+        />
+      )}
       {verification && <PassVerdict {...verification} />}
     </ScreenLayout>
   );

@@ -1,5 +1,6 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { Card, SwitchRow } from '../../components/common';
+import { Banner, Card, SwitchRow } from '../../components/common';
 import { LocationFailureBanner } from '../../components/map/LocationFailureBanner';
 import { usePositionSharing } from '../../hooks/requests/usePositionSharing';
 
@@ -7,7 +8,7 @@ type PositionSharingCardProps = { requestId: string };
 
 export function PositionSharingCard({ requestId }: PositionSharingCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { isSharing, failure, setIsSharing } = usePositionSharing(requestId);
+  const { isSharing, isDeletionDeferred, failure, setIsSharing } = usePositionSharing(requestId);
   return (
     <Card>
       <SwitchRow
@@ -17,6 +18,9 @@ export function PositionSharingCard({ requestId }: PositionSharingCardProps): Re
         onChange={setIsSharing}
       />
       {failure && <LocationFailureBanner failure={failure} />}
+      {isDeletionDeferred && (
+        <Banner icon={WifiOff} tone="warning" message={t('requests.position.removalPending')} />
+      )}
     </Card>
   );
 }

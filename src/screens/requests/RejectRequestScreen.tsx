@@ -1,14 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
 import type { ScreenProps } from '../../navigation/types';
 import { RequestTextForm } from './RequestTextForm';
 
 export function RejectRequestScreen({ route }: ScreenProps<'RejectRequest'>): React.JSX.Element {
-  const { requestId } = route.params;
+  const { t } = useTranslation();
+  const { requestId, cause } = route.params;
   const command = useRequestCommand(requestId);
   return (
     <RequestTextForm
       action="reject"
       requestId={requestId}
+      initialText={cause === 'endedPass' ? t('requests.endedPass.reason') : ''}
       onSubmit={reason => command.mutateAsync({ action: 'reject', body: { reason } })}
     />
   );

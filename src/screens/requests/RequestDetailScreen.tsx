@@ -13,6 +13,7 @@ import { RequestConversation } from '../../components/requests/RequestConversati
 import { RequestFieldsCard } from '../../components/requests/RequestFieldsCard';
 import { RequestMapCard } from '../../components/requests/RequestMapCard';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
+import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
 import type { ScreenProps } from '../../navigation/types';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
@@ -30,6 +31,8 @@ export function RequestDetailScreen({
   const { t } = useTranslation();
   const { requestId } = route.params;
   const requestQuery = useRequestDetail(requestId);
+  // Rerenders the screen, so that a pass expires while it is open.
+  useCurrentTime();
 
   if (!requestQuery.data) {
     return <ScreenFallback title={t('requests.request')} query={requestQuery} />;

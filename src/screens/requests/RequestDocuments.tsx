@@ -1,56 +1,63 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, MenuCard, ProgressBar, type MenuItem } from '../../components/common';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  IconTile,
+  ListRow,
+  ProgressBar,
+} from '../../components/common';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { usePdfUpload } from '../../hooks/files/usePdfUpload';
-import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
+import { usePdfUpload, type UploadedPdf } from '../../hooks/files/usePdfUpload';
 import type { RequestDetail } from '../../types/requests';
+import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatEventTime } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
+import { AttachmentRow } from './AttachmentRow';
+import { AttachmentSheet } from './AttachmentSheet';
 
 type RequestDocumentsProps = { request: RequestDetail };
 
-/** The attached PDFs and, for staff, the button that adds one. */
+/** The attached and the removed PDFs and, for staff, the button that adds one. */
 export function RequestDocuments({ request }: RequestDocumentsProps): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const calendar = useCalendar();
-  const command = useRequestCommand(request.id, { showsErrorToast: true });
-  const upload = usePdfUpload(({ url }) =>
-    command.mutate({ action: 'attachments', body: { url } }),
-  );
-
-  const items = request.events.flatMap<MenuItem>(({ attachmentUrl, text, createdAt }) => {
-    if (!attachmentUrl || !text) {
-      return [];
-    }
-    const title = text.replace(/\.pdf$/, '');
-    return {
-      icon: FileText,
-      tone: 'success',
-      title,
-      subtitle: joinDetails(t('requests.pdf'), formatEventTime(createdAt, calendar)),
-      onPress: () =>
-        navigation.navigate('PdfViewer', {
-          title,
-          subtitle: t('requests.shortNumber', { number: request.number }),
-          filePath: attachmentUrl,
-        }),
-    };
-  });
+  const [uploadedPdf, setUploadedPdf] = useState<UploadedPdf | null>(null);
+  const upload = usePdfUpload(setUploadedPdf);
+  const events = listRequestEvents(request, 'attached', 'attachment_removed');
 
   return (
     <>
-      {items.length > 0 && <MenuCard items={items} />}
+      {events.length > 0 && (
+        <Card>
+          {events.map(({ id, attachmentUrl: url, text: name, actorName, createdAt }, index) => (
+            <Fragment key={id}>
+              {index > 0 && <Divider />}
+              {url && name ? (
+                <AttachmentRow request={request} attachment={{ url, name, createdAt }} />
+              ) : (
+                <ListRow
+                  leading={<IconTile icon={FileX} tone="neutral" />}
+                  title={t('requests.attachment.removed')}
+                  titleColor="mutedText"
+                  subtitle={joinDetails(actorName, formatEventTime(createdAt, calendar))}
+                />
+              )}
+            </Fragment>
+          ))}
+        </Card>
+      )}
       {request.actions.includes('attach') && (
         <Button
           variant="secondary"
           icon={Paperclip}
           label={t('requests.attach')}
-          isLoading={upload.isPending || command.isPending}
+          isLoading={upload.isPending}
           onPress={upload.pickPdf}
         />
       )}
@@ -59,6 +66,9 @@ export function RequestDocuments({ request }: RequestDocumentsProps): React.JSX.
       )}
       {upload.errorMessage !== undefined && (
         <Banner icon={CircleAlert} tone="danger" message={upload.errorMessage} />
+      )}
+      {uploadedPdf && (
+        <AttachmentSheet request={request} pdf={uploadedPdf} onClose={() => setUploadedPdf(null)} />
       )}
     </>
   );

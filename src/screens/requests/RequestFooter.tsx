@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/common';
 import { useSharePass } from '../../hooks/requests/usePasses';
-import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
 import type { Pass, RequestAction, RequestDetail } from '../../types/requests';
+import { AcceptRequestButton } from './AcceptRequestButton';
 import { ConfirmedRequestButton } from './ConfirmedRequestButton';
 
 const FOOTER_ACTIONS: RequestAction[] = ['accept', 'start', 'complete', 'reject', 'cancel'];
@@ -19,7 +19,6 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: requestId, actions } = request;
-  const command = useRequestCommand(requestId, { showsErrorToast: true });
   const sharePass = useSharePass();
 
   return (
@@ -34,14 +33,7 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
           onPress={() => navigation.navigate('RejectRequest', { requestId })}
         />
       )}
-      {actions.includes('accept') && (
-        <Button
-          variant="accent"
-          label={t('requests.accept')}
-          isLoading={command.isPending}
-          onPress={() => command.mutate({ action: 'accept' })}
-        />
-      )}
+      {actions.includes('accept') && <AcceptRequestButton requestId={requestId} />}
       {actions.includes('start') && <ConfirmedRequestButton requestId={requestId} action="start" />}
       {actions.includes('complete') && (
         <ConfirmedRequestButton requestId={requestId} action="complete" />

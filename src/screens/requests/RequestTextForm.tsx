@@ -22,6 +22,7 @@ import { formatRequestReference } from '../../utils/requests/requests';
 type RequestTextFormProps = {
   action: 'comment' | 'reject';
   requestId: string;
+  initialText?: string;
   onSubmit: (text: string) => Promise<unknown>;
 };
 
@@ -29,6 +30,7 @@ type RequestTextFormProps = {
 export function RequestTextForm({
   action,
   requestId,
+  initialText = '',
   onSubmit,
 }: RequestTextFormProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function RequestTextForm({
   const user = useSessionUser();
   const { limits } = useServerConfig();
   const requestQuery = useRequestDetail(requestId);
-  const form = useForm({ defaultValues: { text: '' } });
+  const form = useForm({ defaultValues: { text: initialText } });
   const title = t(`requests.${action}.title`);
 
   if (!requestQuery.data) {

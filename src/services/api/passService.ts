@@ -11,6 +11,8 @@ export function listUsablePasses(): Promise<Pass[]> {
 }
 
 export async function verifyPass(body: RequestBody<'verifyPass'>): Promise<PassVerification> {
-  const { data } = await apiClient.post<PassVerification>('/passes/verify', body);
+  const { data } = await apiClient.post<PassVerification>('/passes/verify', body, {
+    isRepeatable: true,
+  });
   return data;
 }

@@ -1,6 +1,6 @@
-import type { RequestBody } from '../../types/api';
+import type { Creation, RequestBody } from '../../types/api';
 import type { RequestDetail, RequestTransition } from '../../types/requests';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 import { getRequestPath } from './requestService';
 
 /** `action` is the last segment of the endpoint's path. */
@@ -8,7 +8,6 @@ export type RequestCommand =
   | { action: RequestTransition | 'revoke-pass'; body?: undefined }
   | { action: 'reject'; body: RequestBody<'rejectRequest'> }
   | { action: 'assign'; body: RequestBody<'assignRequest'> }
-  | { action: 'comments'; body: RequestBody<'addRequestComment'> }
   | { action: 'attachments'; body: RequestBody<'addRequestAttachment'> };
 
 export async function sendRequestCommand(
@@ -17,6 +16,18 @@ export async function sendRequestCommand(
 ): Promise<RequestDetail> {
   const path = `${getRequestPath(requestId)}/${action}`;
   const { data } = await apiClient.post<RequestDetail>(path, body);
+  return data;
+}
+
+export function addComment(
+  requestId: string,
+  body: RequestBody<'addRequestComment'>,
+): Promise<Creation<RequestDetail>> {
+  return postCreation(`${getRequestPath(requestId)}/comments`, body);
+}
+
+export async function removeAttachment(attachmentUrl: string): Promise<RequestDetail> {
+  const { data } = await apiClient.delete<RequestDetail>(attachmentUrl);
   return data;
 }
 

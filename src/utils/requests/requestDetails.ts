@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { MapMarker } from '../../types/map';
-import type { RequestContent, RequestDetail, RequestEvent } from '../../types/requests';
+import type { Attachment, RequestContent, RequestDetail, RequestEvent } from '../../types/requests';
 import type { DistrictCalendar } from '../dates';
 import { getFirstName } from '../text';
 import { formatCleaningSlot, formatPickupTime } from './requests';
@@ -28,9 +28,20 @@ export function listTimelineSteps({ status, events }: RequestDetail): TimelineSt
 
 export function listRequestEvents(
   request: RequestDetail,
-  kind: RequestEvent['kind'],
+  ...kinds: RequestEvent['kind'][]
 ): RequestEvent[] {
-  return request.events.filter(event => event.kind === kind);
+  return request.events.filter(event => kinds.includes(event.kind));
+}
+
+export function getPdfViewerParams(
+  { number }: RequestDetail,
+  { name, url }: Pick<Attachment, 'name' | 'url'>,
+): { title: string; subtitle: string; filePath: string } {
+  return {
+    title: name.replace(/\.pdf$/i, ''),
+    subtitle: t('requests.shortNumber', { number }),
+    filePath: url,
+  };
 }
 
 /** Lists the fields that fit on one row. `getFreeText` returns the remaining one. */
