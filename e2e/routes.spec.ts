@@ -96,3 +96,15 @@ test('ImportDetail has no defects', async ({ page }) => {
   await waitUntilLoaded(page, 'ImportDetail', /Zoë Lindqvist/);
   expect(await listDefects(page, consoleErrors)).toEqual([]);
 });
+
+test('ImportColumns has no defects', async ({ page }) => {
+  const consoleErrors = recordConsoleErrors(page);
+  await signIn(page, (await callFactory('createManager')).email);
+  await navigateInPage(page, '/staff/school/import/accounts');
+  await chooseCsvFile(page, 'Students.csv', ['Student ID,Name', 'S-9002,Yusuf Demir']);
+
+  await page.getByRole('button', { name: 'Change columns' }).click();
+
+  await waitUntilLoaded(page, 'ImportColumns', 'Use these columns');
+  expect(await listDefects(page, consoleErrors)).toEqual([]);
+});

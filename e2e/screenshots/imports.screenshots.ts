@@ -71,5 +71,74 @@ test('student import', async ({ page }) => {
   await chooseCsvFile(page, 'New students.csv', STUDENT_LINES);
   await saveScreenshot(page, 'import-nothing-new', 'Nothing new to import');
   await chooseCsvFile(page, 'New students.csv', ['Student ID,Name', 'S-9001,Jonas Weber']);
-  await saveScreenshot(page, 'import-renamed', 'Jonas Weber (was Zoë Lindqvist)');
+  await saveScreenshot(page, 'import-renamed', 'Renamed from Zoë Lindqvist');
+});
+
+test('import columns', async ({ page }) => {
+  await openImport(page, 'invoices');
+  await chooseCsvFile(page, 'Schulgeld Mai.csv', [
+    'Kennung;Kind;Betreff;Fällig am;Betrag;Nachlass',
+    'S-1001;Mia Novak;Schulgeld Mai;24.05.2030;1.250,50;100,00',
+    'S-1002;Leo Novak;Schulgeld Mai;24.05.2030;980,00;',
+  ]);
+  await saveScreenshot(page, 'import-columns', 'To check');
+  await clickButton(page, 'Student ID: Choose');
+  await saveScreenshot(page, 'import-columns-sheet', 'Kennung (A)');
+  await page.getByRole('radio', { name: 'Kennung' }).click();
+  await clickButton(page, /^Nachlass/);
+  await page.getByRole('radio', { name: 'Discount It is money' }).click();
+  await saveScreenshot(page, 'import-columns-answered', 'To check');
+  await clickButton(page, 'Use these columns');
+  await page.getByRole('button', { name: 'Change columns' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'import-columns-summary', 'Issue 2 invoices');
+
+  await page.goto('/staff/school/import/accounts');
+  await chooseCsvFile(page, 'users.csv', [
+    'Student ID,role,givenName,familyName,email',
+    'S-9011,student,Aino,Salo,aino@example.org',
+    'S-9012,teacher,Olga,Berg,olga.berg@example.org',
+    'S-9013,guardian,Ilse,Salo,ilse.salo@example.org',
+  ]);
+  await saveScreenshot(page, 'import-row-filter', 'Rows to import');
+});
+
+test('import decisions', async ({ page }) => {
+  const contactEmails = ['jan.adler@example.org', 'marta.adler-kowalska@example.org'];
+  const student = await callFactory('createBillingAccount', {
+    externalId: '0701',
+    name: 'Nina Adler',
+    contactEmails,
+  });
+  await callFactory('createBillingAccount', { externalId: '0702', name: 'Max Adler' });
+  const invoice = { billingAccountId: student.id, dueDate: '2030-03-24' };
+  await callFactory('createInvoice', { ...invoice, title: 'Spring term' });
+  await callFactory('createInvoice', {
+    ...invoice,
+    title: 'Ski week',
+    amount: '310.00',
+    status: 'void',
+  });
+
+  await openImport(page, 'accounts');
+  await chooseCsvFile(page, 'Students.csv', [
+    'Student ID,Name,Class,Parent email',
+    '701,Nina Adler,6B,jan.adler@example.org',
+    '702,Max Adler,3A,jan.adler@example.org',
+  ]);
+  await saveScreenshot(page, 'import-similar-ids', 'For all 2');
+  await page.getByRole('radio', { name: 'Update existing' }).first().click();
+  await page.getByRole('radio', { name: 'Remove' }).click();
+  await page.getByText(/^Removes marta/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'import-changes', 'Joins 6B');
+
+  await page.goto('/staff/school/import/invoices');
+  await chooseCsvFile(page, 'Spring term.csv', [
+    INVOICE_HEADER,
+    '701;Spring term;31/03/2030;1.250,50',
+    '701;Ski week;24/03/2030;310,00',
+  ]);
+  await saveScreenshot(page, 'import-similar-account', 'For all 2');
+  await page.getByRole('radio', { name: 'Yes, use this ID' }).first().click();
+  await page.getByRole('radio', { name: 'Issue again' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'import-likely-duplicates', '1 invoice was voided earlier');
 });

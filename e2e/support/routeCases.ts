@@ -26,7 +26,14 @@ function defineCase(
 
 /** "Tabs" is a navigator. The others have a table below, or a test of their own in routes.spec.ts. */
 type SeparateRoute =
-  'Tabs' | 'SectionHub' | 'RequestForm' | 'Welcome' | 'CodeEntry' | 'DisplayName' | 'ImportDetail';
+  | 'Tabs'
+  | 'SectionHub'
+  | 'RequestForm'
+  | 'Welcome'
+  | 'CodeEntry'
+  | 'DisplayName'
+  | 'ImportDetail'
+  | 'ImportColumns';
 
 type RouteName = Exclude<keyof StackParamList | keyof TabParamList, SeparateRoute>;
 

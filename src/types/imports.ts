@@ -1,6 +1,10 @@
 import type { Schemas, Section } from './api';
 
 export type Import = Schemas['Import'];
+export type ImportChange = Schemas['ImportChange'];
+export type ImportDecision = Schemas['ImportDecision'];
+export type ImportDecisionAnswer = Schemas['ImportDecisionAnswer'];
+export type ImportDecisionGroup = Schemas['ImportDecisionGroup'];
 export type ImportDetail = Schemas['ImportDetail'];
 export type ImportFormats = Schemas['ImportFormats'];
 export type ImportOmissions = Schemas['ImportOmissions'];

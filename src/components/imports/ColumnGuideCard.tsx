@@ -1,43 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import type { ImportTarget } from '../../types/imports';
+import { createFieldDescriber } from '../../utils/imports/imports';
 import { Badge, Card, ListRow } from '../common';
 
-const COLUMNS = {
-  accounts: [
-    { name: 'newId', isRequired: true },
-    { name: 'name', isRequired: true },
-    { name: 'className', isRequired: false },
-    { name: 'emails', isRequired: false },
-  ],
-  invoices: [
-    { name: 'existingId', isRequired: true },
-    { name: 'title', isRequired: true },
-    { name: 'dueDate', isRequired: true },
-    { name: 'price', isRequired: true },
-    { name: 'item', isRequired: false },
-  ],
-} as const;
+const FIELDS = {
+  accounts: ['externalId', 'name', 'className', 'emails'],
+  invoices: ['externalId', 'title', 'dueDate', 'price', 'item', 'quantity'],
+};
+const REQUIRED_FIELDS = ['externalId', 'name', 'title', 'dueDate', 'price'];
 
 type ColumnGuideCardProps = { target: ImportTarget };
 
 export function ColumnGuideCard({ target }: ColumnGuideCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { section, kind } = target;
-  const columns = kind === 'invoices' ? COLUMNS.invoices : COLUMNS.accounts;
-  const idHeader = t('imports.idHeader', { context: section });
-  const emailHeader = t('imports.emailHeader', { context: section });
+  const describeField = createFieldDescriber(target);
+  const fields = target.kind === 'invoices' ? FIELDS.invoices : FIELDS.accounts;
 
   return (
     <Card title={t('imports.columnsTitle')}>
-      {columns
-        .filter(({ name }) => name !== 'className' || section === 'school')
-        .map(({ name, isRequired }) => (
+      {fields
+        .filter(field => field !== 'className' || target.section === 'school')
+        .map(field => (
           <ListRow
-            key={name}
-            title={t(`imports.columns.${name}.header`, { idHeader, emailHeader })}
+            key={field}
+            title={describeField(field).label}
             titleVariant="label"
-            subtitle={t(`imports.columns.${name}.hint`)}
-            trailing={isRequired && <Badge tone="info" label={t('imports.required')} />}
+            subtitle={describeField(field).hint}
+            trailing={
+              REQUIRED_FIELDS.includes(field) && <Badge tone="info" label={t('imports.required')} />
+            }
           />
         ))}
     </Card>

@@ -11,6 +11,8 @@ type ExpandableListCardProps<Item> = {
   items: Item[];
   totalCount: number;
   renderItem: (item: Item) => ReactNode;
+  /** Shown above the items. */
+  children?: ReactNode;
 };
 
 export function ExpandableListCard<Item>({
@@ -18,6 +20,7 @@ export function ExpandableListCard<Item>({
   items,
   totalCount,
   renderItem,
+  children,
 }: ExpandableListCardProps<Item>): React.JSX.Element | null {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
@@ -28,6 +31,7 @@ export function ExpandableListCard<Item>({
   }
   return (
     <Card title={title}>
+      {children}
       {items.slice(0, visibleCount).map((item, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}

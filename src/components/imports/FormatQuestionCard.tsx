@@ -35,7 +35,7 @@ export function FormatQuestionCard({
     <Card title={t(`imports.questions.${name}.title`)}>
       <AppText variant="heading">{prompt}</AppText>
       <View role="radiogroup" aria-label={prompt} style={styles.options}>
-        {options.map(({ format, exampleValue }) => (
+        {options.map(({ format, exampleValue, exactValue }) => (
           <Touchable
             key={format}
             role="radio"
@@ -45,7 +45,7 @@ export function FormatQuestionCard({
           >
             <ListRow
               leading={<SelectionMark shape="radio" isSelected={format === answer} />}
-              title={formatExampleValue(exampleValue)}
+              title={exactValue ?? formatExampleValue(exampleValue)}
               subtitle={t(`imports.questions.formats.${format}`)}
             />
           </Touchable>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ImportReport, ImportTarget } from '../../types/imports';
-import { formatRecordCount } from '../../utils/imports/imports';
+import { countExactDuplicates, formatRecordCount } from '../../utils/imports/imports';
 import { formatAmount } from '../../utils/money';
 import { Card, DetailRow } from '../common';
 
@@ -10,7 +10,7 @@ type ImportCountsCardProps = { target: ImportTarget; report: ImportReport };
 export function ImportCountsCard({ target, report }: ImportCountsCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
-  const { newCount, updatedCount, duplicateCount, invitationCount, totalAmount } = report;
+  const { newCount, updatedCount, likelyDuplicateCount = 0, invitationCount, totalAmount } = report;
 
   function formatNonZeroCount(count: number): string | null {
     return count > 0 ? formatRecordCount(target, count) : null;
@@ -22,7 +22,11 @@ export function ImportCountsCard({ target, report }: ImportCountsCardProps): Rea
       <DetailRow label={t('imports.counts.updated')} value={formatNonZeroCount(updatedCount)} />
       <DetailRow
         label={t(`imports.duplicates.${target.kind}`)}
-        value={formatNonZeroCount(duplicateCount)}
+        value={formatNonZeroCount(countExactDuplicates(report))}
+      />
+      <DetailRow
+        label={t('imports.counts.likelyDuplicates')}
+        value={formatNonZeroCount(likelyDuplicateCount)}
       />
       <DetailRow
         label={t('imports.counts.invitations')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { ImportDetail, ImportReport } from '../../types/imports';
+import { InvoiceBatchButton } from '../billing/InvoiceBatchButton';
 import { AppText, ProgressBar } from '../common';
 import { IMPORT_APPEARANCE } from './importAppearance';
 import { ImportCountsCard } from './ImportCountsCard';
@@ -12,7 +13,7 @@ type ImportOutcomeProps = { importDetail: ImportDetail; report: ImportReport };
 /** The state of a committed import: running, failed or completed. */
 export function ImportOutcome({ importDetail, report }: ImportOutcomeProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { kind, status, progressPercent } = importDetail;
+  const { id, kind, status, progressPercent } = importDetail;
 
   if (status === 'running') {
     return (
@@ -47,6 +48,7 @@ export function ImportOutcome({ importDetail, report }: ImportOutcomeProps): Rea
         message={t(`imports.completedMessage.${kind}`)}
       />
       <ImportCountsCard target={importDetail} report={report} />
+      {kind === 'invoices' && report.newCount > 0 && <InvoiceBatchButton batchId={id} />}
     </>
   );
 }

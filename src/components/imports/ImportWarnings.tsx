@@ -37,6 +37,13 @@ export function ImportWarnings({ omissions, report }: ImportWarningsProps): Reac
           message={t('imports.pastDue', { count: pastDueCount })}
         />
       )}
+      {omissions.filteredRowCount !== undefined && (
+        <Banner
+          icon={Info}
+          tone="info"
+          message={t('imports.filteredRows', { count: omissions.filteredRowCount })}
+        />
+      )}
       {LIST_BANNERS.filter(({ name }) => lists[name].length > 0).map(({ name, icon, tone }) => (
         <Banner
           key={name}

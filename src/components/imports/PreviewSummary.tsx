@@ -2,46 +2,52 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ImportReport, ImportTarget } from '../../types/imports';
-import { formatRecordCount, hasChanges } from '../../utils/imports/imports';
+import { countExactDuplicates, formatRecordCount, hasChanges } from '../../utils/imports/imports';
 import { joinDetails } from '../../utils/text';
 import { Amount, AppText, SummaryCard } from '../common';
-import { ImportCountsCard } from './ImportCountsCard';
 import { ImportStatusCard } from './ImportStatusCard';
 
-type PreviewSummaryProps = { target: ImportTarget; report: ImportReport };
+type PreviewSummaryProps = { target: ImportTarget; report: ImportReport; hasDecisions: boolean };
 
-export function PreviewSummary({ target, report }: PreviewSummaryProps): React.JSX.Element {
+export function PreviewSummary({
+  target,
+  report,
+  hasDecisions,
+}: PreviewSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
-  const { newCount, updatedCount, duplicateCount, totalAmount } = report;
-  const recordCountText = formatRecordCount(target, newCount + updatedCount);
+  const { newCount, updatedCount, duplicateCount, likelyDuplicateCount, totalAmount } = report;
 
-  if (!hasChanges(report)) {
+  if (!hasChanges(report) && !hasDecisions) {
     return (
       <ImportStatusCard
         icon={CheckCheck}
         tone="info"
         title={t('imports.nothingNewTitle')}
-        message={t('imports.nothingNewMessage')}
+        message={t(duplicateCount > 0 ? 'imports.nothingNewMessage' : 'imports.noRecordsMessage')}
       />
     );
   }
-  if (totalAmount !== null) {
-    const skippedText = duplicateCount > 0 ? t('imports.skipped', { count: duplicateCount }) : null;
+
+  const title = t(hasChanges(report) ? 'imports.ready' : 'imports.nothingNewYet');
+  const recordCountText = formatRecordCount(target, newCount + updatedCount);
+  const likelyText = likelyDuplicateCount
+    ? t('imports.skippedLikely', { count: likelyDuplicateCount })
+    : null;
+  if (totalAmount === null) {
     return (
-      <SummaryCard title={t('imports.ready')} caption={joinDetails(recordCountText, skippedText)}>
-        <Amount amount={totalAmount} currency={currency} variant="display" color="onPrimary" />
-      </SummaryCard>
-    );
-  }
-  return (
-    <>
-      <SummaryCard title={t('imports.ready')} caption={t('imports.notSavedYet')}>
+      <SummaryCard title={title} caption={likelyText ?? t('imports.notSavedYet')}>
         <AppText variant="display" color="onPrimary">
           {recordCountText}
         </AppText>
       </SummaryCard>
-      <ImportCountsCard target={target} report={report} />
-    </>
+    );
+  }
+  const issuedCount = countExactDuplicates(report);
+  const issuedText = issuedCount > 0 ? t('imports.skipped', { count: issuedCount }) : null;
+  return (
+    <SummaryCard title={title} caption={joinDetails(recordCountText, issuedText, likelyText)}>
+      <Amount amount={totalAmount} currency={currency} variant="display" color="onPrimary" />
+    </SummaryCard>
   );
 }

@@ -2,12 +2,20 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { t } from 'i18next';
 import { usePlatform } from '../../platform/PlatformContext';
 import {
+  answerImportDecision,
+  chooseImportColumns,
   chooseImportFormats,
   commitImport,
   createImport,
   getTemplatePath,
 } from '../../services/api/importService';
-import type { ImportDetail, ImportFormats, ImportTarget } from '../../types/imports';
+import type { ColumnChoice } from '../../types/columns';
+import type {
+  ImportDecisionAnswer,
+  ImportDetail,
+  ImportFormats,
+  ImportTarget,
+} from '../../types/imports';
 import { assertFileSize } from '../../utils/fileSize';
 import { getImportSubject } from '../../utils/imports/imports';
 import { showErrorToast } from '../../utils/toasts';
@@ -42,19 +50,37 @@ export function useUploadImport(
   });
 }
 
-export function useChooseImportFormats(
+type AnswerMutation<Answer> = UseMutationResult<ImportDetail, Error, Answer>;
+
+function useAnswerMutation<Answer>(
   importId: string,
-): UseMutationResult<ImportDetail, Error, ImportFormats> {
+  postAnswer: (importId: string, answer: Answer) => Promise<ImportDetail>,
+  showError?: (error: Error) => void,
+): AnswerMutation<Answer> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: formats => chooseImportFormats(importId, formats),
+    // Answers are sent one after another, because each preview builds on the previous answer.
+    scope: { id: importId },
+    mutationFn: answer => postAnswer(importId, answer),
     onSuccess: draft => queryClient.setQueryData(getImportQueryKey(importId), draft),
     onError(error) {
-      showErrorToast(error);
+      showError?.(error);
       // The server may have stored the answer, and the preview must show what it would import.
       return queryClient.invalidateQueries({ queryKey: getImportQueryKey(importId) });
     },
   });
+}
+
+export function useChooseImportColumns(importId: string): AnswerMutation<ColumnChoice> {
+  return useAnswerMutation(importId, chooseImportColumns);
+}
+
+export function useChooseImportFormats(importId: string): AnswerMutation<ImportFormats> {
+  return useAnswerMutation(importId, chooseImportFormats, showErrorToast);
+}
+
+export function useAnswerImportDecision(importId: string): AnswerMutation<ImportDecisionAnswer> {
+  return useAnswerMutation(importId, answerImportDecision, showErrorToast);
 }
 
 export function useCommitImport(importId: string): UseMutationResult<ImportDetail, Error, void> {

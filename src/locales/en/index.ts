@@ -2,6 +2,7 @@ import articles from './articles.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import chats from './chats.json';
+import columns from './columns.json';
 import common from './common.json';
 import contracts from './contracts.json';
 import device from './device.json';
@@ -30,6 +31,7 @@ export const translationBundles = [
   auth,
   billing,
   chats,
+  columns,
   common,
   contracts,
   device,
@@ -58,6 +60,7 @@ export type Translations = typeof articles &
   typeof auth &
   typeof billing &
   typeof chats &
+  typeof columns &
   typeof common &
   typeof contracts &
   typeof device &

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ColumnSummaryCard } from '../../components/columns/ColumnSummaryCard';
 import {
   ScreenFallback,
   ScreenHeader,
@@ -8,11 +9,15 @@ import {
 import { FormatQuestionCard } from '../../components/imports/FormatQuestionCard';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
 import { ImportPreview } from '../../components/imports/ImportPreview';
-import { useChooseImportFormats } from '../../hooks/imports/useImportMutations';
+import {
+  useAnswerImportDecision,
+  useChooseImportFormats,
+} from '../../hooks/imports/useImportMutations';
 import { useImport } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../../navigation/types';
-import { getImportSubject } from '../../utils/imports/imports';
+import { createFieldDescriber, getImportSubject } from '../../utils/imports/imports';
 import { ImportActions } from './ImportActions';
+import { ImportColumnsForm } from './ImportColumnsForm';
 
 export function ImportDetailScreen({
   route,
@@ -22,12 +27,16 @@ export function ImportDetailScreen({
   const { importId } = route.params;
   const importQuery = useImport(importId);
   const chooseFormats = useChooseImportFormats(importId);
+  const answerDecision = useAnswerImportDecision(importId);
 
   if (!importQuery.data) {
     return <ScreenFallback title={t('imports.title')} query={importQuery} />;
   }
   const importDetail = importQuery.data;
-  const { status, fileName, questions, report } = importDetail;
+  const { status, fileName, mapping, questions, report } = importDetail;
+  if (mapping?.isConfirmed === false) {
+    return <ImportColumnsForm importDetail={importDetail} mapping={mapping} />;
+  }
 
   /** Returns to the list that opened the Import screen. A deep link has no Import screen below it. */
   function closeImport(): void {
@@ -47,7 +56,7 @@ export function ImportDetailScreen({
       footer={
         <ImportActions
           importDetail={importDetail}
-          isPreviewUpdating={chooseFormats.isPending}
+          isPreviewUpdating={chooseFormats.isPending || answerDecision.isPending}
           onReplace={newImportId => navigation.setParams({ importId: newImportId })}
           onClose={closeImport}
         />
@@ -65,7 +74,18 @@ export function ImportDetailScreen({
           />
         ))}
       {report && status === 'draft' && (
-        <ImportPreview importDetail={importDetail} report={report} />
+        <ImportPreview
+          importDetail={importDetail}
+          report={report}
+          onAnswer={answerDecision.mutate}
+        />
+      )}
+      {mapping && status === 'draft' && (
+        <ColumnSummaryCard
+          mapping={mapping}
+          describeField={createFieldDescriber(importDetail)}
+          onEdit={() => navigation.navigate('ImportColumns', { importId })}
+        />
       )}
       {report && status !== 'draft' && (
         <ImportOutcome importDetail={importDetail} report={report} />

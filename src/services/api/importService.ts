@@ -1,6 +1,13 @@
 import type { FileStore, LocalFile } from '../../platform/types';
 import type { Page } from '../../types/api';
-import type { Import, ImportDetail, ImportFormats, ImportTarget } from '../../types/imports';
+import type { ColumnChoice } from '../../types/columns';
+import type {
+  Import,
+  ImportDecisionAnswer,
+  ImportDetail,
+  ImportFormats,
+  ImportTarget,
+} from '../../types/imports';
 import { apiClient } from '../apiClient';
 import { postFile } from '../uploadService';
 
@@ -27,15 +34,29 @@ export async function getImport(importId: string): Promise<ImportDetail> {
   return data;
 }
 
-export async function chooseImportFormats(
+async function postAnswer(importId: string, action: string, body: object): Promise<ImportDetail> {
+  const { data } = await apiClient.post<ImportDetail>(`/imports/${importId}/${action}`, body, {
+    isRepeatable: true,
+  });
+  return data;
+}
+
+export function chooseImportColumns(importId: string, choice: ColumnChoice): Promise<ImportDetail> {
+  return postAnswer(importId, 'choose-columns', choice);
+}
+
+export function chooseImportFormats(
   importId: string,
   formats: ImportFormats,
 ): Promise<ImportDetail> {
-  const { data } = await apiClient.post<ImportDetail>(
-    `/imports/${importId}/choose-formats`,
-    formats,
-  );
-  return data;
+  return postAnswer(importId, 'choose-formats', formats);
+}
+
+export function answerImportDecision(
+  importId: string,
+  answer: ImportDecisionAnswer,
+): Promise<ImportDetail> {
+  return postAnswer(importId, 'decide', answer);
 }
 
 export async function commitImport(importId: string): Promise<ImportDetail> {

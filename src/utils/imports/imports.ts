@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import type { ImportReport, ImportRowError, ImportTarget } from '../../types/imports';
+import type { FieldDescriber } from '../../types/columns';
+import type { ImportChange, ImportReport, ImportRowError, ImportTarget } from '../../types/imports';
 import { getFieldErrorMessage } from '../errorMessages';
 
 type ImportSubject = 'invoices' | 'students' | 'households' | 'companies';
@@ -22,6 +23,26 @@ export function formatRecordCount(target: ImportTarget, count: number): string {
 
 export function hasChanges({ newCount, updatedCount, invitationCount }: ImportReport): boolean {
   return newCount + updatedCount + invitationCount > 0;
+}
+
+export function countExactDuplicates(report: ImportReport): number {
+  return report.duplicateCount - (report.likelyDuplicateCount ?? 0);
+}
+
+/** "Moves from 5B to 6B" */
+export function formatChange({ field, oldValue, newValue }: ImportChange): string {
+  if (newValue === null) {
+    return t('imports.changes.removed', { oldValue });
+  }
+  const context = oldValue === null ? 'added' : undefined;
+  return t(`imports.changes.${field}`, { context, oldValue, newValue });
+}
+
+export function createFieldDescriber({ section }: ImportTarget): FieldDescriber {
+  return field => ({
+    label: t(`imports.fields.${field}.label`, { context: section, defaultValue: field }),
+    hint: t(`imports.fields.${field}.hint`, { context: section, defaultValue: '' }),
+  });
 }
 
 export function getRowErrorMessage(

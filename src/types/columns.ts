@@ -1,0 +1,15 @@
+import type { Schemas } from './api';
+
+export type ColumnChoice = Schemas['ColumnChoice'];
+export type ColumnMapping = Schemas['ColumnMapping'];
+export type ColumnQuestion = Schemas['ColumnQuestion'];
+export type FileColumn = ColumnMapping['columns'][number];
+
+/** Names one of a mapping's fields in the user's words. */
+export type FieldDescriber = (field: string) => { label: string; hint: string };
+
+export type ColumnFormValues = {
+  /** Null until the user decides between the columns that compete for the field. */
+  lettersByField: Record<string, string[] | null>;
+  excludedValuesByLetter: Record<string, string[]>;
+};
