@@ -13,8 +13,9 @@ export type ClassFilter = QueryParams<'listClasses'>;
 export type InvitationFilter = QueryParams<'listInvitations'>;
 export type MemberFilter = QueryParams<'listMembers'>;
 
-export type BillingAccountFields = RequestBody<'updateBillingAccount'>;
-export type ClassFields = RequestBody<'updateClass'>;
+export type BillingAccountFields = Omit<RequestBody<'updateBillingAccount'>, 'version'>;
+export type ClassFields = Omit<RequestBody<'updateClass'>, 'version'>;
+export type InvitationFields = Omit<RequestBody<'createInvitation'>, 'clientId'>;
 
 export type ReviewAction = 'approve' | 'reject';
 export type MembershipAction = ReviewAction | 'revoke';

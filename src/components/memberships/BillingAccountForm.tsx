@@ -1,11 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RENTAL_SECTIONS } from '../../config/sections';
+import { useOnChange } from '../../hooks/common/useOnChange';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
+import type { LabelledValue } from '../../types/forms';
 import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
+import { mergeContactEmails } from '../../utils/memberships/contactEmails';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import {
   AppText,
@@ -31,30 +34,43 @@ type BillingAccountFormProps = {
   section: Section;
   /** Undefined for a new account. */
   account?: BillingAccount;
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: BillingAccountFields) => Promise<unknown>;
 };
 
 export function BillingAccountForm({
   section,
   account,
+  remoteChanges,
   onSubmit,
 }: BillingAccountFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const kind = getAccountKind(section);
-  const [emailFieldCount, setEmailFieldCount] = useState(account?.contactEmails.length || 1);
-  const form = useForm<AccountValues>({
-    defaultValues: {
-      name: account?.name ?? '',
-      externalId: account?.externalId ?? '',
-      classId: account?.classId ?? '',
-      propertyId: account?.propertyId ?? '',
-      contactEmails: padEmails(account?.contactEmails ?? []),
-    },
+  const [initialEmails] = useState(account?.contactEmails ?? []);
+  const savedEmailsRef = useRef(initialEmails);
+  const [emailFieldCount, setEmailFieldCount] = useState(initialEmails.length || 1);
+  const form = useRecordForm<AccountValues>({
+    name: account?.name ?? '',
+    externalId: account?.externalId ?? '',
+    classId: account?.classId ?? '',
+    propertyId: account?.propertyId ?? '',
+    contactEmails: padEmails(initialEmails),
+  });
+
+  // useRecordForm merges a list by index, which would lose one of two addresses added at one index.
+  useOnChange(account?.version, () => {
+    const savedEmails = account?.contactEmails ?? [];
+    const typedEmails = form.getValues('contactEmails');
+    const emails = mergeContactEmails(typedEmails, savedEmailsRef.current, savedEmails);
+    savedEmailsRef.current = savedEmails;
+    form.setValue('contactEmails', padEmails(emails), { shouldDirty: true });
+    setEmailFieldCount(emails.length || 1);
   });
 
   function padEmails(emails: string[]): string[] {
-    return Array.from({ length: limits.contactEmailMaxCount }, (_, index) => emails[index] ?? '');
+    const length = Math.max(emails.length, limits.contactEmailMaxCount);
+    return Array.from({ length }, (_, index) => emails[index] ?? '');
   }
 
   function submitValues(values: AccountValues): Promise<unknown> {
@@ -73,6 +89,7 @@ export function BillingAccountForm({
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(`accounts.${kind}.${account ? 'edit' : 'new'}`)} />}
+      remoteChanges={remoteChanges}
       submitLabel={t(account ? 'common.save' : `accounts.${kind}.add`)}
       onSubmit={submitValues}
     >

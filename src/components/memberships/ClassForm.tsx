@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
+import type { LabelledValue } from '../../types/forms';
 import type { ClassFields, SchoolClass } from '../../types/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
@@ -12,21 +13,28 @@ import { MentorField } from './MentorField';
 type ClassFormProps = {
   /** Undefined for a new class. */
   schoolClass?: SchoolClass;
+  remoteChanges?: LabelledValue[];
   onSubmit: (fields: ClassFields) => Promise<unknown>;
 };
 
-export function ClassForm({ schoolClass, onSubmit }: ClassFormProps): React.JSX.Element {
+export function ClassForm({
+  schoolClass,
+  remoteChanges,
+  onSubmit,
+}: ClassFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { limits } = useServerConfig();
-  const form = useForm({
-    defaultValues: { name: schoolClass?.name ?? '', mentorId: schoolClass?.mentorId ?? '' },
+  const form = useRecordForm({
+    name: schoolClass?.name ?? '',
+    mentorId: schoolClass?.mentorId ?? '',
   });
 
   return (
     <FormLayout
       form={form}
       header={<ScreenHeader title={t(schoolClass ? 'classes.edit' : 'classes.new')} />}
+      remoteChanges={remoteChanges}
       submitLabel={t(schoolClass ? 'common.save' : 'classes.add')}
       onSubmit={async ({ name, mentorId }) => {
         await onSubmit({ name, mentorId: mentorId || null });

@@ -1,8 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RequestBody, Section } from '../../types/api';
-import type { InvitationRole } from '../../types/memberships';
+import type { Section } from '../../types/api';
+import type { InvitationFields, InvitationRole } from '../../types/memberships';
 import { getRoleKey } from '../../utils/memberships/members';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { Card, FormEmailField, FormLayout, FormSelectField, ScreenHeader } from '../common';
@@ -15,7 +15,7 @@ type InvitationFormProps = {
   roles: InvitationRole[];
   accountId?: string;
   accountName?: string;
-  onSubmit: (body: RequestBody<'createInvitation'>) => Promise<unknown>;
+  onSubmit: (fields: InvitationFields) => Promise<unknown>;
 };
 
 export function InvitationForm({

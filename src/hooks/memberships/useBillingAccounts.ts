@@ -1,4 +1,5 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 import {
   createBillingAccount,
   getBillingAccount,
@@ -6,15 +7,18 @@ import {
   updateBillingAccount,
 } from '../../services/api/billingAccountService';
 import type { Section } from '../../types/api';
+import type { LabelledValue } from '../../types/forms';
 import type {
   BillingAccount,
   BillingAccountFields,
   BillingAccountFilter,
 } from '../../types/memberships';
 import { createBillingAccountFilter } from '../../utils/listFilters/memberships';
-import { useEditedRecord } from '../common/useEditedRecord';
+import { getAccountKind } from '../../utils/memberships/memberships';
+import { joinDetails } from '../../utils/text';
+import { useCreateMutation } from '../common/useCreateMutation';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { useSaveMutation } from '../common/useWriteMutations';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import { BILLING_ACCOUNTS_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 type AccountMutation = UseMutationResult<BillingAccount, Error, BillingAccountFields>;
@@ -36,17 +40,39 @@ export function useBillingAccount(accountId: string): UseQueryResult<BillingAcco
 }
 
 export function useCreateBillingAccount(section: Section): AccountMutation {
-  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields =>
-    createBillingAccount({ ...fields, section }),
+  return useCreateMutation<BillingAccount, BillingAccountFields>(
+    MEMBERSHIP_RELATED_TOPICS,
+    draft => createBillingAccount({ ...draft, section }),
+    {
+      describeSaved: ({ id, name, externalId }) => ({
+        summary: joinDetails(name, externalId),
+        path: `staff/${section}/accounts/${id}`,
+      }),
+      correctSaved: ({ id, version }, fields) => updateBillingAccount(id, { ...fields, version }),
+    },
   );
 }
 
-export function useUpdateBillingAccount(accountId: string): AccountMutation {
-  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields =>
-    updateBillingAccount(accountId, fields),
-  );
+function describeAccountFields(account: BillingAccount): LabelledValue[] {
+  const kind = getAccountKind(account.section);
+  return [
+    { label: t(`accounts.${kind}.name`), value: account.name },
+    { label: t(`accounts.${kind}.externalId`), value: account.externalId },
+    { label: t('accounts.class'), value: account.className, id: account.classId },
+    { label: t('properties.property'), value: account.propertyLabel, id: account.propertyId },
+    { label: t(`accounts.${kind}.contacts`), value: account.contactEmails.join(', ') },
+  ];
 }
 
-export function useEditedBillingAccount(accountId: string): UseQueryResult<BillingAccount> {
-  return useEditedRecord(accountId, getBillingAccount);
+export function useBillingAccountEditor(
+  accountId: string,
+): RecordEditor<BillingAccount, BillingAccountFields> {
+  return useRecordEditor<BillingAccount, BillingAccountFields>({
+    id: accountId,
+    topics: MEMBERSHIP_RELATED_TOPICS,
+    fetchRecord: getBillingAccount,
+    updateRecord: updateBillingAccount,
+    getFields: account => account,
+    describeFields: describeAccountFields,
+  });
 }

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { t } from 'i18next';
 import {
   createClass,
   deleteClass,
@@ -14,9 +15,9 @@ import {
 } from '../../services/api/classService';
 import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
 import { createClassFilter } from '../../utils/listFilters/memberships';
-import { useEditedRecord } from '../common/useEditedRecord';
+import { useCreateMutation } from '../common/useCreateMutation';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
-import { useSaveMutation } from '../common/useWriteMutations';
+import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import { CLASSES_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 export function useClasses(filter: ClassFilter = {}): PagedQuery<SchoolClass> {
@@ -35,12 +36,25 @@ export function useClass(classId: string): UseQueryResult<SchoolClass> {
   });
 }
 
-export function useCreateClass(): UseMutationResult<void, Error, ClassFields> {
-  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, createClass);
+export function useCreateClass(): UseMutationResult<SchoolClass, Error, ClassFields> {
+  return useCreateMutation<SchoolClass, ClassFields>(MEMBERSHIP_RELATED_TOPICS, createClass, {
+    describeSaved: ({ id, name }) => ({ summary: name, path: `classes/${id}` }),
+    correctSaved: ({ id, version }, fields) => updateClass(id, { ...fields, version }),
+  });
 }
 
-export function useUpdateClass(classId: string): UseMutationResult<void, Error, ClassFields> {
-  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, fields => updateClass(classId, fields));
+export function useClassEditor(classId: string): RecordEditor<SchoolClass, ClassFields> {
+  return useRecordEditor<SchoolClass, ClassFields>({
+    id: classId,
+    topics: MEMBERSHIP_RELATED_TOPICS,
+    fetchRecord: getClass,
+    updateRecord: updateClass,
+    getFields: schoolClass => schoolClass,
+    describeFields: ({ name, mentorId, mentorName }) => [
+      { label: t('classes.name'), value: name },
+      { label: t('classes.mentor'), value: mentorName, id: mentorId },
+    ],
+  });
 }
 
 /** Refetches only the lists, because the deleted class would answer 404. */
@@ -50,8 +64,4 @@ export function useDeleteClass(classId: string): UseMutationResult<void, Error, 
     mutationFn: () => deleteClass(classId),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [CLASSES_TOPIC, 'list'] }),
   });
-}
-
-export function useEditedClass(classId: string): UseQueryResult<SchoolClass> {
-  return useEditedRecord(classId, getClass);
 }

@@ -15,10 +15,17 @@ import {
   withdrawInvitation,
 } from '../../services/api/invitationService';
 import type { RequestBody, Section } from '../../types/api';
-import type { Invitation, InvitationFilter, InvitationOptions } from '../../types/memberships';
-import { getScopeName } from '../../utils/memberships/members';
+import type {
+  Invitation,
+  InvitationFields,
+  InvitationFilter,
+  InvitationOptions,
+} from '../../types/memberships';
+import { describeRole, getScopeName } from '../../utils/memberships/members';
+import { joinDetails } from '../../utils/text';
 import { showErrorToast } from '../../utils/toasts';
 import { useCalendar } from '../common/useCalendar';
+import { useCreateMutation } from '../common/useCreateMutation';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
 import { INVITATIONS_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
@@ -48,12 +55,17 @@ export function useInvitationOptions(section: Section): UseQueryResult<Invitatio
   });
 }
 
-export function useCreateInvitation(): UseMutationResult<
-  Invitation,
-  Error,
-  RequestBody<'createInvitation'>
-> {
-  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, createInvitation);
+export function useCreateInvitation(): UseMutationResult<Invitation, Error, InvitationFields> {
+  return useCreateMutation<Invitation, InvitationFields>(
+    MEMBERSHIP_RELATED_TOPICS,
+    createInvitation,
+    {
+      describeSaved: invitation => ({
+        summary: joinDetails(describeRole(invitation), invitation.email),
+        path: `invitations/${invitation.id}`,
+      }),
+    },
+  );
 }
 
 export function useSendInvitation(

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { BillingAccountForm } from '../../components/memberships/BillingAccountForm';
-import {
-  useEditedBillingAccount,
-  useUpdateBillingAccount,
-} from '../../hooks/memberships/useBillingAccounts';
+import { useBillingAccountEditor } from '../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../navigation/types';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
@@ -15,8 +12,7 @@ export function EditBillingAccountScreen({
 }: ScreenProps<'EditBillingAccount'>): React.JSX.Element {
   const { t } = useTranslation();
   const { section, accountId } = route.params;
-  const accountQuery = useEditedBillingAccount(accountId);
-  const updateAccount = useUpdateBillingAccount(accountId);
+  const { query: accountQuery, remoteChanges, saveRecord } = useBillingAccountEditor(accountId);
 
   if (!accountQuery.data) {
     const title = t(`accounts.${getAccountKind(section)}.edit`);
@@ -26,8 +22,9 @@ export function EditBillingAccountScreen({
     <BillingAccountForm
       section={section}
       account={accountQuery.data}
+      remoteChanges={remoteChanges}
       onSubmit={async fields => {
-        await updateAccount.mutateAsync(fields);
+        await saveRecord(fields);
         closeScreen(navigation);
       }}
     />

@@ -1,10 +1,6 @@
-import type { Page, RequestBody } from '../../types/api';
-import type {
-  BillingAccount,
-  BillingAccountFields,
-  BillingAccountFilter,
-} from '../../types/memberships';
-import { apiClient } from '../apiClient';
+import type { Creation, Page, RequestBody } from '../../types/api';
+import type { BillingAccount, BillingAccountFilter } from '../../types/memberships';
+import { apiClient, postCreation } from '../apiClient';
 
 export async function listBillingAccounts(
   params: BillingAccountFilter,
@@ -20,17 +16,16 @@ export async function getBillingAccount(accountId: string): Promise<BillingAccou
   return data;
 }
 
-export async function createBillingAccount(
+export function createBillingAccount(
   body: RequestBody<'createBillingAccount'>,
-): Promise<BillingAccount> {
-  const { data } = await apiClient.post<BillingAccount>('/billing-accounts', body);
-  return data;
+): Promise<Creation<BillingAccount>> {
+  return postCreation('/billing-accounts', body);
 }
 
 export async function updateBillingAccount(
   accountId: string,
-  fields: BillingAccountFields,
+  body: RequestBody<'updateBillingAccount'>,
 ): Promise<BillingAccount> {
-  const { data } = await apiClient.put<BillingAccount>(`/billing-accounts/${accountId}`, fields);
+  const { data } = await apiClient.put<BillingAccount>(`/billing-accounts/${accountId}`, body);
   return data;
 }

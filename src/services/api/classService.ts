@@ -1,6 +1,6 @@
-import type { Page } from '../../types/api';
-import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
-import { apiClient } from '../apiClient';
+import type { Creation, Page, RequestBody } from '../../types/api';
+import type { ClassFilter, SchoolClass } from '../../types/memberships';
+import { apiClient, postCreation } from '../apiClient';
 
 export async function listClasses(params: ClassFilter): Promise<Page<SchoolClass>> {
   const { data } = await apiClient.get<Page<SchoolClass>>('/classes', { params });
@@ -13,12 +13,16 @@ export async function getClass(classId: string): Promise<SchoolClass> {
   return data;
 }
 
-export async function createClass(fields: ClassFields): Promise<void> {
-  await apiClient.post('/classes', fields);
+export function createClass(body: RequestBody<'createClass'>): Promise<Creation<SchoolClass>> {
+  return postCreation('/classes', body);
 }
 
-export async function updateClass(classId: string, fields: ClassFields): Promise<void> {
-  await apiClient.put(`/classes/${classId}`, fields);
+export async function updateClass(
+  classId: string,
+  body: RequestBody<'updateClass'>,
+): Promise<SchoolClass> {
+  const { data } = await apiClient.put<SchoolClass>(`/classes/${classId}`, body);
+  return data;
 }
 
 export async function deleteClass(classId: string): Promise<void> {

@@ -1,6 +1,6 @@
-import type { Page, RequestBody, Section } from '../../types/api';
+import type { Creation, Page, RequestBody, Section } from '../../types/api';
 import type { Invitation, InvitationFilter, InvitationOptions } from '../../types/memberships';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 export async function listInvitations(params: InvitationFilter): Promise<Page<Invitation>> {
   const { data } = await apiClient.get<Page<Invitation>>('/invitations', { params });
@@ -21,9 +21,10 @@ export async function getInvitation(invitationId: string): Promise<Invitation> {
   return data;
 }
 
-export async function createInvitation(body: RequestBody<'createInvitation'>): Promise<Invitation> {
-  const { data } = await apiClient.post<Invitation>('/invitations', body);
-  return data;
+export function createInvitation(
+  body: RequestBody<'createInvitation'>,
+): Promise<Creation<Invitation>> {
+  return postCreation('/invitations', body);
 }
 
 export async function sendInvitation(
