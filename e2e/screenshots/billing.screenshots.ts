@@ -11,6 +11,18 @@ function chooseOption(page, name) {
   return page.getByRole('radio', { name }).first().click();
 }
 
+async function issueZooTrip(page) {
+  await clickButton(page, 'New invoice');
+  await page.getByRole('tab', { name: 'Whole class' }).click();
+  await clickButton(page, 'Class: Choose');
+  await chooseOption(page, '2A');
+  await page.getByLabel('Title').fill('Zoo trip');
+  await page.getByLabel('Description, line 1').fill('Entry and coach');
+  await page.getByLabel('Price (EUR), line 1').fill('18');
+  await clickButton(page, 'Issue to the class');
+  await clickButton(page, /^Issue \d+ invoices/);
+}
+
 test('collecting', async ({ page }) => {
   await openBilling(page);
   await saveScreenshot(page, 'billing', 'Collected');
@@ -63,6 +75,59 @@ test('issuing', async ({ page }) => {
   await page.getByLabel('Amount off (EUR), line 2').fill('5');
   await clickButton(page, 'Issue to the class');
   await saveScreenshot(page, 'billing-new-confirm', /^Invoice \d+ students/);
+});
+
+test('a measured line', async ({ page }) => {
+  await openBilling(page, 'apartment');
+  await clickButton(page, 'Issued together');
+  await saveScreenshot(page, 'billing-batches-empty', 'Nothing was issued together yet');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'New invoice');
+  await page.getByLabel('Description, line 1').fill('Electricity');
+  await page.getByLabel('Price (EUR), line 1').fill('0.3142');
+  await page.getByLabel('Quantity, line 1').fill('12,400');
+  await page.getByRole('button', { name: 'Add item' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'billing-new-ambiguous', /can be read in two ways/);
+
+  await clickButton(page, '12400');
+  await page.getByLabel('Unit (optional), line 1').fill('kWh');
+  await saveScreenshot(page, 'billing-new-measured', /^This comes to €3,896.08/);
+});
+
+test('a class invoiced by mistake', async ({ page }) => {
+  await openBilling(page);
+  await issueZooTrip(page);
+  await issueZooTrip(page);
+  await saveScreenshot(page, 'billing-new-duplicate', 'Already invoiced');
+
+  await page.goto('/staff/school/billing/batches');
+  await saveScreenshot(page, 'billing-batches', 'Zoo trip · 2A');
+  await clickButton(page, 'Spring term · 7C');
+  await saveScreenshot(page, 'billing-batch', /being paid online right now/);
+
+  await page.goto('/staff/school/billing');
+  await page.getByLabel('Student, class or invoice').fill('zoo conti');
+  await page.getByText('All time').waitFor();
+  await clickButton(page, /Dario Conti.*Zoo trip/);
+  await clickButton(page, 'Void');
+  await saveScreenshot(page, 'billing-void-related', 'Zoo trip · 2A');
+  await clickButton(page, 'Zoo trip · 2A');
+  await page.getByLabel('Reason').fill('Meant for 5B');
+  await clickButton(page, /^Void \d+ unpaid invoices/);
+  await saveScreenshot(page, 'billing-batch-voided', 'Every invoice here is paid or void.');
+});
+
+test('reminders in progress', async ({ page }) => {
+  // The demo school is too small to need the job.
+  await page.route('**/billing/reminder-run?*', async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { isRunning: true, invoiceCount: 20_000, sentCount: 7500 },
+    }),
+  );
+  await openBilling(page);
+  await chooseOption(page, 'Overdue');
+  await saveScreenshot(page, 'billing-reminding', 'Sending reminders');
 });
 
 test('pay all', async ({ page }) => {

@@ -1,7 +1,10 @@
 import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
-import type { InvoiceDraft } from '../src/modules/billing/issuing/invoiceCreation.service.js';
+import type {
+  InvoiceDraft,
+  InvoiceOrigin,
+} from '../src/modules/billing/issuing/invoiceCreation.service.js';
 import { getCheckout } from '../src/modules/billing/payments/checkouts.repository.js';
 import { createServices, type Services } from '../src/services.js';
 import { loadCaller } from './callers.js';
@@ -18,12 +21,12 @@ export class BillingFixtures {
   async issueInvoice(
     section: BillingSection,
     draft: InvoiceDraft,
-    issuerId: string | null,
+    origin: InvoiceOrigin,
   ): Promise<string> {
     const [invoiceId] = await this.dependencies.db.transaction().execute(transaction =>
       this.services.invoiceCreationService.createInvoices(transaction, {
+        ...origin,
         section,
-        issuerId,
         drafts: [draft],
       }),
     );

@@ -59,6 +59,7 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   invoice_refunded: { icon: Undo2, tone: 'success', getPath: getInvoicePath },
   invoice_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
   invoice_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicePath },
+  invoices_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicesPath },
 
   membership_requested: {
     icon: Clock,

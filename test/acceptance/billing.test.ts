@@ -1,35 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { setUpApiProxy } from '../support/apiProxy';
+import { chooseRecipient, fillInvoice, generateName, renderAsManager } from '../support/billing';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
-function generateName() {
-  return `Ana ${randomUUID().slice(0, 8)}`;
-}
-
-async function renderAsManager(path, renderOptions = {}) {
-  const user = await callFactory('createManager');
-  return renderApp({ user, initialUrl: `quadra://${path}`, ...renderOptions });
-}
-
 describe('issuing', () => {
   const proxy = setUpApiProxy();
-
-  async function chooseRecipient(label, name) {
-    await pressButton(`${label}: Choose`);
-    // The unfiltered list would be replaced during the press, when the debounced search applies.
-    await fillField(/^Search|^Name/, 'no such name');
-    await screen.findByText('Nothing found');
-    await fillField(/^Search|^Name/, name);
-    await pressControl('radio', name);
-  }
-
-  async function fillInvoice(price) {
-    await fillField('Title', 'Spring term');
-    await fillField('Description, line 1', 'Tuition');
-    await fillField('Price (EUR), line 1', price);
-  }
 
   it('issues an invoice with a discount typed with a decimal comma', async () => {
     const childName = generateName();
@@ -87,13 +63,13 @@ describe('issuing', () => {
     await fillInvoice('5');
     proxy.disconnectBeforeResponse('/invoices');
     await pressButton('Issue invoice');
-    await screen.findByText(/^We can’t reach Quadra/);
+    await screen.findByText(/^The connection dropped/);
     proxy.isReachable = true;
 
     await fillField('Price (EUR), line 1', '6');
     await pressButton('Issue invoice');
 
-    expect(await screen.findByText(/was issued before your last changes/)).toBeOnTheScreen();
+    expect(await screen.findByText(/1 invoice · €5.00\s+This was saved before/)).toBeOnTheScreen();
   });
 
   it('invoices a class after confirming the count and the total', async () => {
@@ -114,24 +90,61 @@ describe('issuing', () => {
     ).toBeOnTheScreen();
   });
 
-  it('warns that a new price after a lost response is not on the class’s invoices', async () => {
-    const schoolClass = await callFactory('createClass');
-    await callFactory('createBillingAccount', { classId: schoolClass.id });
-    await renderAsManager('staff/school/billing/new', { apiBaseUrl: proxy.url });
-    await pressControl('tab', 'Whole class');
-    await chooseRecipient('Class', schoolClass.name);
-    await fillInvoice('5');
-    proxy.disconnectBeforeResponse(`/classes/${schoolClass.id}/invoices`);
-    await pressButton('Issue to the class');
-    await pressButton('Issue 1 invoice');
-    await screen.findByText(/^We can’t reach Quadra/);
-    proxy.isReachable = true;
+  describe('after a lost response for a class', () => {
+    let savedSummary;
 
-    await fillField('Price (EUR), line 1', '6');
-    await pressButton('Issue to the class');
-    await pressButton('Issue 1 invoice');
+    beforeEach(async () => {
+      const schoolClass = await callFactory('createClass');
+      await callFactory('createBillingAccount', { classId: schoolClass.id });
+      savedSummary = new RegExp(`${schoolClass.name} · 1 invoice · €5.00\\s+This was saved before`);
+      await renderAsManager('staff/school/billing/new', { apiBaseUrl: proxy.url });
+      await pressControl('tab', 'Whole class');
+      await chooseRecipient('Class', schoolClass.name);
+      await fillInvoice('5');
+      proxy.disconnectBeforeResponse(`/classes/${schoolClass.id}/invoices`);
+      await issueToClass();
+      await screen.findByText(/^The connection dropped/);
+      proxy.isReachable = true;
+    });
 
-    expect(await screen.findByText(/invoiced €5.00 before your last changes/)).toBeOnTheScreen();
+    async function issueToClass() {
+      await pressButton('Issue to the class');
+      await pressButton('Issue 1 invoice');
+    }
+
+    it('reports success for the unchanged form', async () => {
+      await issueToClass();
+
+      expect(await screen.findByText('1 invoice was issued, for €5.00.')).toBeOnTheScreen();
+    });
+
+    it('names the saved price after the price is changed', async () => {
+      await fillField('Price (EUR), line 1', '6');
+
+      await issueToClass();
+
+      expect(await screen.findByText(savedSummary)).toBeOnTheScreen();
+    });
+
+    it('names the invoiced class after another class is chosen', async () => {
+      const otherClass = await callFactory('createClass');
+      await callFactory('createBillingAccount', { classId: otherClass.id });
+      await chooseRecipient('Class', otherClass.name);
+
+      await issueToClass();
+
+      expect(await screen.findByText(savedSummary)).toBeOnTheScreen();
+    });
+
+    it('names the invoiced class after one student is chosen', async () => {
+      const account = await callFactory('createBillingAccount', { name: generateName() });
+      await pressControl('tab', 'One student');
+      await chooseRecipient('Student', account.name);
+
+      await pressButton('Issue invoice');
+
+      expect(await screen.findByText(savedSummary)).toBeOnTheScreen();
+    });
   });
 });
 

@@ -6,12 +6,13 @@ import { defineLine, type DemoInvoice, type InvoiceOutcome } from './invoiceHist
 type Family = {
   account: DemoAccount;
   parent: { id: string; email: string; displayName: string };
+  className: string;
   tuition: string;
 };
 
 const CLASS_LISTS = [
   {
-    classId: DEMO_CLASSES['2A'].id,
+    schoolClass: DEMO_CLASSES['2A'],
     tuition: '980.00',
     studentNames: [
       'Alma Lindqvist',
@@ -30,7 +31,7 @@ const CLASS_LISTS = [
     ],
   },
   {
-    classId: DEMO_CLASSES['5B'].id,
+    schoolClass: DEMO_CLASSES['5B'],
     tuition: '1050.00',
     studentNames: [
       'Anika Sharma',
@@ -50,7 +51,7 @@ const CLASS_LISTS = [
     ],
   },
   {
-    classId: DEMO_CLASSES['7C'].id,
+    schoolClass: DEMO_CLASSES['7C'],
     tuition: '1310.00',
     studentNames: [
       'Adam Novotný',
@@ -82,19 +83,26 @@ const PARENT_FIRST_NAMES = [
   'Eva',
 ];
 
-const FAMILIES: Family[] = CLASS_LISTS.flatMap(({ studentNames, ...schoolClass }) =>
-  studentNames.map(name => ({ ...schoolClass, name })),
-).map(({ name, classId, tuition }, index) => {
+const FAMILIES: Family[] = CLASS_LISTS.flatMap(({ studentNames, ...classList }) =>
+  studentNames.map(name => ({ ...classList, name })),
+).map(({ name, schoolClass, tuition }, index) => {
   const externalId = `S-${2001 + index}`;
   const lastName = name.slice(name.indexOf(' ') + 1);
   const email = `family${index + 1}@example.org`;
   return {
-    account: { id: createDemoId(externalId), section: 'school', externalId, name, classId },
+    account: {
+      id: createDemoId(externalId),
+      section: 'school',
+      externalId,
+      name,
+      classId: schoolClass.id,
+    },
     parent: {
       id: createDemoId(email),
       email,
       displayName: `${PARENT_FIRST_NAMES[index % PARENT_FIRST_NAMES.length]} ${lastName}`,
     },
+    className: schoolClass.name,
     tuition,
   };
 });
@@ -122,16 +130,22 @@ function getTermOutcome(
 }
 
 /** One invoice for each family. Most are paid, and the rest show every other state. */
-export const CLASSMATE_INVOICES: DemoInvoice[] = FAMILIES.map((family, index) => ({
-  account: family.account,
-  title: 'Spring term',
-  dueInDays: 17,
-  lines: [
-    defineLine('Tuition, spring term', family.tuition),
-    defineLine('School lunches', '4.30', 20 + (index % 4) * 5),
-  ],
-  ...getTermOutcome(family, index),
-}));
+export const CLASSMATE_INVOICES: DemoInvoice[] = FAMILIES.map((family, index) => {
+  const outcome = getTermOutcome(family, index);
+  const { className: name } = family;
+  const classBatch = { id: createDemoId(`Spring term ${name}`), kind: 'class', name } as const;
+  return {
+    account: family.account,
+    title: 'Spring term',
+    dueInDays: 17,
+    lines: [
+      defineLine('Tuition, spring term', family.tuition),
+      defineLine('School lunches', '4.30', 20 + (index % 4) * 5),
+    ],
+    batch: outcome.dueInDays === undefined ? classBatch : undefined,
+    ...outcome,
+  };
+});
 
 export async function seedClassmates(db: Database): Promise<void> {
   const accounts = FAMILIES.map(family => family.account);

@@ -1,5 +1,6 @@
 import { addDays, addMilliseconds, DAY_MS, getToday, MINUTE_MS } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import type { BatchSource } from '../../src/modules/billing/issuing/invoiceCreation.service.js';
 import type { DraftLine } from '../../src/modules/billing/issuing/invoiceLines.js';
 import { BillingFixtures } from '../billingFixtures.js';
 import { FakeClock } from '../fakeClock.js';
@@ -23,6 +24,7 @@ export type DemoInvoice = InvoiceOutcome & {
   title: string;
   dueInDays: number;
   lines: DraftLine[];
+  batch?: BatchSource;
 };
 
 /** `offsetMs` is relative to now, and is negative in the past. */
@@ -36,7 +38,7 @@ export function defineLine(title: string, price: string, qty = 1): DraftLine {
 }
 
 function listSteps(fixtures: BillingFixtures, invoice: DemoInvoice, today: string): Step[] {
-  const { account, title, lines, dueInDays } = invoice;
+  const { account, title, lines, dueInDays, batch } = invoice;
   const { declinedFor, paidBy, paidTwiceBy, pendingFor, voidReason } = invoice;
   const managerId = DEMO_USERS.manager.id;
   const draft = { billingAccountId: account.id, title, lines, dueDate: addDays(today, dueInDays) };
@@ -48,7 +50,7 @@ function listSteps(fixtures: BillingFixtures, invoice: DemoInvoice, today: strin
   const addStep = (offsetMs: number, run: Step['run']): number => steps.push({ offsetMs, run });
 
   addStep(issueOffsetMs, async () => {
-    invoiceId = await fixtures.issueInvoice(account.section, draft, managerId);
+    invoiceId = await fixtures.issueInvoice(account.section, draft, { issuerId: managerId, batch });
   });
   if (declinedFor) {
     addStep(paymentOffsetMs - 2 * MINUTE_MS, () =>

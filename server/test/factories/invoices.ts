@@ -37,7 +37,7 @@ export function createInvoiceFactories(dependencies) {
     const invoiceId = await fixtures.issueInvoice(
       section,
       { billingAccountId, title, lines, dueDate },
-      null,
+      { issuerId: null },
     );
     if (status === 'void') {
       const manager = await createManager({ section });

@@ -25,9 +25,11 @@ export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
 /** `name` is that of the account, the class or the imported file. */
 export type BatchSource = { id: string; kind: InvoiceBatchKind; name: string };
 
-type InvoiceIssue = { section: BillingSection; drafts: InvoiceDraft[] } & (
-  { issuerId: string; batch: BatchSource } | { issuerId: string | null; batch?: undefined }
-);
+/** Only invoices with an issuer can be in a batch. */
+export type InvoiceOrigin =
+  { issuerId: string; batch?: BatchSource } | { issuerId: null; batch?: undefined };
+
+type InvoiceIssue = InvoiceOrigin & { section: BillingSection; drafts: InvoiceDraft[] };
 
 export class InvoiceCreationService {
   constructor(
