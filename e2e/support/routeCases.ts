@@ -60,6 +60,10 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   Billing: defineCase('manager', '/staff/school/billing', /% of .* invoiced$/),
   NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
+  InvoiceBatches: defineCase('manager', '/staff/school/billing/batches', 'Spring term · 5B'),
+  InvoiceBatch: defineCase('manager', '/invoice-batches/:id', /of \d+ invoices?$/, {
+    list: '/invoice-batches?section=school',
+  }),
   RecordPayment: defineCase('manager', '/invoices/:id/record-payment', /€/, {
     list: OVERDUE_INVOICES,
   }),
