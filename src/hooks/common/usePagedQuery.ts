@@ -23,6 +23,8 @@ export type PagedQueryOptions<Item> = {
   /** True keeps the list when the offline cache is full. */
   isEssential?: boolean;
   isEnabled?: boolean;
+  /** False postpones refetches until it is true again. */
+  isSubscribed?: boolean;
 };
 
 /** An item that moved between two page requests is in both pages; its later copy is kept. */
@@ -39,6 +41,7 @@ export function usePagedQuery<Item extends Identified>({
   isPersisted,
   isEssential,
   isEnabled = true,
+  isSubscribed = true,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -49,6 +52,7 @@ export function usePagedQuery<Item extends Identified>({
     getNextPageParam: page => page.nextCursor,
     select: mergePages<Item>,
     enabled: isEnabled,
+    subscribed: isSubscribed,
     meta: { isPersisted, isEssential, isListed: offlineList?.isListed },
   });
 

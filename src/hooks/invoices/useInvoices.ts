@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   useQueryClient,
@@ -26,8 +27,10 @@ import { INVOICES_TOPIC, useRefreshInvoices } from './useRefreshInvoices';
 type InvoiceQuery = CachedCopy<InvoiceDetail> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'>;
 
+/** A payment changes an invoice several times, so the covered list waits until it is visible again. */
 export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
   const calendar = useCalendar();
+  const isFocused = useIsFocused();
   const areOpenInvoicesCached = useAreOpenInvoicesCached();
   const isOpenOnly = filter.status === 'unpaid' || filter.status === 'overdue';
   return usePagedQuery({
@@ -37,6 +40,7 @@ export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
       ...createInvoiceFilter(filter, calendar),
       isFullyCached: isOpenOnly && areOpenInvoicesCached,
     },
+    isSubscribed: isFocused,
   });
 }
 
@@ -53,10 +57,12 @@ export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryRes
 
 /** Polls while a payment is pending, and refreshes the lists when one starts or ends. */
 export function useInvoiceTotals(scope: InvoiceScope): InvoiceTotals | undefined {
+  const isFocused = useIsFocused();
   const totalsQuery = useQuery({
     queryKey: [INVOICES_TOPIC, 'totals', scope],
     queryFn: () => getInvoiceTotals(scope),
     refetchInterval: query => getTotalsPollInterval(query.state.data),
+    subscribed: isFocused,
   });
   useOnChange(totalsQuery.data?.pendingCount, useRefreshInvoices());
   return useNewestTotals(scope, totalsQuery);

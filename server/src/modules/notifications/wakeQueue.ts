@@ -1,8 +1,8 @@
 const BATCH_SIZE = 10;
-const BATCH_INTERVAL_MS = 50;
+const BATCH_INTERVAL_MS = 100;
 
 /**
- * Wakes up to BATCH_SIZE polls at once, and more at 200 a second. Each woken app refetches its
+ * Wakes up to BATCH_SIZE polls at once, and more at 100 a second. Each woken app refetches its
  * screens, so waking thousands together would overload the server.
  */
 export class WakeQueue<Poll> {
