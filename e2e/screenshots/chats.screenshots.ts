@@ -16,6 +16,23 @@ test("a parent's chats", async ({ page, context }) => {
   await saveScreenshot(page, 'chats-hub', 'Class 5B');
 });
 
+test("unread counts on a hub's five tabs", async ({ page }) => {
+  const tenant = await callFactory('createTenant');
+  const scope = { userId: tenant.id, section: 'apartment' };
+  await callFactory('createNotificationSeries', { ...scope, count: 12 });
+  await callFactory('createNotification', { ...scope, category: 'announcements' });
+  const thread = await callFactory('createThread', { ...scope, kind: 'manager' });
+  const staff = await callFactory('createStaff');
+  await callFactory('createMessageHistory', {
+    threadId: thread.id,
+    senderId: staff.id,
+    messageCount: 150,
+  });
+  await signIn(page, tenant.email);
+  await page.goto('/sections/apartment/chat');
+  await saveScreenshot(page, 'chats-hub-badges', 'Message 150');
+});
+
 test('a parent without chats', async ({ page }) => {
   const parent = await callFactory('createParent');
   await signIn(page, parent.email);

@@ -73,6 +73,24 @@ test("a manager's options, and a closed thread", async ({ page }) => {
   await saveScreenshot(page, 'thread-closed', /^You can no longer write/);
 });
 
+test("a former mentor's thread", async ({ page, context }) => {
+  const { parent, mentor, schoolClass } = await callFactory('createClassThread');
+  const target = { kind: 'mentor', mentorId: mentor.id };
+  const thread = await callFactory('createThread', { userId: parent.id, ...target });
+  await postMessage(mentor, thread, 'Mia did very well today.');
+  await signIn(page, parent.email);
+  await page.goto(`/threads/${thread.id}`);
+  await page.getByText('Mia did very well today.').waitFor();
+  await context.setOffline(true);
+  await sendText(page, 'Mia is ill today.');
+  await callFactory('replaceMentor', schoolClass);
+  await context.setOffline(false);
+  await saveScreenshot(page, 'thread-former-mentor', /^Your unsent message moves/);
+
+  await clickButton(page, 'Write to Samuel Okafor');
+  await saveScreenshot(page, 'thread-new-mentor', 'No messages yet');
+});
+
 test('a question about an invoice', async ({ page }) => {
   const { parent, invoice } = await callFactory('createParentWithInvoice');
   await signIn(page, parent.email);

@@ -2,8 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { useSessionUser } from '../hooks/auth/useSessionUser';
 import { useRefetchAfterSend } from '../hooks/queue/useQueue';
-import { useFailedRequestToast } from '../hooks/requestForms/useFailedRequestToast';
-import { useFailedMessageToast } from '../hooks/threads/useFailedMessageToast';
+import { useQueueToasts } from '../hooks/queue/useQueueToasts';
 import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
 import { SignedInContainer } from './SignedInContainer';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -15,8 +14,7 @@ export function RootNavigator(): React.JSX.Element {
   const user = useSessionUser();
   const theme = useNavigationTheme();
   useRefetchAfterSend();
-  useFailedMessageToast();
-  useFailedRequestToast();
+  useQueueToasts();
 
   return (
     <>

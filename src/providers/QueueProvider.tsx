@@ -4,6 +4,7 @@ import { usePlatform } from '../platform/PlatformContext';
 import type { Platform } from '../platform/types';
 import { OfflineQueue } from '../services/queue/OfflineQueue';
 import { QUEUE_SENDERS } from '../services/queue/senders';
+import { monitorTaxiDeadlines } from '../services/queue/taxiExpiry';
 import { ensureAccessToken } from '../services/session';
 import { uploadPhoto } from '../services/uploadService';
 
@@ -26,6 +27,7 @@ export function QueueProvider({ children }: PropsWithChildren): React.JSX.Elemen
   const [queue] = useState(() => createQueue(platform));
 
   useEffect(() => queue.start(), [queue]);
+  useEffect(() => monitorTaxiDeadlines(queue), [queue]);
 
   return <QueueContext value={queue}>{children}</QueueContext>;
 }

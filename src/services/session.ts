@@ -7,6 +7,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import type { RequestBody, Session } from '../types/api';
 import { Mutex } from '../utils/mutex';
 import { createGuestToken, verifyCode } from './api/authService';
+import { claimDraftPhotos, removeDraftPhotos } from './draftPhotos';
 import { eraseDownloads } from './offlineFiles';
 import { eraseQueryCache } from './queryCache';
 import { claimItems, removeItems } from './queue/items';
@@ -57,6 +58,7 @@ export async function startSession(
   const wasGuest = useSessionStore.getState().isGuest;
   await claimItems(fileStore, session.user.id);
   await claimDrafts(session.user.id);
+  await claimDraftPhotos(fileStore, session.user.id);
   // If the app is killed between these two writes, this order leaves no guest with a user's token.
   await useSessionStore.setState({ ...session, isGuest: false });
   await tokenStorage.setToken(session.accessToken);
@@ -88,6 +90,7 @@ export async function endSession(platform: Platform): Promise<void> {
   await Promise.all([
     removeItems(platform.fileStore, () => true),
     eraseDrafts(),
+    removeDraftPhotos(platform.fileStore, () => true),
     expireSession(platform),
   ]);
 }

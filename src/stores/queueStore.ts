@@ -1,16 +1,36 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { QueueItem } from '../types/queue';
+import { ApiError, isClientError } from '../utils/apiError';
 import { selectOwnerId, useSessionStore } from './sessionStore';
 import { storage } from './storage';
 
 /** `items` are in sending order. */
 type QueueState = { items: QueueItem[] };
 
+type ItemV1 = Omit<
+  QueueItem,
+  'retryProblem' | 'unconfirmedVersion' | 'isDiscarded' | 'savedRecordId'
+>;
+
+/** Version 1 did not record attempts, so the server may have any uploaded item that it has not rejected. */
+function migrateItemV1(item: ItemV1): QueueItem {
+  const isUploaded = item.photos.every(photo => photo.uploadUrl !== null);
+  const isRejected = item.problem !== null && isClientError(new ApiError(item.problem));
+  return {
+    ...item,
+    retryProblem: null,
+    unconfirmedVersion: isUploaded && !isRejected ? 'current' : null,
+    isDiscarded: false,
+    savedRecordId: null,
+  };
+}
+
 export const useQueueStore = create<QueueState>()(
   persist((): QueueState => ({ items: [] }), {
     name: 'queue',
-    version: 1,
+    version: 2,
+    migrate: stateV1 => ({ items: (stateV1 as { items: ItemV1[] }).items.map(migrateItemV1) }),
     storage: createJSONStorage(() => storage),
     skipHydration: true,
   }),

@@ -1,11 +1,12 @@
 import type { LocalFile } from '../platform/types';
 import type { QueueKinds } from '../services/queue/senders';
 import type { ApiError, ApiProblem } from '../utils/apiError';
+import type { Creation } from './api';
 
 export type QueueKind = keyof QueueKinds;
 
 /** What the server returns for a sent item. */
-export type QueueRecord = QueueKinds[QueueKind]['record'];
+export type QueueRecord<Kind extends QueueKind = QueueKind> = QueueKinds[Kind]['record'];
 
 /** `uploadUrl` is null until `file` has been uploaded. */
 export type QueuePhoto = { file: LocalFile; uploadUrl: string | null };
@@ -22,11 +23,20 @@ export type QueueItem<Kind extends QueueKind = QueueKind> = {
   serverErrorCount: number;
   /** Why the item failed. Null while it is still to be sent. */
   problem: ApiProblem | null;
+  /** Why the last attempt of an item that is still to be sent did not succeed. */
+  retryProblem: ApiProblem | null;
+  /** The version that the server may have under `clientId`: this one, or the one before an edit. */
+  unconfirmedVersion: 'current' | 'earlier' | null;
+  /** A discarded item is never sent. It is stored until the server tells whether it has the item. */
+  isDiscarded: boolean;
+  /** The server's record, when the item failed because that record cannot be edited or cancelled. */
+  savedRecordId: string | null;
 };
 
 /** An item as a list shows it. */
 export type QueueEntry<Kind extends QueueKind> = QueueItem<Kind> & {
-  status: 'queued' | 'sending' | 'failed';
+  /** "unconfirmed" is a failed item that the server may have. */
+  status: 'queued' | 'sending' | 'discarding' | 'failed' | 'unconfirmed';
   /** From 0 to 1 while an item with photos is being sent; otherwise null. */
   uploadProgress: number | null;
   error: ApiError | null;
@@ -40,14 +50,28 @@ export type QueueDraft<Kind extends QueueKind> = {
   replacedClientId?: string;
 };
 
+/** With `isEarlierVersion`, `record` is the version from before an edit, and the edit was not sent. */
 export type SubmitResult<Kind extends QueueKind = QueueKind> =
-  { status: 'sent'; record: QueueKinds[Kind]['record'] } | { status: 'queued' };
+  { status: 'sent'; record: QueueRecord<Kind>; isEarlierVersion: boolean } | { status: 'queued' };
+
+/** An item that the server has. The last three outcomes are those of a discarded item. */
+export type Delivery = {
+  outcome: 'sent' | 'earlier_version_saved' | 'cancelled' | 'not_cancelled' | 'already_delivered';
+  record: QueueRecord;
+};
+
+/** A result that the user must be told of, on whichever screen they are. */
+export type QueueNotice = Exclude<Delivery['outcome'], 'sent'> | 'failed' | 'unconfirmed';
 
 export type QueueSender<Kind extends QueueKind> = {
   /** The queries whose key starts with one of these are refetched after an item is sent. */
   topics: string[];
   /** Must be idempotent in `item.clientId`. Throw a QueueItemError to fail the item unsent. */
-  sendItem(item: QueueItem<Kind>, photoUrls: string[]): Promise<QueueKinds[Kind]['record']>;
+  sendItem(item: QueueItem<Kind>, photoUrls: string[]): Promise<Creation<QueueRecord<Kind>>>;
+  /** Asks the server for the record of an earlier attempt, and creates nothing. */
+  findRecord(clientId: string): Promise<QueueRecord<Kind> | undefined>;
+  /** Resolves to false when it is too late. Omitted for a kind that cannot be cancelled. */
+  cancelRecord?(record: QueueRecord<Kind>): Promise<boolean>;
 };
 
 export type QueueSenders = { [Kind in QueueKind]: QueueSender<Kind> };

@@ -10,6 +10,15 @@ export type MessagePayload = { address: ThreadAddress; text: string };
 
 export type MessageContent = { text: string; photo?: LocalFile };
 
+/** The content of a composer. */
+export type MessageDraft = {
+  text: string;
+  photos: LocalFile[];
+  setText: (text: string) => void;
+  addPhotos: (photos: LocalFile[]) => Promise<void>;
+  removePhoto: (photo: LocalFile) => void;
+};
+
 export type UnsentMessage = QueueEntry<'message'>;
 
 export type MessageStatus = UnsentMessage['status'] | 'sent' | 'read';

@@ -25,6 +25,20 @@ it("lists a thread with its last message and unread count in the hub's Chat tab"
   expect(within(card).getByLabelText('1 unread')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Invoices', '1 unread'],
+  ['Chat', '2 unread'],
+])("marks the hub's %s tab with %s", async (name, expectedLabel) => {
+  const { threadId, parent, mentor } = await createClassMessage();
+  await callFactory('createMessage', { threadId, senderId: mentor.id });
+  await callFactory('createInvoice', { billingAccountId: parent.billingAccountId });
+
+  await renderApp({ user: parent, initialUrl: 'quadra://sections/school/news' });
+
+  const tab = await screen.findByRole('tab', { name });
+  expect(await within(tab).findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 it('counts a new message on the Chats tab without a refresh', async () => {
   const { threadId, parent, mentor } = await callFactory('createClassThread');
   await waitUntilPushRegistered(await renderApp({ user: parent }));

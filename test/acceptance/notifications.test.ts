@@ -134,7 +134,22 @@ describe('the settings', () => {
 
     fireEvent(screen.getByLabelText(emailLabel), 'valueChange', false);
 
-    expect(await screen.findByText(/^We can’t reach Quadra/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The connection dropped/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByLabelText(emailLabel)).toHaveProp(switchValueProp, true),
+    );
+  });
+
+  it('show the saved value after two failed saves', async () => {
+    await renderSettings();
+    const requestHeld = proxy.holdRequest('PATCH /notification-preferences/billing');
+    fireEvent(screen.getByLabelText(emailLabel), 'valueChange', false);
+    await requestHeld;
+    fireEvent(screen.getByLabelText(emailLabel), 'valueChange', true);
+
+    proxy.disconnect();
+
+    await screen.findByText(/^We can’t reach Quadra/);
     await waitFor(() =>
       expect(screen.getByLabelText(emailLabel)).toHaveProp(switchValueProp, true),
     );

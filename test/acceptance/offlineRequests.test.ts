@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { updateItems } from '../../src/stores/queueStore';
 import { setUpApiProxy } from '../support/apiProxy';
 import { setOnline } from '../support/device';
 import { choosePhotos, createJpeg } from '../support/photos';
@@ -7,7 +6,7 @@ import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { fillCityReport, listOwnRequests, sendForm } from '../support/requestForms';
 import { signInByEmail } from '../support/signIn';
-import { setQueueAge, waitUntilQueueEmpty } from '../support/stores';
+import { failQueueItems, setQueueAge, waitUntilQueueEmpty } from '../support/stores';
 import { callFactory } from '../support/testServer';
 
 const REPORTS_URL = 'quadra://reports';
@@ -107,8 +106,7 @@ it('delivers three reports once each and in order, across a restart and a discon
 it('sends a request on Retry after server errors have failed it', async () => {
   const { platform } = await renderOffline(SERVICES_URL);
   await queueCarPass();
-  const problem = { status: 500, code: 'unexpected' };
-  await updateItems(items => items.map(item => ({ ...item, problem })));
+  await failQueueItems();
   await setOnline(platform, proxy, true);
 
   await pressButton('Retry');
@@ -134,6 +132,15 @@ describe('a queued taxi for now', () => {
     await queueTaxi();
 
     expect(await screen.findByText(/^Expires at \d\d:\d\d if not sent$/)).toBeOnTheScreen();
+  });
+
+  it('says that no taxi is coming when its time passes offline', async () => {
+    await renderOffline(SERVICES_URL);
+    await queueTaxi();
+
+    await setQueueAge(9.99);
+
+    expect(await screen.findByText(/so no taxi is coming/)).toBeOnTheScreen();
   });
 
   it('is sent when it is under 10 minutes old', async () => {

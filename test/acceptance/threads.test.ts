@@ -9,44 +9,15 @@ import { signInByEmail } from '../support/signIn';
 import { setQueueAge, waitUntilQueueEmpty } from '../support/stores';
 import { callApi, callFactory } from '../support/testServer';
 import { createOfficeThread, getUnreadCount, listSentTexts, postMessage } from '../support/threads';
+import { findMessage, renderOfflineThread, renderThread, sendText } from '../support/threadScreen';
 
 const WEEK_MINUTES = 7 * 24 * 60;
 
 const proxy = setUpApiProxy();
 
-/** Opens a parent's thread, in which the manager has written "Welcome back". */
-async function renderThread() {
-  const records = await createOfficeThread();
-  const { parent, manager, thread } = records;
-  await postMessage(manager, thread, 'Welcome back');
-  const options = { initialUrl: `quadra://threads/${thread.id}`, apiBaseUrl: proxy.url };
-  const platform = await renderApp({ user: parent, ...options });
-  await screen.findByText('Welcome back');
-  await waitUntilPushRegistered(platform);
-  return { ...records, platform, options, sendRoute: `POST /threads/${thread.id}/messages` };
-}
-
-async function renderOfflineThread() {
-  const context = await renderThread();
-  await waitUntilCached(context.parent, '"latestMessages"');
-  await waitUntilCached(context.parent, '"canSend"');
-  await setOnline(context.platform, proxy, false);
-  return context;
-}
-
-function findMessage(label) {
-  return screen.findByRole('button', { name: label });
-}
-
-async function sendText(text) {
-  await fillField('Message', text);
-  await pressButton('Send');
-  await screen.findByText(text);
-}
-
 describe('offline', () => {
   it('shows a message as queued, and delivers it once after reconnecting (acceptance check 10)', async () => {
-    const { parent, thread, platform } = await renderOfflineThread();
+    const { parent, thread, platform } = await renderOfflineThread(proxy);
     await sendText('Thank you');
     await screen.findByText('Queued');
 
@@ -58,7 +29,7 @@ describe('offline', () => {
   });
 
   it('shows a message once when it is resent a week after a lost response', async () => {
-    const { platform, options, sendRoute } = await renderOfflineThread();
+    const { platform, options, sendRoute } = await renderOfflineThread(proxy);
     await sendText('Thank you');
     const disconnected = proxy.disconnectBeforeResponse(sendRoute);
     await setOnline(platform, proxy, true);
@@ -73,7 +44,7 @@ describe('offline', () => {
   });
 
   it('delivers three messages once each and in order, across a restart and a disconnection', async () => {
-    const { parent, thread, platform, options, sendRoute } = await renderOfflineThread();
+    const { parent, thread, platform, options, sendRoute } = await renderOfflineThread(proxy);
     await sendText('One');
     await sendText('Two');
     await sendText('Three');
@@ -90,7 +61,7 @@ describe('offline', () => {
   });
 
   it('keeps a thread readable after a restart, also by its target, and marks it', async () => {
-    const { platform, options } = await renderOfflineThread();
+    const { platform, options } = await renderOfflineThread(proxy);
 
     await restartApp(platform, { ...options, initialUrl: 'quadra://threads?kind=admin' });
 
@@ -101,7 +72,7 @@ describe('offline', () => {
 
 describe('a failed message', () => {
   async function renderFailedMessage() {
-    const context = await renderThread();
+    const context = await renderThread(proxy);
     proxy.respondOnce(context.sendRoute, 409, { status: 409, code: 'thread_closed' });
     await sendText('Thank you');
     await screen.findByText('Not sent');
@@ -133,7 +104,7 @@ describe('a failed message', () => {
   });
 
   it('is announced when the user has left its screen', async () => {
-    const { platform, sendRoute } = await renderOfflineThread();
+    const { platform, sendRoute } = await renderOfflineThread(proxy);
     await sendText('Thank you');
     await pressButton('Back');
     proxy.respondOnce(sendRoute, 409, { status: 409, code: 'thread_closed' });
@@ -144,7 +115,7 @@ describe('a failed message', () => {
   });
 
   it('opens from Chats after a revocation has removed its thread from the list', async () => {
-    const { parent, platform } = await renderOfflineThread();
+    const { parent, platform } = await renderOfflineThread(proxy);
     await sendText('Thank you');
     await pressButton('Back');
     const { membershipId } = parent;
@@ -160,7 +131,7 @@ describe('a failed message', () => {
 
 describe('the composer', () => {
   it('refuses 4,001 characters and keeps the text', async () => {
-    await renderThread();
+    await renderThread(proxy);
 
     await fillField('Message', 'a'.repeat(4001));
 
@@ -170,7 +141,7 @@ describe('the composer', () => {
   });
 
   it('sends a photo, which opens in the viewer', async () => {
-    const { platform } = await renderThread();
+    const { platform } = await renderThread(proxy);
     await pressButton('Add a photo');
     await choosePhotos(platform, [await createJpeg()]);
 
@@ -181,7 +152,7 @@ describe('the composer', () => {
   });
 
   it('adds an invoice number to a draft from before a restart', async () => {
-    const { parent, platform } = await renderThread();
+    const { parent, platform } = await renderThread(proxy);
     const { billingAccountId } = parent;
     const invoice = await callFactory('createInvoice', { billingAccountId });
     await fillField('Message', 'Hello,');
@@ -220,7 +191,7 @@ describe('reading', () => {
   });
 
   it('leaves a message unread while another screen covers the thread', async () => {
-    const { parent, manager, thread, platform } = await renderThread();
+    const { parent, manager, thread, platform } = await renderThread(proxy);
     await waitFor(async () => expect(await getUnreadCount(parent, thread)).toBe(0));
     await platform.links.emit('quadra://support');
     await screen.findByText('How can we help?');
@@ -232,7 +203,7 @@ describe('reading', () => {
   });
 
   it('shows when the other person has read a message', async () => {
-    const { manager, thread } = await renderThread();
+    const { manager, thread } = await renderThread(proxy);
     await sendText('Thank you');
     await waitUntilQueueEmpty();
 
@@ -242,7 +213,7 @@ describe('reading', () => {
   });
 
   it('hides cached messages from a revoked member', async () => {
-    const { parent, platform } = await renderOfflineThread();
+    const { parent, platform } = await renderOfflineThread(proxy);
     const { membershipId } = parent;
     await callFactory('setMembershipStatus', { membershipId, status: 'revoked' });
 
@@ -255,7 +226,7 @@ describe('reading', () => {
 
 describe('message options', () => {
   it('report a message, from the accessibility action', async () => {
-    const { manager } = await renderThread();
+    const { manager } = await renderThread(proxy);
     const event = { nativeEvent: { actionName: 'longpress' } };
     fireEvent(await findMessage(/Welcome back/), 'accessibilityAction', event);
 

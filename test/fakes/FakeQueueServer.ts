@@ -13,13 +13,16 @@ export class FakeQueueServer {
   records = [];
   sendItem = jest.fn(async (item, photoUrls) => this.storeRecord(item, photoUrls));
   uploadPhoto = jest.fn(async file => `/uploads/${file.name}`);
+  findRecord = jest.fn(async clientId => this.records.find(record => record.clientId === clientId));
+  cancelRecord = jest.fn(async () => true);
 
   storeRecord({ clientId, payload }, photoUrls = []) {
-    if (!this.records.some(record => record.clientId === clientId)) {
+    const isReplay = this.records.some(record => record.clientId === clientId);
+    if (!isReplay) {
       const { accessToken } = useSessionStore.getState();
-      this.records.push({ ...payload, clientId, photoUrls, accessToken });
+      this.records.push({ ...payload, id: `record-${clientId}`, clientId, photoUrls, accessToken });
     }
-    return this.records.find(record => record.clientId === clientId);
+    return { record: this.records.find(record => record.clientId === clientId), isReplay };
   }
 
   listTexts() {

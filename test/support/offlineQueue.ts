@@ -36,9 +36,10 @@ export function advanceTime(durationMs = 0) {
 }
 
 function startQueue() {
+  const { sendItem, findRecord, cancelRecord } = server;
   queue = new OfflineQueue({
     fileStore: platform.fileStore,
-    senders: { request: { topics: ['requests'], sendItem: server.sendItem } },
+    senders: { request: { topics: ['requests'], sendItem, findRecord, cancelRecord } },
     ensureAccessToken: async () => undefined,
     uploadPhoto: server.uploadPhoto,
   });

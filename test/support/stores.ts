@@ -39,6 +39,12 @@ export function setQueueAge(minuteCount) {
   return updateItems(items => items.map(item => ({ ...item, createdAt })));
 }
 
+/** Leaves the items as the last permitted 500 does. */
+export function failQueueItems() {
+  const problem = { status: 500, code: 'unexpected' };
+  return updateItems(items => items.map(item => ({ ...item, problem })));
+}
+
 export function waitUntilQueueEmpty() {
   return waitFor(async () => expect(await readStoredQueueItems()).toEqual([]));
 }

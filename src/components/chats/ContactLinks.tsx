@@ -21,7 +21,7 @@ export function ContactLinks({ contacts, onSelect }: ContactLinksProps): React.J
         <ChatLinkCard
           key={JSON.stringify(target)}
           icon={<ThreadIcon kind={target.kind} section={section} contactName={contactName} />}
-          {...describeTarget(target, contactName)}
+          {...describeTarget(target, { contactName })}
           onPress={() => onSelect(target)}
         />
       ))}

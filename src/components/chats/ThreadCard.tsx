@@ -1,21 +1,32 @@
 import ImageIcon from 'lucide-react-native/icons/image';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { QUEUE_STATUS_TONES } from '../../config/queueStatuses';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useQueueEntries } from '../../hooks/queue/useQueue';
 import type { Thread } from '../../types/chats';
+import { hasAddress } from '../../utils/threads/threadAddress';
 import {
   describeThread,
   formatLastMessage,
   formatLastMessageTime,
+  toMessagePreview,
 } from '../../utils/threads/threads';
-import { AppText, Card, Icon, UnreadBadge } from '../common';
+import { AppText, Badge, Card, Icon, UnreadBadge } from '../common';
 import { ThreadIcon } from './ThreadIcon';
 
 type ThreadCardProps = { thread: Thread; onPress: () => void };
 
+/** A message that is still in the offline queue is shown as the last one, with its status. */
 export function ThreadCard({ thread, onPress }: ThreadCardProps): React.JSX.Element {
+  const { t } = useTranslation();
   const calendar = useCalendar();
-  const { kind, section, contactName, lastMessage, lastMessageAt, unreadCount } = thread;
+  const { kind, section, contactName, lastMessageAt, unreadCount } = thread;
+  const unsentMessage = useQueueEntries('message')
+    .filter(({ payload }) => hasAddress(thread, payload.address))
+    .at(-1);
+  const lastMessage = unsentMessage ? toMessagePreview(unsentMessage) : thread.lastMessage;
   const { title, subtitle } = describeThread(thread);
   const isUnread = unreadCount > 0;
 
@@ -27,7 +38,13 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): React.JSX.Elem
           <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
             {title}
           </AppText>
-          {lastMessageAt !== null && (
+          {unsentMessage && (
+            <Badge
+              label={t(`threads.status.${unsentMessage.status}`)}
+              tone={QUEUE_STATUS_TONES[unsentMessage.status]}
+            />
+          )}
+          {!unsentMessage && lastMessageAt !== null && (
             <AppText
               variant={isUnread ? 'badge' : 'timestamp'}
               color={isUnread ? 'link' : 'mutedText'}
@@ -49,7 +66,7 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): React.JSX.Elem
             numberOfLines={2}
             style={styles.text}
           >
-            {formatLastMessage(thread)}
+            {formatLastMessage({ ...thread, lastMessage })}
           </AppText>
           <UnreadBadge count={unreadCount} />
         </View>

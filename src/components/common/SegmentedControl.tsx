@@ -4,9 +4,14 @@ import { createThemedStyles, radius, shadows, spacing, typography } from '../../
 import { AppText } from './AppText';
 import type { SelectionProps } from './ChipGroup';
 import { Touchable } from './Touchable';
+import { UnreadBadge } from './UnreadBadge';
 
 // With less window width per option, the track extends into the gutters and its text is smaller.
 const REGULAR_OPTION_MIN_WIDTH = 72;
+
+type SegmentedControlProps<Value> = Omit<SelectionProps<Value>, 'options'> & {
+  options: { value: Value; label: string; unreadCount?: number }[];
+};
 
 /** Scrolls sideways when its labels do not fit, as with large text. */
 export function SegmentedControl<Value extends string>({
@@ -14,7 +19,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: SelectionProps<Value>): React.JSX.Element {
+}: SegmentedControlProps<Value>): React.JSX.Element {
   const styles = useStyles();
   const isCompact = useWindowDimensions().width / options.length < REGULAR_OPTION_MIN_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -61,6 +66,9 @@ export function SegmentedControl<Value extends string>({
                   {option.label}
                 </AppText>
               </View>
+              <View style={styles.badge}>
+                <UnreadBadge count={option.unreadCount ?? 0} isSmall />
+              </View>
             </Touchable>
           );
         })}
@@ -70,15 +78,17 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: {
-    flexGrow: 0,
-    flexShrink: 0,
+  track: { flexGrow: 0, flexShrink: 0 },
+  compactTrack: { marginHorizontal: -spacing.sm },
+  content: { flexGrow: 1 },
+  // A rounded scroll view would clip the last tab's badge, so the list has the shape.
+  tabList: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
     backgroundColor: colors.background,
   },
-  compactTrack: { marginHorizontal: -spacing.sm },
-  content: { flexGrow: 1 },
-  tabList: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
   target: { flexGrow: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
@@ -88,5 +98,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.full,
   },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  badge: { position: 'absolute', top: 0, right: 0 },
   compactLabel: { fontSize: typography.badge.fontSize },
 }));

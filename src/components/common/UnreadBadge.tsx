@@ -6,10 +6,10 @@ import { AppText } from './AppText';
 const MAX_DISPLAYED_COUNT = 99;
 const MAX_TEXT_SCALE = 1.3;
 
-type UnreadBadgeProps = { count: number };
+type UnreadBadgeProps = { count: number; isSmall?: boolean };
 
 /** Renders nothing when `count` is 0. */
-export function UnreadBadge({ count }: UnreadBadgeProps): React.JSX.Element | null {
+export function UnreadBadge({ count, isSmall }: UnreadBadgeProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -20,9 +20,14 @@ export function UnreadBadge({ count }: UnreadBadgeProps): React.JSX.Element | nu
     <View
       role="img"
       aria-label={t('notifications.unreadCount', { unreadCount: count })}
-      style={styles.badge}
+      style={[styles.badge, isSmall && styles.smallBadge]}
     >
-      <AppText variant="badge" color="onPrimary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <AppText
+        variant="badge"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={isSmall && styles.smallText}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>
@@ -38,4 +43,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.full,
     backgroundColor: colors.destructive,
   },
+  smallBadge: { minWidth: 16, paddingHorizontal: 4, paddingVertical: 1 },
+  smallText: { fontSize: 11, lineHeight: 14 },
 }));

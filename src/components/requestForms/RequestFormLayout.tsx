@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
@@ -6,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useUploadProgress } from '../../hooks/queue/useQueue';
 import type { CommonRequestValues, RequestFormProps, RequestInput } from '../../types/requestForms';
-import { getErrorMessage } from '../../utils/errorMessages';
 import type { FieldNamesByApiPath } from '../../utils/formErrors';
 import { Banner, FormLayout, ScreenHeader } from '../common';
 import { AccountField } from './AccountField';
+import { FailedRequestBanner } from './FailedRequestBanner';
 import { UploadProgress } from './UploadProgress';
 
 type RequestFormLayoutProps<Values extends CommonRequestValues> = PropsWithChildren<
@@ -54,14 +53,7 @@ export function RequestFormLayout<Values extends CommonRequestValues>({
       submitLabel={t(`requestForms.types.${type}.submit`)}
       onSubmit={submitValues}
     >
-      {failedRequest?.error && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
-          title={t('requestForms.unsent.failedTitle')}
-          message={getErrorMessage(failedRequest.error)}
-        />
-      )}
+      {failedRequest && <FailedRequestBanner request={failedRequest} />}
       {!isOnline && <Banner icon={WifiOff} tone="neutral" message={t('requestForms.offline')} />}
       <FormProvider {...form}>
         <AccountField section={section} />

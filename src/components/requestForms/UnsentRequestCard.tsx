@@ -1,27 +1,25 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../config/theme';
+import { QUEUE_STATUS_TONES } from '../../config/queueStatuses';
+import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { UnsentRequest } from '../../types/requestForms';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { explainEntry } from '../../utils/queue/entries';
 import { getSendDeadline } from '../../utils/requests/requestRules';
 import { AppText, Badge, Banner, Button, ButtonRow, Card, ConfirmDialog, Divider } from '../common';
 import { RequestSummary } from '../requests/RequestSummary';
 import { UploadProgress } from './UploadProgress';
-
-const STATUS_TONES: Record<UnsentRequest['status'], Tone> = {
-  queued: 'neutral',
-  sending: 'warning',
-  failed: 'danger',
-};
 
 type UnsentRequestCardProps = {
   request: UnsentRequest;
   onRetry: () => void;
   onEdit: () => void;
   onDiscard: () => Promise<void>;
+  onOpenSaved: (requestId: string) => void;
 };
 
 export function UnsentRequestCard({
@@ -29,61 +27,94 @@ export function UnsentRequestCard({
   onRetry,
   onEdit,
   onDiscard,
+  onOpenSaved,
 }: UnsentRequestCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const isOnline = useIsOnline();
   const { openDialog, dialogProps } = useConfirmedAction(onDiscard);
-  const { payload, status, error, uploadProgress } = request;
-  const deadline = getSendDeadline(request)?.toISOString();
-  const discardLabel = t('requestForms.unsent.discard');
-  // A request that the server has refused would be refused again without an edit.
-  const canRetry = (error?.status ?? 0) >= 500;
+  const { payload, status, error, uploadProgress, unconfirmedVersion, savedRecordId } = request;
+  const explanation = explainEntry(request);
+  const conflict = error?.code === 'not_cancelled' ? 'not_cancelled' : 'earlier_version_saved';
+  const statusLabel = t(`queue.request.status.${savedRecordId ? conflict : status}`);
+
+  function getQueuedHint(): string {
+    // The deadline says nothing about an order that the server may have.
+    const deadline = unconfirmedVersion ? null : getSendDeadline(request);
+    if (deadline) {
+      return t('queue.request.deadlineHint', { time: calendar.formatTime(deadline.toISOString()) });
+    }
+    return t(unconfirmedVersion ? 'queue.request.unconfirmedHint' : 'queue.request.queuedHint');
+  }
+
+  function renderActions(): ReactNode {
+    if (savedRecordId) {
+      return (
+        <ButtonRow>
+          <Button variant="secondary" label={t('queue.request.dismiss')} onPress={onDiscard} />
+          <Button label={t('queue.request.openSaved')} onPress={() => onOpenSaved(savedRecordId)} />
+        </ButtonRow>
+      );
+    }
+    if (error) {
+      // A request that the server has refused would be refused again without an edit.
+      const canRetry = status === 'unconfirmed' || (error.status ?? 0) >= 500;
+      return (
+        <ButtonRow>
+          <Button variant="secondary" label={t('queue.discard')} onPress={openDialog} />
+          <Button
+            variant={canRetry ? 'secondary' : 'primary'}
+            label={t('queue.edit')}
+            onPress={onEdit}
+          />
+          {canRetry && <Button label={t('queue.retry')} onPress={onRetry} />}
+        </ButtonRow>
+      );
+    }
+    return (
+      status === 'queued' && (
+        <>
+          <Divider />
+          <View style={styles.queuedRow}>
+            <AppText variant="caption" color="mutedText" style={styles.queuedText}>
+              {getQueuedHint()}
+            </AppText>
+            <Button variant="text" label={t('queue.discard')} onPress={openDialog} />
+            {request.retryProblem && isOnline && (
+              <Button variant="text" label={t('queue.retry')} onPress={onRetry} />
+            )}
+          </View>
+        </>
+      )
+    );
+  }
 
   return (
     <View>
       <Card>
         <RequestSummary
           content={payload}
-          badge={
-            <Badge label={t(`requestForms.unsent.status.${status}`)} tone={STATUS_TONES[status]} />
-          }
+          badge={<Badge label={statusLabel} tone={QUEUE_STATUS_TONES[status]} />}
         />
         <UploadProgress fraction={uploadProgress} />
-        {status === 'queued' && (
-          <>
-            <Divider />
-            <View style={styles.queuedRow}>
-              <AppText variant="caption" color="mutedText" style={styles.queuedText}>
-                {deadline
-                  ? t('requestForms.unsent.deadlineHint', { time: calendar.formatTime(deadline) })
-                  : t('requestForms.unsent.queuedHint')}
-              </AppText>
-              <Button variant="text" label={discardLabel} onPress={openDialog} />
-            </View>
-          </>
+        {explanation !== undefined && (
+          <Banner
+            icon={CircleAlert}
+            tone={status === 'failed' ? 'danger' : 'warning'}
+            message={explanation}
+          />
         )}
-        {status === 'failed' && (
-          <>
-            <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />
-            <ButtonRow>
-              <Button variant="secondary" label={discardLabel} onPress={openDialog} />
-              <Button
-                variant={canRetry ? 'secondary' : 'primary'}
-                label={t('requestForms.unsent.edit')}
-                onPress={onEdit}
-              />
-              {canRetry && <Button label={t('queue.retry')} onPress={onRetry} />}
-            </ButtonRow>
-          </>
-        )}
+        {renderActions()}
       </Card>
       <ConfirmDialog
         {...dialogProps}
         isVisible={dialogProps.isVisible && status !== 'sending'}
-        title={t('requestForms.unsent.discardDialog.title')}
-        message={t('requestForms.unsent.discardDialog.message')}
-        confirmLabel={t('requestForms.unsent.discardDialog.confirm')}
-        dismissLabel={t('requestForms.unsent.discardDialog.dismiss')}
+        title={t('queue.request.discardDialog.title')}
+        message={t(
+          `queue.request.discardDialog.${unconfirmedVersion ? 'unconfirmedMessage' : 'message'}`,
+        )}
+        confirmLabel={t('queue.request.discardDialog.confirm')}
+        dismissLabel={t('queue.request.discardDialog.dismiss')}
       />
     </View>
   );

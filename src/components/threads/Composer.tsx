@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import type { LocalFile, PhotoSource } from '../../platform/types';
-import type { MessageContent } from '../../types/threads';
+import type { MessageContent, MessageDraft } from '../../types/threads';
 import { splitIntoMessages } from '../../utils/threads/messages';
 import { showErrorToast } from '../../utils/toasts';
 import { AppText, IconButton } from '../common';
@@ -14,29 +14,22 @@ import { ComposerInput } from './ComposerInput';
 import { ComposerPhotos } from './ComposerPhotos';
 
 type ComposerProps = {
-  text: string;
-  initialPhotos?: LocalFile[];
+  draft: MessageDraft;
   autoFocus?: boolean;
-  onChangeText: (text: string) => void;
-  /** When it rejects, the content returns to the composer. */
-  onSend: (content: MessageContent) => Promise<void>;
+  /** Called for each message of the draft, with its index. When it rejects, the content returns. */
+  onSend: (content: MessageContent, index: number) => Promise<void>;
 };
 
-export function Composer({
-  text,
-  initialPhotos = [],
-  autoFocus,
-  onChangeText,
-  onSend,
-}: ComposerProps): React.JSX.Element {
+export function Composer({ draft, autoFocus, onSend }: ComposerProps): React.JSX.Element {
   const { t } = useTranslation();
   const { messageMaxLength, photoMaxCount } = useServerConfig().limits;
-  const [photos, setPhotos] = useState(initialPhotos);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const addPhotos = (added: LocalFile[]): void => setPhotos(current => [...current, ...added]);
-  const picker = usePhotoPicker(addPhotos);
+  const picker = usePhotoPicker(files => void draft.addPhotos(files).catch(showErrorToast));
+  // These are hidden, but stay in the draft until the queue has copied their files.
+  const [submittedPhotos, setSubmittedPhotos] = useState<LocalFile[]>([]);
+  const photos = draft.photos.filter(photo => !submittedPhotos.includes(photo));
 
-  const textLength = text.trim().length;
+  const textLength = draft.text.trim().length;
   const isTooLong = textLength > messageMaxLength;
   const hasContent = textLength > 0 || photos.length > 0;
   const errorMessage = isTooLong
@@ -51,29 +44,34 @@ export function Composer({
     picker.pickPhotos({ source, maxCount: photoMaxCount - photos.length });
   }
 
-  async function sendOrRestore(content: MessageContent): Promise<void> {
+  async function sendOrRestore({ text, photo }: MessageContent, index: number): Promise<void> {
     try {
-      await onSend(content);
+      await onSend({ text, photo }, index);
+      if (photo) {
+        draft.removePhoto(photo);
+      }
     } catch (error) {
       showErrorToast(error);
-      addPhotos(content.photo ? [content.photo] : []);
-      if (content.text !== '') {
-        onChangeText(content.text);
+      if (text !== '') {
+        draft.setText(text);
       }
     }
+    setSubmittedPhotos(current => current.filter(other => other !== photo));
   }
 
   /** Clears the composer first, so that the next message can be typed at once. */
   function sendMessages(): void {
-    onChangeText('');
-    setPhotos([]);
+    draft.setText('');
+    setSubmittedPhotos(draft.photos);
     picker.clearError();
-    splitIntoMessages(text, photos).forEach(content => void sendOrRestore(content));
+    splitIntoMessages(draft.text, photos).forEach(
+      (content, index) => void sendOrRestore(content, index),
+    );
   }
 
   return (
     <>
-      {photos.length > 0 && <ComposerPhotos photos={photos} onChange={setPhotos} />}
+      {photos.length > 0 && <ComposerPhotos photos={photos} onRemove={draft.removePhoto} />}
       {isChoosingSource && <PhotoSourceButtons isDisabled={false} onPress={pickPhotos} />}
       {picker.isPending && (
         <AppText variant="caption" color="mutedText">
@@ -94,10 +92,10 @@ export function Composer({
             onPress={() => setIsChoosingSource(!isChoosingSource)}
           />
         }
-        value={text}
+        value={draft.text}
         autoFocus={autoFocus}
         canSend={hasContent && !isTooLong && !picker.isPending}
-        onChangeText={onChangeText}
+        onChangeText={draft.setText}
         onSend={sendMessages}
       />
     </>

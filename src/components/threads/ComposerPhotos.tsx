@@ -3,9 +3,9 @@ import { spacing } from '../../config/theme';
 import type { LocalFile } from '../../platform/types';
 import { EditablePhoto } from '../photos/EditablePhoto';
 
-type ComposerPhotosProps = { photos: LocalFile[]; onChange: (photos: LocalFile[]) => void };
+type ComposerPhotosProps = { photos: LocalFile[]; onRemove: (photo: LocalFile) => void };
 
-export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): React.JSX.Element {
+export function ComposerPhotos({ photos, onRemove }: ComposerPhotosProps): React.JSX.Element {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
       {photos.map((photo, index) => (
@@ -16,7 +16,7 @@ export function ComposerPhotos({ photos, onChange }: ComposerPhotosProps): React
             percent={undefined}
             isRefused={false}
             isRemovable
-            onRemove={() => onChange(photos.filter(other => other !== photo))}
+            onRemove={() => onRemove(photo)}
           />
         </View>
       ))}

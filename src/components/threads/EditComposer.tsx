@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import type { MessageContent, UnsentMessage } from '../../types/threads';
+import type { MessageContent, MessageDraft, UnsentMessage } from '../../types/threads';
 import { AppText, Button, Icon } from '../common';
 import { Composer } from './Composer';
 
 type EditComposerProps = {
   entry: UnsentMessage;
-  onSend: (content: MessageContent) => Promise<void>;
+  /** Only the first message replaces `entry`. Each further photo is a new message. */
+  onSend: (content: MessageContent, replacedClientId?: string) => Promise<void>;
   onCancel: () => void;
 };
 
@@ -17,6 +18,14 @@ type EditComposerProps = {
 export function EditComposer({ entry, onSend, onCancel }: EditComposerProps): React.JSX.Element {
   const { t } = useTranslation();
   const [text, setText] = useState(entry.payload.text);
+  const [photos, setPhotos] = useState(entry.photos.map(({ file }) => file));
+  const draft: MessageDraft = {
+    text,
+    photos,
+    setText,
+    addPhotos: async added => setPhotos(current => [...current, ...added]),
+    removePhoto: removed => setPhotos(current => current.filter(photo => photo !== removed)),
+  };
 
   return (
     <>
@@ -29,10 +38,8 @@ export function EditComposer({ entry, onSend, onCancel }: EditComposerProps): Re
       </View>
       <Composer
         autoFocus
-        text={text}
-        initialPhotos={entry.photos.map(({ file }) => file)}
-        onChangeText={setText}
-        onSend={onSend}
+        draft={draft}
+        onSend={(content, index) => onSend(content, index === 0 ? entry.clientId : undefined)}
       />
     </>
   );

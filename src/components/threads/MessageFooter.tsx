@@ -12,10 +12,14 @@ import { AppText, Icon } from '../common';
 const STATUS_ICONS: Record<MessageStatus, LucideIcon> = {
   queued: Clock,
   sending: Clock,
+  discarding: Clock,
   failed: CircleAlert,
+  unconfirmed: CircleAlert,
   sent: Check,
   read: CheckCheck,
 };
+
+const STATUSES_WITH_TIME: MessageStatus[] = ['sending', 'sent', 'read'];
 
 type MessageFooterProps = {
   time: string;
@@ -28,7 +32,7 @@ export function MessageFooter({ time, status }: MessageFooterProps): React.JSX.E
   return (
     <View style={styles.footer}>
       <AppText variant="timestamp" color={status ? 'mutedOnPrimary' : 'mutedText'}>
-        {status === 'queued' || status === 'failed' ? t(`threads.status.${status}`) : time}
+        {!status || STATUSES_WITH_TIME.includes(status) ? time : t(`threads.status.${status}`)}
       </AppText>
       {status && <Icon icon={STATUS_ICONS[status]} color="mutedOnPrimary" size={14} />}
     </View>

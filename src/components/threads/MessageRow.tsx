@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ThreadKind } from '../../types/chats';
 import type { ThreadMessage } from '../../types/threads';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { isSameGroup } from '../../utils/threads/messages';
-import { AppText, Avatar, Button } from '../common';
+import { Avatar } from '../common';
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
+import { UnsentMessageNote } from './UnsentMessageNote';
 
 export type MessageHandlers = {
   onOpenPhoto: (path: string) => void;
@@ -37,7 +36,6 @@ export function MessageRow({
   onEdit,
   onDiscard,
 }: MessageRowProps): React.JSX.Element {
-  const { t } = useTranslation();
   const calendar = useCalendar();
   const { isOwn, senderName, sentAt, queueEntry } = message;
   // An unsent message is listed last even when it is older, and then starts no day.
@@ -64,23 +62,13 @@ export function MessageRow({
           onOpenOptions={() => onOpenOptions(message)}
         />
       </View>
-      {queueEntry?.error && (
-        <>
-          <AppText role="alert" variant="caption" color="danger" align="right" style={styles.error}>
-            {getErrorMessage(queueEntry.error)}
-          </AppText>
-          <View style={styles.actions}>
-            <Button
-              variant="text"
-              label={t('threads.discard')}
-              onPress={() => onDiscard(message)}
-            />
-            {onEdit && (
-              <Button variant="text" label={t('threads.edit')} onPress={() => onEdit(message)} />
-            )}
-            <Button variant="text" label={t('queue.retry')} onPress={() => onRetry(message)} />
-          </View>
-        </>
+      {queueEntry && (
+        <UnsentMessageNote
+          entry={queueEntry}
+          onRetry={() => onRetry(message)}
+          onEdit={onEdit && (() => onEdit(message))}
+          onDiscard={() => onDiscard(message)}
+        />
       )}
     </View>
   );
@@ -92,14 +80,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   ownLine: { justifyContent: 'flex-end' },
   avatarColumn: { width: 36 },
-  error: { paddingTop: spacing.xs },
-  // The margins absorb the text buttons' padding.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    marginRight: -spacing.sm,
-    marginBottom: -spacing.xs,
-  },
 });

@@ -9,6 +9,7 @@ type ThreadHeaderProps = {
   target: ThreadTarget | undefined;
   /** Names `target` while there is no `thread`. */
   contactName: string | null | undefined;
+  isFormerMentor: boolean;
   onOpenListing: (listingId: string) => void;
 };
 
@@ -16,12 +17,13 @@ export function ThreadHeader({
   thread,
   target,
   contactName,
+  isFormerMentor,
   onOpenListing,
 }: ThreadHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
   const description = thread
     ? describeThread(thread)
-    : target && describeTarget(target, contactName);
+    : target && describeTarget(target, { contactName, isFormerMentor });
   const listingId = thread?.listingId;
   return (
     <ScreenHeader

@@ -1,5 +1,6 @@
 import {
   useMutation,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -9,36 +10,50 @@ import { listPreferences, updatePreference } from '../../services/api/notificati
 import type { NotificationPreference, PreferenceChange } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 
-const PREFERENCES_QUERY_KEY = ['notificationPreferences'];
+const PREFERENCES_KEY = ['notificationPreferences'];
 
-export function useNotificationPreferences(): UseQueryResult<NotificationPreference[]> {
-  return useQuery({ queryKey: PREFERENCES_QUERY_KEY, queryFn: listPreferences });
+function applyChange(
+  preferences: NotificationPreference[],
+  { category, field, isEnabled }: PreferenceChange,
+): NotificationPreference[] {
+  return preferences.map(preference =>
+    preference.category === category ? { ...preference, [field]: isEnabled } : preference,
+  );
 }
 
-/** Applies the change at once, and reverts it if the request fails. */
+/** Shows pending changes at once. The cache holds only saved values, so a failure has nothing to revert. */
+export function useNotificationPreferences(): UseQueryResult<NotificationPreference[]> {
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: PREFERENCES_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables as PreferenceChange,
+  });
+  return useQuery({
+    queryKey: PREFERENCES_KEY,
+    queryFn: listPreferences,
+    select: preferences => pendingChanges.reduce(applyChange, preferences),
+  });
+}
+
 export function useUpdatePreference(): UseMutationResult<void, Error, PreferenceChange> {
   const queryClient = useQueryClient();
 
-  function applyChange({ category, field, isEnabled }: PreferenceChange): void {
-    queryClient.setQueryData<NotificationPreference[]>(PREFERENCES_QUERY_KEY, preferences =>
-      preferences?.map(preference =>
-        preference.category === category ? { ...preference, [field]: isEnabled } : preference,
-      ),
-    );
-  }
-
   return useMutation({
+    mutationKey: PREFERENCES_KEY,
     // Mutations of one scope run in sequence, so quick changes reach the server in order.
     scope: { id: 'updatePreference' },
     mutationFn: ({ category, field, isEnabled }: PreferenceChange) =>
       updatePreference(category, { [field]: isEnabled }),
-    async onMutate(change) {
-      await queryClient.cancelQueries({ queryKey: PREFERENCES_QUERY_KEY });
-      applyChange(change);
+    async onSuccess(_result, change) {
+      await queryClient.cancelQueries({ queryKey: PREFERENCES_KEY });
+      queryClient.setQueryData<NotificationPreference[]>(
+        PREFERENCES_KEY,
+        preferences => preferences && applyChange(preferences, change),
+      );
     },
-    onError(error, change) {
-      applyChange({ ...change, isEnabled: !change.isEnabled });
+    onError(error) {
       showErrorToast(error);
+      // The server may have saved a change whose response was lost.
+      void queryClient.invalidateQueries({ queryKey: PREFERENCES_KEY });
     },
   });
 }

@@ -5,6 +5,7 @@ import { useDeliveryStore, useQueueStore } from '../../stores/queueStore';
 import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type { QueueEntry, QueueItem, QueueKind } from '../../types/queue';
 import { ApiError } from '../../utils/apiError';
+import { getEntryStatus } from '../../utils/queue/entries';
 import { cacheSentMessage } from '../threads/messageCache';
 
 export const QueueContext = createContext<OfflineQueue | null>(null);
@@ -34,13 +35,13 @@ export function useQueueEntries<Kind extends QueueKind>(kind: Kind): QueueEntry<
 
   return useMemo(() => {
     function toEntry(item: QueueItem<Kind>): QueueEntry<Kind> {
-      if (item.problem) {
-        const error = new ApiError(item.problem);
-        return { ...item, status: 'failed', uploadProgress: null, error };
-      }
-      return item.clientId === delivery.clientId
-        ? { ...item, status: 'sending', uploadProgress: delivery.uploadProgress, error: null }
-        : { ...item, status: 'queued', uploadProgress: null, error: null };
+      const isSending = item.clientId === delivery.clientId;
+      return {
+        ...item,
+        status: getEntryStatus(item, isSending),
+        uploadProgress: isSending ? delivery.uploadProgress : null,
+        error: item.problem && new ApiError(item.problem),
+      };
     }
     return items.filter((item): item is QueueItem<Kind> => item.kind === kind).map(toEntry);
   }, [items, delivery, kind]);

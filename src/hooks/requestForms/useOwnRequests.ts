@@ -40,11 +40,11 @@ export function useOwnRequests(filter: OwnRequestFilter): OwnRequests {
     },
   });
 
-  function isListed({ clientId, payload, status }: UnsentRequest): boolean {
+  function isListed({ clientId, payload, error }: UnsentRequest): boolean {
     const isInSection = !filter.section || payload.section === filter.section;
     const isOnServer = query.data?.some(request => request.clientId === clientId);
     // A failed entry stays visible even beside the server's copy, because only Discard removes it.
-    return isInSection && filter.status !== 'closed' && (status === 'failed' || !isOnServer);
+    return isInSection && filter.status !== 'closed' && (error !== null || !isOnServer);
   }
 
   return { query, unsentRequests: entries.filter(isListed).reverse() };

@@ -29,8 +29,10 @@ export function useThreadQueue(address: ThreadAddress, thread: Thread | undefine
     [allEntries, address, thread],
   );
 
-  // An id saves the sender a request, but a guest's thread can get another id at sign-in.
-  const queuedAddress = user && thread ? { threadId: thread.id } : (thread?.target ?? address);
+  // An id saves the sender a request, but a guest's thread can get another id at sign-in, and Chats
+  // knows a thread without a message only by its target.
+  const queuedAddress =
+    user && thread?.lastMessage ? { threadId: thread.id } : (thread?.target ?? address);
 
   return {
     entries,

@@ -10,14 +10,17 @@ import { useQueueEntries } from '../../hooks/queue/useQueue';
 export function FailedMessagesBanner(): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const failedEntries = useQueueEntries('message').filter(entry => entry.status === 'failed');
+  const failedEntries = useQueueEntries('message').filter(entry => entry.error);
   const [oldestEntry] = failedEntries;
 
   if (!oldestEntry) {
     return null;
   }
 
-  const message = t('chats.failedMessages', { count: failedEntries.length });
+  const hasUnconfirmed = failedEntries.some(entry => entry.status === 'unconfirmed');
+  const message = t(hasUnconfirmed ? 'chats.unconfirmedMessages' : 'chats.failedMessages', {
+    count: failedEntries.length,
+  });
   return (
     <Touchable
       aria-label={message}

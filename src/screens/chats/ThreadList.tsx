@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ContactLinks } from '../../components/chats/ContactLinks';
 import { ThreadCard } from '../../components/chats/ThreadCard';
 import { EmptyState, PagedList, QueryFallback } from '../../components/common';
+import { spacing } from '../../config/theme';
 import { useRefreshThreads, useThreadContacts, useThreads } from '../../hooks/chats/useThreadLists';
+import { useUnsentThreads } from '../../hooks/chats/useUnsentThreads';
 import type { Section } from '../../types/api';
+import { hasAddress } from '../../utils/threads/threadAddress';
 import { listUnusedContacts } from '../../utils/threads/threads';
 
 const CONTACT_BLOCK_HEIGHTS = [68, 68];
@@ -20,13 +24,17 @@ export function ThreadList({ section, header }: ThreadListProps): React.JSX.Elem
   const threadsQuery = useThreads(section);
   const contactsQuery = useThreadContacts();
   const refreshThreads = useRefreshThreads();
-  const contacts = listUnusedContacts(contactsQuery.data ?? [], section);
+  const unusedContacts = listUnusedContacts(contactsQuery.data ?? [], section);
+  const unsentThreads = useUnsentThreads(unusedContacts);
+  const contacts = unusedContacts.filter(
+    ({ target }) => !unsentThreads.some(thread => hasAddress(thread, target)),
+  );
 
   function renderEmptyState(): ReactElement {
     if (!contactsQuery.data) {
       return <QueryFallback query={contactsQuery} blockHeights={CONTACT_BLOCK_HEIGHTS} />;
     }
-    if (header) {
+    if (header || unsentThreads.length > 0) {
       return <></>;
     }
     const message = t(contacts.length > 0 ? 'chats.emptyWithContacts' : 'chats.emptyMessage');
@@ -47,13 +55,27 @@ export function ThreadList({ section, header }: ThreadListProps): React.JSX.Elem
       )}
       emptyState={renderEmptyState()}
       footer={
-        contacts.length > 0 && (
-          <ContactLinks
-            contacts={contacts}
-            onSelect={target => navigation.navigate('Thread', target)}
-          />
-        )
+        <>
+          {unsentThreads.map(thread => (
+            <View key={thread.id} style={styles.row}>
+              <ThreadCard
+                thread={thread}
+                onPress={() => navigation.navigate('Thread', thread.target)}
+              />
+            </View>
+          ))}
+          {contacts.length > 0 && (
+            <ContactLinks
+              contacts={contacts}
+              onSelect={target => navigation.navigate('Thread', target)}
+            />
+          )}
+        </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md },
+});

@@ -6,9 +6,11 @@ import {
   UnavailableScreen,
 } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCachedHome } from '../../hooks/home/useHome';
 import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
 import type { ScreenProps } from '../../navigation/types';
 import { getOwnAccounts } from '../../utils/memberships/memberships';
+import { countUnread } from '../../utils/notifications/notifications';
 import { joinDetails, joinNames } from '../../utils/text';
 import { DEFAULT_HUB_TAB, HUB_TABS } from './hubTabs';
 
@@ -20,6 +22,7 @@ export function SectionHubScreen({
   const { section, tab: tabName = DEFAULT_HUB_TAB } = route.params;
   const user = useCurrentUser();
   const requestSections = useRequestSections();
+  const categoryCounts = useCachedHome()?.categoryCounts ?? [];
   const tabs = HUB_TABS.filter(tab => tab.isAvailable({ section, user, requestSections }));
   const selectedTab = tabs.find(tab => tab.name === tabName) ?? tabs[0];
 
@@ -31,6 +34,14 @@ export function SectionHubScreen({
   const subtitle = joinNames(
     getOwnAccounts(user, section).map(account => joinDetails(account.shortName, account.className)),
   );
+  const options = tabs.map(({ name, categories }) => {
+    const tabCounts = categoryCounts.filter(({ category }) => categories.includes(category));
+    return {
+      value: name,
+      label: t(`hubTabs.${name}`),
+      unreadCount: countUnread(tabCounts, section),
+    };
+  });
   return (
     <ScreenLayout
       header={
@@ -38,7 +49,7 @@ export function SectionHubScreen({
           {tabs.length > 1 && (
             <SegmentedControl
               label={title}
-              options={tabs.map(({ name }) => ({ value: name, label: t(`hubTabs.${name}`) }))}
+              options={options}
               value={selectedTab.name}
               onChange={tab => navigation.setParams({ tab })}
             />

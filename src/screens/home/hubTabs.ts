@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { RENTAL_SECTIONS } from '../../config/sections';
 import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
+import type { NotificationCategory } from '../../types/notifications';
 import { getOwnAccounts, hasMembership, hasRole } from '../../utils/memberships/memberships';
 import { ThreadList } from '../chats/ThreadList';
 import { ContractsTab } from '../contracts/ContractsTab';
@@ -17,6 +18,8 @@ type HubTab = {
   name: HubTabName;
   Content: ComponentType<{ section: Section }>;
   isAvailable: (context: HubContext) => boolean;
+  /** The tab's badge counts the unread items of these categories. */
+  categories: NotificationCategory[];
 };
 
 function isSectionMember({ section, user }: HubContext): boolean {
@@ -39,20 +42,23 @@ export const HUB_TABS: HubTab[] = [
   {
     name: 'services',
     Content: ServicesTab,
+    categories: ['requests', 'bookings'],
     isAvailable: ({ section, requestSections }) => requestSections.includes(section),
   },
-  { name: 'invoices', Content: InvoicesTab, isAvailable: hasAccount },
+  { name: 'invoices', Content: InvoicesTab, categories: ['billing'], isAvailable: hasAccount },
   {
     name: 'contracts',
     Content: ContractsTab,
+    categories: ['documents'],
     isAvailable: context => RENTAL_SECTIONS.includes(context.section) && hasAccount(context),
   },
-  { name: 'documents', Content: DocumentsTab, isAvailable: isExpertHub },
-  { name: 'listings', Content: ListingsTab, isAvailable: isExpertHub },
+  { name: 'documents', Content: DocumentsTab, categories: ['documents'], isAvailable: isExpertHub },
+  { name: 'listings', Content: ListingsTab, categories: [], isAvailable: isExpertHub },
   {
     name: 'news',
     Content: NewsTab,
+    categories: ['announcements'],
     isAvailable: context => context.section !== 'expert' && isSectionMember(context),
   },
-  { name: 'chat', Content: ThreadList, isAvailable: isSectionMember },
+  { name: 'chat', Content: ThreadList, categories: ['messages'], isAvailable: isSectionMember },
 ];

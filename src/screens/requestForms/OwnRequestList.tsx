@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Overline, PagedList } from '../../components/common';
-import { UnsentRequestCard } from '../../components/requestForms/UnsentRequestCard';
+import { PagedList } from '../../components/common';
 import { RequestCard } from '../../components/requests/RequestCard';
-import { useQueue } from '../../hooks/queue/useQueue';
 import { useOwnRequests, type OwnRequestFilter } from '../../hooks/requestForms/useOwnRequests';
 import { useUnreadReportIds } from '../../hooks/requests/useUnreadReportIds';
-import type { UnsentRequest } from '../../types/requestForms';
+import { UnsentRequests } from './UnsentRequests';
 
 type OwnRequestListProps = {
   filter: OwnRequestFilter;
@@ -24,16 +21,10 @@ export function OwnRequestList({
   title,
   emptyState,
 }: OwnRequestListProps): React.JSX.Element {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const queue = useQueue();
   const { query, unsentRequests } = useOwnRequests(filter);
   const unreadReportIds = useUnreadReportIds();
   const hasUnsentRequests = unsentRequests.length > 0;
-
-  function editRequest({ clientId, payload: { section, type } }: UnsentRequest): void {
-    navigation.navigate('RequestForm', { section, type, draft: clientId });
-  }
 
   return (
     <PagedList
@@ -41,16 +32,7 @@ export function OwnRequestList({
       header={
         <>
           {header}
-          {hasUnsentRequests && <Overline>{t('requestForms.unsent.title')}</Overline>}
-          {unsentRequests.map(request => (
-            <UnsentRequestCard
-              key={request.clientId}
-              request={request}
-              onRetry={() => queue.retryItem(request.clientId)}
-              onEdit={() => editRequest(request)}
-              onDiscard={() => queue.discardItem(request.clientId)}
-            />
-          ))}
+          <UnsentRequests requests={unsentRequests} />
         </>
       }
       getGroupTitle={() => title}

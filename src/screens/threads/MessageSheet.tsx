@@ -48,9 +48,10 @@ export function MessageSheet({
 
   function renderButtons(): ReactNode {
     if (action) {
+      const context = message.queueEntry?.unconfirmedVersion ? 'unconfirmed' : undefined;
       return (
         <>
-          <AppText color="mutedText">{t(`threads.actions.${action}.message`)}</AppText>
+          <AppText color="mutedText">{t(`threads.actions.${action}.message`, { context })}</AppText>
           {mutation.error && (
             <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(mutation.error)} />
           )}

@@ -16,6 +16,7 @@ import type { MessageContent, ThreadAddress, ThreadMessage } from '../../types/t
 import { isAccessError } from '../../utils/apiError';
 import { listThreadMessages } from '../../utils/threads/messages';
 import { DraftComposer } from './DraftComposer';
+import { FormerMentorFooter } from './FormerMentorFooter';
 import { ThreadMessages } from './ThreadMessages';
 
 export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.Element {
@@ -23,17 +24,21 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const { thread, threadQuery, contact } = useThread(address);
-  const threadId = 'threadId' in address ? address.threadId : thread?.id;
+  const threadId = thread?.id ?? ('threadId' in address ? address.threadId : undefined);
   const target = 'threadId' in address ? thread?.target : address;
   const history = useMessageHistory(threadId);
   const { entries, enqueueMessage, retryMessage } = useThreadQueue(address, thread);
   const [editedClientId, setEditedClientId] = useState<string | null>(null);
-  const editedEntry = entries.find(entry => entry.clientId === editedClientId);
+  const editedEntry = entries.find(entry => entry.clientId === editedClientId && entry.error);
 
   // The screen shows the state of the thread's query first, and then that of its messages.
   const query = thread ? history.latestQuery : threadQuery;
   const hasLostAccess = isAccessError(query.error);
   const isReadOnly = hasLostAccess || thread?.canSend === false;
+  // A mentor who was replaced before the first message has no thread, so the target returns 404.
+  const isFormerMentor = thread
+    ? thread.isFormerMentor
+    : hasLostAccess && target?.kind === 'mentor';
   const sentMessages = hasLostAccess ? undefined : history.messages;
   const messages = useMemo(
     () => listThreadMessages(sentMessages ?? [], entries, thread),
@@ -41,8 +46,9 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   );
   useSuppressThreadAlerts(threadId);
 
-  async function sendMessage(content: MessageContent): Promise<void> {
-    await enqueueMessage(content, editedEntry?.clientId);
+  async function sendMessage(content: MessageContent, replacedClientId?: string): Promise<void> {
+    await enqueueMessage(content, replacedClientId);
+    setEditedClientId(null);
     listRef.current?.scrollToEnd({ animated: false });
   }
 
@@ -52,10 +58,15 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   }
 
   function renderFooter(): ReactNode {
+    if (isFormerMentor && target) {
+      return <FormerMentorFooter formerTarget={target} entries={entries} />;
+    }
     if (isReadOnly) {
-      const message = t(hasLostAccess ? 'errors.not_found' : 'threads.closed');
+      const closedKey = isFormerMentor ? 'threads.formerMentor.closedForMentor' : 'threads.closed';
+      const message = t(hasLostAccess ? 'errors.not_found' : closedKey);
       return <Banner icon={Lock} tone="neutral" message={message} />;
     }
+    const draftAddress = target ?? (thread && { threadId: thread.id });
     return editedEntry ? (
       <EditComposer
         key={editedEntry.clientId}
@@ -64,7 +75,13 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
         onCancel={() => setEditedClientId(null)}
       />
     ) : (
-      (target ?? thread) && <DraftComposer address={target ?? address} onSend={sendMessage} />
+      draftAddress && (
+        <DraftComposer
+          address={draftAddress}
+          mergedThreadIds={thread?.mergedThreadIds}
+          onSend={sendMessage}
+        />
+      )
     );
   }
 
@@ -79,6 +96,7 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
           thread={thread}
           target={target}
           contactName={contact?.contactName}
+          isFormerMentor={isFormerMentor}
           onOpenListing={listingId => navigation.navigate('ListingDetail', { listingId })}
         />
       }

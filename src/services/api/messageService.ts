@@ -1,7 +1,7 @@
-import type { Page } from '../../types/api';
+import type { Creation, Page } from '../../types/api';
 import type { Message, SendMessageBody, Thread } from '../../types/chats';
 import type { ThreadAddress } from '../../types/threads';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 const MESSAGE_PAGE_SIZE = 50;
 
@@ -26,9 +26,13 @@ export async function listMessages(threadId: string, cursor?: string): Promise<P
   return data;
 }
 
-export async function sendMessage(threadId: string, body: SendMessageBody): Promise<Message> {
-  const { data } = await apiClient.post<Message>(`${getThreadPath(threadId)}/messages`, body);
-  return data;
+export function sendMessage(threadId: string, body: SendMessageBody): Promise<Creation<Message>> {
+  return postCreation(`${getThreadPath(threadId)}/messages`, body);
+}
+
+export async function findOwnMessage(clientId: string): Promise<Message | undefined> {
+  const { data } = await apiClient.get<Page<Message>>('/messages', { params: { clientId } });
+  return data.items[0];
 }
 
 export async function markReadThrough({ threadId, id }: Message): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Page, QueryParams } from '../../types/api';
+import type { Creation, Page, QueryParams } from '../../types/api';
 import type {
   Assignee,
   CleaningDay,
@@ -10,16 +10,15 @@ import type {
   RequestQueueTotals,
   ServiceRequest,
 } from '../../types/requests';
-import { apiClient } from '../apiClient';
+import { apiClient, postCreation } from '../apiClient';
 
 export function getRequestPath(requestId: string): string {
   // requestId can come from a deep link.
   return `/requests/${encodeURIComponent(requestId)}`;
 }
 
-export async function createRequest(body: CreateRequestBody): Promise<RequestDetail> {
-  const { data } = await apiClient.post<RequestDetail>('/requests', body);
-  return data;
+export function createRequest(body: CreateRequestBody): Promise<Creation<RequestDetail>> {
+  return postCreation('/requests', body);
 }
 
 export async function getRequest(requestId: string): Promise<RequestDetail> {

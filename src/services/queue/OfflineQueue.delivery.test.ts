@@ -76,7 +76,7 @@ describe('submitItem', () => {
 
 describe('delivery', () => {
   it('stores an item before it sends it', async () => {
-    server.sendItem.mockImplementationOnce(readStoredQueueItems);
+    server.sendItem.mockImplementationOnce(async () => ({ record: await readStoredQueueItems() }));
 
     const { record: itemsStoredAtSend } = await queue.submitItem(createDraft('first'));
 

@@ -71,14 +71,17 @@ describe('failed items', () => {
     return listOwnItems()[0];
   }
 
-  it.each([403, 404, 409, 413, 422])('fails an item on a %d and sends the next', async status => {
-    server.refuseNextItem({ status });
+  it.each([403, 404, 409, 413, 422, 507])(
+    'fails an item on a %d and sends the next',
+    async status => {
+      server.refuseNextItem({ status });
 
-    await enqueueDrafts(createDraft('first'), createDraft('second'));
+      await enqueueDrafts(createDraft('first'), createDraft('second'));
 
-    expect(await readStoredQueueItems()).toMatchObject([{ problem: { status } }]);
-    expect(server.listTexts()).toEqual(['second']);
-  });
+      expect(await readStoredQueueItems()).toMatchObject([{ problem: { status } }]);
+      expect(server.listTexts()).toEqual(['second']);
+    },
+  );
 
   it.each([
     [new QueueItemError('order_stale', 'The order is 11 minutes old'), 'order_stale'],

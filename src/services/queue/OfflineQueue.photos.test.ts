@@ -1,5 +1,6 @@
 import { failAsUnreachable } from '../../../test/fakes/FakeQueueServer';
 import {
+  advanceTime,
   countPersistedFiles,
   createDraft,
   enqueueDrafts,
@@ -11,6 +12,7 @@ import {
   setUpQueue,
 } from '../../../test/support/offlineQueue';
 import { listOwnItems, useDeliveryStore } from '../../stores/queueStore';
+import { ApiError } from '../../utils/apiError';
 
 setUpQueue();
 
@@ -61,5 +63,60 @@ describe('photos', () => {
     await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
 
     expect(server.listTexts()).toEqual(['second']);
+  });
+});
+
+describe('a photo whose upload fails', () => {
+  it.each([429, 500])('with a %d does not hold up a later text', async status => {
+    server.uploadPhoto.mockRejectedValue(new ApiError({ code: 'refused', status }));
+
+    await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
+
+    expect(server.listTexts()).toEqual(['second']);
+  });
+
+  it('without a response does not hold up a later text after the reconnect', async () => {
+    server.uploadPhoto.mockImplementation(failAsUnreachable);
+    await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
+
+    await setOnline(true);
+
+    expect(server.listTexts()).toEqual(['second']);
+  });
+
+  it('is sent by the next retry', async () => {
+    server.uploadPhoto.mockRejectedValueOnce(new ApiError({ code: 'unexpected', status: 500 }));
+    await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
+
+    await advanceTime(1000);
+
+    expect(server.listTexts()).toEqual(['second', 'first']);
+  });
+});
+
+describe('an edit that replaces a photo', () => {
+  async function createEdit() {
+    server.refuseNextItem({ status: 422 });
+    await enqueueDrafts(createDraft('first', ['a.jpg']));
+    const [failedItem] = listOwnItems();
+    return { ...createDraft('edited', ['b.jpg', 'c.jpg']), replacedClientId: failedItem.clientId };
+  }
+
+  it("deletes the failed item's copy when it is stored", async () => {
+    const edit = await createEdit();
+    await setOnline(false);
+
+    await queue.submitItem(edit);
+
+    expect(countPersistedFiles()).toBe(2);
+  });
+
+  it("keeps only the failed item's copy when it is rejected", async () => {
+    const edit = await createEdit();
+    server.refuseNextItem({ status: 422 });
+
+    await queue.submitItem(edit).catch(() => advanceTime());
+
+    expect(countPersistedFiles()).toBe(1);
   });
 });

@@ -3,14 +3,18 @@ import type { FileStore, Unsubscribe } from '../../platform/types';
 import { findOwnItem, listOwnItems, updateItem, useDeliveryStore } from '../../stores/queueStore';
 import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type {
+  Delivery,
   QueueDraft,
   QueueItem,
   QueueKind,
+  QueueNotice,
   QueueRecord,
   SubmitResult,
 } from '../../types/queue';
+import { createClientId } from '../../utils/clientId';
 import { Mutex } from '../../utils/mutex';
-import { deliverItem, type DeliveryDependencies } from './delivery';
+import { hasFailedUpload } from '../../utils/queue/entries';
+import { deliverItem, withdrawItem, type DeliveryDependencies } from './delivery';
 import {
   getRetryDelayMs,
   isRetryable,
@@ -18,19 +22,27 @@ import {
   MAX_SERVER_ERROR_COUNT,
   toProblem,
 } from './failures';
-import { addItem, removeItems } from './items';
+import { addItem, deleteUnusedPhotos, findReplacedItem, removeItems, replaceItem } from './items';
 
 type QueueDependencies = DeliveryDependencies & { fileStore: FileStore };
 
-type Submission = { resolve: (result: SubmitResult) => void; reject: (error: unknown) => void };
+type Submission = {
+  resolve: (result: SubmitResult) => void;
+  reject: (error: unknown) => void;
+  /** Returns to the queue if its edit is rejected. */
+  replacedItem: QueueItem | undefined;
+};
 
 type SentListener = (topics: string[], record: QueueRecord) => Promise<unknown>;
+
+type NoticeListener = (kind: QueueKind, notice: QueueNotice) => void;
 
 /** Sends the stored items of the current user or guest, oldest first and one at a time. */
 export class OfflineQueue {
   /** The forms that are waiting for a result, by client id. */
   private readonly submissions = new Map<string, Submission>();
   private readonly sentListeners = new Set<SentListener>();
+  private readonly noticeListeners = new Set<NoticeListener>();
   /** Keeps an item from overtaking an earlier one whose photos are still being copied. */
   private readonly additionMutex = new Mutex();
   private isStarted = false;
@@ -65,42 +77,75 @@ export class OfflineQueue {
     return () => void this.sentListeners.delete(listener);
   }
 
+  /** `listener` is not called for a result that `submitItem` returns. */
+  onNotice(listener: NoticeListener): Unsubscribe {
+    this.noticeListeners.add(listener);
+    return () => void this.noticeListeners.delete(listener);
+  }
+
   /** Resolves once `draft` is stored. If it is refused later, it stays in the queue as failed. */
   async enqueueItem<Kind extends QueueKind>(draft: QueueDraft<Kind>): Promise<void> {
+    const replacedItem = findReplacedItem(draft);
     await this.storeDraft(draft);
     this.flush();
-    await this.discardReplacedItem(draft);
+    await this.deletePhotos(replacedItem);
   }
 
   /** Stores `draft` and waits for its first attempt. A refusal removes the item and rejects. */
   async submitItem<Kind extends QueueKind>(draft: QueueDraft<Kind>): Promise<SubmitResult<Kind>> {
+    const replacedItem = findReplacedItem(draft);
     const clientId = await this.storeDraft(draft);
     const result = await new Promise<SubmitResult<Kind>>((resolve, reject) => {
-      this.submissions.set(clientId, { resolve, reject });
+      this.submissions.set(clientId, { resolve, reject, replacedItem });
       this.flush();
     }).finally(() => this.submissions.delete(clientId));
-    await this.discardReplacedItem(draft);
+    await this.deletePhotos(replacedItem);
     return result;
   }
 
+  /** An item whose earlier version was saved is sent as a new record. */
   async retryItem(clientId: string): Promise<void> {
-    await updateItem(clientId, { problem: null, serverErrorCount: 0 });
+    await updateItem(clientId, {
+      clientId: findOwnItem(clientId)?.savedRecordId ? createClientId() : clientId,
+      savedRecordId: null,
+      problem: null,
+      serverErrorCount: 0,
+    });
     this.flush();
   }
 
+  /** If the server may have the item, the queue asks it, and cancels the record where it can. */
   async discardItem(clientId: string): Promise<void> {
-    await this.removeItem(clientId);
+    if (findOwnItem(clientId)?.unconfirmedVersion) {
+      await updateItem(clientId, { isDiscarded: true, problem: null, serverErrorCount: 0 });
+    } else {
+      await this.removeItem(clientId);
+    }
     this.flush();
+  }
+
+  async failItem(clientId: string, error: unknown): Promise<void> {
+    await updateItem(clientId, {
+      problem: toProblem(error),
+      retryProblem: null,
+      isDiscarded: false,
+    });
+    const item = findOwnItem(clientId);
+    if (item) {
+      this.emitNotice(item.kind, item.unconfirmedVersion ? 'unconfirmed' : 'failed');
+    }
+  }
+
+  private emitNotice(kind: QueueKind, notice: QueueNotice): void {
+    this.noticeListeners.forEach(listener => listener(kind, notice));
   }
 
   private storeDraft(draft: QueueDraft<QueueKind>): Promise<string> {
     return this.additionMutex.runExclusive(() => addItem(this.dependencies.fileStore, draft));
   }
 
-  private async discardReplacedItem({ replacedClientId }: QueueDraft<QueueKind>): Promise<void> {
-    if (replacedClientId) {
-      await this.removeItem(replacedClientId);
-    }
+  private deletePhotos(removedItem: QueueItem | undefined): Promise<void> {
+    return deleteUnusedPhotos(this.dependencies.fileStore, removedItem?.photos ?? []);
   }
 
   private removeItem(clientId: string): Promise<void> {
@@ -126,9 +171,12 @@ export class OfflineQueue {
     this.submissions.forEach(({ resolve }) => resolve({ status: 'queued' }));
   }
 
+  /** An item whose photo cannot be uploaded comes last, so that it holds up no other. */
   private findNextItem(): QueueItem | undefined {
-    const canSend = this.isStarted && onlineManager.isOnline() && this.retryTimer === undefined;
-    return canSend ? listOwnItems().find(item => item.problem === null) : undefined;
+    const items = listOwnItems().filter(item => item.problem === null);
+    const nextItem = items.find(item => !hasFailedUpload(item)) ?? items[0];
+    const isAwaitingRetry = this.retryTimer !== undefined && nextItem?.retryProblem !== null;
+    return this.isStarted && onlineManager.isOnline() && !isAwaitingRetry ? nextItem : undefined;
   }
 
   private async sendItems(): Promise<void> {
@@ -147,21 +195,59 @@ export class OfflineQueue {
   }
 
   private async sendItem(item: QueueItem): Promise<void> {
-    const { clientId, kind } = item;
+    const { clientId, isDiscarded } = item;
     useDeliveryStore.setState({ clientId, uploadProgress: null });
-    let record: QueueRecord;
+    let delivery: Delivery | undefined;
     try {
-      record = await deliverItem(this.dependencies, item);
-      this.submissions.get(clientId)?.resolve({ status: 'sent', record });
+      delivery = isDiscarded
+        ? await withdrawItem(this.dependencies, item)
+        : await deliverItem(this.dependencies, item);
     } catch (error) {
       await this.handleFailure(clientId, error);
       return;
     }
 
     this.failureCount = 0;
+    // An item that was discarded during its request stays, and is withdrawn next.
+    const wasDiscardedMeanwhile = !isDiscarded && findOwnItem(clientId)?.isDiscarded;
+    if (!delivery) {
+      await this.removeItem(clientId);
+    } else if (!wasDiscardedMeanwhile) {
+      await this.handleDelivery(item, delivery);
+    }
+  }
+
+  private async handleDelivery(
+    { clientId, kind }: QueueItem,
+    { outcome, record }: Delivery,
+  ): Promise<void> {
+    // The record is not what the user asked for. A toast can be missed, so the item stays to say so.
+    const isConflict = outcome === 'earlier_version_saved' || outcome === 'not_cancelled';
+    if (isConflict) {
+      await updateItem(clientId, {
+        problem: { code: outcome, detail: `Item ${clientId} already has the record ${record.id}` },
+        savedRecordId: record.id,
+        unconfirmedVersion: null,
+        isDiscarded: false,
+      });
+    }
+
+    const submission = this.submissions.get(clientId);
+    if (submission) {
+      submission.resolve({
+        status: 'sent',
+        record,
+        isEarlierVersion: outcome === 'earlier_version_saved',
+      });
+    } else if (outcome !== 'sent') {
+      this.emitNotice(kind, outcome);
+    }
+
     const { topics } = this.dependencies.senders[kind];
     await Promise.allSettled([...this.sentListeners].map(listener => listener(topics, record)));
-    await this.removeItem(clientId);
+    if (!isConflict) {
+      await this.removeItem(clientId);
+    }
   }
 
   private async handleFailure(clientId: string, error: unknown): Promise<void> {
@@ -177,16 +263,18 @@ export class OfflineQueue {
     if (isRetryable(error) && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
       this.failureCount += 1;
       this.scheduleRetry(getRetryDelayMs(error, this.failureCount));
-      await updateItem(clientId, { serverErrorCount });
+      await updateItem(clientId, { serverErrorCount, retryProblem: error.problem });
     } else if (submission) {
       submission.reject(error);
-      await this.removeItem(clientId);
+      await replaceItem(item, submission.replacedItem);
+      await this.deletePhotos(item);
     } else {
-      await updateItem(clientId, { problem: toProblem(error) });
+      await this.failItem(clientId, error);
     }
   }
 
   private scheduleRetry(delayMs: number): void {
+    this.cancelRetry();
     if (this.isStarted) {
       this.retryTimer = setTimeout(() => this.flush(), delayMs);
     }

@@ -3,6 +3,8 @@ import { getBackoffDelayMs } from '../../utils/backoff';
 
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** The server's disk is full, which lasts until an operator acts. */
+const INSUFFICIENT_STORAGE_STATUS = 507;
 
 /** An item fails at this count, so that one that always gets a 5xx cannot block the queue. */
 export const MAX_SERVER_ERROR_COUNT = 12;
@@ -21,6 +23,7 @@ export function isServerError(error: unknown): boolean {
 export function isRetryable(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
+    error.status !== INSUFFICIENT_STORAGE_STATUS &&
     (error.status === undefined ||
       isServerError(error) ||
       RETRYABLE_CLIENT_STATUSES.includes(error.status))

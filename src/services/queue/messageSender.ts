@@ -1,5 +1,5 @@
 import type { QueueSender } from '../../types/queue';
-import { openThread, sendMessage } from '../api/messageService';
+import { findOwnMessage, openThread, sendMessage } from '../api/messageService';
 
 export const messageSender: QueueSender<'message'> = {
   topics: ['threads'],
@@ -7,4 +7,5 @@ export const messageSender: QueueSender<'message'> = {
     const threadId = 'threadId' in address ? address.threadId : (await openThread(address)).id;
     return sendMessage(threadId, { clientId, text, attachmentUrl });
   },
+  findRecord: findOwnMessage,
 };

@@ -1,31 +1,33 @@
-import type { QueueItem, QueueSender } from '../../types/queue';
-import type { RequestDetail } from '../../types/requests';
-import { getSendDeadline } from '../../utils/requests/requestRules';
+import type { QueueSender } from '../../types/queue';
+import { hasErrorCode } from '../../utils/apiError';
+import { sendRequestCommand } from '../api/requestActionService';
 import { createRequest, getRequest, listRequests } from '../api/requestService';
-import { QueueItemError } from './failures';
-
-function isExpiredTaxiOrder(item: QueueItem<'request'>): boolean {
-  const deadline = getSendDeadline(item);
-  return deadline !== null && Date.now() > deadline.getTime();
-}
-
-/** The server has the order if an earlier attempt was committed and only its response was lost. */
-async function resolveExpiredTaxiOrder(clientId: string): Promise<RequestDetail> {
-  const { items } = await listRequests({ type: 'taxi' });
-  const order = items.find(request => request.clientId === clientId);
-  if (!order) {
-    const detail = `Taxi order ${clientId} was not sent before its deadline`;
-    throw new QueueItemError('taxi_order_expired', detail);
-  }
-  return getRequest(order.id);
-}
+import { assertNotExpired } from './taxiExpiry';
 
 export const requestSender: QueueSender<'request'> = {
   topics: ['requests'],
-  sendItem(item, photoUrls) {
-    const { clientId, payload } = item;
-    return isExpiredTaxiOrder(item)
-      ? resolveExpiredTaxiOrder(clientId)
-      : createRequest({ ...payload, clientId, photos: photoUrls });
+
+  async sendItem(item, photoUrls) {
+    assertNotExpired(item);
+    return createRequest({ ...item.payload, clientId: item.clientId, photos: photoUrls });
+  },
+
+  async findRecord(clientId) {
+    const { items } = await listRequests({ clientId });
+    // A server from before this filter ignores it, and returns other requests too.
+    const request = items.find(item => item.clientId === clientId);
+    return request && getRequest(request.id);
+  },
+
+  async cancelRecord({ id, status }) {
+    try {
+      await sendRequestCommand(id, { action: 'cancel' });
+      return true;
+    } catch (error) {
+      if (!hasErrorCode(error, 'request_changed')) {
+        throw error;
+      }
+      return status === 'cancelled' || status === 'rejected';
+    }
   },
 };

@@ -30,7 +30,7 @@ export function mergeLatestPage(
 function convertQueueEntry(entry: UnsentMessage): ThreadMessage {
   return {
     id: entry.clientId,
-    key: entry.status === 'failed' ? `failed:${entry.clientId}` : entry.clientId,
+    key: entry.error ? `failed:${entry.clientId}` : entry.clientId,
     senderId: null,
     senderName: null,
     isOwn: true,
@@ -95,7 +95,7 @@ export function splitIntoMessages(text: string, photos: LocalFile[]): MessageCon
 }
 
 export function listMessageActions(message: ThreadMessage): MessageAction[] {
-  if (message.isRemoved || message.status === 'sending') {
+  if (message.isRemoved || message.status === 'sending' || message.status === 'discarding') {
     return [];
   }
   if (message.queueEntry) {

@@ -34,8 +34,8 @@ export function getThreadKey(address: ThreadAddress): string {
 }
 
 export function hasAddress(thread: Thread, address: ThreadAddress): boolean {
-  const key = getThreadKey(address);
-  return key === thread.id || (thread.target !== undefined && key === getThreadKey(thread.target));
+  const { id, target, mergedThreadIds = [] } = thread;
+  return [id, target && getThreadKey(target), ...mergedThreadIds].includes(getThreadKey(address));
 }
 
 /** Returns the thread in which a member writes to the staff of `section`. */

@@ -1,9 +1,11 @@
 import { t } from 'i18next';
 import type { Section } from '../../types/api';
 import type { Thread, ThreadContact, ThreadTarget } from '../../types/chats';
+import type { UnsentMessage } from '../../types/threads';
 import type { DistrictCalendar } from '../dates';
 import { describeRole } from '../memberships/members';
 import { getFirstName, joinDetails, joinNames } from '../text';
+import { getThreadKey } from './threadAddress';
 
 const WEEKDAY_MAX_AGE_DAYS = 6;
 
@@ -12,12 +14,12 @@ type ThreadDescription = { title: string; subtitle: string };
 /** Names whom `target` reaches. `contactName` is the mentor's name. */
 export function describeTarget(
   target: ThreadTarget,
-  contactName: string | null = null,
+  { contactName, isFormerMentor }: Partial<Pick<Thread, 'contactName' | 'isFormerMentor'>> = {},
 ): ThreadDescription {
   const name = target.kind === 'manager' ? target.section : target.kind;
   return {
     title: contactName ?? t(`chats.contacts.${name}.title`),
-    subtitle: t(`chats.contacts.${name}.subtitle`),
+    subtitle: t(isFormerMentor ? 'chats.formerMentor' : `chats.contacts.${name}.subtitle`),
   };
 }
 
@@ -36,7 +38,7 @@ function describeOwnerRoles(memberships: Thread['ownerMemberships']): string {
 export function describeThread(thread: Thread): ThreadDescription {
   const { kind, target, title, contactName, memberIds, ownerMemberships } = thread;
   if (target) {
-    return describeTarget(target, contactName);
+    return describeTarget(target, thread);
   }
   if (kind === 'class') {
     return {
@@ -44,7 +46,9 @@ export function describeThread(thread: Thread): ThreadDescription {
       subtitle: t('chats.memberCount', { count: memberIds.length }),
     };
   }
-  const roles = describeOwnerRoles(ownerMemberships);
+  const roles = thread.isFormerMentor
+    ? t('chats.formerStudent')
+    : describeOwnerRoles(ownerMemberships);
   return {
     title: contactName ?? t('chats.guest'),
     subtitle: title ?? (roles || t(`chats.kinds.${kind}`)),
@@ -87,4 +91,26 @@ export function listUnusedContacts(contacts: ThreadContact[], section?: Section)
   return contacts.filter(
     contact => contact.threadId === null && (!section || contact.section === section),
   );
+}
+
+/** Lists the user's current mentors or, when there is none, the school office. */
+export function listMentorReplacements(
+  contacts: ThreadContact[],
+  formerTarget: ThreadTarget,
+): ThreadContact[] {
+  // A cached list can still have the former mentor.
+  const mentors = contacts.filter(
+    ({ target }) => target.kind === 'mentor' && getThreadKey(target) !== getThreadKey(formerTarget),
+  );
+  return mentors.length > 0 ? mentors : contacts.filter(({ target }) => target.kind === 'admin');
+}
+
+export function toMessagePreview({ payload, photos }: UnsentMessage): Thread['lastMessage'] {
+  return {
+    senderName: null,
+    isOwn: true,
+    text: payload.text,
+    hasAttachment: photos.length > 0,
+    isRemoved: false,
+  };
 }

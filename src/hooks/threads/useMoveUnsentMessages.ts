@@ -1,0 +1,30 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ThreadAddress, UnsentMessage } from '../../types/threads';
+import { showErrorToast } from '../../utils/toasts';
+import { useQueue } from '../queue/useQueue';
+import { useDraft } from './useDraft';
+
+/** Moves failed messages, and then the draft of `source`, to the composer of `destination`. */
+export function useMoveUnsentMessages(
+  source: ThreadAddress,
+  destination: ThreadAddress,
+  onMoved: () => void,
+): UseMutationResult<void, Error, UnsentMessage[]> {
+  const queue = useQueue();
+  const draft = useDraft(destination);
+
+  async function moveMessages(entries: UnsentMessage[]): Promise<void> {
+    for (const { clientId, payload, photos } of entries) {
+      await draft.addPhotos(photos.map(({ file }) => file));
+      draft.appendText(payload.text);
+      await queue.discardItem(clientId);
+    }
+    draft.moveFrom(source);
+  }
+
+  return useMutation({
+    mutationFn: moveMessages,
+    onSuccess: onMoved,
+    onError: error => showErrorToast(error),
+  });
+}
