@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { getCalendar } from '../support/calendar';
 import { returnToForeground, setOnline } from '../support/device';
-import { pressAndLoseResponse } from '../support/lostResponse';
 import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { selectTomorrow } from '../support/rooms';
@@ -90,7 +89,10 @@ describe('a booking whose response is lost', () => {
     const scenario = await openGrid();
     await selectTomorrow();
     await pressControl('checkbox', '09:00');
-    await pressAndLoseResponse(proxy, 'Confirm booking', 'POST /bookings');
+    proxy.disconnectBeforeResponse('POST /bookings');
+    await pressButton('Confirm booking');
+    await screen.findByText(/^We have no confirmation|went through/);
+    proxy.isReachable = true;
     return scenario;
   }
 

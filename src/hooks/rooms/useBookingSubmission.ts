@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Booking, TimeRange } from '../../types/rooms';
 import { AlreadySavedError, ApiError, hasErrorCode } from '../../utils/apiError';
@@ -19,20 +20,24 @@ export function useBookingSubmission(
   roomId: string,
   onBooked: (booking: Booking) => void,
 ): BookingSubmission {
+  const navigation = useNavigation();
   const { mutateAsync, isPending, variables, error, reset } = useCreateBooking(roomId);
   const [unconfirmedRange, setUnconfirmedRange] = useState<TimeRange | null>(null);
 
   function handleFailure(failure: unknown, range: TimeRange): void {
-    if (failure instanceof AlreadySavedError) {
-      return;
-    }
-    if (failure instanceof ApiError && failure.problem.isOutcomeUnknown) {
+    const isOutcomeUnknown = failure instanceof ApiError && failure.problem.isOutcomeUnknown;
+    const isAlreadySaved = failure instanceof AlreadySavedError;
+    if (isOutcomeUnknown) {
       setUnconfirmedRange(range);
-    } else if (hasErrorCode(failure, 'booking_conflict')) {
-      // A saved earlier request would have been returned instead of the conflict.
+    } else if (isAlreadySaved || hasErrorCode(failure, 'booking_conflict')) {
+      // The server looks for an earlier request first, so a conflict means that none was saved.
       setUnconfirmedRange(null);
     }
-    showErrorToast(failure);
+
+    const isShownInline = isAlreadySaved || (isOutcomeUnknown && navigation.isFocused());
+    if (!isShownInline) {
+      showErrorToast(failure);
+    }
   }
 
   function submitRange(range: TimeRange): void {
