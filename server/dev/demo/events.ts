@@ -1,6 +1,6 @@
 import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { upsertEvent } from '../../src/modules/events/events.repository.js';
+import { insertEvent } from '../../src/modules/events/events.repository.js';
 import type { CalendarEvent } from '../../src/modules/events/events.schemas.js';
 import { DEMO_USERS } from './users.js';
 
@@ -193,7 +193,7 @@ export async function seedEvents(dependencies: Dependencies): Promise<void> {
   }
 
   for (const event of DEMO_EVENTS) {
-    await upsertEvent(dependencies.db, DEMO_USERS.manager.id, {
+    await insertEvent(dependencies.db, DEMO_USERS.manager.id, {
       ...event,
       clientId: event.title,
       start: toTimestamp(event.start),

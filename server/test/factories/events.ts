@@ -6,7 +6,7 @@ import {
   getToday,
   HOUR_MS,
 } from '../../src/common/dates.js';
-import { upsertEvent } from '../../src/modules/events/events.repository.js';
+import { insertEvent } from '../../src/modules/events/events.repository.js';
 import { createUserFactories } from './users.js';
 
 export function createEventFactories(dependencies) {
@@ -24,7 +24,7 @@ export function createEventFactories(dependencies) {
     authorId,
     ...overrides
   } = {}) {
-    const { record } = await upsertEvent(dependencies.db, authorId ?? (await createUser()).id, {
+    return insertEvent(dependencies.db, authorId ?? (await createUser()).id, {
       clientId: randomUUID(),
       section: 'all',
       title: 'Open-air concert',
@@ -34,7 +34,6 @@ export function createEventFactories(dependencies) {
       end: addMilliseconds(new Date(start), 2 * HOUR_MS).toISOString(),
       ...overrides,
     });
-    return record;
   }
 
   /** Creates "Workshop 1" to "Workshop `count`", `countPerDay` a day from tomorrow. */

@@ -1,5 +1,4 @@
 import { sql, type Selectable } from 'kysely';
-import type { Creation } from '../../common/creation.js';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
@@ -101,48 +100,29 @@ export async function listEventsById(
   return rows.map(toEvent);
 }
 
-/**
- * A repeated `clientId` updates its event, since the author may have edited the form before the
- * retry. An event that has been updated is left as it is, so that no retry undoes a later edit.
- */
-export async function upsertEvent(
+/** Returns undefined, and inserts nothing, when the author has used `clientId` in the section. */
+export async function insertEvent(
   db: Database,
   authorId: string,
   { section, clientId, ...fields }: CreateEventBody,
-): Promise<Creation<CalendarEvent>> {
-  const key = { authorId, section, clientId };
-  const columns = toColumns(fields);
-  const savedRow = await db
+): Promise<CalendarEvent | undefined> {
+  const row = await db
     .insertInto('events')
-    .values({ ...columns, ...key })
-    .onConflict(conflict =>
-      conflict
-        .columns(['authorId', 'section', 'clientId'])
-        .doUpdateSet(columns)
-        .where('events.version', '=', 1),
-    )
+    .values({ ...toColumns(fields), authorId, section, clientId })
+    .onConflict(conflict => conflict.columns(['authorId', 'section', 'clientId']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (savedRow) {
-    return { record: toEvent(savedRow), isReplay: false };
-  }
-
-  const row = await db
-    .selectFrom('events')
-    .selectAll()
-    .where(eb => eb.and(key))
-    .executeTakeFirstOrThrow();
-  return { record: toEvent(row), isReplay: true };
+  return row && toEvent(row);
 }
 
 export async function lockEvent(
   transaction: Transaction,
-  eventId: string,
+  key: Pick<EventRow, 'id'> | Pick<EventRow, 'authorId' | 'section' | 'clientId'>,
 ): Promise<CalendarEvent | undefined> {
   const row = await transaction
     .selectFrom('events')
     .selectAll()
-    .where('id', '=', eventId)
+    .where(eb => eb.and(key))
     .forUpdate()
     .executeTakeFirst();
   return row && toEvent(row);

@@ -1,5 +1,6 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
+import { applyRetry } from '../../common/creationRetry.js';
 import { DAY_MS, getLocalDayRange } from '../../common/dates.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
@@ -12,11 +13,11 @@ import { assertEventEditor, getAudience, listReadableSections } from './events.a
 import { EVENT_LIMITS, EVENT_WRITES_PER_USER } from './events.limits.js';
 import {
   deleteEventRow,
+  insertEvent,
   listEventPage,
   listEventsById,
   lockEvent,
   updateEventRow,
-  upsertEvent,
 } from './events.repository.js';
 import {
   eventCursorSchema,
@@ -98,7 +99,10 @@ export class EventService {
     await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       await this.broadcastChange(transaction, body.section);
-      return upsertEvent(transaction, user.id, body);
+      const event = await insertEvent(transaction, user.id, body);
+      return event
+        ? { record: event, isReplay: false }
+        : this.repeatCreation(transaction, user.id, body);
     });
   }
 
@@ -112,7 +116,7 @@ export class EventService {
     assertValidDuration(fields);
     await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
-      const event = await lockEvent(transaction, eventId);
+      const event = await lockEvent(transaction, { id: eventId });
       if (!event) {
         throw new NotFoundError('Event', eventId);
       }
@@ -130,6 +134,18 @@ export class EventService {
       await deleteEventRow(transaction, eventId);
       await this.broadcastChange(transaction, section);
     });
+  }
+
+  private async repeatCreation(
+    transaction: Transaction,
+    authorId: string,
+    { section, clientId, ...fields }: CreateEventBody,
+  ): Promise<Creation<CalendarEvent>> {
+    const original = await lockEvent(transaction, { authorId, section, clientId });
+    if (!original) {
+      throw new NotFoundError('Event with clientId', clientId);
+    }
+    return applyRetry(original, fields, () => updateEventRow(transaction, original.id, fields));
   }
 
   private broadcastChange(transaction: Transaction, section: EventSection): Promise<void> {
