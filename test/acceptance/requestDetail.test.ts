@@ -130,6 +130,24 @@ describe('the author', () => {
   });
 });
 
+it.each([
+  ['author', 'Cancel request'],
+  ['staff', 'Reject'],
+])('warns the %s that "%s" deletes the photo of a city report', async (role, buttonName) => {
+  const author = await callFactory('createUser');
+  const { url } = await callFactory('createPhotoUpload', { userId: author.id });
+  const report = await callFactory('createRequest', {
+    author,
+    type: 'city_problem',
+    photos: [url],
+  });
+  await renderRequest(report[role], report.request);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(/The report’s photo will be deleted\.$/)).toBeOnTheScreen();
+});
+
 describe('staff', () => {
   it('find a request by status and type in the queue', async () => {
     const overrides = { type: 'benefit', status: 'in_progress', fields: { kind: 'scholarship' } };

@@ -3,22 +3,25 @@ import { View } from 'react-native';
 import { Button, ConfirmDialog } from '../../components/common';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
+import type { RequestDetail } from '../../types/requests';
+import { appendPhotoWarning } from '../../utils/requests/requests';
 
 type ConfirmedRequestButtonProps = {
-  requestId: string;
+  request: RequestDetail;
   action: 'cancel' | 'start' | 'complete' | 'revoke-pass';
 };
 
 /** The button of an action that cannot be undone, with its confirmation dialog. */
 export function ConfirmedRequestButton({
-  requestId,
+  request,
   action,
 }: ConfirmedRequestButtonProps): React.JSX.Element {
   const { t } = useTranslation();
-  const command = useRequestCommand(requestId);
+  const command = useRequestCommand(request.id);
   const { openDialog, dialogProps } = useConfirmedAction(() => command.mutateAsync({ action }));
   const isDestructive = action === 'cancel' || action === 'revoke-pass';
   const variant = action === 'start' ? 'primary' : 'accent';
+  const message = t(`requests.confirmations.${action}.message`);
 
   return (
     <View>
@@ -30,7 +33,7 @@ export function ConfirmedRequestButton({
       <ConfirmDialog
         {...dialogProps}
         title={t(`requests.confirmations.${action}.title`)}
-        message={t(`requests.confirmations.${action}.message`)}
+        message={action === 'cancel' ? appendPhotoWarning(message, request) : message}
         confirmLabel={t(`requests.confirmations.${action}.confirm`)}
         confirmVariant={isDestructive ? 'destructive' : variant}
         dismissLabel={t(`requests.confirmations.${action}.dismiss`)}

@@ -97,7 +97,7 @@ export function RequestDetailScreen({
         </>
       )}
       {actions.includes('revoke_pass') && (
-        <ConfirmedRequestButton requestId={requestId} action="revoke-pass" />
+        <ConfirmedRequestButton request={request} action="revoke-pass" />
       )}
     </ScreenLayout>
   );

@@ -23,9 +23,7 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
 
   return (
     <ButtonRow>
-      {actions.includes('cancel') && (
-        <ConfirmedRequestButton requestId={requestId} action="cancel" />
-      )}
+      {actions.includes('cancel') && <ConfirmedRequestButton request={request} action="cancel" />}
       {actions.includes('reject') && (
         <Button
           variant="secondary"
@@ -34,9 +32,9 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
         />
       )}
       {actions.includes('accept') && <AcceptRequestButton requestId={requestId} />}
-      {actions.includes('start') && <ConfirmedRequestButton requestId={requestId} action="start" />}
+      {actions.includes('start') && <ConfirmedRequestButton request={request} action="start" />}
       {actions.includes('complete') && (
-        <ConfirmedRequestButton requestId={requestId} action="complete" />
+        <ConfirmedRequestButton request={request} action="complete" />
       )}
       {shareablePass && (
         <Button

@@ -17,7 +17,7 @@ import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
-import { formatRequestReference } from '../../utils/requests/requests';
+import { appendPhotoWarning, formatRequestReference } from '../../utils/requests/requests';
 
 type RequestTextFormProps = {
   action: 'comment' | 'reject';
@@ -48,6 +48,7 @@ export function RequestTextForm({
   if (action === 'reject' && !isStaff(user, request.section)) {
     return <UnavailableScreen title={title} />;
   }
+  const hint = t(`requests.${action}.hint`);
   const latestComment = listRequestEvents(request, 'commented').at(-1);
 
   async function submitText({ text }: { text: string }): Promise<void> {
@@ -68,7 +69,7 @@ export function RequestTextForm({
           control={form.control}
           name="text"
           label={t(`requests.${action}.label`)}
-          hint={t(`requests.${action}.hint`)}
+          hint={action === 'reject' ? appendPhotoWarning(hint, request) : hint}
           rules={{ isRequired: true, maxLength: limits.requestCommentMaxLength }}
           autoFocus
           multiline

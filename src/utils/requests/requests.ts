@@ -53,6 +53,13 @@ export function describePass(pass: Pass): string {
   return t(pass.isRevoked ? 'passes.revoked' : 'passes.expired');
 }
 
+/** Adds a warning to the `text` about a rejection or a cancellation that deletes photos. */
+export function appendPhotoWarning(text: string, { type, photos }: ServiceRequest): string {
+  return type === 'city_problem' && photos.length > 0
+    ? `${text} ${t('requests.photoWarning', { count: photos.length })}`
+    : text;
+}
+
 export function canCheckPasses(user: User | null): boolean {
   const isExecutor = getActiveMemberships(user).some(({ role }) => role === 'executor');
   return isExecutor || getStaffSections(user).length > 0;
