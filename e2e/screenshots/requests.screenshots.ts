@@ -76,7 +76,7 @@ test('attaching and removing a PDF', async ({ page }) => {
   await (await fileChooser).setFiles(file);
   await saveScreenshot(page, 'request-attach', 'Send this PDF?');
   await clickButton(page, 'Open it to check');
-  await saveScreenshot(page, 'request-attach-preview', 'Share');
+  await page.getByRole('button', { name: 'Share' }).waitFor();
   await clickButton(page, 'Back');
   await clickButton(page, 'Send PDF');
 
@@ -101,7 +101,8 @@ test('a pass whose time is over', async ({ page }) => {
 test('a guest’s report with an unread reply', async ({ page }) => {
   await page.goto('/');
   await clickButton(page, 'Continue as guest');
-  await page.goto('/requests/new/city/city_problem');
+  await clickButton(page, 'City report');
+  await clickButton(page, 'Report a problem');
   await page.getByRole('radio', { name: 'Street lighting' }).click();
   await page.getByLabel('Description').fill('The street lamp is out.');
   await page.getByLabel('Place', { exact: true }).fill('Mill Lane');
