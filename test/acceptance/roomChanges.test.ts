@@ -91,6 +91,7 @@ describe('a booking whose response is lost', () => {
     await pressControl('checkbox', '09:00');
     proxy.disconnectBeforeResponse('POST /bookings');
     await pressButton('Confirm booking');
+    // A push message can report the booking before the connection drops.
     await screen.findByText(/^We have no confirmation|went through/);
     proxy.isReachable = true;
     return scenario;

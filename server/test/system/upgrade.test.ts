@@ -58,6 +58,14 @@ describe('a database of release 0.1.0', () => {
       insert into articles (topic, title, body, author_id, client_id, updated_at)
         select 'Library', 'Free Wi-Fi', 'Ask at the desk.', id, 'first', now() from users;
     `);
+    await client.query(`
+      insert into files (kind, status, name, byte_count, uploaded_by, created_at)
+        select 'pdf', 'attached', name, 1, id, now() from users, unnest('{awaiting,withdrawn}'::text[]) as name;
+      insert into documents (expert_id, sender_id, client_id, title, file_id, status, created_at, closed_at)
+        select uploaded_by, uploaded_by, name, 'Jury terms', id, name::document_status, now(), case name when 'withdrawn' then now() end
+        from files where name in ('awaiting', 'withdrawn');
+      insert into signing_codes select id, 'hash', 'digest', now() from documents where is_awaiting;
+    `);
     await migrateDatabase(databaseUrl);
   });
 
@@ -78,6 +86,18 @@ describe('a database of release 0.1.0', () => {
     const { rows } = await client.query('select section from notifications');
 
     expect(rows).toEqual([{ section: 'city' }]);
+  });
+
+  it('keeps its documents, and their signing codes as delivered', async () => {
+    const { rows } = await client.query(`
+      select status, withdrawal_reason, is_delivered
+      from documents left join signing_codes on document_id = id order by status
+    `);
+
+    expect(rows).toEqual([
+      { status: 'awaiting', withdrawal_reason: null, is_delivered: true },
+      { status: 'withdrawn', withdrawal_reason: null, is_delivered: null },
+    ]);
   });
 
   it('groups its invoices by class issue and by import', async () => {
