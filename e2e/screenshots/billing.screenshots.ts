@@ -79,7 +79,9 @@ test('issuing', async ({ page }) => {
 
 test('a measured line', async ({ page }) => {
   await openBilling(page, 'apartment');
-  await clickButton(page, 'Issued together');
+  await chooseOption(page, 'Unpaid');
+  await saveScreenshot(page, 'billing-unpaid', 'Void several at once');
+  await clickButton(page, 'Void several at once');
   await saveScreenshot(page, 'billing-batches-empty', 'Nothing was issued together yet');
   await clickButton(page, 'Back');
   await clickButton(page, 'New invoice');

@@ -91,6 +91,24 @@ test('billing accounts', async ({ page }) => {
   await saveScreenshot(page, 'account-form', 'Add another email');
 });
 
+test('a conflicting edit of an account', async ({ page }) => {
+  await openSchoolTool(page, /^Students/);
+  await clickButton(page, 'Anika Sharma');
+  await clickButton(page, 'Edit student');
+  await page.getByLabel('Email 1').fill('meera.sharma@example.org');
+  // A colleague's save arrives just before this one.
+  await page.route('**/billing-accounts/*', async route => {
+    const postData = { ...route.request().postDataJSON(), contactEmails: ['raj.sharma@example.org'] };
+    await route.fetch({ postData });
+    await route.continue();
+  }, { times: 1 });
+
+  await clickButton(page, 'Save');
+  await saveScreenshot(page, 'account-conflict', 'Changed while you were editing');
+  await clickButton(page, 'Check the form');
+  await saveScreenshot(page, 'account-merged', 'Email 2');
+});
+
 test('classes', async ({ page }) => {
   await openSchoolTool(page, /^Classes/);
   await saveScreenshot(page, 'classes', '5B');

@@ -118,7 +118,8 @@ describe('a class issue', () => {
   it('is voided later from Billing', async () => {
     const batch = await createBatch();
     await renderAsManager('staff/school/billing');
-    await pressButton('Issued together');
+    await pressControl('radio', 'Unpaid');
+    await pressButton('Void several at once');
     await pressButton(`Museum trip · ${batch.name}`);
     await fillField('Reason', 'Wrong class');
 

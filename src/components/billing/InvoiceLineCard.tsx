@@ -7,7 +7,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceFormValues, LineFormValues } from '../../types/billing';
 import { calculateLineAmount, isMeasuredLine } from '../../utils/invoices/invoiceForm';
 import { countDecimalPlaces, parseTypedDecimal } from '../../utils/invoices/typedDecimals';
-import { formatAmount, parseTypedAmount } from '../../utils/money';
+import { formatAmount, parseTypedAmount, toCents } from '../../utils/money';
 import { Card, FormTextField, IconButton, Overline } from '../common';
 import { DecimalReadings } from './DecimalReadings';
 
@@ -36,6 +36,13 @@ export function InvoiceLineCard({
   /** Every line has the same visible labels, so a screen reader also gets the line's number. */
   function getLabelProps(label: string): { label: string; 'aria-label': string } {
     return { label, 'aria-label': t('billing.lines.fieldLabel', { label, number }) };
+  }
+
+  function getMeasuredHint(): string {
+    const amount = calculateLineAmount(line);
+    return toCents(amount) > 0
+      ? t('billing.lines.measuredAmountHint', { amount: formatAmount(amount, currency) })
+      : t('billing.lines.measuredHint');
   }
 
   function validateDecimal(text: string, formatMessage: string): string | undefined {
@@ -128,9 +135,7 @@ export function InvoiceLineCard({
           name={`lines.${index}.unit`}
           rules={{ maxLength: limits.measuredLineUnitMaxLength }}
           placeholder={t('billing.lines.unitPlaceholder')}
-          hint={t('billing.lines.measuredHint', {
-            amount: formatAmount(calculateLineAmount(line), currency),
-          })}
+          hint={getMeasuredHint()}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

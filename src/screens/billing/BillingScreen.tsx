@@ -14,7 +14,6 @@ import {
   ButtonRow,
   ChipGroup,
   EmptyState,
-  IconButton,
   PagedList,
   QueryFallback,
   ScreenHeader,
@@ -60,6 +59,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
   const totals = totalsQuery.data;
   const emptyKey = search ? 'search' : (status ?? 'all');
   const canRemindAll = status === 'overdue' && !search && Boolean(totals?.overdueCount);
+  const offersBatches = (status === 'unpaid' || status === 'void') && !search;
 
   const statusOptions = STATUS_FILTERS.map(value => ({
     value,
@@ -96,11 +96,6 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           action={
             <>
               <PeriodPicker month={month} onChange={setMonth} />
-              <IconButton
-                icon={Layers}
-                label={t('billing.batches.title')}
-                onPress={() => navigation.navigate('InvoiceBatches', { section })}
-              />
               <ExportButton isExporting={isExporting} onPress={shareExport} />
             </>
           }
@@ -138,6 +133,14 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
               onChange={setStatus}
             />
             {canRemindAll && <OverdueRemindersButton section={section} />}
+            {offersBatches && (
+              <Button
+                variant="secondary"
+                icon={Layers}
+                label={t('billing.batches.action')}
+                onPress={() => navigation.navigate('InvoiceBatches', { section })}
+              />
+            )}
           </>
         }
         getGroupTitle={ignoresMonth ? () => t('billing.allTime') : undefined}
