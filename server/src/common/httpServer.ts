@@ -7,6 +7,8 @@ const DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than the usual 60 s of clients and proxies, so that they never reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Past Node's default of 511, a burst of connections is dropped, and TCP retries each after seconds.
+const LISTEN_BACKLOG = 4096;
 
 type HttpServerOptions = { drainTimeoutMs?: number };
 
@@ -24,7 +26,7 @@ export async function startHttpServer(
 ): Promise<RunningServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   try {
-    await once(server.listen(port, host), 'listening');
+    await once(server.listen(port, host, LISTEN_BACKLOG), 'listening');
   } catch (error) {
     throw new StartupError(`Cannot listen on ${host}:${port}: ${String(error)}`);
   }
