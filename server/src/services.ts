@@ -56,10 +56,11 @@ export type Services = ArticleServices &
 
 /** Builds the services in layers. A module receives only the layers below it, so there is no cycle. */
 export function createServices(dependencies: Dependencies): Services {
+  const notificationServices = createNotificationServices(dependencies);
   const baseLayer = {
     ...createSystemServices(dependencies),
-    ...createUserServices(dependencies),
-    ...createNotificationServices(dependencies),
+    ...createUserServices(dependencies, notificationServices),
+    ...notificationServices,
     ...createFileServices(dependencies),
   };
   const accessLayer = {

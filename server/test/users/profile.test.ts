@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { capturePushMessage } from '../support/push.js';
 import { factories, requestAs } from '../support/testServer.js';
 
 it('saves the display name without surrounding spaces', async () => {
@@ -36,4 +37,17 @@ it.each([
     status: 422,
     fieldErrors: { displayName: { code: expectedCode } },
   });
+});
+
+it.each(['parent', 'staff'])("pushes a parent's new name to the %s", async readerName => {
+  const readers = {
+    parent: await factories.createParent(),
+    staff: await factories.createStaff({ section: 'school' }),
+  };
+
+  const message = await capturePushMessage(readers[readerName], () =>
+    requestAs(readers.parent).patch('/me').send({ displayName: 'Elena Weber' }),
+  );
+
+  expect(message.topics).toEqual(['memberships']);
 });

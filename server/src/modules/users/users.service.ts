@@ -2,6 +2,7 @@ import { ConflictError, UnauthorizedError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { PushService } from '../notifications/push.service.js';
 import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
@@ -18,7 +19,10 @@ import type { Contact, UpdateProfileBody, User } from './users.schemas.js';
 export class UserService {
   private readonly profileLimiter: RateLimiter;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly pushService: PushService,
+  ) {
     this.profileLimiter = new RateLimiter(dependencies.pool, PROFILE_UPDATES_PER_USER);
   }
 
@@ -39,7 +43,10 @@ export class UserService {
 
   async updateProfile(userId: string, { displayName }: UpdateProfileBody): Promise<User> {
     await this.profileLimiter.countRequest(userId);
-    await updateDisplayName(this.dependencies.db, userId, displayName);
+    await this.dependencies.db.transaction().execute(async transaction => {
+      await updateDisplayName(transaction, userId, displayName);
+      await this.publishProfileChange(transaction, userId);
+    });
     return this.getUser(userId);
   }
 
@@ -59,6 +66,16 @@ export class UserService {
 
   listAdminIds(transaction: Transaction): Promise<string[]> {
     return listAdminIds(transaction);
+  }
+
+  /** Reaches the user's other phones, and the member lists of their sections' staff. */
+  private async publishProfileChange(transaction: Transaction, userId: string): Promise<void> {
+    const topic = 'memberships';
+    const { memberships } = await getUserRow(transaction, userId);
+    await this.pushService.publishChange(transaction, { userIds: [userId], topic });
+    for (const section of new Set(memberships.map(membership => membership.section))) {
+      await this.pushService.broadcastChange(transaction, { audience: `staff:${section}`, topic });
+    }
   }
 
   /** Of two admins who delete their accounts at once, the second waits and is then the last. */

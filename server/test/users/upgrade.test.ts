@@ -33,6 +33,7 @@ beforeAll(async () => {
      values ('school', 'S-1', 'Mia', $1)`,
     [STORED_EMAILS],
   );
+  await client.query('insert into users (display_name) values ($1), ($2)', ['\u200b', 'A\u200bB']);
   await migrateDatabase(databaseUrl);
 });
 
@@ -42,7 +43,7 @@ afterAll(async () => {
 });
 
 it("converts users' punycode domains to Unicode", async () => {
-  const { rows } = await client.query('select email from users');
+  const { rows } = await client.query('select email from users where email is not null');
 
   expect(rows.map(row => row.email).sort()).toEqual(EXPECTED_EMAILS.toSorted());
 });
@@ -51,4 +52,12 @@ it("converts a billing account's contact addresses and keeps their order", async
   const { rows } = await client.query('select contact_emails from billing_accounts');
 
   expect(rows).toEqual([{ contact_emails: EXPECTED_EMAILS }]);
+});
+
+it('clears only a name without a visible character', async () => {
+  const { rows } = await client.query(
+    'select display_name from users where display_name is not null',
+  );
+
+  expect(rows).toEqual([{ display_name: 'A\u200bB' }]);
 });
