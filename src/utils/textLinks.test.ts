@@ -9,6 +9,8 @@ it.each([
   ['(HTTPS://example.org/Rules)', 'https://example.org/Rules'],
   ['https://example.org/Linden_(tree), or ask', 'https://example.org/Linden_(tree)'],
   ['https://example.org/03023125100', 'https://example.org/03023125100'],
+  ['Write to ben&jo@example.org.', 'mailto:ben%26jo@example.org'],
+  ['Write to post@bäckerei.example.', 'mailto:post@b%C3%A4ckerei.example'],
   ['Write to mira.k+fair@example.org.', 'mailto:mira.k+fair@example.org'],
   ['Call +49 30 23125 100.', 'tel:+493023125100'],
   ['+49 (0)30 23125-100 (24 hours)', 'tel:+493023125100'],

@@ -25,8 +25,8 @@ const LINK_PATTERNS: LinkPattern[] = [
     getUrl: text => text.replace(/^https/i, 'https'),
   },
   {
-    pattern: /(?<![^\s(<:,;"“])[\w.%+'-]+@[a-z\d-]+(?:\.[a-z\d-]+)+/gi,
-    getUrl: text => `mailto:${text}`,
+    pattern: /(?<![^\s(<:,;"“])[\w.%+&'-]+@[\p{L}\p{M}\d-]+(?:\.[\p{L}\p{M}\d-]+)+/gu,
+    getUrl: text => `mailto:${encodeURI(text).replaceAll('&', '%26')}`,
   },
   {
     // Digit groups that start with "+", "0", "(" or "212-555-", and are not part of a longer code or a time.

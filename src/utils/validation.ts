@@ -1,5 +1,8 @@
 import { getFieldErrorMessage } from './errorMessages';
 
+// As on the server. U+2800 is the blank Braille pattern, which Unicode classes as a symbol.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 export type TextRules = {
   isRequired?: boolean;
   minLength?: number;
@@ -14,7 +17,7 @@ export function validateText(
   { isRequired, minLength = 0, maxLength = Infinity, validate }: TextRules,
 ): string | undefined {
   const text = value.trim();
-  if (text === '') {
+  if (!VISIBLE_CHARACTER_PATTERN.test(text)) {
     return isRequired ? getFieldErrorMessage({ code: 'required' }) : undefined;
   }
   if (text.length < minLength) {

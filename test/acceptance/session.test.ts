@@ -49,6 +49,31 @@ it('shows a changed name in Settings', async () => {
   expect(await screen.findByText('Elena Weber')).toBeOnTheScreen();
 });
 
+it('replaces a pasted tab in a name with a space', async () => {
+  await renderApp({ user: await callFactory('createUser'), initialUrl: 'quadra://settings/name' });
+
+  await fillField('Full name', 'Elena\tWeber');
+
+  expect(screen.getByLabelText('Full name')).toHaveProp('value', 'Elena Weber');
+});
+
+it('greets a user by the name after their title', async () => {
+  await renderApp({ user: await callFactory('createUser', { displayName: 'Dr. Anna Schmidt' }) });
+
+  expect(await screen.findByRole('heading', { name: 'Anna' })).toBeOnTheScreen();
+});
+
+it('tells the only admin why the account cannot be deleted', async () => {
+  await renderApp({ user: await callFactory('createUser', { roles: ['admin'] }) });
+  await pressControl('tab', 'Settings');
+  await pressButton('Delete account');
+
+  await pressButton('Delete my account');
+  await pressButton('Yes, delete');
+
+  expect(await screen.findByText(/You are the only admin/)).toBeOnTheScreen();
+});
+
 it('asks before discarding a changed name', async () => {
   await renderApp({ user: await callFactory('createUser'), initialUrl: 'quadra://settings/name' });
   await fillField('Full name', 'Elena Weber');

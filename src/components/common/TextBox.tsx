@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, fonts, radius, sizes, spacing, useColors } from '../../config/theme';
+import { replaceControlCharacters } from '../../utils/text';
 import { Icon } from './Icon';
 
 export type TextBoxProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
@@ -18,6 +19,8 @@ export function TextBox({
   icon,
   isInvalid,
   fill = 'background',
+  multiline = false,
+  onChangeText,
   ...inputProps
 }: TextBoxProps): React.JSX.Element {
   const colors = useColors();
@@ -38,10 +41,12 @@ export function TextBox({
         aria-label={label}
         placeholderTextColor={colors.mutedText}
         // iOS scrolls the form to the caret only when the input does not scroll by itself.
-        scrollEnabled={!inputProps.multiline}
+        scrollEnabled={!multiline}
+        multiline={multiline}
+        onChangeText={text => onChangeText?.(replaceControlCharacters(text, multiline))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        style={[styles.input, multiline && styles.multilineInput]}
         {...inputProps}
       />
     </View>
