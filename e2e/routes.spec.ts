@@ -67,6 +67,15 @@ test("a guest's Home has no defects", async ({ page }) => {
   expect(await listDefects(page, consoleErrors)).toEqual([]);
 });
 
+test('UnlockSignIn has no defects', async ({ page }) => {
+  const consoleErrors = recordConsoleErrors(page);
+
+  await page.goto('/unlock?recipient=mira%40example.org&unlockKey=K7M2-QX9R-TW4D-HB6N');
+
+  await waitUntilLoaded(page, 'UnlockSignIn', 'One more step');
+  expect(await listDefects(page, consoleErrors)).toEqual([]);
+});
+
 test('CodeEntry has no defects', async ({ page }) => {
   const consoleErrors = recordConsoleErrors(page);
 

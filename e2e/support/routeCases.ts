@@ -31,6 +31,7 @@ type SeparateRoute =
   | 'RequestForm'
   | 'Welcome'
   | 'CodeEntry'
+  | 'UnlockSignIn'
   | 'DisplayName'
   | 'ImportDetail'
   | 'ImportColumns';

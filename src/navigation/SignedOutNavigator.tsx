@@ -3,6 +3,7 @@ import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useGuestMode } from '../hooks/auth/useGuestMode';
 import { useHasAccessToken } from '../hooks/auth/useSessionUser';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { UnlockSignInScreen } from '../screens/auth/UnlockSignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { GuestHomeScreen } from '../screens/home/GuestHomeScreen';
 import { GuestBackgroundSync } from './BackgroundSync';
@@ -57,6 +58,7 @@ export function SignedOutNavigator(): React.JSX.Element {
         <Stack.Group navigationKey={isGuest ? 'guest' : 'welcome'}>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} getId={getRouteId} />
+          <Stack.Screen name="UnlockSignIn" component={UnlockSignInScreen} getId={getRouteId} />
         </Stack.Group>
       </Stack.Navigator>
       {isGuest && isReady && <ReminderHandler />}

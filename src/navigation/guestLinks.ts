@@ -16,12 +16,23 @@ const PUBLIC_ROUTES: (keyof StackParamList)[] = [
 /** These show one of the caller's records, which only a guest with a token can have. */
 const OWN_RECORD_ROUTES: (keyof StackParamList)[] = ['RequestDetail', 'Thread'];
 
+/** The link is not in LINK_CONFIG, because a signed-in user has no such screen. */
+function resolveUnlockLink(path: string): ReturnType<typeof getStateFromPath> {
+  const route = getStateFromPath(path, { screens: { UnlockSignIn: 'unlock' } })?.routes[0];
+  const { recipient, unlockKey }: Record<string, unknown> = { ...route?.params };
+  if (!route || typeof recipient !== 'string' || typeof unlockKey !== 'string') {
+    return undefined;
+  }
+  const guestRoutes = useSessionStore.getState().isGuest ? [{ name: 'Tabs' }] : [];
+  return { routes: [...guestRoutes, { name: 'Welcome' }, route] };
+}
+
 /** Resolves a link while nobody is signed in. One that needs a user is deferred until sign-in. */
 export function resolveSignedOutLink(path: string): ReturnType<typeof getStateFromPath> {
   const state = getStateFromPath(path, LINK_CONFIG);
   const routeName = state && findFocusedRoute(state)?.name;
   if (!routeName || routeName === 'Home') {
-    return undefined;
+    return resolveUnlockLink(path);
   }
 
   const { isGuest, accessToken } = useSessionStore.getState();

@@ -31,7 +31,8 @@ export type TabParamList = {
 
 type CoreParamList = {
   Welcome: undefined;
-  CodeEntry: { kind: ContactKind; recipient: string };
+  CodeEntry: { kind: ContactKind; recipient: string; unlockKey?: string };
+  UnlockSignIn: { recipient: string; unlockKey?: string };
   DisplayName: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EditName: undefined;

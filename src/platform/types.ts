@@ -8,6 +8,9 @@ export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(accessToken: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** The tokens of ended sessions that the server has not revoked yet. */
+  getSignedOutTokens(): Promise<string[]>;
+  setSignedOutTokens(accessTokens: string[]): Promise<void>;
 }
 
 export interface NetworkMonitor {

@@ -88,7 +88,9 @@ export function configureApiClient(baseUrl: string, onUnauthorized: () => void):
 
   apiClient.interceptors.request.clear();
   apiClient.interceptors.request.use(request => {
-    request.headers.set(getAuthorizationHeaders());
+    if (!request.headers.hasAuthorization()) {
+      request.headers.set(getAuthorizationHeaders());
+    }
     request.sendState = { sentAtMs: Date.now(), wasOnline: onlineManager.isOnline() };
     return request;
   });

@@ -6,12 +6,13 @@ import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import type { RequestBody, Session } from '../types/api';
 import { Mutex } from '../utils/mutex';
-import { createGuestToken, verifyCode } from './api/authService';
+import { createGuestToken, revokeAccessToken, verifyCode } from './api/authService';
 import { claimDraftPhotos, removeDraftPhotos } from './draftPhotos';
 import { eraseDownloads } from './offlineFiles';
 import { eraseQueryCache } from './queryCache';
 import { claimItems, removeItems } from './queue/items';
 import { removeAllReminders } from './reminders';
+import { scheduleRevocation } from './tokenRevocation';
 
 // A guest token that was issued during a sign-in would own records that are never merged.
 const tokenMutex = new Mutex();
@@ -93,6 +94,21 @@ export async function endSession(platform: Platform): Promise<void> {
     removeDraftPhotos(platform.fileStore, () => true),
     expireSession(platform),
   ]);
+}
+
+/** Ends the session on the phone at once, and on the server as soon as that is reachable. */
+export async function signOut(platform: Platform): Promise<void> {
+  const { accessToken } = useSessionStore.getState();
+  try {
+    if (accessToken) {
+      // If the keychain cannot be written, the only attempt is made now.
+      await scheduleRevocation(platform.tokenStorage, accessToken).catch(() =>
+        revokeAccessToken(accessToken),
+      );
+    }
+  } finally {
+    await endSession(platform);
+  }
 }
 
 /** Restores the stored session and queue without a network request. */

@@ -26,6 +26,7 @@ export async function postFile<Response>(
   const { data } = await apiClient.postForm<Response>(path, body, {
     params,
     timeout: UPLOAD_TIMEOUT_MS,
+    isRepeatable: true,
     // React Native on Android can report more bytes than the total.
     onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1) * 100),
   });

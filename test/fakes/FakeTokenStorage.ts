@@ -2,6 +2,7 @@ import type { TokenStorage } from '../../src/platform/types';
 
 export class FakeTokenStorage implements TokenStorage {
   private accessToken: string | null = null;
+  private signedOutTokens: string[] = [];
 
   async getToken() {
     return this.accessToken;
@@ -13,5 +14,13 @@ export class FakeTokenStorage implements TokenStorage {
 
   async clearToken() {
     this.accessToken = null;
+  }
+
+  async getSignedOutTokens() {
+    return this.signedOutTokens;
+  }
+
+  async setSignedOutTokens(accessTokens: string[]) {
+    this.signedOutTokens = accessTokens;
   }
 }

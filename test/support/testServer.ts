@@ -58,3 +58,13 @@ export async function callApi(user, method, path, body?) {
 export async function submitCheckout(checkoutUrl, action) {
   await sendRequest(`${checkoutUrl}/${action}`, { method: 'POST' });
 }
+
+/** Uses up the codes of `email`, as someone else could, and returns the unlock link and its key. */
+export async function lockSignIn(email) {
+  const requestCode = () => callApi({}, 'POST', '/auth/code/request', { email });
+  await Promise.all(Array.from({ length: 10 }, requestCode));
+  await requestCode();
+  const [{ text }] = await listMessages(email);
+  const [unlockUrl] = text.match(/quadra:\S+/);
+  return { unlockUrl, unlockKey: new URL(unlockUrl).searchParams.get('unlockKey') };
+}

@@ -5,6 +5,7 @@ import type { Platform } from '../../platform/types';
 import { configureApiClient } from '../../services/apiClient';
 import { monitorConnectivity } from '../../services/connectivity';
 import { discardGuestToken, expireSession, restoreSession } from '../../services/session';
+import { startRevocationRetries } from '../../services/tokenRevocation';
 import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../utils/toasts';
 
@@ -27,6 +28,8 @@ export function useAppStartup(platform: Platform, apiBaseUrl: string): boolean {
   }, [platform, apiBaseUrl]);
 
   useEffect(() => monitorConnectivity(platform.networkMonitor), [platform]);
+
+  useEffect(() => startRevocationRetries(platform.tokenStorage), [platform]);
 
   useEffect(
     () => platform.appLifecycle.subscribe(isForeground => focusManager.setFocused(isForeground)),

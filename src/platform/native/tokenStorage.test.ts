@@ -44,3 +44,15 @@ it('prevents the token from migrating to another device', async () => {
 
   expect(setGenericPassword.mock.lastCall[2].accessible).toMatch(/ThisDeviceOnly$/);
 });
+
+it('maps a missing entry of signed-out tokens to an empty list', async () => {
+  expect(await tokenStorage.getSignedOutTokens()).toEqual([]);
+});
+
+it('keeps the signed-out tokens when the token is cleared', async () => {
+  await tokenStorage.setSignedOutTokens(['first', 'second']);
+
+  await tokenStorage.clearToken();
+
+  expect(await tokenStorage.getSignedOutTokens()).toEqual(['first', 'second']);
+});

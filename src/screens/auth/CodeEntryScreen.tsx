@@ -3,20 +3,34 @@ import { CodeEntryForm } from '../../components/auth/CodeEntryForm';
 import { ScreenHeader } from '../../components/common';
 import { useRequestCode, useVerifyCode } from '../../hooks/auth/useSignIn';
 import type { ScreenProps } from '../../navigation/types';
+import { hasErrorCode } from '../../utils/apiError';
+import { replaceScreen } from '../../utils/navigation';
 
-export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): React.JSX.Element {
+export function CodeEntryScreen({
+  navigation,
+  route,
+}: ScreenProps<'CodeEntry'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { kind, recipient } = route.params;
+  const { kind, recipient, unlockKey } = route.params;
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
+
+  function handleError(error: unknown): never {
+    if (hasErrorCode(error, 'sign_in_locked')) {
+      replaceScreen(navigation, 'UnlockSignIn', { recipient });
+    }
+    throw error;
+  }
 
   return (
     <CodeEntryForm
       header={<ScreenHeader title={t('auth.enterCode')} />}
       delivery={route.params}
       submitLabel={t('auth.signIn')}
-      onSubmit={code => verifyCode.mutateAsync({ [kind]: recipient, code })}
-      onResend={() => requestCode.mutateAsync({ [kind]: recipient })}
+      onSubmit={code =>
+        verifyCode.mutateAsync({ [kind]: recipient, unlockKey, code }).catch(handleError)
+      }
+      onResend={() => requestCode.mutateAsync({ [kind]: recipient, unlockKey }).catch(handleError)}
     />
   );
 }

@@ -12,6 +12,7 @@ import { useRequestCode } from '../../hooks/auth/useSignIn';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { ContactKind, ScreenProps } from '../../navigation/types';
 import { clearDeferredLink, useDeferredLinkStore } from '../../stores/deferredLinkStore';
+import { hasErrorCode } from '../../utils/apiError';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -45,8 +46,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
   }
 
   async function sendCode(kind: ContactKind, recipient: string): Promise<void> {
-    await requestCode.mutateAsync({ [kind]: recipient });
-    navigation.navigate('CodeEntry', { kind, recipient });
+    try {
+      await requestCode.mutateAsync({ [kind]: recipient });
+      navigation.navigate('CodeEntry', { kind, recipient });
+    } catch (error) {
+      if (!hasErrorCode(error, 'sign_in_locked')) {
+        throw error;
+      }
+      navigation.navigate('UnlockSignIn', { recipient });
+    }
   }
 
   return (

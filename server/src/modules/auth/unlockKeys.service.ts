@@ -23,8 +23,8 @@ function generateKey(): string {
   ).join('-');
 }
 
-function composeUnlockText({ kind, value: recipient }: Contact, unlockKey: string): string {
-  const query = new URLSearchParams({ kind, recipient, unlockKey }).toString();
+function composeUnlockText(recipient: string, unlockKey: string): string {
+  const query = new URLSearchParams({ recipient, unlockKey }).toString();
   return [
     'There were too many attempts to sign in to Quadra as you, so we paused them.',
     `To sign in now, open this link on your phone:\nquadra://unlock?${query}`,
@@ -99,7 +99,7 @@ export class UnlockKeyService {
     await this.oneTimeCodeService.sendMessage(
       contact,
       'Unlock your Quadra sign-in',
-      composeUnlockText(contact, unlockKey),
+      composeUnlockText(contact.value, unlockKey),
     );
   }
 
