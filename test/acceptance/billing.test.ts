@@ -24,7 +24,7 @@ describe('issuing', () => {
     expect(body.items).toMatchObject([{ amount: '1250.50' }]);
   });
 
-  it('refuses an amount whose separator is ambiguous', async () => {
+  it('rejects an amount whose separator is ambiguous', async () => {
     await renderAsManager('staff/school/billing/new');
     await fillInvoice('1.250');
 
@@ -206,7 +206,7 @@ describe('access', () => {
     ['billing', 'New invoice'],
     ['billing/new', 'Issue invoice'],
     ['import/invoices', 'Choose a file'],
-  ])('refuses staff who open a link to %s', async (path, actionName) => {
+  ])('rejects staff who open a link to %s', async (path, actionName) => {
     const user = await callFactory('createStaff', { section: 'school' });
 
     await renderApp({ user, initialUrl: `quadra://staff/school/${path}` });
@@ -215,7 +215,7 @@ describe('access', () => {
     expect(screen.queryByRole('button', { name: actionName })).not.toBeOnTheScreen();
   });
 
-  it('refuses a parent who opens a link to void their own invoice', async () => {
+  it('rejects a parent who opens a link to void their own invoice', async () => {
     const { parent, invoice } = await callFactory('createParentWithInvoice');
 
     await renderApp({ user: parent, initialUrl: `quadra://invoices/${invoice.id}/void` });

@@ -184,7 +184,7 @@ describe('editing', () => {
     ['topic', 41],
     ['title', 121],
     ['body', 10_001],
-  ])('refuses a %s of %d characters', async (field, length) => {
+  ])('rejects a %s of %d characters', async (field, length) => {
     const response = await postArticle(await createEditor(), { [field]: 'a'.repeat(length) });
 
     expect(response.body.fieldErrors[field].code).toBe('too_long');
@@ -201,7 +201,7 @@ describe('editing', () => {
     expect(await listTitles({ search: 'weekday' })).toEqual(['Clinic']);
   });
 
-  it.each(['get', 'put', 'delete'])('answers %s on a removed article with 404', async method => {
+  it.each(['get', 'put', 'delete'])('for %s on a removed article, returns 404', async method => {
     const article = await factories.createArticle();
     const client = requestAs(await createEditor());
     await client.delete(`/articles/${article.id}`).expect(204);
@@ -209,11 +209,11 @@ describe('editing', () => {
     expect((await client[method](`/articles/${article.id}`).send(FIELDS)).status).toBe(404);
   });
 
-  it('refuses a new article from a school manager', async () => {
+  it('rejects a new article from a school manager', async () => {
     expect((await postArticle(await factories.createManager())).status).toBe(403);
   });
 
-  it.each(['put', 'delete'])('refuses %s from a school manager', async method => {
+  it.each(['put', 'delete'])('rejects %s from a school manager', async method => {
     const article = await factories.createArticle();
     const client = requestAs(await factories.createManager());
 

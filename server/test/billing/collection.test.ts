@@ -50,7 +50,7 @@ describe('voiding', () => {
     expect(await getInvoiceStatus(parent, miaInvoice)).toBe('unpaid');
   });
 
-  it('refuses a paid invoice', async () => {
+  it('rejects a paid invoice', async () => {
     const { manager, invoice } = await createManagedInvoice({ status: 'paid' });
 
     const response = await postInvoiceAction(manager, invoice, 'void', REASON);
@@ -62,7 +62,7 @@ describe('voiding', () => {
     [0, 422],
     [300, 204],
     [301, 422],
-  ])('answers a reason of %i characters with %i', async (length, expectedStatus) => {
+  ])('for a reason of %i characters, returns %i', async (length, expectedStatus) => {
     const { manager, invoice } = await createManagedInvoice();
 
     const response = await postInvoiceAction(manager, invoice, 'void', {
@@ -157,14 +157,14 @@ describe('reversing a payment', () => {
     expect(refundDue).toBe(false);
   });
 
-  it('refuses a second reversal', async () => {
+  it('rejects a second reversal', async () => {
     const { manager, invoice } = await createManagedInvoice({ status: 'recorded' });
     await reversePayment(manager, invoice);
 
     expect((await reversePayment(manager, invoice)).body.code).toBe('payment_not_reversible');
   });
 
-  it('refuses an online payment', async () => {
+  it('rejects an online payment', async () => {
     const { manager, invoice } = await createManagedInvoice({ status: 'paid' });
 
     const response = await reversePayment(manager, invoice, 'payment_succeeded');
@@ -203,7 +203,7 @@ describe('marking a refund', () => {
     ]);
   });
 
-  it('refuses the payment that paid the invoice', async () => {
+  it('rejects the payment that paid the invoice', async () => {
     const { manager, invoice } = await createManagedInvoice({ status: 'paid' });
 
     expect((await markRefunded(manager, invoice)).body.code).toBe('refund_not_due');

@@ -88,7 +88,7 @@ describe('POST /invoices', () => {
     ['a price with three decimals', { lines: [{ ...LINE, price: '1.005' }] }, 422],
     ['31 February', { dueDate: '2027-02-31' }, 422],
     ['an unknown account', { billingAccountId: randomUUID() }, 404],
-  ])('answers a request with %s', async (_description, overrides, expectedStatus) => {
+  ])('returns the expected status for %s', async (_description, overrides, expectedStatus) => {
     const { billingAccountId } = await factories.createParent();
 
     const response = await issueInvoice(await factories.createManager(), {
@@ -103,7 +103,7 @@ describe('POST /invoices', () => {
     ['staff', 'school', 403],
     ['manager', 'office', 404],
     ['member', 'school', 404],
-  ])('refuses role %s of section %s with %i', async (role, section, expectedStatus) => {
+  ])('rejects role %s of section %s with %i', async (role, section, expectedStatus) => {
     const { billingAccountId } = await factories.createParent();
 
     const response = await issueInvoice(await factories.createMember({ role, section }), {

@@ -111,7 +111,7 @@ describe('POST /invoices/:id/remind', () => {
   it.each([
     ['2027-01-08T23:59+01:00', 409],
     ['2027-01-09T00:00+01:00', 204],
-  ])('answers a second reminder at %s with %i', async (time, expectedStatus) => {
+  ])('for a second reminder at %s, returns %i', async (time, expectedStatus) => {
     const { manager, invoice } = await createManagedInvoice();
     await postInvoiceAction(manager, invoice, 'remind');
     clock.setTime(time);

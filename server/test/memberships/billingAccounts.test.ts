@@ -65,13 +65,13 @@ it.each([
   ['6 contacts', 422, { contactEmails: Array.from({ length: 6 }, generateEmail) }],
   ['an unknown class', 422, { classId: randomUUID() }],
   ['a section without billing', 422, { section: 'expert' }],
-])('answers %s with %i', async (_description, expectedStatus, overrides) => {
+])('for %s, returns %i', async (_description, expectedStatus, overrides) => {
   const response = await createAccount(await factories.createAdmin(), overrides);
 
   expect(response.status).toBe(expectedStatus);
 });
 
-it('refuses a class outside the school', async () => {
+it('rejects a class outside the school', async () => {
   const { id: classId } = await factories.createClass();
 
   const response = await createAccount(await factories.createAdmin(), {
@@ -82,7 +82,7 @@ it('refuses a class outside the school', async () => {
   expect(response.body.fieldErrors.classId.code).toBe('class_unknown');
 });
 
-it('refuses to create an account with an external id in use', async () => {
+it('rejects a request to create an account with an external id in use', async () => {
   const { externalId } = await factories.createBillingAccount();
 
   const response = await createAccount(await factories.createManager(), { externalId });
@@ -90,7 +90,7 @@ it('refuses to create an account with an external id in use', async () => {
   expect(response.body.fieldErrors.externalId.code).toBe('external_id_taken');
 });
 
-it('refuses to change an external id to one in use', async () => {
+it('rejects a request to change an external id to one in use', async () => {
   const { externalId } = await factories.createBillingAccount();
   const account = await factories.createBillingAccount();
 
@@ -110,7 +110,7 @@ it.each([
   ['school', 'staff', 403],
   ['school', 'member', 404],
   ['office', 'manager', 404],
-])('answers an update by the %s %s with %i', async (section, role, expectedStatus) => {
+])('for an update by the %s %s, returns %i', async (section, role, expectedStatus) => {
   const account = await factories.createBillingAccount();
 
   const response = await updateAccount(await factories.createMember({ section, role }), account);

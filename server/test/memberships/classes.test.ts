@@ -13,7 +13,7 @@ it('renames a class and assigns its mentor', async () => {
   expect(response.body).toMatchObject({ id, name: '6B', mentorName: 'Ingrid Larsen' });
 });
 
-it('refuses a parent as mentor', async () => {
+it('rejects a parent as mentor', async () => {
   const client = requestAs(await factories.createManager());
   const parent = await factories.createParent();
 
@@ -22,7 +22,7 @@ it('refuses a parent as mentor', async () => {
   expect(response.body.fieldErrors.mentorId.code).toBe('mentor_unknown');
 });
 
-it('refuses a name that differs from another only in case', async () => {
+it('rejects a name that differs from another only in case', async () => {
   const client = requestAs(await factories.createManager());
   await factories.createClass({ name: '3C' });
 
@@ -34,7 +34,7 @@ it('refuses a name that differs from another only in case', async () => {
 it.each([
   [40, 201],
   [41, 422],
-])('answers a name of %i characters with %i', async (length, expectedStatus) => {
+])('for a name of %i characters, returns %i', async (length, expectedStatus) => {
   const client = requestAs(await factories.createManager());
 
   const response = await client.post('/classes').send({ name: 'a'.repeat(length) });
@@ -61,7 +61,7 @@ it('deletes an empty class', async () => {
   expect(await listSchoolItems(manager, '/classes', { search: name })).toEqual([]);
 });
 
-it('refuses to delete a class that has a student', async () => {
+it('rejects a request to delete a class that has a student', async () => {
   const client = requestAs(await factories.createManager());
   const { id } = await factories.createClass();
   await factories.createBillingAccount({ classId: id });
@@ -84,7 +84,7 @@ it.each([
   ['delete', 'staff', 403],
   ['get', 'member', 404],
   ['delete', 'member', 404],
-])('answers %s by role %s with %i', async (method, role, expectedStatus) => {
+])('for %s by role %s, returns %i', async (method, role, expectedStatus) => {
   const { id, name } = await factories.createClass();
   const client = requestAs(await factories.createMember({ role }));
 

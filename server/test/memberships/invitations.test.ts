@@ -52,13 +52,13 @@ it.each([
   ['apartment', 'member', 'billingAccountId'],
   ['office', 'parent', 'role'],
   ['city', 'member', 'role'],
-])('refuses section %s, role %s without an account at %s', async (section, role, field) => {
+])('rejects section %s, role %s without an account at %s', async (section, role, field) => {
   const response = await createInvitation(await factories.createAdmin(), { section, role });
 
   expect(response.body.fieldErrors).toHaveProperty(field);
 });
 
-it('refuses a billing account for role staff', async () => {
+it('rejects a billing account for role staff', async () => {
   const { id: billingAccountId } = await factories.createBillingAccount();
   const manager = await factories.createManager();
 

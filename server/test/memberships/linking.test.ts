@@ -43,13 +43,13 @@ it.each([
   [' - ', 'invitation_unknown'],
   ['', 'required'],
   ['A\u0000', 'invalid'],
-])('refuses the input %j with %s', async (input, expectedCode) => {
+])('rejects the input %j with %s', async (input, expectedCode) => {
   const response = await linkMembership(await factories.createUser(), input);
 
   expect(response.body.fieldErrors.code.code).toBe(expectedCode);
 });
 
-it.each(['used', 'withdrawn'])('refuses a %s invitation', async status => {
+it.each(['used', 'withdrawn'])('rejects a %s invitation', async status => {
   const { code } = await factories.createInvitation({ status });
 
   const response = await linkMembership(await factories.createUser(), code);
@@ -60,7 +60,7 @@ it.each(['used', 'withdrawn'])('refuses a %s invitation', async status => {
 it.each([
   [30 * DAY_MS - 1, 201],
   [30 * DAY_MS, 422],
-])('answers a code that is %i ms old with %i', async (ageMs, expectedStatus) => {
+])('for a code that is %i ms old, returns %i', async (ageMs, expectedStatus) => {
   const { body: invitation } = await requestAs(await factories.createManager())
     .post('/invitations')
     .send({ section: 'school', role: 'staff' });
@@ -100,7 +100,7 @@ it('keeps the code usable after an existing member of the account entered it', a
   expect(response.status).toBe(201);
 });
 
-it('refuses a second membership with the same role and no account', async () => {
+it('rejects a second membership with the same role and no account', async () => {
   const { code } = await factories.createInvitation({ role: 'staff', billingAccountId: null });
 
   const response = await linkMembership(await factories.createMember({ role: 'staff' }), code);

@@ -7,7 +7,7 @@ import { factories, requestAs } from '../support/testServer.js';
 const LIST_PATHS = ['/memberships', '/invitations', '/billing-accounts', '/classes'];
 const STAFF_PATHS = [...LIST_PATHS, '/memberships/totals', '/invitations/options'];
 
-it.each(STAFF_PATHS)('refuses %s to a parent', async path => {
+it.each(STAFF_PATHS)('rejects %s to a parent', async path => {
   const response = await requestAs(await factories.createParent()).get(`${path}?section=school`);
 
   expect(response.status).toBe(403);

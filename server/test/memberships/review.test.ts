@@ -73,7 +73,7 @@ it.each([
 it.each([
   [500, 'not_found'],
   [501, 'validation_failed'],
-])('answers a batch of %i unknown ids with %s', async (count, expectedCode) => {
+])('for a batch of %i unknown ids, returns %s', async (count, expectedCode) => {
   const members = Array.from({ length: count }, () => ({ membershipId: randomUUID() }));
 
   const response = await reviewMembers(await factories.createManager(), 'approve', members);

@@ -88,6 +88,8 @@ export function BillingAccountForm({
   return (
     <FormLayout
       form={form}
+      // A merged list can be too long, and the error goes to its first surplus address.
+      fieldNames={{ contactEmails: `contactEmails.${limits.contactEmailMaxCount}` }}
       header={<ScreenHeader title={t(`accounts.${kind}.${account ? 'edit' : 'new'}`)} />}
       remoteChanges={remoteChanges}
       submitLabel={t(account ? 'common.save' : `accounts.${kind}.add`)}

@@ -13,6 +13,9 @@ import type {
 import type { Invoice } from '../../types/invoices';
 import { apiClient, postCreation } from '../apiClient';
 
+// An import can have 20,000 invoices.
+const VOID_BATCH_TIMEOUT_MS = 120_000;
+
 export async function getBillingTotals(params: BillingPeriod): Promise<BillingTotals> {
   const { data } = await apiClient.get<BillingTotals>('/billing/totals', { params });
   return data;
@@ -62,9 +65,11 @@ export async function getInvoiceBatch(batchId: string): Promise<InvoiceBatch> {
 }
 
 export async function voidInvoiceBatch(batchId: string, reason: string): Promise<VoidedInvoices> {
-  const { data } = await apiClient.post<VoidedInvoices>(`/invoice-batches/${batchId}/void`, {
-    reason,
-  });
+  const { data } = await apiClient.post<VoidedInvoices>(
+    `/invoice-batches/${batchId}/void`,
+    { reason },
+    { timeout: VOID_BATCH_TIMEOUT_MS },
+  );
   return data;
 }
 
