@@ -86,7 +86,7 @@ describe('start-up', () => {
     expect(createDocumentSigner({})).toBeNull();
   });
 
-  it('refuses a key without a certificate', () => {
+  it('rejects a key without a certificate', () => {
     expect(() => createDocumentSigner({ SIGNING_KEY_FILE: 'key.pem' })).toThrow(
       'SIGNING_CERTIFICATE_FILE: Required',
     );
@@ -100,13 +100,13 @@ describe('start-up', () => {
     ).toThrow(`SIGNING_KEY_FILE "${path}" is not a readable file`);
   });
 
-  it('refuses the key of another certificate', () => {
+  it('rejects the key of another certificate', () => {
     const credentials = { ...generateCredentials(), keyPem: generateCredentials().keyPem };
 
     expect(() => configureSigner(credentials)).toThrow('does not match the first certificate');
   });
 
-  it('refuses an encrypted key', () => {
+  it('rejects an encrypted key', () => {
     const credentials = generateCredentials();
     const keyPem = createPrivateKey(credentials.keyPem).export({
       type: 'pkcs8',
@@ -122,13 +122,13 @@ describe('start-up', () => {
     ['keyPem', 'text', 'not an unencrypted PEM private key'],
     ['certificatePem', 'text', 'has no PEM certificate'],
     ['certificatePem', '-----BEGIN CERTIFICATE-----\nAAAA\n-----END CERTIFICATE-----', 'malformed'],
-  ])('refuses %s with content %j', (name, content, expectedMessage) => {
+  ])('rejects %s with content %j', (name, content, expectedMessage) => {
     expect(() => configureSigner({ ...generateCredentials(), [name]: content })).toThrow(
       expectedMessage,
     );
   });
 
-  it.each(['rsa:1024', 'ed25519'])('refuses key type %s', keyType => {
+  it.each(['rsa:1024', 'ed25519'])('rejects key type %s', keyType => {
     expect(() => configureSigner(generateCredentials({ keyType }))).toThrow('must be an RSA key');
   });
 

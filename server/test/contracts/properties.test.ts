@@ -61,7 +61,7 @@ describe('POST /properties', () => {
     expect(response.body.fieldErrors.label.code).toBe('property_label_taken');
   });
 
-  it('answers staff with 403', async () => {
+  it('returns 403 for staff', async () => {
     const staff = await factories.createMember({ section, role: 'staff' });
 
     expect((await postProperty(staff)).status).toBe(403);
@@ -83,7 +83,7 @@ describe('GET /properties', () => {
     ]);
   });
 
-  it('answers a tenant with 403', async () => {
+  it('returns 403 for a tenant', async () => {
     const tenant = await factories.createTenant();
 
     expect((await requestAs(tenant).get('/properties').query({ section })).status).toBe(403);
@@ -102,7 +102,7 @@ describe('GET /properties/:id', () => {
     expect(response.body.hasActiveContract).toBe(expected);
   });
 
-  it('answers another tenant with 404', async () => {
+  it('returns 404 for another tenant', async () => {
     const { property } = await factories.createTenantWithContract();
     const otherTenant = await factories.createTenant();
 
@@ -122,7 +122,7 @@ describe('changing a property', () => {
     expect(response.body.property.area).toBe('70.00');
   });
 
-  it.each(['put', 'delete'])("answers its tenant's %s with 403", async method => {
+  it.each(['put', 'delete'])("returns 403 for its tenant's %s", async method => {
     const { tenant, property } = await factories.createTenantWithContract();
 
     const response = await requestAs(tenant)[method](`/properties/${property.id}`).send(property);
@@ -139,7 +139,7 @@ describe('changing a property', () => {
     expect((await requestAs(manager).get(path)).status).toBe(404);
   });
 
-  it('refuses to delete the property of an ended contract', async () => {
+  it('rejects to delete the property of an ended contract', async () => {
     const { property } = await factories.createTenantWithContract({ endDate: '2026-12-31' });
 
     const response = await requestAs(await createManager()).delete(`/properties/${property.id}`);
@@ -147,7 +147,7 @@ describe('changing a property', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'property_has_contract' });
   });
 
-  it('refuses to delete the property of a billing account', async () => {
+  it('rejects to delete the property of a billing account', async () => {
     const property = await factories.createProperty();
     await factories.createBillingAccount({ section, propertyId: property.id });
 

@@ -26,7 +26,7 @@ describe.each(['', '/pdf'])('access to GET /contracts/:id%s', suffix => {
     ['apartment', 'manager', 200],
     ['apartment', 'executor', 404],
     ['office', 'manager', 404],
-  ])('answers a %s %s with %i', async (section, role, expectedStatus) => {
+  ])('returns %i for a %s %s', async (section, role, expectedStatus) => {
     const { contract } = await factories.createTenantWithContract();
     const user = await factories.createMember({ section, role });
 
@@ -39,7 +39,7 @@ describe.each(['', '/pdf'])('access to GET /contracts/:id%s', suffix => {
     ['active', 200],
     ['pending', 404],
     ['revoked', 404],
-  ])('answers a tenant whose membership is %s with %i', async (status, expectedStatus) => {
+  ])('returns %i for a tenant whose membership is %s', async (status, expectedStatus) => {
     const { tenant, contract } = await factories.createTenantWithContract();
     await factories.setMembershipStatus({ membershipId: tenant.membershipId, status });
 
@@ -48,7 +48,7 @@ describe.each(['', '/pdf'])('access to GET /contracts/:id%s', suffix => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('answers another tenant with 404', async () => {
+  it('returns 404 for another tenant', async () => {
     const { contract } = await factories.createTenantWithContract();
     const otherTenant = await factories.createTenant();
 
@@ -57,7 +57,7 @@ describe.each(['', '/pdf'])('access to GET /contracts/:id%s', suffix => {
     expect(response.status).toBe(404);
   });
 
-  it('answers 401 without a token', async () => {
+  it('returns 401 without a token', async () => {
     expect((await api.get(`/contracts/${randomUUID()}${suffix}`)).status).toBe(401);
   });
 });
@@ -109,7 +109,7 @@ describe('GET /contracts/:id/pdf', () => {
     expect(Buffer.from(firstChunk).toString()).toBe('%PDF');
   });
 
-  it('answers 304 to the current ETag', async () => {
+  it('returns 304 to the current ETag', async () => {
     const { tenant, contract } = await factories.createTenantWithContract();
     const path = `/contracts/${contract.id}/pdf`;
     const { headers } = await requestAs(tenant).head(path).expect(200);
@@ -197,7 +197,7 @@ describe('GET /contracts', () => {
     ['scope=section', 422],
     ['cursor=abc', 422],
     ['search=%00', 422],
-  ])("answers a tenant's query %s with %i", async (query, expectedStatus) => {
+  ])("returns %i for a tenant's query %s", async (query, expectedStatus) => {
     const response = await requestAs(await factories.createTenant()).get(`/contracts?${query}`);
 
     expect(response.status).toBe(expectedStatus);

@@ -145,7 +145,7 @@ describe('POST /contracts', () => {
     expect((await postContract({ pdfUrl: photo.url })).status).toBe(422);
   });
 
-  it('answers staff with 403', async () => {
+  it('returns 403 for staff', async () => {
     const { postContract } = await prepareContract();
     const staff = await factories.createMember({ section: 'apartment', role: 'staff' });
 
@@ -170,7 +170,7 @@ describe.each([
   it.each([
     ['apartment', 'staff', 403],
     ['office', 'manager', 404],
-  ])('answers a %s %s with %i', async (section, role, expectedStatus) => {
+  ])('returns %i for a %s %s', async (section, role, expectedStatus) => {
     const { path, body } = await addContract();
     const user = await factories.createMember({ section, role });
 
@@ -179,7 +179,7 @@ describe.each([
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('answers the tenant with 403', async () => {
+  it('returns 403 for the tenant', async () => {
     const { tenant, path, body } = await addContract();
 
     expect((await requestAs(tenant)[method](`${path}${suffix}`).send(body)).status).toBe(403);
@@ -246,7 +246,7 @@ describe('ending a contract', () => {
     });
   });
 
-  it('answers 409 when it has already ended', async () => {
+  it('returns 409 when it has already ended', async () => {
     const { manager, path } = await addContract();
     await requestAs(manager).post(`${path}/end`);
 

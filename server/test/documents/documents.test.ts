@@ -57,7 +57,7 @@ describe('POST /documents', () => {
     ]);
   });
 
-  it('answers concurrent replays with one document', async () => {
+  it('returns one document for concurrent replays', async () => {
     const draft = await prepareDocument();
 
     const responses = await runConcurrently(5, () => sendDocument(draft).expect(201));
@@ -77,7 +77,7 @@ describe('POST /documents', () => {
     expect(Object.keys(body.fieldErrors)).toEqual([name]);
   });
 
-  it.each(['pending', 'revoked'])('refuses an expert whose membership is %s', async status => {
+  it.each(['pending', 'revoked'])('rejects an expert whose membership is %s', async status => {
     const draft = await prepareDocument();
     await factories.setMembershipStatus({ membershipId: draft.expert.membershipId, status });
 
@@ -86,7 +86,7 @@ describe('POST /documents', () => {
     expect(body.fieldErrors.expertId.code).toBe('not_an_active_expert');
   });
 
-  it('refuses a photo', async () => {
+  it('rejects a photo', async () => {
     const draft = await prepareDocument();
     const photo = await factories.createPhotoUpload({ userId: draft.staff.id });
 
@@ -209,7 +209,7 @@ describe('access', () => {
 });
 
 it.each([undefined, ' ', 'x'.repeat(1001)])(
-  'refuses to decline with an invalid reason',
+  'rejects to decline with an invalid reason',
   async reason => {
     const { expert, document } = await factories.createDocument();
 

@@ -111,7 +111,7 @@ describe('POST /documents/:id/sign', () => {
     expect(countStatuses(responses)).toEqual({ 200: 1, 409: 9 });
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('rejects a code after 10 minutes', async () => {
     const signing = await startSigning();
     clock.advanceTime(10 * MINUTE_MS);
 
@@ -120,7 +120,7 @@ describe('POST /documents/:id/sign', () => {
     expect(body.fieldErrors.code.code).toBe('code_expired');
   });
 
-  it('refuses the code of another document', async () => {
+  it('rejects the code of another document', async () => {
     const { expert, code } = await startSigning();
 
     const { body } = await submitCode(await factories.createDocument({ expert }), code);
@@ -128,7 +128,7 @@ describe('POST /documents/:id/sign', () => {
     expect(body.fieldErrors.code.code).toBe('code_incorrect');
   });
 
-  it('refuses a code that a new one replaced', async () => {
+  it('rejects a code that a new one replaced', async () => {
     const signing = await startSigning();
     await receiveCode(signing);
 
@@ -176,7 +176,7 @@ describe('the signing lock', () => {
     expect(body).toMatchObject({ status: 423, code: 'signing_locked', retryAfterSeconds: 900 });
   });
 
-  it('refuses the right code, with the remaining time', async () => {
+  it('rejects the right code, with the remaining time', async () => {
     const signing = await createLockedSigning();
     clock.advanceTime(5 * MINUTE_MS);
 
@@ -193,7 +193,7 @@ describe('the signing lock', () => {
     expect((await submitCode(signing, wrongCode)).status).toBe(423);
   });
 
-  it("refuses a new code for any of the expert's documents", async () => {
+  it("rejects a new code for any of the expert's documents", async () => {
     const { expert } = await createLockedSigning();
 
     expect((await requestCode(await factories.createDocument({ expert }))).status).toBe(423);

@@ -32,7 +32,7 @@ it('opens another thread for another user', async () => {
   expect(await openThread(await factories.createUser())).not.toBe(await openThread(reader));
 });
 
-it("refuses the listing's own expert", async () => {
+it("rejects the listing's own expert", async () => {
   expect((await postContact(expert)).status).toBe(403);
 });
 

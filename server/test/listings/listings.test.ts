@@ -111,7 +111,7 @@ describe('the public list', () => {
     },
   );
 
-  it('refuses a guest', async () => {
+  it('rejects a guest', async () => {
     expect((await requestAs(await factories.createGuest()).get('/listings')).status).toBe(403);
   });
 });
@@ -122,7 +122,7 @@ describe('creating', () => {
     [5, 201],
     [100, 201],
     [101, 422],
-  ])('answers a title of %i characters with %i', async (length, expectedStatus) => {
+  ])('returns %i for a title of %i characters', async (length, expectedStatus) => {
     expect((await postListing({ title: ` ${'a'.repeat(length)} ` })).status).toBe(expectedStatus);
   });
 
@@ -131,7 +131,7 @@ describe('creating', () => {
     ['title', 'Two\nlines'],
     ['description', ''],
     ['description', 'a\0b'],
-  ])('refuses the %s %j', async (name, value) => {
+  ])('rejects the %s %j', async (name, value) => {
     const response = await postListing({ [name]: value });
 
     expect(Object.keys(response.body.fieldErrors)).toEqual([name]);
@@ -147,7 +147,7 @@ describe('creating', () => {
     expect((await postListing({ field: 'LAW' })).body.field).toBe('Law');
   });
 
-  it("refuses the expert section's manager", async () => {
+  it("rejects the expert section's manager", async () => {
     const manager = await factories.createManager({ section: 'expert' });
 
     expect((await postListing({}, manager)).status).toBe(403);
@@ -179,7 +179,7 @@ describe('changing', () => {
     ['put', ''],
     ['post', '/archive'],
     ['post', '/restore'],
-  ])('refuses %s /listings/:id%s from another expert', async (method, suffix) => {
+  ])('rejects %s /listings/:id%s from another expert', async (method, suffix) => {
     const client = requestAs(await factories.createMember({ section: 'expert' }));
 
     const response = await client[method](`/listings/${listing.id}${suffix}`).send(CONTENT);
@@ -193,7 +193,7 @@ describe('an archived listing', () => {
     await postAction('archive').expect(200);
   });
 
-  it('answers 404 to a reader', async () => {
+  it('returns 404 to a reader', async () => {
     expect((await requestAs(reader).get(`/listings/${listing.id}`)).status).toBe(404);
   });
 
@@ -226,7 +226,7 @@ describe('lifecycle', () => {
     expect(await listTitles()).toEqual([]);
   });
 
-  it('refuses a restore from a revoked expert', async () => {
+  it('rejects a restore from a revoked expert', async () => {
     await revokeMembership(expert);
 
     expect((await postAction('restore')).status).toBe(403);

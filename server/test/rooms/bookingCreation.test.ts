@@ -48,7 +48,7 @@ describe('POST /bookings', () => {
     ['10:00', '10:00', 'end', 'booking_too_short'],
     ['11:00', '10:00', 'end', 'booking_too_short'],
     ['09:00', '13:30', 'end', 'booking_too_long'],
-  ])('refuses %s to %s at field %s with %s', async (startTime, endTime, field, expectedCode) => {
+  ])('rejects %s to %s at field %s with %s', async (startTime, endTime, field, expectedCode) => {
     const response = await postBooking(tenant, room, startTime, endTime);
 
     expect(response.body.fieldErrors[field].code).toBe(expectedCode);
@@ -60,7 +60,7 @@ describe('POST /bookings', () => {
     ['2027-01-09T10:00:00.001Z', '2027-01-09T11:00:00.001Z', 'booking_off_step'],
     ['0000-01-01T10:00:00Z', '0000-01-01T11:00:00Z', 'invalid'],
     ['2027-01-09T10:00:00', '2027-01-09T11:00:00', 'invalid'],
-  ])('refuses the range %s to %s with %s', async (start, end, expectedCode) => {
+  ])('rejects the range %s to %s with %s', async (start, end, expectedCode) => {
     const response = await postRange(start, end);
 
     expect(response.body.fieldErrors.start.code).toBe(expectedCode);
@@ -78,7 +78,7 @@ describe('POST /bookings', () => {
     ['office', 'staff', 403],
     ['office', 'executor', 404],
     ['apartment', 'member', 404],
-  ])('answers a user who is %s %s with %i', async (section, role, expectedStatus) => {
+  ])('returns %i for a user who is %s %s', async (section, role, expectedStatus) => {
     const user = await factories.createMember({ section, role });
 
     const response = await postBooking(user, room, '11:00', '12:00');
@@ -86,7 +86,7 @@ describe('POST /bookings', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('answers 404 for an unknown room', async () => {
+  it('returns 404 for an unknown room', async () => {
     const response = await postBooking(tenant, { id: randomUUID() }, '11:00', '12:00');
 
     expect(response.status).toBe(404);
@@ -109,7 +109,7 @@ describe('POST /bookings', () => {
     expect(retry.body).toEqual(original.body);
   });
 
-  it('refuses the 101st upcoming booking of a user', async () => {
+  it('rejects the 101st upcoming booking of a user', async () => {
     await factories.createBookingSeries({ tenant, count: 100 });
 
     const response = await postBooking(tenant, room, '11:00', '12:00');

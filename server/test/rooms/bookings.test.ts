@@ -48,7 +48,7 @@ describe('GET /rooms/:id/slots', () => {
     expect(slots.filter(slot => slot.status === 'own')).toHaveLength(2);
   });
 
-  it.each(['2027-02-30', '0000-01-01', 'tomorrow', undefined])('refuses date %s', async date => {
+  it.each(['2027-02-30', '0000-01-01', 'tomorrow', undefined])('rejects date %s', async date => {
     const response = await requestAs(tenant).get(`/rooms/${room.id}/slots`).query({ date });
 
     expect(response.status).toBe(422);
@@ -89,7 +89,7 @@ describe('GET /bookings', () => {
     expect(await listOwnIds('upcoming')).toEqual([booking.id]);
   });
 
-  it('refuses a malformed cursor', async () => {
+  it('rejects a malformed cursor', async () => {
     const response = await requestAs(tenant).get('/bookings').query({ cursor: 'abc' });
 
     expect(response.status).toBe(422);
@@ -107,7 +107,7 @@ describe("other users' bookings", () => {
     ]);
   });
 
-  it('refuses the day list to a tenant', async () => {
+  it('rejects the day list to a tenant', async () => {
     const response = await requestDayList(tenant);
 
     expect(response.status).toBe(403);
@@ -130,7 +130,7 @@ describe('POST /bookings/:id/cancel', () => {
   it.each([
     ['2027-01-09T12:59:59Z', 200],
     ['2027-01-09T13:00:00Z', 409],
-  ])('at %s, for a start at 13:00Z, answers %i', async (time, expectedStatus) => {
+  ])('at %s, for a start at 13:00Z, returns %i', async (time, expectedStatus) => {
     clock.setTime(time);
 
     const response = await cancelBooking(tenant, booking);
@@ -146,7 +146,7 @@ describe('POST /bookings/:id/cancel', () => {
     expect(response.status).toBe(201);
   });
 
-  it('answers 404 to another tenant', async () => {
+  it('returns 404 to another tenant', async () => {
     const response = await cancelBooking(await factories.createOfficeTenant(), booking);
 
     expect(response.status).toBe(404);

@@ -49,7 +49,7 @@ describe('GET /rooms', () => {
     ['office', 'staff', 200],
     ['office', 'executor', 404],
     ['apartment', 'manager', 404],
-  ])('answers a user who is %s %s with %i', async (section, role, expectedStatus) => {
+  ])('returns %i for a user who is %s %s', async (section, role, expectedStatus) => {
     const user = await factories.createMember({ section, role });
 
     const response = await requestAs(user).get('/rooms');
@@ -80,7 +80,7 @@ describe('POST /rooms', () => {
     expect(retry.body).toEqual({ ...original.body, capacity: 4, version: 2 });
   });
 
-  it('refuses the name of another room', async () => {
+  it('rejects the name of another room', async () => {
     const response = await postRoom({ name: room.name.toUpperCase() });
 
     expect(response.body.fieldErrors.name.code).toBe('room_name_taken');
@@ -95,7 +95,7 @@ describe('POST /rooms', () => {
     ['openFrom', '09:15', 'invalid'],
     ['openTo', '24:30', 'invalid'],
     ['openTo', '08:30', 'room_closes_before_opening'],
-  ])('refuses %s %j with %s', async (field, value, expectedCode) => {
+  ])('rejects %s %j with %s', async (field, value, expectedCode) => {
     const response = await postRoom({ [field]: value });
 
     expect(response.body.fieldErrors[field].code).toBe(expectedCode);
@@ -130,7 +130,7 @@ describe('with 14:00 to 15:00 booked tomorrow', () => {
   it.each([
     ['shorter hours', () => putRoom({ openTo: '14:30' })],
     ['a removal', () => deleteRoom()],
-  ])('refuses %s with the number of affected bookings', async (_change, sendRequest) => {
+  ])('rejects %s with the number of affected bookings', async (_change, sendRequest) => {
     const response = await sendRequest();
 
     expect(response.body).toMatchObject({
@@ -183,7 +183,7 @@ describe('DELETE /rooms/:id', () => {
     expect(await fetchBooking(tenant, booking)).toEqual(booking);
   });
 
-  it('refuses later bookings', async () => {
+  it('rejects later bookings', async () => {
     await deleteRoom().expect(204);
 
     const response = await postBooking(tenant, room, '09:00', '10:00');
