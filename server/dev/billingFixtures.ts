@@ -5,7 +5,7 @@ import type {
   InvoiceDraft,
   InvoiceOrigin,
 } from '../src/modules/billing/issuing/invoiceCreation.service.js';
-import { getCheckout } from '../src/modules/billing/payments/checkouts.repository.js';
+import { getCheckout, updateCheckout } from '../src/modules/billing/payments/checkouts.repository.js';
 import { createServices, type Services } from '../src/services.js';
 import { loadCaller } from './callers.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
@@ -73,6 +73,19 @@ export class BillingFixtures {
     const paymentId = await this.payInvoice(payerId, invoiceId, 'open');
     await this.recordTransfer(managerId, invoiceId);
     await this.deliverWebhook(paymentId, 'succeeded');
+  }
+
+  /** Leaves an expired payment for which the provider reported `reportedAmount`. */
+  async payOtherAmount(payerId: string, invoiceId: string, reportedAmount: string): Promise<void> {
+    const paymentId = await this.payInvoice(payerId, invoiceId, 'open');
+    await updateCheckout(this.dependencies.db, paymentId, { nextCheckAt: null });
+    await this.services.paymentReviewService.requestReview({
+      paymentId,
+      reason: 'amount_mismatch',
+      reportedAmount,
+      reportedCurrency: this.dependencies.config.CURRENCY,
+    });
+    await this.services.settlementService.settlePayment(paymentId, 'expired');
   }
 
   private async deliverWebhook(paymentId: string, status: CheckoutResult['status']): Promise<void> {

@@ -6,6 +6,8 @@ export type InvoiceDetail = Schemas['InvoiceDetail'];
 export type InvoiceEvent = Schemas['InvoiceEvent'];
 export type InvoiceStatus = Schemas['InvoiceStatus'];
 export type InvoiceTotals = Schemas['InvoiceTotals'];
+export type OpenPayment = NonNullable<InvoiceDetail['openPayment']>;
+export type PaymentReview = Schemas['PaymentReview'];
 
 export type InvoiceScope = QueryParams<'getInvoiceTotals'>;
 export type InvoiceListParams = QueryParams<'listInvoices'>;

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilPushRegistered } from '../support/push';
 import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callFactory, submitCheckout } from '../support/testServer';
 
@@ -64,4 +65,49 @@ it('keeps the selection and shows the error when the checkout cannot open', asyn
 
   expect(await screen.findByText(/We couldn’t open the checkout/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Photocopy' })).not.toBeChecked();
+});
+
+it('names the other invoices before it cancels their payment', async () => {
+  await renderSelection();
+  await pressButton('Pay €1,335.60');
+  await screen.findAllByText('Pending');
+  await pressButton('Photocopy');
+
+  await pressButton('Cancel payment');
+
+  expect(
+    await screen.findByText(
+      /Spring term · Mia Novak · €1,250.50\s+Museum trip · Leo Novak · €85.00/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+/** Opens the selection of a parent who owes 12.00 and 15.00. */
+async function renderSmallSelection(firstInvoiceOverrides = {}) {
+  const { parent } = await callFactory('createParentWithInvoice', {
+    amount: '12.00',
+    ...firstInvoiceOverrides,
+  });
+  const { billingAccountId } = parent;
+  await callFactory('createInvoice', { billingAccountId, title: 'Lunches', amount: '15.00' });
+  await waitUntilPushRegistered(await renderApp({ user: parent }));
+  await pressButton('View invoices');
+  await pressButton('Pay all');
+  await screen.findByRole('button', { name: 'Pay €27.00' });
+  return { billingAccountId };
+}
+
+it('does not select an invoice that arrives while the selection is open', async () => {
+  const { billingAccountId } = await renderSmallSelection();
+
+  await callFactory('createInvoice', { billingAccountId, title: 'Ski week', amount: '900.00' });
+
+  expect(await screen.findByRole('checkbox', { name: 'Ski week' })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Pay €27.00' })).toBeEnabled();
+});
+
+it('warns about a selected invoice whose earlier payment could not be checked', async () => {
+  await renderSmallSelection({ status: 'disputed' });
+
+  expect(screen.getByText(/may already have been charged for Spring term\./)).toBeOnTheScreen();
 });

@@ -101,5 +101,46 @@ it('tells the second parent who is paying', async () => {
 
   await pressButton('Pay €1,250.50');
 
-  expect(await screen.findByText(/Daniel Weber is paying €1,250.50/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Daniel Weber started paying €1,250.50/)).toBeOnTheScreen();
+});
+
+it('tells the payer until when an abandoned checkout can be continued', async () => {
+  await renderInvoice({ status: 'pending' });
+
+  expect(
+    await screen.findByText(/^We have not received €1,250.50 yet\..* before \d\d:\d\d\.$/),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['expired', 'The checkout expired before we received a payment.'],
+  ['disputed', 'We couldn’t check an earlier payment.'],
+  ['refund_due', '€1,250.50 will be refunded.'],
+])('explains a payment that is %s to the payer', async (status, expectedText) => {
+  await renderInvoice({ status });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('a payment for which the provider reported another amount', () => {
+  async function renderReview() {
+    const { invoice } = await callFactory('createParentWithInvoice', { status: 'disputed' });
+    const manager = await callFactory('createManager');
+    await renderApp({ user: manager, initialUrl: `quadra://invoices/${invoice.id}` });
+  }
+
+  it('shows the manager that amount', async () => {
+    await renderReview();
+
+    expect(await screen.findByText(/provider reported 12.50 EUR instead/)).toBeOnTheScreen();
+  });
+
+  it('can be marked as checked', async () => {
+    await renderReview();
+
+    await pressButton('Mark as checked');
+    await pressButton('Yes, it is checked');
+
+    await waitFor(() => expect(screen.queryByText(/^Check a payment/)).not.toBeOnTheScreen());
+  });
 });

@@ -3,7 +3,12 @@ import { addDays, getToday } from '../../src/common/dates.js';
 import { findInvoice } from '../../src/modules/billing/invoices/invoices.repository.js';
 import { createUserFactories } from './users.js';
 
-const CHECKOUT_STATUSES = { pending: 'open', failed: 'declined', paid: 'succeeded' };
+const CHECKOUT_STATUSES = {
+  pending: 'open',
+  failed: 'declined',
+  paid: 'succeeded',
+  expired: 'expired',
+};
 
 export function createInvoiceFactories(dependencies) {
   const { db } = dependencies;
@@ -22,7 +27,8 @@ export function createInvoiceFactories(dependencies) {
 
   /**
    * The account's first member makes every online payment. Besides the stored statuses, `status`
-   * can be "recorded" (paid by transfer) or "refund_due" (paid by transfer and online).
+   * can be "recorded" (paid by transfer), "refund_due" (paid by transfer and online), "expired"
+   * (unpaid after an abandoned checkout) or "disputed" (unpaid, with a payment to review).
    */
   async function createInvoice({
     billingAccountId,
@@ -49,6 +55,8 @@ export function createInvoiceFactories(dependencies) {
       const manager = await createManager({ section });
       const payerId = await getFirstMemberId(billingAccountId);
       await fixtures.payInvoiceTwice(manager.id, payerId, invoiceId);
+    } else if (status === 'disputed') {
+      await fixtures.payOtherAmount(await getFirstMemberId(billingAccountId), invoiceId, '12.50');
     } else if (status !== 'unpaid') {
       await fixtures.payInvoice(
         await getFirstMemberId(billingAccountId),

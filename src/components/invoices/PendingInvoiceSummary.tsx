@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../hooks/common/useCalendar';
+import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import type { InvoiceDetail } from '../../types/invoices';
-import { describePendingPayment } from '../../utils/invoices/invoices';
+import { describePendingPayment } from '../../utils/invoices/payments';
 import { AppText, Card, StatusCard } from '../common';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
@@ -9,6 +11,9 @@ type PendingInvoiceSummaryProps = { invoice: InvoiceDetail };
 
 export function PendingInvoiceSummary({ invoice }: PendingInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
+  const calendar = useCalendar();
+  const nowMs = useCurrentTime();
+
   return (
     <>
       <StatusCard {...INVOICE_APPEARANCE.pending}>
@@ -16,7 +21,7 @@ export function PendingInvoiceSummary({ invoice }: PendingInvoiceSummaryProps): 
           {t('payments.pendingTitle')}
         </AppText>
         <AppText variant="caption" color="mutedText" align="center">
-          {describePendingPayment(invoice)}
+          {describePendingPayment(invoice, calendar, nowMs)}
         </AppText>
       </StatusCard>
       <Card>

@@ -3,6 +3,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import {
   cancelPayment,
   continuePayment,
+  markPaymentChecked,
   payInvoice,
   payInvoices,
 } from '../../services/api/checkoutService';
@@ -51,4 +52,8 @@ export function useContinuePayment(): UseMutationResult<void, Error, string> {
 
 export function useCancelPayment(): UseMutationResult<void, Error, string> {
   return useSaveMutation(INVOICE_RELATED_TOPICS, cancelPayment, { showsErrorToast: true });
+}
+
+export function useMarkPaymentChecked(): UseMutationResult<void, Error, string> {
+  return useSaveMutation(INVOICE_RELATED_TOPICS, markPaymentChecked);
 }

@@ -13,6 +13,7 @@ import {
 } from '../../components/common';
 import { InvoiceContent } from '../../components/invoices/InvoiceContent';
 import { PayButton } from '../../components/invoices/PayButton';
+import { PaymentNotice } from '../../components/invoices/PaymentNotice';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useInvoice } from '../../hooks/invoices/useInvoices';
@@ -24,6 +25,7 @@ import { ManagerActions } from '../billing/ManagerActions';
 import { RefundDueCard } from '../billing/RefundDueCard';
 import { AskStaffCard } from '../threads/AskStaffCard';
 import { OpenPaymentActions } from './OpenPaymentActions';
+import { PaymentReviewCard } from './PaymentReviewCard';
 
 export function InvoiceDetailScreen({
   route,
@@ -66,7 +68,13 @@ export function InvoiceDetailScreen({
     }
     if (invoice.status === 'pending') {
       return (
-        invoice.openPayment?.isOwn && <OpenPaymentActions paymentId={invoice.openPayment.id} />
+        invoice.openPayment?.isOwn && (
+          <OpenPaymentActions
+            key={invoice.openPayment.id}
+            payment={invoice.openPayment}
+            currency={invoice.currency}
+          />
+        )
       );
     }
     if (invoice.status === 'void' || !invoice.membershipId || !isOnlinePaymentEnabled) {
@@ -111,6 +119,14 @@ export function InvoiceDetailScreen({
     >
       <StaleDataBanner query={invoiceQuery} />
       {isManaged && <RefundDueCard invoice={invoice} />}
+      {invoice.paymentReviews?.map(review => (
+        <PaymentReviewCard
+          key={`${review.paymentId} ${review.reason}`}
+          review={review}
+          currency={invoice.currency}
+        />
+      ))}
+      {!invoice.paymentReviews?.length && <PaymentNotice invoice={invoice} />}
       <InvoiceContent invoice={invoice} />
       {invoice.membershipId !== null && (
         <AskStaffCard

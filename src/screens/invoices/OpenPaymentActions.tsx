@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '../../components/common';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useCancelPayment, useContinuePayment } from '../../hooks/invoices/usePayment';
+import type { OpenPayment } from '../../types/invoices';
+import { describeCancellation } from '../../utils/invoices/payments';
 
-type OpenPaymentActionsProps = { paymentId: string };
+type OpenPaymentActionsProps = { payment: OpenPayment; currency: string };
 
-export function OpenPaymentActions({ paymentId }: OpenPaymentActionsProps): React.JSX.Element {
+export function OpenPaymentActions({
+  payment,
+  currency,
+}: OpenPaymentActionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const continuePayment = useContinuePayment();
@@ -20,7 +25,7 @@ export function OpenPaymentActions({ paymentId }: OpenPaymentActionsProps): Reac
         label={t('payments.continue')}
         isDisabled={!isOnline}
         isLoading={continuePayment.isPending}
-        onPress={() => continuePayment.mutate(paymentId)}
+        onPress={() => continuePayment.mutate(payment.id)}
       />
       <Button
         variant="text"
@@ -31,11 +36,11 @@ export function OpenPaymentActions({ paymentId }: OpenPaymentActionsProps): Reac
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('payments.cancelDialog.title')}
-        message={t('payments.cancelDialog.message')}
+        message={describeCancellation(payment, currency)}
         confirmLabel={t('payments.cancelDialog.confirm')}
         dismissLabel={t('payments.cancelDialog.dismiss')}
         isLoading={cancelPayment.isPending}
-        onConfirm={() => cancelPayment.mutate(paymentId, { onSettled: closeDialog })}
+        onConfirm={() => cancelPayment.mutate(payment.id, { onSettled: closeDialog })}
         onDismiss={closeDialog}
       />
     </>

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -35,9 +36,13 @@ export function PayAllSheet({
   const limit = limits.paymentMaxInvoiceCount;
   const invoicesQuery = useOpenInvoices(scope, limit);
   const payInvoices = usePayInvoices(scope.section);
-  const openInvoices = invoicesQuery.data?.items ?? [];
+  const openInvoices = invoicesQuery.data?.items;
   const selection = useInvoiceSelection(openInvoices);
-  const { selectedIds, total } = selection;
+  const { selectedInvoices, total } = selection;
+  const selectedIds = selectedInvoices.map(invoice => invoice.id);
+  const unconfirmedTitles = selectedInvoices
+    .filter(invoice => invoice.hasUnconfirmedPayment)
+    .map(invoice => invoice.title);
 
   const footer = (
     <>
@@ -67,6 +72,16 @@ export function PayAllSheet({
       onDismiss={onDismiss}
     >
       {!invoicesQuery.data && <QueryFallback query={invoicesQuery} blockHeights={[56, 56, 56]} />}
+      {unconfirmedTitles.length > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          title={t('payments.unconfirmedTitle')}
+          message={t('payments.payAll.unconfirmedMessage', {
+            titles: unconfirmedTitles.join(', '),
+          })}
+        />
+      )}
       {selection.sections.length > 1 && (
         <>
           <AppText color="mutedText">{t('payments.payAll.sectionHint')}</AppText>
@@ -94,7 +109,7 @@ export function PayAllSheet({
           />
         ))}
       </View>
-      {openInvoices.some(invoice => invoice.status === 'pending') && (
+      {openInvoices?.some(invoice => invoice.status === 'pending') && (
         <AppText variant="caption" color="mutedText">
           {t('payments.payAll.pendingHint')}
         </AppText>

@@ -16,10 +16,18 @@ export async function payInvoices(body: RequestBody<'payInvoices'>): Promise<Che
 }
 
 export async function continuePayment(paymentId: string): Promise<CheckoutLink> {
-  const { data } = await apiClient.post<CheckoutLink>(`/payments/${paymentId}/continue`);
+  const { data } = await apiClient.post<CheckoutLink>(
+    `/payments/${paymentId}/continue`,
+    undefined,
+    { isRepeatable: true },
+  );
   return data;
 }
 
 export async function cancelPayment(paymentId: string): Promise<void> {
   await apiClient.post(`/payments/${paymentId}/cancel`);
+}
+
+export async function markPaymentChecked(paymentId: string): Promise<void> {
+  await apiClient.post(`/payments/${paymentId}/mark-checked`);
 }

@@ -3,7 +3,6 @@ import type { Section } from '../../types/api';
 import type { Invoice, InvoiceDetail } from '../../types/invoices';
 import type { DistrictCalendar } from '../dates';
 import { getAccountShortName } from '../memberships/memberships';
-import { formatAmount } from '../money';
 import { joinDetails } from '../text';
 
 export function isInvoiceOpen({ status }: Invoice): boolean {
@@ -41,20 +40,6 @@ export function describeOwnInvoice(
   return showsAccount
     ? joinDetails(getAccountShortName(invoice.section, invoice.billingAccountName), dateText)
     : dateText.charAt(0).toUpperCase() + dateText.slice(1);
-}
-
-export function describePendingPayment({ amount, currency, openPayment }: InvoiceDetail): string {
-  if (openPayment && !openPayment.isOwn) {
-    return t('payments.pendingByOtherMessage', {
-      amount: formatAmount(amount, currency),
-      name: openPayment.payerName ?? t('common.someoneElse'),
-    });
-  }
-  const total = openPayment?.total ?? { amount, invoiceCount: 1 };
-  return t('payments.pendingMessage', {
-    amount: formatAmount(total.amount, currency),
-    count: total.invoiceCount,
-  });
 }
 
 /** Returns the link path of a member's invoices in `section`, or in every section. */
