@@ -7,6 +7,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
 import type { Platform } from './src/platform/types';
 import { CalendarProvider } from './src/providers/CalendarProvider';
+import { ErrorHandlingProvider } from './src/providers/ErrorHandlingProvider';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { QueueProvider } from './src/providers/QueueProvider';
 import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
@@ -34,11 +35,13 @@ export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | nul
             <QueueProvider>
               {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
               <QueryProvider key={userId} userId={userId}>
-                <ServerConfigProvider>
-                  <CalendarProvider>
-                    <RootNavigator />
-                  </CalendarProvider>
-                </ServerConfigProvider>
+                <ErrorHandlingProvider>
+                  <ServerConfigProvider>
+                    <CalendarProvider>
+                      <RootNavigator />
+                    </CalendarProvider>
+                  </ServerConfigProvider>
+                </ErrorHandlingProvider>
               </QueryProvider>
             </QueueProvider>
             <ToastHost />

@@ -5,6 +5,7 @@ import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
+import { registerGlobalErrorHandlers } from './src/platform/native/globalErrorHandlers';
 import { imageResizer } from './src/platform/native/imageResizer';
 import { createLinks } from './src/platform/native/links';
 import { localNotifications } from './src/platform/native/localNotifications';
@@ -18,15 +19,24 @@ import { splashScreen } from './src/platform/native/splashScreen';
 import { textSharing } from './src/platform/native/textSharing';
 import { tokenStorage } from './src/platform/native/tokenStorage';
 import type { Platform } from './src/platform/types';
+import { consoleErrorReporter } from './src/services/errorReports/consoleErrorReporter';
+import { ServerErrorReporter } from './src/services/errorReports/ServerErrorReporter';
 import { LongPollPushService } from './src/services/longPollPushService';
 
 const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
+const errorReporter = __DEV__ ? consoleErrorReporter : new ServerErrorReporter();
+
+// In a debug build, LogBox shows uncaught errors and unhandled rejections.
+if (!__DEV__) {
+  registerGlobalErrorHandlers(errorReporter);
+}
 
 function createPlatform(): Platform {
   return {
     ...mapPlatform,
     appLifecycle,
     documentPicker,
+    errorReporter,
     fileStore,
     imageResizer,
     links: createLinks(),

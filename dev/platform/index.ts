@@ -1,4 +1,5 @@
 import type { Platform } from '../../src/platform/types';
+import { consoleErrorReporter } from '../../src/services/errorReports/consoleErrorReporter';
 import { appLifecycle } from './appLifecycle';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
@@ -19,6 +20,7 @@ export const browserPlatform: Platform = {
   ...mapPlatform,
   appLifecycle,
   documentPicker,
+  errorReporter: consoleErrorReporter,
   fileStore,
   imageResizer,
   links,

@@ -5,7 +5,10 @@ import type {
   InvoiceDraft,
   InvoiceOrigin,
 } from '../src/modules/billing/issuing/invoiceCreation.service.js';
-import { getCheckout, updateCheckout } from '../src/modules/billing/payments/checkouts.repository.js';
+import {
+  getCheckout,
+  updateCheckout,
+} from '../src/modules/billing/payments/checkouts.repository.js';
 import { createServices, type Services } from '../src/services.js';
 import { loadCaller } from './callers.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';

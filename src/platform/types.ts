@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ErrorSource } from '../types/errorReports';
 import type { PushMessage } from '../types/notifications';
 import type { MapPlatform } from './mapTypes';
 
@@ -143,6 +144,13 @@ export interface ReminderScheduler {
   subscribe(listener: (id: string) => void): Unsubscribe;
 }
 
+export interface ErrorReporter {
+  /** Resolves once the report would survive a crash. It never rejects. */
+  reportError(error: unknown, source: ErrorSource): Promise<void>;
+  /** Delivers reports, those of earlier launches too, until the returned function is called. */
+  startDelivery(): Unsubscribe;
+}
+
 export interface SplashScreen {
   hide(): Promise<void>;
 }
@@ -163,6 +171,7 @@ export type SkeletonProps = { blockHeights: number[] };
 export type Platform = MapPlatform & {
   appLifecycle: AppLifecycle;
   documentPicker: DocumentPicker;
+  errorReporter: ErrorReporter;
   fileStore: FileStore;
   imageResizer: ImageResizer;
   links: Links;

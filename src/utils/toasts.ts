@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { hideMessage, showMessage } from 'react-native-flash-message';
 import { ApiError } from './apiError';
 import { getErrorMessage } from './errorMessages';
+import { reportIfUnexpected } from './unexpectedErrors';
 
 const TOAST_DURATIONS_MS = { success: 2500, danger: 5000 };
 
@@ -19,5 +20,6 @@ export function showErrorToast(error: unknown): void {
   if (error instanceof ApiError && error.status === 401) {
     return;
   }
+  reportIfUnexpected(error, 'action');
   showToast(getErrorMessage(error), 'danger');
 }

@@ -1,6 +1,7 @@
 import type { Platform } from '../../src/platform/types';
 import { LongPollPushService } from '../../src/services/longPollPushService';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeEventSource } from './FakeEventSource';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
@@ -17,6 +18,7 @@ export function createFakePlatform() {
     ...createFakeMapPlatform(),
     appLifecycle: new FakeEventSource<boolean>(),
     documentPicker: new FakeDocumentPicker(),
+    errorReporter: new FakeErrorReporter(),
     fileStore: new FakeFileStore(),
     // Returns the file as it is, so that the server validates what a test picks.
     imageResizer: { resizeToJpeg: async file => file },

@@ -1,4 +1,5 @@
 import type { ServerConfig } from '../../types/api';
+import type { ErrorReport } from '../../types/errorReports';
 import { apiClient } from '../apiClient';
 
 export async function getServerConfig(): Promise<ServerConfig> {
@@ -8,4 +9,8 @@ export async function getServerConfig(): Promise<ServerConfig> {
 
 export async function checkHealth(): Promise<void> {
   await apiClient.get('/health');
+}
+
+export async function sendErrorReport(report: ErrorReport): Promise<void> {
+  await apiClient.post('/error-reports', report, { isRepeatable: true });
 }

@@ -1,6 +1,6 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { describeJsonResponse } from '../../common/openapi.js';
-import { healthSchema, publicConfigSchema } from './system.schemas.js';
+import { describeJsonBody, describeJsonResponse } from '../../common/openapi.js';
+import { errorReportSchema, healthSchema, publicConfigSchema } from './system.schemas.js';
 
 export const systemOperations: RouteConfig[] = [
   {
@@ -25,5 +25,13 @@ export const systemOperations: RouteConfig[] = [
     path: '/health/ready',
     security: [],
     responses: { 200: describeJsonResponse('PostgreSQL is reachable', healthSchema) },
+  },
+  {
+    operationId: 'reportError',
+    method: 'post',
+    path: '/error-reports',
+    security: [],
+    request: { body: describeJsonBody(errorReportSchema) },
+    responses: { 204: { description: "The app's error was written to the server's log" } },
   },
 ];

@@ -1,7 +1,8 @@
 import { Router } from 'express';
 import type { RouterContext } from '../../routerContext.js';
+import { errorReportSchema } from './system.schemas.js';
 
-export function createSystemRouter({ systemService }: RouterContext): Router {
+export function createSystemRouter({ errorReportService, systemService }: RouterContext): Router {
   const router = Router();
 
   router.get('/config', (_req, res) => {
@@ -15,6 +16,11 @@ export function createSystemRouter({ systemService }: RouterContext): Router {
   router.get('/health/ready', async (_req, res) => {
     await systemService.checkDatabase();
     res.json({ status: 'ok' });
+  });
+
+  router.post('/error-reports', async (req, res) => {
+    await errorReportService.logReport(errorReportSchema.parse(req.body), String(req.ip));
+    res.status(204).end();
   });
 
   return router;

@@ -1,3 +1,4 @@
+import { SAMPLE_ERROR_REPORT } from '../../../dev/sampleErrorReport.js';
 import { generateEmail } from '../../factories/users.js';
 import { createImage } from '../../support/files.js';
 import { receiveCode } from '../../support/signIn.js';
@@ -54,6 +55,7 @@ export const ACCOUNT_RULES = {
   getConfig: PUBLIC_OPERATION,
   checkLiveness: PUBLIC_OPERATION,
   checkReadiness: PUBLIC_OPERATION,
+  reportError: { ...PUBLIC_OPERATION, createRequest: () => ({ body: SAMPLE_ERROR_REPORT }) },
   createGuestSession: PUBLIC_OPERATION,
   requestCode: { ...PUBLIC_OPERATION, createRequest: () => ({ body: { email: generateEmail() } }) },
   verifyCode: { ...PUBLIC_OPERATION, createRequest: createVerifyCodeRequest },

@@ -1,0 +1,4 @@
+import type { Schemas } from './api';
+
+export type ErrorReport = Schemas['ErrorReport'];
+export type ErrorSource = ErrorReport['source'];
