@@ -66,6 +66,11 @@ describe('a database of release 0.1.0', () => {
         from files where name in ('awaiting', 'withdrawn');
       insert into signing_codes select id, 'hash', 'digest', now() from documents where is_awaiting;
     `);
+    await client.query(`
+      insert into payments (reference, method, status, amount, currency, description, created_by, created_at)
+        select 'PAY-1', 'online', 'expired', 5, 'EUR', 'Museum trip', id, now() from users;
+      insert into checkouts (payment_id, return_url, expires_at) select id, 'quadra://invoices', now() from payments;
+    `);
     await migrateDatabase(databaseUrl);
   });
 
@@ -98,6 +103,12 @@ describe('a database of release 0.1.0', () => {
       { status: 'awaiting', withdrawal_reason: null, is_delivered: true },
       { status: 'withdrawn', withdrawal_reason: null, is_delivered: null },
     ]);
+  });
+
+  it('keeps an unreconciled checkout due for reconciliation', async () => {
+    const { rows } = await client.query('select next_check_at <= now() as is_due from checkouts');
+
+    expect(rows).toEqual([{ is_due: true }]);
   });
 
   it('groups its invoices by class issue and by import', async () => {
