@@ -130,7 +130,7 @@ describe('a failed message', () => {
 });
 
 describe('the composer', () => {
-  it('refuses 4,001 characters and keeps the text', async () => {
+  it('rejects 4,001 characters and keeps the text', async () => {
     await renderThread(proxy);
 
     await fillField('Message', 'a'.repeat(4001));

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { fetchItems, fetchMessageTexts, fetchThread, sendMessage } from '../support/chats.js';
 import { revokeMembership } from '../support/memberships.js';
+import { listNotifications } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
 import { factories, requestAs } from '../support/testServer.js';
 
@@ -72,6 +73,22 @@ describe.each([
     expect(message.topics).toContain('threads');
   });
 });
+
+it.each([
+  ['mentor', 0, 'a new mentor', replaceMentor],
+  ['parent', 1, 'a new mentor', replaceMentor],
+  ['parent', 0, 'a change of class', moveStudent],
+])(
+  'leaves the %s %d notifications of the class thread after %s',
+  async (role, expectedCount, _description, applyChange) => {
+    const records = await factories.createClassThread();
+    await sendMessage(records.otherParent, records.threadId);
+
+    await applyChange(records);
+
+    expect(await listNotifications(records[role])).toHaveLength(expectedCount);
+  },
+);
 
 it('lists the new mentor as a contact, with the name of the student', async () => {
   const { parent, schoolClass } = await createMentorThread();

@@ -37,7 +37,7 @@ describe('POST /threads/:id/messages', () => {
     ['only white space', 422, ' \n '],
     ['a NUL character', 422, 'a\u0000b'],
     ['a lone surrogate', 422, 'a\ud83d'],
-  ])('answers a text of %s with %i', async (_description, expectedStatus, text) => {
+  ])('for a text of %s returns %i', async (_description, expectedStatus, text) => {
     const { parent, threadId } = await createOfficeThread();
 
     const response = await sendMessage(parent, threadId, { text });
@@ -59,7 +59,7 @@ describe('POST /threads/:id/messages', () => {
     expect(await fetchMessageTexts(parent, threadId)).toEqual(['Hello']);
   });
 
-  it('answers a replay before it validates the text', async () => {
+  it('returns a replay before it validates the text', async () => {
     const { parent, threadId } = await createOfficeThread();
     const original = await sendMessage(parent, threadId, { clientId: 'first' });
 
@@ -97,7 +97,7 @@ describe('POST /threads/:id/messages', () => {
   it.each([
     [999, 201],
     [1000, 429],
-  ])('answers a user who sent %i messages this hour with %i', async (sentCount, expectedStatus) => {
+  ])('after %i messages this hour returns %i', async (sentCount, expectedStatus) => {
     const { parent, threadId } = await createOfficeThread();
     await setRateLimitUsage(`messagesPerUser:${parent.id}`, sentCount);
 
@@ -157,7 +157,7 @@ describe('photos', () => {
     expect(response.status).toBe(404);
   });
 
-  it("refuses another user's upload", async () => {
+  it("rejects another user's upload", async () => {
     const { parent, staff, threadId } = await createOfficeThread();
     const upload = await factories.createPhotoUpload({ userId: staff.id });
 

@@ -76,7 +76,7 @@ describe('an unreported class message', () => {
     ['report', 'manager', 404],
     ['remove', 'mentor', 403],
     ['remove', 'manager', 404],
-  ])('answers %s by the %s with %i', async (action, role, expectedStatus) => {
+  ])('for %s by the %s returns %i', async (action, role, expectedStatus) => {
     const fixture = await createClassMessage();
 
     const response = await postAction(fixture[role], fixture.message, action);

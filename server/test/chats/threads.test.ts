@@ -21,7 +21,7 @@ describe('POST /threads', () => {
     [{ kind: 'admin' }, 404],
     [{ kind: 'manager', section: 'apartment' }, 404],
     [{ kind: 'class' }, 422],
-  ])('answers a guest who opens %j with %i', async (target, expectedStatus) => {
+  ])('for a guest who opens %j returns %i', async (target, expectedStatus) => {
     const guest = await factories.createGuest();
 
     const response = await requestAs(guest).post('/threads').send(target);

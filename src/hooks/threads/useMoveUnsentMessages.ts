@@ -14,12 +14,13 @@ export function useMoveUnsentMessages(
   const draft = useDraft(destination);
 
   async function moveMessages(entries: UnsentMessage[]): Promise<void> {
-    for (const { clientId, payload, photos } of entries) {
-      await draft.addPhotos(photos.map(({ file }) => file));
-      draft.appendText(payload.text);
+    await draft.addPhotos(entries.flatMap(({ photos }) => photos.map(({ file }) => file)));
+    const texts = entries.map(({ payload }) => payload.text).filter(text => text !== '');
+    draft.appendText(texts.join('\n'));
+    draft.moveFrom(source);
+    for (const { clientId } of entries) {
       await queue.discardItem(clientId);
     }
-    draft.moveFrom(source);
   }
 
   return useMutation({

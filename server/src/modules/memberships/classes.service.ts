@@ -142,15 +142,18 @@ export class ClassService {
       const schoolClass = await lockEditableClass(transaction, user, classId);
       assertCurrentVersion(schoolClass, version);
       const students = await listAccountsByClass(transaction, classId);
+      const hasNewMentor = fields.mentorId !== schoolClass.mentorId;
       // Locking the current mentor's membership could deadlock with its revocation.
-      if (fields.mentorId !== schoolClass.mentorId) {
+      if (hasNewMentor) {
         await assertMentor(transaction, fields.mentorId);
-        await this.notifier.publishClassChange(transaction, students);
       }
       if (fields.name !== schoolClass.name) {
         await this.notifier.publishNameChange(transaction, 'school', students);
       }
       await mapClassViolation(updateClassRow(transaction, classId, fields), fields.name);
+      if (hasNewMentor) {
+        await this.notifier.publishClassChange(transaction, [schoolClass]);
+      }
       await this.notifier.publishMentorChange(transaction, [schoolClass.mentorId, fields.mentorId]);
       await this.notifier.publishDirectoryChange(transaction, 'school');
     });

@@ -138,7 +138,8 @@ export class MembershipNotifier {
   /** Call it with the students or classes that have another class or mentor, and so other chats. */
   async publishClassChange(transaction: Transaction, records: { id: string }[]): Promise<void> {
     if (records.length > 0) {
-      const { pushService } = this.services;
+      const { notificationService, pushService } = this.services;
+      await notificationService.deleteFormerClassNotifications(transaction);
       await pushService.broadcastChange(transaction, {
         audience: 'section:school',
         topic: 'threads',

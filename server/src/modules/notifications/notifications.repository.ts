@@ -187,6 +187,19 @@ export async function deleteByScope(
     .execute();
 }
 
+/** Returns the user id of each deleted notification. */
+export async function deleteFormerClassRows(transaction: Transaction): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    delete from notifications
+    where category = 'messages' and ref_id in (select id from threads where kind = 'class')
+      and not exists (
+        select from thread_participants where thread_id = ref_id and user_id = notifications.user_id
+      )
+    returning user_id
+  `.execute(transaction);
+  return rows.map(row => row.userId);
+}
+
 export async function deleteInaccessibleRows(
   transaction: Transaction,
   { userId, section }: Omit<NotificationScope, 'category'>,

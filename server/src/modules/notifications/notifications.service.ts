@@ -17,6 +17,7 @@ import {
   deleteByRefIds,
   deleteByScope,
   deleteCreatedBefore,
+  deleteFormerClassRows,
   deleteInaccessibleRows,
   deleteUserRows,
   findNotification,
@@ -94,6 +95,15 @@ export class NotificationService {
     const otherUserIds = await deleteByRefIds(transaction, [threadId], userIds);
     await upsertMessageNotifications(transaction, drafts, this.dependencies.clock.now());
     await this.publishRecordChange(transaction, [...userIds, ...otherUserIds], 'threads');
+  }
+
+  /** Deletes the notifications that quote the thread of a class which their user has left. */
+  async deleteFormerClassNotifications(transaction: Transaction): Promise<void> {
+    await this.publishRecordChange(
+      transaction,
+      await deleteFormerClassRows(transaction),
+      'threads',
+    );
   }
 
   /** Deletes the notifications in `scope`, except those about the records `retainedRefIds`. */
