@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { endSession } from '../../src/services/session';
 import { setUpApiProxy } from '../support/apiProxy';
 import { uploadPdf } from '../support/pdfs';
+import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
@@ -77,6 +78,22 @@ describe('a tenant', () => {
 
     expect(await openPdfFromHome(tenancy)).toBeOnTheScreen();
     expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
+  });
+
+  it('loses an open PDF whose contract moves to another tenant', async () => {
+    const { tenancy, platform } = await renderOpenedPdf();
+    const { contract } = tenancy;
+    const { billingAccountId } = await callFactory('createTenant');
+    await waitUntilPushRegistered(platform);
+
+    await callApi(await createManager(), 'PUT', `/contracts/${contract.id}`, {
+      ...contract,
+      billingAccountId,
+    });
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText(`Contract ${contract.number}.pdf`)).not.toBeOnTheScreen(),
+    );
   });
 
   it('keeps no PDF after sign-out', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { DownloadProgress, LocalFile } from '../../platform/types';
 import { openRemoteFile, type OpenedFile } from '../../services/offlineFiles';
+import { CONTRACTS_TOPIC } from '../contracts/useContracts';
 
 export type PdfState = {
   query: UseQueryResult<OpenedFile>;
@@ -16,9 +17,11 @@ export type PdfState = {
 export function usePdf({ path, name }: { path: string; name: string }): PdfState {
   const { fileStore } = usePlatform();
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
+  // A manager can replace a contract's PDF, or move it to another tenant, while it is open.
+  const topic = path.startsWith('/contracts/') ? CONTRACTS_TOPIC : 'files';
 
   const query = useQuery({
-    queryKey: ['pdfs', path],
+    queryKey: [topic, 'pdf', path],
     queryFn: ({ signal }): Promise<OpenedFile> => {
       setProgress(null);
       const remoteFile = { path, name, mimeType: 'application/pdf' };
