@@ -81,13 +81,13 @@ test('import columns', async ({ page }) => {
     'S-1001;Mia Novak;Schulgeld Mai;24.05.2030;1.250,50;100,00',
     'S-1002;Leo Novak;Schulgeld Mai;24.05.2030;980,00;',
   ]);
-  await saveScreenshot(page, 'import-columns', 'To check');
+  await saveScreenshot(page, 'import-columns', 'Use these columns');
   await clickButton(page, 'Student ID: Choose');
   await saveScreenshot(page, 'import-columns-sheet', 'Kennung (A)');
   await page.getByRole('radio', { name: 'Kennung' }).click();
   await clickButton(page, /^Nachlass/);
-  await page.getByRole('radio', { name: 'Discount It is money' }).click();
-  await saveScreenshot(page, 'import-columns-answered', 'To check');
+  await page.getByRole('radio', { name: 'Money that is still' }).click();
+  await saveScreenshot(page, 'import-columns-answered', 'Use these columns');
   await clickButton(page, 'Use these columns');
   await page.getByRole('button', { name: 'Change columns' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'import-columns-summary', 'Issue 2 invoices');
@@ -99,7 +99,7 @@ test('import columns', async ({ page }) => {
     'S-9012,teacher,Olga,Berg,olga.berg@example.org',
     'S-9013,guardian,Ilse,Salo,ilse.salo@example.org',
   ]);
-  await saveScreenshot(page, 'import-row-filter', 'Rows to import');
+  await saveScreenshot(page, 'import-row-filter', 'Import the rows where');
 });
 
 test('import decisions', async ({ page }) => {

@@ -11,5 +11,7 @@ export type FieldDescriber = (field: string) => { label: string; hint: string };
 export type ColumnFormValues = {
   /** Null until the user decides between the columns that compete for the field. */
   lettersByField: Record<string, string[] | null>;
+  /** True once the user has decided not to import a column that they were asked about. */
+  isUnreadByLetter: Record<string, boolean>;
   excludedValuesByLetter: Record<string, string[]>;
 };

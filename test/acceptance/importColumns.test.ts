@@ -35,11 +35,29 @@ it('previews the column that the manager chooses of two that compete', async () 
   expect(await screen.findAllByText('€20.00')).toHaveLength(2);
 });
 
+it('requires an answer about an unknown column of amounts', async () => {
+  await chooseInvoiceFile(`${INVOICE_HEADER};Alennus`, '85,50;20');
+
+  await pressButton('Use these columns');
+
+  expect(await screen.findByText(/^Choose what this column is/)).toBeOnTheScreen();
+});
+
+it('leaves out an unknown column when the manager chooses so', async () => {
+  await chooseInvoiceFile(`${INVOICE_HEADER};Alennus`, '85,50;20');
+
+  await pressButton(/^Alennus \(E\)/);
+  await pressControl('radio', 'Don’t import this column');
+  await pressButton('Use these columns');
+
+  expect(await screen.findByText('The column Alennus is not imported.')).toBeOnTheScreen();
+});
+
 it('subtracts an unknown column that the manager names as a discount', async () => {
   await chooseInvoiceFile(`${INVOICE_HEADER};Alennus`, '85,50;20');
 
   await pressButton(/^Alennus \(E\)/);
-  await pressControl('radio', /It is money/);
+  await pressControl('radio', /Money that is still/);
   await pressButton('Use these columns');
 
   expect(await screen.findAllByText('€65.50')).toHaveLength(2);

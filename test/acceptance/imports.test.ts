@@ -33,6 +33,15 @@ it('issues the invoices of a file, and shows their total', async () => {
   expect(screen.getByText('€1,250.50')).toBeOnTheScreen();
 });
 
+it("offers to void a completed import's invoices", async () => {
+  await chooseFile(await renderImport(), await createInvoiceFile());
+  await pressButton('Issue 1 invoice');
+
+  await pressButton('Review or void these invoices');
+
+  expect(await screen.findByRole('button', { name: 'Void 1 unpaid invoice' })).toBeOnTheScreen();
+});
+
 it('invites the parent of an imported student', async () => {
   const email = `${randomUUID()}@example.org`;
   await chooseFile(
@@ -73,7 +82,7 @@ it('replaces a file that has errors with a corrected one', async () => {
 it.each([
   [/larger than 10 MB/, Buffer.alloc(10 * 1024 * 1024 + 1)],
   [/The file is empty/, ''],
-])('refuses a file with the message %s', async (expectedMessage, content) => {
+])('rejects a file with the message %s', async (expectedMessage, content) => {
   await chooseFile(await renderImport(), content);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

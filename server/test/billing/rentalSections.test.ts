@@ -131,7 +131,7 @@ describe.each([
       const contact = { email: generateEmail() };
       const lines = [
         `${accountLabel} ID,Name,Contact email`,
-        `${randomUUID()},Alder Yard,${contact.email}`,
+        `${randomUUID()},Birch Yard,${contact.email}`,
       ];
       await importFile(manager, lines, { section, kind: 'accounts' });
 

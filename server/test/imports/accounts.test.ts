@@ -157,17 +157,22 @@ it.each([
   expect(report.newCount).toBe(1);
 });
 
-it.each(['Total,2', 'Total students:,2', 'TOTAL,2 students', ',Total: 2', '2,Total', ',2'])(
-  'skips the last row %j',
-  async line => {
-    const draft = await previewStudents([HEADER, 'T-1,Kim Lund', 'T-2,Sam Lund', line]);
+it.each([
+  'Total,2',
+  'Total students:,2',
+  'Number of pupils,2',
+  'TOTAL,2 students',
+  ',Total: 2',
+  '2,Total',
+  ',2',
+])('skips the last row %j', async line => {
+  const draft = await previewStudents([HEADER, 'T-1,Kim Lund', 'T-2,Sam Lund', line]);
 
-    expect(draft).toMatchObject({
-      report: { errorCount: 0, newCount: 2 },
-      omissions: { rowNumbers: [4] },
-    });
-  },
-);
+  expect(draft).toMatchObject({
+    report: { errorCount: 0, newCount: 2 },
+    omissions: { rowNumbers: [4] },
+  });
+});
 
 it.each([
   [',Mia', ['A2 required']],

@@ -91,6 +91,12 @@ it('reports its progress while its transaction is open', async () => {
   expect(result).toMatchObject({ status: 'completed', progressPercent: 100 });
 });
 
+it("groups its invoices in a batch that has the import's id", async () => {
+  const { id } = await importFile(manager, createLessonLines(student, 1));
+
+  expect(await listStoredInvoices(student)).toMatchObject([{ batchId: id }]);
+});
+
 describe('a file that is sorted by fee', () => {
   /** The rows of the parent's two children are more than one batch apart. */
   async function importForParent() {
@@ -282,7 +288,7 @@ describe('failure', () => {
   it.each([
     [200, '2027-01-09T08:59:59Z'],
     [404, '2027-01-09T09:00:01Z'],
-  ])('answers %i for a draft of the previous 09:00 at %s', async (status, time) => {
+  ])('returns %i for a draft of the previous 09:00 at %s', async (status, time) => {
     const draft = await createLessonDraft();
     clock.setTime(time);
 
@@ -313,7 +319,7 @@ describe('access', () => {
   });
 
   it.each([{ role: 'member' }, { role: 'staff' }, { role: 'manager', section: 'office' }])(
-    'refuses an upload by %j',
+    'rejects an upload by %j',
     async membership => {
       const user = await factories.createMember(membership);
 
@@ -321,7 +327,7 @@ describe('access', () => {
     },
   );
 
-  it.each(['/imports', '/imports/template'])('refuses GET %s to staff', async path => {
+  it.each(['/imports', '/imports/template'])('rejects GET %s to staff', async path => {
     const staff = await factories.createMember({ role: 'staff' });
 
     expect((await requestAs(staff).get(`${path}?section=school&kind=accounts`)).status).toBe(403);
@@ -331,7 +337,7 @@ describe('access', () => {
     ['get', ''],
     ['post', '/choose-formats'],
     ['post', '/commit'],
-  ])('answers 404 to %s /imports/:id%s by another manager', async (method, suffix) => {
+  ])('returns 404 for %s /imports/:id%s by another manager', async (method, suffix) => {
     const draft = await createLessonDraft();
     const client = requestAs(await factories.createManager());
 
@@ -340,7 +346,7 @@ describe('access', () => {
     expect(response.status).toBe(404);
   });
 
-  it('refuses the commit of a revoked manager', async () => {
+  it('rejects the commit of a revoked manager', async () => {
     const draft = await createLessonDraft();
     await factories.setMembershipStatus({ membershipId: manager.membershipId, status: 'revoked' });
 

@@ -98,7 +98,7 @@ describe('CSV', () => {
     expect(draft.omissions).toEqual({ sheetNames: [], headers: ['Discount'], rowNumbers: [3] });
   });
 
-  it.each(['latin1', 'utf16le'])('refuses %s text, and names UTF-8', async encoding => {
+  it.each(['latin1', 'utf16le'])('rejects %s text, and names UTF-8', async encoding => {
     const content = Buffer.from(`${INVOICE_HEADER}\n1001;Théâtre;2027-03-04;5`, encoding);
 
     const { body } = await uploadFile(manager, content).expect(422);
@@ -113,7 +113,7 @@ describe('CSV', () => {
     [[''], { code: 'import_no_rows' }],
     [[INVOICE_HEADER], { code: 'import_no_rows' }],
     [[INVOICE_HEADER, ROW, '1001;"Camp'], { code: 'import_invalid_csv', params: { rowNumber: 3 } }],
-  ])('refuses %j with %j', async (lines, expected) => {
+  ])('rejects %j with %j', async (lines, expected) => {
     const { body } = await uploadFile(manager, lines).expect(422);
 
     expect(body).toMatchObject(expected);
@@ -169,7 +169,7 @@ describe('XLSX', () => {
     expect(listErrors(await createDraft(manager, content))).toEqual(['B2 formula_error']);
   });
 
-  it('refuses a workbook that inflates to more than 40 MB', async () => {
+  it('rejects a workbook that inflates to more than 40 MB', async () => {
     const content = await createEditedWorkbook(xml => xml + ' '.repeat(40 * MEGABYTE));
 
     const { body } = await uploadFile(manager, content).expect(422);
@@ -180,7 +180,7 @@ describe('XLSX', () => {
   it.each([
     ['<c r="XFD99999" s="0"/>', { status: 'draft' }],
     ['<c r="XFD99999"><v>1</v></c>', { status: 422, code: 'import_too_many_cells' }],
-  ])('answers the distant cell %s with %j', async (cellXml, expected) => {
+  ])('returns for the distant cell %s %j', async (cellXml, expected) => {
     const content = await createEditedWorkbook(xml =>
       xml.replace('</sheetData>', `<row r="99999">${cellXml}</row></sheetData>`),
     );
@@ -192,7 +192,7 @@ describe('XLSX', () => {
     ['fees.XLS', { code: 'import_unsupported_format', params: { extension: '.xls' } }],
     ['fees.numbers', { code: 'import_unsupported_format', params: { extension: '.numbers' } }],
     ['damaged.xlsx', { code: 'import_invalid_workbook' }],
-  ])('refuses %s', async (name, expected) => {
+  ])('rejects %s', async (name, expected) => {
     const { body } = await uploadFile(manager, ['PK\x03\x04'], { name }).expect(422);
 
     expect(body).toMatchObject(expected);
@@ -203,7 +203,7 @@ describe('upload', () => {
   it.each([
     [10 * MEGABYTE, { status: 'draft' }],
     [10 * MEGABYTE + 1, { status: 413, code: 'file_too_large', params: { megabytes: 10 } }],
-  ])('answers a file of %i bytes with %j', async (byteCount, expected) => {
+  ])('returns for a file of %i bytes %j', async (byteCount, expected) => {
     const content = Buffer.from(`${INVOICE_HEADER}\n${ROW}`.padEnd(byteCount, '\n;;;'));
 
     expect((await uploadFile(manager, content)).body).toMatchObject(expected);
@@ -213,7 +213,7 @@ describe('upload', () => {
     [20_000, { report: { newCount: 20_000, totalAmount: '240000.00' } }],
     [20_001, { status: 422, code: 'import_too_many_rows', params: { limit: 20_000 } }],
     [200_000, { status: 422, code: 'import_too_many_rows' }],
-  ])('answers a file of %i rows with %j', async (rowCount, expected) => {
+  ])('returns for a file of %i rows %j', async (rowCount, expected) => {
     const { body } = await uploadFile(manager, createLessonLines(student, rowCount));
 
     expect(body).toMatchObject(expected);
@@ -236,7 +236,7 @@ describe('upload', () => {
       'a truncated body',
       request => request.type('multipart/form-data; boundary=b').send('--b\r\n'),
     ],
-  ])('answers 422 to %s', async (_description, addBody) => {
+  ])('returns 422 for %s', async (_description, addBody) => {
     const { body } = await addBody(
       requestAs(manager).post('/imports?section=school&kind=invoices'),
     );

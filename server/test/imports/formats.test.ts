@@ -41,7 +41,7 @@ describe('parseAmount', () => {
     100 / 3,
     1e30,
     NaN,
-  ])('refuses %j with a decimal point', cell => {
+  ])('rejects %j with a decimal point', cell => {
     expect(parser.parseAmount(cell, 'point')).toBeNull();
   });
 });
@@ -71,7 +71,7 @@ describe('parseDate', () => {
     '4 Marzo 2027',
     '2027-03-03T23:00:00Z',
     46450,
-  ])('refuses %j in a day-first file', cell => {
+  ])('rejects %j in a day-first file', cell => {
     expect(parseDate(cell, 'day_first')).toBeNull();
   });
 });

@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createDraft, importFile, listErrors, listStoredInvoices } from '../support/imports.js';
+import {
+  chooseColumns,
+  createDraft,
+  importFile,
+  listErrors,
+  listStoredInvoices,
+  runDraft,
+} from '../support/imports.js';
 import { factories } from '../support/testServer.js';
 
 const manager = await factories.createManager();
@@ -74,6 +81,18 @@ describe('a discount column', () => {
 
     expect(invoice.lines.map(line => line.title)).toEqual(['Tuition', 'Discount', 'Bus']);
   });
+});
+
+it('adds a line for each column that the manager names as an extra charge', async () => {
+  const draft = await createDraft(manager, createLines('Fee;Lunch;Bus', ['300;40,50;-']));
+  const columns = { A: 'externalId', B: 'title', C: 'dueDate', D: 'price' };
+  await chooseColumns(manager, draft, { ...columns, E: 'charges', F: 'charges' });
+
+  await runDraft(manager, draft);
+
+  expect(await listStoredInvoices(student)).toMatchObject([
+    { amount: '340.50', lines: [{ title: 'Fees' }, { title: 'Lunch' }] },
+  ]);
 });
 
 describe('a measured line', () => {

@@ -116,7 +116,7 @@ it('keeps the first answer when the second is given', async () => {
 it.each([
   ['an unanswered question', '04/03/2027'],
   ['a row error', 'soon'],
-])('refuses to commit a draft with %s', async (_description, date) => {
+])('rejects to commit a draft with %s', async (_description, date) => {
   const { body } = await commitDraft(manager, await previewDates([date])).expect(409);
 
   expect(body.code).toBe('import_not_ready');

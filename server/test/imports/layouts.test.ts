@@ -17,6 +17,7 @@ describe('a list of students', () => {
     ['Name,Forename,Surname', '"Vogel, Jan",Jan,Vogel'],
     ['Full name,Last name', 'Jan Vogel,Vogel'],
     ['Student name,Parent name,Household name', 'Jan Vogel,Rita Vogel,The Vogels'],
+    ['First name,Last name,Contact name', 'Jan,Vogel,Rita Vogel'],
     ['Name,Status', 'Jan Vogel,Active'],
   ])("reads the student's name from %s", async (header, row) => {
     const { report } = await previewStudent(`Student ID,${header}`, `L-1,${row}`);
@@ -47,6 +48,8 @@ describe('a list of students', () => {
     ['ID,Name,First name,Last name', 'L-1,Jan Vogel,Rita,Vogel', ['weak_match name B']],
     ['ID,Known as,Surname', 'L-1,Jan,Vogel', ['weak_match lastName C']],
     ['ID,Name,Vorname', 'L-1,Vogel,Jan', ['weak_match firstName C']],
+    ['ID,Learner,Name', 'L-1,Jan Vogel,Rita Vogel', ['weak_match name C']],
+    ['ID,Name,Contact type', 'L-1,Jan,emergency', ['row_filter C']],
     ['Name,Class', 'Jan Vogel,5B', ['missing_column externalId']],
   ])('asks about %s', async (header, row, expected) => {
     expect(listColumnQuestions(await previewStudent(header, row))).toEqual(expected);
@@ -72,6 +75,7 @@ describe('a list of invoices', () => {
   it.each([
     ['Student,Class,Amount', 'Mia Novak,5B,500'],
     ['Invoice no.,Invoice date,Total', '1042,01.06.2027,500'],
+    ['Term,Amount (€)', 'Term 3,500'],
     ['Amount,Tax,Discount', '500,0.00,0'],
     ['Amount,Status,Notes', '500,Unpaid,Second reminder'],
   ])('reads 500.00 from %s', async (header, row) => {
@@ -84,6 +88,12 @@ describe('a list of invoices', () => {
     ['Discount,Amount due', '100,400', ['unread_amount D']],
     ['Amount,VAT', '500,19%', ['unread_amount E']],
     ['Amount,Already paid', '500,200', ['unread_amount E']],
+    ['Amount,Received to date', '500,120', ['unread_amount E']],
+    ['Amount,Tax code', '500,20%', ['unread_amount E']],
+    ['Amount,Tax amount', '500,95', ['weak_match charges E']],
+    ['Amount,Notes', '500,50% off for siblings', ['unread_amount E']],
+    ['Amount,Debit/Credit', '500,C', ['row_filter E']],
+    ['Amount ($)', '500', ['missing_column price', 'unread_amount D']],
     ['Amount,Months', '500,3', ['unread_amount E']],
     ['Amount,Scholarship', '500,yes', ['unread_amount E']],
     ['Amount,Ccy', '500,CHF', ['unread_amount E']],

@@ -6,7 +6,7 @@ import type { ColumnChoice, ColumnMapping, FieldDescriber } from '../../types/co
 import { findColumns, listAssignedLetters, toColumnChoice } from '../../utils/columns/columns';
 import { Banner, Button, Card, FormLayout } from '../common';
 import { ColumnPicker } from './ColumnPicker';
-import { RowFilterCard } from './RowFilterCard';
+import { RowFilterField } from './RowFilterField';
 import { UnreadColumnPicker } from './UnreadColumnPicker';
 
 type ColumnMappingFormProps = {
@@ -29,14 +29,22 @@ export function ColumnMappingForm({
   const { isConfirmed, fields, requiredFields, questions } = mapping;
 
   const askedFields = fields.filter(({ name }) => questions.some(({ field }) => field === name));
-  const unreadQuestions = questions.filter(({ field, values }) => !field && !values);
+  const columnQuestions = questions
+    .filter(question => !question.field)
+    .flatMap(question =>
+      findColumns(mapping, question.columnLetters).map(column => ({ ...question, column })),
+    );
+  const hasColumn = (field: string): boolean => Boolean(columnForm.lettersByField[field]?.length);
+  const missingFields = requiredFields
+    .filter(group => !group.some(hasColumn))
+    .map(([field]) => field);
   const otherFields = fields.filter(field => !askedFields.includes(field));
   const visibleFields = otherFields.filter(
     ({ name }) =>
       showsAllFields ||
-      columnForm.lettersByField[name]?.length ||
+      hasColumn(name) ||
       listAssignedLetters(mapping, name).length > 0 ||
-      requiredFields.some(([firstField]) => firstField === name),
+      missingFields.includes(name),
   );
 
   return (
@@ -56,36 +64,22 @@ export function ColumnMappingForm({
             : 'columns.introWithoutHeaders',
         )}
       />
-      {askedFields.length + unreadQuestions.length > 0 && (
-        <Card title={t('columns.toCheck')}>
-          {askedFields.map(field => (
-            <ColumnPicker key={field.name} columnForm={columnForm} field={field} />
-          ))}
-          {unreadQuestions.map(question => (
-            <UnreadColumnPicker
-              key={question.columnLetters.join()}
-              columnForm={columnForm}
-              question={question}
-            />
-          ))}
+      {askedFields.map(field => (
+        <Card key={field.name}>
+          <ColumnPicker columnForm={columnForm} field={field} />
         </Card>
-      )}
-      {questions.map(({ columnLetters, values }) => {
-        const [column] = findColumns(mapping, columnLetters);
-        return (
-          column &&
-          values && (
-            <RowFilterCard
-              key={column.letter}
-              columnForm={columnForm}
-              column={column}
-              values={values}
-            />
-          )
-        );
-      })}
+      ))}
+      {columnQuestions.map(({ kind, column, values }) => (
+        <Card key={column.letter}>
+          {values ? (
+            <RowFilterField columnForm={columnForm} column={column} values={values} />
+          ) : (
+            <UnreadColumnPicker columnForm={columnForm} column={column} questionKind={kind} />
+          )}
+        </Card>
+      ))}
       {visibleFields.length > 0 && (
-        <Card title={t('columns.title')}>
+        <Card title={t(questions.length > 0 ? 'columns.otherTitle' : 'columns.title')}>
           {visibleFields.map(field => (
             <ColumnPicker key={field.name} columnForm={columnForm} field={field} />
           ))}

@@ -34,7 +34,7 @@ export function listAssignedLetters({ choice }: ColumnMapping, field: string): s
 }
 
 export function toColumnFormValues(mapping: ColumnMapping): ColumnFormValues {
-  const { isConfirmed, fields, questions, choice } = mapping;
+  const { isConfirmed, columns, fields, questions, choice } = mapping;
 
   function getLetters(field: string): string[] | null {
     const letters = listAssignedLetters(mapping, field);
@@ -46,6 +46,7 @@ export function toColumnFormValues(mapping: ColumnMapping): ColumnFormValues {
 
   return {
     lettersByField: Object.fromEntries(fields.map(({ name }) => [name, getLetters(name)])),
+    isUnreadByLetter: Object.fromEntries(columns.map(({ letter }) => [letter, isConfirmed])),
     excludedValuesByLetter: Object.fromEntries(
       choice.rowFilters.map(filter => [filter.columnLetter, filter.excludedValues]),
     ),

@@ -15,19 +15,26 @@ export function isExampleRow(reader: RowReader): boolean {
   return reader.getText('externalId').toUpperCase() === EXAMPLE_ID;
 }
 
-/**
- * A totals row has only numbers and a label such as "Total", and no ID. The last row needs no label,
- * and its ID column can hold the number of rows above it.
- */
+/** Matches "Number of pupils, 2" and "2, Total" below two rows. */
+function isCountRow(reader: RowReader, rowCount: number): boolean {
+  const texts = reader.listTexts();
+  const label = texts.find(text => !/\d/.test(text));
+  return (
+    texts.length === 2 &&
+    texts.includes(String(rowCount)) &&
+    label !== undefined &&
+    (TOTALS_LABEL.test(label) || label === reader.getText('externalId'))
+  );
+}
+
+/** A totals row has only numbers and a label such as "Total". The last row needs no label. */
 export function isTotalsRow(reader: RowReader, index: number, readers: RowReader[]): boolean {
   const id = reader.getText('externalId');
   const isLastRow = index === readers.length - 1;
-  if (id !== '' && !TOTALS_LABEL.test(id) && !(isLastRow && id === String(index))) {
-    return false;
+  const isRecord = id === '' ? !reader.isEmpty('dueDate') : !TOTALS_LABEL.test(id);
+  if (isRecord) {
+    return isLastRow && isCountRow(reader, index);
   }
   const [label, ...otherTexts] = reader.listTexts().filter(text => !STARTS_WITH_NUMBER.test(text));
-  if (label === undefined) {
-    return isLastRow && id === '' && reader.isEmpty('dueDate');
-  }
-  return TOTALS_LABEL.test(label) && otherTexts.length === 0;
+  return label === undefined ? isLastRow : TOTALS_LABEL.test(label) && otherTexts.length === 0;
 }

@@ -21,6 +21,11 @@ const EMAIL = 'e?mails?(address(es)?)?';
 const UNQUALIFIED_EMAIL_PATTERN = matchWhole(EMAIL);
 const STUDENT_EMAIL_PATTERN = matchWhole(`(${STUDENT}|school|teacher)${EMAIL}`);
 const QUALIFIED_HEADER_PATTERN = new RegExp(`^${ACCOUNT_NOUN}`);
+/** Headers of names that cannot be the account's own. */
+const OTHER_NAME_PATTERN = new RegExp(
+  `${PAYER}|teacher|tutor|mentor|user|middle|preferred|nick|school|house|street|address|city|town|country`,
+);
+const FULL_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+(,? \p{Lu}[\p{L}'’-]+){1,3}$/u;
 
 /** "Account code" is not listed, because accounting programs use it for a ledger account. */
 export const EXTERNAL_ID_RULE = {
@@ -30,8 +35,8 @@ export const EXTERNAL_ID_RULE = {
     `(${STUDENT}|${TENANT}|admission)(number|no|nr|code|ref)`,
   ),
   weakPattern: matchWhole(
-    '(account|adm|roll|id|member|client)(number|no|nr|ref)',
-    '(sourced|sis|local|user|member|client)id',
+    '(account|adm?|roll|id|member|client)(number|no|nr|ref)',
+    '(sourced|sis|local|user|member|client|.+student)id',
     '(schuler|kunden|mieter)(id|nr|nummer)',
     '(n|no|numero|code|id)(eleve|client)',
     'upn|matricule|identifiant',
@@ -86,6 +91,13 @@ function containsPart(name: ColumnProfile, part: ColumnProfile): boolean {
   );
 }
 
+function canBeName({ field, normalizedHeader, values }: AccountMatch): boolean {
+  if (field !== undefined || values.length === 0 || OTHER_NAME_PATTERN.test(normalizedHeader)) {
+    return false;
+  }
+  return normalizedHeader.endsWith('name') || values.every(value => FULL_NAME_PATTERN.test(value));
+}
+
 /** "First name" and "Last name" beside a name can be its parts, or the name of a parent. */
 function refineNameMatch(match: AccountMatch, matches: AccountMatch[]): AccountMatch {
   const filledMatches = matches.filter(({ values }) => values.length > 0);
@@ -101,6 +113,9 @@ function refineNameMatch(match: AccountMatch, matches: AccountMatch[]): AccountM
   if (!name) {
     // The other part may be in a column with an unknown header.
     return parts.length === 1 ? weakMatch : match;
+  }
+  if (name.questionKind && parts.length > 1) {
+    return isName ? unreadMatch : match;
   }
   const containsParts = parts.every(part => containsPart(name, part));
   if (parts.length === 1 && !containsParts) {
@@ -119,7 +134,12 @@ function refineNameMatch(match: AccountMatch, matches: AccountMatch[]): AccountM
 function refineMatch(match: AccountMatch, matches: AccountMatch[]): AccountMatch {
   const { field, normalizedHeader } = match;
   if (field === 'name' || field === 'firstName' || field === 'lastName') {
-    return refineNameMatch(match, matches);
+    const nameMatch = refineNameMatch(match, matches);
+    // Beside an unknown column of other names, a header such as "Name" does not say whose it is.
+    const hasOtherNames = matches.some(other => canBeName(other) && !containsPart(other, match));
+    return hasOtherNames && !isQualified(match)
+      ? { ...nameMatch, questionKind: 'weak_match' }
+      : nameMatch;
   }
   const isGeneralHeader = normalizedHeader === 'id' || normalizedHeader === 'grade';
   if (isGeneralHeader && matches.some(other => other !== match && other.field === field)) {
@@ -150,12 +170,13 @@ export function createAccountLayout(
     requiredFields: [['externalId'], ['name', 'lastName']],
     rowFilter: {
       headerPattern:
-        /^(user|person|record)?(roll?e|type?)$|^(student|pupil|account|enrol+(ment)?)?statu[st]$|activ|aktiv|actif|enrolled|leav|^left|withdr|archived|deleted|austritt|sortie/,
+        /^(user|person|record|contact)?(roll?e|type?)$|^(student|pupil|account|enrol+(ment)?)?statu[st]$|activ|aktiv|actif|enrolled|leav|^left|withdr|archived|deleted|austritt|sortie/,
       includedValuePattern: matchWhole(
         `${ACCOUNT_NOUN}|active|current|enrolled|onroll|schuler(in)?|aktiv|eleve|actif`,
       ),
       excludedValuePattern: matchWhole(
         'teacher|staff|leaver|left|withdrawn|inactive|archived|graduated|alumni|applicant|movedout',
+        'emergency(contact)?',
         'lehrer(in)?|inaktiv|abgemeldet|enseignante?|inactif',
       ),
     },

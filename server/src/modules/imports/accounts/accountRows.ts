@@ -62,7 +62,7 @@ function readAccount(reader: AccountReader): FileAccount | undefined {
   const externalId = reader.readCell('externalId', externalIdCellSchema);
   const name = readName(reader);
   const className = reader.readOptionalCell('className', classNameCellSchema) ?? null;
-  const contactEmails = reader.readCells('emails', emailsCellSchema).flat();
+  const contactEmails = reader.readCells('emails', emailsCellSchema).flatMap(cell => cell.value);
   if (externalId === undefined || !reader.isValid) {
     return undefined;
   }

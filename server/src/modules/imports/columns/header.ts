@@ -1,3 +1,4 @@
+import { NumberParser } from '../formats/numbers.js';
 import { listWords } from '../formats/textKeys.js';
 import { HEADER_SEARCH_ROW_COUNT } from '../imports.limits.js';
 import { getCellText, type Cell } from '../spreadsheet/sheet.js';
@@ -20,7 +21,14 @@ export type Header = {
 
 /** "Student No.", "student_no 1" and "STUDENT #" all become "studentno". */
 export function normalizeHeader(text: string, currency: string): string {
-  return listWords(text.replace(/#$/, ' no').replace('%', ' percent '))
+  const spelledText = text
+    .replace(/#$/, ' no')
+    .replace('%', ' percent ')
+    // "Price ($)" must not match "Price" in a district that invoices in euros.
+    .replace(/\p{Sc}/u, sign =>
+      new NumberParser(currency).isCurrencySign(sign) ? ' ' : ' foreign ',
+    );
+  return listWords(spelledText)
     .filter(word => !/^\d/.test(word))
     .filter(word => word !== currency.toLowerCase() && !IGNORED_WORDS.includes(word))
     .join('');
@@ -30,7 +38,7 @@ export function matchField<Field extends string>(
   normalizedHeader: string,
   { fields }: Layout<Field>,
 ): Pick<ColumnMatch<Field>, 'field' | 'questionKind'> {
-  const rule = fields.find(({ pattern }) => pattern.test(normalizedHeader));
+  const rule = fields.find(({ pattern }) => pattern?.test(normalizedHeader));
   if (rule) {
     return { field: rule.name };
   }

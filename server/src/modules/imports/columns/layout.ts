@@ -4,7 +4,7 @@ import type { ColumnQuestionKind } from './columns.schemas.js';
 export type FieldRule<Field extends string = string> = {
   name: Field;
   /** A header that can only mean this field. */
-  pattern: RegExp;
+  pattern?: RegExp;
   /** A header that often means this field. The manager is asked to confirm it. */
   weakPattern?: RegExp;
   /** The field can be filled by several columns. */

@@ -8,14 +8,14 @@ import { selectFormat } from '../formats/formatSelection.js';
 import { parsePercent, type NumberParser } from '../formats/numbers.js';
 import type { DecimalSeparator, FormatQuestion, ImportFormats } from '../imports.schemas.js';
 import type { RowReader } from '../spreadsheet/rowReader.js';
-import { getCellValue, type Cell, type CellValue } from '../spreadsheet/sheet.js';
+import { getCellText, getCellValue, type Cell, type CellValue } from '../spreadsheet/sheet.js';
 import type { InvoiceField } from './invoiceLayout.js';
 
 export type InvoiceReader = RowReader<InvoiceField>;
 
 /** The schemas of the cells whose meaning depends on the file's formats or on the currency. */
 export type InvoiceCellSchemas = Record<
-  'dueDate' | 'amount' | 'unitPrice' | 'quantity' | 'discountRate' | 'currency',
+  'dueDate' | 'amount' | 'adjustment' | 'unitPrice' | 'quantity' | 'discountRate' | 'currency',
   z.ZodType<string>
 >;
 
@@ -23,15 +23,18 @@ const UNIT_SUFFIX = new RegExp(
   `(?<=\\d) ?(\\p{L}{1,${BILLING_LIMITS.measuredLineUnitMaxLength - 1}}[²³]?|m[23])$`,
   'u',
 );
+// Accounting formats display zero as a dash.
+const ZERO_DASH = /^[-\u2013]$/;
 // With this separator as the decimal one, "1.250" is 1.25, where most people mean 1,250.
 const THREE_DECIMALS: Record<DecimalSeparator, RegExp> = {
   point: /\.\d{3}(?!\d)/,
   comma: /,\d{3}(?!\d)/,
 };
 
-/** Returns "m³" for "7.4 m³". */
+/** Returns "m³" for "7.4 m³", and nothing for "2x". */
 export function findUnit(quantityText: string): string | undefined {
-  return UNIT_SUFFIX.exec(quantityText)?.[1];
+  const unit = UNIT_SUFFIX.exec(quantityText)?.[1];
+  return unit === 'x' ? undefined : unit;
 }
 
 function removeUnit(cell: CellValue): CellValue {
@@ -45,7 +48,7 @@ export function selectInvoiceFormats(
   numberParser: NumberParser,
 ): { formats: Required<ImportFormats> | undefined; questions: FormatQuestion[] } {
   const listCells = (field: InvoiceField): CellValue[] =>
-    readers.map(reader => getCellValue(reader.getCell(field))).filter(cell => cell !== '');
+    readers.flatMap(reader => reader.listCells(field)).map(getCellValue);
   const { format: dateOrder, question: dateQuestion } = selectFormat({
     name: 'dateOrder',
     formats: ['day_first', 'month_first'],
@@ -57,7 +60,7 @@ export function selectInvoiceFormats(
     name: 'decimalSeparator',
     formats: ['point', 'comma'],
     cells: [
-      ...(['price', 'amount', 'discount', 'total'] as const).flatMap(listCells),
+      ...(['price', 'amount', 'discount', 'charges', 'total'] as const).flatMap(listCells),
       ...listCells('quantity').map(removeUnit),
     ],
     parseCell: (cell, separator) => numberParser.parseDecimal(cell, separator),
@@ -91,14 +94,19 @@ export function createInvoiceCellSchemas(
 ): InvoiceCellSchemas {
   const parseDecimal = (cell: CellValue): string | null =>
     numberParser.parseDecimal(cell, decimalSeparator);
+  const amount = createValueCellSchema(
+    cell => numberParser.parseAmount(cell, decimalSeparator),
+    'invalid_amount',
+  ).refine(amount => amount.replace('-', '').length <= MAX_AMOUNT.length, {
+    params: { code: 'total_too_large' },
+  });
   return {
     dueDate: createValueCellSchema(cell => parseDate(cell, dateOrder), 'invalid_date', dateSchema),
-    amount: createValueCellSchema(
-      cell => numberParser.parseAmount(cell, decimalSeparator),
-      'invalid_amount',
-    ).refine(amount => amount.replace('-', '').length <= MAX_AMOUNT.length, {
-      params: { code: 'total_too_large' },
-    }),
+    amount,
+    adjustment: z.preprocess(
+      (cell: Cell) => (ZERO_DASH.test(getCellText(cell)) ? 0 : cell),
+      amount,
+    ),
     unitPrice: createValueCellSchema(parseDecimal, 'invalid_amount', unitPriceSchema),
     quantity: createValueCellSchema(
       cell => parseDecimal(removeUnit(cell)),

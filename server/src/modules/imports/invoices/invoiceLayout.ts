@@ -20,6 +20,7 @@ export type InvoiceField =
   | 'amount'
   | 'discount'
   | 'discountPercent'
+  | 'charges'
   | 'total'
   | 'currency';
 type InvoiceMatch = ColumnMatch<InvoiceField>;
@@ -70,6 +71,7 @@ const FIELD_RULES: FieldRule<InvoiceField>[] = [
     pattern: matchWhole('discountpercent(age)?'),
     weakPattern: /(discount|rabatt|remise)percent$/,
   },
+  { name: 'charges', isRepeatable: true, weakPattern: /(tax|vat)amount$/ },
   { name: 'total', pattern: matchWhole('(invoice|grand)?total|total(amount|due)|amountdue|sum') },
   {
     name: 'currency',
@@ -80,10 +82,11 @@ const FIELD_RULES: FieldRule<InvoiceField>[] = [
 
 const NAME_HEADER_PATTERN = matchWhole(`.*name|${ACCOUNT_NOUN}`);
 const AMOUNT_HEADER_PATTERN = /discount|rebate|scholarship|bursary|surcharge/;
-/** Headers whose numbers are labels. Any other column of numbers could be a part of the amount. */
+/** Headers whose integers are labels. Any other column of numbers could be a part of the amount. */
 const LABEL_HEADER_PATTERN =
-  /(^id|[^a]id|no|nr|number|nummer|code|ref|reference|phone|mobile|zip|date)$|^(class|grade|year|age|room|flat|unit|row|plz|klasse)$/;
-const NUMBER_PATTERN = /^\D{0,5}\d[\d.,' \u2019]*\D{0,5}$/;
+  /(^id|[^a]id|no|nr|number|nummer|code|ref|reference|phone|mobile|zip|(?<!to)date)$|^(class|grade|year|age|room|flat|unit|row|plz|klasse)$/;
+const NUMBER_PATTERN = /^([A-Z]{3}|[^\p{L}\d]){0,4}\d[\d.,' \u2019]*\D{0,5}$/u;
+const CENTS_OR_PERCENT_PATTERN = /^-?[1-9]\d*[.,]\d\d$|[1-9]0* ?%/;
 const DATE_OR_CODE_PATTERN = /^\d{1,2}\.\d{1,2}\.\d{2,4}$|^\p{L}+-\d|^\d+\p{L}$/u;
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 
@@ -97,6 +100,7 @@ function canChangeAmount({ normalizedHeader, values }: ColumnProfile, currency: 
   }
   return (
     values.every(value => CURRENCY_CODES.has(value) && value !== currency) ||
+    values.some(value => CENTS_OR_PERCENT_PATTERN.test(value)) ||
     (!LABEL_HEADER_PATTERN.test(normalizedHeader) && values.some(isNonZeroNumber))
   );
 }
@@ -175,7 +179,8 @@ export function createInvoiceLayout(
     fields: FIELD_RULES,
     requiredFields: [['externalId'], ['title', 'item'], ['dueDate'], ['price', 'amount']],
     rowFilter: {
-      headerPattern: /statu[st]$|paid|waive|exempt|void|cancel|bezahlt|storn|^payee?$/,
+      headerPattern:
+        /^(transaction|document)?type$|statu[st]$|credit|paid|waive|exempt|void|cancel|bezahlt|storn|^payee?$/,
       includedValuePattern: matchWhole(
         'open|unpaid|due|overdue|sent|awaitingpayment|active|invoice|offen|impayee?|apayer',
       ),

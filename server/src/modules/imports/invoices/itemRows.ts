@@ -25,8 +25,7 @@ export type ItemRow = {
 export type InvoiceRows = [ItemRow, ...ItemRow[]];
 
 const DISCOUNT_TITLE = 'Discount';
-// Accounting formats display zero as a dash.
-const ZERO_DASH = /^[-\u2013]$/;
+const UNNAMED_CHARGE_TITLE = 'Extra charge';
 
 const titleCellSchema = createTextCellSchema(BILLING_LIMITS.invoiceTitleMaxLength);
 const unitCellSchema = createTextCellSchema(BILLING_LIMITS.measuredLineUnitMaxLength);
@@ -64,12 +63,11 @@ function readDiscount(
   schemas: InvoiceCellSchemas,
   itemAmount: string,
 ): string | undefined {
-  const text = reader.getText(field);
-  if (reader.isEmpty(field) || ZERO_DASH.test(text)) {
+  if (reader.isEmpty(field)) {
     return undefined;
   }
-  if (field === 'discount' && !text.endsWith('%')) {
-    return reader.readCell(field, schemas.amount)?.replace('-', '');
+  if (field === 'discount' && !reader.getText(field).endsWith('%')) {
+    return reader.readCell(field, schemas.adjustment)?.replace('-', '');
   }
   const rate = reader.readCell(field, schemas.discountRate);
   return rate && multiplyDecimals(itemAmount, rate);
@@ -86,8 +84,20 @@ function readDiscountLines(
   });
 }
 
+/** A column such as "Lunch" or "Tax" gives a line that has its header as the title. */
+function readChargeLines(reader: InvoiceReader, schemas: InvoiceCellSchemas): DraftLine[] {
+  return reader
+    .readCells('charges', schemas.adjustment)
+    .filter(({ value }) => toCents(value) !== 0n)
+    .map(({ header, value }) => ({
+      title: titleCellSchema.safeParse(header).data ?? UNNAMED_CHARGE_TITLE,
+      qty: 1,
+      price: value,
+    }));
+}
+
 /**
- * Returns the row's item and its discount, or no line when its quantity or price is invalid.
+ * Returns the row's item, discount and charges, or no line when its quantity or price is invalid.
  * "Amount" can mean one item or the whole row, so it replaces "Price" only for a quantity of 1.
  */
 function readRowLines(
@@ -100,9 +110,13 @@ function readRowLines(
     return [];
   }
   const itemAmount = sumLines([itemLine]);
-  const lines = [itemLine, ...readDiscountLines(reader, schemas, itemAmount)];
+  const discountedLines = [itemLine, ...readDiscountLines(reader, schemas, itemAmount)];
+  const lines = [...discountedLines, ...readChargeLines(reader, schemas)];
   const amount = reader.readOptionalCell('amount', schemas.amount);
-  if (amount !== undefined && amount !== itemAmount && amount !== sumLines(lines)) {
+  if (
+    amount !== undefined &&
+    ![itemAmount, sumLines(discountedLines), sumLines(lines)].includes(amount)
+  ) {
     const code = getPriceField(reader) === 'amount' ? 'price_required' : 'amount_mismatch';
     reader.addError('amount', { code });
   }

@@ -46,6 +46,11 @@ export class RowReader<Field extends string = string> {
     return this.getCellAt(this.findColumn(field));
   }
 
+  /** Omits empty cells. */
+  listCells(field: Field): Cell[] {
+    return this.listFilledColumns(field).map(column => this.getCellAt(column));
+  }
+
   getText(field: Field): string {
     return getCellText(this.getCell(field));
   }
@@ -69,12 +74,12 @@ export class RowReader<Field extends string = string> {
     return this.isEmpty(field) ? undefined : this.readCell(field, schema);
   }
 
-  /** Returns the valid cells of a field that has several columns. */
-  readCells<Value>(field: Field, schema: z.ZodType<Value>): Value[] {
-    return this.columns
-      .filter(column => column.field === field)
-      .map(column => this.readCellAt(column, schema))
-      .filter(value => value !== undefined);
+  /** Returns the valid cells, except empty ones, of a field that has several columns. */
+  readCells<Value>(field: Field, schema: z.ZodType<Value>): { header: string; value: Value }[] {
+    return this.listFilledColumns(field).flatMap(column => {
+      const value = this.readCellAt(column, schema);
+      return value === undefined ? [] : [{ header: column.header, value }];
+    });
   }
 
   addError(field: Field, details: ErrorDetails): void {
@@ -87,6 +92,10 @@ export class RowReader<Field extends string = string> {
 
   private findColumn(field: Field): MappedColumn | undefined {
     return this.columns.find(column => column.field === field);
+  }
+
+  private listFilledColumns(field: Field): MappedColumn[] {
+    return this.columns.filter(column => column.field === field && this.getCellAt(column) !== '');
   }
 
   private getCellAt(column: MappedColumn | undefined): Cell {

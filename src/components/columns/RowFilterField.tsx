@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import type { ColumnForm } from '../../hooks/columns/useColumnForm';
 import type { FileColumn } from '../../types/columns';
 import { formatColumnName, toggleValue } from '../../utils/columns/columns';
-import { Card, Field, OptionRow } from '../common';
+import { Field, OptionRow } from '../common';
 
-type RowFilterCardProps = { columnForm: ColumnForm; column: FileColumn; values: string[] };
+type RowFilterFieldProps = { columnForm: ColumnForm; column: FileColumn; values: string[] };
 
 /** Chooses the rows to import by their value in a column such as "Role" or "Status". */
-export function RowFilterCard({
+export function RowFilterField({
   columnForm,
   column,
   values,
-}: RowFilterCardProps): React.JSX.Element {
+}: RowFilterFieldProps): React.JSX.Element {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control: columnForm.form.control,
@@ -27,20 +27,18 @@ export function RowFilterCard({
   const label = t('columns.rowFilter.label', { name: formatColumnName(column) });
 
   return (
-    <Card title={t('columns.rowFilter.title')}>
-      <Field label={label} error={fieldState.error?.message}>
-        <View role="group" aria-label={label}>
-          {values.map(value => (
-            <OptionRow
-              key={value}
-              role="checkbox"
-              title={value || t('columns.empty')}
-              isSelected={!field.value.includes(value)}
-              onPress={() => field.onChange(toggleValue(field.value, value))}
-            />
-          ))}
-        </View>
-      </Field>
-    </Card>
+    <Field label={label} error={fieldState.error?.message}>
+      <View role="group" aria-label={label}>
+        {values.map(value => (
+          <OptionRow
+            key={value}
+            role="checkbox"
+            title={value || t('columns.empty')}
+            isSelected={!field.value.includes(value)}
+            onPress={() => field.onChange(toggleValue(field.value, value))}
+          />
+        ))}
+      </View>
+    </Field>
   );
 }
