@@ -25,9 +25,7 @@ export function ServicesTab({ section }: ServicesTabProps): React.JSX.Element {
       emptyState={
         <EmptyState
           icon={ClipboardList}
-          title={t('requestForms.list.empty.all.sectionTitle', {
-            section: t(`sections.${section}`),
-          })}
+          title={t('requestForms.list.empty.all.title')}
           message={t('requestForms.services.emptyMessage')}
         />
       }
