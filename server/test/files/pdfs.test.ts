@@ -3,6 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, it } from 'vitest';
 import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { MEGABYTE } from '../../src/common/limits.js';
+import { ThreadPool } from '../../src/threads/threadPool.js';
 import { MINIMAL_PDF, uploadFile } from '../support/files.js';
 import { factories } from '../support/testServer.js';
 
@@ -56,4 +57,16 @@ it.each([
   const response = await uploadPdf(content);
 
   expect(response.body.fieldErrors.file.code).toBe(expectedCode);
+});
+
+it("accepts a 19 MB scan with an owner password within a thread's heap limit", async () => {
+  const byteCount = 19 * MEGABYTE;
+  const content = Buffer.concat([
+    await createEncryptedPdf({ ownerPassword: 'owner' }),
+    Buffer.from(`\n99 0 obj << /Subtype /Image /Length ${byteCount} >> stream\n`),
+    Buffer.alloc(byteCount, 'x'),
+    Buffer.from('\nendstream endobj\n%%EOF\n'),
+  ]);
+
+  await expect(new ThreadPool().runTask('validatePdf', content)).resolves.toBeUndefined();
 });

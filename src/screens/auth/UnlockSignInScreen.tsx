@@ -1,4 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { useForm } from 'react-hook-form';
@@ -58,7 +57,6 @@ export function UnlockSignInScreen({
           control={form.control}
           name="unlockKey"
           rules={{ isRequired: true }}
-          icon={KeyRound}
           label={t('auth.unlock.keyLabel')}
           placeholder={t('auth.unlock.keyPlaceholder')}
           hint={t(`auth.unlock.${stage}.hint`)}

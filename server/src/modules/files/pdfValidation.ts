@@ -8,6 +8,11 @@ const HEADER_SEARCH_BYTES = 1024;
 const END_MARKER = '%%EOF';
 /** Matches up to the first data byte of an object stream or a cross-reference stream. */
 const STRUCTURE_STREAM_PATTERN = /\/Type\s*\/(?:ObjStm|XRef)\b.{0,1000}?stream\r?\n/gs;
+/** Matches a whole stream, with the same start as above if it is one of those. */
+const STREAM_PATTERN = new RegExp(
+  String.raw`(?:(${STRUCTURE_STREAM_PATTERN.source})|>>\s*stream\r?\n).*?endstream`,
+  'gs',
+);
 /** pdf-lib's decryption errors have no class of their own. */
 const ENCRYPTION_ERROR_PATTERN = /password|encryption/i;
 
@@ -53,19 +58,30 @@ function assertStructureSize(pdf: Buffer): void {
   }
 }
 
+/** pdf-lib decrypts every stream, with about 15 times its size in memory. The page tree needs none of these. */
+function emptyContentStreams(pdf: Buffer): Buffer {
+  const text = pdf
+    .toString('latin1')
+    .replace(STREAM_PATTERN, (stream, structureStart?: string) =>
+      structureStart ? stream : '>> stream\nendstream',
+    );
+  return Buffer.from(text, 'latin1');
+}
+
 async function parsePdf(pdf: Buffer): Promise<PDFDocument> {
   const { ParseSpeeds, PDFDocument } = await import('@cantoo/pdf-lib');
+  const options = { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false };
   try {
+    const document = await PDFDocument.load(pdf, { ...options, ignoreEncryption: true });
+    if (!document.isEncrypted) {
+      return document;
+    }
     // The empty password opens a file that has only an owner password.
-    return await PDFDocument.load(pdf, {
-      password: '',
-      parseSpeed: ParseSpeeds.Fastest,
-      updateMetadata: false,
-    });
+    return await PDFDocument.load(emptyContentStreams(pdf), { ...options, password: '' });
   } catch (error) {
-    const isEncrypted = ENCRYPTION_ERROR_PATTERN.test(String(error));
+    const needsPassword = ENCRYPTION_ERROR_PATTERN.test(String(error));
     rejectPdf(
-      isEncrypted ? 'pdf_password_required' : 'pdf_damaged',
+      needsPassword ? 'pdf_password_required' : 'pdf_damaged',
       `The file cannot be opened: ${String(error)}`,
     );
   }
