@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { setOnline } from '../support/device';
 import { emitPosition } from '../support/map';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { getRequest } from '../support/requests';
 import { callFactory } from '../support/testServer';
 
@@ -81,6 +81,21 @@ it('deletes the position after a restart, which turns sharing off', async () => 
   const job = await sharePosition();
 
   await restartApp(job.platform);
+
+  await waitFor(async () => expect(await getSharedPosition(job)).toBeNull());
+});
+
+it('deletes the position on reconnect after an offline sign-out', async () => {
+  const job = await sharePosition();
+  await setOnline(job.platform, proxy, false);
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressControl('tab', 'Settings');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await waitFor(async () => expect(await job.platform.tokenStorage.getToken()).toBeNull());
+
+  await setOnline(job.platform, proxy, true);
 
   await waitFor(async () => expect(await getSharedPosition(job)).toBeNull());
 });

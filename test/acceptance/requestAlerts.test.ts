@@ -8,11 +8,19 @@ import { callApi, callFactory } from '../support/testServer';
 const proxy = setUpApiProxy();
 
 describe('an alert about another request', () => {
-  /** Opens one of two requests of a section as its staff. */
+  function waitUntilOpen({ number }) {
+    return screen.findByText(new RegExp(`request ${number}$`));
+  }
+
+  /** The other request is opened first, since a loading screen would unmount the dialogs by itself. */
   async function renderFirstRequest(overrides) {
     const { staff, request } = await callFactory('createRequest', overrides);
     const { request: otherRequest } = await callFactory('createRequest', overrides);
-    const platform = await renderRequest(staff, request, { apiBaseUrl: proxy.url });
+    const platform = await renderRequest(staff, otherRequest, { apiBaseUrl: proxy.url });
+    await waitUntilOpen(otherRequest);
+    await pressButton('Back');
+    await platform.links.emit(`quadra://requests/${request.id}`);
+    await waitUntilOpen(request);
     return { staff, request, otherRequest, platform };
   }
 
@@ -20,7 +28,7 @@ describe('an alert about another request', () => {
     const { body } = await callApi(staff, 'GET', '/notifications');
     const { id } = body.items.find(({ refId }) => refId === otherRequest.id);
     await platform.localNotifications.emit({ id, path: `requests/${otherRequest.id}` });
-    await screen.findByText(new RegExp(`request ${otherRequest.number}$`));
+    await waitUntilOpen(otherRequest);
   }
 
   function getBothRequests({ staff, request, otherRequest }) {
