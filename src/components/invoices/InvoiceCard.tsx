@@ -1,4 +1,6 @@
+import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invoice } from '../../types/invoices';
+import { getCurrentStatus } from '../../utils/invoices/invoices';
 import { Amount, Card, IconTile, ListRow } from '../common';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
@@ -16,7 +18,8 @@ export function InvoiceCard({
   subtitle,
   onPress,
 }: InvoiceCardProps): React.JSX.Element {
-  const { amount, currency, status } = invoice;
+  const { amount, currency } = invoice;
+  const status = getCurrentStatus(invoice, useCalendar());
   return (
     <Card onPress={onPress}>
       <ListRow

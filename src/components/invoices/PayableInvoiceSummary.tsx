@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Invoice } from '../../types/invoices';
+import { getCurrentStatus } from '../../utils/invoices/invoices';
 import { Amount, Banner, Card, Divider, Overline } from '../common';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
@@ -12,6 +14,7 @@ type PayableInvoiceSummaryProps = { invoice: Invoice };
 /** The summary of an unpaid, overdue or failed invoice. */
 export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
+  const calendar = useCalendar();
   const { isOnlinePaymentEnabled } = useServerConfig();
   const { amount, currency, status } = invoice;
   const canPayOnline = isOnlinePaymentEnabled && invoice.membershipId !== null;
@@ -30,7 +33,7 @@ export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): 
         <View>
           <View style={styles.heading}>
             <Overline>{t('invoices.amountDue')}</Overline>
-            <InvoiceStatusBadge status={status} />
+            <InvoiceStatusBadge status={getCurrentStatus(invoice, calendar)} />
           </View>
           <Amount amount={amount} currency={currency} variant="display" color="link" />
         </View>

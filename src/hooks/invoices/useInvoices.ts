@@ -18,11 +18,10 @@ import { createInvoiceFilter } from '../../utils/listFilters/invoices';
 import { useCalendar } from '../common/useCalendar';
 import { useIsOnline } from '../common/useIsOnline';
 import { findNewestCopy, type CachedCopy } from '../common/useListedRecord';
-import { useOnChange } from '../common/useOnChange';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { getInvoicePollInterval, getTotalsPollInterval } from './polling';
 import { INVOICE_LIST_KEY, useAreOpenInvoicesCached, useNewestTotals } from './useCachedInvoices';
-import { INVOICES_TOPIC, useRefreshInvoices } from './useRefreshInvoices';
+import { INVOICES_TOPIC, useRefreshInvoicesOnChange } from './useRefreshInvoices';
 
 type InvoiceQuery = CachedCopy<InvoiceDetail> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'>;
@@ -64,7 +63,7 @@ export function useInvoiceTotals(scope: InvoiceScope): InvoiceTotals | undefined
     refetchInterval: query => getTotalsPollInterval(query.state.data),
     subscribed: isFocused,
   });
-  useOnChange(totalsQuery.data?.pendingCount, useRefreshInvoices());
+  useRefreshInvoicesOnChange(totalsQuery.data?.pendingCount);
   return useNewestTotals(scope, totalsQuery);
 }
 
@@ -86,7 +85,7 @@ export function useInvoice(invoiceId: string): InvoiceQuery {
     queryFn: () => getInvoice(invoiceId),
     refetchInterval: query => getInvoicePollInterval(query.state.data),
   });
-  useOnChange(data?.status, useRefreshInvoices());
+  useRefreshInvoicesOnChange(data?.status);
 
   const copy =
     data || isOnline ? { data, dataUpdatedAt } : findListedInvoice(queryClient, invoiceId);

@@ -9,6 +9,14 @@ export function isInvoiceOpen({ status }: Invoice): boolean {
   return status !== 'paid' && status !== 'void';
 }
 
+/** A cached invoice becomes overdue at midnight without a response from the server. */
+export function getCurrentStatus(
+  { status, dueDate }: Invoice,
+  calendar: DistrictCalendar,
+): Invoice['status'] {
+  return status === 'unpaid' && dueDate < calendar.getToday() ? 'overdue' : status;
+}
+
 /** "3 days overdue", "today" or "in 7 days" */
 export function describeTimeUntilDue(dueDate: string, calendar: DistrictCalendar): string {
   const dayCount = calendar.countDaysUntil(dueDate);
