@@ -41,7 +41,7 @@ describe('POST /auth/code/request', () => {
     expect(response.body.fieldErrors[field].code).toBe(expectedCode);
   });
 
-  it('refuses a phone number when no SMS sender is configured', async () => {
+  it('rejects a phone number when no SMS sender is configured', async () => {
     const app = createAppWith({ smsSender: null });
 
     const response = await supertest(app)
@@ -139,7 +139,7 @@ describe('POST /auth/code/verify', () => {
   it.each([
     ['004271', 200],
     ['4271', 422],
-  ])('answers %s with %i when the code is 004271', async (code, expectedStatus) => {
+  ])('for %s when the code is 004271, returns %i', async (code, expectedStatus) => {
     const email = await storeCode('004271');
 
     const response = await verifyCode({ email, code });

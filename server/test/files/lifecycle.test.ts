@@ -36,7 +36,7 @@ describe('uploadUrlSchema', () => {
   });
 
   it.each(['/uploads/', '/uploads/../me', `https://example.org/uploads/${randomUUID()}`])(
-    'refuses %s',
+    'rejects %s',
     url => {
       expect(uploadUrlSchema.safeParse(url).success).toBe(false);
     },
@@ -61,7 +61,7 @@ describe('attaching', () => {
     expect(await buffer(stream)).toHaveLength(file.byteCount);
   });
 
-  it("refuses another user's upload", async () => {
+  it("rejects another user's upload", async () => {
     const { upload } = await createUserWithUpload();
     const otherUser = await factories.createUser();
 
@@ -79,13 +79,13 @@ describe('attaching', () => {
     expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 
-  it('refuses an upload that is listed twice', async () => {
+  it('rejects an upload that is listed twice', async () => {
     const { user, upload } = await createUserWithUpload();
 
     await expect(attachFiles(user, [upload, upload])).rejects.toMatchObject({ status: 422 });
   });
 
-  it('refuses a photo where a PDF is expected', async () => {
+  it('rejects a photo where a PDF is expected', async () => {
     const { user, upload } = await createUserWithUpload();
 
     await expect(attachFiles(user, [upload], 'pdf')).rejects.toMatchObject({ status: 422 });
@@ -157,7 +157,7 @@ describe('purging', () => {
 it.each([
   ['is unset', undefined],
   ['names a file', import.meta.filename],
-])('refuses to start when FILE_STORAGE_DIRECTORY %s', (_description, directory) => {
+])('rejects to start when FILE_STORAGE_DIRECTORY %s', (_description, directory) => {
   const environment = {
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'quadra@example.org',

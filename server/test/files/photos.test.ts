@@ -94,7 +94,7 @@ it.each([
   ['a truncated JPEG', 'photo_damaged', await createTruncatedImage('jpeg')],
   ['a truncated PNG', 'photo_damaged', await createTruncatedImage('png')],
   ['a truncated WebP', 'photo_damaged', await createTruncatedImage('webp')],
-])('refuses %s with code %s', async (_description, expectedCode, content) => {
+])('rejects %s with code %s', async (_description, expectedCode, content) => {
   const response = await uploadFile(await factories.createUser(), content, { name: 'photo.jpg' });
 
   expect(response.status).toBe(422);
@@ -104,7 +104,7 @@ it.each([
 it.each([
   [5000, 201],
   [5001, 422],
-])('answers a photo of 5000 × %i pixels with %i', async (height, expectedStatus) => {
+])('for a photo of 5000 × %i pixels, returns %i', async (height, expectedStatus) => {
   const content = await createImage({ width: 5000, height }).jpeg().toBuffer();
 
   const response = await uploadFile(await factories.createUser(), content);
@@ -115,7 +115,7 @@ it.each([
 it.each([
   [2000, 201],
   [2001, 422],
-])('answers a progressive JPEG of 4000 × %i pixels with %i', async (height, expectedStatus) => {
+])('for a progressive JPEG of 4000 × %i pixels, returns %i', async (height, expectedStatus) => {
   const content = await createImage({ width: 4000, height }).jpeg({ progressive: true }).toBuffer();
 
   const response = await uploadFile(await factories.createUser(), content);
@@ -147,7 +147,7 @@ it.each([
   expect(response.body.fieldErrors.file).toMatchObject({ code: 'side_too_long', limit });
 });
 
-it('refuses a small file that declares 60,000 × 60,000 pixels', async () => {
+it('rejects a small file that declares 60,000 × 60,000 pixels', async () => {
   const content = await createImage().jpeg().toBuffer();
   const frameHeaderIndex = content.indexOf(Buffer.from([0xff, 0xc0]));
   content.writeUInt16BE(60_000, frameHeaderIndex + 5);
@@ -162,7 +162,7 @@ it.each([
   [10 * MEGABYTE, 201, undefined],
   [10 * MEGABYTE + 1, 413, 'file_too_large'],
   [11 * MEGABYTE, 413, 'file_too_large'],
-])('answers a photo of %i bytes with %i', async (byteCount, expectedStatus, expectedCode) => {
+])('for a photo of %i bytes, returns %i', async (byteCount, expectedStatus, expectedCode) => {
   const content = Buffer.concat([await createImage().jpeg().toBuffer()], byteCount);
 
   const response = await uploadFile(await factories.createUser(), content);

@@ -23,7 +23,7 @@ describe('access', () => {
   it.each([
     ['photo', 201],
     ['pdf', 403],
-  ])("answers a guest's %s with %i", async (kind, expectedStatus) => {
+  ])("for a guest's %s, returns %i", async (kind, expectedStatus) => {
     const response = await uploadFile(await factories.createGuest(), PHOTO, { kind });
 
     expect(response.status).toBe(expectedStatus);
@@ -34,7 +34,7 @@ describe('access', () => {
     ['executor', 403],
     ['staff', 201],
     ['manager', 201],
-  ])('answers a PDF from role %s with %i', async (role, expectedStatus) => {
+  ])('for a PDF from role %s, returns %i', async (role, expectedStatus) => {
     const user = await factories.createMember({ role });
 
     const response = await uploadFile(user, MINIMAL_PDF, { kind: 'pdf' });
@@ -68,7 +68,7 @@ describe('rate limits', () => {
     ['uploadsPerUser', 300, 429, factories.createUser],
     ['uploadsPerGuest', 29, 201, factories.createGuest],
     ['uploadsPerGuest', 30, 429, factories.createGuest],
-  ])('with %s at %i, answers %i', async (limitName, requestCount, expectedStatus, createUser) => {
+  ])('with %s at %i, returns %i', async (limitName, requestCount, expectedStatus, createUser) => {
     const user = await createUser();
     await setRateLimitUsage(`${limitName}:${user.id}`, requestCount);
 
@@ -81,7 +81,7 @@ describe('rate limits', () => {
     [299, 201],
     [300, 429],
   ])(
-    'after %i guest uploads from one address, answers %i',
+    'after %i guest uploads from one address, returns %i',
     async (requestCount, expectedStatus) => {
       await setRateLimitUsage('guestUploadsPerIp:127.0.0.1', requestCount);
 
@@ -125,7 +125,7 @@ describe('PDFs', () => {
   it.each([
     ['a photo', 'not_a_pdf', PHOTO],
     ['a truncated PDF', 'pdf_damaged', MINIMAL_PDF.subarray(0, 10)],
-  ])('refuses %s with code %s', async (_description, expectedCode, content) => {
+  ])('rejects %s with code %s', async (_description, expectedCode, content) => {
     const { response } = await uploadPdf(content);
 
     expect(response.status).toBe(422);
@@ -135,14 +135,14 @@ describe('PDFs', () => {
   it.each([
     [20 * MEGABYTE, 201],
     [20 * MEGABYTE + 1, 413],
-  ])('answers %i bytes with %i', async (byteCount, expectedStatus) => {
+  ])('for %i bytes, returns %i', async (byteCount, expectedStatus) => {
     const { response } = await uploadPdf(Buffer.concat([MINIMAL_PDF], byteCount));
 
     expect(response.status).toBe(expectedStatus);
   });
 });
 
-it('refuses a body without a file', async () => {
+it('rejects a body without a file', async () => {
   const user = await factories.createUser();
 
   const response = await requestAs(user).post('/uploads').send({ file: 'photo.jpg' });
