@@ -157,7 +157,7 @@ describe('purging', () => {
 it.each([
   ['is unset', undefined],
   ['names a file', import.meta.filename],
-])('rejects to start when FILE_STORAGE_DIRECTORY %s', (_description, directory) => {
+])('fails to start when FILE_STORAGE_DIRECTORY %s', (_description, directory) => {
   const environment = {
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'quadra@example.org',
