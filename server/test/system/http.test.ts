@@ -1,8 +1,15 @@
 import supertest from 'supertest';
 import { expect, it, vi } from 'vitest';
-import { api, createAppWith, factories, requestAs, services } from '../support/testServer.js';
+import {
+  api,
+  createAppWith,
+  factories,
+  logEntries,
+  requestAs,
+  services,
+} from '../support/testServer.js';
 
-it.each(['/health', '/health/ready'])('answers %s without a token', async path => {
+it.each(['/health', '/health/ready'])('returns %s without a token', async path => {
   const response = await api.get(path);
 
   expect(response.body).toEqual({ status: 'ok' });
@@ -51,4 +58,12 @@ it('hides the message of an unexpected error', async () => {
   const response = await requestAs(user).get('/me');
 
   expect(response.body).toMatchObject({ status: 500, detail: 'An unexpected error occurred' });
+});
+
+it("logs a write with its user's id", async () => {
+  const user = await factories.createUser();
+
+  await requestAs(user).delete('/me');
+
+  expect(logEntries.at(-1)).toMatchObject({ method: 'DELETE', path: '/me', userId: user.id });
 });

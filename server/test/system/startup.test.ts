@@ -22,7 +22,7 @@ it.each([
   ['BANK_IBAN', 'DE89 3704 0044'],
   ['BANK_BIC', 'COBADE'],
   ['RETURN_URL_PREFIXES', 'https://app.example.org'],
-])('refuses %s=%s', (name, value) => {
+])('rejects %s=%s', (name, value) => {
   expect(() => createDevConfig({ [name]: value })).toThrow(name);
 });
 
@@ -43,7 +43,7 @@ it('names DATABASE_URL when the connection fails', async () => {
   await expect(assertDatabaseReachable(databaseUrl)).rejects.toThrow('DATABASE_URL');
 });
 
-it('refuses a database that has pending migrations', async () => {
+it('rejects a database that has pending migrations', async () => {
   const databaseUrl = await createTemporaryDatabase();
   onTestFinished(() => dropDatabase(databaseUrl));
 
