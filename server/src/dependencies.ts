@@ -1,4 +1,3 @@
-import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.js';
 import type { DocumentSigner } from './adapters/documentSigner.js';
@@ -8,6 +7,7 @@ import type { PaymentProvider } from './adapters/paymentProvider.js';
 import type { SmsSender } from './adapters/smsSender.js';
 import type { Config } from './config.js';
 import type { Database } from './database/connection.js';
+import type { DatabasePool } from './database/pool.js';
 import type { TaskRunner } from './threads/threadTasks.js';
 
 export type Adapters = {
@@ -25,7 +25,7 @@ export type Adapters = {
 /** Everything that an entry point supplies to the application. */
 export type Dependencies = Adapters & {
   config: Config;
-  pool: pg.Pool;
+  pool: DatabasePool;
   db: Database;
   logger: Logger;
   clock: Clock;

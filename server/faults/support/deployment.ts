@@ -1,4 +1,3 @@
-import type pg from 'pg';
 import { pino } from 'pino';
 import { startDevTools, type DevTools } from '../../dev/devTools.js';
 import { createProductionEnvironment } from '../../dev/localDeployment.js';
@@ -10,13 +9,14 @@ import { createProductionAdapters } from '../../src/adapters/productionAdapters.
 import { parseConfig } from '../../src/config.js';
 import { connectDatabase, type Database } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
+import type { DatabasePool } from '../../src/database/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { trackResource } from './resources.js';
 
 /** What server processes share. */
 export type Deployment = {
   environment: NodeJS.ProcessEnv;
-  pool: pg.Pool;
+  pool: DatabasePool;
   db: Database;
   devTools: DevTools;
   smtpSink: SmtpSink;

@@ -7,7 +7,12 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../common/startup.js';
-import { createClientConfig, createPool, type DatabaseTimeouts } from './pool.js';
+import {
+  createClientConfig,
+  createPool,
+  type DatabasePool,
+  type DatabaseTimeouts,
+} from './pool.js';
 import { enablePreparedStatements } from './preparedStatements.js';
 import type { DB } from './schema.generated.js';
 
@@ -24,7 +29,7 @@ export function connectDatabase(
   databaseUrl: string,
   logger: Logger,
   timeouts?: DatabaseTimeouts,
-): { pool: pg.Pool; db: Database } {
+): { pool: DatabasePool; db: Database } {
   const pool = createPool(databaseUrl, logger, { size: POOL_SIZE, timeouts });
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),

@@ -22,6 +22,27 @@ export type DatabaseTimeouts = typeof DATABASE_TIMEOUTS;
 
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
+/** A pool that measures how long its callers wait for a connection. */
+export class DatabasePool extends pg.Pool {
+  private readonly waits = new Set<{ startTime: number }>();
+
+  async acquireClient(): Promise<pg.PoolClient> {
+    const wait = { startTime: performance.now() };
+    this.waits.add(wait);
+    try {
+      return await this.connect();
+    } finally {
+      this.waits.delete(wait);
+    }
+  }
+
+  /** Returns the age of the oldest pending call of `acquireClient`, or 0. */
+  getQueueDelayMs(): number {
+    const [oldestWait] = this.waits;
+    return oldestWait ? performance.now() - oldestWait.startTime : 0;
+  }
+}
+
 export function createClientConfig(
   databaseUrl: string,
   timeouts = DATABASE_TIMEOUTS,
@@ -52,8 +73,8 @@ export function createPool(
   databaseUrl: string,
   logger: Logger,
   { size, timeouts }: { size: number; timeouts?: DatabaseTimeouts },
-): pg.Pool {
-  const pool = new pg.Pool({
+): DatabasePool {
+  const pool = new DatabasePool({
     ...createClientConfig(databaseUrl, timeouts),
     max: size,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook.

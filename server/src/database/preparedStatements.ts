@@ -1,5 +1,5 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import type { DatabasePool } from './pool.js';
 
 // Bounds the memory that prepared statements use on each connection.
 const MAX_STATEMENT_COUNT = 500;
@@ -22,10 +22,10 @@ function getStatementName(sql: string): string | undefined {
  * Names each SELECT statement, so that PostgreSQL parses and plans it once per connection.
  * Kysely sends unnamed statements, and planning an indexed lookup takes longer than running it.
  */
-export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
+export function enablePreparedStatements(pool: DatabasePool): PostgresPool {
   return {
     async connect() {
-      const client = await pool.connect();
+      const client = await pool.acquireClient();
       const runQuery = (text: string, values: unknown[]): unknown =>
         client.query({ name: getStatementName(text), text, values });
       return {

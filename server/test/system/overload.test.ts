@@ -1,11 +1,13 @@
-import { expect, it, onTestFinished } from 'vitest';
-import { MAX_WAITING_QUERY_COUNT } from '../../src/middleware/loadShedder.js';
-import { api, factories, pool, requestAs } from '../support/testServer.js';
+import { sql } from 'kysely';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { QUEUE_LIMITS } from '../../src/middleware/loadShedder.js';
+import { api, db, factories, pool, requestAs } from '../support/testServer.js';
 
-/** Takes every connection and fills the pool's queue. Returns the function that ends the overload. */
-async function overloadPool() {
+/** Takes every connection and queues `queryCount` queries. Returns the function that lets them run. */
+async function overloadPool(queryCount = QUEUE_LIMITS.maxLength) {
   const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
-  const queries = Array.from({ length: MAX_WAITING_QUERY_COUNT }, () => pool.query('select 1'));
+  const queries = Array.from({ length: queryCount }, () => sql`select 1`.execute(db));
+  await vi.waitUntil(() => pool.waitingCount === queryCount);
   return async () => {
     clients.forEach(client => client.release());
     await Promise.all(queries);
@@ -20,7 +22,19 @@ it('returns 503 with Retry-After, without queueing, while the pool is overloaded
 
   expect(response.body).toMatchObject({ status: 503, code: 'server_busy' });
   expect(response.headers['retry-after']).toBe('5');
-  expect(pool.waitingCount).toBe(MAX_WAITING_QUERY_COUNT);
+  expect(pool.waitingCount).toBe(QUEUE_LIMITS.maxLength);
+});
+
+it.each([
+  [200, QUEUE_LIMITS.minLengthForDelay - 1],
+  [503, QUEUE_LIMITS.minLengthForDelay],
+])('returns %i when %i queries have exceeded the maximum delay', async (status, queryCount) => {
+  onTestFinished(await overloadPool(queryCount));
+  await vi.waitUntil(() => pool.getQueueDelayMs() > QUEUE_LIMITS.maxDelayMs, { timeout: 5000 });
+
+  const response = await api.get('/config');
+
+  expect(response.status).toBe(status);
 });
 
 it('returns 200 for the liveness check while the pool is overloaded', async () => {
