@@ -99,7 +99,7 @@ test('import columns', async ({ page }) => {
     'S-9012,teacher,Olga,Berg,olga.berg@example.org',
     'S-9013,guardian,Ilse,Salo,ilse.salo@example.org',
   ]);
-  await saveScreenshot(page, 'import-row-filter', 'Import the rows where');
+  await saveScreenshot(page, 'import-row-filter', /^Import the rows where/);
 });
 
 test('import decisions', async ({ page }) => {

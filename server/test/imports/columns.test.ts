@@ -160,6 +160,15 @@ describe('a chosen mapping', () => {
     expect(listColumnQuestions(draft)).toContain('unread_amount E');
   });
 
+  it('keeps its row filter changeable when the next file has only students', async () => {
+    const draft = await createDraft(manager, ROSTER_LINES, ACCOUNTS);
+    await chooseColumns(manager, draft, ROSTER_COLUMNS, TEACHER_FILTER);
+
+    const nextDraft = await createDraft(manager, ROSTER_LINES.slice(0, 2), ACCOUNTS);
+
+    expect(listColumnQuestions(nextDraft)).toEqual(['row_filter C']);
+  });
+
   it.each([
     ['teacher', true],
     ['guardian', false],

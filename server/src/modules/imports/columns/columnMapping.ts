@@ -9,7 +9,7 @@ import type {
   ColumnQuestion,
   ConfirmedColumnChoice,
 } from './columns.schemas.js';
-import { suggestColumns } from './columnSuggestion.js';
+import { createRowFilterQuestion, suggestColumns } from './columnSuggestion.js';
 import { normalizeHeader } from './header.js';
 import { listMissingFields, type ColumnProfile, type Layout } from './layout.js';
 
@@ -54,8 +54,17 @@ export function createColumnMapping(
   confirmedChoice: ConfirmedColumnChoice | null,
 ): ColumnMapping {
   const columns = profileColumns(table, layout);
-  const { choice: suggestedChoice, questions } = suggestColumns(columns, layout);
-  const { assignments, rowFilters } = confirmedChoice ?? suggestedChoice;
+  const suggestion = suggestColumns(columns, layout);
+  const { assignments, rowFilters } = confirmedChoice ?? suggestion.choice;
+  // Every row filter has a question, so that the manager can see and change a remembered one.
+  const filterQuestions = columns
+    .filter(({ letter }) => rowFilters.some(filter => filter.columnLetter === letter))
+    .filter(
+      ({ letter }) =>
+        !suggestion.questions.some(question => question.columnLetters.includes(letter)),
+    )
+    .map(createRowFilterQuestion);
+  const questions = [...suggestion.questions, ...filterQuestions];
   return {
     isConfirmed: questions.every(question =>
       isAnswered(question, confirmedChoice?.questions ?? []),

@@ -54,22 +54,22 @@ function isRowFilter({ normalizedHeader, values }: ColumnProfile, { rowFilter }:
   );
 }
 
+export function createRowFilterQuestion({ letter, texts }: ColumnProfile): ColumnQuestion {
+  const values = [...new Set(texts)];
+  const isListable = values.length <= ROW_FILTER_MAX_VALUE_COUNT;
+  return { kind: 'row_filter', columnLetters: [letter], values: isListable ? values : undefined };
+}
+
 function findUnreadQuestion(
   column: ColumnProfile,
   readColumns: ColumnMatch[],
   layout: Layout,
 ): ColumnQuestion | undefined {
-  const columnLetters = [column.letter];
   const kind = layout.findUnreadRisk(column, readColumns);
   if (kind) {
-    return { kind, columnLetters };
+    return { kind, columnLetters: [column.letter] };
   }
-  if (!isRowFilter(column, layout)) {
-    return undefined;
-  }
-  const values = [...new Set(column.texts)];
-  const isListable = values.length <= ROW_FILTER_MAX_VALUE_COUNT;
-  return { kind: 'row_filter', columnLetters, values: isListable ? values : undefined };
+  return isRowFilter(column, layout) ? createRowFilterQuestion(column) : undefined;
 }
 
 function suggestRowFilters(

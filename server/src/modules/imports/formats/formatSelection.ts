@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/collections.js';
 import type { DateOrder, DecimalSeparator, FormatQuestion } from '../imports.schemas.js';
 import type { CellValue } from '../spreadsheet/sheet.js';
 
@@ -11,7 +12,7 @@ type FormatCandidates<Format> = {
   /** Gives the value that the question shows for its example. The default is `parseCell`. */
   parseExample?: CellParser<Format>;
   /** For a cell that is valid in both formats: true when few people would mean it in `format`. */
-  isUnusualReading?: (cell: CellValue, format: Format) => boolean;
+  isUnusualReading?: (text: string, format: Format) => boolean;
   answer: Format | undefined;
 };
 
@@ -29,21 +30,27 @@ export function selectFormat<Format extends DateOrder | DecimalSeparator>({
   answer,
 }: FormatCandidates<Format>): { format: Format | undefined; question?: FormatQuestion } {
   const [firstFormat, secondFormat] = formats;
-  const isValid = (cell: CellValue, format: Format): boolean => parseCell(cell, format) !== null;
-  const differingCells = cells.filter(
-    cell => parseCell(cell, firstFormat) !== parseCell(cell, secondFormat),
+  const isValid = (text: string, format: Format): boolean => parseCell(text, format) !== null;
+  // A typed number has no format. Each distinct text is parsed once, because most rows repeat one.
+  const cellsByText = groupBy(
+    cells.filter(cell => typeof cell === 'string'),
+    text => text,
+  );
+  const differingTexts = [...cellsByText.keys()].filter(
+    text => parseCell(text, firstFormat) !== parseCell(text, secondFormat),
   );
   const countValidCells = (format: Format): number =>
-    differingCells.filter(cell => isValid(cell, format)).length;
+    differingTexts.filter(text => isValid(text, format)).flatMap(text => cellsByText.get(text))
+      .length;
   const countDifference = countValidCells(firstFormat) - countValidCells(secondFormat);
   const likelyFormat = countDifference >= 0 ? firstFormat : secondFormat;
 
   const example =
     countDifference === 0
-      ? differingCells[0]
-      : differingCells
-          .filter(cell => isUnusualReading?.(cell, likelyFormat))
-          .find(cell => formats.every(format => isValid(cell, format)));
+      ? differingTexts[0]
+      : differingTexts
+          .filter(text => isUnusualReading?.(text, likelyFormat))
+          .find(text => formats.every(format => isValid(text, format)));
   if (example === undefined) {
     return { format: likelyFormat };
   }
@@ -52,5 +59,5 @@ export function selectFormat<Format extends DateOrder | DecimalSeparator>({
     const exactValue = exampleValue === null ? parseCell(example, format) : null;
     return { format, exampleValue, exactValue: exactValue ?? undefined };
   });
-  return { format: answer, question: { name, example: String(example), options, answer } };
+  return { format: answer, question: { name, example, options, answer } };
 }

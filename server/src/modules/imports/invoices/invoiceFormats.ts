@@ -65,7 +65,7 @@ export function selectInvoiceFormats(
     ],
     parseCell: (cell, separator) => numberParser.parseDecimal(cell, separator),
     parseExample: (cell, separator) => numberParser.parseAmount(cell, separator),
-    isUnusualReading: (cell, separator) => THREE_DECIMALS[separator].test(String(cell)),
+    isUnusualReading: (text, separator) => THREE_DECIMALS[separator].test(text),
     answer: answers.decimalSeparator,
   });
   return {
