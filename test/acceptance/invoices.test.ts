@@ -54,6 +54,15 @@ describe('invoice list', () => {
     expect(await screen.findByText('No paid invoices yet')).toBeOnTheScreen();
   });
 
+  it('names the selected child in an empty filter', async () => {
+    await renderListOfTwoChildren();
+
+    await pressControl('radio', 'Overdue 1');
+    await pressControl('radio', 'Mia');
+
+    expect(await screen.findByText('Nothing overdue for Mia')).toBeOnTheScreen();
+  });
+
   it('refetches when the app returns to the foreground', async () => {
     const { parent, platform } = await renderListOfTwoChildren();
     await platform.appLifecycle.emit(false);

@@ -148,3 +148,12 @@ describe.each(['secondParent', 'manager'])('push messages to the %s', name => {
     expect(message.topics).toContain('invoices');
   });
 });
+
+it('publishes no payment to another family', async () => {
+  const { parent, invoice } = await factories.createParentWithInvoice();
+  const otherParent = await factories.createParent();
+
+  const message = await capturePushMessage(otherParent, () => startPayment(parent, invoice));
+
+  expect(message).toBeUndefined();
+});
