@@ -18,13 +18,13 @@ describePaymentProviderContract({
     signWebhook(devTools.simulator.endCheckout(paymentId, 'succeeded')),
 });
 
-it('reports the status of a refused call', async () => {
+it('reports the status of a rejected call', async () => {
   const provider = new HttpPaymentProvider({ ...options, apiKey: 'incorrect' });
 
   await expect(provider.getCheckoutStatus(randomUUID())).rejects.toThrow('status 401');
 });
 
-it('times out when the provider does not answer', async () => {
+it('times out when the provider does not respond', async () => {
   const unresponsiveServer = await startHttpServer(() => undefined, '127.0.0.1', 0, {
     drainTimeoutMs: 0,
   });

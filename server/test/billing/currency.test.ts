@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { startServer } from '../../src/server.js';
 import { dependencies, factories } from '../support/testServer.js';
 
-it('refuses to start with another currency than that of the invoices', async () => {
+it('rejects to start with another currency than that of the invoices', async () => {
   await factories.createParentWithInvoice();
   const config = { ...dependencies.config, PORT: 0, CURRENCY: 'USD' };
 

@@ -105,20 +105,20 @@ it.each([
   [0, 422],
   [50, 200],
   [51, 422],
-])('answers %i invoices with %i', async (count, expectedStatus) => {
+])('given %i invoices, returns %i', async (count, expectedStatus) => {
   const parent = await factories.createParent();
   const invoiceIds = await createInvoiceBatch(parent.billingAccountId, count);
 
   expect((await postPayment(parent, invoiceIds)).status).toBe(expectedStatus);
 });
 
-it('refuses an invoice that is listed twice, in any letter case', async () => {
+it('rejects an invoice that is listed twice, in any letter case', async () => {
   const { parent, invoice } = await factories.createParentWithInvoice();
 
   expect((await postPayment(parent, [invoice.id, invoice.id.toUpperCase()])).status).toBe(422);
 });
 
-it('refuses invoices of two sections', async () => {
+it('rejects invoices of two sections', async () => {
   const { parent, invoice } = await factories.createParentWithInvoice();
   const { billingAccountId } = await factories.createTenant();
   await factories.createMembership({

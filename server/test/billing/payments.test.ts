@@ -117,7 +117,7 @@ describe('POST /invoices/:id/pay', () => {
     ['createParent', 404],
     ['createManager', 403],
   ])(
-    'refuses a user from %s, who is not a member of the account, with %i',
+    'rejects a user from %s, who is not a member of the account, with %i',
     async (factoryName, expectedStatus) => {
       const { invoice } = await factories.createParentWithInvoice();
 

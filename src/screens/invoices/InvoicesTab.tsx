@@ -73,7 +73,11 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
         emptyState={
           <EmptyState
             icon={ReceiptText}
-            title={selectedAccount ? t(`invoices.empty.${statusKey}.accountTitle`, { name: selectedAccount.shortName }) : t(`invoices.empty.${statusKey}.title`)}
+            title={
+              selectedAccount
+                ? t(`invoices.empty.${statusKey}.accountTitle`, { name: selectedAccount.shortName })
+                : t(`invoices.empty.${statusKey}.title`)
+            }
             message={t(`invoices.empty.${statusKey}.message`)}
           />
         }
