@@ -21,7 +21,7 @@ import { tokenStorage } from './src/platform/native/tokenStorage';
 import type { Platform } from './src/platform/types';
 import { consoleErrorReporter } from './src/services/errorReports/consoleErrorReporter';
 import { ServerErrorReporter } from './src/services/errorReports/ServerErrorReporter';
-import { LongPollPushService } from './src/services/longPollPushService';
+import { LongPollPushService } from './src/services/notifications/longPollPushService';
 
 const apiBaseUrl = resolveApiBaseUrl(API_BASE_URL, { isDebugBuild: __DEV__ });
 const errorReporter = __DEV__ ? consoleErrorReporter : new ServerErrorReporter();

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type { Platform } from '../src/platform/types';
-import { requestCode } from '../src/services/api/authService';
-import { endSession, signIn } from '../src/services/session';
+import { requestCode } from '../src/services/auth/authService';
+import { endSession, signIn } from '../src/services/auth/session';
 import { useSessionStore } from '../src/stores/sessionStore';
 
 type DemoUser = { email: string; displayName: string; description: string };

@@ -1,4 +1,4 @@
-import { listNotifications } from '../src/services/api/notificationService';
+import { listNotifications } from '../src/services/notifications/notificationService';
 import { showStatus } from './demoUsers';
 import { pushService } from './platform/pushService';
 

@@ -1,4 +1,4 @@
-import type { PickedFile } from '../../src/platform/types';
+import type { PickedFile } from '../../src/types/files';
 
 function toPickedFile(file: File): PickedFile {
   return {

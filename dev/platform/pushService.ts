@@ -1,6 +1,7 @@
-import type { PushListener, PushService, Unsubscribe } from '../../src/platform/types';
-import { LongPollPushService } from '../../src/services/longPollPushService';
+import type { PushListener, PushService } from '../../src/platform/types';
+import { LongPollPushService } from '../../src/services/notifications/longPollPushService';
 import type { PushMessage } from '../../src/types/notifications';
+import type { Unsubscribe } from '../../src/types/subscriptions';
 
 const MESSAGE_INTERVAL_MS = 2000;
 

@@ -1,4 +1,4 @@
-import type { HubTabName, StackParamList, TabParamList } from '../../src/navigation/types';
+import type { HubTabName, StackParamList, TabParamList } from '../../src/types/navigation';
 import type { RequestType } from '../../src/types/requests';
 
 export type RouteCase = {

@@ -4,7 +4,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileX from 'lucide-react-native/icons/file-x';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { DocumentStatus } from '../types/documents';
-import type { Tone } from './theme';
+import type { Tone } from '../types/theme';
 
 export const DOCUMENT_STATUSES: DocumentStatus[] = ['awaiting', 'signed', 'declined', 'withdrawn'];
 

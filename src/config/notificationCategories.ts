@@ -7,7 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Presentation from 'lucide-react-native/icons/presentation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { NotificationCategory } from '../types/notifications';
-import type { Tone } from './theme';
+import type { Tone } from '../types/theme';
 
 /** A category's texts are the translations under `notificationCategories.{category}`. */
 export const CATEGORY_APPEARANCE: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {

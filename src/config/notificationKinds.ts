@@ -22,9 +22,9 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import X from 'lucide-react-native/icons/x';
 import type { Section } from '../types/api';
-import { getInvoiceListPath } from '../utils/invoices/invoices';
+import type { Tone } from '../types/theme';
+import { getInvoiceListPath } from '../utils/billing/invoices';
 import { DOCUMENT_APPEARANCE } from './documentStatuses';
-import type { Tone } from './theme';
 
 /** Returns the link path of the screen that shows the record. */
 type GetPath = (notification: { refId: string; section: Section }) => string;

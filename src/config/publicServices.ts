@@ -4,8 +4,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Translations } from '../locales/en';
-import type { StackParamList } from '../navigation/types';
-import type { Tone } from './theme';
+import type { StackParamList } from '../types/navigation';
+import type { Tone } from '../types/theme';
 
 type RouteWithoutParams = {
   [Name in keyof StackParamList]: StackParamList[Name] extends undefined ? Name : never;

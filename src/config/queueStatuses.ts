@@ -1,5 +1,5 @@
 import type { QueueEntry, QueueKind } from '../types/queue';
-import type { Tone } from './theme';
+import type { Tone } from '../types/theme';
 
 export const QUEUE_STATUS_TONES: Record<QueueEntry<QueueKind>['status'], Tone> = {
   queued: 'neutral',

@@ -9,7 +9,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { RequestStatus, RequestType } from '../types/requests';
-import type { Tone } from './theme';
+import type { Tone } from '../types/theme';
 
 /** A type's title is the translation `requests.types.{type}`. */
 export const REQUEST_TYPE_APPEARANCE: Record<RequestType, { icon: LucideIcon; tone: Tone }> = {

@@ -5,7 +5,7 @@ import Building from 'lucide-react-native/icons/building';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { Section } from '../types/api';
-import type { Tone } from './theme';
+import type { Tone } from '../types/theme';
 
 /** In display order. */
 export const SECTIONS: Section[] = ['school', 'apartment', 'office', 'expert', 'city'];

@@ -16,9 +16,9 @@ import School from 'lucide-react-native/icons/school';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { Section, User } from '../types/api';
+import type { Tone } from '../types/theme';
 import { canInvite, isManager } from '../utils/memberships/memberships';
 import { BILLING_SECTIONS, INBOX_SECTIONS, RENTAL_SECTIONS, SECTIONS } from './sections';
-import type { Tone } from './theme';
 
 type StaffTool = {
   /** A route whose only required parameter is `section`. */

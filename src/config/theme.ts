@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import type { Tone } from '../types/theme';
 
 const sharedColors = {
   accent: '#15803D',
@@ -40,9 +41,6 @@ const lightColors = {
 
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
-
-/** A foreground colour that has a matching `${tone}Background`. */
-export type Tone = 'info' | 'success' | 'warning' | 'danger' | 'neutral' | 'office';
 
 const darkColors: Colors = {
   ...sharedColors,

@@ -1,10 +1,10 @@
+import { useInvoicePrefetch } from '../hooks/billing/invoices/useCachedInvoices';
 import { usePublicRefresh } from '../hooks/common/usePublicRefresh';
 import { useServerConfigQuery } from '../hooks/common/useServerConfig';
 import { useContractPrefetch } from '../hooks/contracts/useContracts';
 import { useReminderSync } from '../hooks/events/useReminderSync';
 import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
 import { useIsHomeFetched } from '../hooks/home/useHome';
-import { useInvoicePrefetch } from '../hooks/invoices/useCachedInvoices';
 import { usePassPrefetch } from '../hooks/requests/usePasses';
 
 function UserSync(): null {

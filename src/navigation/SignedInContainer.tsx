@@ -4,11 +4,11 @@ import {
   type Route,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
+import type { StackParamList } from '../types/navigation';
 import { UserBackgroundSync } from './BackgroundSync';
 import { NotificationHandler } from './NotificationHandler';
 import { PositionSharingHandler } from './PositionSharingHandler';
 import { ReminderHandler } from './ReminderHandler';
-import type { StackParamList } from './types';
 import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
 

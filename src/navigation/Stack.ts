@@ -1,4 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { StackParamList } from './types';
+import type { StackParamList } from '../types/navigation';
 
 export const Stack = createNativeStackNavigator<StackParamList>();

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable, UnreadBadge } from '../components/common';
 import { createThemedStyles, fonts, radius, shadows, spacing } from '../config/theme';
 import { useHome } from '../hooks/home/useHome';
-import type { TabParamList } from './types';
+import type { TabParamList } from '../types/navigation';
 
 type TabItem = { name: keyof TabParamList; icon: LucideIcon };
 

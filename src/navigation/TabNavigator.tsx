@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { RequestsScreen } from '../screens/requestForms/RequestsScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { SettingsScreen } from '../screens/users/SettingsScreen';
+import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
-import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

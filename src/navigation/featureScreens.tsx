@@ -1,7 +1,8 @@
 import { PdfViewerScreen } from '../screens/files/PdfViewerScreen';
 import { SectionHubScreen } from '../screens/home/SectionHubScreen';
 import { StaffHubScreen } from '../screens/home/StaffHubScreen';
-import { EditNameScreen } from '../screens/settings/EditNameScreen';
+import { EditNameScreen } from '../screens/users/EditNameScreen';
+import { getRouteId } from './getRouteId';
 import { articleScreens } from './routes/articleRoutes';
 import { billingScreens } from './routes/billingRoutes';
 import { chatScreens } from './routes/chatRoutes';
@@ -13,11 +14,8 @@ import { listingScreens } from './routes/listingRoutes';
 import { membershipScreens } from './routes/membershipRoutes';
 import { newsScreens } from './routes/newsRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
-import { requestFormScreens } from './routes/requestFormRoutes';
 import { requestScreens } from './routes/requestRoutes';
 import { roomScreens } from './routes/roomRoutes';
-import { threadScreens } from './routes/threadRoutes';
-import { getRouteId } from './getRouteId';
 import { Stack } from './Stack';
 
 /** Every screen above Home, for members and guests. guestLinks.ts limits what a guest's link opens. */
@@ -32,9 +30,7 @@ export const featureScreens = (
     {importScreens}
     {notificationScreens}
     {requestScreens}
-    {requestFormScreens}
     {chatScreens}
-    {threadScreens}
     {newsScreens}
     {articleScreens}
     {eventScreens}

@@ -2,8 +2,8 @@ import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { PUBLIC_SERVICES } from '../config/publicServices';
 import { deferLink } from '../stores/deferredLinkStore';
 import { useSessionStore } from '../stores/sessionStore';
+import type { StackParamList } from '../types/navigation';
 import { LINK_CONFIG } from './linkConfig';
-import type { StackParamList } from './types';
 
 const PUBLIC_ROUTES: (keyof StackParamList)[] = [
   ...PUBLIC_SERVICES.map(service => service.route),

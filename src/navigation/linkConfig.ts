@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import type { StackParamList } from '../types/navigation';
 import { articleLinks } from './routes/articleRoutes';
 import { billingLinks } from './routes/billingRoutes';
 import { chatLinks } from './routes/chatRoutes';
@@ -10,11 +11,8 @@ import { listingLinks } from './routes/listingRoutes';
 import { membershipLinks } from './routes/membershipRoutes';
 import { newsLinks } from './routes/newsRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
-import { requestFormLinks } from './routes/requestFormRoutes';
 import { requestLinks } from './routes/requestRoutes';
 import { roomLinks } from './routes/roomRoutes';
-import { threadLinks } from './routes/threadRoutes';
-import type { StackParamList } from './types';
 
 export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
   // Puts Home under a linked screen, so that Back works after a cold start.
@@ -29,9 +27,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...importLinks,
     ...notificationLinks,
     ...requestLinks,
-    ...requestFormLinks,
     ...chatLinks,
-    ...threadLinks,
     ...newsLinks,
     ...articleLinks,
     ...eventLinks,

@@ -2,8 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
+import type { StackParamList } from '../types/navigation';
 import { LINK_CONFIG } from './linkConfig';
-import type { StackParamList } from './types';
 
 export function useDeepLinks(): LinkingOptions<StackParamList> {
   const { links } = usePlatform();

@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import type { LocationPermission, MapMarker, MapPoint } from '../types/map';
-import type { Unsubscribe } from './types';
+import type { Unsubscribe } from '../types/subscriptions';
 
 export interface Geolocation {
   /** Never shows the system prompt. */

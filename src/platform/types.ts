@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import type { ErrorSource } from '../types/errorReports';
+import type { LocalFile, PickedFile } from '../types/files';
 import type { PushMessage } from '../types/notifications';
+import type { Unsubscribe } from '../types/subscriptions';
 import type { MapPlatform } from './mapTypes';
-
-export type Unsubscribe = () => void;
 
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -31,8 +31,6 @@ export interface Links {
   consumeInitialUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
-
-export type LocalFile = { uri: string; name: string; mimeType: string };
 
 /** `totalBytes` is null when the response has no Content-Length. */
 export type DownloadProgress = { receivedBytes: number; totalBytes: number | null };
@@ -71,9 +69,6 @@ export interface FileStore {
   /** Builds a multipart body that has `file` in the field "file". */
   createFormData(file: LocalFile): Promise<FormData>;
 }
-
-/** `byteCount` is null when the file's provider does not report it. */
-export type PickedFile = LocalFile & { byteCount: number | null };
 
 export type DocumentKind = 'pdf' | 'spreadsheet';
 

@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type PropsWithChildren } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
-import { createPersistOptions, createQueryClient } from '../services/queryCache';
+import { createPersistOptions, createQueryClient } from '../services/cache/queryCache';
 
 type QueryProviderProps = PropsWithChildren<{ userId: string | undefined }>;
 

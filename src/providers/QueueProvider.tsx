@@ -2,11 +2,11 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { QueueContext } from '../hooks/queue/useQueue';
 import { usePlatform } from '../platform/PlatformContext';
 import type { Platform } from '../platform/types';
+import { ensureAccessToken } from '../services/auth/session';
+import { uploadPhoto } from '../services/files/uploadService';
 import { OfflineQueue } from '../services/queue/OfflineQueue';
 import { QUEUE_SENDERS } from '../services/queue/senders';
 import { monitorTaxiDeadlines } from '../services/queue/taxiExpiry';
-import { ensureAccessToken } from '../services/session';
-import { uploadPhoto } from '../services/uploadService';
 
 function createQueue(platform: Platform): OfflineQueue {
   const { fileStore } = platform;

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { NetworkMonitor, Unsubscribe } from '../platform/types';
-import { checkHealth } from './api/systemService';
+import type { NetworkMonitor } from '../platform/types';
+import type { Unsubscribe } from '../types/subscriptions';
+import { checkHealth } from './system/systemService';
 
 const RECONNECT_INTERVAL_MS = 5000;
 

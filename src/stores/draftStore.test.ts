@@ -1,6 +1,6 @@
 import { createFakePlatform } from '../../test/fakes/platform';
 import storedDraftsV1 from '../../test/fixtures/drafts.v1.json';
-import { endSession, expireSession, restoreSession, startSession } from '../services/session';
+import { endSession, expireSession, restoreSession, startSession } from '../services/auth/session';
 import { appendDraft, saveDraft, useDraftStore } from './draftStore';
 import { GUEST_OWNER_ID } from './sessionStore';
 import { storage } from './storage';

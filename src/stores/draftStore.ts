@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { LocalFile } from '../platform/types';
+import type { LocalFile } from '../types/files';
 import { GUEST_OWNER_ID } from './sessionStore';
 import { storage } from './storage';
 

@@ -38,3 +38,9 @@ export type Section = Schemas['Section'];
 export type ServerConfig = Schemas['Config'];
 export type Session = Schemas['Session'];
 export type User = Schemas['User'];
+
+export type ApiProblem = Partial<Problem> &
+  Pick<Problem, 'code' | 'detail'> & {
+    /** True for a write that got no response, so the server may have saved it. */
+    isOutcomeUnknown?: boolean;
+  };

@@ -1,4 +1,5 @@
 import type { QueryParams, RequestBody, Schemas } from './api';
+import type { LocalFile } from './files';
 
 export type Message = Schemas['Message'];
 export type ReportedMessage = Schemas['ReportedMessage'];
@@ -12,3 +13,22 @@ export type UnreadMessages = Schemas['UnreadMessages'];
 
 export type InboxFilter = QueryParams<'listInbox'>;
 export type SendMessageBody = RequestBody<'sendMessage'>;
+
+/** A target names a thread that may not exist yet, and stays valid when a guest signs in. */
+export type ThreadAddress = { threadId: string } | ThreadTarget;
+
+/** Stored in the offline queue. */
+export type MessagePayload = { address: ThreadAddress; text: string };
+
+export type MessageContent = { text: string; photo?: LocalFile };
+
+/** The content of a composer. */
+export type MessageDraft = {
+  text: string;
+  photos: LocalFile[];
+  setText: (text: string) => void;
+  addPhotos: (photos: LocalFile[]) => Promise<void>;
+  removePhoto: (photo: LocalFile) => void;
+};
+
+export type MessageAction = 'report' | 'remove' | 'discard';

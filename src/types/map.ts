@@ -1,4 +1,4 @@
-import type { Tone } from '../config/theme';
+import type { Tone } from './theme';
 
 export type MapPoint = { lat: number; lon: number };
 

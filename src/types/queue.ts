@@ -1,7 +1,13 @@
-import type { LocalFile } from '../platform/types';
-import type { QueueKinds } from '../services/queue/senders';
-import type { ApiError, ApiProblem } from '../utils/apiError';
-import type { Creation } from './api';
+import type { ApiProblem, Creation } from './api';
+import type { Message, MessagePayload } from './chats';
+import type { LocalFile } from './files';
+import type { RequestDetail, RequestDraft } from './requests';
+
+/** For each kind of item: the JSON that is stored, and the record that the server returns. */
+type QueueKinds = {
+  message: { payload: MessagePayload; record: Message };
+  request: { payload: RequestDraft; record: RequestDetail };
+};
 
 export type QueueKind = keyof QueueKinds;
 
@@ -39,7 +45,7 @@ export type QueueEntry<Kind extends QueueKind> = QueueItem<Kind> & {
   status: 'queued' | 'sending' | 'discarding' | 'failed' | 'unconfirmed';
   /** From 0 to 1 while an item with photos is being sent; otherwise null. */
   uploadProgress: number | null;
-  error: ApiError | null;
+  error: Error | null;
 };
 
 export type QueueDraft<Kind extends QueueKind> = {
@@ -75,3 +81,7 @@ export type QueueSender<Kind extends QueueKind> = {
 };
 
 export type QueueSenders = { [Kind in QueueKind]: QueueSender<Kind> };
+
+export type UnsentMessage = QueueEntry<'message'>;
+
+export type UnsentRequest = QueueEntry<'request'>;

@@ -1,4 +1,5 @@
 import type { QueryParams, RequestBody, Schemas } from './api';
+import type { LocalFile } from './files';
 
 export type Assignee = Schemas['Assignee'];
 export type CleaningDay = Schemas['CleaningDay'];
@@ -26,3 +27,12 @@ export type CreateRequestBody = RequestBody<'createRequest'>;
 export type RequestFilter = QueryParams<'listRequests'>;
 export type RequestQueueFilter = QueryParams<'listRequestQueue'>;
 export type RequestQueueScope = QueryParams<'getRequestQueueTotals'>;
+
+/** The part of a request that depends on its type. */
+export type RequestInput = RequestContent & Pick<CreateRequestBody, 'location'>;
+
+/** A request as the offline queue stores it. The queue adds its client id and photos. */
+export type RequestDraft = RequestInput & Pick<CreateRequestBody, 'section' | 'billingAccountId'>;
+
+/** The values that every request form has. `billingAccountId` is empty when none is chosen. */
+export type CommonRequestValues = { billingAccountId: string; photos: LocalFile[] };

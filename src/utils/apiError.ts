@@ -1,10 +1,4 @@
-import type { Problem } from '../types/api';
-
-export type ApiProblem = Partial<Problem> &
-  Pick<Problem, 'code' | 'detail'> & {
-    /** True for a write that got no response, so the server may have saved it. */
-    isOutcomeUnknown?: boolean;
-  };
+import type { ApiProblem } from '../types/api';
 
 /** A failed request. `status` is undefined when no response came from the server. */
 export class ApiError extends Error {

@@ -1,5 +1,5 @@
 import { StackActions, type NavigationAction } from '@react-navigation/native';
-import type { StackParamList } from '../navigation/types';
+import type { StackParamList } from '../types/navigation';
 
 // These follow an awaited action. If the user has left the screen meanwhile, goBack and replace
 // would apply to whichever screen is on top, so they do nothing then.

@@ -1,7 +1,7 @@
 import { CancelledError } from '@tanstack/react-query';
 import { isCancel } from 'axios';
-import type { Unsubscribe } from '../platform/types';
 import type { ErrorSource } from '../types/errorReports';
+import type { Unsubscribe } from '../types/subscriptions';
 import { AlreadySavedError, ApiError } from './apiError';
 
 type ErrorListener = (error: unknown, source: ErrorSource) => void;

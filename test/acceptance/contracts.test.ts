@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { endSession } from '../../src/services/session';
+import { endSession } from '../../src/services/auth/session';
 import { setUpApiProxy } from '../support/apiProxy';
 import { uploadPdf } from '../support/pdfs';
 import { waitUntilPushRegistered } from '../support/push';

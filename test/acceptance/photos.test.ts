@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { endSession } from '../../src/services/session';
+import { endSession } from '../../src/services/auth/session';
 import { choosePhotos, createJpeg } from '../support/photos';
 import { pressButton, renderApp } from '../support/renderApp';
 import { fillCityReport, listOwnRequests, sendForm } from '../support/requestForms';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { DownloadRequest, FileStore, LocalFile } from '../../src/platform/types';
+import type { DownloadRequest, FileStore } from '../../src/platform/types';
+import type { LocalFile } from '../../src/types/files';
 
 /** Downloads from the real server into memory. */
 export class FakeFileStore implements FileStore {

@@ -1,5 +1,5 @@
 import type { Platform } from '../../src/platform/types';
-import { LongPollPushService } from '../../src/services/longPollPushService';
+import { LongPollPushService } from '../../src/services/notifications/longPollPushService';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeEventSource } from './FakeEventSource';

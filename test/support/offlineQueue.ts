@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
+import { restoreSession, startSession } from '../../src/services/auth/session';
 import { OfflineQueue } from '../../src/services/queue/OfflineQueue';
-import { restoreSession, startSession } from '../../src/services/session';
 import { FakeQueueServer } from '../fakes/FakeQueueServer';
 import { createFakePlatform } from '../fakes/platform';
 import storedQueueV1 from '../fixtures/queue.v1.json';

@@ -1,6 +1,6 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
-import { startGuestSession, startSession } from '../../src/services/session';
+import { startGuestSession, startSession } from '../../src/services/auth/session';
 import { createFakePlatform } from '../fakes/platform';
 import { resetStoresInMemory } from './stores';
 import { callApi } from './testServer';

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../config/theme';
 import type { Article } from '../../types/articles';
+import type { Tone } from '../../types/theme';
 import { getExcerpt } from '../../utils/bodyText';
 import { AppText, Card, Icon, IconTile } from '../common';
 

@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ContactKind } from '../../navigation/types';
+import type { ContactKind } from '../../types/navigation';
 import { showFormError } from '../../utils/formErrors';
 import { Button, FormTextField, SegmentedControl, type TextBoxProps } from '../common';
 

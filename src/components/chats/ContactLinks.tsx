@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { ThreadContact, ThreadTarget } from '../../types/chats';
-import { describeTarget } from '../../utils/threads/threads';
+import { describeTarget } from '../../utils/chats/threads';
 import { Overline } from '../common';
 import { ChatLinkCard } from './ChatLinkCard';
 import { ThreadIcon } from './ThreadIcon';

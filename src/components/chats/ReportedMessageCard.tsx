@@ -5,7 +5,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import type { ReportedMessage } from '../../types/chats';
 import { joinDetails } from '../../utils/text';
 import { AppText, Avatar, Badge, Card, ListRow, Quote } from '../common';
-import { PhotoStrip } from '../photos/PhotoStrip';
+import { PhotoStrip } from '../files/PhotoStrip';
 
 type ReportedMessageCardProps = PropsWithChildren<{ message: ReportedMessage }>;
 

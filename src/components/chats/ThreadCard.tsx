@@ -6,13 +6,13 @@ import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useQueueEntries } from '../../hooks/queue/useQueue';
 import type { Thread } from '../../types/chats';
-import { hasAddress } from '../../utils/threads/threadAddress';
+import { hasAddress } from '../../utils/chats/threadAddress';
 import {
   describeThread,
   formatLastMessage,
   formatLastMessageTime,
   toMessagePreview,
-} from '../../utils/threads/threads';
+} from '../../utils/chats/threads';
 import { AppText, Badge, Card, Icon, UnreadBadge } from '../common';
 import { ThreadIcon } from './ThreadIcon';
 

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { SECTION_APPEARANCE } from '../../config/sections';
-import type { Tone } from '../../config/theme';
 import type { Thread } from '../../types/chats';
+import type { Tone } from '../../types/theme';
 import { Avatar, IconTile } from '../common';
 
 const KIND_APPEARANCE: Partial<Record<Thread['kind'], { icon: LucideIcon; tone: Tone }>> = {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useColors, type Tone } from '../../config/theme';
+import { radius, useColors } from '../../config/theme';
+import type { Tone } from '../../types/theme';
 import { AppText } from './AppText';
 
 type BadgeProps = {

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { fonts, radius, spacing, useColors, type Tone } from '../../config/theme';
+import { fonts, radius, spacing, useColors } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import type { Tone } from '../../types/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

@@ -1,7 +1,8 @@
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
+import { Field } from '.';
 import { AppText } from './AppText';
-import { Field, type FieldProps } from './Field';
+import type { FieldProps } from './Field';
 
 const MAX_DIGIT_SCALE = 1.4;
 

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { radius, useColors, type Tone } from '../../config/theme';
+import { radius, useColors } from '../../config/theme';
+import type { Tone } from '../../types/theme';
 import { Icon } from './Icon';
 
 const ICON_SIZES = { small: 16, medium: 22, large: 34 };

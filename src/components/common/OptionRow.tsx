@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { ListRow } from './ListRow';
+import { ListRow, Touchable } from '.';
 import { SelectionMark } from './SelectionMark';
-import { Touchable } from './Touchable';
 
 type OptionRowProps = {
   role: 'checkbox' | 'radio';

@@ -1,4 +1,5 @@
-import { Field, type FieldProps } from './Field';
+import { Field } from '.';
+import type { FieldProps } from './Field';
 import { PickerBox, type PickerBoxProps } from './PickerBox';
 
 type PickerFieldProps = FieldProps & Pick<PickerBoxProps, 'valueText' | 'icon' | 'onPress'>;

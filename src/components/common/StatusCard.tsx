@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../config/theme';
+import { spacing } from '../../config/theme';
+import type { Tone } from '../../types/theme';
+import { IconTile } from '.';
 import { Card } from './Card';
-import { IconTile } from './IconTile';
 
 type StatusCardProps = PropsWithChildren<{
   icon: LucideIcon;

@@ -1,7 +1,6 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import { spacing, useColors } from '../../config/theme';
-import { ListRow } from './ListRow';
-import { Touchable } from './Touchable';
+import { ListRow, Touchable } from '.';
 
 type SwitchRowProps = {
   title: string;

@@ -23,7 +23,6 @@ export * from './FormChipField';
 export * from './FormDateField';
 export * from './FormEmailField';
 export * from './FormLayout';
-export * from './FormPdfField';
 export * from './FormRecordField';
 export * from './FormSelectField';
 export * from './FormTextField';

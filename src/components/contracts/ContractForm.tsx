@@ -12,16 +12,10 @@ import type { Contract, ContractFields, ContractValues } from '../../types/contr
 import type { LabelledValue } from '../../types/forms';
 import type { BillingAccount } from '../../types/memberships';
 import { describeOverlap } from '../../utils/contracts/contracts';
-import {
-  Card,
-  ConfirmDialog,
-  FormLayout,
-  FormPdfField,
-  FormTextField,
-  ScreenHeader,
-} from '../common';
+import { Card, ConfirmDialog, FormLayout, FormTextField, ScreenHeader } from '../common';
+import { FormPdfField } from '../files/FormPdfField';
 import { BillingAccountField } from '../memberships/BillingAccountField';
-import { PropertyField } from '../properties/PropertyField';
+import { PropertyField } from './PropertyField';
 import { TenantNotice } from './TenantNotice';
 import { TermFields } from './TermFields';
 

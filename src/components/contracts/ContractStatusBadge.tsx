@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '../../config/theme';
 import type { ContractPhase } from '../../types/contracts';
+import type { Tone } from '../../types/theme';
 import { Badge } from '../common';
 
 const PHASE_TONES: Record<ContractPhase, Tone> = {

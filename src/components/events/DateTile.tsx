@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useColors, type Tone } from '../../config/theme';
+import { radius, spacing, useColors } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import type { Tone } from '../../types/theme';
 import { AppText } from '../common';
 
 const MAX_TEXT_SCALE = 1.3;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { DownloadProgress } from '../../platform/types';
-import { formatFileSize } from '../../utils/fileSize';
+import { formatFileSize } from '../../utils/files/fileSize';
 import { AppText, EmptyState, ProgressBar } from '../common';
 
 type DownloadStatusProps = { progress: DownloadProgress | null };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import type { InvoiceTotals } from '../../types/invoices';
+import type { InvoiceTotals } from '../../types/billing';
 import { Amount, SummaryCard } from '../common';
 
 type AmountDueCardProps = {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../config/theme';
+import { spacing } from '../../config/theme';
+import type { Tone } from '../../types/theme';
 import { AppText, Card, IconTile, MenuCard, UnreadBadge, type MenuItem } from '../common';
 
 type Tile = MenuItem & { tone: Tone; subtitle: string };

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import type { Home, Section, User } from '../../types/api';
+import { getUnreadMessageCounts } from '../../utils/chats/unreadMessages';
 import { getStaffSections, isManager } from '../../utils/memberships/memberships';
-import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 import { AppText, MenuCard } from '../common';
 
 type StaffSectionsProps = {

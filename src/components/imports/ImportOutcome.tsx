@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { ImportDetail, ImportReport } from '../../types/imports';
-import { InvoiceBatchButton } from '../billing/InvoiceBatchButton';
+import { InvoiceBatchButton } from '../billing/batches/InvoiceBatchButton';
 import { AppText, ProgressBar } from '../common';
 import { IMPORT_APPEARANCE } from './importAppearance';
 import { ImportCountsCard } from './ImportCountsCard';

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import type { Tone } from '../../config/theme';
+import type { Tone } from '../../types/theme';
 import { AppText, StatusCard } from '../common';
 
 type ImportStatusCardProps = PropsWithChildren<{

@@ -13,8 +13,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { Tone } from '../../config/theme';
 import type { LocationValue, MapMarker, MapPoint } from '../../types/map';
+import type { Tone } from '../../types/theme';
 import { validateText } from '../../utils/validation';
 import { Field, IconButton, TextBox } from '../common';
 import { LocationPicker } from './LocationPicker';

@@ -19,7 +19,7 @@ import {
   FormTextField,
   ScreenHeader,
 } from '../common';
-import { PropertyField } from '../properties/PropertyField';
+import { PropertyField } from '../contracts/PropertyField';
 import { ClassField } from './ClassField';
 
 type AccountValues = {

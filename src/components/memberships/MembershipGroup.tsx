@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
-import type { Tone } from '../../config/theme';
 import type { Membership } from '../../types/api';
+import type { Tone } from '../../types/theme';
 import { getRoleName, getScopeName } from '../../utils/memberships/members';
 import { joinDetails } from '../../utils/text';
 import { Badge, Card, IconTile, ListRow, Overline } from '../common';

@@ -3,8 +3,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '../../config/theme';
 import type { PermissionStatus } from '../../types/notifications';
+import type { Tone } from '../../types/theme';
 import { Button, Card, IconTile, ListRow } from '../common';
 
 const STATUS_APPEARANCE: Record<PermissionStatus, { icon: LucideIcon; tone: Tone }> = {

@@ -4,7 +4,7 @@ import type { RequestDetail } from '../../types/requests';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { getFreeText, listFieldRows } from '../../utils/requests/requestDetails';
 import { AppText, Card, DetailRow, Divider } from '../common';
-import { PhotoStrip } from '../photos/PhotoStrip';
+import { PhotoStrip } from '../files/PhotoStrip';
 import { StatusHeading } from './StatusHeading';
 
 type RequestFieldsCardProps = { request: RequestDetail };

@@ -3,8 +3,8 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import type { Tone } from '../../config/theme';
 import type { BookingPhase } from '../../types/rooms';
+import type { Tone } from '../../types/theme';
 
 export const BOOKING_APPEARANCE: Record<BookingPhase, { icon: LucideIcon; tone: Tone }> = {
   upcoming: { icon: Check, tone: 'success' },

@@ -5,7 +5,7 @@ import {
   deleteArticle,
   getArticle,
   updateArticle,
-} from '../../services/api/articleService';
+} from '../../services/articles/articleService';
 import type { Article, ArticleFields } from '../../types/articles';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';

@@ -1,7 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { getArticle, listArticles, listArticleTopics } from '../../services/api/articleService';
+import {
+  getArticle,
+  listArticles,
+  listArticleTopics,
+} from '../../services/articles/articleService';
 import type { Article, ArticleFilter } from '../../types/articles';
-import { createArticleFilter } from '../../utils/listFilters/publications';
+import { createArticleFilter } from '../../utils/articles/listFilters';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';

@@ -1,4 +1,4 @@
-import { startGuestSession } from '../../services/session';
+import { startGuestSession } from '../../services/auth/session';
 import { useSessionStore } from '../../stores/sessionStore';
 
 export function useGuestMode(): { isGuest: boolean; startGuestSession: () => void } {

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { requestCode } from '../../services/api/authService';
-import { signIn } from '../../services/session';
+import { requestCode } from '../../services/auth/authService';
+import { signIn } from '../../services/auth/session';
 import type { RequestBody } from '../../types/api';
 
 export function useRequestCode(): UseMutationResult<void, Error, RequestBody<'requestCode'>> {

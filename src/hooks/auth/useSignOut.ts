@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { signOut } from '../../services/session';
+import { signOut } from '../../services/auth/session';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const platform = usePlatform();

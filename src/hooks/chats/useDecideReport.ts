@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { dismissMessageReport, removeMessage } from '../../services/api/chatService';
+import { dismissMessageReport, removeMessage } from '../../services/chats/chatService';
 import { useSaveMutation } from '../common/useWriteMutations';
 import { THREAD_RELATED_TOPICS } from './useThreadLists';
 

@@ -4,10 +4,10 @@ import {
   listReportedMessages,
   listThreadContacts,
   listThreads,
-} from '../../services/api/chatService';
+} from '../../services/chats/chatService';
 import type { Section } from '../../types/api';
 import type { InboxFilter, ReportedMessage, Thread, ThreadContact } from '../../types/chats';
-import { createThreadFilter } from '../../utils/listFilters/threads';
+import { createThreadFilter } from '../../utils/chats/listFilters';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { useOwnPagedQuery } from '../common/useOwnPagedQuery';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -1,5 +1,5 @@
 import type { Thread, ThreadContact, ThreadTarget } from '../../types/chats';
-import { getThreadKey, hasAddress } from '../../utils/threads/threadAddress';
+import { getThreadKey, hasAddress } from '../../utils/chats/threadAddress';
 import { useQueueEntries } from '../queue/useQueue';
 
 type UnsentThread = Thread & { target: ThreadTarget };

@@ -3,9 +3,9 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import type { Platform } from '../../platform/types';
 import { configureApiClient } from '../../services/apiClient';
+import { discardGuestToken, expireSession, restoreSession } from '../../services/auth/session';
+import { startRevocationRetries } from '../../services/auth/tokenRevocation';
 import { monitorConnectivity } from '../../services/connectivity';
-import { discardGuestToken, expireSession, restoreSession } from '../../services/session';
-import { startRevocationRetries } from '../../services/tokenRevocation';
 import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../utils/toasts';
 

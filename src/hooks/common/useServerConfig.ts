@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { getServerConfig } from '../../services/api/systemService';
+import { getServerConfig } from '../../services/system/systemService';
 import type { ServerConfig } from '../../types/api';
 
 const CONFIG_STALE_TIME_MS = 15 * 60 * 1000;

@@ -6,7 +6,7 @@ import {
   getContract,
   sendContractAction,
   updateContract,
-} from '../../services/api/contractService';
+} from '../../services/contracts/contractService';
 import type { Section } from '../../types/api';
 import type { Contract, ContractAction, ContractFields } from '../../types/contracts';
 import { describeContractFields, getContractFields } from '../../utils/contracts/contractFields';

@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { getContract, listContracts } from '../../services/api/contractService';
+import { getContract, listContracts } from '../../services/contracts/contractService';
 import type { Contract, ContractFilter } from '../../types/contracts';
-import { createContractFilter } from '../../utils/listFilters/contracts';
+import { createContractFilter } from '../../utils/contracts/listFilters';
 import { getOwnAccounts } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { listContracts } from '../../services/api/contractService';
+import { listContracts } from '../../services/contracts/contractService';
 import type { Contract } from '../../types/contracts';
 
 type Tenancy = Pick<Contract, 'section' | 'propertyId' | 'number' | 'startDate' | 'endDate'> & {

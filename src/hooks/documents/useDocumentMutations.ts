@@ -6,7 +6,7 @@ import {
   requestSigningCode,
   signDocument,
   withdrawDocument,
-} from '../../services/api/documentService';
+} from '../../services/documents/documentService';
 import type { QueryParams } from '../../types/api';
 import type { CodeDelivery, NewDocument, SignDocument } from '../../types/documents';
 import { ApiError } from '../../utils/apiError';

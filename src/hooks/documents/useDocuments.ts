@@ -1,6 +1,10 @@
-import { getDocument, listDocuments, listRecipients } from '../../services/api/documentService';
+import {
+  getDocument,
+  listDocuments,
+  listRecipients,
+} from '../../services/documents/documentService';
 import type { DocumentFilter, DocumentRecipient, SignDocument } from '../../types/documents';
-import { createDocumentFilter } from '../../utils/listFilters/experts';
+import { createDocumentFilter } from '../../utils/documents/listFilters';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

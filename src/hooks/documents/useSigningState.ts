@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { getSigningState } from '../../services/api/documentService';
+import { getSigningState } from '../../services/documents/documentService';
 import type { SigningState } from '../../types/documents';
 import { useCountdown } from '../common/useCountdown';
 import { useServerConfig } from '../common/useServerConfig';

@@ -1,6 +1,11 @@
 import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { createEvent, deleteEvent, getEvent, updateEvent } from '../../services/api/eventService';
+import {
+  createEvent,
+  deleteEvent,
+  getEvent,
+  updateEvent,
+} from '../../services/events/eventService';
 import type { CalendarEvent, EventFields, EventSection } from '../../types/events';
 import { joinDetails } from '../../utils/text';
 import { useCalendar } from '../common/useCalendar';

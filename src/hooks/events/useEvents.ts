@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { getEvent, listAllEvents, listEvents } from '../../services/api/eventService';
+import { getEvent, listAllEvents, listEvents } from '../../services/events/eventService';
 import type { CalendarEvent, EventSection } from '../../types/events';
-import { createEventFilter } from '../../utils/listFilters/publications';
+import { createEventFilter } from '../../utils/events/listFilters';
 import { useCalendar } from '../common/useCalendar';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { syncReminders } from '../../services/reminders';
+import { syncReminders } from '../../services/events/reminders';
 import { MINUTE_MS } from '../../utils/dates';
 import { useHasAccessToken } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';

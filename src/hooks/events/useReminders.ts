@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { removeReminder, setReminder } from '../../services/reminders';
+import { removeReminder, setReminder } from '../../services/events/reminders';
 import { useReminderStore } from '../../stores/reminderStore';
 import type { CalendarEvent, LeadTime, Reminder } from '../../types/events';
 import { useCalendar } from '../common/useCalendar';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { LocalFile } from '../../platform/types';
+import type { LocalFile } from '../../types/files';
 
 export function useLocalFileUri(file: LocalFile): UseQueryResult<string> {
   const { fileStore } = usePlatform();

@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { eraseInaccessibleCopies, eraseWithdrawnCopies } from '../../services/offlineFiles';
-import { eraseInaccessiblePhotos } from '../../services/offlinePhotos';
+import { eraseInaccessibleCopies, eraseWithdrawnCopies } from '../../services/files/offlineFiles';
+import { eraseInaccessiblePhotos } from '../../services/files/offlinePhotos';
 import { getAccessKey } from '../../utils/memberships/accessKey';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useIsOnline } from '../common/useIsOnline';

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { DownloadProgress, LocalFile } from '../../platform/types';
-import { openRemoteFile, type OpenedFile } from '../../services/offlineFiles';
+import type { DownloadProgress } from '../../platform/types';
+import { openRemoteFile, type OpenedFile } from '../../services/files/offlineFiles';
+import type { LocalFile } from '../../types/files';
 import { CONTRACTS_TOPIC } from '../contracts/useContracts';
 
 export type PdfState = {

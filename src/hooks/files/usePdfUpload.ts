@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { uploadPdf } from '../../services/uploadService';
+import { uploadPdf } from '../../services/files/uploadService';
 import type { Upload } from '../../types/files';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { assertFileSize } from '../../utils/fileSize';
+import { assertFileSize } from '../../utils/files/fileSize';
 import { useServerConfig } from '../common/useServerConfig';
 
 export type UploadedPdf = Upload & { name: string };

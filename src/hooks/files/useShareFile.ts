@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { LocalFile } from '../../platform/types';
+import type { LocalFile } from '../../types/files';
 import { showErrorToast } from '../../utils/toasts';
 
 export function useShareFile(): UseMutationResult<void, Error, LocalFile> {

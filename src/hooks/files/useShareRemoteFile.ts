@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { LocalFile } from '../../platform/types';
-import { downloadFile, type RemoteFile } from '../../services/downloadService';
-import { openRemoteFile } from '../../services/offlineFiles';
+import { downloadFile } from '../../services/files/downloadService';
+import { openRemoteFile } from '../../services/files/offlineFiles';
+import type { LocalFile, RemoteFile } from '../../types/files';
 import { showErrorToast } from '../../utils/toasts';
 
 /** Opens the share sheet with a file from the API. `usesOfflineCopy` keeps the file for offline use. */

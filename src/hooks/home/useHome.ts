@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getHome } from '../../services/api/homeService';
+import { getHome } from '../../services/home/homeService';
 import { updateSessionUser } from '../../stores/sessionStore';
 import type { Home } from '../../types/api';
 import { countUnread } from '../../utils/notifications/notifications';
-import { getTotalsPollInterval } from '../invoices/polling';
+import { getTotalsPollInterval } from '../billing/invoices/polling';
 
 export const HOME_TOPIC = 'home';
 export const HOME_QUERY_KEY = [HOME_TOPIC];

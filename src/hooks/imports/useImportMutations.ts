@@ -8,15 +8,15 @@ import {
   commitImport,
   createImport,
   getTemplatePath,
-} from '../../services/api/importService';
-import type { ColumnChoice } from '../../types/columns';
+} from '../../services/imports/importService';
 import type {
+  ColumnChoice,
   ImportDecisionAnswer,
   ImportDetail,
   ImportFormats,
   ImportTarget,
 } from '../../types/imports';
-import { assertFileSize } from '../../utils/fileSize';
+import { assertFileSize } from '../../utils/files/fileSize';
 import { getImportSubject } from '../../utils/imports/imports';
 import { showErrorToast } from '../../utils/toasts';
 import { useServerConfig } from '../common/useServerConfig';

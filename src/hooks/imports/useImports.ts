@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { getImport, listImports } from '../../services/api/importService';
+import { getImport, listImports } from '../../services/imports/importService';
 import type { Import, ImportDetail, ImportTarget } from '../../types/imports';
 import { showToast } from '../../utils/toasts';
 import { useOnChange } from '../common/useOnChange';

@@ -6,7 +6,7 @@ import {
   getListing,
   setListingStatus,
   updateListing,
-} from '../../services/api/listingService';
+} from '../../services/listings/listingService';
 import type { Listing, ListingContent, ListingStatus } from '../../types/listings';
 import { showErrorToast, showToast } from '../../utils/toasts';
 import { useCreateMutation } from '../common/useCreateMutation';

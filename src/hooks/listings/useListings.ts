@@ -5,9 +5,9 @@ import {
   listListingFields,
   listListings,
   listOwnListings,
-} from '../../services/api/listingService';
+} from '../../services/listings/listingService';
 import type { Listing, ListingFilter, ListingStatus, ListingTotals } from '../../types/listings';
-import { createListingFilter } from '../../utils/listFilters/experts';
+import { createListingFilter } from '../../utils/listings/listFilters';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';

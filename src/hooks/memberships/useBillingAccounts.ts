@@ -5,7 +5,7 @@ import {
   getBillingAccount,
   listBillingAccounts,
   updateBillingAccount,
-} from '../../services/api/billingAccountService';
+} from '../../services/memberships/billingAccountService';
 import type { Section } from '../../types/api';
 import type { LabelledValue } from '../../types/forms';
 import type {
@@ -13,7 +13,7 @@ import type {
   BillingAccountFields,
   BillingAccountFilter,
 } from '../../types/memberships';
-import { createBillingAccountFilter } from '../../utils/listFilters/memberships';
+import { createBillingAccountFilter } from '../../utils/memberships/listFilters';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 import { useCreateMutation } from '../common/useCreateMutation';

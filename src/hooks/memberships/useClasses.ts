@@ -12,9 +12,9 @@ import {
   getClass,
   listClasses,
   updateClass,
-} from '../../services/api/classService';
+} from '../../services/memberships/classService';
 import type { ClassFields, ClassFilter, SchoolClass } from '../../types/memberships';
-import { createClassFilter } from '../../utils/listFilters/memberships';
+import { createClassFilter } from '../../utils/memberships/listFilters';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';

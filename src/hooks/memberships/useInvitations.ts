@@ -13,7 +13,7 @@ import {
   listInvitations,
   sendInvitation,
   withdrawInvitation,
-} from '../../services/api/invitationService';
+} from '../../services/memberships/invitationService';
 import type { RequestBody, Section } from '../../types/api';
 import type {
   Invitation,

@@ -5,7 +5,7 @@ import {
   linkMembership,
   listMembers,
   reviewMemberships,
-} from '../../services/api/membershipService';
+} from '../../services/memberships/membershipService';
 import type { RequestBody, Section } from '../../types/api';
 import type {
   Member,
@@ -14,7 +14,7 @@ import type {
   MemberTotals,
   ReviewAction,
 } from '../../types/memberships';
-import { createMemberFilter } from '../../utils/listFilters/memberships';
+import { createMemberFilter } from '../../utils/memberships/listFilters';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useSaveMutation } from '../common/useWriteMutations';
 import { MEMBERSHIP_RELATED_TOPICS, MEMBERSHIPS_TOPIC } from './useRefreshMemberships';

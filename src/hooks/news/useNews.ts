@@ -1,6 +1,6 @@
-import { getNewsItem, listNews } from '../../services/api/newsService';
+import { getNewsItem, listNews } from '../../services/news/newsService';
 import type { NewsFilter, NewsItem } from '../../types/news';
-import { createNewsFilter } from '../../utils/listFilters/publications';
+import { createNewsFilter } from '../../utils/news/listFilters';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { HOME_QUERY_KEY } from '../home/useHome';

@@ -5,7 +5,7 @@ import {
   getNewsItem,
   publishNewsItem,
   updateNewsItem,
-} from '../../services/api/newsService';
+} from '../../services/news/newsService';
 import type { NewsDraft, NewsItem, NewsText } from '../../types/news';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
-import { getPermissionStatus, requestPermission } from '../../services/alerts';
+import { getPermissionStatus, requestPermission } from '../../services/notifications/alerts';
 import type { PermissionStatus } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 

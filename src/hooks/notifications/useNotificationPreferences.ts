@@ -6,7 +6,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { listPreferences, updatePreference } from '../../services/api/notificationService';
+import {
+  listPreferences,
+  updatePreference,
+} from '../../services/notifications/notificationService';
 import type { NotificationPreference, PreferenceChange } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 

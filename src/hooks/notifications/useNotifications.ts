@@ -6,7 +6,7 @@ import {
   listNotifications,
   markNotificationRead,
   markNotificationsRead,
-} from '../../services/api/notificationService';
+} from '../../services/notifications/notificationService';
 import type { Notification } from '../../types/notifications';
 import { showErrorToast } from '../../utils/toasts';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from '../../platform/PlatformContext';
-import { showAlerts } from '../../services/alerts';
+import { showAlerts } from '../../services/notifications/alerts';
 import { useOpenThreadStore } from '../../stores/openThreadStore';
 import type { PushMessage } from '../../types/notifications';
 import { refreshTopics } from '../common/useRefresh';

@@ -6,7 +6,7 @@ import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type { QueueEntry, QueueItem, QueueKind } from '../../types/queue';
 import { ApiError } from '../../utils/apiError';
 import { getEntryStatus } from '../../utils/queue/entries';
-import { cacheSentMessage } from '../threads/messageCache';
+import { cacheSentMessage } from '../chats/messageCache';
 
 export const QueueContext = createContext<OfflineQueue | null>(null);
 

@@ -1,5 +1,5 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { verifyPass } from '../../services/api/passService';
+import { verifyPass } from '../../services/requests/passService';
 import type { Section } from '../../types/api';
 import type { PassVerification } from '../../types/requests';
 import { MINUTE_MS } from '../../utils/dates';

@@ -8,14 +8,14 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
-import { listUsablePasses } from '../../services/api/passService';
+import { listUsablePasses } from '../../services/requests/passService';
 import type { Pass, RequestDetail } from '../../types/requests';
 import { formatPassValidity, isPassUsable } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';
 import { usePagedQuery } from '../common/usePagedQuery';
-import { getOwnRequestsQueryOptions } from '../requestForms/useOwnRequests';
+import { getOwnRequestsQueryOptions } from './useOwnRequests';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 import { getRequestQueryOptions } from './useRequestDetail';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import {
   deleteAssigneePosition,
   updateAssigneePosition,
-} from '../../services/api/requestActionService';
+} from '../../services/requests/requestActionService';
 import {
   removeStoppedJob,
   setTrackedJob,

@@ -10,8 +10,8 @@ import {
   removeAttachment,
   sendRequestCommand,
   type RequestCommand,
-} from '../../services/api/requestActionService';
-import { getRequest } from '../../services/api/requestService';
+} from '../../services/requests/requestActionService';
+import { getRequest } from '../../services/requests/requestService';
 import type { RequestDetail } from '../../types/requests';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { useCreateMutation } from '../common/useCreateMutation';

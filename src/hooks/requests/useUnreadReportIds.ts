@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { listNotifications } from '../../services/api/notificationService';
+import { listNotifications } from '../../services/notifications/notificationService';
 import { useHasAccessToken, useSessionUser } from '../auth/useSessionUser';
 import { useServerConfig } from '../common/useServerConfig';
 

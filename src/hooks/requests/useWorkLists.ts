@@ -4,7 +4,7 @@ import {
   listAssignees,
   listJobs,
   listRequestQueue,
-} from '../../services/api/requestService';
+} from '../../services/requests/requestService';
 import type { Section } from '../../types/api';
 import type {
   Assignee,
@@ -14,7 +14,7 @@ import type {
   RequestQueueTotals,
   ServiceRequest,
 } from '../../types/requests';
-import { createWorkFilter } from '../../utils/listFilters/requests';
+import { createWorkFilter } from '../../utils/requests/listFilters';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 

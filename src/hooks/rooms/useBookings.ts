@@ -5,10 +5,10 @@ import {
   getBooking,
   listOwnBookings,
   listRoomBookings,
-} from '../../services/api/bookingService';
+} from '../../services/rooms/bookingService';
 import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
-import { createOwnBookingFilter } from '../../utils/listFilters/bookings';
 import { formatBookingTime } from '../../utils/rooms/bookings';
+import { createOwnBookingFilter } from '../../utils/rooms/listFilters';
 import { joinDetails } from '../../utils/text';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useCalendar } from '../common/useCalendar';

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { createRoom, getRoom, removeRoom, updateRoom } from '../../services/api/roomService';
+import { createRoom, getRoom, removeRoom, updateRoom } from '../../services/rooms/roomService';
 import type { Versioned } from '../../types/api';
 import type { Room, RoomChangeOptions, RoomFields } from '../../types/rooms';
 import { hasErrorCode } from '../../utils/apiError';

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getRoom, getRoomDay, listRooms } from '../../services/api/roomService';
+import { getRoom, getRoomDay, listRooms } from '../../services/rooms/roomService';
 import type { Room, RoomDay } from '../../types/rooms';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';

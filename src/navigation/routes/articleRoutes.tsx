@@ -4,19 +4,11 @@ import { EditArticleScreen } from '../../screens/articles/EditArticleScreen';
 import { ManageArticlesScreen } from '../../screens/articles/ManageArticlesScreen';
 import { NewArticleScreen } from '../../screens/articles/NewArticleScreen';
 import { ReferenceScreen } from '../../screens/articles/ReferenceScreen';
-import type { Section } from '../../types/api';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type ArticleParamList = {
-  Reference: undefined;
-  ArticleDetail: { articleId: string };
-  ManageArticles: { section: Section };
-  NewArticle: undefined;
-  EditArticle: { articleId: string };
-};
-
-export const articleLinks: PathConfigMap<ArticleParamList> = {
+export const articleLinks: PathConfigMap<StackParamList> = {
   Reference: 'reference',
   ArticleDetail: 'articles/:articleId',
   ManageArticles: 'staff/:section/articles',

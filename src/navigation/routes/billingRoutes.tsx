@@ -1,31 +1,18 @@
 import type { PathConfigMap } from '@react-navigation/native';
-import { BillingScreen } from '../../screens/billing/BillingScreen';
-import { InvoiceBatchesScreen } from '../../screens/billing/InvoiceBatchesScreen';
-import { InvoiceBatchScreen } from '../../screens/billing/InvoiceBatchScreen';
-import { NewInvoiceScreen } from '../../screens/billing/NewInvoiceScreen';
-import { RecordPaymentScreen } from '../../screens/billing/RecordPaymentScreen';
-import { ReversePaymentScreen } from '../../screens/billing/ReversePaymentScreen';
-import { VoidInvoiceScreen } from '../../screens/billing/VoidInvoiceScreen';
-import { InvoiceDetailScreen } from '../../screens/invoices/InvoiceDetailScreen';
-import { InvoicesScreen } from '../../screens/invoices/InvoicesScreen';
-import type { Section } from '../../types/api';
-import type { BillingSection } from '../../types/billing';
+import { InvoiceBatchesScreen } from '../../screens/billing/batches/InvoiceBatchesScreen';
+import { InvoiceBatchScreen } from '../../screens/billing/batches/InvoiceBatchScreen';
+import { RecordPaymentScreen } from '../../screens/billing/collection/RecordPaymentScreen';
+import { ReversePaymentScreen } from '../../screens/billing/collection/ReversePaymentScreen';
+import { VoidInvoiceScreen } from '../../screens/billing/collection/VoidInvoiceScreen';
+import { InvoiceDetailScreen } from '../../screens/billing/invoices/InvoiceDetailScreen';
+import { InvoicesScreen } from '../../screens/billing/invoices/InvoicesScreen';
+import { NewInvoiceScreen } from '../../screens/billing/issuing/NewInvoiceScreen';
+import { BillingScreen } from '../../screens/billing/reports/BillingScreen';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type BillingParamList = {
-  Invoices: undefined;
-  InvoiceDetail: { invoiceId: string };
-  Billing: { section: Section };
-  NewInvoice: { section: BillingSection };
-  InvoiceBatches: { section: BillingSection };
-  InvoiceBatch: { batchId: string };
-  RecordPayment: { invoiceId: string };
-  ReversePayment: { invoiceId: string; paymentId: string };
-  VoidInvoice: { invoiceId: string };
-};
-
-export const billingLinks: PathConfigMap<BillingParamList> = {
+export const billingLinks: PathConfigMap<StackParamList> = {
   Invoices: 'invoices',
   InvoiceDetail: 'invoices/:invoiceId',
   Billing: 'staff/:section/billing',

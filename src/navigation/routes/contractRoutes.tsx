@@ -1,37 +1,17 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { ContractDetailScreen } from '../../screens/contracts/ContractDetailScreen';
 import { EditContractScreen } from '../../screens/contracts/EditContractScreen';
+import { EditPropertyScreen } from '../../screens/contracts/EditPropertyScreen';
 import { ManageContractsScreen } from '../../screens/contracts/ManageContractsScreen';
 import { NewContractScreen } from '../../screens/contracts/NewContractScreen';
-import { EditPropertyScreen } from '../../screens/properties/EditPropertyScreen';
-import { NewPropertyScreen } from '../../screens/properties/NewPropertyScreen';
-import { PropertiesScreen } from '../../screens/properties/PropertiesScreen';
-import { PropertyDetailScreen } from '../../screens/properties/PropertyDetailScreen';
-import type { Section } from '../../types/api';
+import { NewPropertyScreen } from '../../screens/contracts/NewPropertyScreen';
+import { PropertiesScreen } from '../../screens/contracts/PropertiesScreen';
+import { PropertyDetailScreen } from '../../screens/contracts/PropertyDetailScreen';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-/** The optional values preselect a tenant and a property. The list filters by the tenant only. */
-type ContractContext = {
-  section: Section;
-  accountId?: string;
-  accountName?: string;
-  propertyId?: string;
-  propertyLabel?: string;
-};
-
-export type ContractParamList = {
-  ContractDetail: { contractId: string };
-  ManageContracts: ContractContext;
-  NewContract: ContractContext;
-  EditContract: { contractId: string };
-  Properties: { section: Section };
-  PropertyDetail: { section: Section; propertyId: string };
-  NewProperty: { section: Section };
-  EditProperty: { propertyId: string };
-};
-
-export const contractLinks: PathConfigMap<ContractParamList> = {
+export const contractLinks: PathConfigMap<StackParamList> = {
   ContractDetail: 'contracts/:contractId',
   ManageContracts: 'staff/:section/contracts',
   Properties: 'staff/:section/properties',

@@ -4,20 +4,11 @@ import { DocumentDetailScreen } from '../../screens/documents/DocumentDetailScre
 import { ManageDocumentsScreen } from '../../screens/documents/ManageDocumentsScreen';
 import { SendDocumentScreen } from '../../screens/documents/SendDocumentScreen';
 import { SignDocumentScreen } from '../../screens/documents/SignDocumentScreen';
-import type { Section } from '../../types/api';
-import type { CodeDelivery } from '../../types/documents';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type DocumentParamList = {
-  ManageDocuments: { section: Section };
-  SendDocument: undefined;
-  DocumentDetail: { documentId: string };
-  SignDocument: { documentId: string } & CodeDelivery;
-  DeclineDocument: { documentId: string };
-};
-
-export const documentLinks: PathConfigMap<DocumentParamList> = {
+export const documentLinks: PathConfigMap<StackParamList> = {
   ManageDocuments: 'staff/:section/documents',
   DocumentDetail: 'documents/:documentId',
 };

@@ -3,20 +3,11 @@ import { EditEventScreen } from '../../screens/events/EditEventScreen';
 import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
 import { EventsScreen } from '../../screens/events/EventsScreen';
 import { NewEventScreen } from '../../screens/events/NewEventScreen';
-import type { Section } from '../../types/api';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type EventParamList = {
-  Events: undefined;
-  SectionEvents: { section: Section };
-  ManageEvents: { section: Section };
-  EventDetail: { eventId: string };
-  NewEvent: { section: Section; date?: string };
-  EditEvent: { eventId: string };
-};
-
-export const eventLinks: PathConfigMap<EventParamList> = {
+export const eventLinks: PathConfigMap<StackParamList> = {
   Events: 'events',
   SectionEvents: 'events/sections/:section',
   ManageEvents: 'staff/:section/events',

@@ -2,17 +2,11 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { ImportColumnsScreen } from '../../screens/imports/ImportColumnsScreen';
 import { ImportDetailScreen } from '../../screens/imports/ImportDetailScreen';
 import { ImportScreen } from '../../screens/imports/ImportScreen';
-import type { ImportTarget } from '../../types/imports';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type ImportParamList = {
-  Import: ImportTarget;
-  ImportDetail: { importId: string };
-  ImportColumns: { importId: string };
-};
-
-export const importLinks: PathConfigMap<ImportParamList> = {
+export const importLinks: PathConfigMap<StackParamList> = {
   Import: 'staff/:section/import/:kind',
   ImportDetail: 'imports/:importId',
   ImportColumns: 'imports/:importId/columns',

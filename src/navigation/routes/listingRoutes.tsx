@@ -3,17 +3,11 @@ import { EditListingScreen } from '../../screens/listings/EditListingScreen';
 import { ExpertsScreen } from '../../screens/listings/ExpertsScreen';
 import { ListingDetailScreen } from '../../screens/listings/ListingDetailScreen';
 import { NewListingScreen } from '../../screens/listings/NewListingScreen';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type ListingParamList = {
-  Experts: undefined;
-  ListingDetail: { listingId: string };
-  NewListing: undefined;
-  EditListing: { listingId: string };
-};
-
-export const listingLinks: PathConfigMap<ListingParamList> = {
+export const listingLinks: PathConfigMap<StackParamList> = {
   Experts: 'experts',
   ListingDetail: 'listings/:listingId',
   NewListing: 'listings/new',

@@ -1,42 +1,24 @@
 import type { PathConfigMap } from '@react-navigation/native';
-import { BillingAccountDetailScreen } from '../../screens/billingAccounts/BillingAccountDetailScreen';
-import { BillingAccountsScreen } from '../../screens/billingAccounts/BillingAccountsScreen';
-import { EditBillingAccountScreen } from '../../screens/billingAccounts/EditBillingAccountScreen';
-import { NewBillingAccountScreen } from '../../screens/billingAccounts/NewBillingAccountScreen';
-import { ClassDetailScreen } from '../../screens/classes/ClassDetailScreen';
-import { ClassesScreen } from '../../screens/classes/ClassesScreen';
-import { EditClassScreen } from '../../screens/classes/EditClassScreen';
-import { NewClassScreen } from '../../screens/classes/NewClassScreen';
-import { EmailInvitationScreen } from '../../screens/invitations/EmailInvitationScreen';
-import { InvitationDetailScreen } from '../../screens/invitations/InvitationDetailScreen';
-import { InvitationsScreen } from '../../screens/invitations/InvitationsScreen';
-import { NewInvitationScreen } from '../../screens/invitations/NewInvitationScreen';
+import { BillingAccountDetailScreen } from '../../screens/memberships/BillingAccountDetailScreen';
+import { BillingAccountsScreen } from '../../screens/memberships/BillingAccountsScreen';
+import { ClassDetailScreen } from '../../screens/memberships/ClassDetailScreen';
+import { ClassesScreen } from '../../screens/memberships/ClassesScreen';
+import { EditBillingAccountScreen } from '../../screens/memberships/EditBillingAccountScreen';
+import { EditClassScreen } from '../../screens/memberships/EditClassScreen';
+import { EmailInvitationScreen } from '../../screens/memberships/EmailInvitationScreen';
+import { InvitationDetailScreen } from '../../screens/memberships/InvitationDetailScreen';
+import { InvitationsScreen } from '../../screens/memberships/InvitationsScreen';
 import { MembershipsScreen } from '../../screens/memberships/MembershipsScreen';
 import { MembersScreen } from '../../screens/memberships/MembersScreen';
-import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
-import type { Section } from '../../types/api';
+import { NewBillingAccountScreen } from '../../screens/memberships/NewBillingAccountScreen';
+import { NewClassScreen } from '../../screens/memberships/NewClassScreen';
+import { NewInvitationScreen } from '../../screens/memberships/NewInvitationScreen';
+import { DeleteAccountScreen } from '../../screens/users/DeleteAccountScreen';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type MembershipParamList = {
-  Memberships: undefined;
-  DeleteAccount: undefined;
-  Members: { section: Section };
-  Invitations: { section: Section };
-  NewInvitation: { section: Section; accountId?: string; accountName?: string };
-  InvitationDetail: { invitationId: string };
-  EmailInvitation: { invitationId: string; email: string };
-  BillingAccounts: { section: Section };
-  NewBillingAccount: { section: Section };
-  BillingAccountDetail: { section: Section; accountId: string };
-  EditBillingAccount: { section: Section; accountId: string };
-  Classes: { section: Section };
-  NewClass: undefined;
-  ClassDetail: { classId: string };
-  EditClass: { classId: string };
-};
-
-export const membershipLinks: PathConfigMap<MembershipParamList> = {
+export const membershipLinks: PathConfigMap<StackParamList> = {
   Memberships: 'memberships',
   Members: 'staff/:section/members',
   Invitations: 'staff/:section/invitations',

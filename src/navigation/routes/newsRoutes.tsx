@@ -4,19 +4,11 @@ import { ManageNewsScreen } from '../../screens/news/ManageNewsScreen';
 import { NewNewsItemScreen } from '../../screens/news/NewNewsItemScreen';
 import { NewsDetailScreen } from '../../screens/news/NewsDetailScreen';
 import { NewsScreen } from '../../screens/news/NewsScreen';
-import type { Section } from '../../types/api';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type NewsParamList = {
-  News: { section?: Section } | undefined;
-  NewsDetail: { newsItemId: string };
-  ManageNews: { section: Section };
-  NewNewsItem: { section: Section };
-  EditNewsItem: { newsItemId: string };
-};
-
-export const newsLinks: PathConfigMap<NewsParamList> = {
+export const newsLinks: PathConfigMap<StackParamList> = {
   News: 'news',
   NewsDetail: 'news/:newsItemId',
   ManageNews: 'staff/:section/news',

@@ -1,14 +1,10 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+import type { StackParamList } from '../../types/navigation';
 import { Stack } from '../Stack';
 
-export type NotificationParamList = {
-  Notifications: undefined;
-  NotificationSettings: undefined;
-};
-
-export const notificationLinks: PathConfigMap<NotificationParamList> = {
+export const notificationLinks: PathConfigMap<StackParamList> = {
   Notifications: 'notifications',
   NotificationSettings: 'settings/notifications',
 };

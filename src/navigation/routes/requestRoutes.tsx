@@ -1,31 +1,27 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { AddCommentScreen } from '../../screens/requests/AddCommentScreen';
 import { MyJobsScreen } from '../../screens/requests/MyJobsScreen';
+import { MyReportsScreen } from '../../screens/requests/MyReportsScreen';
+import { NewRequestScreen } from '../../screens/requests/NewRequestScreen';
 import { PassCheckScreen } from '../../screens/requests/PassCheckScreen';
 import { RejectRequestScreen } from '../../screens/requests/RejectRequestScreen';
 import { RequestDetailScreen } from '../../screens/requests/RequestDetailScreen';
+import { RequestFormScreen } from '../../screens/requests/RequestFormScreen';
 import { RequestQueueScreen } from '../../screens/requests/RequestQueueScreen';
-import type { Section } from '../../types/api';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type RequestParamList = {
-  RequestDetail: { requestId: string };
-  AddComment: { requestId: string };
-  /** `cause` selects a suggested reason. */
-  RejectRequest: { requestId: string; cause?: 'endedPass' };
-  RequestQueue: { section: Section };
-  PassCheck: { section?: Section } | undefined;
-  MyJobs: undefined;
-};
-
-export const requestLinks: PathConfigMap<RequestParamList> = {
+export const requestLinks: PathConfigMap<StackParamList> = {
   RequestDetail: 'requests/:requestId',
   AddComment: 'requests/:requestId/comment',
   RejectRequest: 'requests/:requestId/reject',
   RequestQueue: 'staff/:section/requests',
   PassCheck: 'passes/check',
   MyJobs: 'jobs',
+  NewRequest: 'requests/new',
+  RequestForm: 'requests/new/:section/:type',
+  MyReports: 'reports',
 };
 
 export const requestScreens = (
@@ -36,5 +32,8 @@ export const requestScreens = (
     <Stack.Screen name="RequestQueue" component={RequestQueueScreen} getId={getRouteId} />
     <Stack.Screen name="PassCheck" component={PassCheckScreen} getId={getRouteId} />
     <Stack.Screen name="MyJobs" component={MyJobsScreen} />
+    <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+    <Stack.Screen name="RequestForm" component={RequestFormScreen} getId={getRouteId} />
+    <Stack.Screen name="MyReports" component={MyReportsScreen} />
   </>
 );

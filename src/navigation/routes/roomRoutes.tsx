@@ -7,23 +7,11 @@ import { MyBookingsScreen } from '../../screens/rooms/MyBookingsScreen';
 import { NewRoomScreen } from '../../screens/rooms/NewRoomScreen';
 import { RoomBookingsScreen } from '../../screens/rooms/RoomBookingsScreen';
 import { RoomsScreen } from '../../screens/rooms/RoomsScreen';
-import type { Section } from '../../types/api';
+import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
 
-export type RoomParamList = {
-  Rooms: undefined;
-  BookRoom: { roomId: string };
-  MyBookings: undefined;
-  BookingDetail: { bookingId: string };
-  BookingResult: { bookingId: string };
-  ManageRooms: { section: Section };
-  NewRoom: undefined;
-  RoomBookings: { roomId: string };
-  EditRoom: { roomId: string };
-};
-
-export const roomLinks: PathConfigMap<RoomParamList> = {
+export const roomLinks: PathConfigMap<StackParamList> = {
   Rooms: 'rooms',
   BookRoom: 'rooms/:roomId',
   MyBookings: 'bookings',

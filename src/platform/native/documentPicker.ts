@@ -5,7 +5,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { createFileError } from '../../utils/fileErrors';
+import { createFileError } from '../../utils/files/fileErrors';
 import type { DocumentKind, DocumentPicker } from '../types';
 
 const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {

@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import type { LocalFile } from '../../types/files';
 import { createClientId } from '../../utils/clientId';
 import { StorageFullError } from '../StorageFullError';
-import type { DownloadRequest, FileStore, LocalFile } from '../types';
+import type { DownloadRequest, FileStore } from '../types';
 import { downloadToPath } from './downloadToPath';
 
 // The cache directory is private, is never backed up, and is readable by the share sheet on Android.

@@ -1,6 +1,7 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { NotificationLink, Unsubscribe } from '../types';
+import type { Unsubscribe } from '../../types/subscriptions';
+import type { NotificationLink } from '../types';
 
 export const REMINDER_KIND = 'reminder';
 

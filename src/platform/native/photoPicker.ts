@@ -4,7 +4,8 @@ import {
   type Asset,
   type ErrorCode,
 } from 'react-native-image-picker';
-import type { LocalFile, PhotoPicker, PhotoPickFailure } from '../types';
+import type { LocalFile } from '../../types/files';
+import type { PhotoPicker, PhotoPickFailure } from '../types';
 
 const FAILURES: Record<ErrorCode, PhotoPickFailure> = {
   camera_unavailable: 'noCamera',

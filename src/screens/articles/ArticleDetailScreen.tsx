@@ -12,7 +12,7 @@ import { useDeleteArticle } from '../../hooks/articles/useArticleMutations';
 import { useArticle } from '../../hooks/articles/useArticles';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 
 export function ArticleDetailScreen({

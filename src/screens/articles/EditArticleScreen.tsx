@@ -4,7 +4,7 @@ import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { useArticleEditor } from '../../hooks/articles/useArticleMutations';
 import { useArticleTopics } from '../../hooks/articles/useArticles';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { ArticleList } from '../../components/articles/ArticleList';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
-import { ArticleList } from './ArticleList';
 
 export function ManageArticlesScreen({
   navigation,

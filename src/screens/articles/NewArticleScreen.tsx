@@ -4,7 +4,7 @@ import { UnavailableScreen } from '../../components/common';
 import { useCreateArticle } from '../../hooks/articles/useArticleMutations';
 import { useArticleTopics } from '../../hooks/articles/useArticles';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';

@@ -1,8 +1,8 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
+import { ArticleList } from '../../components/articles/ArticleList';
 import { MenuCard, ScreenHeader, ScreenLayout, type MenuItem } from '../../components/common';
-import type { ScreenProps } from '../../navigation/types';
-import { ArticleList } from './ArticleList';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ReferenceScreen({ navigation }: ScreenProps<'Reference'>): React.JSX.Element {
   const { t } = useTranslation();

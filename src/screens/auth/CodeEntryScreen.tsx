@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeEntryForm } from '../../components/auth/CodeEntryForm';
 import { ScreenHeader } from '../../components/common';
 import { useRequestCode, useVerifyCode } from '../../hooks/auth/useSignIn';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { hasErrorCode } from '../../utils/apiError';
 import { replaceScreen } from '../../utils/navigation';
 

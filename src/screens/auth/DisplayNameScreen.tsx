@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader } from '../../components/common';
-import { DisplayNameForm } from '../../components/settings/DisplayNameForm';
-import { SignOutDialog } from '../../components/settings/SignOutDialog';
-import { useUpdateProfile } from '../../hooks/settings/useUpdateProfile';
+import { DisplayNameForm } from '../../components/users/DisplayNameForm';
+import { SignOutDialog } from '../../components/users/SignOutDialog';
+import { useUpdateProfile } from '../../hooks/users/useUpdateProfile';
 
 export function DisplayNameScreen(): React.JSX.Element {
   const { t } = useTranslation();

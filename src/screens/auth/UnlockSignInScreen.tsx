@@ -11,7 +11,7 @@ import {
   ScreenHeader,
 } from '../../components/common';
 import { useRequestCode } from '../../hooks/auth/useSignIn';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { showFormError } from '../../utils/formErrors';
 import { replaceScreen } from '../../utils/navigation';
 

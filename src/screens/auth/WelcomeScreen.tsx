@@ -10,8 +10,8 @@ import { createThemedStyles, spacing } from '../../config/theme';
 import { useGuestMode } from '../../hooks/auth/useGuestMode';
 import { useRequestCode } from '../../hooks/auth/useSignIn';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import type { ContactKind, ScreenProps } from '../../navigation/types';
 import { clearDeferredLink, useDeferredLinkStore } from '../../stores/deferredLinkStore';
+import type { ContactKind, ScreenProps } from '../../types/navigation';
 import { hasErrorCode } from '../../utils/apiError';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX.Element {

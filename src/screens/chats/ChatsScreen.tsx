@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { FailedMessagesBanner } from '../../components/chats/FailedMessagesBanner';
 import { InboxLinks } from '../../components/chats/InboxLinks';
+import { ThreadList } from '../../components/chats/ThreadList';
 import { ScreenHeader, ScreenLayout } from '../../components/common';
 import { INBOX_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { isStaff } from '../../utils/memberships/memberships';
-import { FailedMessagesBanner } from './FailedMessagesBanner';
-import { ThreadList } from './ThreadList';
 
 export function ChatsScreen(): React.JSX.Element {
   const { t } = useTranslation();

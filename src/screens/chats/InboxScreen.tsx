@@ -10,7 +10,7 @@ import {
   SegmentedControl,
 } from '../../components/common';
 import { useInbox } from '../../hooks/chats/useThreadLists';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 
 const STATUS_FILTERS = ['all', 'unread'] as const;
 

@@ -1,5 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { ReportDecisionButton } from '../../components/chats/ReportDecisionButton';
 import { ReportedMessageCard } from '../../components/chats/ReportedMessageCard';
 import {
   ButtonRow,
@@ -9,8 +10,7 @@ import {
   ScreenLayout,
 } from '../../components/common';
 import { useReportedMessages } from '../../hooks/chats/useThreadLists';
-import type { ScreenProps } from '../../navigation/types';
-import { ReportDecisionButton } from './ReportDecisionButton';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ReportedMessagesScreen({
   route,

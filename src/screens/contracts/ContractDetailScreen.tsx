@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AskStaffCard } from '../../components/chats/AskStaffCard';
 import {
   Card,
   DetailRow,
@@ -8,18 +9,17 @@ import {
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { ContractActionButton } from '../../components/contracts/ContractActionButton';
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
-import { PropertyCard } from '../../components/properties/PropertyCard';
+import { PropertyCard } from '../../components/contracts/PropertyCard';
+import { ReadContractButton } from '../../components/contracts/ReadContractButton';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useDeleteContract } from '../../hooks/contracts/useContractMutations';
 import { useContract } from '../../hooks/contracts/useContracts';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { canReopen } from '../../utils/contracts/contracts';
 import { isManager } from '../../utils/memberships/memberships';
-import { AskStaffCard } from '../threads/AskStaffCard';
-import { ContractActionButton } from './ContractActionButton';
-import { ReadContractButton } from './ReadContractButton';
 
 export function ContractDetailScreen({
   route,

@@ -6,8 +6,8 @@ import { ContractCard } from '../../components/contracts/ContractCard';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useContracts } from '../../hooks/contracts/useContracts';
 import type { Section } from '../../types/api';
+import { getStaffTarget } from '../../utils/chats/threadAddress';
 import { getContractPhase, sortByPhase } from '../../utils/contracts/contracts';
-import { getStaffTarget } from '../../utils/threads/threadAddress';
 
 type ContractsTabProps = { section: Section };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '../../components/common';
 import { ContractForm } from '../../components/contracts/ContractForm';
 import { useContractEditor } from '../../hooks/contracts/useContractMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 

@@ -14,8 +14,8 @@ import { ContractCard } from '../../components/contracts/ContractCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useContracts } from '../../hooks/contracts/useContracts';
-import type { ScreenProps } from '../../navigation/types';
 import type { ContractStatus } from '../../types/contracts';
+import type { ScreenProps } from '../../types/navigation';
 import { isManager } from '../../utils/memberships/memberships';
 
 const STATUSES: ContractStatus[] = ['active', 'ended'];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ContractForm } from '../../components/contracts/ContractForm';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCreateContract } from '../../hooks/contracts/useContractMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { replaceScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 

@@ -11,7 +11,7 @@ import { DocumentCard } from '../../components/documents/DocumentCard';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useDeclineDocument } from '../../hooks/documents/useDocumentMutations';
 import { useDocument } from '../../hooks/documents/useDocuments';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { closeScreen } from '../../utils/navigation';
 
 export function DeclineDocumentScreen({

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFallback } from '../../components/common';
+import { AwaitingDocument } from '../../components/documents/AwaitingDocument';
+import { ClosedDocument } from '../../components/documents/ClosedDocument';
 import { useDocument } from '../../hooks/documents/useDocuments';
-import type { ScreenProps } from '../../navigation/types';
-import { AwaitingDocument } from './AwaitingDocument';
-import { ClosedDocument } from './ClosedDocument';
+import type { ScreenProps } from '../../types/navigation';
 
 export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>): React.JSX.Element {
   const { t } = useTranslation();

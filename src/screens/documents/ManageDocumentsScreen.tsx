@@ -17,8 +17,8 @@ import { DOCUMENT_APPEARANCE, DOCUMENT_STATUSES } from '../../config/documentSta
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useDocuments } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
-import type { ScreenProps } from '../../navigation/types';
 import type { DocumentStatus } from '../../types/documents';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 
 export function ManageDocumentsScreen({

@@ -5,17 +5,17 @@ import {
   Card,
   EmptyState,
   FormLayout,
-  FormPdfField,
   FormRecordField,
   FormTextField,
   ScreenHeader,
 } from '../../components/common';
+import { FormPdfField } from '../../components/files/FormPdfField';
 import { usePrefilledField } from '../../hooks/common/usePrefilledField';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useSendDocument } from '../../hooks/documents/useDocumentMutations';
 import { useRecipients } from '../../hooks/documents/useDocuments';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { closeScreen } from '../../utils/navigation';
 import { joinDetails } from '../../utils/text';
 import { showToast } from '../../utils/toasts';

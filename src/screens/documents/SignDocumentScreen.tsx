@@ -10,7 +10,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRequestSigningCode, useSignDocument } from '../../hooks/documents/useDocumentMutations';
 import { useDocument } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { canSign, describeKeptCode } from '../../utils/documents/documents';
 
 export function SignDocumentScreen({

@@ -3,7 +3,7 @@ import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { EventForm } from '../../components/events/EventForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useEventEditor } from '../../hooks/events/useEventMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getOwnerSection } from '../../utils/events/eventSections';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';

@@ -10,16 +10,16 @@ import {
 } from '../../components/common';
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
+import { ReminderActions } from '../../components/events/ReminderActions';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useDeleteEvent } from '../../hooks/events/useEventMutations';
 import { useEvent, useRefreshEvents } from '../../hooks/events/useEvents';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getEventStatus } from '../../utils/events/events';
 import { getOwnerSection } from '../../utils/events/eventSections';
 import { isStaff } from '../../utils/memberships/memberships';
-import { ReminderActions } from './ReminderActions';
 
 export function EventDetailScreen({
   route,

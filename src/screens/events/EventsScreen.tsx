@@ -8,14 +8,14 @@ import {
   ScreenLayout,
   SegmentedControl,
 } from '../../components/common';
+import { MonthView } from '../../components/events/MonthView';
+import { UpcomingEventList } from '../../components/events/UpcomingEventList';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useReminderSync } from '../../hooks/events/useReminderSync';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { toEventSection } from '../../utils/events/eventSections';
 import { getReadableSections, isStaff } from '../../utils/memberships/memberships';
-import { MonthView } from './MonthView';
-import { UpcomingEventList } from './UpcomingEventList';
 
 type ViewName = 'month' | 'upcoming';
 

@@ -5,7 +5,7 @@ import { EventForm } from '../../components/events/EventForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCreateEvent } from '../../hooks/events/useEventMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getDefaultPeriod } from '../../utils/events/events';
 import { toEventSection } from '../../utils/events/eventSections';
 import { isStaff } from '../../utils/memberships/memberships';

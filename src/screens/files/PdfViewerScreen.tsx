@@ -4,7 +4,7 @@ import { Button, ScreenHeader, ScreenLayout } from '../../components/common';
 import { PdfContent } from '../../components/files/PdfContent';
 import { usePdf } from '../../hooks/files/usePdf';
 import { useShareFile } from '../../hooks/files/useShareFile';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 
 export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>): React.JSX.Element {
   const { t } = useTranslation();

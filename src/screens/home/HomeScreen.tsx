@@ -11,8 +11,9 @@ import { ProfileButton } from '../../components/home/ProfileButton';
 import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useNewestTotals } from '../../hooks/billing/invoices/useCachedInvoices';
 import { useHome } from '../../hooks/home/useHome';
-import { useNewestTotals } from '../../hooks/invoices/useCachedInvoices';
+import { getUnreadMessageCounts } from '../../utils/chats/unreadMessages';
 import {
   getActiveMemberships,
   getBillingSections,
@@ -20,7 +21,6 @@ import {
 } from '../../utils/memberships/memberships';
 import { countUnread } from '../../utils/notifications/notifications';
 import { getFirstName } from '../../utils/text';
-import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 
 export function HomeScreen(): React.JSX.Element {
   const navigation = useNavigation();

@@ -7,8 +7,8 @@ import {
 } from '../../components/common';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
-import { useRequestSections } from '../../hooks/requestForms/useRequestSections';
-import type { ScreenProps } from '../../navigation/types';
+import { useRequestSections } from '../../hooks/requests/useRequestSections';
+import type { ScreenProps } from '../../types/navigation';
 import { getOwnAccounts } from '../../utils/memberships/memberships';
 import { countUnread } from '../../utils/notifications/notifications';
 import { joinDetails, joinNames } from '../../utils/text';

@@ -11,9 +11,9 @@ import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { useMemberTotals } from '../../hooks/memberships/useMembers';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
+import { getUnreadMessageCounts } from '../../utils/chats/unreadMessages';
 import { isStaff } from '../../utils/memberships/memberships';
-import { getUnreadMessageCounts } from '../../utils/threads/unreadMessages';
 
 export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): React.JSX.Element {
   const { t } = useTranslation();

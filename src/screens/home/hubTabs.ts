@@ -1,16 +1,16 @@
 import type { ComponentType } from 'react';
+import { ThreadList } from '../../components/chats/ThreadList';
 import { RENTAL_SECTIONS } from '../../config/sections';
-import type { HubTabName } from '../../navigation/types';
 import type { Section, User } from '../../types/api';
+import type { HubTabName } from '../../types/navigation';
 import type { NotificationCategory } from '../../types/notifications';
 import { getOwnAccounts, hasMembership, hasRole } from '../../utils/memberships/memberships';
-import { ThreadList } from '../chats/ThreadList';
+import { InvoicesTab } from '../billing/invoices/InvoicesTab';
 import { ContractsTab } from '../contracts/ContractsTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
-import { InvoicesTab } from '../invoices/InvoicesTab';
 import { ListingsTab } from '../listings/ListingsTab';
 import { NewsTab } from '../news/NewsTab';
-import { ServicesTab } from '../requestForms/ServicesTab';
+import { ServicesTab } from '../requests/ServicesTab';
 
 type HubContext = { section: Section; user: User; requestSections: Section[] };
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenFallback, UnavailableScreen } from '../../components/common';
+import { ImportColumnsForm } from '../../components/imports/ImportColumnsForm';
 import { useImport } from '../../hooks/imports/useImports';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { closeScreen } from '../../utils/navigation';
-import { ImportColumnsForm } from './ImportColumnsForm';
 
 export function ImportColumnsScreen({
   route,

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ColumnSummaryCard } from '../../components/columns/ColumnSummaryCard';
 import {
   ScreenFallback,
   ScreenHeader,
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { ColumnSummaryCard } from '../../components/imports/columns/ColumnSummaryCard';
 import { FormatQuestionCard } from '../../components/imports/FormatQuestionCard';
+import { ImportActions } from '../../components/imports/ImportActions';
+import { ImportColumnsForm } from '../../components/imports/ImportColumnsForm';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
 import { ImportPreview } from '../../components/imports/ImportPreview';
 import {
@@ -14,10 +16,8 @@ import {
   useChooseImportFormats,
 } from '../../hooks/imports/useImportMutations';
 import { useImport } from '../../hooks/imports/useImports';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { createFieldDescriber, getImportSubject } from '../../utils/imports/imports';
-import { ImportActions } from './ImportActions';
-import { ImportColumnsForm } from './ImportColumnsForm';
 
 export function ImportDetailScreen({
   route,

@@ -10,8 +10,8 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useShareTemplate, useUploadImport } from '../../hooks/imports/useImportMutations';
 import { useRecentImports } from '../../hooks/imports/useImports';
-import type { ScreenProps } from '../../navigation/types';
-import { toMegabytes } from '../../utils/fileSize';
+import type { ScreenProps } from '../../types/navigation';
+import { toMegabytes } from '../../utils/files/fileSize';
 import { getImportSubject } from '../../utils/imports/imports';
 import { isManager } from '../../utils/memberships/memberships';
 

@@ -4,8 +4,8 @@ import { ListingForm } from '../../components/listings/ListingForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useListingEditor } from '../../hooks/listings/useListingMutations';
 import { useListingFields } from '../../hooks/listings/useListings';
-import type { ScreenProps } from '../../navigation/types';
 import type { ListingContent } from '../../types/listings';
+import type { ScreenProps } from '../../types/navigation';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
 

@@ -16,7 +16,7 @@ import {
   usePublicListings,
   useRefreshListings,
 } from '../../hooks/listings/useListings';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
 
 export function ExpertsScreen({ navigation }: ScreenProps<'Experts'>): React.JSX.Element {

@@ -12,12 +12,12 @@ import {
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { ContactExpertButton } from '../../components/listings/ContactExpertButton';
+import { OwnListingActions } from '../../components/listings/OwnListingActions';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useListing } from '../../hooks/listings/useListings';
-import type { ScreenProps } from '../../navigation/types';
-import { ContactExpertButton } from './ContactExpertButton';
-import { OwnListingActions } from './OwnListingActions';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ListingDetailScreen({
   route,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, BottomSheet, ChipGroup, EmptyState, PagedList } from '../../components/common';
 import { ListingTotalsCard } from '../../components/listings/ListingTotalsCard';
+import { OwnListingActions } from '../../components/listings/OwnListingActions';
 import { OwnListingCard } from '../../components/listings/OwnListingCard';
 import {
   useListingTotals,
@@ -11,7 +12,6 @@ import {
   useRefreshListings,
 } from '../../hooks/listings/useListings';
 import type { Listing } from '../../types/listings';
-import { OwnListingActions } from './OwnListingActions';
 
 const STATUS_FILTERS = ['all', 'active', 'archived'] as const;
 

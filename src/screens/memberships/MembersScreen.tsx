@@ -10,19 +10,19 @@ import {
   SegmentedControl,
   UnavailableScreen,
 } from '../../components/common';
+import { BulkReviewButton } from '../../components/memberships/BulkReviewButton';
 import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSelectionBar } from '../../components/memberships/MemberSelectionBar';
+import { MemberSheet } from '../../components/memberships/MemberSheet';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useMembers, useMemberTotals } from '../../hooks/memberships/useMembers';
 import { useMemberSelection } from '../../hooks/memberships/useMemberSelection';
 import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
-import type { ScreenProps } from '../../navigation/types';
 import type { Member } from '../../types/memberships';
+import type { ScreenProps } from '../../types/navigation';
 import { canInvite, isStaff } from '../../utils/memberships/memberships';
-import { BulkReviewButton } from './BulkReviewButton';
-import { MemberSheet } from './MemberSheet';
 
 export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): React.JSX.Element {
   const { t } = useTranslation();

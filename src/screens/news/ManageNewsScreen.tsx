@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
 import { NewsKindFilter } from '../../components/news/NewsKindFilter';
+import { NewsList } from '../../components/news/NewsList';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import type { NewsKind } from '../../types/news';
 import { isStaff } from '../../utils/memberships/memberships';
 import { isNewsSection } from '../../utils/news/news';
-import { NewsList } from './NewsList';
 
 export function ManageNewsScreen({
   route,

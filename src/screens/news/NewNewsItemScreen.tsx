@@ -3,7 +3,7 @@ import { UnavailableScreen } from '../../components/common';
 import { NewsForm } from '../../components/news/NewsForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCreateNewsItem } from '../../hooks/news/useNewsMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
 import { isNewsSection } from '../../utils/news/news';

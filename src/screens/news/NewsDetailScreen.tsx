@@ -12,7 +12,7 @@ import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useNewsItem } from '../../hooks/news/useNews';
 import { useDeleteNewsItem } from '../../hooks/news/useNewsMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isStaff } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, ScreenHeader, ScreenLayout } from '../../components/common';
+import { NewsList } from '../../components/news/NewsList';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getNewsSections } from '../../utils/news/news';
-import { NewsList } from './NewsList';
 
 export function NewsScreen({ route, navigation }: ScreenProps<'News'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { NewsKindFilter } from '../../components/news/NewsKindFilter';
+import { NewsList } from '../../components/news/NewsList';
 import type { Section } from '../../types/api';
 import type { NewsKind, NewsSection } from '../../types/news';
-import { NewsList } from './NewsList';
 
 /** The sections whose items each hub shows. */
 const FEED_SECTIONS: Record<Section, NewsSection[]> = {

@@ -20,7 +20,7 @@ import {
   useOpenNotification,
   useRefreshNotifications,
 } from '../../hooks/notifications/useNotifications';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getDayTitle } from '../../utils/dayTitle';
 
 export function NotificationsScreen({

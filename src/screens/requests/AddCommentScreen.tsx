@@ -1,6 +1,6 @@
+import { RequestTextForm } from '../../components/requests/RequestTextForm';
 import { useAddComment } from '../../hooks/requests/useRequestDetail';
-import type { ScreenProps } from '../../navigation/types';
-import { RequestTextForm } from './RequestTextForm';
+import type { ScreenProps } from '../../types/navigation';
 
 export function AddCommentScreen({ route }: ScreenProps<'AddComment'>): React.JSX.Element {
   const { requestId } = route.params;

@@ -12,8 +12,8 @@ import {
 } from '../../components/common';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { useJobs } from '../../hooks/requests/useWorkLists';
-import type { ScreenProps } from '../../navigation/types';
 import { usePositionSharingStore } from '../../stores/positionSharingStore';
+import type { ScreenProps } from '../../types/navigation';
 
 const STATUS_GROUPS = ['open', 'closed'] as const;
 

@@ -19,7 +19,7 @@ import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useOnChange } from '../../hooks/common/useOnChange';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { usePassVerification } from '../../hooks/requests/usePassVerification';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { canCheckPasses } from '../../utils/requests/requests';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { RequestTextForm } from '../../components/requests/RequestTextForm';
 import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
-import type { ScreenProps } from '../../navigation/types';
-import { RequestTextForm } from './RequestTextForm';
+import type { ScreenProps } from '../../types/navigation';
 
 export function RejectRequestScreen({ route }: ScreenProps<'RejectRequest'>): React.JSX.Element {
   const { t } = useTranslation();

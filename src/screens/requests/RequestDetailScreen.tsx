@@ -8,21 +8,21 @@ import {
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { AssignmentCard } from '../../components/requests/AssignmentCard';
+import { ConfirmedRequestButton } from '../../components/requests/ConfirmedRequestButton';
 import { PassCard } from '../../components/requests/PassCard';
+import { PositionSharingCard } from '../../components/requests/PositionSharingCard';
 import { RequestConversation } from '../../components/requests/RequestConversation';
+import { RequestDocuments } from '../../components/requests/RequestDocuments';
 import { RequestFieldsCard } from '../../components/requests/RequestFieldsCard';
+import { hasFooterActions, RequestFooter } from '../../components/requests/RequestFooter';
 import { RequestMapCard } from '../../components/requests/RequestMapCard';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatRequestReference, isPassUsable } from '../../utils/requests/requests';
-import { AssignmentCard } from './AssignmentCard';
-import { ConfirmedRequestButton } from './ConfirmedRequestButton';
-import { PositionSharingCard } from './PositionSharingCard';
-import { RequestDocuments } from './RequestDocuments';
-import { hasFooterActions, RequestFooter } from './RequestFooter';
 
 export function RequestDetailScreen({
   route,

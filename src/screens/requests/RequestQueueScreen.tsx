@@ -17,8 +17,8 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRefreshRequests } from '../../hooks/requests/useRefreshRequests';
 import { useRequestQueue, useRequestQueueTotals } from '../../hooks/requests/useWorkLists';
-import type { ScreenProps } from '../../navigation/types';
 import type { Section } from '../../types/api';
+import type { ScreenProps } from '../../types/navigation';
 import { getStaffSections } from '../../utils/memberships/memberships';
 
 export function RequestQueueScreen({

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFallback, UnavailableScreen } from '../../components/common';
+import { RoomDayGrid } from '../../components/rooms/RoomDayGrid';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRoom } from '../../hooks/rooms/useRooms';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
-import { RoomDayGrid } from './RoomDayGrid';
 
 export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import {
   StaleDataBanner,
 } from '../../components/common';
 import { BookingSummary } from '../../components/rooms/BookingSummary';
+import { CancelBookingButton } from '../../components/rooms/CancelBookingButton';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useBooking } from '../../hooks/rooms/useBookings';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { getBookingPhase } from '../../utils/rooms/bookings';
-import { CancelBookingButton } from './CancelBookingButton';
 
 /** As route BookingResult, it ends the booking flow with a Done button. */
 export function BookingDetailScreen({

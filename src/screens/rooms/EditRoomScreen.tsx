@@ -9,7 +9,7 @@ import { RoomForm } from '../../components/rooms/RoomForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { countConflictingBookings, useRoomEditor } from '../../hooks/rooms/useRoomMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import type { RoomFields } from '../../types/rooms';
 import { isManager } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';

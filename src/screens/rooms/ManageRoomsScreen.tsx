@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
+import { RoomList } from '../../components/rooms/RoomList';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isManager, isStaff } from '../../utils/memberships/memberships';
-import { RoomList } from './RoomList';
 
 export function ManageRoomsScreen({ navigation }: ScreenProps<'ManageRooms'>): React.JSX.Element {
   const { t } = useTranslation();

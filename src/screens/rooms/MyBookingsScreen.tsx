@@ -16,7 +16,7 @@ import { BookingCard } from '../../components/rooms/BookingCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useOwnBookings } from '../../hooks/rooms/useBookings';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import type { BookingFilter } from '../../types/rooms';
 import { hasRole } from '../../utils/memberships/memberships';
 import { formatTimeRange } from '../../utils/timeRanges';

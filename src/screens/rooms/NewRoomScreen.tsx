@@ -3,7 +3,7 @@ import { ScreenHeader, UnavailableScreen } from '../../components/common';
 import { RoomForm } from '../../components/rooms/RoomForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCreateRoom } from '../../hooks/rooms/useRoomMutations';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import type { RoomFields } from '../../types/rooms';
 import { isManager } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';

@@ -11,16 +11,16 @@ import {
 import { BookingCard } from '../../components/rooms/BookingCard';
 import { DayPicker } from '../../components/rooms/DayPicker';
 import { RoomCard } from '../../components/rooms/RoomCard';
+import { RoomManagerActions } from '../../components/rooms/RoomManagerActions';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useRoomBookings } from '../../hooks/rooms/useBookings';
 import { useRoom } from '../../hooks/rooms/useRooms';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { isManager } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
 import { formatTimeRange } from '../../utils/timeRanges';
-import { RoomManagerActions } from './RoomManagerActions';
 
 export function RoomBookingsScreen({
   navigation,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Overline, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
+import { MyBookingsLink } from '../../components/rooms/MyBookingsLink';
+import { RoomList } from '../../components/rooms/RoomList';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
-import { MyBookingsLink } from './MyBookingsLink';
-import { RoomList } from './RoomList';
 
 export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>): React.JSX.Element {
   const { t } = useTranslation();

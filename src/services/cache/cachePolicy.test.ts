@@ -1,5 +1,5 @@
 import { ApiError } from '../../utils/apiError';
-import { createQueryClient } from '../queryCache';
+import { createQueryClient } from './queryCache';
 
 const FEED_KEY = ['news', 'list', {}];
 const OTHER_FEED_KEY = ['news', 'list', { kind: 'news' }];

@@ -1,10 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { ErrorReporter, Unsubscribe } from '../../platform/types';
+import type { ErrorReporter } from '../../platform/types';
 import { storage } from '../../stores/storage';
 import type { ErrorReport, ErrorSource } from '../../types/errorReports';
+import type { Unsubscribe } from '../../types/subscriptions';
 import { isClientError } from '../../utils/apiError';
 import { Mutex } from '../../utils/mutex';
-import { sendErrorReport } from '../api/systemService';
+import { sendErrorReport } from '../system/systemService';
 import { createErrorReport } from './createErrorReport';
 
 const STORAGE_KEY = 'errorReports:v1';

@@ -13,7 +13,7 @@ import {
 import { readStoredQueueItems } from '../../../test/support/stores';
 import { listOwnItems } from '../../stores/queueStore';
 import { ApiError } from '../../utils/apiError';
-import { endSession, expireSession, startGuestSession, startSession } from '../session';
+import { endSession, expireSession, startGuestSession, startSession } from '../auth/session';
 
 setUpQueue();
 

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import type { FileStore, Unsubscribe } from '../../platform/types';
+import type { FileStore } from '../../platform/types';
 import { findOwnItem, listOwnItems, updateItem, useDeliveryStore } from '../../stores/queueStore';
 import { selectOwnerId, useSessionStore } from '../../stores/sessionStore';
 import type {
@@ -11,6 +11,7 @@ import type {
   QueueRecord,
   SubmitResult,
 } from '../../types/queue';
+import type { Unsubscribe } from '../../types/subscriptions';
 import { createClientId } from '../../utils/clientId';
 import { Mutex } from '../../utils/mutex';
 import { hasFailedUpload } from '../../utils/queue/entries';

@@ -1,5 +1,5 @@
-import type { LocalFile } from '../../platform/types';
 import { findOwnItem, updateItem, useDeliveryStore } from '../../stores/queueStore';
+import type { LocalFile } from '../../types/files';
 import type { Delivery, QueueItem, QueueKind, QueueRecord, QueueSenders } from '../../types/queue';
 import { ApiError, isClientError } from '../../utils/apiError';
 import { isRetryable, isServerError } from './failures';

@@ -1,4 +1,5 @@
-import { ApiError, type ApiProblem } from '../../utils/apiError';
+import type { ApiProblem } from '../../types/api';
+import { ApiError } from '../../utils/apiError';
 import { getBackoffDelayMs } from '../../utils/backoff';
 
 const MAX_RETRY_DELAY_MS = 5 * 60_000;

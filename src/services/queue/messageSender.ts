@@ -1,5 +1,5 @@
 import type { QueueSender } from '../../types/queue';
-import { findOwnMessage, openThread, sendMessage } from '../api/messageService';
+import { findOwnMessage, openThread, sendMessage } from '../chats/messageService';
 
 export const messageSender: QueueSender<'message'> = {
   topics: ['threads'],

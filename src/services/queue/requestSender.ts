@@ -1,7 +1,7 @@
 import type { QueueSender } from '../../types/queue';
 import { hasErrorCode } from '../../utils/apiError';
-import { sendRequestCommand } from '../api/requestActionService';
-import { createRequest, getRequest, listRequests } from '../api/requestService';
+import { sendRequestCommand } from '../requests/requestActionService';
+import { createRequest, getRequest, listRequests } from '../requests/requestService';
 import { assertNotExpired } from './taxiExpiry';
 
 export const requestSender: QueueSender<'request'> = {

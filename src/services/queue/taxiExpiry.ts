@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import type { Unsubscribe } from '../../platform/types';
 import { useQueueStore } from '../../stores/queueStore';
 import type { QueueItem } from '../../types/queue';
+import type { Unsubscribe } from '../../types/subscriptions';
 import { getSendDeadline } from '../../utils/requests/requestRules';
 import { QueueItemError } from './failures';
 import type { OfflineQueue } from './OfflineQueue';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import type { RemoteFile } from '../../services/downloadService';
 import type { CodeDelivery, SignDocument, SigningState } from '../../types/documents';
+import type { RemoteFile } from '../../types/files';
 
 export type DocumentAudience = 'expert' | 'staff';
 

@@ -1,6 +1,11 @@
 import { t } from 'i18next';
-import type { FieldDescriber } from '../../types/columns';
-import type { ImportChange, ImportReport, ImportRowError, ImportTarget } from '../../types/imports';
+import type {
+  FieldDescriber,
+  ImportChange,
+  ImportReport,
+  ImportRowError,
+  ImportTarget,
+} from '../../types/imports';
 import { getFieldErrorMessage } from '../errorMessages';
 
 type ImportSubject = 'invoices' | 'students' | 'households' | 'companies';

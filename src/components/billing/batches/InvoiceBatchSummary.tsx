@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useCalendar } from '../../../hooks/common/useCalendar';
+import { useServerConfig } from '../../../hooks/common/useServerConfig';
+import type { InvoiceBatch } from '../../../types/billing';
+import { formatInvoiceCount } from '../../../utils/billing/invoiceBatches';
+import { formatAmount } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
+import { Amount, Card, DetailRow, SummaryCard } from '../../common';
+
+type InvoiceBatchSummaryProps = { batch: InvoiceBatch };
+
+export function InvoiceBatchSummary({ batch }: InvoiceBatchSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { currency } = useServerConfig();
+  const { unpaidCount, invoiceCount } = batch;
+
+  function formatShare(count: number, amount: string): string | null {
+    return count > 0
+      ? joinDetails(formatInvoiceCount(count), formatAmount(amount, currency))
+      : null;
+  }
+
+  return (
+    <>
+      <SummaryCard
+        title={t('billing.filters.unpaid')}
+        caption={t('billing.batches.unpaidShare', { unpaidCount, count: invoiceCount })}
+      >
+        <Amount
+          amount={batch.unpaidAmount}
+          currency={currency}
+          variant="display"
+          color="onPrimary"
+        />
+      </SummaryCard>
+      <Card>
+        <DetailRow
+          label={t('billing.batches.issued')}
+          value={calendar.formatDateTime(batch.createdAt)}
+        />
+        <DetailRow label={t('billing.batches.issuer')} value={batch.issuerName} />
+        {batch.kind !== 'import' && (
+          <DetailRow
+            label={t('billing.issue.dueDate')}
+            value={calendar.formatDate(batch.firstInvoice.dueDate)}
+          />
+        )}
+        <DetailRow
+          label={t('billing.filters.paid')}
+          value={formatShare(batch.paidCount, batch.paidAmount)}
+        />
+        <DetailRow
+          label={t('billing.filters.void')}
+          value={formatShare(batch.voidCount, batch.voidAmount)}
+        />
+      </Card>
+    </>
+  );
+}

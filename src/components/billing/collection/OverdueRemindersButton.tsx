@@ -1,0 +1,61 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useReminderRun,
+  useSendOverdueReminders,
+} from '../../../hooks/billing/collection/useCollection';
+import { useOnChange } from '../../../hooks/common/useOnChange';
+import type { BillingSection } from '../../../types/billing';
+import { showToast } from '../../../utils/toasts';
+import { Button, ConfirmDialog } from '../../common';
+import { ReminderProgress } from './ReminderProgress';
+
+type OverdueRemindersButtonProps = { section: BillingSection };
+
+export function OverdueRemindersButton({
+  section,
+}: OverdueRemindersButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const sendOverdueReminders = useSendOverdueReminders();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const run = useReminderRun(section);
+
+  useOnChange(run && Number(run.isRunning), () => {
+    if (run?.isRunning === false) {
+      showToast(t('billing.remindAll.done', { count: run.sentCount }));
+    }
+  });
+
+  function sendReminders(): void {
+    setIsConfirming(false);
+    sendOverdueReminders.mutate(section, {
+      onSuccess: ({ invoiceCount: count, isQueued }) =>
+        showToast(t(isQueued ? 'billing.remindAll.queued' : 'billing.remindAll.done', { count })),
+    });
+  }
+
+  if (run?.isRunning) {
+    return <ReminderProgress run={run} />;
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={BellRing}
+        label={t('billing.remindAll.action')}
+        isLoading={sendOverdueReminders.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('billing.remindAll.title')}
+        message={t('billing.remindAll.message')}
+        confirmLabel={t('billing.remindAll.confirm')}
+        confirmVariant="primary"
+        onConfirm={sendReminders}
+        onDismiss={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { InvoiceDetail } from '../../../types/billing';
+import { isInvoiceOpen } from '../../../utils/billing/invoices';
+import { BankTransferCard } from '../payments/BankTransferCard';
+import { ClosedInvoiceSummary } from './ClosedInvoiceSummary';
+import { InvoiceHistory } from './InvoiceHistory';
+import { InvoiceLineList } from './InvoiceLineList';
+import { PayableInvoiceSummary } from './PayableInvoiceSummary';
+import { PendingInvoiceSummary } from './PendingInvoiceSummary';
+
+type InvoiceContentProps = { invoice: InvoiceDetail };
+
+export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Element {
+  if (!isInvoiceOpen(invoice)) {
+    return (
+      <>
+        <ClosedInvoiceSummary invoice={invoice} />
+        <InvoiceHistory events={invoice.history} />
+        <InvoiceLineList invoice={invoice} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {invoice.status === 'pending' ? (
+        <PendingInvoiceSummary invoice={invoice} />
+      ) : (
+        <PayableInvoiceSummary invoice={invoice} />
+      )}
+      <BankTransferCard invoice={invoice} />
+      <InvoiceLineList invoice={invoice} />
+      <InvoiceHistory events={invoice.history} />
+    </>
+  );
+}

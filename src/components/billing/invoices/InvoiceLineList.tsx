@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Invoice } from '../../../types/billing';
+import { formatAmount } from '../../../utils/money';
+import { Amount, Card, Divider, ListRow } from '../../common';
+
+type InvoiceLineListProps = { invoice: Pick<Invoice, 'lines' | 'amount' | 'currency'> };
+
+export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { lines, amount, currency } = invoice;
+
+  return (
+    <Card title={t('invoices.items')}>
+      {lines.map((line, index) => (
+        <ListRow
+          key={index}
+          title={line.title}
+          titleVariant="label"
+          subtitle={t('invoices.quantityAndPrice', {
+            quantity: line.qty,
+            price: formatAmount(line.price, currency),
+          })}
+          trailing={<Amount amount={line.total} currency={currency} variant="label" />}
+        />
+      ))}
+      <Divider />
+      <ListRow
+        title={t('invoices.total')}
+        trailing={<Amount amount={amount} currency={currency} variant="button" color="link" />}
+      />
+    </Card>
+  );
+}

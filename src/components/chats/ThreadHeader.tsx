@@ -1,0 +1,43 @@
+import Award from 'lucide-react-native/icons/award';
+import { useTranslation } from 'react-i18next';
+import type { Thread, ThreadTarget } from '../../types/chats';
+import { describeTarget, describeThread } from '../../utils/chats/threads';
+import { IconButton, ScreenHeader } from '../common';
+
+type ThreadHeaderProps = {
+  thread: Thread | undefined;
+  target: ThreadTarget | undefined;
+  /** Names `target` while there is no `thread`. */
+  contactName: string | null | undefined;
+  isFormerMentor: boolean;
+  onOpenListing: (listingId: string) => void;
+};
+
+export function ThreadHeader({
+  thread,
+  target,
+  contactName,
+  isFormerMentor,
+  onOpenListing,
+}: ThreadHeaderProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const description = thread
+    ? describeThread(thread)
+    : target && describeTarget(target, { contactName, isFormerMentor });
+  const listingId = thread?.listingId;
+  return (
+    <ScreenHeader
+      title={description?.title ?? t('threads.title')}
+      subtitle={description?.subtitle}
+      action={
+        listingId !== undefined && (
+          <IconButton
+            icon={Award}
+            label={t('listings.view')}
+            onPress={() => onOpenListing(listingId)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import type { Section } from '../../../types/api';
+import type { Invoice } from '../../../types/billing';
+import { sumAmounts } from '../../../utils/money';
+
+type InvoiceSelection = {
+  /** `section`, and the others that have a payable invoice. One payment covers one section. */
+  sections: Section[];
+  section: Section | undefined;
+  /** The payable invoices of `section`. */
+  invoices: Invoice[];
+  selectedInvoices: Invoice[];
+  total: string;
+  selectSection: (section: Section | undefined) => void;
+  toggleInvoice: (invoiceId: string) => void;
+};
+
+/**
+ * Chooses the invoices of one payment. Those that are payable when `openInvoices` first loads start
+ * selected. Later ones do not, so the total never grows without the payer's action.
+ */
+export function useInvoiceSelection(openInvoices: Invoice[] | undefined): InvoiceSelection {
+  const [section, selectSection] = useState<Section>();
+  const [selectedIds, setSelectedIds] = useState<string[]>();
+
+  const payableInvoices = openInvoices?.filter(invoice => invoice.status !== 'pending') ?? [];
+  if (openInvoices && !selectedIds) {
+    setSelectedIds(payableInvoices.map(invoice => invoice.id));
+  }
+  if (!section && payableInvoices[0]) {
+    selectSection(payableInvoices[0].section);
+  }
+
+  const sections = new Set(payableInvoices.map(invoice => invoice.section));
+  const invoices = payableInvoices.filter(invoice => invoice.section === section);
+  const selectedInvoices = invoices.filter(invoice => selectedIds?.includes(invoice.id));
+
+  function toggleInvoice(invoiceId: string): void {
+    setSelectedIds((ids = []) =>
+      ids.includes(invoiceId) ? ids.filter(id => id !== invoiceId) : [...ids, invoiceId],
+    );
+  }
+
+  return {
+    sections: [...(section ? sections.add(section) : sections)],
+    section,
+    invoices,
+    selectedInvoices,
+    total: sumAmounts(selectedInvoices.map(invoice => invoice.amount)),
+    selectSection,
+    toggleInvoice,
+  };
+}

@@ -1,0 +1,117 @@
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Overline,
+  PagedList,
+  ScreenFallback,
+  ScreenHeader,
+  ScreenLayout,
+  UnavailableScreen,
+} from '../../components/common';
+import { AccountContractsLink } from '../../components/contracts/AccountContractsLink';
+import { BillingAccountSummary } from '../../components/memberships/BillingAccountSummary';
+import { InvitationCard } from '../../components/memberships/InvitationCard';
+import { MemberCard } from '../../components/memberships/MemberCard';
+import { MemberSheet } from '../../components/memberships/MemberSheet';
+import { RENTAL_SECTIONS } from '../../config/sections';
+import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useBillingAccount } from '../../hooks/memberships/useBillingAccounts';
+import { useInvitations } from '../../hooks/memberships/useInvitations';
+import { useMembers } from '../../hooks/memberships/useMembers';
+import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
+import type { Member } from '../../types/memberships';
+import type { ScreenProps } from '../../types/navigation';
+import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
+
+export function BillingAccountDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'BillingAccountDetail'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const { section, accountId } = route.params;
+  const user = useCurrentUser();
+  const canEdit = isManager(user, section);
+  const accountQuery = useBillingAccount(accountId);
+  const membersQuery = useMembers({ section, billingAccountId: accountId });
+  const invitationsQuery = useInvitations({ section, billingAccountId: accountId });
+  const refreshMemberships = useRefreshMemberships();
+  const [openMember, setOpenMember] = useState<Member | null>(null);
+  const kind = getAccountKind(section);
+  const title = t(`accounts.${kind}.label`);
+
+  if (!isStaff(user, section)) {
+    return <UnavailableScreen title={title} />;
+  }
+  if (!accountQuery.data) {
+    return <ScreenFallback title={title} query={accountQuery} />;
+  }
+  const account = accountQuery.data;
+  const invitations = invitationsQuery.data ?? [];
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t(`accounts.${kind}.edit`)}
+      onPress={() => navigation.navigate('EditBillingAccount', { section, accountId })}
+    />
+  );
+  const listHeader = (
+    <>
+      <BillingAccountSummary account={account} />
+      {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
+      {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
+      {invitations.map(invitation => (
+        <InvitationCard
+          key={invitation.id}
+          invitation={invitation}
+          onPress={() => navigation.navigate('InvitationDetail', { invitationId: invitation.id })}
+        />
+      ))}
+      {invitationsQuery.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('common.loadMore')}
+          onPress={invitationsQuery.fetchNextPage}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={title} action={canEdit && editButton} />}
+      footer={
+        <Button
+          icon={MailPlus}
+          label={t('accounts.invite')}
+          onPress={() =>
+            navigation.navigate('NewInvitation', { section, accountId, accountName: account.name })
+          }
+        />
+      }
+      isScrollable={false}
+    >
+      <PagedList
+        query={membersQuery}
+        onRefresh={refreshMemberships}
+        header={listHeader}
+        getGroupTitle={() => t('members.title')}
+        renderItem={member => <MemberCard member={member} onPress={() => setOpenMember(member)} />}
+        emptyState={
+          <EmptyState
+            icon={UsersRound}
+            title={t('members.empty.active.title')}
+            message={t('accounts.noMembers')}
+          />
+        }
+      />
+      {openMember && <MemberSheet member={openMember} onDismiss={() => setOpenMember(null)} />}
+    </ScreenLayout>
+  );
+}

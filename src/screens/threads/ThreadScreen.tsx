@@ -1,9 +1,0 @@
-import type { ScreenProps } from '../../navigation/types';
-import { getThreadKey, parseThreadAddress } from '../../utils/threads/threadAddress';
-import { ThreadView } from './ThreadView';
-
-export function ThreadScreen({ route }: ScreenProps<'Thread' | 'Support'>): React.JSX.Element {
-  const address = parseThreadAddress(route.params);
-  // A link to another thread changes this route's parameters, and the key then resets its state.
-  return <ThreadView key={getThreadKey(address)} address={address} />;
-}

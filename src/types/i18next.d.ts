@@ -1,8 +1,0 @@
-import 'i18next';
-import type { Translations } from '../locales/en';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: Translations };
-  }
-}

@@ -1,0 +1,166 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Section } from './api';
+import type { BillingSection } from './billing';
+import type { ThreadAddress } from './chats';
+import type { CodeDelivery } from './documents';
+import type { ImportTarget } from './imports';
+import type { RequestType } from './requests';
+
+export type ContactKind = 'email' | 'phone';
+
+export type HubTabName =
+  'services' | 'invoices' | 'contracts' | 'documents' | 'listings' | 'news' | 'chat';
+
+export type TabParamList = {
+  Home: undefined;
+  Requests: undefined;
+  Chats: undefined;
+  Settings: undefined;
+};
+
+/** The optional values preselect a tenant and a property. The list filters by the tenant only. */
+type ContractContext = {
+  section: Section;
+  accountId?: string;
+  accountName?: string;
+  propertyId?: string;
+  propertyLabel?: string;
+};
+
+/** Route parameters are strings, so that every route can be written as a URL. */
+export type StackParamList = {
+  Welcome: undefined;
+  CodeEntry: { kind: ContactKind; recipient: string; unlockKey?: string };
+  UnlockSignIn: { recipient: string; unlockKey?: string };
+  DisplayName: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  EditName: undefined;
+  DeleteAccount: undefined;
+  SectionHub: { section: Section; tab?: HubTabName };
+  StaffHub: { section: Section };
+  PdfViewer: { title: string; subtitle: string; filePath: string };
+
+  // Articles
+  Reference: undefined;
+  ArticleDetail: { articleId: string };
+  ManageArticles: { section: Section };
+  NewArticle: undefined;
+  EditArticle: { articleId: string };
+
+  // Billing
+  Invoices: undefined;
+  InvoiceDetail: { invoiceId: string };
+  Billing: { section: Section };
+  NewInvoice: { section: BillingSection };
+  InvoiceBatches: { section: BillingSection };
+  InvoiceBatch: { batchId: string };
+  RecordPayment: { invoiceId: string };
+  ReversePayment: { invoiceId: string; paymentId: string };
+  VoidInvoice: { invoiceId: string };
+
+  // Chats
+  Inbox: { section: Section };
+  ReportedMessages: { section: Section };
+  /** A thread's id, or the target of one of the user's contacts, whose thread may not exist yet. */
+  Thread: ThreadAddress;
+  Support: undefined;
+
+  // Contracts
+  ContractDetail: { contractId: string };
+  ManageContracts: ContractContext;
+  NewContract: ContractContext;
+  EditContract: { contractId: string };
+  Properties: { section: Section };
+  PropertyDetail: { section: Section; propertyId: string };
+  NewProperty: { section: Section };
+  EditProperty: { propertyId: string };
+
+  // Documents
+  ManageDocuments: { section: Section };
+  SendDocument: undefined;
+  DocumentDetail: { documentId: string };
+  SignDocument: { documentId: string } & CodeDelivery;
+  DeclineDocument: { documentId: string };
+
+  // Events
+  Events: undefined;
+  SectionEvents: { section: Section };
+  ManageEvents: { section: Section };
+  EventDetail: { eventId: string };
+  NewEvent: { section: Section; date?: string };
+  EditEvent: { eventId: string };
+
+  // Imports
+  Import: ImportTarget;
+  ImportDetail: { importId: string };
+  ImportColumns: { importId: string };
+
+  // Listings
+  Experts: undefined;
+  ListingDetail: { listingId: string };
+  NewListing: undefined;
+  EditListing: { listingId: string };
+
+  // Memberships
+  Memberships: undefined;
+  Members: { section: Section };
+  Invitations: { section: Section };
+  NewInvitation: { section: Section; accountId?: string; accountName?: string };
+  InvitationDetail: { invitationId: string };
+  EmailInvitation: { invitationId: string; email: string };
+  BillingAccounts: { section: Section };
+  NewBillingAccount: { section: Section };
+  BillingAccountDetail: { section: Section; accountId: string };
+  EditBillingAccount: { section: Section; accountId: string };
+  Classes: { section: Section };
+  NewClass: undefined;
+  ClassDetail: { classId: string };
+  EditClass: { classId: string };
+
+  // News
+  News: { section?: Section } | undefined;
+  NewsDetail: { newsItemId: string };
+  ManageNews: { section: Section };
+  NewNewsItem: { section: Section };
+  EditNewsItem: { newsItemId: string };
+
+  // Notifications
+  Notifications: undefined;
+  NotificationSettings: undefined;
+
+  // Requests
+  RequestDetail: { requestId: string };
+  AddComment: { requestId: string };
+  /** `cause` selects a suggested reason. */
+  RejectRequest: { requestId: string; cause?: 'endedPass' };
+  RequestQueue: { section: Section };
+  PassCheck: { section?: Section } | undefined;
+  MyJobs: undefined;
+  NewRequest: undefined;
+  /** `draft` is the client id of a failed queue item to edit. */
+  RequestForm: { section: Section; type: RequestType; draft?: string };
+  MyReports: undefined;
+
+  // Rooms
+  Rooms: undefined;
+  BookRoom: { roomId: string };
+  MyBookings: undefined;
+  BookingDetail: { bookingId: string };
+  BookingResult: { bookingId: string };
+  ManageRooms: { section: Section };
+  NewRoom: undefined;
+  RoomBookings: { roomId: string };
+  EditRoom: { roomId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
