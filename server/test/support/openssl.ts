@@ -39,7 +39,7 @@ export function generateCredentials({
   return { keyPem, certificatePem };
 }
 
-/** Runs the command that docs/signing.md gives. */
+/** Runs the command that docs/operations.md gives. */
 export function verifySignature({ pdf, signature, certificatePem }) {
   return runOpenssl(
     'cms -verify -binary -inform DER -in signature -content pdf -CAfile certificatePem -purpose any -out /dev/null',
