@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, sizes, spacing, useColors, type ColorName } from '../../config/theme';
-import { Touchable } from '.';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'accent' | 'destructive' | 'secondary' | 'text';
 

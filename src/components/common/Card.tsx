@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius, shadows, spacing } from '../../config/theme';
-import { Touchable } from '.';
 import { Overline } from './Overline';
+import { Touchable } from './Touchable';
 
 type CardProps = PropsWithChildren<{
   title?: string;

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
-import { Touchable } from '.';
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 type ChipProps = {
   label: string;

@@ -1,8 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
-import { Field } from '.';
 import { AppText } from './AppText';
-import type { FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
 
 const MAX_DIGIT_SCALE = 1.4;
 

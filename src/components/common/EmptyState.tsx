@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Tone } from '../../types/theme';
-import { IconTile } from '.';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { IconTile } from './IconTile';
 
 type EmptyStateProps = {
   icon: LucideIcon;

@@ -2,8 +2,8 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { usePickerField, type FormPickerProps } from '../../hooks/common/usePickerField';
-import { Field } from '.';
 import { Chip } from './Chip';
+import { Field } from './Field';
 
 type FormChipFieldProps<Values extends FieldValues> = FormPickerProps<Values> & {
   options: { value: string; label: string }[];

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { usePickerField, type FormPickerProps } from '../../hooks/common/usePickerField';
-import { ListRow, Touchable } from '.';
 import { BottomSheet } from './BottomSheet';
 import { Card } from './Card';
+import { ListRow } from './ListRow';
 import { PickerField } from './PickerField';
 import { SearchableList, type SearchableListProps } from './SearchableList';
 import { SelectionMark } from './SelectionMark';
+import { Touchable } from './Touchable';
 
 type OptionText = { title: string; subtitle?: string };
 

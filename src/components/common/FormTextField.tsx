@@ -5,7 +5,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { validateText, type TextRules } from '../../utils/validation';
-import { Field } from '.';
+import { Field } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 type FormTextFieldProps<Values extends FieldValues> = TextBoxProps & {

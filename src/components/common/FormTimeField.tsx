@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { FormPickerProps } from '../../hooks/common/usePickerField';
-import { Field } from '.';
 import { DateSheet } from './DateSheet';
+import { Field } from './Field';
 import { PickerBox } from './PickerBox';
 import { TimeSheet } from './TimeSheet';
 

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { createThemedStyles, opacity, radius } from '../../config/theme';
-import { Touchable } from '.';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type IconButtonProps = {
   icon: LucideIcon;

@@ -4,10 +4,12 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Tone } from '../../types/theme';
-import { IconTile, ListRow, Touchable } from '.';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 import { UnreadBadge } from './UnreadBadge';
 
 export type MenuItem = {

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { createThemedStyles, opacity, radius } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { joinDetails } from '../../utils/text';
-import { Touchable } from '.';
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const MAX_TEXT_SCALE = 1.5;
 

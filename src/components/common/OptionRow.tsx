@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { ListRow, Touchable } from '.';
+import { ListRow } from './ListRow';
 import { SelectionMark } from './SelectionMark';
+import { Touchable } from './Touchable';
 
 type OptionRowProps = {
   role: 'checkbox' | 'radio';

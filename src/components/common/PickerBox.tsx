@@ -3,9 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing } from '../../config/theme';
-import { Touchable } from '.';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export type PickerBoxProps = {
   /** Names the control for screen readers. */

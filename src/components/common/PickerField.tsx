@@ -1,5 +1,4 @@
-import { Field } from '.';
-import type { FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
 import { PickerBox, type PickerBoxProps } from './PickerBox';
 
 type PickerFieldProps = FieldProps & Pick<PickerBoxProps, 'valueText' | 'icon' | 'onPress'>;

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radius, shadows, spacing, typography } from '../../config/theme';
-import { Touchable } from '.';
 import { AppText } from './AppText';
 import type { SelectionProps } from './ChipGroup';
+import { Touchable } from './Touchable';
 import { UnreadBadge } from './UnreadBadge';
 
 // With less window width per option, the track extends into the gutters and its text is smaller.

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing, type ColorName } from '../../config/theme';
 import { joinDetails } from '../../utils/text';
-import { Touchable } from '.';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type Slot = {
   value: string;

@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Tone } from '../../types/theme';
-import { IconTile } from '.';
 import { Card } from './Card';
+import { IconTile } from './IconTile';
 
 type StatusCardProps = PropsWithChildren<{
   icon: LucideIcon;

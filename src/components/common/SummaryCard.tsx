@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, shadows, spacing } from '../../config/theme';
-import { Touchable } from '.';
 import { AppText } from './AppText';
 import { DecorativeCircles } from './DecorativeCircles';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type SummaryCardProps = PropsWithChildren<{
   title: string;

@@ -1,6 +1,7 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import { spacing, useColors } from '../../config/theme';
-import { ListRow, Touchable } from '.';
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 type SwitchRowProps = {
   title: string;

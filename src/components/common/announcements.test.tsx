@@ -2,9 +2,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { renderAsync, screen } from '@testing-library/react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { AccessibilityInfo } from 'react-native';
-import { Field } from '.';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
+import { Field } from './Field';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 
