@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import typescript from 'typescript-eslint';
 
 const moduleNames = readdirSync(`${import.meta.dirname}/src/modules`).filter(
@@ -20,11 +21,6 @@ const repositoryImports = {
   message: 'A route calls a service, not a repository.',
 };
 
-const namedZodImport = {
-  selector: "ImportDeclaration[source.value='zod'] > ImportSpecifier[imported.name='z']",
-  message: "Use import * as z: the named export defeats tree shaking of zod's locales.",
-};
-
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -34,13 +30,12 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   {
-    files: ['{src,dev,bench,faults}/**/*.ts', 'build.ts'],
+    files: ['{src,dev,bench,faults}/**/*.ts'],
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'no-restricted-syntax': ['error', namedZodImport],
     },
   },
   {
@@ -50,6 +45,19 @@ export default defineConfig(
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
+  },
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts'],
+      'import-x/resolver-next': [createNodeResolver({ extensionAlias: { '.js': ['.ts', '.js'] } })],
+    },
+    rules: { 'import-x/no-cycle': ['error', { includeTypes: true, ignoreExternal: true }] },
+  },
+  {
+    // The type of a module's services is inferred, so that they are listed once.
+    files: ['src/modules/index.ts', 'src/**/*.module.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   { files: ['src/**'], rules: restrictImports(developmentImports) },
   {

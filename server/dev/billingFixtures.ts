@@ -9,7 +9,7 @@ import {
   getCheckout,
   updateCheckout,
 } from '../src/modules/billing/payments/checkouts.repository.js';
-import { createServices, type Services } from '../src/services.js';
+import { createModules, type Services } from '../src/modules/index.js';
 import { loadCaller } from './callers.js';
 import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
 
@@ -18,7 +18,7 @@ export class BillingFixtures {
   private readonly services: Services;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.services = createServices(dependencies);
+    this.services = createModules(dependencies).services;
   }
 
   async issueInvoice(

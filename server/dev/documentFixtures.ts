@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import type { Dependencies } from '../src/dependencies.js';
 import type { SignDocument } from '../src/modules/documents/documents.schemas.js';
-import { createServices, type Services } from '../src/services.js';
+import { createModules, type Services } from '../src/modules/index.js';
 import { loadCaller } from './callers.js';
 import { uploadDemoPdf, type DemoDocument } from './demo/files.js';
 import { MessageLog } from './messageLog.js';
@@ -13,11 +13,11 @@ export class DocumentFixtures {
   private readonly services: Services;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.services = createServices({
+    this.services = createModules({
       ...dependencies,
       mailer: this.messageLog,
       smsSender: this.messageLog,
-    });
+    }).services;
   }
 
   async sendDocument(

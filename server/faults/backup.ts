@@ -12,7 +12,7 @@ import { seedDemoData } from '../dev/demo/seed.js';
 import { DEMO_USERS } from '../dev/demo/users.js';
 import type { ServerProcess } from '../dev/serverProcess.js';
 import type { Database } from '../src/database/connection.js';
-import { createServices } from '../src/services.js';
+import { createModules } from '../src/modules/index.js';
 import { callApi, parseJsonBody } from './support/apiClient.js';
 import { createOwnedDatabase } from './support/database.js';
 import {
@@ -25,7 +25,7 @@ import {
 } from './support/deployment.js';
 
 const MANUAL_URL = new URL('../../docs/operations.md', import.meta.url);
-const AFTER_RESTORE_FILE = fileURLToPath(new URL('../dist/afterRestore.js', import.meta.url));
+const AFTER_RESTORE_FILE = fileURLToPath(new URL('../dist/cli/afterRestore.js', import.meta.url));
 
 /** Runs the first shell block under `heading` in docs/operations.md. */
 async function runDocumentedCommands(
@@ -46,7 +46,7 @@ async function runDocumentedCommands(
 
 /** Returns the access token of the demo manager. */
 function signInManager(deployment: Deployment): Promise<string> {
-  const { sessionService } = createServices(createDependencies(deployment));
+  const { sessionService } = createModules(createDependencies(deployment)).services;
   return sessionService.issueToken(deployment.db, DEMO_USERS.manager.id);
 }
 

@@ -1,33 +1,19 @@
-import express, { type Express } from 'express';
+import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import { LIMITS } from './common/limits.js';
 import type { Dependencies } from './dependencies.js';
-import {
-  createAllowAnonymous,
-  createRequireUser,
-  createRequireUserOrGuest,
-} from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createLoadShedder } from './middleware/loadShedder.js';
 import { createProxyDetector } from './middleware/proxyDetector.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
-import { createModuleDispatcher } from './moduleDispatcher.js';
-import { API_MODULES } from './modules/index.js';
-import type { RouterContext } from './routerContext.js';
-import { createServices, type Services } from './services.js';
+import { createModules } from './modules/index.js';
 
 export function createApp(
   dependencies: Dependencies,
-  services: Services = createServices(dependencies),
+  routers: Router[] = createModules(dependencies).routers,
 ): Express {
   const { config, logger, pool } = dependencies;
-  const context: RouterContext = {
-    ...services,
-    requireUser: createRequireUser(services.sessionService),
-    requireUserOrGuest: createRequireUserOrGuest(services.sessionService),
-    allowAnonymous: createAllowAnonymous(services.sessionService),
-  };
 
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT ?? 'loopback');
@@ -42,7 +28,7 @@ export function createApp(
   app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
   app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));
 
-  app.use(createModuleDispatcher(API_MODULES, context));
+  app.use(routers);
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

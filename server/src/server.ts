@@ -1,8 +1,8 @@
 import { createApp } from './app.js';
 import { startHttpServer, type RunningServer } from './common/httpServer.js';
 import type { Dependencies } from './dependencies.js';
-import { createServices } from './services.js';
-import { createJobs, startWorker } from './worker.js';
+import { createModules } from './modules/index.js';
+import { startWorker } from './worker.js';
 
 /** Starts the HTTP API, the push listener and the job worker. The caller owns `dependencies.pool`. */
 export async function startServer(
@@ -10,12 +10,12 @@ export async function startServer(
   drainTimeoutMs?: number,
 ): Promise<RunningServer> {
   const { HOST, PORT } = dependencies.config;
-  const services = createServices(dependencies);
+  const { services, routers, jobs } = createModules(dependencies);
   await services.invoiceService.assertCurrencyUnchanged();
   await services.pushListener.start();
-  const worker = await startWorker(dependencies, createJobs(services));
+  const worker = await startWorker(dependencies, jobs);
   // Listening comes last, so that a health check passes only after a complete start.
-  const app = createApp(dependencies, services);
+  const app = createApp(dependencies, routers);
   const httpServer = await startHttpServer(app, HOST, PORT, { drainTimeoutMs });
 
   return {

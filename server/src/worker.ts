@@ -1,19 +1,11 @@
 import { EventEmitter } from 'node:events';
-import {
-  parseCronItems,
-  run,
-  type RunnerOptions,
-  type TaskList,
-  type WorkerEvents,
-} from 'graphile-worker';
+import { parseCronItems, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { createWorkerLogger, type JobDefinition } from './common/jobs.js';
 import { createPool } from './database/pool.js';
 import { startHeartbeat } from './database/sockets.js';
 import type { Dependencies } from './dependencies.js';
-import { API_MODULES } from './modules/index.js';
 import { RecurringJobRunner } from './recurringJobs.js';
-import type { Services } from './services.js';
 
 /** For fetching and completing jobs. The jobs themselves use `dependencies.pool`. */
 const QUEUE_CONNECTION_COUNT = 3;
@@ -22,14 +14,6 @@ const QUEUE_CONNECTION_COUNT = 3;
 type WorkerGroup = Pick<RunnerOptions, 'taskList' | 'parsedCronItems'> & { concurrency: number };
 
 export type RunningWorker = { stop: () => Promise<void> };
-
-export function createJobs(services: Services): JobDefinition[] {
-  return API_MODULES.flatMap(apiModule => apiModule.createJobs?.(services) ?? []);
-}
-
-export function createTaskList(services: Services): TaskList {
-  return Object.fromEntries(createJobs(services).map(job => [job.name, job.run]));
-}
 
 function createRecurringGroup(jobs: JobDefinition[], jobRunner: RecurringJobRunner): WorkerGroup {
   const cronItems = jobs.flatMap(({ name, schedule }) =>

@@ -9,7 +9,7 @@ import {
 } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { SessionService } from '../../src/modules/auth/sessions.service.js';
-import { createServices, type Services } from '../../src/services.js';
+import { createModules, type Services } from '../../src/modules/index.js';
 import { loadCaller } from '../callers.js';
 import { getClassThreadId } from '../chatFixtures.js';
 import { FakeClock } from '../fakeClock.js';
@@ -31,7 +31,7 @@ class ChatSeeder {
   private readonly services: Services;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.services = createServices({ ...dependencies, clock: this.clock });
+    this.services = createModules({ ...dependencies, clock: this.clock }).services;
   }
 
   async seedConversation({

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { Property } from '../../src/modules/contracts/properties.schemas.js';
-import { createServices } from '../../src/services.js';
+import { createModules } from '../../src/modules/index.js';
 import { loadCaller } from '../callers.js';
 import { composeAgreement } from './contractDocument.js';
 import { uploadDemoPdf } from './files.js';
@@ -60,7 +60,7 @@ async function seedContract(
   const author = await loadCaller(dependencies.db, DEMO_USERS.manager.id);
   const upload = await uploadDemoPdf(dependencies, author.id, document);
   const signingClock = { now: (): Date => signingTime.toJSDate() };
-  const { contractService } = createServices({ ...dependencies, clock: signingClock });
+  const { contractService } = createModules({ ...dependencies, clock: signingClock }).services;
   await contractService.createContract(author, {
     ...fields,
     propertyId,
@@ -71,7 +71,7 @@ async function seedContract(
 }
 
 export async function seedContracts(dependencies: Dependencies): Promise<void> {
-  const { propertyService } = createServices(dependencies);
+  const { propertyService } = createModules(dependencies).services;
   const author = await loadCaller(dependencies.db, DEMO_USERS.manager.id);
   let serialNumber = 110;
 

@@ -9,7 +9,7 @@ import {
   MINUTE_MS,
 } from '../../src/common/dates.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { createServices, type Services } from '../../src/services.js';
+import { createModules, type Services } from '../../src/modules/index.js';
 import { loadCaller } from '../callers.js';
 import { FakeClock } from '../fakeClock.js';
 import { uploadDemoPdf, uploadDemoPhoto } from './files.js';
@@ -29,7 +29,7 @@ class RequestSeeder {
   private readonly services: Services;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.services = createServices({ ...dependencies, clock: this.clock });
+    this.services = createModules({ ...dependencies, clock: this.clock }).services;
   }
 
   async seedScenario({ login, picture, ageInHours, steps, ...body }: DemoScenario): Promise<void> {

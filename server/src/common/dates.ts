@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import type { Dependencies } from '../dependencies.js';
+import type { Clock } from '../adapters/clock.js';
+import type { Config } from '../config.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -20,7 +21,7 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 }
 
 /** Returns the current date in the configured time zone, as YYYY-MM-DD. */
-export function getToday({ clock, config }: Pick<Dependencies, 'clock' | 'config'>): string {
+export function getToday({ clock, config }: { clock: Clock; config: Config }): string {
   return getLocalDate(clock.now(), config.TIME_ZONE);
 }
 

@@ -1,7 +1,7 @@
-import { describe, expect, it, vi } from 'vitest';
-import { API_MODULES } from '../../src/modules/index.js';
+import { describe, expect, it } from 'vitest';
+import { listOperations } from '../../dev/openapi.js';
 import { revokeMembership } from '../support/memberships.js';
-import { db, services } from '../support/testServer.js';
+import { db, routers } from '../support/testServer.js';
 import { ACCESS_RULES, createValidRequest } from './accessRules.js';
 import { createUnrelatedCallers } from './callers.js';
 import { OPERATIONS, sendRequest } from './operations.js';
@@ -16,16 +16,7 @@ const LIMITED_WRITE_IDS = Object.keys(OPERATIONS).filter(
 
 /** Returns the routes of every module in the form "get /invoices/{id}". */
 function listExpressRoutes() {
-  const context = {
-    ...services,
-    requireUser: vi.fn(),
-    requireUserOrGuest: vi.fn(),
-    allowAnonymous: vi.fn(),
-  };
-  return API_MODULES.flatMap(apiModule => apiModule.routerFactories)
-    .flatMap(createRouter => createRouter(context).stack)
-    .flatMap(({ route }) => Object.keys(route.methods).map(method => `${method} ${route.path}`))
-    .map(route => route.replace(/:(\w+)/g, '{$1}'));
+  return listOperations(routers).map(({ method, path }) => `${method} ${path}`);
 }
 
 async function fetchOutcome(operationId, scenario, caller) {

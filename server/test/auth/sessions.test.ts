@@ -8,6 +8,22 @@ it('returns 401 without an access token', async () => {
   expect(response.body).toMatchObject({ status: 401, code: 'unauthorized' });
 });
 
+it('resolves each of several concurrent tokens to its own result', async () => {
+  const firstUser = await factories.createUser();
+  const secondUser = await factories.createUser();
+  const tokens = [secondUser.accessToken, 'unknown', firstUser.accessToken];
+
+  const results = await Promise.allSettled(
+    tokens.map(token => services.sessionService.authenticateToken(token)),
+  );
+
+  expect(results).toMatchObject([
+    { value: { id: secondUser.id } },
+    { reason: { status: 401 } },
+    { value: { id: firstUser.id } },
+  ]);
+});
+
 it('returns 401 after sign-out', async () => {
   const user = await factories.createUser();
   await requestAs(user).post('/auth/sign-out').expect(204);

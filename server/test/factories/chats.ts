@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { loadCaller } from '../../dev/callers.js';
 import { getClassThreadId } from '../../dev/chatFixtures.js';
 import { uploadDemoPhoto } from '../../dev/demo/files.js';
-import { createServices } from '../../src/services.js';
+import { createModules } from '../../src/modules/index.js';
 import { createUserFactories } from './users.js';
 
 export function createChatFactories(dependencies) {
   const { db, clock } = dependencies;
-  const services = createServices(dependencies);
+  const { services } = createModules(dependencies);
   const { createBillingAccount, createClass, createManager, createMember, createParent } =
     createUserFactories(dependencies);
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createNotificationServices } from '../../src/modules/notifications/notifications.module.js';
+import { createModules } from '../../src/modules/index.js';
 
 export function createDraft(overrides) {
   return {
@@ -14,7 +14,7 @@ export function createDraft(overrides) {
 }
 
 export function createNotificationFactories(dependencies) {
-  const { notificationService } = createNotificationServices(dependencies);
+  const { notificationService } = createModules(dependencies).services;
 
   function createNotifications({ drafts }) {
     return dependencies.db

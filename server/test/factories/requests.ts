@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
+import { createModules } from '../../src/modules/index.js';
 import { createRequestBodySchema } from '../../src/modules/requests/requests.schemas.js';
-import { createServices } from '../../src/services.js';
 import { createFileFactories } from './files.js';
 import { createUserFactories } from './users.js';
 
@@ -23,7 +23,7 @@ const TRANSITIONS_BY_STATUS = {
 };
 
 export function createRequestFactories(dependencies) {
-  const services = createServices(dependencies);
+  const { services } = createModules(dependencies);
   const { createMember, createParent, createTenant, createUser } =
     createUserFactories(dependencies);
   const { createPdfUpload } = createFileFactories(dependencies);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ACCESS_RULES, createValidRequest } from '../access/accessRules.js';
 import { OPERATIONS, sendRequest } from '../access/operations.js';
-import { logEntries } from '../support/testServer.js';
+import { db, logEntries } from '../support/testServer.js';
 import { serializeBody } from './arbitraries.js';
 import { encodeCursor, VALID_CURSORS } from './cursors.js';
 import { listRequestMutations } from './mutations.js';
@@ -33,6 +33,8 @@ async function createClient(target) {
   return {
     listMutations: () => listRequestMutations(operationId, validRequest),
     async sendRequest(request = validRequest) {
+      // A 429 would hide the handler's response to the input.
+      await db.deleteFrom('rateLimits').execute();
       const response = await sendRequest(operationId, scenario[permitted], request, serializeBody);
       if (OPERATIONS[operationId].method !== 'get' && ![404, 422].includes(response.status)) {
         scenario = await createScenario();

@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { DELIVER_ANNOUNCEMENTS_JOB } from '../../src/modules/news/announcements.repository.js';
-import { createTaskList } from '../../src/worker.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { NEWS_TEXT, publishNewsItem } from '../support/news.js';
 import { deliverQueuedEmails, listNotifications, runQueuedJobs } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
 import {
+  createTaskList,
   db,
   factories,
   messageLog,
@@ -27,7 +27,7 @@ async function publishAnnouncement(overrides = {}, author = manager) {
 /** Publishes an announcement, and runs the job that this enqueues. */
 async function deliverAnnouncement(overrides = {}, author = manager) {
   const announcement = await publishAnnouncement(overrides, author);
-  const task = createTaskList(services)[DELIVER_ANNOUNCEMENTS_JOB];
+  const task = createTaskList()[DELIVER_ANNOUNCEMENTS_JOB];
   await runQueuedJobs({ [DELIVER_ANNOUNCEMENTS_JOB]: task });
   return announcement;
 }

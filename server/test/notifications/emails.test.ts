@@ -1,12 +1,18 @@
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { findFreePort } from '../../dev/serverProcess.js';
 import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
-import { createServices } from '../../src/services.js';
-import { createTaskList } from '../../src/worker.js';
+import { createModules } from '../../src/modules/index.js';
 import { createEmails, enqueueEmails, skipRetryDelays } from '../support/emails.js';
 import { deliverQueuedEmails, runQueuedJobs } from '../support/notifications.js';
 import { startSmtpServer } from '../support/smtpServer.js';
-import { db, dependencies, messageLog, pool, services } from '../support/testServer.js';
+import {
+  createTaskList,
+  db,
+  dependencies,
+  messageLog,
+  pool,
+  services,
+} from '../support/testServer.js';
 
 beforeEach(() => pool.query('delete from graphile_worker._private_jobs'));
 
@@ -24,7 +30,7 @@ async function enqueueLockedEmail(lockAgeSeconds) {
 it('delivers every email once after an SMTP outage', async () => {
   const smtpPort = await findFreePort();
   const mailer = new SmtpMailer(`smtp://127.0.0.1:${smtpPort}`, 'quadra@example.org');
-  const taskList = createTaskList(createServices({ ...dependencies, mailer }));
+  const taskList = createTaskList(createModules({ ...dependencies, mailer }).jobs);
   const emails = createEmails(3);
   await enqueueEmails(emails);
   await runQueuedJobs(taskList);
@@ -41,7 +47,7 @@ it('delivers every email once after an SMTP outage', async () => {
 it('sends an email that a killed process locked over a minute ago', async () => {
   const email = await enqueueLockedEmail(61);
 
-  await createTaskList(services).retry_stalled_emails();
+  await createTaskList().retry_stalled_emails();
   await deliverQueuedEmails();
 
   expect(messageLog.listMessages(email.to)).toEqual([email]);
@@ -50,7 +56,7 @@ it('sends an email that a killed process locked over a minute ago', async () => 
 it('does not repeat an email that another process is still sending', async () => {
   const email = await enqueueLockedEmail(5);
 
-  await createTaskList(services).retry_stalled_emails();
+  await createTaskList().retry_stalled_emails();
   await deliverQueuedEmails();
 
   expect(messageLog.listMessages(email.to)).toEqual([]);

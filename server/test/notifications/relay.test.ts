@@ -3,15 +3,21 @@ import { setTimeout } from 'node:timers/promises';
 import supertest from 'supertest';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
-import { createServices } from '../../src/services.js';
-import { createTaskList } from '../../src/worker.js';
+import { createModules } from '../../src/modules/index.js';
 import { generateEmail } from '../factories/users.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { createEmails, enqueueEmails, skipRetryDelays } from '../support/emails.js';
 import { runQueuedJobs } from '../support/notifications.js';
 import { verifyCode } from '../support/signIn.js';
 import { createSmtpError, startSmtpServer } from '../support/smtpServer.js';
-import { createAppWith, dependencies, factories, pool, requestAs } from '../support/testServer.js';
-import { createEmails, enqueueEmails, skipRetryDelays } from '../support/emails.js';
+import {
+  createAppWith,
+  createTaskList,
+  dependencies,
+  factories,
+  pool,
+  requestAs,
+} from '../support/testServer.js';
 
 beforeEach(() => pool.query('delete from graphile_worker._private_jobs'));
 
@@ -28,7 +34,7 @@ async function startRelay(options = {}) {
   onTestFinished(relay.stop);
   const mailer = new SmtpMailer(relay.url, 'Quadra <quadra@example.org>');
   const app = createAppWith({ mailer });
-  const taskList = createTaskList(createServices({ ...dependencies, mailer }));
+  const taskList = createTaskList(createModules({ ...dependencies, mailer }).jobs);
   return {
     ...relay,
     mailer,

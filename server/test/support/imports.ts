@@ -1,6 +1,5 @@
-import { createTaskList } from '../../src/worker.js';
 import { runQueuedJobs } from './notifications.js';
-import { db, requestAs, services } from './testServer.js';
+import { createTaskList, db, requestAs } from './testServer.js';
 
 export const INVOICE_HEADER = 'Student ID;Title;Due date;Price';
 
@@ -58,7 +57,7 @@ export function commitDraft(user, draft) {
 }
 
 export function runQueuedImports() {
-  return runQueuedJobs({ run_import: createTaskList(services).run_import });
+  return runQueuedJobs({ run_import: createTaskList().run_import });
 }
 
 export async function getImport(user, draft) {

@@ -1,9 +1,8 @@
 import { runOnce } from 'graphile-worker';
 import { createWorkerLogger } from '../../src/common/jobs.js';
 import { SEND_EMAIL_JOB } from '../../src/modules/notifications/emails.repository.js';
-import { createTaskList } from '../../src/worker.js';
 import { fetchAllPages } from './pagination.js';
-import { dependencies, pool, services } from './testServer.js';
+import { createTaskList, dependencies, pool } from './testServer.js';
 
 /** Runs the jobs of `taskList` that are due, one at a time, in the worker's order. */
 export function runQueuedJobs(taskList) {
@@ -17,7 +16,7 @@ export function runQueuedJobs(taskList) {
 
 /** Sends the queued emails to `messageLog`. */
 export function deliverQueuedEmails() {
-  return runQueuedJobs({ [SEND_EMAIL_JOB]: createTaskList(services)[SEND_EMAIL_JOB] });
+  return runQueuedJobs({ [SEND_EMAIL_JOB]: createTaskList()[SEND_EMAIL_JOB] });
 }
 
 /** Returns all of the user's notifications, newest first. */

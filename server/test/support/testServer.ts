@@ -13,8 +13,7 @@ import { createTemporaryFileStorage } from '../../dev/temporaryFileStorage.js';
 import { createApp } from '../../src/app.js';
 import { startHttpServer } from '../../src/common/httpServer.js';
 import { connectDatabase } from '../../src/database/connection.js';
-import { createServices } from '../../src/services.js';
-import { createTaskList } from '../../src/worker.js';
+import { createModules } from '../../src/modules/index.js';
 import { createFactories } from '../factories/index.js';
 
 // Importing this module gives a test file its own database, API and checkout simulator.
@@ -41,7 +40,7 @@ export const dependencies = {
   documentSigner: await createTemporarySigner(),
   ...devTools.adapters,
 };
-export const services = createServices(dependencies);
+export const { services, routers, jobs } = createModules(dependencies);
 export const factories = createFactories(dependencies);
 
 const contractViolations = [];
@@ -59,7 +58,7 @@ const responseValidator = createOpenApiValidator({
 
 const drainTimeoutMs = 0;
 const server = await startHttpServer(
-  express().use(responseValidator, createApp(dependencies, services)),
+  express().use(responseValidator, createApp(dependencies, routers)),
   '127.0.0.1',
   0,
   drainTimeoutMs,
@@ -79,8 +78,12 @@ export function createAppWith({ config: configOverrides, ...adapters }) {
   return createApp({ ...dependencies, ...adapters, config: { ...config, ...configOverrides } });
 }
 
+export function createTaskList(jobDefinitions = jobs) {
+  return Object.fromEntries(jobDefinitions.map(job => [job.name, job.run]));
+}
+
 export function runJob(name) {
-  return createTaskList(services)[name]({});
+  return createTaskList()[name]({});
 }
 
 beforeEach(() => {

@@ -7,7 +7,7 @@ import { api, db, dependencies, factories, requestAs } from '../support/testServ
 beforeEach(() => db.deleteFrom('invoiceCounters').execute());
 
 function runAfterRestore(...commandArguments) {
-  return promisify(execFile)(process.execPath, ['dist/afterRestore.js', ...commandArguments], {
+  return promisify(execFile)(process.execPath, ['dist/cli/afterRestore.js', ...commandArguments], {
     env: { DATABASE_URL: dependencies.config.DATABASE_URL, TIME_ZONE: 'UTC' },
   });
 }

@@ -35,7 +35,7 @@ afterAll(async () => {
 });
 
 function createAdmin(email) {
-  return promisify(execFile)(process.execPath, ['dist/createAdmin.js', email], {
+  return promisify(execFile)(process.execPath, ['dist/cli/createAdmin.js', email], {
     cwd: new URL('../..', import.meta.url),
     env: { DATABASE_URL: deployment.databaseUrl },
   });

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { db, dependencies, factories, requestAs } from '../support/testServer.js';
 
 function runCreateAdmin(email) {
-  return promisify(execFile)(process.execPath, ['dist/createAdmin.js', email], {
+  return promisify(execFile)(process.execPath, ['dist/cli/createAdmin.js', email], {
     env: { DATABASE_URL: dependencies.config.DATABASE_URL },
   });
 }

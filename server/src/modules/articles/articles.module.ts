@@ -1,20 +1,14 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import { articleOperations } from './articles.openapi.js';
 import { createArticlesRouter } from './articles.routes.js';
 import { ArticleService } from './articles.service.js';
 
-export type ArticleServices = { articleService: ArticleService };
-
-export function createArticleServices(
+export function createArticlesModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   { pushService }: NotificationServices,
-): ArticleServices {
-  return { articleService: new ArticleService(dependencies, pushService) };
+) {
+  const articleService = new ArticleService(dependencies, pushService);
+  return { routers: [createArticlesRouter(middleware, articleService)] };
 }
-
-export const articlesModule: ApiModule = {
-  routerFactories: [createArticlesRouter],
-  operations: articleOperations,
-};

@@ -2,12 +2,11 @@ import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PushService } from '../notifications/push.service.js';
-import { ARTICLE_WRITES_PER_USER, LISTED_TOPICS_MAX_COUNT } from './articles.limits.js';
+import { LISTED_TOPICS_MAX_COUNT } from './articles.limits.js';
 import {
   deleteArticleRow,
   findArticle,
@@ -39,14 +38,10 @@ function toCursor({ rank, topic, title, id }: ArticleCursor): ArticleCursor {
 
 /** Everyone reads articles, and city staff write them. */
 export class ArticleService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, ARTICLE_WRITES_PER_USER);
-  }
+  ) {}
 
   async listArticles(query: ListArticlesQuery): Promise<Page<Article>> {
     const rows = await listArticlePage(this.dependencies.db, {
@@ -76,7 +71,7 @@ export class ArticleService {
     body: CreateArticleBody,
   ): Promise<Creation<Article>> {
     const { db, clock } = this.dependencies;
-    await this.authorizeWrite(user);
+    assertStaff(user, 'city');
     const topic = await this.resolveTopic(body.topic, null);
     const values = { ...body, topic, authorId: user.id, updatedAt: clock.now() };
 
@@ -94,7 +89,7 @@ export class ArticleService {
     { version, ...fields }: UpdateArticleBody,
   ): Promise<Article> {
     const { db, clock } = this.dependencies;
-    await this.authorizeWrite(user);
+    assertStaff(user, 'city');
     const topic = await this.resolveTopic(fields.topic, id);
     const values = { ...fields, topic, updatedAt: clock.now() };
 
@@ -110,7 +105,7 @@ export class ArticleService {
   }
 
   async deleteArticle(user: AuthenticatedUser, id: string): Promise<void> {
-    await this.authorizeWrite(user);
+    assertStaff(user, 'city');
     await this.dependencies.db.transaction().execute(async transaction => {
       if (!(await deleteArticleRow(transaction, id))) {
         throw new NotFoundError('Article', id);
@@ -124,11 +119,6 @@ export class ArticleService {
       audience: 'everyone',
       topic: 'articles',
     });
-  }
-
-  private async authorizeWrite(user: AuthenticatedUser): Promise<void> {
-    assertStaff(user, 'city');
-    await this.writeLimiter.countRequest(user.id);
   }
 
   /** Adopts the case of an existing topic, so that "transport" joins the group "Transport". */

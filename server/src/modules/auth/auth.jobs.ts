@@ -1,7 +1,11 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
+import type { SessionService } from './sessions.service.js';
+import type { SignInService } from './signIn.service.js';
 
-export function createAuthJobs({ sessionService, signInService }: Services): JobDefinition[] {
+export function createAuthJobs(
+  sessionService: SessionService,
+  signInService: SignInService,
+): JobDefinition[] {
   return [
     {
       name: 'delete_expired_codes',

@@ -1,27 +1,20 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { UserServices } from '../users/users.module.js';
 import { createAuthJobs } from './auth.jobs.js';
-import { authOperations } from './auth.openapi.js';
 import { createAuthRouter } from './auth.routes.js';
 import { GuestSessionService } from './guestSessions.service.js';
 import { OneTimeCodeService } from './oneTimeCodes.service.js';
-import { SessionService } from './sessions.service.js';
+import type { SessionService } from './sessions.service.js';
 import { SignInService } from './signIn.service.js';
 import { UnlockKeyService } from './unlockKeys.service.js';
 
-export type AuthServices = {
-  guestSessionService: GuestSessionService;
-  oneTimeCodeService: OneTimeCodeService;
-  sessionService: SessionService;
-  signInService: SignInService;
-};
-
-export function createAuthServices(
+export function createAuthModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   { userService }: UserServices,
-): AuthServices {
-  const sessionService = new SessionService(dependencies);
+  sessionService: SessionService,
+) {
   const oneTimeCodeService = new OneTimeCodeService(dependencies);
   const signInService = new SignInService(
     dependencies,
@@ -31,11 +24,11 @@ export function createAuthServices(
     new UnlockKeyService(dependencies, oneTimeCodeService),
   );
   const guestSessionService = new GuestSessionService(dependencies, userService, sessionService);
-  return { guestSessionService, oneTimeCodeService, sessionService, signInService };
+  return {
+    services: { oneTimeCodeService, sessionService, signInService },
+    routers: [createAuthRouter(middleware, guestSessionService, signInService)],
+    jobs: createAuthJobs(sessionService, signInService),
+  };
 }
 
-export const authModule: ApiModule = {
-  routerFactories: [createAuthRouter],
-  operations: authOperations,
-  createJobs: createAuthJobs,
-};
+export type AuthServices = ReturnType<typeof createAuthModule>['services'];

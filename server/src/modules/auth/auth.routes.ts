@@ -1,36 +1,48 @@
 import { Router } from 'express';
-import { getBearerToken } from '../../middleware/authentication.js';
-import type { RouterContext } from '../../routerContext.js';
-import { requestCodeBodySchema, verifyCodeBodySchema } from './auth.schemas.js';
+import { describeJsonBody, describeJsonResponse, describeOperation } from '../../common/openapi.js';
+import type { Middleware } from '../../middleware/index.js';
+import { CODE_REQUESTS_PER_IP, GUEST_TOKENS_PER_IP } from './auth.limits.js';
+import { guestSessionSchema, requestCodeBodySchema } from './auth.schemas.js';
+import type { GuestSessionService } from './guestSessions.service.js';
+import type { SignInService } from './signIn.service.js';
 
-export function createAuthRouter({
-  requireUser,
-  guestLifecycleService,
-  guestSessionService,
-  lifecycleService,
-  signInService,
-}: RouterContext): Router {
+export function createAuthRouter(
+  { limitPerIp }: Middleware,
+  guestSessionService: GuestSessionService,
+  signInService: SignInService,
+): Router {
   const router = Router();
 
-  router.post('/auth/code/request', async (req, res) => {
-    const body = requestCodeBodySchema.parse(req.body);
-    await signInService.requestCode(body, String(req.ip));
-    res.status(204).end();
-  });
+  router.post(
+    '/auth/code/request',
+    describeOperation({
+      operationId: 'requestCode',
+      security: [],
+      request: { body: describeJsonBody(requestCodeBodySchema) },
+      responses: { 204: { description: 'A one-time code was sent; it replaces any earlier code' } },
+    }),
+    limitPerIp(CODE_REQUESTS_PER_IP),
+    async (req, res) => {
+      const body = requestCodeBodySchema.parse(req.body);
+      await signInService.requestCode(body);
+      res.status(204).end();
+    },
+  );
 
-  router.post('/auth/code/verify', async (req, res) => {
-    const body = verifyCodeBodySchema.parse(req.body);
-    res.json(await signInService.verifyCode(body, String(req.ip), guestLifecycleService));
-  });
-
-  router.post('/auth/guest', async (req, res) => {
-    res.status(201).json(await guestSessionService.createGuestSession(String(req.ip)));
-  });
-
-  router.post('/auth/sign-out', requireUser, async (req, res) => {
-    await lifecycleService.signOut(res.locals.user.id, getBearerToken(req));
-    res.status(204).end();
-  });
+  router.post(
+    '/auth/guest',
+    describeOperation({
+      operationId: 'createGuestSession',
+      security: [],
+      responses: {
+        201: describeJsonResponse('A token for the public endpoints only', guestSessionSchema),
+      },
+    }),
+    limitPerIp(GUEST_TOKENS_PER_IP),
+    async (_req, res) => {
+      res.status(201).json(await guestSessionService.createGuestSession());
+    },
+  );
 
   return router;
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { Database } from '../../database/connection.js';
 
-type TokenOwner = AuthenticatedUser & { tokenHash: Buffer; lastUsedAt: Date };
+export type TokenOwner = AuthenticatedUser & { tokenHash: Buffer; lastUsedAt: Date };
 
 export async function insertAccessToken(
   db: Database,

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import type { AuthenticatedUser } from '../../common/access.js';
-import { createBatchLoader } from '../../common/batchLoader.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../common/dates.js';
 import { UnauthorizedError } from '../../common/errors.js';
 import type { Database } from '../../database/connection.js';
@@ -14,6 +14,7 @@ import {
   listGuestIdsWithoutToken,
   listTokenOwners,
   updateTokenLastUse,
+  type TokenOwner,
 } from './sessions.repository.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -26,9 +27,10 @@ function hashAccessToken(accessToken: string): Buffer {
 }
 
 export class SessionService {
-  /** Concurrent requests share one query. */
-  private readonly loadTokenOwners = createBatchLoader((tokenHashes: Buffer[]) =>
-    listTokenOwners(this.dependencies.db, tokenHashes),
+  /** The requests of one event loop iteration share a query. A cache would delay a revocation. */
+  private readonly tokenOwnerLoader = new DataLoader(
+    (tokenHashes: readonly Buffer[]) => this.findTokenOwners(tokenHashes),
+    { cache: false, batchScheduleFn: dispatch => setImmediate(dispatch) },
   );
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -46,8 +48,7 @@ export class SessionService {
   async authenticateToken(accessToken: string): Promise<AuthenticatedUser> {
     const { db, clock } = this.dependencies;
     const tokenHash = hashAccessToken(accessToken);
-    const owners = await this.loadTokenOwners(tokenHash);
-    const owner = owners.find(candidate => candidate.tokenHash.equals(tokenHash));
+    const owner = await this.tokenOwnerLoader.load(tokenHash);
     if (!owner) {
       throw new UnauthorizedError('The access token is unknown or revoked');
     }
@@ -82,6 +83,13 @@ export class SessionService {
 
   deleteExpiredTokens(): Promise<void> {
     return deleteTokensUnusedSince(this.dependencies.db, this.getExpiryThreshold());
+  }
+
+  private async findTokenOwners(
+    tokenHashes: readonly Buffer[],
+  ): Promise<(TokenOwner | undefined)[]> {
+    const owners = await listTokenOwners(this.dependencies.db, [...tokenHashes]);
+    return tokenHashes.map(tokenHash => owners.find(owner => owner.tokenHash.equals(tokenHash)));
   }
 
   /** A token that was last used before this instant has expired. */

@@ -4,12 +4,7 @@ import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Contact } from '../users/users.schemas.js';
 import type { UserService } from '../users/users.service.js';
-import {
-  CODE_REQUESTS_PER_IP,
-  CODE_VERIFICATIONS_PER_IP,
-  DAILY_CODES_PER_RECIPIENT,
-  HOURLY_CODES_PER_RECIPIENT,
-} from './auth.limits.js';
+import { DAILY_CODES_PER_RECIPIENT, HOURLY_CODES_PER_RECIPIENT } from './auth.limits.js';
 import type { RequestCodeBody, Session, VerifyCodeBody } from './auth.schemas.js';
 import { parseContact } from './contacts.js';
 import type { OneTimeCodeService } from './oneTimeCodes.service.js';
@@ -30,8 +25,6 @@ type GuestMerger = {
 };
 
 export class SignInService {
-  private readonly ipRequestLimiter: RateLimiter;
-  private readonly ipVerificationLimiter: RateLimiter;
   private readonly hourlyRecipientLimiter: RateLimiter;
   private readonly dailyRecipientLimiter: RateLimiter;
 
@@ -43,13 +36,11 @@ export class SignInService {
     private readonly unlockKeyService: UnlockKeyService,
   ) {
     const { pool } = dependencies;
-    this.ipRequestLimiter = new RateLimiter(pool, CODE_REQUESTS_PER_IP);
-    this.ipVerificationLimiter = new RateLimiter(pool, CODE_VERIFICATIONS_PER_IP);
     this.hourlyRecipientLimiter = new RateLimiter(pool, HOURLY_CODES_PER_RECIPIENT);
     this.dailyRecipientLimiter = new RateLimiter(pool, DAILY_CODES_PER_RECIPIENT);
   }
 
-  async requestCode(body: RequestCodeBody, ipAddress: string): Promise<void> {
+  async requestCode(body: RequestCodeBody): Promise<void> {
     const { config, smsSender } = this.dependencies;
     const contact = parseContact(body, config.PHONE_COUNTRY);
     if (contact.kind === 'phone' && !smsSender) {
@@ -58,7 +49,6 @@ export class SignInService {
       });
     }
 
-    await this.ipRequestLimiter.countRequest(ipAddress);
     await this.runInCodeScope(contact, body.unlockKey, scope =>
       this.hourlyRecipientLimiter.runCounted(scope, () =>
         this.dailyRecipientLimiter.runCounted(scope, () => this.sendCode(contact, scope)),
@@ -66,13 +56,8 @@ export class SignInService {
     );
   }
 
-  async verifyCode(
-    body: VerifyCodeBody,
-    ipAddress: string,
-    guestMerger: GuestMerger,
-  ): Promise<Session> {
+  async verifyCode(body: VerifyCodeBody, guestMerger: GuestMerger): Promise<Session> {
     const contact = parseContact(body, this.dependencies.config.PHONE_COUNTRY);
-    await this.ipVerificationLimiter.countRequest(ipAddress);
     const { userId, accessToken } = await this.runInCodeScope(contact, body.unlockKey, scope =>
       this.redeemCode({ contact, scope, ...body }, guestMerger),
     );

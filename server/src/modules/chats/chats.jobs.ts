@@ -1,7 +1,7 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
+import type { ChatLifecycleService } from './chatLifecycle.service.js';
 
-export function createChatJobs({ chatLifecycleService }: Services): JobDefinition[] {
+export function createChatJobs(chatLifecycleService: ChatLifecycleService): JobDefinition[] {
   return [
     {
       name: 'delete_orphaned_threads',

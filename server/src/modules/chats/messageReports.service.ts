@@ -1,12 +1,10 @@
 import { assertManager, type AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileService } from '../files/files.service.js';
 import type { ChatNotifier } from './chatNotifier.js';
-import { MESSAGE_REPORTS_PER_USER } from './chats.limits.js';
 import { toReportedMessage } from './chats.mapper.js';
 import { insertReport, listReportedMessagePage } from './messageReports.repository.js';
 import { findMessage, updateMessage, type MessageRow } from './messages.repository.js';
@@ -72,16 +70,11 @@ async function isUnreadInInbox(
 }
 
 export class MessageReportService {
-  private readonly reportLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly fileService: FileService,
     private readonly notifier: ChatNotifier,
-    private readonly actionLimiter: RateLimiter,
-  ) {
-    this.reportLimiter = new RateLimiter(dependencies.pool, MESSAGE_REPORTS_PER_USER);
-  }
+  ) {}
 
   async listReportedMessages(
     user: AuthenticatedUser,
@@ -102,7 +95,6 @@ export class MessageReportService {
   /** After a dismissal, only another user's report opens the review again. */
   async reportMessage(user: AuthenticatedUser, messageId: string): Promise<void> {
     const { db, clock } = this.dependencies;
-    await this.reportLimiter.countRequest(user.id);
     await db.transaction().execute(async transaction => {
       const { thread, message } = await lockMessage(transaction, messageId);
       if (!isThreadVisible(user, thread)) {
@@ -124,7 +116,6 @@ export class MessageReportService {
     messageId: string,
     decision: Decision,
   ): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const { thread, message } = await lockMessage(transaction, messageId);
       const previousDecision = message.isRemoved ? 'remove' : 'dismiss';

@@ -1,6 +1,5 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import { NotFoundError } from '../../common/errors.js';
-import type { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { ChatNotifier } from './chatNotifier.js';
@@ -34,7 +33,6 @@ export class ReadMarkService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notifier: ChatNotifier,
-    private readonly actionLimiter: RateLimiter,
   ) {}
 
   /** Marks the messages up to `messageId`, or all of them. A read mark never moves backwards. */
@@ -43,7 +41,6 @@ export class ReadMarkService {
     threadId: string,
     messageId?: string,
   ): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const thread = await lockVisibleThread(transaction, user, threadId);
       const sequenceNumber = await getSequenceNumber(transaction, thread, messageId);

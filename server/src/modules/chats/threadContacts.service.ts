@@ -2,11 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { getBillingAccountIds, hasRole, type AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { Page } from '../../common/pagination.js';
-import type { RateLimiter } from '../../common/rateLimiter.js';
+import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UserService } from '../users/users.service.js';
+import { THREAD_ACTIONS_PER_USER } from './chats.limits.js';
 import { isThreadVisible } from './threads.access.js';
 import {
+  countExpertThreads,
   findThreadByKey,
   insertThread,
   listMentors,
@@ -33,11 +35,14 @@ const NON_STAFF_ROLES = ['member', 'parent', 'executor'] as const;
 
 /** Decides whom a user can write to, and opens those threads. */
 export class ThreadContactService {
+  private readonly actionLimiter: RateLimiter;
+
   constructor(
     private readonly dependencies: Dependencies,
     private readonly userService: UserService,
-    private readonly actionLimiter: RateLimiter,
-  ) {}
+  ) {
+    this.actionLimiter = new RateLimiter(dependencies.pool, THREAD_ACTIONS_PER_USER);
+  }
 
   async listContacts(user: AuthenticatedUser): Promise<Page<ThreadContact>> {
     const [contacts, threads] = await Promise.all([
@@ -82,6 +87,11 @@ export class ThreadContactService {
       listingId: listing.id,
     };
     return this.findOrCreateThread(key, listing.title);
+  }
+
+  /** Counts the threads about the listings of `expertId` that have a message. */
+  countExpertThreads(expertId: string): Promise<number> {
+    return countExpertThreads(this.dependencies.db, expertId);
   }
 
   private async findOrCreateThread(key: ThreadKey, title?: string): Promise<string> {

@@ -206,3 +206,14 @@ export function listStartedThreads(
     .where('lastMessageAt', 'is not', null)
     .execute();
 }
+
+export async function countExpertThreads(db: Database, expertId: string): Promise<number> {
+  const { threadCount } = await db
+    .selectFrom('threads')
+    .select(sql<number>`count(*)::integer`.as('threadCount'))
+    .where('recipientId', '=', expertId)
+    .where('kind', '=', sql.lit('expert'))
+    .where('lastMessageAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return threadCount;
+}

@@ -8,7 +8,6 @@ import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -19,7 +18,6 @@ import type { UserServices } from '../users/users.module.js';
 import type { ContractNotifier } from './contractNotifier.js';
 import { assertValidTerm, mapContractViolation } from './contractRules.js';
 import { authorizeListScope, canReadContract } from './contracts.access.js';
-import { CONTRACT_WRITES_PER_USER } from './contracts.limits.js';
 import {
   deleteContractRow,
   findContract,
@@ -63,15 +61,11 @@ async function lockManagedContract(
 }
 
 export class ContractService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FileServices & UserServices,
     private readonly notifier: ContractNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, CONTRACT_WRITES_PER_USER);
-  }
+  ) {}
 
   async listContracts(user: AuthenticatedUser, query: ListContractsQuery): Promise<Page<Contract>> {
     const rows = await listContractPage(this.dependencies.db, authorizeListScope(user, query), {
@@ -102,7 +96,7 @@ export class ContractService {
     assertManager(user, section);
     assertValidTerm(body);
 
-    return this.runWrite(user, async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       // Serialises concurrent requests that have the same clientId.
       await this.services.userService.lockUser(transaction, user.id);
       const existingId = await findContractId(transaction, key);
@@ -131,7 +125,7 @@ export class ContractService {
     { version, ...fields }: UpdateContractBody,
   ): Promise<Contract> {
     assertValidTerm(fields);
-    return this.runWrite(user, async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       const row = await lockManagedContract(transaction, user, contractId);
       assertCurrentVersion(row, version);
       return this.toContract(await this.applyFields(transaction, user, row, fields), user);
@@ -139,7 +133,7 @@ export class ContractService {
   }
 
   endContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
-    return this.runWrite(user, async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       const row = await lockManagedContract(transaction, user, contractId);
       const today = getToday(this.dependencies);
       if (row.lastActiveDate < today) {
@@ -152,7 +146,7 @@ export class ContractService {
 
   /** Undoes `endContract`. */
   reopenContract(user: AuthenticatedUser, contractId: string): Promise<Contract> {
-    return this.runWrite(user, async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       const row = await lockManagedContract(transaction, user, contractId);
       if (row.endDate < getToday(this.dependencies)) {
         throw new ConflictError(
@@ -166,20 +160,12 @@ export class ContractService {
   }
 
   deleteContract(user: AuthenticatedUser, contractId: string): Promise<void> {
-    return this.runWrite(user, async transaction => {
+    return this.dependencies.db.transaction().execute(async transaction => {
       const row = await lockManagedContract(transaction, user, contractId);
       await deleteContractRow(transaction, contractId);
       await this.services.fileService.deleteFiles(transaction, [row.fileId]);
       await this.notifier.notifyRemoved(transaction, row);
     });
-  }
-
-  private async runWrite<Result>(
-    user: AuthenticatedUser,
-    write: (transaction: Transaction) => Promise<Result>,
-  ): Promise<Result> {
-    await this.writeLimiter.countRequest(user.id);
-    return this.dependencies.db.transaction().execute(write);
   }
 
   private async attachPdf(

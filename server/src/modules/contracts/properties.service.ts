@@ -10,14 +10,12 @@ import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UserService } from '../users/users.service.js';
 import type { ContractNotifier } from './contractNotifier.js';
-import { CONTRACT_WRITES_PER_USER } from './contracts.limits.js';
 import {
   deletePropertyRow,
   findProperty,
@@ -46,15 +44,11 @@ function mapLabelViolation<Result>(statement: Promise<Result>, label: string): P
 }
 
 export class PropertyService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly userService: UserService,
     private readonly notifier: ContractNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, CONTRACT_WRITES_PER_USER);
-  }
+  ) {}
 
   async listProperties(
     user: AuthenticatedUser,
@@ -84,7 +78,6 @@ export class PropertyService {
   ): Promise<Creation<Property>> {
     const key = { authorId: user.id, section, clientId };
     assertManager(user, section);
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       // Serialises concurrent requests that have the same clientId.
       await this.userService.lockUser(transaction, user.id);
@@ -169,7 +162,6 @@ export class PropertyService {
   private async authorizeWrite(user: AuthenticatedUser, propertyId: string): Promise<Property> {
     const property = await this.getProperty(user, propertyId);
     assertManager(user, property.section);
-    await this.writeLimiter.countRequest(user.id);
     return property;
   }
 }

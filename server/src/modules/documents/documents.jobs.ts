@@ -1,7 +1,9 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
+import type { CertificateWarningService } from './certificateWarnings.service.js';
 
-export function createDocumentJobs({ certificateWarningService }: Services): JobDefinition[] {
+export function createDocumentJobs(
+  certificateWarningService: CertificateWarningService,
+): JobDefinition[] {
   return [
     {
       name: 'warn_of_certificate_expiry',

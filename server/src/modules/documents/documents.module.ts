@@ -1,5 +1,5 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { AuthServices } from '../auth/auth.module.js';
 import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
@@ -9,37 +9,32 @@ import { CertificateWarningService } from './certificateWarnings.service.js';
 import { DocumentLifecycleService } from './documentLifecycle.service.js';
 import { DocumentNotifier } from './documentNotifier.js';
 import { createDocumentJobs } from './documents.jobs.js';
-import { documentOperations } from './documents.openapi.js';
 import { createDocumentsRouter } from './documents.routes.js';
 import { DocumentService } from './documents.service.js';
 import { SigningService } from './signing.service.js';
 
-export type DocumentServices = {
-  certificateWarningService: CertificateWarningService;
-  documentLifecycleService: DocumentLifecycleService;
-  documentService: DocumentService;
-  signingService: SigningService;
-};
-
-export function createDocumentServices(
+export function createDocumentsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: AuthServices & FileServices & MembershipServices & NotificationServices & UserServices,
-): DocumentServices {
+) {
   const notifier = new DocumentNotifier(services);
+  const certificateWarningService = new CertificateWarningService(dependencies, services);
+  const documentService = new DocumentService(dependencies, services, notifier);
+  const signingService = new SigningService(dependencies, services, notifier);
   return {
-    certificateWarningService: new CertificateWarningService(dependencies, services),
-    documentLifecycleService: new DocumentLifecycleService(
-      dependencies,
-      services.fileService,
-      notifier,
-    ),
-    documentService: new DocumentService(dependencies, services, notifier),
-    signingService: new SigningService(dependencies, services, notifier),
+    services: {
+      documentLifecycleService: new DocumentLifecycleService(
+        dependencies,
+        services.fileService,
+        notifier,
+      ),
+      documentService,
+      signingService,
+    },
+    routers: [createDocumentsRouter(middleware, documentService, signingService)],
+    jobs: createDocumentJobs(certificateWarningService),
   };
 }
 
-export const documentsModule: ApiModule = {
-  routerFactories: [createDocumentsRouter],
-  operations: documentOperations,
-  createJobs: createDocumentJobs,
-};
+export type DocumentServices = ReturnType<typeof createDocumentsModule>['services'];

@@ -3,7 +3,6 @@ import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
@@ -18,7 +17,6 @@ import {
   getPdfFileId,
   isExpertMembership,
 } from './documents.access.js';
-import { DOCUMENT_WRITES_PER_USER } from './documents.limits.js';
 import { toSignDocument } from './documents.mapper.js';
 import {
   closeDocument,
@@ -50,15 +48,11 @@ function getPdfName({ title }: DocumentRow): string {
 }
 
 export class DocumentService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FileServices & MembershipServices & UserServices,
     private readonly notifier: DocumentNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, DOCUMENT_WRITES_PER_USER);
-  }
+  ) {}
 
   async listDocuments(
     user: AuthenticatedUser,
@@ -129,7 +123,6 @@ export class DocumentService {
     const { fileService, userService } = this.services;
     assertStaff(user, 'expert');
     requireSigner(this.dependencies);
-    await this.writeLimiter.countRequest(user.id);
 
     return db.transaction().execute(async transaction => {
       // A concurrent replay waits for this lock, and then finds the original.
@@ -163,7 +156,6 @@ export class DocumentService {
     documentId: string,
     declineReason: string,
   ): Promise<SignDocument> {
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       assertAwaitingUser(user, documentId, await lockDocument(transaction, documentId));
       return this.applyOutcome(transaction, documentId, { status: 'declined', declineReason });
@@ -171,7 +163,6 @@ export class DocumentService {
   }
 
   async withdrawDocument(user: AuthenticatedUser, documentId: string): Promise<SignDocument> {
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const document = await lockDocument(transaction, documentId);
       assertDocumentVisible(user, documentId, document);

@@ -10,7 +10,7 @@ import type { UserServices } from '../users/users.module.js';
 import type { Contact, User } from '../users/users.schemas.js';
 import type { DocumentNotifier } from './documentNotifier.js';
 import { assertAwaitingUser, getPdfFileId } from './documents.access.js';
-import { DOCUMENT_WRITES_PER_USER, SIGNING_CODES_PER_USER } from './documents.limits.js';
+import { SIGNING_CODES_PER_USER } from './documents.limits.js';
 import { toSignDocument } from './documents.mapper.js';
 import {
   closeDocument,
@@ -50,7 +50,6 @@ function getContact({ id, email, phone }: User): Contact {
 
 export class SigningService {
   private readonly codeLimiter: RateLimiter;
-  private readonly writeLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
@@ -58,7 +57,6 @@ export class SigningService {
     private readonly notifier: DocumentNotifier,
   ) {
     this.codeLimiter = new RateLimiter(dependencies.pool, SIGNING_CODES_PER_USER);
-    this.writeLimiter = new RateLimiter(dependencies.pool, DOCUMENT_WRITES_PER_USER);
   }
 
   async getState(userId: string): Promise<SigningState> {
@@ -105,7 +103,6 @@ export class SigningService {
     const { db, clock } = this.dependencies;
     const { oneTimeCodeService, userService } = this.services;
     requireSigner(this.dependencies);
-    await this.writeLimiter.countRequest(user.id);
     const expert = await userService.getUser(user.id);
     const codeHash = oneTimeCodeService.hashCode(getCodeScope(documentId), code);
 

@@ -1,20 +1,14 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import { eventOperations } from './events.openapi.js';
 import { createEventsRouter } from './events.routes.js';
 import { EventService } from './events.service.js';
 
-export type EventServices = { eventService: EventService };
-
-export function createEventServices(
+export function createEventsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   { pushService }: NotificationServices,
-): EventServices {
-  return { eventService: new EventService(dependencies, pushService) };
+) {
+  const eventService = new EventService(dependencies, pushService);
+  return { services: { eventService }, routers: [createEventsRouter(middleware, eventService)] };
 }
-
-export const eventsModule: ApiModule = {
-  routerFactories: [createEventsRouter],
-  operations: eventOperations,
-};

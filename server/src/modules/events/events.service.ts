@@ -4,13 +4,12 @@ import { applyRetry } from '../../common/creationRetry.js';
 import { DAY_MS, getLocalDayRange } from '../../common/dates.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PushService } from '../notifications/push.service.js';
 import { assertEventEditor, getAudience, listReadableSections } from './events.access.js';
-import { EVENT_LIMITS, EVENT_WRITES_PER_USER } from './events.limits.js';
+import { EVENT_LIMITS } from './events.limits.js';
 import {
   deleteEventRow,
   insertEvent,
@@ -49,14 +48,10 @@ function assertValidDuration({ start, end }: EventFields): void {
 }
 
 export class EventService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, EVENT_WRITES_PER_USER);
-  }
+  ) {}
 
   async listEvents(
     user: AuthenticatedUser | null,
@@ -96,7 +91,6 @@ export class EventService {
   ): Promise<Creation<CalendarEvent>> {
     assertEventEditor(user, body.section);
     assertValidDuration(body);
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       await this.broadcastChange(transaction, body.section);
       const event = await insertEvent(transaction, user.id, body);
@@ -114,7 +108,6 @@ export class EventService {
     const { section } = await this.getEvent(user, eventId);
     assertEventEditor(user, section);
     assertValidDuration(fields);
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const event = await lockEvent(transaction, { id: eventId });
       if (!event) {
@@ -129,7 +122,6 @@ export class EventService {
   async deleteEvent(user: AuthenticatedUser, eventId: string): Promise<void> {
     const { section } = await this.getEvent(user, eventId);
     assertEventEditor(user, section);
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       await deleteEventRow(transaction, eventId);
       await this.broadcastChange(transaction, section);

@@ -1,8 +1,8 @@
 import type { JobDefinition } from '../../common/jobs.js';
 import { deleteAbandonedSpoolDirectories } from '../../common/spoolDirectories.js';
-import type { Services } from '../../services.js';
+import type { FileService } from './files.service.js';
 
-export function createFileJobs({ fileService }: Services): JobDefinition[] {
+export function createFileJobs(fileService: FileService): JobDefinition[] {
   return [
     { name: 'purge_files', schedule: '*/10 * * * *', run: () => fileService.purgeFiles() },
     {

@@ -1,22 +1,18 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import { createFileJobs } from './files.jobs.js';
-import { fileOperations } from './files.openapi.js';
 import { createFilesRouter } from './files.routes.js';
 import { FileService } from './files.service.js';
 import { UploadLimitService } from './uploadLimits.service.js';
 
-export type FileServices = { fileService: FileService; uploadLimitService: UploadLimitService };
-
-export function createFileServices(dependencies: Dependencies): FileServices {
+export function createFilesModule(dependencies: Dependencies, middleware: Middleware) {
+  const fileService = new FileService(dependencies);
+  const uploadLimitService = new UploadLimitService(dependencies);
   return {
-    fileService: new FileService(dependencies),
-    uploadLimitService: new UploadLimitService(dependencies),
+    services: { fileService },
+    routers: [createFilesRouter(middleware, fileService, uploadLimitService)],
+    jobs: createFileJobs(fileService),
   };
 }
 
-export const filesModule: ApiModule = {
-  routerFactories: [createFilesRouter],
-  operations: fileOperations,
-  createJobs: createFileJobs,
-};
+export type FileServices = ReturnType<typeof createFilesModule>['services'];

@@ -1,15 +1,8 @@
-import type { ApiModule } from '../../apiModule.js';
-import { homeOperations } from './home.openapi.js';
+import type { Middleware } from '../../middleware/index.js';
 import { createHomeRouter } from './home.routes.js';
 import { HomeService, type FeatureServices } from './home.service.js';
 
-export type HomeServices = { homeService: HomeService };
-
-export function createHomeServices(services: FeatureServices): HomeServices {
-  return { homeService: new HomeService(services) };
+export function createHomeModule(middleware: Middleware, services: FeatureServices) {
+  const homeService = new HomeService(services);
+  return { routers: [createHomeRouter(middleware, homeService)] };
 }
-
-export const homeModule: ApiModule = {
-  routerFactories: [createHomeRouter],
-  operations: homeOperations,
-};

@@ -1,9 +1,9 @@
 import type { JobDefinition } from '../../common/jobs.js';
 import { idParamsSchema } from '../../common/schemas.js';
-import type { Services } from '../../services.js';
+import type { ImportRunService } from './importRuns.service.js';
 import { RUN_IMPORT_JOB } from './imports.repository.js';
 
-export function createImportJobs({ importRunService }: Services): JobDefinition[] {
+export function createImportJobs(importRunService: ImportRunService): JobDefinition[] {
   return [
     {
       name: RUN_IMPORT_JOB,

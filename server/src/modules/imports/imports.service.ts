@@ -3,7 +3,6 @@ import { assertManager, isManager, type AuthenticatedUser } from '../../common/a
 import { addDays, getToday } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UploadedFile } from '../../middleware/fileUpload.js';
 import { findColumnChoice, saveColumnChoice } from './columns/columnChoices.repository.js';
@@ -12,7 +11,6 @@ import type { ColumnChoice } from './columns/columns.schemas.js';
 import { assertValidAnswer, DecisionList } from './decisions.js';
 import { isCommittable, type ImportPlanner } from './importPlanner.js';
 import type { ImportRunService } from './importRuns.service.js';
-import { IMPORT_REQUESTS_PER_USER } from './imports.limits.js';
 import {
   failInterruptedImports,
   findImport,
@@ -57,15 +55,11 @@ function createNotDraftError(id: string): ConflictError {
 
 /** An import is visible only to the manager who uploaded it. */
 export class ImportService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly planner: ImportPlanner,
     private readonly importRunService: ImportRunService,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, IMPORT_REQUESTS_PER_USER);
-  }
+  ) {}
 
   createTemplate(user: AuthenticatedUser, target: ImportTarget): string {
     assertManager(user, target.section);
@@ -81,7 +75,6 @@ export class ImportService {
   ): Promise<ImportDetail> {
     const { db, clock, config, taskRunner } = this.dependencies;
     assertManager(user, target.section);
-    await this.writeLimiter.countRequest(user.id);
 
     const { name: fileName, content: fileContent } = await receiveFile();
     const layoutOptions = { ...target, currency: config.CURRENCY };
@@ -175,7 +168,6 @@ export class ImportService {
   /** Starts the import in the background. A repeated call only returns its current state. */
   async commitImport(user: AuthenticatedUser, id: string): Promise<ImportDetail> {
     const { preview } = await this.getOwnImport(user, id);
-    await this.writeLimiter.countRequest(user.id);
     if (!isCommittable(preview)) {
       throw new ConflictError(
         'import_not_ready',
@@ -189,7 +181,6 @@ export class ImportService {
   /** Stores the answers in `row` and `answer`, with the preview that follows from them. */
   private async updatePreview(row: ImportDetailRow, answer?: DecisionAnswer): Promise<void> {
     const { db, clock } = this.dependencies;
-    await this.writeLimiter.countRequest(row.createdBy);
     const tableJson = await findTableJson(db, row.id, 'draft');
     if (!tableJson) {
       throw createNotDraftError(row.id);

@@ -1,4 +1,5 @@
 import type { Transaction } from '../../database/connection.js';
+import type { Session, VerifyCodeBody } from '../auth/auth.schemas.js';
 import type { FileServices } from '../files/files.module.js';
 import type { FeatureServices, LifecycleService } from './lifecycle.service.js';
 
@@ -10,6 +11,11 @@ export class GuestLifecycleService {
     private readonly services: GuestFeatureServices,
     private readonly lifecycleService: LifecycleService,
   ) {}
+
+  /** Redeems a one-time code, and merges the guest with `body.guestToken` in the same transaction. */
+  signIn(body: VerifyCodeBody): Promise<Session> {
+    return this.services.signInService.verifyCode(body, this);
+  }
 
   /**
    * Moves the records of the guest with `guestToken` to `userId`, and deletes that guest. Any other

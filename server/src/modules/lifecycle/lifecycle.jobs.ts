@@ -1,7 +1,7 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
+import type { GuestLifecycleService } from './guestLifecycle.service.js';
 
-export function createLifecycleJobs({ guestLifecycleService }: Services): JobDefinition[] {
+export function createLifecycleJobs(guestLifecycleService: GuestLifecycleService): JobDefinition[] {
   return [
     {
       name: 'delete_unused_guests',

@@ -1,27 +1,19 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import { GuestLifecycleService, type GuestFeatureServices } from './guestLifecycle.service.js';
 import { createLifecycleJobs } from './lifecycle.jobs.js';
-import { lifecycleOperations } from './lifecycle.openapi.js';
 import { createLifecycleRouter } from './lifecycle.routes.js';
 import { LifecycleService } from './lifecycle.service.js';
 
-export type LifecycleServices = {
-  guestLifecycleService: GuestLifecycleService;
-  lifecycleService: LifecycleService;
-};
-
-export function createLifecycleServices(
+export function createLifecycleModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: GuestFeatureServices,
-): LifecycleServices {
+) {
   const lifecycleService = new LifecycleService(dependencies, services);
   const guestLifecycleService = new GuestLifecycleService(services, lifecycleService);
-  return { guestLifecycleService, lifecycleService };
+  return {
+    routers: [createLifecycleRouter(middleware, guestLifecycleService, lifecycleService)],
+    jobs: createLifecycleJobs(guestLifecycleService),
+  };
 }
-
-export const lifecycleModule: ApiModule = {
-  routerFactories: [createLifecycleRouter],
-  operations: lifecycleOperations,
-  createJobs: createLifecycleJobs,
-};

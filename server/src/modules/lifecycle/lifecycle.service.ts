@@ -1,5 +1,4 @@
 import type { AuthenticatedUser } from '../../common/access.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
@@ -7,7 +6,6 @@ import type { BillingServices } from '../billing/billing.module.js';
 import type { ChatServices } from '../chats/chats.module.js';
 import type { DocumentServices } from '../documents/documents.module.js';
 import type { ListingServices } from '../listings/listings.module.js';
-import { MEMBERSHIP_CHANGES_PER_USER } from '../memberships/memberships.limits.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
@@ -39,13 +37,11 @@ type FeatureLifecycle = {
 export class LifecycleService {
   /** Both operations use this order, so that they lock the features' tables in the same order. */
   private readonly features: FeatureLifecycle[];
-  private readonly revocationLimiter: RateLimiter;
 
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FeatureServices,
   ) {
-    this.revocationLimiter = new RateLimiter(dependencies.pool, MEMBERSHIP_CHANGES_PER_USER);
     this.features = [
       services.requestLifecycleService,
       services.chatLifecycleService,
@@ -57,7 +53,6 @@ export class LifecycleService {
 
   async revokeMembership(user: AuthenticatedUser, membershipId: string): Promise<void> {
     const { membershipStatusService } = this.services;
-    await this.revocationLimiter.countRequest(user.id);
     const { userId } = await this.dependencies.db.transaction().execute(async transaction => {
       const member = await membershipStatusService.revokeMembership(
         transaction,

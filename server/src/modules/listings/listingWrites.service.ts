@@ -1,7 +1,6 @@
 import type { ActiveMembership, AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
 import { ConflictError } from '../../common/errors.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -9,7 +8,7 @@ import type { ChatServices } from '../chats/chats.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
 import { assertExpert, getWritableListing } from './listings.access.js';
-import { ACTIVE_LISTINGS_MAX_COUNT, LISTING_WRITES_PER_USER } from './listings.limits.js';
+import { ACTIVE_LISTINGS_MAX_COUNT } from './listings.limits.js';
 import { toListing } from './listings.mapper.js';
 import {
   archiveExpertListings,
@@ -45,14 +44,10 @@ async function assertWithinLimit(transaction: Transaction, expertId: string): Pr
 }
 
 export class ListingWriteService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: FeatureServices,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, LISTING_WRITES_PER_USER);
-  }
+  ) {}
 
   createListing(user: AuthenticatedUser, body: CreateListingBody): Promise<Creation<Listing>> {
     assertExpert(user);
@@ -139,11 +134,10 @@ export class ListingWriteService {
   }
 
   /** The expert's row lock serializes their writes, which the limit and the version check rely on. */
-  private async runWrite<Result>(
+  private runWrite<Result>(
     expertId: string,
     write: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    await this.writeLimiter.countRequest(expertId);
     return this.dependencies.db.transaction().execute(async transaction => {
       await this.services.userService.lockUser(transaction, expertId);
       return write(transaction);

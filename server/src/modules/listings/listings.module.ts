@@ -1,26 +1,20 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
-import { listingOperations } from './listings.openapi.js';
+import type { Middleware } from '../../middleware/index.js';
 import { createListingsRouter } from './listings.routes.js';
 import { ListingService } from './listings.service.js';
 import { ListingWriteService, type FeatureServices } from './listingWrites.service.js';
 
-export type ListingServices = {
-  listingService: ListingService;
-  listingWriteService: ListingWriteService;
-};
-
-export function createListingServices(
+export function createListingsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: FeatureServices,
-): ListingServices {
+) {
+  const listingService = new ListingService(dependencies, services.threadContactService);
+  const listingWriteService = new ListingWriteService(dependencies, services);
   return {
-    listingService: new ListingService(dependencies, services.threadContactService),
-    listingWriteService: new ListingWriteService(dependencies, services),
+    services: { listingService, listingWriteService },
+    routers: [createListingsRouter(middleware, listingService, listingWriteService)],
   };
 }
 
-export const listingsModule: ApiModule = {
-  routerFactories: [createListingsRouter],
-  operations: listingOperations,
-};
+export type ListingServices = ReturnType<typeof createListingsModule>['services'];

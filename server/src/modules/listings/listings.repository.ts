@@ -107,16 +107,15 @@ export function findVisibleListing(
     .executeTakeFirst();
 }
 
-export function countListings(db: Database, expertId: string): Promise<ListingTotals> {
+export function countListings(
+  db: Database,
+  expertId: string,
+): Promise<Omit<ListingTotals, 'threadCount'>> {
   return db
     .selectFrom('listings')
     .select([
       sql<number>`count(*) filter (where status = 'active')::integer`.as('activeCount'),
       sql<number>`count(*) filter (where status = 'archived')::integer`.as('archivedCount'),
-      sql<number>`(
-        select count(*)::integer from threads
-        where recipient_id = ${expertId} and kind = 'expert' and last_message_at is not null
-      )`.as('threadCount'),
     ])
     .where('expertId', '=', expertId)
     .executeTakeFirstOrThrow();

@@ -39,9 +39,13 @@ export class ListingService {
     return listPublicFields(this.dependencies.db, LISTED_FIELDS_MAX_COUNT);
   }
 
-  getTotals(user: AuthenticatedUser): Promise<ListingTotals> {
+  async getTotals(user: AuthenticatedUser): Promise<ListingTotals> {
     assertExpert(user);
-    return countListings(this.dependencies.db, user.id);
+    const [listingCounts, threadCount] = await Promise.all([
+      countListings(this.dependencies.db, user.id),
+      this.threadContactService.countExpertThreads(user.id),
+    ]);
+    return { ...listingCounts, threadCount };
   }
 
   async getListing(user: AuthenticatedUser, listingId: string): Promise<Listing> {

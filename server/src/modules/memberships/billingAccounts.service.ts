@@ -9,7 +9,6 @@ import {
 import type { Creation } from '../../common/creation.js';
 import { NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Section } from '../../common/schemas.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
@@ -41,7 +40,6 @@ import type { AccountContact } from './invitations.schemas.js';
 import type { InvitationService } from './invitations.service.js';
 import { nameCursorSchema, toNameCursor } from './listExpressions.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
-import { ACCOUNT_WRITES_PER_USER } from './memberships.limits.js';
 
 function assertAccountVisible(
   user: AuthenticatedUser,
@@ -108,15 +106,11 @@ function listChangedAccounts(
 }
 
 export class BillingAccountService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly invitationService: InvitationService,
     private readonly notifier: MembershipNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, ACCOUNT_WRITES_PER_USER);
-  }
+  ) {}
 
   async listAccounts(
     user: AuthenticatedUser,
@@ -144,7 +138,6 @@ export class BillingAccountService {
     { clientId = randomUUID(), ...body }: CreateBillingAccountBody,
   ): Promise<Creation<BillingAccount>> {
     assertManager(user, body.section);
-    await this.writeLimiter.countRequest(user.id);
 
     return this.dependencies.db.transaction().execute(async transaction => {
       await assertClassAssignable(transaction, body.section, body.classId);
@@ -171,7 +164,6 @@ export class BillingAccountService {
     accountId: string,
     { version, ...fields }: UpdateBillingAccountBody,
   ): Promise<BillingAccount> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const account = await lockBillingAccount(transaction, accountId);
       assertAccountVisible(user, accountId, account);

@@ -9,7 +9,6 @@ import {
 import type { Creation } from '../../common/creation.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
@@ -32,7 +31,6 @@ import type {
 } from './classes.schemas.js';
 import { nameCursorSchema, toNameCursor } from './listExpressions.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
-import { CLASS_WRITES_PER_USER } from './memberships.limits.js';
 import { lockMentorMembership } from './memberships.repository.js';
 
 async function isClassVisible(
@@ -92,14 +90,10 @@ async function assertMentor(transaction: Transaction, mentorId: string | null): 
 }
 
 export class ClassService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notifier: MembershipNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, CLASS_WRITES_PER_USER);
-  }
+  ) {}
 
   async listClasses(user: AuthenticatedUser, query: ListClassesQuery): Promise<Page<SchoolClass>> {
     assertStaff(user, 'school');
@@ -120,7 +114,6 @@ export class ClassService {
     { clientId = randomUUID(), ...fields }: CreateClassBody,
   ): Promise<Creation<SchoolClass>> {
     assertManager(user, 'school');
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       await assertMentor(transaction, fields.mentorId);
       const values = { ...fields, authorId: user.id, clientId };
@@ -137,7 +130,6 @@ export class ClassService {
     classId: string,
     { version, ...fields }: UpdateClassBody,
   ): Promise<SchoolClass> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const schoolClass = await lockEditableClass(transaction, user, classId);
       assertCurrentVersion(schoolClass, version);
@@ -161,7 +153,6 @@ export class ClassService {
   }
 
   async deleteClass(user: AuthenticatedUser, classId: string): Promise<void> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const { mentorId, studentCount } = await lockEditableClass(transaction, user, classId);
       if (studentCount > 0) {

@@ -4,7 +4,6 @@ import type { Creation } from '../../common/creation.js';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -37,7 +36,7 @@ import {
 import { composeInvitationEmail } from './membershipEmails.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
 import { assertCanGrantRole, canGrantRole, getGrantableRoles } from './memberships.access.js';
-import { INVITATIONS_PER_USER, MEMBERSHIP_LIMITS } from './memberships.limits.js';
+import { MEMBERSHIP_LIMITS } from './memberships.limits.js';
 
 type ContactInvitations = { inviterId: string; section: Section; contacts: AccountContact[] };
 
@@ -53,15 +52,11 @@ function assertInvitationVisible(
 }
 
 export class InvitationService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly emailService: EmailService,
     private readonly notifier: MembershipNotifier,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, INVITATIONS_PER_USER);
-  }
+  ) {}
 
   getOptions(user: AuthenticatedUser, section: Section): InvitationOptions {
     assertStaff(user, section);
@@ -105,7 +100,6 @@ export class InvitationService {
     if (billingAccountId && (await findBillingAccount(db, billingAccountId))?.section !== section) {
       throw new NotFoundError('Billing account', billingAccountId);
     }
-    await this.writeLimiter.countRequest(user.id);
 
     const terms = { section, role, createdBy: user.id };
     const recipient = { billingAccountId, email, clientId };
@@ -123,7 +117,6 @@ export class InvitationService {
     invitationId: string,
     email: string,
   ): Promise<void> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const invitation = await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { email });
@@ -133,7 +126,6 @@ export class InvitationService {
   }
 
   async withdrawInvitation(user: AuthenticatedUser, invitationId: string): Promise<void> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const { section } = await this.lockOpenInvitation(transaction, user, invitationId);
       await updateInvitation(transaction, invitationId, { status: 'withdrawn' });

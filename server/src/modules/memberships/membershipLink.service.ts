@@ -1,5 +1,4 @@
 import { ValidationError } from '../../common/errors.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { membershipSchema, type Membership } from '../users/users.schemas.js';
@@ -8,7 +7,6 @@ import { normalizeInvitationCode } from './invitationCodes.js';
 import { getInvitationStatus } from './invitations.mapper.js';
 import { lockInvitation, updateInvitation, type InvitationRow } from './invitations.repository.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
-import { LINK_ATTEMPTS_PER_IP, LINK_ATTEMPTS_PER_USER } from './memberships.limits.js';
 import { findInvitedMember, insertMembership, type MemberRow } from './memberships.repository.js';
 
 function createCodeError(code: string, message: string): ValidationError {
@@ -16,23 +14,14 @@ function createCodeError(code: string, message: string): ValidationError {
 }
 
 export class MembershipLinkService {
-  private readonly userLimiter: RateLimiter;
-  private readonly ipLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly userService: UserService,
     private readonly notifier: MembershipNotifier,
-  ) {
-    this.userLimiter = new RateLimiter(dependencies.pool, LINK_ATTEMPTS_PER_USER);
-    this.ipLimiter = new RateLimiter(dependencies.pool, LINK_ATTEMPTS_PER_IP);
-  }
+  ) {}
 
   /** Exchanges `code` for a pending membership. A replay by the same user returns that membership. */
-  async linkMembership(userId: string, code: string, ipAddress: string): Promise<Membership> {
-    await this.userLimiter.countRequest(userId);
-    await this.ipLimiter.countRequest(ipAddress);
-
+  async linkMembership(userId: string, code: string): Promise<Membership> {
     const member = await this.dependencies.db.transaction().execute(async transaction => {
       await this.userService.lockUser(transaction, userId);
       const invitation = await lockInvitation(transaction, 'code', normalizeInvitationCode(code));

@@ -1,13 +1,11 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import { ConflictError, ForbiddenError } from '../../common/errors.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { clearClassMentor } from './classes.repository.js';
 import { clearRedeemedInvitationEmails } from './invitations.repository.js';
 import type { MembershipNotifier } from './membershipNotifier.js';
 import { assertMemberVisible, canReviewMember, canRevokeMember } from './memberships.access.js';
-import { MEMBERSHIP_CHANGES_PER_USER } from './memberships.limits.js';
 import {
   listUserMembershipIds,
   lockMembers,
@@ -46,18 +44,13 @@ async function lockReviewableMembers(
 
 /** Moves memberships from pending to active, and from either to revoked. */
 export class MembershipStatusService {
-  private readonly changeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notifier: MembershipNotifier,
-  ) {
-    this.changeLimiter = new RateLimiter(dependencies.pool, MEMBERSHIP_CHANGES_PER_USER);
-  }
+  ) {}
 
   async approveMemberships(user: AuthenticatedUser, membershipIds: string[]): Promise<void> {
     const { db, clock } = this.dependencies;
-    await this.changeLimiter.countRequest(user.id);
     await db.transaction().execute(async transaction => {
       const members = await lockReviewableMembers(transaction, user, membershipIds);
       await updateMemberships(transaction, members, {
@@ -71,7 +64,6 @@ export class MembershipStatusService {
   }
 
   async rejectMemberships(user: AuthenticatedUser, membershipIds: string[]): Promise<void> {
-    await this.changeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const members = await lockReviewableMembers(transaction, user, membershipIds);
       await this.markRevoked(transaction, members, { revokedBy: user.id, isRejected: true });

@@ -1,59 +1,59 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
-import { billingAccountOperations } from './billingAccounts.openapi.js';
 import { createBillingAccountsRouter } from './billingAccounts.routes.js';
 import { BillingAccountService } from './billingAccounts.service.js';
-import { classOperations } from './classes.openapi.js';
 import { createClassesRouter } from './classes.routes.js';
 import { ClassService } from './classes.service.js';
-import { invitationOperations } from './invitations.openapi.js';
 import { createInvitationsRouter } from './invitations.routes.js';
 import { InvitationService } from './invitations.service.js';
 import { MembershipLinkService } from './membershipLink.service.js';
 import { MembershipNotifier } from './membershipNotifier.js';
-import { membershipOperations } from './memberships.openapi.js';
 import { createMembershipsRouter } from './memberships.routes.js';
 import { MembershipService } from './memberships.service.js';
 import { MembershipStatusService } from './membershipStatus.service.js';
 
-export type MembershipServices = {
-  billingAccountService: BillingAccountService;
-  classService: ClassService;
-  invitationService: InvitationService;
-  membershipLinkService: MembershipLinkService;
-  membershipService: MembershipService;
-  membershipStatusService: MembershipStatusService;
-};
-
-export function createMembershipServices(
+export function createMembershipsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: NotificationServices & UserServices,
-): MembershipServices {
+) {
   const notifier = new MembershipNotifier(dependencies, services);
   const invitationService = new InvitationService(dependencies, services.emailService, notifier);
-  return {
-    billingAccountService: new BillingAccountService(dependencies, invitationService, notifier),
-    classService: new ClassService(dependencies, notifier),
+  const billingAccountService = new BillingAccountService(
+    dependencies,
     invitationService,
-    membershipLinkService: new MembershipLinkService(dependencies, services.userService, notifier),
-    membershipService: new MembershipService(dependencies),
-    membershipStatusService: new MembershipStatusService(dependencies, notifier),
+    notifier,
+  );
+  const classService = new ClassService(dependencies, notifier);
+  const membershipLinkService = new MembershipLinkService(
+    dependencies,
+    services.userService,
+    notifier,
+  );
+  const membershipService = new MembershipService(dependencies);
+  const membershipStatusService = new MembershipStatusService(dependencies, notifier);
+  return {
+    services: {
+      billingAccountService,
+      classService,
+      invitationService,
+      membershipService,
+      membershipStatusService,
+    },
+    routers: [
+      createMembershipsRouter(
+        middleware,
+        membershipLinkService,
+        membershipService,
+        membershipStatusService,
+      ),
+      createInvitationsRouter(middleware, invitationService),
+      createBillingAccountsRouter(middleware, billingAccountService),
+      createClassesRouter(middleware, classService),
+    ],
   };
 }
 
-export const membershipsModule: ApiModule = {
-  routerFactories: [
-    createMembershipsRouter,
-    createInvitationsRouter,
-    createBillingAccountsRouter,
-    createClassesRouter,
-  ],
-  operations: [
-    ...membershipOperations,
-    ...invitationOperations,
-    ...billingAccountOperations,
-    ...classOperations,
-  ],
-};
+export type MembershipServices = ReturnType<typeof createMembershipsModule>['services'];

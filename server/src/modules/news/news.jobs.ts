@@ -1,8 +1,8 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
 import { DELIVER_ANNOUNCEMENTS_JOB } from './announcements.repository.js';
+import type { AnnouncementService } from './announcements.service.js';
 
-export function createNewsJobs({ announcementService }: Services): JobDefinition[] {
+export function createNewsJobs(announcementService: AnnouncementService): JobDefinition[] {
   return [
     {
       name: DELIVER_ANNOUNCEMENTS_JOB,

@@ -1,35 +1,29 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import { AnnouncementService } from './announcements.service.js';
 import { createNewsJobs } from './news.jobs.js';
-import { newsOperations } from './news.openapi.js';
 import { createNewsRouter } from './news.routes.js';
 import { NewsService } from './news.service.js';
 
-export type NewsServices = { announcementService: AnnouncementService; newsService: NewsService };
-
-export function createNewsServices(
+export function createNewsModule(
   dependencies: Dependencies,
-  {
+  middleware: Middleware,
+  services: MembershipServices & NotificationServices,
+) {
+  const { membershipService, notificationService, pushService } = services;
+  const announcementService = new AnnouncementService(
+    dependencies,
     membershipService,
     notificationService,
-    pushService,
-  }: MembershipServices & NotificationServices,
-): NewsServices {
+  );
+  const newsService = new NewsService(dependencies, notificationService, pushService);
   return {
-    announcementService: new AnnouncementService(
-      dependencies,
-      membershipService,
-      notificationService,
-    ),
-    newsService: new NewsService(dependencies, notificationService, pushService),
+    services: { announcementService, newsService },
+    routers: [createNewsRouter(middleware, newsService)],
+    jobs: createNewsJobs(announcementService),
   };
 }
 
-export const newsModule: ApiModule = {
-  routerFactories: [createNewsRouter],
-  operations: newsOperations,
-  createJobs: createNewsJobs,
-};
+export type NewsServices = ReturnType<typeof createNewsModule>['services'];

@@ -15,7 +15,7 @@ import {
   getNewsAudience,
   listReadableSections,
 } from './news.access.js';
-import { ANNOUNCEMENTS_PER_USER, NEWS_WRITES_PER_USER } from './news.limits.js';
+import { ANNOUNCEMENTS_PER_USER } from './news.limits.js';
 import {
   deleteNewsRow,
   findNewsItem,
@@ -57,7 +57,6 @@ async function lockEditableItem(
 }
 
 export class NewsService {
-  private readonly writeLimiter: RateLimiter;
   private readonly announcementLimiter: RateLimiter;
 
   constructor(
@@ -65,7 +64,6 @@ export class NewsService {
     private readonly notificationService: NotificationService,
     private readonly pushService: PushService,
   ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, NEWS_WRITES_PER_USER);
     this.announcementLimiter = new RateLimiter(dependencies.pool, ANNOUNCEMENTS_PER_USER);
   }
 
@@ -95,7 +93,6 @@ export class NewsService {
     const { db, clock } = this.dependencies;
     const isAnnouncement = body.kind === 'announcement';
     assertStaff(user, body.section);
-    await this.writeLimiter.countRequest(user.id);
     if (isAnnouncement) {
       await this.announcementLimiter.countRequest(user.id);
     }
@@ -119,7 +116,6 @@ export class NewsService {
     { version, ...text }: UpdateNewsBody,
   ): Promise<NewsItem> {
     const { db, clock } = this.dependencies;
-    await this.writeLimiter.countRequest(user.id);
 
     return db.transaction().execute(async transaction => {
       const row = await lockEditableItem(transaction, user, id);
@@ -142,7 +138,6 @@ export class NewsService {
   }
 
   async deleteItem(user: AuthenticatedUser, id: string): Promise<void> {
-    await this.writeLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const row = await lockEditableItem(transaction, user, id);
       await deleteNewsRow(transaction, id);

@@ -1,12 +1,14 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
 import { SEND_EMAIL_JOB } from './emails.repository.js';
+import type { EmailService } from './emails.service.js';
+import type { NotificationService } from './notifications.service.js';
+import type { PushService } from './push.service.js';
 
-export function createNotificationJobs({
-  emailService,
-  notificationService,
-  pushService,
-}: Services): JobDefinition[] {
+export function createNotificationJobs(
+  emailService: EmailService,
+  notificationService: NotificationService,
+  pushService: PushService,
+): JobDefinition[] {
   return [
     { name: SEND_EMAIL_JOB, concurrency: 8, run: payload => emailService.sendQueuedEmail(payload) },
     {

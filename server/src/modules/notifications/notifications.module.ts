@@ -1,8 +1,7 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import { EmailService } from './emails.service.js';
 import { createNotificationJobs } from './notifications.jobs.js';
-import { notificationOperations } from './notifications.openapi.js';
 import { createNotificationsRouter } from './notifications.routes.js';
 import { NotificationService } from './notifications.service.js';
 import { PollRegistry } from './pollRegistry.js';
@@ -10,31 +9,33 @@ import { NotificationPreferenceService } from './preferences.service.js';
 import { PushService } from './push.service.js';
 import { PushListener } from './pushListener.js';
 
-export type NotificationServices = {
-  emailService: EmailService;
-  notificationPreferenceService: NotificationPreferenceService;
-  notificationService: NotificationService;
-  pollRegistry: PollRegistry;
-  pushListener: PushListener;
-  pushService: PushService;
-};
-
-export function createNotificationServices(dependencies: Dependencies): NotificationServices {
+export function createNotificationsModule(dependencies: Dependencies, middleware: Middleware) {
   const emailService = new EmailService(dependencies);
   const pollRegistry = new PollRegistry();
   const pushService = new PushService(dependencies, pollRegistry);
-  return {
-    emailService,
-    notificationPreferenceService: new NotificationPreferenceService(dependencies, pushService),
-    notificationService: new NotificationService(dependencies, pushService, emailService),
-    pollRegistry,
-    pushListener: new PushListener(dependencies, pollRegistry),
+  const notificationPreferenceService = new NotificationPreferenceService(
+    dependencies,
     pushService,
+  );
+  const notificationService = new NotificationService(dependencies, pushService, emailService);
+  return {
+    services: {
+      emailService,
+      notificationService,
+      pollRegistry,
+      pushListener: new PushListener(dependencies, pollRegistry),
+      pushService,
+    },
+    routers: [
+      createNotificationsRouter(
+        middleware,
+        notificationPreferenceService,
+        notificationService,
+        pushService,
+      ),
+    ],
+    jobs: createNotificationJobs(emailService, notificationService, pushService),
   };
 }
 
-export const notificationsModule: ApiModule = {
-  routerFactories: [createNotificationsRouter],
-  operations: notificationOperations,
-  createJobs: createNotificationJobs,
-};
+export type NotificationServices = ReturnType<typeof createNotificationsModule>['services'];

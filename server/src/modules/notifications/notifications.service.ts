@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { EmailService } from './emails.service.js';
 import {
   NOTIFICATION_DELETION_BATCH_SIZE,
   NOTIFICATION_RETENTION_DAYS,
-  READ_MARKS_PER_USER,
 } from './notifications.limits.js';
 import { toNotification } from './notifications.mapper.js';
 import {
@@ -43,15 +41,11 @@ import { listEmailRecipients } from './preferences.repository.js';
 import type { PushService } from './push.service.js';
 
 export class NotificationService {
-  private readonly readMarkLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
     private readonly emailService: EmailService,
-  ) {
-    this.readMarkLimiter = new RateLimiter(dependencies.pool, READ_MARKS_PER_USER);
-  }
+  ) {}
 
   /** Stores `drafts`, publishes their topics and queues their emails, all on commit. */
   async createNotifications(transaction: Transaction, drafts: NotificationDraft[]): Promise<void> {
@@ -131,7 +125,6 @@ export class NotificationService {
   }
 
   async markRead(userId: string, id: string): Promise<void> {
-    await this.readMarkLimiter.countRequest(userId);
     if (!(await findNotification(this.dependencies.db, { userId, id }))) {
       throw new NotFoundError('Notification', id);
     }
@@ -139,7 +132,6 @@ export class NotificationService {
   }
 
   async markAllRead(userId: string, body: MarkReadBody): Promise<void> {
-    await this.readMarkLimiter.countRequest(userId);
     await this.markMatchingRead({ ...body, userId });
   }
 

@@ -1,6 +1,4 @@
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
-import { PREFERENCE_UPDATES_PER_USER } from './notifications.limits.js';
 import {
   notificationCategorySchema,
   type NotificationCategory,
@@ -23,14 +21,10 @@ function toPreference(category: NotificationCategory, row: PreferenceRow | undef
 }
 
 export class NotificationPreferenceService {
-  private readonly updateLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
-  ) {
-    this.updateLimiter = new RateLimiter(dependencies.pool, PREFERENCE_UPDATES_PER_USER);
-  }
+  ) {}
 
   async listPreferences(userId: string): Promise<Preference[]> {
     const rows = await listPreferenceRows(this.dependencies.db, userId);
@@ -45,7 +39,6 @@ export class NotificationPreferenceService {
     category: NotificationCategory,
     body: UpdatePreferenceBody,
   ): Promise<Preference> {
-    await this.updateLimiter.countRequest(userId);
     return this.dependencies.db.transaction().execute(async transaction => {
       const row = await upsertPreference(transaction, { ...body, userId, category });
       await this.pushService.publishChange(transaction, {

@@ -1,7 +1,6 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
 import { ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { MembershipService } from '../memberships/memberships.service.js';
 import {
@@ -19,20 +18,14 @@ import {
 import type { RequestEventService } from './requestEvents.service.js';
 import type { Coordinates } from './requestFields.schemas.js';
 import { lockRequestForAction } from './requestLock.js';
-import { POSITION_UPDATES_PER_USER } from './requests.limits.js';
 import { lockRequests } from './requests.repository.js';
 
 export class AssigneeService {
-  private readonly positionLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly membershipService: MembershipService,
     private readonly eventService: RequestEventService,
-    private readonly actionLimiter: RateLimiter,
-  ) {
-    this.positionLimiter = new RateLimiter(dependencies.pool, POSITION_UPDATES_PER_USER);
-  }
+  ) {}
 
   async listAssignees(user: AuthenticatedUser, query: ListAssigneesQuery): Promise<Page<Assignee>> {
     const { section, limit } = query;
@@ -47,7 +40,6 @@ export class AssigneeService {
     requestId: string,
     assigneeId: string | null,
   ): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       // A revocation locks the membership and then the requests, so the same order cannot deadlock.
       const memberships = assigneeId
@@ -85,7 +77,6 @@ export class AssigneeService {
     position: Coordinates | null,
   ): Promise<void> {
     const { db, clock } = this.dependencies;
-    await this.positionLimiter.countRequest(user.id);
     await db.transaction().execute(async transaction => {
       await lockRequestForAction(transaction, user, requestId, 'share_position');
       if (position) {

@@ -1,7 +1,6 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import { findRelevantPass, listUsablePassPage } from './passes.repository.js';
 import {
@@ -12,7 +11,6 @@ import {
   type VerifyPassBody,
 } from './passes.schemas.js';
 import { getWorkSections } from './requests.access.js';
-import { PASS_CHECKS_PER_USER } from './requests.limits.js';
 import { toPass } from './requests.mapper.js';
 import { findRequest } from './requests.repository.js';
 
@@ -27,11 +25,7 @@ function getPassStatus(pass: Pass, now: Date): PassVerification['status'] {
 }
 
 export class PassService {
-  private readonly checkLimiter: RateLimiter;
-
-  constructor(private readonly dependencies: Dependencies) {
-    this.checkLimiter = new RateLimiter(dependencies.pool, PASS_CHECKS_PER_USER);
-  }
+  constructor(private readonly dependencies: Dependencies) {}
 
   async listUsablePasses(user: AuthenticatedUser, query: ListPassesQuery): Promise<Page<Pass>> {
     const { db, clock } = this.dependencies;
@@ -51,7 +45,6 @@ export class PassService {
     if (sections.length === 0) {
       throw new ForbiddenError(`User ${user.id} is neither an executor nor staff of the section`);
     }
-    await this.checkLimiter.countRequest(user.id);
 
     const now = clock.now();
     const match = await findRelevantPass(db, { codeOrPlate: body.codeOrPlate, sections, now });

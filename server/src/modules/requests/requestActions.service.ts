@@ -1,6 +1,5 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
-import type { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { RequestEventKind } from '../../database/schema.generated.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -45,7 +44,6 @@ export class RequestActionService {
     private readonly dependencies: Dependencies,
     private readonly services: FileServices,
     private readonly eventService: RequestEventService,
-    private readonly actionLimiter: RateLimiter,
   ) {}
 
   changeStatus(
@@ -130,7 +128,6 @@ export class RequestActionService {
     requestId: string,
     fileId: string,
   ): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const { section } = await lockVisibleRequest(transaction, user, requestId);
       assertStaff(user, section);
@@ -162,7 +159,6 @@ export class RequestActionService {
     action: RequestAction,
     changeRequest: (transaction: Transaction, request: RequestRow) => Promise<Result>,
   ): Promise<Result> {
-    await this.actionLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const request = await lockRequestForAction(transaction, user, requestId, action);
       return changeRequest(transaction, request);

@@ -1,7 +1,7 @@
 import type { JobDefinition } from '../../common/jobs.js';
-import type { Services } from '../../services.js';
+import type { AssigneeService } from './assignees.service.js';
 
-export function createRequestJobs({ assigneeService }: Services): JobDefinition[] {
+export function createRequestJobs(assigneeService: AssigneeService): JobDefinition[] {
   return [
     {
       name: 'delete_expired_positions',

@@ -1,15 +1,12 @@
-import type { ApiModule } from '../../apiModule.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
 import { AssigneeService } from './assignees.service.js';
-import { passOperations } from './passes.openapi.js';
 import { createPassesRouter } from './passes.routes.js';
 import { PassService } from './passes.service.js';
-import { requestActionOperations } from './requestActions.openapi.js';
 import { createRequestActionsRouter } from './requestActions.routes.js';
 import { RequestActionService } from './requestActions.service.js';
 import { RequestCreationService } from './requestCreation.service.js';
@@ -17,41 +14,43 @@ import { RequestEventService } from './requestEvents.service.js';
 import { RequestFileService } from './requestFiles.service.js';
 import { RequestLifecycleService } from './requestLifecycle.service.js';
 import { createRequestJobs } from './requests.jobs.js';
-import { REQUEST_ACTIONS_PER_USER } from './requests.limits.js';
-import { requestOperations } from './requests.openapi.js';
 import { createRequestsRouter } from './requests.routes.js';
 import { RequestService } from './requests.service.js';
 
-export type RequestServices = {
-  assigneeService: AssigneeService;
-  passService: PassService;
-  requestActionService: RequestActionService;
-  requestCreationService: RequestCreationService;
-  requestFileService: RequestFileService;
-  requestLifecycleService: RequestLifecycleService;
-  requestService: RequestService;
-};
-
-export function createRequestServices(
+export function createRequestsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: FileServices & MembershipServices & NotificationServices & UserServices,
-): RequestServices {
+) {
   const { fileService, membershipService } = services;
   const eventService = new RequestEventService(dependencies, services);
-  const limiter = new RateLimiter(dependencies.pool, REQUEST_ACTIONS_PER_USER);
+  const assigneeService = new AssigneeService(dependencies, membershipService, eventService);
+  const passService = new PassService(dependencies);
+  const requestActionService = new RequestActionService(dependencies, services, eventService);
+  const requestCreationService = new RequestCreationService(dependencies, services, eventService);
+  const requestFileService = new RequestFileService(dependencies, fileService);
+  const requestService = new RequestService(dependencies);
   return {
-    assigneeService: new AssigneeService(dependencies, membershipService, eventService, limiter),
-    passService: new PassService(dependencies),
-    requestActionService: new RequestActionService(dependencies, services, eventService, limiter),
-    requestCreationService: new RequestCreationService(dependencies, services, eventService),
-    requestFileService: new RequestFileService(dependencies, fileService),
-    requestLifecycleService: new RequestLifecycleService(dependencies, services, eventService),
-    requestService: new RequestService(dependencies),
+    services: {
+      assigneeService,
+      requestActionService,
+      requestCreationService,
+      requestLifecycleService: new RequestLifecycleService(dependencies, services, eventService),
+      requestService,
+    },
+    routers: [
+      createRequestsRouter(
+        middleware,
+        assigneeService,
+        requestCreationService,
+        requestFileService,
+        requestService,
+      ),
+      createRequestActionsRouter(middleware, assigneeService, requestActionService, requestService),
+      createPassesRouter(middleware, passService),
+    ],
+    jobs: createRequestJobs(assigneeService),
   };
 }
 
-export const requestsModule: ApiModule = {
-  routerFactories: [createRequestsRouter, createRequestActionsRouter, createPassesRouter],
-  operations: [...requestOperations, ...requestActionOperations, ...passOperations],
-  createJobs: createRequestJobs,
-};
+export type RequestServices = ReturnType<typeof createRequestsModule>['services'];

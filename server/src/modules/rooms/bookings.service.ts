@@ -3,7 +3,6 @@ import type { Creation } from '../../common/creation.js';
 import { getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
@@ -34,7 +33,7 @@ import {
   getTenantMembership,
   ROOMS_CHANGE,
 } from './rooms.access.js';
-import { BOOKING_WRITES_PER_USER, ROOM_LIMITS } from './rooms.limits.js';
+import { ROOM_LIMITS } from './rooms.limits.js';
 import { findRoom, lockRoom } from './rooms.repository.js';
 
 function getCursor({ start, id }: Booking): BookingCursor {
@@ -55,15 +54,11 @@ async function assertBelowBookingLimit(
 }
 
 export class BookingService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: MembershipServices & NotificationServices & UserServices,
     private readonly cancellationService: BookingCancellationService,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, BOOKING_WRITES_PER_USER);
-  }
+  ) {}
 
   async listOwnBookings(
     user: AuthenticatedUser,
@@ -112,7 +107,6 @@ export class BookingService {
     body: CreateBookingBody,
   ): Promise<Creation<Booking>> {
     assertRoomsVisible(user);
-    await this.writeLimiter.countRequest(user.id);
     const { bookingId, isReplay } = await this.dependencies.db
       .transaction()
       .execute(async transaction => {
@@ -131,7 +125,6 @@ export class BookingService {
   /** Cancelling a cancelled booking changes nothing, so the call is safe to retry. */
   async cancelBooking(user: AuthenticatedUser, bookingId: string): Promise<Booking> {
     const { db, clock } = this.dependencies;
-    await this.writeLimiter.countRequest(user.id);
     return db.transaction().execute(async (transaction): Promise<Booking> => {
       const booking = await lockBooking(transaction, bookingId);
       if (!booking || !canReadBooking(user, booking)) {

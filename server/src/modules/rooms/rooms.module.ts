@@ -1,35 +1,29 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
 import { BookingCancellationService } from './bookingCancellation.service.js';
-import { bookingOperations } from './bookings.openapi.js';
 import { createBookingsRouter } from './bookings.routes.js';
 import { BookingService } from './bookings.service.js';
-import { roomOperations } from './rooms.openapi.js';
 import { createRoomsRouter } from './rooms.routes.js';
 import { RoomService } from './rooms.service.js';
 
-export type RoomServices = {
-  bookingCancellationService: BookingCancellationService;
-  bookingService: BookingService;
-  roomService: RoomService;
-};
-
-export function createRoomServices(
+export function createRoomsModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   services: MembershipServices & NotificationServices & UserServices,
-): RoomServices {
+) {
   const bookingCancellationService = new BookingCancellationService(dependencies, services);
+  const bookingService = new BookingService(dependencies, services, bookingCancellationService);
+  const roomService = new RoomService(dependencies, services, bookingCancellationService);
   return {
-    bookingCancellationService,
-    bookingService: new BookingService(dependencies, services, bookingCancellationService),
-    roomService: new RoomService(dependencies, services, bookingCancellationService),
+    services: { bookingCancellationService },
+    routers: [
+      createRoomsRouter(middleware, roomService),
+      createBookingsRouter(middleware, bookingService),
+    ],
   };
 }
 
-export const roomsModule: ApiModule = {
-  routerFactories: [createRoomsRouter, createBookingsRouter],
-  operations: [...roomOperations, ...bookingOperations],
-};
+export type RoomServices = ReturnType<typeof createRoomsModule>['services'];

@@ -5,7 +5,6 @@ import { applyRetry } from '../../common/creationRetry.js';
 import { getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
@@ -21,7 +20,6 @@ import {
 } from './bookingRules.js';
 import { lockFutureBookings } from './bookings.repository.js';
 import { assertRoomsVisible, ROOMS_CHANGE } from './rooms.access.js';
-import { ROOM_WRITES_PER_USER } from './rooms.limits.js';
 import {
   findRoom,
   findRoomOccupancy,
@@ -74,15 +72,11 @@ async function lockExistingRoom(transaction: Transaction, roomId: string): Promi
 }
 
 export class RoomService {
-  private readonly writeLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly services: NotificationServices & UserServices,
     private readonly cancellationService: BookingCancellationService,
-  ) {
-    this.writeLimiter = new RateLimiter(dependencies.pool, ROOM_WRITES_PER_USER);
-  }
+  ) {}
 
   async listRooms(user: AuthenticatedUser, query: ListRoomsQuery): Promise<Page<Room>> {
     assertRoomsVisible(user);
@@ -186,7 +180,6 @@ export class RoomService {
     change: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     assertManager(user, 'office');
-    await this.writeLimiter.countRequest(user.id);
     return this.dependencies.db.transaction().execute(async transaction => {
       const result = await change(transaction);
       await this.services.pushService.broadcastChange(transaction, ROOMS_CHANGE);

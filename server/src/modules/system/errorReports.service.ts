@@ -1,20 +1,17 @@
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ERROR_REPORTS_IN_TOTAL, ERROR_REPORTS_PER_IP } from './system.limits.js';
+import { ERROR_REPORTS_IN_TOTAL } from './system.limits.js';
 import type { ErrorReport } from './system.schemas.js';
 
 /** Writes the app's unexpected errors to the server's log, without the user or the IP address. */
 export class ErrorReportService {
-  private readonly ipLimiter: RateLimiter;
   private readonly totalLimiter: RateLimiter;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.ipLimiter = new RateLimiter(dependencies.pool, ERROR_REPORTS_PER_IP);
     this.totalLimiter = new RateLimiter(dependencies.pool, ERROR_REPORTS_IN_TOTAL);
   }
 
-  async logReport({ frames, ...report }: ErrorReport, ipAddress: string): Promise<void> {
-    await this.ipLimiter.countRequest(ipAddress);
+  async logReport({ frames, ...report }: ErrorReport): Promise<void> {
     await this.totalLimiter.countRequest('all');
     // metro-symbolicate reads this format.
     const stack = frames

@@ -1,23 +1,11 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import { ErrorReportService } from './errorReports.service.js';
-import { systemOperations } from './system.openapi.js';
 import { createSystemRouter } from './system.routes.js';
 import { SystemService } from './system.service.js';
 
-export type SystemServices = {
-  errorReportService: ErrorReportService;
-  systemService: SystemService;
-};
-
-export function createSystemServices(dependencies: Dependencies): SystemServices {
-  return {
-    errorReportService: new ErrorReportService(dependencies),
-    systemService: new SystemService(dependencies),
-  };
+export function createSystemModule(dependencies: Dependencies, middleware: Middleware) {
+  const errorReportService = new ErrorReportService(dependencies);
+  const systemService = new SystemService(dependencies);
+  return { routers: [createSystemRouter(middleware, errorReportService, systemService)] };
 }
-
-export const systemModule: ApiModule = {
-  routerFactories: [createSystemRouter],
-  operations: systemOperations,
-};

@@ -1,20 +1,16 @@
-import type { ApiModule } from '../../apiModule.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import { userOperations } from './users.openapi.js';
 import { createUsersRouter } from './users.routes.js';
 import { UserService } from './users.service.js';
 
-export type UserServices = { userService: UserService };
-
-export function createUserServices(
+export function createUsersModule(
   dependencies: Dependencies,
+  middleware: Middleware,
   { pushService }: NotificationServices,
-): UserServices {
-  return { userService: new UserService(dependencies, pushService) };
+) {
+  const userService = new UserService(dependencies, pushService);
+  return { services: { userService }, routers: [createUsersRouter(middleware, userService)] };
 }
 
-export const usersModule: ApiModule = {
-  routerFactories: [createUsersRouter],
-  operations: userOperations,
-};
+export type UserServices = ReturnType<typeof createUsersModule>['services'];

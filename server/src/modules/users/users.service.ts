@@ -1,9 +1,7 @@
 import { ConflictError, UnauthorizedError } from '../../common/errors.js';
-import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PushService } from '../notifications/push.service.js';
-import { PROFILE_UPDATES_PER_USER } from './users.limits.js';
 import {
   getUserRow,
   insertGuest,
@@ -17,14 +15,10 @@ import {
 import type { Contact, UpdateProfileBody, User } from './users.schemas.js';
 
 export class UserService {
-  private readonly profileLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly pushService: PushService,
-  ) {
-    this.profileLimiter = new RateLimiter(dependencies.pool, PROFILE_UPDATES_PER_USER);
-  }
+  ) {}
 
   async getUser(userId: string): Promise<User> {
     const user = await getUserRow(this.dependencies.db, userId);
@@ -42,7 +36,6 @@ export class UserService {
   }
 
   async updateProfile(userId: string, { displayName }: UpdateProfileBody): Promise<User> {
-    await this.profileLimiter.countRequest(userId);
     await this.dependencies.db.transaction().execute(async transaction => {
       await updateDisplayName(transaction, userId, displayName);
       await this.publishProfileChange(transaction, userId);

@@ -2,21 +2,15 @@ import type { AuthenticatedUser } from '../../../common/access.js';
 import { getLocalDate, getLocalInstant } from '../../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../../common/errors.js';
 import { sumAmounts } from '../../../common/money.js';
-import type { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipService } from '../../memberships/memberships.service.js';
 import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
-import type { CheckoutService } from '../payments/checkouts.service.js';
-import type {
-  RecordPaymentBody,
-  ReversePaymentBody,
-  VoidedInvoices,
-} from './collection.schemas.js';
 import { insertInvoiceEvents, type NewInvoiceEvent } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { assertInvoiceManaged, assertInvoiceOpen } from '../invoices/invoices.access.js';
 import { lockInvoices, updateInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
+import type { CheckoutService } from '../payments/checkouts.service.js';
 import { createPaymentDetails } from '../payments/paymentDetails.js';
 import {
   insertPayment,
@@ -25,6 +19,11 @@ import {
   updatePaymentStatus,
   type InvoicePayment,
 } from '../payments/payments.repository.js';
+import type {
+  RecordPaymentBody,
+  ReversePaymentBody,
+  VoidedInvoices,
+} from './collection.schemas.js';
 
 /** Changes the locked invoice, and returns the entry for its history. */
 type InvoiceAction = (
@@ -68,7 +67,6 @@ export class CollectionService {
     private readonly dependencies: Dependencies,
     private readonly checkoutService: CheckoutService,
     private readonly notifier: InvoiceNotifier,
-    private readonly actionLimiter: RateLimiter,
     private readonly membershipService: MembershipService,
   ) {}
 
@@ -88,7 +86,6 @@ export class CollectionService {
     reason: string,
   ): Promise<VoidedInvoices> {
     const { db, clock } = this.dependencies;
-    await this.actionLimiter.countRequest(actorId);
     const chunks = await this.membershipService.splitByFamily(
       db,
       invoices,
@@ -195,7 +192,6 @@ export class CollectionService {
     action: InvoiceAction,
   ): Promise<void> {
     const { db, clock } = this.dependencies;
-    await this.actionLimiter.countRequest(user.id);
     await db.transaction().execute(async transaction => {
       const [invoice] = await lockInvoices(transaction, [invoiceId]);
       assertInvoiceManaged(user, invoiceId, invoice);

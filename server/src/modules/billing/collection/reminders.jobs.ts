@@ -1,8 +1,10 @@
 import type { JobDefinition } from '../../../common/jobs.js';
-import type { Services } from '../../../services.js';
 import { OVERDUE_REMINDERS_JOB } from './reminderRuns.repository.js';
+import type { InvoiceReminderService } from './reminders.service.js';
 
-export function createReminderJobs({ invoiceReminderService }: Services): JobDefinition[] {
+export function createReminderJobs(
+  invoiceReminderService: InvoiceReminderService,
+): JobDefinition[] {
   return [
     {
       name: 'send_invoice_reminders',

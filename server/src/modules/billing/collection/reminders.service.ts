@@ -2,18 +2,17 @@ import { assertManager, type AuthenticatedUser } from '../../../common/access.js
 import { groupBy } from '../../../common/collections.js';
 import { getLocalHour, getToday } from '../../../common/dates.js';
 import { ConflictError } from '../../../common/errors.js';
-import type { RateLimiter } from '../../../common/rateLimiter.js';
 import type { BillingSection, Section } from '../../../common/schemas.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import type { NotificationServices } from '../../notifications/notifications.module.js';
 import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
-import type { ReminderRun, SentReminders } from './collection.schemas.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { assertInvoiceManaged, assertInvoiceOpen } from '../invoices/invoices.access.js';
 import { lockInvoices, updateInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
+import type { ReminderRun, SentReminders } from './collection.schemas.js';
 import {
   addRunProgress,
   enqueueRun,
@@ -44,7 +43,6 @@ export class InvoiceReminderService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notifier: InvoiceNotifier,
-    private readonly actionLimiter: RateLimiter,
     private readonly services: MembershipServices & NotificationServices,
   ) {}
 
@@ -65,7 +63,6 @@ export class InvoiceReminderService {
   ): Promise<SentReminders> {
     const { db, clock } = this.dependencies;
     const latestRun = await this.getRun(user, section);
-    await this.actionLimiter.countRequest(user.id);
     if (latestRun.isRunning) {
       return { invoiceCount: latestRun.invoiceCount, isQueued: true };
     }
@@ -107,7 +104,6 @@ export class InvoiceReminderService {
   }
 
   async sendReminder(user: AuthenticatedUser, invoiceId: string): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const [invoice] = await lockInvoices(transaction, [invoiceId]);
       assertInvoiceManaged(user, invoiceId, invoice);

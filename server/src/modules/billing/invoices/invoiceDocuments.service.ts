@@ -1,9 +1,7 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
 import { formatDate, getLocalDate } from '../../../common/dates.js';
 import { ConflictError } from '../../../common/errors.js';
-import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { PDF_DOWNLOADS_PER_USER } from '../billing.limits.js';
 import { describeBankTransfer } from './invoiceMessages.js';
 import type { InvoicePdfContent, LabelledValue } from './invoicePdf.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
@@ -23,17 +21,12 @@ function describeRecipient({
 }
 
 export class InvoiceDocumentService {
-  private readonly downloadLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly invoiceService: InvoiceService,
-  ) {
-    this.downloadLimiter = new RateLimiter(dependencies.pool, PDF_DOWNLOADS_PER_USER);
-  }
+  ) {}
 
   async createInvoicePdf(user: AuthenticatedUser, invoiceId: string): Promise<PdfFile> {
-    await this.downloadLimiter.countRequest(user.id);
     const invoice = await this.invoiceService.getInvoice(user, invoiceId);
 
     const content = await this.renderPdf({
@@ -51,7 +44,6 @@ export class InvoiceDocumentService {
   }
 
   async createReceiptPdf(user: AuthenticatedUser, invoiceId: string): Promise<PdfFile> {
-    await this.downloadLimiter.countRequest(user.id);
     const invoice = await this.invoiceService.getInvoice(user, invoiceId);
     if (!invoice.paidAt) {
       throw new ConflictError(

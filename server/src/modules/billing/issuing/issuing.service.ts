@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
 import type { Creation } from '../../../common/creation.js';
 import { ConflictError } from '../../../common/errors.js';
-import type { RateLimiter } from '../../../common/rateLimiter.js';
 import { billingSectionSchema, type BillingSection } from '../../../common/schemas.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
@@ -37,7 +36,6 @@ export class IssuingService {
     private readonly invoiceCreationService: InvoiceCreationService,
     private readonly batchService: InvoiceBatchService,
     private readonly services: Pick<MembershipServices, 'billingAccountService' | 'classService'>,
-    private readonly actionLimiter: RateLimiter,
   ) {}
 
   async issueInvoice(
@@ -78,7 +76,6 @@ export class IssuingService {
     recipient: Recipient,
     body: IssueClassInvoicesBody,
   ): Promise<Creation<InvoiceBatch>> {
-    await this.actionLimiter.countRequest(user.id);
     const { batchId, isReplay } = await this.dependencies.db
       .transaction()
       .execute(transaction => this.storeBatch(transaction, user.id, recipient, body));

@@ -1,6 +1,5 @@
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
 import { NotFoundError } from '../../../common/errors.js';
-import type { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { isInvoiceVisible } from '../invoices/invoices.access.js';
@@ -16,7 +15,6 @@ export class PaymentReviewService {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly notifier: InvoiceNotifier,
-    private readonly actionLimiter: RateLimiter,
   ) {}
 
   /** Notifies the managers once for each payment and reason. */
@@ -33,7 +31,6 @@ export class PaymentReviewService {
 
   /** Does nothing when the payment has no open review. */
   async markChecked(user: AuthenticatedUser, paymentId: string): Promise<void> {
-    await this.actionLimiter.countRequest(user.id);
     await this.dependencies.db.transaction().execute(async transaction => {
       const invoices = await lockPaymentInvoices(transaction, paymentId);
       const visibleInvoice = invoices.find(invoice => isInvoiceVisible(user, invoice));

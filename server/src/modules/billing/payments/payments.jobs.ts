@@ -1,7 +1,7 @@
 import type { JobDefinition } from '../../../common/jobs.js';
-import type { Services } from '../../../services.js';
+import type { ReconciliationService } from './reconciliation.service.js';
 
-export function createPaymentJobs({ reconciliationService }: Services): JobDefinition[] {
+export function createPaymentJobs(reconciliationService: ReconciliationService): JobDefinition[] {
   return [
     {
       name: 'reconcile_checkouts',

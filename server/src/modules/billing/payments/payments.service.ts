@@ -6,17 +6,8 @@ import {
   NotFoundError,
   ValidationError,
 } from '../../../common/errors.js';
-import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { PAYMENTS_PER_USER } from '../billing.limits.js';
-import {
-  getCheckout,
-  insertCheckout,
-  listUnconfirmedAllocations,
-  type CheckoutRow,
-} from './checkouts.repository.js';
-import type { CheckoutService, PayableCheckout } from './checkouts.service.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import {
   assertAccountMember,
@@ -25,6 +16,13 @@ import {
   isInvoiceVisible,
 } from '../invoices/invoices.access.js';
 import { listInvoicesById, lockInvoices, updateInvoices } from '../invoices/invoices.repository.js';
+import {
+  getCheckout,
+  insertCheckout,
+  listUnconfirmedAllocations,
+  type CheckoutRow,
+} from './checkouts.repository.js';
+import type { CheckoutService, PayableCheckout } from './checkouts.service.js';
 import { createPaymentDetails } from './paymentDetails.js';
 import {
   insertPayment,
@@ -60,20 +58,15 @@ function assertSamePayment(
 
 /** The payer's actions. */
 export class PaymentService {
-  private readonly paymentLimiter: RateLimiter;
-
   constructor(
     private readonly dependencies: Dependencies,
     private readonly checkoutService: CheckoutService,
     private readonly notifier: InvoiceNotifier,
-  ) {
-    this.paymentLimiter = new RateLimiter(dependencies.pool, PAYMENTS_PER_USER);
-  }
+  ) {}
 
   async startPayment(user: AuthenticatedUser, request: PaymentRequest): Promise<CheckoutLink> {
     this.checkoutService.requireProvider();
     const returnUrl = this.resolveReturnUrl(request);
-    await this.paymentLimiter.countRequest(user.id);
 
     // The payment is committed before the provider is called, so that an early webhook finds it.
     const checkout = await this.dependencies.db
@@ -87,7 +80,6 @@ export class PaymentService {
   }
 
   async continuePayment(user: AuthenticatedUser, paymentId: string): Promise<CheckoutLink> {
-    await this.paymentLimiter.countRequest(user.id);
     const checkout = await this.getOwnCheckout(user, paymentId);
     if (checkout.status !== 'open') {
       throw new ConflictError(
@@ -106,7 +98,6 @@ export class PaymentService {
 
   /** Does nothing when the payment has already ended. */
   async cancelPayment(user: AuthenticatedUser, paymentId: string): Promise<void> {
-    await this.paymentLimiter.countRequest(user.id);
     const checkout = await this.getOwnCheckout(user, paymentId);
     if (checkout.status === 'open') {
       await this.checkoutService.cancelCheckout(checkout, { isPayerRequest: true });

@@ -3,15 +3,13 @@ import { CSV_BYTE_ORDER_MARK, formatCsvRows, type CsvFile } from '../../../commo
 import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
-import { RateLimiter } from '../../../common/rateLimiter.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import { splitSearchTerms } from '../../../database/textSearch.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { EXPORTS_PER_USER } from '../billing.limits.js';
-import { listExportColumns } from './exportColumns.js';
 import { expandInvoiceNumber } from '../invoices/invoiceNumbers.js';
 import { toInvoicePage } from '../invoices/invoices.mapper.js';
 import { invoiceCursorSchema, type Invoice } from '../invoices/invoices.schemas.js';
+import { listExportColumns } from './exportColumns.js';
 import {
   findTextMatches,
   listInvoiceYears,
@@ -39,11 +37,7 @@ const EXPORT_BATCH_SIZE = 500;
 
 /** The manager's view of all the invoices of a section. */
 export class BillingReportService {
-  private readonly exportLimiter: RateLimiter;
-
-  constructor(private readonly dependencies: Dependencies) {
-    this.exportLimiter = new RateLimiter(dependencies.pool, EXPORTS_PER_USER);
-  }
+  constructor(private readonly dependencies: Dependencies) {}
 
   async getTotals(user: AuthenticatedUser, period: BillingPeriod): Promise<BillingTotals> {
     assertManager(user, period.section);
@@ -79,7 +73,6 @@ export class BillingReportService {
 
   async exportInvoices(user: AuthenticatedUser, query: BillingFilter): Promise<CsvFile> {
     assertManager(user, query.section);
-    await this.exportLimiter.countRequest(user.id);
     return {
       name: `${query.section}-invoices-${query.month ?? 'all'}.csv`,
       chunks: this.generateCsv(await this.resolveFilter(query)),
