@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../src/common/dates.js';
 import type { MembershipRole } from '../../src/database/schema.generated.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { generateInvitationCode } from '../../src/modules/memberships/invitationCodes.js';
+import { generateInvitationCode } from '../../src/modules/memberships/invitations/invitationCodes.js';
 import { MEMBERSHIP_LIMITS } from '../../src/modules/memberships/memberships.limits.js';
 import { DEMO_ACCOUNTS, type DemoAccount } from './accounts.js';
 import { createDemoId } from './ids.js';

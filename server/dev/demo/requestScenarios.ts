@@ -2,7 +2,7 @@ import type { Section } from '../../src/common/schemas.js';
 import type {
   Coordinates,
   RequestContent,
-} from '../../src/modules/requests/requestFields.schemas.js';
+} from '../../src/modules/requests/creation/requestFields.schemas.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import type { DemoDocument, DemoPicture } from './files.js';
 import type { DEMO_USERS } from './users.js';

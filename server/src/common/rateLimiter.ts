@@ -6,6 +6,10 @@ export const HOUR_SECONDS = 3600;
 
 export type RateLimit = { name: string; requestCount: number; windowSeconds: number };
 
+export function createHourlyLimit(name: string, requestCount: number): RateLimit {
+  return { name, requestCount, windowSeconds: HOUR_SECONDS };
+}
+
 /** A fixed-window counter in PostgreSQL, shared by all server processes. */
 export class RateLimiter {
   private readonly limiter: RateLimiterPostgres;

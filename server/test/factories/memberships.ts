@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '../../src/common/dates.js';
-import { generateInvitationCode } from '../../src/modules/memberships/invitationCodes.js';
+import { generateInvitationCode } from '../../src/modules/memberships/invitations/invitationCodes.js';
 import { createUserFactories } from './users.js';
 
 export function createMembershipFactories(dependencies) {

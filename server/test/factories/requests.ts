@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
 import { createModules } from '../../src/modules/index.js';
-import { createRequestBodySchema } from '../../src/modules/requests/requests.schemas.js';
+import { createRequestBodySchema } from '../../src/modules/requests/records/requests.schemas.js';
 import { createFileFactories } from './files.js';
 import { createUserFactories } from './users.js';
 

@@ -1,8 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
 import { seedDemoData } from '../../dev/demo/seed.js';
 import { DEMO_USERS } from '../../dev/demo/users.js';
-import { requestTypeSchema } from '../../src/modules/requests/requestCatalog.js';
-import { requestStatusSchema } from '../../src/modules/requests/requests.schemas.js';
+import { requestTypeSchema } from '../../src/modules/requests/creation/requestCatalog.js';
+import { requestStatusSchema } from '../../src/modules/requests/records/requests.schemas.js';
 import { deliverQueuedEmails } from '../support/notifications.js';
 import { clock, db, dependencies, messageLog, services } from '../support/testServer.js';
 

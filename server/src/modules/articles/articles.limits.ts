@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const ARTICLE_LIMITS = {
   articleBodyMaxLength: 10_000,
@@ -8,8 +8,4 @@ export const ARTICLE_LIMITS = {
 
 export const LISTED_TOPICS_MAX_COUNT = 100;
 
-export const ARTICLE_WRITES_PER_USER: RateLimit = {
-  name: 'articleWritesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const ARTICLE_WRITES_PER_USER = createHourlyLimit('articleWritesPerUser', 300);

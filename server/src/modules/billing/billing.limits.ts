@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const BILLING_LIMITS = {
   invoiceLineMaxCount: 50,
@@ -15,27 +15,11 @@ export const BILLING_LIMITS = {
 export const INVOICES_PER_TRANSACTION = 500;
 
 /** Starting, continuing and cancelling a payment share this limit. */
-export const PAYMENTS_PER_USER: RateLimit = {
-  name: 'paymentsPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const PAYMENTS_PER_USER = createHourlyLimit('paymentsPerUser', 300);
 
-export const PDF_DOWNLOADS_PER_USER: RateLimit = {
-  name: 'pdfDownloadsPerUser',
-  requestCount: 600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const PDF_DOWNLOADS_PER_USER = createHourlyLimit('pdfDownloadsPerUser', 600);
 
 /** Issuing, voiding, recording, reversing, refunding and reminding share this limit. */
-export const BILLING_ACTIONS_PER_USER: RateLimit = {
-  name: 'billingActionsPerUser',
-  requestCount: 5000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const BILLING_ACTIONS_PER_USER = createHourlyLimit('billingActionsPerUser', 5000);
 
-export const EXPORTS_PER_USER: RateLimit = {
-  name: 'exportsPerUser',
-  requestCount: 120,
-  windowSeconds: HOUR_SECONDS,
-};
+export const EXPORTS_PER_USER = createHourlyLimit('exportsPerUser', 120);

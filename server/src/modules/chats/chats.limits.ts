@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const CHAT_LIMITS = { messageMaxLength: 4000 } as const;
 
@@ -8,28 +8,12 @@ export const MESSAGE_PREVIEW_LENGTH = 120;
 /** Counting stops here, so that a long unread history does not slow a list. The app shows "99+". */
 export const UNREAD_MAX_COUNT = 100;
 
-export const MESSAGES_PER_USER: RateLimit = {
-  name: 'messagesPerUser',
-  requestCount: 1000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const MESSAGES_PER_USER = createHourlyLimit('messagesPerUser', 1000);
 
 // Anyone can obtain another guest token, so the limit per user does not bound guests.
-export const GUEST_MESSAGES_PER_IP: RateLimit = {
-  name: 'guestMessagesPerIp',
-  requestCount: 600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const GUEST_MESSAGES_PER_IP = createHourlyLimit('guestMessagesPerIp', 600);
 
 /** Opening a thread, marking it read and closing a report. */
-export const THREAD_ACTIONS_PER_USER: RateLimit = {
-  name: 'threadActionsPerUser',
-  requestCount: 5000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const THREAD_ACTIONS_PER_USER = createHourlyLimit('threadActionsPerUser', 5000);
 
-export const MESSAGE_REPORTS_PER_USER: RateLimit = {
-  name: 'messageReportsPerUser',
-  requestCount: 60,
-  windowSeconds: HOUR_SECONDS,
-};
+export const MESSAGE_REPORTS_PER_USER = createHourlyLimit('messageReportsPerUser', 60);

@@ -36,6 +36,7 @@ import {
 import { findThread, updateThread } from './threads.repository.js';
 
 export class MessageService {
+  // These limits are not route middleware, because a replay is not counted.
   private readonly userLimiter: RateLimiter;
   private readonly guestLimiter: RateLimiter;
 

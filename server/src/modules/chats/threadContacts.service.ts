@@ -35,6 +35,7 @@ const NON_STAFF_ROLES = ['member', 'parent', 'executor'] as const;
 
 /** Decides whom a user can write to, and opens those threads. */
 export class ThreadContactService {
+  /** Not route middleware, because `openThread` does not count a thread that exists. */
   private readonly actionLimiter: RateLimiter;
 
   constructor(

@@ -1,6 +1,6 @@
 import { ValidationError } from '../../common/errors.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
-import { createUnknownPropertyError } from '../memberships/billingAccounts.service.js';
+import { createUnknownPropertyError } from '../memberships/billingAccounts/billingAccounts.service.js';
 import type { ContractFields } from './contracts.schemas.js';
 
 export function assertValidTerm({ startDate, endDate }: ContractFields): void {

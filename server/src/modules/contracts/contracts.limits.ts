@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const CONTRACT_LIMITS = {
   contractNumberMaxLength: 40,
@@ -10,8 +10,4 @@ export const CONTRACT_LIMITS = {
 } as const;
 
 /** Writes to contracts and to properties share this counter. */
-export const CONTRACT_WRITES_PER_USER: RateLimit = {
-  name: 'contractWritesPerUser',
-  requestCount: 600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const CONTRACT_WRITES_PER_USER = createHourlyLimit('contractWritesPerUser', 600);

@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const DOCUMENT_LIMITS = {
   documentDeclineReasonMaxLength: 1000,
@@ -10,14 +10,6 @@ export const DOCUMENT_LIMITS = {
   signingMaxAttemptCount: 3,
 } as const;
 
-export const DOCUMENT_WRITES_PER_USER: RateLimit = {
-  name: 'documentWritesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const DOCUMENT_WRITES_PER_USER = createHourlyLimit('documentWritesPerUser', 300);
 
-export const SIGNING_CODES_PER_USER: RateLimit = {
-  name: 'signingCodesPerUser',
-  requestCount: 30,
-  windowSeconds: HOUR_SECONDS,
-};
+export const SIGNING_CODES_PER_USER = createHourlyLimit('signingCodesPerUser', 30);

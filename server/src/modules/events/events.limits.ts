@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const EVENT_LIMITS = {
   eventDescriptionMaxLength: 4000,
@@ -10,8 +10,4 @@ export const EVENT_LIMITS = {
   eventTitleMaxLength: 120,
 } as const;
 
-export const EVENT_WRITES_PER_USER: RateLimit = {
-  name: 'eventWritesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const EVENT_WRITES_PER_USER = createHourlyLimit('eventWritesPerUser', 300);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../common/dates.js';
 import { MEGABYTE } from '../../common/limits.js';
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit, HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
 
 export const FILE_LIMITS = {
   pdfMaxBytes: 20 * MEGABYTE,
@@ -29,24 +29,12 @@ export const UPLOAD_PROCESSING_CONCURRENCY = 2;
 
 export const UNATTACHED_UPLOAD_LIFETIME_MS = DAY_MS;
 
-export const UPLOADS_PER_USER: RateLimit = {
-  name: 'uploadsPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const UPLOADS_PER_USER = createHourlyLimit('uploadsPerUser', 300);
 
-export const UPLOADS_PER_GUEST: RateLimit = {
-  name: 'uploadsPerGuest',
-  requestCount: 30,
-  windowSeconds: HOUR_SECONDS,
-};
+export const UPLOADS_PER_GUEST = createHourlyLimit('uploadsPerGuest', 30);
 
 /** Anyone can get a new guest token, so guests are also counted by address. */
-export const GUEST_UPLOADS_PER_IP: RateLimit = {
-  name: 'guestUploadsPerIp',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const GUEST_UPLOADS_PER_IP = createHourlyLimit('guestUploadsPerIp', 300);
 
 /** A quota counts each stored kilobyte as one request. */
 function createDailyQuota(name: string, megabytes: number): RateLimit {

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../common/dates.js';
 import { MEGABYTE } from '../../common/limits.js';
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const IMPORT_LIMITS = {
   importFileMaxBytes: 10 * MEGABYTE,
@@ -31,8 +31,4 @@ export const ROW_FILTER_MAX_VALUE_COUNT = 30;
 export const IMPORT_STALL_TIMEOUT_MS = 5 * MINUTE_MS;
 export const UNFINISHED_IMPORT_LIFETIME_MS = DAY_MS;
 
-export const IMPORT_REQUESTS_PER_USER: RateLimit = {
-  name: 'importRequestsPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const IMPORT_REQUESTS_PER_USER = createHourlyLimit('importRequestsPerUser', 300);

@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const LISTING_LIMITS = {
   listingDescriptionMaxLength: 2000,
@@ -11,8 +11,4 @@ export const ACTIVE_LISTINGS_MAX_COUNT = 20;
 
 export const LISTED_FIELDS_MAX_COUNT = 100;
 
-export const LISTING_WRITES_PER_USER: RateLimit = {
-  name: 'listingWritesPerUser',
-  requestCount: 120,
-  windowSeconds: HOUR_SECONDS,
-};
+export const LISTING_WRITES_PER_USER = createHourlyLimit('listingWritesPerUser', 120);

@@ -2,9 +2,9 @@ import type { Email } from '../../adapters/mailer.js';
 import { formatDate, getLocalDate } from '../../common/dates.js';
 import type { Section } from '../../common/schemas.js';
 import type { Config } from '../../config.js';
-import { formatInvitationCode } from './invitationCodes.js';
-import type { InsertedInvitation } from './invitations.repository.js';
-import type { MemberRow } from './memberships.repository.js';
+import { formatInvitationCode } from './invitations/invitationCodes.js';
+import type { InsertedInvitation } from './invitations/invitations.repository.js';
+import type { MemberRow } from './members/memberships.repository.js';
 
 type EmailContent = Omit<Email, 'to'>;
 

@@ -3,18 +3,18 @@ import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { NotificationDraft, PushTopic } from '../notifications/notifications.schemas.js';
+import { GRANTOR_ROLES } from './members/memberships.access.js';
+import {
+  listActiveAccountMembers,
+  listUserIdsByRole,
+  type MemberRow,
+} from './members/memberships.repository.js';
 import {
   composeApprovalEmail,
   composeMemberJoinedEmail,
   getMemberName,
   getScopeName,
 } from './membershipEmails.js';
-import { GRANTOR_ROLES } from './memberships.access.js';
-import {
-  listActiveAccountMembers,
-  listUserIdsByRole,
-  type MemberRow,
-} from './memberships.repository.js';
 
 /** The topics whose lists depend on the caller's memberships. */
 const ACCESS_TOPICS: PushTopic[] = [

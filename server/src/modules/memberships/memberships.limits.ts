@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const MEMBERSHIP_LIMITS = {
   accountNameMaxLength: 120,
@@ -9,40 +9,16 @@ export const MEMBERSHIP_LIMITS = {
   membershipReviewMaxCount: 500,
 } as const;
 
-export const LINK_ATTEMPTS_PER_USER: RateLimit = {
-  name: 'linkAttemptsPerUser',
-  requestCount: 20,
-  windowSeconds: HOUR_SECONDS,
-};
+export const LINK_ATTEMPTS_PER_USER = createHourlyLimit('linkAttemptsPerUser', 20);
 
 // Allows for a whole school behind one address.
-export const LINK_ATTEMPTS_PER_IP: RateLimit = {
-  name: 'linkAttemptsPerIp',
-  requestCount: 10_000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const LINK_ATTEMPTS_PER_IP = createHourlyLimit('linkAttemptsPerIp', 10_000);
 
-export const INVITATIONS_PER_USER: RateLimit = {
-  name: 'invitationsPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const INVITATIONS_PER_USER = createHourlyLimit('invitationsPerUser', 300);
 
 /** Approvals, rejections and revocations share this limit. A bulk review counts once. */
-export const MEMBERSHIP_CHANGES_PER_USER: RateLimit = {
-  name: 'membershipChangesPerUser',
-  requestCount: 2000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const MEMBERSHIP_CHANGES_PER_USER = createHourlyLimit('membershipChangesPerUser', 2000);
 
-export const ACCOUNT_WRITES_PER_USER: RateLimit = {
-  name: 'accountWritesPerUser',
-  requestCount: 600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const ACCOUNT_WRITES_PER_USER = createHourlyLimit('accountWritesPerUser', 600);
 
-export const CLASS_WRITES_PER_USER: RateLimit = {
-  name: 'classWritesPerUser',
-  requestCount: 600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const CLASS_WRITES_PER_USER = createHourlyLimit('classWritesPerUser', 600);

@@ -2,17 +2,17 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
-import { createBillingAccountsRouter } from './billingAccounts.routes.js';
-import { BillingAccountService } from './billingAccounts.service.js';
-import { createClassesRouter } from './classes.routes.js';
-import { ClassService } from './classes.service.js';
-import { createInvitationsRouter } from './invitations.routes.js';
-import { InvitationService } from './invitations.service.js';
-import { MembershipLinkService } from './membershipLink.service.js';
+import { createBillingAccountsRouter } from './billingAccounts/billingAccounts.routes.js';
+import { BillingAccountService } from './billingAccounts/billingAccounts.service.js';
+import { createClassesRouter } from './classes/classes.routes.js';
+import { ClassService } from './classes/classes.service.js';
+import { createInvitationsRouter } from './invitations/invitations.routes.js';
+import { InvitationService } from './invitations/invitations.service.js';
+import { MembershipLinkService } from './members/membershipLink.service.js';
+import { createMembershipsRouter } from './members/memberships.routes.js';
+import { MembershipService } from './members/memberships.service.js';
+import { MembershipStatusService } from './members/membershipStatus.service.js';
 import { MembershipNotifier } from './membershipNotifier.js';
-import { createMembershipsRouter } from './memberships.routes.js';
-import { MembershipService } from './memberships.service.js';
-import { MembershipStatusService } from './membershipStatus.service.js';
 
 export function createMembershipsModule(
   dependencies: Dependencies,

@@ -1,7 +1,7 @@
 import { sectionSchema } from '../../common/schemas.js';
 import type { MembershipRole } from '../../database/schema.generated.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { MembershipService } from '../memberships/memberships.service.js';
+import type { MembershipService } from '../memberships/members/memberships.service.js';
 import type { NotificationService } from '../notifications/notifications.service.js';
 import { composeNotifications } from './announcementMessages.js';
 import {

@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const PUSH_LIMITS = {
   alertsPerMessageMaxCount: 5,
@@ -11,14 +11,6 @@ export const NOTIFICATION_RETENTION_DAYS = 180;
 
 export const NOTIFICATION_DELETION_BATCH_SIZE = 2000;
 
-export const PREFERENCE_UPDATES_PER_USER: RateLimit = {
-  name: 'preferenceUpdatesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const PREFERENCE_UPDATES_PER_USER = createHourlyLimit('preferenceUpdatesPerUser', 300);
 
-export const READ_MARKS_PER_USER: RateLimit = {
-  name: 'notificationReadMarksPerUser',
-  requestCount: 5000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const READ_MARKS_PER_USER = createHourlyLimit('notificationReadMarksPerUser', 5000);

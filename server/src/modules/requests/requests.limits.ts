@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const REQUEST_LIMITS = {
   addressMaxLength: 200,
@@ -18,34 +18,14 @@ export const REQUEST_LIMITS = {
 
 export const POSITION_LIFETIME_MINUTES = 15;
 
-export const REQUESTS_PER_USER: RateLimit = {
-  name: 'requestsPerUser',
-  requestCount: 120,
-  windowSeconds: HOUR_SECONDS,
-};
+export const REQUESTS_PER_USER = createHourlyLimit('requestsPerUser', 120);
 
 // Anyone can obtain another guest token, so the limit per user does not bound guests.
-export const GUEST_REPORTS_PER_IP: RateLimit = {
-  name: 'guestReportsPerIp',
-  requestCount: 120,
-  windowSeconds: HOUR_SECONDS,
-};
+export const GUEST_REPORTS_PER_IP = createHourlyLimit('guestReportsPerIp', 120);
 
 /** Status changes, assignments, comments, attachments and pass revocations share this limit. */
-export const REQUEST_ACTIONS_PER_USER: RateLimit = {
-  name: 'requestActionsPerUser',
-  requestCount: 2000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const REQUEST_ACTIONS_PER_USER = createHourlyLimit('requestActionsPerUser', 2000);
 
-export const PASS_CHECKS_PER_USER: RateLimit = {
-  name: 'passChecksPerUser',
-  requestCount: 1000,
-  windowSeconds: HOUR_SECONDS,
-};
+export const PASS_CHECKS_PER_USER = createHourlyLimit('passChecksPerUser', 1000);
 
-export const POSITION_UPDATES_PER_USER: RateLimit = {
-  name: 'positionUpdatesPerUser',
-  requestCount: 3600,
-  windowSeconds: HOUR_SECONDS,
-};
+export const POSITION_UPDATES_PER_USER = createHourlyLimit('positionUpdatesPerUser', 3600);

@@ -4,18 +4,18 @@ import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
-import { AssigneeService } from './assignees.service.js';
-import { createPassesRouter } from './passes.routes.js';
-import { PassService } from './passes.service.js';
-import { createRequestActionsRouter } from './requestActions.routes.js';
-import { RequestActionService } from './requestActions.service.js';
-import { RequestCreationService } from './requestCreation.service.js';
-import { RequestEventService } from './requestEvents.service.js';
-import { RequestFileService } from './requestFiles.service.js';
-import { RequestLifecycleService } from './requestLifecycle.service.js';
-import { createRequestJobs } from './requests.jobs.js';
-import { createRequestsRouter } from './requests.routes.js';
-import { RequestService } from './requests.service.js';
+import { createRequestActionsRouter } from './actions/requestActions.routes.js';
+import { RequestActionService } from './actions/requestActions.service.js';
+import { RequestLifecycleService } from './actions/requestLifecycle.service.js';
+import { createAssigneeJobs } from './assignees/assignees.jobs.js';
+import { AssigneeService } from './assignees/assignees.service.js';
+import { RequestCreationService } from './creation/requestCreation.service.js';
+import { RequestEventService } from './history/requestEvents.service.js';
+import { createPassesRouter } from './passes/passes.routes.js';
+import { PassService } from './passes/passes.service.js';
+import { RequestFileService } from './records/requestFiles.service.js';
+import { createRequestsRouter } from './records/requests.routes.js';
+import { RequestService } from './records/requests.service.js';
 
 export function createRequestsModule(
   dependencies: Dependencies,
@@ -49,7 +49,7 @@ export function createRequestsModule(
       createRequestActionsRouter(middleware, assigneeService, requestActionService, requestService),
       createPassesRouter(middleware, passService),
     ],
-    jobs: createRequestJobs(assigneeService),
+    jobs: createAssigneeJobs(assigneeService),
   };
 }
 

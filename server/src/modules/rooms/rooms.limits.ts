@@ -1,4 +1,4 @@
-import { HOUR_SECONDS, type RateLimit } from '../../common/rateLimiter.js';
+import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const ROOM_LIMITS = {
   bookingMaxDaysAhead: 365,
@@ -10,14 +10,6 @@ export const ROOM_LIMITS = {
   upcomingBookingMaxCount: 100,
 } as const;
 
-export const BOOKING_WRITES_PER_USER: RateLimit = {
-  name: 'bookingWritesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const BOOKING_WRITES_PER_USER = createHourlyLimit('bookingWritesPerUser', 300);
 
-export const ROOM_WRITES_PER_USER: RateLimit = {
-  name: 'roomWritesPerUser',
-  requestCount: 300,
-  windowSeconds: HOUR_SECONDS,
-};
+export const ROOM_WRITES_PER_USER = createHourlyLimit('roomWritesPerUser', 300);

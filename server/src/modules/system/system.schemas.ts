@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { requestCatalogSchema } from '../requests/requestCatalog.js';
+import { requestCatalogSchema } from '../requests/creation/requestCatalog.js';
 import { PUBLIC_LIMITS } from './publicLimits.js';
 import { ERROR_REPORT_LIMITS } from './system.limits.js';
 

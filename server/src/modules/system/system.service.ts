@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { ServiceUnavailableError } from '../../common/errors.js';
 import type { Dependencies } from '../../dependencies.js';
-import { REQUEST_CATALOG } from '../requests/requestCatalog.js';
+import { REQUEST_CATALOG } from '../requests/creation/requestCatalog.js';
 import { PUBLIC_LIMITS } from './publicLimits.js';
 import type { PublicConfig } from './system.schemas.js';
 

@@ -4,7 +4,7 @@ import { ConflictError, NotFoundError, ValidationError } from '../../../common/e
 import { sumAmounts } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
-import type { MembershipService } from '../../memberships/memberships.service.js';
+import type { MembershipService } from '../../memberships/members/memberships.service.js';
 import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
 import { insertInvoiceEvents, type NewInvoiceEvent } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';

@@ -1,6 +1,6 @@
 import { groupBy, splitIntoBatches } from '../../../common/collections.js';
 import type { Database, Transaction } from '../../../database/connection.js';
-import type { AccountContact } from '../../memberships/invitations.schemas.js';
+import type { AccountContact } from '../../memberships/invitations/invitations.schemas.js';
 import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import {

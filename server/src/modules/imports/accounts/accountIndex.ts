@@ -2,8 +2,8 @@ import { groupBy } from '../../../common/collections.js';
 import type {
   BillingAccount,
   BillingAccountDraft,
-} from '../../memberships/billingAccounts.schemas.js';
-import type { BillingAccountService } from '../../memberships/billingAccounts.service.js';
+} from '../../memberships/billingAccounts/billingAccounts.schemas.js';
+import type { BillingAccountService } from '../../memberships/billingAccounts/billingAccounts.service.js';
 import { createNameKey, createSimilarityKey } from '../formats/textKeys.js';
 import { mapInBatches, type ImportContext } from '../importer.js';
 

@@ -1,4 +1,4 @@
-import type { BillingAccount } from '../../memberships/billingAccounts.schemas.js';
+import type { BillingAccount } from '../../memberships/billingAccounts/billingAccounts.schemas.js';
 import type { DecisionList } from '../decisions.js';
 import type { AccountChange, DecisionKind, ImportRecord } from '../imports.schemas.js';
 import { describeAccount, type AccountIndex } from './accountIndex.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emailSchema } from '../../../common/schemas.js';
-import type { BillingAccountDraft } from '../../memberships/billingAccounts.schemas.js';
+import type { BillingAccountDraft } from '../../memberships/billingAccounts/billingAccounts.schemas.js';
 import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';
 import { createSimilarityKey } from '../formats/textKeys.js';
 import { createTextCellSchema, type RowReader } from '../spreadsheet/rowReader.js';

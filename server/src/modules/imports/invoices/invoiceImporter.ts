@@ -3,7 +3,7 @@ import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { BillingServices } from '../../billing/billing.module.js';
-import type { BillingAccount } from '../../memberships/billingAccounts.schemas.js';
+import type { BillingAccount } from '../../memberships/billingAccounts/billingAccounts.schemas.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import { describeAccount, loadAccountIndex } from '../accounts/accountIndex.js';
 import type { DecisionList } from '../decisions.js';

@@ -1,0 +1,143 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Section } from '../../../common/schemas.js';
+import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
+import type { DB } from '../../../database/schema.generated.js';
+import { filterPageBySearch } from '../../../database/textSearch.js';
+import { getNameSortKey, matchAfterName, type NameCursor } from '../listExpressions.js';
+import type {
+  BillingAccount,
+  BillingAccountDraft,
+  BillingAccountFields,
+  CreateBillingAccountBody,
+  ListBillingAccountsQuery,
+} from './billingAccounts.schemas.js';
+
+function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts', BillingAccount> {
+  return db
+    .selectFrom('billingAccounts')
+    .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
+    .leftJoin('properties', 'properties.id', 'billingAccounts.propertyId')
+    .select([
+      'billingAccounts.id',
+      'billingAccounts.section',
+      'billingAccounts.externalId',
+      'billingAccounts.name',
+      'billingAccounts.classId',
+      'billingAccounts.contactEmails',
+      'billingAccounts.version',
+      'classes.name as className',
+      'billingAccounts.propertyId',
+      'properties.label as propertyLabel',
+      sql<number>`(
+        select count(*) filter (where status = 'active')::integer
+        from memberships where billing_account_id = billing_accounts.id
+      )`.as('memberCount'),
+    ]);
+}
+
+export function listBillingAccountPage(
+  db: Database,
+  filter: Omit<ListBillingAccountsQuery, 'cursor'> & { cursor: NameCursor | undefined },
+): Promise<BillingAccount[]> {
+  const { section, classId, search, cursor, limit } = filter;
+  let query = selectAccounts(db)
+    .where('billingAccounts.section', '=', section)
+    .where(matchAfterName('billingAccounts', cursor));
+  if (classId) {
+    query = query.where('billingAccounts.classId', '=', classId);
+  }
+  query = query.orderBy(getNameSortKey('billingAccounts')).limit(limit);
+  if (search) {
+    const vectorColumns = ['billingAccounts.nameVector', 'externalIdVector', 'classes.nameVector'];
+    query = filterPageBySearch(query, 'billingAccounts.id', vectorColumns, search);
+  }
+  return query.execute();
+}
+
+export function findBillingAccount(db: Database, id: string): Promise<BillingAccount | undefined> {
+  return selectAccounts(db).where('billingAccounts.id', '=', id).executeTakeFirst();
+}
+
+export function lockBillingAccount(
+  transaction: Transaction,
+  id: string,
+): Promise<BillingAccount | undefined> {
+  return selectAccounts(transaction)
+    .where('billingAccounts.id', '=', id)
+    .forNoKeyUpdate('billingAccounts')
+    .executeTakeFirst();
+}
+
+export function listAccountsByExternalId(
+  db: Database,
+  section: Section,
+  externalIds: string[],
+): Promise<BillingAccount[]> {
+  return selectAccounts(db)
+    .where('billingAccounts.section', '=', section)
+    .where('billingAccounts.externalId', '=', matchAny(externalIds))
+    .execute();
+}
+
+export function listAccountsBySection(db: Database, section: Section): Promise<BillingAccount[]> {
+  return selectAccounts(db).where('billingAccounts.section', '=', section).execute();
+}
+
+export function listAccountsByClass(db: Database, classId: string): Promise<BillingAccount[]> {
+  return selectAccounts(db)
+    .where('billingAccounts.classId', '=', classId)
+    .orderBy(getNameSortKey('billingAccounts'))
+    .execute();
+}
+
+export function getAccountByClientId(
+  db: Database,
+  authorId: string,
+  clientId: string,
+): Promise<BillingAccount> {
+  return selectAccounts(db)
+    .where('billingAccounts.authorId', '=', authorId)
+    .where('billingAccounts.clientId', '=', clientId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns false when the author has used `clientId` before. */
+export async function insertBillingAccount(
+  transaction: Transaction,
+  account: Required<CreateBillingAccountBody> & { authorId: string },
+): Promise<boolean> {
+  const row = await transaction
+    .insertInto('billingAccounts')
+    .values(account)
+    .onConflict(conflict => conflict.columns(['authorId', 'clientId']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function updateBillingAccount(
+  transaction: Transaction,
+  id: string,
+  fields: BillingAccountFields,
+): Promise<void> {
+  await transaction.updateTable('billingAccounts').set(fields).where('id', '=', id).execute();
+}
+
+/** Rows are written in externalId order so that concurrent imports cannot deadlock. */
+export async function upsertBillingAccounts(
+  transaction: Transaction,
+  section: Section,
+  drafts: BillingAccountDraft[],
+): Promise<void> {
+  await sql`
+    insert into billing_accounts (section, external_id, name, contact_emails, class_id)
+    select ${section}, draft."externalId", draft.name, draft."contactEmails", classes.id
+    from json_to_recordset(${JSON.stringify(drafts)})
+      as draft ("externalId" text, name text, "className" text, "contactEmails" text[])
+    left join classes on lower(classes.name) = lower(draft."className")
+    order by draft."externalId"
+    on conflict (section, external_id) do update
+    set name = excluded.name, contact_emails = excluded.contact_emails, class_id = excluded.class_id
+  `.execute(transaction);
+}

@@ -1,0 +1,89 @@
+import type { NotificationDraft } from '../../notifications/notifications.schemas.js';
+import type { RequestType } from '../creation/requestCatalog.js';
+import type { RequestRow } from '../records/requests.repository.js';
+import type { NewRequestEvent } from './requestEvents.repository.js';
+
+const TYPE_NAMES: Record<RequestType, string> = {
+  car_pass: 'Car pass',
+  guest_pass: 'Guest pass',
+  taxi: 'Taxi',
+  cleaning: 'Cleaning',
+  problem: 'Problem report',
+  certificate: 'Certificate',
+  application: 'Application',
+  benefit: 'Benefit',
+  city_problem: 'City report',
+};
+
+/** The author gets these outcomes by email too, because nothing wakes a closed app. */
+const EMAIL_HEADLINES: Record<string, string> = {
+  request_pass_issued: 'Your pass is ready',
+  request_pass_revoked: 'Your pass was revoked',
+  request_attached: 'Your document is ready',
+  request_attachment_removed: 'A document was taken back',
+  request_completed: 'Your request is done',
+  request_rejected: 'Your request was rejected',
+};
+
+/** A rejection without an actor comes from the revocation of the author's membership. */
+export function isClosedByRevocation({ kind, actorId }: NewRequestEvent): boolean {
+  return kind === 'rejected' && actorId === null;
+}
+
+export function getNotificationKind(
+  userId: string,
+  request: RequestRow,
+  event: NewRequestEvent,
+): string {
+  const isAuthor = userId === request.userId;
+  if (event.kind === 'assigned' && userId === request.assigneeId) {
+    return 'job_assigned';
+  }
+  if (event.kind === 'accepted' && request.pass && isAuthor) {
+    return 'request_pass_issued';
+  }
+  if (isClosedByRevocation(event) && !isAuthor) {
+    return 'request_closed';
+  }
+  if (isClosedByRevocation(event) && request.pass) {
+    return 'request_pass_revoked';
+  }
+  return `request_${event.kind}`;
+}
+
+export function composeNotification(
+  userId: string,
+  request: RequestRow,
+  kind: string,
+): NotificationDraft {
+  const subject = `${TYPE_NAMES[request.content.type]} · request ${request.number}`;
+  const headline = userId === request.userId ? EMAIL_HEADLINES[kind] : undefined;
+  return {
+    userId,
+    kind,
+    category: 'requests',
+    topic: 'requests',
+    section: request.section,
+    refId: request.id,
+    subject,
+    email: headline
+      ? {
+          subject: `${headline}: ${subject}`,
+          text: `${headline}. Open the Quadra app to see request ${request.number}.`,
+        }
+      : undefined,
+  };
+}
+
+export function composeDeletionNotifications(
+  request: RequestRow,
+  staffIds: string[],
+): NotificationDraft[] {
+  const { assigneeId } = request;
+  const staffNotifications = staffIds
+    .filter(userId => userId !== assigneeId)
+    .map(userId => composeNotification(userId, request, 'request_deleted'));
+  return assigneeId
+    ? [...staffNotifications, composeNotification(assigneeId, request, 'job_deleted')]
+    : staffNotifications;
+}
