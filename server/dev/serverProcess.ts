@@ -28,7 +28,7 @@ function isHealthy(url: string): Promise<boolean> {
   );
 }
 
-/** Starting `ps` blocks the caller for milliseconds, which would show in its latency figures. */
+/** Starting `ps` blocks the caller for milliseconds, which would show in its measured latency. */
 function readRssKilobytes(pid: string): number {
   return process.platform === 'linux'
     ? Number(/VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1])
@@ -36,7 +36,7 @@ function readRssKilobytes(pid: string): number {
 }
 
 /**
- * Runs Node with `nodeArguments` in the server's directory, and waits until it answers GET /health
+ * Runs Node with `nodeArguments` in the server's directory, and waits until it responds to GET /health
  * on `environment.PORT`, or on a free port.
  */
 export async function startServerProcess(

@@ -29,7 +29,7 @@ export async function runShutdownScenario(): Promise<void> {
     checkEqual('Status of the waiting long poll', (await poll).status, 200);
     checkElapsedTime('The poll ended', signalTime, POLL_RESPONSE_MAX_MS);
     await waitUntil(
-      'new requests are refused',
+      'new requests are rejected',
       async () => (await callApi(server.url, { path: '/health' })).status === 'no response',
       POLL_RESPONSE_MAX_MS,
     );

@@ -76,7 +76,7 @@ export class HttpPaymentProvider implements PaymentProvider {
     }
     if (!response.ok) {
       throw new Error(
-        `The payment provider answered ${method} ${path} with status ${response.status}`,
+        `The payment provider returned status ${response.status} for ${method} ${path}`,
       );
     }
     return JSON.parse(responseText);

@@ -12,7 +12,7 @@ export const DATABASE_TIMEOUTS = {
   /** Releases the locks of a transaction whose process has frozen or lost its network. */
   idleTransactionMs: 15_000,
   /**
-   * Longer than `statementMs`, so that only a dead connection reaches it. A pool can hand out an
+   * Longer than `statementMs`, so that only a dead connection reaches it. A pool can return an
    * idle connection for another 10 s, so all dead connections are replaced within 30 s.
    */
   socketMs: 18_000,

@@ -70,7 +70,7 @@ async function parseMultipartFile(
 
 /**
  * Reads a multipart body whose only field is "file" into memory. A route calls it after its access
- * and rate limit checks, so that no upload is buffered for a caller who is then refused.
+ * and rate limit checks, so that no upload is buffered for a caller who is then rejected.
  */
 export async function receiveFile(
   req: Request,

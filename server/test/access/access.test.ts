@@ -61,7 +61,7 @@ describe.each(Object.keys(ACCESS_RULES))('%s', operationId => {
   const { createScenario, permitted, expected } = ACCESS_RULES[operationId];
   const { revoked: expectedAfterRevocation, ...expectedForOthers } = expected;
 
-  it('answers each caller as its access rule says', async () => {
+  it('returns the outcome of its access rule to each caller', async () => {
     const scenario = await createScenario();
     // The permitted user calls last, which shows that the request and the record were valid throughout.
     const expectedOutcomes = { ...expectedForOthers, [permitted]: ALLOWED };

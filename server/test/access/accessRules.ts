@@ -17,7 +17,7 @@ import { ROOM_RULES } from './rules/rooms.js';
  * - `createRequest` returns a valid request for a scenario and a caller. The default is empty.
  * - `expected` has the outcome for each other caller. `revoked` is the permitted user after the
  *   revocation of their membership.
- * - `containsRecord` tells whether a response includes the record. A list needs none.
+ * - `containsRecord` returns whether a response includes the record. A list needs none.
  */
 export const ACCESS_RULES = {
   ...ACCOUNT_RULES,

@@ -16,7 +16,7 @@ export const PUBLIC = {
 export const ANY_USER = { ...PUBLIC, noToken: 401, guest: 403 };
 
 /** The outcomes of an operation that gives `outcome` to every user outside its scope. */
-export function refuseOthers(outcome, overrides = {}) {
+export function createOutsiderOutcomes(outcome, overrides = {}) {
   return {
     ...ANY_USER,
     otherFamily: outcome,

@@ -76,7 +76,7 @@ it.each(['parent', 'secondParent'])(
   },
 );
 
-it('tells only the payer about a decline', async () => {
+it('notifies only the payer about a decline', async () => {
   const { parent, secondParent, invoice } = await createInvoiceOfTwoParents();
 
   await sendWebhook(await startPayment(secondParent, invoice), 'declined');
@@ -93,7 +93,7 @@ it('emails the reason of a void invoice', async () => {
   expect(email.text).toContain('Issued by mistake');
 });
 
-it('tells the manager about a refund due', async () => {
+it('notifies the manager about a refund due', async () => {
   const { manager } = await createManagedInvoice({ status: 'refund_due' });
 
   expect(await listNotificationKinds(manager)).toEqual(['invoice_refund_due']);
@@ -115,7 +115,7 @@ it.each([
     'refund_due',
     ['invoice_refunded', 'invoice_overpaid', 'invoice_payment_cancelled'],
   ],
-])('tells the parent about %s', async (action, status, expectedKinds) => {
+])('notifies the parent about %s', async (action, status, expectedKinds) => {
   const { manager, parent, invoice } = await createManagedInvoice({ status });
   const [{ paymentId }] = (await getInvoice(manager, invoice)).history;
 

@@ -62,7 +62,7 @@ describe('POST /invoices', () => {
     expect(await countInvoices(billingAccountId)).toBe(1);
   });
 
-  it('accepts the clientId of a refused request again', async () => {
+  it('accepts the clientId of a rejected request again', async () => {
     const manager = await factories.createManager();
     const { billingAccountId } = await factories.createParent();
     const body = { billingAccountId, clientId: 'corrected' };

@@ -74,7 +74,7 @@ describe('POST /invoices/:id/pay', () => {
     expect(await listAllocations(invoice)).toHaveLength(1);
   });
 
-  it('tells the second parent who is paying', async () => {
+  it('returns the payer to the second parent', async () => {
     const { invoice } = await factories.createParentWithInvoice({ status: 'pending' });
     const secondParent = await factories.createParent({
       billingAccountId: invoice.billingAccountId,

@@ -53,7 +53,7 @@ describe.each([
     return { ...records, callProvider };
   }
 
-  it('tells the manager once', async () => {
+  it('notifies the manager once', async () => {
     const { manager } = await createReviewedPayment();
 
     expect(await listNotificationKinds(manager)).toEqual(['invoice_payment_review']);

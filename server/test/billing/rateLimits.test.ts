@@ -11,7 +11,7 @@ async function createManagerWithUsage(limitName, requestCount) {
 it.each([
   [4999, 200],
   [5000, 429],
-])('after %i billing actions in an hour, answers %i', async (requestCount, expectedStatus) => {
+])('after %i billing actions in an hour, returns %i', async (requestCount, expectedStatus) => {
   const manager = await createManagerWithUsage('billingActionsPerUser', requestCount);
 
   const response = await requestAs(manager)
@@ -24,7 +24,7 @@ it.each([
 it.each([
   [119, 200],
   [120, 429],
-])('after %i exports in an hour, answers %i', async (requestCount, expectedStatus) => {
+])('after %i exports in an hour, returns %i', async (requestCount, expectedStatus) => {
   const manager = await createManagerWithUsage('exportsPerUser', requestCount);
 
   const response = await requestAs(manager).get('/billing/export?section=school');

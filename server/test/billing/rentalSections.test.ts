@@ -58,7 +58,7 @@ describe.each([
     expect(await getInvoiceStatus(tenant, invoice)).toBe('void');
   });
 
-  it("answer 404 to the school's manager", async () => {
+  it("return 404 to the school's manager", async () => {
     const invoice = await createRentInvoice();
     const schoolManager = await factories.createManager();
 

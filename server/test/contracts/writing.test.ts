@@ -131,7 +131,7 @@ describe('POST /contracts', () => {
     expect(response.body.fieldErrors.number.code).toBe('contract_number_taken');
   });
 
-  it('keeps the upload usable after a refusal', async () => {
+  it('keeps the upload usable after a rejection', async () => {
     const { postContract } = await prepareContract();
     await postContract({ propertyId: randomUUID() }).expect(422);
 

@@ -154,7 +154,7 @@ describe('lists', () => {
     ['/documents?scope=all', 403],
     ['/documents/recipients', 403],
     ['/documents?cursor=abc', 422],
-  ])('answer an expert at %s with %i', async (path, expectedStatus) => {
+  ])('for an expert at %s, return %i', async (path, expectedStatus) => {
     const expert = await factories.createMember({ section });
 
     expect((await requestAs(expert).get(path)).status).toBe(expectedStatus);

@@ -43,7 +43,7 @@ describe('POST /events', () => {
     ['school', 'member', 'school', 403],
     ['school', 'executor', 'school', 403],
   ])(
-    'answers a %s %s who writes to "%s" with %i',
+    'for a %s %s who writes to "%s", returns %i',
     async (ownSection, role, section, expectedStatus) => {
       const user = await factories.createMember({ section: ownSection, role });
 
@@ -89,7 +89,7 @@ describe('POST /events', () => {
     ['start', 'invalid', '0000-01-01T00:00:00Z'],
     ['end', 'event_end_not_after_start', fields.start],
     ['end', 'event_too_long', '2027-05-04T17:01:00Z'],
-  ])('refuses %s with code %s', async (name, code, value) => {
+  ])('rejects %s with code %s', async (name, code, value) => {
     const response = await postEvent(await createStaff(), { [name]: value });
 
     expect(response.body).toMatchObject({ status: 422, fieldErrors: { [name]: { code } } });
@@ -114,7 +114,7 @@ it("lets staff edit a colleague's event", async () => {
   expect((await api.get(`/events/${event.id}`)).body).toMatchObject(fields);
 });
 
-it('refuses an edit that puts the end before the start', async () => {
+it('rejects an edit that puts the end before the start', async () => {
   const staff = await createStaff('city');
   const event = await factories.createEvent();
 
@@ -149,7 +149,7 @@ it.each([
   ['delete', 'all', 403],
   ['delete', 'office', 404],
 ])(
-  'answers school staff who %s an event of "%s" with %i',
+  'for school staff who %s an event of "%s", returns %i',
   async (method, section, expectedStatus) => {
     const client = requestAs(await createStaff());
     const event = await factories.createEvent({ section });

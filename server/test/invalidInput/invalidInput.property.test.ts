@@ -50,7 +50,7 @@ function listLoggedErrors() {
 }
 
 it.each(TARGETS)(
-  'answers $name without a 5xx when one part is invalid',
+  'returns no 5xx for $name when one part is invalid',
   async target => {
     const client = await createClient(target);
     const property = fc.asyncProperty(fc.gen(), async generate => {

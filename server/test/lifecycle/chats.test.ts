@@ -164,7 +164,7 @@ describe('revoking a membership', () => {
 });
 
 describe('deleting an account', () => {
-  it('publishes the closing of a thread that the user has not answered', async () => {
+  it('publishes the closing of a thread that the user has not replied to', async () => {
     const { parent, mentor } = await factories.createClassThread();
     await factories.createThread({ userId: parent.id, kind: 'mentor', mentorId: mentor.id });
 

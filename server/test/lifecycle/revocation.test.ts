@@ -49,7 +49,7 @@ it.each([
   ['school', 'member', 'member', 404],
   ['office', 'manager', 'member', 404],
 ])(
-  'answers the %s %s who revokes a school %s with %i',
+  'for the %s %s who revokes a school %s, returns %i',
   async (section, role, revoked, expected) => {
     const member = await factories.createMember({ role: revoked });
     const user = await factories.createMember({ section, role });

@@ -37,7 +37,7 @@ it.each([
   ['school', 'member', 'member', 403],
   ['office', 'manager', 'member', 403],
 ])(
-  'answers the %s %s who invites a school %s with %i',
+  'for the %s %s who invites a school %s, returns %i',
   async (section, role, invited, expected) => {
     const user = await factories.createMember({ section, role });
 

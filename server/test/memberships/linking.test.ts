@@ -92,11 +92,14 @@ it('returns the same membership when its user repeats the call', async () => {
 
 it('keeps the code usable after an existing member of the account entered it', async () => {
   const { code, billingAccountId } = await factories.createInvitation();
-  const refusal = await linkMembership(await factories.createParent({ billingAccountId }), code);
+  const rejectedResponse = await linkMembership(
+    await factories.createParent({ billingAccountId }),
+    code,
+  );
 
   const response = await linkMembership(await factories.createUser(), code);
 
-  expect(refusal.body.fieldErrors.code.code).toBe('membership_exists');
+  expect(rejectedResponse.body.fieldErrors.code.code).toBe('membership_exists');
   expect(response.status).toBe(201);
 });
 

@@ -13,7 +13,7 @@ it.each(STAFF_PATHS)('rejects %s to a parent', async path => {
   expect(response.status).toBe(403);
 });
 
-it.each(STAFF_PATHS)("refuses %s to another section's manager", async path => {
+it.each(STAFF_PATHS)("rejects %s to another section's manager", async path => {
   const manager = await factories.createManager({ section: 'office' });
 
   const response = await requestAs(manager).get(`${path}?section=school`);

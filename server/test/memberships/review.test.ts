@@ -21,7 +21,7 @@ describe.each(['approve', 'reject'])('%s', action => {
     ['school', 'manager', 'manager', 403],
     ['school', 'executor', 'member', 404],
     ['office', 'manager', 'member', 404],
-  ])('by the %s %s, of a school %s, answers %i', async (section, role, pendingRole, expected) => {
+  ])('by the %s %s, of a school %s, returns %i', async (section, role, pendingRole, expected) => {
     const member = await factories.createPendingMember({ role: pendingRole });
     const reviewer = await factories.createMember({ section, role });
 

@@ -51,7 +51,7 @@ describe('feeds', () => {
     expect(await listTitles(api)).toEqual(['Shuttle']);
   });
 
-  it.each(['school', 'apartment', 'office'])('refuses a guest the %s feed', async section => {
+  it.each(['school', 'apartment', 'office'])('rejects a guest the %s feed', async section => {
     const response = await requestAs(await factories.createGuest())
       .get('/news')
       .query({ section });
@@ -90,7 +90,7 @@ describe('detail', () => {
   it.each([
     ['city', 200],
     ['school', 404],
-  ])('answers a request without a token for a %s item with %d', async (section, status) => {
+  ])('for a request without a token for a %s item, returns %d', async (section, status) => {
     const item = await factories.createNewsItem({ section });
 
     expect((await api.get(`/news/${item.id}`)).status).toBe(status);
@@ -99,7 +99,7 @@ describe('detail', () => {
   it.each([
     ['school', 200],
     ['office', 404],
-  ])('answers a parent who reads a %s item with %d', async (section, status) => {
+  ])('for a parent who reads a %s item, returns %d', async (section, status) => {
     const item = await factories.createNewsItem({ section });
 
     const response = await requestAs(await factories.createParent()).get(`/news/${item.id}`);
@@ -123,7 +123,7 @@ describe('publishing', () => {
   });
 
   it.each([{ role: 'member' }, { role: 'executor' }, { role: 'manager', section: 'office' }])(
-    'refuses school news from %j',
+    'rejects school news from %j',
     async membership => {
       expect((await publishNewsItem(await factories.createMember(membership))).status).toBe(403);
     },
@@ -191,7 +191,7 @@ describe('editing and removal', () => {
     ['delete', { role: 'member' }, 403],
     ['put', { role: 'manager', section: 'office' }, 404],
     ['delete', { role: 'manager', section: 'office' }, 404],
-  ])('answers %s on a school item by %j with %d', async (method, membership, status) => {
+  ])('for %s on a school item by %j, returns %d', async (method, membership, status) => {
     const item = await factories.createNewsItem();
     const client = requestAs(await factories.createMember(membership));
 

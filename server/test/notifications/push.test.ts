@@ -49,7 +49,7 @@ async function openPolls(user, pollCount = 1) {
 }
 
 describe('a waiting poll', () => {
-  it("is answered on each of the user's devices when a change commits", async () => {
+  it("returns on each of the user's devices when a change commits", async () => {
     const user = await factories.createUser();
     const { results } = await openPolls(user, 2);
 
@@ -59,7 +59,7 @@ describe('a waiting poll', () => {
     expect(await results).toMatchObject([expectedResult, expectedResult]);
   });
 
-  it('is answered when the user ids exceed one NOTIFY payload', async () => {
+  it('returns when the user ids exceed one NOTIFY payload', async () => {
     const user = await factories.createUser();
     const { results } = await openPolls(user);
 

@@ -15,7 +15,7 @@ async function startServerWithWaitingPoll() {
   return { server, response };
 }
 
-it('answers a waiting poll and stops well before the 15 s drain timeout', async () => {
+it('completes a waiting poll and stops well before the 15 s drain timeout', async () => {
   const { server, response } = await startServerWithWaitingPoll();
   const startTime = performance.now();
 
@@ -25,7 +25,7 @@ it('answers a waiting poll and stops well before the 15 s drain timeout', async 
   expect((await response).status).toBe(200);
 });
 
-it('refuses a new poll once the shutdown has begun', () => {
+it('rejects a new poll once the shutdown has begun', () => {
   const pollRegistry = new PollRegistry();
 
   pollRegistry.close();

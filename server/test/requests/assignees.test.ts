@@ -11,7 +11,7 @@ describe('assignment', () => {
     ['executor', 'office', 422],
     ['member', 'apartment', 422],
   ])(
-    'of an apartment request to the role %s in %s answers %i',
+    'of an apartment request to the role %s in %s returns %i',
     async (role, section, expectedStatus) => {
       const { staff, request } = await factories.createRequest();
       const { id: assigneeId } = await factories.createMember({ role, section });
@@ -22,7 +22,7 @@ describe('assignment', () => {
     },
   );
 
-  it('answers 409 for a closed request', async () => {
+  it('returns 409 for a closed request', async () => {
     const { staff, request } = await factories.createRequest({ status: 'done' });
 
     const response = await postRequestAction(staff, request, 'assign', { assigneeId: staff.id });
@@ -59,7 +59,7 @@ describe('position', () => {
     ['executor', 'done', 409],
     ['staff', 'in_progress', 403],
     ['author', 'in_progress', 403],
-  ])('from the %s of a job that is %s answers %i', async (role, status, expectedStatus) => {
+  ])('from the %s of a job that is %s returns %i', async (role, status, expectedStatus) => {
     const job = await factories.createJob({ status });
 
     expect((await putPosition(job[role], job.request)).status).toBe(expectedStatus);

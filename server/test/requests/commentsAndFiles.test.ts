@@ -31,7 +31,7 @@ describe('comments', () => {
     [0, 422],
     [2000, 200],
     [2001, 422],
-  ])('answers %i characters with %i', async (length, expectedStatus) => {
+  ])('for %i characters, returns %i', async (length, expectedStatus) => {
     const { author, request } = await factories.createRequest();
 
     const response = await postRequestAction(author, request, 'comments', {
@@ -44,7 +44,7 @@ describe('comments', () => {
   it.each([
     [199, 200],
     [200, 409],
-  ])('after %i comments answers %i', async (count, expectedStatus) => {
+  ])('after %i comments returns %i', async (count, expectedStatus) => {
     const { author, request } = await factories.createRequest();
     await insertEvents(request, count, { kind: 'commented', text: 'Hello' });
 
@@ -64,7 +64,7 @@ describe('photos', () => {
   it.each([
     [5, 'created'],
     [6, 'photos too_many'],
-  ])('answers a report with %i of them with "%s"', async (count, expectedResult) => {
+  ])('for a report with %i of them, returns "%s"', async (count, expectedResult) => {
     const author = await factories.createTenant();
     const uploads = await runConcurrently(count, () =>
       factories.createPhotoUpload({ userId: author.id }),
@@ -74,7 +74,7 @@ describe('photos', () => {
     expect(await getSubmissionResult({ author, type: 'problem', photos })).toBe(expectedResult);
   });
 
-  it('refuses another user’s upload', async () => {
+  it('rejects another user’s upload', async () => {
     const otherUser = await factories.createUser();
     const { url } = await factories.createPhotoUpload({ userId: otherUser.id });
 
@@ -89,14 +89,14 @@ describe('photos', () => {
     expect((await requestAs(job[role]).get(job.request.photos[0])).type).toBe('image/jpeg');
   });
 
-  it('answers 404 to another tenant', async () => {
+  it('returns 404 to another tenant', async () => {
     const { request } = await createProblemWithPhoto();
     const otherTenant = await factories.createTenant();
 
     expect((await requestAs(otherTenant).get(request.photos[0])).status).toBe(404);
   });
 
-  it('answers 404 under the URL of another request', async () => {
+  it('returns 404 under the URL of another request', async () => {
     const { request } = await createProblemWithPhoto();
     const other = await factories.createRequest();
     const path = request.photos[0].replace(request.id, other.request.id);
@@ -120,7 +120,7 @@ describe('attachments', () => {
     expect(response.type).toBe('application/pdf');
   });
 
-  it('answers 404 to another parent', async () => {
+  it('returns 404 to another parent', async () => {
     const { staff, request } = await factories.createRequest({ type: 'certificate' });
     const { body } = await attachPdf(staff, request);
     const otherParent = await factories.createParent();
@@ -133,7 +133,7 @@ describe('attachments', () => {
   it.each([
     [9, 200],
     [10, 409],
-  ])('after %i attachments answers %i', async (count, expectedStatus) => {
+  ])('after %i attachments returns %i', async (count, expectedStatus) => {
     const { staff, request } = await factories.createRequest({ type: 'certificate' });
     const { id: fileId } = await factories.createPdfUpload({ userId: staff.id });
     await insertEvents(request, count, { kind: 'attached', fileId });

@@ -15,11 +15,11 @@ describe('access', () => {
     [{ type: 'taxi', section: 'office' }, 'type type_not_offered'],
     [{ type: 'car_pass', section: 'city' }, 'type type_not_offered'],
     [{ type: 'helicopter' }, 'type invalid'],
-  ])('refuses %j', async (overrides, expectedResult) => {
+  ])('rejects %j', async (overrides, expectedResult) => {
     expect(await getSubmissionResult(overrides)).toBe(expectedResult);
   });
 
-  it('refuses a member of another section', async () => {
+  it('rejects a member of another section', async () => {
     const author = await factories.createParent();
 
     expect(await getSubmissionResult({ author, type: 'taxi' })).toBe('403 forbidden');
@@ -37,7 +37,7 @@ describe('access', () => {
   it.each([
     ['city_problem', 'created'],
     ['problem', '403 forbidden'],
-  ])('answers a guest’s %s with "%s"', async (type, expectedResult) => {
+  ])('for a guest’s %s, returns "%s"', async (type, expectedResult) => {
     const author = await factories.createGuest();
 
     expect(await getSubmissionResult({ author, type })).toBe(expectedResult);
@@ -114,7 +114,7 @@ describe('replay', () => {
     expect(response.body.id).toBe(request.id);
   });
 
-  it('answers 20 concurrent copies with one request', async () => {
+  it('returns 20 concurrent copies with one request', async () => {
     const author = await factories.createTenant();
     const { url } = await factories.createPhotoUpload({ userId: author.id });
     const overrides = { author, type: 'problem', clientId: 'first', photos: [url] };
@@ -135,7 +135,7 @@ describe('replay', () => {
 });
 
 describe('cleaning slots', () => {
-  async function listTakenSlots(user, date) {
+  async function listBookedSlots(user, date) {
     const { body } = await requestAs(user).get('/requests/cleaning-slots').query({ date });
     return body.slots.filter(({ isFree }) => !isFree).map(({ slot }) => slot);
   }
@@ -153,7 +153,7 @@ describe('cleaning slots', () => {
     ['rejected', 'created', '2027-02-03'],
     ['done', '409 slot_taken', '2027-02-04'],
   ])(
-    'answers an order for the slot of a %s cleaning with "%s"',
+    'for an order for the slot of a %s cleaning, returns "%s"',
     async (status, expectedResult, date) => {
       await factories.createRequest({ type: 'cleaning', status, fields: { date } });
 
@@ -167,11 +167,11 @@ describe('cleaning slots', () => {
     const fields = { date: '2027-02-05', slot: '14:00-16:00' };
     const { author } = await factories.createRequest({ type: 'cleaning', fields });
 
-    expect(await listTakenSlots(author, fields.date)).toEqual(['14:00-16:00']);
+    expect(await listBookedSlots(author, fields.date)).toEqual(['14:00-16:00']);
   });
 
   it('shows every slot of today as taken', async () => {
-    expect(await listTakenSlots(await factories.createTenant(), '2027-01-08')).toHaveLength(6);
+    expect(await listBookedSlots(await factories.createTenant(), '2027-01-08')).toHaveLength(6);
   });
 
   it('hides the slots from a user outside the apartment section', async () => {

@@ -22,7 +22,7 @@ describe('car pass', () => {
   });
 
   it.each([' - ', '', 'ABCD1234EFGHI', 'AB#123', 'AB\u0000', `A${' '.repeat(100)}`])(
-    'refuses plate %j',
+    'rejects plate %j',
     async plate => {
       expect(await getSubmissionResult({ fields: { plate } })).toBe('fields.plate invalid_plate');
     },

@@ -54,7 +54,7 @@ describe('revoking a membership', () => {
   });
 
   it.each(['accepted', 'done'])(
-    'tells the author once about the pass of a request that is %s',
+    'notifies the author once about the pass of a request that is %s',
     async status => {
       const { author, request } = await factories.createRequest({ status });
 
@@ -74,7 +74,7 @@ describe('revoking a membership', () => {
     expect(await getSubmissionResult({ type: 'cleaning' })).toBe('created');
   });
 
-  it.each(['staff', 'executor'])('tells the %s that its job is closed', async role => {
+  it.each(['staff', 'executor'])('notifies the %s that its job is closed', async role => {
     const job = await factories.createJob();
 
     const { alerts } = await capturePushMessage(job[role], () => revokeMembership(job.author));

@@ -41,7 +41,7 @@ describe('own requests', () => {
     expect(new Set(pages.flat().map(request => request.id)).size).toBe(45);
   });
 
-  it('answers 422 for a cursor whose number is out of range', async () => {
+  it('returns 422 for a cursor whose number is out of range', async () => {
     const forgedCursor = JSON.stringify({ createdAt: '2027-01-08T09:00:00Z', number: 2 ** 31 });
     const cursor = Buffer.from(forgedCursor).toString('base64url');
     const user = await factories.createUser();
@@ -78,7 +78,7 @@ describe('the staff queue', () => {
   });
 
   it.each(['queue', 'queue/totals', 'assignees'])(
-    'refuses an executor at /requests/%s',
+    'rejects an executor at /requests/%s',
     async path => {
       const executor = await factories.createExecutor();
 

@@ -76,13 +76,13 @@ describe('revocation', () => {
     expect((await verifyPass(staff, request.pass.code)).body.status).toBe('revoked');
   });
 
-  it('answers 409 for a request without a pass', async () => {
+  it('returns 409 for a request without a pass', async () => {
     const { staff, request } = await createPass({ type: 'taxi' });
 
     expect((await postRequestAction(staff, request, 'revoke-pass')).status).toBe(409);
   });
 
-  it('answers 403 to an executor', async () => {
+  it('returns 403 to an executor', async () => {
     const { executor, request } = await factories.createJob({ type: 'car_pass' });
 
     expect((await postRequestAction(executor, request, 'revoke-pass')).status).toBe(403);
@@ -137,7 +137,7 @@ describe('verification', () => {
     expect(response.body).toEqual({ status: 'unknown', pass: null });
   });
 
-  it('answers 403 to a member', async () => {
+  it('returns 403 to a member', async () => {
     const { author, request } = await createPass();
 
     expect((await verifyPass(author, request.pass.code)).status).toBe(403);

@@ -28,7 +28,7 @@ describe('status', () => {
     ['done', 'start'],
     ['rejected', 'accept'],
     ['cancelled', 'accept'],
-  ])('answers 409 when it is %s and staff apply "%s"', async (status, action) => {
+  ])('returns 409 when it is %s and staff apply "%s"', async (status, action) => {
     const { staff, request } = await factories.createRequest({ type: 'taxi', status });
 
     const response = await postRequestAction(staff, request, action, REASON);
@@ -40,7 +40,7 @@ describe('status', () => {
     ['new', 200],
     ['accepted', 409],
   ])(
-    'answers the author’s cancellation of a %s request with %i',
+    'for the author’s cancellation of a %s request, returns %i',
     async (status, expectedStatus) => {
       const { author, request } = await factories.createRequest({ status });
 
@@ -124,7 +124,7 @@ describe('access', () => {
     ['executor', 'accept'],
     ['executor', 'reject'],
     ['staff', 'cancel'],
-  ])('answers 403 when the %s applies "%s"', async (role, action) => {
+  ])('returns 403 when the %s applies "%s"', async (role, action) => {
     const job = await factories.createJob({ status: 'new' });
 
     expect((await postRequestAction(job[role], job.request, action, REASON)).status).toBe(403);

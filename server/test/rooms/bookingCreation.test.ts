@@ -134,7 +134,7 @@ describe('overlap', () => {
     ['13:00', '16:00', 409],
     ['14:00', '14:30', 409],
   ])(
-    'with 14:00 to 15:00 booked, answers %s to %s with %i',
+    'with 14:00 to 15:00 booked, a booking from %s to %s returns %i',
     async (startTime, endTime, expectedStatus) => {
       await factories.createBooking({ roomId: room.id });
 

@@ -140,7 +140,7 @@ describe('with 14:00 to 15:00 booked tomorrow', () => {
     });
   });
 
-  it('keeps the hours after a refusal', async () => {
+  it('keeps the hours after a rejection', async () => {
     await putRoom({ openTo: '14:30' }).expect(409);
 
     const response = await requestAs(tenant).get(`/rooms/${room.id}`);

@@ -1,6 +1,6 @@
 import { requestAs } from './testServer.js';
 
-/** Sends a poll that answers at once, unless `query` has `waitSeconds`. */
+/** Sends a poll that returns at once, unless `query` has `waitSeconds`. */
 export async function pollPush(user, query = {}) {
   const { body } = await requestAs(user)
     .get('/push')

@@ -42,7 +42,7 @@ export class OneTimeCodeService {
     return this.sendMessage(contact, subject, text);
   }
 
-  /** Bypasses the email queue, so that the user learns of a failure. */
+  /** Bypasses the email queue, so that a failure reaches the response. */
   async sendMessage(contact: Contact, subject: string, text: string): Promise<void> {
     const { kind } = contact;
     try {

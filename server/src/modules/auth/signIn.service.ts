@@ -19,7 +19,7 @@ import type { UnlockKeyService } from './unlockKeys.service.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-/** Implemented by the lifecycle module, which is above this one and knows every feature. */
+/** Implemented by the lifecycle module, which is above this one and depends on every feature. */
 type GuestMerger = {
   mergeGuest(transaction: Transaction, guestToken: string, userId: string): Promise<void>;
 };

@@ -110,7 +110,7 @@ export class MessageReportService {
     });
   }
 
-  /** A manager who repeats a decision gets the same answer. */
+  /** A manager who repeats a decision gets the same response. */
   async moderateMessage(
     user: AuthenticatedUser,
     messageId: string,

@@ -62,7 +62,7 @@ function composeNotification(
   };
 }
 
-/** Tells users about changed contracts and properties. Call it in the transaction of the change. */
+/** Notifies users about changed contracts and properties. Call it in the transaction of the change. */
 export class ContractNotifier {
   constructor(private readonly services: MembershipServices & NotificationServices) {}
 

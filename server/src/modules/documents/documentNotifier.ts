@@ -4,7 +4,7 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { DocumentRow } from './documents.repository.js';
 
-/** "expert_left" is a withdrawal that staff did not make, as its sender learns of it. */
+/** "expert_left" is a withdrawal that staff did not make, as reported to its sender. */
 type DocumentEvent = DocumentRow['status'] | 'expert_left';
 
 function composeEmail(

@@ -16,7 +16,7 @@ function hasCurrentCopy(req: Request, etag: string): boolean {
   return req.get('If-None-Match')?.includes(etag) ?? false;
 }
 
-/** Streams the result of `fileService.openFile`, or answers 304 when the client has that content. */
+/** Streams the result of `fileService.openFile`, or returns 304 when the client has that content. */
 export async function sendStoredFile(res: Response, file: FileDownload): Promise<void> {
   try {
     res.setHeader('ETag', file.etag);

@@ -79,7 +79,7 @@ export class FileService {
 
   /**
    * Claims the unattached uploads of `userId` for one record, and returns them in the order of
-   * `fileIds`. Call it before inserting a row that references them. Any other id answers 409
+   * `fileIds`. Call it before inserting a row that references them. Any other id returns 409
    * "upload_expired", after which the client uploads the files again.
    */
   async attachFiles(

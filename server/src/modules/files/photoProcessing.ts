@@ -71,7 +71,7 @@ async function encodeJpeg(content: Buffer, maxSideLength: number): Promise<Buffe
   const { default: sharp } = await import('sharp');
   // No image is decoded twice, so the operation cache would only retain memory.
   sharp.cache(false);
-  // The default level, "warning", also refuses intact photos from some phone cameras.
+  // The default level, "warning", also rejects intact photos from some phone cameras.
   return sharp(content, { failOn: 'error', autoOrient: true })
     .timeout({ seconds: PHOTO_DECODE_TIMEOUT_SECONDS })
     .resize(maxSideLength, maxSideLength, { fit: 'inside', withoutEnlargement: true })

@@ -121,7 +121,7 @@ export class ImportService {
     return createPage(rows.map(toImport), query.limit, ({ createdAt, id }) => ({ createdAt, id }));
   }
 
-  /** Also remembers the choice for the manager's next file with the same headers. */
+  /** Also stores the choice for the manager's next file with the same headers. */
   async chooseColumns(
     user: AuthenticatedUser,
     id: string,

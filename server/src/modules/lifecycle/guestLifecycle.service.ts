@@ -35,7 +35,7 @@ export class GuestLifecycleService {
       return;
     }
 
-    // A concurrent write by the guest either commits first and is moved, or answers 401.
+    // A concurrent write by the guest either commits first and is moved, or returns 401.
     await userService.lockUser(transaction, guestId);
     await requestLifecycleService.transferUserData(transaction, guestId, userId);
     await chatLifecycleService.transferUserData(transaction, guestId, userId);

@@ -36,7 +36,7 @@ export class PushListener {
     }
   }
 
-  /** Also answers the waiting polls, so that they do not delay the shutdown. */
+  /** Also completes the waiting polls, so that they do not delay the shutdown. */
   async stop(): Promise<void> {
     this.isStopped = true;
     clearTimeout(this.reconnectTimer);

@@ -3,7 +3,7 @@ import type { NotificationDraft } from '../notifications/notifications.schemas.j
 import { parseTimeRange } from './bookingRules.js';
 import type { Booking, CancellationReason } from './bookings.schemas.js';
 
-/** The owner already knows of the other reasons: a revocation has its own notification. */
+/** The other reasons need no message: a revocation has its own notification. */
 const EXPLANATIONS: Partial<Record<CancellationReason, string>> = {
   staff: 'The office team cancelled your booking.',
   hours_changed: 'Your booking was cancelled because the room’s opening hours changed.',

@@ -10,7 +10,7 @@ import {
   containsRecordId,
   FILTERED,
   PUBLIC,
-  refuseOthers,
+  createOutsiderOutcomes,
 } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
@@ -46,7 +46,7 @@ const PUBLIC_OPERATION = {
 const OWN_ACCOUNT = { ...PUBLIC_OPERATION, expected: ANY_USER };
 const OWN_PROFILE = {
   ...OWN_ACCOUNT,
-  expected: refuseOthers(FILTERED, { revoked: ALLOWED }),
+  expected: createOutsiderOutcomes(FILTERED, { revoked: ALLOWED }),
   containsRecord: containsRecordId,
 };
 const OWN_NOTIFICATION = { createScenario: createNotificationScenario, permitted: 'member' };
@@ -76,18 +76,18 @@ export const ACCOUNT_RULES = {
   },
   listNotifications: {
     ...OWN_NOTIFICATION,
-    expected: refuseOthers(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
+    expected: createOutsiderOutcomes(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
   },
   pollPushMessage: {
     ...OWN_NOTIFICATION,
     createRequest: ({ pushCursor }) => ({ query: { cursor: pushCursor, waitSeconds: 0 } }),
-    expected: refuseOthers(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
+    expected: createOutsiderOutcomes(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
     containsRecord: containsRecordId,
   },
   markNotificationRead: {
     ...OWN_NOTIFICATION,
     createRequest: targetRecord(),
-    expected: refuseOthers(404, { guest: 404, revoked: ALLOWED }),
+    expected: createOutsiderOutcomes(404, { guest: 404, revoked: ALLOWED }),
   },
   markNotificationsRead: {
     ...OWN_NOTIFICATION,
@@ -106,6 +106,6 @@ export const ACCOUNT_RULES = {
     createScenario: createUploadScenario,
     permitted: 'member',
     createRequest: targetRecord(),
-    expected: refuseOthers(404, { guest: 404, manager: 404, revoked: ALLOWED }),
+    expected: createOutsiderOutcomes(404, { guest: 404, manager: 404, revoked: ALLOWED }),
   },
 };

@@ -4,7 +4,7 @@ import { signWebhook, SIMULATOR_CREDENTIALS } from '../../../dev/simulator/check
 import { listAllocations, startPayment } from '../../support/payments.js';
 import { factories, requestAs } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, PUBLIC, refuseOthers } from '../outcomes.js';
+import { ALLOWED, FILTERED, PUBLIC, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 import { createClassScenario } from './memberships.js';
 
@@ -52,36 +52,36 @@ const READ_INVOICE = {
   createScenario: createInvoiceScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404, staff: 404, manager: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: 404, manager: ALLOWED }),
 };
 const READ_OWN_INVOICES = {
   ...READ_INVOICE,
   createRequest: ({ member }) => ({ query: { billingAccountId: member.billingAccountId } }),
-  expected: refuseOthers(FILTERED, { executor: FILTERED, staff: FILTERED }),
+  expected: createOutsiderOutcomes(FILTERED, { executor: FILTERED, staff: FILTERED }),
 };
 const PAY_INVOICE = {
   ...READ_INVOICE,
-  expected: refuseOthers(404, { executor: 404, staff: 404, manager: 403 }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: 404, manager: 403 }),
 };
 const MANAGE_INVOICE = {
   ...READ_INVOICE,
   permitted: 'manager',
-  expected: refuseOthers(404, { member: 403, executor: 404, staff: 404 }),
+  expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 404 }),
 };
 const MANAGE_SECTION = {
   ...MANAGE_INVOICE,
   createRequest: targetSection(),
-  expected: refuseOthers(403, { executor: 403, staff: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403, staff: 403 }),
 };
 // Staff can read the billing account or the class that the request names.
 const ISSUE_INVOICE = {
   ...MANAGE_INVOICE,
-  expected: refuseOthers(404, { member: 403, executor: 404, staff: 403 }),
+  expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 403 }),
 };
 const MANAGE_BATCH = {
   ...MANAGE_INVOICE,
   createScenario: createBatchScenario,
-  expected: refuseOthers(404, { executor: 404, staff: 404 }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: 404 }),
 };
 
 export const BILLING_RULES = {

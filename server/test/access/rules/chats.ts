@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sendMessage } from '../../support/chats.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
 
@@ -46,23 +46,23 @@ const USE_THREAD = {
   createScenario: createThreadScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { guest: 404, executor: 404, staff: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { guest: 404, executor: 404, staff: ALLOWED }),
 };
 const USE_CLASS_THREAD = {
   ...USE_THREAD,
   createScenario: createClassMessageScenario,
-  expected: refuseOthers(404, { guest: 404, executor: 404, staff: 404, manager: 404 }),
+  expected: createOutsiderOutcomes(404, { guest: 404, executor: 404, staff: 404, manager: 404 }),
 };
 const LIST_OWN_THREADS = {
   createScenario: createThreadScenario,
   permitted: 'member',
-  expected: refuseOthers(FILTERED, { guest: FILTERED, executor: FILTERED }),
+  expected: createOutsiderOutcomes(FILTERED, { guest: FILTERED, executor: FILTERED }),
 };
 const MODERATE_MESSAGE = {
   createScenario: createReportScenario,
   permitted: 'manager',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { member: 403, mentor: 403, executor: 404, staff: 404 }),
+  expected: createOutsiderOutcomes(404, { member: 403, mentor: 403, executor: 404, staff: 404 }),
 };
 
 export const CHAT_RULES = {
@@ -72,14 +72,14 @@ export const CHAT_RULES = {
     createScenario: () => createSectionUsers('school'),
     permitted: 'member',
     createRequest: () => ({ body: { kind: 'admin' } }),
-    expected: refuseOthers(404, { guest: 404, otherFamily: FILTERED }),
+    expected: createOutsiderOutcomes(404, { guest: 404, otherFamily: FILTERED }),
     containsRecord: ({ body }, { member }) => body.memberIds.includes(member.id),
   },
   listInbox: {
     ...USE_THREAD,
     permitted: 'staff',
     createRequest: targetSection(),
-    expected: refuseOthers(403, { executor: 403 }),
+    expected: createOutsiderOutcomes(403, { executor: 403 }),
   },
   getThread: USE_THREAD,
   markThreadRead: {
@@ -104,11 +104,11 @@ export const CHAT_RULES = {
     createScenario: createOwnMessageScenario,
     permitted: 'member',
     createRequest: ({ record }) => ({ query: { clientId: record.clientId } }),
-    expected: refuseOthers(FILTERED, {
+    expected: createOutsiderOutcomes(FILTERED, {
       guest: FILTERED,
       executor: FILTERED,
       staff: FILTERED,
-      // As with a replay, a revoked member still learns whether their own message arrived.
+      // As with a replay, a revoked member can still check whether their own message arrived.
       revoked: ALLOWED,
     }),
   },
@@ -126,7 +126,7 @@ export const CHAT_RULES = {
   listReportedMessages: {
     ...MODERATE_MESSAGE,
     createRequest: targetSection(),
-    expected: refuseOthers(403, { mentor: 403, executor: 403, staff: 403 }),
+    expected: createOutsiderOutcomes(403, { mentor: 403, executor: 403, staff: 403 }),
   },
   removeMessage: MODERATE_MESSAGE,
   dismissMessageReport: MODERATE_MESSAGE,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
 
@@ -44,23 +44,23 @@ const READ_CONTRACT = {
   createScenario: createContractScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404, staff: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
 };
 const WRITE_CONTRACT = {
   ...READ_CONTRACT,
   permitted: 'manager',
-  expected: refuseOthers(404, { member: 403, executor: 404, staff: 403 }),
+  expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 403 }),
 };
 const CREATE_RECORD = {
   permitted: 'manager',
-  expected: refuseOthers(403, { executor: 403, staff: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403, staff: 403 }),
 };
 
 export const CONTRACT_RULES = {
   listContracts: {
     ...READ_CONTRACT,
     createRequest: ({ member }) => ({ query: { billingAccountId: member.billingAccountId } }),
-    expected: refuseOthers(FILTERED, { executor: FILTERED }),
+    expected: createOutsiderOutcomes(FILTERED, { executor: FILTERED }),
   },
   getContract: READ_CONTRACT,
   downloadContractPdf: READ_CONTRACT,
@@ -93,7 +93,7 @@ export const CONTRACT_RULES = {
     createScenario: createVacantPropertyScenario,
     permitted: 'staff',
     createRequest: ({ section, record }) => ({ query: { section, search: record.label } }),
-    expected: refuseOthers(403, { executor: 403 }),
+    expected: createOutsiderOutcomes(403, { executor: 403 }),
   },
   getProperty: { ...READ_CONTRACT, createScenario: createRentedPropertyScenario },
   createProperty: {
@@ -111,6 +111,6 @@ export const CONTRACT_RULES = {
   deleteProperty: {
     ...WRITE_CONTRACT,
     createScenario: createVacantPropertyScenario,
-    expected: refuseOthers(404, { executor: 404, staff: 403 }),
+    expected: createOutsiderOutcomes(404, { executor: 404, staff: 403 }),
   },
 };

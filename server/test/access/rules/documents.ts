@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { factories, messageLog, requestAs } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, ANY_USER, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, ANY_USER, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
 
@@ -27,23 +27,23 @@ const READ_DOCUMENT = {
   createScenario: createDocumentScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404, staff: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
 };
 const EXPERT_ACTION = {
   ...READ_DOCUMENT,
-  expected: refuseOthers(404, { executor: 404, staff: 403, manager: 403 }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: 403, manager: 403 }),
 };
 const SEND_DOCUMENTS = {
   createScenario: createRecipientScenario,
   permitted: 'staff',
-  expected: refuseOthers(403, { executor: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403 }),
 };
 
 export const DOCUMENT_RULES = {
   listDocuments: {
     createScenario: createDocumentScenario,
     permitted: 'member',
-    expected: refuseOthers(FILTERED, { executor: FILTERED }),
+    expected: createOutsiderOutcomes(FILTERED, { executor: FILTERED }),
   },
   getSigningState: {
     createScenario: createRecipientScenario,
@@ -86,6 +86,6 @@ export const DOCUMENT_RULES = {
   withdrawDocument: {
     ...READ_DOCUMENT,
     permitted: 'staff',
-    expected: refuseOthers(404, { member: 403, executor: 404 }),
+    expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
   },
 };

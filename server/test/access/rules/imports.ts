@@ -6,7 +6,7 @@ import {
 } from '../../support/imports.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { refuseOthers } from '../outcomes.js';
+import { createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 
 async function createImportScenario() {
@@ -26,12 +26,12 @@ const MANAGE_SECTION = {
   createScenario: createImportScenario,
   permitted: 'manager',
   createRequest: targetSection({ kind: 'invoices' }),
-  expected: refuseOthers(403, { executor: 403, staff: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403, staff: 403 }),
 };
 const MANAGE_IMPORT = {
   ...MANAGE_SECTION,
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404, staff: 404 }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: 404 }),
 };
 
 export const IMPORT_RULES = {

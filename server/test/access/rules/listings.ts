@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, ANY_USER, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, ANY_USER, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 
 const LISTING_CONTENT = { title: 'Patent advice', field: 'Law', description: 'A first search.' };
@@ -20,12 +20,12 @@ const READ_LISTINGS = {
 const READ_OWN_LISTINGS = {
   ...READ_LISTINGS,
   permitted: 'member',
-  expected: refuseOthers(403, { otherFamily: FILTERED }),
+  expected: createOutsiderOutcomes(403, { otherFamily: FILTERED }),
 };
 const WRITE_LISTING = {
   ...READ_OWN_LISTINGS,
   createRequest: targetRecord(),
-  expected: refuseOthers(403, { manager: 403 }),
+  expected: createOutsiderOutcomes(403, { manager: 403 }),
 };
 
 export const LISTING_RULES = {
@@ -39,7 +39,7 @@ export const LISTING_RULES = {
   createListing: {
     ...WRITE_LISTING,
     createRequest: () => ({ body: { ...LISTING_CONTENT, clientId: randomUUID() } }),
-    expected: refuseOthers(403, { otherFamily: ALLOWED, manager: 403 }),
+    expected: createOutsiderOutcomes(403, { otherFamily: ALLOWED, manager: 403 }),
   },
   updateListing: { ...WRITE_LISTING, createRequest: targetRecord({ body: LISTING_CONTENT }) },
   archiveListing: WRITE_LISTING,
@@ -47,6 +47,6 @@ export const LISTING_RULES = {
   restoreListing: {
     ...WRITE_LISTING,
     createScenario: () => createListingScenario('archived'),
-    expected: refuseOthers(404, { manager: 404, revoked: 403 }),
+    expected: createOutsiderOutcomes(404, { manager: 404, revoked: 403 }),
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { generateEmail } from '../../factories/users.js';
 import { db, factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, ANY_USER, refuseOthers } from '../outcomes.js';
+import { ALLOWED, ANY_USER, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 
 async function createMembershipScenario(status = 'pending') {
@@ -58,12 +58,12 @@ const READ_SECTION = {
   createScenario: createMembershipScenario,
   permitted: 'staff',
   createRequest: targetSection(),
-  expected: refuseOthers(403, { executor: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403 }),
 };
 const REVIEW_MEMBERSHIP = {
   ...READ_SECTION,
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { member: 403, executor: 404 }),
+  expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
 };
 const REVIEW_MEMBERSHIPS = {
   ...REVIEW_MEMBERSHIP,
@@ -73,21 +73,21 @@ const USE_INVITATION = {
   createScenario: createInvitationScenario,
   permitted: 'staff',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { member: 404, executor: 404 }),
+  expected: createOutsiderOutcomes(404, { member: 404, executor: 404 }),
 };
 const READ_RECORD = {
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404, staff: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
 };
 const CREATE_RECORD = {
   permitted: 'manager',
-  expected: refuseOthers(403, { executor: 403, staff: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403, staff: 403 }),
 };
 const WRITE_RECORD = {
   permitted: 'manager',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { member: 403, executor: 404, staff: 403 }),
+  expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 403 }),
 };
 
 export const MEMBERSHIP_RULES = {
@@ -166,6 +166,6 @@ export const MEMBERSHIP_RULES = {
   deleteClass: {
     ...WRITE_RECORD,
     createScenario: createEmptyClassScenario,
-    expected: refuseOthers(404, { executor: 404, staff: 403 }),
+    expected: createOutsiderOutcomes(404, { executor: 404, staff: 403 }),
   },
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, PUBLIC, refuseOthers } from '../outcomes.js';
+import { ALLOWED, FILTERED, PUBLIC, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 
 const NEWS_FIELDS = { title: 'Sports day', body: 'Bring a water bottle.' };
@@ -30,7 +30,7 @@ async function createArticleScenario() {
 
 /** Reading needs no token, and everyone outside the section gets `outcome`. */
 function allowSectionOnly(outcome) {
-  return refuseOthers(outcome, {
+  return createOutsiderOutcomes(outcome, {
     noToken: outcome,
     guest: outcome,
     otherFamily: ALLOWED,
@@ -44,11 +44,14 @@ const READ_RECORD = {
   createRequest: targetRecord(),
   expected: allowSectionOnly(404),
 };
-const CREATE_RECORD = { permitted: 'staff', expected: refuseOthers(403, { executor: 403 }) };
+const CREATE_RECORD = {
+  permitted: 'staff',
+  expected: createOutsiderOutcomes(403, { executor: 403 }),
+};
 const WRITE_RECORD = {
   permitted: 'staff',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { otherFamily: 403, executor: 403 }),
+  expected: createOutsiderOutcomes(404, { otherFamily: 403, executor: 403 }),
 };
 const READ_ARTICLES = {
   createScenario: createArticleScenario,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { postRequestAction } from '../../support/requests.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, containsRecordId, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, containsRecordId, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
 
@@ -41,7 +41,7 @@ const READ_REQUEST = {
   createScenario: createRequestScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, {
+  expected: createOutsiderOutcomes(404, {
     guest: 404,
     otherExecutor: 404,
     executor: ALLOWED,
@@ -52,28 +52,33 @@ const READ_REQUEST = {
 const READ_FILE = {
   permitted: 'member',
   createRequest: ({ record, file }) => ({ params: { id: record.id, fileId: file.id } }),
-  expected: refuseOthers(404, { guest: 404, executor: 404, staff: ALLOWED, revoked: ALLOWED }),
+  expected: createOutsiderOutcomes(404, {
+    guest: 404,
+    executor: 404,
+    staff: ALLOWED,
+    revoked: ALLOWED,
+  }),
 };
 const READ_QUEUE = {
   createScenario: createRequestScenario,
   permitted: 'staff',
   createRequest: targetSection(),
-  expected: refuseOthers(403, { executor: 403 }),
+  expected: createOutsiderOutcomes(403, { executor: 403 }),
 };
 const STAFF_ACTION = {
   ...READ_REQUEST,
   permitted: 'staff',
-  expected: refuseOthers(404, { member: 403, otherExecutor: 404, executor: 403 }),
+  expected: createOutsiderOutcomes(404, { member: 403, otherExecutor: 404, executor: 403 }),
 };
 const JOB_TRANSITION = {
   ...READ_REQUEST,
   permitted: 'executor',
-  expected: refuseOthers(404, { member: 403, otherExecutor: 404 }),
+  expected: createOutsiderOutcomes(404, { member: 403, otherExecutor: 404 }),
 };
 const SHARE_POSITION = {
   ...JOB_TRANSITION,
   createScenario: createStartedScenario,
-  expected: refuseOthers(404, { member: 403, otherExecutor: 404, manager: 403 }),
+  expected: createOutsiderOutcomes(404, { member: 403, otherExecutor: 404, manager: 403 }),
 };
 
 export const REQUEST_RULES = {
@@ -83,18 +88,18 @@ export const REQUEST_RULES = {
     createRequest: ({ member: { billingAccountId } }) => ({
       body: factories.createRequestBody({ billingAccountId }),
     }),
-    expected: refuseOthers(403, { otherFamily: 404 }),
+    expected: createOutsiderOutcomes(403, { otherFamily: 404 }),
   },
   getCleaningDay: {
     createScenario: () => createSectionUsers('apartment'),
     permitted: 'member',
     createRequest: () => ({ query: { date: '2027-01-09' } }),
-    expected: refuseOthers(403, { otherFamily: ALLOWED }),
+    expected: createOutsiderOutcomes(403, { otherFamily: ALLOWED }),
   },
   listRequests: {
     ...READ_REQUEST,
     createRequest: targetSection(),
-    expected: refuseOthers(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
+    expected: createOutsiderOutcomes(FILTERED, { guest: FILTERED, revoked: ALLOWED }),
   },
   getRequest: READ_REQUEST,
   downloadRequestPhoto: { ...READ_FILE, createScenario: createPhotoScenario },
@@ -110,7 +115,12 @@ export const REQUEST_RULES = {
     ...READ_REQUEST,
     createScenario: createNewScenario,
     // A revocation rejects the member's new requests.
-    expected: refuseOthers(404, { guest: 404, executor: 404, manager: 403, revoked: 409 }),
+    expected: createOutsiderOutcomes(404, {
+      guest: 404,
+      executor: 404,
+      manager: 403,
+      revoked: 409,
+    }),
   },
 
   listRequestQueue: READ_QUEUE,
@@ -119,7 +129,7 @@ export const REQUEST_RULES = {
   acceptRequest: {
     ...STAFF_ACTION,
     createScenario: createNewScenario,
-    expected: refuseOthers(404, { member: 403, executor: 404 }),
+    expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
   },
   rejectRequest: { ...STAFF_ACTION, createRequest: targetRecord({ body: { reason: 'No space' } }) },
   assignRequest: {
@@ -140,14 +150,14 @@ export const REQUEST_RULES = {
     ...READ_FILE,
     createScenario: createAttachmentScenario,
     permitted: 'staff',
-    expected: refuseOthers(404, { member: 403, executor: 404 }),
+    expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
   },
   revokePass: STAFF_ACTION,
 
   listJobs: {
     ...JOB_TRANSITION,
     createRequest: targetSection(),
-    expected: refuseOthers(FILTERED, { otherExecutor: FILTERED }),
+    expected: createOutsiderOutcomes(FILTERED, { otherExecutor: FILTERED }),
   },
   startRequest: JOB_TRANSITION,
   completeRequest: { ...JOB_TRANSITION, createScenario: createStartedScenario },
@@ -160,13 +170,17 @@ export const REQUEST_RULES = {
   listPasses: {
     createScenario: createRequestScenario,
     permitted: 'member',
-    expected: refuseOthers(FILTERED, { executor: FILTERED }),
+    expected: createOutsiderOutcomes(FILTERED, { executor: FILTERED }),
   },
   verifyPass: {
     createScenario: createRequestScenario,
     permitted: 'otherExecutor',
     createRequest: ({ record }) => ({ body: { codeOrPlate: record.pass.code } }),
-    expected: refuseOthers(403, { otherSectionStaff: FILTERED, member: 403, staff: ALLOWED }),
+    expected: createOutsiderOutcomes(403, {
+      otherSectionStaff: FILTERED,
+      member: 403,
+      staff: ALLOWED,
+    }),
     containsRecord: containsRecordId,
   },
 };

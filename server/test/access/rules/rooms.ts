@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TOMORROW } from '../../support/rooms.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, refuseOthers } from '../outcomes.js';
+import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 
 async function createRoomScenario() {
@@ -27,18 +27,18 @@ async function createBookingRequest() {
 const READ_ROOMS = {
   createScenario: createRoomScenario,
   permitted: 'member',
-  expected: refuseOthers(404, { otherFamily: ALLOWED, executor: 404, staff: ALLOWED }),
+  expected: createOutsiderOutcomes(404, { otherFamily: ALLOWED, executor: 404, staff: ALLOWED }),
 };
 const WRITE_ROOM = {
   createScenario: createRoomScenario,
   permitted: 'manager',
-  expected: refuseOthers(404, { otherFamily: 403, executor: 404, staff: 403 }),
+  expected: createOutsiderOutcomes(404, { otherFamily: 403, executor: 404, staff: 403 }),
 };
 const USE_BOOKING = {
   createScenario: createBookingScenario,
   permitted: 'member',
   createRequest: targetRecord(),
-  expected: refuseOthers(404, { executor: 404 }),
+  expected: createOutsiderOutcomes(404, { executor: 404 }),
 };
 
 export const ROOM_RULES = {
@@ -48,7 +48,7 @@ export const ROOM_RULES = {
   createRoom: {
     ...WRITE_ROOM,
     createRequest: () => ({ body: { ...createRoomFields(), clientId: randomUUID() } }),
-    expected: refuseOthers(403, { executor: 403, staff: 403 }),
+    expected: createOutsiderOutcomes(403, { executor: 403, staff: 403 }),
   },
   updateRoom: {
     ...WRITE_ROOM,
@@ -59,19 +59,22 @@ export const ROOM_RULES = {
   createBooking: {
     ...READ_ROOMS,
     createRequest: createBookingRequest,
-    expected: refuseOthers(404, { otherFamily: ALLOWED, executor: 404, staff: 403 }),
+    expected: createOutsiderOutcomes(404, { otherFamily: ALLOWED, executor: 404, staff: 403 }),
   },
   listBookings: {
     createScenario: createBookingScenario,
     permitted: 'member',
-    expected: refuseOthers(404, { otherFamily: FILTERED, executor: 404 }),
+    expected: createOutsiderOutcomes(404, { otherFamily: FILTERED, executor: 404 }),
   },
-  getBooking: { ...USE_BOOKING, expected: refuseOthers(404, { executor: 404, staff: ALLOWED }) },
+  getBooking: {
+    ...USE_BOOKING,
+    expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
+  },
   cancelBooking: USE_BOOKING,
   listRoomBookings: {
     createScenario: createBookingScenario,
     permitted: 'staff',
     createRequest: ({ record }) => ({ params: { id: record.roomId }, query: { date: TOMORROW } }),
-    expected: refuseOthers(404, { otherFamily: 403, executor: 404 }),
+    expected: createOutsiderOutcomes(404, { otherFamily: 403, executor: 404 }),
   },
 };

@@ -14,7 +14,7 @@ import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository
 
 const NOTIFICATION_BATCH_SIZE = 1000;
 
-/** A user to tell about `invoice`. */
+/** A user to notify about `invoice`. */
 type Recipient = { userId: string; invoice: InvoiceSummary };
 
 function getAccountAudience({ billingAccountId }: InvoiceSummary): PushAudience {
@@ -26,7 +26,7 @@ function getManagerAudience({ section }: InvoiceSummary): PushAudience {
 }
 
 /**
- * Tells users about changed invoices. Call it after the change, in the same transaction.
+ * Notifies users about changed invoices. Call it after the change, in the same transaction.
  * Every method also makes the open apps of the accounts' members and of the managers refetch.
  */
 export class InvoiceNotifier {

@@ -27,7 +27,7 @@ export type SyncOutcome = 'settled' | 'open' | 'disputed' | 'failed';
 /** `checkoutUrl` is null until the provider has created the checkout. */
 export type PayableCheckout = CheckoutRequest & Pick<CheckoutRow, 'checkoutUrl'>;
 
-/** Talks to the payment provider. No method may be called inside a transaction. */
+/** Calls the payment provider. No method may be called inside a transaction. */
 export class CheckoutService {
   constructor(
     private readonly dependencies: Dependencies,
@@ -71,7 +71,7 @@ export class CheckoutService {
     return this.syncWithProvider(checkout, 'getCheckoutStatus');
   }
 
-  /** Asks the provider first, because the charge may have succeeded. Cancels even if it is unreachable. */
+  /** Queries the provider first, because the charge may have succeeded. Cancels even if it is unreachable. */
   async cancelCheckout(checkout: CheckoutRow, options?: SettlementOptions): Promise<SyncOutcome> {
     const outcome = await this.syncWithProvider(checkout, 'cancelCheckout', options);
     if (outcome !== 'settled' && checkout.status === 'open') {

@@ -11,7 +11,7 @@ import type { PaymentReviewService } from './paymentReviews.service.js';
 import type { SettlementService } from './settlement.service.js';
 
 // With the provider's timeout of 10 s, a run ends before the next one is due.
-const RUN_TIME_BUDGET_MS = 40_000;
+const RUN_TIME_LIMIT_MS = 40_000;
 const MAX_RETRY_DELAY_MS = 4 * HOUR_MS;
 const RETRY_PERIOD_MS = 2 * DAY_MS;
 
@@ -47,7 +47,7 @@ export class ReconciliationService {
   }
 
   private async reconcileCheckout(checkout: DueCheckout, startTime: Date): Promise<void> {
-    const deadline = addMilliseconds(startTime, RUN_TIME_BUDGET_MS);
+    const deadline = addMilliseconds(startTime, RUN_TIME_LIMIT_MS);
     if (this.dependencies.clock.now() < deadline) {
       await this.queryProvider(checkout);
     }

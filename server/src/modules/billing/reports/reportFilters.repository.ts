@@ -8,7 +8,7 @@ import type { BillingFilter } from './reports.schemas.js';
 export type TextMatches = { accountIds: string[]; titles: string[] };
 
 /** An invoice is found by its number, by the whole search, or by each of the search's terms. */
-export type SearchMatches = { numbers: string[]; wholeSearch: TextMatches; terms: TextMatches[] };
+export type SearchMatches = { numbers: string[]; phrase: TextMatches; terms: TextMatches[] };
 
 export type ReportFilter = Omit<BillingFilter, 'search'> & {
   today: string;
@@ -91,9 +91,9 @@ function matchFoundInvoices({ searchMatches }: ReportFilter): Condition {
   if (!searchMatches) {
     return sql`true`;
   }
-  const { numbers, wholeSearch, terms } = searchMatches;
+  const { numbers, phrase, terms } = searchMatches;
   const hasEveryTerm = terms.length > 0 ? sql.join(terms.map(matchText), sql` and `) : sql`false`;
-  return sql`(number = any(${numbers}) or ${matchText(wholeSearch)} or (${hasEveryTerm}))`;
+  return sql`(number = any(${numbers}) or ${matchText(phrase)} or (${hasEveryTerm}))`;
 }
 
 /** Applies every part of `filter` except its month. */

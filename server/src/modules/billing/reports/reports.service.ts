@@ -118,7 +118,7 @@ export class BillingReportService {
     }
     return {
       terms,
-      wholeSearch: await findTextMatches(db, section, search),
+      phrase: await findTextMatches(db, section, search),
       numbers: expandInvoiceNumber(section, await listInvoiceYears(db, section), search),
     };
   }

@@ -1,6 +1,6 @@
 import type { BillingSection } from '../../../common/schemas.js';
 import {
-  matchWhole,
+  createExactPattern,
   type ColumnMatch,
   type ColumnProfile,
   type FieldRule,
@@ -18,8 +18,8 @@ export const ACCOUNT_NOUN = `(${STUDENT}|${TENANT}|account)`;
 const PAYER = '(parents?|guardians?|carer|mother|father|contact|billing|tenant|household|company)';
 const ORDINAL = '(first|second|primary|secondary)?';
 const EMAIL = 'e?mails?(address(es)?)?';
-const UNQUALIFIED_EMAIL_PATTERN = matchWhole(EMAIL);
-const STUDENT_EMAIL_PATTERN = matchWhole(`(${STUDENT}|school|teacher)${EMAIL}`);
+const UNQUALIFIED_EMAIL_PATTERN = createExactPattern(EMAIL);
+const STUDENT_EMAIL_PATTERN = createExactPattern(`(${STUDENT}|school|teacher)${EMAIL}`);
 const QUALIFIED_HEADER_PATTERN = new RegExp(`^${ACCOUNT_NOUN}`);
 /** Headers of names that cannot be the account's own. */
 const OTHER_NAME_PATTERN = new RegExp(
@@ -30,11 +30,11 @@ const FULL_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+(,? \p{Lu}[\p{L}'’-]+){1,3}$/u;
 /** "Account code" is not listed, because accounting programs use it for a ledger account. */
 export const EXTERNAL_ID_RULE = {
   name: 'externalId',
-  pattern: matchWhole(
+  pattern: createExactPattern(
     `(${ACCOUNT_NOUN}|external)?id`,
     `(${STUDENT}|${TENANT}|admission)(number|no|nr|code|ref)`,
   ),
-  weakPattern: matchWhole(
+  weakPattern: createExactPattern(
     '(account|adm?|roll|id|member|client)(number|no|nr|ref)',
     '(sourced|sis|local|user|member|client|.+student)id',
     '(schuler|kunden|mieter)(id|nr|nummer)',
@@ -45,8 +45,10 @@ export const EXTERNAL_ID_RULE = {
 
 const CLASS_RULE: FieldRule<AccountField> = {
   name: 'className',
-  pattern: matchWhole('class(name)?|form|homeroom|group|grade'),
-  weakPattern: matchWhole('(reg|registration|tutor|year)(group|form)?|gradelevel|klasse|classe'),
+  pattern: createExactPattern('class(name)?|form|homeroom|group|grade'),
+  weakPattern: createExactPattern(
+    '(reg|registration|tutor|year)(group|form)?|gradelevel|klasse|classe',
+  ),
 };
 
 function listFieldRules(section: BillingSection): FieldRule<AccountField>[] {
@@ -56,25 +58,30 @@ function listFieldRules(section: BillingSection): FieldRule<AccountField>[] {
     EXTERNAL_ID_RULE,
     {
       name: 'name',
-      pattern: matchWhole(`${noun}?(full)?name`, noun),
-      weakPattern: matchWhole(`(${ACCOUNT_NOUN}|contact|display)name|firma|mieter|nomcomplet`),
+      pattern: createExactPattern(`${noun}?(full)?name`, noun),
+      weakPattern: createExactPattern(
+        `(${ACCOUNT_NOUN}|contact|display)name|firma|mieter|nomcomplet`,
+      ),
     },
     {
       name: 'firstName',
-      pattern: matchWhole(`${STUDENT}?(legal)?(first|given|fore)names?`),
-      weakPattern: matchWhole('first|vorname|prenom'),
+      pattern: createExactPattern(`${STUDENT}?(legal)?(first|given|fore)names?`),
+      weakPattern: createExactPattern('first|vorname|prenom'),
     },
     {
       name: 'lastName',
-      pattern: matchWhole(`${STUDENT}?(legal)?(last|family|sur)name`),
-      weakPattern: matchWhole('last|(nach|familien)name|nom(defamille)?'),
+      pattern: createExactPattern(`${STUDENT}?(legal)?(last|family|sur)name`),
+      weakPattern: createExactPattern('last|(nach|familien)name|nom(defamille)?'),
     },
     ...(isSchool ? [CLASS_RULE] : []),
     {
       name: 'emails',
       isRepeatable: true,
       // In a school's list, "Email" can be the student's own, and an invitation gives a parent's access.
-      pattern: matchWhole(`${ORDINAL}${PAYER}${isSchool ? '+' : '*'}${EMAIL}`, EMAIL + PAYER),
+      pattern: createExactPattern(
+        `${ORDINAL}${PAYER}${isSchool ? '+' : '*'}${EMAIL}`,
+        EMAIL + PAYER,
+      ),
       weakPattern:
         /^(?=.*(mail|courriel)).*(parent|guardian|eltern|mutter|vater|pere|mere|respons)/,
     },
@@ -171,10 +178,10 @@ export function createAccountLayout(
     rowFilter: {
       headerPattern:
         /^(user|person|record|contact)?(roll?e|type?)$|^(student|pupil|account|enrol+(ment)?)?statu[st]$|activ|aktiv|actif|enrolled|leav|^left|withdr|archived|deleted|austritt|sortie/,
-      includedValuePattern: matchWhole(
+      includedValuePattern: createExactPattern(
         `${ACCOUNT_NOUN}|active|current|enrolled|onroll|schuler(in)?|aktiv|eleve|actif`,
       ),
-      excludedValuePattern: matchWhole(
+      excludedValuePattern: createExactPattern(
         'teacher|staff|leaver|left|withdrawn|inactive|archived|graduated|alumni|applicant|movedout',
         'emergency(contact)?',
         'lehrer(in)?|inaktiv|abgemeldet|enseignante?|inactif',

@@ -27,7 +27,7 @@ export type ColumnMatch<Field extends string = string> = ColumnProfile & {
   questionKind?: ColumnQuestionKind;
 };
 
-/** Describes one kind of file. The code in this directory knows no field by name. */
+/** Describes one kind of file. The code in this directory references no field by name. */
 export interface Layout<Field extends string = string> {
   /** A remembered mapping applies only to the layout of the same name. */
   name: string;
@@ -48,7 +48,7 @@ export interface Layout<Field extends string = string> {
 }
 
 /** Returns a pattern that matches a whole text. Each alternative is a regular expression. */
-export function matchWhole(...alternatives: string[]): RegExp {
+export function createExactPattern(...alternatives: string[]): RegExp {
   return new RegExp(`^(${alternatives.join('|')})$`);
 }
 

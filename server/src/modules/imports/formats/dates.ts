@@ -20,7 +20,7 @@ const MONTH_NAMES = [
 
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const LOCAL_TIME_SUFFIX = /(t|,? )\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?$/;
-// Any other time with an offset can fall on another date in the district, and is refused.
+// Any other time with an offset can fall on another date in the district, and is rejected.
 const MIDNIGHT_WITH_OFFSET_SUFFIX = /[t ]00:00(:00(\.0+)?)?(z|[+-]\d\d:?\d\d)$/;
 
 const UNAMBIGUOUS_PATTERNS = [

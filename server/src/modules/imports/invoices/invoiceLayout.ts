@@ -2,7 +2,7 @@ import { groupBy } from '../../../common/collections.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import { ACCOUNT_NOUN, EXTERNAL_ID_RULE } from '../accounts/accountLayout.js';
 import {
-  matchWhole,
+  createExactPattern,
   type ColumnMatch,
   type ColumnProfile,
   type FieldRule,
@@ -28,59 +28,75 @@ type InvoiceMatch = ColumnMatch<InvoiceField>;
 const FIELD_RULES: FieldRule<InvoiceField>[] = [
   {
     ...EXTERNAL_ID_RULE,
-    weakPattern: matchWhole(EXTERNAL_ID_RULE.weakPattern.source, 'student|pupil|child|tenant'),
+    weakPattern: createExactPattern(
+      EXTERNAL_ID_RULE.weakPattern.source,
+      'student|pupil|child|tenant',
+    ),
   },
   {
     name: 'title',
-    pattern: matchWhole('(invoice)?title|invoicename|subject'),
-    weakPattern: matchWhole('invoice|fee(name|type)|titel|betreff|verwendungszweck|titre|objet'),
+    pattern: createExactPattern('(invoice)?title|invoicename|subject'),
+    weakPattern: createExactPattern(
+      'invoice|fee(name|type)|titel|betreff|verwendungszweck|titre|objet',
+    ),
   },
   {
     name: 'dueDate',
-    pattern: matchWhole('(payment)?due(date|on|by)?|datedue|payby|deadline'),
+    pattern: createExactPattern('(payment)?due(date|on|by)?|datedue|payby|deadline'),
     weakPattern: /^fallig|^zahlbarbis$|echeance$/,
   },
   {
     name: 'price',
-    pattern: matchWhole('(unit|item)?(price|rate|cost)|unitamount|price(perunit|each)|fee'),
+    pattern: createExactPattern('(unit|item)?(price|rate|cost)|unitamount|price(perunit|each)|fee'),
     weakPattern: /^(price|rate)per|preis$|^prix|^tarif/,
   },
   {
     name: 'item',
-    pattern: matchWhole('(line)?item(name|title)?|(item|line)?description'),
-    weakPattern: matchWhole('product(service)?|service|leistung|bezeichnung|libelle|designation'),
+    pattern: createExactPattern('(line)?item(name|title)?|(item|line)?description'),
+    weakPattern: createExactPattern(
+      'product(service)?|service|leistung|bezeichnung|libelle|designation',
+    ),
   },
   {
     name: 'quantity',
-    pattern: matchWhole('(item)?(quantity|qty)|units'),
+    pattern: createExactPattern('(item)?(quantity|qty)|units'),
     weakPattern: /^(quantit|usage|consumption|hours$|menge|anzahl|verbrauch|qte$)/,
   },
-  { name: 'unit', pattern: matchWhole('unit(ofmeasure)?'), weakPattern: /^(einheit|unite)$/ },
+  {
+    name: 'unit',
+    pattern: createExactPattern('unit(ofmeasure)?'),
+    weakPattern: /^(einheit|unite)$/,
+  },
   {
     name: 'amount',
-    pattern: matchWhole('(line|item)?amount|(line|item)total'),
-    weakPattern: matchWhole('feeamount|charge|(gesamt|rechnungs)?betrag|summe|montant(ttc)?'),
+    pattern: createExactPattern('(line|item)?amount|(line|item)total'),
+    weakPattern: createExactPattern(
+      'feeamount|charge|(gesamt|rechnungs)?betrag|summe|montant(ttc)?',
+    ),
   },
   {
     name: 'discount',
-    pattern: matchWhole('discount(amount)?'),
+    pattern: createExactPattern('discount(amount)?'),
     weakPattern: /discount(amount)?$|^(rabatt|remise)$/,
   },
   {
     name: 'discountPercent',
-    pattern: matchWhole('discountpercent(age)?'),
+    pattern: createExactPattern('discountpercent(age)?'),
     weakPattern: /(discount|rabatt|remise)percent$/,
   },
   { name: 'charges', isRepeatable: true, weakPattern: /(tax|vat)amount$/ },
-  { name: 'total', pattern: matchWhole('(invoice|grand)?total|total(amount|due)|amountdue|sum') },
+  {
+    name: 'total',
+    pattern: createExactPattern('(invoice|grand)?total|total(amount|due)|amountdue|sum'),
+  },
   {
     name: 'currency',
-    pattern: matchWhole('currency(code)?'),
-    weakPattern: matchWhole('wahrung|devise'),
+    pattern: createExactPattern('currency(code)?'),
+    weakPattern: createExactPattern('wahrung|devise'),
   },
 ];
 
-const NAME_HEADER_PATTERN = matchWhole(`.*name|${ACCOUNT_NOUN}`);
+const NAME_HEADER_PATTERN = createExactPattern(`.*name|${ACCOUNT_NOUN}`);
 const AMOUNT_HEADER_PATTERN = /discount|rebate|scholarship|bursary|surcharge/;
 /** Headers whose integers are labels. Any other column of numbers could be a part of the amount. */
 const LABEL_HEADER_PATTERN =
@@ -181,10 +197,10 @@ export function createInvoiceLayout(
     rowFilter: {
       headerPattern:
         /^(transaction|document)?type$|statu[st]$|credit|paid|waive|exempt|void|cancel|bezahlt|storn|^payee?$/,
-      includedValuePattern: matchWhole(
+      includedValuePattern: createExactPattern(
         'open|unpaid|due|overdue|sent|awaitingpayment|active|invoice|offen|impayee?|apayer',
       ),
-      excludedValuePattern: matchWhole(
+      excludedValuePattern: createExactPattern(
         'paid|void(ed)?|cancell?ed|(fee)?waived|credit(note|memo)|refund(ed)?',
         'bezahlt|storniert|gutschrift|payee?|annulee?|avoir',
       ),

@@ -95,7 +95,7 @@ export class RequestEventService {
     ]);
   }
 
-  /** Tells staff and assignees about those of the erased `requests` that were pending. */
+  /** Notifies staff and assignees about those of the erased `requests` that were pending. */
   async publishDeletion(transaction: Transaction, requests: RequestRow[]): Promise<void> {
     const now = this.dependencies.clock.now();
     const pendingRequests = requests.filter(request => isPending(request, now));

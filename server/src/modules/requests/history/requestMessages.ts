@@ -15,7 +15,7 @@ const TYPE_NAMES: Record<RequestType, string> = {
   city_problem: 'City report',
 };
 
-/** The author gets these outcomes by email too, because nothing wakes a closed app. */
+/** The author gets these outcomes by email too, because a closed app receives no push. */
 const EMAIL_HEADLINES: Record<string, string> = {
   request_pass_issued: 'Your pass is ready',
   request_pass_revoked: 'Your pass was revoked',

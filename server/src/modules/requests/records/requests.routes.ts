@@ -57,7 +57,7 @@ export function createRequestsRouter(
     requireUserOrGuest,
     async (req, res) => {
       const { user } = res.locals;
-      // A replay is answered before validation, because the original may no longer pass it.
+      // A replay is returned before validation, because the original may no longer pass it.
       const { clientId } = replayKeySchema.parse(req.body);
       let creation = await requestCreationService.findReplay(user, clientId);
       if (!creation) {
