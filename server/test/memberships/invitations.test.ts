@@ -87,7 +87,7 @@ it.each([
   ['get', ''],
   ['post', '/send'],
   ['post', '/withdraw'],
-])("answers staff's %s /invitations/:id%s for a staff role with 404", async (method, suffix) => {
+])("returns 404 to staff's %s /invitations/:id%s for a staff role", async (method, suffix) => {
   const { id } = await factories.createInvitation({ role: 'staff', billingAccountId: null });
   const client = requestAs(await factories.createMember({ role: 'staff' }));
 

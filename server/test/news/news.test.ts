@@ -51,13 +51,16 @@ describe('feeds', () => {
     expect(await listTitles(api)).toEqual(['Shuttle']);
   });
 
-  it.each(['school', 'apartment', 'office'])('rejects a guest the %s feed', async section => {
-    const response = await requestAs(await factories.createGuest())
-      .get('/news')
-      .query({ section });
+  it.each(['school', 'apartment', 'office'])(
+    'rejects a guest who reads the %s feed',
+    async section => {
+      const response = await requestAs(await factories.createGuest())
+        .get('/news')
+        .query({ section });
 
-    expect(response.status).toBe(403);
-  });
+      expect(response.status).toBe(403);
+    },
+  );
 
   it.each(['pending', 'revoked'])('lists only city news for a %s member', async status => {
     const parent = await factories.createParent();

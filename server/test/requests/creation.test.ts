@@ -114,7 +114,7 @@ describe('replay', () => {
     expect(response.body.id).toBe(request.id);
   });
 
-  it('returns 20 concurrent copies with one request', async () => {
+  it('returns one request for 20 concurrent copies', async () => {
     const author = await factories.createTenant();
     const { url } = await factories.createPhotoUpload({ userId: author.id });
     const overrides = { author, type: 'problem', clientId: 'first', photos: [url] };
