@@ -56,12 +56,12 @@ export class BillingFixtures {
 
   async voidInvoice(managerId: string, invoiceId: string, reason: string): Promise<void> {
     const manager = await loadCaller(this.dependencies.db, managerId);
-    await this.services.collectionService.voidInvoice(manager, invoiceId, reason);
+    await this.services.voidingService.voidInvoice(manager, invoiceId, reason);
   }
 
   async recordTransfer(managerId: string, invoiceId: string): Promise<void> {
     const manager = await loadCaller(this.dependencies.db, managerId);
-    await this.services.collectionService.recordPayment(manager, invoiceId, {
+    await this.services.recordedPaymentService.recordInvoicePayment(manager, invoiceId, {
       method: 'bank_transfer',
     });
   }

@@ -31,7 +31,7 @@ await runEntryPoint(async () => {
   );
 
   await createDatabaseIfMissing(config.DATABASE_URL);
-  await migrateDatabase(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL, { timeZone: config.TIME_ZONE });
   const { pool, db } = connectDatabase(config.DATABASE_URL, logger);
 
   const devTools = await startDevTools(Number(environment.DEV_TOOLS_PORT ?? 3001), clock, logger);

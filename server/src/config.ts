@@ -55,6 +55,9 @@ const environmentSchema = z.object({
 
 export type Config = z.infer<typeof environmentSchema>;
 
+export const migrationEnvironmentSchema = environmentSchema
+  .pick({ DATABASE_URL: true, TIME_ZONE: true })
+  .partial({ TIME_ZONE: true });
 export const databaseEnvironmentSchema = environmentSchema.pick({ DATABASE_URL: true });
 export const restoreEnvironmentSchema = environmentSchema.pick({
   DATABASE_URL: true,

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listLedgerViolations } from '../../dev/ledgerChecks.js';
 import { checkEqual } from '../../dev/checks.js';
 import { countRows } from '../../dev/databases.js';
 import type { Deployment } from '../support/deployment.js';
@@ -30,12 +31,13 @@ export async function checkPayments(
     await countRows(
       pool,
       `invoices WHERE status = 'paid'
-       AND 1 = (SELECT count(*) FROM payment_allocations WHERE invoice_id = invoices.id AND payment_status = 'succeeded')
+       AND 1 = (SELECT count(*) FROM checkout_items WHERE invoice_id = invoices.id AND payment_status = 'succeeded')
        AND 1 = (SELECT count(*) FROM invoice_events WHERE invoice_id = invoices.id AND kind = 'payment_succeeded')
        AND 1 = (SELECT count(*) FROM notifications WHERE ref_id = invoices.id AND kind = 'invoice_paid')`,
     ),
     invoiceCount,
   );
+  checkEqual('Ledger violations', await listLedgerViolations(db), []);
   checkEqual('Open payments', await countRows(pool, `payments WHERE status = 'open'`), 0);
 }
 

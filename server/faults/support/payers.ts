@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 import { seedFamilies } from '../../bench/seeds/families.js';
+import { seedLedger } from '../../bench/seeds/ledger.js';
 import type { ServerProcess } from '../../dev/serverProcess.js';
 import { callApi, createPollRequest, parseJsonBody, type ApiResponse } from './apiClient.js';
 
@@ -21,13 +22,14 @@ export async function seedPayers(
 ): Promise<Payer[]> {
   const parents = await seedFamilies(pool, payerCount, payerCount);
   await pool.query(
-    `INSERT INTO invoices (billing_account_id, section, number, title, lines, amount, currency, issue_date, due_date, status)
+    `INSERT INTO invoices (billing_account_id, section, number, title, lines, amount, currency, issue_date, due_date, status, amount_due)
      SELECT id, 'school', 'SCH-' || n, 'Fee ' || n,
        jsonb_build_array(jsonb_build_object('title', 'Tuition', 'qty', 1, 'price', n || '.50', 'total', n || '.50')),
-       n + 0.5, 'EUR', current_date, current_date + 30, 'unpaid'
+       n + 0.5, 'EUR', current_date, current_date + 30, 'unpaid', n + 0.5
      FROM (SELECT id, row_number() OVER () AS n FROM billing_accounts, generate_series(1, $1)) AS fees`,
     [invoiceCount],
   );
+  await seedLedger(pool);
   const { rows } = await pool.query<Payer>(
     `SELECT parent.*, threads.id AS "classThreadId",
        ARRAY(SELECT id FROM invoices WHERE billing_account_id = "billingAccountId") AS "invoiceIds"

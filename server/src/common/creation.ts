@@ -12,15 +12,15 @@ export type Creation<Item> = {
   isReplay: boolean;
 };
 
-export function sendCreation(
-  res: Response,
-  { record, isReplay }: Creation<unknown>,
-  status = 201,
-): void {
+export function markReplay(res: Response, { isReplay }: Creation<unknown>): void {
   if (isReplay) {
     res.setHeader(REPLAY_HEADER, 'true');
   }
-  res.status(status).json(record);
+}
+
+export function sendCreation(res: Response, creation: Creation<unknown>, status = 201): void {
+  markReplay(res, creation);
+  res.status(status).json(creation.record);
 }
 
 export function describeCreationResponse(description: string, schema: z.ZodType): ResponseConfig {

@@ -14,19 +14,22 @@ async function deleteCredentials(transaction: Transaction): Promise<void> {
   await transaction.deleteFrom('signingCodes').execute();
 }
 
-/** A section with no counter may have issued its first invoices of `year` after the backup. */
-async function advanceInvoiceCounters(
+/** A section with no counter may have issued its first numbers of `year` after the backup. */
+async function advanceCounters(
   transaction: Transaction,
+  table: 'invoiceCounters' | 'creditNoteCounters',
   { year, skippedNumberCount }: RestoreOptions,
 ): Promise<void> {
   const sections = billingSectionSchema.options;
   await transaction
-    .insertInto('invoiceCounters')
+    .insertInto(table)
     .values(sections.map(section => ({ section, year, lastNumber: skippedNumberCount })))
     .onConflict(conflict =>
-      conflict.columns(['section', 'year']).doUpdateSet(eb => ({
-        lastNumber: eb('invoiceCounters.lastNumber', '+', skippedNumberCount),
-      })),
+      conflict
+        .columns(['section', 'year'])
+        .doUpdateSet({
+          lastNumber: sql`${sql.ref(`${table}.lastNumber`)} + ${skippedNumberCount}`,
+        }),
     )
     .execute();
 }
@@ -45,7 +48,8 @@ async function advanceRequestCounter(
 export function finishRestore(db: Database, options: RestoreOptions): Promise<void> {
   return db.transaction().execute(async transaction => {
     await deleteCredentials(transaction);
-    await advanceInvoiceCounters(transaction, options);
+    await advanceCounters(transaction, 'invoiceCounters', options);
+    await advanceCounters(transaction, 'creditNoteCounters', options);
     await advanceRequestCounter(transaction, options.skippedNumberCount);
   });
 }

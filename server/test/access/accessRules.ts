@@ -4,6 +4,7 @@ import { CHAT_RULES } from './rules/chats.js';
 import { CONTRACT_RULES } from './rules/contracts.js';
 import { DOCUMENT_RULES } from './rules/documents.js';
 import { IMPORT_RULES } from './rules/imports.js';
+import { LEDGER_RULES } from './rules/ledger.js';
 import { LISTING_RULES } from './rules/listings.js';
 import { MEMBERSHIP_RULES } from './rules/memberships.js';
 import { PUBLICATION_RULES } from './rules/publications.js';
@@ -26,6 +27,7 @@ export const ACCESS_RULES = {
   ...CONTRACT_RULES,
   ...DOCUMENT_RULES,
   ...IMPORT_RULES,
+  ...LEDGER_RULES,
   ...LISTING_RULES,
   ...MEMBERSHIP_RULES,
   ...PUBLICATION_RULES,

@@ -3,7 +3,7 @@ import { runConcurrently } from '../support/concurrency.js';
 import {
   getInvoice,
   getInvoiceStatus,
-  listAllocations,
+  listCheckoutItems,
   sendWebhook,
   startCombinedPayment,
   startPayment,
@@ -71,7 +71,7 @@ describe('POST /invoices/:id/pay', () => {
     const checkouts = await runConcurrently(50, () => startPayment(parent, invoice));
 
     expect(new Set(checkouts.map(checkout => checkout.checkoutUrl)).size).toBe(1);
-    expect(await listAllocations(invoice)).toHaveLength(1);
+    expect(await listCheckoutItems(invoice)).toHaveLength(1);
   });
 
   it('returns the payer to the second parent', async () => {

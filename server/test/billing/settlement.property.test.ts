@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { getPaymentId } from '../../dev/simulator/checkoutSimulator.js';
 import {
+  getInvoice,
   getInvoiceStatus,
-  listAllocations,
+  listCheckoutItems,
   sendWebhook,
   startPayment,
 } from '../support/payments.js';
@@ -49,13 +50,14 @@ it('never loses a success or pays an invoice twice, for any order and repetition
 
     const chargedPaymentIds = await deliverEvents(parent, invoice, eventBatches);
 
-    const successes = (await listAllocations(invoice)).filter(
+    const successes = (await listCheckoutItems(invoice)).filter(
       allocation => allocation.paymentStatus === 'succeeded',
     );
     expect(new Set(successes.map(allocation => allocation.paymentId))).toEqual(chargedPaymentIds);
-    expect(successes.filter(allocation => !allocation.refundDue)).toHaveLength(
-      Math.min(chargedPaymentIds.size, 1),
-    );
+    const { history } = await getInvoice(parent, invoice);
+    expect(
+      history.filter(event => event.kind === 'payment_succeeded' && !event.refundDue),
+    ).toHaveLength(Math.min(chargedPaymentIds.size, 1));
     expect((await getInvoiceStatus(parent, invoice)) === 'paid').toBe(chargedPaymentIds.size > 0);
   });
 

@@ -70,7 +70,7 @@ it('migrates an import of release 0.1.0 to one with no answers', async () => {
       select 'school', 'invoices', 'fees.csv', '{"rows": []}', '{}', '{}', id, now(), now() from users;
   `);
 
-  await migrateDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl, { timeZone: 'Europe/Berlin' });
 
   expect((await client.query('select * from imports')).rows).toMatchObject([
     { source_table: { rows: [] }, column_choice: null, decision_actions: {} },

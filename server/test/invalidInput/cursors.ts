@@ -14,6 +14,7 @@ const THREAD_CURSORS = [{ lastMessageAt: timestamp, id }];
 
 /** The content of each kind of cursor that a paged operation accepts, by operationId. */
 export const VALID_CURSORS = {
+  listAccountEntries: [{ effectiveOn: date, id: '1' }],
   listArticles: [{ rank: 0, topic: 'Transport', title: 'Parking', id }],
   listAssignees: BY_NAME,
   listBillingAccounts: BY_NAME,

@@ -3,8 +3,11 @@ import { getPaymentId, signWebhook } from '../../dev/simulator/checkoutSimulator
 import { api, clock, db, dependencies, requestAs, runJob, simulator } from './testServer.js';
 
 /** Pays `invoice` as `payer`, and returns the checkout as the provider received it. */
-export async function startPayment(payer, invoice) {
-  const { body } = await requestAs(payer).post(`/invoices/${invoice.id}/pay`).expect(200);
+export async function startPayment(payer, invoice, fields?) {
+  const { body } = await requestAs(payer)
+    .post(`/invoices/${invoice.id}/pay`)
+    .send(fields)
+    .expect(200);
   return {
     ...simulator.findCheckout(getPaymentId(body.checkoutUrl)),
     checkoutUrl: body.checkoutUrl,
@@ -36,12 +39,8 @@ export async function getHistoryKinds(user, invoice) {
   return (await getInvoice(user, invoice)).history.map(event => event.kind);
 }
 
-export function listAllocations(invoice) {
-  return db
-    .selectFrom('paymentAllocations')
-    .selectAll()
-    .where('invoiceId', '=', invoice.id)
-    .execute();
+export function listCheckoutItems(invoice) {
+  return db.selectFrom('checkoutItems').selectAll().where('invoiceId', '=', invoice.id).execute();
 }
 
 /** Starts a payment and cancels it while the provider is unreachable. Returns its checkout. */

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { beforeEach, expect, it } from 'vitest';
-import { reserveInvoiceNumbers } from '../../src/modules/billing/issuing/invoiceCreation.repository.js';
+import { reserveNumbers } from '../../src/modules/billing/issuing/invoiceCreation.repository.js';
 import { api, db, dependencies, factories, requestAs } from '../support/testServer.js';
 
 beforeEach(() => db.deleteFrom('invoiceCounters').execute());
@@ -13,7 +13,11 @@ function runAfterRestore(...commandArguments) {
 }
 
 function reserveNumbers(section, count = 1) {
-  return reserveInvoiceNumbers(db, section, new Date().getUTCFullYear(), count);
+  return reserveNumbers(db, 'invoiceCounters', {
+    section,
+    year: new Date().getUTCFullYear(),
+    count,
+  });
 }
 
 it('ends every session', async () => {

@@ -71,7 +71,7 @@ describe('a database of release 0.1.0', () => {
         select 'PAY-1', 'online', 'expired', 5, 'EUR', 'Museum trip', id, now() from users;
       insert into checkouts (payment_id, return_url, expires_at) select id, 'quadra://invoices', now() from payments;
     `);
-    await migrateDatabase(databaseUrl);
+    await migrateDatabase(databaseUrl, { timeZone: 'Europe/Berlin' });
   });
 
   afterAll(async () => {

@@ -2,10 +2,17 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import { CreditNoteService } from './accounts/creditNotes.service.js';
+import { ManagerActionRunner } from './accounts/managerActions.js';
+import { createPostingsRouter } from './accounts/postings.routes.js';
+import { RecordedPaymentService } from './accounts/recordedPayments.service.js';
+import { RefundService } from './accounts/refunds.service.js';
+import { createStatementsRouter } from './accounts/statements.routes.js';
+import { StatementService } from './accounts/statements.service.js';
 import { createBatchesRouter } from './batches/batches.routes.js';
 import { InvoiceBatchService } from './batches/batches.service.js';
 import { createCollectionRouter } from './collection/collection.routes.js';
-import { CollectionService } from './collection/collection.service.js';
+import { VoidingService } from './collection/voiding.service.js';
 import { createReminderJobs } from './collection/reminders.jobs.js';
 import { InvoiceReminderService } from './collection/reminders.service.js';
 import { InvoiceDocumentService } from './invoices/invoiceDocuments.service.js';
@@ -15,6 +22,7 @@ import { InvoiceService } from './invoices/invoices.service.js';
 import { InvoiceCreationService } from './issuing/invoiceCreation.service.js';
 import { createIssuingRouter } from './issuing/issuing.routes.js';
 import { IssuingService } from './issuing/issuing.service.js';
+import { LedgerService } from './ledger/ledger.service.js';
 import { CheckoutService } from './payments/checkouts.service.js';
 import { PaymentReviewService } from './payments/paymentReviews.service.js';
 import { createPaymentJobs } from './payments/payments.jobs.js';
@@ -31,22 +39,39 @@ export function createBillingModule(
   services: MembershipServices & NotificationServices,
 ) {
   const notifier = new InvoiceNotifier(dependencies, services);
+  const ledgerService = new LedgerService(dependencies);
   const invoiceService = new InvoiceService(dependencies);
-  const invoiceCreationService = new InvoiceCreationService(dependencies, notifier);
-  const settlementService = new SettlementService(dependencies, notifier);
+  const invoiceCreationService = new InvoiceCreationService(dependencies, ledgerService, notifier);
+  const settlementService = new SettlementService(dependencies, ledgerService, notifier);
   const paymentReviewService = new PaymentReviewService(dependencies, notifier);
   const checkoutService = new CheckoutService(
     dependencies,
     settlementService,
     paymentReviewService,
   );
-  const collectionService = new CollectionService(
+  const actionRunner = new ManagerActionRunner(dependencies, checkoutService);
+  const recordedPaymentService = new RecordedPaymentService(
     dependencies,
-    checkoutService,
+    ledgerService,
+    actionRunner,
+    notifier,
+  );
+  const creditNoteService = new CreditNoteService(
+    dependencies,
+    ledgerService,
+    actionRunner,
+    notifier,
+  );
+  const refundService = new RefundService(dependencies, ledgerService, actionRunner, notifier);
+  const statementService = new StatementService(dependencies);
+  const voidingService = new VoidingService(
+    dependencies,
+    ledgerService,
+    actionRunner,
     notifier,
     services.membershipService,
   );
-  const invoiceBatchService = new InvoiceBatchService(dependencies, collectionService);
+  const invoiceBatchService = new InvoiceBatchService(dependencies, voidingService);
   const billingReportService = new BillingReportService(dependencies);
   const invoiceDocumentService = new InvoiceDocumentService(dependencies, invoiceService);
   const invoiceReminderService = new InvoiceReminderService(dependencies, notifier, services);
@@ -66,13 +91,16 @@ export function createBillingModule(
   return {
     services: {
       checkoutService,
-      collectionService,
+      creditNoteService,
       invoiceCreationService,
       invoiceReminderService,
       invoiceService,
       paymentReviewService,
       paymentService,
+      recordedPaymentService,
+      refundService,
       settlementService,
+      voidingService,
     },
     routers: [
       createInvoicesRouter(middleware, invoiceDocumentService, invoiceService),
@@ -80,7 +108,15 @@ export function createBillingModule(
       createReportsRouter(middleware, billingReportService),
       createIssuingRouter(middleware, invoiceService, issuingService),
       createBatchesRouter(middleware, invoiceBatchService),
-      createCollectionRouter(middleware, collectionService, invoiceReminderService),
+      createCollectionRouter(
+        middleware,
+        voidingService,
+        recordedPaymentService,
+        refundService,
+        invoiceReminderService,
+      ),
+      createPostingsRouter(middleware, recordedPaymentService, creditNoteService, refundService),
+      createStatementsRouter(middleware, statementService),
     ],
     jobs: [
       ...createPaymentJobs(reconciliationService),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { signWebhook, SIMULATOR_CREDENTIALS } from '../../../dev/simulator/checkoutSimulator.js';
-import { listAllocations, startPayment } from '../../support/payments.js';
+import { getInvoice, startPayment } from '../../support/payments.js';
 import { factories, requestAs } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
 import { ALLOWED, FILTERED, PUBLIC, createOutsiderOutcomes } from '../outcomes.js';
@@ -12,7 +12,8 @@ async function createInvoiceScenario(status = 'unpaid') {
   const users = await createSectionUsers('school');
   const { billingAccountId } = users.member;
   const record = await factories.createInvoice({ billingAccountId, status, dueInDays: -3 });
-  return { ...users, record, allocations: await listAllocations(record) };
+  const { history } = await getInvoice(users.manager, record);
+  return { ...users, record, history };
 }
 
 async function createPaymentScenario() {
@@ -149,17 +150,17 @@ export const BILLING_RULES = {
   reversePayment: {
     ...MANAGE_INVOICE,
     createScenario: () => createInvoiceScenario('recorded'),
-    createRequest: ({ record, allocations }) => ({
+    createRequest: ({ record, history }) => ({
       params: { id: record.id },
-      body: { paymentId: allocations[0].paymentId, reason: 'Wrong invoice' },
+      body: { paymentId: history[0].paymentId, reason: 'Wrong invoice' },
     }),
   },
   markRefunded: {
     ...MANAGE_INVOICE,
     createScenario: () => createInvoiceScenario('refund_due'),
-    createRequest: ({ record, allocations }) => ({
+    createRequest: ({ record, history }) => ({
       params: { id: record.id },
-      body: { paymentId: allocations.find(allocation => allocation.refundDue).paymentId },
+      body: { paymentId: history.find(event => event.refundDue).paymentId },
     }),
   },
 

@@ -3,7 +3,7 @@ import { NotFoundError } from '../../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { VoidedInvoices } from '../collection/collection.schemas.js';
-import type { CollectionService } from '../collection/collection.service.js';
+import type { VoidingService } from '../collection/voiding.service.js';
 import {
   findBatch,
   listBatchPage,
@@ -24,7 +24,7 @@ function toInvoiceBatch(row: BatchRow): InvoiceBatch {
 export class InvoiceBatchService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly collectionService: CollectionService,
+    private readonly voidingService: VoidingService,
   ) {}
 
   async listBatches(
@@ -53,6 +53,9 @@ export class InvoiceBatchService {
   ): Promise<VoidedInvoices> {
     const batch = await this.getBatch(user, batchId);
     const invoices = await listOpenBatchInvoices(this.dependencies.db, batch.id);
-    return this.collectionService.voidOpenInvoices(user.id, invoices, reason);
+    return this.voidingService.voidInvoices(
+      { section: batch.section, actorId: user.id, reason },
+      invoices,
+    );
   }
 }

@@ -2,15 +2,14 @@ import * as z from 'zod';
 import {
   amountSchema,
   billingSectionSchema,
-  createTextSchema,
-  dateSchema,
+  clientIdSchema,
   idSchema,
 } from '../../../common/schemas.js';
-import { BILLING_LIMITS } from '../billing.limits.js';
-
-const noteSchema = createTextSchema(BILLING_LIMITS.invoiceNoteMaxLength).meta({
-  description: "Shown in the invoice's history, also to the account's members",
-});
+import {
+  noteSchema,
+  paymentFieldsSchema,
+  positiveAmountSchema,
+} from '../accounts/accounts.schemas.js';
 
 export const voidInvoiceBodySchema = z.object({ reason: noteSchema });
 
@@ -19,15 +18,13 @@ export const voidedInvoicesSchema = z
   .meta({ id: 'VoidedInvoices' });
 export type VoidedInvoices = z.infer<typeof voidedInvoicesSchema>;
 
-export const recordPaymentBodySchema = z.object({
-  method: z.enum(['cash', 'bank_transfer']),
-  paidOn: dateSchema.optional().meta({ description: 'When the money arrived; today by default' }),
-  note: noteSchema.optional(),
+export const recordPaymentBodySchema = paymentFieldsSchema.extend({
+  clientId: clientIdSchema.optional(),
+  amount: positiveAmountSchema
+    .optional()
+    .meta({ description: "The amount due by default. A surplus becomes the account's credit" }),
 });
 export type RecordPaymentBody = z.infer<typeof recordPaymentBodySchema>;
-
-export const reversePaymentBodySchema = z.object({ paymentId: idSchema, reason: noteSchema });
-export type ReversePaymentBody = z.infer<typeof reversePaymentBodySchema>;
 
 export const markRefundedBodySchema = z.object({ paymentId: idSchema });
 

@@ -11,7 +11,7 @@ import { INVOICES_PER_TRANSACTION } from '../billing.limits.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { assertInvoiceManaged, assertInvoiceOpen } from '../invoices/invoices.access.js';
-import { lockInvoices, updateInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
+import { lockInvoices, markReminded, type InvoiceRow } from '../invoices/invoices.repository.js';
 import type { ReminderRun, SentReminders } from './collection.schemas.js';
 import {
   addRunProgress,
@@ -170,7 +170,7 @@ export class InvoiceReminderService {
     );
     for (const [kind, group] of invoicesByKind) {
       const invoiceIds = group.map(invoice => invoice.id);
-      await updateInvoices(transaction, invoiceIds, { lastRemindedOn: today });
+      await markReminded(transaction, invoiceIds, today);
       await insertInvoiceEvents(transaction, invoiceIds, {
         kind: 'reminder_sent',
         actorId,

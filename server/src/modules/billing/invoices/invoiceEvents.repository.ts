@@ -22,11 +22,6 @@ export async function listInvoiceEvents(db: Database, invoiceId: string): Promis
     .selectFrom('invoiceEvents as events')
     .leftJoin('users', 'users.id', 'events.actorId')
     .leftJoin('payments', 'payments.id', 'events.paymentId')
-    .leftJoin('paymentAllocations as allocations', join =>
-      join
-        .onRef('allocations.paymentId', '=', 'events.paymentId')
-        .onRef('allocations.invoiceId', '=', 'events.invoiceId'),
-    )
     .select([
       'events.id',
       'events.kind',
@@ -36,7 +31,10 @@ export async function listInvoiceEvents(db: Database, invoiceId: string): Promis
       'users.displayName as actorName',
       'payments.reference as paymentRef',
       'payments.method as paymentMethod',
-      'allocations.refundDue',
+      sql<boolean | null>`(
+        select sum(amount) > 0 from allocations
+        where invoice_id = events.invoice_id and payment_id = events.payment_id and purpose = 'refund_due'
+      )`.as('refundDue'),
     ])
     .where('events.invoiceId', '=', invoiceId)
     .orderBy('events.id', 'desc')

@@ -5,6 +5,7 @@ import type { MembershipServices } from '../../memberships/memberships.module.js
 import type { NotificationServices } from '../../notifications/notifications.module.js';
 import type { NotificationDraft } from '../../notifications/notifications.schemas.js';
 import type { PushAudience } from '../../notifications/pushAudiences.js';
+import type { PostingResult } from '../ledger/ledger.service.js';
 import {
   composeInvoiceMessage,
   type InvoiceGroup,
@@ -79,6 +80,16 @@ export class InvoiceNotifier {
       ...invoices.map(getAccountAudience),
       ...invoices.map(getManagerAudience),
     ]);
+  }
+
+  publishPosting(transaction: Transaction, { ledgers }: PostingResult): Promise<void> {
+    return this.broadcastChange(
+      transaction,
+      ledgers.flatMap(({ account }): PushAudience[] => [
+        `account:${account.id}`,
+        `managers:${account.section}`,
+      ]),
+    );
   }
 
   /** Sends each user one message for each section, which covers only their own invoices. */

@@ -16,6 +16,14 @@ export function formatInvoiceNumber(
   return `${NUMBER_PREFIXES[section]}-${year}-${String(sequenceNumber).padStart(4, '0')}`;
 }
 
+export function formatCreditNoteNumber(
+  section: BillingSection,
+  year: number,
+  sequenceNumber: number,
+): string {
+  return `CN-${formatInvoiceNumber(section, year, sequenceNumber)}`;
+}
+
 /** Lists the numbers in `years` that `text` can mean: "sch-2027-0142", "2027-142" or "142". */
 export function expandInvoiceNumber(
   section: BillingSection,

@@ -21,6 +21,8 @@ export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: strin
     title: row.title,
     lines: row.lines,
     amount: row.amount,
+    amountDue: row.amountDue,
+    creditedAmount: row.creditedAmount,
     currency: row.currency,
     issueDate: row.issueDate,
     dueDate: row.dueDate,
@@ -52,9 +54,9 @@ function toOtherInvoice({
   id,
   title,
   billingAccountName,
-  amount,
+  amountDue,
 }: InvoiceSummary): Pick<Invoice, 'id' | 'title' | 'billingAccountName' | 'amount'> {
-  return { id, title, billingAccountName, amount };
+  return { id, title, billingAccountName, amount: amountDue };
 }
 
 export function toOpenPayment(

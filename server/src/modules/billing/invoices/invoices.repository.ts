@@ -1,4 +1,4 @@
-import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { DB, Invoices } from '../../../database/schema.generated.js';
@@ -15,6 +15,7 @@ const SUMMARY_COLUMNS = [
   'number',
   'title',
   'amount',
+  'amountDue',
   'currency',
   'dueDate',
   'status',
@@ -27,11 +28,6 @@ const SUMMARY_COLUMNS = [
 export type InvoiceSummary = Pick<
   InvoiceRow,
   'id' | 'section' | 'billingAccountName' | (typeof SUMMARY_COLUMNS)[number]
->;
-
-type InvoiceState = Pick<
-  Updateable<Invoices>,
-  'status' | 'closedAt' | 'paymentReference' | 'voidReason' | 'lastRemindedOn'
 >;
 
 export function selectInvoices(
@@ -63,6 +59,10 @@ export function findInvoice(db: Database, invoiceId: string): Promise<InvoiceRow
   return selectInvoices(db).where('invoices.id', '=', invoiceId).executeTakeFirst();
 }
 
+export function getInvoice(db: Database, invoiceId: string): Promise<InvoiceRow> {
+  return selectInvoices(db).where('invoices.id', '=', invoiceId).executeTakeFirstOrThrow();
+}
+
 export function listInvoicesById(db: Database, invoiceIds: string[]): Promise<InvoiceRow[]> {
   return selectInvoices(db).where('invoices.id', '=', matchAny(invoiceIds)).execute();
 }
@@ -86,9 +86,9 @@ export function sumOpenInvoices(
   return db
     .selectFrom('invoices')
     .select([
-      sql<string>`coalesce(sum(amount), 0.00)`.as('outstandingAmount'),
+      sql<string>`coalesce(sum(amount_due), 0.00)`.as('outstandingAmount'),
       sql<number>`count(*)::integer`.as('outstandingCount'),
-      sql<string>`coalesce(sum(amount) filter (where due_date < ${today}), 0.00)`.as(
+      sql<string>`coalesce(sum(amount_due) filter (where due_date < ${today}), 0.00)`.as(
         'overdueAmount',
       ),
       sql<number>`count(*) filter (where due_date < ${today})::integer`.as('overdueCount'),
@@ -101,40 +101,52 @@ export function sumOpenInvoices(
 }
 
 /**
- * Every change to an invoice or to one of its payments takes this lock first.
- * Rows are locked in id order so that concurrent multi-invoice payments cannot deadlock.
+ * Every change to an invoice or to one of its payments first locks the invoice's account, in id order
+ * as the ledger does. A second statement reads the invoices, because they can change during the wait.
  */
-function selectLockedInvoices(transaction: Transaction): ReturnType<typeof selectInvoices> {
-  return selectInvoices(transaction).orderBy('invoices.id').forNoKeyUpdate('invoices');
+async function lockMatchingInvoices(
+  transaction: Transaction,
+  condition: RawBuilder<boolean>,
+): Promise<InvoiceRow[]> {
+  await transaction
+    .selectFrom('billingAccounts')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      transaction.selectFrom('invoices').select('billingAccountId').where(condition),
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return selectInvoices(transaction).where(condition).orderBy('invoices.id').execute();
 }
 
 export function lockInvoices(
   transaction: Transaction,
   invoiceIds: string[],
 ): Promise<InvoiceRow[]> {
-  return selectLockedInvoices(transaction)
-    .where('invoices.id', '=', matchAny(invoiceIds))
-    .execute();
+  return lockMatchingInvoices(transaction, sql`invoices.id = ${matchAny(invoiceIds)}`);
 }
 
 export function lockPaymentInvoices(
   transaction: Transaction,
   paymentId: string,
 ): Promise<InvoiceRow[]> {
-  return selectLockedInvoices(transaction)
-    .innerJoin('paymentAllocations', 'paymentAllocations.invoiceId', 'invoices.id')
-    .where('paymentAllocations.paymentId', '=', paymentId)
-    .execute();
+  return lockMatchingInvoices(
+    transaction,
+    sql`invoices.id in (select invoice_id from checkout_items where payment_id = ${paymentId})`,
+  );
 }
 
-export async function updateInvoices(
+export async function markReminded(
   transaction: Transaction,
   invoiceIds: string[],
-  state: InvoiceState,
+  lastRemindedOn: string,
 ): Promise<void> {
   await transaction
     .updateTable('invoices')
-    .set(state)
+    .set({ lastRemindedOn })
     .where('id', '=', matchAny(invoiceIds))
     .execute();
 }

@@ -32,6 +32,10 @@ export const invoiceSchema = z
     title: z.string(),
     lines: z.array(invoiceLineSchema),
     amount: amountSchema,
+    amountDue: amountSchema.meta({ description: 'Zero when the invoice is paid or void' }),
+    creditedAmount: amountSchema.meta({
+      description: 'The part of amount that credit notes have settled',
+    }),
     currency: z.string(),
     issueDate: dateSchema,
     dueDate: dateSchema,
@@ -69,7 +73,9 @@ const invoiceEventSchema = z
     paymentMethod: z.enum(['online', 'cash', 'bank_transfer']).nullable(),
     refundDue: z
       .boolean()
-      .meta({ description: 'The payment succeeded after the invoice was paid or void' }),
+      .meta({
+        description: 'Some of this payment exceeded the amount due, and has not been returned',
+      }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'InvoiceEvent' });

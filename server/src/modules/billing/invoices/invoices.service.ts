@@ -22,18 +22,18 @@ import {
   type InvoiceTotals,
   type ListInvoicesQuery,
 } from './invoices.schemas.js';
-import { listUnconfirmedAllocations } from '../payments/checkouts.repository.js';
+import { listUnconfirmedItems } from '../payments/checkouts.repository.js';
 import { listOpenReviews } from '../payments/paymentReviews.repository.js';
 import { listOpenPayments } from '../payments/payments.repository.js';
 
 async function flagUnconfirmedPayments(db: Database, invoices: Invoice[]): Promise<Invoice[]> {
-  const allocations = await listUnconfirmedAllocations(
+  const items = await listUnconfirmedItems(
     db,
     invoices.map(invoice => invoice.id),
   );
   return invoices.map(invoice => ({
     ...invoice,
-    hasUnconfirmedPayment: allocations.some(({ invoiceId }) => invoiceId === invoice.id),
+    hasUnconfirmedPayment: items.some(({ invoiceId }) => invoiceId === invoice.id),
   }));
 }
 
@@ -99,14 +99,14 @@ export class InvoiceService {
       assertInvoiceVisible(user, invoiceId, row);
 
       const history = await listInvoiceEvents(transaction, invoiceId);
-      const unconfirmedAllocations =
-        row.closedAt === null ? await listUnconfirmedAllocations(transaction, [invoiceId]) : [];
+      const unconfirmedItems =
+        row.closedAt === null ? await listUnconfirmedItems(transaction, [invoiceId]) : [];
       const success = history.find(
         event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
       );
       return {
         ...toInvoice(row, user, getToday(this.dependencies)),
-        hasUnconfirmedPayment: unconfirmedAllocations.length > 0,
+        hasUnconfirmedPayment: unconfirmedItems.length > 0,
         openPayment:
           row.status === 'pending' ? await findOpenPayment(transaction, user, invoiceId) : null,
         paymentReviews: isManager(user, row.section)

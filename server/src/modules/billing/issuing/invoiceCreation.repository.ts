@@ -13,19 +13,18 @@ type NewInvoice = InvoiceKey &
   Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'amount' | 'status' | 'closedAt'>;
 
 /** Reserves `count` numbers and returns the first. The counter stays locked until the commit. */
-export async function reserveInvoiceNumbers(
+export async function reserveNumbers(
   transaction: Transaction,
-  section: Section,
-  year: number,
-  count: number,
+  table: 'invoiceCounters' | 'creditNoteCounters',
+  { section, year, count }: { section: Section; year: number; count: number },
 ): Promise<number> {
   const { lastNumber } = await transaction
-    .insertInto('invoiceCounters')
+    .insertInto(table)
     .values({ section, year, lastNumber: count })
     .onConflict(conflict =>
       conflict
         .columns(['section', 'year'])
-        .doUpdateSet(eb => ({ lastNumber: eb('invoiceCounters.lastNumber', '+', count) })),
+        .doUpdateSet({ lastNumber: sql`${sql.ref(`${table}.lastNumber`)} + ${count}` }),
     )
     .returning('lastNumber')
     .executeTakeFirstOrThrow();
@@ -40,8 +39,8 @@ export async function insertInvoices(
 ): Promise<void> {
   await sql`
     insert into invoices (section, currency, issue_date, batch_id,
-      id, billing_account_id, number, title, lines, amount, due_date, status, closed_at)
-    select ${section}::section, ${currency}, ${issueDate}::date, ${batchId}::uuid, invoice.*
+      id, billing_account_id, number, title, lines, amount, due_date, status, closed_at, amount_due)
+    select ${section}::section, ${currency}, ${issueDate}::date, ${batchId}::uuid, invoice.*, invoice.amount
     from json_to_recordset(${JSON.stringify(invoices)}) as invoice (
       id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, amount numeric,
       "dueDate" date, status invoice_status, "closedAt" timestamptz

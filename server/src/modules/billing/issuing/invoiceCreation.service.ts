@@ -8,7 +8,7 @@ import type { Dependencies } from '../../../dependencies.js';
 import {
   insertInvoices,
   listInvoicesByDueDate,
-  reserveInvoiceNumbers,
+  reserveNumbers,
   type DueDateFilter,
   type InvoiceKey,
   type IssuedInvoice,
@@ -17,6 +17,8 @@ import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import { calculateInvoice, type DraftLine } from './invoiceLines.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
+import { lockSection } from '../ledger/ledger.repository.js';
+import type { LedgerService } from '../ledger/ledger.service.js';
 import { insertBatch } from '../batches/batches.repository.js';
 
 export type { IssuedInvoice };
@@ -34,6 +36,7 @@ type InvoiceIssue = InvoiceOrigin & { section: BillingSection; drafts: InvoiceDr
 export class InvoiceCreationService {
   constructor(
     private readonly dependencies: Dependencies,
+    private readonly ledgerService: LedgerService,
     private readonly notifier: InvoiceNotifier,
   ) {}
 
@@ -49,7 +52,12 @@ export class InvoiceCreationService {
     const now = clock.now();
     const issueDate = getLocalDate(now, config.TIME_ZONE);
     const year = Number(issueDate.slice(0, 4));
-    const firstNumber = await reserveInvoiceNumbers(transaction, section, year, drafts.length);
+    await lockSection(transaction, section, 'exclusive');
+    const firstNumber = await reserveNumbers(transaction, 'invoiceCounters', {
+      section,
+      year,
+      count: drafts.length,
+    });
 
     const invoices = drafts.map((draft, index) => {
       const { lines, amount } = calculateInvoice(draft.lines);
@@ -81,6 +89,7 @@ export class InvoiceCreationService {
       actorId: issuerId,
       createdAt: now,
     });
+    await this.ledgerService.postInvoices(transaction, invoices, issuerId);
     await this.notifier.notifyMembers(transaction, 'issued', invoiceIds);
     return invoiceIds;
   }

@@ -16,10 +16,10 @@ export type CheckoutRow = Selectable<Checkouts> &
 
 export type DueCheckout = CheckoutRow & { isObsolete: boolean };
 
-/** One of the payment's invoices is paid or void, or the payer is no longer a member of its account. */
+/** An invoice's amount due has changed since the payment began, or the payer is no longer a member of its account. */
 const IS_OBSOLETE = sql<boolean>`exists(
-  select from payment_allocations join invoices on invoices.id = invoice_id
-  where payment_id = payments.id and (closed_at is not null or not exists(
+  select from checkout_items join invoices on invoices.id = invoice_id
+  where payment_id = payments.id and (amount_due <> checkout_items.amount + remaining_amount or not exists(
     select from memberships
     where user_id = payments.created_by and memberships.status = 'active'
       and billing_account_id = invoices.billing_account_id
@@ -71,24 +71,25 @@ export function listObsoleteCheckouts(db: Database, payerId: string): Promise<Ch
     .execute();
 }
 
-/** Lists the open checkouts that cover at least one of `invoiceIds`. */
-export function listOpenCheckouts(db: Database, invoiceIds: string[]): Promise<CheckoutRow[]> {
+/** Lists the obsolete open checkouts that cover at least one of `invoiceIds`. */
+export function listOutdatedCheckouts(db: Database, invoiceIds: string[]): Promise<CheckoutRow[]> {
   return selectCheckouts(db)
     .where('paymentId', 'in', selectOpenPaymentIds(db, invoiceIds))
+    .where(IS_OBSOLETE)
     .execute();
 }
 
 /**
- * Lists the allocations to `invoiceIds` of payments that may have been charged: they were cancelled
+ * Lists the items for `invoiceIds` of payments that may have been charged: they were cancelled
  * or expired here, and neither the provider nor a manager has confirmed that.
  */
-export async function listUnconfirmedAllocations(
+export async function listUnconfirmedItems(
   db: Database,
   invoiceIds: string[],
 ): Promise<{ invoiceId: string; paymentId: string }[]> {
   const { rows } = await sql<{ invoiceId: string; paymentId: string }>`
     select invoice_id, payment_id
-    from payment_allocations join checkouts using (payment_id)
+    from checkout_items join checkouts using (payment_id)
     where invoice_id = ${matchAny(invoiceIds)} and payment_status in ('cancelled', 'expired')
       and not is_reconciled and checkout_url is not null
       and not exists(

@@ -9,12 +9,12 @@ import type { Dependencies } from '../../../dependencies.js';
 import {
   getCheckout,
   listObsoleteCheckouts,
-  listOpenCheckouts,
+  listOutdatedCheckouts,
   updateCheckout,
   type CheckoutRow,
 } from './checkouts.repository.js';
 import type { PaymentReviewService } from './paymentReviews.service.js';
-import { listAllocatedInvoiceIds } from './payments.repository.js';
+import { listCheckoutInvoiceIds } from './payments.repository.js';
 import type { CheckoutLink } from './payments.schemas.js';
 import type { SettlementOptions, SettlementService } from './settlement.service.js';
 
@@ -80,9 +80,11 @@ export class CheckoutService {
     return outcome;
   }
 
-  /** Call it after `invoiceIds` became paid or void. */
-  async cancelOpenCheckouts(invoiceIds: string[]): Promise<void> {
-    await this.cancelObsoleteCheckouts(await listOpenCheckouts(this.dependencies.db, invoiceIds));
+  /** Call it after the amount due of `invoiceIds` has changed. */
+  async cancelOutdatedCheckouts(invoiceIds: string[]): Promise<void> {
+    await this.cancelObsoleteCheckouts(
+      await listOutdatedCheckouts(this.dependencies.db, invoiceIds),
+    );
   }
 
   /** Call it after `payerId` lost a membership. Checkouts for their other accounts stay open. */
@@ -156,8 +158,8 @@ export class CheckoutService {
     });
     // An invoice has one open payment at most, so only a late success can make another one obsolete.
     if (status === 'succeeded' && checkout.status !== 'open') {
-      await this.cancelOpenCheckouts(
-        await listAllocatedInvoiceIds(this.dependencies.db, paymentId),
+      await this.cancelOutdatedCheckouts(
+        await listCheckoutInvoiceIds(this.dependencies.db, paymentId),
       );
     }
     return 'settled';

@@ -26,7 +26,7 @@ export function listOpenReviews(db: Database, invoiceId: string): Promise<Paymen
     .selectFrom('paymentReviews')
     .innerJoin('payments', 'payments.id', 'paymentReviews.paymentId')
     .innerJoin('checkouts', 'checkouts.paymentId', 'payments.id')
-    .innerJoin('paymentAllocations', 'paymentAllocations.paymentId', 'payments.id')
+    .innerJoin('checkoutItems', 'checkoutItems.paymentId', 'payments.id')
     .innerJoin('users', 'users.id', 'payments.createdBy')
     .select([
       'payments.id as paymentId',

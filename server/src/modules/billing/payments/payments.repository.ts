@@ -6,8 +6,8 @@ import type { DB, Payments, PaymentStatus } from '../../../database/schema.gener
 
 export type PaymentRow = Selectable<Payments>;
 
-/** A payment, with the state of its allocation to one invoice. */
-export type InvoicePayment = PaymentRow & { refundDue: boolean };
+/** What a checkout intends to pay of an invoice, and what it leaves due. */
+export type CheckoutItem = { invoiceId: string; amount: string; remainingAmount: string };
 
 export type OpenPayment = {
   id: string;
@@ -18,53 +18,69 @@ export type OpenPayment = {
   expiresAt: Date;
 };
 
-/** Inserts the payment with one allocation for each of `invoices`, and returns its id. */
-export async function insertPayment(
+/** Inserts an open online payment with its items, and returns its id. */
+export async function insertOpenPayment(
   transaction: Transaction,
-  payment: Insertable<Payments>,
-  invoices: { id: string; amount: string }[],
+  payment: Omit<Insertable<Payments>, 'method' | 'status'>,
+  items: CheckoutItem[],
 ): Promise<string> {
   const paymentId = randomUUID();
-  const allocations = invoices.map(invoice => ({
-    paymentId,
-    paymentStatus: payment.status,
-    invoiceId: invoice.id,
-    amount: invoice.amount,
-  }));
+  const payerName = transaction
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', payment.createdBy);
   await transaction
-    .with('payment', db => db.insertInto('payments').values({ ...payment, id: paymentId }))
-    .insertInto('paymentAllocations')
-    .values(allocations)
+    .with('payment', db =>
+      db
+        .insertInto('payments')
+        .values({ ...payment, id: paymentId, method: 'online', status: 'open', payerName }),
+    )
+    .insertInto('checkoutItems')
+    .values(items.map(item => ({ ...item, paymentId, paymentStatus: 'open' })))
     .execute();
   return paymentId;
 }
 
-export function listInvoicePayments(db: Database, invoiceId: string): Promise<InvoicePayment[]> {
+export function getPayment(db: Database, paymentId: string): Promise<PaymentRow> {
   return db
-    .selectFrom('paymentAllocations')
-    .innerJoin('payments', 'payments.id', 'paymentId')
-    .selectAll('payments')
-    .select('refundDue')
-    .where('invoiceId', '=', invoiceId)
-    .orderBy('createdAt')
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+}
+
+/** True when the payment has ever paid the invoice, or was started for it. */
+export async function isInvoicePayment(
+  db: Database,
+  paymentId: string,
+  invoiceId: string,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from allocations where payment_id = ${paymentId} and invoice_id = ${invoiceId}
+    union all
+    select from checkout_items where payment_id = ${paymentId} and invoice_id = ${invoiceId}
+  `.execute(db);
+  return rows.length > 0;
+}
+
+export function listCheckoutItems(db: Database, paymentId: string): Promise<CheckoutItem[]> {
+  return db
+    .selectFrom('checkoutItems')
+    .select(['invoiceId', 'amount', 'remainingAmount'])
+    .where('paymentId', '=', paymentId)
     .execute();
 }
 
-export async function listAllocatedInvoiceIds(db: Database, paymentId: string): Promise<string[]> {
-  const allocations = await db
-    .selectFrom('paymentAllocations')
-    .select('invoiceId')
-    .where('paymentId', '=', paymentId)
-    .execute();
-  return allocations.map(allocation => allocation.invoiceId);
+export async function listCheckoutInvoiceIds(db: Database, paymentId: string): Promise<string[]> {
+  return (await listCheckoutItems(db, paymentId)).map(item => item.invoiceId);
 }
 
 export function selectOpenPaymentIds(
   db: Database,
   invoiceIds: string[],
-): SelectQueryBuilder<DB, 'paymentAllocations', { paymentId: string }> {
+): SelectQueryBuilder<DB, 'checkoutItems', { paymentId: string }> {
   return db
-    .selectFrom('paymentAllocations')
+    .selectFrom('checkoutItems')
     .select('paymentId')
     .where('invoiceId', '=', matchAny(invoiceIds))
     .where('paymentStatus', '=', 'open');
@@ -82,9 +98,7 @@ export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<Op
       'checkouts.expiresAt',
       'users.id as payerId',
       'users.displayName as payerName',
-      sql<
-        string[]
-      >`array(select invoice_id from payment_allocations where payment_id = payments.id)`.as(
+      sql<string[]>`array(select invoice_id from checkout_items where payment_id = payments.id)`.as(
         'invoiceIds',
       ),
     ])
@@ -92,40 +106,18 @@ export function listOpenPayments(db: Database, invoiceIds: string[]): Promise<Op
     .execute();
 }
 
-export async function updatePaymentStatus(
-  transaction: Transaction,
-  paymentId: string,
-  status: PaymentStatus,
-): Promise<void> {
-  await transaction.updateTable('payments').set({ status }).where('id', '=', paymentId).execute();
-}
-
 /** Returns undefined, and changes nothing, unless the payment has one of `currentStatuses`. */
 export function transitionPayment(
   transaction: Transaction,
   paymentId: string,
   currentStatuses: PaymentStatus[],
-  status: PaymentStatus,
+  changes: Pick<PaymentRow, 'status' | 'paidOn'>,
 ): Promise<PaymentRow | undefined> {
   return transaction
     .updateTable('payments')
-    .set({ status })
+    .set(changes)
     .where('id', '=', paymentId)
     .where('status', 'in', currentStatuses)
     .returningAll()
     .executeTakeFirst();
-}
-
-export async function setRefundDue(
-  transaction: Transaction,
-  paymentId: string,
-  invoiceIds: string[],
-  refundDue: boolean,
-): Promise<void> {
-  await transaction
-    .updateTable('paymentAllocations')
-    .set({ refundDue })
-    .where('paymentId', '=', paymentId)
-    .where('invoiceId', '=', matchAny(invoiceIds))
-    .execute();
 }

@@ -1,17 +1,23 @@
 import * as z from 'zod';
 import { amountSchema, createLineSchema, idSchema } from '../../../common/schemas.js';
+import { positiveAmountSchema } from '../accounts/accounts.schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
 
 const RETURN_URL_MAX_LENGTH = 500;
 
-export const payInvoiceBodySchema = z.object({
+const checkoutFieldsSchema = z.object({
   returnUrl: createLineSchema(RETURN_URL_MAX_LENGTH)
     .optional()
     .meta({ description: 'Must start with one of RETURN_URL_PREFIXES' }),
 });
 
-export const payInvoicesBodySchema = z.object({
-  ...payInvoiceBodySchema.shape,
+export const payInvoiceBodySchema = checkoutFieldsSchema.extend({
+  amount: positiveAmountSchema
+    .optional()
+    .meta({ description: 'Less than amountDue only where the account allows part payments' }),
+});
+
+export const payInvoicesBodySchema = checkoutFieldsSchema.extend({
   invoiceIds: z
     .array(idSchema)
     .min(1)

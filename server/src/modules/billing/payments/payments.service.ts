@@ -6,8 +6,10 @@ import {
   NotFoundError,
   ValidationError,
 } from '../../../common/errors.js';
+import { sumAmounts, toCents } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
+import { assertPartPaymentsAllowed } from '../accounts/accounts.access.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
 import {
   assertAccountMember,
@@ -15,40 +17,43 @@ import {
   assertInvoiceVisible,
   isInvoiceVisible,
 } from '../invoices/invoices.access.js';
-import { listInvoicesById, lockInvoices, updateInvoices } from '../invoices/invoices.repository.js';
+import { listInvoicesById, lockInvoices } from '../invoices/invoices.repository.js';
+import { updateOpenStatus } from '../ledger/ledger.repository.js';
 import {
   getCheckout,
   insertCheckout,
-  listUnconfirmedAllocations,
+  listUnconfirmedItems,
   type CheckoutRow,
 } from './checkouts.repository.js';
 import type { CheckoutService, PayableCheckout } from './checkouts.service.js';
-import { createPaymentDetails } from './paymentDetails.js';
+import { createCheckoutItem, createPaymentDetails } from './paymentDetails.js';
 import {
-  insertPayment,
-  listAllocatedInvoiceIds,
+  insertOpenPayment,
+  listCheckoutInvoiceIds,
   listOpenPayments,
+  type CheckoutItem,
   type OpenPayment,
 } from './payments.repository.js';
 import type { CheckoutLink } from './payments.schemas.js';
 
 const CHECKOUT_LIFETIME_MS = 30 * MINUTE_MS;
 
-/** `invoiceIds` has no duplicates. */
-type PaymentRequest = { invoiceIds: string[]; returnUrl?: string };
+/** `invoiceIds` has no duplicates. `amount` is for a request with one invoice. */
+type PaymentRequest = { invoiceIds: string[]; returnUrl?: string; amount?: string };
 
 function assertSamePayment(
   openPayment: OpenPayment,
   user: AuthenticatedUser,
-  invoiceIds: string[],
+  items: CheckoutItem[],
 ): void {
   const hasSameInvoices =
-    openPayment.invoiceIds.length === invoiceIds.length &&
-    invoiceIds.every(id => openPayment.invoiceIds.includes(id));
-  if (openPayment.payerId !== user.id || !hasSameInvoices) {
+    openPayment.invoiceIds.length === items.length &&
+    items.every(item => openPayment.invoiceIds.includes(item.invoiceId));
+  const hasSameAmount = openPayment.amount === sumAmounts(items.map(item => item.amount));
+  if (openPayment.payerId !== user.id || !hasSameInvoices || !hasSameAmount) {
     throw new ConflictError(
       'payment_in_progress',
-      `Payment ${openPayment.id} is open for another payer or another set of invoices`,
+      `Payment ${openPayment.id} is open for another payer, amount or set of invoices`,
       {
         payerName: openPayment.payerName,
       },
@@ -71,9 +76,7 @@ export class PaymentService {
     // The payment is committed before the provider is called, so that an early webhook finds it.
     const checkout = await this.dependencies.db
       .transaction()
-      .execute(transaction =>
-        this.findOrCreatePayment(transaction, user, request.invoiceIds, returnUrl),
-      );
+      .execute(transaction => this.findOrCreatePayment(transaction, user, request, returnUrl));
     const checkoutLink = await this.checkoutService.openCheckout(checkout);
     await this.assertNoEarlierCharge(request.invoiceIds);
     return checkoutLink;
@@ -107,7 +110,7 @@ export class PaymentService {
   private async findOrCreatePayment(
     transaction: Transaction,
     user: AuthenticatedUser,
-    invoiceIds: string[],
+    { invoiceIds, amount }: PaymentRequest,
     returnUrl: string,
   ): Promise<PayableCheckout> {
     const invoices = await lockInvoices(transaction, invoiceIds);
@@ -116,25 +119,29 @@ export class PaymentService {
       assertInvoiceVisible(user, invoiceId, invoice);
       assertAccountMember(user, invoice);
       assertInvoiceOpen(invoice);
+      if (amount && toCents(amount) < toCents(invoice.amountDue)) {
+        await assertPartPaymentsAllowed(transaction, invoice.billingAccountId);
+      }
     }
+    const items = invoices.map(invoice => createCheckoutItem(invoice, amount));
 
     const hasPendingInvoice = invoices.some(invoice => invoice.status === 'pending');
     const [openPayment] = hasPendingInvoice ? await listOpenPayments(transaction, invoiceIds) : [];
     if (openPayment) {
-      assertSamePayment(openPayment, user, invoiceIds);
+      assertSamePayment(openPayment, user, items);
       return getCheckout(transaction, openPayment.id);
     }
 
     const now = this.dependencies.clock.now();
-    const details = createPaymentDetails(invoices);
-    const paymentId = await insertPayment(
+    const details = createPaymentDetails(invoices, items);
+    const paymentId = await insertOpenPayment(
       transaction,
-      { ...details, method: 'online', status: 'open', createdBy: user.id, createdAt: now },
-      invoices,
+      { ...details, createdBy: user.id, createdAt: now },
+      items,
     );
     const expiresAt = addMilliseconds(now, CHECKOUT_LIFETIME_MS);
     await insertCheckout(transaction, { paymentId, returnUrl, expiresAt, nextCheckAt: now });
-    await updateInvoices(transaction, invoiceIds, { status: 'pending' });
+    await updateOpenStatus(transaction, invoiceIds, 'pending');
     await this.notifier.publishChange(transaction, invoices);
     return { ...details, paymentId, returnUrl, expiresAt, checkoutUrl: null };
   }
@@ -145,11 +152,11 @@ export class PaymentService {
    */
   private async assertNoEarlierCharge(invoiceIds: string[]): Promise<void> {
     const { db } = this.dependencies;
-    const allocations = await listUnconfirmedAllocations(db, invoiceIds);
-    if (allocations.length === 0) {
+    const items = await listUnconfirmedItems(db, invoiceIds);
+    if (items.length === 0) {
       return;
     }
-    const paymentIds = [...new Set(allocations.map(allocation => allocation.paymentId))];
+    const paymentIds = [...new Set(items.map(item => item.paymentId))];
     await Promise.all(
       paymentIds.map(async id => this.checkoutService.cancelCheckout(await getCheckout(db, id))),
     );
@@ -158,7 +165,7 @@ export class PaymentService {
 
   private async getOwnCheckout(user: AuthenticatedUser, paymentId: string): Promise<CheckoutRow> {
     const { db } = this.dependencies;
-    const invoices = await listInvoicesById(db, await listAllocatedInvoiceIds(db, paymentId));
+    const invoices = await listInvoicesById(db, await listCheckoutInvoiceIds(db, paymentId));
     if (!invoices.some(invoice => isInvoiceVisible(user, invoice))) {
       throw new NotFoundError('Payment', paymentId);
     }

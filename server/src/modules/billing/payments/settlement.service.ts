@@ -1,16 +1,17 @@
 import type { FinalCheckoutStatus } from '../../../adapters/paymentProvider.js';
+import { getToday } from '../../../common/dates.js';
+import { sumAmounts } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { PaymentStatus } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
-import {
-  lockPaymentInvoices,
-  updateInvoices,
-  type InvoiceRow,
-} from '../invoices/invoices.repository.js';
+import { lockPaymentInvoices, type InvoiceRow } from '../invoices/invoices.repository.js';
+import { updateOpenStatus } from '../ledger/ledger.repository.js';
+import { listPaymentItems, type LedgerService } from '../ledger/ledger.service.js';
+import { postPayment } from '../ledger/postingRules.js';
 import { markReconciled } from './checkouts.repository.js';
-import { setRefundDue, transitionPayment, type PaymentRow } from './payments.repository.js';
+import { listCheckoutItems, transitionPayment, type PaymentRow } from './payments.repository.js';
 
 export type SettlementOptions = {
   /** The provider reported the status, so reconciliation of the checkout ends. */
@@ -31,6 +32,7 @@ function getIds(invoices: InvoiceRow[]): string[] {
 export class SettlementService {
   constructor(
     private readonly dependencies: Dependencies,
+    private readonly ledgerService: LedgerService,
     private readonly notifier: InvoiceNotifier,
   ) {}
 
@@ -48,7 +50,7 @@ export class SettlementService {
         transaction,
         paymentId,
         listReplaceableStatuses(status),
-        status,
+        { status, paidOn: status === 'succeeded' ? getToday(this.dependencies) : null },
       );
       if (!payment) {
         if (isNewlyReconciled) {
@@ -68,13 +70,13 @@ export class SettlementService {
       if (status === 'succeeded') {
         await this.applySuccess(transaction, payment, invoices);
       } else if (status === 'declined') {
-        await updateInvoices(transaction, pendingIds, { status: 'failed' });
+        await updateOpenStatus(transaction, pendingIds, 'failed');
         await this.notifier.notifyPayer(transaction, 'declined', pendingIds, payment.createdBy);
       } else if (isPayerRequest) {
-        await updateInvoices(transaction, pendingIds, { status: 'unpaid' });
+        await updateOpenStatus(transaction, pendingIds, 'unpaid');
         await this.notifier.publishChange(transaction, invoices);
       } else {
-        await updateInvoices(transaction, pendingIds, { status: 'unpaid' });
+        await updateOpenStatus(transaction, pendingIds, 'unpaid');
         await this.notifier.notifyPayer(
           transaction,
           `payment_${status}`,
@@ -90,21 +92,27 @@ export class SettlementService {
     payment: PaymentRow,
     invoices: InvoiceRow[],
   ): Promise<void> {
-    const openIds = getIds(invoices.filter(invoice => invoice.closedAt === null));
-    const closedIds = getIds(invoices.filter(invoice => invoice.closedAt !== null));
+    const checkoutItems = await listCheckoutItems(transaction, payment.id);
+    const posting = {
+      accountIds: invoices.map(invoice => invoice.billingAccountId),
+      actorId: payment.createdBy,
+    };
+    const result = await this.ledgerService.postEntries(transaction, posting, ledger => {
+      const items = checkoutItems.filter(item => ledger.hasInvoice(item.invoiceId));
+      const amount = sumAmounts(items.map(item => item.amount));
+      postPayment(ledger, { paymentId: payment.id, amount, items });
+    });
 
-    if (openIds.length > 0) {
-      await updateInvoices(transaction, openIds, {
-        status: 'paid',
-        closedAt: this.dependencies.clock.now(),
-        paymentReference: payment.reference,
-      });
-      await this.notifier.notifyMembers(transaction, 'paid', openIds);
+    const paidIds = listPaymentItems(result, payment.id, 'invoice').map(item => item.invoiceId);
+    const overpaidIds = listPaymentItems(result, payment.id, 'refund_due').map(
+      item => item.invoiceId,
+    );
+    if (paidIds.length > 0) {
+      await this.notifier.notifyMembers(transaction, 'paid', paidIds);
     }
-    if (closedIds.length > 0) {
-      await setRefundDue(transaction, payment.id, closedIds, true);
-      await this.notifier.notifyManagers(transaction, 'refund_due', closedIds);
-      await this.notifier.notifyPayer(transaction, 'overpaid', closedIds, payment.createdBy);
+    if (overpaidIds.length > 0) {
+      await this.notifier.notifyManagers(transaction, 'refund_due', overpaidIds);
+      await this.notifier.notifyPayer(transaction, 'overpaid', overpaidIds, payment.createdBy);
     }
   }
 }

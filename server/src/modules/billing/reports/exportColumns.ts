@@ -36,7 +36,7 @@ export function listExportColumns({ section, today, timeZone }: ReportFilter): E
     { heading: 'Currency', getCell: row => row.currency },
     { heading: 'Amount', getCell: row => row.amount },
     { heading: 'Collected', getCell: row => (row.status === 'paid' ? row.amount : ZERO_AMOUNT) },
-    { heading: 'Outstanding', getCell: row => (row.closedAt ? ZERO_AMOUNT : row.amount) },
+    { heading: 'Outstanding', getCell: row => row.amountDue },
     { heading: 'Refund due', getCell: row => row.refundDueAmount },
     {
       heading: 'Paid on',

@@ -18,7 +18,9 @@ export type ReportFilter = Omit<BillingFilter, 'search'> & {
 
 type Condition = RawBuilder<boolean>;
 
-export const HAS_REFUND_DUE: Condition = sql`invoices.id in (select invoice_id from payment_allocations where refund_due)`;
+export const HAS_REFUND_DUE: Condition = sql`invoices.id in (
+  select invoice_id from allocations where purpose = 'refund_due' group by invoice_id having sum(amount) > 0
+)`;
 
 /** Finds an account by its name, its class or its whole `externalId`. */
 async function searchAccountIds(db: Database, section: Section, text: string): Promise<string[]> {

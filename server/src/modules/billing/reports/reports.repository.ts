@@ -9,6 +9,7 @@ import {
   type InvoiceSummary,
 } from '../invoices/invoices.repository.js';
 import type { InvoiceCursor } from '../invoices/invoices.schemas.js';
+import { INVOICE_REFUND_DUE } from '../ledger/balances.repository.js';
 import {
   HAS_REFUND_DUE,
   matchClosedInPeriod,
@@ -91,11 +92,6 @@ export function listExportRows(
   const { issueDate, number } = lastRow ?? { issueDate: '-infinity', number: '' };
   const sortKey = sql`issue_date, length(number), number`;
   const paymentMethod = sql<PaymentMethod | null>`(select method from payments where reference = payment_reference)`;
-  const refundDueAmount = sql<string>`(
-    select coalesce(sum(amount), 0.00) from payment_allocations
-    where invoice_id = invoices.id and refund_due
-  )`;
-
   return selectInvoiceSummaries(db)
     .leftJoin('classes', 'classes.id', 'classId')
     .select([
@@ -103,7 +99,7 @@ export function listExportRows(
       'classes.name as className',
       'externalId',
       paymentMethod.as('paymentMethod'),
-      refundDueAmount.as('refundDueAmount'),
+      INVOICE_REFUND_DUE.as('refundDueAmount'),
     ])
     .where(matchFilter(filter))
     .where(sql<boolean>`(${matchOpenInPeriod(filter)} or ${matchClosedInPeriod(filter)})`)
@@ -118,9 +114,11 @@ export function sumOpenAmounts(db: Database, filter: ReportFilter): Promise<Open
   return db
     .selectFrom('invoices')
     .select([
-      sql<string>`coalesce(sum(amount) filter (where not ${isOverdue}), 0.00)`.as('unpaidAmount'),
+      sql<string>`coalesce(sum(amount_due) filter (where not ${isOverdue}), 0.00)`.as(
+        'unpaidAmount',
+      ),
       sql<number>`count(*) filter (where not ${isOverdue})::integer`.as('unpaidCount'),
-      sql<string>`coalesce(sum(amount) filter (where ${isOverdue}), 0.00)`.as('overdueAmount'),
+      sql<string>`coalesce(sum(amount_due) filter (where ${isOverdue}), 0.00)`.as('overdueAmount'),
       sql<number>`count(*) filter (where ${isOverdue})::integer`.as('overdueCount'),
     ])
     .where('section', '=', filter.section)

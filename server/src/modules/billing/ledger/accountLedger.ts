@@ -1,0 +1,168 @@
+import { groupBy } from '../../../common/collections.js';
+import { toCents } from '../../../common/money.js';
+import type { AccountEntryKind } from '../../../database/schema.generated.js';
+import type {
+  AccountRecords,
+  Allocation,
+  Entry,
+  Funds,
+  LedgerInvoice,
+  Source,
+} from './ledger.types.js';
+
+const NO_RECORDS = { invoiceId: null, paymentId: null, creditNoteId: null, refundId: null };
+
+type NewEntry = Pick<Entry, 'kind' | 'cents'> & Partial<Omit<Entry, 'effectiveOn'>>;
+type Target = Pick<Allocation, 'purpose'> &
+  Partial<Pick<Allocation, 'invoiceId' | 'refundId' | 'isAppliedAtIssue'>>;
+
+export function sumCents(rows: { cents: bigint }[]): bigint {
+  return rows.reduce((sum, { cents }) => sum + cents, 0n);
+}
+
+export function getSourceId({ paymentId, creditNoteId }: Source): string {
+  return String(paymentId ?? creditNoteId);
+}
+
+function getLatestDate(date: string, otherDates: string[]): string {
+  return otherDates.reduce((latest, other) => (other > latest ? other : latest), date);
+}
+
+/** One account's ledger in memory. It derives every figure from the rows, and only appends to them. */
+export class AccountLedger {
+  readonly newEntries: Entry[] = [];
+  readonly newAllocations: Allocation[] = [];
+  /** The date of the new entries: the requested one, or the first that is not in a closed month. */
+  private readonly effectiveOn: string;
+
+  constructor(
+    readonly account: AccountRecords,
+    requestedDate: string,
+  ) {
+    this.effectiveOn = getLatestDate(requestedDate, [account.firstOpenDate ?? requestedDate]);
+  }
+
+  listEntries(...kinds: AccountEntryKind[]): Entry[] {
+    return [...this.account.entries, ...this.newEntries].filter(({ kind }) => kinds.includes(kind));
+  }
+
+  listAllocations(): Allocation[] {
+    return [...this.account.allocations, ...this.newAllocations];
+  }
+
+  listInvoiceAllocations(invoiceId: string): Allocation[] {
+    return this.listAllocations().filter(
+      allocation => allocation.purpose === 'invoice' && allocation.invoiceId === invoiceId,
+    );
+  }
+
+  hasInvoice(invoiceId: string): boolean {
+    return this.account.invoices.some(({ id }) => id === invoiceId);
+  }
+
+  getInvoice(invoiceId: string): LedgerInvoice {
+    const invoice = this.account.invoices.find(({ id }) => id === invoiceId);
+    if (!invoice) {
+      throw new RangeError(`Invoice ${invoiceId} is not on billing account ${this.account.id}`);
+    }
+    return invoice;
+  }
+
+  isVoid(invoiceId: string): boolean {
+    return this.listEntries('void').some(entry => entry.invoiceId === invoiceId);
+  }
+
+  getCentsDue(invoiceId: string): bigint {
+    return this.isVoid(invoiceId)
+      ? 0n
+      : toCents(this.getInvoice(invoiceId).amount) -
+          sumCents(this.listInvoiceAllocations(invoiceId));
+  }
+
+  /** Lists the money without an allocation, oldest first. */
+  listCredit(): Funds[] {
+    const entriesBySource = groupBy(
+      this.listEntries('payment', 'payment_reversal', 'credit_note'),
+      getSourceId,
+    );
+    const allocationsBySource = groupBy(this.listAllocations(), getSourceId);
+    return [...entriesBySource]
+      .map(([sourceId, entries]) => {
+        const [{ paymentId, creditNoteId, invoiceId }] = entries;
+        const cents = -sumCents(entries) - sumCents(allocationsBySource.get(sourceId) ?? []);
+        return { paymentId, creditNoteId, invoiceId, cents, isRefundDue: false };
+      })
+      .filter(({ cents }) => cents > 0n);
+  }
+
+  /** Lists the money that should go back, oldest first. */
+  listRefundsDue(): Funds[] {
+    const allocations = this.listAllocations().filter(({ purpose }) => purpose === 'refund_due');
+    const groups = groupBy(
+      allocations,
+      allocation => `${getSourceId(allocation)} ${allocation.invoiceId}`,
+    );
+    return [...groups.values()]
+      .map(group => {
+        const [{ paymentId, creditNoteId, invoiceId }] = group;
+        return { paymentId, creditNoteId, invoiceId, cents: sumCents(group), isRefundDue: true };
+      })
+      .filter(({ cents }) => cents > 0n);
+  }
+
+  addEntry(entry: NewEntry): void {
+    this.newEntries.push({ ...NO_RECORDS, ...entry, effectiveOn: this.effectiveOn });
+  }
+
+  /** Moves up to `maxCents` of `funds` to `target`, and returns the amount that it moved. */
+  allocateFunds(funds: Funds, maxCents: bigint, target: Target): bigint {
+    const cents = funds.cents < maxCents ? funds.cents : maxCents;
+    if (cents === 0n) {
+      return 0n;
+    }
+    const { paymentId, creditNoteId, invoiceId } = funds;
+    const effectiveOn = this.getAllocationDate(funds, target.invoiceId ?? invoiceId);
+    const allocation = {
+      paymentId,
+      creditNoteId,
+      invoiceId,
+      effectiveOn,
+      refundId: null,
+      isAppliedAtIssue: false,
+    };
+    if (funds.isRefundDue) {
+      this.newAllocations.push({ ...allocation, purpose: 'refund_due', cents: -cents });
+    }
+    this.newAllocations.push({ ...allocation, ...target, cents });
+    return cents;
+  }
+
+  /** Appends the opposite of each allocation, dated no earlier than the allocation itself. */
+  undoAllocations(allocations: Allocation[]): void {
+    for (const allocation of allocations) {
+      const effectiveOn = getLatestDate(this.effectiveOn, [allocation.effectiveOn]);
+      this.newAllocations.push({ ...allocation, cents: -allocation.cents, effectiveOn });
+    }
+  }
+
+  /**
+   * A backdated entry cannot apply money before the money was free or the invoice was open.
+   * A report for a day in between would otherwise show a negative debt or a negative credit.
+   */
+  private getAllocationDate(source: Source, invoiceId: string | null): string {
+    const isOfSource = (row: Source): boolean => getSourceId(row) === getSourceId(source);
+    const corrections = this.listAllocations().filter(
+      row =>
+        row.cents < 0n &&
+        (isOfSource(row) || (row.purpose === 'invoice' && row.invoiceId === invoiceId)),
+    );
+    const earlierRows = [
+      ...this.listEntries('payment', 'credit_note').filter(isOfSource),
+      ...corrections,
+    ];
+    return getLatestDate(this.effectiveOn, [
+      ...earlierRows.map(row => row.effectiveOn),
+      ...(invoiceId ? [this.getInvoice(invoiceId).issueDate] : []),
+    ]);
+  }
+}
