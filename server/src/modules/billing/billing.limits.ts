@@ -8,6 +8,8 @@ export const BILLING_LIMITS = {
   measuredLineMaxDecimalCount: 6,
   measuredLineMaxQuantity: 999_999_999,
   measuredLineUnitMaxLength: 12,
+  /** An open invoice that is due more than this many days from today counts as due later. */
+  paymentHorizonDayCount: 30,
   paymentMaxInvoiceCount: 50,
 } as const;
 

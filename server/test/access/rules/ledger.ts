@@ -42,6 +42,7 @@ export const MANAGE_ACCOUNT = {
 
 export const LEDGER_RULES = {
   getAccountBalance: READ_ACCOUNT,
+  getStatementSummary: READ_ACCOUNT,
   listAccountEntries: {
     ...READ_ACCOUNT,
     containsRecord: (response, { invoice }) => response.text.includes(invoice.id),

@@ -61,12 +61,14 @@ function toOtherInvoice({
 
 export function toOpenPayment(
   { id, amount, payerId, payerName, invoiceIds, expiresAt }: OpenPayment,
+  pendingAmount: string,
   otherInvoices: InvoiceSummary[],
   user: AuthenticatedUser,
 ): InvoiceDetail['openPayment'] {
   const isOwn = payerId === user.id;
   return {
     id,
+    amount: pendingAmount,
     payerName,
     isOwn,
     total: isOwn ? { amount, invoiceCount: invoiceIds.length } : null,

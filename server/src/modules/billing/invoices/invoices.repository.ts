@@ -1,7 +1,9 @@
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { addDays } from '../../../common/dates.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { DB, Invoices } from '../../../database/schema.generated.js';
+import { BILLING_LIMITS } from '../billing.limits.js';
 import type { InvoiceLine, InvoiceTotals } from './invoices.schemas.js';
 
 export type InvoiceRow = Omit<Selectable<Invoices>, 'lines'> & {
@@ -83,6 +85,7 @@ export function sumOpenInvoices(
   billingAccountIds: string[],
   today: string,
 ): Promise<InvoiceTotals> {
+  const isDueLater = sql`due_date > ${addDays(today, BILLING_LIMITS.paymentHorizonDayCount)}`;
   return db
     .selectFrom('invoices')
     .select([
@@ -92,6 +95,14 @@ export function sumOpenInvoices(
         'overdueAmount',
       ),
       sql<number>`count(*) filter (where due_date < ${today})::integer`.as('overdueCount'),
+      sql<string>`coalesce(sum(amount_due) filter (where not ${isDueLater}), 0.00)`.as(
+        'dueSoonAmount',
+      ),
+      sql<number>`count(*) filter (where not ${isDueLater})::integer`.as('dueSoonCount'),
+      sql<string>`coalesce(sum(amount_due) filter (where ${isDueLater}), 0.00)`.as(
+        'dueLaterAmount',
+      ),
+      sql<number>`count(*) filter (where ${isDueLater})::integer`.as('dueLaterCount'),
       sql<number>`count(*) filter (where status = 'pending')::integer`.as('pendingCount'),
       sql<string | null>`min(due_date) filter (where due_date >= ${today})`.as('nextDueDate'),
     ])

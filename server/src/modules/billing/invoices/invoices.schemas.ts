@@ -81,8 +81,34 @@ const invoiceEventSchema = z
   .meta({ id: 'InvoiceEvent' });
 export type InvoiceEvent = z.infer<typeof invoiceEventSchema>;
 
+const invoicePaymentSchema = z
+  .object({
+    id: idSchema,
+    amount: amountSchema.meta({ description: "This invoice's share of the payment" }),
+    method: z.enum(['online', 'cash', 'bank_transfer']),
+    paidOn: dateSchema,
+    payerName: z.string().nullable(),
+    reference: z.string(),
+  })
+  .meta({ id: 'InvoicePayment' });
+
+const invoiceCreditNoteSchema = z
+  .object({
+    id: idSchema,
+    number: z.string(),
+    invoiceId: idSchema.meta({ description: 'The invoice that it was issued for' }),
+    amount: amountSchema,
+    appliedAmount: amountSchema.meta({
+      description: 'The part of amount that reduced this invoice',
+    }),
+    reason: z.string(),
+    issueDate: dateSchema,
+  })
+  .meta({ id: 'InvoiceCreditNote' });
+
 const openPaymentSchema = z.object({
   id: idSchema,
+  amount: amountSchema.meta({ description: "This invoice's share of the payment" }),
   payerName: z.string().nullable(),
   isOwn: z.boolean().meta({ description: 'The caller is the payer, and can continue or cancel' }),
   total: z.object({ amount: amountSchema, invoiceCount: z.int() }).nullable().meta({
@@ -101,6 +127,14 @@ export const invoiceDetailSchema = z
     ...invoiceSchema.shape,
     openPayment: openPaymentSchema.nullable(),
     paidBy: z.string().nullable().meta({ description: 'The name of the user who paid online' }),
+    payments: z
+      .array(invoicePaymentSchema)
+      .meta({ description: 'The payments that currently pay this invoice, oldest first' }),
+    creditNotes: z.array(invoiceCreditNoteSchema).meta({
+      description: 'Those issued for this invoice, and others whose credit reduced it. Oldest first',
+    }),
+    refundDueAmount: amountSchema,
+    allowsPartPayments: z.boolean(),
     paymentReviews: z
       .array(paymentReviewSchema)
       .optional()
@@ -116,6 +150,12 @@ export const invoiceTotalsSchema = z
     outstandingCount: z.int(),
     overdueAmount: amountSchema,
     overdueCount: z.int(),
+    dueSoonAmount: amountSchema.meta({
+      description: 'Overdue, or due within limits.paymentHorizonDayCount days',
+    }),
+    dueSoonCount: z.int(),
+    dueLaterAmount: amountSchema.meta({ description: 'outstandingAmount less dueSoonAmount' }),
+    dueLaterCount: z.int(),
     pendingCount: z.int(),
     nextDueDate: dateSchema
       .nullable()

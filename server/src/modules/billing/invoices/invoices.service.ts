@@ -4,12 +4,12 @@ import { decodeCursor, type Page } from '../../../common/pagination.js';
 import { StartupError } from '../../../common/startup.js';
 import type { Database } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
+import { findInvoiceDetail, type InvoiceDetailRow } from './invoiceDetails.repository.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
 import { toInvoice, toInvoicePage, toOpenPayment } from './invoices.mapper.js';
 import {
-  findInvoice,
   findInvoiceCurrency,
   listInvoiceSummaries,
   sumOpenInvoices,
@@ -40,15 +40,15 @@ async function flagUnconfirmedPayments(db: Database, invoices: Invoice[]): Promi
 async function findOpenPayment(
   db: Database,
   user: AuthenticatedUser,
-  invoiceId: string,
+  { id: invoiceId, pendingAmount }: InvoiceDetailRow,
 ): Promise<InvoiceDetail['openPayment']> {
   const [payment] = await listOpenPayments(db, [invoiceId]);
-  if (!payment) {
+  if (!payment || !pendingAmount) {
     return null;
   }
   const otherIds = payment.invoiceIds.filter(id => id !== invoiceId);
   const otherInvoices = otherIds.length > 0 ? await listInvoiceSummaries(db, otherIds) : [];
-  return toOpenPayment(payment, otherInvoices, user);
+  return toOpenPayment(payment, pendingAmount, otherInvoices, user);
 }
 
 export class InvoiceService {
@@ -95,24 +95,28 @@ export class InvoiceService {
   getInvoice(user: AuthenticatedUser, invoiceId: string): Promise<InvoiceDetail> {
     const snapshot = this.dependencies.db.transaction().setIsolationLevel('repeatable read');
     return snapshot.execute(async transaction => {
-      const row = await findInvoice(transaction, invoiceId);
+      const row = await findInvoiceDetail(transaction, invoiceId);
       assertInvoiceVisible(user, invoiceId, row);
 
       const history = await listInvoiceEvents(transaction, invoiceId);
       const unconfirmedItems =
         row.closedAt === null ? await listUnconfirmedItems(transaction, [invoiceId]) : [];
-      const success = history.find(
-        event => event.kind === 'payment_succeeded' && event.paymentRef === row.paymentReference,
+      const onlinePayment = row.payments.find(
+        ({ method, reference }) => method === 'online' && reference === row.paymentReference,
       );
       return {
         ...toInvoice(row, user, getToday(this.dependencies)),
         hasUnconfirmedPayment: unconfirmedItems.length > 0,
         openPayment:
-          row.status === 'pending' ? await findOpenPayment(transaction, user, invoiceId) : null,
+          row.status === 'pending' ? await findOpenPayment(transaction, user, row) : null,
         paymentReviews: isManager(user, row.section)
           ? await listOpenReviews(transaction, invoiceId)
           : undefined,
-        paidBy: success?.actorName ?? null,
+        paidBy: onlinePayment?.payerName ?? null,
+        payments: row.payments,
+        creditNotes: row.creditNotes,
+        refundDueAmount: row.refundDueAmount,
+        allowsPartPayments: row.allowsPartPayments,
         history,
       };
     });
