@@ -5,6 +5,7 @@ import { CONTRACT_RULES } from './rules/contracts.js';
 import { DOCUMENT_RULES } from './rules/documents.js';
 import { IMPORT_RULES } from './rules/imports.js';
 import { LEDGER_RULES } from './rules/ledger.js';
+import { RECEIVABLE_RULES } from './rules/receivables.js';
 import { LISTING_RULES } from './rules/listings.js';
 import { MEMBERSHIP_RULES } from './rules/memberships.js';
 import { PUBLICATION_RULES } from './rules/publications.js';
@@ -28,6 +29,7 @@ export const ACCESS_RULES = {
   ...DOCUMENT_RULES,
   ...IMPORT_RULES,
   ...LEDGER_RULES,
+  ...RECEIVABLE_RULES,
   ...LISTING_RULES,
   ...MEMBERSHIP_RULES,
   ...PUBLICATION_RULES,

@@ -5,6 +5,8 @@ import type { NotificationServices } from '../notifications/notifications.module
 import { CreditNoteService } from './accounts/creditNotes.service.js';
 import { ManagerActionRunner } from './accounts/managerActions.js';
 import { createPostingsRouter } from './accounts/postings.routes.js';
+import { createReceivablesRouter } from './accounts/receivables.routes.js';
+import { ReceivableService } from './accounts/receivables.service.js';
 import { RecordedPaymentService } from './accounts/recordedPayments.service.js';
 import { RefundService } from './accounts/refunds.service.js';
 import { createStatementsRouter } from './accounts/statements.routes.js';
@@ -12,6 +14,8 @@ import { StatementService } from './accounts/statements.service.js';
 import { createBatchesRouter } from './batches/batches.routes.js';
 import { InvoiceBatchService } from './batches/batches.service.js';
 import { createCollectionRouter } from './collection/collection.routes.js';
+import { createExtensionsRouter } from './collection/extensions.routes.js';
+import { DueDateExtensionService } from './collection/extensions.service.js';
 import { VoidingService } from './collection/voiding.service.js';
 import { createReminderJobs } from './collection/reminders.jobs.js';
 import { InvoiceReminderService } from './collection/reminders.service.js';
@@ -64,6 +68,8 @@ export function createBillingModule(
   );
   const refundService = new RefundService(dependencies, ledgerService, actionRunner, notifier);
   const statementService = new StatementService(dependencies);
+  const receivableService = new ReceivableService(dependencies, notifier);
+  const dueDateExtensionService = new DueDateExtensionService(dependencies, notifier);
   const voidingService = new VoidingService(
     dependencies,
     ledgerService,
@@ -92,6 +98,7 @@ export function createBillingModule(
     services: {
       checkoutService,
       creditNoteService,
+      dueDateExtensionService,
       invoiceCreationService,
       invoiceReminderService,
       invoiceService,
@@ -115,6 +122,8 @@ export function createBillingModule(
         refundService,
         invoiceReminderService,
       ),
+      createExtensionsRouter(middleware, dueDateExtensionService),
+      createReceivablesRouter(middleware, receivableService),
       createPostingsRouter(middleware, recordedPaymentService, creditNoteService, refundService),
       createStatementsRouter(middleware, statementService),
     ],

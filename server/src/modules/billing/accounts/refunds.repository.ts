@@ -35,3 +35,15 @@ export async function markRefundReversed(
 ): Promise<void> {
   await transaction.updateTable('refunds').set({ reversalReason }).where('id', '=', id).execute();
 }
+
+export function findRefund(
+  db: Database,
+  billingAccountId: string,
+  id: string,
+): Promise<Refund | undefined> {
+  return db
+    .selectFrom('refunds')
+    .select(REFUND_COLUMNS)
+    .where(eb => eb.and({ id, billingAccountId }))
+    .executeTakeFirst();
+}

@@ -8,20 +8,30 @@ export type BatchRow = Omit<InvoiceBatch, 'createdAt'> & { createdAt: Date };
 type BatchFilter = Omit<ListInvoiceBatchesQuery, 'cursor'> & { cursor: BatchCursor | undefined };
 
 const IS_OPEN = sql<boolean>`closed_at is null`;
-const IS_PAID = sql<boolean>`status = 'paid'`;
 const IS_VOID = sql<boolean>`status = 'void'`;
+const IS_CREDITED = sql<boolean>`(amount > 0 and credited_amount = amount)`;
+const IS_PAID = sql<boolean>`status = 'paid' and not ${IS_CREDITED}`;
+const PAID_AMOUNT = sql`amount - amount_due - credited_amount`;
+
+/** Selects by the rules of `findVoidConflict`, which the ledger checks again under its lock. */
+const IS_VOIDABLE = sql<boolean>`(
+  closed_at is null or amount > 0 and amount = (
+    select sum(allocations.amount) from allocations where invoice_id = invoices.id and is_applied_at_issue
+  )
+) and not exists (select from credit_notes where invoice_id = invoices.id)`;
 
 function countWhere(condition: RawBuilder<boolean>): RawBuilder<number> {
   return sql`count(*) filter (where ${condition})::integer`;
 }
 
-function sumAmountWhere(condition: RawBuilder<boolean>): RawBuilder<string> {
-  return sql`coalesce(sum(amount) filter (where ${condition}), 0.00)`;
+function sumWhere(amount: RawBuilder<unknown>, condition: RawBuilder<boolean>): RawBuilder<string> {
+  return sql`coalesce(sum(${amount}) filter (where ${condition}), 0.00)`;
 }
 
 function selectBatches(db: Database): SelectQueryBuilder<DB, 'invoiceBatches', BatchRow> {
   const firstInvoice = sql<BatchRow['firstInvoice']>`(
-    select json_build_object('id', id, 'number', number, 'title', title, 'dueDate', due_date)
+    select json_build_object('id', id, 'number', number, 'title', title,
+      'dueDate', coalesce(original_due_date, due_date))
     from invoices where number = totals.first_number
   )`;
 
@@ -36,17 +46,22 @@ function selectBatches(db: Database): SelectQueryBuilder<DB, 'invoiceBatches', B
           sql<number>`count(*)::integer`.as('invoiceCount'),
           sql<string>`sum(amount)`.as('totalAmount'),
           countWhere(IS_OPEN).as('unpaidCount'),
-          sumAmountWhere(IS_OPEN).as('unpaidAmount'),
+          sql<string>`sum(amount_due)`.as('unpaidAmount'),
+          countWhere(sql`${IS_OPEN} and ${PAID_AMOUNT} > 0`).as('partPaidCount'),
           countWhere(sql`status = 'pending'`).as('pendingCount'),
           countWhere(IS_PAID).as('paidCount'),
-          sumAmountWhere(IS_PAID).as('paidAmount'),
+          sumWhere(PAID_AMOUNT, sql`not ${IS_VOID}`).as('paidAmount'),
+          countWhere(IS_CREDITED).as('creditedCount'),
+          sql<string>`sum(credited_amount)`.as('creditedAmount'),
+          countWhere(IS_VOIDABLE).as('voidableCount'),
           countWhere(IS_VOID).as('voidCount'),
-          sumAmountWhere(IS_VOID).as('voidAmount'),
+          sumWhere(sql`amount`, IS_VOID).as('voidAmount'),
         ])
         .as('totals'),
     )
     .select(['id', 'section', 'kind', 'name', 'createdAt', 'invoiceCount', 'totalAmount'])
-    .select(['unpaidCount', 'unpaidAmount', 'pendingCount'])
+    .select(['unpaidCount', 'unpaidAmount', 'partPaidCount', 'pendingCount'])
+    .select(['creditedCount', 'creditedAmount', 'voidableCount'])
     .select(['paidCount', 'paidAmount', 'voidCount', 'voidAmount'])
     .select([
       firstInvoice.as('firstInvoice'),
@@ -83,7 +98,7 @@ export function listBatchPage(
     .execute();
 }
 
-export function listOpenBatchInvoices(
+export function listVoidableInvoices(
   db: Database,
   batchId: string,
 ): Promise<{ id: string; billingAccountId: string }[]> {
@@ -91,7 +106,7 @@ export function listOpenBatchInvoices(
     .selectFrom('invoices')
     .select(['id', 'billingAccountId'])
     .where('batchId', '=', batchId)
-    .where(IS_OPEN)
+    .where(IS_VOIDABLE)
     .execute();
 }
 

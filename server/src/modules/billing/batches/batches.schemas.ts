@@ -25,12 +25,23 @@ export const invoiceBatchSchema = z
       dueDate: dateSchema,
     }),
     invoiceCount: z.int(),
-    totalAmount: amountSchema,
-    unpaidCount: z.int().meta({ description: 'Includes overdue, pending and failed invoices' }),
-    unpaidAmount: amountSchema,
+    totalAmount: amountSchema.meta({
+      description: 'The sum of the unpaid, paid, credited and void amounts',
+    }),
+    unpaidCount: z
+      .int()
+      .meta({ description: 'Includes part-paid, overdue, pending and failed invoices' }),
+    unpaidAmount: amountSchema.meta({ description: 'What is still due' }),
+    partPaidCount: z.int(),
     pendingCount: z.int(),
     paidCount: z.int(),
-    paidAmount: amountSchema,
+    paidAmount: amountSchema.meta({ description: 'Includes part payments' }),
+    creditedCount: z.int().meta({ description: 'Invoices settled only by credit notes' }),
+    creditedAmount: amountSchema.meta({ description: 'Includes partly credited invoices' }),
+    voidableCount: z.int().meta({
+      description:
+        'Invoices without a credit note that are open, or paid only by credit applied at issue',
+    }),
     voidCount: z.int(),
     voidAmount: amountSchema,
   })

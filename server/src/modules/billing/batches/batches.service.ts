@@ -7,7 +7,7 @@ import type { VoidingService } from '../collection/voiding.service.js';
 import {
   findBatch,
   listBatchPage,
-  listOpenBatchInvoices,
+  listVoidableInvoices,
   type BatchRow,
 } from './batches.repository.js';
 import {
@@ -52,7 +52,7 @@ export class InvoiceBatchService {
     reason: string,
   ): Promise<VoidedInvoices> {
     const batch = await this.getBatch(user, batchId);
-    const invoices = await listOpenBatchInvoices(this.dependencies.db, batch.id);
+    const invoices = await listVoidableInvoices(this.dependencies.db, batch.id);
     return this.voidingService.voidInvoices(
       { section: batch.section, actorId: user.id, reason },
       invoices,

@@ -15,6 +15,7 @@ export type InvoiceMessageKind =
   | 'reversed'
   | 'due_soon'
   | 'overdue'
+  | 'extended'
   | 'refund_due'
   | 'refunded';
 
@@ -75,6 +76,10 @@ const EMAIL_TEXTS: Record<InvoiceMessageKind, { heading: string; introduction: s
     introduction:
       'The due date for the following has passed. If you have just paid, please ignore this reminder.',
   },
+  extended: {
+    heading: 'New due date',
+    introduction: 'We have changed the due date of the following.',
+  },
   refund_due: {
     heading: 'Refund due',
     introduction:
@@ -123,6 +128,7 @@ export function composeInvoiceMessage(
   config: Config,
   kind: InvoiceMessageKind,
   invoices: InvoiceGroup,
+  note?: string,
 ): InvoiceMessage {
   const [{ title, billingAccountName, currency }] = invoices;
   const { heading, introduction } = EMAIL_TEXTS[kind];
@@ -134,6 +140,7 @@ export function composeInvoiceMessage(
 
   const paragraphs = [
     introduction,
+    note,
     ...invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(invoice => describeInvoice(invoice, kind)),
     unlistedCount > 0 && `And ${unlistedCount} more.`,
     invoices.length > 1 && `Total: ${total}`,

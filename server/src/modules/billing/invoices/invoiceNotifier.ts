@@ -18,11 +18,13 @@ const NOTIFICATION_BATCH_SIZE = 1000;
 /** A user to notify about `invoice`. */
 type Recipient = { userId: string; invoice: InvoiceSummary };
 
-function getAccountAudience({ billingAccountId }: InvoiceSummary): PushAudience {
+type AccountScope = Pick<InvoiceSummary, 'billingAccountId' | 'section'>;
+
+function getAccountAudience({ billingAccountId }: AccountScope): PushAudience {
   return `account:${billingAccountId}`;
 }
 
-function getManagerAudience({ section }: InvoiceSummary): PushAudience {
+function getManagerAudience({ section }: AccountScope): PushAudience {
   return `managers:${section}`;
 }
 
@@ -40,9 +42,15 @@ export class InvoiceNotifier {
     transaction: Transaction,
     kind: InvoiceMessageKind,
     invoiceIds: string[],
+    note?: string,
   ): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
-    await this.notifyRecipients(transaction, kind, await this.listMembers(transaction, invoices));
+    await this.notifyRecipients(
+      transaction,
+      kind,
+      await this.listMembers(transaction, invoices),
+      note,
+    );
     // A notification already publishes its topic to its recipient.
     await this.broadcastChange(transaction, invoices.map(getManagerAudience));
   }
@@ -75,7 +83,7 @@ export class InvoiceNotifier {
   }
 
   /** For a change that needs no notification. */
-  publishChange(transaction: Transaction, invoices: InvoiceSummary[]): Promise<void> {
+  publishChange(transaction: Transaction, invoices: AccountScope[]): Promise<void> {
     return this.broadcastChange(transaction, [
       ...invoices.map(getAccountAudience),
       ...invoices.map(getManagerAudience),
@@ -97,14 +105,17 @@ export class InvoiceNotifier {
     transaction: Transaction,
     kind: InvoiceMessageKind,
     recipients: Recipient[],
+    note?: string,
   ): Promise<void> {
     const groups = groupBy(recipients, ({ userId, invoice }) => `${userId} ${invoice.section}`);
     for (const batch of splitIntoBatches([...groups.values()], NOTIFICATION_BATCH_SIZE)) {
       const notifications = batch.map(([first, ...others]) =>
-        this.composeNotification(first.userId, kind, [
-          first.invoice,
-          ...others.map(({ invoice }) => invoice),
-        ]),
+        this.composeNotification(
+          first.userId,
+          kind,
+          [first.invoice, ...others.map(({ invoice }) => invoice)],
+          note,
+        ),
       );
       await this.services.notificationService.createNotifications(transaction, notifications);
     }
@@ -114,6 +125,7 @@ export class InvoiceNotifier {
     userId: string,
     kind: InvoiceMessageKind,
     invoices: InvoiceGroup,
+    note?: string,
   ): NotificationDraft {
     return {
       userId,
@@ -122,7 +134,7 @@ export class InvoiceNotifier {
       topic: 'invoices',
       section: invoices[0].section,
       refId: invoices[0].id,
-      ...composeInvoiceMessage(this.dependencies.config, kind, invoices),
+      ...composeInvoiceMessage(this.dependencies.config, kind, invoices, note),
     };
   }
 

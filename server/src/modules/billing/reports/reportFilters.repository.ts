@@ -98,9 +98,14 @@ function matchFoundInvoices({ searchMatches }: ReportFilter): Condition {
   return sql`(number = any(${numbers}) or ${matchText(phrase)} or (${hasEveryTerm}))`;
 }
 
+function matchAccount({ billingAccountId }: ReportFilter): Condition {
+  return billingAccountId ? sql`billing_account_id = ${billingAccountId}` : sql`true`;
+}
+
 /** Applies every part of `filter` except its month. */
 export function matchFilter(filter: ReportFilter): Condition {
-  return sql`invoices.section = ${filter.section} and ${matchStatus(filter)} and ${matchFoundInvoices(filter)}`;
+  return sql`invoices.section = ${filter.section} and ${matchAccount(filter)}
+    and ${matchStatus(filter)} and ${matchFoundInvoices(filter)}`;
 }
 
 function getMonthBounds(month: string): Record<'start' | 'end', RawBuilder<unknown>> {

@@ -56,19 +56,21 @@ export async function listReportPage(
 ): Promise<InvoiceRow[]> {
   const isOpenStatus = filter.status === 'unpaid' || filter.status === 'overdue';
   const query = selectInvoices(db).where(matchFilter(filter));
-  let openQuery = query.where(matchOpenInPeriod(filter)).orderBy('dueDate').orderBy('invoices.id');
+  let openQuery = query
+    .where(matchOpenInPeriod(filter))
+    .orderBy(sql`due_date, length(number), number`);
   let closedQuery = query
     .where(matchClosedInPeriod(filter))
-    .orderBy('closedAt', 'desc')
-    .orderBy('invoices.id', 'desc');
+    .orderBy(sql`closed_at desc, length(number) desc, number desc`);
 
+  const lastNumber = sql`(select number from invoices where id = ${cursor?.id})`;
   if (cursor?.group === 'open') {
     openQuery = openQuery.where(
-      sql<boolean>`(due_date, invoices.id) > (${cursor.dueDate}, ${cursor.id})`,
+      sql<boolean>`(due_date, length(number), number) > (${cursor.dueDate}, length(${lastNumber}), ${lastNumber})`,
     );
   } else if (cursor?.group === 'closed') {
     closedQuery = closedQuery.where(
-      sql<boolean>`(closed_at, invoices.id) < (${cursor.closedAt}, ${cursor.id})`,
+      sql<boolean>`(closed_at, length(number), number) < (${cursor.closedAt}, length(${lastNumber}), ${lastNumber})`,
     );
   }
 

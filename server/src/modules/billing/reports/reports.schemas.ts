@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../../../common/pagination.js';
-import { amountSchema, billingSectionSchema, searchSchema } from '../../../common/schemas.js';
+import {
+  amountSchema,
+  billingSectionSchema,
+  idSchema,
+  searchSchema,
+} from '../../../common/schemas.js';
 
 export const billingPeriodSchema = z.object({
   section: billingSectionSchema,
@@ -18,6 +23,7 @@ export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 
 export const billingFilterSchema = z.object({
   ...billingPeriodSchema.shape,
+  billingAccountId: idSchema.optional(),
   status: z.enum(['overdue', 'unpaid', 'paid', 'refund_due', 'void']).optional(),
   search: searchSchema.optional().meta({
     description:
