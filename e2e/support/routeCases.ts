@@ -59,6 +59,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   InvoiceDetail: defineCase('parent', '/invoices/:id', 'Total', {
     list: '/invoices?status=unpaid',
   }),
+  Statement: defineCase('tenant', '/invoices', /^.* · Sofia Marin$/, { button: 'Statement' }),
   Billing: defineCase('manager', '/staff/school/billing', /% of .* invoiced$/),
   NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
   InvoiceBatches: defineCase('manager', '/staff/school/billing/batches', 'Spring term · 5B'),

@@ -51,6 +51,7 @@ export type StackParamList = {
   // Billing
   Invoices: undefined;
   InvoiceDetail: { invoiceId: string };
+  Statement: { accountId: string };
   Billing: { section: Section };
   NewInvoice: { section: BillingSection };
   InvoiceBatches: { section: BillingSection };

@@ -92,6 +92,11 @@ export class DistrictCalendar {
     return this.parseDate(value).format('D MMM YYYY');
   }
 
+  /** "15 Jan" */
+  formatDayAndMonth(value: string): string {
+    return this.parseDate(value).format('D MMM');
+  }
+
   /** "15 Jan", with the year when it is not the current one. */
   formatShortDate(value: string): string {
     const date = this.parseDate(value);

@@ -27,6 +27,14 @@ export function sumAmounts(amounts: string[]): string {
   return fromCents(amounts.map(toCents).reduce((sum, cents) => sum + cents, 0n));
 }
 
+export function subtractAmount(amount: string, subtrahend: string): string {
+  return fromCents(toCents(amount) - toCents(subtrahend));
+}
+
+export function isPositiveAmount(amount: string): boolean {
+  return toCents(amount) > 0n;
+}
+
 export function multiplyAmount(amount: string, factor: number): string {
   return fromCents(toCents(amount) * BigInt(factor));
 }

@@ -12,8 +12,11 @@ import { StaleDataBanner } from './StaleDataBanner';
 
 const ROW_BLOCK_HEIGHTS = [76, 76, 76, 76];
 
+type PagedQueryState = Omit<PagedQuery<unknown>, 'data'>;
+
 type PagedListProps<Item> = {
-  query: PagedQuery<Item>;
+  /** A screen can replace `data` with groups of the loaded records. */
+  query: PagedQueryState & { data: Item[] | undefined };
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
@@ -93,7 +96,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): React.JSX.Element | null {
+function NextPageStatus({ query }: { query: PagedQueryState }): React.JSX.Element | null {
   const { t } = useTranslation();
   const colors = useColors();
 

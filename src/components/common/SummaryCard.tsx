@@ -7,10 +7,14 @@ import { DecorativeCircles } from './DecorativeCircles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+type CardAction = { label: string; onPress: () => void };
+
 type SummaryCardProps = PropsWithChildren<{
   title: string;
   caption: string;
-  action?: { label: string; onPress: () => void };
+  action?: CardAction;
+  /** A secondary action beside the title. */
+  link?: CardAction;
 }>;
 
 /** The navy card at the top of a screen. `children` is its main figure. */
@@ -18,15 +22,26 @@ export function SummaryCard({
   title,
   caption,
   action,
+  link,
   children,
 }: SummaryCardProps): React.JSX.Element {
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <DecorativeCircles />
-      <AppText role="heading" variant="overline" color="mutedOnPrimary">
-        {title}
-      </AppText>
+      <View style={styles.header}>
+        <AppText role="heading" variant="overline" color="mutedOnPrimary" style={styles.title}>
+          {title}
+        </AppText>
+        {link && (
+          <Touchable onPress={() => link.onPress()} style={styles.link}>
+            <AppText variant="captionStrong" color="onPrimary">
+              {link.label}
+            </AppText>
+            <Icon icon={ChevronRight} color="onPrimary" size={16} />
+          </Touchable>
+        )}
+      </View>
       {children}
       <View style={styles.footer}>
         <AppText variant="caption" color="mutedOnPrimary" style={styles.caption}>
@@ -56,6 +71,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, zIndex: 1 },
+  title: { flex: 1 },
+  // The touch target extends beyond the title's line, so that the link adds no height.
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -spacing.lg },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

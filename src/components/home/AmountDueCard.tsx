@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { usePaymentHorizon } from '../../hooks/billing/invoices/usePaymentHorizon';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../types/billing';
-import { Amount, SummaryCard } from '../common';
+import { DueAmounts } from '../billing/invoices/DueAmounts';
+import { SummaryCard } from '../common';
 
 type AmountDueCardProps = {
   totals: InvoiceTotals;
@@ -12,8 +13,15 @@ type AmountDueCardProps = {
 export function AmountDueCard({ totals, onViewInvoices }: AmountDueCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { currency } = useServerConfig();
-  const { outstandingAmount, outstandingCount, overdueCount, nextDueDate } = totals;
+  const { dayCount } = usePaymentHorizon();
+  const { dueSoonCount, dueLaterCount, overdueCount, nextDueDate } = totals;
+
+  function getTitle(): string {
+    if (dueSoonCount > 0) {
+      return t('home.toPay', { count: dueSoonCount });
+    }
+    return dueLaterCount > 0 ? t('dueDates.nothingSoon', { dayCount }) : t('home.nothingToPay');
+  }
 
   function getCaption(): string {
     if (!nextDueDate) {
@@ -27,13 +35,11 @@ export function AmountDueCard({ totals, onViewInvoices }: AmountDueCardProps): R
 
   return (
     <SummaryCard
-      title={
-        outstandingCount > 0 ? t('home.toPay', { count: outstandingCount }) : t('home.nothingToPay')
-      }
+      title={getTitle()}
       caption={getCaption()}
       action={{ label: t('home.viewInvoices'), onPress: onViewInvoices }}
     >
-      <Amount amount={outstandingAmount} currency={currency} variant="display" color="onPrimary" />
+      <DueAmounts totals={totals} />
     </SummaryCard>
   );
 }

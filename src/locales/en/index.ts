@@ -20,6 +20,7 @@ import queue from './queue.json';
 import requests from './requests.json';
 import rooms from './rooms.json';
 import staff from './staff.json';
+import statements from './statements.json';
 import users from './users.json';
 
 export const translationBundles = [
@@ -45,6 +46,7 @@ export const translationBundles = [
   requests,
   rooms,
   staff,
+  statements,
   users,
 ];
 
@@ -70,4 +72,5 @@ export type Translations = typeof articles &
   typeof requests &
   typeof rooms &
   typeof staff &
+  typeof statements &
   typeof users;

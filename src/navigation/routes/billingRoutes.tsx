@@ -8,6 +8,7 @@ import { InvoiceDetailScreen } from '../../screens/billing/invoices/InvoiceDetai
 import { InvoicesScreen } from '../../screens/billing/invoices/InvoicesScreen';
 import { NewInvoiceScreen } from '../../screens/billing/issuing/NewInvoiceScreen';
 import { BillingScreen } from '../../screens/billing/reports/BillingScreen';
+import { StatementScreen } from '../../screens/billing/statements/StatementScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
@@ -15,6 +16,7 @@ import { Stack } from '../Stack';
 export const billingLinks: PathConfigMap<StackParamList> = {
   Invoices: 'invoices',
   InvoiceDetail: 'invoices/:invoiceId',
+  Statement: 'statements/:accountId',
   Billing: 'staff/:section/billing',
   NewInvoice: 'staff/:section/billing/new',
   InvoiceBatches: 'staff/:section/billing/batches',
@@ -28,6 +30,7 @@ export const billingScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
     <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="Statement" component={StatementScreen} getId={getRouteId} />
     <Stack.Screen name="Billing" component={BillingScreen} getId={getRouteId} />
     <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatches" component={InvoiceBatchesScreen} getId={getRouteId} />

@@ -1,14 +1,28 @@
 import type { Invoice, InvoiceTotals } from '../../types/billing';
 import { sumAmounts } from '../money';
 
-export function sumOpenInvoices(openInvoices: Invoice[], today: string): InvoiceTotals {
+export function sumAmountsDue(invoices: Invoice[]): string {
+  return sumAmounts(invoices.map(({ amountDue }) => amountDue));
+}
+
+export function sumOpenInvoices(
+  openInvoices: Invoice[],
+  today: string,
+  isDueLater: (invoice: Invoice) => boolean,
+): InvoiceTotals {
   const overdueInvoices = openInvoices.filter(({ dueDate }) => dueDate < today);
+  const dueSoonInvoices = openInvoices.filter(invoice => !isDueLater(invoice));
+  const dueLaterInvoices = openInvoices.filter(isDueLater);
   const dueDates = openInvoices.map(({ dueDate }) => dueDate).sort();
   return {
-    outstandingAmount: sumAmounts(openInvoices.map(({ amount }) => amount)),
+    outstandingAmount: sumAmountsDue(openInvoices),
     outstandingCount: openInvoices.length,
-    overdueAmount: sumAmounts(overdueInvoices.map(({ amount }) => amount)),
+    overdueAmount: sumAmountsDue(overdueInvoices),
     overdueCount: overdueInvoices.length,
+    dueSoonAmount: sumAmountsDue(dueSoonInvoices),
+    dueSoonCount: dueSoonInvoices.length,
+    dueLaterAmount: sumAmountsDue(dueLaterInvoices),
+    dueLaterCount: dueLaterInvoices.length,
     pendingCount: openInvoices.filter(({ status }) => status === 'pending').length,
     nextDueDate: dueDates.find(dueDate => dueDate >= today) ?? null,
   };

@@ -4,6 +4,9 @@ import type { Invoice, InvoiceDetail } from '../../types/billing';
 import type { DistrictCalendar } from '../dates';
 import { getAccountShortName } from '../memberships/memberships';
 import { joinDetails } from '../text';
+import { isCredited, isPartPaid } from './invoiceAmounts';
+
+export type DisplayStatus = Invoice['status'] | 'part_paid' | 'credited';
 
 export function isInvoiceOpen({ status }: Invoice): boolean {
   return status !== 'paid' && status !== 'void';
@@ -17,6 +20,15 @@ export function getCurrentStatus(
   return status === 'unpaid' && dueDate < calendar.getToday() ? 'overdue' : status;
 }
 
+/** "Overdue", "Pending" and "Failed" take precedence over "Part paid". */
+export function getDisplayStatus(invoice: Invoice, calendar: DistrictCalendar): DisplayStatus {
+  const status = getCurrentStatus(invoice, calendar);
+  if (status === 'unpaid' && isPartPaid(invoice)) {
+    return 'part_paid';
+  }
+  return isCredited(invoice) ? 'credited' : status;
+}
+
 /** "3 days overdue", "today" or "in 7 days" */
 export function describeTimeUntilDue(dueDate: string, calendar: DistrictCalendar): string {
   const dayCount = calendar.countDaysUntil(dueDate);
@@ -27,7 +39,8 @@ export function describeTimeUntilDue(dueDate: string, calendar: DistrictCalendar
 
 function describeInvoiceDate(invoice: Invoice, calendar: DistrictCalendar): string {
   if (invoice.paidAt) {
-    return t('invoices.paidOn', { date: calendar.formatShortDate(invoice.paidAt) });
+    const date = calendar.formatShortDate(invoice.paidAt);
+    return t(isCredited(invoice) ? 'invoices.creditedOn' : 'invoices.paidOn', { date });
   }
   if (invoice.status === 'void') {
     return t('invoices.nothingToPay');

@@ -32,6 +32,10 @@ function compareInvoices(left: Invoice, right: Invoice): number {
     : compareDates(getClosingDate(right), getClosingDate(left));
 }
 
+function compareNumbers({ number: left }: Invoice, { number: right }: Invoice): number {
+  return left.length - right.length || left.localeCompare(right);
+}
+
 export function createInvoiceFilter(
   { section, billingAccountId, status }: InvoiceFilter,
   calendar: DistrictCalendar,
@@ -74,6 +78,6 @@ export function createBillingFilter(
         [invoice.billingAccountName, invoice.className, invoice.number, invoice.title],
         search,
       ),
-    compareItems: compareInvoices,
+    compareItems: (left, right) => compareInvoices(left, right) || compareNumbers(left, right),
   };
 }

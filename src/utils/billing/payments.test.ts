@@ -4,6 +4,7 @@ import { describePendingPayment } from './payments';
 
 const calendar = new DistrictCalendar('Europe/Berlin');
 const ownPayment = {
+  amount: '1250.50',
   expiresAt: '2027-01-08T09:12:00Z',
   total: { amount: '1250.50', invoiceCount: 1 },
 };
@@ -22,6 +23,12 @@ it.each([
     'Daniel Weber started paying €1,250.50, and we have not received it yet. If it has not arrived by 10:12, the invoice can be paid again.',
   ],
   [
+    'the other parent, when it is a part payment',
+    { ...ownPayment, amount: '625.25', total: null, payerName: 'Daniel Weber' },
+    '09:00',
+    'Daniel Weber started paying €625.25, and we have not received it yet. If it has not arrived by 10:12, the invoice can be paid again.',
+  ],
+  [
     'the payer after its expiry',
     ownPayment,
     '09:12',
@@ -31,7 +38,7 @@ it.each([
     'a reader of a cached list',
     null,
     '09:00',
-    'A payment of €1,250.50 was started. Connect to the internet to see whether we have received it.',
+    'A payment was started. Connect to the internet to see whether we have received it.',
   ],
 ])('describes a pending payment to %s', (_reader, openPayment, utcTime, expectedText) => {
   const invoice = { amount: '1250.50', currency: 'EUR', openPayment };

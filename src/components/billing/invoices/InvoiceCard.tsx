@@ -1,9 +1,9 @@
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import type { Invoice } from '../../../types/billing';
-import { getCurrentStatus } from '../../../utils/billing/invoices';
+import { getDisplayStatus, isInvoiceOpen } from '../../../utils/billing/invoices';
 import { Amount, Card, IconTile, ListRow } from '../../common';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
-import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { InvoiceStatusBadges } from './InvoiceStatusBadges';
 
 type InvoiceCardProps = {
   invoice: Invoice;
@@ -18,8 +18,8 @@ export function InvoiceCard({
   subtitle,
   onPress,
 }: InvoiceCardProps): React.JSX.Element {
-  const { amount, currency } = invoice;
-  const status = getCurrentStatus(invoice, useCalendar());
+  const { amount, amountDue, currency } = invoice;
+  const status = getDisplayStatus(invoice, useCalendar());
   return (
     <Card onPress={onPress}>
       <ListRow
@@ -30,12 +30,12 @@ export function InvoiceCard({
         trailing={
           <>
             <Amount
-              amount={amount}
+              amount={isInvoiceOpen(invoice) ? amountDue : amount}
               currency={currency}
               variant="button"
               color={status === 'void' ? 'mutedText' : 'link'}
             />
-            <InvoiceStatusBadge status={status} />
+            <InvoiceStatusBadges invoice={invoice} />
           </>
         }
       />

@@ -2,8 +2,10 @@ import type { InvoiceDetail } from '../../../types/billing';
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { BankTransferCard } from '../payments/BankTransferCard';
 import { ClosedInvoiceSummary } from './ClosedInvoiceSummary';
+import { InvoiceCreditNoteList } from './InvoiceCreditNoteList';
 import { InvoiceHistory } from './InvoiceHistory';
 import { InvoiceLineList } from './InvoiceLineList';
+import { InvoicePaymentList } from './InvoicePaymentList';
 import { PayableInvoiceSummary } from './PayableInvoiceSummary';
 import { PendingInvoiceSummary } from './PendingInvoiceSummary';
 
@@ -14,6 +16,8 @@ export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Elem
     return (
       <>
         <ClosedInvoiceSummary invoice={invoice} />
+        <InvoicePaymentList invoice={invoice} />
+        <InvoiceCreditNoteList invoice={invoice} />
         <InvoiceHistory events={invoice.history} />
         <InvoiceLineList invoice={invoice} />
       </>
@@ -28,6 +32,8 @@ export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Elem
         <PayableInvoiceSummary invoice={invoice} />
       )}
       <BankTransferCard invoice={invoice} />
+      <InvoicePaymentList invoice={invoice} />
+      <InvoiceCreditNoteList invoice={invoice} />
       <InvoiceLineList invoice={invoice} />
       <InvoiceHistory events={invoice.history} />
     </>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { InvoiceStatus } from '../../../types/billing';
+import type { DisplayStatus } from '../../../utils/billing/invoices';
 import { Badge } from '../../common';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
 
-type InvoiceStatusBadgeProps = { status: InvoiceStatus };
+type InvoiceStatusBadgeProps = { status: DisplayStatus };
 
 export function InvoiceStatusBadge({ status }: InvoiceStatusBadgeProps): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,25 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHorizon';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../../types/billing';
 import { formatAmount } from '../../../utils/money';
-import { Amount, SummaryCard } from '../../common';
+import { SummaryCard } from '../../common';
+import { DueAmounts } from './DueAmounts';
 
 type OutstandingCardProps = {
   totals: InvoiceTotals;
   /** Set when `totals` covers only one of the member's accounts. */
   accountName: string | undefined;
   onPayAll: () => void;
+  /** Undefined for a user without an account. */
+  onOpenStatement: (() => void) | undefined;
 };
 
 export function OutstandingCard({
   totals,
   accountName,
   onPayAll,
+  onOpenStatement,
 }: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency, isOnlinePaymentEnabled } = useServerConfig();
   const isOnline = useIsOnline();
+  const { dayCount } = usePaymentHorizon();
   const payableCount = totals.outstandingCount - totals.pendingCount;
   const canPayAll = isOnline && isOnlinePaymentEnabled && payableCount > 1;
 
@@ -35,16 +41,14 @@ export function OutstandingCard({
 
   return (
     <SummaryCard
-      title={t('invoices.outstanding')}
+      title={
+        totals.dueLaterCount > 0 ? t('dueDates.soon', { dayCount }) : t('invoices.outstanding')
+      }
       caption={getCaption()}
       action={canPayAll ? { label: t('payments.payAll.action'), onPress: onPayAll } : undefined}
+      link={onOpenStatement && { label: t('statement.title'), onPress: onOpenStatement }}
     >
-      <Amount
-        amount={totals.outstandingAmount}
-        currency={currency}
-        variant="display"
-        color="onPrimary"
-      />
+      <DueAmounts totals={totals} />
     </SummaryCard>
   );
 }

@@ -1,22 +1,21 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCalendar } from '../../../hooks/common/useCalendar';
+import { spacing } from '../../../config/theme';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { Invoice } from '../../../types/billing';
-import { getCurrentStatus } from '../../../utils/billing/invoices';
 import { Amount, Banner, Card, Divider, Overline } from '../../common';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
-import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { InvoiceStatusBadges } from './InvoiceStatusBadges';
+import { SettlementProgress } from './SettlementProgress';
 
 type PayableInvoiceSummaryProps = { invoice: Invoice };
 
 /** The summary of an unpaid, overdue or failed invoice. */
 export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const calendar = useCalendar();
   const { isOnlinePaymentEnabled } = useServerConfig();
-  const { amount, currency, status } = invoice;
+  const { amountDue, currency, status } = invoice;
   const canPayOnline = isOnlinePaymentEnabled && invoice.membershipId !== null;
 
   return (
@@ -33,9 +32,12 @@ export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): 
         <View>
           <View style={styles.heading}>
             <Overline>{t('invoices.amountDue')}</Overline>
-            <InvoiceStatusBadge status={getCurrentStatus(invoice, calendar)} />
+            <View style={styles.badges}>
+              <InvoiceStatusBadges invoice={invoice} />
+            </View>
           </View>
-          <Amount amount={amount} currency={currency} variant="display" color="link" />
+          <Amount amount={amountDue} currency={currency} variant="display" color="link" />
+          <SettlementProgress invoice={invoice} />
         </View>
         <Divider />
         <InvoiceDetailRows invoice={invoice} />
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { describePendingPayment } from '../../../utils/billing/payments';
 import { AppText, Card, StatusCard } from '../../common';
 import { INVOICE_APPEARANCE } from './invoiceAppearance';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
+import { SettlementProgress } from './SettlementProgress';
 
 type PendingInvoiceSummaryProps = { invoice: InvoiceDetail };
 
@@ -25,6 +26,7 @@ export function PendingInvoiceSummary({ invoice }: PendingInvoiceSummaryProps): 
         </AppText>
       </StatusCard>
       <Card>
+        <SettlementProgress invoice={invoice} />
         <InvoiceDetailRows invoice={invoice} />
       </Card>
     </>

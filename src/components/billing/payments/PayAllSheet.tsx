@@ -1,14 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOpenInvoices } from '../../../hooks/billing/invoices/useInvoices';
 import { useInvoiceSelection } from '../../../hooks/billing/payments/useInvoiceSelection';
 import { usePayInvoices } from '../../../hooks/billing/payments/usePayment';
-import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceScope } from '../../../types/billing';
-import { describeOwnInvoice } from '../../../utils/billing/invoices';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import {
   Amount,
@@ -18,24 +15,30 @@ import {
   ChipGroup,
   Divider,
   ListRow,
-  OptionRow,
   QueryFallback,
 } from '../../common';
+import { InvoiceOptions } from './InvoiceOptions';
 import { PayButton } from './PayButton';
 
-type PayAllSheetProps = { scope: InvoiceScope; showsAccount: boolean; onDismiss: () => void };
+type PayAllSheetProps = {
+  scope: InvoiceScope;
+  showsAccount: boolean;
+  /** The link path that the checkout returns to. */
+  returnPath: string;
+  onDismiss: () => void;
+};
 
 export function PayAllSheet({
   scope,
   showsAccount,
+  returnPath,
   onDismiss,
 }: PayAllSheetProps): React.JSX.Element {
   const { t } = useTranslation();
-  const calendar = useCalendar();
   const { currency, limits } = useServerConfig();
   const limit = limits.paymentMaxInvoiceCount;
   const invoicesQuery = useOpenInvoices(scope, limit);
-  const payInvoices = usePayInvoices(scope.section);
+  const payInvoices = usePayInvoices(returnPath);
   const openInvoices = invoicesQuery.data?.items;
   const selection = useInvoiceSelection(openInvoices);
   const { selectedInvoices, total } = selection;
@@ -93,22 +96,7 @@ export function PayAllSheet({
           />
         </>
       )}
-      <View>
-        {selection.invoices.map(invoice => (
-          <OptionRow
-            key={invoice.id}
-            role="checkbox"
-            title={invoice.title}
-            subtitle={describeOwnInvoice(invoice, calendar, showsAccount)}
-            trailing={
-              <Amount amount={invoice.amount} currency={invoice.currency} variant="label" />
-            }
-            isClamped
-            isSelected={selectedIds.includes(invoice.id)}
-            onPress={() => selection.toggleInvoice(invoice.id)}
-          />
-        ))}
-      </View>
+      <InvoiceOptions selection={selection} showsAccount={showsAccount} />
       {openInvoices?.some(invoice => invoice.status === 'pending') && (
         <AppText variant="caption" color="mutedText">
           {t('payments.payAll.pendingHint')}

@@ -10,6 +10,8 @@ type PayButtonProps = {
   isDisabled?: boolean;
   isLoading: boolean;
   onPress: () => void;
+  /** Adds "Other ways to pay" in place of the hint, while the app is online. */
+  onOpenOtherWays?: () => void;
 };
 
 export function PayButton({
@@ -18,6 +20,7 @@ export function PayButton({
   isDisabled = false,
   isLoading,
   onPress,
+  onOpenOtherWays,
 }: PayButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -32,9 +35,18 @@ export function PayButton({
         isLoading={isLoading}
         onPress={onPress}
       />
-      <AppText variant="caption" color="mutedText" align="center">
-        {t(isOnline ? 'payments.browserHint' : 'payments.offlineHint')}
-      </AppText>
+      {isOnline && onOpenOtherWays ? (
+        <Button
+          variant="text"
+          label={t('payments.otherWays')}
+          isDisabled={isLoading}
+          onPress={onOpenOtherWays}
+        />
+      ) : (
+        <AppText variant="caption" color="mutedText" align="center">
+          {t(isOnline ? 'payments.browserHint' : 'payments.offlineHint')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -3,7 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import type { InvoiceDetail } from '../../../types/billing';
-import { formatAmount } from '../../../utils/money';
+import { describeRefundDue } from '../../../utils/billing/payments';
+import { formatAmount, isPositiveAmount } from '../../../utils/money';
 import { Banner } from '../../common';
 
 type PaymentNoticeProps = { invoice: InvoiceDetail };
@@ -11,8 +12,7 @@ type PaymentNoticeProps = { invoice: InvoiceDetail };
 /** Explains an earlier payment whose outcome the invoice's status does not show, if there is one. */
 export function PaymentNotice({ invoice }: PaymentNoticeProps): React.JSX.Element | null {
   const { t } = useTranslation();
-  const { amount, currency, history, status } = invoice;
-  const refundDueEvent = history.find(event => event.refundDue);
+  const { currency, history, refundDueAmount, status } = invoice;
 
   if (invoice.hasUnconfirmedPayment) {
     return (
@@ -24,15 +24,13 @@ export function PaymentNotice({ invoice }: PaymentNoticeProps): React.JSX.Elemen
       />
     );
   }
-  if (refundDueEvent && invoice.membershipId !== null) {
+  if (isPositiveAmount(refundDueAmount) && invoice.membershipId !== null) {
     return (
       <Banner
         icon={Undo2}
         tone="warning"
-        title={t('payments.refundDueTitle', { amount: formatAmount(amount, currency) })}
-        message={t(`payments.refundDueMessage.${status === 'void' ? 'void' : 'paid'}`, {
-          name: refundDueEvent.actorName ?? t('common.someoneElse'),
-        })}
+        title={t('payments.refundDueTitle', { amount: formatAmount(refundDueAmount, currency) })}
+        message={describeRefundDue(invoice)}
       />
     );
   }

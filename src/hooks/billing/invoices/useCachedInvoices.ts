@@ -11,6 +11,7 @@ import { useCalendar } from '../../common/useCalendar';
 import { useIsOnline } from '../../common/useIsOnline';
 import type { CachedCopy } from '../../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../../common/usePagedQuery';
+import { usePaymentHorizon } from './usePaymentHorizon';
 import { INVOICES_TOPIC } from './useRefreshInvoices';
 
 export const INVOICE_LIST_KEY = [INVOICES_TOPIC, 'list'];
@@ -54,6 +55,7 @@ export function useNewestTotals(
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const calendar = useCalendar();
+  const { isDueLater } = usePaymentHorizon();
   const invoicesQuery = useUnfilteredInvoices(false);
   const { data: invoices = [] } = invoicesQuery;
   if (isOnline || !hasEveryOpenInvoice(invoicesQuery)) {
@@ -68,5 +70,6 @@ export function useNewestTotals(
     return serverTotals.data;
   }
   const { isListed } = createInvoiceFilter(scope, calendar);
-  return sumOpenInvoices(invoices.filter(isListed).filter(isInvoiceOpen), calendar.getToday());
+  const openInvoices = invoices.filter(isListed).filter(isInvoiceOpen);
+  return sumOpenInvoices(openInvoices, calendar.getToday(), isDueLater);
 }

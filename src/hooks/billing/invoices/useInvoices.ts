@@ -72,9 +72,19 @@ export function useInvoiceTotals(scope: InvoiceScope): InvoiceTotals | undefined
 }
 
 /** A list holds an invoice without its history and payment details. */
+const UNLISTED_FIELDS: Omit<InvoiceDetail, keyof Invoice> = {
+  openPayment: null,
+  paidBy: null,
+  payments: [],
+  creditNotes: [],
+  refundDueAmount: '0.00',
+  allowsPartPayments: false,
+  history: [],
+};
+
 function findListedInvoice(queryClient: QueryClient, invoiceId: string): CachedCopy<InvoiceDetail> {
   const { data, dataUpdatedAt } = findNewestCopy<Invoice>(queryClient, INVOICES_TOPIC, invoiceId);
-  return { data: data && { ...data, openPayment: null, paidBy: null, history: [] }, dataUpdatedAt };
+  return { data: data && { ...data, ...UNLISTED_FIELDS }, dataUpdatedAt };
 }
 
 /**

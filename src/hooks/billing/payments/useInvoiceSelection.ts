@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { Section } from '../../../types/api';
 import type { Invoice } from '../../../types/billing';
-import { sumAmounts } from '../../../utils/money';
+import { sumAmountsDue } from '../../../utils/billing/invoiceTotals';
+import { usePaymentHorizon } from '../invoices/usePaymentHorizon';
 
-type InvoiceSelection = {
+export type InvoiceSelection = {
   /** `section`, and the others that have a payable invoice. One payment covers one section. */
   sections: Section[];
   section: Section | undefined;
@@ -12,20 +13,23 @@ type InvoiceSelection = {
   selectedInvoices: Invoice[];
   total: string;
   selectSection: (section: Section | undefined) => void;
-  toggleInvoice: (invoiceId: string) => void;
+  setSelected: (invoices: Invoice[], isSelected: boolean) => void;
 };
 
 /**
  * Chooses the invoices of one payment. Those that are payable when `openInvoices` first loads start
- * selected. Later ones do not, so the total never grows without the payer's action.
+ * selected, unless they are due later. New ones do not, so the total never grows without the payer's action.
  */
 export function useInvoiceSelection(openInvoices: Invoice[] | undefined): InvoiceSelection {
+  const { isDueLater } = usePaymentHorizon();
   const [section, selectSection] = useState<Section>();
   const [selectedIds, setSelectedIds] = useState<string[]>();
 
   const payableInvoices = openInvoices?.filter(invoice => invoice.status !== 'pending') ?? [];
   if (openInvoices && !selectedIds) {
-    setSelectedIds(payableInvoices.map(invoice => invoice.id));
+    setSelectedIds(
+      payableInvoices.filter(invoice => !isDueLater(invoice)).map(invoice => invoice.id),
+    );
   }
   if (!section && payableInvoices[0]) {
     selectSection(payableInvoices[0].section);
@@ -35,9 +39,10 @@ export function useInvoiceSelection(openInvoices: Invoice[] | undefined): Invoic
   const invoices = payableInvoices.filter(invoice => invoice.section === section);
   const selectedInvoices = invoices.filter(invoice => selectedIds?.includes(invoice.id));
 
-  function toggleInvoice(invoiceId: string): void {
+  function setSelected(changedInvoices: Invoice[], isSelected: boolean): void {
+    const changedIds = changedInvoices.map(invoice => invoice.id);
     setSelectedIds((ids = []) =>
-      ids.includes(invoiceId) ? ids.filter(id => id !== invoiceId) : [...ids, invoiceId],
+      isSelected ? [...ids, ...changedIds] : ids.filter(id => !changedIds.includes(id)),
     );
   }
 
@@ -46,8 +51,8 @@ export function useInvoiceSelection(openInvoices: Invoice[] | undefined): Invoic
     section,
     invoices,
     selectedInvoices,
-    total: sumAmounts(selectedInvoices.map(invoice => invoice.amount)),
+    total: sumAmountsDue(selectedInvoices),
     selectSection,
-    toggleInvoice,
+    setSelected,
   };
 }

@@ -7,31 +7,31 @@ import {
   payInvoice,
   payInvoices,
 } from '../../../services/billing/checkoutService';
-import type { Section } from '../../../types/api';
-import { getInvoiceListPath } from '../../../utils/billing/invoices';
-import { useSaveMutation } from '../../common/useWriteMutations';
+import { useSaveMutation, type SaveOptions } from '../../common/useWriteMutations';
 import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
-export function usePayInvoice(): UseMutationResult<void, Error, string> {
+/** Without an amount, the payment covers all that is due. */
+export function usePayInvoice(
+  invoiceId: string,
+  options?: SaveOptions<void>,
+): UseMutationResult<void, Error, { amount?: string }> {
   const { links } = usePlatform();
 
-  async function openCheckout(invoiceId: string): Promise<void> {
+  async function openCheckout({ amount }: { amount?: string }): Promise<void> {
     const returnUrl = `${links.prefix}invoices/${invoiceId}`;
-    const { checkoutUrl } = await payInvoice(invoiceId, { returnUrl });
+    const { checkoutUrl } = await payInvoice(invoiceId, { amount, returnUrl });
     await links.openUrl(checkoutUrl);
   }
 
-  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout, { showsErrorToast: true });
+  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout, options);
 }
 
-/** The checkout returns to the invoice list of `section`. */
-export function usePayInvoices(
-  section: Section | undefined,
-): UseMutationResult<void, Error, string[]> {
+/** The checkout returns to the link path `returnPath`. */
+export function usePayInvoices(returnPath: string): UseMutationResult<void, Error, string[]> {
   const { links } = usePlatform();
 
   async function openCheckout(invoiceIds: string[]): Promise<void> {
-    const returnUrl = links.prefix + getInvoiceListPath(section);
+    const returnUrl = links.prefix + returnPath;
     const { checkoutUrl } = await payInvoices({ invoiceIds, returnUrl });
     await links.openUrl(checkoutUrl);
   }

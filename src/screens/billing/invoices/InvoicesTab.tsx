@@ -6,14 +6,20 @@ import { InvoiceCard } from '../../../components/billing/invoices/InvoiceCard';
 import { InvoiceFilters } from '../../../components/billing/invoices/InvoiceFilters';
 import { OutstandingCard } from '../../../components/billing/invoices/OutstandingCard';
 import { PayAllSheet } from '../../../components/billing/payments/PayAllSheet';
+import { StatementAccountSheet } from '../../../components/billing/statements/StatementAccountSheet';
 import { EmptyState, PagedList } from '../../../components/common';
 import { useCurrentUser } from '../../../hooks/auth/useCurrentUser';
 import { useInvoices, useInvoiceTotals } from '../../../hooks/billing/invoices/useInvoices';
+import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHorizon';
 import { useRefreshInvoices } from '../../../hooks/billing/invoices/useRefreshInvoices';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import type { Section } from '../../../types/api';
-import type { InvoiceFilter } from '../../../types/billing';
-import { describeOwnInvoice, isInvoiceOpen } from '../../../utils/billing/invoices';
+import type { Invoice, InvoiceFilter } from '../../../types/billing';
+import {
+  describeOwnInvoice,
+  getInvoiceListPath,
+  isInvoiceOpen,
+} from '../../../utils/billing/invoices';
 import { getOwnAccounts } from '../../../utils/memberships/memberships';
 
 type InvoicesTabProps = {
@@ -28,6 +34,8 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const user = useCurrentUser();
   const [filter, setFilter] = useState<InvoiceFilter>({ section });
   const [isPayingAll, setIsPayingAll] = useState(false);
+  const [isChoosingStatement, setIsChoosingStatement] = useState(false);
+  const { isDueLater } = usePaymentHorizon();
   const scope = { section, billingAccountId: filter.billingAccountId };
   const invoicesQuery = useInvoices(filter);
   const totals = useInvoiceTotals(scope);
@@ -36,6 +44,22 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const selectedAccount = accounts.find(account => account.id === filter.billingAccountId);
   const showsAccount = accounts.length > 1;
   const statusKey = filter.status ?? 'all';
+
+  function openStatement(): void {
+    const account = showsAccount ? selectedAccount : accounts[0];
+    if (account) {
+      navigation.navigate('Statement', { accountId: account.id });
+    } else {
+      setIsChoosingStatement(true);
+    }
+  }
+
+  function getGroupTitle(invoice: Invoice): string {
+    if (!isInvoiceOpen(invoice)) {
+      return t('invoices.closedGroup');
+    }
+    return t(isDueLater(invoice) ? 'dueDates.later' : 'invoices.openGroup');
+  }
 
   return (
     <>
@@ -49,6 +73,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
                 totals={totals}
                 accountName={selectedAccount?.shortName}
                 onPayAll={() => setIsPayingAll(true)}
+                onOpenStatement={accounts.length > 0 ? openStatement : undefined}
               />
             )}
             <InvoiceFilters
@@ -59,9 +84,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
             />
           </>
         }
-        getGroupTitle={invoice =>
-          t(isInvoiceOpen(invoice) ? 'invoices.openGroup' : 'invoices.closedGroup')
-        }
+        getGroupTitle={getGroupTitle}
         renderItem={invoice => (
           <InvoiceCard
             invoice={invoice}
@@ -86,7 +109,14 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
         <PayAllSheet
           scope={scope}
           showsAccount={showsAccount}
+          returnPath={getInvoiceListPath(section)}
           onDismiss={() => setIsPayingAll(false)}
+        />
+      )}
+      {isChoosingStatement && (
+        <StatementAccountSheet
+          accounts={accounts}
+          onDismiss={() => setIsChoosingStatement(false)}
         />
       )}
     </>

@@ -1,0 +1,81 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePayInvoice } from '../../../hooks/billing/payments/usePayment';
+import { useCalendar } from '../../../hooks/common/useCalendar';
+import type { InvoiceDetail } from '../../../types/billing';
+import { validatePartAmount } from '../../../utils/billing/payments';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import {
+  formatAmount,
+  multiplyDecimals,
+  parseTypedAmount,
+  subtractAmount,
+} from '../../../utils/money';
+import { Banner, BottomSheet, FormTextField, ListRow } from '../../common';
+import { PayButton } from './PayButton';
+
+/** Two parents usually pay half each. */
+const SUGGESTED_SHARE = '0.5';
+
+type PartPaymentSheetProps = { invoice: InvoiceDetail; onDismiss: () => void };
+
+export function PartPaymentSheet({ invoice, onDismiss }: PartPaymentSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const calendar = useCalendar();
+  const { amountDue, currency, dueDate } = invoice;
+  const payInvoice = usePayInvoice(invoice.id);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { amountText: multiplyDecimals(amountDue, SUGGESTED_SHARE) },
+  });
+  const amountText = useWatch({ control, name: 'amountText' });
+  const amount = parseTypedAmount(amountText) ?? '0.00';
+  const isOverdue = dueDate < calendar.getToday();
+  const submitPayment = handleSubmit(() => payInvoice.mutate({ amount }, { onSuccess: onDismiss }));
+
+  function describeRemainder(): string | undefined {
+    if (validatePartAmount(amountText, invoice)) {
+      return undefined;
+    }
+    const remainder = formatAmount(subtractAmount(amountDue, amount), currency);
+    return amount === amountDue
+      ? t('payments.part.noRemainder')
+      : t('payments.part.remainder', { amount: remainder });
+  }
+
+  const footer = (
+    <>
+      {payInvoice.error && (
+        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(payInvoice.error)} />
+      )}
+      <PayButton
+        amount={amount}
+        currency={currency}
+        isLoading={payInvoice.isPending}
+        onPress={submitPayment}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet isVisible title={t('payments.otherWays')} footer={footer} onDismiss={onDismiss}>
+      <ListRow
+        title={t('payments.part.title')}
+        subtitle={t(isOverdue ? 'payments.part.overdueExplanation' : 'payments.part.explanation', {
+          amount: formatAmount(amountDue, currency),
+          date: calendar.formatShortDate(dueDate),
+        })}
+      />
+      <FormTextField
+        control={control}
+        name="amountText"
+        label={t('payments.part.amount', { currency })}
+        hint={describeRemainder()}
+        rules={{ isRequired: true, validate: text => validatePartAmount(text, invoice) }}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+    </BottomSheet>
+  );
+}
