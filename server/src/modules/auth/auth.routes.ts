@@ -17,6 +17,8 @@ export function createAuthRouter(
     '/auth/code/request',
     describeOperation({
       operationId: 'requestCode',
+      description:
+        'Returns 503 code_delivery_failed, and leaves the earlier code valid. A 429 with isUnlockKeySent is lifted by sending unlockKey here and to verifyCode',
       security: [],
       request: { body: describeJsonBody(requestCodeBodySchema) },
       responses: { 204: { description: 'A one-time code was sent; it replaces any earlier code' } },

@@ -53,7 +53,8 @@ export function createMessagesRouter(
     '/threads/:id/messages',
     describeOperation({
       operationId: 'sendMessage',
-      description: 'Answers 409 thread_closed when the thread has canSend false',
+      description:
+        'Marks nothing read. A repeated clientId returns the original before any validation. Returns 409 upload_expired, or thread_closed when the thread has canSend false',
       request: { params: idParamsSchema, body: describeJsonBody(sendMessageBodySchema) },
       responses: {
         201: describeCreationResponse(
@@ -141,7 +142,7 @@ export function createMessagesRouter(
     '/messages/:id/report',
     describeOperation({
       operationId: 'reportMessage',
-      description: "Idempotent. Answers 403 for the caller's own message",
+      description: "Idempotent. Returns 403 for the caller's own message",
       request: { params: idParamsSchema },
       responses: { 204: { description: "The section's managers can see the message" } },
     }),
@@ -174,7 +175,7 @@ export function createMessagesRouter(
     '/messages/:id/dismiss',
     describeOperation({
       operationId: 'dismissMessageReport',
-      description: "Answers 403 for the caller's own message",
+      description: "Returns 403 for the caller's own message",
       request: { params: idParamsSchema },
       responses: { 204: { description: 'The report is closed, and the message stays' } },
     }),

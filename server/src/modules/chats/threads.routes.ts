@@ -49,7 +49,8 @@ export function createThreadsRouter(
     '/threads',
     describeOperation({
       operationId: 'openThread',
-      description: 'Idempotent. The thread is listed only after its first message',
+      description:
+        'Idempotent. The thread is listed only after its first message. Only contactExpert opens an expert thread',
       request: { body: describeJsonBody(threadTargetSchema) },
       responses: { 200: describeJsonResponse("The caller's thread for the target", threadSchema) },
     }),

@@ -60,6 +60,7 @@ export function createDocumentsRouter(
     '/documents',
     describeOperation({
       operationId: 'createDocument',
+      description: 'Returns 422 with not_an_active_expert, and 503 signing_unavailable',
       request: { body: describeJsonBody(createDocumentBodySchema) },
       responses: { 201: describeCreationResponse('The document', signDocumentSchema) },
     }),
@@ -149,7 +150,8 @@ export function createDocumentsRouter(
     '/documents/:id/sign/code',
     describeOperation({
       operationId: 'requestSigningCode',
-      description: 'Answers 423 with retryAfterSeconds while signing is locked',
+      description:
+        'Returns 423 signing_locked with retryAfterSeconds, and 503 signing_unavailable or code_delivery_failed',
       request: { params: idParamsSchema, query: requestCodeQuerySchema },
       responses: { 200: describeJsonResponse('Where the code was sent', codeDeliverySchema) },
     }),
@@ -166,7 +168,7 @@ export function createDocumentsRouter(
     describeOperation({
       operationId: 'signDocument',
       description:
-        'Answers 423 with retryAfterSeconds from the third wrong code until the lock ends',
+        'Returns 422 with code_incorrect, or with code_expired, which is not counted. From the third wrong code until the lock ends, returns 423 signing_locked with retryAfterSeconds. Also returns 409 document_already_signed or document_already_declined, and 503 signing_unavailable',
       request: { params: idParamsSchema, body: describeJsonBody(signDocumentBodySchema) },
       responses: { 200: documentResponse },
     }),
@@ -183,6 +185,8 @@ export function createDocumentsRouter(
     '/documents/:id/decline',
     describeOperation({
       operationId: 'declineDocument',
+      description:
+        'Works while signing is locked. Returns 409 document_already_signed or document_already_declined, and 404 after a withdrawal',
       request: { params: idParamsSchema, body: describeJsonBody(declineDocumentBodySchema) },
       responses: { 200: documentResponse },
     }),
@@ -199,6 +203,8 @@ export function createDocumentsRouter(
     '/documents/:id/withdraw',
     describeOperation({
       operationId: 'withdrawDocument',
+      description:
+        'Returns 409 document_already_signed, document_already_declined or document_already_withdrawn',
       request: { params: idParamsSchema },
       responses: { 200: documentResponse },
     }),

@@ -51,6 +51,8 @@ export function createImportsRouter(
     '/imports',
     describeOperation({
       operationId: 'createImport',
+      description:
+        'The draft has no report until its columns and formats are chosen. Returns 413 file_too_large, and 422 for an unreadable file',
       request: { query: importTargetSchema, body: FILE_UPLOAD_BODY },
       responses: {
         201: describeJsonResponse(
@@ -165,6 +167,7 @@ export function createImportsRouter(
     '/imports/:id/commit',
     describeOperation({
       operationId: 'commitImport',
+      description: 'Returns 409 import_not_ready for row errors or an unanswered question',
       request: { params: idParamsSchema },
       responses: {
         202: describeJsonResponse(

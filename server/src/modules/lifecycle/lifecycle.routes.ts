@@ -20,6 +20,8 @@ export function createLifecycleRouter(
     '/auth/code/verify',
     describeOperation({
       operationId: 'verifyCode',
+      description:
+        "With guestToken, moves the guest's records to the user. Returns 422 with code_incorrect, last_attempt_incorrect, code_expired or unlock_key_invalid, and 429 too_many_attempts until a new code",
       security: [],
       request: { body: describeJsonBody(verifyCodeBodySchema) },
       responses: {
@@ -50,6 +52,7 @@ export function createLifecycleRouter(
     '/memberships/:id/revoke',
     describeOperation({
       operationId: 'revokeMembership',
+      description: 'Returns 409 membership_not_active',
       request: { params: idParamsSchema },
       responses: { 204: { description: "The membership is revoked from its user's next request" } },
     }),
@@ -66,7 +69,7 @@ export function createLifecycleRouter(
     '/me',
     describeOperation({
       operationId: 'deleteAccount',
-      description: 'Returns 409 "last_admin" to the only admin',
+      description: 'Returns 409 last_admin to the only admin',
       responses: {
         204: {
           description: 'Every session and membership has ended; payment records are retained',

@@ -51,6 +51,7 @@ export function createListingsRouter(
     '/listings',
     describeOperation({
       operationId: 'createListing',
+      description: 'The field adopts the case of one in use. Returns 409 listing_limit_reached',
       request: { body: describeJsonBody(createListingBodySchema) },
       responses: { 201: describeCreationResponse('The listing', listingSchema) },
     }),
@@ -155,6 +156,7 @@ export function createListingsRouter(
     '/listings/:id/restore',
     describeOperation({
       operationId: 'restoreListing',
+      description: 'Returns 409 listing_limit_reached',
       request: { params: idParamsSchema },
       responses: { 200: listingResponse },
     }),

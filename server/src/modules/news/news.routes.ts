@@ -31,6 +31,7 @@ export function createNewsRouter(
     '/news',
     describeOperation({
       operationId: 'listNews',
+      description: 'Returns 403 for a section that the caller cannot read',
       security: OPTIONAL_SECURITY,
       request: { query: listNewsQuerySchema },
       responses: {
@@ -48,6 +49,7 @@ export function createNewsRouter(
     '/news',
     describeOperation({
       operationId: 'publishNewsItem',
+      description: "A job notifies and emails an announcement's readers after the response",
       request: { body: describeJsonBody(createNewsBodySchema) },
       responses: { 201: describeCreationResponse('The published item', newsItemSchema) },
     }),
@@ -78,6 +80,7 @@ export function createNewsRouter(
     '/news/:id',
     describeOperation({
       operationId: 'updateNewsItem',
+      description: 'Sets editedAt, and renames its notifications without another alert',
       request: { params: idParamsSchema, body: describeJsonBody(updateNewsBodySchema) },
       responses: { 200: itemResponse },
     }),

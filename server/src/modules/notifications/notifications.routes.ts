@@ -30,6 +30,8 @@ export function createNotificationsRouter(
     '/push',
     describeOperation({
       operationId: 'pollPushMessage',
+      description:
+        'Without a cursor, returns one at once. With one, waits up to 25 seconds for a change. Returns 429 too_many_polls',
       request: { query: pollQuerySchema },
       responses: {
         200: describeJsonResponse(

@@ -13,7 +13,7 @@ export const pollQuerySchema = z.object({
     .string()
     .regex(/^[1-9]\d{0,17}:[1-9]\d{0,17}:([1-9]\d{0,17}(,[1-9]\d{0,17})*)?$/)
     .optional()
-    .meta({ description: 'From the previous response. Without it, the poll answers at once' }),
+    .meta({ description: 'From the previous response. Without it, the poll returns at once' }),
   waitSeconds: z.coerce
     .number()
     .int()

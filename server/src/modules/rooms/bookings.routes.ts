@@ -41,6 +41,8 @@ export function createBookingsRouter(
     '/bookings',
     describeOperation({
       operationId: 'createBooking',
+      description:
+        'Returns 409 booking_conflict or too_many_bookings, and 422 with booking_in_past, booking_too_far_ahead, booking_off_step, booking_too_short, booking_too_long or booking_outside_hours',
       request: { body: describeJsonBody(createBookingBodySchema) },
       responses: { 201: describeCreationResponse('The booking', bookingSchema) },
     }),
@@ -70,7 +72,7 @@ export function createBookingsRouter(
     '/bookings/:id/cancel',
     describeOperation({
       operationId: 'cancelBooking',
-      description: 'A repeated call changes nothing',
+      description: 'A repeated call changes nothing. Returns 409 booking_started',
       request: { params: idParamsSchema },
       responses: { 200: bookingResponse },
     }),

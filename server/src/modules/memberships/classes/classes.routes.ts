@@ -91,6 +91,7 @@ export function createClassesRouter(
     '/classes/:id',
     describeOperation({
       operationId: 'deleteClass',
+      description: 'Returns 409 class_not_empty',
       request: { params: idParamsSchema },
       responses: { 204: { description: 'The class had no students and is deleted' } },
     }),

@@ -94,6 +94,7 @@ export function createInvitationsRouter(
     '/invitations/:id/send',
     describeOperation({
       operationId: 'sendInvitation',
+      description: 'Returns 409 invitation_not_open',
       request: { params: idParamsSchema, body: describeJsonBody(sendInvitationBodySchema) },
       responses: { 204: { description: 'The email is queued' } },
     }),
@@ -111,6 +112,7 @@ export function createInvitationsRouter(
     '/invitations/:id/withdraw',
     describeOperation({
       operationId: 'withdrawInvitation',
+      description: 'Returns 409 invitation_not_open',
       request: { params: idParamsSchema },
       responses: { 204: { description: 'The code no longer works' } },
     }),

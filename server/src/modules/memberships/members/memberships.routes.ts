@@ -72,6 +72,8 @@ export function createMembershipsRouter(
     '/memberships/link',
     describeOperation({
       operationId: 'linkMembership',
+      description:
+        'Returns 422 with invitation_unknown, invitation_used, invitation_expired, invitation_withdrawn or membership_exists',
       request: { body: describeJsonBody(linkMembershipBodySchema) },
       responses: {
         201: describeJsonResponse(
@@ -125,6 +127,7 @@ export function createMembershipsRouter(
     '/memberships/:id/approve',
     describeOperation({
       operationId: 'approveMembership',
+      description: 'Returns 409 membership_not_pending',
       request: { params: idParamsSchema },
       responses: { 204: { description: 'The membership is active' } },
     }),
@@ -141,6 +144,7 @@ export function createMembershipsRouter(
     '/memberships/:id/reject',
     describeOperation({
       operationId: 'rejectMembership',
+      description: 'Returns 409 membership_not_pending',
       request: { params: idParamsSchema },
       responses: { 204: { description: 'The membership is revoked, with isRejected' } },
     }),

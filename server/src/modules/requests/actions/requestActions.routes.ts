@@ -46,7 +46,8 @@ export function createRequestActionsRouter(
     '/requests/:id/accept',
     describeOperation({
       operationId: 'acceptRequest',
-      description: 'Returns 409 with code pass_period_ended for a pass whose end has passed',
+      description:
+        'For staff. Returns 409 request_changed unless the status is new. Issues the pass, or returns 409 pass_period_ended after its end',
       request: { params: idParamsSchema },
       responses: { 200: requestResponse },
     }),
@@ -59,6 +60,8 @@ export function createRequestActionsRouter(
     '/requests/:id/start',
     describeOperation({
       operationId: 'startRequest',
+      description:
+        'For staff and the assignee. Returns 409 request_changed unless the status is accepted',
       request: { params: idParamsSchema },
       responses: { 200: requestResponse },
     }),
@@ -71,6 +74,8 @@ export function createRequestActionsRouter(
     '/requests/:id/complete',
     describeOperation({
       operationId: 'completeRequest',
+      description:
+        'For staff and the assignee. Returns 409 request_changed unless the status is in_progress',
       request: { params: idParamsSchema },
       responses: { 200: requestResponse },
     }),
@@ -83,6 +88,7 @@ export function createRequestActionsRouter(
     '/requests/:id/cancel',
     describeOperation({
       operationId: 'cancelRequest',
+      description: 'For the author. Returns 409 request_changed unless the status is new',
       request: { params: idParamsSchema },
       responses: { 200: requestResponse },
     }),
@@ -95,6 +101,8 @@ export function createRequestActionsRouter(
     '/requests/:id/reject',
     describeOperation({
       operationId: 'rejectRequest',
+      description:
+        'Revokes the pass. For staff. Returns 409 request_changed unless the status is new or accepted',
       request: { params: idParamsSchema, body: describeJsonBody(rejectRequestBodySchema) },
       responses: { 200: requestResponse },
     }),
@@ -112,6 +120,8 @@ export function createRequestActionsRouter(
     '/requests/:id/assign',
     describeOperation({
       operationId: 'assignRequest',
+      description:
+        'For staff, while the request is open. Returns 422 with not_assignable unless the assignee works in its section',
       request: { params: idParamsSchema, body: describeJsonBody(assignRequestBodySchema) },
       responses: { 200: requestResponse },
     }),
@@ -129,6 +139,8 @@ export function createRequestActionsRouter(
     '/requests/:id/comments',
     describeOperation({
       operationId: 'addRequestComment',
+      description:
+        'For the author, the assignee and staff, in any status. Returns 409 too_many_comments',
       request: { params: idParamsSchema, body: describeJsonBody(addCommentBodySchema) },
       responses: {
         200: describeCreationResponse('The request with the comment', requestDetailSchema),
@@ -149,6 +161,8 @@ export function createRequestActionsRouter(
     '/requests/:id/attachments',
     describeOperation({
       operationId: 'addRequestAttachment',
+      description:
+        'For staff, unless the request is rejected or cancelled. Returns 409 too_many_attachments or upload_expired',
       request: { params: idParamsSchema, body: describeJsonBody(addAttachmentBodySchema) },
       responses: { 200: requestResponse },
     }),
@@ -183,6 +197,7 @@ export function createRequestActionsRouter(
     '/requests/:id/revoke-pass',
     describeOperation({
       operationId: 'revokePass',
+      description: 'For staff. The request keeps its status',
       request: { params: idParamsSchema },
       responses: { 200: requestResponse },
     }),

@@ -41,6 +41,8 @@ export function createPassesRouter(
     '/passes/verify',
     describeOperation({
       operationId: 'verifyPass',
+      description:
+        "For executors and staff, within their sections. Of a plate's passes, returns the usable one that starts first, or else the one that ends last",
       request: { body: describeJsonBody(verifyPassBodySchema) },
       responses: {
         200: describeJsonResponse('The pass with this code or plate', passVerificationSchema),

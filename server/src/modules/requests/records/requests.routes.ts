@@ -46,6 +46,8 @@ export function createRequestsRouter(
     '/requests',
     describeOperation({
       operationId: 'createRequest',
+      description:
+        'A user with several accounts in the section must send billingAccountId. A repeated clientId returns the original before any validation. Returns 409 slot_taken for a cleaning, and upload_expired for an expired, attached or foreign upload',
       request: { body: describeJsonBody(createRequestBodySchema) },
       responses: {
         201: describeCreationResponse(
