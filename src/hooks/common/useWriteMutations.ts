@@ -7,7 +7,7 @@ import {
 import { showErrorToast } from '../../utils/toasts';
 import { useRefresh } from './useRefresh';
 
-export type DeleteMutation = UseMutationResult<void, Error, void>;
+export type DeleteMutation<Variables = void> = UseMutationResult<void, Error, Variables>;
 
 export type SaveOptions<Result> = {
   /** Caches the result under this key. The mutation then resolves without waiting for the refetch. */
@@ -45,10 +45,10 @@ export function useSaveMutation<Result, Variables = void>(
 }
 
 /** Does not wait for the refetch, so that the record's screen closes before it answers 404. */
-export function useDeleteMutation(
+export function useDeleteMutation<Variables = void>(
   topics: string[],
-  mutationFn: () => Promise<void>,
-): DeleteMutation {
+  mutationFn: (variables: Variables) => Promise<void>,
+): DeleteMutation<Variables> {
   const refreshQueries = useRefresh(topics);
   return useMutation({ mutationFn, onSettled: () => void refreshQueries() });
 }

@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import {
   createClass,
@@ -18,6 +12,7 @@ import { createClassFilter } from '../../utils/memberships/listFilters';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
+import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
 import { CLASSES_TOPIC, MEMBERSHIP_RELATED_TOPICS } from './useRefreshMemberships';
 
 export function useClasses(filter: ClassFilter = {}): PagedQuery<SchoolClass> {
@@ -57,11 +52,6 @@ export function useClassEditor(classId: string): RecordEditor<SchoolClass, Class
   });
 }
 
-/** Refetches only the lists, because the deleted class would answer 404. */
-export function useDeleteClass(classId: string): UseMutationResult<void, Error, void> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deleteClass(classId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [CLASSES_TOPIC, 'list'] }),
-  });
+export function useDeleteClass(classId: string): DeleteMutation {
+  return useDeleteMutation([CLASSES_TOPIC], () => deleteClass(classId));
 }

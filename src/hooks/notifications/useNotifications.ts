@@ -8,13 +8,14 @@ import {
   markNotificationsRead,
 } from '../../services/notifications/notificationService';
 import type { Notification } from '../../types/notifications';
-import { showErrorToast } from '../../utils/toasts';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
 import { useRefresh } from '../common/useRefresh';
+import { useSaveMutation } from '../common/useWriteMutations';
 import { HOME_TOPIC, useUnreadCount } from '../home/useHome';
 import { useUnreadReportIds } from '../requests/useUnreadReportIds';
 
 const NOTIFICATIONS_TOPIC = 'notifications';
+const NOTIFICATION_RELATED_TOPICS = [NOTIFICATIONS_TOPIC, HOME_TOPIC];
 
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery({
@@ -24,7 +25,7 @@ export function useNotifications(): PagedQuery<Notification> {
 }
 
 export function useRefreshNotifications(): () => Promise<unknown> {
-  return useRefresh([NOTIFICATIONS_TOPIC, HOME_TOPIC]);
+  return useRefresh(NOTIFICATION_RELATED_TOPICS);
 }
 
 /** Returns a function that opens a notification's record. Offline, the notification stays unread. */
@@ -41,10 +42,8 @@ export function useOpenNotification(): (link: NotificationLink) => void {
 }
 
 export function useMarkAllRead(): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: () => markNotificationsRead({}),
-    onSuccess: useRefreshNotifications(),
-    onError: error => showErrorToast(error),
+  return useSaveMutation(NOTIFICATION_RELATED_TOPICS, () => markNotificationsRead({}), {
+    showsErrorToast: true,
   });
 }
 

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { createRoom, getRoom, removeRoom, updateRoom } from '../../services/rooms/roomService';
 import type { Versioned } from '../../types/api';
@@ -7,7 +7,8 @@ import { hasErrorCode } from '../../utils/apiError';
 import { joinDetails } from '../../utils/text';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
-import { ROOMS_TOPIC, useRefreshRooms } from './useRooms';
+import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
+import { ROOMS_TOPIC } from './useRooms';
 
 /** Returns the number of bookings that prevented a change, or 0 for any other error. */
 export function countConflictingBookings(error: unknown): number {
@@ -55,10 +56,6 @@ export function useRoomEditor(
   });
 }
 
-export function useRemoveRoom(roomId: string): UseMutationResult<void, Error, RoomChangeOptions> {
-  const refreshRooms = useRefreshRooms();
-  return useMutation({
-    mutationFn: options => removeRoom(roomId, options),
-    onSettled: () => void refreshRooms(),
-  });
+export function useRemoveRoom(roomId: string): DeleteMutation<RoomChangeOptions> {
+  return useDeleteMutation([ROOMS_TOPIC], options => removeRoom(roomId, options));
 }
