@@ -29,10 +29,10 @@ test('a drag after a double tap moves the zoomed photo', async ({ page }) => {
   const getPhotoBox = () => getFirstPhoto(page).boundingBox();
   await page.mouse.dblclick(195, 422, { delay: 30 });
   await expect.poll(async () => (await getPhotoBox()).width).toBe(390 * 2.5);
-  const { x: centredX } = await getPhotoBox();
+  const { x: initialX } = await getPhotoBox();
 
   await dragLeft(page);
 
-  await expect.poll(async () => (await getPhotoBox()).x).toBeLessThan(centredX - 100);
+  await expect.poll(async () => (await getPhotoBox()).x).toBeLessThan(initialX - 100);
   await expect(page.getByText('Photo 1 of 2')).toBeVisible();
 });

@@ -30,7 +30,7 @@ test('invoice import', async ({ page }) => {
   await openImport(page, 'invoices');
   await saveScreenshot(page, 'import-start', 'Use your spreadsheet');
   await chooseCsvFile(page, 'Summer term.csv', ['Student ID;Title']);
-  await saveScreenshot(page, 'import-refused', 'We couldn’t read this file');
+  await saveScreenshot(page, 'import-rejected', 'We couldn’t read this file');
 
   await chooseCsvFile(page, 'Summer term.csv', [
     INVOICE_HEADER,

@@ -17,7 +17,7 @@ test('photo field', async ({ page }) => {
   await page.getByText('4 of 5 photos').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'photos-picked', '4 of 5 photos');
 
-  // The browser's resizer refuses a damaged file itself, so the server's refusal is written here.
+  // The browser's resizer rejects a damaged file itself, so the server's rejection is written here.
   const heldUploads = [];
   await page.route('**/uploads?*', route => heldUploads.push(route));
   await clickButton(page, 'Send report');
@@ -28,7 +28,7 @@ test('photo field', async ({ page }) => {
   const json = { status: 422, code: 'validation_failed', fieldErrors };
   await heldUploads[0].fulfill({ status: 422, json });
   await page.getByText(/^Photo 1: /).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'photos-refused', /^Photo 1: /);
+  await saveScreenshot(page, 'photos-rejected', /^Photo 1: /);
 });
 
 test('photo viewer', async ({ page }) => {

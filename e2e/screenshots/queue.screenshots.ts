@@ -9,7 +9,7 @@ import { sendText } from '../support/threads';
 const GREETING = 'Good morning. How can we help?';
 
 /** Lets the server process the next POST to `url`, and then takes the phone offline. */
-async function loseNextResponse(page: Page, url: string) {
+async function dropNextResponse(page: Page, url: string) {
   await page.route(
     url,
     async route => {
@@ -34,7 +34,7 @@ async function openOfficeThread(page: Page) {
 
 test('a message whose response was lost', async ({ page }) => {
   await openOfficeThread(page);
-  await loseNextResponse(page, '**/messages');
+  await dropNextResponse(page, '**/messages');
   await sendText(page, 'Mia is ill today.');
   await saveScreenshot(page, 'queue-message-unconfirmed', /^This may already have been delivered/);
   await clickButton(page, 'Discard');
@@ -70,7 +70,7 @@ test('a taxi order whose response was lost', async ({ page, context }) => {
   await clickButton(page, 'Taxi');
   await page.getByLabel('Pickup', { exact: true }).fill('Linden Court');
   await page.getByLabel('Drop-off', { exact: true }).fill('Technopark');
-  await loseNextResponse(page, '**/requests');
+  await dropNextResponse(page, '**/requests');
   await clickButton(page, 'Order taxi');
   await saveScreenshot(page, 'queue-request-unconfirmed', 'Not confirmed yet');
   await clickButton(page, 'Discard');

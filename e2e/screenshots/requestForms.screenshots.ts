@@ -86,7 +86,7 @@ test('apartment forms', async ({ page }) => {
   await saveScreenshot(page, 'form-problem', 'Plumbing');
 });
 
-test('a city report that is queued and then refused', async ({ page, context }) => {
+test('a city report that is queued and then rejected', async ({ page, context }) => {
   const user = await callFactory('createUser');
   await signIn(page, user.email);
   await selectTab(page, 'Requests');

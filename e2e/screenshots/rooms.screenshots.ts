@@ -29,7 +29,7 @@ test('booking a room', async ({ page }) => {
   await saveScreenshot(page, 'rooms-cancelled', 'Booking cancelled');
 });
 
-test('empty, refused and offline states', async ({ page, context }) => {
+test('empty, rejected and offline states', async ({ page, context }) => {
   const tenant = await callFactory('createOfficeTenant');
   await signIn(page, tenant.email);
   await page.goto('/bookings');
@@ -52,7 +52,7 @@ test('empty, refused and offline states', async ({ page, context }) => {
   await saveScreenshot(page, 'rooms-grid-offline', 'You need a connection to book a room.');
   await context.setOffline(false);
   await clickSlot(page, '14:30');
-  await saveScreenshot(page, 'rooms-grid-refused', /^That time is already booked/);
+  await saveScreenshot(page, 'rooms-grid-rejected', /^That time is already booked/);
 });
 
 test("a manager's rooms", async ({ page }) => {

@@ -7,14 +7,14 @@ import { saveScreenshot } from '../support/screenshots';
 import { scrollUpTo, sendText, signInWithHistory } from '../support/threads';
 
 const QUESTION = 'Hello, does invoice SCH-2027-0142 include lunches for February?';
-const ANSWER = 'Good morning. Yes, it covers 35 lunches, up to 26 February.';
+const REPLY_TEXT = 'Good morning. Yes, it covers 35 lunches, up to 26 February.';
 const LONG_PRESS = { delay: 700 };
 
 async function createConversation() {
   const { parent, manager, thread } = await createOfficeThread();
   const question = await postMessage(parent, thread, QUESTION);
   await callFactory('markThreadRead', { threadId: thread.id, userId: manager.id });
-  await postMessage(manager, thread, ANSWER);
+  await postMessage(manager, thread, REPLY_TEXT);
   return { parent, manager, thread, question };
 }
 
@@ -22,7 +22,7 @@ test('queued, failed and overlong messages', async ({ page, context }) => {
   const { parent, thread } = await createConversation();
   await signIn(page, parent.email);
   await page.goto(`/threads/${thread.id}`);
-  await page.getByText(ANSWER).waitFor();
+  await page.getByText(REPLY_TEXT).waitFor();
   await context.setOffline(true);
   await sendText(page, 'Thank you, I will pay it today.');
   await saveScreenshot(page, 'thread-offline', 'Queued');
@@ -119,7 +119,7 @@ test('a new message while the list is scrolled up', async ({ page }) => {
   await page.goto(`/threads/${thread.id}`);
   await page.waitForResponse('**/read');
   await scrollUpTo(page, 'Message 15');
-  await postMessage(manager, thread, ANSWER);
+  await postMessage(manager, thread, REPLY_TEXT);
   await getButton(page, /new message/).waitFor();
   await saveScreenshot(page, 'thread-scrolled', 'Administration');
 });

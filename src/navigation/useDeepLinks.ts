@@ -16,7 +16,7 @@ export function useDeepLinks(): LinkingOptions<StackParamList> {
       getInitialURL: () => links.consumeInitialUrl(),
       subscribe: openUrl =>
         links.subscribe(url => {
-          // A link proves nothing about a payment. It only makes the app ask the server.
+          // A link proves nothing about a payment. It only triggers a refetch.
           void queryClient.invalidateQueries();
           openUrl(url);
         }),

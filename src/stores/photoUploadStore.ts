@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import type { ApiError } from '../utils/apiError';
 
-/** `percent` is set once the photo is being sent, and `refusal` when the photo itself is invalid. */
-type PhotoUploadState = { percent?: number; refusal?: ApiError };
+/** `percent` is set once the photo is being sent, and `uploadError` when the photo itself is invalid. */
+type PhotoUploadState = { percent?: number; uploadError?: ApiError };
 
 /**
  * The upload of each photo, by its name. A picked photo has a unique name, which the offline

@@ -33,7 +33,7 @@ export type QueueItem<Kind extends QueueKind = QueueKind> = {
   retryProblem: ApiProblem | null;
   /** The version that the server may have under `clientId`: this one, or the one before an edit. */
   unconfirmedVersion: 'current' | 'earlier' | null;
-  /** A discarded item is never sent. It is stored until the server tells whether it has the item. */
+  /** A discarded item is never sent. It is stored until a lookup shows whether the server has it. */
   isDiscarded: boolean;
   /** The server's record, when the item failed because that record cannot be edited or cancelled. */
   savedRecordId: string | null;
@@ -52,7 +52,7 @@ export type QueueDraft<Kind extends QueueKind> = {
   kind: Kind;
   payload: QueueKinds[Kind]['payload'];
   photos?: LocalFile[];
-  /** The failed item that this draft is an edit of. It is kept if the draft is refused. */
+  /** The failed item that this draft is an edit of. It is kept if the draft is rejected. */
   replacedClientId?: string;
 };
 
@@ -66,7 +66,7 @@ export type Delivery = {
   record: QueueRecord;
 };
 
-/** A result that the user must be told of, on whichever screen they are. */
+/** A result that is shown to the user on any screen. */
 export type QueueNotice = Exclude<Delivery['outcome'], 'sent'> | 'failed' | 'unconfirmed';
 
 export type QueueSender<Kind extends QueueKind> = {
@@ -74,7 +74,7 @@ export type QueueSender<Kind extends QueueKind> = {
   topics: string[];
   /** Must be idempotent in `item.clientId`. Throw a QueueItemError to fail the item unsent. */
   sendItem(item: QueueItem<Kind>, photoUrls: string[]): Promise<Creation<QueueRecord<Kind>>>;
-  /** Asks the server for the record of an earlier attempt, and creates nothing. */
+  /** Fetches the record of an earlier attempt, and creates nothing. */
   findRecord(clientId: string): Promise<QueueRecord<Kind> | undefined>;
   /** Resolves to false when it is too late. Omitted for a kind that cannot be cancelled. */
   cancelRecord?(record: QueueRecord<Kind>): Promise<boolean>;

@@ -44,8 +44,8 @@ it.each([
   ['999.99', '1000.00', 99],
   ['1000.00', '1000.00', 100],
   ['0.00', '0.00', 0],
-])('calculates %s of %s as %i percent', (part, whole, expectedPercent) => {
-  expect(calculatePercent(part, whole)).toBe(expectedPercent);
+])('calculates %s of %s as %i percent', (partialAmount, totalAmount, expectedPercent) => {
+  expect(calculatePercent(partialAmount, totalAmount)).toBe(expectedPercent);
 });
 
 describe('multiplyDecimals', () => {

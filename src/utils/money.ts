@@ -47,9 +47,11 @@ export function multiplyDecimals(left: string, right: string): string {
   return fromCents((numerator + denominator / 2n) / denominator);
 }
 
-/** Rounds down, so that 100 means that nothing is missing. Returns 0 when `whole` is zero. */
-export function calculatePercent(part: string, whole: string): number {
-  return toCents(whole) === 0n ? 0 : Number((toCents(part) * 100n) / toCents(whole));
+/** Rounds down, so that 100 means that nothing is missing. Returns 0 when `totalAmount` is zero. */
+export function calculatePercent(partialAmount: string, totalAmount: string): number {
+  return toCents(totalAmount) === 0n
+    ? 0
+    : Number((toCents(partialAmount) * 100n) / toCents(totalAmount));
 }
 
 /**

@@ -11,8 +11,8 @@ const PHONE_DIGITS = /^(\+\d{7,15}|\d{9,15})$/;
 
 function getPhoneUrl(text: string): string | undefined {
   // "(0)" in an international number marks a digit that is not dialled.
-  const dialledText = text.startsWith('+') ? text.replace('(0)', '') : text;
-  const digits = dialledText.replace(/[^+\d]/g, '');
+  const phoneNumber = text.startsWith('+') ? text.replace('(0)', '') : text;
+  const digits = phoneNumber.replace(/[^+\d]/g, '');
   return PHONE_DIGITS.test(digits) ? `tel:${digits}` : undefined;
 }
 

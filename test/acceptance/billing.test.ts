@@ -42,7 +42,7 @@ describe('issuing', () => {
     expect(await screen.findByText('The total is too large.')).toBeOnTheScreen();
   });
 
-  it('issues the invoice after a refused total is corrected', async () => {
+  it('issues the invoice after a rejected total is corrected', async () => {
     const account = await callFactory('createBillingAccount', { name: generateName() });
     await renderAsManager('staff/school/billing/new');
     await chooseRecipient('Student', account.name);

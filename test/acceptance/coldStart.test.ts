@@ -32,7 +32,7 @@ function listRequestsExceptLongPoll() {
   return proxy.receivedRequests.filter(request => request !== 'GET /push').sort();
 }
 
-it('shows the cached Home before the server answers', async () => {
+it('shows the cached Home before the server responds', async () => {
   await startWithCachedHome();
 
   expect(await screen.findByText('€1,250.50')).toBeOnTheScreen();

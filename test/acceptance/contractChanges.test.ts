@@ -76,7 +76,7 @@ describe('a new contract', () => {
     expect(await screen.findByLabelText(`Last day: ${expectedEnd}`)).toBeOnTheScreen();
   });
 
-  it('says that nobody is notified before the tenant has joined', async () => {
+  it('shows that nobody is notified before the tenant has joined', async () => {
     const { account } = await createHousehold();
 
     await startContractFor(account.id);
@@ -84,7 +84,7 @@ describe('a new contract', () => {
     expect(await screen.findByText(/so nobody is notified/)).toBeOnTheScreen();
   });
 
-  it('says that a tenant who has joined is notified', async () => {
+  it('shows that a tenant who has joined is notified', async () => {
     const { billingAccountId } = await callFactory('createTenant');
 
     await startContractFor(billingAccountId);

@@ -80,7 +80,7 @@ describe('a tenant', () => {
     expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
   });
 
-  it('loses an open PDF whose contract moves to another tenant', async () => {
+  it('loses access to an open PDF whose contract moves to another tenant', async () => {
     const { tenancy, platform } = await renderOpenedPdf();
     const { contract } = tenancy;
     const { billingAccountId } = await callFactory('createTenant');

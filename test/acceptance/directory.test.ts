@@ -19,14 +19,14 @@ async function fetchBody(path) {
   return (await callApi(manager, 'GET', path)).body;
 }
 
-async function loseResponse(request, buttonName) {
+async function submitWithLostResponse(request, buttonName) {
   proxy.disconnectBeforeResponse(request);
   await pressButton(buttonName);
   await screen.findByText(/^The connection dropped/);
   proxy.isReachable = true;
 }
 
-async function saveIntoConflict() {
+async function saveAndDismissConflict() {
   await pressButton('Save');
   await pressButton('Check the form');
 }
@@ -55,7 +55,7 @@ describe('an edit that a colleague has preceded', () => {
   it('keeps the invitations of both parents', async () => {
     const student = await openStudentForm();
     await student.saveEmails(['father@example.org']);
-    await saveIntoConflict();
+    await saveAndDismissConflict();
 
     expect(await saveAndListInvitedEmails(student)).toEqual([
       'father@example.org',
@@ -66,9 +66,9 @@ describe('an edit that a colleague has preceded', () => {
   it('keeps every invitation through a second conflict', async () => {
     const student = await openStudentForm();
     await student.saveEmails(['father@example.org']);
-    await saveIntoConflict();
+    await saveAndDismissConflict();
     await student.saveEmails(['father@example.org', 'aunt@example.org']);
-    await saveIntoConflict();
+    await saveAndDismissConflict();
 
     expect(await saveAndListInvitedEmails(student)).toEqual([
       'aunt@example.org',
@@ -84,7 +84,7 @@ describe('an edit that a colleague has preceded', () => {
     await pressButton('Edit class');
     await fillField('Class name', '8D');
     await callApi(manager, 'PUT', `/classes/${id}`, { name, mentorId: mentor.id });
-    await saveIntoConflict();
+    await saveAndDismissConflict();
 
     await pressButton('Save');
 
@@ -98,7 +98,7 @@ describe('a create whose response is lost', () => {
     await renderPath('staff/school/classes');
     await pressButton('New class');
     await fillField('Class name', 'Robins 1');
-    await loseResponse('POST /classes', 'Add class');
+    await submitWithLostResponse('POST /classes', 'Add class');
 
     await fillField('Class name', 'Robins 2');
     await pressButton('Add class');
@@ -112,7 +112,7 @@ describe('a create whose response is lost', () => {
     await pressButton('New student');
     await fillField('Full name', 'Tove Lund');
     await fillField('Student ID', 'S-1');
-    await loseResponse('POST /billing-accounts', 'Add student');
+    await submitWithLostResponse('POST /billing-accounts', 'Add student');
 
     await fillField('Student ID', 'S-2');
     await pressButton('Add student');
@@ -127,7 +127,7 @@ describe('a create whose response is lost', () => {
     await renderPath(`staff/school/accounts/${id}`);
     await pressButton('Invite');
     await fillField(/^Email/, 'first@example.org');
-    await loseResponse('POST /invitations', 'Create invitation');
+    await submitWithLostResponse('POST /invitations', 'Create invitation');
 
     await fillField(/^Email/, 'second@example.org');
     await pressButton('Create invitation');

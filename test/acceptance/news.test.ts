@@ -68,7 +68,7 @@ it('opens an announcement from its notification', async () => {
 it.each([
   ['city', 'Open to all.'],
   ['office', 'No longer available'],
-])('answers a guest\'s link to a %s item with "%s"', async (itemSection, expectedText) => {
+])('opens a guest\'s link to a %s item and shows "%s"', async (itemSection, expectedText) => {
   const item = await createItem({ section: itemSection, body: 'Open to all.' });
 
   await renderApp({ guest: {}, initialUrl: `quadra://news/${item.id}` });
@@ -117,7 +117,7 @@ describe('after a lost response and a change to Announcement', () => {
     return title;
   }
 
-  it('says that nobody was notified', async () => {
+  it('shows that nobody was notified', async () => {
     await resubmitAsAnnouncement();
 
     expect(await screen.findByText(/published as news, so nobody was notified/)).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('after a lost response and a change to Announcement', () => {
 });
 
 describe('when a colleague has saved a new headline meanwhile', () => {
-  async function saveAfterColleague() {
+  async function saveAfterConcurrentEdit() {
     const item = await createItem();
     const path = `/news/${item.id}`;
     const { staff } = await renderAsStaff(`news/${item.id}/edit`);
@@ -154,13 +154,13 @@ describe('when a colleague has saved a new headline meanwhile', () => {
   }
 
   it('saves nothing yet', async () => {
-    const { getSavedItem, item } = await saveAfterColleague();
+    const { getSavedItem, item } = await saveAfterConcurrentEdit();
 
     expect(await getSavedItem()).toMatchObject({ title: 'Lift repairs', body: item.body });
   });
 
   it('keeps the typed text beside the new headline', async () => {
-    await saveAfterColleague();
+    await saveAfterConcurrentEdit();
 
     await pressButton('Check the form');
 
@@ -169,7 +169,7 @@ describe('when a colleague has saved a new headline meanwhile', () => {
   });
 
   it('keeps both changes on the next save', async () => {
-    const { getSavedItem } = await saveAfterColleague();
+    const { getSavedItem } = await saveAfterConcurrentEdit();
     await pressButton('Check the form');
 
     await pressButton('Save');

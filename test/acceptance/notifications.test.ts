@@ -155,7 +155,7 @@ describe('the settings', () => {
     );
   });
 
-  it('lead to the system settings after a refusal', async () => {
+  it('lead to the system settings after the permission is denied', async () => {
     const { localNotifications } = (await renderSettings()).platform;
     localNotifications.isPromptAccepted = false;
 

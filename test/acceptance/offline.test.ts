@@ -91,7 +91,7 @@ it('loads the list on retry after a server error', async () => {
   expect(await screen.findByText('Spring term')).toBeOnTheScreen();
 });
 
-it('erases a cached invoice once the server refuses it', async () => {
+it('erases a cached invoice once the server rejects it', async () => {
   const { parent, platform, invoiceUrl } = await renderInvoice();
   await screen.findByText('Tuition');
   await callFactory('setMembershipStatus', {

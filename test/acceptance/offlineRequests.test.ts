@@ -114,7 +114,7 @@ it('sends a request on Retry after server errors have failed it', async () => {
   expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
-it('reports a refusal while another screen is open', async () => {
+it('reports a rejection while another screen is open', async () => {
   const { platform } = await renderOffline(SERVICES_URL);
   await queueCarPass();
   await pressButton('Back');
@@ -134,7 +134,7 @@ describe('a queued taxi for now', () => {
     expect(await screen.findByText(/^Expires at \d\d:\d\d if not sent$/)).toBeOnTheScreen();
   });
 
-  it('says that no taxi is coming when its time passes offline', async () => {
+  it('shows that no taxi is coming when its time passes offline', async () => {
     await renderOffline(SERVICES_URL);
     await queueTaxi();
 
@@ -165,8 +165,8 @@ describe('a queued taxi for now', () => {
   });
 });
 
-describe('a refused report', () => {
-  async function renderRefusedReport() {
+describe('a rejected report', () => {
+  async function renderRejectedReport() {
     const { user, platform } = await renderOffline(REPORTS_URL);
     await queueReport(platform, {
       text: 'The lamp flickers.',
@@ -178,7 +178,7 @@ describe('a refused report', () => {
   }
 
   it('reopens with its values and photos, and is replaced by the edit', async () => {
-    const { user } = await renderRefusedReport();
+    const { user } = await renderRejectedReport();
 
     await pressButton('Edit');
     await pressButton('Remove photo 2');
@@ -191,7 +191,7 @@ describe('a refused report', () => {
   });
 
   it('leaves the list when it is discarded', async () => {
-    await renderRefusedReport();
+    await renderRejectedReport();
 
     await pressButton('Discard');
     await pressButton('Yes, discard');

@@ -90,7 +90,7 @@ it('does not attribute a cancellation to the payer when a manager voids the invo
   expect(await screen.findByText(/ · started by Elena Novak$/)).toBeOnTheScreen();
 });
 
-it('tells the second parent who is paying', async () => {
+it('shows the second parent who is paying', async () => {
   const { invoice } = await renderInvoice();
   await screen.findByText('Unpaid');
   const otherParent = await callFactory('createParent', {
@@ -104,7 +104,7 @@ it('tells the second parent who is paying', async () => {
   expect(await screen.findByText(/Daniel Weber started paying €1,250.50/)).toBeOnTheScreen();
 });
 
-it('tells the payer until when an abandoned checkout can be continued', async () => {
+it('shows the payer until when an abandoned checkout can be continued', async () => {
   await renderInvoice({ status: 'pending' });
 
   expect(

@@ -11,7 +11,7 @@ async function renderReportForm() {
   return { user, platform: await renderApp({ user, initialUrl }) };
 }
 
-it('adds five of six picked photos, and says so', async () => {
+it('adds five of six picked photos, and shows a notice', async () => {
   const { platform } = await renderReportForm();
 
   await choosePhotos(platform, Array(6).fill('photo'));
@@ -43,7 +43,7 @@ it('explains a denied camera permission', async () => {
   expect(await screen.findByText(/allow it in your phone’s Settings/)).toBeOnTheScreen();
 });
 
-it('sends the report once the photo that the server refused is removed', async () => {
+it('sends the report once the photo that the server rejected is removed', async () => {
   const { user, platform } = await renderReportForm();
   await fillCityReport();
   await choosePhotos(platform, [await createJpeg(), '\0\0\0\x18ftypheic']);

@@ -58,7 +58,7 @@ it('stops reading the location when the job is done', async () => {
   await waitFor(() => expect(platform.geolocation.watchCount).toBe(0));
 });
 
-it('says that the position stays visible when sharing is turned off offline', async () => {
+it('shows that the position stays visible when sharing is turned off offline', async () => {
   const { platform } = await sharePosition();
   await setOnline(platform, proxy, false);
 

@@ -58,7 +58,7 @@ describe('the author', () => {
     expect(await screen.findByText('Pass revoked')).toBeOnTheScreen();
   });
 
-  it.each(['requests/:id/reject', 'passes/check'])('is refused the link %s', async path => {
+  it.each(['requests/:id/reject', 'passes/check'])('is denied access to %s', async path => {
     const { author, request } = await callFactory('createRequest');
 
     await renderApp({ user: author, initialUrl: `quadra://${path.replace(':id', request.id)}` });

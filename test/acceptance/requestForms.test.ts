@@ -58,7 +58,7 @@ describe('navigation', () => {
     expect(await screen.findByText('Spring term')).toBeOnTheScreen();
   });
 
-  it('refuses a link to a type that the section does not offer', async () => {
+  it('rejects a link to a type that the section does not offer', async () => {
     await renderForm('office', 'taxi');
 
     expect(await screen.findByText('This isn’t available to you')).toBeOnTheScreen();
@@ -178,7 +178,7 @@ it('marks a cleaning slot as booked when someone else was faster', async () => {
 describe('problem report', () => {
   it('saves the point chosen on the map when location is denied (acceptance check 5)', async () => {
     const { user, platform } = await renderForm('apartment', 'problem');
-    platform.geolocation.promptAnswer = 'denied';
+    platform.geolocation.promptResult = 'denied';
     await pressControl('radio', 'Shared areas');
     await fillField('Description', 'The bicycle shed does not lock.');
     await pressButton('Place: choose on map');
@@ -195,7 +195,7 @@ describe('problem report', () => {
   it.each([
     ['a truncated image', async () => (await createJpeg()).subarray(0, 4000), /is damaged/],
     ['a non-image', async () => 'name,amount', /isn’t a photo that Quadra can read/],
-  ])('refuses %s and keeps the content', async (_description, createContent, expectedMessage) => {
+  ])('rejects %s and keeps the content', async (_description, createContent, expectedMessage) => {
     const { platform } = await renderForm('city', 'city_problem');
     await fillCityReport('The street lamp is out.');
 
@@ -206,7 +206,7 @@ describe('problem report', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('The street lamp is out.');
   });
 
-  it('refuses an 11 MB file when it is picked, and keeps the content', async () => {
+  it('rejects an 11 MB file when it is picked, and keeps the content', async () => {
     const { platform } = await renderForm('city', 'city_problem');
     await fillCityReport('The street lamp is out.');
 

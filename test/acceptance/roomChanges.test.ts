@@ -48,7 +48,7 @@ describe('an open grid', () => {
     expect(await screen.findByLabelText('14:00')).toBeOnTheScreen();
   });
 
-  it('says why a selection that someone else books is dropped', async () => {
+  it('shows why a selection that someone else books is dropped', async () => {
     const { room } = await openGrid();
     await selectTomorrow();
     await pressControl('checkbox', '14:00');

@@ -47,7 +47,7 @@ describe('an office tenant', () => {
     expect(screen.getByText('11:00–12:30')).toBeOnTheScreen();
   });
 
-  it('is refused 14:30–15:30 once 14:00–15:00 is booked, and the grid refreshes (acceptance check 6)', async () => {
+  it('cannot book 14:30–15:30 once 14:00–15:00 is booked, and the grid refreshes (acceptance check 6)', async () => {
     const room = await callFactory('createRoom');
     await openTomorrowGrid(room.id);
     await selectSlots('14:30', '15:00');
@@ -60,7 +60,7 @@ describe('an office tenant', () => {
     expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
   });
 
-  it('is refused an occupied slot, and the grid refreshes (acceptance check 6)', async () => {
+  it('cannot book an occupied slot, and the grid refreshes (acceptance check 6)', async () => {
     const { roomId } = await callFactory('createBooking');
     await openTomorrowGrid(roomId);
     await screen.findByRole('checkbox', { name: '14:30 · Booked' });
@@ -72,7 +72,7 @@ describe('an office tenant', () => {
     expect(await screen.findByRole('checkbox', { name: '16:00 · Booked' })).toBeOnTheScreen();
   });
 
-  it('no longer sees a refusal after selecting a free slot', async () => {
+  it('no longer sees the error after selecting a free slot', async () => {
     const { roomId } = await callFactory('createBooking');
     await openTomorrowGrid(roomId);
     await pressControl('checkbox', '14:30 · Booked');

@@ -63,7 +63,7 @@ it('greets a user by the name after their title', async () => {
   expect(await screen.findByRole('heading', { name: 'Anna' })).toBeOnTheScreen();
 });
 
-it('tells the only admin why the account cannot be deleted', async () => {
+it('shows the only admin why the account cannot be deleted', async () => {
   await renderApp({ user: await callFactory('createUser', { roles: ['admin'] }) });
   await pressControl('tab', 'Settings');
   await pressButton('Delete account');

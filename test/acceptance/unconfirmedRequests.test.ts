@@ -29,7 +29,7 @@ async function renderUnconfirmedTaxi() {
   return { user, platform, options };
 }
 
-it('says that it may have arrived, also after its deadline and a restart', async () => {
+it('shows that it may have arrived, also after its deadline and a restart', async () => {
   const { platform, options } = await renderUnconfirmedTaxi();
   await setQueueAge(15);
 
@@ -69,7 +69,7 @@ describe('Discard', () => {
     expect(await listOwnRequests(user)).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  it('says that an accepted order was not cancelled, and opens it', async () => {
+  it('shows that an accepted order was not cancelled, and opens it', async () => {
     const { user, platform } = await renderDiscardedTaxi();
     const [order] = await listOwnRequests(user);
     await callApi(await callFactory('createStaff'), 'POST', `/requests/${order.id}/accept`);

@@ -60,9 +60,9 @@ it("offers the unlock when someone else used up the code's attempts", async () =
   const { email } = await callFactory('createUser');
   await renderApp();
   const code = await requestEmailCode(email);
-  const guess = { email, code: `${(Number(code[0]) + 1) % 10}${code.slice(1)}` };
+  const invalidBody = { email, code: `${(Number(code[0]) + 1) % 10}${code.slice(1)}` };
   await Promise.all(
-    Array.from({ length: 5 }, () => callApi({}, 'POST', '/auth/code/verify', guess)),
+    Array.from({ length: 5 }, () => callApi({}, 'POST', '/auth/code/verify', invalidBody)),
   );
 
   await enterCode(code);

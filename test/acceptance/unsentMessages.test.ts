@@ -24,7 +24,7 @@ describe('a message whose response was lost', () => {
     return context;
   }
 
-  it('says after a restart that it may have been delivered', async () => {
+  it('shows after a restart that it may have been delivered', async () => {
     const { platform, options } = await renderUnconfirmedMessage();
 
     await restartApp(platform, options);
@@ -51,7 +51,7 @@ describe('a message whose response was lost', () => {
     expect(await screen.findByText(/you discarded had already been delivered/)).toBeOnTheScreen();
   });
 
-  it('is not followed by its edit, which says why', async () => {
+  it('is not followed by its edit, which shows the reason', async () => {
     const { parent, thread, platform } = await renderUnconfirmedMessage();
     await failQueueItems();
     await pressButton('Edit');

@@ -5,8 +5,8 @@ import { FakeEventSource } from './FakeEventSource';
 /** `emit` sends a position to every watch, or an error when it is null. */
 export class FakeGeolocation extends FakeEventSource<MapPoint | null> implements Geolocation {
   permission: LocationPermission = 'denied';
-  /** The user's answer to the system prompt. */
-  promptAnswer: LocationPermission = 'granted';
+  /** The result of the system prompt. */
+  promptResult: LocationPermission = 'granted';
   permissionRequestCount = 0;
   /** Null when the phone cannot determine it. */
   position: MapPoint | null = { lat: 52.431, lon: 13.532 };
@@ -20,7 +20,7 @@ export class FakeGeolocation extends FakeEventSource<MapPoint | null> implements
   async requestPermission() {
     this.permissionRequestCount += 1;
     if (this.permission === 'denied') {
-      this.permission = this.promptAnswer;
+      this.permission = this.promptResult;
     }
     return this.permission;
   }

@@ -11,7 +11,7 @@ export class FakeLocalNotifications
   implements LocalNotifications
 {
   isGranted = false;
-  /** The user's answer to the system prompt. */
+  /** The result of the system prompt. */
   isPromptAccepted = true;
   promptCount = 0;
   areSystemSettingsOpen = false;

@@ -33,11 +33,11 @@ export class FakeQueueServer {
     return this.uploadPhoto.mock.calls.map(([file]) => file.name);
   }
 
-  refuseNextItem(problem) {
-    this.sendItem.mockRejectedValueOnce(new ApiError({ code: 'refused', ...problem }));
+  rejectNextItem(problem) {
+    this.sendItem.mockRejectedValueOnce(new ApiError({ code: 'rejected', ...problem }));
   }
 
-  loseNextResponse() {
+  dropNextResponse() {
     this.sendItem.mockImplementationOnce(async item => {
       this.storeRecord(item);
       failAsUnreachable();

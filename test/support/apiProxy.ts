@@ -31,25 +31,25 @@ class ApiProxy {
     this.isReachable = true;
   }
 
-  /** Drops the active requests, and refuses new ones until `isReachable` is set again. */
+  /** Drops the active requests, and rejects new ones until `isReachable` is set again. */
   disconnect() {
     this.isReachable = false;
     this.server.closeAllConnections();
   }
 
-  /** Answers the next request for `path` without forwarding it. */
+  /** Responds to the next request for `path` without forwarding it. */
   respondOnce(path, status, body) {
     this.interceptors.set(path, res => sendJson(res, status, body));
   }
 
-  /** Holds the next request for `path`. Resolves to a function that answers it. */
+  /** Holds the next request for `path`. Resolves to a function that responds to it. */
   holdRequest(path) {
     return new Promise(resolve => {
       this.interceptors.set(path, res => resolve((status, body) => sendJson(res, status, body)));
     });
   }
 
-  /** Lets the server process the next request for `path`, then loses the response and stays down. */
+  /** Lets the server process the next request for `path`, then drops the response and stays unreachable. */
   disconnectBeforeResponse(path) {
     return new Promise(resolve => {
       this.interceptors.set(path, (res, req) =>

@@ -11,7 +11,7 @@ type CodeEntryFormProps = PropsWithChildren<{
   header: ReactNode;
   /** Where the code was sent. */
   delivery: { kind: 'email' | 'phone'; recipient: string };
-  /** Replaces the text that says that a code has just been sent. */
+  /** Replaces the default "code sent" message. */
   message?: string;
   hint?: string;
   submitLabel: string;
@@ -52,8 +52,8 @@ export function CodeEntryForm({
     }
   }
 
-  // Sending a refused code again would only use up an attempt.
-  const isRefused = submission.error instanceof ApiError && submission.error.status === 422;
+  // Sending a rejected code again would only consume an attempt.
+  const isRejected = submission.error instanceof ApiError && submission.error.status === 422;
   return (
     <ScreenLayout
       header={header}
@@ -61,7 +61,7 @@ export function CodeEntryForm({
         <Button
           variant={submitVariant}
           label={submitLabel}
-          isDisabled={isSubmitDisabled || isRefused || code.length < codeLength}
+          isDisabled={isSubmitDisabled || isRejected || code.length < codeLength}
           isLoading={submission.isPending}
           onPress={() => submission.mutate(code)}
         />

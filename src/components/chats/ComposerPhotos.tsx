@@ -14,7 +14,7 @@ export function ComposerPhotos({ photos, onRemove }: ComposerPhotosProps): React
             photo={photo}
             position={index + 1}
             percent={undefined}
-            isRefused={false}
+            hasUploadError={false}
             isRemovable
             onRemove={() => onRemove(photo)}
           />

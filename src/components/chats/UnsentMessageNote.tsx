@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { UnsentMessage } from '../../types/queue';
-import { explainEntry } from '../../utils/queue/entries';
+import { getEntryMessage } from '../../utils/queue/entries';
 import { AppText, Button } from '../common';
 
 type UnsentMessageNoteProps = {
@@ -14,7 +14,7 @@ type UnsentMessageNoteProps = {
   onDiscard: () => void;
 };
 
-/** Says why a message has not been sent, with what the user can do. Renders nothing while it only waits. */
+/** Shows why a message has not been sent, with what the user can do. Renders nothing while it only waits. */
 export function UnsentMessageNote({
   entry,
   onRetry,
@@ -24,7 +24,7 @@ export function UnsentMessageNote({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { status, error, savedRecordId } = entry;
-  const explanation = explainEntry(entry);
+  const explanation = getEntryMessage(entry);
   // A closed thread would reject the message again, and a queued one is retried on reconnect anyway.
   const canRetry =
     status === 'failed' ? onEdit !== undefined : status === 'unconfirmed' || isOnline;

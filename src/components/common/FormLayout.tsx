@@ -51,7 +51,7 @@ export function FormLayout<Values extends FieldValues>({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
   const linkTo = useLinkTo();
-  const { question, requestConfirmation } = useConfirmation<AlreadySavedError>();
+  const { confirmation, requestConfirmation } = useConfirmation<AlreadySavedError>();
 
   async function handleError(error: unknown): Promise<void> {
     if (error instanceof AlreadySavedError) {
@@ -93,16 +93,16 @@ export function FormLayout<Values extends FieldValues>({
       }
     >
       {children}
-      {question && (
+      {confirmation && (
         <ConfirmDialog
           isVisible
           title={t('alreadySaved.title')}
-          message={t('alreadySaved.message', { summary: question.subject.recordSummary })}
+          message={t('alreadySaved.message', { summary: confirmation.subject.recordSummary })}
           confirmLabel={t('alreadySaved.open')}
           confirmVariant="primary"
           dismissLabel={t('alreadySaved.stay')}
-          onConfirm={() => question.answer(true)}
-          onDismiss={() => question.answer(false)}
+          onConfirm={() => confirmation.resolve(true)}
+          onDismiss={() => confirmation.resolve(false)}
         />
       )}
       {blockedAction && (

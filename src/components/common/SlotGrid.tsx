@@ -22,7 +22,7 @@ type SlotGridProps<Item extends Slot> = {
   slots: Item[];
   columnCount: number;
   isMultiSelect?: boolean;
-  /** Also called for an unavailable slot, so that the caller can explain the refusal. */
+  /** Also called for an unavailable slot, so that the caller can show the reason. */
   onPress: (slot: Item) => void;
 };
 

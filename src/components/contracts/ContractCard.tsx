@@ -16,7 +16,7 @@ import { ContractStatusBadge } from './ContractStatusBadge';
 
 type ContractCardProps = {
   contract: Contract;
-  /** Staff know a contract by its tenant, and a tenant by its property. */
+  /** Staff identify a contract by its tenant, and a tenant by its property. */
   titleField: 'tenant' | 'property';
   onPress: () => void;
 };

@@ -61,7 +61,7 @@ export function ContractForm({
   );
   const [selectedAccount, setSelectedAccount] = useState<BillingAccount | null>(null);
   const overlapLookup = useOverlapLookup();
-  const { question, requestConfirmation } = useConfirmation<Contract>();
+  const { confirmation, requestConfirmation } = useConfirmation<Contract>();
   const mode = contractId === undefined ? 'new' : 'edit';
 
   function selectAccount(account: BillingAccount | null): void {
@@ -130,16 +130,16 @@ export function ContractForm({
         />
       </Card>
       {mode === 'new' && accountId !== '' && <TenantNotice accountId={accountId} />}
-      {question && (
+      {confirmation && (
         <ConfirmDialog
           isVisible
           title={t('contracts.overlap.title')}
-          message={describeOverlap(question.subject, calendar)}
+          message={describeOverlap(confirmation.subject, calendar)}
           confirmLabel={t(`contracts.overlap.confirm.${mode}`)}
           confirmVariant="primary"
           dismissLabel={t('common.discardDialog.dismiss')}
-          onConfirm={() => question.answer(true)}
-          onDismiss={() => question.answer(false)}
+          onConfirm={() => confirmation.resolve(true)}
+          onDismiss={() => confirmation.resolve(false)}
         />
       )}
     </FormLayout>

@@ -4,7 +4,7 @@ import { AppText } from '../common';
 
 type TenantNoticeProps = { accountId: string };
 
-/** Says whether anyone will be notified of a new contract for the account. */
+/** Shows whether anyone will be notified of a new contract for the account. */
 export function TenantNotice({ accountId }: TenantNoticeProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const account = useBillingAccount(accountId).data;

@@ -13,7 +13,7 @@ type EditablePhotoProps = {
   position: number;
   /** Shows a progress bar. */
   percent: number | undefined;
-  isRefused: boolean;
+  hasUploadError: boolean;
   isRemovable: boolean;
   onRemove: () => void;
 };
@@ -22,7 +22,7 @@ export function EditablePhoto({
   photo,
   position,
   percent,
-  isRefused,
+  hasUploadError,
   isRemovable,
   onRemove,
 }: EditablePhotoProps): React.JSX.Element {
@@ -32,12 +32,12 @@ export function EditablePhoto({
   return (
     <View>
       <LocalThumbnail photo={photo} />
-      {isRefused && (
+      {hasUploadError && (
         <View style={[StyleSheet.absoluteFill, styles.overlay, styles.errorOverlay]}>
           <IconTile icon={CircleAlert} tone="danger" size="small" />
         </View>
       )}
-      {!isRefused && percent !== undefined && (
+      {!hasUploadError && percent !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <ProgressBar
             label={t('photos.uploading', { position })}

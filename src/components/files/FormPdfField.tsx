@@ -40,7 +40,7 @@ export function FormPdfField<Values extends FieldValues>({
     onUploaded?.(pdf);
   }
 
-  /** A new URL is validated while its upload is still pending, so only the previous one is refused. */
+  /** A new URL is validated while its upload is still pending, so only the previous one is rejected. */
   function validateUrl(url: string): string | undefined {
     if (upload.isPending && url === field.value) {
       return t('pdfField.stillUploading');

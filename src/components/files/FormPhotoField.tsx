@@ -38,13 +38,13 @@ export function FormPhotoField<Values extends FieldValues>({
 
   const isLocked = picker.isPending || formState.isSubmitting;
   const [uploadError] = photos.flatMap((photo, index) => {
-    const refusal = uploads[photo.name]?.refusal;
-    return refusal
-      ? t('photos.uploadError', { position: index + 1, message: getErrorMessage(refusal) })
+    const uploadError = uploads[photo.name]?.uploadError;
+    return uploadError
+      ? t('photos.uploadError', { position: index + 1, message: getErrorMessage(uploadError) })
       : [];
   });
 
-  /** New photos are validated while their pick is still pending, so only the previous list is refused. */
+  /** New photos are validated while their pick is still pending, so only the previous list is rejected. */
   function validatePhotos(value: LocalFile[]): string | undefined {
     return picker.isPending && value.length === photos.length
       ? t('photos.stillPreparing')
@@ -74,7 +74,7 @@ export function FormPhotoField<Values extends FieldValues>({
               photo={photo}
               position={index + 1}
               percent={formState.isSubmitting ? uploads[photo.name]?.percent : undefined}
-              isRefused={uploads[photo.name]?.refusal !== undefined}
+              hasUploadError={uploads[photo.name]?.uploadError !== undefined}
               isRemovable={!isLocked}
               onRemove={() => field.onChange(photos.filter(other => other !== photo))}
             />

@@ -11,7 +11,7 @@ type ChooseFileButtonProps = {
   upload: { error: Error | null; isPending: boolean; mutate: () => void };
 };
 
-/** A refusal stays above the button, because it says how to correct the file. */
+/** An error stays above the button, because it describes how to correct the file. */
 export function ChooseFileButton({
   label,
   hint,

@@ -31,12 +31,12 @@ export function PreviewSummary({
 
   const title = t(hasChanges(report) ? 'imports.ready' : 'imports.nothingNewYet');
   const recordCountText = formatRecordCount(target, newCount + updatedCount);
-  const likelyText = likelyDuplicateCount
+  const duplicatesText = likelyDuplicateCount
     ? t('imports.skippedLikely', { count: likelyDuplicateCount })
     : null;
   if (totalAmount === null) {
     return (
-      <SummaryCard title={title} caption={likelyText ?? t('imports.notSavedYet')}>
+      <SummaryCard title={title} caption={duplicatesText ?? t('imports.notSavedYet')}>
         <AppText variant="display" color="onPrimary">
           {recordCountText}
         </AppText>
@@ -46,7 +46,7 @@ export function PreviewSummary({
   const issuedCount = countExactDuplicates(report);
   const issuedText = issuedCount > 0 ? t('imports.skipped', { count: issuedCount }) : null;
   return (
-    <SummaryCard title={title} caption={joinDetails(recordCountText, issuedText, likelyText)}>
+    <SummaryCard title={title} caption={joinDetails(recordCountText, issuedText, duplicatesText)}>
       <Amount amount={totalAmount} currency={currency} variant="display" color="onPrimary" />
     </SummaryCard>
   );

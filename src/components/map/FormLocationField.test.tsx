@@ -67,7 +67,7 @@ it('takes a typed location of maxLength characters', async () => {
 it.each([
   ['   ', 'Choose the place on the map, or type it.'],
   ['North gates', 'Use at most 10 characters.'],
-])('refuses the text "%s"', async (text, expectedMessage) => {
+])('rejects the text "%s"', async (text, expectedMessage) => {
   await renderForm();
 
   await fillField('Pickup', text);
@@ -127,7 +127,7 @@ it('keeps a point that was tapped while the position was pending', async () => {
 });
 
 it.each([
-  [{ promptAnswer: 'denied' }, 'Location wasn’t allowed'],
+  [{ promptResult: 'denied' }, 'Location wasn’t allowed'],
   [{ permission: 'blocked' }, 'Location is blocked for Quadra'],
   [{ permission: 'disabled' }, 'Location is off on this phone'],
   [{ position: null }, 'We can’t find your location'],
@@ -149,7 +149,7 @@ it('opens the system settings when the permission is blocked', async () => {
   expect(geolocation.areSystemSettingsOpen).toBe(true);
 });
 
-it('refuses a tap outside the district', async () => {
+it('rejects a tap outside the district', async () => {
   await renderForm();
   await pressButton('Pickup: choose on map');
 

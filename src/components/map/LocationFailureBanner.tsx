@@ -6,7 +6,7 @@ import { Banner, Button } from '../common';
 
 type LocationFailureBannerProps = { failure: LocationFailure };
 
-/** Says why the location is not available, with a button when the app's system settings can fix it. */
+/** Shows why the location is not available, with a button when the app's system settings can fix it. */
 export function LocationFailureBanner({ failure }: LocationFailureBannerProps): React.JSX.Element {
   const { t } = useTranslation();
   const openSystemSettings = useOpenLocationSettings();

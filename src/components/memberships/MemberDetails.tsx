@@ -15,7 +15,7 @@ export function MemberDetails({ member }: MemberDetailsProps): React.JSX.Element
   const calendar = useCalendar();
   const user = useCurrentUser();
 
-  function explainRestriction(): string {
+  function getRestrictionMessage(): string {
     if (member.userId === user.id) {
       return t('members.cannotReviewOwn');
     }
@@ -25,7 +25,7 @@ export function MemberDetails({ member }: MemberDetailsProps): React.JSX.Element
   return (
     <>
       {member.status === 'pending' && !member.canReview && (
-        <Banner icon={Info} tone="neutral" message={explainRestriction()} />
+        <Banner icon={Info} tone="neutral" message={getRestrictionMessage()} />
       )}
       {member.canReview && needsIdentityCheck(member) && (
         <Banner

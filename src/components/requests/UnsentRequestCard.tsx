@@ -8,7 +8,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { UnsentRequest } from '../../types/queue';
-import { explainEntry } from '../../utils/queue/entries';
+import { getEntryMessage } from '../../utils/queue/entries';
 import { getSendDeadline } from '../../utils/requests/requestRules';
 import { AppText, Badge, Banner, Button, ButtonRow, Card, ConfirmDialog, Divider } from '../common';
 import { RequestSummary } from './RequestSummary';
@@ -34,12 +34,12 @@ export function UnsentRequestCard({
   const isOnline = useIsOnline();
   const { openDialog, dialogProps } = useConfirmedAction(onDiscard);
   const { payload, status, problem, uploadProgress, unconfirmedVersion, savedRecordId } = request;
-  const explanation = explainEntry(request);
+  const explanation = getEntryMessage(request);
   const conflict = problem?.code === 'not_cancelled' ? 'not_cancelled' : 'earlier_version_saved';
   const statusLabel = t(`queue.request.status.${savedRecordId ? conflict : status}`);
 
   function getQueuedHint(): string {
-    // The deadline says nothing about an order that the server may have.
+    // The deadline does not apply to an order that the server may have.
     const deadline = unconfirmedVersion ? null : getSendDeadline(request);
     if (deadline) {
       return t('queue.request.deadlineHint', { time: calendar.formatTime(deadline.toISOString()) });
@@ -57,7 +57,7 @@ export function UnsentRequestCard({
       );
     }
     if (problem) {
-      // A request that the server has refused would be refused again without an edit.
+      // A request that the server has rejected would be rejected again without an edit.
       const canRetry = status === 'unconfirmed' || (problem.status ?? 0) >= 500;
       return (
         <ButtonRow>

@@ -46,7 +46,7 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
 
   function handleSlotPress(slot: RoomSlot): void {
     if (slot.status === 'free') {
-      // An earlier refusal would otherwise seem to be about this slot, or about the confirmed booking.
+      // An earlier error would otherwise seem to be about this slot, or about the confirmed booking.
       hideToast();
       toggleSlot(slot);
       return;

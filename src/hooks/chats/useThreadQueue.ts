@@ -30,7 +30,7 @@ export function useThreadQueue(address: ThreadAddress, thread: Thread | undefine
   );
 
   // An id saves the sender a request, but a guest's thread can get another id at sign-in, and Chats
-  // knows a thread without a message only by its target.
+  // identifies a thread without a message only by its target.
   const queuedAddress =
     user && thread?.lastMessage ? { threadId: thread.id } : (thread?.target ?? address);
 

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 
-type Question<Subject, Answer> = { subject: Subject; answer: (answer: Answer) => void };
+type PendingConfirmation<Subject, Result> = { subject: Subject; resolve: (result: Result) => void };
 
-type Confirmation<Subject, Answer> = {
+type ConfirmationState<Subject, Result> = {
   /** Not null while a dialog should be visible. */
-  question: Question<Subject, Answer> | null;
-  requestConfirmation: (subject: Subject) => Promise<Answer>;
+  confirmation: PendingConfirmation<Subject, Result> | null;
+  requestConfirmation: (subject: Subject) => Promise<Result>;
 };
 
-/** Lets an async action, such as a form's submission, wait for the answer to a dialog. */
-export function useConfirmation<Subject, Answer = boolean>(): Confirmation<Subject, Answer> {
-  const [question, setQuestion] = useState<Question<Subject, Answer> | null>(null);
+/** Lets an async action, such as a form's submission, wait for the result of a dialog. */
+export function useConfirmation<Subject, Result = boolean>(): ConfirmationState<Subject, Result> {
+  const [confirmation, setConfirmation] = useState<PendingConfirmation<Subject, Result> | null>(
+    null,
+  );
 
-  async function requestConfirmation(subject: Subject): Promise<Answer> {
-    const result = await new Promise<Answer>(answer => setQuestion({ subject, answer }));
-    setQuestion(null);
+  async function requestConfirmation(subject: Subject): Promise<Result> {
+    const result = await new Promise<Result>(resolve => setConfirmation({ subject, resolve }));
+    setConfirmation(null);
     return result;
   }
 
-  return { question, requestConfirmation };
+  return { confirmation, requestConfirmation };
 }

@@ -44,7 +44,7 @@ export function useSaveMutation<Result, Variables = void>(
   });
 }
 
-/** Does not wait for the refetch, so that the record's screen closes before it answers 404. */
+/** Does not wait for the refetch, so that the record's screen closes before that returns 404. */
 export function useDeleteMutation<Variables = void>(
   topics: string[],
   mutationFn: (variables: Variables) => Promise<void>,

@@ -15,8 +15,8 @@ import { DOCUMENTS_TOPIC, getDocumentQueryKey, useRefreshDocuments } from './use
 
 type DocumentMutation<Variables> = UseMutationResult<SignDocument, Error, Variables>;
 
-/** A refusal means that a status or the attempt count has changed, so it is shown after a refetch. */
-function useRefreshOnRefusal(): (error: Error) => Promise<void> {
+/** A rejection means that a status or the attempt count changed, so it is shown after a refetch. */
+function useInvalidateOnError(): (error: Error) => Promise<void> {
   const refreshDocuments = useRefreshDocuments();
   return async error => {
     if (error instanceof ApiError && error.isServerReachable) {
@@ -30,14 +30,14 @@ function useDocumentMutation<Variables = void>(
 ): DocumentMutation<Variables> {
   const queryClient = useQueryClient();
   const refreshDocuments = useRefreshDocuments();
-  const refreshOnRefusal = useRefreshOnRefusal();
+  const invalidateOnError = useInvalidateOnError();
   return useMutation({
     mutationFn,
     onSuccess: document => {
       queryClient.setQueryData(getDocumentQueryKey(document.id), document);
       void refreshDocuments();
     },
-    onError: refreshOnRefusal,
+    onError: invalidateOnError,
   });
 }
 
@@ -55,10 +55,10 @@ export function useRequestSigningCode(
   documentId: string,
   params: QueryParams<'requestSigningCode'>,
 ): UseMutationResult<CodeDelivery, Error, void> {
-  const refreshOnRefusal = useRefreshOnRefusal();
+  const invalidateOnError = useInvalidateOnError();
   return useMutation({
     mutationFn: () => requestSigningCode(documentId, params),
-    onError: refreshOnRefusal,
+    onError: invalidateOnError,
   });
 }
 

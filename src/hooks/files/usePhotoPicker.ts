@@ -16,7 +16,7 @@ type PickOutcome = { photos: LocalFile[]; errorMessage?: string };
 type PhotoPickerState = {
   pickPhotos: (request: PhotoPickRequest) => void;
   isPending: boolean;
-  /** Why the last pick, or one of its photos, was refused. */
+  /** Why the last pick, or one of its photos, was rejected. */
   errorMessage: string | undefined;
   clearError: () => void;
 };

@@ -26,7 +26,7 @@ export function useRequestLocationPermission(): UseMutationResult<LocationPermis
   return useMutation({
     mutationFn: () => geolocation.requestPermission(),
     async onSuccess(permission) {
-      // A read that started before the user answered must not overwrite the answer.
+      // A read that started before the prompt closed must not overwrite `permission`.
       await queryClient.cancelQueries({ queryKey: PERMISSION_QUERY_KEY });
       queryClient.setQueryData(PERMISSION_QUERY_KEY, permission);
     },

@@ -7,9 +7,9 @@ import { useLocationWatch } from './useLocationWatch';
 
 const point = { lat: 52.431, lon: 13.532 };
 
-async function renderWatch({ isEnabled = true, promptAnswer = 'granted' } = {}) {
+async function renderWatch({ isEnabled = true, promptResult = 'granted' } = {}) {
   const platform = createFakeMapPlatform();
-  platform.geolocation.promptAnswer = promptAnswer;
+  platform.geolocation.promptResult = promptResult;
   const onPosition = jest.fn();
   const hook = await renderHookAsync(useLocationWatch, {
     initialProps: { isEnabled, onPosition },
@@ -55,7 +55,7 @@ it('stops in the background', async () => {
 });
 
 it('starts without another prompt after the user allows it in the system settings', async () => {
-  const { platform, result } = await renderWatch({ promptAnswer: 'blocked' });
+  const { platform, result } = await renderWatch({ promptResult: 'blocked' });
   await waitFor(() => expect(result.current).toBe('blocked'));
 
   await setForeground(false);
@@ -68,10 +68,10 @@ it('starts without another prompt after the user allows it in the system setting
 
 it.each(['denied', 'blocked', 'disabled'])(
   'returns "%s" and does not watch',
-  async promptAnswer => {
-    const { platform, result } = await renderWatch({ promptAnswer });
+  async promptResult => {
+    const { platform, result } = await renderWatch({ promptResult });
 
-    await waitFor(() => expect(result.current).toBe(promptAnswer));
+    await waitFor(() => expect(result.current).toBe(promptResult));
     expect(platform.geolocation.watchCount).toBe(0);
   },
 );

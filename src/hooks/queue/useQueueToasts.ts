@@ -18,7 +18,7 @@ function showNotice(kind: QueueKind, notice: QueueNotice): void {
   showToast(message, notice === 'cancelled' ? 'success' : 'danger');
 }
 
-/** Tells the user what became of a queued item, which can happen on any screen. */
+/** Shows the outcome of a queued item, which can arrive on any screen. */
 export function useQueueToasts(): void {
   const queue = useQueue();
   useEffect(() => queue.onNotice(showNotice), [queue]);

@@ -92,7 +92,7 @@ it.each([
   expect(onProgress).toHaveBeenCalledWith({ receivedBytes: 2, totalBytes });
 });
 
-it('does not replace a download with the body of a refusal', async () => {
+it('does not replace a download with the body of an error response', async () => {
   await downloadFile({}, { isPersisted: false });
 
   await downloadFile({ status: 404, body: '{}' }, { isPersisted: false });
@@ -131,7 +131,7 @@ it('keeps two downloads whose long ASCII names differ only at the end', async ()
   expect(contentByPath.size).toBe(2);
 });
 
-it('tells the share sheet that a dismissal is not an error', async () => {
+it('opens the share sheet so that a dismissal is not an error', async () => {
   const { file } = await downloadFile({});
 
   await fileStore.shareFile(file);

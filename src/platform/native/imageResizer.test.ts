@@ -21,7 +21,7 @@ it('maps the resized image to a JPEG file', async () => {
   });
 });
 
-it("tells the native module to drop the photo's metadata", async () => {
+it("configures the native module to remove the photo's metadata", async () => {
   await imageResizer.resizeToJpeg(original, options);
 
   const shouldKeepMetadata = createResizedImage.mock.lastCall.at(-1);

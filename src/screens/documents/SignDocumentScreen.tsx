@@ -11,7 +11,7 @@ import { useRequestSigningCode, useSignDocument } from '../../hooks/documents/us
 import { useDocument } from '../../hooks/documents/useDocuments';
 import { useSigningState } from '../../hooks/documents/useSigningState';
 import type { ScreenProps } from '../../types/navigation';
-import { canSign, describeKeptCode } from '../../utils/documents/documents';
+import { canSign, describeReusedCode } from '../../utils/documents/documents';
 
 export function SignDocumentScreen({
   route,
@@ -40,7 +40,7 @@ export function SignDocumentScreen({
     <CodeEntryForm
       header={<ScreenHeader title={t('documents.signing.title')} subtitle={document?.title} />}
       delivery={delivery}
-      message={delivery.isNew ? undefined : describeKeptCode(delivery)}
+      message={delivery.isNew ? undefined : describeReusedCode(delivery)}
       hint={t('documents.signing.consent')}
       submitLabel={t('documents.signing.submit')}
       submitVariant="accent"

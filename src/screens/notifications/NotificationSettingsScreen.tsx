@@ -28,7 +28,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
   const changePermission = useChangeNotificationPermission();
   const preferencesQuery = useNotificationPreferences();
   const updatePreference = useUpdatePreference();
-  // A newer server can list a category that this version of the app does not know.
+  // A newer server can list a category that this version of the app does not support.
   const preferences = preferencesQuery.data?.filter(
     ({ category }) => category in CATEGORY_APPEARANCE,
   );

@@ -18,7 +18,7 @@ import { showToast } from '../../utils/toasts';
 export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): React.JSX.Element {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { question, requestConfirmation } = useConfirmation<number>();
+  const { confirmation, requestConfirmation } = useConfirmation<number>();
   const {
     query: roomQuery,
     remoteChanges,
@@ -54,15 +54,15 @@ export function EditRoomScreen({ navigation, route }: ScreenProps<'EditRoom'>): 
         remoteChanges={remoteChanges}
         onSubmit={saveRoom}
       />
-      {question && (
+      {confirmation && (
         <ConfirmDialog
           isVisible
-          title={t('rooms.hoursDialog.title', { count: question.subject })}
-          message={t('rooms.hoursDialog.message', { count: question.subject })}
-          confirmLabel={t('rooms.hoursDialog.confirm', { count: question.subject })}
+          title={t('rooms.hoursDialog.title', { count: confirmation.subject })}
+          message={t('rooms.hoursDialog.message', { count: confirmation.subject })}
+          confirmLabel={t('rooms.hoursDialog.confirm', { count: confirmation.subject })}
           dismissLabel={t('common.discardDialog.dismiss')}
-          onConfirm={() => question.answer(true)}
-          onDismiss={() => question.answer(false)}
+          onConfirm={() => confirmation.resolve(true)}
+          onDismiss={() => confirmation.resolve(false)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import type { RequestBody, Schemas, Session } from '../../types/api';
 import { ApiError } from '../../utils/apiError';
 import { apiClient } from '../apiClient';
 
-/** The server keeps the codes that earlier apps know, and marks a lock in a separate field. */
+/** The server keeps the codes that earlier app versions handle, and marks a lock in a separate field. */
 function rethrowSignInError(error: unknown): never {
   throw error instanceof ApiError && error.problem.isUnlockKeySent
     ? new ApiError({ ...error.problem, code: 'sign_in_locked' })

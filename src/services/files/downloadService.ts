@@ -5,7 +5,7 @@ import { ApiError } from '../../utils/apiError';
 import { apiClient, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from '../apiClient';
 
 export type DownloadOptions = {
-  /** The server answers 304 when the file still has this ETag. */
+  /** The server returns 304 when the file still has this ETag. */
   etag?: string | null;
   isPersisted?: boolean;
   signal?: AbortSignal;
@@ -22,7 +22,7 @@ export function createStatusError(path: string, status: number): ApiError {
   return new ApiError({
     code: ERROR_CODES_BY_STATUS[status] ?? 'unexpected',
     status,
-    detail: `Download of ${path} answered with status ${status}`,
+    detail: `Download of ${path} returned status ${status}`,
   });
 }
 

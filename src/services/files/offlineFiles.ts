@@ -39,8 +39,8 @@ function listOtherCopies(path: string): OfflineCopy[] {
 
 /** Stores `copies`, and then deletes the files that are no longer among them. */
 async function replaceCopies(fileStore: FileStore, copies: OfflineCopy[]): Promise<void> {
-  const keptUris = copies.map(({ file }) => file.uri);
-  const removedCopies = listOfflineCopies().filter(({ file }) => !keptUris.includes(file.uri));
+  const retainedUris = copies.map(({ file }) => file.uri);
+  const removedCopies = listOfflineCopies().filter(({ file }) => !retainedUris.includes(file.uri));
   await useOfflineFileStore.setState({ copies });
   await Promise.all(removedCopies.map(({ file }) => fileStore.deletePersistedFile(file)));
 }
@@ -152,7 +152,7 @@ async function checkCopies(fileStore: FileStore, copies: OfflineCopy[]): Promise
   }
 }
 
-/** Asks the server about each copy that was last checked a day ago, or under other memberships. */
+/** Revalidates each copy that was last checked a day ago, or under other memberships. */
 export function eraseInaccessibleCopies(fileStore: FileStore): Promise<void> {
   const { accessKey, timeMs } = createAccessCheck();
   const dueCopies = listOfflineCopies().filter(
@@ -162,7 +162,7 @@ export function eraseInaccessibleCopies(fileStore: FileStore): Promise<void> {
   return checkCopies(fileStore, dueCopies);
 }
 
-/** Asks the server about each copy whose API path starts with `pathPrefix`. */
+/** Revalidates each copy whose API path starts with `pathPrefix`. */
 export function eraseWithdrawnCopies(fileStore: FileStore, pathPrefix: string): Promise<void> {
   return checkCopies(
     fileStore,

@@ -33,7 +33,7 @@ export async function postFile<Response>(
   return data;
 }
 
-/** A record that is sent with an upload older than a day is refused with "upload_expired". */
+/** A record that is sent with an upload older than a day is rejected with "upload_expired". */
 export async function uploadPhoto(
   fileStore: FileStore,
   file: LocalFile,
@@ -54,7 +54,7 @@ export async function uploadPhoto(
     });
   } catch (error) {
     if (error instanceof ApiError && (error.status === 413 || error.status === 422)) {
-      updatePhotoUpload(file.name, { refusal: error });
+      updatePhotoUpload(file.name, { uploadError: error });
     }
     throw error;
   }

@@ -7,7 +7,7 @@ import type {
 } from '../../types/notifications';
 import { apiClient, REQUEST_TIMEOUT_MS } from '../apiClient';
 
-// The server holds a poll for up to 25 s before it starts to answer.
+// The server holds a poll for up to 25 s before it starts the response.
 const POLL_TIMEOUT_MS = 25_000 + REQUEST_TIMEOUT_MS;
 
 export async function listNotifications(

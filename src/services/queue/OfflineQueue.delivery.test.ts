@@ -45,15 +45,15 @@ describe('submitItem', () => {
   });
 
   it.each([429, 500, 503])('resolves as queued on a %d', async status => {
-    server.refuseNextItem({ status });
+    server.rejectNextItem({ status });
 
     expect(await queue.submitItem(createDraft('first'))).toEqual({ status: 'queued' });
   });
 
-  it('rejects on a refusal, and removes the item with its photos', async () => {
+  it('rejects on a rejection, and removes the item with its photos', async () => {
     const draft = createDraft('first', ['a.jpg']);
     const fieldErrors = { text: { code: 'too_short' } };
-    server.refuseNextItem({ status: 422, fieldErrors });
+    server.rejectNextItem({ status: 422, fieldErrors });
 
     const error = await queue.submitItem(draft).catch(reason => reason);
     await advanceTime();
@@ -113,7 +113,7 @@ describe('delivery', () => {
   });
 
   it('resends with the same client id a week after a lost response', async () => {
-    server.loseNextResponse();
+    server.dropNextResponse();
     await enqueueDrafts(createDraft('first'));
 
     await advanceTime(7 * DAY_MS);

@@ -20,7 +20,7 @@ setUpQueue();
 describe('retries', () => {
   it('retries after a 5xx, and keeps later items behind it', async () => {
     await enqueueOffline(createDraft('first'), createDraft('second'));
-    server.refuseNextItem({ status: 500 });
+    server.rejectNextItem({ status: 500 });
     await setOnline(true);
 
     await advanceTime(1000);
@@ -34,7 +34,7 @@ describe('retries', () => {
     [{ status: 429, retryAfterSeconds: 60 }, 59_999, []],
     [{ status: 429, retryAfterSeconds: 60 }, 60_000, ['first']],
   ])('after %j and %d ms has sent %j', async (problem, durationMs, expectedTexts) => {
-    server.refuseNextItem(problem);
+    server.rejectNextItem(problem);
     await enqueueDrafts(createDraft('first'));
 
     await advanceTime(durationMs);
@@ -43,7 +43,7 @@ describe('retries', () => {
   });
 
   it('retries at once on a return to the foreground', async () => {
-    server.refuseNextItem({ status: 500 });
+    server.rejectNextItem({ status: 500 });
     await enqueueDrafts(createDraft('first'));
 
     focusManager.setFocused(false);
@@ -66,7 +66,7 @@ describe('retries', () => {
 
 describe('failed items', () => {
   async function createFailedItem() {
-    server.refuseNextItem({ status: 409 });
+    server.rejectNextItem({ status: 409 });
     await enqueueDrafts(createDraft('first'));
     return listOwnItems()[0];
   }
@@ -74,7 +74,7 @@ describe('failed items', () => {
   it.each([403, 404, 409, 413, 422, 507])(
     'fails an item on a %d and sends the next',
     async status => {
-      server.refuseNextItem({ status });
+      server.rejectNextItem({ status });
 
       await enqueueDrafts(createDraft('first'), createDraft('second'));
 
@@ -112,9 +112,9 @@ describe('failed items', () => {
     expect(listOwnItems()).toMatchObject([{ payload: { text: 'edited' } }]);
   });
 
-  it('keeps a failed item when its edit is refused', async () => {
+  it('keeps a failed item when its edit is rejected', async () => {
     const { clientId } = await createFailedItem();
-    server.refuseNextItem({ status: 422 });
+    server.rejectNextItem({ status: 422 });
 
     const result = queue.submitItem({ ...createDraft('edited'), replacedClientId: clientId });
 

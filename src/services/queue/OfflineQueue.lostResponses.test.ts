@@ -20,7 +20,7 @@ setUpQueue();
 
 /** The server saves "first" and the app goes offline without the response. Returns the client id. */
 async function sendWithLostResponse() {
-  server.loseNextResponse();
+  server.dropNextResponse();
   await enqueueDrafts(createDraft('first'));
   return listOwnItems()[0].clientId;
 }
@@ -47,7 +47,7 @@ describe('the stored outcome of an item', () => {
   });
 
   it.each([422, 429, 500])('is known after a %d that saved nothing', async status => {
-    server.refuseNextItem({ status });
+    server.rejectNextItem({ status });
 
     await enqueueDrafts(createDraft('first'));
 
@@ -56,7 +56,7 @@ describe('the stored outcome of an item', () => {
 
   it('stays unconfirmed when a 429 follows a lost response', async () => {
     await sendWithLostResponse();
-    server.refuseNextItem({ status: 429 });
+    server.rejectNextItem({ status: 429 });
 
     await setOnline(true);
 
@@ -65,7 +65,7 @@ describe('the stored outcome of an item', () => {
 
   it.each([404, 500])('is sent when a %d follows a lost response', async status => {
     await sendWithLostResponse();
-    server.refuseNextItem({ status });
+    server.rejectNextItem({ status });
 
     await setOnline(true);
 
@@ -176,7 +176,7 @@ describe('editing an unconfirmed item', () => {
   it("does not take the edit's own lost response for the earlier version", async () => {
     const edit = await createEdit();
     server.records = [];
-    server.loseNextResponse();
+    server.dropNextResponse();
     await enqueueDrafts(edit);
 
     await setOnline(true);

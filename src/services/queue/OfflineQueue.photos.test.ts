@@ -40,7 +40,7 @@ describe('photos', () => {
   });
 
   it('uploads again when an upload has expired', async () => {
-    server.refuseNextItem({ status: 409, code: 'upload_expired' });
+    server.rejectNextItem({ status: 409, code: 'upload_expired' });
 
     await enqueueDrafts(createDraft('first', ['a.jpg']));
 
@@ -68,7 +68,7 @@ describe('photos', () => {
 
 describe('a photo whose upload fails', () => {
   it.each([429, 500])('with a %d does not hold up a later text', async status => {
-    server.uploadPhoto.mockRejectedValue(new ApiError({ code: 'refused', status }));
+    server.uploadPhoto.mockRejectedValue(new ApiError({ code: 'rejected', status }));
 
     await enqueueDrafts(createDraft('first', ['a.jpg']), createDraft('second'));
 
@@ -96,7 +96,7 @@ describe('a photo whose upload fails', () => {
 
 describe('an edit that replaces a photo', () => {
   async function createEdit() {
-    server.refuseNextItem({ status: 422 });
+    server.rejectNextItem({ status: 422 });
     await enqueueDrafts(createDraft('first', ['a.jpg']));
     const [failedItem] = listOwnItems();
     return { ...createDraft('edited', ['b.jpg', 'c.jpg']), replacedClientId: failedItem.clientId };
@@ -113,7 +113,7 @@ describe('an edit that replaces a photo', () => {
 
   it("keeps only the failed item's copy when it is rejected", async () => {
     const edit = await createEdit();
-    server.refuseNextItem({ status: 422 });
+    server.rejectNextItem({ status: 422 });
 
     await queue.submitItem(edit).catch(() => advanceTime());
 

@@ -84,7 +84,7 @@ export class OfflineQueue {
     return () => void this.noticeListeners.delete(listener);
   }
 
-  /** Resolves once `draft` is stored. If it is refused later, it stays in the queue as failed. */
+  /** Resolves once `draft` is stored. If it is rejected later, it stays in the queue as failed. */
   async enqueueItem<Kind extends QueueKind>(draft: QueueDraft<Kind>): Promise<void> {
     const replacedItem = findReplacedItem(draft);
     await this.storeDraft(draft);
@@ -92,7 +92,7 @@ export class OfflineQueue {
     await this.deletePhotos(replacedItem);
   }
 
-  /** Stores `draft` and waits for its first attempt. A refusal removes the item and rejects. */
+  /** Stores `draft` and waits for its first attempt. A rejection removes the item and rejects. */
   async submitItem<Kind extends QueueKind>(draft: QueueDraft<Kind>): Promise<SubmitResult<Kind>> {
     const replacedItem = findReplacedItem(draft);
     const clientId = await this.storeDraft(draft);
@@ -115,7 +115,7 @@ export class OfflineQueue {
     this.flush();
   }
 
-  /** If the server may have the item, the queue asks it, and cancels the record where it can. */
+  /** If the server may have the item, the queue looks it up, and cancels the record where it can. */
   async discardItem(clientId: string): Promise<void> {
     if (findOwnItem(clientId)?.unconfirmedVersion) {
       await updateItem(clientId, { isDiscarded: true, problem: null, serverErrorCount: 0 });
@@ -210,10 +210,10 @@ export class OfflineQueue {
 
     this.failureCount = 0;
     // An item that was discarded during its request stays, and is withdrawn next.
-    const wasDiscardedMeanwhile = !isDiscarded && findOwnItem(clientId)?.isDiscarded;
+    const wasDiscardedConcurrently = !isDiscarded && findOwnItem(clientId)?.isDiscarded;
     if (!delivery) {
       await this.removeItem(clientId);
-    } else if (!wasDiscardedMeanwhile) {
+    } else if (!wasDiscardedConcurrently) {
       await this.handleDelivery(item, delivery);
     }
   }
@@ -222,7 +222,7 @@ export class OfflineQueue {
     { clientId, kind }: QueueItem,
     { outcome, record }: Delivery,
   ): Promise<void> {
-    // The record is not what the user asked for. A toast can be missed, so the item stays to say so.
+    // The record differs from the last submission. A toast can be missed, so the item stays as failed.
     const isConflict = outcome === 'earlier_version_saved' || outcome === 'not_cancelled';
     if (isConflict) {
       await updateItem(clientId, {

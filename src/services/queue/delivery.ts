@@ -46,7 +46,7 @@ async function uploadPhotos(
   return getOwnItem(clientId).photos.flatMap(photo => photo.uploadUrl ?? []);
 }
 
-/** Asks the server whether it has the item's unconfirmed version. */
+/** Checks whether the server has the item's unconfirmed version. */
 async function findUnconfirmedRecord<Kind extends QueueKind>(
   { senders }: DeliveryDependencies,
   { kind, clientId }: QueueItem<Kind>,
@@ -65,7 +65,7 @@ async function attemptDelivery<Kind extends QueueKind>(
 ): Promise<Delivery> {
   const { kind, clientId } = item;
   await dependencies.ensureAccessToken();
-  // After a lost response to this attempt, a replay could not tell the two versions apart.
+  // After a lost response to this attempt, a replay could not distinguish the two versions.
   const hasEarlierVersion = item.unconfirmedVersion === 'earlier';
   const earlierRecord = hasEarlierVersion && (await findUnconfirmedRecord(dependencies, item));
   if (earlierRecord) {

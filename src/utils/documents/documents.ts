@@ -19,7 +19,7 @@ export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-export function describeKeptCode({ recipient, remainingSeconds }: CodeDelivery): string {
+export function describeReusedCode({ recipient, remainingSeconds }: CodeDelivery): string {
   return t('documents.signing.keptCode', { recipient, count: Math.floor(remainingSeconds / 60) });
 }
 

@@ -1,6 +1,6 @@
 import { ApiError } from '../apiError';
 
-/** Reports a file that the phone cannot read in the same way as one that the server refuses. */
+/** Reports a file that the phone cannot read in the same way as one that the server rejects. */
 export function createFileError(
   code: 'file_missing' | 'file_unavailable' | 'photo_damaged',
   cause: unknown,

@@ -16,7 +16,7 @@ export function formatFileSize(byteCount: number): string {
     : t('files.megabytes', { size: toMegabytes(byteCount).toFixed(1) });
 }
 
-/** Throws the error that the server would answer with, before the file is uploaded in vain. */
+/** Throws the error that the server would return, without uploading the file. */
 export function assertFileSize({ byteCount }: PickedFile, maxBytes: number): void {
   if (byteCount !== null && byteCount > maxBytes) {
     throw new ApiError({

@@ -7,7 +7,7 @@ import type {
 } from '../../types/imports';
 import { joinDetails, joinNames } from '../text';
 
-/** "Amount (D)". The letter tells apart columns with the same header. */
+/** "Amount (D)". The letter distinguishes columns with the same header. */
 export function formatColumnName({ header, letter }: FileColumn): string {
   return header ? t('columns.name', { header, letter }) : t('columns.unnamed', { letter });
 }
@@ -38,10 +38,10 @@ export function toColumnFormValues(mapping: ColumnMapping): ColumnFormValues {
 
   function getLetters(field: string): string[] | null {
     const letters = listAssignedLetters(mapping, field);
-    const isContested = questions.some(
+    const isAmbiguous = questions.some(
       question => question.field === field && question.kind === 'competing_columns',
     );
-    return isContested && !isConfirmed && letters.length === 0 ? null : letters;
+    return isAmbiguous && !isConfirmed && letters.length === 0 ? null : letters;
   }
 
   return {

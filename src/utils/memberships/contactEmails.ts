@@ -6,8 +6,8 @@ export function mergeContactEmails(
 ): string[] {
   const removedEmails = previousEmails.filter(email => !savedEmails.includes(email));
   const addedEmails = savedEmails.filter(email => !previousEmails.includes(email));
-  const keptEmails = typedEmails
+  const retainedEmails = typedEmails
     .map(email => email.trim().toLowerCase())
     .filter(email => email !== '' && !removedEmails.includes(email));
-  return [...new Set([...keptEmails, ...addedEmails])];
+  return [...new Set([...retainedEmails, ...addedEmails])];
 }

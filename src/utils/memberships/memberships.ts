@@ -26,7 +26,7 @@ export function getAccountKind(section: Section): 'student' | 'household' | 'com
   return section === 'apartment' ? 'household' : 'company';
 }
 
-/** A family knows a student by first name. A household or a company keeps its full name. */
+/** A student is shortened to the first name. A household or a company keeps its full name. */
 export function getAccountShortName(section: Section, accountName: string): string {
   return section === 'school' ? getFirstName(accountName) : accountName;
 }

@@ -4,7 +4,7 @@ import { NOTIFICATION_KINDS, type NotificationKind } from '../../config/notifica
 import type { Section } from '../../types/api';
 import type { Notification, UnreadCount } from '../../types/notifications';
 
-// A newer server can send a kind that this version of the app does not know.
+// A newer server can send a kind that this version of the app does not support.
 const UNKNOWN_KIND: NotificationKind = {
   icon: Bell,
   tone: 'neutral',

@@ -19,7 +19,7 @@ export function getEntryStatus(item: QueueItem, isSending: boolean): Entry['stat
   return isSending ? 'sending' : 'queued';
 }
 
-function explainDelay(entry: Entry): string | undefined {
+function getDelayMessage(entry: Entry): string | undefined {
   const { kind, unconfirmedVersion, retryProblem } = entry;
   if (unconfirmedVersion) {
     return t(`queue.${kind}.notes.${unconfirmedVersion}VersionUnconfirmed`);
@@ -32,11 +32,11 @@ function explainDelay(entry: Entry): string | undefined {
   return reason && t('queue.attemptFailed', { reason });
 }
 
-/** Says why `entry` is still in the queue. Returns undefined when it is only waiting or being sent. */
-export function explainEntry(entry: Entry): string | undefined {
+/** Returns why `entry` is still in the queue, or undefined when it is only waiting or being sent. */
+export function getEntryMessage(entry: Entry): string | undefined {
   switch (entry.status) {
     case 'queued':
-      return explainDelay(entry);
+      return getDelayMessage(entry);
     case 'sending':
       return undefined;
     case 'failed':
@@ -47,7 +47,7 @@ export function explainEntry(entry: Entry): string | undefined {
   }
 }
 
-/** Says what a sign-out does to `items`. Returns undefined when it loses nothing. */
+/** Returns the effect of a sign-out on `items`, or undefined when none is deleted. */
 export function getSignOutWarning(items: QueueItem[]): string | undefined {
   const pendingItems = items.filter(item => item.problem?.code !== 'not_cancelled');
   const unconfirmedCount = pendingItems.filter(item => item.unconfirmedVersion).length;

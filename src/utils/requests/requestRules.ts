@@ -5,7 +5,7 @@ import { MINUTE_MS, type DistrictCalendar } from '../dates';
 import { getFieldErrorMessage } from '../errorMessages';
 import type { TextRules } from '../validation';
 
-// The server enforces these rules. Forms check them too, because offline a refusal comes much later.
+// The server enforces these rules. Forms check them too, because offline a rejection comes much later.
 // Each validate function returns an error message or undefined.
 
 type Limits = ServerConfig['limits'];

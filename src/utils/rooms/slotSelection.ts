@@ -37,8 +37,8 @@ export function getAvailableSelection(selection: SlotSelection, slots: RoomSlot[
   if (!range || isRangeFree(range, slots)) {
     return selection;
   }
-  const isTaken = slots.some(slot => slot.status === 'occupied' && containsSlot(range, slot));
-  return isTaken ? { range: null, restartReason: 'taken' } : EMPTY_SELECTION;
+  const isOccupied = slots.some(slot => slot.status === 'occupied' && containsSlot(range, slot));
+  return isOccupied ? { range: null, restartReason: 'taken' } : EMPTY_SELECTION;
 }
 
 /** Removes the first or the last slot. An inner slot becomes the last. */

@@ -7,13 +7,13 @@ import { ConfirmDialog } from '../../common';
 type ClassInvoicesDialogProps = {
   schoolClass: SchoolClass;
   invoiceAmount: string;
-  onAnswer: (isConfirmed: boolean) => void;
+  onResolve: (isConfirmed: boolean) => void;
 };
 
 export function ClassInvoicesDialog({
   schoolClass,
   invoiceAmount,
-  onAnswer,
+  onResolve,
 }: ClassInvoicesDialogProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
@@ -30,8 +30,8 @@ export function ClassInvoicesDialog({
       })}
       confirmLabel={t('billing.issue.classDialog.confirm', { count })}
       confirmVariant="accent"
-      onConfirm={() => onAnswer(true)}
-      onDismiss={() => onAnswer(false)}
+      onConfirm={() => onResolve(true)}
+      onDismiss={() => onResolve(false)}
     />
   );
 }

@@ -5,13 +5,13 @@ import { AppText, BottomSheet, Button } from '../../common';
 type DuplicateInvoicesSheetProps = {
   duplicates: DuplicateInvoices;
   recipientKind: RecipientKind;
-  onAnswer: (policy: DuplicatePolicy) => void;
+  onResolve: (policy: DuplicatePolicy) => void;
 };
 
 export function DuplicateInvoicesSheet({
   duplicates: { duplicateCount, otherCount, number },
   recipientKind,
-  onAnswer,
+  onResolve,
 }: DuplicateInvoicesSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const hasOthers = otherCount > 0;
@@ -20,24 +20,24 @@ export function DuplicateInvoicesSheet({
     <BottomSheet
       isVisible
       title={t('billing.duplicates.title')}
-      onDismiss={() => onAnswer('reject')}
+      onDismiss={() => onResolve('reject')}
       footer={
         <>
           {hasOthers && (
             <Button
               label={t('billing.duplicates.skip', { count: otherCount })}
-              onPress={() => onAnswer('skip')}
+              onPress={() => onResolve('skip')}
             />
           )}
           <Button
             variant={hasOthers ? 'secondary' : 'primary'}
             label={t('billing.duplicates.reject')}
-            onPress={() => onAnswer('reject')}
+            onPress={() => onResolve('reject')}
           />
           <Button
             variant="text"
             label={t('billing.duplicates.issue', { count: duplicateCount + otherCount })}
-            onPress={() => onAnswer('issue')}
+            onPress={() => onResolve('issue')}
           />
         </>
       }

@@ -5,7 +5,7 @@ import type { UnsentRequest } from '../../../types/queue';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { Banner } from '../../common';
 
-/** Says why the request in the form is being edited. */
+/** Shows why the request in the form is being edited. */
 export function FailedRequestBanner({ request }: { request: UnsentRequest }): React.JSX.Element {
   const { t } = useTranslation();
   const isSaved = useUnsentItems().some(

@@ -23,7 +23,7 @@ export type RequestFormProps = {
   section: Section;
   type: RequestType;
   commonValues: CommonRequestValues;
-  /** The refused request that is being edited. */
+  /** The rejected request that is being edited. */
   failedRequest: UnsentRequest | undefined;
   onSubmit: (draft: RequestDraft, photos: LocalFile[]) => Promise<void>;
 };

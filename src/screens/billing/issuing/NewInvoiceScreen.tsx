@@ -153,18 +153,18 @@ export function NewInvoiceScreen({
         />
       </Card>
       <InvoiceLineEditor form={form} />
-      {classDialog.question && (
+      {classDialog.confirmation && (
         <ClassInvoicesDialog
-          schoolClass={classDialog.question.subject}
+          schoolClass={classDialog.confirmation.subject}
           invoiceAmount={sumLines(form.getValues('lines'))}
-          onAnswer={classDialog.question.answer}
+          onResolve={classDialog.confirmation.resolve}
         />
       )}
-      {duplicatesSheet.question && (
+      {duplicatesSheet.confirmation && (
         <DuplicateInvoicesSheet
-          duplicates={duplicatesSheet.question.subject}
+          duplicates={duplicatesSheet.confirmation.subject}
           recipientKind={recipientKind}
-          onAnswer={duplicatesSheet.question.answer}
+          onResolve={duplicatesSheet.confirmation.resolve}
         />
       )}
     </FormLayout>

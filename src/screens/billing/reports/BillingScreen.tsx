@@ -44,7 +44,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
   const { t } = useTranslation();
   const user = useCurrentUser();
   const calendar = useCalendar();
-  // The staff hub links here only from a billing section, and the server refuses any other.
+  // The staff hub links here only from a billing section, and the server rejects any other.
   const section = route.params.section as BillingSection;
   const [month, setMonth] = useState<string | undefined>(getMonth(calendar.getToday()));
   const [status, setStatus] = useState<BillingFilter['status']>();
