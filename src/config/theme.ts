@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import type { Tone } from '../types/theme';
 
 const sharedColors = {
   accent: '#15803D',

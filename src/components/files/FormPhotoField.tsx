@@ -37,7 +37,7 @@ export function FormPhotoField<Values extends FieldValues>({
   const picker = usePhotoPicker(pickedPhotos => field.onChange([...photos, ...pickedPhotos]));
 
   const isLocked = picker.isPending || formState.isSubmitting;
-  const [uploadError] = photos.flatMap((photo, index) => {
+  const [uploadErrorMessage] = photos.flatMap((photo, index) => {
     const uploadError = uploads[photo.name]?.uploadError;
     return uploadError
       ? t('photos.uploadError', { position: index + 1, message: getErrorMessage(uploadError) })
@@ -64,7 +64,7 @@ export function FormPhotoField<Values extends FieldValues>({
     <Field
       label={t('photos.label')}
       hint={getHint()}
-      error={uploadError ?? picker.errorMessage ?? fieldState.error?.message}
+      error={uploadErrorMessage ?? picker.errorMessage ?? fieldState.error?.message}
     >
       {photos.length > 0 && (
         <PhotoGrid>
