@@ -6,4 +6,5 @@ const SERVER_DIRECTORY = join(import.meta.dirname, '..');
 export const ENVIRONMENT_FILE = join(SERVER_DIRECTORY, '.env');
 export const FONTS_DIRECTORY = join(SERVER_DIRECTORY, 'assets', 'fonts');
 export const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
+export const TEMPLATES_DIRECTORY = join(SERVER_DIRECTORY, 'assets', 'templates');
 export const THREAD_MAIN_FILE = join(SERVER_DIRECTORY, 'dist', 'threads', 'threadMain.js');

@@ -12,6 +12,7 @@ export async function startServer(
   const { HOST, PORT } = dependencies.config;
   const { services, routers, jobs } = createModules(dependencies);
   await services.invoiceService.assertCurrencyUnchanged();
+  await services.issuerService.applyEnvironment();
   await services.pushListener.start();
   const worker = await startWorker(dependencies, jobs);
   // Listening comes last, so that a health check passes only after a complete start.

@@ -1,4 +1,4 @@
-import { renderInvoicePdf } from '../modules/billing/invoices/invoicePdf.js';
+import { renderBillingPdf } from '../modules/billing/documents/pdfRenderer.js';
 import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
 
@@ -6,7 +6,7 @@ import { readImportRecords, readImportTable } from '../modules/imports/importTas
  * The CPU-bound functions that run outside the event loop. A task's input and result must survive
  * `structuredClone`, so a Buffer arrives as a Uint8Array.
  */
-export const THREAD_TASKS = { readImportRecords, readImportTable, renderInvoicePdf, validatePdf };
+export const THREAD_TASKS = { readImportRecords, readImportTable, renderBillingPdf, validatePdf };
 
 type ThreadTasks = typeof THREAD_TASKS;
 export type TaskName = keyof ThreadTasks;

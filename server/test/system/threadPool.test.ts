@@ -1,19 +1,12 @@
 import { expect, it } from 'vitest';
 import { ThreadPool } from '../../src/threads/threadPool.js';
+import { PDF_CONTENT } from '../support/pdf.js';
 
 const LIMITS = { threadCount: 1, queueLength: 10, heapMegabytes: 128, timeoutMs: 50_000 };
-const PDF_CONTENT = {
-  issuer: { name: 'Linden School', address: '1 Campus Square' },
-  heading: 'Invoice',
-  invoice: { number: 'SCH-2027-0001', title: 'Trip', lines: [], amount: '0.00', currency: 'EUR' },
-  details: [],
-  totalLabel: 'Total',
-  note: 'Thank you.',
-};
 
 function createRenderer(limits = {}) {
-  const threadPool = new ThreadPool({ renderInvoicePdf: { ...LIMITS, ...limits } });
-  return () => threadPool.runTask('renderInvoicePdf', PDF_CONTENT);
+  const threadPool = new ThreadPool({ renderBillingPdf: { ...LIMITS, ...limits } });
+  return () => threadPool.runTask('renderBillingPdf', PDF_CONTENT);
 }
 
 it('returns the result of a task in the built worker', async () => {

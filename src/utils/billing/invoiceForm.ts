@@ -8,6 +8,7 @@ export const EMPTY_LINE: LineFormValues = {
   quantity: '1',
   unit: '',
   unitPrice: '',
+  taxRate: '',
   isDiscount: false,
 };
 

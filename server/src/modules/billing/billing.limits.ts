@@ -5,6 +5,8 @@ export const BILLING_LIMITS = {
   invoiceLineMaxQuantity: 10_000,
   invoiceNoteMaxLength: 300,
   invoiceTitleMaxLength: 120,
+  issuerFooterMaxLength: 500,
+  issuerNameMaxLength: 120,
   measuredLineMaxDecimalCount: 6,
   measuredLineMaxQuantity: 999_999_999,
   measuredLineUnitMaxLength: 12,
@@ -16,8 +18,13 @@ export const BILLING_LIMITS = {
 /** Bounds the memory and the lock time of an action on many invoices. */
 export const INVOICES_PER_TRANSACTION = 500;
 
+/** Bounds the time and the memory that one statement's PDF takes. */
+export const STATEMENT_MAX_ENTRY_COUNT = 1000;
+
 /** Starting, continuing and cancelling a payment share this limit. */
 export const PAYMENTS_PER_USER = createHourlyLimit('paymentsPerUser', 300);
+
+export const ISSUER_EDITS_PER_USER = createHourlyLimit('issuerEditsPerUser', 60);
 
 export const PDF_DOWNLOADS_PER_USER = createHourlyLimit('pdfDownloadsPerUser', 600);
 

@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { UserServices } from '../users/users.module.js';
 import { CreditNoteService } from './accounts/creditNotes.service.js';
 import { ManagerActionRunner } from './accounts/managerActions.js';
 import { createPostingsRouter } from './accounts/postings.routes.js';
@@ -19,10 +20,14 @@ import { DueDateExtensionService } from './collection/extensions.service.js';
 import { VoidingService } from './collection/voiding.service.js';
 import { createReminderJobs } from './collection/reminders.jobs.js';
 import { InvoiceReminderService } from './collection/reminders.service.js';
-import { InvoiceDocumentService } from './invoices/invoiceDocuments.service.js';
+import { DocumentPrinter } from './documents/documentPrinter.js';
+import { createBillingDocumentsRouter } from './documents/documents.routes.js';
+import { BillingDocumentService } from './documents/documents.service.js';
 import { InvoiceNotifier } from './invoices/invoiceNotifier.js';
 import { createInvoicesRouter } from './invoices/invoices.routes.js';
 import { InvoiceService } from './invoices/invoices.service.js';
+import { createIssuersRouter } from './issuers/issuers.routes.js';
+import { IssuerService } from './issuers/issuers.service.js';
 import { InvoiceCreationService } from './issuing/invoiceCreation.service.js';
 import { createIssuingRouter } from './issuing/issuing.routes.js';
 import { IssuingService } from './issuing/issuing.service.js';
@@ -40,7 +45,7 @@ import { BillingReportService } from './reports/reports.service.js';
 export function createBillingModule(
   dependencies: Dependencies,
   middleware: Middleware,
-  services: MembershipServices & NotificationServices,
+  services: MembershipServices & NotificationServices & UserServices,
 ) {
   const notifier = new InvoiceNotifier(dependencies, services);
   const ledgerService = new LedgerService(dependencies);
@@ -79,7 +84,11 @@ export function createBillingModule(
   );
   const invoiceBatchService = new InvoiceBatchService(dependencies, voidingService);
   const billingReportService = new BillingReportService(dependencies);
-  const invoiceDocumentService = new InvoiceDocumentService(dependencies, invoiceService);
+  const documentService = new BillingDocumentService(
+    dependencies,
+    new DocumentPrinter(dependencies),
+  );
+  const issuerService = new IssuerService(dependencies, services);
   const invoiceReminderService = new InvoiceReminderService(dependencies, notifier, services);
   const issuingService = new IssuingService(
     dependencies,
@@ -102,6 +111,7 @@ export function createBillingModule(
       invoiceCreationService,
       invoiceReminderService,
       invoiceService,
+      issuerService,
       paymentReviewService,
       paymentService,
       recordedPaymentService,
@@ -110,9 +120,11 @@ export function createBillingModule(
       voidingService,
     },
     routers: [
-      createInvoicesRouter(middleware, invoiceDocumentService, invoiceService),
+      createInvoicesRouter(middleware, invoiceService),
       createPaymentsRouter(middleware, checkoutService, paymentReviewService, paymentService),
       createReportsRouter(middleware, billingReportService),
+      createBillingDocumentsRouter(middleware, documentService),
+      createIssuersRouter(middleware, issuerService),
       createIssuingRouter(middleware, invoiceService, issuingService),
       createBatchesRouter(middleware, invoiceBatchService),
       createCollectionRouter(

@@ -2,11 +2,13 @@ import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const MEMBERSHIP_LIMITS = {
   accountNameMaxLength: 120,
+  billingAddressMaxLength: 300,
   classNameMaxLength: 40,
   contactEmailMaxCount: 5,
   externalIdMaxLength: 64,
   invitationLifetimeDays: 30,
   membershipReviewMaxCount: 500,
+  taxIdMaxLength: 40,
 } as const;
 
 export const LINK_ATTEMPTS_PER_USER = createHourlyLimit('linkAttemptsPerUser', 20);

@@ -28,6 +28,7 @@ export type PushTopic =
   | 'events'
   | 'invitations'
   | 'invoices'
+  | 'issuers'
   | 'listings'
   | 'memberships'
   | 'news'

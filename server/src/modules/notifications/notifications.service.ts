@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Email } from '../../adapters/mailer.js';
 import { addMilliseconds, DAY_MS } from '../../common/dates.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
@@ -188,6 +189,17 @@ export class NotificationService {
         });
       }
     });
+  }
+
+  /** Ignores the users' notification preferences. */
+  async sendSecurityEmail(
+    transaction: Transaction,
+    userIds: string[],
+    email: Omit<Email, 'to'>,
+  ): Promise<void> {
+    const recipients = await listEmailRecipients(transaction, userIds);
+    const emails = recipients.map(recipient => ({ ...email, to: recipient.email }));
+    await this.emailService.enqueueEmails(transaction, emails);
   }
 
   private async enqueueDraftEmails(

@@ -8,6 +8,7 @@ import { reserveNumbers } from '../issuing/invoiceCreation.repository.js';
 import { lockAccounts } from '../ledger/ledger.repository.js';
 import type { LedgerService } from '../ledger/ledger.service.js';
 import { postCreditNote } from '../ledger/postingRules.js';
+import { storeCreditNoteTaxes } from '../taxes/taxes.repository.js';
 import { getManagedInvoiceAccount } from './accounts.access.js';
 import type { CreditNote, IssueCreditNoteBody } from './accounts.schemas.js';
 import { findCreditNoteByClientId, insertCreditNote } from './creditNotes.repository.js';
@@ -59,6 +60,7 @@ export class CreditNoteService {
         { accountIds: [accountId], actorId: user.id },
         ledger => postCreditNote(ledger, { ...creditNote, creditNoteId: creditNote.id }),
       );
+      await storeCreditNoteTaxes(transaction, creditNote);
       await this.notifier.publishPosting(transaction, result);
       return { record: creditNote, isReplay: false, invoiceIds: result.invoiceIds };
     });

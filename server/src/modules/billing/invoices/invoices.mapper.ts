@@ -20,6 +20,7 @@ export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: strin
     number: row.number,
     title: row.title,
     lines: row.lines,
+    taxes: row.taxes ?? undefined,
     amount: row.amount,
     amountDue: row.amountDue,
     creditedAmount: row.creditedAmount,

@@ -4,10 +4,12 @@ import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { DB, Invoices } from '../../../database/schema.generated.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
+import type { Tax } from '../taxes/taxes.schemas.js';
 import type { InvoiceLine, InvoiceTotals } from './invoices.schemas.js';
 
-export type InvoiceRow = Omit<Selectable<Invoices>, 'lines'> & {
+export type InvoiceRow = Omit<Selectable<Invoices>, 'lines' | 'taxes'> & {
   lines: InvoiceLine[];
+  taxes: Tax[] | null;
   billingAccountName: string;
   className: string | null;
 };
@@ -45,7 +47,7 @@ export function selectInvoices(
         'className',
       ),
     ])
-    .$narrowType<{ lines: InvoiceLine[] }>();
+    .$narrowType<{ lines: InvoiceLine[]; taxes: Tax[] | null }>();
 }
 
 export function selectInvoiceSummaries(

@@ -8,9 +8,16 @@ import {
   timestampSchema,
 } from '../../../common/schemas.js';
 import { paymentReviewSchema } from '../payments/payments.schemas.js';
+import { taxRateSchema, taxSchema } from '../taxes/taxes.schemas.js';
 
 const invoiceLineSchema = z
-  .object({ title: z.string(), qty: z.int(), price: amountSchema, total: amountSchema })
+  .object({
+    title: z.string(),
+    qty: z.int(),
+    price: amountSchema,
+    total: amountSchema,
+    taxRate: taxRateSchema.optional(),
+  })
   .meta({ id: 'InvoiceLine' });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 
@@ -31,6 +38,10 @@ export const invoiceSchema = z
     number: z.string(),
     title: z.string(),
     lines: z.array(invoiceLineSchema),
+    taxes: z
+      .array(taxSchema)
+      .optional()
+      .meta({ description: 'The tax that amount includes, by rate. Absent without tax' }),
     amount: amountSchema,
     amountDue: amountSchema.meta({ description: 'Zero when the invoice is paid or void' }),
     creditedAmount: amountSchema.meta({
@@ -71,11 +82,9 @@ const invoiceEventSchema = z
     paymentId: idSchema.nullable(),
     paymentRef: z.string().nullable(),
     paymentMethod: z.enum(['online', 'cash', 'bank_transfer']).nullable(),
-    refundDue: z
-      .boolean()
-      .meta({
-        description: 'Some of this payment exceeded the amount due, and has not been returned',
-      }),
+    refundDue: z.boolean().meta({
+      description: 'Some of this payment exceeded the amount due, and has not been returned',
+    }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'InvoiceEvent' });
@@ -131,7 +140,8 @@ export const invoiceDetailSchema = z
       .array(invoicePaymentSchema)
       .meta({ description: 'The payments that currently pay this invoice, oldest first' }),
     creditNotes: z.array(invoiceCreditNoteSchema).meta({
-      description: 'Those issued for this invoice, and others whose credit reduced it. Oldest first',
+      description:
+        'Those issued for this invoice, and others whose credit reduced it. Oldest first',
     }),
     refundDueAmount: amountSchema,
     allowsPartPayments: z.boolean(),

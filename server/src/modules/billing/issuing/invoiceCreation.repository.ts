@@ -10,7 +10,10 @@ export type DueDateFilter = { billingAccountIds: string[]; firstDate: string; la
 
 type SharedColumns = Pick<InvoiceRow, 'section' | 'currency' | 'issueDate' | 'batchId'>;
 type NewInvoice = InvoiceKey &
-  Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'amount' | 'status' | 'closedAt'>;
+  Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'taxes' | 'amount' | 'status' | 'closedAt'>;
+
+/** An invoice whose due date was extended is still a duplicate of the same draft. */
+export const ISSUED_DUE_DATE = sql<string>`coalesce(original_due_date, due_date)`;
 
 /** Reserves `count` numbers and returns the first. The counter stays locked until the commit. */
 export async function reserveNumbers(
@@ -39,24 +42,26 @@ export async function insertInvoices(
 ): Promise<void> {
   await sql`
     insert into invoices (section, currency, issue_date, batch_id,
-      id, billing_account_id, number, title, lines, amount, due_date, status, closed_at, amount_due)
+      id, billing_account_id, number, title, lines, taxes, amount, due_date, status, closed_at, amount_due)
     select ${section}::section, ${currency}, ${issueDate}::date, ${batchId}::uuid, invoice.*, invoice.amount
     from json_to_recordset(${JSON.stringify(invoices)}) as invoice (
-      id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, amount numeric,
+      id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, taxes jsonb, amount numeric,
       "dueDate" date, status invoice_status, "closedAt" timestamptz
     )
   `.execute(transaction);
 }
 
+/** Matches the due date at issue. An extension only moves `dueDate` later, so its index applies. */
 export function listInvoicesByDueDate(
   db: Database,
   { billingAccountIds, firstDate, lastDate }: DueDateFilter,
 ): Promise<IssuedInvoice[]> {
   return db
     .selectFrom('invoices')
-    .select(['billingAccountId', 'title', 'dueDate', 'number', 'amount', 'voidReason'])
+    .select(['billingAccountId', 'title', 'number', 'amount', 'voidReason'])
+    .select(ISSUED_DUE_DATE.as('dueDate'))
     .where('billingAccountId', '=', matchAny(billingAccountIds))
     .where('dueDate', '>=', firstDate)
-    .where('dueDate', '<=', lastDate)
+    .where(eb => eb.between(ISSUED_DUE_DATE, firstDate, lastDate))
     .execute();
 }

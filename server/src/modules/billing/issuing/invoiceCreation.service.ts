@@ -20,6 +20,7 @@ import { formatInvoiceNumber } from '../invoices/invoiceNumbers.js';
 import { lockSection } from '../ledger/ledger.repository.js';
 import type { LedgerService } from '../ledger/ledger.service.js';
 import { insertBatch } from '../batches/batches.repository.js';
+import { calculateTaxes } from '../taxes/taxes.js';
 
 export type { IssuedInvoice };
 export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
@@ -68,6 +69,7 @@ export class InvoiceCreationService {
         number: formatInvoiceNumber(section, year, firstNumber + index),
         title: draft.title,
         lines,
+        taxes: calculateTaxes(lines),
         amount,
         dueDate: draft.dueDate,
         status: isPaid ? 'paid' : 'unpaid',

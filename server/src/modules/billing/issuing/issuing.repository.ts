@@ -3,6 +3,7 @@ import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { InvoiceRow } from '../invoices/invoices.repository.js';
+import { ISSUED_DUE_DATE } from './invoiceCreation.repository.js';
 
 export type InvoiceContent = Pick<InvoiceRow, 'title' | 'dueDate' | 'amount'>;
 
@@ -24,7 +25,8 @@ export function listEqualInvoices(
     .selectFrom('invoices')
     .select(['billingAccountId', 'number'])
     .where('billingAccountId', '=', matchAny(billingAccountIds))
-    .where('dueDate', '=', dueDate)
+    .where('dueDate', '>=', dueDate)
+    .where(eb => eb('dueDate', '=', dueDate).or(ISSUED_DUE_DATE, '=', dueDate))
     .where('status', '<>', sql.lit('void'))
     .where('amount', '=', amount)
     .where(sql`split_search_words(title)`, '=', sql`split_search_words(${title})`)

@@ -9,6 +9,7 @@ import {
 import { invoiceBatchSchema } from '../batches/batches.schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
 import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
+import { taxRateSchema } from '../taxes/taxes.schemas.js';
 import { measuredLineSchema } from './measuredLines.js';
 
 const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
@@ -20,6 +21,7 @@ const draftLineSchema = z.object({
     .string()
     .regex(/^-?(0|[1-9]\d{0,9})\.\d{2}$/)
     .meta({ description: 'A decimal with two places; negative for a discount', example: '4.30' }),
+  taxRate: taxRateSchema.optional(),
 });
 
 const duplicatePolicySchema = z.enum(['issue', 'reject', 'skip']).meta({

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { multiplyDecimals } from '../../../common/money.js';
 import { createLineSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
+import { taxRateSchema } from '../taxes/taxes.schemas.js';
 import type { DraftLine } from './invoiceLines.js';
 
 const { measuredLineMaxDecimalCount, measuredLineMaxQuantity } = BILLING_LIMITS;
@@ -27,6 +28,7 @@ export const measuredLineSchema = z
     quantity: quantitySchema,
     unit: createLineSchema(BILLING_LIMITS.measuredLineUnitMaxLength).optional(),
     unitPrice: unitPriceSchema,
+    taxRate: taxRateSchema.optional(),
   })
   .meta({
     id: 'MeasuredLine',
@@ -64,13 +66,14 @@ function formatUsage({ quantity, unit, unitPrice }: MeasuredLine): string {
  * 0.3142, becomes quantity 1 at 3,896.08, with the usage in its title.
  */
 export function createDraftLine(line: MeasuredLine): DraftLine {
-  const { title, quantity, unitPrice } = line;
+  const { title, quantity, unitPrice, taxRate } = line;
   if (isOrdinaryLine(line)) {
-    return { title, qty: Number(quantity), price: multiplyDecimals(unitPrice, '1') };
+    return { title, qty: Number(quantity), price: multiplyDecimals(unitPrice, '1'), taxRate };
   }
   return {
     title: `${title} (${formatUsage(line)})`,
     qty: 1,
     price: multiplyDecimals(unitPrice, quantity),
+    taxRate,
   };
 }

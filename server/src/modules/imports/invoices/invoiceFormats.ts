@@ -3,6 +3,7 @@ import { MAX_AMOUNT } from '../../../common/money.js';
 import { dateSchema } from '../../../common/schemas.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
 import { quantitySchema, unitPriceSchema } from '../../billing/issuing/measuredLines.js';
+import { taxRateSchema } from '../../billing/taxes/taxes.schemas.js';
 import { parseDate } from '../formats/dates.js';
 import { selectFormat } from '../formats/formatSelection.js';
 import { parsePercent, type NumberParser } from '../formats/numbers.js';
@@ -15,7 +16,14 @@ export type InvoiceReader = RowReader<InvoiceField>;
 
 /** The schemas of the cells whose meaning depends on the file's formats or on the currency. */
 export type InvoiceCellSchemas = Record<
-  'dueDate' | 'amount' | 'adjustment' | 'unitPrice' | 'quantity' | 'discountRate' | 'currency',
+  | 'dueDate'
+  | 'amount'
+  | 'adjustment'
+  | 'unitPrice'
+  | 'quantity'
+  | 'discountRate'
+  | 'taxRate'
+  | 'currency',
   z.ZodType<string>
 >;
 
@@ -39,6 +47,13 @@ export function findUnit(quantityText: string): string | undefined {
 
 function removeUnit(cell: CellValue): CellValue {
   return typeof cell === 'string' ? cell.replace(UNIT_SUFFIX, '') : cell;
+}
+
+/** Returns "7.5" for "7,50 %". Returns null for "0.19", which can mean 19% or 0.19%. */
+function parseTaxRate(cell: CellValue): string | null {
+  const text = String(cell).replace(',', '.');
+  const isAmbiguous = Number(text) > 0 && Number(text) < 1;
+  return isAmbiguous ? null : (taxRateSchema.safeParse(text.replace(/ ?%$/, '')).data ?? null);
 }
 
 /** `formats` is undefined while a question has no answer. */
@@ -114,6 +129,7 @@ export function createInvoiceCellSchemas(
       quantitySchema,
     ),
     discountRate: createValueCellSchema(parsePercent, 'invalid_percent'),
+    taxRate: createValueCellSchema(parseTaxRate, 'invalid_tax_rate'),
     currency: createValueCellSchema(
       String,
       'wrong_currency',

@@ -21,6 +21,7 @@ export type InvoiceField =
   | 'discount'
   | 'discountPercent'
   | 'charges'
+  | 'taxRate'
   | 'total'
   | 'currency';
 type InvoiceMatch = ColumnMatch<InvoiceField>;
@@ -85,6 +86,11 @@ const FIELD_RULES: FieldRule<InvoiceField>[] = [
     weakPattern: /(discount|rabatt|remise)percent$/,
   },
   { name: 'charges', isRepeatable: true, weakPattern: /(tax|vat)amount$/ },
+  // The manager always confirms it, because the file's prices may exclude the tax.
+  {
+    name: 'taxRate',
+    weakPattern: /(tax|vat|mwst|^ust|steuer|tva)(rate|satz|percent(age)?)(percent)?$|^taux(de)?tva/,
+  },
   {
     name: 'total',
     pattern: createExactPattern('(invoice|grand)?total|total(amount|due)|amountdue|sum'),
@@ -158,6 +164,10 @@ function refineMatch(match: InvoiceMatch, matches: InvoiceMatch[]): InvoiceMatch
     case 'unit':
       // Without a quantity, or with values such as "4B", "Unit" is a flat or an office.
       return hasValues('quantity') && match.values.every(value => /^(\D+|m[23])$/.test(value))
+        ? match
+        : { ...match, field: undefined };
+    case 'taxRate':
+      return match.values.some(value => /[1-9]/.test(value))
         ? match
         : { ...match, field: undefined };
     case 'total':

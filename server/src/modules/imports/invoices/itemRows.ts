@@ -129,7 +129,8 @@ export function readItemRow(reader: InvoiceReader, schemas: InvoiceCellSchemas):
   const title = reader.readCell(hasTitleColumn ? 'title' : 'item', titleCellSchema) ?? '';
   const dueDate = reader.readCell('dueDate', schemas.dueDate) ?? '';
   const item = hasTitleColumn ? reader.readOptionalCell('item', titleCellSchema) : undefined;
-  const lines = readRowLines(reader, schemas, item ?? title);
+  const taxRate = reader.readOptionalCell('taxRate', schemas.taxRate);
+  const lines = readRowLines(reader, schemas, item ?? title).map(line => ({ ...line, taxRate }));
   const total = reader.readOptionalCell('total', schemas.amount);
   reader.readOptionalCell('currency', schemas.currency);
   return { reader, externalId, title, dueDate, lines, total };

@@ -25,6 +25,8 @@ function selectAccounts(db: Database): SelectQueryBuilder<DB, 'billingAccounts',
       'billingAccounts.name',
       'billingAccounts.classId',
       'billingAccounts.contactEmails',
+      'billingAccounts.billingAddress',
+      'billingAccounts.taxId',
       'billingAccounts.version',
       'classes.name as className',
       'billingAccounts.propertyId',
@@ -105,7 +107,7 @@ export function getAccountByClientId(
 /** Returns false when the author has used `clientId` before. */
 export async function insertBillingAccount(
   transaction: Transaction,
-  account: Required<CreateBillingAccountBody> & { authorId: string },
+  account: CreateBillingAccountBody & { authorId: string; clientId: string },
 ): Promise<boolean> {
   const row = await transaction
     .insertInto('billingAccounts')

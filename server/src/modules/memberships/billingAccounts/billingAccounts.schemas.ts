@@ -4,6 +4,7 @@ import {
   billingSectionSchema,
   clientIdSchema,
   createLineSchema,
+  createTextSchema,
   emailSchema,
   idSchema,
   searchSchema,
@@ -23,6 +24,8 @@ export const billingAccountSchema = z
     propertyId: idSchema.nullable(),
     propertyLabel: z.string().nullable(),
     contactEmails: z.array(z.string()).meta({ description: 'Empty unless the caller is staff' }),
+    billingAddress: z.string().nullable(),
+    taxId: z.string().nullable(),
     memberCount: z.int().meta({ description: 'Active members' }),
     version: versionSchema,
   })
@@ -47,6 +50,12 @@ const billingAccountFieldsSchema = z.object({
     .max(MEMBERSHIP_LIMITS.contactEmailMaxCount)
     .overwrite(emails => [...new Set(emails)])
     .default([]),
+  billingAddress: createTextSchema(MEMBERSHIP_LIMITS.billingAddressMaxLength)
+    .nullish()
+    .meta({ description: 'Printed on new documents. An update without it keeps the stored value' }),
+  taxId: createLineSchema(MEMBERSHIP_LIMITS.taxIdMaxLength)
+    .nullish()
+    .meta({ description: 'Printed on new documents. An update without it keeps the stored value' }),
 });
 export type BillingAccountFields = z.infer<typeof billingAccountFieldsSchema>;
 
