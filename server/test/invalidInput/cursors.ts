@@ -27,6 +27,7 @@ export const VALID_CURSORS = {
   listImports: BY_CREATION,
   listInbox: THREAD_CURSORS,
   listInvitations: [{ expiresAt: timestamp, id }],
+  listInvoiceBatches: BY_CREATION,
   listInvoices: INVOICE_CURSORS,
   listJobs: REQUEST_CURSORS,
   listListings: BY_CREATION,

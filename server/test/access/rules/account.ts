@@ -23,7 +23,14 @@ async function createUserScenario() {
 async function createNotificationScenario() {
   const scenario = await createUserScenario();
   const { body: poll } = await requestAs(scenario.member).get('/push');
-  await factories.createNotification({ userId: scenario.member.id });
+  // A revocation deletes the school's notifications, and keeps the city's.
+  await factories.createNotification({
+    userId: scenario.member.id,
+    kind: 'announcement',
+    category: 'announcements',
+    topic: 'news',
+    section: 'city',
+  });
   const { body: page } = await requestAs(scenario.member).get('/notifications');
   return { ...scenario, record: page.items[0], pushCursor: poll.cursor };
 }
