@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { CheckoutResult } from '../src/adapters/paymentProvider.js';
 import type { BillingSection } from '../src/common/schemas.js';
 import type { Dependencies } from '../src/dependencies.js';
@@ -44,10 +45,11 @@ export class BillingFixtures {
     payerId: string,
     invoiceId: string,
     status: CheckoutResult['status'],
+    amount?: string,
   ): Promise<string> {
     const { checkoutUrl } = await this.services.paymentService.startPayment(
       await loadCaller(this.dependencies.db, payerId),
-      { invoiceIds: [invoiceId] },
+      { invoiceIds: [invoiceId], amount },
     );
     const paymentId = getPaymentId(checkoutUrl);
     await this.deliverWebhook(paymentId, status);
@@ -59,9 +61,34 @@ export class BillingFixtures {
     await this.services.voidingService.voidInvoice(manager, invoiceId, reason);
   }
 
-  async recordTransfer(managerId: string, invoiceId: string): Promise<void> {
+  async recordTransfer(managerId: string, invoiceId: string, amount?: string): Promise<void> {
     const manager = await loadCaller(this.dependencies.db, managerId);
     await this.services.recordedPaymentService.recordInvoicePayment(manager, invoiceId, {
+      method: 'bank_transfer',
+      amount,
+    });
+  }
+
+  /** What the invoice does not need of `amount` becomes refund due. */
+  async issueCreditNote(
+    managerId: string,
+    invoiceId: string,
+    { amount, reason }: { amount: string; reason: string },
+  ): Promise<void> {
+    const manager = await loadCaller(this.dependencies.db, managerId);
+    await this.services.creditNoteService.issueCreditNote(manager, invoiceId, {
+      clientId: randomUUID(),
+      amount,
+      reason,
+      isRefundDue: true,
+    });
+  }
+
+  async recordRefund(managerId: string, accountId: string, amount: string): Promise<void> {
+    const manager = await loadCaller(this.dependencies.db, managerId);
+    await this.services.refundService.recordRefund(manager, accountId, {
+      clientId: randomUUID(),
+      amount,
       method: 'bank_transfer',
     });
   }

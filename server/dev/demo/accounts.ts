@@ -8,6 +8,7 @@ export type DemoAccount = {
   externalId: string;
   name: string;
   classId: string | null;
+  allowsPartPayments?: boolean;
 };
 
 export const DEMO_CLASSES = {
@@ -32,7 +33,7 @@ function defineAccount(
 }
 
 export const DEMO_ACCOUNTS = {
-  mia: defineAccount('school', 'S-1001', 'Mia Novak', '5B'),
+  mia: { ...defineAccount('school', 'S-1001', 'Mia Novak', '5B'), allowsPartPayments: true },
   leo: defineAccount('school', 'S-1002', 'Leo Novak', '2A'),
   omar: defineAccount('school', 'S-1003', 'Omar Haddad', '7C'),
   tilda: defineAccount('school', 'S-1004', 'Tilda Ekberg', '2A'),

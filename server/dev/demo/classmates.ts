@@ -112,6 +112,7 @@ function getTermOutcome(
   index: number,
 ): InvoiceOutcome & { dueInDays?: number } {
   const exceptions: Record<number, InvoiceOutcome & { dueInDays?: number }> = {
+    2: { transferAmount: '1150.00' },
     3: { dueInDays: -12, isReminded: true },
     9: { declinedFor: parent },
     14: { paidTwiceBy: parent },

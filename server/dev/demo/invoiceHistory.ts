@@ -14,7 +14,12 @@ export type InvoiceOutcome = {
   paidBy?: Payer;
   paidTwiceBy?: Payer;
   pendingFor?: Payer;
+  /** Online payments, one a day. */
+  partPayments?: { payer: Payer; amount: string }[];
   isPaidByTransfer?: boolean;
+  /** A transfer of less or more than the invoice's amount. */
+  transferAmount?: string;
+  refundedCreditNote?: { amount: string; reason: string };
   isReminded?: boolean;
   voidReason?: string;
 };
@@ -32,6 +37,7 @@ type Step = { offsetMs: number; run: () => Promise<unknown> };
 
 const PAYMENT_TERM_DAYS = 21;
 const PAYMENT_DELAY_MS = 3 * DAY_MS + 95 * MINUTE_MS;
+const CREDIT_NOTE_DELAY_MS = 9 * DAY_MS;
 
 export function defineLine(title: string, price: string, qty = 1): DraftLine {
   return { title, qty, price };
@@ -40,6 +46,7 @@ export function defineLine(title: string, price: string, qty = 1): DraftLine {
 function listSteps(fixtures: BillingFixtures, invoice: DemoInvoice, today: string): Step[] {
   const { account, title, lines, dueInDays, batch } = invoice;
   const { declinedFor, paidBy, paidTwiceBy, pendingFor, voidReason } = invoice;
+  const { partPayments = [], transferAmount, refundedCreditNote } = invoice;
   const managerId = DEMO_USERS.manager.id;
   const draft = { billingAccountId: account.id, title, lines, dueDate: addDays(today, dueInDays) };
   const issueOffsetMs = (dueInDays - PAYMENT_TERM_DAYS) * DAY_MS;
@@ -63,8 +70,20 @@ function listSteps(fixtures: BillingFixtures, invoice: DemoInvoice, today: strin
   if (paidTwiceBy) {
     addStep(paymentOffsetMs, () => fixtures.payInvoiceTwice(managerId, paidTwiceBy.id, invoiceId));
   }
-  if (invoice.isPaidByTransfer) {
-    addStep(paymentOffsetMs, () => fixtures.recordTransfer(managerId, invoiceId));
+  for (const [index, { payer, amount }] of partPayments.entries()) {
+    addStep(paymentOffsetMs + index * DAY_MS, () =>
+      fixtures.payInvoice(payer.id, invoiceId, 'succeeded', amount),
+    );
+  }
+  if (invoice.isPaidByTransfer || transferAmount) {
+    addStep(paymentOffsetMs, () => fixtures.recordTransfer(managerId, invoiceId, transferAmount));
+  }
+  if (refundedCreditNote) {
+    const noteOffsetMs = issueOffsetMs + CREDIT_NOTE_DELAY_MS;
+    addStep(noteOffsetMs, () => fixtures.issueCreditNote(managerId, invoiceId, refundedCreditNote));
+    addStep(noteOffsetMs + DAY_MS, () =>
+      fixtures.recordRefund(managerId, account.id, refundedCreditNote.amount),
+    );
   }
   if (voidReason) {
     addStep(paymentOffsetMs, () => fixtures.voidInvoice(managerId, invoiceId, voidReason));

@@ -25,7 +25,10 @@ const DEMO_INVOICES: DemoInvoice[] = [
     title: 'Autumn term',
     dueInDays: -110,
     lines: [defineLine('Tuition, autumn term', '1400.00')],
-    paidBy: parent2,
+    partPayments: [
+      { payer: parent2, amount: '700.00' },
+      { payer: parent, amount: '700.00' },
+    ],
   },
   {
     account: mia,
@@ -41,12 +44,14 @@ const DEMO_INVOICES: DemoInvoice[] = [
     lines: [defineLine('Winter camp, per day', '48.00', 5)],
     declinedFor: parent,
     paidBy: parent,
+    refundedCreditNote: { amount: '40.00', reason: 'Camp was a day shorter' },
   },
   {
     account: omar,
     title: 'Spring term',
     dueInDays: -5,
     lines: [defineLine('Tuition, spring term', '1310.00')],
+    transferAmount: '500.00',
     isReminded: true,
   },
   {

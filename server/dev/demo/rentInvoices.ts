@@ -70,6 +70,13 @@ const EXTRA_INVOICES: DemoInvoice[] = [
     paidBy: tenant,
   },
   {
+    account: household,
+    title: 'Heating back payment',
+    dueInDays: 12,
+    lines: [defineLine('Heating beyond the advance payments', '360.00')],
+    transferAmount: '120.00',
+  },
+  {
     account: company,
     title: 'Access cards',
     dueInDays: 5,

@@ -1,6 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
+import { createDemoId } from '../../dev/demo/ids.js';
 import { seedDemoData } from '../../dev/demo/seed.js';
 import { DEMO_USERS } from '../../dev/demo/users.js';
+import { findBalance } from '../../src/modules/billing/ledger/balances.repository.js';
 import { requestTypeSchema } from '../../src/modules/requests/creation/requestCatalog.js';
 import { requestStatusSchema } from '../../src/modules/requests/records/requests.schemas.js';
 import { deliverQueuedEmails } from '../support/notifications.js';
@@ -33,6 +35,22 @@ it('leaves the demo parent three unread billing notifications', async () => {
   const unreadCounts = await services.notificationService.countUnread(DEMO_USERS.parent.id);
 
   expect(unreadCounts).toContainEqual({ section: 'school', category: 'billing', count: 3 });
+});
+
+it("leaves the demo parent's 1,250.50 unpaid", async () => {
+  const invoices = await db
+    .selectFrom('invoices')
+    .select(['status', 'amountDue'])
+    .where('amount', '=', '1250.50')
+    .execute();
+
+  expect(invoices).toEqual([{ status: 'unpaid', amountDue: '1250.50' }]);
+});
+
+it('seeds an account with credit', async () => {
+  const balance = await findBalance(db, createDemoId('S-2003'));
+
+  expect(balance.creditAmount).toBe('41.00');
 });
 
 it('does not seed a database that already has users', async () => {
