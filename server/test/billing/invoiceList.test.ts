@@ -150,6 +150,10 @@ describe('invoice totals', () => {
     outstandingCount: 4,
     overdueAmount: '104.99',
     overdueCount: 2,
+    dueSoonAmount: '105.29',
+    dueSoonCount: 4,
+    dueLaterAmount: '0.00',
+    dueLaterCount: 0,
     pendingCount: 1,
     nextDueDate: '2027-01-08',
   };
@@ -168,6 +172,22 @@ describe('invoice totals', () => {
     const response = await requestAs(parent).get('/home');
 
     expect(response.body.invoiceTotals).toEqual(expectedTotals);
+  });
+
+  it('separates the invoices that are due in more than 30 days', async () => {
+    const { parent } = await factories.createParentWithInvoice({ amount: '85.00', dueInDays: 30 });
+    const { billingAccountId } = parent;
+    await factories.createInvoice({ billingAccountId, amount: '96.00', dueInDays: 31 });
+
+    const response = await requestAs(parent).get('/invoices/totals');
+
+    expect(response.body).toMatchObject({
+      outstandingAmount: '181.00',
+      dueSoonAmount: '85.00',
+      dueSoonCount: 1,
+      dueLaterAmount: '96.00',
+      dueLaterCount: 1,
+    });
   });
 
   it('returns 0.00 for a user without memberships', async () => {

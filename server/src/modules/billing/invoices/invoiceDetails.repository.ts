@@ -15,9 +15,9 @@ const PAYMENTS = sql<InvoiceDetail['payments']>`(
   select coalesce(json_agg(json_build_object(
     'id', payments.id, 'amount', shares.amount::text, 'method', method, 'paidOn', paid_on,
     'payerName', payer_name, 'reference', reference
-  ) order by paid_on, payments.created_at), '[]')
+  ) order by paid_on, first_allocation_id), '[]')
   from (
-    select payment_id, sum(amount) as amount from allocations
+    select payment_id, sum(amount) as amount, min(id) as first_allocation_id from allocations
     where invoice_id = invoices.id and purpose = 'invoice'
     group by payment_id having sum(amount) > 0
   ) as shares
