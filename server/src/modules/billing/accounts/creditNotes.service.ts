@@ -61,7 +61,7 @@ export class CreditNoteService {
         ledger => postCreditNote(ledger, { ...creditNote, creditNoteId: creditNote.id }),
       );
       await storeCreditNoteTaxes(transaction, creditNote);
-      await this.notifier.publishPosting(transaction, result);
+      await this.notifier.notifyOfPosting(transaction, result, { kind: 'credited', reference: number, note: creditNote.reason });
       return { record: creditNote, isReplay: false, invoiceIds: result.invoiceIds };
     });
   }

@@ -148,8 +148,7 @@ export class RecordedPaymentService {
         actorId,
         createdAt: clock.now(),
       });
-      await this.notifier.notifyMembers(transaction, 'paid', paidIds);
-      await this.notifier.publishPosting(transaction, result);
+      await this.notifier.notifyOfPosting(transaction, result, { ...payment, kind: 'paid' });
       return { record: payment, isReplay: false, invoiceIds: result.invoiceIds };
     });
   }
@@ -190,8 +189,7 @@ export class RecordedPaymentService {
         actorId,
         createdAt: this.dependencies.clock.now(),
       });
-      await this.notifier.notifyMembers(transaction, 'reversed', invoiceIds);
-      await this.notifier.publishPosting(transaction, result);
+      await this.notifier.notifyOfPosting(transaction, result, { ...payment, kind: 'reversed', note: reason });
       return result;
     });
   }

@@ -6,6 +6,7 @@ import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { insertInvoiceEvents } from '../invoices/invoiceEvents.repository.js';
 import type { InvoiceNotifier } from '../invoices/invoiceNotifier.js';
+import type { PostingEvent } from '../invoices/postingMessages.js';
 import type { AccountLedger } from '../ledger/accountLedger.js';
 import { sumSurplus } from '../ledger/balances.repository.js';
 import { lockAccounts } from '../ledger/ledger.repository.js';
@@ -53,7 +54,7 @@ export class RefundService {
       await this.enterRefund(
         transaction,
         { accountId, actorId: user.id },
-        { refundId: refund.id, amount: refund.amount },
+        { ...refund, refundId: refund.id },
       );
       return { record: refund, isReplay: false };
     });
@@ -80,17 +81,15 @@ export class RefundService {
           `Payment ${paymentId} has no refund due for invoice ${invoiceId}`,
         );
       }
-      const { method, createdBy: payerId } = await getPayment(transaction, paymentId);
+      const { method } = await getPayment(transaction, paymentId);
       const { id: refundId } = await insertRefund(transaction, {
         amount,
         method,
         billingAccountId: accountId,
         createdBy: user.id,
       });
-      const refund = { refundId, amount, surplus: { paymentId, invoiceId } };
-      const result = await this.enterRefund(transaction, { accountId, actorId: user.id }, refund);
-      await this.notifier.notifyPayer(transaction, 'refunded', [invoiceId], payerId);
-      return result;
+      const refund = { refundId, amount, method, surplus: { paymentId, invoiceId } };
+      return this.enterRefund(transaction, { accountId, actorId: user.id }, refund);
     });
   }
 
@@ -104,6 +103,7 @@ export class RefundService {
       const result = await this.postToAccount(
         transaction,
         { accountId, actorId: user.id },
+        { kind: 'refund_reversed', note: reason },
         ledger => postRefundReversal(ledger, refundId),
       );
       await markRefundReversed(transaction, refundId, reason);
@@ -118,7 +118,7 @@ export class RefundService {
   ): Promise<void> {
     const { section } = await getManagedAccount(this.dependencies.db, user, accountId);
     await this.actionRunner.runAction(section, transaction =>
-      this.postToAccount(transaction, { accountId, actorId: user.id }, ledger =>
+      this.postToAccount(transaction, { accountId, actorId: user.id }, { kind: 'kept_as_credit' }, ledger =>
         keepRefundDueAsCredit(ledger, invoiceId),
       ),
     );
@@ -128,9 +128,9 @@ export class RefundService {
   private async enterRefund(
     transaction: Transaction,
     actor: Actor,
-    refund: NewRefund,
+    { method, note, ...refund }: NewRefund & Pick<PostingEvent, 'method' | 'note'>,
   ): Promise<PostingResult> {
-    const result = await this.postToAccount(transaction, actor, ledger =>
+    const result = await this.postToAccount(transaction, actor, { kind: 'refunded', method, note }, ledger =>
       postRefund(ledger, refund),
     );
     const event = {
@@ -149,6 +149,7 @@ export class RefundService {
   private async postToAccount(
     transaction: Transaction,
     { accountId, actorId }: Actor,
+    event: PostingEvent,
     applyRules: (ledger: AccountLedger) => void,
   ): Promise<PostingResult> {
     const result = await this.ledgerService.postEntries(
@@ -156,7 +157,7 @@ export class RefundService {
       { accountIds: [accountId], actorId },
       applyRules,
     );
-    await this.notifier.publishPosting(transaction, result);
+    await this.notifier.notifyOfPosting(transaction, result, event);
     return result;
   }
 }

@@ -82,7 +82,7 @@ export class VoidingService {
         actorId,
         createdAt,
       });
-      await this.notifier.notifyMembers(transaction, 'voided', voidedIds);
+      await this.notifier.notifyOfPosting(transaction, result, { kind: 'voided' });
       return { entries: newEntries, invoiceIds: result.invoiceIds };
     });
     return entries;

@@ -1,35 +1,36 @@
 import { groupBy, splitIntoBatches } from '../../../common/collections.js';
+import { sumAmounts } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import type { NotificationServices } from '../../notifications/notifications.module.js';
-import type { NotificationDraft } from '../../notifications/notifications.schemas.js';
 import type { PushAudience } from '../../notifications/pushAudiences.js';
+import { getCurrentIssuer } from '../issuers/currentIssuer.js';
 import type { PostingResult } from '../ledger/ledger.service.js';
-import {
-  composeInvoiceMessage,
-  type InvoiceGroup,
-  type InvoiceMessageKind,
-} from './invoiceMessages.js';
+import { listAccountChanges } from './accountChanges.js';
+import { composeInvoiceMessage, composeOverpaymentMessage, type InvoiceMessageKind } from './invoiceMessages.js';
 import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository.js';
+import { renderMessage, type BillingMessage, type NonEmptyArray } from './messageLayout.js';
+import { composePostingMessage, type PostingEvent } from './postingMessages.js';
 
 const NOTIFICATION_BATCH_SIZE = 1000;
 
-/** A user to notify about `invoice`. */
-type Recipient = { userId: string; invoice: InvoiceSummary };
+/** An invoice, or anything else that belongs to one account. */
+type AccountItem = Pick<InvoiceSummary, 'billingAccountId' | 'section'>;
 
-type AccountScope = Pick<InvoiceSummary, 'billingAccountId' | 'section'>;
+/** A user to notify about `item`. */
+type Recipient<Item> = { userId: string; item: Item };
 
-function getAccountAudience({ billingAccountId }: AccountScope): PushAudience {
+function getAccountAudience({ billingAccountId }: AccountItem): PushAudience {
   return `account:${billingAccountId}`;
 }
 
-function getManagerAudience({ section }: AccountScope): PushAudience {
+function getManagerAudience({ section }: AccountItem): PushAudience {
   return `managers:${section}`;
 }
 
 /**
- * Notifies users about changed invoices. Call it after the change, in the same transaction.
+ * Notifies users about invoices and money. Call it after the change, in the same transaction.
  * Every method also makes the open apps of the accounts' members and of the managers refetch.
  */
 export class InvoiceNotifier {
@@ -38,138 +39,121 @@ export class InvoiceNotifier {
     private readonly services: MembershipServices & NotificationServices,
   ) {}
 
-  async notifyMembers(
-    transaction: Transaction,
-    kind: InvoiceMessageKind,
-    invoiceIds: string[],
-    note?: string,
-  ): Promise<void> {
+  async notifyMembers(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[], note?: string): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
-    await this.notifyRecipients(
-      transaction,
-      kind,
-      await this.listMembers(transaction, invoices),
-      note,
+    await this.sendMessages(transaction, await this.listMembers(transaction, invoices), group =>
+      composeInvoiceMessage(kind, group, note),
     );
     // A notification already publishes its topic to its recipient.
     await this.broadcastChange(transaction, invoices.map(getManagerAudience));
   }
 
-  async notifyManagers(
-    transaction: Transaction,
-    kind: InvoiceMessageKind,
-    invoiceIds: string[],
-  ): Promise<void> {
+  /** Tells the members of each account what the posting did to it. */
+  async notifyOfPosting(transaction: Transaction, { ledgers }: PostingResult, event: PostingEvent): Promise<void> {
+    const changes = await listAccountChanges(transaction, ledgers);
+    // The note of a posting to several accounts can name another account or the whole amount.
+    const visibleEvent = ledgers.length > 1 ? { ...event, note: null } : event;
+    await this.sendMessages(transaction, await this.listMembers(transaction, changes), group =>
+      composePostingMessage(visibleEvent, group, this.dependencies.config.CURRENCY),
+    );
+    await this.broadcastChange(transaction, changes.map(getManagerAudience));
+  }
+
+  async notifyManagers(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[]): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
-    await this.notifyRecipients(transaction, kind, await this.listManagers(transaction, invoices));
+    await this.sendMessages(transaction, await this.listManagers(transaction, invoices), group =>
+      composeInvoiceMessage(kind, group),
+    );
     await this.publishChange(transaction, invoices);
   }
 
-  /** A payer who is no longer a member of the account is not notified. */
-  async notifyPayer(
+  async notifyPayer(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[], payerId: string): Promise<void> {
+    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
+    const recipients = await this.listPayerItems(transaction, invoices, payerId);
+    await this.sendMessages(transaction, recipients, group => composeInvoiceMessage(kind, group));
+    await this.publishChange(transaction, invoices);
+  }
+
+  /** Tells the managers and the payer by how much a payment exceeded each invoice's amount due. */
+  async notifyOfOverpayment(
     transaction: Transaction,
-    kind: InvoiceMessageKind,
-    invoiceIds: string[],
+    surpluses: { invoiceId: string; amount: string }[],
     payerId: string,
   ): Promise<void> {
-    const invoices = await listInvoiceSummaries(transaction, invoiceIds);
-    const members = await this.listMembers(transaction, invoices);
-    await this.notifyRecipients(
-      transaction,
-      kind,
-      members.filter(({ userId }) => userId === payerId),
+    const summaries = await listInvoiceSummaries(transaction, surpluses.map(surplus => surplus.invoiceId));
+    const invoices = summaries.map(invoice => {
+      const ownSurpluses = surpluses.filter(({ invoiceId }) => invoiceId === invoice.id);
+      return { ...invoice, surplusAmount: sumAmounts(ownSurpluses.map(({ amount }) => amount)) };
+    });
+    await this.sendMessages(transaction, await this.listManagers(transaction, invoices), group =>
+      composeOverpaymentMessage('refund_due', group),
     );
+    const recipients = await this.listPayerItems(transaction, invoices, payerId);
+    await this.sendMessages(transaction, recipients, group => composeOverpaymentMessage('overpaid', group));
     await this.publishChange(transaction, invoices);
   }
 
   /** For a change that needs no notification. */
-  publishChange(transaction: Transaction, invoices: AccountScope[]): Promise<void> {
-    return this.broadcastChange(transaction, [
-      ...invoices.map(getAccountAudience),
-      ...invoices.map(getManagerAudience),
-    ]);
+  publishChange(transaction: Transaction, items: AccountItem[]): Promise<void> {
+    return this.broadcastChange(transaction, [...items.map(getAccountAudience), ...items.map(getManagerAudience)]);
   }
 
-  publishPosting(transaction: Transaction, { ledgers }: PostingResult): Promise<void> {
-    return this.broadcastChange(
-      transaction,
-      ledgers.flatMap(({ account }): PushAudience[] => [
-        `account:${account.id}`,
-        `managers:${account.section}`,
-      ]),
-    );
-  }
-
-  /** Sends each user one message for each section, which covers only their own invoices. */
-  private async notifyRecipients(
+  /** Sends each user one message for each section, which covers only their own items. */
+  private async sendMessages<Item extends AccountItem>(
     transaction: Transaction,
-    kind: InvoiceMessageKind,
-    recipients: Recipient[],
-    note?: string,
+    recipients: Recipient<Item>[],
+    composeMessage: (items: NonEmptyArray<Item>) => BillingMessage,
   ): Promise<void> {
-    const groups = groupBy(recipients, ({ userId, invoice }) => `${userId} ${invoice.section}`);
-    for (const batch of splitIntoBatches([...groups.values()], NOTIFICATION_BATCH_SIZE)) {
-      const notifications = batch.map(([first, ...others]) =>
-        this.composeNotification(
-          first.userId,
-          kind,
-          [first.invoice, ...others.map(({ invoice }) => invoice)],
-          note,
-        ),
-      );
-      await this.services.notificationService.createNotifications(transaction, notifications);
+    const { config } = this.dependencies;
+    for (const [section, sectionRecipients] of groupBy(recipients, ({ item }) => item.section)) {
+      const groups = groupBy(sectionRecipients, ({ userId }) => userId);
+      for (const batch of splitIntoBatches([...groups], NOTIFICATION_BATCH_SIZE)) {
+        const messages = batch.map(([userId, [first, ...others]]) => ({
+          userId,
+          ...composeMessage([first.item, ...others.map(({ item }) => item)]),
+        }));
+        const bankDetails = messages.some(message => message.isPayable)
+          ? await getCurrentIssuer(transaction, config, section)
+          : undefined;
+        await this.services.notificationService.createNotifications(
+          transaction,
+          messages.map(({ userId, ...message }) => ({
+            userId,
+            section,
+            category: 'billing',
+            topic: 'invoices',
+            ...renderMessage(message, config.OPERATOR_NAME, bankDetails),
+          })),
+        );
+      }
     }
   }
 
-  private composeNotification(
-    userId: string,
-    kind: InvoiceMessageKind,
-    invoices: InvoiceGroup,
-    note?: string,
-  ): NotificationDraft {
-    return {
-      userId,
-      kind: invoices.length === 1 ? `invoice_${kind}` : `invoices_${kind}`,
-      category: 'billing',
-      topic: 'invoices',
-      section: invoices[0].section,
-      refId: invoices[0].id,
-      ...composeInvoiceMessage(this.dependencies.config, kind, invoices, note),
-    };
-  }
-
-  private async listMembers(
-    transaction: Transaction,
-    invoices: InvoiceSummary[],
-  ): Promise<Recipient[]> {
-    const invoicesByAccount = groupBy(invoices, invoice => invoice.billingAccountId);
-    const members = await this.services.membershipService.listAccountMembers(transaction, [
-      ...invoicesByAccount.keys(),
-    ]);
+  private async listMembers<Item extends AccountItem>(transaction: Transaction, items: Item[]): Promise<Recipient<Item>[]> {
+    const itemsByAccount = groupBy(items, item => item.billingAccountId);
+    const members = await this.services.membershipService.listAccountMembers(transaction, [...itemsByAccount.keys()]);
     return members.flatMap(({ userId, billingAccountId }) =>
-      (invoicesByAccount.get(billingAccountId) ?? []).map(invoice => ({ userId, invoice })),
+      (itemsByAccount.get(billingAccountId) ?? []).map(item => ({ userId, item })),
     );
   }
 
-  private async listManagers(
-    transaction: Transaction,
-    invoices: InvoiceSummary[],
-  ): Promise<Recipient[]> {
+  /** Omits the accounts of which the payer is no longer a member. */
+  private async listPayerItems<Item extends AccountItem>(transaction: Transaction, items: Item[], payerId: string): Promise<Recipient<Item>[]> {
+    const members = await this.listMembers(transaction, items);
+    return members.filter(({ userId }) => userId === payerId);
+  }
+
+  private async listManagers<Item extends AccountItem>(transaction: Transaction, items: Item[]): Promise<Recipient<Item>[]> {
     const { membershipService } = this.services;
-    const managers: Recipient[][] = [];
-    for (const [section, sectionInvoices] of groupBy(invoices, invoice => invoice.section)) {
+    const managers: Recipient<Item>[][] = [];
+    for (const [section, sectionItems] of groupBy(items, item => item.section)) {
       const userIds = await membershipService.listSectionUserIds(transaction, section, ['manager']);
-      managers.push(
-        userIds.flatMap(userId => sectionInvoices.map(invoice => ({ userId, invoice }))),
-      );
+      managers.push(userIds.flatMap(userId => sectionItems.map(item => ({ userId, item }))));
     }
     return managers.flat();
   }
 
   private broadcastChange(transaction: Transaction, audiences: PushAudience[]): Promise<void> {
-    return this.services.pushService.broadcastChanges(transaction, {
-      audiences,
-      topic: 'invoices',
-    });
+    return this.services.pushService.broadcastChanges(transaction, { audiences, topic: 'invoices' });
   }
 }

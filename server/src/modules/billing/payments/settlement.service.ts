@@ -103,16 +103,12 @@ export class SettlementService {
       postPayment(ledger, { paymentId: payment.id, amount, items });
     });
 
-    const paidIds = listPaymentItems(result, payment.id, 'invoice').map(item => item.invoiceId);
-    const overpaidIds = listPaymentItems(result, payment.id, 'refund_due').map(
-      item => item.invoiceId,
-    );
-    if (paidIds.length > 0) {
-      await this.notifier.notifyMembers(transaction, 'paid', paidIds);
+    if (listPaymentItems(result, payment.id, 'invoice').length > 0) {
+      await this.notifier.notifyOfPosting(transaction, result, { ...payment, kind: 'paid' });
     }
-    if (overpaidIds.length > 0) {
-      await this.notifier.notifyManagers(transaction, 'refund_due', overpaidIds);
-      await this.notifier.notifyPayer(transaction, 'overpaid', overpaidIds, payment.createdBy);
+    const surpluses = listPaymentItems(result, payment.id, 'refund_due');
+    if (surpluses.length > 0) {
+      await this.notifier.notifyOfOverpayment(transaction, surpluses, payment.createdBy);
     }
   }
 }
