@@ -37,7 +37,8 @@ test('collecting', async ({ page }) => {
   await clickButton(page, 'Record payment');
   await saveScreenshot(page, 'billing-record-payment', 'Received on');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Void');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Void invoice');
   await saveScreenshot(page, 'billing-void', 'Void this invoice');
 
   await page.goto('/staff/school/billing');
@@ -46,6 +47,7 @@ test('collecting', async ({ page }) => {
   await saveScreenshot(page, 'billing-search', 'All time');
   await clickButton(page, 'Benedikt Vogel');
   await saveScreenshot(page, 'billing-refund', 'Mark as refunded');
+  await clickButton(page, 'More actions');
   await clickButton(page, 'Reverse payment');
   await saveScreenshot(page, 'billing-reverse', 'Reason');
 
@@ -111,7 +113,8 @@ test('a class invoiced by mistake', async ({ page }) => {
   await page.getByLabel('Student, class or invoice').fill('zoo conti');
   await page.getByText('All time').waitFor();
   await clickButton(page, /Dario Conti.*Zoo trip/);
-  await clickButton(page, 'Void');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Void invoice');
   await saveScreenshot(page, 'billing-void-related', 'Zoo trip · 2A');
   await clickButton(page, 'Zoo trip · 2A');
   await page.getByLabel('Reason').fill('Meant for 5B');

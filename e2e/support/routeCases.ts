@@ -9,8 +9,8 @@ export type RouteCase = {
   text: string | RegExp;
   /** An API list. The id of its first item replaces ":id" in `path`. */
   list?: string;
-  /** The button at `path` that opens the route, when the route has no link. */
-  button?: string | RegExp;
+  /** The button at `path`, or the sequence of buttons, that opens a route without a link. */
+  button?: string | RegExp | (string | RegExp)[];
 };
 
 type Navigation = Pick<RouteCase, 'list' | 'button'>;
@@ -71,7 +71,31 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   ReversePayment: defineCase('manager', '/invoices/:id', /€/, {
     list: '/billing/invoices?section=school&status=paid&search=Vogel',
-    button: 'Reverse payment',
+    button: ['More actions', 'Reverse payment'],
+  }),
+  ReverseRefund: defineCase('manager', '/statements/:id', 'Reverse €40.00', {
+    list: STUDENTS,
+    button: [/^Refund/, 'Reverse refund'],
+  }),
+  RecordAccountPayment: defineCase('manager', '/accounts/:id/record-payment', 'Goes towards', {
+    list: STUDENTS,
+  }),
+  RecordPayments: defineCase(
+    'manager',
+    '/staff/apartment/billing/payments',
+    'Who is the next payment for?',
+  ),
+  RecordRefund: defineCase('manager', '/accounts/:id/record-refund', 'Can be refunded', {
+    list: STUDENTS,
+  }),
+  IssueCreditNote: defineCase('manager', '/invoices/:id/credit-note', /^Up to €/, {
+    list: OVERDUE_INVOICES,
+  }),
+  ExtendDueDate: defineCase('manager', '/invoices/:id/extend', 'New due date', {
+    list: OVERDUE_INVOICES,
+  }),
+  AccountInvoices: defineCase('manager', '/staff/school/accounts/:id/invoices', 'Spring term', {
+    list: STUDENTS,
   }),
   VoidInvoice: defineCase('manager', '/invoices/:id/void', /€/, { list: OVERDUE_INVOICES }),
   Memberships: defineCase('parent', '/memberships', 'Active'),

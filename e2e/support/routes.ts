@@ -19,10 +19,10 @@ async function fetchFirstId(page: Page, listPath: string): Promise<string> {
   return body.items[0].id;
 }
 
-export async function openRoute(page: Page, { path, list, button }: RouteCase) {
+export async function openRoute(page: Page, { path, list, button = [] }: RouteCase) {
   await navigateInPage(page, list ? path.replace(':id', await fetchFirstId(page, list)) : path);
-  if (button) {
-    await clickButton(page, button);
+  for (const name of [button].flat()) {
+    await clickButton(page, name);
   }
 }
 

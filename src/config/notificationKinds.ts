@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -40,14 +42,17 @@ const getInvoicePath: GetPath = ({ refId }) => `invoices/${refId}`;
 const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
 const getMembershipsPath: GetPath = () => 'memberships';
 const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
+const getStatementPath: GetPath = ({ refId }) => `statements/${refId}`;
 const getThreadPath: GetPath = ({ refId }) => `threads/${refId}`;
 
 export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   // A kind that starts with "invoices" covers several invoices, so it opens a list.
+  // One that starts with "account" concerns no invoice, so it opens the statement.
   invoice_issued: { icon: ReceiptText, tone: 'info', getPath: getInvoicePath },
   invoices_issued: { icon: ReceiptText, tone: 'info', getPath: getInvoicesPath },
   invoice_paid: { icon: Check, tone: 'success', getPath: getInvoicePath },
   invoices_paid: { icon: Check, tone: 'success', getPath: getInvoicesPath },
+  account_paid: { icon: Check, tone: 'success', getPath: getStatementPath },
   invoice_declined: { icon: X, tone: 'danger', getPath: getInvoicePath },
   invoices_declined: { icon: X, tone: 'danger', getPath: getInvoicesPath },
   invoice_payment_expired: { icon: Clock, tone: 'warning', getPath: getInvoicePath },
@@ -66,7 +71,19 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   invoice_refund_due: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
   invoices_refund_due: { icon: Undo2, tone: 'warning', getPath: getBillingPath },
   invoice_refunded: { icon: Undo2, tone: 'success', getPath: getInvoicePath },
+  invoices_refunded: { icon: Undo2, tone: 'success', getPath: getInvoicesPath },
+  account_refunded: { icon: Undo2, tone: 'success', getPath: getStatementPath },
   invoice_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
+  invoices_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicesPath },
+  account_reversed: { icon: Undo2, tone: 'warning', getPath: getStatementPath },
+  invoice_refund_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicePath },
+  invoices_refund_reversed: { icon: Undo2, tone: 'warning', getPath: getInvoicesPath },
+  account_refund_reversed: { icon: Undo2, tone: 'warning', getPath: getStatementPath },
+  invoice_kept_as_credit: { icon: Check, tone: 'info', getPath: getInvoicePath },
+  invoices_kept_as_credit: { icon: Check, tone: 'info', getPath: getInvoicesPath },
+  account_kept_as_credit: { icon: Check, tone: 'info', getPath: getStatementPath },
+  invoice_credited: { icon: FileMinus, tone: 'success', getPath: getInvoicePath },
+  invoice_extended: { icon: CalendarClock, tone: 'info', getPath: getInvoicePath },
   invoice_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicePath },
   invoices_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicesPath },
 

@@ -1,5 +1,5 @@
-/** These parameters select a view of the same screen. */
-const VIEW_PARAMS = ['tab'];
+/** These parameters select a view or default values of the same screen. */
+const VIEW_PARAMS = ['tab', 'method', 'paidOn'];
 
 /**
  * The `getId` of every route with parameters. Without it, a link to another record would change the

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Section } from './api';
 import type { BillingSection } from './billing';
+import type { PaymentDefaults } from './collection';
 import type { ThreadAddress } from './chats';
 import type { CodeDelivery } from './documents';
 import type { ImportTarget } from './imports';
@@ -57,7 +58,14 @@ export type StackParamList = {
   InvoiceBatches: { section: BillingSection };
   InvoiceBatch: { batchId: string };
   RecordPayment: { invoiceId: string };
-  ReversePayment: { invoiceId: string; paymentId: string };
+  RecordAccountPayment: PaymentDefaults & { accountId: string };
+  RecordPayments: PaymentDefaults & { section: BillingSection };
+  RecordRefund: { accountId: string };
+  ReversePayment: { accountId: string; paymentId: string };
+  ReverseRefund: { accountId: string; refundId: string };
+  IssueCreditNote: { invoiceId: string };
+  ExtendDueDate: { invoiceId: string };
+  AccountInvoices: { section: BillingSection; accountId: string };
   VoidInvoice: { invoiceId: string };
 
   // Chats

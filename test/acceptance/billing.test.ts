@@ -165,11 +165,12 @@ describe('collecting', () => {
   });
 
   it.each([
-    ['unpaid', 'Void', 'Void this invoice'],
+    ['unpaid', 'Void invoice', 'Void this invoice'],
     ['recorded', 'Reverse payment', 'Reverse €1,250.50'],
   ])('on a %s invoice, shows who chose "%s" and why', async (status, actionName, submitName) => {
     await renderManagedInvoice(status);
 
+    await pressButton('More actions');
     await pressButton(actionName);
     await fillField('Reason', 'Wrong student');
     await pressButton(submitName);

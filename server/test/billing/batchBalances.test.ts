@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
-import { createClassWithParents, issueToClass, listOwnInvoices } from '../support/invoiceBatches.js';
+import {
+  createClassWithParents,
+  issueToClass,
+  listOwnInvoices,
+} from '../support/invoiceBatches.js';
 import { getBalance, issueCreditNote, recordPayment } from '../support/ledger.js';
 import { getInvoiceStatus } from '../support/payments.js';
 import { requestAs } from '../support/testServer.js';
@@ -17,7 +21,9 @@ async function createSettledBatch() {
 }
 
 function voidBatch(manager, batch) {
-  return requestAs(manager).post(`/invoice-batches/${batch.id}/void`).send({ reason: 'Wrong class' });
+  return requestAs(manager)
+    .post(`/invoice-batches/${batch.id}/void`)
+    .send({ reason: 'Wrong class' });
 }
 
 it("divides a batch's total into what is due, paid and credited", async () => {
@@ -43,7 +49,12 @@ it('voids only the invoices of a batch that have no credit note', async () => {
 
   await voidBatch(manager, batch);
 
-  expect(await Promise.all(invoices.map(invoice => getInvoiceStatus(manager, invoice)))).toEqual(['void', 'void', 'unpaid', 'paid']);
+  expect(await Promise.all(invoices.map(invoice => getInvoiceStatus(manager, invoice)))).toEqual([
+    'void',
+    'void',
+    'unpaid',
+    'paid',
+  ]);
 });
 
 it('returns the credit that a voided batch had used', async () => {

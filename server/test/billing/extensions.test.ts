@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createManagedInvoice, listEmails, listNotificationKinds, postInvoiceAction } from '../support/billing.js';
+import {
+  createManagedInvoice,
+  listEmails,
+  listNotificationKinds,
+  postInvoiceAction,
+} from '../support/billing.js';
 import { issueToAccount } from '../support/invoiceBatches.js';
 import { getInvoice } from '../support/payments.js';
 import { clock, factories, runJob } from '../support/testServer.js';
@@ -90,13 +95,16 @@ describe('POST /invoices/:id/extensions', () => {
     ['2027-01-16', 'invoice_extended'],
     ['2027-01-22', 'invoice_due_soon'],
     ['2027-01-26', 'invoice_overdue'],
-  ])('moves the reminders, so that the latest notification on %s is %s', async (date, expectedKind) => {
-    const { manager, parent, invoice } = await createManagedInvoice();
-    await extendDueDate(manager, invoice, '2027-01-25');
+  ])(
+    'moves the reminders, so that the latest notification on %s is %s',
+    async (date, expectedKind) => {
+      const { manager, parent, invoice } = await createManagedInvoice();
+      await extendDueDate(manager, invoice, '2027-01-25');
 
-    clock.setTime(`${date}T12:00+01:00`);
-    await runJob('send_invoice_reminders');
+      clock.setTime(`${date}T12:00+01:00`);
+      await runJob('send_invoice_reminders');
 
-    expect((await listNotificationKinds(parent))[0]).toBe(expectedKind);
-  });
+      expect((await listNotificationKinds(parent))[0]).toBe(expectedKind);
+    },
+  );
 });

@@ -27,14 +27,19 @@ describe('after half of an invoice is paid online', () => {
   async function createHalfPaidInvoice() {
     const records = await createInvoicedAccount('1250.50');
     await allowPartPayments(records.accountId);
-    await sendWebhook(await startPayment(records.parent, records.invoice, { amount: '625.25' }), 'succeeded');
+    await sendWebhook(
+      await startPayment(records.parent, records.invoice, { amount: '625.25' }),
+      'succeeded',
+    );
     return records;
   }
 
   it('names what was paid and what remains in the receipt', async () => {
     const { parent } = await createHalfPaidInvoice();
 
-    expect(await getEmailText(parent, 'Receipt')).toContain('Paid now: €625.25\nStill to pay: €625.25, due 15 Jan');
+    expect(await getEmailText(parent, 'Receipt')).toContain(
+      'Paid now: €625.25\nStill to pay: €625.25, due 15 Jan',
+    );
   });
 
   it('asks for the amount due in a reminder', async () => {
@@ -53,7 +58,9 @@ describe('after half of an invoice is paid online', () => {
 
     await postInvoiceAction(manager, invoice, 'void', { reason: 'Left early' });
 
-    expect(await getEmailText(parent, 'Invoice voided')).toContain('Mia Novak now has €625.25 of credit');
+    expect(await getEmailText(parent, 'Invoice voided')).toContain(
+      'Mia Novak now has €625.25 of credit',
+    );
   });
 });
 
@@ -63,7 +70,9 @@ describe('a recorded payment', () => {
 
     await recordPayment(manager, accountId, '85.00', { payerName: 'Greta Novak' });
 
-    expect(await getEmailText(parent, 'Receipt')).toMatch(/Method: Cash\nPaid on: 8 Jan.*\nPaid by: Greta Novak/);
+    expect(await getEmailText(parent, 'Receipt')).toMatch(
+      /Method: Cash\nPaid on: 8 Jan.*\nPaid by: Greta Novak/,
+    );
   });
 
   it('names the surplus as credit', async () => {
@@ -71,7 +80,9 @@ describe('a recorded payment', () => {
 
     await recordPayment(manager, accountId, '100.00');
 
-    expect(await getEmailText(parent, 'Receipt')).toMatch(/received €100.00.*Paid now: €85.00.*€15.00 of credit/s);
+    expect(await getEmailText(parent, 'Receipt')).toMatch(
+      /received €100.00.*Paid now: €85.00.*€15.00 of credit/s,
+    );
   });
 
   it('links to the account when it only becomes credit', async () => {
@@ -93,7 +104,9 @@ describe('a recorded payment', () => {
 
     await reversePayment(manager, accountId, payment.id);
 
-    expect(await getEmailText(parent, 'Payment reversed')).toMatch(/Note: Mistake.*No longer paid: €50.00\nStill to pay: €50.00/s);
+    expect(await getEmailText(parent, 'Payment reversed')).toMatch(
+      /Note: Mistake.*No longer paid: €50.00\nStill to pay: €50.00/s,
+    );
   });
 });
 
@@ -104,7 +117,9 @@ it('mentions the credit that is applied to a new invoice', async () => {
 
   await factories.createInvoice({ billingAccountId, amount: '40.00' });
 
-  expect(await getEmailText(parent, 'New invoice')).toContain('€40.00\nCredit applied: €15.00\nStill to pay: €25.00');
+  expect(await getEmailText(parent, 'New invoice')).toContain(
+    '€40.00\nCredit applied: €15.00\nStill to pay: €25.00',
+  );
 });
 
 it.each([
@@ -125,7 +140,9 @@ it('names the reason of a credit note and what remains', async () => {
 
   await issueCreditNote(manager, invoice, '300.00');
 
-  expect(await getEmailText(parent, 'Credit note')).toMatch(/Note: Left early.*Credit applied: €300.00\nStill to pay: €700.00/s);
+  expect(await getEmailText(parent, 'Credit note')).toMatch(
+    /Note: Left early.*Credit applied: €300.00\nStill to pay: €700.00/s,
+  );
 });
 
 describe('after a credit note with a refund due on a paid invoice', () => {
@@ -146,14 +163,19 @@ describe('after a credit note with a refund due on a paid invoice', () => {
 
     await recordRefund(manager, accountId, '100.00');
 
-    expect(await getEmailText(parent, 'Refund:')).toMatch(/We have refunded €100.00.*We owe a refund of €200.00/s);
+    expect(await getEmailText(parent, 'Refund:')).toMatch(
+      /We have refunded €100.00.*We owe a refund of €200.00/s,
+    );
   });
 
   it('promises the refund again after its reversal', async () => {
     const { manager, parent, accountId } = await createRefundDue();
     const { body: refund } = await recordRefund(manager, accountId, '300.00');
 
-    await postAccountAction(manager, accountId, 'reverse-refund', { refundId: refund.id, reason: 'Returned by the bank' });
+    await postAccountAction(manager, accountId, 'reverse-refund', {
+      refundId: refund.id,
+      reason: 'Returned by the bank',
+    });
 
     expect(await getEmailText(parent, 'Refund reversed')).toContain('We owe a refund of €300.00');
   });
@@ -179,21 +201,29 @@ describe('a payment for two siblings', () => {
       note: 'For Mia and Leo',
       allocations: [{ invoiceId: family.leoInvoice.id, amount: '85.00' }],
     });
-    await postAccountAction(manager, accountId, 'reverse-payment', { paymentId: payment.id, reason: 'Not for Mia' });
+    await postAccountAction(manager, accountId, 'reverse-payment', {
+      paymentId: payment.id,
+      reason: 'Not for Mia',
+    });
     return family;
   }
 
-  it.each(['Receipt', 'Payment reversed'])('has only one share in the email "%s" to a parent of one', async heading => {
-    const { secondParent } = await recordAndReverseSharedPayment();
+  it.each(['Receipt', 'Payment reversed'])(
+    'has only one share in the email "%s" to a parent of one',
+    async heading => {
+      const { secondParent } = await recordAndReverseSharedPayment();
 
-    const text = await getEmailText(secondParent, heading);
+      const text = await getEmailText(secondParent, heading);
 
-    expect(new Set(text.match(/€[\d,]+\.\d\d|Mia/g))).toEqual(new Set(['€85.00']));
-  });
+      expect(new Set(text.match(/€[\d,]+\.\d\d|Mia/g))).toEqual(new Set(['€85.00']));
+    },
+  );
 
   it('has the whole amount in one receipt to a parent of both', async () => {
     const { parent } = await recordAndReverseSharedPayment();
 
-    expect(await listEmails(parent, 'Receipt')).toMatchObject([{ text: expect.stringContaining('received €1,400.00') }]);
+    expect(await listEmails(parent, 'Receipt')).toMatchObject([
+      { text: expect.stringContaining('received €1,400.00') },
+    ]);
   });
 });

@@ -12,7 +12,9 @@ describe('GET /billing-accounts/:id/receivables', () => {
     const manager = await factories.createManager();
     await recordPayment(manager, parent.billingAccountId, '625.25');
 
-    const response = await requestAs(manager).get(`/billing-accounts/${parent.billingAccountId}/receivables`);
+    const response = await requestAs(manager).get(
+      `/billing-accounts/${parent.billingAccountId}/receivables`,
+    );
 
     expect(response.body).toMatchObject({
       siblings: [{ id: leoInvoice.billingAccountId }],
@@ -29,9 +31,13 @@ describe('GET /billing-accounts/:id/payments/:paymentId', () => {
     const { parent, leoInvoice } = await createFamilyOfTwo();
     const manager = await factories.createManager();
     const allocations = [{ invoiceId: leoInvoice.id, amount: '85.00' }];
-    const { body: payment } = await recordPayment(manager, parent.billingAccountId, '100.00', { allocations });
+    const { body: payment } = await recordPayment(manager, parent.billingAccountId, '100.00', {
+      allocations,
+    });
 
-    const response = await requestAs(manager).get(`/billing-accounts/${parent.billingAccountId}/payments/${payment.id}`);
+    const response = await requestAs(manager).get(
+      `/billing-accounts/${parent.billingAccountId}/payments/${payment.id}`,
+    );
 
     expect(response.body.shares).toMatchObject([
       { billingAccountId: leoInvoice.billingAccountId, amount: '85.00' },
@@ -49,14 +55,18 @@ it.each([
   const { body: record } = await createRecord(manager, accountId, '5.00').expect(201);
   const otherAccount = await factories.createBillingAccount();
 
-  const response = await requestAs(manager).get(`/billing-accounts/${otherAccount.id}/${resource}/${record.id}`);
+  const response = await requestAs(manager).get(
+    `/billing-accounts/${otherAccount.id}/${resource}/${record.id}`,
+  );
 
   expect(response.status).toBe(404);
 });
 
 describe('PUT /billing-accounts/:id/payment-settings', () => {
   function allowPartPayments(manager, accountId) {
-    return requestAs(manager).put(`/billing-accounts/${accountId}/payment-settings`).send({ allowsPartPayments: true });
+    return requestAs(manager)
+      .put(`/billing-accounts/${accountId}/payment-settings`)
+      .send({ allowsPartPayments: true });
   }
 
   it("allows part payments of the account's invoices", async () => {
@@ -84,14 +94,24 @@ describe('GET /billing/invoices with billingAccountId', () => {
   }
 
   async function listTitles(manager, billingAccountId) {
-    const pages = await fetchAllPages(manager, '/billing/invoices', { section: 'school', billingAccountId, limit: 2 });
+    const pages = await fetchAllPages(manager, '/billing/invoices', {
+      section: 'school',
+      billingAccountId,
+      limit: 2,
+    });
     return pages.flat().map(invoice => invoice.title);
   }
 
   it('returns open invoices with one due date by number', async () => {
     const { manager, accountId } = await createLessons();
 
-    expect(await listTitles(manager, accountId)).toEqual(['Lesson 1', 'Lesson 2', 'Lesson 3', 'Lesson 4', 'Lesson 5']);
+    expect(await listTitles(manager, accountId)).toEqual([
+      'Lesson 1',
+      'Lesson 2',
+      'Lesson 3',
+      'Lesson 4',
+      'Lesson 5',
+    ]);
   });
 
   it('returns invoices that were paid together by descending number', async () => {
@@ -99,6 +119,12 @@ describe('GET /billing/invoices with billingAccountId', () => {
 
     await recordPayment(manager, accountId, '0.50');
 
-    expect(await listTitles(manager, accountId)).toEqual(['Lesson 5', 'Lesson 4', 'Lesson 3', 'Lesson 2', 'Lesson 1']);
+    expect(await listTitles(manager, accountId)).toEqual([
+      'Lesson 5',
+      'Lesson 4',
+      'Lesson 3',
+      'Lesson 2',
+      'Lesson 1',
+    ]);
   });
 });

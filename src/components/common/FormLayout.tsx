@@ -31,6 +31,8 @@ type FormLayoutProps<Values extends FieldValues> = PropsWithChildren<{
   submitVariant?: ButtonVariant;
   /** Saves the values and leaves the screen. A rejection is shown, and the values are kept. */
   onSubmit: (values: Values) => Promise<unknown>;
+  /** A second way to submit, as a text button under the first. */
+  secondarySubmit?: { label: string; onSubmit: (values: Values) => Promise<unknown> };
 }>;
 
 /** A form screen. It submits once, and asks before unsaved values are discarded. */
@@ -43,6 +45,7 @@ export function FormLayout<Values extends FieldValues>({
   submitLabel,
   submitVariant,
   onSubmit,
+  secondarySubmit,
   children,
 }: FormLayoutProps<Values>): React.JSX.Element {
   const { t } = useTranslation();
@@ -64,11 +67,13 @@ export function FormLayout<Values extends FieldValues>({
     }
   }
 
-  const submitForm = form.handleSubmit(values => {
-    // The previous attempt's error no longer applies.
-    hideToast();
-    return onSubmit(values).catch(handleError);
-  });
+  function createSubmitHandler(submitValues: typeof onSubmit): () => Promise<unknown> {
+    return form.handleSubmit(values => {
+      // The previous attempt's error no longer applies.
+      hideToast();
+      return submitValues(values).catch(handleError);
+    });
+  }
 
   return (
     <ScreenLayout
@@ -87,8 +92,16 @@ export function FormLayout<Values extends FieldValues>({
             variant={submitVariant}
             label={submitLabel}
             isLoading={isSubmitting}
-            onPress={submitForm}
+            onPress={createSubmitHandler(onSubmit)}
           />
+          {secondarySubmit && (
+            <Button
+              variant="text"
+              label={secondarySubmit.label}
+              isDisabled={isSubmitting}
+              onPress={createSubmitHandler(secondarySubmit.onSubmit)}
+            />
+          )}
         </>
       }
     >

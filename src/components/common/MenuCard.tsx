@@ -27,6 +27,14 @@ type MenuCardProps = { items: MenuItem[] };
 export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
   return (
     <Card style={styles.card}>
+      <MenuRows items={items} />
+    </Card>
+  );
+}
+
+export function MenuRows({ items }: MenuCardProps): React.JSX.Element {
+  return (
+    <>
       {items.map(({ icon, tone = 'info', title, subtitle, unreadCount = 0, onPress }, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
@@ -49,7 +57,7 @@ export function MenuCard({ items }: MenuCardProps): React.JSX.Element {
           </Touchable>
         </Fragment>
       ))}
-    </Card>
+    </>
   );
 }
 

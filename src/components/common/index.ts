@@ -33,6 +33,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
 export * from './MenuCard';
+export * from './MenuSheet';
 export * from './MonthGrid';
 export * from './OptionRow';
 export * from './Overline';

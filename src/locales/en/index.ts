@@ -2,6 +2,7 @@ import articles from './articles.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import chats from './chats.json';
+import collection from './collection.json';
 import common from './common.json';
 import contracts from './contracts.json';
 import device from './device.json';
@@ -28,6 +29,7 @@ export const translationBundles = [
   auth,
   billing,
   chats,
+  collection,
   common,
   contracts,
   device,
@@ -54,6 +56,7 @@ export type Translations = typeof articles &
   typeof auth &
   typeof billing &
   typeof chats &
+  typeof collection &
   typeof common &
   typeof contracts &
   typeof device &

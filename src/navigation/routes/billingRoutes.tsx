@@ -1,8 +1,15 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { AccountInvoicesScreen } from '../../screens/billing/accounts/AccountInvoicesScreen';
 import { InvoiceBatchesScreen } from '../../screens/billing/batches/InvoiceBatchesScreen';
 import { InvoiceBatchScreen } from '../../screens/billing/batches/InvoiceBatchScreen';
+import { ExtendDueDateScreen } from '../../screens/billing/collection/ExtendDueDateScreen';
+import { IssueCreditNoteScreen } from '../../screens/billing/collection/IssueCreditNoteScreen';
+import { RecordAccountPaymentScreen } from '../../screens/billing/collection/RecordAccountPaymentScreen';
 import { RecordPaymentScreen } from '../../screens/billing/collection/RecordPaymentScreen';
+import { RecordPaymentsScreen } from '../../screens/billing/collection/RecordPaymentsScreen';
+import { RecordRefundScreen } from '../../screens/billing/collection/RecordRefundScreen';
 import { ReversePaymentScreen } from '../../screens/billing/collection/ReversePaymentScreen';
+import { ReverseRefundScreen } from '../../screens/billing/collection/ReverseRefundScreen';
 import { VoidInvoiceScreen } from '../../screens/billing/collection/VoidInvoiceScreen';
 import { InvoiceDetailScreen } from '../../screens/billing/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../../screens/billing/invoices/InvoicesScreen';
@@ -22,7 +29,14 @@ export const billingLinks: PathConfigMap<StackParamList> = {
   InvoiceBatches: 'staff/:section/billing/batches',
   InvoiceBatch: 'invoice-batches/:batchId',
   RecordPayment: 'invoices/:invoiceId/record-payment',
-  ReversePayment: 'invoices/:invoiceId/reverse-payment/:paymentId',
+  RecordAccountPayment: 'accounts/:accountId/record-payment',
+  RecordPayments: 'staff/:section/billing/payments',
+  RecordRefund: 'accounts/:accountId/record-refund',
+  ReversePayment: 'accounts/:accountId/reverse-payment/:paymentId',
+  ReverseRefund: 'accounts/:accountId/reverse-refund/:refundId',
+  IssueCreditNote: 'invoices/:invoiceId/credit-note',
+  ExtendDueDate: 'invoices/:invoiceId/extend',
+  AccountInvoices: 'staff/:section/accounts/:accountId/invoices',
   VoidInvoice: 'invoices/:invoiceId/void',
 };
 
@@ -37,6 +51,17 @@ export const billingScreens = (
     <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} getId={getRouteId} />
     <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} getId={getRouteId} />
     <Stack.Screen name="ReversePayment" component={ReversePaymentScreen} getId={getRouteId} />
+    <Stack.Screen name="ExtendDueDate" component={ExtendDueDateScreen} getId={getRouteId} />
+    <Stack.Screen name="IssueCreditNote" component={IssueCreditNoteScreen} getId={getRouteId} />
+    <Stack.Screen
+      name="RecordAccountPayment"
+      component={RecordAccountPaymentScreen}
+      getId={getRouteId}
+    />
+    <Stack.Screen name="RecordPayments" component={RecordPaymentsScreen} getId={getRouteId} />
+    <Stack.Screen name="RecordRefund" component={RecordRefundScreen} getId={getRouteId} />
+    <Stack.Screen name="ReverseRefund" component={ReverseRefundScreen} getId={getRouteId} />
+    <Stack.Screen name="AccountInvoices" component={AccountInvoicesScreen} getId={getRouteId} />
     <Stack.Screen name="VoidInvoice" component={VoidInvoiceScreen} getId={getRouteId} />
   </>
 );

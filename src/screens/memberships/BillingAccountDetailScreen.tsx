@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountBilling } from '../../components/billing/accounts/AccountBilling';
 import {
   Button,
   EmptyState,
@@ -21,13 +22,18 @@ import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSheet } from '../../components/memberships/MemberSheet';
 import { RENTAL_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { INVOICES_TOPIC } from '../../hooks/billing/invoices/useRefreshInvoices';
+import { useRefresh } from '../../hooks/common/useRefresh';
 import { useBillingAccount } from '../../hooks/memberships/useBillingAccounts';
 import { useInvitations } from '../../hooks/memberships/useInvitations';
 import { useMembers } from '../../hooks/memberships/useMembers';
-import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
+import { MEMBERSHIP_RELATED_TOPICS } from '../../hooks/memberships/useRefreshMemberships';
+import type { BillingSection } from '../../types/billing';
 import type { Member } from '../../types/memberships';
 import type { ScreenProps } from '../../types/navigation';
 import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
+
+const REFRESHED_TOPICS = [...MEMBERSHIP_RELATED_TOPICS, INVOICES_TOPIC];
 
 export function BillingAccountDetailScreen({
   route,
@@ -40,7 +46,7 @@ export function BillingAccountDetailScreen({
   const accountQuery = useBillingAccount(accountId);
   const membersQuery = useMembers({ section, billingAccountId: accountId });
   const invitationsQuery = useInvitations({ section, billingAccountId: accountId });
-  const refreshMemberships = useRefreshMemberships();
+  const refreshAccount = useRefresh(REFRESHED_TOPICS);
   const [openMember, setOpenMember] = useState<Member | null>(null);
   const kind = getAccountKind(section);
   const title = t(`accounts.${kind}.label`);
@@ -64,6 +70,10 @@ export function BillingAccountDetailScreen({
   const listHeader = (
     <>
       <BillingAccountSummary account={account} />
+      {/* Only a billing section has accounts. */}
+      {canEdit && (
+        <AccountBilling section={account.section as BillingSection} accountId={accountId} />
+      )}
       {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
       {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
       {invitations.map(invitation => (
@@ -99,7 +109,7 @@ export function BillingAccountDetailScreen({
     >
       <PagedList
         query={membersQuery}
-        onRefresh={refreshMemberships}
+        onRefresh={refreshAccount}
         header={listHeader}
         getGroupTitle={() => t('members.title')}
         renderItem={member => <MemberCard member={member} onPress={() => setOpenMember(member)} />}

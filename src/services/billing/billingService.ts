@@ -77,20 +77,6 @@ export async function voidInvoice(invoiceId: string, reason: string): Promise<vo
   await apiClient.post(`/invoices/${invoiceId}/void`, { reason });
 }
 
-export async function recordPayment(
-  invoiceId: string,
-  body: RequestBody<'recordPayment'>,
-): Promise<void> {
-  await apiClient.post(`/invoices/${invoiceId}/record-payment`, body);
-}
-
-export async function reversePayment(
-  invoiceId: string,
-  body: RequestBody<'reversePayment'>,
-): Promise<void> {
-  await apiClient.post(`/invoices/${invoiceId}/reverse-payment`, body);
-}
-
 export async function markRefunded(invoiceId: string, paymentId: string): Promise<void> {
   await apiClient.post(`/invoices/${invoiceId}/mark-refunded`, { paymentId });
 }

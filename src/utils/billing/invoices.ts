@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Section } from '../../types/api';
-import type { Invoice, InvoiceDetail } from '../../types/billing';
+import type { Invoice } from '../../types/billing';
 import type { DistrictCalendar } from '../dates';
 import { getAccountShortName } from '../memberships/memberships';
 import { joinDetails } from '../text';
@@ -66,12 +66,4 @@ export function describeOwnInvoice(
 /** Returns the link path of a member's invoices in `section`, or in every section. */
 export function getInvoiceListPath(section: Section | undefined): string {
   return section ? `sections/${section}` : 'invoices';
-}
-
-/** Returns the id of the cash or bank payment that currently pays `invoice`, or null. */
-export function findRecordedPaymentId({ history, paymentRef }: InvoiceDetail): string | null {
-  const recordedEvent = history.find(
-    event => event.kind === 'payment_recorded' && event.paymentRef === paymentRef,
-  );
-  return recordedEvent?.paymentId ?? null;
 }

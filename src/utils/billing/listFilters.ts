@@ -52,7 +52,7 @@ export function createInvoiceFilter(
 
 /** Returns undefined for "refund_due", which a row does not show. */
 export function createBillingFilter(
-  { section, month, status, search }: BillingFilter,
+  { section, billingAccountId, month, status, search }: BillingFilter,
   calendar: DistrictCalendar,
 ): ListFilter<Invoice> | undefined {
   if (status === 'refund_due') {
@@ -72,6 +72,7 @@ export function createBillingFilter(
   return {
     isListed: invoice =>
       invoice.section === section &&
+      matchesValue(invoice.billingAccountId, billingAccountId) &&
       matchesStatus(invoice, status, today) &&
       isInMonth(invoice) &&
       matchesSearch(

@@ -28,7 +28,7 @@ export function InvoiceBatchCard({ batch, onPress }: InvoiceBatchCardProps): Rea
         <Badge tone="neutral" label={t('billing.batches.voidCount', { count: batch.voidCount })} />
       );
     }
-    return <InvoiceStatusBadge status="paid" />;
+    return <InvoiceStatusBadge status={batch.paidCount > 0 ? 'paid' : 'credited'} />;
   }
 
   return (

@@ -3,7 +3,7 @@ import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceBatch } from '../../../types/billing';
 import { formatInvoiceCount } from '../../../utils/billing/invoiceBatches';
-import { formatAmount } from '../../../utils/money';
+import { formatAmount, isPositiveAmount } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { Amount, Card, DetailRow, SummaryCard } from '../../common';
 
@@ -13,7 +13,7 @@ export function InvoiceBatchSummary({ batch }: InvoiceBatchSummaryProps): React.
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency } = useServerConfig();
-  const { unpaidCount, invoiceCount } = batch;
+  const { unpaidCount, partPaidCount, invoiceCount } = batch;
 
   function formatShare(count: number, amount: string): string | null {
     return count > 0
@@ -21,11 +21,20 @@ export function InvoiceBatchSummary({ batch }: InvoiceBatchSummaryProps): React.
       : null;
   }
 
+  /** `amount` also includes invoices that are only partly settled, which `count` does not. */
+  function formatSettledShare(count: number, amount: string): string | null {
+    const countText = count > 0 ? t('billing.batches.inFullCount', { count }) : null;
+    return isPositiveAmount(amount) ? joinDetails(formatAmount(amount, currency), countText) : null;
+  }
+
   return (
     <>
       <SummaryCard
         title={t('billing.filters.unpaid')}
-        caption={t('billing.batches.unpaidShare', { unpaidCount, count: invoiceCount })}
+        caption={joinDetails(
+          t('billing.batches.unpaidShare', { unpaidCount, count: invoiceCount }),
+          partPaidCount > 0 ? t('billing.batches.partPaidCount', { count: partPaidCount }) : null,
+        )}
       >
         <Amount
           amount={batch.unpaidAmount}
@@ -48,7 +57,11 @@ export function InvoiceBatchSummary({ batch }: InvoiceBatchSummaryProps): React.
         )}
         <DetailRow
           label={t('billing.filters.paid')}
-          value={formatShare(batch.paidCount, batch.paidAmount)}
+          value={formatSettledShare(batch.paidCount, batch.paidAmount)}
+        />
+        <DetailRow
+          label={t('invoices.status.credited')}
+          value={formatSettledShare(batch.creditedCount, batch.creditedAmount)}
         />
         <DetailRow
           label={t('billing.filters.void')}

@@ -8,13 +8,13 @@ import { InvoiceBatchCard } from './InvoiceBatchCard';
 
 type RelatedBatchProps = { invoice: Invoice };
 
-/** Links to the class issue or import of `invoice`, while that has other unpaid invoices. */
+/** Links to the class issue or import of `invoice`, while that has other invoices to void. */
 export function RelatedBatch({ invoice }: RelatedBatchProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const batch = useInvoiceBatches({ section: invoice.section, invoiceId: invoice.id }).data?.[0];
 
-  if (!batch || batch.unpaidCount < 2) {
+  if (!batch || batch.voidableCount < 2) {
     return null;
   }
   return (

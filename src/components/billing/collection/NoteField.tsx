@@ -7,11 +7,14 @@ type NoteFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
+  /** Says who can read the text. By default, that is everyone who can see the invoice. */
+  hint?: string;
   isRequired?: boolean;
 };
 
-/** Text for an entry of the invoice's history. */
+/** The note or the reason of a manager's action. */
 export function NoteField<Values extends FieldValues>({
+  hint,
   isRequired,
   ...fieldProps
 }: NoteFieldProps<Values>): React.JSX.Element {
@@ -21,7 +24,7 @@ export function NoteField<Values extends FieldValues>({
     <FormTextField
       {...fieldProps}
       rules={{ isRequired, maxLength: limits.invoiceNoteMaxLength }}
-      hint={t('billing.noteHint')}
+      hint={hint ?? t('billing.noteHint')}
       multiline
     />
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import type { Invoice } from '../../../types/billing';
 import { getDisplayStatus, isInvoiceOpen } from '../../../utils/billing/invoices';
@@ -8,7 +9,8 @@ import { InvoiceStatusBadges } from './InvoiceStatusBadges';
 type InvoiceCardProps = {
   invoice: Invoice;
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  footer?: ReactNode;
   onPress?: () => void;
 };
 
@@ -16,6 +18,7 @@ export function InvoiceCard({
   invoice,
   title,
   subtitle,
+  footer,
   onPress,
 }: InvoiceCardProps): React.JSX.Element {
   const { amount, amountDue, currency } = invoice;
@@ -39,6 +42,7 @@ export function InvoiceCard({
           </>
         }
       />
+      {footer}
     </Card>
   );
 }

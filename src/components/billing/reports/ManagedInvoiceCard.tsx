@@ -1,6 +1,7 @@
 import type { Invoice } from '../../../types/billing';
 import { joinDetails } from '../../../utils/text';
 import { InvoiceCard } from '../invoices/InvoiceCard';
+import { InvoiceCardFooter } from '../invoices/InvoiceCardFooter';
 
 type ManagedInvoiceCardProps = { invoice: Invoice; onPress?: () => void };
 
@@ -14,6 +15,7 @@ export function ManagedInvoiceCard({
       invoice={invoice}
       title={invoice.billingAccountName}
       subtitle={joinDetails(invoice.className, invoice.title)}
+      footer={<InvoiceCardFooter invoice={invoice} />}
       onPress={onPress}
     />
   );

@@ -2,13 +2,10 @@ import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import {
   getReminderRun,
   markRefunded,
-  recordPayment,
-  reversePayment,
   sendOverdueReminders,
   sendReminder,
   voidInvoice,
 } from '../../../services/billing/billingService';
-import type { RequestBody } from '../../../types/api';
 import type { BillingSection, ReminderRun, SentReminders } from '../../../types/billing';
 import { useSaveMutation } from '../../common/useWriteMutations';
 import { INVOICE_RELATED_TOPICS, INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
@@ -17,22 +14,12 @@ const REMINDER_POLL_INTERVAL_MS = 2000;
 
 type InvoiceAction<Variables> = UseMutationResult<void, Error, Variables>;
 
-export function useRecordPayment(invoiceId: string): InvoiceAction<RequestBody<'recordPayment'>> {
-  return useSaveMutation(INVOICE_RELATED_TOPICS, payment => recordPayment(invoiceId, payment));
-}
-
-export function useReversePayment(invoiceId: string): InvoiceAction<RequestBody<'reversePayment'>> {
-  return useSaveMutation(INVOICE_RELATED_TOPICS, reversal => reversePayment(invoiceId, reversal));
-}
-
 export function useVoidInvoice(invoiceId: string): InvoiceAction<string> {
   return useSaveMutation(INVOICE_RELATED_TOPICS, reason => voidInvoice(invoiceId, reason));
 }
 
 export function useMarkRefunded(invoiceId: string): InvoiceAction<string> {
-  return useSaveMutation(INVOICE_RELATED_TOPICS, paymentId => markRefunded(invoiceId, paymentId), {
-    showsErrorToast: true,
-  });
+  return useSaveMutation(INVOICE_RELATED_TOPICS, paymentId => markRefunded(invoiceId, paymentId));
 }
 
 export function useSendReminder(): InvoiceAction<string> {

@@ -77,6 +77,8 @@ const UNLISTED_FIELDS: Omit<InvoiceDetail, keyof Invoice> = {
   paidBy: null,
   payments: [],
   creditNotes: [],
+  extensions: [],
+  isVoidable: false,
   refundDueAmount: '0.00',
   allowsPartPayments: false,
   history: [],

@@ -45,11 +45,17 @@ export function InvoiceBatchScreen({ route }: ScreenProps<'InvoiceBatch'>): Reac
     <ScreenHeader title={getBatchTitle(batch)} subtitle={t('billing.batches.title')} />
   );
 
-  if (batch.unpaidCount === 0) {
+  if (batch.voidableCount === 0) {
     return (
       <ScreenLayout header={header}>
         <InvoiceBatchSummary batch={batch} />
-        <Banner icon={CircleCheck} tone="neutral" message={t('billing.batches.nothingToVoid')} />
+        <Banner
+          icon={CircleCheck}
+          tone="neutral"
+          message={t(
+            batch.unpaidCount > 0 ? 'billing.batches.cannotVoid' : 'billing.batches.nothingToVoid',
+          )}
+        />
       </ScreenLayout>
     );
   }
@@ -57,7 +63,7 @@ export function InvoiceBatchScreen({ route }: ScreenProps<'InvoiceBatch'>): Reac
     <FormLayout
       form={form}
       header={header}
-      submitLabel={t('billing.batches.submit', { count: batch.unpaidCount })}
+      submitLabel={t('billing.batches.submit', { count: batch.voidableCount })}
       submitVariant="destructive"
       onSubmit={voidInvoices}
     >

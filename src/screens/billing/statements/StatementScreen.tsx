@@ -1,6 +1,7 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EntryActionsSheet } from '../../../components/billing/collection/EntryActionsSheet';
 import { PayAllSheet } from '../../../components/billing/payments/PayAllSheet';
 import { BalanceCard } from '../../../components/billing/statements/BalanceCard';
 import { StatementDownloadButton } from '../../../components/billing/statements/StatementDownloadButton';
@@ -24,8 +25,9 @@ import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { ScreenProps } from '../../../types/navigation';
+import type { AccountEntry } from '../../../types/statements';
 import { getStatementPeriod, groupEntriesByMonth } from '../../../utils/billing/statements';
-import { getOwnAccounts } from '../../../utils/memberships/memberships';
+import { getOwnAccounts, isManager } from '../../../utils/memberships/memberships';
 import { joinDetails } from '../../../utils/text';
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.Element {
@@ -37,6 +39,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
   const { isOnlinePaymentEnabled } = useServerConfig();
   const [year, setYear] = useState<string>();
   const [isPaying, setIsPaying] = useState(false);
+  const [selectedEntry, setSelectedEntry] = useState<AccountEntry | null>(null);
   const summaryQuery = useStatementSummary(accountId);
   const entriesQuery = useAccountEntries(accountId, getStatementPeriod(year, calendar));
   const refreshInvoices = useRefreshInvoices();
@@ -102,7 +105,13 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
           </>
         }
         getGroupTitle={month => calendar.formatMonthName(month.id)}
-        renderItem={month => <StatementMonthCard accountId={accountId} entries={month.entries} />}
+        renderItem={month => (
+          <StatementMonthCard
+            accountId={accountId}
+            entries={month.entries}
+            onSelectEntry={isManager(user, summary.section) ? setSelectedEntry : undefined}
+          />
+        )}
         emptyState={
           <EmptyState
             icon={ScrollText}
@@ -117,6 +126,13 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
           showsAccount={false}
           returnPath={`statements/${accountId}`}
           onDismiss={() => setIsPaying(false)}
+        />
+      )}
+      {selectedEntry && (
+        <EntryActionsSheet
+          accountId={accountId}
+          entry={selectedEntry}
+          onDismiss={() => setSelectedEntry(null)}
         />
       )}
     </ScreenLayout>

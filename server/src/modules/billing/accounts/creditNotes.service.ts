@@ -61,7 +61,11 @@ export class CreditNoteService {
         ledger => postCreditNote(ledger, { ...creditNote, creditNoteId: creditNote.id }),
       );
       await storeCreditNoteTaxes(transaction, creditNote);
-      await this.notifier.notifyOfPosting(transaction, result, { kind: 'credited', reference: number, note: creditNote.reason });
+      await this.notifier.notifyOfPosting(transaction, result, {
+        kind: 'credited',
+        reference: number,
+        note: creditNote.reason,
+      });
       return { record: creditNote, isReplay: false, invoiceIds: result.invoiceIds };
     });
   }

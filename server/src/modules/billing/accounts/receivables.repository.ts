@@ -15,7 +15,11 @@ export function listAccountNames(db: Database, accountIds: string[]): Promise<Ac
 }
 
 export async function getAccountName(db: Database, accountId: string): Promise<string> {
-  const { name } = await db.selectFrom('billingAccounts').select('name').where('id', '=', accountId).executeTakeFirstOrThrow();
+  const { name } = await db
+    .selectFrom('billingAccounts')
+    .select('name')
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
   return name;
 }
 

@@ -189,7 +189,11 @@ export class RecordedPaymentService {
         actorId,
         createdAt: this.dependencies.clock.now(),
       });
-      await this.notifier.notifyOfPosting(transaction, result, { ...payment, kind: 'reversed', note: reason });
+      await this.notifier.notifyOfPosting(transaction, result, {
+        ...payment,
+        kind: 'reversed',
+        note: reason,
+      });
       return result;
     });
   }

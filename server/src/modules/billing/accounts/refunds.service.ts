@@ -118,8 +118,11 @@ export class RefundService {
   ): Promise<void> {
     const { section } = await getManagedAccount(this.dependencies.db, user, accountId);
     await this.actionRunner.runAction(section, transaction =>
-      this.postToAccount(transaction, { accountId, actorId: user.id }, { kind: 'kept_as_credit' }, ledger =>
-        keepRefundDueAsCredit(ledger, invoiceId),
+      this.postToAccount(
+        transaction,
+        { accountId, actorId: user.id },
+        { kind: 'kept_as_credit' },
+        ledger => keepRefundDueAsCredit(ledger, invoiceId),
       ),
     );
   }
@@ -130,8 +133,11 @@ export class RefundService {
     actor: Actor,
     { method, note, ...refund }: NewRefund & Pick<PostingEvent, 'method' | 'note'>,
   ): Promise<PostingResult> {
-    const result = await this.postToAccount(transaction, actor, { kind: 'refunded', method, note }, ledger =>
-      postRefund(ledger, refund),
+    const result = await this.postToAccount(
+      transaction,
+      actor,
+      { kind: 'refunded', method, note },
+      ledger => postRefund(ledger, refund),
     );
     const event = {
       kind: 'refunded',

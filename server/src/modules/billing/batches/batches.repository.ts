@@ -1,6 +1,7 @@
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
 import type { DB } from '../../../database/schema.generated.js';
+import { IS_VOIDABLE } from '../collection/voiding.repository.js';
 import type { BatchCursor, InvoiceBatch, ListInvoiceBatchesQuery } from './batches.schemas.js';
 
 export type BatchRow = Omit<InvoiceBatch, 'createdAt'> & { createdAt: Date };
@@ -12,13 +13,6 @@ const IS_VOID = sql<boolean>`status = 'void'`;
 const IS_CREDITED = sql<boolean>`(amount > 0 and credited_amount = amount)`;
 const IS_PAID = sql<boolean>`status = 'paid' and not ${IS_CREDITED}`;
 const PAID_AMOUNT = sql`amount - amount_due - credited_amount`;
-
-/** Selects by the rules of `findVoidConflict`, which the ledger checks again under its lock. */
-const IS_VOIDABLE = sql<boolean>`(
-  closed_at is null or amount > 0 and amount = (
-    select sum(allocations.amount) from allocations where invoice_id = invoices.id and is_applied_at_issue
-  )
-) and not exists (select from credit_notes where invoice_id = invoices.id)`;
 
 function countWhere(condition: RawBuilder<boolean>): RawBuilder<number> {
   return sql`count(*) filter (where ${condition})::integer`;

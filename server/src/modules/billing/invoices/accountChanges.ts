@@ -12,7 +12,10 @@ export type ChangedInvoice = InvoiceSummary & {
 };
 
 /** What one posting did to one account, and the funds that the account has afterwards. */
-export type AccountChange = Pick<InvoiceSummary, 'billingAccountId' | 'billingAccountName' | 'section'> & {
+export type AccountChange = Pick<
+  InvoiceSummary,
+  'billingAccountId' | 'billingAccountName' | 'section'
+> & {
   /** This account's share of the posting, without a sign. */
   cents: bigint;
   invoices: ChangedInvoice[];
@@ -21,7 +24,10 @@ export type AccountChange = Pick<InvoiceSummary, 'billingAccountId' | 'billingAc
 };
 
 function listAffectedInvoiceIds({ newEntries, newAllocations }: AccountLedger): string[] {
-  const groups = groupBy(newAllocations, row => `${getSourceId(row)} ${row.purpose} ${row.invoiceId}`);
+  const groups = groupBy(
+    newAllocations,
+    row => `${getSourceId(row)} ${row.purpose} ${row.invoiceId}`,
+  );
   // A reversal also undoes allocations that had cancelled each other, such as those of a void invoice.
   const allocations = [...groups.values()].filter(group => sumCents(group) !== 0n).flat();
   return [...newEntries, ...allocations].flatMap(row => row.invoiceId ?? []);
@@ -30,7 +36,9 @@ function listAffectedInvoiceIds({ newEntries, newAllocations }: AccountLedger): 
 /** Keeping a refund due as credit is the one posting without an entry. */
 function getPostedCents({ newEntries, newAllocations }: AccountLedger): bigint {
   const cents = sumCents(
-    newEntries.length > 0 ? newEntries : newAllocations.filter(({ purpose }) => purpose === 'refund_due'),
+    newEntries.length > 0
+      ? newEntries
+      : newAllocations.filter(({ purpose }) => purpose === 'refund_due'),
   );
   return cents < 0n ? -cents : cents;
 }
@@ -47,7 +55,10 @@ function toChangedInvoice(ledger: AccountLedger, invoice: InvoiceSummary): Chang
 }
 
 /** Call it after the posting of `ledgers` has been saved. */
-export async function listAccountChanges(db: Database, ledgers: AccountLedger[]): Promise<AccountChange[]> {
+export async function listAccountChanges(
+  db: Database,
+  ledgers: AccountLedger[],
+): Promise<AccountChange[]> {
   const allInvoices = await listInvoiceSummaries(db, ledgers.flatMap(listAffectedInvoiceIds));
   const invoicesByAccount = groupBy(allInvoices, invoice => invoice.billingAccountId);
 

@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.js';
+import { IS_VOIDABLE } from '../collection/voiding.repository.js';
 import { INVOICE_REFUND_DUE } from '../ledger/balances.repository.js';
 import { selectInvoices, type InvoiceRow } from './invoices.repository.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
 
 export type InvoiceDetailRow = InvoiceRow &
-  Pick<InvoiceDetail, 'payments' | 'creditNotes' | 'refundDueAmount' | 'allowsPartPayments'> & {
+  Pick<
+    InvoiceDetail,
+    'payments' | 'creditNotes' | 'refundDueAmount' | 'allowsPartPayments' | 'isVoidable'
+  > & {
     /** What the open checkout intends to pay of this invoice. Null without one. */
     pendingAmount: string | null;
   };
@@ -55,6 +59,7 @@ export function findInvoiceDetail(
       'billingAccounts.allowsPartPayments',
       PAYMENTS.as('payments'),
       CREDIT_NOTES.as('creditNotes'),
+      IS_VOIDABLE.as('isVoidable'),
       INVOICE_REFUND_DUE.as('refundDueAmount'),
       PENDING_AMOUNT.as('pendingAmount'),
     ])

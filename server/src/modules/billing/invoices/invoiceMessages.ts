@@ -44,7 +44,10 @@ const STATE_TEXTS = {
     introduction:
       'The due date for the following has passed. If you have just paid, please ignore this reminder.',
   },
-  extended: { heading: 'New due date', introduction: 'We have changed the due date of the following.' },
+  extended: {
+    heading: 'New due date',
+    introduction: 'We have changed the due date of the following.',
+  },
 };
 
 const OVERPAYMENT_TEXTS = {
@@ -70,8 +73,16 @@ function describeInvoices(
 ): Pick<BillingMessage, 'kind' | 'refId' | 'description'> {
   const [firstInvoice] = invoices;
   return invoices.length === 1
-    ? { kind: `invoice_${kind}`, refId: firstInvoice.id, description: formatInvoiceName(firstInvoice) }
-    : { kind: `invoices_${kind}`, refId: firstInvoice.id, description: `${invoices.length} invoices` };
+    ? {
+        kind: `invoice_${kind}`,
+        refId: firstInvoice.id,
+        description: formatInvoiceName(firstInvoice),
+      }
+    : {
+        kind: `invoices_${kind}`,
+        refId: firstInvoice.id,
+        description: `${invoices.length} invoices`,
+      };
 }
 
 function getSettledCents({ amount, amountDue }: InvoiceSummary): bigint {
@@ -104,19 +115,30 @@ export function composeInvoiceMessage(
   note?: string,
 ): BillingMessage {
   const { heading, introduction } = STATE_TEXTS[kind];
-  const total = formatAmount(sumAmounts(invoices.map(invoice => invoice.amountDue)), invoices[0].currency);
+  const total = formatAmount(
+    sumAmounts(invoices.map(invoice => invoice.amountDue)),
+    invoices[0].currency,
+  );
   const isReduced = invoices.some(invoice => getSettledCents(invoice) > 0n);
   const qualifier = kind === 'issued' ? 'after credit' : 'still to pay';
   const amountText = isReduced ? `${total} ${qualifier}` : total;
   const invoiceParagraphs = invoices.map(invoice =>
-    formatInvoiceParagraph(invoice, [kind === 'issued' && describeCreditAtIssue(invoice), describeInvoiceState(invoice)]),
+    formatInvoiceParagraph(invoice, [
+      kind === 'issued' && describeCreditAtIssue(invoice),
+      describeInvoiceState(invoice),
+    ]),
   );
 
   return {
     ...describeInvoices(kind, invoices),
     heading,
     amountText,
-    paragraphs: [introduction, note, ...truncateInvoiceList(invoiceParagraphs), invoices.length > 1 && `Total: ${amountText}`],
+    paragraphs: [
+      introduction,
+      note,
+      ...truncateInvoiceList(invoiceParagraphs),
+      invoices.length > 1 && `Total: ${amountText}`,
+    ],
     isPayable: kind !== 'payment_review' && invoices.some(invoice => invoice.closedAt === null),
   };
 }
@@ -129,7 +151,9 @@ export function composeOverpaymentMessage(
   const { heading, introduction } = OVERPAYMENT_TEXTS[kind];
   const [{ currency }] = invoices;
   const invoiceParagraphs = invoices.map(invoice =>
-    formatInvoiceParagraph(invoice, [`To refund: ${formatAmount(invoice.surplusAmount, currency)}`]),
+    formatInvoiceParagraph(invoice, [
+      `To refund: ${formatAmount(invoice.surplusAmount, currency)}`,
+    ]),
   );
   return {
     ...describeInvoices(kind, invoices),

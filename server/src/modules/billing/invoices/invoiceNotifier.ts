@@ -8,7 +8,11 @@ import type { PushAudience } from '../../notifications/pushAudiences.js';
 import { getCurrentIssuer } from '../issuers/currentIssuer.js';
 import type { PostingResult } from '../ledger/ledger.service.js';
 import { listAccountChanges } from './accountChanges.js';
-import { composeInvoiceMessage, composeOverpaymentMessage, type InvoiceMessageKind } from './invoiceMessages.js';
+import {
+  composeInvoiceMessage,
+  composeOverpaymentMessage,
+  type InvoiceMessageKind,
+} from './invoiceMessages.js';
 import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository.js';
 import { renderMessage, type BillingMessage, type NonEmptyArray } from './messageLayout.js';
 import { composePostingMessage, type PostingEvent } from './postingMessages.js';
@@ -39,7 +43,12 @@ export class InvoiceNotifier {
     private readonly services: MembershipServices & NotificationServices,
   ) {}
 
-  async notifyMembers(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[], note?: string): Promise<void> {
+  async notifyMembers(
+    transaction: Transaction,
+    kind: InvoiceMessageKind,
+    invoiceIds: string[],
+    note?: string,
+  ): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
     await this.sendMessages(transaction, await this.listMembers(transaction, invoices), group =>
       composeInvoiceMessage(kind, group, note),
@@ -49,7 +58,11 @@ export class InvoiceNotifier {
   }
 
   /** Tells the members of each account what the posting did to it. */
-  async notifyOfPosting(transaction: Transaction, { ledgers }: PostingResult, event: PostingEvent): Promise<void> {
+  async notifyOfPosting(
+    transaction: Transaction,
+    { ledgers }: PostingResult,
+    event: PostingEvent,
+  ): Promise<void> {
     const changes = await listAccountChanges(transaction, ledgers);
     // The note of a posting to several accounts can name another account or the whole amount.
     const visibleEvent = ledgers.length > 1 ? { ...event, note: null } : event;
@@ -59,7 +72,11 @@ export class InvoiceNotifier {
     await this.broadcastChange(transaction, changes.map(getManagerAudience));
   }
 
-  async notifyManagers(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[]): Promise<void> {
+  async notifyManagers(
+    transaction: Transaction,
+    kind: InvoiceMessageKind,
+    invoiceIds: string[],
+  ): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
     await this.sendMessages(transaction, await this.listManagers(transaction, invoices), group =>
       composeInvoiceMessage(kind, group),
@@ -67,7 +84,12 @@ export class InvoiceNotifier {
     await this.publishChange(transaction, invoices);
   }
 
-  async notifyPayer(transaction: Transaction, kind: InvoiceMessageKind, invoiceIds: string[], payerId: string): Promise<void> {
+  async notifyPayer(
+    transaction: Transaction,
+    kind: InvoiceMessageKind,
+    invoiceIds: string[],
+    payerId: string,
+  ): Promise<void> {
     const invoices = await listInvoiceSummaries(transaction, invoiceIds);
     const recipients = await this.listPayerItems(transaction, invoices, payerId);
     await this.sendMessages(transaction, recipients, group => composeInvoiceMessage(kind, group));
@@ -80,7 +102,10 @@ export class InvoiceNotifier {
     surpluses: { invoiceId: string; amount: string }[],
     payerId: string,
   ): Promise<void> {
-    const summaries = await listInvoiceSummaries(transaction, surpluses.map(surplus => surplus.invoiceId));
+    const summaries = await listInvoiceSummaries(
+      transaction,
+      surpluses.map(surplus => surplus.invoiceId),
+    );
     const invoices = summaries.map(invoice => {
       const ownSurpluses = surpluses.filter(({ invoiceId }) => invoiceId === invoice.id);
       return { ...invoice, surplusAmount: sumAmounts(ownSurpluses.map(({ amount }) => amount)) };
@@ -89,13 +114,18 @@ export class InvoiceNotifier {
       composeOverpaymentMessage('refund_due', group),
     );
     const recipients = await this.listPayerItems(transaction, invoices, payerId);
-    await this.sendMessages(transaction, recipients, group => composeOverpaymentMessage('overpaid', group));
+    await this.sendMessages(transaction, recipients, group =>
+      composeOverpaymentMessage('overpaid', group),
+    );
     await this.publishChange(transaction, invoices);
   }
 
   /** For a change that needs no notification. */
   publishChange(transaction: Transaction, items: AccountItem[]): Promise<void> {
-    return this.broadcastChange(transaction, [...items.map(getAccountAudience), ...items.map(getManagerAudience)]);
+    return this.broadcastChange(transaction, [
+      ...items.map(getAccountAudience),
+      ...items.map(getManagerAudience),
+    ]);
   }
 
   /** Sends each user one message for each section, which covers only their own items. */
@@ -129,21 +159,33 @@ export class InvoiceNotifier {
     }
   }
 
-  private async listMembers<Item extends AccountItem>(transaction: Transaction, items: Item[]): Promise<Recipient<Item>[]> {
+  private async listMembers<Item extends AccountItem>(
+    transaction: Transaction,
+    items: Item[],
+  ): Promise<Recipient<Item>[]> {
     const itemsByAccount = groupBy(items, item => item.billingAccountId);
-    const members = await this.services.membershipService.listAccountMembers(transaction, [...itemsByAccount.keys()]);
+    const members = await this.services.membershipService.listAccountMembers(transaction, [
+      ...itemsByAccount.keys(),
+    ]);
     return members.flatMap(({ userId, billingAccountId }) =>
       (itemsByAccount.get(billingAccountId) ?? []).map(item => ({ userId, item })),
     );
   }
 
   /** Omits the accounts of which the payer is no longer a member. */
-  private async listPayerItems<Item extends AccountItem>(transaction: Transaction, items: Item[], payerId: string): Promise<Recipient<Item>[]> {
+  private async listPayerItems<Item extends AccountItem>(
+    transaction: Transaction,
+    items: Item[],
+    payerId: string,
+  ): Promise<Recipient<Item>[]> {
     const members = await this.listMembers(transaction, items);
     return members.filter(({ userId }) => userId === payerId);
   }
 
-  private async listManagers<Item extends AccountItem>(transaction: Transaction, items: Item[]): Promise<Recipient<Item>[]> {
+  private async listManagers<Item extends AccountItem>(
+    transaction: Transaction,
+    items: Item[],
+  ): Promise<Recipient<Item>[]> {
     const { membershipService } = this.services;
     const managers: Recipient<Item>[][] = [];
     for (const [section, sectionItems] of groupBy(items, item => item.section)) {
@@ -154,6 +196,9 @@ export class InvoiceNotifier {
   }
 
   private broadcastChange(transaction: Transaction, audiences: PushAudience[]): Promise<void> {
-    return this.services.pushService.broadcastChanges(transaction, { audiences, topic: 'invoices' });
+    return this.services.pushService.broadcastChanges(transaction, {
+      audiences,
+      topic: 'invoices',
+    });
   }
 }

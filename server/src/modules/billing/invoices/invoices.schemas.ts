@@ -7,6 +7,7 @@ import {
   sectionSchema,
   timestampSchema,
 } from '../../../common/schemas.js';
+import { dueDateExtensionSchema } from '../collection/extensions.schemas.js';
 import { paymentReviewSchema } from '../payments/payments.schemas.js';
 import { taxRateSchema, taxSchema } from '../taxes/taxes.schemas.js';
 
@@ -143,6 +144,12 @@ export const invoiceDetailSchema = z
       description:
         'Those issued for this invoice, and others whose credit reduced it. Oldest first',
     }),
+    extensions: z.array(dueDateExtensionSchema).meta({ description: 'Newest first' }),
+    isVoidable: z
+      .boolean()
+      .meta({
+        description: 'It has no credit note, and is open or paid only by credit applied at issue',
+      }),
     refundDueAmount: amountSchema,
     allowsPartPayments: z.boolean(),
     paymentReviews: z

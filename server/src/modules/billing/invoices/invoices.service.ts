@@ -4,6 +4,7 @@ import { decodeCursor, type Page } from '../../../common/pagination.js';
 import { StartupError } from '../../../common/startup.js';
 import type { Database } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
+import { listExtensions } from '../collection/extensions.repository.js';
 import { findInvoiceDetail, type InvoiceDetailRow } from './invoiceDetails.repository.js';
 import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
@@ -115,6 +116,8 @@ export class InvoiceService {
         paidBy: onlinePayment?.payerName ?? null,
         payments: row.payments,
         creditNotes: row.creditNotes,
+        extensions: row.originalDueDate ? await listExtensions(transaction, invoiceId) : [],
+        isVoidable: row.isVoidable,
         refundDueAmount: row.refundDueAmount,
         allowsPartPayments: row.allowsPartPayments,
         history,

@@ -37,12 +37,17 @@ export function formatInvoiceParagraph(invoice: InvoiceSummary, details: Optiona
 
 export function truncateInvoiceList(paragraphs: string[]): OptionalText[] {
   const unlistedCount = paragraphs.length - MAX_LISTED_INVOICE_COUNT;
-  return [...paragraphs.slice(0, MAX_LISTED_INVOICE_COUNT), unlistedCount > 0 && `And ${unlistedCount} more.`];
+  return [
+    ...paragraphs.slice(0, MAX_LISTED_INVOICE_COUNT),
+    unlistedCount > 0 && `And ${unlistedCount} more.`,
+  ];
 }
 
 function describeBankTransfer({ name, iban, bic }: BankDetails): OptionalText {
   const account = joinTexts([`IBAN ${iban}`, bic && `BIC ${bic}`], ', ');
-  return iban && `To pay by bank transfer: ${name}\n${account}\nUse the invoice number as the reference.`;
+  return (
+    iban && `To pay by bank transfer: ${name}\n${account}\nUse the invoice number as the reference.`
+  );
 }
 
 /** `bankDetails` is needed only for a payable message. */
@@ -52,7 +57,10 @@ export function renderMessage(
   bankDetails: BankDetails | undefined,
 ): Pick<NotificationDraft, 'kind' | 'refId' | 'subject' | 'email'> {
   const instructions = isPayable
-    ? ['Open the Quadra app to see the details and pay.', bankDetails && describeBankTransfer(bankDetails)]
+    ? [
+        'Open the Quadra app to see the details and pay.',
+        bankDetails && describeBankTransfer(bankDetails),
+      ]
     : ['Invoices, receipts and statements are in the Quadra app.'];
   return {
     kind,

@@ -17,20 +17,29 @@ import {
 type PostingText = { heading: string; formatIntroduction: (amount: string) => string };
 
 const POSTING_TEXTS = {
-  paid: { heading: 'Receipt', formatIntroduction: amount => `Thank you. We have received ${amount}.` },
+  paid: {
+    heading: 'Receipt',
+    formatIntroduction: amount => `Thank you. We have received ${amount}.`,
+  },
   reversed: {
     heading: 'Payment reversed',
-    formatIntroduction: amount => `We have reversed a payment of ${amount}, so it no longer counts.`,
+    formatIntroduction: amount =>
+      `We have reversed a payment of ${amount}, so it no longer counts.`,
   },
-  credited: { heading: 'Credit note', formatIntroduction: amount => `We have issued a credit note for ${amount}.` },
+  credited: {
+    heading: 'Credit note',
+    formatIntroduction: amount => `We have issued a credit note for ${amount}.`,
+  },
   voided: {
     heading: 'Invoice voided',
-    formatIntroduction: amount => `We have withdrawn ${amount} that we had invoiced, so you do not have to pay it.`,
+    formatIntroduction: amount =>
+      `We have withdrawn ${amount} that we had invoiced, so you do not have to pay it.`,
   },
   refunded: { heading: 'Refund', formatIntroduction: amount => `We have refunded ${amount}.` },
   refund_reversed: {
     heading: 'Refund reversed',
-    formatIntroduction: amount => `We had recorded a refund of ${amount}, and have now reversed that record.`,
+    formatIntroduction: amount =>
+      `We had recorded a refund of ${amount}, and have now reversed that record.`,
   },
   kept_as_credit: {
     heading: 'Kept as credit',
@@ -103,10 +112,18 @@ function describeTarget(
   const [firstInvoice] = invoices;
 
   if (!firstInvoice) {
-    return { kind: `account_${kind}`, refId: changes[0].billingAccountId, description: accountNames };
+    return {
+      kind: `account_${kind}`,
+      refId: changes[0].billingAccountId,
+      description: accountNames,
+    };
   }
   if (invoices.length === 1 && changes.length === 1) {
-    return { kind: `invoice_${kind}`, refId: firstInvoice.id, description: formatInvoiceName(firstInvoice) };
+    return {
+      kind: `invoice_${kind}`,
+      refId: firstInvoice.id,
+      description: formatInvoiceName(firstInvoice),
+    };
   }
   const description = invoices.length === 1 ? accountNames : `${invoices.length} invoices`;
   return { kind: `invoices_${kind}`, refId: firstInvoice.id, description };
@@ -130,6 +147,7 @@ export function composePostingMessage(
       describeEvent(event),
       ...truncateInvoiceList(invoices.map(invoice => describeChangedInvoice(invoice, event))),
       ...changes.flatMap(change => describeFunds(change, currency)),
+      event.kind === 'paid' && invoices.length > 1 && `Total: ${amountText}`,
     ],
     isPayable: invoices.some(invoice => invoice.closedAt === null),
   };

@@ -94,19 +94,12 @@ export class BillingReportService {
     } while (rows.length === EXPORT_BATCH_SIZE);
   }
 
-  private async resolveFilter({
-    section,
-    month,
-    status,
-    search,
-  }: BillingFilter): Promise<ReportFilter> {
+  private async resolveFilter({ search, ...filter }: BillingFilter): Promise<ReportFilter> {
     return {
-      section,
-      month,
-      status,
+      ...filter,
       today: getToday(this.dependencies),
       timeZone: this.dependencies.config.TIME_ZONE,
-      searchMatches: search ? await this.findSearchMatches(section, search) : undefined,
+      searchMatches: search ? await this.findSearchMatches(filter.section, search) : undefined,
     };
   }
 

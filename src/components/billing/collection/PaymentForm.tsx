@@ -1,0 +1,160 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRecordPayment } from '../../../hooks/billing/collection/usePostings';
+import { useCalendar } from '../../../hooks/common/useCalendar';
+import { useConfirmation } from '../../../hooks/common/useConfirmation';
+import { useServerConfig } from '../../../hooks/common/useServerConfig';
+import type { PaymentDefaults, PaymentFormValues, Receivables } from '../../../types/collection';
+import { describeEarlyPaymentDate } from '../../../utils/billing/paymentDates';
+import {
+  listPlannedInvoices,
+  listTargetInvoices,
+  planPayment,
+  readTypedAmount,
+} from '../../../utils/billing/paymentPlan';
+import { formatAmount, isPositiveAmount } from '../../../utils/money';
+import { closeScreen } from '../../../utils/navigation';
+import { joinDetails } from '../../../utils/text';
+import { showToast } from '../../../utils/toasts';
+import { Banner, Card, ConfirmDialog, FormLayout, FormTextField, ScreenHeader } from '../../common';
+import { AllocationCard } from './AllocationCard';
+import { NoteField } from './NoteField';
+import { PaymentFieldsCard } from './PaymentFieldsCard';
+
+type PaymentFormProps = {
+  receivables: Receivables;
+  /** The invoice that the manager started from. */
+  firstInvoiceId?: string;
+  /** Has `paidOn` when the manager is recording one payment after another. */
+  defaults?: PaymentDefaults;
+};
+
+export function PaymentForm({
+  receivables,
+  firstInvoiceId,
+  defaults,
+}: PaymentFormProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const calendar = useCalendar();
+  const { currency, limits } = useServerConfig();
+  const { confirmation, requestConfirmation } = useConfirmation<string>();
+  const { section, account } = receivables;
+  const form = useForm<PaymentFormValues>({
+    defaultValues: {
+      method: defaults?.method ?? 'bank_transfer',
+      amount: receivables.invoices.find(({ id }) => id === firstInvoiceId)?.amountDue ?? '',
+      paidOn: defaults?.paidOn ?? calendar.getToday(),
+      payerName: '',
+      note: '',
+      choice: { siblingIds: [], isManual: false, typedAmounts: {} },
+    },
+  });
+  const [amountText, choice] = useWatch({ control: form.control, name: ['amount', 'choice'] });
+  const amount = readTypedAmount(amountText);
+  const target = { receivables, firstInvoiceId, choice };
+  const plan = planPayment(amount, target, limits.paymentMaxInvoiceCount);
+  const plannedInvoices = listPlannedInvoices(plan);
+  const recordPayment = useRecordPayment(account.id, plan.explicitAllocations);
+  const isInSeries = defaults?.paidOn !== undefined;
+
+  async function submitPayment(values: PaymentFormValues, opensNext: boolean): Promise<void> {
+    const { method, paidOn } = values;
+    const dateWarning = describeEarlyPaymentDate(paidOn, plannedInvoices, calendar);
+    if (dateWarning && !(await requestConfirmation(dateWarning))) {
+      return;
+    }
+    await recordPayment.mutateAsync({
+      ...values,
+      amount,
+      payerName: values.payerName.trim() || undefined,
+      note: values.note.trim() || undefined,
+    });
+    showToast(t('collection.payment.done', { amount: formatAmount(amount, currency) }));
+    if (opensNext && navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo('RecordPayments', { section, method, paidOn }));
+    } else {
+      closeScreen(navigation);
+    }
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      fieldNames={Object.fromEntries(
+        plan.explicitAllocations.map(({ invoice }, index) => [
+          `allocations.${index}.amount`,
+          `choice.typedAmounts.${invoice.id}` as const,
+        ]),
+      )}
+      header={
+        <ScreenHeader
+          title={t('collection.payment.title')}
+          subtitle={joinDetails(account.name, account.className)}
+        />
+      }
+      submitLabel={
+        isPositiveAmount(amount)
+          ? t('collection.payment.submit', { amount: formatAmount(amount, currency) })
+          : t('collection.payment.title')
+      }
+      submitVariant="accent"
+      onSubmit={values => submitPayment(values, isInSeries)}
+      secondarySubmit={
+        isInSeries
+          ? undefined
+          : {
+              label: t('collection.payment.submitAndContinue'),
+              onSubmit: values => submitPayment(values, true),
+            }
+      }
+    >
+      <PaymentFieldsCard control={form.control} firstOpenDate={receivables.firstOpenDate} />
+      <AllocationCard
+        form={form}
+        receivables={receivables}
+        invoices={listTargetInvoices(target)}
+        plan={plan}
+      />
+      {plannedInvoices.some(invoice => invoice.hasOpenCheckout) && (
+        <Banner icon={Clock} tone="warning" message={t('collection.openCheckout')} />
+      )}
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="payerName"
+          label={t('collection.payment.payerName')}
+          hint={t('collection.payment.payerNameHint')}
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="done"
+          rules={{ maxLength: limits.displayNameMaxLength }}
+        />
+        <NoteField
+          control={form.control}
+          name="note"
+          label={t('collection.optionalNote')}
+          hint={t(
+            choice.siblingIds.length > 0 ? 'collection.sharedNoteHint' : 'collection.noteHint',
+          )}
+        />
+      </Card>
+      {confirmation && (
+        <ConfirmDialog
+          isVisible
+          title={t('collection.earlyDate.title', {
+            date: calendar.formatDate(form.getValues('paidOn')),
+          })}
+          message={confirmation.subject}
+          confirmLabel={t('collection.earlyDate.confirm')}
+          confirmVariant="accent"
+          dismissLabel={t('collection.earlyDate.dismiss')}
+          onConfirm={() => confirmation.resolve(true)}
+          onDismiss={() => confirmation.resolve(false)}
+        />
+      )}
+    </FormLayout>
+  );
+}
