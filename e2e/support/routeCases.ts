@@ -60,7 +60,13 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: '/invoices?status=unpaid',
   }),
   Statement: defineCase('tenant', '/invoices', /^.* · Sofia Marin$/, { button: 'Statement' }),
-  Billing: defineCase('manager', '/staff/school/billing', /% of .* invoiced$/),
+  Billing: defineCase('manager', '/staff/school/billing', 'Collected'),
+  MonthReport: defineCase('manager', '/staff/school/billing/reports/2100-01', 'Debts by age'),
+  Debtors: defineCase(
+    'manager',
+    '/staff/school/billing/reports/2100-01/debtors',
+    'Over 60 days late',
+  ),
   NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
   InvoiceBatches: defineCase('manager', '/staff/school/billing/batches', 'Spring term · 5B'),
   InvoiceBatch: defineCase('manager', '/invoice-batches/:id', /of \d+ invoices?$/, {

@@ -53,6 +53,8 @@ export type StackParamList = {
   Invoices: undefined;
   InvoiceDetail: { invoiceId: string };
   Statement: { accountId: string };
+  MonthReport: { section: BillingSection; month: string };
+  Debtors: { section: BillingSection; month: string };
   Billing: { section: Section };
   NewInvoice: { section: BillingSection };
   InvoiceBatches: { section: BillingSection };

@@ -194,7 +194,9 @@ describe('collecting', () => {
     await fillField('Student, class or invoice', account.name);
     await screen.findByText('All time');
 
+    await pressButton('More options');
     await pressButton('Export this list as a spreadsheet');
+    await pressButton('CSV with commas');
 
     await waitFor(() => expect(fileStore.sharedFiles).toHaveLength(1));
     const csv = fileStore.downloads.get(fileStore.sharedFiles[0].uri).toString();

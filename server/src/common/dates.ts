@@ -43,6 +43,12 @@ export function getLocalDayRange(date: string, timeZone: string): TimeRange {
   };
 }
 
+/** Returns the first and the last day of a YYYY-MM `month`. */
+export function getMonthDays(month: string): { firstDate: string; lastDate: string } {
+  const lastDate = DateTime.fromISO(month, { zone: 'UTC' }).endOf('month').toFormat('yyyy-MM-dd');
+  return { firstDate: `${month}-01`, lastDate };
+}
+
 export function addMilliseconds(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }

@@ -17,6 +17,7 @@ const TASK_LIMITS: Record<TaskName, TaskLimits> = {
   readImportTable: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 60_000 },
   renderBillingPdf: { threadCount: 2, queueLength: 200, heapMegabytes: 128, timeoutMs: 12_000 },
   validatePdf: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 30_000 },
+  writeWorkbook: { threadCount: 1, queueLength: 5, heapMegabytes: 256, timeoutMs: 12_000 },
 };
 
 const IDLE_TIMEOUT_MS = 10_000;

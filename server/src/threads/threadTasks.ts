@@ -1,3 +1,4 @@
+import { writeWorkbook } from '../common/workbook.js';
 import { renderBillingPdf } from '../modules/billing/documents/pdfRenderer.js';
 import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
@@ -6,7 +7,13 @@ import { readImportRecords, readImportTable } from '../modules/imports/importTas
  * The CPU-bound functions that run outside the event loop. A task's input and result must survive
  * `structuredClone`, so a Buffer arrives as a Uint8Array.
  */
-export const THREAD_TASKS = { readImportRecords, readImportTable, renderBillingPdf, validatePdf };
+export const THREAD_TASKS = {
+  readImportRecords,
+  readImportTable,
+  renderBillingPdf,
+  validatePdf,
+  writeWorkbook,
+};
 
 type ThreadTasks = typeof THREAD_TASKS;
 export type TaskName = keyof ThreadTasks;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { listNotificationKinds } from '../support/billing.js';
+import { deleteBillingData } from '../support/ledger.js';
 import { createLargeBatch, failSecondNotificationCall } from '../support/invoiceBatches.js';
 import { capturePushMessage } from '../support/push.js';
 import { clock, db, factories, requestAs, runJob } from '../support/testServer.js';
@@ -12,7 +13,7 @@ const ONE_REMINDER_EACH = [
 ];
 
 // A run covers a whole section, so each test starts without invoices.
-beforeEach(() => sql`truncate invoices, reminder_runs cascade`.execute(db));
+beforeEach(deleteBillingData);
 
 function remindOverdue(manager) {
   return requestAs(manager).post('/billing/remind-overdue').send({ section: 'school' });

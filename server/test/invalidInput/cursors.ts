@@ -21,6 +21,7 @@ export const VALID_CURSORS = {
   listBookings: BY_START,
   listClasses: BY_NAME,
   listContracts: [{ lastActiveDate: date, id }],
+  listDebtors: [{ amount: '85.00', id }],
   listDocumentRecipients: BY_NAME,
   listDocuments: [{ isAwaiting: true, createdAt: timestamp, id }],
   listEvents: BY_START,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createManagedInvoice } from './billing.js';
-import { db, requestAs } from './testServer.js';
+import { db, pool, requestAs } from './testServer.js';
 
 export function postAccountAction(manager, accountId, action, body = {}) {
   return requestAs(manager).post(`/billing-accounts/${accountId}/${action}`).send(body);
@@ -50,4 +50,15 @@ export async function allowPartPayments(accountId) {
 export async function createInvoicedAccount(amount, overrides = {}) {
   const records = await createManagedInvoice({ amount, ...overrides });
   return { ...records, accountId: records.parent.billingAccountId };
+}
+
+/** For the tests of a whole section. Only the tables' owner can suspend the append-only rule. */
+export async function deleteBillingData() {
+  await pool.query(`
+    alter table account_entries disable trigger reject_ledger_change;
+    alter table allocations disable trigger reject_ledger_change;
+    truncate invoices, invoice_counters, closed_months, reminder_runs cascade;
+    alter table account_entries enable trigger reject_ledger_change;
+    alter table allocations enable trigger reject_ledger_change;
+  `);
 }

@@ -15,6 +15,7 @@ import imports from './imports.json';
 import listings from './listings.json';
 import map from './map.json';
 import memberships from './memberships.json';
+import monthEnd from './monthEnd.json';
 import news from './news.json';
 import notifications from './notifications.json';
 import queue from './queue.json';
@@ -42,6 +43,7 @@ export const translationBundles = [
   listings,
   map,
   memberships,
+  monthEnd,
   news,
   notifications,
   queue,
@@ -69,6 +71,7 @@ export type Translations = typeof articles &
   typeof listings &
   typeof map &
   typeof memberships &
+  typeof monthEnd &
   typeof news &
   typeof notifications &
   typeof queue &

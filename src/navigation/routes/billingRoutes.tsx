@@ -14,6 +14,8 @@ import { VoidInvoiceScreen } from '../../screens/billing/collection/VoidInvoiceS
 import { InvoiceDetailScreen } from '../../screens/billing/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../../screens/billing/invoices/InvoicesScreen';
 import { NewInvoiceScreen } from '../../screens/billing/issuing/NewInvoiceScreen';
+import { DebtorsScreen } from '../../screens/billing/monthEnd/DebtorsScreen';
+import { MonthReportScreen } from '../../screens/billing/monthEnd/MonthReportScreen';
 import { BillingScreen } from '../../screens/billing/reports/BillingScreen';
 import { StatementScreen } from '../../screens/billing/statements/StatementScreen';
 import type { StackParamList } from '../../types/navigation';
@@ -24,6 +26,8 @@ export const billingLinks: PathConfigMap<StackParamList> = {
   Invoices: 'invoices',
   InvoiceDetail: 'invoices/:invoiceId',
   Statement: 'statements/:accountId',
+  MonthReport: 'staff/:section/billing/reports/:month',
+  Debtors: 'staff/:section/billing/reports/:month/debtors',
   Billing: 'staff/:section/billing',
   NewInvoice: 'staff/:section/billing/new',
   InvoiceBatches: 'staff/:section/billing/batches',
@@ -45,6 +49,8 @@ export const billingScreens = (
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
     <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRouteId} />
     <Stack.Screen name="Statement" component={StatementScreen} getId={getRouteId} />
+    <Stack.Screen name="MonthReport" component={MonthReportScreen} getId={getRouteId} />
+    <Stack.Screen name="Debtors" component={DebtorsScreen} getId={getRouteId} />
     <Stack.Screen name="Billing" component={BillingScreen} getId={getRouteId} />
     <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatches" component={InvoiceBatchesScreen} getId={getRouteId} />

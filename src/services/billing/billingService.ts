@@ -1,6 +1,5 @@
 import type { Creation, Page, QueryParams, RequestBody } from '../../types/api';
 import type {
-  BillingFilter,
   BillingPeriod,
   BillingSection,
   BillingTotals,
@@ -28,7 +27,7 @@ export async function listSectionInvoices(
   return data;
 }
 
-export function getExportPath(params: BillingFilter): string {
+export function getExportPath(params: QueryParams<'exportInvoices'>): string {
   return apiClient.getUri({ baseURL: '', url: '/billing/export', params });
 }
 

@@ -16,7 +16,11 @@ export type DownloadOptions = {
 const RELATIVE_URL_ONLY = { allowAbsoluteUrls: false };
 
 const INSUFFICIENT_STORAGE_STATUS = 507;
-const ERROR_CODES_BY_STATUS: Record<number, string> = { 404: 'not_found', 503: 'server_busy' };
+const ERROR_CODES_BY_STATUS: Record<number, string> = {
+  404: 'not_found',
+  413: 'workbook_too_large',
+  503: 'server_busy',
+};
 
 export function createStatusError(path: string, status: number): ApiError {
   return new ApiError({

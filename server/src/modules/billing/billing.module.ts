@@ -32,6 +32,8 @@ import { InvoiceCreationService } from './issuing/invoiceCreation.service.js';
 import { createIssuingRouter } from './issuing/issuing.routes.js';
 import { IssuingService } from './issuing/issuing.service.js';
 import { LedgerService } from './ledger/ledger.service.js';
+import { createMonthEndRouter } from './monthEnd/monthEnd.routes.js';
+import { MonthEndService } from './monthEnd/monthEnd.service.js';
 import { CheckoutService } from './payments/checkouts.service.js';
 import { PaymentReviewService } from './payments/paymentReviews.service.js';
 import { createPaymentJobs } from './payments/payments.jobs.js';
@@ -83,6 +85,7 @@ export function createBillingModule(
     services.membershipService,
   );
   const invoiceBatchService = new InvoiceBatchService(dependencies, voidingService);
+  const monthEndService = new MonthEndService(dependencies, services.pushService);
   const billingReportService = new BillingReportService(dependencies);
   const documentService = new BillingDocumentService(
     dependencies,
@@ -112,6 +115,7 @@ export function createBillingModule(
       invoiceReminderService,
       invoiceService,
       issuerService,
+      monthEndService,
       paymentReviewService,
       paymentService,
       recordedPaymentService,
@@ -122,6 +126,7 @@ export function createBillingModule(
     routers: [
       createInvoicesRouter(middleware, invoiceService),
       createPaymentsRouter(middleware, checkoutService, paymentReviewService, paymentService),
+      createMonthEndRouter(middleware, monthEndService),
       createReportsRouter(middleware, billingReportService),
       createBillingDocumentsRouter(middleware, documentService),
       createIssuersRouter(middleware, issuerService),

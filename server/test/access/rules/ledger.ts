@@ -40,7 +40,29 @@ export const MANAGE_ACCOUNT = {
   expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 404 }),
 };
 
+const SCHOOL_MONTH = { section: 'school', month: '2027-01' };
+// No other rule's scenario has an entry as old as this month.
+const CLOSABLE_MONTH = { section: 'school', month: '2020-01' };
+const READ_REPORT = {
+  ...MANAGE_ACCOUNT,
+  createRequest: () => ({ query: SCHOOL_MONTH }),
+  expected: createOutsiderOutcomes(403, { member: 403, executor: 403, staff: 403 }),
+};
+
 export const LEDGER_RULES = {
+  getMonthReport: READ_REPORT,
+  listDebtors: { ...READ_REPORT, containsRecord: ({ body }) => body.items.length > 0 },
+  exportEntries: READ_REPORT,
+  closeMonth: { ...READ_REPORT, createRequest: () => ({ body: CLOSABLE_MONTH }) },
+  reopenMonth: {
+    createScenario: async () => ({
+      ...(await createAccountScenario()),
+      admin: await factories.createManager({ roles: ['admin'] }),
+    }),
+    permitted: 'admin',
+    createRequest: () => ({ body: CLOSABLE_MONTH }),
+    expected: { ...READ_REPORT.expected, manager: 403, revoked: ALLOWED },
+  },
   getAccountBalance: READ_ACCOUNT,
   getStatementSummary: READ_ACCOUNT,
   listAccountEntries: {

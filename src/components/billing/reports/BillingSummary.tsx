@@ -13,28 +13,45 @@ const LARGE_AMOUNT_MIN_SCREEN_WIDTH = 360;
 
 type BillingSummaryProps = {
   totals: BillingTotals;
+  onReportPress: () => void;
   onStatusPress: (status: (typeof OPEN_STATUSES)[number]) => void;
 };
 
-export function BillingSummary({ totals, onStatusPress }: BillingSummaryProps): React.JSX.Element {
+export function BillingSummary({
+  totals,
+  onReportPress,
+  onStatusPress,
+}: BillingSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
   const { width } = useWindowDimensions();
   const { collectedAmount, invoicedAmount } = totals;
   const percent = calculatePercent(collectedAmount, invoicedAmount);
-  const caption =
-    toCents(invoicedAmount) > 0
-      ? t('billing.collectedShare', { percent, amount: formatAmount(invoicedAmount, currency) })
-      : t('billing.nothingInvoiced');
+
+  function getCaption(): string {
+    if (toCents(invoicedAmount) === 0n) {
+      return t('billing.nothingInvoiced');
+    }
+    const amount = formatAmount(invoicedAmount, currency);
+    // A month can also collect, or reverse, the payments of earlier invoices.
+    const isShare = percent >= 0 && percent <= 100;
+    return isShare
+      ? t('billing.collectedShare', { percent, amount })
+      : t('monthEnd.invoicedInPeriod', { amount });
+  }
 
   return (
     <>
-      <SummaryCard title={t('billing.collected')} caption={caption}>
+      <SummaryCard
+        title={t('billing.collected')}
+        caption={getCaption()}
+        action={{ label: t('monthEnd.open'), onPress: onReportPress }}
+      >
         <Amount amount={collectedAmount} currency={currency} variant="display" color="onPrimary" />
         <View style={styles.progress}>
           <ProgressBar
             label={t('billing.collected')}
-            percent={percent}
+            percent={Math.max(0, Math.min(percent, 100))}
             color="gold"
             trackColor="trackOnPrimary"
           />

@@ -11,11 +11,17 @@ const MONTH_COUNT = 24;
 type PeriodPickerProps = {
   /** Undefined means all time. */
   month: string | undefined;
+  /** False lists only months. */
+  offersAllTime?: boolean;
   onChange: (month: string | undefined) => void;
 };
 
 /** A header button that opens the list of months. */
-export function PeriodPicker({ month, onChange }: PeriodPickerProps): React.JSX.Element {
+export function PeriodPicker({
+  month,
+  offersAllTime = true,
+  onChange,
+}: PeriodPickerProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const [isOpen, setIsOpen] = useState(false);
@@ -44,9 +50,9 @@ export function PeriodPicker({ month, onChange }: PeriodPickerProps): React.JSX.
       />
       {isOpen && (
         <BottomSheet isVisible title={t('billing.period')} onDismiss={() => setIsOpen(false)}>
-          <AppText color="mutedText">{t('billing.periodHint')}</AppText>
+          {offersAllTime && <AppText color="mutedText">{t('billing.periodHint')}</AppText>}
           <View role="radiogroup" aria-label={t('billing.period')}>
-            {renderOption(undefined)}
+            {offersAllTime && renderOption(undefined)}
             {Array.from({ length: MONTH_COUNT }, (_, index) =>
               renderOption(calendar.addMonths(getMonth(calendar.getToday()), -index)),
             )}

@@ -9,10 +9,8 @@ import type { BillingFilter, BillingPeriod, BillingTotals, Invoice } from '../..
 import { createBillingFilter } from '../../../utils/billing/listFilters';
 import { useCalendar } from '../../common/useCalendar';
 import { usePagedQuery, type PagedQuery } from '../../common/usePagedQuery';
-import { useShareRemoteFile } from '../../files/useShareRemoteFile';
 import { INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
-
-type InvoiceExport = { isExporting: boolean; shareExport: () => void };
+import { useExport, type Export } from './useExport';
 
 export function useBillingTotals(period: BillingPeriod): UseQueryResult<BillingTotals> {
   return useQuery({
@@ -31,23 +29,15 @@ export function useSectionInvoices(filter: BillingFilter): PagedQuery<Invoice> {
   });
 }
 
-export function useInvoiceExport(filter: BillingFilter): InvoiceExport {
+export function useInvoiceExport(filter: BillingFilter): Export {
   const { t } = useTranslation();
-  const shareRemoteFile = useShareRemoteFile();
-
-  function shareExport(): void {
-    const nameParts = [
-      t('billing.exportName', { section: t(`sections.${filter.section}`) }),
-      filter.month,
-      filter.status && t(`billing.filters.${filter.status}`),
-      filter.search && t('billing.searchResults'),
-    ];
-    shareRemoteFile.mutate({
-      path: getExportPath(filter),
-      name: `${nameParts.filter(Boolean).join(' ')}.csv`,
-      mimeType: 'text/csv',
-    });
-  }
-
-  return { isExporting: shareRemoteFile.isPending, shareExport };
+  const nameParts = [
+    t('billing.exportName', { section: t(`sections.${filter.section}`) }),
+    filter.month,
+    filter.status && t(`billing.filters.${filter.status}`),
+    filter.search && t('billing.searchResults'),
+  ];
+  return useExport(nameParts.filter(Boolean).join(' '), format =>
+    getExportPath({ ...filter, format }),
+  );
 }

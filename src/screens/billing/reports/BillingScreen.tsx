@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -21,6 +22,7 @@ import {
   ScreenLayout,
   SearchBox,
   UnavailableScreen,
+  type MenuItem,
 } from '../../../components/common';
 import { useCurrentUser } from '../../../hooks/auth/useCurrentUser';
 import { useRefreshInvoices } from '../../../hooks/billing/invoices/useRefreshInvoices';
@@ -54,7 +56,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
   const filter = { section, status, search, month: ignoresMonth ? undefined : month };
   const totalsQuery = useBillingTotals({ section, month });
   const invoicesQuery = useSectionInvoices(filter);
-  const { isExporting, shareExport } = useInvoiceExport(filter);
+  const invoiceExport = useInvoiceExport(filter);
   const refreshInvoices = useRefreshInvoices();
   const totals = totalsQuery.data;
   const emptyKey = search ? 'search' : (status ?? 'all');
@@ -69,9 +71,24 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
     ),
   }));
 
+  const otherActions: MenuItem[] = [
+    {
+      icon: Banknote,
+      title: t('monthEnd.recordPayments'),
+      onPress: () => navigation.navigate('RecordPayments', { section }),
+    },
+  ];
+
   function renderSummary(): ReactNode {
     if (totals) {
-      return <BillingSummary totals={totals} onStatusPress={setStatus} />;
+      const period = { section, month: month ?? getMonth(calendar.getToday()) };
+      return (
+        <BillingSummary
+          totals={totals}
+          onReportPress={() => navigation.navigate('MonthReport', period)}
+          onStatusPress={setStatus}
+        />
+      );
     }
     // When both queries fail, the list's retry refetches both.
     return (
@@ -96,7 +113,11 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           action={
             <>
               <PeriodPicker month={month} onChange={setMonth} />
-              <ExportButton isExporting={isExporting} onPress={shareExport} />
+              <ExportButton
+                label={t('billing.export')}
+                otherActions={otherActions}
+                {...invoiceExport}
+              />
             </>
           }
         />

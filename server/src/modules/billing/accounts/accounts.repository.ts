@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { BillingSection } from '../../../common/schemas.js';
 import type { Database } from '../../../database/connection.js';
+import { ENTRY_NOTE } from '../ledger/balances.repository.js';
 import type { AccountEntry, EntryCursor } from './accounts.schemas.js';
 
 export type AccountRow = {
@@ -61,14 +62,7 @@ export async function listEntryPage(
       payment_id, payments.reference as payment_ref, payer_name,
       credit_note_id, credit_notes.number as credit_note_number,
       refund_id, coalesce(payments.method, refunds.method) as method,
-      case kind
-        when 'void' then void_reason
-        when 'credit_note' then credit_notes.reason
-        when 'payment' then payments.note
-        when 'payment_reversal' then payments.reversal_reason
-        when 'refund' then refunds.note
-        when 'refund_reversal' then refunds.reversal_reason
-      end as note,
+      ${ENTRY_NOTE} as note,
       kind in ('payment', 'refund') and coalesce(payments.reversal_reason, refunds.reversal_reason) is not null
         as is_reversed,
       coalesce(payments.amount <> abs(entries.amount), false) as is_shared_payment

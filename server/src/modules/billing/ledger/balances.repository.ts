@@ -10,6 +10,16 @@ export const INVOICE_REFUND_DUE = sql<string>`(
   where invoice_id = invoices.id and purpose = 'refund_due'
 )`;
 
+/** The note or the reason of an entry, in a query that joins all four kinds of record. */
+export const ENTRY_NOTE = sql<string | null>`case kind
+  when 'void' then void_reason
+  when 'credit_note' then credit_notes.reason
+  when 'payment' then payments.note
+  when 'payment_reversal' then payments.reversal_reason
+  when 'refund' then refunds.note
+  when 'refund_reversal' then refunds.reversal_reason
+end`;
+
 /** Each figure comes from its own rows, so that their agreement checks the ledger. */
 export function selectBalances(
   accountCondition: RawBuilder<boolean>,

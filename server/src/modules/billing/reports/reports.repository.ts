@@ -21,6 +21,7 @@ import type { BillingTotals } from './reports.schemas.js';
 
 export type ExportRow = InvoiceSummary & {
   issueDate: string;
+  creditedAmount: string;
   className: string | null;
   externalId: string;
   paymentMethod: PaymentMethod | null;
@@ -98,6 +99,7 @@ export function listExportRows(
     .leftJoin('classes', 'classes.id', 'classId')
     .select([
       'issueDate',
+      'creditedAmount',
       'classes.name as className',
       'externalId',
       paymentMethod.as('paymentMethod'),
@@ -126,17 +128,6 @@ export function sumOpenAmounts(db: Database, filter: ReportFilter): Promise<Open
     .where('section', '=', filter.section)
     .where(matchOpenInPeriod(filter))
     .executeTakeFirstOrThrow();
-}
-
-export async function sumCollectedAmount(db: Database, filter: ReportFilter): Promise<string> {
-  const { amount } = await db
-    .selectFrom('invoices')
-    .select(sql<string>`coalesce(sum(amount), 0.00)`.as('amount'))
-    .where('section', '=', filter.section)
-    .where('status', '=', 'paid')
-    .where(matchClosedInPeriod(filter))
-    .executeTakeFirstOrThrow();
-  return amount;
 }
 
 export async function countRefundsDue(db: Database, section: Section): Promise<number> {

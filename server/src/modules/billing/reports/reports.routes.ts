@@ -1,18 +1,14 @@
 import { Router } from 'express';
-import { streamCsvFile } from '../../../common/csv.js';
-import {
-  describeFileResponse,
-  describeJsonResponse,
-  describeOperation,
-} from '../../../common/openapi.js';
+import { describeJsonResponse, describeOperation } from '../../../common/openapi.js';
 import { createPageSchema } from '../../../common/pagination.js';
 import type { Middleware } from '../../../middleware/index.js';
 import { EXPORTS_PER_USER } from '../billing.limits.js';
 import { invoiceSchema } from '../invoices/invoices.schemas.js';
+import { describeExportResponse, sendExportFile } from './exportFiles.js';
 import {
-  billingFilterSchema,
   billingPeriodSchema,
   billingTotalsSchema,
+  exportInvoicesQuerySchema,
   listSectionInvoicesQuerySchema,
 } from './reports.schemas.js';
 import type { BillingReportService } from './reports.service.js';
@@ -29,10 +25,7 @@ export function createReportsRouter(
       operationId: 'getBillingTotals',
       request: { query: billingPeriodSchema },
       responses: {
-        200: describeJsonResponse(
-          "The section's totals, without void invoices",
-          billingTotalsSchema,
-        ),
+        200: describeJsonResponse("The section's totals", billingTotalsSchema),
       },
     }),
     requireUser,
@@ -65,16 +58,16 @@ export function createReportsRouter(
     '/billing/export',
     describeOperation({
       operationId: 'exportInvoices',
-      request: { query: billingFilterSchema },
+      request: { query: exportInvoicesQuerySchema },
       responses: {
-        200: describeFileResponse('One row for each invoice, in issue order', 'text/csv'),
+        200: describeExportResponse('One row for each invoice, in issue order'),
       },
     }),
     requireUser,
     limitPerUser(EXPORTS_PER_USER),
     async (req, res) => {
-      const filter = billingFilterSchema.parse(req.query);
-      await streamCsvFile(res, await billingReportService.exportInvoices(res.locals.user, filter));
+      const filter = exportInvoicesQuerySchema.parse(req.query);
+      await sendExportFile(res, await billingReportService.exportInvoices(res.locals.user, filter));
     },
   );
 

@@ -6,18 +6,19 @@ import {
   idSchema,
   searchSchema,
 } from '../../../common/schemas.js';
+import { exportFormatSchema } from './exportFiles.js';
+
+export const monthSchema = z
+  .string()
+  .regex(/^2[01]\d{2}-(0[1-9]|1[0-2])$/)
+  .meta({ example: '2027-01' });
 
 export const billingPeriodSchema = z.object({
   section: billingSectionSchema,
-  month: z
-    .string()
-    .regex(/^2[01]\d{2}-(0[1-9]|1[0-2])$/)
-    .optional()
-    .meta({
-      description:
-        'Selects the invoices that became paid or void in this month, and the open ones issued by its end',
-      example: '2027-01',
-    }),
+  month: monthSchema.optional().meta({
+    description:
+      'Selects the invoices that became paid or void in this month, and the open ones issued by its end',
+  }),
 });
 export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 
@@ -32,6 +33,8 @@ export const billingFilterSchema = z.object({
 });
 export type BillingFilter = z.infer<typeof billingFilterSchema>;
 
+export const exportInvoicesQuerySchema = billingFilterSchema.extend({ format: exportFormatSchema });
+
 export const listSectionInvoicesQuerySchema = z.object({
   ...pageQuerySchema.shape,
   ...billingFilterSchema.shape,
@@ -41,9 +44,9 @@ export type ListSectionInvoicesQuery = z.infer<typeof listSectionInvoicesQuerySc
 export const billingTotalsSchema = z
   .object({
     invoicedAmount: amountSchema.meta({
-      description: 'The sum of the collected, unpaid and overdue amounts',
+      description: 'The month report’s invoicedAmount',
     }),
-    collectedAmount: amountSchema,
+    collectedAmount: amountSchema.meta({ description: 'The month report’s receivedAmount' }),
     unpaidAmount: amountSchema,
     unpaidCount: z.int(),
     overdueAmount: amountSchema,

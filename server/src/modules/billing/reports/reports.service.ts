@@ -1,7 +1,5 @@
 import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
-import { CSV_BYTE_ORDER_MARK, formatCsvRows, type CsvFile } from '../../../common/csv.js';
-import { getToday } from '../../../common/dates.js';
-import { sumAmounts } from '../../../common/money.js';
+import { getMonthDays, getToday } from '../../../common/dates.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import { splitSearchTerms } from '../../../database/textSearch.js';
@@ -9,7 +7,9 @@ import type { Dependencies } from '../../../dependencies.js';
 import { expandInvoiceNumber } from '../invoices/invoiceNumbers.js';
 import { toInvoicePage } from '../invoices/invoices.mapper.js';
 import { invoiceCursorSchema, type Invoice } from '../invoices/invoices.schemas.js';
+import { sumMovements } from '../monthEnd/movements.repository.js';
 import { listExportColumns } from './exportColumns.js';
+import { createExportFile, type ExportFile, type ExportFormat } from './exportFiles.js';
 import {
   findTextMatches,
   listInvoiceYears,
@@ -22,7 +22,6 @@ import {
   listExportRows,
   listReportPage,
   readReport,
-  sumCollectedAmount,
   sumOpenAmounts,
   type ExportRow,
 } from './reports.repository.js';
@@ -33,8 +32,6 @@ import type {
   ListSectionInvoicesQuery,
 } from './reports.schemas.js';
 
-const EXPORT_BATCH_SIZE = 500;
-
 /** The manager's view of all the invoices of a section. */
 export class BillingReportService {
   constructor(private readonly dependencies: Dependencies) {}
@@ -44,15 +41,17 @@ export class BillingReportService {
     const filter = await this.resolveFilter(period);
     return readReport(this.dependencies.db, async transaction => {
       const openTotals = await sumOpenAmounts(transaction, filter);
-      const collectedAmount = await sumCollectedAmount(transaction, filter);
+      const days = period.month
+        ? getMonthDays(period.month)
+        : { firstDate: '-infinity', lastDate: 'infinity' };
+      const { invoicedAmount, receivedAmount } = await sumMovements(transaction, {
+        section: period.section,
+        ...days,
+      });
       return {
         ...openTotals,
-        collectedAmount,
-        invoicedAmount: sumAmounts([
-          collectedAmount,
-          openTotals.unpaidAmount,
-          openTotals.overdueAmount,
-        ]),
+        invoicedAmount,
+        collectedAmount: receivedAmount,
         refundDueCount: await countRefundsDue(transaction, period.section),
       };
     });
@@ -71,27 +70,19 @@ export class BillingReportService {
     return toInvoicePage(rows, query.limit, user, filter.today);
   }
 
-  async exportInvoices(user: AuthenticatedUser, query: BillingFilter): Promise<CsvFile> {
+  async exportInvoices(
+    user: AuthenticatedUser,
+    query: BillingFilter & { format: ExportFormat },
+  ): Promise<ExportFile> {
     assertManager(user, query.section);
-    return {
-      name: `${query.section}-invoices-${query.month ?? 'all'}.csv`,
-      chunks: this.generateCsv(await this.resolveFilter(query)),
-    };
-  }
-
-  /** Holds one batch in memory, and no database connection while the client reads it. */
-  private async *generateCsv(filter: ReportFilter): AsyncGenerator<string> {
-    const columns = listExportColumns(filter);
-    yield CSV_BYTE_ORDER_MARK + formatCsvRows([columns.map(column => column.heading)]);
-
-    let rows: ExportRow[] = [];
-    do {
-      const lastRow = rows.at(-1);
-      rows = await readReport(this.dependencies.db, transaction =>
-        listExportRows(transaction, filter, lastRow, EXPORT_BATCH_SIZE),
-      );
-      yield formatCsvRows(rows.map(row => columns.map(column => column.getCell(row))));
-    } while (rows.length === EXPORT_BATCH_SIZE);
+    const { db, taskRunner } = this.dependencies;
+    const filter = await this.resolveFilter(query);
+    return createExportFile<ExportRow>(taskRunner, query.format, {
+      baseName: `${query.section}-invoices-${query.month ?? 'all'}`,
+      columns: listExportColumns(filter),
+      listRows: (lastRow, limit) =>
+        readReport(db, transaction => listExportRows(transaction, filter, lastRow, limit)),
+    });
   }
 
   private async resolveFilter({ search, ...filter }: BillingFilter): Promise<ReportFilter> {

@@ -1,0 +1,6 @@
+-- Up Migration
+
+-- A month's debts are today's, corrected by the allocations and voids that took effect later.
+CREATE INDEX allocations_section_index ON allocations (section, effective_on) INCLUDE (invoice_id, amount)
+  WHERE purpose = 'invoice';
+CREATE INDEX account_entries_void_index ON account_entries (section, effective_on) WHERE kind = 'void';
