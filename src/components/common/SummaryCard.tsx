@@ -15,6 +15,8 @@ type SummaryCardProps = PropsWithChildren<{
   action?: CardAction;
   /** A secondary action beside the title. */
   link?: CardAction;
+  /** Lines about other amounts than the main figure, under a divider. */
+  notes?: string[];
 }>;
 
 /** The navy card at the top of a screen. `children` is its main figure. */
@@ -23,6 +25,7 @@ export function SummaryCard({
   caption,
   action,
   link,
+  notes = [],
   children,
 }: SummaryCardProps): React.JSX.Element {
   const styles = useStyles();
@@ -58,6 +61,16 @@ export function SummaryCard({
           </Touchable>
         )}
       </View>
+      {notes.length > 0 && (
+        <View style={styles.notes}>
+          <View style={styles.divider} />
+          {notes.map(note => (
+            <AppText key={note} variant="caption" color="mutedOnPrimary">
+              {note}
+            </AppText>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -82,6 +95,8 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: spacing.xs,
     rowGap: spacing.md,
   },
+  notes: { gap: spacing.sm, marginTop: spacing.sm, marginBottom: -spacing.xs },
+  divider: { height: 1, opacity: 0.25, backgroundColor: colors.mutedOnPrimary },
   caption: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   actionTarget: { justifyContent: 'center', marginVertical: -spacing.xs },
   action: {

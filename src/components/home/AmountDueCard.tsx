@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { usePaymentHorizon } from '../../hooks/billing/invoices/usePaymentHorizon';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../types/billing';
-import { DueAmounts } from '../billing/invoices/DueAmounts';
-import { SummaryCard } from '../common';
+import { listDueLaterNotes } from '../../utils/billing/invoiceTotals';
+import { Amount, SummaryCard } from '../common';
 
 type AmountDueCardProps = {
   totals: InvoiceTotals;
@@ -13,8 +14,9 @@ type AmountDueCardProps = {
 export function AmountDueCard({ totals, onViewInvoices }: AmountDueCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
+  const { currency } = useServerConfig();
   const { dayCount } = usePaymentHorizon();
-  const { dueSoonCount, dueLaterCount, overdueCount, nextDueDate } = totals;
+  const { dueSoonAmount, dueSoonCount, dueLaterCount, overdueCount, nextDueDate } = totals;
 
   function getTitle(): string {
     if (dueSoonCount > 0) {
@@ -37,9 +39,10 @@ export function AmountDueCard({ totals, onViewInvoices }: AmountDueCardProps): R
     <SummaryCard
       title={getTitle()}
       caption={getCaption()}
+      notes={listDueLaterNotes(totals, currency)}
       action={{ label: t('home.viewInvoices'), onPress: onViewInvoices }}
     >
-      <DueAmounts totals={totals} />
+      <Amount amount={dueSoonAmount} currency={currency} variant="display" color="onPrimary" />
     </SummaryCard>
   );
 }

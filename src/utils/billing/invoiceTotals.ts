@@ -1,5 +1,6 @@
+import { t } from 'i18next';
 import type { Invoice, InvoiceTotals } from '../../types/billing';
-import { sumAmounts } from '../money';
+import { formatAmount, sumAmounts } from '../money';
 
 export function sumAmountsDue(invoices: Invoice[]): string {
   return sumAmounts(invoices.map(({ amountDue }) => amountDue));
@@ -26,4 +27,13 @@ export function sumOpenInvoices(
     pendingCount: openInvoices.filter(({ status }) => status === 'pending').length,
     nextDueDate: dueDates.find(dueDate => dueDate >= today) ?? null,
   };
+}
+
+/** The `notes` of a summary card whose main figure is what is due soon. */
+export function listDueLaterNotes(
+  { dueLaterAmount, dueLaterCount: count }: InvoiceTotals,
+  currency: string,
+): string[] {
+  const amount = formatAmount(dueLaterAmount, currency);
+  return count > 0 ? [t('dueDates.laterAmount', { amount, count })] : [];
 }

@@ -5,7 +5,6 @@ import type { InvoiceDetail } from '../../../types/billing';
 import type { InvoiceCreditNote } from '../../../types/statements';
 import { getCreditNoteRoute } from '../../../utils/billing/pdfRoutes';
 import { formatAmount, isPositiveAmount, subtractAmount, sumAmounts } from '../../../utils/money';
-import { joinDetails } from '../../../utils/text';
 import { AppText, Button, Card } from '../../common';
 import { EntryRow } from '../statements/EntryRow';
 
@@ -33,7 +32,7 @@ export function InvoiceCreditNoteList({
           key={note.id}
           kind="credit_note"
           title={isOwnNote(note) ? note.reason : t('invoices.earlierCredit')}
-          subtitle={joinDetails(calendar.formatShortDate(note.issueDate), note.number)}
+          subtitle={calendar.formatShortDate(note.issueDate)}
           amount={isOwnNote(note) ? note.amount : note.appliedAmount}
           linkHint={t('invoices.creditNoteHint')}
           onPress={() => navigation.navigate('PdfViewer', getCreditNoteRoute(note))}
@@ -45,7 +44,7 @@ export function InvoiceCreditNoteList({
             {t('invoices.creditRemainder', { amount: formatAmount(unappliedAmount, currency) })}
           </AppText>
           <Button
-            variant="secondary"
+            variant="text"
             label={t('statement.open')}
             onPress={() => navigation.navigate('Statement', { accountId })}
           />

@@ -5,7 +5,7 @@ import type { InvoiceDetail } from '../../../types/billing';
 import { hasPartPayments } from '../../../utils/billing/invoiceAmounts';
 import { getReceiptRoute } from '../../../utils/billing/pdfRoutes';
 import { joinDetails } from '../../../utils/text';
-import { Card } from '../../common';
+import { AppText, Card } from '../../common';
 import { EntryRow } from '../statements/EntryRow';
 
 type InvoicePaymentListProps = { invoice: InvoiceDetail };
@@ -37,6 +37,11 @@ export function InvoicePaymentList({ invoice }: InvoicePaymentListProps): React.
           }
         />
       ))}
+      {invoice.status === 'paid' && (
+        <AppText variant="caption" color="mutedText">
+          {t('invoices.receiptsHint')}
+        </AppText>
+      )}
     </Card>
   );
 }

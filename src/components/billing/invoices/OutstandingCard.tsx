@@ -3,9 +3,9 @@ import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHor
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../../types/billing';
+import { listDueLaterNotes } from '../../../utils/billing/invoiceTotals';
 import { formatAmount } from '../../../utils/money';
-import { SummaryCard } from '../../common';
-import { DueAmounts } from './DueAmounts';
+import { Amount, SummaryCard } from '../../common';
 
 type OutstandingCardProps = {
   totals: InvoiceTotals;
@@ -45,10 +45,11 @@ export function OutstandingCard({
         totals.dueLaterCount > 0 ? t('dueDates.soon', { dayCount }) : t('invoices.outstanding')
       }
       caption={getCaption()}
+      notes={listDueLaterNotes(totals, currency)}
       action={canPayAll ? { label: t('payments.payAll.action'), onPress: onPayAll } : undefined}
       link={onOpenStatement && { label: t('statement.title'), onPress: onOpenStatement }}
     >
-      <DueAmounts totals={totals} />
+      <Amount amount={totals.dueSoonAmount} currency={currency} variant="display" color="onPrimary" />
     </SummaryCard>
   );
 }

@@ -3,7 +3,7 @@ import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHor
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { StatementSummary } from '../../../types/statements';
 import { formatAmount, isPositiveAmount } from '../../../utils/money';
-import { Amount, AppText, SummaryCard } from '../../common';
+import { Amount, SummaryCard } from '../../common';
 
 type BalanceCardProps = {
   summary: StatementSummary;
@@ -16,8 +16,6 @@ export function BalanceCard({ summary, action }: BalanceCardProps): React.JSX.El
   const { currency } = useServerConfig();
   const { dayCount } = usePaymentHorizon();
   const { amountDue, balance, creditAmount, refundDueAmount, invoiceTotals: totals } = summary;
-  const hasSeparateRefund =
-    isPositiveAmount(refundDueAmount) && [amountDue, creditAmount].some(isPositiveAmount);
 
   function getMainFigure(): { title: string; amount: string; caption: string } {
     if (isPositiveAmount(amountDue)) {
@@ -38,23 +36,22 @@ export function BalanceCard({ summary, action }: BalanceCardProps): React.JSX.El
     return { title: t('statement.balance'), amount: balance, caption: t('statement.settled') };
   }
 
-  const { title, amount, caption } = getMainFigure();
+  function listNotes(): string[] {
+    const notes: string[] = [];
+    if (totals.dueLaterCount > 0) {
+      const amount = formatAmount(totals.dueLaterAmount, currency);
+      notes.push(t('statement.dueLater', { amount, dayCount }));
+    }
+    if (isPositiveAmount(refundDueAmount) && [amountDue, creditAmount].some(isPositiveAmount)) {
+      notes.push(t('statement.alsoRefundDue', { amount: formatAmount(refundDueAmount, currency) }));
+    }
+    return notes;
+  }
+
+  const figure = getMainFigure();
   return (
-    <SummaryCard title={title} caption={caption} action={action}>
-      <Amount amount={amount} currency={currency} variant="display" color="onPrimary" />
-      {totals.dueLaterCount > 0 && (
-        <AppText variant="caption" color="mutedOnPrimary">
-          {t('statement.dueLater', {
-            amount: formatAmount(totals.dueLaterAmount, currency),
-            dayCount,
-          })}
-        </AppText>
-      )}
-      {hasSeparateRefund && (
-        <AppText variant="caption" color="mutedOnPrimary">
-          {t('statement.alsoRefundDue', { amount: formatAmount(refundDueAmount, currency) })}
-        </AppText>
-      )}
+    <SummaryCard title={figure.title} caption={figure.caption} notes={listNotes()} action={action}>
+      <Amount amount={figure.amount} currency={currency} variant="display" color="onPrimary" />
     </SummaryCard>
   );
 }
