@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
+import { scheduleStaleRefetch } from '../services/cache/refetchBatches';
 import type { StackParamList } from '../types/navigation';
 import { LINK_CONFIG } from './linkConfig';
 
@@ -17,7 +18,7 @@ export function useDeepLinks(): LinkingOptions<StackParamList> {
       subscribe: openUrl =>
         links.subscribe(url => {
           // A link proves nothing about a payment. It only triggers a refetch.
-          void queryClient.invalidateQueries();
+          scheduleStaleRefetch(queryClient);
           openUrl(url);
         }),
     }),

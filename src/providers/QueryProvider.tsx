@@ -1,7 +1,8 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { usePlatform } from '../platform/PlatformContext';
 import { createPersistOptions, createQueryClient } from '../services/cache/queryCache';
+import { startForegroundRefetches } from '../services/cache/refetchBatches';
 
 type QueryProviderProps = PropsWithChildren<{ userId: string | undefined }>;
 
@@ -11,6 +12,8 @@ export function QueryProvider({ userId, children }: QueryProviderProps): React.J
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(userId));
   const hideSplashScreen = (): void => void splashScreen.hide();
+
+  useEffect(() => startForegroundRefetches(queryClient), [queryClient]);
 
   return (
     <PersistQueryClientProvider

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
 import { listUsablePasses } from '../../services/requests/passService';
 import type { Pass, RequestDetail } from '../../types/requests';
+import { MINUTE_MS } from '../../utils/dates';
 import { formatPassValidity, isPassUsable } from '../../utils/requests/requests';
 import { showErrorToast } from '../../utils/toasts';
 import { useSessionUser } from '../auth/useSessionUser';
@@ -18,6 +19,9 @@ import { usePagedQuery } from '../common/usePagedQuery';
 import { getOwnRequestsQueryOptions } from './useOwnRequests';
 import { REQUESTS_TOPIC } from './useRefreshRequests';
 import { getRequestQueryOptions } from './useRequestDetail';
+
+/** A new pass arrives with a push message, so a user without one needs few refetches. */
+const EMPTY_LIST_STALE_TIME_MS = 15 * MINUTE_MS;
 
 /** Lists the requests whose pass is usable only on the server, or only in the cache, as after a revocation. */
 function listChangedRequestIds(
@@ -44,6 +48,7 @@ export function usePassPrefetch(): void {
   const { data: passes, dataUpdatedAt } = useQuery({
     queryKey: [REQUESTS_TOPIC, 'passes'],
     queryFn: listUsablePasses,
+    staleTime: ({ state }) => (state.data?.length === 0 ? EMPTY_LIST_STALE_TIME_MS : 0),
     meta: { isPersisted: false },
   });
 

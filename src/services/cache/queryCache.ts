@@ -39,6 +39,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: shouldRefetchOnReconnect,
+        // See startForegroundRefetches.
+        refetchOnWindowFocus: false,
         retry: false,
         gcTime: Infinity,
       },
