@@ -5,8 +5,14 @@
 CREATE OR REPLACE FUNCTION split_search_words(source_text text) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE SET search_path FROM CURRENT AS $$
 DECLARE
-  folded_text text := split_unspaced_scripts(fold_search_text(source_text));
+  folded_text text;
 BEGIN
+  -- Most names, ids and addresses are short ASCII texts, which need no Unicode folding or truncation.
+  IF length(source_text) <= 100 AND octet_length(source_text) = length(source_text) THEN
+    RETURN array_remove(regexp_split_to_array(lower(source_text COLLATE "C"), '[^a-z0-9]+'), '');
+  END IF;
+
+  folded_text := split_unspaced_scripts(fold_search_text(source_text));
   RETURN ARRAY(
     SELECT left(word, 100)
     FROM regexp_split_to_table(

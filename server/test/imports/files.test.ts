@@ -177,6 +177,24 @@ describe('XLSX', () => {
     expect(body).toMatchObject({ code: 'import_workbook_too_large', params: { megabytes: 40 } });
   });
 
+  it('rejects a sheet of 60,000 rows before it parses the workbook', async () => {
+    const sheetXml = '<row><c><v>1</v></c></row>'.repeat(60_000);
+    const content = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': strToU8(sheetXml) }));
+
+    const { body } = await uploadFile(manager, content).expect(422);
+
+    expect(body.code).toBe('import_too_many_rows');
+  });
+
+  it('accepts 60,000 rows of formulas whose results are empty', async () => {
+    const rowsXml = '<row><c t="str"><f>""</f><v></v></c></row>'.repeat(60_000);
+    const content = await createEditedWorkbook(xml =>
+      xml.replace('</sheetData>', `${rowsXml}</sheetData>`),
+    );
+
+    expect((await createDraft(manager, content)).report.newCount).toBe(1);
+  });
+
   it.each([
     ['<c r="XFD99999" s="0"/>', { status: 'draft' }],
     ['<c r="XFD99999"><v>1</v></c>', { status: 422, code: 'import_too_many_cells' }],

@@ -8,6 +8,7 @@ import type { ImportDetailRow } from './imports.repository.js';
 import type { ImportPreview } from './imports.schemas.js';
 import type { FileContent } from './importTasks.js';
 import type { InvoiceImporter } from './invoices/invoiceImporter.js';
+import { parseBatches } from './jsonBatches.js';
 
 type ImportSource = Pick<
   ImportDetailRow,
@@ -52,8 +53,11 @@ export class ImportPlanner {
     const context = { db, importId, section, fileName, createdBy, decisions };
     const plan =
       'accounts' in records
-        ? await this.accountImporter.createPlan(context, records.accounts)
-        : await this.invoiceImporter.createPlan(context, records);
+        ? await this.accountImporter.createPlan(context, await parseBatches(records.accounts))
+        : await this.invoiceImporter.createPlan(context, {
+            invoices: await parseBatches(records.invoices),
+            accountReferences: await parseBatches(records.accountReferences),
+          });
     const report = {
       ...plan.report,
       errorCount: plan.errors.length + records.errorCount,

@@ -16,7 +16,8 @@ import type {
 } from './imports.schemas.js';
 import { createInvoiceCellSchemas, selectInvoiceFormats } from './invoices/invoiceFormats.js';
 import { createInvoiceLayout } from './invoices/invoiceLayout.js';
-import { readInvoices, type FileInvoices } from './invoices/invoiceRows.js';
+import { readInvoices, type AccountReference, type FileInvoice } from './invoices/invoiceRows.js';
+import { stringifyBatches, type JsonBatches } from './jsonBatches.js';
 import { isExampleRow, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
 import type { RowReader } from './spreadsheet/rowReader.js';
 import { formatColumnLetter, TooManyRowsError } from './spreadsheet/sheet.js';
@@ -32,12 +33,16 @@ export type RecordOptions = LayoutOptions & {
 
 type RowErrors = Pick<ImportReport, 'errorCount' | 'errors'>;
 
+type FileRecords =
+  | { accounts: JsonBatches<FileAccount> }
+  | { invoices: JsonBatches<FileInvoice>; accountReferences: JsonBatches<AccountReference> };
+
 export type FileContent = {
   mapping: ColumnMapping;
   questions: FormatQuestion[];
   omissions: Omit<Omissions, 'sheetNames'>;
   /** Undefined until the mapping is confirmed and every question has an answer. */
-  records?: RowErrors & ({ accounts: FileAccount[] } | FileInvoices);
+  records?: RowErrors & FileRecords;
 };
 
 export function createLayout({ section, kind, currency }: LayoutOptions): Layout {
@@ -69,7 +74,7 @@ function readRecords(
   { kind, currency, formats: answers }: RecordOptions,
 ): Pick<FileContent, 'questions' | 'records'> {
   if (kind === 'accounts') {
-    const accounts = readAccounts(readers);
+    const accounts = stringifyBatches(readAccounts(readers));
     return { questions: [], records: { accounts, ...collectErrors(readers) } };
   }
   const numberParser = new NumberParser(currency);
@@ -77,8 +82,10 @@ function readRecords(
   if (!formats) {
     return { questions };
   }
-  const invoices = readInvoices(readers, createInvoiceCellSchemas(formats, numberParser));
-  return { questions, records: { ...invoices, ...collectErrors(readers) } };
+  const file = readInvoices(readers, createInvoiceCellSchemas(formats, numberParser));
+  const invoices = stringifyBatches(file.invoices);
+  const accountReferences = stringifyBatches(file.accountReferences);
+  return { questions, records: { invoices, accountReferences, ...collectErrors(readers) } };
 }
 
 function listUnreadHeaders({ columns, choice }: ColumnMapping): string[] {

@@ -1,12 +1,20 @@
 import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import { MEGABYTE } from '../../../common/limits.js';
 import {
+  HEADER_SEARCH_ROW_COUNT,
   IMPORT_LIMITS,
+  SHEET_MAX_ROW_COUNT,
   WORKBOOK_MAX_CELL_COUNT,
   WORKBOOK_MAX_INFLATED_BYTES,
 } from '../imports.limits.js';
-import { ImportFileError, normalizeText, type Cell, type Sheet } from './sheet.js';
+import {
+  ImportFileError,
+  normalizeText,
+  TooManyRowsError,
+  type Cell,
+  type Sheet,
+} from './sheet.js';
 
 const ISO_DATE_FORMAT = 'yyyy-mm-dd';
 const PERCENT_FORMAT = new Intl.NumberFormat('en', { style: 'percent', maximumFractionDigits: 6 });
@@ -30,6 +38,23 @@ function assertContentSize(byteCount: number, maxBytes: number): void {
   }
 }
 
+function countFilledRows(worksheetXml: Uint8Array): number {
+  const rows = new TextDecoder().decode(worksheetXml).split('</row>');
+  return rows.filter(row => /<[vt]( xml:space="preserve")?>[^<]/.test(row)).length;
+}
+
+/** Parsing such sheets takes seconds. A long sheet beside a short one may be unrelated, so it passes. */
+function assertImportableRowCount(entries: Unzipped): void {
+  const rowCounts = Object.entries(entries)
+    .filter(([name]) => name.startsWith('xl/worksheets/'))
+    .map(([, xml]) => countFilledRows(xml))
+    .filter(rowCount => rowCount > 0);
+  const maxRowCount = HEADER_SEARCH_ROW_COUNT + SHEET_MAX_ROW_COUNT;
+  if (rowCounts.length > 0 && rowCounts.every(rowCount => rowCount > maxRowCount)) {
+    throw new TooManyRowsError();
+  }
+}
+
 /**
  * Returns the archive uncompressed, because SheetJS inflates without a limit. fflate never writes
  * more than an entry's declared size, so a false declaration is harmless.
@@ -44,6 +69,7 @@ function inflateArchive(content: Uint8Array): Uint8Array {
       return isXml;
     },
   });
+  assertImportableRowCount(entries);
   return zipSync(entries, { level: 0 });
 }
 

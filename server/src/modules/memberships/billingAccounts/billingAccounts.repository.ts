@@ -1,7 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
-import { matchAny } from '../../../database/expressions.js';
 import type { DB } from '../../../database/schema.generated.js';
 import { filterPageBySearch } from '../../../database/textSearch.js';
 import { getNameSortKey, matchAfterName, type NameCursor } from '../listExpressions.js';
@@ -71,6 +70,7 @@ export function lockBillingAccount(
     .executeTakeFirst();
 }
 
+/** With `= any`, a prepared plan can compare each of the section's rows with each of `externalIds`. */
 export function listAccountsByExternalId(
   db: Database,
   section: Section,
@@ -78,7 +78,7 @@ export function listAccountsByExternalId(
 ): Promise<BillingAccount[]> {
   return selectAccounts(db)
     .where('billingAccounts.section', '=', section)
-    .where('billingAccounts.externalId', '=', matchAny(externalIds))
+    .where(sql<boolean>`external_id in (select unnest(${externalIds}::text[]))`)
     .execute();
 }
 
