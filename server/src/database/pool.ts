@@ -22,9 +22,13 @@ export type DatabaseTimeouts = typeof DATABASE_TIMEOUTS;
 
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
+/** A wait of `minDelayMs` for a connection marks the pool as congested for `durationMs`. */
+export const CONGESTION = { minDelayMs: 20, durationMs: 1000 };
+
 /** A pool that measures how long its callers wait for a connection. */
 export class DatabasePool extends pg.Pool {
   private readonly waits = new Set<{ startTime: number }>();
+  private congestionEndTime = 0;
 
   async acquireClient(): Promise<pg.PoolClient> {
     const wait = { startTime: performance.now() };
@@ -33,7 +37,16 @@ export class DatabasePool extends pg.Pool {
       return await this.connect();
     } finally {
       this.waits.delete(wait);
+      const endTime = performance.now();
+      if (this.waitingCount > 0 && endTime - wait.startTime > CONGESTION.minDelayMs) {
+        this.congestionEndTime = endTime + CONGESTION.durationMs;
+      }
     }
+  }
+
+  /** True while requests compete for the CPU or for PostgreSQL, so that deferrable work can yield. */
+  isCongested(): boolean {
+    return performance.now() < this.congestionEndTime;
   }
 
   /** Returns the age of the oldest pending call of `acquireClient`, or 0. */

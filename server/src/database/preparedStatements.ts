@@ -6,20 +6,23 @@ const MAX_STATEMENT_COUNT = 500;
 
 const statementNames = new Map<string, string>();
 
-/** A search is planned for each text, because it can match one row or all of them. */
 function isPreparable(sql: string): boolean {
-  return /^\s*select/i.test(sql) && !sql.includes('create_search_query(');
+  // A search is planned for each text, because it can match one row or all of them.
+  const isSearch = sql.includes('create_search_query(');
+  // Each number of rows is another statement, and these would use up MAX_STATEMENT_COUNT.
+  const isMultiRowInsert = sql.includes('), ($');
+  return /^\s*(select|insert|update|delete|with)\b/i.test(sql) && !isSearch && !isMultiRowInsert;
 }
 
 function getStatementName(sql: string): string | undefined {
   if (!statementNames.has(sql) && isPreparable(sql) && statementNames.size < MAX_STATEMENT_COUNT) {
-    statementNames.set(sql, `select_${statementNames.size}`);
+    statementNames.set(sql, `statement_${statementNames.size}`);
   }
   return statementNames.get(sql);
 }
 
 /**
- * Names each SELECT statement, so that PostgreSQL parses and plans it once per connection.
+ * Names each statement, so that PostgreSQL parses and plans it once per connection.
  * Kysely sends unnamed statements, and planning an indexed lookup takes longer than running it.
  */
 export function enablePreparedStatements(pool: DatabasePool): PostgresPool {

@@ -10,20 +10,24 @@ export const QUEUE_LIMITS = {
   minLengthForDelay: 100,
 };
 
+/** A write, such as a sign-in, a payment or a webhook, is accepted up to this multiple of the limits. */
+export const WRITE_LIMIT_FACTOR = 2;
+
 /** Nearly every request needs a connection, so the queue grows whether the CPU or PostgreSQL is slow. */
-function isOverloaded(pool: DatabasePool): boolean {
+function isOverloaded(pool: DatabasePool, limitFactor: number): boolean {
   const { maxLength, maxDelayMs, minLengthForDelay } = QUEUE_LIMITS;
   return (
-    pool.waitingCount >= maxLength ||
-    (pool.waitingCount >= minLengthForDelay && pool.getQueueDelayMs() > maxDelayMs)
+    pool.waitingCount >= maxLength * limitFactor ||
+    (pool.waitingCount >= minLengthForDelay && pool.getQueueDelayMs() > maxDelayMs * limitFactor)
   );
 }
 
-/** Rejects new requests during an overload, so that the accepted ones finish in time. */
+/** Rejects new requests during an overload, reads first, so that the accepted ones finish in time. */
 export function createLoadShedder(pool: DatabasePool): RequestHandler {
   return (req, _res, next) => {
+    const limitFactor = req.method === 'GET' ? 1 : WRITE_LIMIT_FACTOR;
     // A failed health check would restart a process that is only busy.
-    if (isOverloaded(pool) && !req.path.startsWith('/health')) {
+    if (isOverloaded(pool, limitFactor) && !req.path.startsWith('/health')) {
       throw new ServerBusyError(`${pool.waitingCount} queries are waiting for a connection`);
     }
     next();

@@ -70,9 +70,9 @@ export function createModules(dependencies: Dependencies) {
 
   // Express tries the routers in this order, so the most requested ones are first.
   const modules: { routers: Router[]; jobs?: JobDefinition[] }[] = [
-    billing,
-    home,
     notifications,
+    home,
+    billing,
     system,
     chats,
     requests,

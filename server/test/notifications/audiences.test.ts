@@ -11,11 +11,11 @@ function broadcastChange(audience) {
     );
 }
 
-function createWakeQueue() {
+function createWakeQueue(isPaused = () => false) {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
   const wokenPolls = [];
-  return { wokenPolls, wakeQueue: new WakeQueue(poll => wokenPolls.push(poll)) };
+  return { wokenPolls, wakeQueue: new WakeQueue(poll => wokenPolls.push(poll), isPaused) };
 }
 
 function createPolls(count) {
@@ -54,4 +54,13 @@ it("wakes one user's poll at once while many wait", () => {
   wakeQueue.wakePolls([999]);
 
   expect(wokenPolls).toEqual([999]);
+});
+
+it('wakes none of many polls while it is paused', () => {
+  const { wakeQueue, wokenPolls } = createWakeQueue(() => true);
+
+  wakeQueue.wakePolls(createPolls(1000));
+  vi.advanceTimersByTime(1000);
+
+  expect(wokenPolls).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { findFreePort } from '../../dev/serverProcess.js';
 import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
 import { createModules } from '../../src/modules/index.js';
@@ -92,4 +92,14 @@ it('runs reconciliation, then a single email, before an earlier bulk mailing', a
   });
 
   expect(jobOrder.slice(0, 3)).toEqual(['Reconciliation', 'Receipt', 'Bulk']);
+});
+
+it('delays a queued email by a second while the database pool is congested', async () => {
+  const isCongested = vi.spyOn(pool, 'isCongested').mockReturnValue(true);
+  onTestFinished(() => isCongested.mockRestore());
+  const startTime = performance.now();
+
+  await services.emailService.sendQueuedEmail(createEmails(1)[0]);
+
+  expect(performance.now() - startTime).toBeGreaterThan(900);
 });

@@ -26,7 +26,7 @@ it('completes a waiting poll and stops well before the 15 s drain timeout', asyn
 });
 
 it('rejects a new poll once the shutdown has begun', () => {
-  const pollRegistry = new PollRegistry();
+  const pollRegistry = new PollRegistry(dependencies.pool);
 
   pollRegistry.close();
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { QUEUE_LIMITS } from '../../src/middleware/loadShedder.js';
+import { CONGESTION } from '../../src/database/pool.js';
+import { QUEUE_LIMITS, WRITE_LIMIT_FACTOR } from '../../src/middleware/loadShedder.js';
 import { api, db, factories, pool, requestAs } from '../support/testServer.js';
 
 /** Takes every connection and queues `queryCount` queries. Returns the function that lets them run. */
@@ -35,6 +36,29 @@ it.each([
   const response = await api.get('/config');
 
   expect(response.status).toBe(status);
+});
+
+it.each([
+  [401, QUEUE_LIMITS.maxLength],
+  [503, QUEUE_LIMITS.maxLength * WRITE_LIMIT_FACTOR],
+])('returns %i for a write without a token while %i queries wait', async (status, queryCount) => {
+  onTestFinished(await overloadPool(queryCount));
+  const getQueueDelayMs = vi.spyOn(pool, 'getQueueDelayMs').mockReturnValue(0);
+  onTestFinished(() => getQueueDelayMs.mockRestore());
+
+  const response = await api.post('/notifications/read').send({});
+
+  expect(response.status).toBe(status);
+});
+
+it('reports congestion after queries have waited for a connection', async () => {
+  await vi.waitUntil(() => !pool.isCongested(), { timeout: 5000 });
+  const endOverload = await overloadPool(20);
+  await vi.waitUntil(() => pool.getQueueDelayMs() > CONGESTION.minDelayMs);
+
+  await endOverload();
+
+  expect(pool.isCongested()).toBe(true);
 });
 
 it('returns 200 for the liveness check while the pool is overloaded', async () => {

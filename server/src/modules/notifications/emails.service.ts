@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import * as z from 'zod';
 import { EmailRejectedError, type Email } from '../../adapters/mailer.js';
 import { splitIntoBatches } from '../../common/collections.js';
@@ -29,6 +30,9 @@ const INSERT_BATCH_SIZE = 2000;
 const LOCK_TIMEOUT_SECONDS = 60;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 
+// An email costs as much CPU time as several requests, so the queue slows down while those wait.
+const CONGESTION_DELAY_MS = 1000;
+
 const emailPayloadSchema = z.object({
   /** A job that release 0.1 queued has none. */
   id: z.string().optional(),
@@ -58,7 +62,10 @@ export class EmailService {
 
   /** Rejects after a temporary failure, so that the job is retried. */
   async sendQueuedEmail(payload: unknown): Promise<void> {
-    const { mailer, logger } = this.dependencies;
+    const { mailer, logger, pool } = this.dependencies;
+    if (pool.isCongested()) {
+      await setTimeout(CONGESTION_DELAY_MS);
+    }
     const { id, ...email } = emailPayloadSchema.parse(payload);
     const emailId = id ?? hashEmail(email);
     const heartbeatTimer = setInterval(

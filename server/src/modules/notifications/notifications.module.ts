@@ -11,7 +11,7 @@ import { PushListener } from './pushListener.js';
 
 export function createNotificationsModule(dependencies: Dependencies, middleware: Middleware) {
   const emailService = new EmailService(dependencies);
-  const pollRegistry = new PollRegistry();
+  const pollRegistry = new PollRegistry(dependencies.pool);
   const pushService = new PushService(dependencies, pollRegistry);
   const notificationPreferenceService = new NotificationPreferenceService(
     dependencies,

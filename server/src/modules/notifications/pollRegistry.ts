@@ -1,4 +1,5 @@
 import { ServiceUnavailableError, TooManyRequestsError } from '../../common/errors.js';
+import type { DatabasePool } from '../../database/pool.js';
 import { PUSH_LIMITS } from './notifications.limits.js';
 import type { PushRecipient } from './push.schemas.js';
 import { WakeQueue } from './wakeQueue.js';
@@ -15,8 +16,15 @@ export type OpenPoll = {
 export class PollRegistry {
   /** An address is a user id or an audience. */
   private readonly pollsByAddress = new Map<string, Set<OpenPoll>>();
-  private readonly wakeQueue = new WakeQueue<OpenPoll>(poll => poll.finish('woken'));
+  private readonly wakeQueue: WakeQueue<OpenPoll>;
   private isClosed = false;
+
+  constructor(pool: DatabasePool) {
+    this.wakeQueue = new WakeQueue(
+      poll => poll.finish('woken'),
+      () => pool.isCongested(),
+    );
+  }
 
   /** Registers a poll that finishes as "closed" after `timeoutMs`, unless it is woken first. */
   openPoll({ userId, audiences }: PushRecipient, timeoutMs: number): OpenPoll {

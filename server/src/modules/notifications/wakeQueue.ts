@@ -9,7 +9,11 @@ export class WakeQueue<Poll> {
   private readonly waitingPolls = new Set<Poll>();
   private timer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly wakePoll: (poll: Poll) => void) {}
+  /** While `isPaused` returns true, a queued poll ends only by its timeout. */
+  constructor(
+    private readonly wakePoll: (poll: Poll) => void,
+    private readonly isPaused: () => boolean,
+  ) {}
 
   wakePolls(polls: Poll[]): void {
     if (polls.length <= BATCH_SIZE) {
@@ -25,6 +29,9 @@ export class WakeQueue<Poll> {
   }
 
   private wakeNextBatch(): void {
+    if (this.waitingPolls.size > 0 && this.isPaused()) {
+      return;
+    }
     for (const poll of [...this.waitingPolls].slice(0, BATCH_SIZE)) {
       this.removePoll(poll);
       this.wakePoll(poll);

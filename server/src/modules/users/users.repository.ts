@@ -1,5 +1,4 @@
 import { sql, type Selectable } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Users } from '../../database/schema.generated.js';
 import type { Contact, Membership } from './users.schemas.js';
@@ -81,33 +80,24 @@ export async function markUserDeleted(
 
 /** Loads the user and the memberships in one round trip. */
 export function getUserRow(db: Database, userId: string): Promise<UserRow> {
-  const memberships = db
-    .selectFrom('memberships')
-    .leftJoin('billingAccounts', 'billingAccounts.id', 'memberships.billingAccountId')
-    .leftJoin('classes', 'classes.id', 'billingAccounts.classId')
-    .select(eb =>
-      jsonBuildObject({
-        id: eb.ref('memberships.id'),
-        userId: eb.ref('memberships.userId'),
-        section: eb.ref('memberships.section'),
-        role: eb.ref('memberships.role'),
-        status: eb.ref('memberships.status'),
-        isRejected: eb.ref('memberships.isRejected'),
-        billingAccountId: eb.ref('memberships.billingAccountId'),
-        billingAccountName: eb.ref('billingAccounts.name'),
-        unitId: eb.ref('billingAccounts.propertyId'),
-        classId: eb.ref('billingAccounts.classId'),
-        className: eb.ref('classes.name'),
-      }).as('membership'),
+  const memberships = sql<Membership[]>`to_json(array(
+    select json_build_object(
+      'id', memberships.id, 'userId', user_id, 'section', memberships.section, 'role', role,
+      'status', memberships.status, 'isRejected', is_rejected, 'billingAccountId', billing_account_id,
+      'billingAccountName', billing_accounts.name, 'unitId', billing_accounts.property_id,
+      'classId', billing_accounts.class_id, 'className', classes.name
     )
-    .where('memberships.userId', '=', userId)
-    .orderBy('memberships.createdAt')
-    .orderBy('memberships.id');
+    from memberships
+    left join billing_accounts on billing_accounts.id = memberships.billing_account_id
+    left join classes on classes.id = billing_accounts.class_id
+    where memberships.user_id = users.id
+    order by memberships.created_at, memberships.id
+  ))`;
 
   return db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'phone', 'roles', 'createdAt'])
-    .select(sql<Membership[]>`to_json(array ${memberships})`.as('memberships'))
+    .select(memberships.as('memberships'))
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 }
