@@ -4,10 +4,10 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
-    // A worker loads the libraries once, which takes longer than most test files do.
+    // A worker loads the modules and openapi.json once, which takes longer than most test files do.
     isolate: false,
-    setupFiles: 'test/support/resetModules.ts',
-    // Each worker opens about ten of PostgreSQL's default 100 connections.
+    setupFiles: 'test/support/setup.ts',
+    // Each worker opens ten of PostgreSQL's default 100 connections, and a production process 20.
     maxWorkers: 4,
     restoreMocks: true,
     testTimeout: 60_000,

@@ -4,8 +4,6 @@ import type { DatabasePool } from './pool.js';
 // Bounds the memory that prepared statements use on each connection.
 const MAX_STATEMENT_COUNT = 500;
 
-const statementNames = new Map<string, string>();
-
 function isPreparable(sql: string): boolean {
   // A search is planned for each text, because it can match one row or all of them.
   const isSearch = sql.includes('create_search_query(');
@@ -14,7 +12,7 @@ function isPreparable(sql: string): boolean {
   return /^\s*(select|insert|update|delete|with)\b/i.test(sql) && !isSearch && !isMultiRowInsert;
 }
 
-function getStatementName(sql: string): string | undefined {
+function getStatementName(statementNames: Map<string, string>, sql: string): string | undefined {
   if (!statementNames.has(sql) && isPreparable(sql) && statementNames.size < MAX_STATEMENT_COUNT) {
     statementNames.set(sql, `statement_${statementNames.size}`);
   }
@@ -26,11 +24,12 @@ function getStatementName(sql: string): string | undefined {
  * Kysely sends unnamed statements, and planning an indexed lookup takes longer than running it.
  */
 export function enablePreparedStatements(pool: DatabasePool): PostgresPool {
+  const statementNames = new Map<string, string>();
   return {
     async connect() {
       const client = await pool.acquireClient();
       const runQuery = (text: string, values: unknown[]): unknown =>
-        client.query({ name: getStatementName(text), text, values });
+        client.query({ name: getStatementName(statementNames, text), text, values });
       return {
         // Kysely calls the other overload of `query` only when a cursor is configured.
         query: runQuery as PostgresPoolClient['query'],

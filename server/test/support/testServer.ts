@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import express from 'express';
-import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import { pino } from 'pino';
 import supertest from 'supertest';
-import { afterAll, afterEach, beforeEach, expect, inject } from 'vitest';
+import { inject } from 'vitest';
 import { createDevConfig } from '../../dev/config.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { startDevTools } from '../../dev/devTools.js';
@@ -15,59 +13,65 @@ import { startHttpServer } from '../../src/common/httpServer.js';
 import { connectDatabase } from '../../src/database/connection.js';
 import { createModules } from '../../src/modules/index.js';
 import { createFactories } from '../factories/index.js';
+import { responseValidator } from './responseValidator.js';
 
-// Importing this module gives a test file its own database, API and checkout simulator.
-
-export const logEntries = [];
-export const clock = new FakeClock();
-
-const logger = pino({}, { write: line => logEntries.push(JSON.parse(line)) });
-const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
-const config = createDevConfig({ DATABASE_URL: databaseUrl });
-const devTools = await startDevTools(0, clock, pino({ level: 'silent' }));
-
-export const { pool, db } = connectDatabase(databaseUrl, logger);
-export const { messageLog, simulator } = devTools;
-export const { fileStorage, storageDirectory, deleteStorageDirectory } =
-  await createTemporaryFileStorage();
-export const dependencies = {
-  config,
-  pool,
-  db,
-  logger,
-  clock,
-  fileStorage,
-  documentSigner: await createTemporarySigner(),
-  ...devTools.adapters,
-};
-export const { services, routers, jobs } = createModules(dependencies);
-export const factories = createFactories(dependencies);
-
-const contractViolations = [];
-const responseValidator = createOpenApiValidator({
-  apiSpec: fileURLToPath(new URL('../../openapi.json', import.meta.url)),
-  ignoreUndocumented: true,
-  validateRequests: false,
-  validateSecurity: false,
-  fileUploader: false,
-  validateResponses: {
-    onError: (error, _body, req) =>
-      contractViolations.push(`${req.method} ${req.originalUrl}: ${error.message}`),
-  },
-});
-
-const drainTimeoutMs = 0;
-const server = await startHttpServer(
-  express().use(responseValidator, createApp(dependencies, routers)),
-  '127.0.0.1',
-  0,
-  drainTimeoutMs,
-);
-export const apiUrl = `http://127.0.0.1:${server.port}`;
-simulator.registerWebhook(`${apiUrl}/webhooks/payments`);
-
+// `startTestServer` reassigns these for each test file. A worker evaluates a support module only
+// once, so such a module must read them inside its functions.
+export let logEntries;
+export let clock;
+export let pool;
+export let db;
+export let messageLog;
+export let simulator;
+export let fileStorage;
+export let storageDirectory;
+export let dependencies;
+export let services;
+export let routers;
+export let jobs;
+export let factories;
+export let apiUrl;
 /** A client with no access token. */
-export const api = supertest(apiUrl);
+export let api;
+
+/** Returns a function that stops the server and deletes its database and files. */
+export async function startTestServer() {
+  logEntries = [];
+  clock = new FakeClock();
+  const logger = pino({}, { write: line => logEntries.push(JSON.parse(line)) });
+  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const devTools = await startDevTools(0, clock, pino({ level: 'silent' }));
+  const temporaryStorage = await createTemporaryFileStorage();
+
+  ({ pool, db } = connectDatabase(databaseUrl, logger));
+  ({ messageLog, simulator } = devTools);
+  ({ fileStorage, storageDirectory } = temporaryStorage);
+  dependencies = {
+    config: createDevConfig({ DATABASE_URL: databaseUrl }),
+    pool,
+    db,
+    logger,
+    clock,
+    fileStorage,
+    documentSigner: await createTemporarySigner(),
+    ...devTools.adapters,
+  };
+  ({ services, routers, jobs } = createModules(dependencies));
+  factories = createFactories(dependencies);
+
+  const app = express().use(responseValidator, createApp(dependencies, routers));
+  const server = await startHttpServer(app, '127.0.0.1', 0, { drainTimeoutMs: 0 });
+  apiUrl = `http://127.0.0.1:${server.port}`;
+  api = supertest(apiUrl);
+  simulator.registerWebhook(`${apiUrl}/webhooks/payments`);
+
+  return async function stopTestServer() {
+    await Promise.all([server.stop(), devTools.stop()]);
+    await pool.end();
+    await dropDatabase(databaseUrl);
+    await temporaryStorage.deleteStorageDirectory();
+  };
+}
 
 export function requestAs(user, app = apiUrl) {
   return supertest.agent(app).auth(user.accessToken, { type: 'bearer' });
@@ -75,7 +79,8 @@ export function requestAs(user, app = apiUrl) {
 
 /** A second app on the same database, with other settings or adapters. */
 export function createAppWith({ config: configOverrides, ...adapters }) {
-  return createApp({ ...dependencies, ...adapters, config: { ...config, ...configOverrides } });
+  const config = { ...dependencies.config, ...configOverrides };
+  return createApp({ ...dependencies, ...adapters, config });
 }
 
 export function createTaskList(jobDefinitions = jobs) {
@@ -85,19 +90,3 @@ export function createTaskList(jobDefinitions = jobs) {
 export function runJob(name) {
   return createTaskList()[name]({});
 }
-
-beforeEach(() => {
-  clock.setTime('2027-01-08T09:00:00Z');
-  logEntries.length = 0;
-});
-
-afterEach(() => {
-  expect(contractViolations.splice(0)).toEqual([]);
-});
-
-afterAll(async () => {
-  await Promise.all([server.stop(), devTools.stop()]);
-  await pool.end();
-  await dropDatabase(databaseUrl);
-  await deleteStorageDirectory();
-});
