@@ -32,7 +32,11 @@ export default defineConfig({
     baseURL: `http://localhost:${ports.PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Without a GPU, Chromium would emulate one, which is slower than software compositing.
+      args: ['--disable-gpu'],
+    },
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { postMessage } from '../test/support/threads';
 import { getButton, getVisibleText } from './support/app';
+import { navigateInPage } from './support/routes';
 import {
   countMountedMessages,
   getStableTop,
@@ -9,9 +10,11 @@ import {
   signInWithHistory,
 } from './support/threads';
 
+test.describe.configure({ mode: 'parallel' });
+
 async function openLongThread(page: Page) {
   const records = await signInWithHistory(page, 5000);
-  await page.goto(`/threads/${records.thread.id}`);
+  await navigateInPage(page, `/threads/${records.thread.id}`);
   await expect(getVisibleText(page, 'Message 5000')).toBeInViewport();
   return records;
 }

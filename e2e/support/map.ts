@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { signIn } from './app';
+import { navigateInPage } from './routes';
 
 export function getMap(page: Page) {
   return page.getByRole('img', { name: 'District map' });
@@ -7,7 +8,7 @@ export function getMap(page: Page) {
 
 export async function openTaxiForm(page: Page) {
   await signIn(page, 'tenant@example.com');
-  await page.goto('/requests/new/apartment/taxi');
+  await navigateInPage(page, '/requests/new/apartment/taxi');
 }
 
 /** Returns the page coordinates that are (`x`, `y`) dp from the centre of the full-screen map. */

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { callFactory } from '../../test/support/testServer';
 import { clickButton, signIn } from './app';
+import { navigateInPage } from './routes';
 
 /** `picture` names a drawing in `server/dev/demo/pictures/`. */
 export async function renderPhoto(picture: string) {
@@ -24,6 +25,6 @@ export async function openReportWithPhotos(page: Page, pictures: string[]) {
   const photos = uploads.map(upload => upload.url);
   const { request } = await callFactory('createRequest', { author, type: 'city_problem', photos });
   await signIn(page, author.email);
-  await page.goto(`/requests/${request.id}`);
+  await navigateInPage(page, `/requests/${request.id}`);
   return request;
 }
