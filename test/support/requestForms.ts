@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl } from './renderApp';
-import { callApi } from './testServer';
+import { getCalendar } from './calendar';
+import { fillField, pressButton, pressControl, renderApp } from './renderApp';
+import { callApi, callFactory } from './testServer';
+
+export async function renderForm(proxy, section, type) {
+  const user = await callFactory('createAuthor', { section });
+  const initialUrl = `quadra://requests/new/${section}/${type}`;
+  const platform = await renderApp({ user, initialUrl, apiBaseUrl: proxy.url });
+  return { user, platform, calendar: await getCalendar() };
+}
 
 /** Presses the day `dayCount` days ahead, which is in the visible month or the next one. */
 export async function pressDay(calendar, dayCount) {
