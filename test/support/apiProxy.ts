@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
+import './serverHooks';
 
 function sendJson(res, status, body) {
   res.writeHead(status, { 'content-type': 'application/json' });

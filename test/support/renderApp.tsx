@@ -2,6 +2,7 @@ import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
 import { startGuestSession, startSession } from '../../src/services/auth/session';
 import { createFakePlatform } from '../fakes/platform';
+import './serverHooks';
 import { resetStoresInMemory } from './stores';
 import { callApi } from './testServer';
 

@@ -3,7 +3,6 @@ import { cleanupAsync, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { storage } from '../../src/stores/storage';
 import { resetStoresInMemory } from './stores';
-import { startTestServer } from './testServer';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -16,23 +15,22 @@ require('@shopify/flash-list/jestSetup');
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack trace for each element. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+// React Native's preset makes this a mock, which would retain every call that React makes.
+performance.now = Date.now;
+
 // A request timeout, a toast and a throttled cache write each leave a timer after the app is
 // unmounted. Unless they are unreferenced, the process waits up to 15 s for them before it exits.
 const startTimer = global.setTimeout;
 global.setTimeout = (...args) => startTimer(...args).unref();
 
 const consoleMessages = [];
-let stopTestServer;
 
 function recordConsoleMessage(...args) {
   consoleMessages.push(format(...args));
 }
-
-beforeAll(async () => {
-  stopTestServer = await startTestServer();
-});
-
-afterAll(() => stopTestServer());
 
 beforeEach(() => {
   // Responses from the real server arrive at any time, so they cannot be wrapped in act().

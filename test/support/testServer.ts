@@ -8,13 +8,21 @@ function sendRequest(url, init = {}) {
 async function fetchJson(url, init?) {
   const response = await sendRequest(url, init);
   if (!response.ok) {
-    throw new Error(`${url} answered with status ${response.status}: ${await response.text()}`);
+    throw new Error(`${url} returned status ${response.status}: ${await response.text()}`);
   }
   return response.json();
 }
 
+function readServerUrl(variableName) {
+  const url = process.env[variableName];
+  if (!url) {
+    throw new Error(`${variableName} is not set. Import test/support/serverHooks in the test file`);
+  }
+  return url;
+}
+
 function callDevTools(path, init?) {
-  return fetchJson(`${process.env.TEST_DEV_TOOLS_URL}${path}`, init);
+  return fetchJson(`${readServerUrl('TEST_DEV_TOOLS_URL')}${path}`, init);
 }
 
 /** Starts a server with an empty database for this Jest test file. Returns a function that stops it. */
@@ -46,7 +54,7 @@ export async function getLatestCode(recipient) {
 
 /** Calls the API as `user`, from outside the app under test. */
 export async function callApi(user, method, path, body?) {
-  const response = await sendRequest(`${process.env.TEST_API_URL}${path}`, {
+  const response = await sendRequest(`${readServerUrl('TEST_API_URL')}${path}`, {
     method,
     headers: { authorization: `Bearer ${user.accessToken}`, 'content-type': 'application/json' },
     body: JSON.stringify(body),
