@@ -93,6 +93,11 @@ export class BillingFixtures {
     });
   }
 
+  async closeMonth(managerId: string, section: BillingSection, month: string): Promise<void> {
+    const manager = await loadCaller(this.dependencies.db, managerId);
+    await this.services.monthEndService.closeMonth(manager, { section, month });
+  }
+
   async sendReminder(managerId: string, invoiceId: string): Promise<void> {
     const manager = await loadCaller(this.dependencies.db, managerId);
     await this.services.invoiceReminderService.sendReminder(manager, invoiceId);

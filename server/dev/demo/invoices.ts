@@ -1,5 +1,8 @@
+import { DateTime } from 'luxon';
 import { getToday } from '../../src/common/dates.js';
+import { billingSectionSchema } from '../../src/common/schemas.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { BillingFixtures } from '../billingFixtures.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { CLASSMATE_INVOICES, seedClassmates } from './classmates.js';
 import { defineLine, replayInvoiceHistory, type DemoInvoice } from './invoiceHistory.js';
@@ -86,6 +89,15 @@ const DEMO_INVOICES: DemoInvoice[] = [
   },
 ];
 
+/** Last month stays open, so that the demo manager has one to close. */
+async function closeMonthBeforeLast(dependencies: Dependencies): Promise<void> {
+  const fixtures = new BillingFixtures(dependencies);
+  const month = DateTime.fromISO(getToday(dependencies)).minus({ months: 2 }).toFormat('yyyy-MM');
+  for (const section of billingSectionSchema.options) {
+    await fixtures.closeMonth(DEMO_USERS.manager.id, section, month);
+  }
+}
+
 export async function seedInvoices(dependencies: Dependencies): Promise<void> {
   await seedClassmates(dependencies.db);
   await seedNeighbours(dependencies.db);
@@ -94,4 +106,5 @@ export async function seedInvoices(dependencies: Dependencies): Promise<void> {
     ...CLASSMATE_INVOICES,
     ...listRentInvoices(getToday(dependencies)),
   ]);
+  await closeMonthBeforeLast(dependencies);
 }

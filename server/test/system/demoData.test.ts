@@ -53,6 +53,12 @@ it('seeds an account with credit', async () => {
   expect(balance.creditAmount).toBe('41.00');
 });
 
+it('closes the month before last', async () => {
+  const months = await db.selectFrom('closedMonths').select('month').distinct().execute();
+
+  expect(months).toEqual([{ month: '2027-08-01' }]);
+});
+
 it('does not seed a database that already has users', async () => {
   const userQuery = db.selectFrom('users').select('id').orderBy('id');
   const existingUsers = await userQuery.execute();
