@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import {
   createSeparatedParents,
   issueCreditNote,
+  postAsManager,
   recordCashPayment,
 } from '../../test/support/statements';
 import { callFactory } from '../../test/support/testServer';
@@ -77,4 +78,31 @@ test("a year's invoices", async ({ page }) => {
   await saveScreenshot(page, 'invoice-list-due-later', 'Due later');
   await clickButton(page, 'Pay all');
   await saveScreenshot(page, 'pay-all-due-later', 'Select all');
+});
+
+test('extended invoice', async ({ page }) => {
+  const { parent, invoice } = await callFactory('createParentWithInvoice', {
+    amount: '1250500.50',
+    dueInDays: -3,
+  });
+  await recordCashPayment(invoice, '1000000.00', {
+    payerName: 'Maximiliane von Hohenberg-Waldenstein',
+  });
+  await issueCreditNote(invoice, '500.50');
+  await postAsManager(`/invoices/${invoice.id}/extensions`, {
+    dueDate: invoice.issueDate,
+    note: 'Agreed by phone',
+  });
+
+  await openSpringTerm(page, parent);
+  await saveScreenshot(page, 'invoice-extended', 'Extended from');
+});
+
+test("a tenant's statement", async ({ page, context }) => {
+  await signIn(page, 'tenant@example.com');
+  await clickButton(page, 'View invoices');
+  await clickButton(page, 'Statement');
+  await saveScreenshot(page, 'rent-statement', /^.* · Sofia Marin$/);
+  await context.setOffline(true);
+  await saveScreenshot(page, 'statement-offline', /offline/i);
 });

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../support/renderApp';
+import { postAsManager } from '../support/statements';
 import { callFactory } from '../support/testServer';
 
 /** Starts the app as a parent who owes 85.00 in 30 days and 96.00 in 31. */
 async function renderHome() {
-  const { parent } = await callFactory('createParentWithInvoice', { amount: '85.00', dueInDays: 30 });
+  const { parent } = await callFactory('createParentWithInvoice', {
+    amount: '85.00',
+    dueInDays: 30,
+  });
   await callFactory('createInvoice', {
     billingAccountId: parent.billingAccountId,
     title: 'Summer term',
@@ -48,4 +52,17 @@ it('adds the later invoices to Pay all in one tap', async () => {
   await pressButton('Select all');
 
   expect(screen.getByRole('button', { name: 'Pay €181.00' })).toBeEnabled();
+});
+
+it("shows the family an extended due date with the manager's note", async () => {
+  const { parent, invoice } = await callFactory('createParentWithInvoice', { dueInDays: -3 });
+  await postAsManager(`/invoices/${invoice.id}/extensions`, {
+    dueDate: invoice.issueDate,
+    note: 'Agreed by phone',
+  });
+
+  await renderApp({ user: parent, initialUrl: `quadra://invoices/${invoice.id}` });
+
+  expect(await screen.findByText('Extended from')).toBeOnTheScreen();
+  expect(screen.getByText(/ · Hanna Berg · Agreed by phone$/)).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ async function renderStatementOfTwoYears() {
   return { platform: await renderStatement(parent), previousYear };
 }
 
-it("asks a parent of two whose statement to open", async () => {
+it('asks a parent of two whose statement to open', async () => {
   const { parent } = await callFactory('createParentWithInvoice');
   await callFactory('addChild', { parentId: parent.id });
   await renderApp({ user: parent, initialUrl: 'quadra://invoices' });

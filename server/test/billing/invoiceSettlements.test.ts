@@ -89,7 +89,10 @@ describe("an invoice's credit notes", () => {
     });
     await issueCreditNote(manager, invoice, '40.00').expect(201);
 
-    const nextInvoice = await factories.createInvoice({ billingAccountId: accountId, amount: '25.00' });
+    const nextInvoice = await factories.createInvoice({
+      billingAccountId: accountId,
+      amount: '25.00',
+    });
 
     expect((await getInvoice(parent, nextInvoice)).creditNotes).toMatchObject([
       { invoiceId: invoice.id, appliedAmount: '25.00' },

@@ -18,7 +18,7 @@ export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Elem
         <ClosedInvoiceSummary invoice={invoice} />
         <InvoicePaymentList invoice={invoice} />
         <InvoiceCreditNoteList invoice={invoice} />
-        <InvoiceHistory events={invoice.history} />
+        <InvoiceHistory invoice={invoice} />
         <InvoiceLineList invoice={invoice} />
       </>
     );
@@ -35,7 +35,7 @@ export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Elem
       <InvoicePaymentList invoice={invoice} />
       <InvoiceCreditNoteList invoice={invoice} />
       <InvoiceLineList invoice={invoice} />
-      <InvoiceHistory events={invoice.history} />
+      <InvoiceHistory invoice={invoice} />
     </>
   );
 }

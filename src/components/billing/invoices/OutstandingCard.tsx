@@ -49,7 +49,12 @@ export function OutstandingCard({
       action={canPayAll ? { label: t('payments.payAll.action'), onPress: onPayAll } : undefined}
       link={onOpenStatement && { label: t('statement.title'), onPress: onOpenStatement }}
     >
-      <Amount amount={totals.dueSoonAmount} currency={currency} variant="display" color="onPrimary" />
+      <Amount
+        amount={totals.dueSoonAmount}
+        currency={currency}
+        variant="display"
+        color="onPrimary"
+      />
     </SummaryCard>
   );
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
-import type { Invoice } from '../../../types/billing';
+import type { InvoiceDetail } from '../../../types/billing';
 import { Amount, Banner, Card, Divider, Overline } from '../../common';
 import { InvoiceDetailRows } from './InvoiceDetailRows';
 import { InvoiceStatusBadges } from './InvoiceStatusBadges';
 import { SettlementProgress } from './SettlementProgress';
 
-type PayableInvoiceSummaryProps = { invoice: Invoice };
+type PayableInvoiceSummaryProps = { invoice: InvoiceDetail };
 
 /** The summary of an unpaid, overdue or failed invoice. */
 export function PayableInvoiceSummary({ invoice }: PayableInvoiceSummaryProps): React.JSX.Element {

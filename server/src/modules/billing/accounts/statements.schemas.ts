@@ -11,7 +11,8 @@ export const statementSummarySchema = z
     className: z.string().nullable(),
     invoiceTotals: invoiceTotalsSchema,
     years: z.array(z.int()).meta({
-      description: 'From the year of the latest entry back to that of the first. Empty without entries',
+      description:
+        'From the year of the latest entry back to that of the first. Empty without entries',
     }),
   })
   .meta({ id: 'StatementSummary' });

@@ -145,11 +145,9 @@ export const invoiceDetailSchema = z
         'Those issued for this invoice, and others whose credit reduced it. Oldest first',
     }),
     extensions: z.array(dueDateExtensionSchema).meta({ description: 'Newest first' }),
-    isVoidable: z
-      .boolean()
-      .meta({
-        description: 'It has no credit note, and is open or paid only by credit applied at issue',
-      }),
+    isVoidable: z.boolean().meta({
+      description: 'It has no credit note, and is open or paid only by credit applied at issue',
+    }),
     refundDueAmount: amountSchema,
     allowsPartPayments: z.boolean(),
     paymentReviews: z
