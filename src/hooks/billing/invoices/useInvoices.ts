@@ -96,10 +96,12 @@ function findListedInvoice(queryClient: QueryClient, invoiceId: string): CachedC
 export function useInvoice(invoiceId: string): InvoiceQuery {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const { data, dataUpdatedAt, error, isFetching, isRefetchError, refetch } = useQuery({
     queryKey: [INVOICES_TOPIC, 'detail', invoiceId],
     queryFn: () => getInvoice(invoiceId),
     refetchInterval: query => getInvoicePollInterval(query.state.data),
+    subscribed: isFocused,
   });
   useRefreshInvoicesOnChange(data?.status);
 

@@ -2,14 +2,17 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.js';
 import { IS_VOIDABLE } from '../collection/voiding.repository.js';
 import { INVOICE_REFUND_DUE } from '../ledger/balances.repository.js';
+import { HAS_UNCONFIRMED_PAYMENT } from '../payments/checkouts.repository.js';
+import { INVOICE_HISTORY } from './invoiceEvents.repository.js';
 import { selectInvoices, type InvoiceRow } from './invoices.repository.js';
 import type { InvoiceDetail } from './invoices.schemas.js';
 
 export type InvoiceDetailRow = InvoiceRow &
   Pick<
     InvoiceDetail,
-    'payments' | 'creditNotes' | 'refundDueAmount' | 'allowsPartPayments' | 'isVoidable'
+    'payments' | 'creditNotes' | 'refundDueAmount' | 'allowsPartPayments' | 'isVoidable' | 'history'
   > & {
+    hasUnconfirmedPayment: boolean;
     /** What the open checkout intends to pay of this invoice. Null without one. */
     pendingAmount: string | null;
   };
@@ -62,6 +65,8 @@ export function findInvoiceDetail(
       IS_VOIDABLE.as('isVoidable'),
       INVOICE_REFUND_DUE.as('refundDueAmount'),
       PENDING_AMOUNT.as('pendingAmount'),
+      HAS_UNCONFIRMED_PAYMENT.as('hasUnconfirmedPayment'),
+      INVOICE_HISTORY.as('history'),
     ])
     .where('invoices.id', '=', invoiceId)
     .executeTakeFirst();

@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Database, Transaction } from '../../../database/connection.js';
+import type { Transaction } from '../../../database/connection.js';
 import type { InvoiceEvents } from '../../../database/schema.generated.js';
 import type { InvoiceEvent } from './invoices.schemas.js';
 
@@ -17,32 +17,19 @@ export async function insertInvoiceEvents(
     .execute();
 }
 
-export async function listInvoiceEvents(db: Database, invoiceId: string): Promise<InvoiceEvent[]> {
-  const events = await db
-    .selectFrom('invoiceEvents as events')
-    .leftJoin('users', 'users.id', 'events.actorId')
-    .leftJoin('payments', 'payments.id', 'events.paymentId')
-    .select([
-      'events.id',
-      'events.kind',
-      'events.note',
-      'events.paymentId',
-      'events.createdAt',
-      'users.displayName as actorName',
-      'payments.reference as paymentRef',
-      'payments.method as paymentMethod',
-      sql<boolean | null>`(
-        select sum(amount) > 0 from allocations
-        where invoice_id = events.invoice_id and payment_id = events.payment_id and purpose = 'refund_due'
-      )`.as('refundDue'),
-    ])
-    .where('events.invoiceId', '=', invoiceId)
-    .orderBy('events.id', 'desc')
-    .execute();
-
-  return events.map(event => ({
-    ...event,
-    refundDue: event.kind === 'payment_succeeded' && event.refundDue === true,
-    createdAt: event.createdAt.toISOString(),
-  }));
-}
+/** The events of a row of `invoices`, newest first. */
+export const INVOICE_HISTORY = sql<InvoiceEvent[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', events.id::text, 'kind', events.kind, 'note', events.note, 'paymentId', events.payment_id,
+    'createdAt', to_char(events.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'actorName', users.display_name, 'paymentRef', payments.reference, 'paymentMethod', payments.method,
+    'refundDue', events.kind = 'payment_succeeded' and (
+      select coalesce(sum(amount), 0) > 0 from allocations
+      where invoice_id = events.invoice_id and payment_id = events.payment_id and purpose = 'refund_due'
+    )
+  ) order by events.id desc), '[]')
+  from invoice_events as events
+  left join users on users.id = events.actor_id
+  left join payments on payments.id = events.payment_id
+  where events.invoice_id = invoices.id
+)`;

@@ -6,7 +6,6 @@ import type { Database } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { listExtensions } from '../collection/extensions.repository.js';
 import { findInvoiceDetail, type InvoiceDetailRow } from './invoiceDetails.repository.js';
-import { listInvoiceEvents } from './invoiceEvents.repository.js';
 import { listInvoicePage } from './invoicePages.repository.js';
 import { assertInvoiceVisible } from './invoices.access.js';
 import { toInvoice, toInvoicePage, toOpenPayment } from './invoices.mapper.js';
@@ -36,6 +35,16 @@ async function flagUnconfirmedPayments(db: Database, invoices: Invoice[]): Promi
     ...invoice,
     hasUnconfirmedPayment: items.some(({ invoiceId }) => invoiceId === invoice.id),
   }));
+}
+
+async function getVisibleDetail(
+  db: Database,
+  user: AuthenticatedUser,
+  invoiceId: string,
+): Promise<InvoiceDetailRow> {
+  const row = await findInvoiceDetail(db, invoiceId);
+  assertInvoiceVisible(user, invoiceId, row);
+  return row;
 }
 
 async function findOpenPayment(
@@ -92,36 +101,40 @@ export class InvoiceService {
     }
   }
 
-  /** Reads one snapshot, so that the status, the open payment and the history agree. */
-  getInvoice(user: AuthenticatedUser, invoiceId: string): Promise<InvoiceDetail> {
-    const snapshot = this.dependencies.db.transaction().setIsolationLevel('repeatable read');
-    return snapshot.execute(async transaction => {
-      const row = await findInvoiceDetail(transaction, invoiceId);
-      assertInvoiceVisible(user, invoiceId, row);
+  async getInvoice(user: AuthenticatedUser, invoiceId: string): Promise<InvoiceDetail> {
+    const { db } = this.dependencies;
+    const row = await getVisibleDetail(db, user, invoiceId);
+    if (row.status !== 'pending') {
+      return this.completeDetail(db, user, row);
+    }
+    // The open payment is a second statement, which must agree with the status.
+    const snapshot = db.transaction().setIsolationLevel('repeatable read');
+    return snapshot.execute(async transaction =>
+      this.completeDetail(transaction, user, await getVisibleDetail(transaction, user, invoiceId)),
+    );
+  }
 
-      const history = await listInvoiceEvents(transaction, invoiceId);
-      const unconfirmedItems =
-        row.closedAt === null ? await listUnconfirmedItems(transaction, [invoiceId]) : [];
-      const onlinePayment = row.payments.find(
-        ({ method, reference }) => method === 'online' && reference === row.paymentReference,
-      );
-      return {
-        ...toInvoice(row, user, getToday(this.dependencies)),
-        hasUnconfirmedPayment: unconfirmedItems.length > 0,
-        openPayment:
-          row.status === 'pending' ? await findOpenPayment(transaction, user, row) : null,
-        paymentReviews: isManager(user, row.section)
-          ? await listOpenReviews(transaction, invoiceId)
-          : undefined,
-        paidBy: onlinePayment?.payerName ?? null,
-        payments: row.payments,
-        creditNotes: row.creditNotes,
-        extensions: row.originalDueDate ? await listExtensions(transaction, invoiceId) : [],
-        isVoidable: row.isVoidable,
-        refundDueAmount: row.refundDueAmount,
-        allowsPartPayments: row.allowsPartPayments,
-        history,
-      };
-    });
+  private async completeDetail(
+    db: Database,
+    user: AuthenticatedUser,
+    row: InvoiceDetailRow,
+  ): Promise<InvoiceDetail> {
+    const onlinePayment = row.payments.find(
+      ({ method, reference }) => method === 'online' && reference === row.paymentReference,
+    );
+    return {
+      ...toInvoice(row, user, getToday(this.dependencies)),
+      hasUnconfirmedPayment: row.hasUnconfirmedPayment,
+      openPayment: row.status === 'pending' ? await findOpenPayment(db, user, row) : null,
+      paymentReviews: isManager(user, row.section) ? await listOpenReviews(db, row.id) : undefined,
+      paidBy: onlinePayment?.payerName ?? null,
+      payments: row.payments,
+      creditNotes: row.creditNotes,
+      extensions: row.originalDueDate ? await listExtensions(db, row.id) : [],
+      isVoidable: row.isVoidable,
+      refundDueAmount: row.refundDueAmount,
+      allowsPartPayments: row.allowsPartPayments,
+      history: row.history,
+    };
   }
 }

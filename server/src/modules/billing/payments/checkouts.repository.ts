@@ -80,21 +80,29 @@ export function listOutdatedCheckouts(db: Database, invoiceIds: string[]): Promi
 }
 
 /**
- * Lists the items for `invoiceIds` of payments that may have been charged: they were cancelled
- * or expired here, and neither the provider nor a manager has confirmed that.
+ * The items of the payments that may have been charged: they were cancelled or expired here, and
+ * neither the provider nor a manager has confirmed that.
  */
+const UNCONFIRMED_ITEMS = sql`(
+  select invoice_id, payment_id
+  from checkout_items join checkouts using (payment_id)
+  where payment_status in ('cancelled', 'expired') and not is_reconciled and checkout_url is not null
+    and not exists(
+      select from payment_reviews where payment_id = checkouts.payment_id and checked_by is not null
+    )
+) as unconfirmed_items`;
+
+/** For a row of `invoices`. A closed invoice has none. */
+export const HAS_UNCONFIRMED_PAYMENT = sql<boolean>`(
+  invoices.closed_at is null and exists(select from ${UNCONFIRMED_ITEMS} where invoice_id = invoices.id)
+)`;
+
 export async function listUnconfirmedItems(
   db: Database,
   invoiceIds: string[],
 ): Promise<{ invoiceId: string; paymentId: string }[]> {
   const { rows } = await sql<{ invoiceId: string; paymentId: string }>`
-    select invoice_id, payment_id
-    from checkout_items join checkouts using (payment_id)
-    where invoice_id = ${matchAny(invoiceIds)} and payment_status in ('cancelled', 'expired')
-      and not is_reconciled and checkout_url is not null
-      and not exists(
-        select from payment_reviews where payment_id = checkouts.payment_id and checked_by is not null
-      )
+    select invoice_id, payment_id from ${UNCONFIRMED_ITEMS} where invoice_id = ${matchAny(invoiceIds)}
   `.execute(db);
   return rows;
 }
