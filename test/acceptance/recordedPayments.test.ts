@@ -201,6 +201,21 @@ it('asks for the next account after "Record and add another"', async () => {
   expect(await screen.findByText('Who is the next payment for?')).toBeOnTheScreen();
 });
 
+it.each(['apartment', 'office'])('records a part of the rent in the section %s', async section => {
+  const tenant = await callFactory('createTenant', { section });
+  const { billingAccountId } = tenant;
+  await callFactory('createInvoice', { section, billingAccountId, title: 'March rent' });
+  const user = await callFactory('createManager', { section });
+  await renderApp({ user, initialUrl: `quadra://staff/${section}/accounts/${billingAccountId}` });
+  await pressButton('Record payment');
+  await fillField('Amount (EUR)', '500');
+
+  await pressButton('Record €500.00');
+
+  await screen.findByText('€500.00 was recorded.');
+  expect(await screen.findByText('Part paid')).toBeOnTheScreen();
+});
+
 it('rejects a parent who opens a link to record their own payment', async () => {
   const { parent, invoice } = await callFactory('createParentWithInvoice');
 

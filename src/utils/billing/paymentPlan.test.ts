@@ -1,5 +1,5 @@
 import type { AllocationChoice, OpenInvoice } from '../../types/collection';
-import { planPayment } from './paymentPlan';
+import { isSharedPayment, planPayment } from './paymentPlan';
 
 const MAX_ALLOCATION_COUNT = 50;
 
@@ -80,4 +80,13 @@ it('leaves the invoices beyond the maximum count to the server', () => {
     explicitAllocations: [{ invoice: { id: 'term' } }],
     implicitAllocations: [{ invoice: { id: 'swimming' } }],
   });
+});
+
+it.each([
+  ['85.00', false],
+  ['85.01', true],
+])('reports a payment of %s with a chosen sibling as shared: %s', (amount, expected) => {
+  const plan = planPayment(amount, createTarget({ siblingIds: ['leo'] }), MAX_ALLOCATION_COUNT);
+
+  expect(isSharedPayment(plan, 'mia')).toBe(expected);
 });

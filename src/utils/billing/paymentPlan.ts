@@ -99,6 +99,15 @@ export function planPayment(
   };
 }
 
+/** True when the payment goes to more than one account. Credit stays on `accountId`. */
+export function isSharedPayment(plan: PaymentPlan, accountId: string): boolean {
+  const accountIds = new Set(listPlannedInvoices(plan).map(invoice => invoice.billingAccountId));
+  if (isPositiveAmount(plan.creditAmount)) {
+    accountIds.add(accountId);
+  }
+  return accountIds.size > 1;
+}
+
 export function listPlannedInvoices({
   explicitAllocations,
   implicitAllocations,

@@ -9,6 +9,7 @@ import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { PaymentDefaults, PaymentFormValues, Receivables } from '../../../types/collection';
 import { describeEarlyPaymentDate } from '../../../utils/billing/paymentDates';
 import {
+  isSharedPayment,
   listPlannedInvoices,
   listTargetInvoices,
   planPayment,
@@ -137,7 +138,7 @@ export function PaymentForm({
           name="note"
           label={t('collection.optionalNote')}
           hint={t(
-            choice.siblingIds.length > 0 ? 'collection.sharedNoteHint' : 'collection.noteHint',
+            isSharedPayment(plan, account.id) ? 'collection.sharedNoteHint' : 'collection.noteHint',
           )}
         />
       </Card>

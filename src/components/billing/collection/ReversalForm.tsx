@@ -3,15 +3,18 @@ import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
+import { useBillingAccount } from '../../../hooks/memberships/useBillingAccounts';
 import type { Refund } from '../../../types/collection';
 import { formatAmount } from '../../../utils/money';
 import { closeScreen } from '../../../utils/navigation';
+import { joinDetails } from '../../../utils/text';
 import { showToast } from '../../../utils/toasts';
 import { Amount, AppText, Card, DetailRow, Divider, FormLayout, ScreenHeader } from '../../common';
 import { NoteField } from './NoteField';
 
 type ReversalFormProps = PropsWithChildren<{
   action: 'paymentReversal' | 'refundReversal';
+  accountId: string;
   record: Pick<Refund, 'amount' | 'method' | 'note'>;
   /** The record covers several accounts. */
   isShared?: boolean;
@@ -21,6 +24,7 @@ type ReversalFormProps = PropsWithChildren<{
 /** `children` are further details of the payment or the refund. */
 export function ReversalForm({
   action,
+  accountId,
   record,
   isShared = false,
   onSubmit,
@@ -29,6 +33,7 @@ export function ReversalForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useServerConfig();
+  const { data: account } = useBillingAccount(accountId);
   const form = useForm({ defaultValues: { reason: '' } });
 
   async function submitReversal({ reason }: { reason: string }): Promise<void> {
@@ -40,7 +45,12 @@ export function ReversalForm({
   return (
     <FormLayout
       form={form}
-      header={<ScreenHeader title={t(`collection.${action}.title`)} />}
+      header={
+        <ScreenHeader
+          title={t(`collection.${action}.title`)}
+          subtitle={joinDetails(account?.name, account?.className)}
+        />
+      }
       submitLabel={t('collection.reverse', { amount: formatAmount(record.amount, currency) })}
       submitVariant="destructive"
       onSubmit={submitReversal}

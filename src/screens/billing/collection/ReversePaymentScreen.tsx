@@ -25,6 +25,7 @@ export function ReversePaymentScreen({ route }: ScreenProps<'ReversePayment'>): 
   return (
     <ReversalForm
       action="paymentReversal"
+      accountId={accountId}
       record={payment}
       isShared={isShared}
       onSubmit={reversePayment.mutateAsync}

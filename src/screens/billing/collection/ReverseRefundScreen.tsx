@@ -17,6 +17,7 @@ export function ReverseRefundScreen({ route }: ScreenProps<'ReverseRefund'>): Re
   return (
     <ReversalForm
       action="refundReversal"
+      accountId={accountId}
       record={refundQuery.data}
       onSubmit={reverseRefund.mutateAsync}
     />

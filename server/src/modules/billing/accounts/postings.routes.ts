@@ -32,6 +32,8 @@ export function createPostingsRouter(
     '/billing-accounts/:id/record-payment',
     describeOperation({
       operationId: 'recordAccountPayment',
+      description:
+        'Returns 422 with payment_date_in_future, exceeds_amount_due or below_allocations',
       request: { params: idParamsSchema, body: describeJsonBody(recordAccountPaymentBodySchema) },
       responses: { 201: describeCreationResponse('The payment', recordedPaymentSchema) },
     }),
@@ -105,6 +107,7 @@ export function createPostingsRouter(
     '/billing-accounts/:id/reverse-refund',
     describeOperation({
       operationId: 'reverseRefund',
+      description: 'Returns 409 refund_already_reversed',
       request: { params: idParamsSchema, body: describeJsonBody(reverseRefundBodySchema) },
       responses: { 204: { description: 'The amount is refund due' } },
     }),
@@ -122,6 +125,7 @@ export function createPostingsRouter(
     '/billing-accounts/:id/keep-as-credit',
     describeOperation({
       operationId: 'keepAsCredit',
+      description: 'Returns 409 refund_not_due',
       request: { params: idParamsSchema, body: describeJsonBody(keepAsCreditBodySchema) },
       responses: { 204: { description: 'The refund due has become credit' } },
     }),

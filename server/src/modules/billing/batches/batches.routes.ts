@@ -56,7 +56,7 @@ export function createBatchesRouter(
     describeOperation({
       operationId: 'voidInvoiceBatch',
       description:
-        'Voids the unpaid invoices and cancels their open payments. Each member gets one message. After an interruption, a repeat voids the rest.',
+        'Voids the invoices that voidableCount counts, and cancels their open payments. Each member gets one message. After an interruption, a repeat voids the rest',
       request: { params: idParamsSchema, body: describeJsonBody(voidInvoiceBodySchema) },
       responses: { 200: describeJsonResponse('What this request voided', voidedInvoicesSchema) },
     }),

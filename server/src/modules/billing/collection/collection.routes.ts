@@ -36,6 +36,8 @@ export function createCollectionRouter(
     '/invoices/:id/void',
     describeOperation({
       operationId: 'voidInvoice',
+      description:
+        'What was paid becomes credit. Returns 409 invoice_void, invoice_has_credit_note, or invoice_already_paid unless only credit applied at issue paid it',
       request: { params: idParamsSchema, body: describeJsonBody(voidInvoiceBodySchema) },
       responses: { 204: { description: 'The invoice is void, and its open payment is cancelled' } },
     }),
@@ -53,6 +55,8 @@ export function createCollectionRouter(
     '/invoices/:id/record-payment',
     describeOperation({
       operationId: 'recordPayment',
+      description:
+        'Adds a cash or bank payment. Returns 409 invoice_already_paid or invoice_void, and 422 with payment_date_in_future',
       request: { params: idParamsSchema, body: describeJsonBody(recordPaymentBodySchema) },
       responses: {
         204: {
@@ -74,6 +78,8 @@ export function createCollectionRouter(
     '/invoices/:id/reverse-payment',
     describeOperation({
       operationId: 'reversePayment',
+      description:
+        'Reverses the whole payment, on every invoice. Returns 409 payment_not_reversible for a reversed payment, or payment_refunded when a refund depends on it',
       request: { params: idParamsSchema, body: describeJsonBody(reversePaymentBodySchema) },
       responses: {
         204: {
@@ -95,6 +101,8 @@ export function createCollectionRouter(
     '/invoices/:id/mark-refunded',
     describeOperation({
       operationId: 'markRefunded',
+      description:
+        'Records a refund of what this payment overpaid on this invoice, or returns 409 refund_not_due',
       request: { params: idParamsSchema, body: describeJsonBody(markRefundedBodySchema) },
       responses: { 204: { description: 'The refund is recorded. This call moves no money' } },
     }),
@@ -112,6 +120,8 @@ export function createCollectionRouter(
     '/invoices/:id/remind',
     describeOperation({
       operationId: 'sendInvoiceReminder',
+      description:
+        'For an open invoice, once a day. Returns 409 reminder_already_sent, payment_in_progress or no_reminder_recipient',
       request: { params: idParamsSchema },
       responses: { 204: { description: "The account's members were reminded" } },
     }),

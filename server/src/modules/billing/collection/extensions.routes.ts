@@ -18,7 +18,7 @@ export function createExtensionsRouter(
     describeOperation({
       operationId: 'extendDueDate',
       description:
-        "The invoice's dueDate, status and reminders follow the new date. Its PDF keeps the issued one.",
+        "The invoice's dueDate, status and reminders follow the new date, and its PDF keeps the issued one. Returns 409 invoice_already_paid or invoice_void, and 422 with due_date_too_early or due_date_unchanged",
       request: { params: idParamsSchema, body: describeJsonBody(extendDueDateBodySchema) },
       responses: { 201: describeCreationResponse('The extension', dueDateExtensionSchema) },
     }),

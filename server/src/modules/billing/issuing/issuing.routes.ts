@@ -25,6 +25,8 @@ export function createIssuingRouter(
     '/invoices',
     describeOperation({
       operationId: 'issueInvoice',
+      description:
+        "Applies the account's credit. A zero total is paid at once. Returns 422 with negative_total or total_too_large",
       request: { body: describeJsonBody(issueInvoiceBodySchema) },
       responses: { 201: describeCreationResponse('The issued invoice', issuedInvoiceSchema) },
     }),
@@ -42,6 +44,8 @@ export function createIssuingRouter(
     '/classes/:id/invoices',
     describeOperation({
       operationId: 'issueClassInvoices',
+      description:
+        'Issues all of the invoices or none. Returns 409 class_empty or class_size_changed',
       request: { params: idParamsSchema, body: describeJsonBody(issueClassInvoicesBodySchema) },
       responses: {
         201: describeCreationResponse(

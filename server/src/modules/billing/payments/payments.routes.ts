@@ -30,6 +30,8 @@ export function createPaymentsRouter(
     '/invoices/:id/pay',
     describeOperation({
       operationId: 'payInvoice',
+      description:
+        'Returns 409 invoice_already_paid, invoice_void, payment_in_progress or online_payment_disabled, and 503 checkout_unavailable. An amount below amountDue returns 422 with part_payment_not_allowed unless the account allows it',
       request: {
         params: idParamsSchema,
         body: { ...describeJsonBody(payInvoiceBodySchema), required: false },
@@ -54,6 +56,8 @@ export function createPaymentsRouter(
     '/payments',
     describeOperation({
       operationId: 'payInvoices',
+      description:
+        'Returns 409 invoice_already_paid, invoice_void, payment_in_progress or online_payment_disabled, and 503 checkout_unavailable. Returns 422 with mixed_sections or total_too_large',
       request: { body: describeJsonBody(payInvoicesBodySchema) },
       responses: {
         200: describeJsonResponse(
@@ -74,6 +78,7 @@ export function createPaymentsRouter(
     '/payments/:id/continue',
     describeOperation({
       operationId: 'continuePayment',
+      description: 'Returns 409 payment_not_open once the payment has ended or expired',
       request: { params: idParamsSchema },
       responses: {
         200: describeJsonResponse("The URL of the caller's open payment", checkoutLinkSchema),
