@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import type { InvoiceDetail } from '../../../types/billing';
+import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { describeRefundDue } from '../../../utils/billing/payments';
 import { formatAmount, isPositiveAmount } from '../../../utils/money';
 import { Banner } from '../../common';
@@ -14,7 +15,8 @@ export function PaymentNotice({ invoice }: PaymentNoticeProps): React.JSX.Elemen
   const { t } = useTranslation();
   const { currency, history, refundDueAmount, status } = invoice;
 
-  if (invoice.hasUnconfirmedPayment) {
+  // Offline, the status can come from a newer list row than the flag does.
+  if (invoice.hasUnconfirmedPayment && isInvoiceOpen(invoice)) {
     return (
       <Banner
         icon={TriangleAlert}
