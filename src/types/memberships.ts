@@ -19,3 +19,13 @@ export type InvitationFields = Omit<RequestBody<'createInvitation'>, 'clientId'>
 
 export type ReviewAction = 'approve' | 'reject';
 export type MembershipAction = ReviewAction | 'revoke';
+
+export type BillingAccountValues = {
+  name: string;
+  externalId: string;
+  classId: string;
+  propertyId: string;
+  contactEmails: string[];
+  billingAddress: string;
+  taxId: string;
+};

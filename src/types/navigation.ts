@@ -57,6 +57,7 @@ export type StackParamList = {
   Debtors: { section: BillingSection; month: string };
   Billing: { section: Section };
   NewInvoice: { section: BillingSection };
+  Issuer: { section: BillingSection };
   InvoiceBatches: { section: BillingSection };
   InvoiceBatch: { batchId: string };
   RecordPayment: { invoiceId: string };

@@ -60,6 +60,8 @@ export class ThreadPool implements TaskRunner {
         minThreads: 0,
         maxThreads: threadCount,
         idleTimeout: IDLE_TIMEOUT_MS,
+        // By default an idle thread blocks its event loop, and so never frees a native addon's buffers.
+        atomics: 'disabled',
         resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
       });
     this.pools.set(name, pool);

@@ -1,5 +1,6 @@
 import { ACCOUNT_RULES } from './rules/account.js';
 import { BILLING_RULES } from './rules/billing.js';
+import { BILLING_DOCUMENT_RULES } from './rules/billingDocuments.js';
 import { CHAT_RULES } from './rules/chats.js';
 import { CONTRACT_RULES } from './rules/contracts.js';
 import { DOCUMENT_RULES } from './rules/documents.js';
@@ -24,6 +25,7 @@ import { ROOM_RULES } from './rules/rooms.js';
 export const ACCESS_RULES = {
   ...ACCOUNT_RULES,
   ...BILLING_RULES,
+  ...BILLING_DOCUMENT_RULES,
   ...CHAT_RULES,
   ...CONTRACT_RULES,
   ...DOCUMENT_RULES,

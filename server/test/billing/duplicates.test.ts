@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { postInvoiceAction } from '../support/billing.js';
 import { runConcurrently } from '../support/concurrency.js';
+import { createDraft, INVOICE_HEADER } from '../support/imports.js';
 import {
   createClassWithParents,
   issueToAccount,
@@ -95,5 +97,37 @@ describe('a repeated client id', () => {
 
     expect(response.headers['idempotent-replayed']).toBe('true');
     expect(response.body.batch).toMatchObject({ name: schoolClass.name, invoiceCount: 2 });
+  });
+});
+
+describe('an invoice whose due date was extended', () => {
+  async function createExtendedInvoice() {
+    const manager = await factories.createManager();
+    const account = await factories.createBillingAccount();
+    const invoice = await factories.createInvoice({
+      billingAccountId: account.id,
+      title: 'Museum trip',
+      amount: '20.00',
+    });
+    const extension = { clientId: 'extension', dueDate: '2027-06-01', note: 'As agreed' };
+    await postInvoiceAction(manager, invoice, 'extensions', extension).expect(201);
+    return { manager, account, invoice };
+  }
+
+  it('is a duplicate of the same form', async () => {
+    const { manager, invoice } = await createExtendedInvoice();
+
+    const response = await issueToAccount(manager, invoice, REJECT);
+
+    expect(response.status).toBe(409);
+  });
+
+  it('is not imported again', async () => {
+    const { manager, account, invoice } = await createExtendedInvoice();
+    const row = [account.externalId, invoice.title, invoice.dueDate, '20'].join(';');
+
+    const { report } = await createDraft(manager, [INVOICE_HEADER, row]);
+
+    expect(report.totalAmount).toBe('0.00');
   });
 });

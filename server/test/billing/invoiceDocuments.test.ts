@@ -1,11 +1,6 @@
 import { expect, it } from 'vitest';
-import { extractPdfText } from '../support/pdf.js';
+import { downloadText } from '../support/billingDocuments.js';
 import { factories, requestAs } from '../support/testServer.js';
-
-async function downloadText(user, path) {
-  const response = await requestAs(user).get(path).expect('Content-Type', 'application/pdf');
-  return extractPdfText(response.body);
-}
 
 it.each(['Ярослава Їжак', 'Łukasz Şahin-Nguyễn', '=SUM(A1:A9)', '<b>Ana</b>'])(
   'prints the name %s as it is',

@@ -6,6 +6,7 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { listLedgerViolations } from '../../dev/ledgerChecks.js';
 import { connectDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
+import { getSnapshot } from '../../src/modules/billing/documents/snapshots.repository.js';
 import { findBalance } from '../../src/modules/billing/ledger/balances.repository.js';
 import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
 
@@ -103,4 +104,21 @@ it('keeps an open checkout', async () => {
     .execute();
 
   expect(items).toEqual([{ amount: '85.00', remainingAmount: '0.00' }]);
+});
+
+it("gives a released invoice its account's values as of the upgrade", async () => {
+  const accountId = await getAccountId('Unpaid');
+  const { id: invoiceId } = await db
+    .selectFrom('invoices')
+    .select('id')
+    .where('billingAccountId', '=', accountId)
+    .executeTakeFirstOrThrow();
+  await db.updateTable('billingAccounts').set({ billingAddress: '9 Elm Way' }).execute();
+
+  const snapshot = await getSnapshot(db, accountId, { kind: 'invoice', invoiceId });
+
+  expect(snapshot).toMatchObject({
+    issuerVersion: 1,
+    recipient: { name: 'Unpaid', billingAddress: null },
+  });
 });

@@ -7,7 +7,11 @@ import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Section } from '../../types/api';
 import type { LabelledValue } from '../../types/forms';
-import type { BillingAccount, BillingAccountFields } from '../../types/memberships';
+import type {
+  BillingAccount,
+  BillingAccountFields,
+  BillingAccountValues,
+} from '../../types/memberships';
 import { mergeContactEmails } from '../../utils/memberships/contactEmails';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import {
@@ -20,15 +24,8 @@ import {
   ScreenHeader,
 } from '../common';
 import { PropertyField } from '../contracts/PropertyField';
+import { BillingAddressFields } from './BillingAddressFields';
 import { ClassField } from './ClassField';
-
-type AccountValues = {
-  name: string;
-  externalId: string;
-  classId: string;
-  propertyId: string;
-  contactEmails: string[];
-};
 
 type BillingAccountFormProps = {
   section: Section;
@@ -50,12 +47,14 @@ export function BillingAccountForm({
   const [initialEmails] = useState(account?.contactEmails ?? []);
   const savedEmailsRef = useRef(initialEmails);
   const [emailFieldCount, setEmailFieldCount] = useState(initialEmails.length || 1);
-  const form = useRecordForm<AccountValues>({
+  const form = useRecordForm<BillingAccountValues>({
     name: account?.name ?? '',
     externalId: account?.externalId ?? '',
     classId: account?.classId ?? '',
     propertyId: account?.propertyId ?? '',
     contactEmails: padEmails(initialEmails),
+    billingAddress: account?.billingAddress ?? '',
+    taxId: account?.taxId ?? '',
   });
 
   // useRecordForm merges a list by index, which would lose one of two addresses added at one index.
@@ -73,7 +72,7 @@ export function BillingAccountForm({
     return Array.from({ length }, (_, index) => emails[index] ?? '');
   }
 
-  function submitValues(values: AccountValues): Promise<unknown> {
+  function submitValues(values: BillingAccountValues): Promise<unknown> {
     const contactEmails = values.contactEmails.filter(email => email.trim() !== '');
     // Empty fields move to the end, so that the index in a server error names the right field.
     form.setValue('contactEmails', padEmails(contactEmails));
@@ -82,6 +81,8 @@ export function BillingAccountForm({
       classId: values.classId || null,
       propertyId: values.propertyId || null,
       contactEmails,
+      billingAddress: values.billingAddress.trim() || null,
+      taxId: values.taxId.trim() || null,
     });
   }
 
@@ -157,6 +158,10 @@ export function BillingAccountForm({
           />
         )}
       </Card>
+      <BillingAddressFields
+        control={form.control}
+        hasSavedValues={Boolean(account?.billingAddress || account?.taxId)}
+      />
     </FormLayout>
   );
 }

@@ -20,6 +20,9 @@ export function BillingAccountSummary({ account }: BillingAccountSummaryProps): 
       <DetailRow label={t(`accounts.${kind}.externalId`)} value={account.externalId} />
       <DetailRow label={t('accounts.class')} value={account.className} />
       <DetailRow label={t('properties.property')} value={account.propertyLabel} />
+      {/* An account that release 0.1 cached has neither field. */}
+      <DetailRow label={t('billingAddresses.address')} value={account.billingAddress ?? null} />
+      <DetailRow label={t('billingAddresses.taxId')} value={account.taxId ?? null} />
       {account.contactEmails.map(email => (
         <DetailRow key={email} label={t('members.email')} value={email} />
       ))}

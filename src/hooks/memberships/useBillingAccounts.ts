@@ -61,6 +61,8 @@ function describeAccountFields(account: BillingAccount): LabelledValue[] {
     { label: t('accounts.class'), value: account.className, id: account.classId },
     { label: t('properties.property'), value: account.propertyLabel, id: account.propertyId },
     { label: t(`accounts.${kind}.contacts`), value: account.contactEmails.join(', ') },
+    { label: t('billingAddresses.address'), value: account.billingAddress },
+    { label: t('billingAddresses.taxId'), value: account.taxId },
   ];
 }
 

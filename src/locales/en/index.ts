@@ -1,6 +1,7 @@
 import articles from './articles.json';
 import auth from './auth.json';
 import billing from './billing.json';
+import billingDocuments from './billingDocuments.json';
 import chats from './chats.json';
 import collection from './collection.json';
 import common from './common.json';
@@ -29,6 +30,7 @@ export const translationBundles = [
   articles,
   auth,
   billing,
+  billingDocuments,
   chats,
   collection,
   common,
@@ -57,6 +59,7 @@ export const translationBundles = [
 export type Translations = typeof articles &
   typeof auth &
   typeof billing &
+  typeof billingDocuments &
   typeof chats &
   typeof collection &
   typeof common &

@@ -13,6 +13,7 @@ import { ReverseRefundScreen } from '../../screens/billing/collection/ReverseRef
 import { VoidInvoiceScreen } from '../../screens/billing/collection/VoidInvoiceScreen';
 import { InvoiceDetailScreen } from '../../screens/billing/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../../screens/billing/invoices/InvoicesScreen';
+import { IssuerScreen } from '../../screens/billing/issuers/IssuerScreen';
 import { NewInvoiceScreen } from '../../screens/billing/issuing/NewInvoiceScreen';
 import { DebtorsScreen } from '../../screens/billing/monthEnd/DebtorsScreen';
 import { MonthReportScreen } from '../../screens/billing/monthEnd/MonthReportScreen';
@@ -30,6 +31,7 @@ export const billingLinks: PathConfigMap<StackParamList> = {
   Debtors: 'staff/:section/billing/reports/:month/debtors',
   Billing: 'staff/:section/billing',
   NewInvoice: 'staff/:section/billing/new',
+  Issuer: 'staff/:section/billing/issuer',
   InvoiceBatches: 'staff/:section/billing/batches',
   InvoiceBatch: 'invoice-batches/:batchId',
   RecordPayment: 'invoices/:invoiceId/record-payment',
@@ -53,6 +55,7 @@ export const billingScreens = (
     <Stack.Screen name="Debtors" component={DebtorsScreen} getId={getRouteId} />
     <Stack.Screen name="Billing" component={BillingScreen} getId={getRouteId} />
     <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} getId={getRouteId} />
+    <Stack.Screen name="Issuer" component={IssuerScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatches" component={InvoiceBatchesScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} getId={getRouteId} />
     <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} getId={getRouteId} />

@@ -20,6 +20,11 @@ function readNumbers(line: LineFormValues): Pick<MeasuredLine, 'quantity' | 'uni
   };
 }
 
+/** Accepts a decimal comma and a percent sign. Returns undefined for an empty or invalid text. */
+export function parseTaxRate(text: string): string | undefined {
+  return /^(\d{1,2}(?:\.\d{1,3})?) ?%?$/.exec(text.trim().replace(',', '.'))?.[1];
+}
+
 export function toDraftLine(line: LineFormValues): MeasuredLine {
   const { quantity, unitPrice } = readNumbers(line);
   return {
@@ -27,6 +32,7 @@ export function toDraftLine(line: LineFormValues): MeasuredLine {
     quantity,
     unit: line.unit.trim() || undefined,
     unitPrice: line.isDiscount ? `-${unitPrice}` : unitPrice,
+    taxRate: parseTaxRate(line.taxRate),
   };
 }
 

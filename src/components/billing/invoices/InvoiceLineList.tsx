@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../types/billing';
 import { formatAmount } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
 import { Amount, Card, Divider, ListRow } from '../../common';
+import { InvoiceTaxRows } from './InvoiceTaxRows';
 
-type InvoiceLineListProps = { invoice: Pick<Invoice, 'lines' | 'amount' | 'currency'> };
+type InvoiceLineListProps = { invoice: Pick<Invoice, 'lines' | 'taxes' | 'amount' | 'currency'> };
 
 export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { lines, amount, currency } = invoice;
+  const { lines, taxes, amount, currency } = invoice;
 
   return (
     <Card title={t('invoices.items')}>
@@ -16,10 +18,13 @@ export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.El
           key={index}
           title={line.title}
           titleVariant="label"
-          subtitle={t('invoices.quantityAndPrice', {
-            quantity: line.qty,
-            price: formatAmount(line.price, currency),
-          })}
+          subtitle={joinDetails(
+            t('invoices.quantityAndPrice', {
+              quantity: line.qty,
+              price: formatAmount(line.price, currency),
+            }),
+            line.taxRate && t('taxes.included', { rate: line.taxRate }),
+          )}
           trailing={<Amount amount={line.total} currency={currency} variant="label" />}
         />
       ))}
@@ -28,6 +33,7 @@ export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.El
         title={t('invoices.total')}
         trailing={<Amount amount={amount} currency={currency} variant="button" color="link" />}
       />
+      <InvoiceTaxRows taxes={taxes} currency={currency} />
     </Card>
   );
 }

@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceFormValues, LineFormValues } from '../../../types/billing';
-import { calculateLineAmount, isMeasuredLine } from '../../../utils/billing/invoiceForm';
+import {
+  calculateLineAmount,
+  isMeasuredLine,
+  parseTaxRate,
+} from '../../../utils/billing/invoiceForm';
 import { countDecimalPlaces, parseTypedDecimal } from '../../../utils/billing/typedDecimals';
 import { formatAmount, parseTypedAmount, toCents } from '../../../utils/money';
 import { Card, FormTextField, IconButton, Overline } from '../../common';
@@ -17,6 +21,7 @@ type InvoiceLineCardProps = {
   form: UseFormReturn<InvoiceFormValues>;
   index: number;
   initialLine: LineFormValues;
+  hasTaxRate: boolean;
   onRemove: (() => void) | undefined;
 };
 
@@ -24,6 +29,7 @@ export function InvoiceLineCard({
   form: { control, setValue },
   index,
   initialLine,
+  hasTaxRate,
   onRemove,
 }: InvoiceLineCardProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -69,6 +75,10 @@ export function InvoiceLineCard({
     return isDiscount && !parseTypedAmount(text)
       ? formatMessage
       : validateDecimal(text, formatMessage);
+  }
+
+  function validateTaxRate(text: string): string | undefined {
+    return parseTaxRate(text) ? undefined : t('taxes.invalidRate');
   }
 
   return (
@@ -139,6 +149,17 @@ export function InvoiceLineCard({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"
+        />
+      )}
+      {hasTaxRate && (
+        <FormTextField
+          {...getLabelProps(t('taxes.rate'))}
+          control={control}
+          name={`lines.${index}.taxRate`}
+          rules={{ validate: validateTaxRate }}
+          hint={t('taxes.rateHint')}
+          inputMode="decimal"
+          selectTextOnFocus
         />
       )}
     </Card>

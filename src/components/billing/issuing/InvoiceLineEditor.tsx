@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
@@ -14,6 +15,20 @@ export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.E
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const [hasTaxRates, setHasTaxRates] = useState(false);
+
+  /** A new line starts with the tax rate of the line above it. */
+  function addLine({ isDiscount }: { isDiscount: boolean }): void {
+    const taxRate = form.getValues(`lines.${fields.length - 1}.taxRate`);
+    append({ ...EMPTY_LINE, isDiscount, taxRate });
+  }
+
+  function removeTaxRates(): void {
+    fields.forEach((_line, index) => {
+      form.setValue(`lines.${index}.taxRate`, '', { shouldValidate: true });
+    });
+    setHasTaxRates(false);
+  }
 
   return (
     <>
@@ -23,6 +38,7 @@ export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.E
           form={form}
           index={index}
           initialLine={line}
+          hasTaxRate={hasTaxRates}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
@@ -32,13 +48,13 @@ export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.E
             variant="secondary"
             icon={Plus}
             label={t('billing.lines.addItem')}
-            onPress={() => append(EMPTY_LINE)}
+            onPress={() => addLine({ isDiscount: false })}
           />
           <Button
             variant="secondary"
             icon={Minus}
             label={t('billing.lines.addDiscount')}
-            onPress={() => append({ ...EMPTY_LINE, isDiscount: true })}
+            onPress={() => addLine({ isDiscount: true })}
           />
         </ButtonRow>
       ) : (
@@ -46,6 +62,11 @@ export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.E
           {t('billing.lines.limitReached', { limit: limits.invoiceLineMaxCount })}
         </AppText>
       )}
+      <Button
+        variant="text"
+        label={t(hasTaxRates ? 'taxes.remove' : 'taxes.add')}
+        onPress={hasTaxRates ? removeTaxRates : () => setHasTaxRates(true)}
+      />
     </>
   );
 }

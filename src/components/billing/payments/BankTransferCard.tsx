@@ -2,22 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { Invoice } from '../../../types/billing';
 import { AppText, Card, DetailRow } from '../../common';
+import { BankAccountRows } from '../issuers/BankAccountRows';
 
 type BankTransferCardProps = { invoice: Invoice };
 
 /** Appears to a payer, only when the server has no payment provider. */
 export function BankTransferCard({ invoice }: BankTransferCardProps): React.JSX.Element | null {
   const { t } = useTranslation();
-  const { isOnlinePaymentEnabled, bankAccount } = useServerConfig();
+  const { isOnlinePaymentEnabled } = useServerConfig();
 
-  if (isOnlinePaymentEnabled || !bankAccount || !invoice.membershipId) {
+  if (isOnlinePaymentEnabled || !invoice.membershipId) {
     return null;
   }
   return (
     <Card title={t('payments.bankTransfer.title')}>
-      <DetailRow label={t('payments.bankTransfer.holder')} value={bankAccount.holder} />
-      <DetailRow label={t('payments.bankTransfer.iban')} value={bankAccount.iban} />
-      <DetailRow label={t('payments.bankTransfer.bic')} value={bankAccount.bic} />
+      <BankAccountRows section={invoice.section} />
       <DetailRow label={t('invoices.reference')} value={invoice.number} />
       <AppText variant="caption" color="mutedText">
         {t('payments.bankTransfer.hint')}

@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -78,6 +79,13 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
       onPress: () => navigation.navigate('RecordPayments', { section }),
     },
   ];
+  if (user?.roles.includes('admin')) {
+    otherActions.push({
+      icon: Landmark,
+      title: t('issuers.title'),
+      onPress: () => navigation.navigate('Issuer', { section }),
+    });
+  }
 
   function renderSummary(): ReactNode {
     if (totals) {
