@@ -3,7 +3,7 @@ import { clickButton, signIn } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
 test('issuer details', async ({ page }) => {
-  await signIn(page, 'manager@example.com');
+  await signIn(page, 'admin@example.com');
   await page.goto('/staff/school/billing/issuer');
   await saveScreenshot(page, 'issuer', 'On documents');
 
@@ -16,7 +16,7 @@ test('issuer details', async ({ page }) => {
 });
 
 test('tax rates', async ({ page }) => {
-  await signIn(page, 'manager@example.com');
+  await signIn(page, 'admin@example.com');
   await page.goto('/staff/office/billing/new');
   await clickButton(page, /: Choose$/);
   await page.getByRole('radio').last().click();
@@ -34,7 +34,7 @@ test('tax rates', async ({ page }) => {
 });
 
 test('billing address', async ({ page }) => {
-  await signIn(page, 'manager@example.com');
+  await signIn(page, 'admin@example.com');
   await page.goto('/staff/office/accounts/new');
   await clickButton(page, 'Add billing address');
   await page.getByLabel('Billing address').fill('Accounts payable\n3 Mill Road\n10115 Berlin');

@@ -68,7 +68,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     'Over 60 days late',
   ),
   NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
-  Issuer: defineCase('manager', '/staff/school/billing/issuer', 'Bank account'),
+  Issuer: defineCase('admin', '/staff/school/billing/issuer', 'Bank account'),
   InvoiceBatches: defineCase('manager', '/staff/school/billing/batches', 'Spring term · 5B'),
   InvoiceBatch: defineCase('manager', '/invoice-batches/:id', /of \d+ invoices?$/, {
     list: '/invoice-batches?section=school',

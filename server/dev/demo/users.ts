@@ -71,6 +71,7 @@ export const DEMO_USERS = {
     'Manager of every section',
     sectionSchema.options.map(section => ({ section, role: 'manager' })),
   ),
+  admin: defineUser('admin', 'Viktor Lind', 'Admin, who edits issuer details', []),
   new: defineUser('new', 'Noah Fischer', 'No memberships', []),
 };
 
@@ -86,6 +87,11 @@ export async function seedUsers(db: Database): Promise<void> {
         .execute();
     }
   }
+  await db
+    .updateTable('users')
+    .set({ roles: ['admin'] })
+    .where('id', '=', DEMO_USERS.admin.id)
+    .execute();
   await db
     .updateTable('classes')
     .set({ mentorId: DEMO_USERS.mentor.id })
