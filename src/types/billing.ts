@@ -4,7 +4,6 @@ export type CheckoutLink = Schemas['CheckoutLink'];
 export type Invoice = Schemas['Invoice'];
 export type InvoiceDetail = Schemas['InvoiceDetail'];
 export type InvoiceEvent = Schemas['InvoiceEvent'];
-export type InvoiceStatus = Schemas['InvoiceStatus'];
 export type InvoiceTotals = Schemas['InvoiceTotals'];
 export type OpenPayment = NonNullable<InvoiceDetail['openPayment']>;
 export type PaymentReview = Schemas['PaymentReview'];
