@@ -94,6 +94,29 @@ describe('GET /billing/report', () => {
     expect(taxes).toEqual([{ rate: '19', netAmount: '2815.97', taxAmount: '535.03' }]);
   });
 
+  it('includes the tax of an invoice that an untaxed discount reduces to zero', async () => {
+    const lines = [
+      { title: 'Rent', qty: 1, price: '119.00', taxRate: '19' },
+      { title: 'Deposit', qty: 1, price: '-119.00' },
+    ];
+    const { manager } = await createDecemberInvoice({ lines });
+
+    const { taxes } = await getReport(manager, '2026-12');
+
+    expect(taxes).toEqual([{ rate: '19', netAmount: '100.00', taxAmount: '19.00' }]);
+  });
+
+  it('returns no debt after a payment is reversed and recorded again with an earlier date', async () => {
+    const { manager, accountId } = await createDecemberInvoice();
+    setDate('2027-01-08');
+    const { body: misdatedPayment } = await recordPayment(manager, accountId, '500.00');
+    await reversePayment(manager, accountId, misdatedPayment.id).expect(204);
+
+    await recordPayment(manager, accountId, '500.00', { paidOn: '2026-12-28' }).expect(201);
+
+    expect((await getReport(manager, '2026-12', '/debtors')).items).toEqual([]);
+  });
+
   it('lists who owed at the end of the month, largest debt first', async () => {
     const { manager, accountId } = await createDecemberInvoice();
     await recordPayment(manager, accountId, '450.00');
@@ -146,6 +169,21 @@ describe('closing a month', () => {
       ['2026-10', '2026-11', '2026-12'].map(month => getReport(admin, month)),
     );
     expect(reports.map(report => report.status)).toEqual(['closed', 'finished', 'finished']);
+  });
+
+  it("keeps a reversal in its payment's month after the reopening", async () => {
+    const { manager, accountId } = await createDecemberInvoice();
+    const admin = await factories.createUser({ roles: ['admin'] });
+    setDate('2027-01-08');
+    await changeMonth(manager, 'close', '2026-12').expect(204);
+    const { body: payment } = await recordPayment(manager, accountId, '500.00', {
+      paidOn: '2026-12-28',
+    });
+    await changeMonth(admin, 'reopen', '2026-12').expect(204);
+
+    await reversePayment(manager, accountId, payment.id).expect(204);
+
+    expect((await getReport(manager, '2026-12')).receivedAmount).toBe('0.00');
   });
 });
 

@@ -1,6 +1,6 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
 import type { Creation } from '../../../common/creation.js';
-import { getLocalInstant, getToday } from '../../../common/dates.js';
+import { getToday } from '../../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../../common/errors.js';
 import { toCents } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
@@ -33,6 +33,14 @@ import {
 
 type PaymentFields = Omit<RecordPaymentBody, 'amount'>;
 type Division = Omit<PaymentShare, 'paymentId'>;
+
+function assertNotInFuture(paidOn: string, today: string): void {
+  if (paidOn > today) {
+    throw new ValidationError({
+      paidOn: { code: 'payment_date_in_future', message: `Date ${paidOn} is after ${today}` },
+    });
+  }
+}
 
 /** The cash and bank payments that managers record, and the reversal of any payment. */
 export class RecordedPaymentService {
@@ -102,7 +110,7 @@ export class RecordedPaymentService {
     getDivision: (transaction: Transaction) => Promise<Division>,
   ): Promise<Creation<RecordedPayment>> {
     const { db, clock, config } = this.dependencies;
-    const closedAt = this.getPaymentTime(paidOn);
+    assertNotInFuture(paidOn, getToday(this.dependencies));
     const familyIds = [account.id, ...(await listSiblingIds(db, account.id))];
 
     return this.actionRunner.runAction(account.section, async transaction => {
@@ -133,7 +141,7 @@ export class RecordedPaymentService {
         createdAt: clock.now(),
       });
 
-      const posting = { accountIds: [...shares.keys()], actorId, effectiveOn: paidOn, closedAt };
+      const posting = { accountIds: [...shares.keys()], actorId, effectiveOn: paidOn };
       const result = await this.ledgerService.postEntries(transaction, posting, ledger => {
         const share = shares.get(ledger.account.id);
         if (share) {
@@ -196,16 +204,5 @@ export class RecordedPaymentService {
       });
       return result;
     });
-  }
-
-  private getPaymentTime(paidOn: string): Date {
-    const { clock, config } = this.dependencies;
-    const today = getToday(this.dependencies);
-    if (paidOn > today) {
-      throw new ValidationError({
-        paidOn: { code: 'payment_date_in_future', message: `Date ${paidOn} is after ${today}` },
-      });
-    }
-    return paidOn === today ? clock.now() : getLocalInstant(paidOn, '12:00', config.TIME_ZONE);
   }
 }

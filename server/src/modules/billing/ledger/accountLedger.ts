@@ -37,7 +37,7 @@ export class AccountLedger {
 
   constructor(
     readonly account: AccountRecords,
-    requestedDate: string,
+    private readonly requestedDate: string,
   ) {
     this.effectiveOn = getLatestDate(requestedDate, [account.firstOpenDate ?? requestedDate]);
   }
@@ -79,6 +79,15 @@ export class AccountLedger {
           sumCents(this.listInvoiceAllocations(invoiceId));
   }
 
+  /** The requested date, or the later one of a stored payment or credit note that also pays the invoice. */
+  getSettlementDate(invoiceId: string): string {
+    const allocationsBySource = groupBy(this.listInvoiceAllocations(invoiceId), getSourceId);
+    const sourceDates = this.account.entries
+      .filter(entry => sumCents(allocationsBySource.get(getSourceId(entry)) ?? []) > 0n)
+      .map(entry => entry.effectiveOn);
+    return getLatestDate(this.requestedDate, sourceDates);
+  }
+
   /** Lists the money without an allocation, oldest first. */
   listCredit(): Funds[] {
     const entriesBySource = groupBy(
@@ -110,8 +119,11 @@ export class AccountLedger {
       .filter(({ cents }) => cents > 0n);
   }
 
-  addEntry(entry: NewEntry): void {
-    this.newEntries.push({ ...NO_RECORDS, ...entry, effectiveOn: this.effectiveOn });
+  /** The entry is dated no earlier than `reversedEntries`, which a closed month may have postponed. */
+  addEntry(entry: NewEntry, reversedEntries: Entry[] = []): void {
+    const reversedDates = reversedEntries.map(reversedEntry => reversedEntry.effectiveOn);
+    const effectiveOn = getLatestDate(this.effectiveOn, reversedDates);
+    this.newEntries.push({ ...NO_RECORDS, ...entry, effectiveOn });
   }
 
   /** Moves up to `maxCents` of `funds` to `target`, and returns the amount that it moved. */
@@ -151,18 +163,25 @@ export class AccountLedger {
    */
   private getAllocationDate(source: Source, invoiceId: string | null): string {
     const isOfSource = (row: Source): boolean => getSourceId(row) === getSourceId(source);
-    const corrections = this.listAllocations().filter(
-      row =>
-        row.cents < 0n &&
-        (isOfSource(row) || (row.purpose === 'invoice' && row.invoiceId === invoiceId)),
-    );
-    const earlierRows = [
-      ...this.listEntries('payment', 'credit_note').filter(isOfSource),
-      ...corrections,
-    ];
+    const sourceRows = [
+      ...this.listEntries('payment', 'credit_note'),
+      ...this.listAllocations().filter(({ cents }) => cents < 0n),
+    ].filter(isOfSource);
     return getLatestDate(this.effectiveOn, [
-      ...earlierRows.map(row => row.effectiveOn),
-      ...(invoiceId ? [this.getInvoice(invoiceId).issueDate] : []),
+      ...sourceRows.map(row => row.effectiveOn),
+      ...(invoiceId ? [this.getLastDebtIncreaseDate(invoiceId)] : []),
     ]);
+  }
+
+  /** A payment that was reversed on its own date never changed the debt, so each day is netted. */
+  private getLastDebtIncreaseDate(invoiceId: string): string {
+    const allocationsByDate = groupBy(
+      this.listInvoiceAllocations(invoiceId),
+      row => row.effectiveOn,
+    );
+    const reopeningDates = [...allocationsByDate]
+      .filter(([, allocations]) => sumCents(allocations) < 0n)
+      .map(([date]) => date);
+    return getLatestDate(this.getInvoice(invoiceId).issueDate, reopeningDates);
   }
 }

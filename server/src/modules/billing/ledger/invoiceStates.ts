@@ -1,10 +1,16 @@
 import { groupBy } from '../../../common/collections.js';
+import { getLocalDate, getLocalInstant } from '../../../common/dates.js';
 import { fromCents } from '../../../common/money.js';
 import { getSourceId, sumCents, type AccountLedger } from './accountLedger.js';
 import type { Allocation, InvoiceState, LedgerInvoice } from './ledger.types.js';
 
 /** The values for an invoice that the posting closes. */
-export type Closing = { closedAt: Date; voidReason?: string };
+type Closing = { now: Date; timeZone: string; voidReason?: string };
+
+/** The time of day of a backdated payment is unknown, so it is noon. */
+function getClosingTime(date: string, { now, timeZone }: Closing): Date {
+  return date === getLocalDate(now, timeZone) ? now : getLocalInstant(date, '12:00', timeZone);
+}
 
 function findLatestPaymentId(allocations: Allocation[]): string | null {
   const allocationsByPayment = groupBy(allocations, getSourceId);
@@ -37,15 +43,10 @@ function deriveInvoiceState(ledger: AccountLedger, id: string, closing: Closing)
     return openState;
   }
 
-  const closedAt = closing.closedAt.toISOString();
+  const closedAt = getClosingTime(ledger.getSettlementDate(id), closing).toISOString();
   return ledger.isVoid(id)
     ? { ...openState, status: 'void', closedAt, voidReason: closing.voidReason ?? null }
-    : {
-        ...openState,
-        status: 'paid',
-        closedAt: invoice.closedAt ?? closedAt,
-        paymentId: findLatestPaymentId(allocations),
-      };
+    : { ...openState, status: 'paid', closedAt, paymentId: findLatestPaymentId(allocations) };
 }
 
 /** Derives the state of each invoice that the ledger's new rows pay, reopen or void. */

@@ -51,7 +51,6 @@ export async function loadAccounts(
       array(
         select json_build_object(
           'id', invoices.id, 'amount', invoices.amount::text, 'issueDate', issue_date,
-          'closedAt', closed_at,
           'hasOpenCheckout', exists(
             select from checkout_items where invoice_id = invoices.id and payment_status = 'open'
           )

@@ -6,7 +6,7 @@ import type { AllocationPurpose } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { AccountLedger, sumCents } from './accountLedger.js';
 import { listAccountsWithCredit } from './balances.repository.js';
-import { listChangedInvoices, type Closing } from './invoiceStates.js';
+import { listChangedInvoices } from './invoiceStates.js';
 import {
   insertInvoiceEntries,
   loadAccounts,
@@ -16,11 +16,12 @@ import {
 import type { Allocation } from './ledger.types.js';
 import { applyAvailableFunds } from './postingRules.js';
 
-type Posting = Partial<Closing> & {
+type Posting = {
   accountIds: string[];
   actorId: string | null;
   /** Today by default. */
   effectiveOn?: string;
+  voidReason?: string;
 };
 
 export type PostingResult = {
@@ -53,7 +54,7 @@ export class LedgerService {
   /** Locks the accounts, calls `applyRules` with each one's ledger, applies their credit, and saves. */
   async postEntries(
     transaction: Transaction,
-    { accountIds, actorId, effectiveOn = getToday(this.dependencies), ...closing }: Posting,
+    { accountIds, actorId, effectiveOn = getToday(this.dependencies), voidReason }: Posting,
     applyRules: (ledger: AccountLedger) => void,
   ): Promise<PostingResult> {
     await lockAccounts(transaction, accountIds);
@@ -65,9 +66,8 @@ export class LedgerService {
     }
 
     const createdAt = this.dependencies.clock.now();
-    const invoiceStates = ledgers.flatMap(ledger =>
-      listChangedInvoices(ledger, { closedAt: createdAt, ...closing }),
-    );
+    const closing = { now: createdAt, timeZone: this.dependencies.config.TIME_ZONE, voidReason };
+    const invoiceStates = ledgers.flatMap(ledger => listChangedInvoices(ledger, closing));
     await savePosting(transaction, ledgers, invoiceStates, { actorId, createdAt });
     return {
       ledgers,

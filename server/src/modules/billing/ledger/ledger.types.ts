@@ -44,7 +44,8 @@ export type InvoiceState = {
   voidReason: string | null;
 };
 
-export type LedgerInvoice = Pick<InvoiceState, 'id' | 'closedAt'> & {
+export type LedgerInvoice = {
+  id: string;
   amount: string;
   issueDate: string;
   hasOpenCheckout: boolean;

@@ -91,9 +91,8 @@ export function postPayment(
 }
 
 export function postPaymentReversal(ledger: AccountLedger, paymentId: string): void {
-  const cents = -sumCents(
-    ledger.listEntries('payment').filter(entry => entry.paymentId === paymentId),
-  );
+  const entries = ledger.listEntries('payment').filter(entry => entry.paymentId === paymentId);
+  const cents = -sumCents(entries);
   const allocations = ledger
     .listAllocations()
     .filter(allocation => allocation.paymentId === paymentId);
@@ -104,7 +103,7 @@ export function postPaymentReversal(ledger: AccountLedger, paymentId: string): v
       `A refund on billing account ${ledger.account.id} depends on payment ${paymentId}`,
     );
   }
-  ledger.addEntry({ kind: 'payment_reversal', paymentId, cents });
+  ledger.addEntry({ kind: 'payment_reversal', paymentId, cents }, entries);
   ledger.undoAllocations(allocations);
 }
 

@@ -60,10 +60,9 @@ export function sumReceivedByMethod(
 }
 
 export async function sumTaxes(db: Database, period: ReportPeriod): Promise<MonthReport['taxes']> {
+  const sign = sql`case when kind = 'invoice' then 1 else -1 end`;
   const { rows } = await sql<MonthReport['taxes'][number]>`
-    select rate,
-      sum(sign(entries.amount)::integer * "netAmount") as net_amount,
-      sum(sign(entries.amount)::integer * "taxAmount") as tax_amount
+    select rate, sum(${sign} * "netAmount") as net_amount, sum(${sign} * "taxAmount") as tax_amount
     from account_entries as entries
     join invoices on invoices.id = entries.invoice_id
     left join credit_notes on credit_notes.id = credit_note_id,
