@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { lockAccounts } from '../../src/modules/billing/ledger/ledger.repository.js';
 import { generateEmail } from '../factories/users.js';
 import { linkMembership, listEmailedCodes } from '../support/memberships.js';
-import { db, factories, services } from '../support/testServer.js';
+import { db, factories, pool, services } from '../support/testServer.js';
+
+function waitUntilQueryBlocked() {
+  const lockWaitsSql = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return vi.waitUntil(async () => (await pool.query(lockWaitsSql)).rowCount, { timeout: 5000 });
+}
 
 describe('upsertAccounts', () => {
   function upsertAccounts(...overridesList) {
@@ -26,6 +32,20 @@ describe('upsertAccounts', () => {
     const accounts = await upsertAccounts({ externalId, name: 'Mia Weber', className: '6B' });
 
     expect(accounts).toMatchObject([{ id, name: 'Mia Weber', className: '6B' }]);
+  });
+
+  it('does not deadlock with a posting to the same accounts', async () => {
+    const [lowerId, higherId] = [randomUUID(), randomUUID()].toSorted();
+    await factories.createBillingAccount({ id: lowerId, externalId: 'ORDER-2' });
+    await factories.createBillingAccount({ id: higherId, externalId: 'ORDER-1' });
+    const posting = await db.startTransaction().execute();
+    await lockAccounts(posting, [lowerId]);
+
+    const upsert = upsertAccounts({ externalId: 'ORDER-1' }, { externalId: 'ORDER-2' });
+    await waitUntilQueryBlocked();
+    await lockAccounts(posting, [higherId]).finally(() => posting.commit().execute());
+
+    expect(await upsert).toHaveLength(2);
   });
 
   it('creates one class for names that differ in case', async () => {

@@ -126,7 +126,7 @@ export async function updateBillingAccount(
   await transaction.updateTable('billingAccounts').set(fields).where('id', '=', id).execute();
 }
 
-/** Rows are written in externalId order so that concurrent imports cannot deadlock. */
+/** To avoid deadlocks, stored rows are written in id order, as the ledger locks them, then new ones by externalId. */
 export async function upsertBillingAccounts(
   transaction: Transaction,
   section: Section,
@@ -138,7 +138,8 @@ export async function upsertBillingAccounts(
     from json_to_recordset(${JSON.stringify(drafts)})
       as draft ("externalId" text, name text, "className" text, "contactEmails" text[])
     left join classes on lower(classes.name) = lower(draft."className")
-    order by draft."externalId"
+    left join billing_accounts as stored on stored.section = ${section} and stored.external_id = draft."externalId"
+    order by stored.id, draft."externalId"
     on conflict (section, external_id) do update
     set name = excluded.name, contact_emails = excluded.contact_emails, class_id = excluded.class_id
   `.execute(transaction);
