@@ -165,6 +165,11 @@ FROM received_payments AS received
 JOIN users ON users.id = received.created_by
 WHERE payments.id = received.id;
 
+-- An open checkout can still succeed, and so can one that has ended without a success.
+UPDATE payments SET payer_name = users.display_name
+FROM users
+WHERE users.id = payments.created_by AND payments.method = 'online' AND payments.status <> 'succeeded';
+
 INSERT INTO refunds (id, billing_account_id, amount, method, created_by)
 SELECT refund_id, billing_account_id, amount, 'online', refunded_by FROM refunded_shares;
 
