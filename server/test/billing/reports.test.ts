@@ -51,6 +51,7 @@ describe('GET /billing/totals', () => {
 
     expect(await getTotals(manager)).toEqual({
       invoicedAmount: '63.63',
+      creditedAmount: '32.32',
       collectedAmount: '40.40',
       unpaidAmount: '6.06',
       unpaidCount: 2,

@@ -36,7 +36,8 @@ export function DebtsCard({ report, onDebtorsPress }: DebtsCardProps): React.JSX
           />
         </View>
       ))}
-      {toCents(creditAmount) > 0n && (
+      {/* Credit is negative while a refund counts and its payment has been reversed with an earlier date. */}
+      {toCents(creditAmount) !== 0n && (
         <ChangeRow label={t('monthEnd.credit')} amount={creditAmount} isDeducted />
       )}
       {toCents(refundDueAmount) > 0n && (

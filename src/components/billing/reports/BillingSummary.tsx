@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { BillingTotals } from '../../../types/billing';
-import { calculatePercent, formatAmount, toCents } from '../../../utils/money';
+import { describeCollectedShare } from '../../../utils/billing/collectedShare';
 import { joinDetails } from '../../../utils/text';
 import { Amount, AppText, Card, ProgressBar, SummaryCard } from '../../common';
 
@@ -25,33 +25,25 @@ export function BillingSummary({
   const { t } = useTranslation();
   const { currency } = useServerConfig();
   const { width } = useWindowDimensions();
-  const { collectedAmount, invoicedAmount } = totals;
-  const percent = calculatePercent(collectedAmount, invoicedAmount);
-
-  function getCaption(): string {
-    if (toCents(invoicedAmount) === 0n) {
-      return t('billing.nothingInvoiced');
-    }
-    const amount = formatAmount(invoicedAmount, currency);
-    // A month can also collect, or reverse, the payments of earlier invoices.
-    const isShare = percent >= 0 && percent <= 100;
-    return isShare
-      ? t('billing.collectedShare', { percent, amount })
-      : t('monthEnd.invoicedInPeriod', { amount });
-  }
+  const { percent, caption } = describeCollectedShare(totals, currency);
 
   return (
     <>
       <SummaryCard
         title={t('billing.collected')}
-        caption={getCaption()}
+        caption={caption}
         action={{ label: t('monthEnd.open'), onPress: onReportPress }}
       >
-        <Amount amount={collectedAmount} currency={currency} variant="display" color="onPrimary" />
+        <Amount
+          amount={totals.collectedAmount}
+          currency={currency}
+          variant="display"
+          color="onPrimary"
+        />
         <View style={styles.progress}>
           <ProgressBar
             label={t('billing.collected')}
-            percent={Math.max(0, Math.min(percent, 100))}
+            percent={percent}
             color="gold"
             trackColor="trackOnPrimary"
           />

@@ -46,6 +46,7 @@ export const billingTotalsSchema = z
     invoicedAmount: amountSchema.meta({
       description: 'The month report’s invoicedAmount',
     }),
+    creditedAmount: amountSchema.meta({ description: 'The month report’s creditedAmount' }),
     collectedAmount: amountSchema.meta({ description: 'The month report’s receivedAmount' }),
     unpaidAmount: amountSchema,
     unpaidCount: z.int(),

@@ -44,13 +44,14 @@ export class BillingReportService {
       const days = period.month
         ? getMonthDays(period.month)
         : { firstDate: '-infinity', lastDate: 'infinity' };
-      const { invoicedAmount, receivedAmount } = await sumMovements(transaction, {
+      const { invoicedAmount, creditedAmount, receivedAmount } = await sumMovements(transaction, {
         section: period.section,
         ...days,
       });
       return {
         ...openTotals,
         invoicedAmount,
+        creditedAmount,
         collectedAmount: receivedAmount,
         refundDueCount: await countRefundsDue(transaction, period.section),
       };
