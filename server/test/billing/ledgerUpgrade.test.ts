@@ -96,6 +96,16 @@ it.each([
   },
 );
 
+it("gives an open checkout its payer's name, for the receipt", async () => {
+  const { payerName } = await db
+    .selectFrom('payments')
+    .select('payerName')
+    .where('reference', '=', 'PAY-OPEN')
+    .executeTakeFirstOrThrow();
+
+  expect(payerName).toBe('Elena Novak');
+});
+
 it('keeps an open checkout', async () => {
   const items = await db
     .selectFrom('checkoutItems')
