@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/common';
@@ -10,7 +11,7 @@ import { CalendarProvider } from './src/providers/CalendarProvider';
 import { ErrorHandlingProvider } from './src/providers/ErrorHandlingProvider';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { QueueProvider } from './src/providers/QueueProvider';
-import { ServerConfigProvider } from './src/providers/ServerConfigProvider';
+import { ServerConfigProvider, type CachedConfig } from './src/providers/ServerConfigProvider';
 import { ThemeProvider } from './src/providers/ThemeProvider';
 import { useSessionStore } from './src/stores/sessionStore';
 
@@ -22,6 +23,7 @@ type AppProps = {
 export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | null {
   const isStarted = useAppStartup(platform, apiBaseUrl);
   const userId = useSessionStore(state => state.user?.id);
+  const latestConfigRef = useRef<CachedConfig>(null);
 
   if (!isStarted) {
     return null;
@@ -36,7 +38,7 @@ export function App({ platform, apiBaseUrl }: AppProps): React.JSX.Element | nul
               {/* The key gives each user a new cache, which an earlier user's late response cannot reach. */}
               <QueryProvider key={userId} userId={userId}>
                 <ErrorHandlingProvider>
-                  <ServerConfigProvider>
+                  <ServerConfigProvider latestConfigRef={latestConfigRef}>
                     <CalendarProvider>
                       <RootNavigator />
                     </CalendarProvider>
