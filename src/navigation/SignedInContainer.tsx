@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
 import type { StackParamList } from '../types/navigation';
+import { logUnhandledAction } from '../utils/navigation';
 import { UserBackgroundSync } from './BackgroundSync';
 import { NotificationHandler } from './NotificationHandler';
 import { PositionSharingHandler } from './PositionSharingHandler';
@@ -26,6 +27,7 @@ export function SignedInContainer({ children }: PropsWithChildren): React.JSX.El
       linking={linking}
       onReady={updateCurrentRoute}
       onStateChange={updateCurrentRoute}
+      onUnhandledAction={logUnhandledAction}
     >
       {children}
       {currentRoute && <NotificationHandler currentRoute={currentRoute} />}

@@ -6,6 +6,7 @@ import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { UnlockSignInScreen } from '../screens/auth/UnlockSignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { GuestHomeScreen } from '../screens/home/GuestHomeScreen';
+import { logUnhandledAction } from '../utils/navigation';
 import { GuestBackgroundSync } from './BackgroundSync';
 import { featureScreens } from './featureScreens';
 import { resolveSignedOutLink } from './guestLinks';
@@ -45,7 +46,12 @@ export function SignedOutNavigator(): React.JSX.Element {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+      onUnhandledAction={logUnhandledAction}
+    >
       <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
         {isGuest && (
           <>

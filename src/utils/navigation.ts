@@ -1,19 +1,28 @@
 import { StackActions, type NavigationAction } from '@react-navigation/native';
 import type { StackParamList } from '../types/navigation';
 
-// These follow an awaited action. If the user has left the screen meanwhile, goBack and replace
-// would apply to whichever screen is on top, so they do nothing then.
-
 type ScreenNavigation = {
-  isFocused: () => boolean;
-  goBack: () => void;
+  getState: () => { key: string } | undefined;
   dispatch: (action: NavigationAction) => void;
 };
 
-export function closeScreen(navigation: ScreenNavigation): void {
-  if (navigation.isFocused()) {
-    navigation.goBack();
+/**
+ * During an awaited save, the user can leave the screen or an alert can cover it. `target` applies
+ * `action` to the caller's own route, if that still exists, instead of the one on top.
+ */
+function dispatchToOwnRoute(navigation: ScreenNavigation, action: NavigationAction): void {
+  navigation.dispatch({ ...action, target: navigation.getState()?.key });
+}
+
+/** A container's `onUnhandledAction`. An action with a `target` is unhandled once its route has closed. */
+export function logUnhandledAction(action: NavigationAction): void {
+  if (__DEV__ && action.target === undefined) {
+    console.error(`No navigator handled the action ${JSON.stringify(action)}`);
   }
+}
+
+export function closeScreen(navigation: ScreenNavigation): void {
+  dispatchToOwnRoute(navigation, StackActions.pop());
 }
 
 export function replaceScreen<Name extends keyof StackParamList>(
@@ -21,7 +30,5 @@ export function replaceScreen<Name extends keyof StackParamList>(
   name: Name,
   params: StackParamList[Name],
 ): void {
-  if (navigation.isFocused()) {
-    navigation.dispatch(StackActions.replace(name, params));
-  }
+  dispatchToOwnRoute(navigation, StackActions.replace(name, params));
 }

@@ -5,6 +5,7 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
+import { replaceScreen } from '../../utils/navigation';
 
 export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): 
     <RoomDayGrid
       key={room.id}
       room={room}
-      onBooked={booking => navigation.replace('BookingResult', { bookingId: booking.id })}
+      onBooked={booking => replaceScreen(navigation, 'BookingResult', { bookingId: booking.id })}
     />
   );
 }

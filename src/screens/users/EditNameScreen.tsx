@@ -4,6 +4,7 @@ import { DisplayNameForm } from '../../components/users/DisplayNameForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useUpdateProfile } from '../../hooks/users/useUpdateProfile';
 import type { ScreenProps } from '../../types/navigation';
+import { closeScreen } from '../../utils/navigation';
 
 export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): React.J
       displayName={user.displayName ?? ''}
       submitLabel={t('common.save')}
       onSubmit={profile =>
-        updateProfile.mutateAsync(profile, { onSuccess: () => navigation.goBack() })
+        updateProfile.mutateAsync(profile, { onSuccess: () => closeScreen(navigation) })
       }
     />
   );
