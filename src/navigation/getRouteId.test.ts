@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { Children, Fragment } from 'react';
 import { featureScreens } from './featureScreens';
 import { getRouteId } from './getRouteId';
-import { LINK_CONFIG } from './linkConfig';
 
-const ROUTES_WITH_QUERY_PARAMS = ['News', 'PassCheck', 'PdfViewer'];
+// A route without a link declares its parameters only in StackParamList.
+const paramListSource = readFileSync(require.resolve('../types/navigation'), 'utf8');
 
 function listScreenProps(element) {
   return element.type === Fragment
@@ -12,7 +13,7 @@ function listScreenProps(element) {
 }
 
 const screensWithParams = listScreenProps(featureScreens).filter(
-  ({ name }) => ROUTES_WITH_QUERY_PARAMS.includes(name) || LINK_CONFIG.screens[name]?.includes(':'),
+  ({ name }) => !paramListSource.includes(` ${name}: undefined;`),
 );
 
 it.each(screensWithParams)('identifies the route $name by its parameters', ({ getId }) => {
