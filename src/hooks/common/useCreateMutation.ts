@@ -39,17 +39,22 @@ export function useCreateMutation<Item extends object, Fields extends object>(
   async function sendAttempt(fields: Fields): Promise<Item> {
     seriesRef.current ??= startSeries();
     const { clientId, unconfirmedFields } = seriesRef.current;
-    const { record, isReplay } = await createRecord({ ...fields, clientId }).catch(error => {
+
+    function recordFailure(error: unknown): never {
       if (!isClientError(error)) {
         unconfirmedFields.push(fields);
       }
       throw error;
-    });
+    }
 
+    const { record, isReplay } = await createRecord({ ...fields, clientId }).catch(recordFailure);
     const isUnchanged = unconfirmedFields.every(
       earlier => matchesFields(earlier, fields) && matchesFields(fields, earlier),
     );
-    const savedRecord = !isReplay || isUnchanged ? record : await correctIfUnedited(record, fields);
+    const savedRecord =
+      !isReplay || isUnchanged
+        ? record
+        : await correctIfUnedited(record, fields)?.catch(recordFailure);
     seriesRef.current = null;
     if (!savedRecord) {
       throw new AlreadySavedError(describeSaved(record));
