@@ -62,7 +62,8 @@ function useAnswerMutation<Answer>(
     // Answers are sent one after another, because each preview builds on the previous answer.
     scope: { id: importId },
     mutationFn: answer => postAnswer(importId, answer),
-    onSuccess: draft => queryClient.setQueryData(getImportQueryKey(importId), draft),
+    // importId is that of another file if the manager has chosen one during the request.
+    onSuccess: draft => queryClient.setQueryData(getImportQueryKey(draft.id), draft),
     onError(error) {
       showError?.(error);
       // The server may have stored the answer, and the preview must show what it would import.
