@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createDraft, listColumnQuestions } from '../support/imports.js';
+import { createDraft, listColumnQuestions, listErrors } from '../support/imports.js';
 import { factories } from '../support/testServer.js';
 
 const admin = await factories.createUser({ roles: ['admin'] });
 await factories.createBillingAccount({ externalId: 'S-1' });
 await factories.createBillingAccount({ externalId: '200' });
+await factories.createBillingAccount({ externalId: 'S-2', name: 'Leo Novak' });
 
 describe('a list of students', () => {
   function previewStudent(header, row) {
@@ -54,6 +55,21 @@ describe('a list of students', () => {
   ])('asks about %s', async (header, row, expected) => {
     expect(listColumnQuestions(await previewStudent(header, row))).toEqual(expected);
   });
+
+  it.each([
+    ["one student's contacts", ['row_filter D'], 'L-1,Jan'],
+    ['two students', [], 'L-2,Ida'],
+  ])('for a flag that differs between %s, asks %j', async (_name, expected, secondStudent) => {
+    const lines = [
+      'ID,Name,Parent email,Custody',
+      'L-1,Jan,rita@example.org,yes',
+      `${secondStudent},uwe@example.org,no`,
+    ];
+
+    const draft = await createDraft(admin, lines, { kind: 'accounts' });
+
+    expect(listColumnQuestions(draft)).toEqual(expected);
+  });
 });
 
 it('reads "Email" in a list of households without a question', async () => {
@@ -102,6 +118,16 @@ describe('a list of invoices', () => {
     ['Amount (USD)', '500', ['missing_column price', 'unread_amount D']],
   ])('asks about %s', async (header, row, expected) => {
     expect(listColumnQuestions(await previewInvoice(header, row))).toEqual(expected);
+  });
+
+  it.each([
+    ['Leo Novak', ['D2 name_mismatch']],
+    ['"NOVAK, Mia"', []],
+    ['Mimi Novak', []],
+  ])("returns for the name %s beside Mia Novak's ID the errors %j", async (name, expected) => {
+    const draft = await previewInvoice('Student name,Amount', `${name},500`);
+
+    expect(listErrors(draft)).toEqual(expected);
   });
 
   it('asks whether a total that each row of an invoice repeats is an amount per row', async () => {

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/collections.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import {
   createExactPattern,
@@ -25,6 +26,7 @@ const QUALIFIED_HEADER_PATTERN = new RegExp(`^${ACCOUNT_NOUN}`);
 const OTHER_NAME_PATTERN = new RegExp(
   `${PAYER}|teacher|tutor|mentor|user|middle|preferred|nick|school|house|street|address|city|town|country`,
 );
+const FLAG_PATTERN = /^(y(es)?|no?|true|false|x|0|1|ja|nein|oui|non)$/i;
 const FULL_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+(,? \p{Lu}[\p{L}'’-]+){1,3}$/u;
 
 /** "Account code" is not listed, because accounting programs use it for a ledger account. */
@@ -166,6 +168,18 @@ function isStudentEmail({ normalizedHeader }: ColumnProfile, readColumns: Accoun
   );
 }
 
+/** A flag that differs between the rows of one ID, such as "Custody", may say whom not to invite. */
+function isContactFlag({ texts, values }: ColumnProfile, readColumns: AccountMatch[]): boolean {
+  const idColumn = readColumns.find(({ field }) => field === 'externalId');
+  if (!idColumn || !values.every(value => FLAG_PATTERN.test(value))) {
+    return false;
+  }
+  const rows = texts.map((text, index) => ({ text, externalId: idColumn.texts[index] ?? '' }));
+  return [...groupBy(rows, row => row.externalId).values()].some(([firstRow, ...otherRows]) =>
+    otherRows.some(row => row.text !== firstRow.text),
+  );
+}
+
 export function createAccountLayout(
   section: BillingSection,
   currency: string,
@@ -189,6 +203,9 @@ export function createAccountLayout(
     },
     refineMatch,
     findUnreadRisk(column, readColumns) {
+      if (isContactFlag(column, readColumns)) {
+        return 'row_filter';
+      }
       const hasAddresses = column.values.some(value => /\S@\S/.test(value));
       return hasAddresses && !isStudentEmail(column, readColumns) ? 'unread_email' : undefined;
     },

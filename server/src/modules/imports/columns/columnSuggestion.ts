@@ -66,10 +66,10 @@ function findUnreadQuestion(
   layout: Layout,
 ): ColumnQuestion | undefined {
   const kind = layout.findUnreadRisk(column, readColumns);
-  if (kind) {
-    return { kind, columnLetters: [column.letter] };
+  if (kind === 'row_filter' || (!kind && isRowFilter(column, layout))) {
+    return createRowFilterQuestion(column);
   }
-  return isRowFilter(column, layout) ? createRowFilterQuestion(column) : undefined;
+  return kind && { kind, columnLetters: [column.letter] };
 }
 
 function suggestRowFilters(

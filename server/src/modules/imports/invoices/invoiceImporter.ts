@@ -7,6 +7,7 @@ import type { BillingAccount } from '../../memberships/billingAccounts/billingAc
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import { describeAccount, loadAccountIndex } from '../accounts/accountIndex.js';
 import type { DecisionList } from '../decisions.js';
+import { createNameKey } from '../formats/textKeys.js';
 import {
   mapInBatches,
   RECORDS_PER_STEP,
@@ -87,6 +88,7 @@ export class InvoiceImporter {
 
   async createPlan(context: ImportContext, file: FileInvoices): Promise<RecordPlan> {
     const accounts = await this.findAccounts(context, file.accountReferences);
+    const nameErrors = await this.listNameErrors(context, file.accountReferences, accounts);
     const batches = await this.checkInvoices(context, file.invoices, accounts);
     const invoices = sortByRow(batches.flat());
     const listInvoices = (outcome: Outcome): CheckedInvoice[] =>
@@ -114,7 +116,8 @@ export class InvoiceImporter {
       },
       errors: file.accountReferences
         .filter(({ externalId }) => !accounts.get(externalId) || unconfirmedIds.has(externalId))
-        .flatMap(toUnknownAccountErrors),
+        .flatMap(toUnknownAccountErrors)
+        .concat(nameErrors),
       steps: batches
         .map(batch => sortByRow(batch.filter(invoice => invoice.outcome === 'new')))
         .filter(drafts => drafts.length > 0)
@@ -139,6 +142,30 @@ export class InvoiceImporter {
         return [externalId, index.findById(externalId) ?? similarAccount];
       }),
     );
+  }
+
+  /** Another account's name beside an ID shows that one of them is wrong. A nickname does not. */
+  private async listNameErrors(
+    { db, section }: ImportContext,
+    references: AccountReference[],
+    accounts: Map<string, BillingAccount | undefined>,
+  ): Promise<RowError[]> {
+    const differingNames = references.flatMap(({ externalId, names }) => {
+      const account = accounts.get(externalId);
+      if (!account || names.length === 0) {
+        return [];
+      }
+      const accountNameKey = createNameKey(account.name);
+      return names.filter(({ nameKey }) => nameKey !== accountNameKey);
+    });
+    if (differingNames.length === 0) {
+      return [];
+    }
+    const allAccounts = await this.services.billingAccountService.listSectionAccounts(db, section);
+    const nameKeys = new Set(await mapInBatches(allAccounts, ({ name }) => createNameKey(name)));
+    return differingNames
+      .filter(({ nameKey }) => nameKeys.has(nameKey))
+      .map(({ rowNumber, cell }) => ({ rowNumber, cell, code: 'name_mismatch' }));
   }
 
   /** A batch holds all of a parent's invoices, so each parent gets one notification and one email. */

@@ -11,6 +11,7 @@ import {
 
 export type InvoiceField =
   | 'externalId'
+  | 'accountName'
   | 'title'
   | 'dueDate'
   | 'item'
@@ -34,6 +35,7 @@ const FIELD_RULES: FieldRule<InvoiceField>[] = [
       'student|pupil|child|tenant',
     ),
   },
+  { name: 'accountName', pattern: createExactPattern(`${ACCOUNT_NOUN}?(full)?name`) },
   {
     name: 'title',
     pattern: createExactPattern('(invoice)?title|invoicename|subject'),
@@ -157,6 +159,7 @@ function refineMatch(match: InvoiceMatch, matches: InvoiceMatch[]): InvoiceMatch
         other =>
           other !== match &&
           (other.field === 'externalId' ||
+            other.field === 'accountName' ||
             (!other.field && NAME_HEADER_PATTERN.test(other.normalizedHeader))),
       );
       return match.normalizedHeader === 'id' && hasOtherIdentifier ? weakMatch : match;

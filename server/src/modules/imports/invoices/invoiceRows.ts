@@ -1,7 +1,7 @@
 import { groupBy } from '../../../common/collections.js';
 import { MAX_AMOUNT, toCents } from '../../../common/money.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
-import { createSimilarityKey } from '../formats/textKeys.js';
+import { createNameKey, createSimilarityKey } from '../formats/textKeys.js';
 import type { RowError } from '../imports.schemas.js';
 import type { InvoiceCellSchemas, InvoiceReader } from './invoiceFormats.js';
 import {
@@ -18,12 +18,15 @@ export type FileInvoice = Pick<ItemRow, 'externalId' | 'title' | 'dueDate' | 'li
   amount: string;
 };
 
+type AccountName = Pick<RowError, 'rowNumber' | 'cell'> & { nameKey: string };
+
 /** One ID and all of its rows, including the invalid ones. */
 export type AccountReference = {
   externalId: string;
   idKey: string;
   rowNumbers: number[];
   cell: RowError['cell'];
+  names: AccountName[];
 };
 
 export type FileInvoices = { invoices: FileInvoice[]; accountReferences: AccountReference[] };
@@ -85,6 +88,16 @@ function buildInvoice(rows: InvoiceRows, reporter: NegativeTotalReporter): FileI
   return { rowNumber: reader.rowNumber, externalId, title, dueDate, lines, amount };
 }
 
+function listAccountNames(rows: ItemRow[]): AccountName[] {
+  return rows
+    .filter(({ reader }) => !reader.isEmpty('accountName'))
+    .map(({ reader }) => ({
+      rowNumber: reader.rowNumber,
+      cell: reader.describeCell('accountName'),
+      nameKey: createNameKey(reader.getText('accountName')),
+    }));
+}
+
 /** Rows with one ID, title and due date are the items of one invoice. */
 export function readInvoices(readers: InvoiceReader[], schemas: InvoiceCellSchemas): FileInvoices {
   const rows = readers.map(reader => readItemRow(reader, schemas)).filter(row => row.externalId);
@@ -100,6 +113,7 @@ export function readInvoices(readers: InvoiceReader[], schemas: InvoiceCellSchem
       idKey: createSimilarityKey(externalId),
       rowNumbers: group.map(row => row.reader.rowNumber),
       cell: group[0].reader.describeCell('externalId'),
+      names: listAccountNames(group),
     })),
   };
 }
