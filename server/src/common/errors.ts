@@ -84,7 +84,7 @@ const BUSY_RETRY_AFTER_SECONDS = 5;
 
 /** The request changed nothing, and can be repeated after the delay in `Retry-After`. */
 export class ServerBusyError extends HttpError {
-  constructor(message: string) {
-    super(503, 'server_busy', message, { retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS });
+  constructor(message: string, retryAfterSeconds: number = BUSY_RETRY_AFTER_SECONDS) {
+    super(503, 'server_busy', message, { retryAfterSeconds });
   }
 }

@@ -51,6 +51,14 @@ it.each([
   expect(response.status).toBe(status);
 });
 
+it('rejects a long poll at a shorter queue, and for longer', async () => {
+  onTestFinished(await overloadPool(QUEUE_LIMITS.maxLengthForPolls));
+
+  const response = await api.get('/push');
+
+  expect(response.body).toMatchObject({ code: 'server_busy', retryAfterSeconds: 20 });
+});
+
 it('reports congestion after queries have waited for a connection', async () => {
   await vi.waitUntil(() => !pool.isCongested(), { timeout: 5000 });
   const endOverload = await overloadPool(20);
