@@ -12,7 +12,7 @@ export type Refund = Schemas['Refund'];
 
 export type CreditNoteFields = Omit<RequestBody<'issueCreditNote'>, 'clientId'>;
 export type ExtensionFields = Omit<RequestBody<'extendDueDate'>, 'clientId'>;
-export type PaymentFields = Omit<RequestBody<'recordAccountPayment'>, 'clientId' | 'allocations'>;
+export type PaymentFields = Omit<RequestBody<'recordAccountPayment'>, 'clientId'>;
 export type RefundFields = Omit<RequestBody<'recordRefund'>, 'clientId'>;
 
 /** The values that one recorded payment passes on to the next. */
@@ -26,7 +26,9 @@ export type AllocationChoice = {
   typedAmounts: Record<string, string>;
 };
 
-export type PaymentFormValues = Required<PaymentFields> & { choice: AllocationChoice };
+export type PaymentFormValues = Required<Omit<PaymentFields, 'allocations'>> & {
+  choice: AllocationChoice;
+};
 
 export type PlannedAllocation = { invoice: OpenInvoice; amount: string };
 

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakePlatform } from '../fakes/platform';
 import { setUpApiProxy } from '../support/apiProxy';
 import { generateName, renderAsManager } from '../support/billing';
+import { setOnline } from '../support/device';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
@@ -71,8 +73,8 @@ describe('one invoice', () => {
   });
 
   describe('after a lost response', () => {
-    async function loseResponse() {
-      const { parent } = await renderPaymentForm({ apiBaseUrl: proxy.url });
+    async function loseResponse(platform = createFakePlatform()) {
+      const { parent } = await renderPaymentForm({ apiBaseUrl: proxy.url, platform });
       proxy.disconnectBeforeResponse(`/billing-accounts/${parent.billingAccountId}/record-payment`);
       await pressButton('Record €85.00');
       await screen.findByText(/^The connection dropped/);
@@ -87,6 +89,23 @@ describe('one invoice', () => {
 
       await screen.findByText('€85.00 was recorded.');
       expect(await listPayments(parent)).toHaveLength(1);
+    });
+
+    it('repeats the same allocations after the paid invoice has been refetched', async () => {
+      const platform = createFakePlatform();
+      const { billingAccountId } = await loseResponse(platform);
+      await setOnline(platform, proxy, false);
+      proxy.receivedRequests = [];
+      await setOnline(platform, proxy, true);
+      await waitFor(() =>
+        expect(proxy.receivedRequests).toContain(
+          `GET /billing-accounts/${billingAccountId}/receivables`,
+        ),
+      );
+
+      await pressButton('Record €85.00');
+
+      expect(await screen.findByText('€85.00 was recorded.')).toBeOnTheScreen();
     });
 
     it('names the saved payment after the amount is changed', async () => {

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecordPayment } from '../../../hooks/billing/collection/usePostings';
@@ -7,6 +8,7 @@ import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useConfirmation } from '../../../hooks/common/useConfirmation';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { PaymentDefaults, PaymentFormValues, Receivables } from '../../../types/collection';
+import { AlreadySavedError, isClientError } from '../../../utils/apiError';
 import { describeEarlyPaymentDate } from '../../../utils/billing/paymentDates';
 import {
   isSharedPayment,
@@ -33,7 +35,7 @@ type PaymentFormProps = {
 };
 
 export function PaymentForm({
-  receivables,
+  receivables: currentReceivables,
   firstInvoiceId,
   defaults,
 }: PaymentFormProps): React.JSX.Element {
@@ -42,6 +44,9 @@ export function PaymentForm({
   const calendar = useCalendar();
   const { currency, limits } = useServerConfig();
   const { confirmation, requestConfirmation } = useConfirmation<string>();
+  // Until an attempt's outcome is known, the current invoices may already include the payment.
+  const [submittedReceivables, setSubmittedReceivables] = useState<Receivables | null>(null);
+  const receivables = submittedReceivables ?? currentReceivables;
   const { section, account } = receivables;
   const form = useForm<PaymentFormValues>({
     defaultValues: {
@@ -58,8 +63,30 @@ export function PaymentForm({
   const target = { receivables, firstInvoiceId, choice };
   const plan = planPayment(amount, target, limits.paymentMaxInvoiceCount);
   const plannedInvoices = listPlannedInvoices(plan);
-  const recordPayment = useRecordPayment(account.id, plan.explicitAllocations);
+  const recordPayment = useRecordPayment(account.id);
   const isInSeries = defaults?.paidOn !== undefined;
+
+  async function savePayment(values: PaymentFormValues): Promise<void> {
+    setSubmittedReceivables(receivables);
+    try {
+      await recordPayment.mutateAsync({
+        method: values.method,
+        amount,
+        paidOn: values.paidOn,
+        payerName: values.payerName.trim() || undefined,
+        note: values.note.trim() || undefined,
+        allocations: plan.explicitAllocations.map(allocation => ({
+          invoiceId: allocation.invoice.id,
+          amount: allocation.amount,
+        })),
+      });
+    } catch (error) {
+      if (isClientError(error) || error instanceof AlreadySavedError) {
+        setSubmittedReceivables(null);
+      }
+      throw error;
+    }
+  }
 
   async function submitPayment(values: PaymentFormValues, opensNext: boolean): Promise<void> {
     const { method, paidOn } = values;
@@ -67,12 +94,7 @@ export function PaymentForm({
     if (dateWarning && !(await requestConfirmation(dateWarning))) {
       return;
     }
-    await recordPayment.mutateAsync({
-      ...values,
-      amount,
-      payerName: values.payerName.trim() || undefined,
-      note: values.note.trim() || undefined,
-    });
+    await savePayment(values);
     showToast(t('collection.payment.done', { amount: formatAmount(amount, currency) }));
     if (opensNext && navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo('RecordPayments', { section, method, paidOn }));

@@ -10,13 +10,11 @@ import {
   reverseRefund,
 } from '../../../services/billing/postingService';
 import type {
-  AllocationChoice,
   CreditNote,
   CreditNoteFields,
   DueDateExtension,
   ExtensionFields,
   PaymentFields,
-  PlannedAllocation,
   RecordedPayment,
   Refund,
   RefundFields,
@@ -29,37 +27,18 @@ import { useServerConfig } from '../../common/useServerConfig';
 import { useSaveMutation } from '../../common/useWriteMutations';
 import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
-type PaymentInput = PaymentFields & { choice: AllocationChoice };
-
 /** Its variable is the reason. */
 type Reversal = UseMutationResult<void, Error, string>;
 
-/**
- * Attempts are compared by the manager's `choice`, not by `allocations`: a payment whose response
- * was lost has changed the invoices, and so the allocations of the unchanged form.
- */
 export function useRecordPayment(
   accountId: string,
-  allocations: PlannedAllocation[],
-): UseMutationResult<RecordedPayment, Error, PaymentInput> {
+): UseMutationResult<RecordedPayment, Error, PaymentFields> {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency } = useServerConfig();
-  return useCreateMutation<RecordedPayment, PaymentInput>(
+  return useCreateMutation<RecordedPayment, PaymentFields>(
     INVOICE_RELATED_TOPICS,
-    ({ clientId, method, amount, paidOn, payerName, note }) =>
-      recordPayment(accountId, {
-        clientId,
-        method,
-        amount,
-        paidOn,
-        payerName,
-        note,
-        allocations: allocations.map(allocation => ({
-          invoiceId: allocation.invoice.id,
-          amount: allocation.amount,
-        })),
-      }),
+    body => recordPayment(accountId, body),
     {
       describeSaved: ({ amount, method, paidOn }) => ({
         summary: joinDetails(
