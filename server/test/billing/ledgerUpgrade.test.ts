@@ -12,7 +12,7 @@ import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
 
 const RELEASED_MIGRATION_COUNT = 19;
 const INVOICE_STATE_QUERY = `
-  select number, status, amount, payment_reference, closed_at,
+  select number, status, amount, due_date, payment_reference, closed_at,
     (select json_agg(events order by id) from invoice_events as events where invoice_id = invoices.id) as history
   from invoices order by number`;
 
@@ -50,7 +50,7 @@ afterAll(async () => {
   await dropDatabase(databaseUrl);
 });
 
-it("keeps every invoice's status, amount, reference and history", async () => {
+it("keeps every invoice's status, amount, due date, reference and history", async () => {
   expect((await pool.query(INVOICE_STATE_QUERY)).rows).toEqual(releasedInvoices);
 });
 
