@@ -35,7 +35,8 @@ test('tax rates', async ({ page }) => {
 
 test('billing address', async ({ page }) => {
   await signIn(page, 'admin@example.com');
-  await page.goto('/staff/office/accounts/new');
+  await page.goto('/staff/office/accounts');
+  await clickButton(page, 'Add company');
   await clickButton(page, 'Add billing address');
   await page.getByLabel('Billing address').fill('Accounts payable\n3 Mill Road\n10115 Berlin');
   await page.getByLabel('Tax ID').fill('DE123456789');
