@@ -36,7 +36,7 @@ test('tax rates', async ({ page }) => {
 test('billing address', async ({ page }) => {
   await signIn(page, 'admin@example.com');
   await page.goto('/staff/office/accounts');
-  await clickButton(page, 'Add company');
+  await clickButton(page, 'New company');
   await clickButton(page, 'Add billing address');
   await page.getByLabel('Billing address').fill('Accounts payable\n3 Mill Road\n10115 Berlin');
   await page.getByLabel('Tax ID').fill('DE123456789');
