@@ -48,7 +48,10 @@ const TENANCIES: Tenancy[] = [
   },
   {
     account: company,
-    lines: [defineLine('Rent, suite 207', '3200.00'), defineLine('Parking space', '90.00', 3)],
+    lines: [
+      { ...defineLine('Rent, suite 207', '3200.00'), taxRate: '19' },
+      { ...defineLine('Parking space', '90.00', 3), taxRate: '19' },
+    ],
     outcomes: [UNPAID, { paidBy: office }, TRANSFERRED, TRANSFERRED],
   },
   ...NEIGHBOURS,
