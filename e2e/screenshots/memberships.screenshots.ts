@@ -97,11 +97,18 @@ test('a conflicting edit of an account', async ({ page }) => {
   await clickButton(page, 'Edit student');
   await page.getByLabel('Email 1').fill('meera.sharma@example.org');
   // A colleague's save arrives just before this one.
-  await page.route('**/billing-accounts/*', async route => {
-    const postData = { ...route.request().postDataJSON(), contactEmails: ['raj.sharma@example.org'] };
-    await route.fetch({ postData });
-    await route.continue();
-  }, { times: 1 });
+  await page.route(
+    '**/billing-accounts/*',
+    async route => {
+      const postData = {
+        ...route.request().postDataJSON(),
+        contactEmails: ['raj.sharma@example.org'],
+      };
+      await route.fetch({ postData });
+      await route.continue();
+    },
+    { times: 1 },
+  );
 
   await clickButton(page, 'Save');
   await saveScreenshot(page, 'account-conflict', 'Changed while you were editing');

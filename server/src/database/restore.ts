@@ -25,11 +25,9 @@ async function advanceCounters(
     .insertInto(table)
     .values(sections.map(section => ({ section, year, lastNumber: skippedNumberCount })))
     .onConflict(conflict =>
-      conflict
-        .columns(['section', 'year'])
-        .doUpdateSet({
-          lastNumber: sql`${sql.ref(`${table}.lastNumber`)} + ${skippedNumberCount}`,
-        }),
+      conflict.columns(['section', 'year']).doUpdateSet({
+        lastNumber: sql`${sql.ref(`${table}.lastNumber`)} + ${skippedNumberCount}`,
+      }),
     )
     .execute();
 }

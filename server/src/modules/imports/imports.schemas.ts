@@ -42,13 +42,10 @@ const formatQuestionSchema = z
       z.object({
         format: formatSchema,
         exampleValue: z.string().nullable().meta({ description: 'An ISO date or an amount' }),
-        exactValue: z
-          .string()
-          .optional()
-          .meta({
-            description:
-              'Given when the value has a fraction of a cent, as a quantity or a unit price can',
-          }),
+        exactValue: z.string().optional().meta({
+          description:
+            'Given when the value has a fraction of a cent, as a quantity or a unit price can',
+        }),
       }),
     ),
     answer: formatSchema.optional(),

@@ -156,12 +156,9 @@ export const accountEntrySchema = z
     creditNoteNumber: z.string().nullable(),
     refundId: idSchema.nullable(),
     method: z.enum(methodSchema.options).nullable(),
-    note: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'A note or a reason. Only managers see that of a payment for several accounts',
-      }),
+    note: z.string().nullable().meta({
+      description: 'A note or a reason. Only managers see that of a payment for several accounts',
+    }),
     isReversed: z.boolean().meta({ description: 'A later entry reverses this payment or refund' }),
   })
   .meta({ id: 'AccountEntry' });
