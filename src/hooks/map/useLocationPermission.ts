@@ -16,6 +16,7 @@ export function useLocationPermission(): LocationPermission | undefined {
   return useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => geolocation.getPermission(),
+    refetchOnWindowFocus: true,
     meta: { isPersisted: false },
   }).data;
 }

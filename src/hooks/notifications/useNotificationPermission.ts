@@ -17,6 +17,7 @@ export function useNotificationPermission(): PermissionStatus | undefined {
   return useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => getPermissionStatus(localNotifications),
+    refetchOnWindowFocus: true,
     meta: { isPersisted: false },
   }).data;
 }
