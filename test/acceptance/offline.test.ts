@@ -84,6 +84,8 @@ it('shows a skeleton while the response is slow', async () => {
 it('loads the list on retry after a server error', async () => {
   const { parent } = await callFactory('createParentWithInvoice');
   proxy.respondOnce('/invoices', 500, { status: 500, code: 'internal_error' });
+  // Home's response would start the prefetch, which also reloads this list.
+  void proxy.holdRequest('/home');
   await renderApp({ user: parent, apiBaseUrl: proxy.url, initialUrl: 'quadra://invoices' });
 
   await pressButton('Try again');

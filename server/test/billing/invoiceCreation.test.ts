@@ -51,7 +51,7 @@ it('cannot store an amount that differs from its lines', async () => {
 
   const update = db
     .updateTable('invoices')
-    .set({ amount: '1.00' })
+    .set({ amount: '1.00', amountDue: '1.00' })
     .where('id', '=', invoice.id)
     .execute();
 

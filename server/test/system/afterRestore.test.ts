@@ -12,7 +12,7 @@ function runAfterRestore(...commandArguments) {
   });
 }
 
-function reserveNumbers(section, count = 1) {
+function reserveInvoiceNumbers(section, count = 1) {
   return reserveNumbers(db, 'invoiceCounters', {
     section,
     year: new Date().getUTCFullYear(),
@@ -37,17 +37,17 @@ it('deletes the sign-in codes of the backup', async () => {
 });
 
 it('skips 100,000 invoice numbers', async () => {
-  await reserveNumbers('school', 142);
+  await reserveInvoiceNumbers('school', 142);
 
   await runAfterRestore();
 
-  expect(await reserveNumbers('school')).toBe(100_143);
+  expect(await reserveInvoiceNumbers('school')).toBe(100_143);
 });
 
 it('skips invoice numbers in a section that had issued none this year', async () => {
   await runAfterRestore('500');
 
-  expect(await reserveNumbers('office')).toBe(501);
+  expect(await reserveInvoiceNumbers('office')).toBe(501);
 });
 
 it('skips request numbers', async () => {
