@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.js';
-import type { InvoiceRow } from './invoices.repository.js';
+import type { ListedInvoiceRow } from './invoices.repository.js';
 import type { InvoiceCursor, ListInvoicesQuery } from './invoices.schemas.js';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -22,7 +22,7 @@ type InvoicePageFilter = {
 export async function listInvoicePage(
   db: Database,
   { billingAccountIds, status, today, cursor, limit }: InvoicePageFilter,
-): Promise<InvoiceRow[]> {
+): Promise<ListedInvoiceRow[]> {
   const includesOpen = status !== 'paid' && cursor?.group !== 'closed';
   const includesClosed = status === undefined || status === 'paid';
   const includesVoid = status === undefined;
@@ -34,8 +34,10 @@ export async function listInvoicePage(
   const accountIds = sql`(select ${billingAccountIds}::uuid[])::uuid[]`;
   const rowLimit = sql`(select ${limit}::integer)`;
 
-  const { rows } = await sql<InvoiceRow>`
-    select page.*, billing_accounts.name as billing_account_name,
+  const { rows } = await sql<ListedInvoiceRow>`
+    select page.id, billing_account_id, page.section, number, title, lines, taxes, amount, amount_due,
+      credited_amount, currency, issue_date, due_date, status, closed_at, payment_reference, void_reason,
+      billing_accounts.name as billing_account_name,
       (select name from classes where id = billing_accounts.class_id) as class_name
     from billing_accounts, lateral (
       (

@@ -1,7 +1,7 @@
 import { findAccountMembership, type AuthenticatedUser } from '../../../common/access.js';
 import { createPage, type Page } from '../../../common/pagination.js';
 import type { OpenPayment } from '../payments/payments.repository.js';
-import type { InvoiceRow, InvoiceSummary } from './invoices.repository.js';
+import type { InvoiceSummary, ListedInvoiceRow } from './invoices.repository.js';
 import type { Invoice, InvoiceCursor, InvoiceDetail } from './invoices.schemas.js';
 
 /** `today` is the current date in the configured time zone. */
@@ -9,7 +9,7 @@ export function getInvoiceStatus(row: InvoiceSummary, today: string): Invoice['s
   return row.status === 'unpaid' && row.dueDate < today ? 'overdue' : row.status;
 }
 
-export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: string): Invoice {
+export function toInvoice(row: ListedInvoiceRow, user: AuthenticatedUser, today: string): Invoice {
   return {
     id: row.id,
     membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
@@ -34,7 +34,7 @@ export function toInvoice(row: InvoiceRow, user: AuthenticatedUser, today: strin
   };
 }
 
-function toInvoiceCursor({ id, dueDate, closedAt }: InvoiceRow): InvoiceCursor {
+function toInvoiceCursor({ id, dueDate, closedAt }: ListedInvoiceRow): InvoiceCursor {
   return closedAt
     ? { group: 'closed', closedAt: closedAt.toISOString(), id }
     : { group: 'open', dueDate, id };
@@ -42,7 +42,7 @@ function toInvoiceCursor({ id, dueDate, closedAt }: InvoiceRow): InvoiceCursor {
 
 /** `rows` is the result of a query for `limit + 1` rows. */
 export function toInvoicePage(
-  rows: InvoiceRow[],
+  rows: ListedInvoiceRow[],
   limit: number,
   user: AuthenticatedUser,
   today: string,

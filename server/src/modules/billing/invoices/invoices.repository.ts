@@ -34,6 +34,9 @@ export type InvoiceSummary = Pick<
   'id' | 'section' | 'billingAccountName' | (typeof SUMMARY_COLUMNS)[number]
 >;
 
+export type ListedInvoiceRow = InvoiceSummary &
+  Pick<InvoiceRow, 'className' | 'lines' | 'taxes' | 'creditedAmount' | 'issueDate'>;
+
 export function selectInvoices(
   db: Database,
 ): SelectQueryBuilder<DB, 'invoices' | 'billingAccounts', InvoiceRow> {

@@ -48,7 +48,7 @@ export async function loadAccounts(
     select id, section,
       (select (max(month) + interval '1 month')::date from closed_months where section = accounts.section)
         as first_open_date,
-      array(
+      to_json(array(
         select json_build_object(
           'id', invoices.id, 'amount', invoices.amount::text, 'issueDate', issue_date,
           'hasOpenCheckout', exists(
@@ -57,22 +57,22 @@ export async function loadAccounts(
         )
         from invoices where billing_account_id = accounts.id
         order by due_date, issue_date, length(number), number
-      ) as invoices,
-      array(
+      )) as invoices,
+      to_json(array(
         select json_build_object(
           'kind', kind, 'amount', amount::text, 'effectiveOn', effective_on, 'invoiceId', invoice_id,
           'paymentId', payment_id, 'creditNoteId', credit_note_id, 'refundId', refund_id
         )
         from account_entries where billing_account_id = accounts.id order by id
-      ) as entries,
-      array(
+      )) as entries,
+      to_json(array(
         select json_build_object(
           'purpose', purpose, 'amount', amount::text, 'effectiveOn', effective_on, 'invoiceId', invoice_id,
           'paymentId', payment_id, 'creditNoteId', credit_note_id, 'refundId', refund_id,
           'isAppliedAtIssue', is_applied_at_issue
         )
         from allocations where billing_account_id = accounts.id order by id
-      ) as allocations
+      )) as allocations
     from billing_accounts as accounts
     where id = ${matchAny(accountIds)}
   `.execute(transaction);
