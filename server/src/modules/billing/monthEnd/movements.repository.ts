@@ -68,7 +68,7 @@ export async function sumTaxes(db: Database, period: ReportPeriod): Promise<Mont
     left join credit_notes on credit_notes.id = credit_note_id,
       jsonb_to_recordset(case when kind = 'credit_note' then credit_notes.taxes else invoices.taxes end)
         as tax (rate text, "netAmount" numeric, "taxAmount" numeric)
-    where ${matchPeriod(period)}
+    where ${matchPeriod(period)} and invoices.taxes is not null
     group by rate
     order by rate::numeric desc
   `.execute(db);
