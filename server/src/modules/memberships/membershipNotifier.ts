@@ -135,11 +135,15 @@ export class MembershipNotifier {
     return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
   }
 
-  /** Call it with the students or classes that have another class or mentor, and so other chats. */
-  async publishClassChange(transaction: Transaction, records: { id: string }[]): Promise<void> {
-    if (records.length > 0) {
+  /** Call it with the class that each student or mentor has left. Null stands for no class. */
+  async publishClassChange(
+    transaction: Transaction,
+    formerClassIds: (string | null)[],
+  ): Promise<void> {
+    if (formerClassIds.length > 0) {
       const { notificationService, pushService } = this.services;
-      await notificationService.deleteFormerClassNotifications(transaction);
+      const classIds = formerClassIds.filter(classId => classId !== null);
+      await notificationService.deleteFormerClassNotifications(transaction, classIds);
       await pushService.broadcastChange(transaction, {
         audience: 'section:school',
         topic: 'threads',

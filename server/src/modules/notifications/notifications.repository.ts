@@ -188,13 +188,14 @@ export async function deleteByScope(
 }
 
 /** Returns the user id of each deleted notification. */
-export async function deleteFormerClassRows(transaction: Transaction): Promise<string[]> {
+export async function deleteFormerClassRows(
+  transaction: Transaction,
+  classIds: string[],
+): Promise<string[]> {
   const { rows } = await sql<{ userId: string }>`
     delete from notifications
-    where category = 'messages' and ref_id in (select id from threads where kind = 'class')
-      and not exists (
-        select from thread_participants where thread_id = ref_id and user_id = notifications.user_id
-      )
+    where category = 'messages' and ref_id = any(array(select id from threads where class_id = any(${classIds})))
+      and user_id <> all(array(select user_id from thread_participants where thread_id = ref_id))
     returning user_id
   `.execute(transaction);
   return rows.map(row => row.userId);

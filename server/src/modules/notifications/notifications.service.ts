@@ -93,10 +93,13 @@ export class NotificationService {
   }
 
   /** Deletes the notifications that quote the thread of a class which their user has left. */
-  async deleteFormerClassNotifications(transaction: Transaction): Promise<void> {
+  async deleteFormerClassNotifications(
+    transaction: Transaction,
+    classIds: string[],
+  ): Promise<void> {
     await this.publishRecordChange(
       transaction,
-      await deleteFormerClassRows(transaction),
+      await deleteFormerClassRows(transaction, classIds),
       'threads',
     );
   }

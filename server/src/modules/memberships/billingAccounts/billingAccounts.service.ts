@@ -244,7 +244,10 @@ export class BillingAccountService {
   ): Promise<void> {
     const movedStudents = listChangedAccounts(previousAccounts, accounts, ['classId']);
     const renamedAccounts = listChangedAccounts(previousAccounts, accounts, ['name', 'classId']);
-    await this.notifier.publishClassChange(transaction, movedStudents);
+    await this.notifier.publishClassChange(
+      transaction,
+      movedStudents.map(({ classId }) => classId),
+    );
     await this.notifier.publishNameChange(transaction, section, renamedAccounts);
     await this.notifier.publishDirectoryChange(transaction, section);
   }

@@ -144,7 +144,7 @@ export class ClassService {
       }
       await mapClassViolation(updateClassRow(transaction, classId, fields), fields.name);
       if (hasNewMentor) {
-        await this.notifier.publishClassChange(transaction, [schoolClass]);
+        await this.notifier.publishClassChange(transaction, [classId]);
       }
       await this.notifier.publishMentorChange(transaction, [schoolClass.mentorId, fields.mentorId]);
       await this.notifier.publishDirectoryChange(transaction, 'school');

@@ -105,7 +105,10 @@ export class MembershipStatusService {
 
   private async removeFromClasses(transaction: Transaction, mentorId: string): Promise<void> {
     const classes = await clearClassMentor(transaction, mentorId);
-    await this.notifier.publishClassChange(transaction, classes);
+    await this.notifier.publishClassChange(
+      transaction,
+      classes.map(({ id }) => id),
+    );
   }
 
   private async markRevoked(
