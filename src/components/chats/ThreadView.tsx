@@ -7,8 +7,8 @@ import { useMessageHistory } from '../../hooks/chats/useMessageHistory';
 import { useSuppressThreadAlerts } from '../../hooks/chats/useSuppressThreadAlerts';
 import { useThread } from '../../hooks/chats/useThread';
 import { useThreadQueue } from '../../hooks/chats/useThreadQueue';
+import { useHasLostAccess } from '../../hooks/common/useHasLostAccess';
 import type { MessageContent, ThreadAddress } from '../../types/chats';
-import { isAccessError } from '../../utils/apiError';
 import { listThreadMessages, type ThreadMessage } from '../../utils/chats/messages';
 import { Banner, ScreenFallback, ScreenLayout } from '../common';
 import { DraftComposer } from './DraftComposer';
@@ -33,7 +33,7 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
 
   // The screen shows the state of the thread's query first, and then that of its messages.
   const query = thread ? history.latestQuery : threadQuery;
-  const hasLostAccess = isAccessError(query.error);
+  const hasLostAccess = useHasLostAccess(query);
   const isReadOnly = hasLostAccess || thread?.canSend === false;
   // A mentor who was replaced before the first message has no thread, so the target returns 404.
   const isFormerMentor = thread
