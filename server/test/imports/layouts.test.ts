@@ -61,7 +61,7 @@ describe('a list of students', () => {
     ['two students', [], 'L-2,Ida'],
   ])('for a flag that differs between %s, asks %j', async (_name, expected, secondStudent) => {
     const lines = [
-      'ID,Name,Parent email,Custody',
+      'ID,Name,Parent email,Approved',
       'L-1,Jan,rita@example.org,yes',
       `${secondStudent},uwe@example.org,no`,
     ];
@@ -70,6 +70,17 @@ describe('a list of students', () => {
 
     expect(listColumnQuestions(draft)).toEqual(expected);
   });
+
+  it.each(['Custody', 'Parental responsibility', 'Do not contact', 'Sorgerecht'])(
+    'asks about "%s" on the only row of a student',
+    async header => {
+      const lines = [`ID,Name,Parent email,${header}`, 'L-1,Jan,rita@example.org,no'];
+
+      const draft = await createDraft(admin, lines, { kind: 'accounts' });
+
+      expect(listColumnQuestions(draft)).toEqual(['row_filter D']);
+    },
+  );
 });
 
 it('reads "Email" in a list of households without a question', async () => {

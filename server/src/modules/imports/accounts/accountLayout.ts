@@ -27,6 +27,7 @@ const OTHER_NAME_PATTERN = new RegExp(
   `${PAYER}|teacher|tutor|mentor|user|middle|preferred|nick|school|house|street|address|city|town|country`,
 );
 const FLAG_PATTERN = /^(y(es)?|no?|true|false|x|0|1|ja|nein|oui|non)$/i;
+const CONTACT_RIGHT_PATTERN = /custod|parentalresp|courtorder|donotcontact|sorgerecht|sorgeberecht/;
 const FULL_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+(,? \p{Lu}[\p{L}'’-]+){1,3}$/u;
 
 /** "Account code" is not listed, because accounting programs use it for a ledger account. */
@@ -168,8 +169,12 @@ function isStudentEmail({ normalizedHeader }: ColumnProfile, readColumns: Accoun
   );
 }
 
-/** A flag that differs between the rows of one ID, such as "Custody", may say whom not to invite. */
-function isContactFlag({ texts, values }: ColumnProfile, readColumns: AccountMatch[]): boolean {
+/** A column such as "Custody", or any flag that differs between one ID's rows, may say whom not to invite. */
+function isContactFlag(column: ColumnProfile, readColumns: AccountMatch[]): boolean {
+  const { normalizedHeader, texts, values } = column;
+  if (values.length > 0 && CONTACT_RIGHT_PATTERN.test(normalizedHeader)) {
+    return true;
+  }
   const idColumn = readColumns.find(({ field }) => field === 'externalId');
   if (!idColumn || !values.every(value => FLAG_PATTERN.test(value))) {
     return false;
