@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { returnToForeground } from '../support/device';
 import { waitUntilPushRegistered } from '../support/push';
@@ -137,7 +137,7 @@ describe('after a lost response and a change to Announcement', () => {
 
     await pressButton('Publish and notify');
 
-    expect(await screen.findAllByRole('button', { name: title })).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByRole('button', { name: title })).toHaveLength(2));
   });
 });
 

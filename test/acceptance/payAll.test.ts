@@ -33,7 +33,7 @@ it('pays only the selected invoices, across children', async () => {
   await pressButton('Pay €1,335.50');
   await platform.links.emit(await confirmCheckout(platform));
 
-  expect(await screen.findAllByText(/^(Mia|Leo) · paid /)).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText(/^(Mia|Leo) · paid /)).toHaveLength(2));
 });
 
 it('returns to the list when the return link starts the app', async () => {
