@@ -1,5 +1,3 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -23,8 +21,8 @@ import {
   ScreenLayout,
   SearchBox,
   UnavailableScreen,
-  type MenuItem,
 } from '../../../components/common';
+import { BILLING_TOOLS } from '../../../config/billingTools';
 import { useCurrentUser } from '../../../hooks/auth/useCurrentUser';
 import { useRefreshInvoices } from '../../../hooks/billing/invoices/useRefreshInvoices';
 import {
@@ -72,20 +70,13 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
     ),
   }));
 
-  const otherActions: MenuItem[] = [
-    {
-      icon: Banknote,
-      title: t('monthEnd.recordPayments'),
-      onPress: () => navigation.navigate('RecordPayments', { section }),
-    },
-  ];
-  if (user?.roles.includes('admin')) {
-    otherActions.push({
-      icon: Landmark,
-      title: t('issuers.title'),
-      onPress: () => navigation.navigate('Issuer', { section }),
-    });
-  }
+  const otherActions = BILLING_TOOLS.filter(
+    ({ isAvailable }) => user && (isAvailable?.(user, section) ?? true),
+  ).map(tool => ({
+    icon: tool.icon,
+    title: t(tool.titleKey),
+    onPress: () => navigation.navigate(tool.route, { section }),
+  }));
 
   function renderSummary(): ReactNode {
     if (totals) {

@@ -1,0 +1,26 @@
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { User } from '../types/api';
+import type { BillingSection } from '../types/billing';
+
+type BillingTool = {
+  /** A route whose only required parameter is `section`. */
+  route: 'RecordPayments' | 'Issuer';
+  icon: LucideIcon;
+  titleKey: ParseKeys;
+  /** Undefined for a tool that every manager has, in every section. */
+  isAvailable?: (user: User, section: BillingSection) => boolean;
+};
+
+/** The rows of Billing's options sheet, the most used first. */
+export const BILLING_TOOLS: BillingTool[] = [
+  { route: 'RecordPayments', icon: Banknote, titleKey: 'monthEnd.recordPayments' },
+  {
+    route: 'Issuer',
+    icon: Landmark,
+    titleKey: 'issuers.title',
+    isAvailable: user => user.roles.includes('admin'),
+  },
+];
