@@ -1,6 +1,6 @@
 import type { BillingSection } from '../../../common/schemas.js';
 
-const NUMBER_PREFIXES: Record<BillingSection, string> = {
+export const NUMBER_PREFIXES: Record<BillingSection, string> = {
   school: 'SCH',
   apartment: 'APT',
   office: 'OFF',

@@ -1,0 +1,88 @@
+import { billingSectionSchema, type BillingSection } from '../../../common/schemas.js';
+import { formatInvoiceNumber, NUMBER_PREFIXES } from '../invoices/invoiceNumbers.js';
+
+export type ReferenceTarget =
+  | { kind: 'invoice'; section: BillingSection; invoiceNumber: string }
+  | { kind: 'account'; accountNumber: number };
+
+const ACCOUNT_PREFIX = 'ACC';
+const SEPARATOR_PATTERN = /[\s-]+/g;
+const CANDIDATE_PATTERN = /R[\s-]*F(?:[\s-]*\d){2}(?:[\s-]*[A-Z]){3}(?:[\s-]*\d){8,18}/g;
+// An account number and a zero-padded sequence number have a fixed length, so these omit later digits.
+const ACCOUNT_PATTERN = new RegExp(`^RF\\d{2}${ACCOUNT_PREFIX}(\\d{8})`);
+const INVOICE_PATTERN = /^RF\d{2}([A-Z]{3})(\d{4})(0\d{3}|[1-9]\d{3,})/;
+
+/** Computes the ISO 7064 MOD 97-10 remainder, with the letters A to Z as 10 to 35. */
+function computeRemainder(text: string): number {
+  const digits = text.replace(/[A-Z]/g, letter => String(parseInt(letter, 36)));
+  return Number(BigInt(digits) % 97n);
+}
+
+/** Returns the ISO 11649 creditor reference of `subject`, in its electronic form. */
+export function createReference(subject: string): string {
+  const checkDigits = String(98 - computeRemainder(`${subject}RF00`)).padStart(2, '0');
+  return `RF${checkDigits}${subject}`;
+}
+
+export function createInvoiceReference(invoiceNumber: string): string {
+  return createReference(invoiceNumber.replaceAll('-', ''));
+}
+
+export function createAccountReference(accountNumber: number): string {
+  return createReference(`${ACCOUNT_PREFIX}${accountNumber}`);
+}
+
+/** Returns the printed form, in groups of four characters. */
+export function formatReference(reference: string): string {
+  return reference.replace(/.{4}(?!$)/g, '$& ');
+}
+
+/** Ignores case, white space and hyphens. */
+export function isValidReference(text: string): boolean {
+  const reference = text.toUpperCase().replace(SEPARATOR_PATTERN, '');
+  return (
+    /^RF\d{2}[A-Z\d]{1,21}$/.test(reference) && createReference(reference.slice(4)) === reference
+  );
+}
+
+function parseReference(text: string): ReferenceTarget | undefined {
+  const [accountReference, accountNumber] = ACCOUNT_PATTERN.exec(text) ?? [];
+  if (accountReference && isValidReference(accountReference)) {
+    return { kind: 'account', accountNumber: Number(accountNumber) };
+  }
+
+  const [invoiceReference, prefix, year, sequenceNumber] = INVOICE_PATTERN.exec(text) ?? [];
+  const section = billingSectionSchema.options.find(option => NUMBER_PREFIXES[option] === prefix);
+  if (invoiceReference && section && isValidReference(invoiceReference)) {
+    const invoiceNumber = formatInvoiceNumber(section, Number(year), Number(sequenceNumber));
+    return { kind: 'invoice', section, invoiceNumber };
+  }
+  return undefined;
+}
+
+/**
+ * `candidate` can end in unrelated numbers, such as a date. It is cut only at separators: one in 97
+ * prefixes of a mistyped number has valid check digits, and names another invoice.
+ */
+function parseCandidate(candidate: string): ReferenceTarget | undefined {
+  const groups = candidate.split(SEPARATOR_PATTERN);
+  return groups
+    .map((_, index) => parseReference(groups.slice(0, index + 1).join('')))
+    .find(target => target !== undefined);
+}
+
+/**
+ * Lists the targets of the valid references in a transfer's text, each once and in the text's order.
+ * Ignores case, white space and hyphens. A target need not exist.
+ */
+export function findReferences(text: string): ReferenceTarget[] {
+  const candidates = text.toUpperCase().match(CANDIDATE_PATTERN) ?? [];
+  const targets = candidates.flatMap(candidate => parseCandidate(candidate) ?? []);
+  const targetsByNumber = new Map(
+    targets.map(target => [
+      target.kind === 'invoice' ? target.invoiceNumber : target.accountNumber,
+      target,
+    ]),
+  );
+  return [...targetsByNumber.values()];
+}
