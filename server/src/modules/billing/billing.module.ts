@@ -5,6 +5,7 @@ import type { NotificationServices } from '../notifications/notifications.module
 import type { UserServices } from '../users/users.module.js';
 import { CreditNoteService } from './accounts/creditNotes.service.js';
 import { ManagerActionRunner } from './accounts/managerActions.js';
+import { PaymentRecorder } from './accounts/paymentRecorder.js';
 import { createPostingsRouter } from './accounts/postings.routes.js';
 import { createReceivablesRouter } from './accounts/receivables.routes.js';
 import { ReceivableService } from './accounts/receivables.service.js';
@@ -61,10 +62,12 @@ export function createBillingModule(
     paymentReviewService,
   );
   const actionRunner = new ManagerActionRunner(dependencies, checkoutService);
+  const paymentRecorder = new PaymentRecorder(dependencies, ledgerService, notifier);
   const recordedPaymentService = new RecordedPaymentService(
     dependencies,
     ledgerService,
     actionRunner,
+    paymentRecorder,
     notifier,
   );
   const creditNoteService = new CreditNoteService(
@@ -115,7 +118,9 @@ export function createBillingModule(
       invoiceReminderService,
       invoiceService,
       issuerService,
+      managerActionRunner: actionRunner,
       monthEndService,
+      paymentRecorder,
       paymentReviewService,
       paymentService,
       recordedPaymentService,

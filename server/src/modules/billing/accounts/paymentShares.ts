@@ -1,11 +1,21 @@
-import { groupBy } from '../../../common/collections.js';
 import { ValidationError } from '../../../common/errors.js';
 import { fromCents, sumAmounts, toCents } from '../../../common/money.js';
 import type { InvoiceSummary } from '../invoices/invoices.repository.js';
-import type { PaymentShare } from '../ledger/postingRules.js';
+import { sumCents, type AccountLedger } from '../ledger/accountLedger.js';
+import { postPayment } from '../ledger/postingRules.js';
 
-type Share = Omit<PaymentShare, 'paymentId'>;
-type Item = Share['items'][number];
+/** Takes `amount`, or else what is due on the invoice, or else what is due on the account. */
+export type PaymentTarget = { billingAccountId: string; invoiceId?: string; amount?: string };
+
+/** The `targets` take from `amount` in order, and the rest stays on `billingAccountId`. */
+export type PaymentDivision = {
+  billingAccountId: string;
+  amount: string;
+  targets: PaymentTarget[];
+};
+
+type Item = { invoiceId: string; amount: string };
+type Part = PaymentTarget & { cents: bigint };
 
 function getItemAccountId(
   { invoiceId, amount }: Item,
@@ -33,34 +43,81 @@ function getItemAccountId(
   return invoice.billingAccountId;
 }
 
-/** Divides a payment by account id. Each item names one of `invoices`, and the rest stays on `accountId`. */
-export function splitPayment(
-  accountId: string,
-  payment: Share,
+/** Throws ValidationError unless each item fits one of `invoices`, and `amount` covers them all. */
+export function createTargets(
+  amount: string,
+  items: Item[],
   invoices: InvoiceSummary[],
-): Map<string, Share> {
-  const items = payment.items.map((item, index) => ({
+): PaymentTarget[] {
+  const targets = items.map((item, index) => ({
     ...item,
-    accountId: getItemAccountId(item, index, invoices),
+    billingAccountId: getItemAccountId(item, index, invoices),
   }));
   const allocatedAmount = sumAmounts(items.map(item => item.amount));
-  const remainingCents = toCents(payment.amount) - toCents(allocatedAmount);
-  if (remainingCents < 0n) {
+  if (toCents(amount) < toCents(allocatedAmount)) {
     throw new ValidationError({
       amount: {
         code: 'below_allocations',
-        message: `Amount ${payment.amount} is less than the allocations' ${allocatedAmount}`,
+        message: `Amount ${amount} is less than the allocations' ${allocatedAmount}`,
       },
     });
   }
+  return targets;
+}
 
-  const shares = new Map<string, Share>();
-  for (const [id, group] of groupBy(items, item => item.accountId)) {
-    shares.set(id, { items: group, amount: sumAmounts(group.map(item => item.amount)) });
+function getMinimum(first: bigint, second: bigint): bigint {
+  return first < second ? first : second;
+}
+
+function listAccountParts(parts: Part[], { account }: AccountLedger): Part[] {
+  return parts.filter(part => part.billingAccountId === account.id && part.cents > 0n);
+}
+
+/** `earlierParts` are those that the same payment has already given to the account. */
+function getTargetLimit(
+  ledger: AccountLedger,
+  { invoiceId, amount }: PaymentTarget,
+  earlierParts: Part[],
+): bigint {
+  if (!invoiceId) {
+    return amount ? toCents(amount) : ledger.getTotalCentsDue() - sumCents(earlierParts);
   }
-  if (remainingCents > 0n) {
-    const share = shares.get(accountId) ?? { items: [], amount: '0.00' };
-    shares.set(accountId, { ...share, amount: fromCents(toCents(share.amount) + remainingCents) });
+  const invoiceParts = earlierParts.filter(part => part.invoiceId === invoiceId);
+  const centsDue = ledger.getCentsDue(invoiceId) - sumCents(invoiceParts);
+  return amount ? getMinimum(toCents(amount), centsDue) : centsDue;
+}
+
+function dividePayment(
+  ledgers: AccountLedger[],
+  { billingAccountId, amount, targets }: PaymentDivision,
+): Part[] {
+  const parts: Part[] = [];
+  for (const target of targets) {
+    const ledger = ledgers.find(({ account }) => account.id === target.billingAccountId);
+    if (!ledger) {
+      throw new RangeError(`Billing account ${target.billingAccountId} is not in the posting`);
+    }
+    const limit = getTargetLimit(ledger, target, listAccountParts(parts, ledger));
+    if (limit > 0n) {
+      parts.push({ ...target, cents: getMinimum(limit, toCents(amount) - sumCents(parts)) });
+    }
   }
-  return shares;
+  return [...parts, { billingAccountId, cents: toCents(amount) - sumCents(parts) }];
+}
+
+/** Posts each account's share of the payment to its ledger. */
+export function postPaymentShares(
+  ledgers: AccountLedger[],
+  payment: PaymentDivision & { id: string },
+): void {
+  const allParts = dividePayment(ledgers, payment);
+  for (const ledger of ledgers) {
+    const parts = listAccountParts(allParts, ledger);
+    const items = parts.flatMap(({ invoiceId, cents }) =>
+      invoiceId ? { invoiceId, amount: fromCents(cents) } : [],
+    );
+    if (parts.length > 0) {
+      postPayment(ledger, { paymentId: payment.id, amount: fromCents(sumCents(parts)), items });
+    }
+  }
 }

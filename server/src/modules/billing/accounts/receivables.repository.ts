@@ -14,15 +14,6 @@ export function listAccountNames(db: Database, accountIds: string[]): Promise<Ac
     .execute();
 }
 
-export async function getAccountName(db: Database, accountId: string): Promise<string> {
-  const { name } = await db
-    .selectFrom('billingAccounts')
-    .select('name')
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  return name;
-}
-
 /** The order is the ledger's, so that a preview agrees with what credit then pays. */
 export function listOpenInvoices(db: Database, accountIds: string[]): Promise<OpenInvoice[]> {
   return db

@@ -1,8 +1,14 @@
-import type { Insertable } from 'kysely';
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
-import type { Payments } from '../../../database/schema.generated.js';
 import type { RecordedPayment } from './accounts.schemas.js';
 import type { PaymentDetail } from './receivables.schemas.js';
+
+export type NewPaymentRow = Omit<RecordedPayment, 'payerName' | 'note'> & {
+  billingAccountId: string;
+  payerName?: string | null;
+  note?: string | null;
+  clientId?: string;
+};
 
 const PAYMENT_COLUMNS = [
   'id',
@@ -50,16 +56,22 @@ export function listPaymentShares(
     .execute();
 }
 
-export function insertRecordedPayment(
+export async function insertRecordedPayments(
   transaction: Transaction,
-  payment: Omit<Insertable<Payments>, 'status'> & { paidOn: string },
-): Promise<RecordedPayment> {
-  return transaction
-    .insertInto('payments')
-    .values({ ...payment, status: 'succeeded' })
-    .returning(PAYMENT_COLUMNS)
-    .$narrowType<{ paidOn: string }>()
-    .executeTakeFirstOrThrow();
+  payments: NewPaymentRow[],
+  { actorId, createdAt, currency }: { actorId: string; createdAt: Date; currency: string },
+): Promise<void> {
+  await sql`
+    insert into payments (id, reference, method, amount, paid_on, payer_name, note, client_id,
+      description, status, currency, created_by, created_at)
+    select payment.id, payment.reference, method, amount, "paidOn", "payerName", payment.note, "clientId",
+      'Payment for ' || accounts.name, 'succeeded', ${currency}, ${actorId}::uuid, ${createdAt}::timestamptz
+    from json_to_recordset(${JSON.stringify(payments)}) as payment (
+      id uuid, reference text, method payment_method, amount numeric, "paidOn" date,
+      "payerName" text, note text, "clientId" text, "billingAccountId" uuid
+    )
+    left join billing_accounts as accounts on accounts.id = "billingAccountId"
+  `.execute(transaction);
 }
 
 /** Returns undefined, and changes nothing, unless the payment has status "succeeded". */

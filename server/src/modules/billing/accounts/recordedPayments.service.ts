@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AuthenticatedUser } from '../../../common/access.js';
 import type { Creation } from '../../../common/creation.js';
 import { getToday } from '../../../common/dates.js';
@@ -13,8 +14,7 @@ import { getInvoice, listInvoiceSummaries } from '../invoices/invoices.repositor
 import { listPaymentAccountIds } from '../ledger/balances.repository.js';
 import { lockAccounts } from '../ledger/ledger.repository.js';
 import { listPaymentItems, type LedgerService } from '../ledger/ledger.service.js';
-import { postPayment, postPaymentReversal, type PaymentShare } from '../ledger/postingRules.js';
-import { generatePaymentReference } from '../payments/paymentDetails.js';
+import { postPaymentReversal, type PaymentShare } from '../ledger/postingRules.js';
 import { isInvoicePayment } from '../payments/payments.repository.js';
 import { getManagedAccount, getManagedInvoiceAccount } from './accounts.access.js';
 import { listSiblingIds, type AccountRow } from './accounts.repository.js';
@@ -24,10 +24,11 @@ import type {
   ReversePaymentBody,
 } from './accounts.schemas.js';
 import type { ManagerActionRunner } from './managerActions.js';
-import { splitPayment } from './paymentShares.js';
+import type { PaymentRecorder } from './paymentRecorder.js';
+import { createTargets } from './paymentShares.js';
 import {
   findPaymentByClientId,
-  insertRecordedPayment,
+  getReceivedPayment,
   markPaymentReversed,
 } from './recordedPayments.repository.js';
 
@@ -48,6 +49,7 @@ export class RecordedPaymentService {
     private readonly dependencies: Dependencies,
     private readonly ledgerService: LedgerService,
     private readonly actionRunner: ManagerActionRunner,
+    private readonly paymentRecorder: PaymentRecorder,
     private readonly notifier: InvoiceNotifier,
   ) {}
 
@@ -109,7 +111,7 @@ export class RecordedPaymentService {
     { paidOn = getToday(this.dependencies), ...fields }: PaymentFields,
     getDivision: (transaction: Transaction) => Promise<Division>,
   ): Promise<Creation<RecordedPayment>> {
-    const { db, clock, config } = this.dependencies;
+    const { db } = this.dependencies;
     assertNotInFuture(paidOn, getToday(this.dependencies));
     const familyIds = [account.id, ...(await listSiblingIds(db, account.id))];
 
@@ -121,43 +123,21 @@ export class RecordedPaymentService {
         return { record: earlierPayment, isReplay: true };
       }
 
-      const division = await getDivision(transaction);
+      const { amount, items } = await getDivision(transaction);
       const invoices = await listInvoiceSummaries(
         transaction,
-        division.items.map(item => item.invoiceId),
+        items.map(item => item.invoiceId),
       );
       const familyInvoices = invoices.filter(invoice =>
         familyIds.includes(invoice.billingAccountId),
       );
-      const shares = splitPayment(account.id, division, familyInvoices);
-      const payment = await insertRecordedPayment(transaction, {
-        ...fields,
-        paidOn,
-        reference: generatePaymentReference(),
-        amount: division.amount,
-        currency: config.CURRENCY,
-        description: `Payment for ${account.name}`,
-        createdBy: actorId,
-        createdAt: clock.now(),
-      });
-
-      const posting = { accountIds: [...shares.keys()], actorId, effectiveOn: paidOn };
-      const result = await this.ledgerService.postEntries(transaction, posting, ledger => {
-        const share = shares.get(ledger.account.id);
-        if (share) {
-          postPayment(ledger, { ...share, paymentId: payment.id });
-        }
-      });
-      const paidIds = listPaymentItems(result, payment.id, 'invoice').map(item => item.invoiceId);
-      await insertInvoiceEvents(transaction, paidIds, {
-        kind: 'payment_recorded',
-        paymentId: payment.id,
-        note: shares.size === 1 ? fields.note : null,
+      const targets = createTargets(amount, items, familyInvoices);
+      const id = randomUUID();
+      const invoiceIds = await this.paymentRecorder.recordPayments(transaction, {
         actorId,
-        createdAt: clock.now(),
+        payments: [{ ...fields, id, billingAccountId: account.id, amount, paidOn, targets }],
       });
-      await this.notifier.notifyOfPosting(transaction, result, { ...payment, kind: 'paid' });
-      return { record: payment, isReplay: false, invoiceIds: result.invoiceIds };
+      return { record: await getReceivedPayment(transaction, id), isReplay: false, invoiceIds };
     });
   }
 

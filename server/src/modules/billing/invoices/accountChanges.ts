@@ -1,6 +1,5 @@
 import { groupBy } from '../../../common/collections.js';
 import type { Database } from '../../../database/connection.js';
-import { getAccountName } from '../accounts/receivables.repository.js';
 import { getSourceId, sumCents, type AccountLedger } from '../ledger/accountLedger.js';
 import { listInvoiceSummaries, type InvoiceSummary } from './invoices.repository.js';
 
@@ -54,27 +53,35 @@ function toChangedInvoice(ledger: AccountLedger, invoice: InvoiceSummary): Chang
   };
 }
 
-/** Call it after the posting of `ledgers` has been saved. */
-export async function listAccountChanges(
-  db: Database,
-  ledgers: AccountLedger[],
-): Promise<AccountChange[]> {
-  const allInvoices = await listInvoiceSummaries(db, ledgers.flatMap(listAffectedInvoiceIds));
-  const invoicesByAccount = groupBy(allInvoices, invoice => invoice.billingAccountId);
+function toAccountChange(ledger: AccountLedger, invoices: InvoiceSummary[] = []): AccountChange {
+  const { id, name, section } = ledger.account;
+  const affectedIds = listAffectedInvoiceIds(ledger);
+  return {
+    billingAccountId: id,
+    billingAccountName: name,
+    section,
+    cents: getPostedCents(ledger),
+    invoices: invoices
+      .filter(invoice => affectedIds.includes(invoice.id))
+      .map(invoice => toChangedInvoice(ledger, invoice)),
+    creditCents: sumCents(ledger.listCredit()),
+    refundDueCents: sumCents(ledger.listRefundsDue()),
+  };
+}
 
-  const changes: AccountChange[] = [];
-  for (const ledger of ledgers.filter(candidate => getPostedCents(candidate) > 0n)) {
-    const { id, section } = ledger.account;
-    const invoices = invoicesByAccount.get(id) ?? [];
-    changes.push({
-      billingAccountId: id,
-      billingAccountName: invoices[0]?.billingAccountName ?? (await getAccountName(db, id)),
-      section,
-      cents: getPostedCents(ledger),
-      invoices: invoices.map(invoice => toChangedInvoice(ledger, invoice)),
-      creditCents: sumCents(ledger.listCredit()),
-      refundDueCents: sumCents(ledger.listRefundsDue()),
-    });
-  }
-  return changes;
+/** Call it after `postings` have been saved. */
+export async function listAccountChanges<Posting extends { ledgers: AccountLedger[] }>(
+  db: Database,
+  postings: Posting[],
+): Promise<(AccountChange & { posting: Posting; postingIndex: number })[]> {
+  const invoiceIds = postings.flatMap(({ ledgers }) => ledgers.flatMap(listAffectedInvoiceIds));
+  const invoices = await listInvoiceSummaries(db, invoiceIds);
+  const invoicesByAccount = groupBy(invoices, invoice => invoice.billingAccountId);
+
+  return postings.flatMap((posting, postingIndex) =>
+    posting.ledgers
+      .map(ledger => toAccountChange(ledger, invoicesByAccount.get(ledger.account.id)))
+      .filter(change => change.cents > 0n)
+      .map(change => ({ ...change, posting, postingIndex })),
+  );
 }

@@ -17,6 +17,18 @@ export async function insertInvoiceEvents(
     .execute();
 }
 
+export async function insertPaymentEvents(
+  transaction: Transaction,
+  events: Pick<Insertable<InvoiceEvents>, 'invoiceId' | 'paymentId' | 'note'>[],
+  { actorId, createdAt }: { actorId: string; createdAt: Date },
+): Promise<void> {
+  await sql`
+    insert into invoice_events (invoice_id, payment_id, note, kind, actor_id, created_at)
+    select *, 'payment_recorded', ${actorId}::uuid, ${createdAt}::timestamptz
+    from json_to_recordset(${JSON.stringify(events)}) as event ("invoiceId" uuid, "paymentId" uuid, note text)
+  `.execute(transaction);
+}
+
 /** The events of a row of `invoices`, newest first. */
 export const INVOICE_HISTORY = sql<InvoiceEvent[]>`(
   select coalesce(json_agg(json_build_object(

@@ -20,7 +20,7 @@ import { composePostingMessage, type PostingEvent } from './postingMessages.js';
 const NOTIFICATION_BATCH_SIZE = 1000;
 
 /** An invoice, or anything else that belongs to one account. */
-type AccountItem = Pick<InvoiceSummary, 'billingAccountId' | 'section'>;
+type AccountItem = Pick<InvoiceSummary, 'billingAccountId' | 'section'> & { postingIndex?: number };
 
 /** A user to notify about `item`. */
 type Recipient<Item> = { userId: string; item: Item };
@@ -58,17 +58,26 @@ export class InvoiceNotifier {
   }
 
   /** Tells the members of each account what the posting did to it. */
-  async notifyOfPosting(
+  notifyOfPosting(
     transaction: Transaction,
-    { ledgers }: PostingResult,
+    result: PostingResult,
     event: PostingEvent,
   ): Promise<void> {
-    const changes = await listAccountChanges(transaction, ledgers);
-    // The note of a posting to several accounts can name another account or the whole amount.
-    const visibleEvent = ledgers.length > 1 ? { ...event, note: null } : event;
-    await this.sendMessages(transaction, await this.listMembers(transaction, changes), group =>
-      composePostingMessage(visibleEvent, group, this.dependencies.config.CURRENCY),
-    );
+    return this.notifyOfPostings(transaction, [{ ...result, event }]);
+  }
+
+  /** A member gets one message for each posting. */
+  async notifyOfPostings(
+    transaction: Transaction,
+    postings: (PostingResult & { event: PostingEvent })[],
+  ): Promise<void> {
+    const changes = await listAccountChanges(transaction, postings);
+    await this.sendMessages(transaction, await this.listMembers(transaction, changes), group => {
+      const { ledgers, event } = group[0].posting;
+      // The note of a posting to several accounts can name another account or the whole amount.
+      const visibleEvent = ledgers.length > 1 ? { ...event, note: null } : event;
+      return composePostingMessage(visibleEvent, group, this.dependencies.config.CURRENCY);
+    });
     await this.broadcastChange(transaction, changes.map(getManagerAudience));
   }
 
@@ -128,7 +137,7 @@ export class InvoiceNotifier {
     ]);
   }
 
-  /** Sends each user one message for each section, which covers only their own items. */
+  /** Sends each user one message for each section and posting, which covers only their own items. */
   private async sendMessages<Item extends AccountItem>(
     transaction: Transaction,
     recipients: Recipient<Item>[],
@@ -136,10 +145,13 @@ export class InvoiceNotifier {
   ): Promise<void> {
     const { config } = this.dependencies;
     for (const [section, sectionRecipients] of groupBy(recipients, ({ item }) => item.section)) {
-      const groups = groupBy(sectionRecipients, ({ userId }) => userId);
-      for (const batch of splitIntoBatches([...groups], NOTIFICATION_BATCH_SIZE)) {
-        const messages = batch.map(([userId, [first, ...others]]) => ({
-          userId,
+      const groups = groupBy(
+        sectionRecipients,
+        ({ userId, item }) => `${userId} ${item.postingIndex}`,
+      );
+      for (const batch of splitIntoBatches([...groups.values()], NOTIFICATION_BATCH_SIZE)) {
+        const messages = batch.map(([first, ...others]) => ({
+          userId: first.userId,
           ...composeMessage([first.item, ...others.map(({ item }) => item)]),
         }));
         const bankDetails = messages.some(message => message.isPayable)

@@ -42,6 +42,16 @@ export class AccountLedger {
     this.effectiveOn = getLatestDate(requestedDate, [account.firstOpenDate ?? requestedDate]);
   }
 
+  /** Returns the account with the new rows included. */
+  getRecords(): AccountRecords {
+    const entries = [...this.account.entries, ...this.newEntries];
+    return { ...this.account, entries, allocations: this.listAllocations() };
+  }
+
+  hasNewRows(): boolean {
+    return this.newEntries.length > 0 || this.newAllocations.length > 0;
+  }
+
   listEntries(...kinds: AccountEntryKind[]): Entry[] {
     return [...this.account.entries, ...this.newEntries].filter(({ kind }) => kinds.includes(kind));
   }
@@ -77,6 +87,10 @@ export class AccountLedger {
       ? 0n
       : toCents(this.getInvoice(invoiceId).amount) -
           sumCents(this.listInvoiceAllocations(invoiceId));
+  }
+
+  getTotalCentsDue(): bigint {
+    return this.account.invoices.reduce((sum, { id }) => sum + this.getCentsDue(id), 0n);
   }
 
   /** The requested date, or the later one of a stored payment or credit note that also pays the invoice. */

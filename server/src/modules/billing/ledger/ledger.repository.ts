@@ -45,7 +45,7 @@ export async function loadAccounts(
   accountIds: string[],
 ): Promise<AccountRecords[]> {
   const { rows } = await sql<StoredAccount>`
-    select id, section,
+    select id, name, section,
       (select (max(month) + interval '1 month')::date from closed_months where section = accounts.section)
         as first_open_date,
       to_json(array(

@@ -1,35 +1,15 @@
 import { groupBy } from '../../../common/collections.js';
-import { getToday } from '../../../common/dates.js';
 import { fromCents } from '../../../common/money.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { AllocationPurpose } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { AccountLedger, sumCents } from './accountLedger.js';
+import { sumCents, type AccountLedger } from './accountLedger.js';
 import { listAccountsWithCredit } from './balances.repository.js';
-import { listChangedInvoices } from './invoiceStates.js';
-import {
-  insertInvoiceEntries,
-  loadAccounts,
-  lockAccounts,
-  savePosting,
-} from './ledger.repository.js';
-import type { Allocation } from './ledger.types.js';
+import { insertInvoiceEntries, loadAccounts, lockAccounts } from './ledger.repository.js';
+import { PostingBatch, type Posting, type PostingResult } from './postingBatch.js';
 import { applyAvailableFunds } from './postingRules.js';
 
-type Posting = {
-  accountIds: string[];
-  actorId: string | null;
-  /** Today by default. */
-  effectiveOn?: string;
-  voidReason?: string;
-};
-
-export type PostingResult = {
-  ledgers: AccountLedger[];
-  allocations: Allocation[];
-  /** The invoices that the posting paid, reopened or voided, in whole or in part. */
-  invoiceIds: string[];
-};
+export type { PostingResult };
 
 /** Nets what a posting moved from one payment to each invoice, and omits the invoices where that is zero. */
 export function listPaymentItems(
@@ -54,26 +34,24 @@ export class LedgerService {
   /** Locks the accounts, calls `applyRules` with each one's ledger, applies their credit, and saves. */
   async postEntries(
     transaction: Transaction,
-    { accountIds, actorId, effectiveOn = getToday(this.dependencies), voidReason }: Posting,
+    { actorId, ...posting }: Omit<Posting, 'applyRules'> & { actorId: string | null },
     applyRules: (ledger: AccountLedger) => void,
   ): Promise<PostingResult> {
+    const batch = await this.openBatch(transaction, posting.accountIds);
+    const result = batch.addPosting({
+      ...posting,
+      applyRules: ledgers => ledgers.forEach(applyRules),
+    });
+    await batch.save(transaction, actorId);
+    return result;
+  }
+
+  /** Locks and loads the accounts, for several postings that are saved together. */
+  async openBatch(transaction: Transaction, accountIds: string[]): Promise<PostingBatch> {
+    const { clock, config } = this.dependencies;
     await lockAccounts(transaction, accountIds);
     const accounts = await loadAccounts(transaction, accountIds);
-    const ledgers = accounts.map(account => new AccountLedger(account, effectiveOn));
-    for (const ledger of ledgers) {
-      applyRules(ledger);
-      applyAvailableFunds(ledger);
-    }
-
-    const createdAt = this.dependencies.clock.now();
-    const closing = { now: createdAt, timeZone: this.dependencies.config.TIME_ZONE, voidReason };
-    const invoiceStates = ledgers.flatMap(ledger => listChangedInvoices(ledger, closing));
-    await savePosting(transaction, ledgers, invoiceStates, { actorId, createdAt });
-    return {
-      ledgers,
-      allocations: ledgers.flatMap(ledger => ledger.newAllocations),
-      invoiceIds: invoiceStates.map(invoice => invoice.id),
-    };
+    return new PostingBatch(accounts, clock.now(), config.TIME_ZONE);
   }
 
   /** Enters newly stored invoices, and pays them from credit. The section must be locked exclusively. */

@@ -54,6 +54,7 @@ export type LedgerInvoice = {
 /** An account's whole ledger. Invoices are ordered by due date, and the rest by creation. */
 export type AccountRecords = {
   id: string;
+  name: string;
   section: Section;
   /** Null when the section has no closed month. */
   firstOpenDate: string | null;
