@@ -14,5 +14,12 @@ export async function loadCaller(db: Database, userId: string): Promise<Authenti
     .where('userId', '=', userId)
     .where('status', '=', 'active')
     .execute();
-  return { id: userId, isAdmin: roles.includes('admin'), isGuest, memberships };
+  const payerMemberships = await db
+    .selectFrom('memberships')
+    .select(['id', 'section', 'billingAccountId'])
+    .where('userId', '=', userId)
+    .where('isPayer', 'is', true)
+    .$narrowType<{ billingAccountId: string }>()
+    .execute();
+  return { id: userId, isAdmin: roles.includes('admin'), isGuest, memberships, payerMemberships };
 }

@@ -9,13 +9,21 @@ export type ActiveMembership = {
   billingAccountId: string | null;
 };
 
+/** An approved membership with `canViewBilling`. Its account can be archived. */
+export type PayerMembership = { id: string; section: Section; billingAccountId: string };
+
+type AccountFilter = { section?: Section; billingAccountId?: string };
+
 /** The caller of a request. It is loaded on every request, so a revocation applies at once. */
 export type AuthenticatedUser = {
   id: string;
   isAdmin: boolean;
   /** True only behind `requireUserOrGuest`. A guest has no name and no memberships. */
   isGuest: boolean;
+  /** These grant the services. Those of archived accounts are not among them. */
   memberships: ActiveMembership[];
+  /** These grant invoices, payments, statements and contracts. */
+  payerMemberships: PayerMembership[];
 };
 
 export function hasRole(user: AuthenticatedUser, section: Section, role: MembershipRole): boolean {
@@ -53,6 +61,7 @@ export function assertStaff(user: AuthenticatedUser, section: Section): void {
   }
 }
 
+/** Decides who uses an account's services. For its money, use `findPayerMembership`. */
 export function findAccountMembership(
   user: AuthenticatedUser,
   billingAccountId: string,
@@ -60,13 +69,29 @@ export function findAccountMembership(
   return user.memberships.find(membership => membership.billingAccountId === billingAccountId);
 }
 
-/** Returns the billing accounts that `user` is a member of, narrowed by `filter`. */
-export function getBillingAccountIds(
+export function findPayerMembership(
   user: AuthenticatedUser,
-  filter: { section?: Section; billingAccountId?: string },
+  billingAccountId: string,
+): PayerMembership | undefined {
+  return user.payerMemberships.find(membership => membership.billingAccountId === billingAccountId);
+}
+
+function listAccountIds(
+  memberships: (ActiveMembership | PayerMembership)[],
+  filter: AccountFilter,
 ): string[] {
-  return user.memberships
+  return memberships
     .filter(membership => !filter.section || membership.section === filter.section)
     .flatMap(membership => membership.billingAccountId ?? [])
     .filter(id => !filter.billingAccountId || id === filter.billingAccountId);
+}
+
+/** Returns the accounts whose services `user` can use, narrowed by `filter`. */
+export function getMemberAccountIds(user: AuthenticatedUser, filter: AccountFilter): string[] {
+  return listAccountIds(user.memberships, filter);
+}
+
+/** Returns the accounts whose money `user` can see as a member, narrowed by `filter`. */
+export function getPayerAccountIds(user: AuthenticatedUser, filter: AccountFilter): string[] {
+  return listAccountIds(user.payerMemberships, filter);
 }

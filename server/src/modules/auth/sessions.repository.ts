@@ -23,7 +23,13 @@ export async function listTokenOwners(db: Database, tokenHashes: Buffer[]): Prom
       )), '[]')
       from memberships
       where user_id = users.id and status = 'active'
-    ) as memberships
+    ) as memberships, (
+      select coalesce(json_agg(json_build_object(
+        'id', id, 'section', section, 'billingAccountId', billing_account_id
+      )), '[]')
+      from memberships
+      where user_id = users.id and is_payer
+    ) as payer_memberships
     from access_tokens
     join users on users.id = access_tokens.user_id
     where token_hash = any((select ${tokenHashes}::bytea[])::bytea[])

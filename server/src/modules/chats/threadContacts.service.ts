@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getBillingAccountIds, hasRole, type AuthenticatedUser } from '../../common/access.js';
+import { getMemberAccountIds, hasRole, type AuthenticatedUser } from '../../common/access.js';
 import { ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
@@ -106,7 +106,7 @@ export class ThreadContactService {
   }
 
   private async listAllowedContacts(user: AuthenticatedUser): Promise<Contact[]> {
-    const studentIds = getBillingAccountIds(user, { section: 'school' });
+    const studentIds = getMemberAccountIds(user, { section: 'school' });
     const mentors = await listMentors(this.dependencies.db, studentIds);
     const mentorContacts = mentors
       .filter(mentor => mentor.id !== user.id)

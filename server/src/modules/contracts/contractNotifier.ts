@@ -121,7 +121,7 @@ export class ContractNotifier {
     billingAccountIds: string[] = [],
   ): Promise<void> {
     const { membershipService, pushService } = this.services;
-    const members = await membershipService.listAccountMembers(transaction, billingAccountIds);
+    const members = await membershipService.listAccountPayers(transaction, billingAccountIds);
     const userIds = members.map(member => member.userId);
     await pushService.publishChange(transaction, { userIds, topic: 'contracts' });
     await pushService.broadcastChange(transaction, {
@@ -136,7 +136,7 @@ export class ContractNotifier {
     contract: ContractRow,
   ): Promise<void> {
     const { membershipService, notificationService } = this.services;
-    const members = await membershipService.listAccountMembers(transaction, [
+    const members = await membershipService.listAccountPayers(transaction, [
       contract.billingAccountId,
     ]);
     await notificationService.createNotifications(

@@ -1,7 +1,7 @@
 import {
   assertStaff,
-  findAccountMembership,
-  getBillingAccountIds,
+  findPayerMembership,
+  getPayerAccountIds,
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
@@ -12,7 +12,7 @@ import type { ListContractsQuery } from './contracts.schemas.js';
 export function canReadContract(user: AuthenticatedUser, contract: ContractRow): boolean {
   return (
     isStaff(user, contract.section) ||
-    findAccountMembership(user, contract.billingAccountId) !== undefined
+    findPayerMembership(user, contract.billingAccountId) !== undefined
   );
 }
 
@@ -21,7 +21,7 @@ export function authorizeListScope(
   { scope, section, billingAccountId }: ListContractsQuery,
 ): ContractScope {
   if (scope === 'own') {
-    return { billingAccountIds: getBillingAccountIds(user, { section, billingAccountId }) };
+    return { billingAccountIds: getPayerAccountIds(user, { section, billingAccountId }) };
   }
   if (!section) {
     throw new ValidationError({

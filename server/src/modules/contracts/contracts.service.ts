@@ -1,8 +1,4 @@
-import {
-  assertManager,
-  findAccountMembership,
-  type AuthenticatedUser,
-} from '../../common/access.js';
+import { assertManager, findPayerMembership, type AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
 import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
@@ -211,7 +207,7 @@ export class ContractService {
     const { fileId, lastActiveDate, ...fields } = row;
     return {
       ...fields,
-      membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
+      membershipId: findPayerMembership(user, row.billingAccountId)?.id ?? null,
       landlordName: this.dependencies.config.OPERATOR_NAME,
       status: lastActiveDate < getToday(this.dependencies) ? 'ended' : 'active',
       pdfUrl: `/contracts/${row.id}/pdf`,

@@ -54,7 +54,13 @@ export class GuestLifecycleService {
   }
 
   private async hasOpenReport(guestId: string): Promise<boolean> {
-    const guest = { id: guestId, isAdmin: false, isGuest: true, memberships: [] };
+    const guest = {
+      id: guestId,
+      isAdmin: false,
+      isGuest: true,
+      memberships: [],
+      payerMemberships: [],
+    };
     const query = { status: 'open', limit: 1 } as const;
     const { items } = await this.services.requestService.listOwnRequests(guest, query);
     return items.length > 0;

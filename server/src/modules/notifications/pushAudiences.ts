@@ -1,5 +1,5 @@
 import {
-  getBillingAccountIds,
+  getPayerAccountIds,
   hasSectionAccess,
   isManager,
   isStaff,
@@ -9,7 +9,7 @@ import { sectionSchema, type Section } from '../../common/schemas.js';
 
 /**
  * "section" is every role in a section. "staff" includes its managers, and all three include admins.
- * "account" is the active members of one billing account.
+ * "account" is the payers of one billing account.
  */
 export type PushAudience =
   'everyone' | `${'section' | 'staff' | 'managers'}:${Section}` | `account:${string}`;
@@ -27,7 +27,7 @@ export function listAudiences(user: AuthenticatedUser): PushAudience[] {
       audiences.push(`managers:${section}`);
     }
   }
-  for (const billingAccountId of getBillingAccountIds(user, {})) {
+  for (const billingAccountId of getPayerAccountIds(user, {})) {
     audiences.push(`account:${billingAccountId}`);
   }
   return audiences;

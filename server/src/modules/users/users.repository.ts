@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { Users } from '../../database/schema.generated.js';
+import { IS_ACCOUNT_ARCHIVED, MEMBERSHIP_STATUS } from './membershipColumns.js';
 import type { Contact, Membership } from './users.schemas.js';
 
 type UserRow = Pick<
@@ -83,7 +84,8 @@ export function getUserRow(db: Database, userId: string): Promise<UserRow> {
   const memberships = sql<Membership[]>`to_json(array(
     select json_build_object(
       'id', memberships.id, 'userId', user_id, 'section', memberships.section, 'role', role,
-      'status', memberships.status, 'isRejected', is_rejected, 'billingAccountId', billing_account_id,
+      'status', ${MEMBERSHIP_STATUS}, 'isRejected', is_rejected, 'billingAccountId', billing_account_id,
+      'isAccountArchived', ${IS_ACCOUNT_ARCHIVED}, 'canViewBilling', can_view_billing,
       'billingAccountName', billing_accounts.name, 'unitId', billing_accounts.property_id,
       'classId', billing_accounts.class_id, 'className', classes.name
     )

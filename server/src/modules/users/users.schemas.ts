@@ -21,6 +21,12 @@ export const membershipSchema = z
     isRejected: z.boolean().meta({ description: 'Staff revoked it while it was pending' }),
     billingAccountId: idSchema.nullable(),
     billingAccountName: z.string().nullable(),
+    isAccountArchived: z
+      .boolean()
+      .meta({ description: 'The account has left. The membership then grants only its billing' }),
+    canViewBilling: z
+      .boolean()
+      .meta({ description: "The member sees the account's invoices, statement and contracts" }),
     unitId: idSchema.nullable().meta({ description: "The billing account's property" }),
     classId: idSchema.nullable(),
     className: z.string().nullable(),

@@ -1,6 +1,6 @@
 import {
   assertManager,
-  findAccountMembership,
+  findPayerMembership,
   isManager,
   type AuthenticatedUser,
 } from '../../../common/access.js';
@@ -10,14 +10,14 @@ import { assertInvoiceManaged } from '../invoices/invoices.access.js';
 import { findInvoice } from '../invoices/invoices.repository.js';
 import { findAccount, type AccountRow } from './accounts.repository.js';
 
-/** An account's money is visible to its members and to its section's managers, and not to staff. */
+/** An account's money is visible to its payers and to its section's managers, and not to staff. */
 export async function getVisibleAccount(
   db: Database,
   user: AuthenticatedUser,
   accountId: string,
 ): Promise<AccountRow> {
   const account = await findAccount(db, accountId);
-  if (!account || !(findAccountMembership(user, accountId) || isManager(user, account.section))) {
+  if (!account || !(findPayerMembership(user, accountId) || isManager(user, account.section))) {
     throw new NotFoundError('Billing account', accountId);
   }
   return account;

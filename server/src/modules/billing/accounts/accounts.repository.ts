@@ -42,8 +42,9 @@ export async function listSiblingIds(db: Database, accountId: string): Promise<s
     where account.id = ${accountId} and (
       siblings.contact_emails && account.contact_emails or siblings.id = any(array(
         select other.billing_account_id
-        from memberships as own join memberships as other using (user_id, role, status)
-        where own.billing_account_id = ${accountId} and role = 'parent' and status = 'active'
+        from memberships as own join memberships as other using (user_id, role)
+        where own.billing_account_id = ${accountId} and role = 'parent'
+          and own.status in ('active', 'archived') and other.status in ('active', 'archived')
       ))
     )
   `.execute(db);

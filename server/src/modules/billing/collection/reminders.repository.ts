@@ -19,7 +19,7 @@ function selectRemindable(
     .where(
       'billingAccountId',
       'in',
-      db.selectFrom('memberships').select('billingAccountId').where('status', '=', 'active'),
+      db.selectFrom('memberships').select('billingAccountId').where('isPayer', 'is', true),
     );
 }
 

@@ -176,7 +176,7 @@ export class InvoiceNotifier {
     items: Item[],
   ): Promise<Recipient<Item>[]> {
     const itemsByAccount = groupBy(items, item => item.billingAccountId);
-    const members = await this.services.membershipService.listAccountMembers(transaction, [
+    const members = await this.services.membershipService.listAccountPayers(transaction, [
       ...itemsByAccount.keys(),
     ]);
     return members.flatMap(({ userId, billingAccountId }) =>

@@ -1,6 +1,6 @@
 import {
   assertManager,
-  findAccountMembership,
+  findPayerMembership,
   isManager,
   type AuthenticatedUser,
 } from '../../../common/access.js';
@@ -9,7 +9,7 @@ import type { InvoiceRow } from './invoices.repository.js';
 
 export function isInvoiceVisible(user: AuthenticatedUser, invoice: InvoiceRow): boolean {
   return (
-    findAccountMembership(user, invoice.billingAccountId) !== undefined ||
+    findPayerMembership(user, invoice.billingAccountId) !== undefined ||
     isManager(user, invoice.section)
   );
 }
@@ -34,9 +34,9 @@ export function assertInvoiceManaged(
 }
 
 export function assertAccountMember(user: AuthenticatedUser, invoice: InvoiceRow): void {
-  if (!findAccountMembership(user, invoice.billingAccountId)) {
+  if (!findPayerMembership(user, invoice.billingAccountId)) {
     throw new ForbiddenError(
-      `User ${user.id} is not a member of billing account ${invoice.billingAccountId}`,
+      `User ${user.id} is not a payer of billing account ${invoice.billingAccountId}`,
     );
   }
 }

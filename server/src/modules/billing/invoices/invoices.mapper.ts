@@ -1,4 +1,4 @@
-import { findAccountMembership, type AuthenticatedUser } from '../../../common/access.js';
+import { findPayerMembership, type AuthenticatedUser } from '../../../common/access.js';
 import { createPage, type Page } from '../../../common/pagination.js';
 import type { OpenPayment } from '../payments/payments.repository.js';
 import type { InvoiceSummary, ListedInvoiceRow } from './invoices.repository.js';
@@ -12,7 +12,7 @@ export function getInvoiceStatus(row: InvoiceSummary, today: string): Invoice['s
 export function toInvoice(row: ListedInvoiceRow, user: AuthenticatedUser, today: string): Invoice {
   return {
     id: row.id,
-    membershipId: findAccountMembership(user, row.billingAccountId)?.id ?? null,
+    membershipId: findPayerMembership(user, row.billingAccountId)?.id ?? null,
     billingAccountId: row.billingAccountId,
     billingAccountName: row.billingAccountName,
     className: row.className,

@@ -1,4 +1,4 @@
-import { getBillingAccountIds, isManager, type AuthenticatedUser } from '../../../common/access.js';
+import { getPayerAccountIds, isManager, type AuthenticatedUser } from '../../../common/access.js';
 import { getToday } from '../../../common/dates.js';
 import { decodeCursor, type Page } from '../../../common/pagination.js';
 import { StartupError } from '../../../common/startup.js';
@@ -69,7 +69,7 @@ export class InvoiceService {
     const { status, limit } = query;
     const today = getToday(this.dependencies);
     const rows = await listInvoicePage(this.dependencies.db, {
-      billingAccountIds: getBillingAccountIds(user, query),
+      billingAccountIds: getPayerAccountIds(user, query),
       status,
       today,
       cursor: decodeCursor(query.cursor, invoiceCursorSchema),
@@ -85,7 +85,7 @@ export class InvoiceService {
   getTotals(user: AuthenticatedUser, scope: InvoiceScope): Promise<InvoiceTotals> {
     return sumOpenInvoices(
       this.dependencies.db,
-      getBillingAccountIds(user, scope),
+      getPayerAccountIds(user, scope),
       getToday(this.dependencies),
     );
   }

@@ -59,7 +59,7 @@ export async function listDebtorPage(
   const { rows } = await sql<Debtor>`
     select debtors.*, accounts.name, classes.name as class_name, array(
         select display_name from memberships join users on users.id = user_id
-        where billing_account_id = accounts.id and status = 'active' and display_name <> accounts.name
+        where billing_account_id = accounts.id and is_payer and display_name <> accounts.name
         order by display_name
       ) as payer_names
     from (

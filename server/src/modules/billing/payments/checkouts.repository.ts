@@ -16,12 +16,12 @@ export type CheckoutRow = Selectable<Checkouts> &
 
 export type DueCheckout = CheckoutRow & { isObsolete: boolean };
 
-/** An invoice's amount due has changed since the payment began, or the payer is no longer a member of its account. */
+/** An invoice's amount due has changed since the payment began, or its user is no longer a payer of its account. */
 const IS_OBSOLETE = sql<boolean>`exists(
   select from checkout_items join invoices on invoices.id = invoice_id
   where payment_id = payments.id and (amount_due <> checkout_items.amount + remaining_amount or not exists(
     select from memberships
-    where user_id = payments.created_by and memberships.status = 'active'
+    where user_id = payments.created_by and is_payer
       and billing_account_id = invoices.billing_account_id
   ))
 )`;

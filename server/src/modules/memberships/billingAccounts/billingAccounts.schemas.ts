@@ -5,6 +5,7 @@ import {
   clientIdSchema,
   createLineSchema,
   createTextSchema,
+  dateSchema,
   emailSchema,
   idSchema,
   searchSchema,
@@ -26,6 +27,10 @@ export const billingAccountSchema = z
     contactEmails: z.array(z.string()).meta({ description: 'Empty unless the caller is staff' }),
     billingAddress: z.string().nullable(),
     taxId: z.string().nullable(),
+    leavingOn: dateSchema
+      .nullable()
+      .meta({ description: 'Its last day. An account with a future one is archived after it' }),
+    isArchived: z.boolean(),
     memberCount: z.int().meta({ description: 'Active members' }),
     version: versionSchema,
   })

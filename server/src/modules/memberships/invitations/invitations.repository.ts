@@ -15,7 +15,10 @@ export type InvitationRow = Omit<Selectable<Invitations>, 'clientId' | 'emailVec
   inviterName: string | null;
 };
 
-export type InvitationRecipient = Partial<AccountContact> & { clientId?: string };
+export type InvitationRecipient = Partial<AccountContact> & {
+  clientId?: string;
+  canViewBilling?: boolean;
+};
 export type InvitationTerms = Pick<InvitationRow, 'section' | 'role' | 'createdBy'>;
 
 export type InsertedInvitation = Pick<
@@ -41,6 +44,7 @@ function selectInvitations(db: Database): SelectQueryBuilder<DB, 'invitations', 
       'invitations.section',
       'invitations.role',
       'invitations.billingAccountId',
+      'invitations.canViewBilling',
       'invitations.email',
       'invitations.status',
       'invitations.createdBy',
@@ -106,7 +110,10 @@ export function lockInvitation(
     .executeTakeFirst();
 }
 
-/** Skips a recipient whose `clientId` the creator has used before. */
+/**
+ * Skips a recipient whose `clientId` the creator has used before. `canViewBilling` defaults to that
+ * of the contact's previous invitation, so that inviting a contact again does not widen its access.
+ */
 export async function insertInvitations(
   transaction: Transaction,
   terms: InvitationTerms & Pick<InvitationRow, 'createdAt' | 'expiresAt'>,
@@ -114,11 +121,17 @@ export async function insertInvitations(
 ): Promise<InsertedInvitation[]> {
   const { rows } = await sql<InsertedInvitation>`
     insert into invitations
-      (code, billing_account_id, email, client_id, section, role, created_by, created_at, expires_at)
+      (code, billing_account_id, email, client_id, section, role, created_by, created_at, expires_at, can_view_billing)
     select code, "billingAccountId", email, "clientId",
-      ${terms.section}, ${terms.role}, ${terms.createdBy}, ${terms.createdAt}, ${terms.expiresAt}
+      ${terms.section}, ${terms.role}, ${terms.createdBy}, ${terms.createdAt}, ${terms.expiresAt},
+      coalesce("canViewBilling", (
+        select can_view_billing from invitations
+        where billing_account_id = "billingAccountId" and invitations.email = recipient.email
+        order by created_at desc
+        limit 1
+      ), true)
     from json_to_recordset(${JSON.stringify(recipients)})
-      as recipient (code text, "billingAccountId" uuid, email text, "clientId" text)
+      as recipient (code text, "billingAccountId" uuid, email text, "clientId" text, "canViewBilling" boolean)
     on conflict (created_by, client_id) do nothing
     returning id, code, section, email, expires_at,
       (select name from billing_accounts where id = billing_account_id) as billing_account_name

@@ -8,7 +8,7 @@ import {
   sectionSchema,
   timestampSchema,
 } from '../../../common/schemas.js';
-import { membershipRoleSchema } from '../../users/users.schemas.js';
+import { membershipRoleSchema, membershipSchema } from '../../users/users.schemas.js';
 
 export const invitationSchema = z
   .object({
@@ -20,6 +20,7 @@ export const invitationSchema = z
     billingAccountId: idSchema.nullable(),
     billingAccountName: z.string().nullable(),
     className: z.string().nullable(),
+    canViewBilling: membershipSchema.shape.canViewBilling,
     email: z.string().nullable().meta({ description: 'The address that it was last sent to' }),
     inviterName: z.string().nullable(),
     createdAt: timestampSchema,
@@ -54,6 +55,7 @@ export const createInvitationBodySchema = z.object({
   section: sectionSchema,
   role: membershipRoleSchema,
   billingAccountId: idSchema.optional(),
+  canViewBilling: membershipSchema.shape.canViewBilling.default(true),
   email: emailSchema.optional().meta({ description: 'The code is sent to this address' }),
 });
 export type CreateInvitationBody = z.infer<typeof createInvitationBodySchema>;

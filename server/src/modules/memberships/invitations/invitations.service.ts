@@ -98,7 +98,14 @@ export class InvitationService {
     body: CreateInvitationBody,
   ): Promise<Creation<Invitation>> {
     const { db, clock } = this.dependencies;
-    const { section, role, billingAccountId, email, clientId = randomUUID() } = body;
+    const {
+      section,
+      role,
+      billingAccountId,
+      email,
+      canViewBilling,
+      clientId = randomUUID(),
+    } = body;
     assertCanGrantRole(user, body);
     assertRoleValid(body);
     if (billingAccountId && (await findBillingAccount(db, billingAccountId))?.section !== section) {
@@ -106,7 +113,7 @@ export class InvitationService {
     }
 
     const terms = { section, role, createdBy: user.id };
-    const recipient = { billingAccountId, email, clientId };
+    const recipient = { billingAccountId, email, clientId, canViewBilling };
     return db.transaction().execute(async transaction => {
       const insertedRows = await this.issueCodes(transaction, terms, [recipient]);
       const row = await getInvitationByClientId(transaction, user.id, clientId);

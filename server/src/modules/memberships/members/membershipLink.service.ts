@@ -47,7 +47,7 @@ export class MembershipLinkService {
     userId: string,
     invitation: InvitationRow,
   ): Promise<MemberRow> {
-    const { id: invitationId, section, role, billingAccountId } = invitation;
+    const { id: invitationId, section, role, billingAccountId, canViewBilling } = invitation;
     const now = this.dependencies.clock.now();
     const status = getInvitationStatus(invitation, now);
     if (status !== 'open') {
@@ -60,6 +60,7 @@ export class MembershipLinkService {
       section,
       role,
       billingAccountId,
+      canViewBilling,
       status: 'pending',
       createdAt: now,
     });

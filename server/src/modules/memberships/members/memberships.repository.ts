@@ -5,6 +5,7 @@ import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { DB, MembershipRole, Memberships } from '../../../database/schema.generated.js';
 import { filterPageBySearch } from '../../../database/textSearch.js';
+import { IS_ACCOUNT_ARCHIVED, MEMBERSHIP_STATUS } from '../../users/membershipColumns.js';
 import type {
   ListMembersQuery,
   Member,
@@ -40,7 +41,9 @@ function selectMembers(db: Database): SelectQueryBuilder<DB, 'memberships', Memb
       'users.phone',
       'memberships.section',
       'memberships.role',
-      'memberships.status',
+      MEMBERSHIP_STATUS.as('status'),
+      IS_ACCOUNT_ARCHIVED.as('isAccountArchived'),
+      'memberships.canViewBilling',
       'memberships.isRejected',
       'memberships.createdAt',
       'memberships.approvedAt',
@@ -178,17 +181,29 @@ export async function updateMemberships(
     .execute();
 }
 
-export function listActiveAccountMembers(
+function selectAccountMembers(
   db: Database,
   billingAccountIds: string[],
-): Promise<AccountMember[]> {
+): SelectQueryBuilder<DB, 'memberships', AccountMember> {
   return db
     .selectFrom('memberships')
     .select(['userId', 'billingAccountId'])
     .where('billingAccountId', 'in', sql<string>`(select unnest(${billingAccountIds}::uuid[]))`)
-    .where('status', '=', 'active')
-    .$narrowType<{ billingAccountId: string }>()
-    .execute();
+    .$narrowType<{ billingAccountId: string }>();
+}
+
+export function listActiveAccountMembers(
+  db: Database,
+  billingAccountIds: string[],
+): Promise<AccountMember[]> {
+  return selectAccountMembers(db, billingAccountIds).where('status', '=', 'active').execute();
+}
+
+export function listAccountPayers(
+  db: Database,
+  billingAccountIds: string[],
+): Promise<AccountMember[]> {
+  return selectAccountMembers(db, billingAccountIds).where('isPayer', 'is', true).execute();
 }
 
 /** Lists the users who have one of `roles` in `section`, and every admin if `includesAdmins`. */

@@ -12,7 +12,7 @@ import { groupByFamily, joinIntoBatches } from './families.js';
 import { canReviewMember, canRevokeMember } from './memberships.access.js';
 import {
   countMembers,
-  listActiveAccountMembers,
+  listAccountPayers,
   listMemberPage,
   listUserIdsByRole,
   lockActiveMembershipRows,
@@ -55,9 +55,9 @@ export class MembershipService {
     return countMembers(this.dependencies.db, section);
   }
 
-  /** Lists active members. The caller checks access. */
-  listAccountMembers(db: Database, billingAccountIds: string[]): Promise<AccountMember[]> {
-    return listActiveAccountMembers(db, billingAccountIds);
+  /** Lists the members who get messages about money and contracts. The caller checks access. */
+  listAccountPayers(db: Database, billingAccountIds: string[]): Promise<AccountMember[]> {
+    return listAccountPayers(db, billingAccountIds);
   }
 
   /**
@@ -70,7 +70,7 @@ export class MembershipService {
     batchSize: number,
   ): Promise<Item[][]> {
     const accountIds = new Set(items.map(item => item.billingAccountId));
-    const members = await listActiveAccountMembers(db, [...accountIds]);
+    const members = await listAccountPayers(db, [...accountIds]);
     return joinIntoBatches(groupByFamily(items, members), batchSize);
   }
 
