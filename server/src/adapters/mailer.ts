@@ -1,5 +1,8 @@
+/** A small text file. */
+export type EmailAttachment = { filename: string; contentType: string; content: string };
+
 /** A plain-text email to one recipient. */
-export type Email = { to: string; subject: string; text: string };
+export type Email = { to: string; subject: string; text: string; attachments?: EmailAttachment[] };
 
 /** The relay permanently rejected the email's recipient or content, so a retry cannot succeed. */
 export class EmailRejectedError extends Error {}

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { findFreePort } from '../../dev/serverProcess.js';
+import { startSmtpSink } from '../../dev/smtpSink.js';
 import { SmtpMailer } from '../../src/adapters/smtpMailer.js';
 import { createModules } from '../../src/modules/index.js';
 import { createEmails, enqueueEmails, skipRetryDelays } from '../support/emails.js';
@@ -42,6 +43,19 @@ it('delivers every email once after an SMTP outage', async () => {
 
   const expectedRecipients = emails.map(email => email.to).sort();
   expect(smtpServer.emails.map(email => email.to).sort()).toEqual(expectedRecipients);
+});
+
+it('delivers an attachment to the relay', async () => {
+  const sources = [];
+  const smtpSink = await startSmtpSink(source => sources.push(source));
+  onTestFinished(smtpSink.stop);
+  const mailer = new SmtpMailer(smtpSink.url, 'quadra@example.org');
+  const attachment = { filename: 'booking.ics', contentType: 'text/calendar', content: 'BEGIN' };
+  await enqueueEmails([{ ...createEmails(1)[0], attachments: [attachment] }]);
+
+  await runQueuedJobs(createTaskList(createModules({ ...dependencies, mailer }).jobs));
+
+  expect(sources).toEqual([expect.stringContaining('attachment; filename=booking.ics')]);
 });
 
 it('sends an email that a killed process locked over a minute ago', async () => {

@@ -21,7 +21,10 @@ export async function insertEmailJobs(
   await sql`
     select count(*) from graphile_worker.add_jobs(array(
       select (
-        ${SEND_EMAIL_JOB}, json_build_object('id', id, 'to', "to", 'subject', subject, 'text', text),
+        ${SEND_EMAIL_JOB},
+        json_strip_nulls(json_build_object(
+          'id', id, 'to', "to", 'subject', subject, 'text', text, 'attachments', attachments
+        )),
         null, null, ${options.maxAttempts}, job_key, ${options.priority}, null
       )::graphile_worker.job_spec
       from unnest(
@@ -29,8 +32,9 @@ export async function insertEmailJobs(
         ${emails.map(email => email.id)}::text[],
         ${emails.map(email => email.to)}::text[],
         ${emails.map(email => email.subject)}::text[],
-        ${emails.map(email => email.text)}::text[]
-      ) as email (job_key, id, "to", subject, text)
+        ${emails.map(email => email.text)}::text[],
+        ${emails.map(email => JSON.stringify(email.attachments ?? null))}::json[]
+      ) as email (job_key, id, "to", subject, text, attachments)
     ))
   `.execute(transaction);
 }

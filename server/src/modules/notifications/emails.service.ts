@@ -39,6 +39,9 @@ const emailPayloadSchema = z.object({
   to: z.string(),
   subject: z.string(),
   text: z.string(),
+  attachments: z
+    .array(z.object({ filename: z.string(), contentType: z.string(), content: z.string() }))
+    .optional(),
 });
 
 function hashEmail(email: Email): string {

@@ -205,9 +205,10 @@ export class NotificationService {
     await this.emailService.enqueueEmails(transaction, emails);
   }
 
-  private async enqueueDraftEmails(
+  /** Queues the emails that their users' preferences allow, and stores no notification. */
+  async enqueueDraftEmails(
     transaction: Transaction,
-    drafts: NotificationDraft[],
+    drafts: Pick<NotificationDraft, 'userId' | 'category' | 'email'>[],
   ): Promise<void> {
     const userIds = new Set(drafts.filter(draft => draft.email).map(draft => draft.userId));
     if (userIds.size === 0) {
