@@ -5,3 +5,5 @@ export type LabelledValue = {
   /** Distinguishes records that can have the same `value`, such as two files with one name. */
   id?: string | null;
 };
+
+export type NamedRecord = { id: string; name: string };

@@ -24,6 +24,7 @@ export * from './FormDateField';
 export * from './FormEmailField';
 export * from './FormLayout';
 export * from './FormRecordField';
+export * from './FormRecordsField';
 export * from './FormSelectField';
 export * from './FormTextField';
 export * from './FormTimeField';
