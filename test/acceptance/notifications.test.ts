@@ -144,12 +144,13 @@ describe('the settings', () => {
     await renderSettings();
     const requestHeld = proxy.holdRequest('PATCH /notification-preferences/billing');
     fireEvent(screen.getByLabelText(emailLabel), 'valueChange', false);
-    await requestHeld;
+    const respond = await requestHeld;
     fireEvent(screen.getByLabelText(emailLabel), 'valueChange', true);
 
-    proxy.disconnect();
+    proxy.isReachable = false;
+    await respond(500, {});
 
-    await screen.findByText(/^We can’t reach Quadra/);
+    await screen.findByText(/^The connection dropped/);
     await waitFor(() =>
       expect(screen.getByLabelText(emailLabel)).toHaveProp(switchValueProp, true),
     );

@@ -71,6 +71,7 @@ it('deletes the position on reconnect when sharing was turned off offline', asyn
   const job = await sharePosition();
   await setOnline(job.platform, proxy, false);
   await setSharing(false);
+  await screen.findByText(/^Your last position stays visible/);
 
   await setOnline(job.platform, proxy, true);
 
