@@ -1,3 +1,4 @@
+/* eslint-env browser */
 import { expect, type Page } from '@playwright/test';
 import { getLatestCode } from '../../test/support/testServer';
 
@@ -22,8 +23,14 @@ export async function requestCode(page: Page, email: string) {
   return getLatestCode(email);
 }
 
+export function getAccessToken(page: Page) {
+  return page.evaluate(() => localStorage.getItem('quadra.accessToken'));
+}
+
 export async function signIn(page: Page, email: string) {
   const code = await requestCode(page, email);
   await page.getByLabel('6-digit code').fill(code);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  // Home opens before the token is stored, and a reload in between would sign the user out.
+  await expect.poll(() => getAccessToken(page)).not.toBeNull();
 }

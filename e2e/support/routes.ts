@@ -1,7 +1,7 @@
 /* eslint-env browser */
 import { expect, type Page } from '@playwright/test';
 import { callApi } from '../../test/support/testServer';
-import { clickButton, getVisibleText } from './app';
+import { clickButton, getAccessToken, getVisibleText } from './app';
 import type { RouteCase } from './routeCases';
 
 /** Navigates as the browser's Back button does, which is much faster than loading the bundle again. */
@@ -13,7 +13,7 @@ export function navigateInPage(page: Page, path: string) {
 }
 
 async function fetchFirstId(page: Page, listPath: string): Promise<string> {
-  const accessToken = await page.evaluate(() => localStorage.getItem('quadra.accessToken'));
+  const accessToken = await getAccessToken(page);
   const { body } = await callApi({ accessToken }, 'GET', listPath);
   expect(body.items, `items of ${listPath}`).not.toHaveLength(0);
   return body.items[0].id;
