@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { App } from './App';
 import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
+import { clipboard } from './src/platform/native/clipboard';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { registerGlobalErrorHandlers } from './src/platform/native/globalErrorHandlers';
@@ -35,6 +36,7 @@ function createPlatform(): Platform {
   return {
     ...mapPlatform,
     appLifecycle,
+    clipboard,
     documentPicker,
     errorReporter,
     fileStore,

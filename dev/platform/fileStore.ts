@@ -60,6 +60,10 @@ export const fileStore: FileStore = {
     return { status, etag, file: { uri, name, mimeType } };
   },
 
+  async writeFile(file, base64Content) {
+    return { ...file, uri: `data:${file.mimeType};base64,${base64Content}` };
+  },
+
   async shareFile({ uri, name }) {
     const link = document.createElement('a');
     link.href = createObjectUrl(await readBlob(uri));

@@ -1,6 +1,7 @@
 import type { Platform } from '../../src/platform/types';
 import { consoleErrorReporter } from '../../src/services/errorReports/consoleErrorReporter';
 import { appLifecycle } from './appLifecycle';
+import { clipboard } from './clipboard';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { imageResizer } from './imageResizer';
@@ -19,6 +20,7 @@ import { tokenStorage } from './tokenStorage';
 export const browserPlatform: Platform = {
   ...mapPlatform,
   appLifecycle,
+  clipboard,
   documentPicker,
   errorReporter: consoleErrorReporter,
   fileStore,

@@ -26,7 +26,7 @@ test('invoice payment', async ({ page, context }) => {
   await saveScreenshot(page, 'invoice-unpaid', 'Amount due');
 
   await context.setOffline(true);
-  await saveScreenshot(page, 'invoice-offline', 'Connect to the internet to pay');
+  await saveScreenshot(page, 'invoice-offline', 'Connect to the internet to pay online');
   await context.setOffline(false);
 
   await clickButton(page, 'Pay €1,250.50');

@@ -59,6 +59,9 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   InvoiceDetail: defineCase('parent', '/invoices/:id', 'Total', {
     list: '/invoices?status=unpaid',
   }),
+  BankTransfer: defineCase('tenant', '/pay-by-transfer/apartment/:id', 'Show QR code', {
+    list: '/invoices?status=overdue',
+  }),
   Statement: defineCase('tenant', '/invoices', /^.* · Sofia Marin$/, { button: 'Statement' }),
   Billing: defineCase('manager', '/staff/school/billing', 'Collected'),
   MonthReport: defineCase('manager', '/staff/school/billing/reports/2100-01', 'Debts by age'),

@@ -48,7 +48,10 @@ await runEntryPoint(async () => {
   await seedDemoData(dependencies);
 
   exitOnUnhandledRejection(logger);
-  const server = await startServer(dependencies);
+  // The demo data is paid through the simulator in either case.
+  const paymentProvider =
+    environment.PAYMENT_PROVIDER === 'none' ? null : dependencies.paymentProvider;
+  const server = await startServer({ ...dependencies, paymentProvider });
   devTools.simulator.registerWebhook(`http://127.0.0.1:${server.port}/webhooks/payments`);
   console.log(`API:       http://localhost:${server.port}`);
   console.log(`Dev tools: ${devTools.url} (demo users and their one-time codes)`);

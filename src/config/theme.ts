@@ -9,6 +9,8 @@ const sharedColors = {
   trackOnPrimary: 'rgba(255, 255, 255, 0.2)',
   photoBackground: '#000000',
   photoOverlay: 'rgba(28, 32, 37, 0.85)',
+  qrModule: '#000000',
+  qrBackground: '#FFFFFF',
   destructive: '#C62F26',
   gold: '#F4B942',
   backdrop: 'rgba(10, 14, 20, 0.55)',

@@ -1,4 +1,5 @@
 import { useInvoicePrefetch } from '../hooks/billing/invoices/useCachedInvoices';
+import { useIssuerPrefetch } from '../hooks/billing/issuers/useIssuer';
 import { usePublicRefresh } from '../hooks/common/usePublicRefresh';
 import { useServerConfigQuery } from '../hooks/common/useServerConfig';
 import { useContractPrefetch } from '../hooks/contracts/useContracts';
@@ -10,6 +11,7 @@ import { usePassPrefetch } from '../hooks/requests/usePasses';
 function UserSync(): null {
   useServerConfigQuery({ refetchOnMount: true });
   useInvoicePrefetch();
+  useIssuerPrefetch();
   useContractPrefetch();
   usePassPrefetch();
   useReminderSync();

@@ -53,6 +53,8 @@ export interface FileStore {
    * unreachable, the body is incomplete or `signal` aborts. A full disk is a `StorageFullError`.
    */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+  /** Stores content that the app generated, as an evictable download. */
+  writeFile(file: Omit<LocalFile, 'uri'>, base64Content: string): Promise<LocalFile>;
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: LocalFile): Promise<void>;
   /** Deletes every download, persisted or not. */
@@ -96,6 +98,10 @@ export type ResizeOptions = { maxSideLength: number; quality: number };
 export interface ImageResizer {
   /** Returns an upright temporary copy without metadata. Rejects when `file` cannot be decoded. */
   resizeToJpeg(file: LocalFile, options: ResizeOptions): Promise<PickedFile>;
+}
+
+export interface Clipboard {
+  copyText(text: string): void;
 }
 
 export interface TextSharing {
@@ -165,6 +171,7 @@ export type SkeletonProps = { blockHeights: number[] };
 /** The device capabilities that an entry point supplies to the app. */
 export type Platform = MapPlatform & {
   appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
   documentPicker: DocumentPicker;
   errorReporter: ErrorReporter;
   fileStore: FileStore;

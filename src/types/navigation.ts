@@ -52,6 +52,8 @@ export type StackParamList = {
   // Billing
   Invoices: undefined;
   InvoiceDetail: { invoiceId: string };
+  /** `invoiceIds` is separated by commas. */
+  BankTransfer: { section: Section; invoiceIds: string };
   Statement: { accountId: string };
   MonthReport: { section: BillingSection; month: string };
   Debtors: { section: BillingSection; month: string };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { setUpApiProxy } from '../support/apiProxy';
 import { chooseRecipient, fillInvoice, generateName, renderAsManager } from '../support/billing';
+import { waitUntilPushRegistered } from '../support/push';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
@@ -11,7 +11,6 @@ describe('the issuer', () => {
     address: '3 Mill Road',
     iban: 'DE89 3704 0044 0532 0130 00',
   };
-  const proxy = setUpApiProxy();
 
   async function saveIssuer(fields = {}) {
     const admin = await callFactory('createAdmin');
@@ -48,15 +47,16 @@ describe('the issuer', () => {
     expect(screen.getByDisplayValue('DE111')).toBeOnTheScreen();
   });
 
-  it('gives its current IBAN to the payer of an earlier invoice', async () => {
+  it("replaces the IBAN on a payer's open transfer details", async () => {
     const user = await callFactory('createTenant', { section: 'office' });
     const { billingAccountId } = user;
     const invoice = await callFactory('createInvoice', { billingAccountId, section: 'office' });
-    await saveIssuer({ iban: 'NL91 ABNA 0417 1643 00' });
-    const { body: config } = await callApi({}, 'GET', '/config');
-    proxy.respondOnce('/config', 200, { ...config, isOnlinePaymentEnabled: false });
+    await saveIssuer();
+    const initialUrl = `quadra://pay-by-transfer/office/${invoice.id}`;
+    await waitUntilPushRegistered(await renderApp({ user, initialUrl }));
+    await screen.findByText(ISSUER.iban);
 
-    await renderApp({ user, initialUrl: `quadra://invoices/${invoice.id}`, apiBaseUrl: proxy.url });
+    await saveIssuer({ iban: 'NL91 ABNA 0417 1643 00' });
 
     expect(await screen.findByText('NL91 ABNA 0417 1643 00')).toBeOnTheScreen();
   });

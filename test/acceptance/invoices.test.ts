@@ -115,14 +115,14 @@ describe('invoice detail', () => {
     expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
   });
 
-  it('shows bank details in place of Pay when the server has no payment provider', async () => {
+  it('offers a bank transfer in place of Pay when the server has no payment provider', async () => {
     const { body: config } = await callApi({}, 'GET', '/config');
     proxy.respondOnce('/config', 200, { ...config, isOnlinePaymentEnabled: false });
 
     await renderInvoice({}, { apiBaseUrl: proxy.url });
 
-    expect(await screen.findByText(config.bankAccount.iban)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Pay / })).not.toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Pay by bank transfer' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /^Pay €/ })).not.toBeOnTheScreen();
   });
 
   it('suggests no other card after a decline when the server has no payment provider', async () => {

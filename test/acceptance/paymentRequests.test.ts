@@ -23,6 +23,7 @@ async function openInvoice() {
   await pressButton('School');
   await pressButton('Spring term');
   await screen.findByRole('button', { name: 'Pay €1,250.50' });
+  await waitFor(() => expect(proxy.receivedRequests).toContain('GET /issuers/school'));
   return { platform, invoice, pushMessages };
 }
 
@@ -34,7 +35,7 @@ async function payInBrowser({ links, appLifecycle }) {
   await submitCheckout(openUrl.mock.lastCall[0], 'confirm');
 }
 
-it('sends seven requests from the start to an invoice', async () => {
+it('sends eight requests from the start to an invoice', async () => {
   const { invoice } = await openInvoice();
 
   expect(proxy.receivedRequests.toSorted()).toEqual([
@@ -44,6 +45,7 @@ it('sends seven requests from the start to an invoice', async () => {
     'GET /invoices',
     `GET /invoices/${invoice.id}`,
     'GET /invoices/totals',
+    'GET /issuers/school',
     'GET /passes',
   ]);
 });

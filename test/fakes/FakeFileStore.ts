@@ -29,6 +29,12 @@ export class FakeFileStore implements FileStore {
     return { status, etag, file: { uri, name, mimeType } };
   }
 
+  async writeFile(file: Omit<LocalFile, 'uri'>, base64Content: string) {
+    const uri = `memory://${file.name}`;
+    this.downloads.set(uri, Buffer.from(base64Content, 'base64'));
+    return { ...file, uri };
+  }
+
   async shareFile(file: LocalFile) {
     this.sharedFiles.push(file);
   }

@@ -1,5 +1,6 @@
 import type { Platform } from '../../src/platform/types';
 import { LongPollPushService } from '../../src/services/notifications/longPollPushService';
+import { FakeClipboard } from './FakeClipboard';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeEventSource } from './FakeEventSource';
@@ -17,6 +18,7 @@ export function createFakePlatform() {
   return {
     ...createFakeMapPlatform(),
     appLifecycle: new FakeEventSource<boolean>(),
+    clipboard: new FakeClipboard(),
     documentPicker: new FakeDocumentPicker(),
     errorReporter: new FakeErrorReporter(),
     fileStore: new FakeFileStore(),

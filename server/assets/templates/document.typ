@@ -1,8 +1,7 @@
 // The layout of invoices, credit notes, receipts and statements.
-// `data` is a PdfContent: see src/modules/billing/documents/pdfContent.ts.
-#let data = json(bytes(sys.inputs.content))
-#let (issuer, recipient) = data
-#let document-name = data.heading + " " + data.number
+// Each of `documents` is a PdfContent: see src/modules/billing/documents/pdfContent.ts.
+#let documents = json(bytes(sys.inputs.documents))
+#let get-document-name(data) = data.heading + " " + data.number
 
 #let primary-color = rgb("#1B4F72")
 #let muted-color = rgb("#5F6672")
@@ -10,7 +9,11 @@
 #let row-stroke = 0.5pt + rgb("#D5D9DF")
 
 // Without a date, the same content gives the same bytes.
-#set document(title: document-name, author: issuer.name, date: none)
+#set document(
+  title: if documents.len() == 1 { get-document-name(documents.first()) },
+  author: documents.first().issuer.name,
+  date: none,
+)
 #set text(
   font: (
     "Inter", "Noto Sans Arabic", "Noto Sans Hebrew", "Noto Sans Devanagari", "Noto Sans Thai",
@@ -87,53 +90,74 @@
   )))
 }
 
-#let format-note(note) = block(
-  above: 24pt, width: 100%, inset: 12pt, radius: 6pt, fill: note-color, breakable: false,
-  {
+#let format-qr-code(svg) = align(center, stack(
+  spacing: 5pt,
+  image(bytes(svg), format: "svg", width: 96pt, alt: "QR code of the bank transfer"),
+  text(size: 7.5pt, fill: muted-color)[Scan in your banking app],
+))
+
+#let format-note(note) = {
+  let body = {
     par(note.text)
     if note.details.len() > 0 { block(above: 12pt, format-details(note.details)) }
-  },
-)
+  }
+  block(
+    above: 24pt, width: 100%, inset: 12pt, radius: 6pt, fill: note-color, breakable: false,
+    if note.qrSvg == none { body } else {
+      grid(columns: (1fr, auto), column-gutter: 20pt, body, format-qr-code(note.qrSvg))
+    },
+  )
+}
+
+#let format-footer(data, end-label) = text(size: 8pt, fill: muted-color, grid(
+  columns: (1fr, auto),
+  column-gutter: 20pt,
+  [#get-document-name(data) · #data.externalIdLabel #format-text(data.recipient.externalId)],
+  context [Page #counter(page).display() of #counter(page).at(end-label).first()],
+))
+
+#let format-document(data) = {
+  let (issuer, recipient) = data
+  grid(
+    columns: (1fr, 1fr),
+    column-gutter: 28pt,
+    row-gutter: 40pt,
+    format-party(issuer.name, issuer.address, issuer.taxId),
+    {
+      heading(data.heading)
+      text(size: 11.5pt, fill: muted-color, data.number)
+    },
+    {
+      par(format-label(data.recipientLabel))
+      format-party(recipient.name, recipient.billingAddress, recipient.taxId)
+    },
+    format-details((
+      (label: data.externalIdLabel, value: recipient.externalId),
+      (label: "Class", value: recipient.className),
+      ..data.details,
+    )),
+  )
+
+  if data.title != none {
+    block(above: 32pt, text(size: 13pt, weight: "bold", format-text(data.title)))
+    v(10pt, weak: true)
+  }
+  data.tables.map(format-table).join()
+  data.notes.map(format-note).join()
+  if issuer.footer != none {
+    block(above: 24pt, text(size: 8.5pt, fill: muted-color, format-lines(issuer.footer)))
+  }
+}
 
 #set table.cell(breakable: false)
-#set page(
-  paper: "a4",
-  margin: (x: 56pt, top: 56pt, bottom: 72pt),
-  footer: text(size: 8pt, fill: muted-color, grid(
-    columns: (1fr, auto),
-    column-gutter: 20pt,
-    [#document-name · #data.externalIdLabel #format-text(recipient.externalId)],
-    context [Page #counter(page).display() of #counter(page).final().first()],
-  )),
-)
+#set page(paper: "a4", margin: (x: 56pt, top: 56pt, bottom: 72pt))
 #show heading: set text(size: 24pt, fill: primary-color)
 
-#grid(
-  columns: (1fr, 1fr),
-  column-gutter: 28pt,
-  row-gutter: 40pt,
-  format-party(issuer.name, issuer.address, issuer.taxId),
-  {
-    heading(data.heading)
-    text(size: 11.5pt, fill: muted-color, data.number)
-  },
-  {
-    par(format-label(data.recipientLabel))
-    format-party(recipient.name, recipient.billingAddress, recipient.taxId)
-  },
-  format-details((
-    (label: data.externalIdLabel, value: recipient.externalId),
-    (label: "Class", value: recipient.className),
-    ..data.details,
-  )),
-)
-
-#if data.title != none {
-  block(above: 32pt, text(size: 13pt, weight: "bold", format-text(data.title)))
-  v(10pt, weak: true)
-}
-#data.tables.map(format-table).join()
-#data.notes.map(format-note).join()
-#if issuer.footer != none {
-  block(above: 24pt, text(size: 8.5pt, fill: muted-color, format-lines(issuer.footer)))
+#for (index, data) in documents.enumerate() {
+  let end-label = label("end-" + str(index))
+  page(footer: format-footer(data, end-label), {
+    counter(page).update(1)
+    format-document(data)
+    [#metadata(none)#end-label]
+  })
 }

@@ -24,6 +24,7 @@ import requests from './requests.json';
 import rooms from './rooms.json';
 import staff from './staff.json';
 import statements from './statements.json';
+import transfers from './transfers.json';
 import users from './users.json';
 
 export const translationBundles = [
@@ -53,6 +54,7 @@ export const translationBundles = [
   rooms,
   staff,
   statements,
+  transfers,
   users,
 ];
 
@@ -82,4 +84,5 @@ export type Translations = typeof articles &
   typeof rooms &
   typeof staff &
   typeof statements &
+  typeof transfers &
   typeof users;

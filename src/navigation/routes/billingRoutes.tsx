@@ -19,6 +19,7 @@ import { DebtorsScreen } from '../../screens/billing/monthEnd/DebtorsScreen';
 import { MonthReportScreen } from '../../screens/billing/monthEnd/MonthReportScreen';
 import { BillingScreen } from '../../screens/billing/reports/BillingScreen';
 import { StatementScreen } from '../../screens/billing/statements/StatementScreen';
+import { BankTransferScreen } from '../../screens/billing/transfers/BankTransferScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
@@ -26,6 +27,7 @@ import { Stack } from '../Stack';
 export const billingLinks: PathConfigMap<StackParamList> = {
   Invoices: 'invoices',
   InvoiceDetail: 'invoices/:invoiceId',
+  BankTransfer: 'pay-by-transfer/:section/:invoiceIds',
   Statement: 'statements/:accountId',
   MonthReport: 'staff/:section/billing/reports/:month',
   Debtors: 'staff/:section/billing/reports/:month/debtors',
@@ -50,6 +52,7 @@ export const billingScreens = (
   <>
     <Stack.Screen name="Invoices" component={InvoicesScreen} />
     <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRouteId} />
+    <Stack.Screen name="BankTransfer" component={BankTransferScreen} getId={getRouteId} />
     <Stack.Screen name="Statement" component={StatementScreen} getId={getRouteId} />
     <Stack.Screen name="MonthReport" component={MonthReportScreen} getId={getRouteId} />
     <Stack.Screen name="Debtors" component={DebtorsScreen} getId={getRouteId} />

@@ -157,6 +157,12 @@ export const fileStore: FileStore = {
     }
   },
 
+  async writeFile(file, base64Content) {
+    const path = await clearDownloadPath(file.name);
+    await BlobUtil.fs.writeFile(path, base64Content, 'base64');
+    return { ...file, uri: `file://${path}` };
+  },
+
   async shareFile(file) {
     const url = await getShareableUri(file);
     await Share.open({ url, title: file.name, type: file.mimeType, failOnCancel: false });

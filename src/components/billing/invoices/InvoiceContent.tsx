@@ -1,6 +1,5 @@
 import type { InvoiceDetail } from '../../../types/billing';
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
-import { BankTransferCard } from '../payments/BankTransferCard';
 import { ClosedInvoiceSummary } from './ClosedInvoiceSummary';
 import { InvoiceCreditNoteList } from './InvoiceCreditNoteList';
 import { InvoiceHistory } from './InvoiceHistory';
@@ -31,7 +30,6 @@ export function InvoiceContent({ invoice }: InvoiceContentProps): React.JSX.Elem
       ) : (
         <PayableInvoiceSummary invoice={invoice} />
       )}
-      <BankTransferCard invoice={invoice} />
       <InvoicePaymentList invoice={invoice} />
       <InvoiceCreditNoteList invoice={invoice} />
       <InvoiceLineList invoice={invoice} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHorizon';
-import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { InvoiceTotals } from '../../../types/billing';
 import { listDueLaterNotes } from '../../../utils/billing/invoiceTotals';
@@ -23,11 +22,10 @@ export function OutstandingCard({
   onOpenStatement,
 }: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { currency, isOnlinePaymentEnabled } = useServerConfig();
-  const isOnline = useIsOnline();
+  const { currency } = useServerConfig();
   const { dayCount } = usePaymentHorizon();
   const payableCount = totals.outstandingCount - totals.pendingCount;
-  const canPayAll = isOnline && isOnlinePaymentEnabled && payableCount > 1;
+  const canPayAll = payableCount > 1;
 
   function getCaption(): string {
     if (totals.overdueCount > 0) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,9 @@ import { useOpenInvoices } from '../../../hooks/billing/invoices/useInvoices';
 import { useInvoiceSelection } from '../../../hooks/billing/payments/useInvoiceSelection';
 import { usePayInvoices } from '../../../hooks/billing/payments/usePayment';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
+import type { Section } from '../../../types/api';
 import type { InvoiceScope } from '../../../types/billing';
+import { getTransferRoute } from '../../../utils/billing/transfers';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import {
   Amount,
@@ -18,7 +21,7 @@ import {
   QueryFallback,
 } from '../../common';
 import { InvoiceOptions } from './InvoiceOptions';
-import { PayButton } from './PayButton';
+import { PaymentButtons } from './PaymentButtons';
 
 type PayAllSheetProps = {
   scope: InvoiceScope;
@@ -35,19 +38,25 @@ export function PayAllSheet({
   onDismiss,
 }: PayAllSheetProps): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { currency, limits } = useServerConfig();
   const limit = limits.paymentMaxInvoiceCount;
   const invoicesQuery = useOpenInvoices(scope, limit);
   const payInvoices = usePayInvoices(returnPath);
-  const openInvoices = invoicesQuery.data?.items;
+  const openInvoices = invoicesQuery.data;
   const selection = useInvoiceSelection(openInvoices);
-  const { selectedInvoices, total } = selection;
+  const { section, selectedInvoices, total } = selection;
   const selectedIds = selectedInvoices.map(invoice => invoice.id);
   const unconfirmedTitles = selectedInvoices
     .filter(invoice => invoice.hasUnconfirmedPayment)
     .map(invoice => invoice.title);
 
-  const footer = (
+  function openTransfer(selectedSection: Section): void {
+    onDismiss();
+    navigation.navigate('BankTransfer', getTransferRoute(selectedSection, selectedInvoices));
+  }
+
+  const footer = section && (
     <>
       <Divider />
       {payInvoices.error && (
@@ -57,12 +66,14 @@ export function PayAllSheet({
         title={t('payments.payAll.selected', { count: selectedIds.length })}
         trailing={<Amount amount={total} currency={currency} variant="heading" color="link" />}
       />
-      <PayButton
+      <PaymentButtons
+        section={section}
         amount={total}
         currency={currency}
         isDisabled={selectedIds.length === 0}
         isLoading={payInvoices.isPending}
         onPress={() => payInvoices.mutate(selectedIds, { onSuccess: onDismiss })}
+        onPayByTransfer={() => openTransfer(section)}
       />
     </>
   );
@@ -91,7 +102,7 @@ export function PayAllSheet({
           <ChipGroup
             label={t('invoices.filterByAccount')}
             options={selection.sections.map(value => ({ value, label: t(`sections.${value}`) }))}
-            value={selection.section}
+            value={section}
             onChange={selection.selectSection}
           />
         </>
@@ -102,7 +113,7 @@ export function PayAllSheet({
           {t('payments.payAll.pendingHint')}
         </AppText>
       )}
-      {Boolean(invoicesQuery.data?.nextCursor) && (
+      {invoicesQuery.hasMore && (
         <AppText variant="caption" color="mutedText">
           {t('payments.payAll.limitHint', { limit })}
         </AppText>

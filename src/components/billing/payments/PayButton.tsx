@@ -4,14 +4,14 @@ import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { formatAmount } from '../../../utils/money';
 import { AppText, Button } from '../../common';
 
-type PayButtonProps = {
+export type PayButtonProps = {
   amount: string;
   currency: string;
   isDisabled?: boolean;
   isLoading: boolean;
   onPress: () => void;
-  /** Adds "Other ways to pay" in place of the hint, while the app is online. */
-  onOpenOtherWays?: () => void;
+  /** Another way to pay. While the app is online, it replaces the hint. */
+  alternative?: { label: string; onPress: () => void };
 };
 
 export function PayButton({
@@ -20,7 +20,7 @@ export function PayButton({
   isDisabled = false,
   isLoading,
   onPress,
-  onOpenOtherWays,
+  alternative,
 }: PayButtonProps): React.JSX.Element {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -35,17 +35,13 @@ export function PayButton({
         isLoading={isLoading}
         onPress={onPress}
       />
-      {isOnline && onOpenOtherWays ? (
-        <Button
-          variant="text"
-          label={t('payments.otherWays')}
-          isDisabled={isLoading}
-          onPress={onOpenOtherWays}
-        />
-      ) : (
+      {!(isOnline && alternative) && (
         <AppText variant="caption" color="mutedText" align="center">
           {t(isOnline ? 'payments.browserHint' : 'payments.offlineHint')}
         </AppText>
+      )}
+      {alternative && (
+        <Button variant="text" isDisabled={isDisabled || isLoading} {...alternative} />
       )}
     </>
   );

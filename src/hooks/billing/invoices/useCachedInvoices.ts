@@ -16,7 +16,7 @@ import { INVOICES_TOPIC } from './useRefreshInvoices';
 
 export const INVOICE_LIST_KEY = [INVOICES_TOPIC, 'list'];
 
-function useUnfilteredInvoices(isEnabled: boolean): PagedQuery<Invoice> {
+export function useUnfilteredInvoices(isEnabled: boolean): PagedQuery<Invoice> {
   return usePagedQuery({
     queryKey: [...INVOICE_LIST_KEY, {}],
     fetchPage: cursor => listInvoices({ cursor }),
@@ -47,6 +47,15 @@ export function useAreOpenInvoicesCached(): boolean {
   return hasEveryOpenInvoice(useUnfilteredInvoices(false));
 }
 
+/** Sends no request. Returns undefined unless every open invoice is cached. */
+export function useCachedOpenInvoices(scope: InvoiceScope): Invoice[] | undefined {
+  const { isListed } = createInvoiceFilter(scope, useCalendar());
+  const invoicesQuery = useUnfilteredInvoices(false);
+  return hasEveryOpenInvoice(invoicesQuery)
+    ? invoicesQuery.data?.filter(isListed).filter(isInvoiceOpen)
+    : undefined;
+}
+
 /** Offline, adds up the cached invoices, unless `serverTotals` are newer than all of them. */
 export function useNewestTotals(
   scope: InvoiceScope,
@@ -56,9 +65,8 @@ export function useNewestTotals(
   const isOnline = useIsOnline();
   const calendar = useCalendar();
   const { isDueLater } = usePaymentHorizon();
-  const invoicesQuery = useUnfilteredInvoices(false);
-  const { data: invoices = [] } = invoicesQuery;
-  if (isOnline || !hasEveryOpenInvoice(invoicesQuery)) {
+  const openInvoices = useCachedOpenInvoices(scope);
+  if (isOnline || !openInvoices) {
     return serverTotals.data;
   }
 
@@ -69,7 +77,5 @@ export function useNewestTotals(
   if (!areInvoicesNewer) {
     return serverTotals.data;
   }
-  const { isListed } = createInvoiceFilter(scope, calendar);
-  const openInvoices = invoices.filter(isListed).filter(isInvoiceOpen);
   return sumOpenInvoices(openInvoices, calendar.getToday(), isDueLater);
 }

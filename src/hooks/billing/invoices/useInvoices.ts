@@ -10,7 +10,6 @@ import {
   getInvoiceTotals,
   listInvoices,
 } from '../../../services/billing/invoiceService';
-import type { Page } from '../../../types/api';
 import type {
   Invoice,
   InvoiceDetail,
@@ -24,11 +23,21 @@ import { useIsOnline } from '../../common/useIsOnline';
 import { findNewestCopy, type CachedCopy } from '../../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../../common/usePagedQuery';
 import { getInvoicePollInterval, getTotalsPollInterval } from './polling';
-import { INVOICE_LIST_KEY, useAreOpenInvoicesCached, useNewestTotals } from './useCachedInvoices';
+import {
+  INVOICE_LIST_KEY,
+  useAreOpenInvoicesCached,
+  useCachedOpenInvoices,
+  useNewestTotals,
+} from './useCachedInvoices';
 import { INVOICES_TOPIC, useRefreshInvoicesOnChange } from './useRefreshInvoices';
 
 type InvoiceQuery = CachedCopy<InvoiceDetail> &
   Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError' | 'refetch'>;
+
+type OpenInvoicesQuery = Pick<UseQueryResult<Invoice[]>, 'data' | 'error' | 'isFetching'> & {
+  hasMore: boolean;
+  refetch: () => Promise<unknown>;
+};
 
 /** A payment changes an invoice several times, so the covered list waits until it is visible again. */
 export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
@@ -47,15 +56,28 @@ export function useInvoices(filter: InvoiceFilter): PagedQuery<Invoice> {
   });
 }
 
-/** Loads the `limit` open invoices that are due first. */
-export function useOpenInvoices(scope: InvoiceScope, limit: number): UseQueryResult<Page<Invoice>> {
-  return useQuery({
+/** Loads the `limit` open invoices that are due first. Offline, they come from the cached list. */
+export function useOpenInvoices(scope: InvoiceScope, limit: number): OpenInvoicesQuery {
+  const isOnline = useIsOnline();
+  const cachedInvoices = useCachedOpenInvoices(scope);
+  const {
+    data: page,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: [INVOICES_TOPIC, 'open', scope, limit],
     queryFn: () => listInvoices({ ...scope, status: 'open', limit }),
     // A cached list could offer a total that changes just before the payer confirms it.
     gcTime: 0,
     meta: { isPersisted: false },
   });
+
+  const list =
+    !isOnline && cachedInvoices
+      ? { data: cachedInvoices.slice(0, limit), hasMore: cachedInvoices.length > limit }
+      : { data: page?.items, hasMore: Boolean(page?.nextCursor) };
+  return { ...list, error, isFetching, refetch };
 }
 
 /** Polls while a payment is pending, and refreshes the lists when one starts or ends. */

@@ -1,16 +1,45 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { t } from 'i18next';
 import { getIssuer, updateIssuer } from '../../../services/billing/issuerService';
 import type { Section } from '../../../types/api';
 import type { LabelledValue } from '../../../types/forms';
 import type { Issuer, IssuerFields } from '../../../types/issuers';
 import { useRecordEditor, type RecordEditor } from '../../common/useRecordEditor';
+import { useCachedOpenInvoices } from '../invoices/useCachedInvoices';
 
 const ISSUERS_TOPIC = 'issuers';
+const PREFETCH_STALE_TIME_MS = 15 * 60 * 1000;
 const FIELD_NAMES = ['name', 'address', 'taxId', 'iban', 'bic', 'footer'] as const;
 
+function getIssuerQuery(section: Section, staleTime: number): UseQueryOptions<Issuer> {
+  return {
+    queryKey: [ISSUERS_TOPIC, section],
+    queryFn: () => getIssuer(section),
+    staleTime,
+    meta: { isEssential: true },
+  };
+}
+
 export function useIssuer(section: Section): UseQueryResult<Issuer> {
-  return useQuery({ queryKey: [ISSUERS_TOPIC, section], queryFn: () => getIssuer(section) });
+  return useQuery(getIssuerQuery(section, 0));
+}
+
+/** True until the issuer is known to have no IBAN, so that a footer rarely changes after it appears. */
+export function useAcceptsTransfers(section: Section): boolean {
+  return useQuery(getIssuerQuery(section, PREFETCH_STALE_TIME_MS)).data?.iban !== null;
+}
+
+/** Keeps the bank details cached for each section in which the user has something to pay. */
+export function useIssuerPrefetch(): void {
+  const sections = new Set(useCachedOpenInvoices({})?.map(invoice => invoice.section));
+  useQueries({
+    queries: [...sections].map(section => getIssuerQuery(section, PREFETCH_STALE_TIME_MS)),
+  });
 }
 
 function describeIssuerFields(issuer: Issuer): LabelledValue[] {

@@ -23,7 +23,6 @@ import {
 } from '../../../hooks/billing/statements/useStatement';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
-import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { ScreenProps } from '../../../types/navigation';
 import type { AccountEntry } from '../../../types/statements';
 import { getStatementPeriod, groupEntriesByMonth } from '../../../utils/billing/statements';
@@ -36,7 +35,6 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
   const user = useCurrentUser();
   const calendar = useCalendar();
   const isOnline = useIsOnline();
-  const { isOnlinePaymentEnabled } = useServerConfig();
   const [year, setYear] = useState<string>();
   const [isPaying, setIsPaying] = useState(false);
   const [selectedEntry, setSelectedEntry] = useState<AccountEntry | null>(null);
@@ -51,8 +49,6 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
   const summary = summaryQuery.data;
   const { billingAccountName, invoiceTotals, years } = summary;
   const canPay =
-    isOnline &&
-    isOnlinePaymentEnabled &&
     invoiceTotals.outstandingCount > invoiceTotals.pendingCount &&
     getOwnAccounts(user).some(account => account.id === accountId);
 

@@ -3,6 +3,8 @@ import { formatAmount, toCents } from '../../../common/money.js';
 import type { InvoiceRow } from '../invoices/invoices.repository.js';
 import type { Issuer } from '../issuers/issuers.schemas.js';
 import type { Tax } from '../taxes/taxes.schemas.js';
+import { createQrText } from '../transfers/transferQrCode.js';
+import { createInvoiceReference, formatReference } from '../transfers/transferReferences.js';
 import type { CreditNoteRow } from './documents.repository.js';
 import type { PdfBody, PdfNote, PdfTable, PdfTotal } from './pdfContent.js';
 
@@ -42,19 +44,21 @@ export function createLineTable(invoice: InvoiceRow, totalLabel: string): PdfTab
 }
 
 function createPaymentInstructions(invoice: InvoiceRow, { name, iban, bic }: Issuer): PdfNote {
-  const amountDue = formatAmount(invoice.amountDue, invoice.currency);
-  const request = `Please pay ${amountDue} by ${formatDate(invoice.dueDate)}`;
+  const { number, amountDue: amount, currency, dueDate } = invoice;
+  const request = `Please pay ${formatAmount(amount, currency)} by ${formatDate(dueDate)}`;
   if (!iban) {
     return { text: `${request} in the Quadra app.`, details: [] };
   }
+  const reference = createInvoiceReference(number);
   return {
     text: `${request}. To pay by bank transfer:`,
     details: [
       { label: 'Account holder', value: name },
       { label: 'IBAN', value: iban },
       { label: 'BIC', value: bic },
-      { label: 'Reference', value: invoice.number },
+      { label: 'Reference', value: formatReference(reference) },
     ],
+    qrText: createQrText({ holder: name, iban, bic, amount, currency, reference }),
   };
 }
 

@@ -13,7 +13,8 @@ export type PdfTable = {
   totals: PdfTotal[];
 };
 
-export type PdfNote = { text: string; details: LabelledValue[] };
+/** `qrText` is printed as a QR code beside the details. */
+export type PdfNote = { text: string; details: LabelledValue[]; qrText?: string };
 
 export type Recipient = {
   name: string;
@@ -40,5 +41,5 @@ export type PdfBody = {
   notes: PdfNote[];
 };
 
-/** The input of assets/templates/document.typ. */
+/** One document of assets/templates/document.typ. */
 export type PdfContent = PdfParties & PdfBody;

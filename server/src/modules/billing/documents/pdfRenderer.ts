@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import { renderSVG } from 'uqr';
 import { FONTS_DIRECTORY, TEMPLATES_DIRECTORY } from '../../../paths.js';
-import type { PdfContent } from './pdfContent.js';
+import type { PdfContent, PdfNote } from './pdfContent.js';
 
 /** The number of documents for which Typst keeps an unused layout result. */
 const CACHE_MAX_AGE = 10;
@@ -18,13 +19,29 @@ async function getCompiler(): Promise<NodeCompiler> {
   return compiler;
 }
 
-/** The template receives `content` as JSON, so none of it is evaluated as markup. */
-export async function renderBillingPdf(content: PdfContent): Promise<Uint8Array> {
+/** EPC069-12 requires error level M. The border is the quiet zone, in modules. */
+function addQrImage({ qrText, ...note }: PdfNote): PdfNote & { qrSvg: string | null } {
+  return {
+    ...note,
+    qrSvg: qrText ? renderSVG(qrText, { ecc: 'M', border: 4, pixelSize: 1 }) : null,
+  };
+}
+
+/**
+ * Each document starts a page, and has its own page numbers. The template receives `contents` as
+ * JSON, so none of it is evaluated as markup.
+ */
+export async function renderCombinedPdf(contents: PdfContent[]): Promise<Uint8Array> {
   const typst = await getCompiler();
+  const documents = contents.map(content => ({ ...content, notes: content.notes.map(addQrImage) }));
   const pdf = typst.pdf({
     mainFilePath: join(TEMPLATES_DIRECTORY, 'document.typ'),
-    inputs: { content: JSON.stringify(content) },
+    inputs: { documents: JSON.stringify(documents) },
   });
-  typst.evictCache(CACHE_MAX_AGE);
+  typst.evictCache(contents.length > 1 ? 0 : CACHE_MAX_AGE);
   return pdf;
+}
+
+export function renderBillingPdf(content: PdfContent): Promise<Uint8Array> {
+  return renderCombinedPdf([content]);
 }

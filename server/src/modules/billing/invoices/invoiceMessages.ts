@@ -139,7 +139,8 @@ export function composeInvoiceMessage(
       ...truncateInvoiceList(invoiceParagraphs),
       invoices.length > 1 && `Total: ${amountText}`,
     ],
-    isPayable: kind !== 'payment_review' && invoices.some(invoice => invoice.closedAt === null),
+    payableInvoices:
+      kind === 'payment_review' ? [] : invoices.filter(invoice => invoice.closedAt === null),
   };
 }
 
@@ -160,6 +161,6 @@ export function composeOverpaymentMessage(
     heading,
     amountText: formatAmount(sumAmounts(invoices.map(invoice => invoice.surplusAmount)), currency),
     paragraphs: [introduction, ...invoiceParagraphs],
-    isPayable: false,
+    payableInvoices: [],
   };
 }

@@ -154,7 +154,7 @@ export class InvoiceNotifier {
           userId: first.userId,
           ...composeMessage([first.item, ...others.map(({ item }) => item)]),
         }));
-        const bankDetails = messages.some(message => message.isPayable)
+        const bankDetails = messages.some(message => message.payableInvoices.length > 0)
           ? await getCurrentIssuer(transaction, config, section)
           : undefined;
         await this.services.notificationService.createNotifications(

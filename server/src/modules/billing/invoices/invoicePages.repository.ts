@@ -37,7 +37,7 @@ export async function listInvoicePage(
   const { rows } = await sql<ListedInvoiceRow>`
     select page.id, billing_account_id, page.section, number, title, lines, taxes, amount, amount_due,
       credited_amount, currency, issue_date, due_date, status, closed_at, payment_reference, void_reason,
-      billing_accounts.name as billing_account_name,
+      billing_accounts.name as billing_account_name, account_number,
       (select name from classes where id = billing_accounts.class_id) as class_name
     from billing_accounts, lateral (
       (

@@ -1,6 +1,7 @@
 import { findPayerMembership, type AuthenticatedUser } from '../../../common/access.js';
 import { createPage, type Page } from '../../../common/pagination.js';
 import type { OpenPayment } from '../payments/payments.repository.js';
+import { createAccountReference, createInvoiceReference } from '../transfers/transferReferences.js';
 import type { InvoiceSummary, ListedInvoiceRow } from './invoices.repository.js';
 import type { Invoice, InvoiceCursor, InvoiceDetail } from './invoices.schemas.js';
 
@@ -18,6 +19,8 @@ export function toInvoice(row: ListedInvoiceRow, user: AuthenticatedUser, today:
     className: row.className,
     section: row.section,
     number: row.number,
+    transferReference: createInvoiceReference(row.number),
+    accountTransferReference: createAccountReference(row.accountNumber),
     title: row.title,
     lines: row.lines,
     taxes: row.taxes ?? undefined,

@@ -11,11 +11,13 @@ export type InvoiceRow = Omit<Selectable<Invoices>, 'lines' | 'taxes'> & {
   lines: InvoiceLine[];
   taxes: Tax[] | null;
   billingAccountName: string;
+  accountNumber: number;
   className: string | null;
 };
 
 const SUMMARY_COLUMNS = [
   'billingAccountId',
+  'accountNumber',
   'number',
   'title',
   'amount',
@@ -46,6 +48,7 @@ export function selectInvoices(
     .selectAll('invoices')
     .select([
       'billingAccounts.name as billingAccountName',
+      'accountNumber',
       sql<string | null>`(select name from classes where id = billing_accounts.class_id)`.as(
         'className',
       ),

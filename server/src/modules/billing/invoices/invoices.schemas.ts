@@ -37,6 +37,11 @@ export const invoiceSchema = z
     className: z.string().nullable(),
     section: sectionSchema,
     number: z.string(),
+    transferReference: z.string().meta({
+      description: 'The ISO 11649 reference for a bank transfer that pays this invoice',
+      example: 'RF89SCH20270142',
+    }),
+    accountTransferReference: z.string().meta({ description: "Its account's transferReference" }),
     title: z.string(),
     lines: z.array(invoiceLineSchema),
     taxes: z

@@ -1,5 +1,6 @@
 import { formatAmount } from '../../../common/money.js';
 import type { NotificationDraft } from '../../notifications/notifications.schemas.js';
+import { createAccountReference, createInvoiceReference } from '../transfers/transferReferences.js';
 import type { InvoiceSummary } from './invoices.repository.js';
 
 export type NonEmptyArray<Item> = [Item, ...Item[]];
@@ -16,8 +17,8 @@ export type BillingMessage = Pick<NotificationDraft, 'kind' | 'refId'> & {
   /** Follows `description` in the notification's subject. */
   amountText: OptionalText;
   paragraphs: OptionalText[];
-  /** The recipient can pay something that the message names. */
-  isPayable: boolean;
+  /** The invoices in the message that its recipient can pay. */
+  payableInvoices: InvoiceSummary[];
 };
 
 const MAX_LISTED_INVOICE_COUNT = 50;
@@ -43,25 +44,43 @@ export function truncateInvoiceList(paragraphs: string[]): OptionalText[] {
   ];
 }
 
-function describeBankTransfer({ name, iban, bic }: BankDetails): OptionalText {
+function describeReferences(invoices: InvoiceSummary[]): OptionalText[] {
+  const invoiceLines = invoices
+    .slice(0, MAX_LISTED_INVOICE_COUNT)
+    .map(({ number }) => `Reference for ${number}: ${createInvoiceReference(number)}`);
+  const accountNumbers = new Set(invoices.map(invoice => invoice.accountNumber));
+  const accountReferences = [...accountNumbers].map(createAccountReference).join(' ');
+  return [
+    ...invoiceLines,
+    invoices.length > 1 &&
+      `Reference for one transfer that pays several, earliest due first: ${accountReferences}`,
+  ];
+}
+
+function describeBankTransfer(
+  { name, iban, bic }: BankDetails,
+  invoices: InvoiceSummary[],
+): OptionalText {
   const account = joinTexts([`IBAN ${iban}`, bic && `BIC ${bic}`], ', ');
   return (
-    iban && `To pay by bank transfer: ${name}\n${account}\nUse the invoice number as the reference.`
+    iban &&
+    joinTexts([`To pay by bank transfer: ${name}`, account, ...describeReferences(invoices)], '\n')
   );
 }
 
-/** `bankDetails` is needed only for a payable message. */
+/** `bankDetails` is needed only for a message with payable invoices. */
 export function renderMessage(
-  { kind, refId, heading, description, amountText, paragraphs, isPayable }: BillingMessage,
+  { kind, refId, heading, description, amountText, paragraphs, payableInvoices }: BillingMessage,
   senderName: string,
   bankDetails: BankDetails | undefined,
 ): Pick<NotificationDraft, 'kind' | 'refId' | 'subject' | 'email'> {
-  const instructions = isPayable
-    ? [
-        'Open the Quadra app to see the details and pay.',
-        bankDetails && describeBankTransfer(bankDetails),
-      ]
-    : ['Invoices, receipts and statements are in the Quadra app.'];
+  const instructions =
+    payableInvoices.length > 0
+      ? [
+          'Open the Quadra app to see the details and pay.',
+          bankDetails && describeBankTransfer(bankDetails, payableInvoices),
+        ]
+      : ['Invoices, receipts and statements are in the Quadra app.'];
   return {
     kind,
     refId,

@@ -149,6 +149,6 @@ export function composePostingMessage(
       ...changes.flatMap(change => describeFunds(change, currency)),
       event.kind === 'paid' && invoices.length > 1 && `Total: ${amountText}`,
     ],
-    isPayable: invoices.some(invoice => invoice.closedAt === null),
+    payableInvoices: invoices.filter(invoice => invoice.closedAt === null),
   };
 }

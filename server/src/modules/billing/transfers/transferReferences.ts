@@ -14,8 +14,12 @@ const INVOICE_PATTERN = /^RF\d{2}([A-Z]{3})(\d{4})(0\d{3}|[1-9]\d{3,})/;
 
 /** Computes the ISO 7064 MOD 97-10 remainder, with the letters A to Z as 10 to 35. */
 function computeRemainder(text: string): number {
-  const digits = text.replace(/[A-Z]/g, letter => String(parseInt(letter, 36)));
-  return Number(BigInt(digits) % 97n);
+  let remainder = 0;
+  for (const character of text) {
+    const value = parseInt(character, 36);
+    remainder = (remainder * (value < 10 ? 10 : 100) + value) % 97;
+  }
+  return remainder;
 }
 
 /** Returns the ISO 11649 creditor reference of `subject`, in its electronic form. */

@@ -1,6 +1,10 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAcceptsTransfers } from '../../../hooks/billing/issuers/useIssuer';
 import { usePayInvoice } from '../../../hooks/billing/payments/usePayment';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import type { InvoiceDetail } from '../../../types/billing';
@@ -12,18 +16,36 @@ import {
   parseTypedAmount,
   subtractAmount,
 } from '../../../utils/money';
-import { Banner, BottomSheet, FormTextField, ListRow } from '../../common';
+import {
+  Banner,
+  BottomSheet,
+  Divider,
+  FormTextField,
+  IconTile,
+  ListRow,
+  MenuRows,
+} from '../../common';
 import { PayButton } from './PayButton';
 
 /** Two parents usually pay half each. */
 const SUGGESTED_SHARE = '0.5';
 
-type PartPaymentSheetProps = { invoice: InvoiceDetail; onDismiss: () => void };
+type OtherWaysSheetProps = {
+  invoice: InvoiceDetail;
+  onPayByTransfer: () => void;
+  onDismiss: () => void;
+};
 
-export function PartPaymentSheet({ invoice, onDismiss }: PartPaymentSheetProps): React.JSX.Element {
+/** Offers a bank transfer, and an online payment of a part. */
+export function OtherWaysSheet({
+  invoice,
+  onPayByTransfer,
+  onDismiss,
+}: OtherWaysSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { amountDue, currency, dueDate } = invoice;
+  const acceptsTransfers = useAcceptsTransfers(invoice.section);
   const payInvoice = usePayInvoice(invoice.id);
   const { control, handleSubmit } = useForm({
     defaultValues: { amountText: multiplyDecimals(amountDue, SUGGESTED_SHARE) },
@@ -59,7 +81,23 @@ export function PartPaymentSheet({ invoice, onDismiss }: PartPaymentSheetProps):
 
   return (
     <BottomSheet isVisible title={t('payments.otherWays')} footer={footer} onDismiss={onDismiss}>
+      {acceptsTransfers && (
+        <View>
+          <MenuRows
+            items={[
+              {
+                icon: Landmark,
+                title: t('transfers.title'),
+                subtitle: t('transfers.hint'),
+                onPress: onPayByTransfer,
+              },
+            ]}
+          />
+          <Divider />
+        </View>
+      )}
       <ListRow
+        leading={<IconTile icon={ChartPie} tone="info" />}
         title={t('payments.part.title')}
         subtitle={t(isOverdue ? 'payments.part.overdueExplanation' : 'payments.part.explanation', {
           amount: formatAmount(amountDue, currency),
