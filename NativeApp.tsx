@@ -4,6 +4,7 @@ import { App } from './App';
 import { resolveApiBaseUrl } from './src/config/apiBaseUrl';
 import { appLifecycle } from './src/platform/native/appLifecycle';
 import { clipboard } from './src/platform/native/clipboard';
+import { getDeviceName } from './src/platform/native/deviceName';
 import { documentPicker } from './src/platform/native/documentPicker';
 import { fileStore } from './src/platform/native/fileStore';
 import { registerGlobalErrorHandlers } from './src/platform/native/globalErrorHandlers';
@@ -37,6 +38,7 @@ function createPlatform(): Platform {
     ...mapPlatform,
     appLifecycle,
     clipboard,
+    deviceName: getDeviceName(),
     documentPicker,
     errorReporter,
     fileStore,

@@ -95,6 +95,31 @@ test('DisplayName has no defects', async ({ page }) => {
   expect(await listDefects(page, consoleErrors)).toEqual([]);
 });
 
+test('ConfirmEmail has no defects', async ({ page }) => {
+  const consoleErrors = recordConsoleErrors(page);
+  await signIn(page, (await callFactory('createUser')).email);
+  await navigateInPage(page, '/settings/email');
+  await page.getByLabel('New email address').fill(`${randomUUID()}@example.com`);
+
+  await clickButton(page, 'Send codes');
+
+  await waitUntilLoaded(page, 'ConfirmEmail', 'Use the new address');
+  expect(await listDefects(page, consoleErrors)).toEqual([]);
+});
+
+test('DeleteGuestData has no defects', async ({ page }) => {
+  const consoleErrors = recordConsoleErrors(page);
+  await page.goto('/');
+  await clickButton(page, 'Continue as guest');
+  await clickButton(page, 'Support');
+  await clickButton(page, 'Privacy and terms');
+
+  await clickButton(page, 'Delete my data');
+
+  await waitUntilLoaded(page, 'DeleteGuestData', 'Delete everything');
+  expect(await listDefects(page, consoleErrors)).toEqual([]);
+});
+
 test('ImportDetail has no defects', async ({ page }) => {
   const consoleErrors = recordConsoleErrors(page);
   await signIn(page, (await callFactory('createManager')).email);

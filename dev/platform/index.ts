@@ -21,6 +21,7 @@ export const browserPlatform: Platform = {
   ...mapPlatform,
   appLifecycle,
   clipboard,
+  deviceName: 'Browser preview',
   documentPicker,
   errorReporter: consoleErrorReporter,
   fileStore,

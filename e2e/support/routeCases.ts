@@ -33,6 +33,8 @@ type SeparateRoute =
   | 'CodeEntry'
   | 'UnlockSignIn'
   | 'DisplayName'
+  | 'ConfirmEmail'
+  | 'DeleteGuestData'
   | 'ImportDetail'
   | 'ImportColumns';
 
@@ -109,6 +111,8 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   VoidInvoice: defineCase('manager', '/invoices/:id/void', /€/, { list: OVERDUE_INVOICES }),
   Memberships: defineCase('parent', '/memberships', 'Active'),
+  ChangeEmail: defineCase('parent', '/settings/email', 'Send codes'),
+  SignedInPhones: defineCase('parent', '/settings/phones', 'In use now'),
   DeleteAccount: defineCase('student', '/settings', 'Delete my account', {
     button: 'Delete account',
   }),
@@ -223,6 +227,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   Experts: defineCase('student', '/experts', /Amara Okafor/),
   ListingDetail: defineCase('student', '/listings/:id', 'Contact', { list: '/listings' }),
+  ReportedListings: defineCase('manager', '/staff/expert/reported-listings', '2 reports'),
   NewListing: defineCase('expert', '/listings/new', 'Publish'),
   EditListing: defineCase('expert', '/listings/:id/edit', 'Save', { list: '/listings/own' }),
 };

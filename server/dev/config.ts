@@ -21,8 +21,11 @@ export const DEV_ENVIRONMENT = {
 
 export function createDevConfig(environment: NodeJS.ProcessEnv): Config {
   const previewPort = environment.PREVIEW_PORT ?? '8080';
+  const devToolsUrl = `http://localhost:${environment.DEV_TOOLS_PORT ?? '3001'}`;
   return parseConfig({
     ...DEV_ENVIRONMENT,
+    PRIVACY_POLICY_URL: `${devToolsUrl}/privacy-policy`,
+    TERMS_URL: `${devToolsUrl}/terms`,
     RETURN_URL_PREFIXES: `quadra://,http://localhost:${previewPort}/,http://127.0.0.1:${previewPort}/`,
     ...environment,
   });

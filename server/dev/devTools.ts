@@ -8,6 +8,7 @@ import type { Adapters } from '../src/dependencies.js';
 import { DEMO_USERS } from './demo/users.js';
 import { renderIndexPage } from './indexPage.js';
 import { inlineTaskRunner } from './inlineTaskRunner.js';
+import { createLegalPageRouter } from './legalPages.js';
 import { MessageLog } from './messageLog.js';
 import { CheckoutSimulator, SIMULATOR_CREDENTIALS } from './simulator/checkoutSimulator.js';
 import { createCheckoutPageRouter, createProviderApiRouter } from './simulator/routes.js';
@@ -33,6 +34,7 @@ export async function startDevTools(port: number, clock: Clock, logger: Logger):
   app.use(express.json());
   app.use('/provider', createProviderApiRouter(simulator));
   app.use('/checkout', createCheckoutPageRouter(simulator));
+  app.use(createLegalPageRouter());
   app.get('/messages', (req, res) => {
     res.json(messageLog.listMessages(messagesQuerySchema.parse(req.query).to));
   });

@@ -39,6 +39,8 @@ const environmentSchema = z.object({
   PHONE_COUNTRY: z.enum(getCountries()).optional(),
   OPERATOR_NAME: z.string(),
   OPERATOR_ADDRESS: z.string(),
+  PRIVACY_POLICY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
   CODE_HASH_KEY: z.string().min(32),
   RETURN_URL_PREFIXES: z
     .string()

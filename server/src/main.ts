@@ -21,6 +21,9 @@ await runEntryPoint(async () => {
       'Document signing is disabled: SIGNING_CERTIFICATE_FILE has expired or is not valid yet',
     );
   }
+  if (!config.PRIVACY_POLICY_URL || !config.TERMS_URL) {
+    logger.warn('PRIVACY_POLICY_URL or TERMS_URL is not set: the app stores require both links');
+  }
 
   await assertDatabaseReachable(config.DATABASE_URL);
   await assertDatabaseMigrated(config.DATABASE_URL);

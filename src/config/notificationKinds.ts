@@ -40,6 +40,7 @@ const getDocumentPath: GetPath = ({ refId }) => `documents/${refId}`;
 const getDocumentsPath: GetPath = () => 'staff/expert/documents';
 const getInvoicePath: GetPath = ({ refId }) => `invoices/${refId}`;
 const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
+const getListingPath: GetPath = ({ refId }) => `listings/${refId}`;
 const getMembershipsPath: GetPath = () => 'memberships';
 const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
 const getStatementPath: GetPath = ({ refId }) => `statements/${refId}`;
@@ -140,6 +141,14 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
     tone: 'danger',
     getPath: ({ refId }) => `bookings/${refId}`,
   },
+
+  listing_reported: {
+    icon: Flag,
+    tone: 'warning',
+    getPath: () => 'staff/expert/reported-listings',
+  },
+  listing_taken_down: { icon: Ban, tone: 'danger', getPath: getListingPath },
+  listing_reinstated: { icon: Check, tone: 'success', getPath: getListingPath },
 
   document_awaiting: { ...DOCUMENT_APPEARANCE.awaiting, getPath: getDocumentPath },
   document_signed: { ...DOCUMENT_APPEARANCE.signed, getPath: getDocumentPath },

@@ -37,6 +37,7 @@ type StaffTool = {
     | 'Inbox'
     | 'PassCheck'
     | 'Properties'
+    | 'ReportedListings'
     | 'ReportedMessages'
     | 'RequestQueue';
   icon: LucideIcon;
@@ -68,6 +69,13 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
       { route: 'PassCheck', icon: ShieldCheck, tone: 'warning', sections: BILLING_SECTIONS },
       { route: 'ManageDocuments', icon: FilePenLine, tone: 'warning', sections: ['expert'] },
       { route: 'Inbox', icon: Inbox, tone: 'office', sections: INBOX_SECTIONS },
+      {
+        route: 'ReportedListings',
+        icon: Flag,
+        tone: 'warning',
+        sections: ['expert'],
+        hasAccess: isManager,
+      },
       {
         route: 'ReportedMessages',
         icon: Flag,

@@ -1,7 +1,6 @@
 import { PdfViewerScreen } from '../screens/files/PdfViewerScreen';
 import { SectionHubScreen } from '../screens/home/SectionHubScreen';
 import { StaffHubScreen } from '../screens/home/StaffHubScreen';
-import { EditNameScreen } from '../screens/users/EditNameScreen';
 import { getRouteId } from './getRouteId';
 import { articleScreens } from './routes/articleRoutes';
 import { billingScreens } from './routes/billingRoutes';
@@ -16,12 +15,13 @@ import { newsScreens } from './routes/newsRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
 import { requestScreens } from './routes/requestRoutes';
 import { roomScreens } from './routes/roomRoutes';
+import { userScreens } from './routes/userRoutes';
 import { Stack } from './Stack';
 
 /** Every screen above Home, for members and guests. guestLinks.ts limits what a guest's link opens. */
 export const featureScreens = (
   <>
-    <Stack.Screen name="EditName" component={EditNameScreen} />
+    {userScreens}
     <Stack.Screen name="SectionHub" component={SectionHubScreen} getId={getRouteId} />
     <Stack.Screen name="StaffHub" component={StaffHubScreen} getId={getRouteId} />
     <Stack.Screen name="PdfViewer" component={PdfViewerScreen} getId={getRouteId} />

@@ -13,13 +13,14 @@ import { newsLinks } from './routes/newsRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
 import { requestLinks } from './routes/requestRoutes';
 import { roomLinks } from './routes/roomRoutes';
+import { userLinks } from './routes/userRoutes';
 
 export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
   // Puts Home under a linked screen, so that Back works after a cold start.
   initialRouteName: 'Tabs',
   screens: {
     Tabs: { screens: { Home: '', Requests: 'requests', Chats: 'chats', Settings: 'settings' } },
-    EditName: 'settings/name',
+    ...userLinks,
     SectionHub: 'sections/:section/:tab?',
     StaffHub: 'staff/:section',
     ...billingLinks,

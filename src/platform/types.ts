@@ -172,6 +172,8 @@ export type SkeletonProps = { blockHeights: number[] };
 export type Platform = MapPlatform & {
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
+  /** Names this phone among the user's signed-in phones. */
+  deviceName: string;
   documentPicker: DocumentPicker;
   errorReporter: ErrorReporter;
   fileStore: FileStore;

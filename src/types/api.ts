@@ -30,6 +30,7 @@ export type Creation<Item> = {
 export type EditableFields<Name extends keyof operations> = Omit<RequestBody<Name>, 'version'>;
 export type Versioned<Fields> = Fields & { version: number };
 
+export type DeviceSession = Schemas['DeviceSession'];
 export type FieldError = Schemas['FieldError'];
 export type Home = Schemas['Home'];
 export type Membership = Schemas['Membership'];

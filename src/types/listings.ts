@@ -10,3 +10,9 @@ export type ListingFilter = QueryParams<'listListings'>;
 export type OwnListingFilter = QueryParams<'listOwnListings'>;
 export type ListingContent = EditableFields<'updateListing'>;
 export type ListingDraft = RequestBody<'createListing'>;
+
+export type ReportedListing = Schemas['ReportedListing'];
+export type ListingReportReason = Schemas['ListingReportReason'];
+export type ListingReviewStatus = Schemas['ListingReviewStatus'];
+/** A manager's decision in the expert's favour. */
+export type ListingApproval = 'dismiss' | 'reinstate';

@@ -37,7 +37,11 @@ export type StackParamList = {
   DisplayName: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EditName: undefined;
+  ChangeEmail: undefined;
+  ConfirmEmail: { email: string; currentRecipient: string };
+  SignedInPhones: undefined;
   DeleteAccount: undefined;
+  DeleteGuestData: undefined;
   SectionHub: { section: Section; tab?: HubTabName };
   StaffHub: { section: Section };
   PdfViewer: { title: string; subtitle: string; filePath: string };
@@ -114,6 +118,7 @@ export type StackParamList = {
   Experts: undefined;
   ListingDetail: { listingId: string };
   NewListing: undefined;
+  ReportedListings: { section: Section };
   EditListing: { listingId: string };
 
   // Memberships

@@ -34,6 +34,15 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns a `catch` handler that rethrows every error without `code`. */
+export function ignoreErrorCode(code: string): (error: unknown) => void {
+  return error => {
+    if (!hasErrorCode(error, code)) {
+      throw error;
+    }
+  };
+}
+
 /** True when the server rejected the request, and so saved nothing. */
 export function isClientError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== undefined && error.status < 500;

@@ -21,8 +21,9 @@ export function logUnhandledAction(action: NavigationAction): void {
   }
 }
 
-export function closeScreen(navigation: ScreenNavigation): void {
-  dispatchToOwnRoute(navigation, StackActions.pop());
+/** A `screenCount` above 1 also closes the screens under the caller's. */
+export function closeScreen(navigation: ScreenNavigation, screenCount = 1): void {
+  dispatchToOwnRoute(navigation, StackActions.pop(screenCount));
 }
 
 export function replaceScreen<Name extends keyof StackParamList>(

@@ -19,6 +19,7 @@ export function createFakePlatform() {
     ...createFakeMapPlatform(),
     appLifecycle: new FakeEventSource<boolean>(),
     clipboard: new FakeClipboard(),
+    deviceName: 'Google Pixel 8, Android 15',
     documentPicker: new FakeDocumentPicker(),
     errorReporter: new FakeErrorReporter(),
     fileStore: new FakeFileStore(),

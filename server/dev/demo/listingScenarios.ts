@@ -17,8 +17,17 @@ export const OTHER_EXPERT_NAMES = {
 const PATENT_TITLE = 'Patent strategy for start-ups';
 const CONTRACT_TITLE = 'A second look at your contract';
 const MATHS_TITLE = 'Maths and physics tutoring, ages 10 to 18';
+export const REPORTED_TITLE = 'Double your savings in 30 days';
 
 export const DEMO_LISTINGS: DemoListing[] = [
+  {
+    expert: 'adviser3@example.org',
+    daysAgo: 60,
+    title: REPORTED_TITLE,
+    field: 'Finance',
+    description:
+      'Guaranteed returns with no risk. Send €500 today to reserve your place in my private investment circle.',
+  },
   {
     expert: 'expert',
     daysAgo: 3,

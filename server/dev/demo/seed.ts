@@ -12,6 +12,7 @@ import { seedNews } from './news.js';
 import { discardQueuedJobs, markOldNotificationsRead, sortNotifications } from './notifications.js';
 import { seedRequests } from './requests.js';
 import { seedRooms } from './rooms.js';
+import { seedSessions } from './sessions.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -24,6 +25,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
 
   await seedAccounts(db);
   await seedUsers(db);
+  await seedSessions(dependencies);
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
   await seedRequests(dependencies);

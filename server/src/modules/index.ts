@@ -48,7 +48,7 @@ export function createModules(dependencies: Dependencies) {
   const requests = createRequestsModule(dependencies, middleware, accessLayer);
   const rooms = createRoomsModule(dependencies, middleware, accessLayer);
   const listings = createListingsModule(dependencies, middleware, {
-    ...baseLayer,
+    ...accessLayer,
     ...chats.services,
   });
   const featureLayer = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SessionService } from '../../src/modules/auth/sessions.service.js';
+import { hashAccessToken, SessionService } from '../../src/modules/auth/sessions.service.js';
 
 export function generateEmail() {
   return `${randomUUID()}@example.org`;
@@ -20,6 +20,17 @@ export function createUserFactories(dependencies) {
       ...overrides,
     });
     return { ...user, accessToken: await sessionService.issueToken(db, user.id) };
+  }
+
+  /** Signs a user in on a further phone. */
+  async function createSession({ userId, deviceName = 'iPad, iPadOS 26.1' }) {
+    const { accessToken } = await sessionService.createSession(db, userId, deviceName);
+    const { id } = await db
+      .selectFrom('accessTokens')
+      .select('id')
+      .where('tokenHash', '=', hashAccessToken(accessToken))
+      .executeTakeFirstOrThrow();
+    return { id, accessToken };
   }
 
   function createGuest(overrides = {}) {
@@ -98,6 +109,7 @@ export function createUserFactories(dependencies) {
 
   return {
     createUser,
+    createSession,
     createGuest,
     createClass,
     createBillingAccount,

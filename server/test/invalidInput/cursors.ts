@@ -39,12 +39,14 @@ export const VALID_CURSORS = {
   listOwnListings: BY_CREATION,
   listPasses: [{ validTo: timestamp, id }],
   listProperties: [{ label: 'Linden Court', id }],
+  listReportedListings: BY_CREATION,
   listReportedMessages: [{ reportedAt: timestamp, id }],
   listRequestQueue: REQUEST_CURSORS,
   listRequests: REQUEST_CURSORS,
   listRoomBookings: BY_START,
   listRooms: [{ name: 'Linden' }],
   listSectionInvoices: INVOICE_CURSORS,
+  listSessions: [{ isCurrent: true, lastUsedAt: timestamp, id }],
   listThreads: THREAD_CURSORS,
 };
 

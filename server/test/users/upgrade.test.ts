@@ -1,10 +1,12 @@
 import { domainToASCII } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
+import { connectDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
+import { createAppWith, dependencies, requestAs } from '../support/testServer.js';
 
 const RELEASED_MIGRATION_COUNT = 19;
 const DOMAINS = ['bäckerei.example', 'mail.grün-weiß.example', 'школа.example', '例え.example'];
@@ -34,6 +36,16 @@ beforeAll(async () => {
     [STORED_EMAILS],
   );
   await client.query('insert into users (display_name) values ($1), ($2)', ['\u200b', 'A\u200bB']);
+  await client.query(
+    `insert into access_tokens (token_hash, user_id, last_used_at)
+     select sha256(token::bytea), id, '2027-01-07' from users, unnest('{first,second}'::text[]) as token
+     where email = $1`,
+    [STORED_EMAILS[0]],
+  );
+  await client.query(
+    `insert into listings (expert_id, title, field, description, client_id, created_at, updated_at)
+     select id, 'Patent advice', 'Law', 'A first search.', 'first', now(), now() from users limit 1`,
+  );
   await migrateDatabase(databaseUrl);
 });
 
@@ -60,4 +72,24 @@ it('clears only a name without a visible character', async () => {
   );
 
   expect(rows).toEqual([{ display_name: 'A\u200bB' }]);
+});
+
+it('keeps sessions signed in, and lists them without a name', async () => {
+  const connection = connectDatabase(databaseUrl, dependencies.logger);
+  onTestFinished(() => connection.pool.end());
+
+  const response = await requestAs({ accessToken: 'first' }, createAppWith(connection)).get(
+    '/auth/sessions',
+  );
+
+  expect(response.body.items).toMatchObject([
+    { isCurrent: true, deviceName: null, createdAt: null },
+    { isCurrent: false, deviceName: null, createdAt: null },
+  ]);
+});
+
+it('keeps a listing active', async () => {
+  const { rows } = await client.query('select status, taken_down_at from listings');
+
+  expect(rows).toEqual([{ status: 'active', taken_down_at: null }]);
 });

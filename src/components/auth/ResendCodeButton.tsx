@@ -7,11 +7,13 @@ import { Button } from '../common';
 const RESEND_DELAY_MS = 30_000;
 
 type ResendCodeButtonProps = {
+  codeCount?: number;
   isLoading: boolean;
   onResend: () => Promise<unknown>;
 };
 
 export function ResendCodeButton({
+  codeCount: count = 1,
   isLoading,
   onResend,
 }: ResendCodeButtonProps): React.JSX.Element {
@@ -22,14 +24,16 @@ export function ResendCodeButton({
   async function resendCode(): Promise<void> {
     await onResend();
     setSentAtMs(Date.now());
-    showToast(t('auth.codeResent'));
+    showToast(t('auth.codeResent', { count }));
   }
 
   return (
     <Button
       variant="text"
       label={
-        remainingSeconds > 0 ? t('auth.resendIn', { seconds: remainingSeconds }) : t('auth.resend')
+        remainingSeconds > 0
+          ? t('auth.resendIn', { count, seconds: remainingSeconds })
+          : t('auth.resend', { count })
       }
       isDisabled={remainingSeconds > 0}
       isLoading={isLoading}

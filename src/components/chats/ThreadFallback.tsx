@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { EmptyState, QueryFallback } from '../common';
+import { LegalNotice } from '../users/LegalNotice';
 
 const BUBBLE_BLOCK_HEIGHTS = [56, 76, 56, 96];
 
@@ -28,6 +29,7 @@ export function ThreadFallback({ query, isSupport }: ThreadFallbackProps): React
       ) : (
         <QueryFallback query={query} blockHeights={BUBBLE_BLOCK_HEIGHTS} />
       )}
+      {isEmpty && isSupport && <LegalNotice />}
     </ScrollView>
   );
 }

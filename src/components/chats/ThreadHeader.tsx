@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Thread, ThreadTarget } from '../../types/chats';
 import { describeTarget, describeThread } from '../../utils/chats/threads';
 import { IconButton, ScreenHeader } from '../common';
+import { SupportOptionsButton } from '../users/SupportOptionsButton';
 
 type ThreadHeaderProps = {
   thread: Thread | undefined;
@@ -30,12 +31,16 @@ export function ThreadHeader({
       title={description?.title ?? t('threads.title')}
       subtitle={description?.subtitle}
       action={
-        listingId !== undefined && (
-          <IconButton
-            icon={Award}
-            label={t('listings.view')}
-            onPress={() => onOpenListing(listingId)}
-          />
+        target?.kind === 'support' ? (
+          <SupportOptionsButton />
+        ) : (
+          listingId !== undefined && (
+            <IconButton
+              icon={Award}
+              label={t('listings.view')}
+              onPress={() => onOpenListing(listingId)}
+            />
+          )
         )
       }
     />

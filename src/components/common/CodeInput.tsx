@@ -1,3 +1,4 @@
+import { useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { AppText } from './AppText';
@@ -6,8 +7,11 @@ import { Field, type FieldProps } from './Field';
 const MAX_DIGIT_SCALE = 1.4;
 
 type CodeInputProps = FieldProps & {
+  ref?: Ref<TextInput>;
   length: number;
   value: string;
+  /** False for a screen's second code. */
+  isAutoFocused?: boolean;
   onChange: (code: string) => void;
 };
 
@@ -21,12 +25,15 @@ function parseCode(text: string, previousCode: string, length: number): string {
 
 /** One transparent input covers the boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({
+  ref,
   length,
   value,
+  isAutoFocused = true,
   onChange,
   ...fieldProps
 }: CodeInputProps): React.JSX.Element {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(isAutoFocused);
   const isInvalid = fieldProps.error !== undefined;
 
   return (
@@ -38,7 +45,7 @@ export function CodeInput({
               key={index}
               style={[
                 styles.box,
-                index === value.length && styles.activeBox,
+                isFocused && index === value.length && styles.activeBox,
                 isInvalid && styles.invalidBox,
               ]}
             >
@@ -49,12 +56,15 @@ export function CodeInput({
           ))}
         </View>
         <TextInput
+          ref={ref}
           aria-label={fieldProps.label}
           value={value}
           onChangeText={text => onChange(parseCode(text, value, length))}
           autoComplete="one-time-code"
           inputMode="numeric"
-          autoFocus
+          autoFocus={isAutoFocused}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           // `caretHidden` would also remove Android's Paste menu.
           selectionColor="transparent"
           style={styles.input}

@@ -4,6 +4,7 @@ import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { LabelledValue } from '../../types/forms';
 import type { Listing, ListingContent } from '../../types/listings';
+import { getDisplayStatus } from '../../utils/listings/listings';
 import { Card, ChipGroup, FormLayout, FormTextField, ScreenHeader } from '../common';
 
 type ListingFormProps = {
@@ -22,7 +23,8 @@ export function ListingForm({
 }: ListingFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
-  const { title = '', field = '', description = '', status = 'active' } = listing ?? {};
+  const { title = '', field = '', description = '' } = listing ?? {};
+  const status = listing ? getDisplayStatus(listing) : 'active';
   const form = useRecordForm<ListingContent>({ title, field, description });
   const enteredField = useWatch({ control: form.control, name: 'field' });
 

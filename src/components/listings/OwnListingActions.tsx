@@ -24,15 +24,17 @@ export function OwnListingActions({
 
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        icon={isActive ? Archive : ArchiveRestore}
-        label={t(isActive ? 'listings.archive' : 'listings.restore')}
-        isLoading={setStatus.isPending}
-        onPress={() =>
-          setStatus.mutate(isActive ? 'archived' : 'active', { onSettled: onStatusSettled })
-        }
-      />
+      {!listing.takenDownAt && (
+        <Button
+          variant="secondary"
+          icon={isActive ? Archive : ArchiveRestore}
+          label={t(isActive ? 'listings.archive' : 'listings.restore')}
+          isLoading={setStatus.isPending}
+          onPress={() =>
+            setStatus.mutate(isActive ? 'archived' : 'active', { onSettled: onStatusSettled })
+          }
+        />
+      )}
       <Button icon={Pencil} label={t('listings.editAction')} onPress={onEdit} />
     </ButtonRow>
   );

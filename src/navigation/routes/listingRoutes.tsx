@@ -3,6 +3,7 @@ import { EditListingScreen } from '../../screens/listings/EditListingScreen';
 import { ExpertsScreen } from '../../screens/listings/ExpertsScreen';
 import { ListingDetailScreen } from '../../screens/listings/ListingDetailScreen';
 import { NewListingScreen } from '../../screens/listings/NewListingScreen';
+import { ReportedListingsScreen } from '../../screens/listings/ReportedListingsScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
@@ -12,6 +13,7 @@ export const listingLinks: PathConfigMap<StackParamList> = {
   ListingDetail: 'listings/:listingId',
   NewListing: 'listings/new',
   EditListing: 'listings/:listingId/edit',
+  ReportedListings: 'staff/:section/reported-listings',
 };
 
 export const listingScreens = (
@@ -20,5 +22,6 @@ export const listingScreens = (
     <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={getRouteId} />
     <Stack.Screen name="NewListing" component={NewListingScreen} />
     <Stack.Screen name="EditListing" component={EditListingScreen} getId={getRouteId} />
+    <Stack.Screen name="ReportedListings" component={ReportedListingsScreen} getId={getRouteId} />
   </>
 );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInForm } from '../../components/auth/SignInForm';
 import { WelcomeHeader } from '../../components/auth/WelcomeHeader';
 import { AppText, Button } from '../../components/common';
+import { LegalNotice } from '../../components/users/LegalNotice';
 import { createThemedStyles, spacing } from '../../config/theme';
 import { useGuestMode } from '../../hooks/auth/useGuestMode';
 import { useRequestCode } from '../../hooks/auth/useSignIn';
@@ -74,6 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
           {hasDeferredLink && <AppText color="mutedText">{t('guests.signInForLink')}</AppText>}
           <SignInForm isPhoneEnabled={isPhoneSignInEnabled} onSubmit={sendCode} />
           <Button variant="secondary" label={t('guests.continue')} onPress={continueAsGuest} />
+          <LegalNotice />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -1,9 +1,7 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
-  Banner,
   Card,
   ListRow,
   ReadingCard,
@@ -13,11 +11,14 @@ import {
   StaleDataBanner,
 } from '../../components/common';
 import { ContactExpertButton } from '../../components/listings/ContactExpertButton';
+import { ListingStatusBanner } from '../../components/listings/ListingStatusBanner';
+import { ModerateListingButton } from '../../components/listings/ModerateListingButton';
 import { OwnListingActions } from '../../components/listings/OwnListingActions';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useListing } from '../../hooks/listings/useListings';
 import type { ScreenProps } from '../../types/navigation';
+import { closeScreen } from '../../utils/navigation';
 
 export function ListingDetailScreen({
   route,
@@ -41,29 +42,39 @@ export function ListingDetailScreen({
   }
 
   const expertName = listing.expertName ?? t('sections.expert');
-  const footer =
-    listing.expertId === user.id ? (
-      <OwnListingActions
-        listing={listing}
-        onEdit={() => navigation.navigate('EditListing', { listingId })}
-      />
-    ) : (
-      <ContactExpertButton
-        listingId={listingId}
-        // `pop` returns to the thread when the listing was opened from it.
-        onThreadOpened={threadId => navigation.navigate('Thread', { threadId }, { pop: true })}
-      />
-    );
+  const isOwn = listing.expertId === user.id;
+  const footer = isOwn ? (
+    <OwnListingActions
+      listing={listing}
+      onEdit={() => navigation.navigate('EditListing', { listingId })}
+    />
+  ) : (
+    <ContactExpertButton
+      listingId={listingId}
+      // `pop` returns to the thread when the listing was opened from it.
+      onThreadOpened={threadId => navigation.navigate('Thread', { threadId }, { pop: true })}
+    />
+  );
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t('listings.listing')} />}
+      header={
+        <ScreenHeader
+          title={t('listings.listing')}
+          action={
+            !isOwn && (
+              <ModerateListingButton
+                listing={listing}
+                onTakenDown={() => closeScreen(navigation)}
+              />
+            )
+          }
+        />
+      }
       footer={footer}
       onRefresh={listingQuery.refetch}
     >
       <StaleDataBanner query={listingQuery} />
-      {listing.status === 'archived' && (
-        <Banner icon={Archive} tone="neutral" message={t('listings.statusHint.archived')} />
-      )}
+      {isOwn && <ListingStatusBanner listing={listing} />}
       <Card>
         <ListRow
           leading={<Avatar name={expertName} size="medium" />}

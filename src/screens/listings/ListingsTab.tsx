@@ -12,6 +12,7 @@ import {
   useRefreshListings,
 } from '../../hooks/listings/useListings';
 import type { Listing } from '../../types/listings';
+import { getDisplayStatus } from '../../utils/listings/listings';
 
 const STATUS_FILTERS = ['all', 'active', 'archived'] as const;
 
@@ -97,7 +98,9 @@ export function ListingsTab(): React.JSX.Element {
           }
           onDismiss={closeSheet}
         >
-          <AppText color="mutedText">{t(`listings.statusHint.${selectedListing.status}`)}</AppText>
+          <AppText color="mutedText">
+            {t(`listings.statusHint.${getDisplayStatus(selectedListing)}`)}
+          </AppText>
         </BottomSheet>
       )}
     </>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
@@ -13,12 +15,14 @@ import { ProfileCard } from '../../components/users/ProfileCard';
 import { SignOutDialog } from '../../components/users/SignOutDialog';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useLocationPermission } from '../../hooks/map/useLocationPermission';
+import { useLegalLinks } from '../../hooks/users/useLegalLinks';
 
 export function SettingsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const locationPermission = useLocationPermission();
+  const legalLinks = useLegalLinks();
   const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -56,6 +60,24 @@ export function SettingsScreen(): React.JSX.Element {
           },
         ]}
       />
+      <MenuCard
+        items={[
+          {
+            icon: Mail,
+            title: t('emailChange.title'),
+            subtitle: t(user.email ? 'emailChange.changeHint' : 'emailChange.addHint'),
+            onPress: () => navigation.navigate('ChangeEmail'),
+          },
+          {
+            icon: Smartphone,
+            tone: 'success',
+            title: t('phones.title'),
+            subtitle: t('phones.hint'),
+            onPress: () => navigation.navigate('SignedInPhones'),
+          },
+        ]}
+      />
+      {legalLinks.length > 0 && <MenuCard items={legalLinks} />}
       <MenuCard
         items={[
           {

@@ -5,12 +5,14 @@ import { useQueueStore } from '../../stores/queueStore';
 import { useReminderStore } from '../../stores/reminderStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import type { RequestBody, Session } from '../../types/api';
+import { ignoreErrorCode } from '../../utils/apiError';
 import { Mutex } from '../../utils/mutex';
 import { eraseQueryCache } from '../cache/queryCache';
 import { claimDraftPhotos, removeDraftPhotos } from '../chats/draftPhotos';
 import { removeAllReminders } from '../events/reminders';
 import { eraseDownloads } from '../files/offlineFiles';
 import { claimItems, removeItems } from '../queue/items';
+import { deleteAccount } from '../users/userService';
 import { createGuestToken, revokeAccessToken, verifyCode } from './authService';
 import { scheduleRevocation } from './tokenRevocation';
 
@@ -48,7 +50,8 @@ export function signIn(platform: Platform, body: RequestBody<'verifyCode'>): Pro
   return tokenMutex.runExclusive(async () => {
     const { isGuest, accessToken } = useSessionStore.getState();
     const guestToken = isGuest && accessToken ? accessToken : undefined;
-    await startSession(platform, await verifyCode({ ...body, guestToken }));
+    const session = await verifyCode({ ...body, guestToken, deviceName: platform.deviceName });
+    await startSession(platform, session);
   });
 }
 
@@ -109,6 +112,17 @@ export async function signOut(platform: Platform): Promise<void> {
   } finally {
     await endSession(platform);
   }
+}
+
+/** Erases a guest's data on the server and then on the phone. The queue gets no new token meanwhile. */
+export function deleteGuestData(platform: Platform): Promise<void> {
+  return tokenMutex.runExclusive(async () => {
+    if (useSessionStore.getState().accessToken) {
+      // A retry after a lost response returns 401.
+      await deleteAccount().catch(ignoreErrorCode('unauthorized'));
+    }
+    await endSession(platform);
+  });
 }
 
 /** Restores the stored session and queue without a network request. */

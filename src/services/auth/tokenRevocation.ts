@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { TokenStorage } from '../../platform/types';
 import type { Unsubscribe } from '../../types/subscriptions';
-import { hasErrorCode } from '../../utils/apiError';
+import { ignoreErrorCode } from '../../utils/apiError';
 import { Mutex } from '../../utils/mutex';
 import { revokeAccessToken } from './authService';
 
@@ -20,11 +20,7 @@ function updateSignedOutTokens(
 
 async function revokeSignedOutTokens(tokenStorage: TokenStorage): Promise<void> {
   for (const accessToken of await tokenStorage.getSignedOutTokens()) {
-    await revokeAccessToken(accessToken).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'unauthorized')) {
-        throw error;
-      }
-    });
+    await revokeAccessToken(accessToken).catch(ignoreErrorCode('unauthorized'));
     await updateSignedOutTokens(tokenStorage, tokens =>
       tokens.filter(token => token !== accessToken),
     );

@@ -15,7 +15,7 @@ import { apiClient, postCreation } from '../apiClient';
 const STATUS_ACTIONS: Record<ListingStatus, string> = { active: 'restore', archived: 'archive' };
 
 // listingId can come from a deep link.
-function getListingPath(listingId: string): string {
+export function getListingPath(listingId: string): string {
   return `/listings/${encodeURIComponent(listingId)}`;
 }
 

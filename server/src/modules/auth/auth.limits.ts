@@ -14,6 +14,11 @@ export const DAILY_CODES_PER_RECIPIENT: RateLimit = {
   windowSeconds: 24 * HOUR_SECONDS,
 };
 
+export const MAX_ATTEMPTS_PER_CODE = 5;
+
+/** Not per user: a stolen phone could then use up the limit, and its owner could not sign it out. */
+export const REMOTE_SIGN_OUTS_PER_SESSION = createHourlyLimit('remoteSignOutsPerSession', 120);
+
 export const GUEST_TOKENS_PER_IP = createHourlyLimit('guestTokensPerIp', 60);
 
 export const UNLOCK_KEYS_PER_RECIPIENT = createHourlyLimit('unlockKeysPerRecipient', 1);

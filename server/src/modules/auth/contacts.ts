@@ -1,7 +1,7 @@
 // With the default metadata, isValid checks little more than a number's length.
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
-import { ValidationError } from '../../common/errors.js';
-import type { Contact } from '../users/users.schemas.js';
+import { UnauthorizedError, ValidationError } from '../../common/errors.js';
+import type { Contact, User } from '../users/users.schemas.js';
 import type { RequestCodeBody } from './auth.schemas.js';
 
 /** `defaultCountry` applies to a phone number that has no country calling code. */
@@ -18,6 +18,17 @@ export function parseContact(
   throw new ValidationError({
     email: { code: 'required', message: 'Expected exactly one of email and phone' },
   });
+}
+
+/** Returns where a signed-in user's codes are sent. */
+export function getContact({ id, email, phone }: User): Contact {
+  if (email) {
+    return { kind: 'email', value: email };
+  }
+  if (phone) {
+    return { kind: 'phone', value: phone };
+  }
+  throw new UnauthorizedError(`User ${id} is deleted`);
 }
 
 function normalizePhone(phone: string, defaultCountry: CountryCode | undefined): string {

@@ -8,11 +8,13 @@ import type { Contact } from '../users/users.schemas.js';
 
 type OneTimeCode = { code: string; codeHash: Buffer; expiresAt: Date };
 
-type CodeMessage = {
+export type CodeMessage = {
   code: string;
   subject: string;
   /** Completes the sentence "123456 is …". */
   description: string;
+  /** A second paragraph, for a recipient who did not request the code. */
+  warning?: string;
 };
 
 /** Generates, hashes and delivers one-time codes. The caller stores the hash and counts attempts. */
@@ -35,11 +37,11 @@ export class OneTimeCodeService {
     return createHmac('sha256', CODE_HASH_KEY).update(`${scope}:${code}`).digest();
   }
 
-  sendCode(contact: Contact, { code, subject, description }: CodeMessage): Promise<void> {
+  sendCode(contact: Contact, { code, subject, description, warning }: CodeMessage): Promise<void> {
     const text =
       `${code} is ${description}. It works for ${LIMITS.codeLifetimeMinutes} minutes. ` +
       'Never share it: our staff will not ask for it.';
-    return this.sendMessage(contact, subject, text);
+    return this.sendMessage(contact, subject, warning ? `${text}\n\n${warning}` : text);
   }
 
   /** Bypasses the email queue, so that a failure reaches the response. */

@@ -4,11 +4,21 @@ import type { Database } from '../../database/connection.js';
 
 export type TokenOwner = AuthenticatedUser & { tokenHash: Buffer; lastUsedAt: Date };
 
-export async function insertAccessToken(
+/** `hasOtherSession` is whether the user had a token that was last used at or after `usedSince`. */
+export function insertAccessToken(
   db: Database,
-  token: { tokenHash: Buffer; userId: string; lastUsedAt: Date },
-): Promise<void> {
-  await db.insertInto('accessTokens').values(token).execute();
+  token: { tokenHash: Buffer; userId: string; deviceName: string | null; createdAt: Date },
+  usedSince: Date,
+): Promise<{ hasOtherSession: boolean }> {
+  // The subquery does not see the row that its own statement inserts.
+  const hasOtherSession = sql<boolean>`exists (
+    select from access_tokens where user_id = ${token.userId} and last_used_at >= ${usedSince}
+  )`;
+  return db
+    .insertInto('accessTokens')
+    .values({ ...token, lastUsedAt: token.createdAt })
+    .returning(hasOtherSession.as('hasOtherSession'))
+    .executeTakeFirstOrThrow();
 }
 
 /**
@@ -79,7 +89,7 @@ export async function listGuestIdsWithoutToken(db: Database): Promise<string[]> 
     .where(eb => eb.ref('isGuest'))
     .where('deletedAt', 'is', null)
     .where('accessTokens.userId', 'is', null)
-    .orderBy('createdAt')
+    .orderBy('users.createdAt')
     .execute();
   return guests.map(guest => guest.id);
 }

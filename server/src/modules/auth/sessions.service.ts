@@ -22,7 +22,7 @@ const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Recording every use would add a write to every request.
 const LAST_USE_PRECISION_MS = HOUR_MS;
 
-function hashAccessToken(accessToken: string): Buffer {
+export function hashAccessToken(accessToken: string): Buffer {
   return createHash('sha256').update(accessToken).digest();
 }
 
@@ -35,13 +35,24 @@ export class SessionService {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  async issueToken(db: Database, userId: string): Promise<string> {
+  async createSession(
+    db: Database,
+    userId: string,
+    deviceName: string | null = null,
+  ): Promise<{ accessToken: string; hasOtherSession: boolean }> {
     const accessToken = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-    await insertAccessToken(db, {
-      tokenHash: hashAccessToken(accessToken),
-      userId,
-      lastUsedAt: this.dependencies.clock.now(),
-    });
+    const createdAt = this.dependencies.clock.now();
+    const { hasOtherSession } = await insertAccessToken(
+      db,
+      { tokenHash: hashAccessToken(accessToken), userId, deviceName, createdAt },
+      this.getExpiryThreshold(),
+    );
+    return { accessToken, hasOtherSession };
+  }
+
+  /** Creates a session without a device name, and returns its access token. */
+  async issueToken(db: Database, userId: string): Promise<string> {
+    const { accessToken } = await this.createSession(db, userId);
     return accessToken;
   }
 
@@ -85,15 +96,15 @@ export class SessionService {
     return deleteTokensUnusedSince(this.dependencies.db, this.getExpiryThreshold());
   }
 
+  /** A token that was last used before this instant has expired. */
+  getExpiryThreshold(): Date {
+    return addMilliseconds(this.dependencies.clock.now(), -TOKEN_IDLE_TIMEOUT_MS);
+  }
+
   private async findTokenOwners(
     tokenHashes: readonly Buffer[],
   ): Promise<(TokenOwner | undefined)[]> {
     const owners = await listTokenOwners(this.dependencies.db, [...tokenHashes]);
     return tokenHashes.map(tokenHash => owners.find(owner => owner.tokenHash.equals(tokenHash)));
-  }
-
-  /** A token that was last used before this instant has expired. */
-  private getExpiryThreshold(): Date {
-    return addMilliseconds(this.dependencies.clock.now(), -TOKEN_IDLE_TIMEOUT_MS);
   }
 }

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import type { AuthenticatedUser } from '../../common/access.js';
-import { UnauthorizedError, ValidationError } from '../../common/errors.js';
+import { ValidationError } from '../../common/errors.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { AuthServices } from '../auth/auth.module.js';
+import { getContact } from '../auth/contacts.js';
 import type { FileServices } from '../files/files.module.js';
 import type { UserServices } from '../users/users.module.js';
 import type { Contact, User } from '../users/users.schemas.js';
@@ -36,16 +37,6 @@ import { assertUnlocked, getAttemptState, recordFailure } from './signingAttempt
 
 function getCodeScope(documentId: string): string {
   return `document:${documentId}`;
-}
-
-function getContact({ id, email, phone }: User): Contact {
-  if (email) {
-    return { kind: 'email', value: email };
-  }
-  if (phone) {
-    return { kind: 'phone', value: phone };
-  }
-  throw new UnauthorizedError(`User ${id} is deleted`);
 }
 
 export class SigningService {

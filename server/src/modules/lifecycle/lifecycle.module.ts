@@ -1,5 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
+import { createDeletionPageRouter } from './deletionPage.routes.js';
+import { DeletionPageService } from './deletionPage.service.js';
 import { GuestLifecycleService, type GuestFeatureServices } from './guestLifecycle.service.js';
 import { createLifecycleJobs } from './lifecycle.jobs.js';
 import { createLifecycleRouter } from './lifecycle.routes.js';
@@ -12,8 +14,12 @@ export function createLifecycleModule(
 ) {
   const lifecycleService = new LifecycleService(dependencies, services);
   const guestLifecycleService = new GuestLifecycleService(services, lifecycleService);
+  const deletionPageService = new DeletionPageService(dependencies, services, lifecycleService);
   return {
-    routers: [createLifecycleRouter(middleware, guestLifecycleService, lifecycleService)],
+    routers: [
+      createLifecycleRouter(middleware, guestLifecycleService, lifecycleService),
+      createDeletionPageRouter(middleware, dependencies.config, deletionPageService),
+    ],
     jobs: createLifecycleJobs(guestLifecycleService),
   };
 }

@@ -10,7 +10,7 @@ import type { GuestLifecycleService } from './guestLifecycle.service.js';
 import type { LifecycleService } from './lifecycle.service.js';
 
 export function createLifecycleRouter(
-  { requireUser, limitPerIp, limitPerUser }: Middleware,
+  { requireUser, requireUserOrGuest, limitPerIp, limitPerUser }: Middleware,
   guestLifecycleService: GuestLifecycleService,
   lifecycleService: LifecycleService,
 ): Router {
@@ -69,14 +69,15 @@ export function createLifecycleRouter(
     '/me',
     describeOperation({
       operationId: 'deleteAccount',
-      description: 'Returns 409 last_admin to the only admin',
+      description:
+        "Also erases a guest's reports and messages. Returns 409 last_admin to the only admin",
       responses: {
         204: {
           description: 'Every session and membership has ended; payment records are retained',
         },
       },
     }),
-    requireUser,
+    requireUserOrGuest,
     async (_req, res) => {
       await lifecycleService.deleteAccount(res.locals.user.id);
       res.status(204).end();

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { ChatServices } from '../chats/chats.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
-import { assertExpert, getWritableListing } from './listings.access.js';
+import { assertExpert, assertNotTakenDown, getWritableListing } from './listings.access.js';
 import { ACTIVE_LISTINGS_MAX_COUNT } from './listings.limits.js';
 import { toListing } from './listings.mapper.js';
 import {
@@ -17,6 +17,7 @@ import {
   findCreatedListing,
   findEqualField,
   insertListing,
+  lockListing,
   updateListingRow,
 } from './listings.repository.js';
 import type { CreateListingBody, Listing, UpdateListingBody } from './listings.schemas.js';
@@ -91,6 +92,11 @@ export class ListingWriteService {
         await this.broadcastChange(transaction);
       } else {
         await pushService.publishChange(transaction, { userIds: [user.id], topic: 'listings' });
+        // Managers see an archived listing while it is reported or taken down.
+        await pushService.broadcastChange(transaction, {
+          audience: 'managers:expert',
+          topic: 'listings',
+        });
       }
       return toListing(row);
     });
@@ -99,10 +105,12 @@ export class ListingWriteService {
   /** Succeeds when the listing already has `status`, so that a retry is safe. */
   setStatus(user: AuthenticatedUser, id: string, status: Listing['status']): Promise<Listing> {
     return this.runWrite(user.id, async transaction => {
+      await lockListing(transaction, id);
       const listing = await getWritableListing(transaction, user, id);
       if (listing.status === status) {
         return toListing(listing);
       }
+      assertNotTakenDown(listing);
       const field = await resolveField(transaction, listing.field, id);
       const row = await updateListingRow(transaction, id, { status, field });
       if (status === 'active') {
@@ -124,11 +132,15 @@ export class ListingWriteService {
     }
   }
 
-  /** Erases the user's listings, and their titles in other users' threads. */
+  /** Erases the user's listings, and their titles in other users' threads and notifications. */
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     const listingIds = await deleteExpertListings(transaction, userId);
     if (listingIds.length > 0) {
       await this.services.chatLifecycleService.renameListingThreads(transaction, listingIds, null);
+      await this.services.notificationService.deleteRecordNotifications(transaction, {
+        refIds: listingIds,
+        topic: 'listings',
+      });
       await this.broadcastChange(transaction);
     }
   }

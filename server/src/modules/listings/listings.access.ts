@@ -1,6 +1,7 @@
-import { hasRole, type AuthenticatedUser } from '../../common/access.js';
-import { ForbiddenError, NotFoundError } from '../../common/errors.js';
+import { assertManager, hasRole, isManager, type AuthenticatedUser } from '../../common/access.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { Database } from '../../database/connection.js';
+import { findReviewedListing } from './listingReports.repository.js';
 import { findVisibleListing, type ListingRow } from './listings.repository.js';
 
 export function assertExpert(user: AuthenticatedUser): void {
@@ -32,4 +33,30 @@ export async function getWritableListing(
   }
   assertExpert(user);
   return listing;
+}
+
+/** A manager also reaches an archived listing under review, so that archiving evades no report. */
+export async function getListingForDecision(
+  db: Database,
+  user: AuthenticatedUser,
+  listingId: string,
+): Promise<ListingRow> {
+  const reviewedListing = isManager(user, 'expert')
+    ? await findReviewedListing(db, listingId)
+    : undefined;
+  const listing = reviewedListing ?? (await getVisibleListing(db, user, listingId));
+  assertManager(user, 'expert');
+  return listing;
+}
+
+export function assertNotOwnListing(user: AuthenticatedUser, listing: ListingRow): void {
+  if (listing.expertId === user.id) {
+    throw new ForbiddenError(`User ${user.id} is the expert of listing ${listing.id}`);
+  }
+}
+
+export function assertNotTakenDown({ id, takenDownAt }: ListingRow): void {
+  if (takenDownAt) {
+    throw new ConflictError('listing_taken_down', `Listing ${id} was taken down by a manager`);
+  }
 }

@@ -4,7 +4,8 @@ import type { Listings, ListingStatus } from '../../database/schema.generated.js
 import { matchSearch } from '../../database/textSearch.js';
 import type { Listing, ListingCursor, ListingTotals } from './listings.schemas.js';
 
-export type ListingRow = Omit<Listing, 'createdAt' | 'updatedAt'> & {
+export type ListingRow = Omit<Listing, 'takenDownAt' | 'createdAt' | 'updatedAt'> & {
+  takenDownAt: Date | null;
   createdAt: Date;
   updatedAt: Date;
 };
@@ -17,7 +18,7 @@ export type ListingFilter = {
   search?: string;
 };
 
-const LISTING_COLUMNS = [
+export const LISTING_COLUMNS = [
   'id',
   'expertId',
   'expertName',
@@ -25,6 +26,8 @@ const LISTING_COLUMNS = [
   'field',
   'description',
   'status',
+  'takenDownAt',
+  'takedownReason',
   'createdAt',
   'updatedAt',
   'version',
@@ -105,6 +108,11 @@ export function findVisibleListing(
     .where('id', '=', id)
     .where(eb => eb.or([eb('expertId', '=', userId), IS_PUBLIC]))
     .executeTakeFirst();
+}
+
+/** Serializes a change of status with the listing's reports and a manager's decision. */
+export async function lockListing(transaction: Transaction, id: string): Promise<void> {
+  await transaction.selectFrom('listings').select('id').where('id', '=', id).forUpdate().execute();
 }
 
 export function countListings(

@@ -156,7 +156,7 @@ export function createListingsRouter(
     '/listings/:id/restore',
     describeOperation({
       operationId: 'restoreListing',
-      description: 'Returns 409 listing_limit_reached',
+      description: 'Returns 409 listing_limit_reached or listing_taken_down',
       request: { params: idParamsSchema },
       responses: { 200: listingResponse },
     }),

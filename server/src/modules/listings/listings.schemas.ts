@@ -25,6 +25,10 @@ export const listingSchema = z
     field: z.string().meta({ description: 'The field of expertise' }),
     description: z.string(),
     status: listingStatusSchema,
+    takenDownAt: timestampSchema
+      .nullable()
+      .meta({ description: 'Set while a manager keeps the listing archived' }),
+    takedownReason: z.string().nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema.meta({ description: 'The time of the last edit' }),
     version: versionSchema,

@@ -36,6 +36,7 @@ export type PushTopic =
   | 'notifications'
   | 'requests'
   | 'rooms'
+  | 'sessions'
   | 'threads';
 
 export type NotificationDraft = {

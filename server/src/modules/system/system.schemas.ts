@@ -20,6 +20,8 @@ export const publicConfigSchema = z
     isPhoneSignInEnabled: z.boolean(),
     isOnlinePaymentEnabled: z.boolean(),
     bankAccount: bankAccountSchema.nullable(),
+    privacyPolicyUrl: z.string().nullable(),
+    termsUrl: z.string().nullable(),
     limits: limitsSchema,
     requests: requestCatalogSchema,
   })

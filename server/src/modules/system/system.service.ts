@@ -18,6 +18,8 @@ export class SystemService {
       bankAccount: config.BANK_IBAN
         ? { holder: config.OPERATOR_NAME, iban: config.BANK_IBAN, bic: config.BANK_BIC ?? null }
         : null,
+      privacyPolicyUrl: config.PRIVACY_POLICY_URL ?? null,
+      termsUrl: config.TERMS_URL ?? null,
       limits: PUBLIC_LIMITS,
       requests: REQUEST_CATALOG,
     };

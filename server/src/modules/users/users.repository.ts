@@ -9,8 +9,11 @@ type UserRow = Pick<
   'id' | 'displayName' | 'email' | 'phone' | 'roles' | 'createdAt'
 > & { memberships: Membership[] };
 
-/** Returns the id of the user with `contact`, and inserts that user if there is none. */
-export async function upsertUser(db: Database, contact: Contact): Promise<string> {
+/** Returns the user with `contact`, and inserts that user if there is none. */
+export async function upsertUser(
+  db: Database,
+  contact: Contact,
+): Promise<Pick<UserRow, 'id' | 'email'>> {
   const columns = { [contact.kind]: contact.value };
   const user = await db
     .insertInto('users')
@@ -18,9 +21,9 @@ export async function upsertUser(db: Database, contact: Contact): Promise<string
     // The update changes nothing. Setting a unique column would block every insert that references
     // the user, and a guest merge could then deadlock with a reply in the user's thread.
     .onConflict(conflict => conflict.column(contact.kind).doUpdateSet({ isGuest: false }))
-    .returning('id')
+    .returning(['id', 'email'])
     .executeTakeFirstOrThrow();
-  return user.id;
+  return user;
 }
 
 export async function insertGuest(db: Database, createdAt: Date): Promise<string> {
@@ -110,4 +113,17 @@ export async function updateDisplayName(
   displayName: string,
 ): Promise<void> {
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+}
+
+export async function updateEmail(db: Database, userId: string, email: string): Promise<void> {
+  await db.updateTable('users').set({ email }).where('id', '=', userId).execute();
+}
+
+export async function findUserIdByEmail(db: Database, email: string): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user?.id;
 }

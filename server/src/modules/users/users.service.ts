@@ -1,8 +1,10 @@
 import { ConflictError, UnauthorizedError } from '../../common/errors.js';
 import type { Transaction } from '../../database/connection.js';
+import { mapConstraintViolation } from '../../database/constraintViolation.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PushService } from '../notifications/push.service.js';
 import {
+  findUserIdByEmail,
   getUserRow,
   insertGuest,
   listAdminIds,
@@ -10,6 +12,7 @@ import {
   lockUserRow,
   markUserDeleted,
   updateDisplayName,
+  updateEmail,
   upsertUser,
 } from './users.repository.js';
 import type { Contact, UpdateProfileBody, User } from './users.schemas.js';
@@ -25,8 +28,14 @@ export class UserService {
     return { ...user, createdAt: user.createdAt.toISOString() };
   }
 
-  /** Returns the user's id. */
-  findOrCreateUser(transaction: Transaction, contact: Contact): Promise<string> {
+  findUserIdByEmail(email: string): Promise<string | undefined> {
+    return findUserIdByEmail(this.dependencies.db, email);
+  }
+
+  findOrCreateUser(
+    transaction: Transaction,
+    contact: Contact,
+  ): Promise<Pick<User, 'id' | 'email'>> {
     return upsertUser(transaction, contact);
   }
 
@@ -41,6 +50,14 @@ export class UserService {
       await this.publishProfileChange(transaction, userId);
     });
     return this.getUser(userId);
+  }
+
+  /** The conflict discloses that `email` is in use, so the caller must have verified the mailbox. */
+  async changeEmail(transaction: Transaction, userId: string, email: string): Promise<void> {
+    await mapConstraintViolation(updateEmail(transaction, userId, email), {
+      users_email_key: new ConflictError('email_in_use', 'Another user has this email address'),
+    });
+    await this.publishProfileChange(transaction, userId);
   }
 
   /** Serializes `transaction` with the user's deletion, and throws if that came first. */

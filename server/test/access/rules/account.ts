@@ -1,5 +1,6 @@
 import { SAMPLE_ERROR_REPORT } from '../../../dev/sampleErrorReport.js';
 import { generateEmail } from '../../factories/users.js';
+import { receiveChangeCodes, receiveDeletionCode } from '../../support/accountCodes.js';
 import { createImage } from '../../support/files.js';
 import { receiveCode } from '../../support/signIn.js';
 import { factories, requestAs } from '../../support/testServer.js';
@@ -45,6 +46,17 @@ async function createVerifyCodeRequest() {
   return { body: { ...(await receiveCode()), guestToken: guest.accessToken } };
 }
 
+async function createSessionScenario() {
+  const scenario = await createUserScenario();
+  const record = await factories.createSession({ userId: scenario.member.id });
+  return { ...scenario, admin: await factories.createAdmin(), record };
+}
+
+async function createEmailChangeScenario() {
+  const scenario = await createUserScenario();
+  return { ...scenario, codes: await receiveChangeCodes(scenario.member) };
+}
+
 const PUBLIC_OPERATION = {
   createScenario: createUserScenario,
   permitted: 'member',
@@ -57,6 +69,7 @@ const OWN_PROFILE = {
   containsRecord: containsRecordId,
 };
 const OWN_NOTIFICATION = { createScenario: createNotificationScenario, permitted: 'member' };
+const OWN_SESSION = { createScenario: createSessionScenario, permitted: 'member' };
 
 export const ACCOUNT_RULES = {
   getConfig: PUBLIC_OPERATION,
@@ -71,7 +84,34 @@ export const ACCOUNT_RULES = {
   getProfile: OWN_PROFILE,
   updateProfile: { ...OWN_PROFILE, createRequest: () => ({ body: { displayName: 'Elena Berg' } }) },
   signOut: OWN_ACCOUNT,
-  deleteAccount: OWN_ACCOUNT,
+  deleteAccount: { ...OWN_ACCOUNT, expected: { ...ANY_USER, guest: ALLOWED } },
+  getDeletionPage: PUBLIC_OPERATION,
+  submitDeletionPage: {
+    ...PUBLIC_OPERATION,
+    createRequest: async () => ({ body: await receiveDeletionCode(generateEmail()) }),
+  },
+
+  listSessions: {
+    ...OWN_SESSION,
+    expected: createOutsiderOutcomes(FILTERED, { admin: FILTERED, revoked: ALLOWED }),
+  },
+  signOutSession: {
+    ...OWN_SESSION,
+    createRequest: targetRecord(),
+    expected: createOutsiderOutcomes(404, { admin: 404, revoked: ALLOWED }),
+  },
+  signOutOtherSessions: OWN_ACCOUNT,
+  requestEmailChange: {
+    ...OWN_ACCOUNT,
+    createRequest: () => ({ body: { email: generateEmail() } }),
+  },
+  // The codes work only for the user who requested them.
+  changeEmail: {
+    createScenario: createEmailChangeScenario,
+    permitted: 'member',
+    createRequest: ({ codes }) => ({ body: codes }),
+    expected: createOutsiderOutcomes(422, { revoked: ALLOWED }),
+  },
 
   listNotificationPreferences: OWN_ACCOUNT,
   updateNotificationPreference: {

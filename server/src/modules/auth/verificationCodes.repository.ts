@@ -1,9 +1,9 @@
 import type { Database } from '../../database/connection.js';
 
-/** `recipient` is an email address, a phone number or the id of an unlock key. */
-type SignInCode = { recipient: string; codeHash: Buffer; expiresAt: Date };
+/** `recipient` is the code's scope: see VerificationCodeService. */
+type StoredCode = { recipient: string; codeHash: Buffer; expiresAt: Date };
 
-export async function upsertSignInCode(db: Database, code: SignInCode): Promise<void> {
+export async function upsertCode(db: Database, code: StoredCode): Promise<void> {
   await db
     .insertInto('signInCodes')
     .values(code)
