@@ -139,6 +139,13 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: STUDENTS,
     button: 'Edit student',
   }),
+  ArchiveAccount: defineCase('manager', '/staff/school/accounts/:id', 'Archive now', {
+    list: STUDENTS,
+    button: ['More options', /^Archive/],
+  }),
+  PromoteClasses: defineCase('manager', '/staff/school/classes', 'Mentors move too', {
+    button: 'Move classes up',
+  }),
   Classes: defineCase('manager', '/staff/school/classes', '5B'),
   NewClass: defineCase('manager', '/staff/school/classes', 'Add class', { button: 'New class' }),
   ClassDetail: defineCase('manager', '/classes/:id', 'Leo Novak', { list: '/classes?search=2A' }),

@@ -12,6 +12,16 @@ ALTER TABLE billing_accounts
 CREATE INDEX billing_accounts_leaving_index ON billing_accounts (leaving_on)
   WHERE leaving_on IS NOT NULL AND NOT is_archived;
 
+CREATE TABLE class_promotions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  author_id uuid NOT NULL REFERENCES users,
+  client_id text NOT NULL,
+  moved_count integer NOT NULL DEFAULT 0,
+  leaver_count integer NOT NULL DEFAULT 0,
+  created_at timestamptz(3) NOT NULL,
+  UNIQUE (author_id, client_id)
+);
+
 -- An approved membership has this status while its account is archived, so no check for "active" admits it.
 ALTER TYPE membership_status ADD VALUE 'archived';
 
@@ -44,7 +54,8 @@ CREATE OR REPLACE VIEW inaccessible_notifications AS
   WHERE NOT users.roles && '{admin}' AND NOT access.roles && '{manager}' AND NOT CASE category
     WHEN 'announcements' THEN notifications.section = 'city' OR access.roles <> '{}'
     WHEN 'billing' THEN
-      EXISTS (SELECT FROM invoices WHERE id = ref_id AND billing_account_id = ANY (payer_account_ids))
+      (ref_id = ANY (payer_account_ids)) IS TRUE
+      OR EXISTS (SELECT FROM invoices WHERE id = ref_id AND billing_account_id = ANY (payer_account_ids))
       -- ref_id is only the first invoice of a total, which can include those of a revoked account.
       AND (starts_with(kind, 'invoices_') AND notifications.created_at <= last_revoked_at) IS NOT TRUE
     WHEN 'documents' THEN

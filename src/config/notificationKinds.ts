@@ -42,6 +42,7 @@ const getInvoicePath: GetPath = ({ refId }) => `invoices/${refId}`;
 const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
 const getListingPath: GetPath = ({ refId }) => `listings/${refId}`;
 const getMembershipsPath: GetPath = () => 'memberships';
+const getNewsPath: GetPath = ({ refId }) => `news/${refId}`;
 const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
 const getStatementPath: GetPath = ({ refId }) => `statements/${refId}`;
 const getThreadPath: GetPath = ({ refId }) => `threads/${refId}`;
@@ -96,6 +97,7 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   membership_approved: { icon: UserRoundCheck, tone: 'success', getPath: getMembershipsPath },
   membership_rejected: { icon: UserRoundX, tone: 'danger', getPath: getMembershipsPath },
   membership_revoked: { icon: Ban, tone: 'neutral', getPath: getMembershipsPath },
+  membership_archived: { icon: UserRoundX, tone: 'neutral', getPath: getMembershipsPath },
   member_joined: { icon: UserRoundPlus, tone: 'info', getPath: getMembershipsPath },
 
   request_submitted: { icon: ClipboardList, tone: 'info', getPath: getRequestPath },
@@ -130,11 +132,8 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
     getPath: ({ section }) => `staff/${section}/reported-messages`,
   },
 
-  announcement_published: {
-    icon: Megaphone,
-    tone: 'warning',
-    getPath: ({ refId }) => `news/${refId}`,
-  },
+  announcement_published: { icon: Megaphone, tone: 'warning', getPath: getNewsPath },
+  announcement_reminder: { icon: BellRing, tone: 'warning', getPath: getNewsPath },
 
   booking_cancelled: {
     icon: CalendarX,

@@ -1,6 +1,8 @@
 import type { QueryParams, RequestBody, Schemas } from './api';
 
 export type BillingAccount = Schemas['BillingAccount'];
+export type ClassPromotion = Schemas['ClassPromotion'];
+export type ClassPromotionPlan = Schemas['ClassPromotionPlan'];
 export type Invitation = Schemas['Invitation'];
 export type InvitationOptions = Schemas['InvitationOptions'];
 export type InvitationRole = Schemas['InvitationRole'];
@@ -15,6 +17,7 @@ export type MemberFilter = QueryParams<'listMembers'>;
 
 export type BillingAccountFields = Omit<RequestBody<'updateBillingAccount'>, 'version'>;
 export type ClassFields = Omit<RequestBody<'updateClass'>, 'version'>;
+export type ClassPromotionFields = Omit<RequestBody<'promoteClasses'>, 'clientId'>;
 export type InvitationFields = Omit<RequestBody<'createInvitation'>, 'clientId'>;
 
 export type ReviewAction = 'approve' | 'reject';

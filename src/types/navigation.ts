@@ -132,7 +132,10 @@ export type StackParamList = {
   NewBillingAccount: { section: Section };
   BillingAccountDetail: { section: Section; accountId: string };
   EditBillingAccount: { section: Section; accountId: string };
+  /** `leavingOn` preselects the last day. */
+  ArchiveAccount: { accountId: string; leavingOn?: string };
   Classes: { section: Section };
+  PromoteClasses: undefined;
   NewClass: undefined;
   ClassDetail: { classId: string };
   EditClass: { classId: string };
@@ -141,7 +144,8 @@ export type StackParamList = {
   News: { section?: Section } | undefined;
   NewsDetail: { newsItemId: string };
   ManageNews: { section: Section };
-  NewNewsItem: { section: Section };
+  /** `classId` and `className` start an announcement to that class. */
+  NewNewsItem: { section: Section; classId?: string; className?: string };
   EditNewsItem: { newsItemId: string };
 
   // Notifications

@@ -39,6 +39,7 @@ export const DEMO_ACCOUNTS = {
   tilda: defineAccount('school', 'S-1004', 'Tilda Ekberg', '2A'),
   yusuf: defineAccount('school', 'S-1005', 'Yusuf Arslan', '7C'),
   noor: defineAccount('school', 'S-1006', 'Noor Rahman', '2A'),
+  saskia: defineAccount('school', 'S-1007', 'Saskia Jansen'),
   household: defineAccount('apartment', 'A-0014', 'Marin household'),
   company: defineAccount('office', 'O-0207', 'Brightline Robotics'),
 };

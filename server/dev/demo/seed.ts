@@ -6,6 +6,7 @@ import { seedContracts } from './contracts.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedInvoices } from './invoices.js';
+import { seedLeavers } from './leavers.js';
 import { seedListings } from './listings.js';
 import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
@@ -37,6 +38,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedRooms(dependencies);
   await seedDocuments(dependencies);
   await seedListings(dependencies);
+  await seedLeavers(dependencies);
   await discardQueuedJobs(dependencies);
   await sortNotifications(dependencies);
   await markOldNotificationsRead(dependencies);

@@ -4,7 +4,12 @@ import type { MembershipRole } from '../../src/database/schema.generated.js';
 import { DEMO_ACCOUNTS, DEMO_CLASSES, type DemoAccount } from './accounts.js';
 import { createDemoId } from './ids.js';
 
-type DemoMembership = { section: Section; role: MembershipRole; billingAccountId?: string };
+type DemoMembership = {
+  section: Section;
+  role: MembershipRole;
+  billingAccountId?: string;
+  canViewBilling?: boolean;
+};
 
 export type DemoUser = {
   id: string;
@@ -41,6 +46,9 @@ export const DEMO_USERS = {
   parent2: defineUser('parent2', 'Daniel Weber', 'Parent of Mia', [
     defineMembership('parent', DEMO_ACCOUNTS.mia),
   ]),
+  leaver: defineUser('leaver', 'Femke Jansen', 'Parent of Saskia, who has left', [
+    defineMembership('parent', DEMO_ACCOUNTS.saskia),
+  ]),
   student: defineUser('student', 'Omar Haddad', 'Student in 7C', [
     defineMembership('member', DEMO_ACCOUNTS.omar),
   ]),
@@ -52,6 +60,9 @@ export const DEMO_USERS = {
   ]),
   office: defineUser('office', 'Kenji Mori', 'Office tenant', [
     defineMembership('member', DEMO_ACCOUNTS.company),
+  ]),
+  colleague: defineUser('colleague', 'Ines Duarte', 'Office tenant who sees no billing', [
+    { ...defineMembership('member', DEMO_ACCOUNTS.company), canViewBilling: false },
   ]),
   expert: defineUser('expert', 'Amara Okafor', 'Expert', [{ section: 'expert', role: 'member' }]),
   executor: defineUser('executor', 'Tomas Reyes', 'Driver, cleaner and guard', [

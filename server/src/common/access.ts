@@ -49,6 +49,14 @@ export function isStaff(user: AuthenticatedUser, section: Section): boolean {
   return isManager(user, section) || hasRole(user, section, 'staff');
 }
 
+/** A mentor is a school member without a billing account, and may have no class yet. */
+export function isMentor(user: AuthenticatedUser): boolean {
+  return user.memberships.some(
+    ({ section, role, billingAccountId }) =>
+      section === 'school' && role === 'member' && billingAccountId === null,
+  );
+}
+
 export function assertManager(user: AuthenticatedUser, section: Section): void {
   if (!isManager(user, section)) {
     throw new ForbiddenError(`User ${user.id} is not a manager of section "${section}"`);

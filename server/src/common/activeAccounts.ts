@@ -13,6 +13,14 @@ export function matchActiveAccount(
   return sql`(not ${accounts}.is_archived and coalesce(${accounts}.leaving_on >= ${date}, true))`;
 }
 
+/** The rule of `matchActiveAccount`, for a loaded account. */
+export function isAccountActive(
+  { isArchived, leavingOn }: { isArchived: boolean; leavingOn: string | null },
+  date: string,
+): boolean {
+  return !isArchived && (leavingOn === null || leavingOn >= date);
+}
+
 export function assertAccountNotArchived(account: { id: string; isArchived: boolean }): void {
   if (account.isArchived) {
     throw new ConflictError('account_archived', `Billing account ${account.id} is archived`);

@@ -1,6 +1,12 @@
 import pg from 'pg';
 import type { HttpError } from '../common/errors.js';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}
+
 /** Awaits `statement`. If it violates a constraint named in `replacements`, throws that entry. */
 export async function mapConstraintViolation<Result>(
   statement: Promise<Result>,

@@ -91,7 +91,7 @@ export function createModules(dependencies: Dependencies) {
     lifecycle,
   ];
   return {
-    services: { ...featureLayer, ...imports.services },
+    services: { ...featureLayer, ...imports.services, ...lifecycle.services },
     routers: modules.flatMap(({ routers }) => routers),
     jobs: modules.flatMap(({ jobs = [] }) => jobs),
   };

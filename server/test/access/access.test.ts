@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { listOperations } from '../../dev/openapi.js';
 import { revokeMembership } from '../support/memberships.js';
 import { db, routers } from '../support/testServer.js';
-import { ACCESS_RULES, createValidRequest } from './accessRules.js';
+import { ACCESS_RULES, createValidRequest, fetchOutcome } from './accessRules.js';
 import { createUnrelatedCallers } from './callers.js';
 import { OPERATIONS, sendRequest } from './operations.js';
-import { ALLOWED, getOutcome, PUBLIC } from './outcomes.js';
+import { ALLOWED, PUBLIC } from './outcomes.js';
 
 // The first two delete the caller's token. The webhook needs the provider's signature.
 const UNLIMITED_WRITE_IDS = ['signOut', 'deleteAccount', 'receivePaymentWebhook'];
@@ -17,12 +17,6 @@ const LIMITED_WRITE_IDS = Object.keys(OPERATIONS).filter(
 /** Returns the routes of every module in the form "get /invoices/{id}". */
 function listExpressRoutes() {
   return listOperations(routers).map(({ method, path }) => `${method} ${path}`);
-}
-
-async function fetchOutcome(operationId, scenario, caller) {
-  const rule = ACCESS_RULES[operationId];
-  const request = await createValidRequest(rule, scenario, caller);
-  return getOutcome(rule, scenario, await sendRequest(operationId, caller, request));
 }
 
 /** Calls the operation as each of `callerNames` in order, and returns the outcomes by name. */

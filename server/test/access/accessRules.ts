@@ -1,3 +1,5 @@
+import { sendRequest } from './operations.js';
+import { getOutcome } from './outcomes.js';
 import { ACCOUNT_RULES } from './rules/account.js';
 import { BILLING_RULES } from './rules/billing.js';
 import { BILLING_DOCUMENT_RULES } from './rules/billingDocuments.js';
@@ -42,4 +44,10 @@ export const ACCESS_RULES = {
 /** Without `caller`, returns the request of the permitted user. */
 export async function createValidRequest(rule, scenario, caller?) {
   return rule.createRequest?.(scenario, caller ?? scenario[rule.permitted]) ?? {};
+}
+
+export async function fetchOutcome(operationId, scenario, caller) {
+  const rule = ACCESS_RULES[operationId];
+  const request = await createValidRequest(rule, scenario, caller);
+  return getOutcome(rule, scenario, await sendRequest(operationId, caller, request));
 }

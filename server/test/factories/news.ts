@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { loadCaller } from '../../dev/callers.js';
+import { createModules } from '../../src/modules/index.js';
 import { createUserFactories } from './users.js';
 
 export function createNewsFactories(dependencies) {
   const { db, clock } = dependencies;
+  const { services } = createModules(dependencies);
   const { createUser } = createUserFactories(dependencies);
 
   /** Inserts the rows only, so that nobody is notified. */
@@ -35,5 +38,19 @@ export function createNewsFactories(dependencies) {
     await createNewsItems({ items });
   }
 
-  return { createNewsItem, createNewsItems, createNewsSeries };
+  /** Publishes and delivers an announcement to `classIds`. */
+  async function createClassAnnouncement({ authorId, classIds, title = 'Forest day' }) {
+    const { record } = await services.newsService.publishItem(await loadCaller(db, authorId), {
+      clientId: randomUUID(),
+      section: 'school',
+      kind: 'announcement',
+      classIds,
+      title,
+      body: 'Bring boots.',
+    });
+    await services.announcementService.deliverAnnouncements();
+    return record;
+  }
+
+  return { createClassAnnouncement, createNewsItem, createNewsItems, createNewsSeries };
 }

@@ -64,10 +64,17 @@ export function createUserFactories(dependencies) {
     section = 'school',
     role = 'member',
     billingAccountId = null,
+    canViewBilling = true,
     ...userOverrides
   } = {}) {
     const user = await createUser(userOverrides);
-    const membership = await createMembership({ userId: user.id, section, role, billingAccountId });
+    const membership = await createMembership({
+      userId: user.id,
+      section,
+      role,
+      billingAccountId,
+      canViewBilling,
+    });
     return { ...user, membershipId: membership.id, billingAccountId };
   }
 

@@ -20,7 +20,7 @@ it.each([
 });
 
 it.each(['mentor', 'newMentor', 'parent'])(
-  'makes the %s refetch threads when the class gets another mentor',
+  'makes the %s refetch threads and news when the class gets another mentor',
   async role => {
     const client = requestAs(await factories.createManager());
     const { schoolClass, mentor, parent } = await factories.createClassThread();
@@ -31,11 +31,11 @@ it.each(['mentor', 'newMentor', 'parent'])(
       client.put(`/classes/${schoolClass.id}`).send(fields),
     );
 
-    expect(message.topics).toEqual(['threads']);
+    expect(message.topics).toEqual(expect.arrayContaining(['news', 'threads']));
   },
 );
 
-it('makes the mentor of a new class refetch threads', async () => {
+it('makes the mentor of a new class refetch threads and news', async () => {
   const client = requestAs(await factories.createManager());
   const mentor = await factories.createMember();
 
@@ -43,17 +43,17 @@ it('makes the mentor of a new class refetch threads', async () => {
     client.post('/classes').send({ name: '1A', mentorId: mentor.id }),
   );
 
-  expect(message.topics).toEqual(['threads']);
+  expect(message.topics).toEqual(expect.arrayContaining(['news', 'threads']));
 });
 
-it('makes the mentor of a deleted class refetch threads', async () => {
+it('makes the mentor of a deleted class refetch threads and news', async () => {
   const client = requestAs(await factories.createManager());
   const mentor = await factories.createMember();
   const { id } = await factories.createClass({ mentorId: mentor.id });
 
   const message = await capturePushMessage(mentor, () => client.delete(`/classes/${id}`));
 
-  expect(message.topics).toEqual(['threads']);
+  expect(message.topics).toEqual(expect.arrayContaining(['news', 'threads']));
 });
 
 describe("a student's parent", () => {
@@ -78,7 +78,7 @@ describe("a student's parent", () => {
       client.put(`/billing-accounts/${student.id}`).send({ ...student, classId }),
     );
 
-    expect(message.topics.sort()).toEqual(ACCOUNT_NAME_TOPICS);
+    expect(message.topics.sort()).toEqual([...ACCOUNT_NAME_TOPICS, 'news'].sort());
   });
 
   it('refetches what shows the class when an import moves the student', async () => {
@@ -86,7 +86,7 @@ describe("a student's parent", () => {
 
     const message = await capturePushMessage(parent, () => importStudent(student, '6B'));
 
-    expect(message.topics.sort()).toEqual(ACCOUNT_NAME_TOPICS);
+    expect(message.topics.sort()).toEqual([...ACCOUNT_NAME_TOPICS, 'news'].sort());
   });
 
   it.each([

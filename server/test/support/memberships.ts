@@ -14,6 +14,29 @@ export async function revokeMembership(member) {
   await changeMembership(await factories.createAdmin(), 'revoke', member).expect(204);
 }
 
+export async function setBillingAccess(member, canViewBilling) {
+  return requestAs(await factories.createAdmin())
+    .put(`/memberships/${member.membershipId}/billing-access`)
+    .send({ canViewBilling });
+}
+
+export async function archiveAccount({ billingAccountId }, leavingOn?) {
+  return requestAs(await factories.createAdmin())
+    .post(`/billing-accounts/${billingAccountId}/archive`)
+    .send({ leavingOn });
+}
+
+export async function restoreAccount({ billingAccountId }) {
+  return requestAs(await factories.createAdmin()).post(
+    `/billing-accounts/${billingAccountId}/restore`,
+  );
+}
+
+export async function fetchAccount({ billingAccountId }) {
+  const admin = await factories.createAdmin();
+  return (await requestAs(admin).get(`/billing-accounts/${billingAccountId}`).expect(200)).body;
+}
+
 export async function listOwnMemberships(user) {
   const { body } = await requestAs(user).get('/me').expect(200);
   return body.memberships;

@@ -71,6 +71,22 @@ describe('a database of release 0.1.0', () => {
         select 'PAY-1', 'online', 'expired', 5, 'EUR', 'Museum trip', id, now() from users;
       insert into checkouts (payment_id, return_url, expires_at) select id, 'quadra://invoices', now() from payments;
     `);
+    // A second parent, who has read the notification of an announcement.
+    await client.query(`
+      with parent as (
+        insert into users (email) values ('jan@example.org') returning id
+      ), membership as (
+        insert into memberships (user_id, section, role, status, billing_account_id)
+        select parent.id, 'school', 'parent', 'active', billing_accounts.id from parent, billing_accounts
+        where external_id = 'S-1'
+      ), item as (
+        insert into news_items (section, kind, title, body, author_id, client_id, published_at)
+        select 'school', 'announcement', 'Fair', 'On Friday', id, 'first', now() from parent returning id
+      )
+      insert into notifications (id, user_id, kind, category, section, ref_id, subject, read, created_at)
+      select gen_random_uuid(), parent.id, 'announcement_published', 'announcements', 'school', item.id, 'Fair', true, now()
+      from parent, item
+    `);
     await migrateDatabase(databaseUrl, { timeZone: 'Europe/Berlin' });
   });
 
@@ -88,9 +104,23 @@ describe('a database of release 0.1.0', () => {
   });
 
   it('keeps only the notifications that a revoked parent can open', async () => {
-    const { rows } = await client.query('select section from notifications');
+    const { rows } = await client.query(`select section from notifications where subject = 'Trip'`);
 
     expect(rows).toEqual([{ section: 'city' }]);
+  });
+
+  it('makes only its active parent a payer', async () => {
+    const { rows } = await client.query('select status from memberships where is_payer');
+
+    expect(rows).toEqual([{ status: 'active' }]);
+  });
+
+  it('counts an announcement as read by those who had read its notification', async () => {
+    const { rows } = await client.query(
+      'select email from announcement_reads join users on users.id = user_id',
+    );
+
+    expect(rows).toEqual([{ email: 'jan@example.org' }]);
   });
 
   it('keeps its documents, and their signing codes as delivered', async () => {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { NewsItem } from '../../types/news';
-import { formatAge } from '../../utils/news/news';
+import { describeSource, formatAge } from '../../utils/news/news';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, Divider, Icon, ListRow, Touchable } from '../common';
 
@@ -39,17 +39,14 @@ export function LatestNews({
         </Touchable>
       </View>
       <Card style={styles.card}>
-        {items.map(({ id, section, title, publishedAt }, index) => (
-          <Fragment key={id}>
+        {items.map((item, index) => (
+          <Fragment key={item.id}>
             {index > 0 && <Divider />}
-            <Touchable onPress={() => onSelect(id)} style={styles.item}>
+            <Touchable onPress={() => onSelect(item.id)} style={styles.item}>
               <ListRow
                 isClamped
-                title={title}
-                subtitle={joinDetails(
-                  t(`news.sections.${section}`),
-                  formatAge(publishedAt, calendar),
-                )}
+                title={item.title}
+                subtitle={joinDetails(describeSource(item), formatAge(item.publishedAt, calendar))}
                 trailing={<Icon icon={ChevronRight} color="mutedText" size={18} />}
               />
             </Touchable>

@@ -119,7 +119,7 @@ export function BillingAccountForm({
           autoCorrect={false}
           enterKeyHint="done"
         />
-        {section === 'school' && (
+        {section === 'school' && !account?.isArchived && (
           <ClassField
             control={form.control}
             name="classId"
@@ -128,7 +128,7 @@ export function BillingAccountForm({
             noneLabel={t('accounts.noClass')}
           />
         )}
-        {RENTAL_SECTIONS.includes(section) && (
+        {RENTAL_SECTIONS.includes(section) && !account?.isArchived && (
           <PropertyField
             control={form.control}
             name="propertyId"

@@ -1,47 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/common/useSearchText';
 import { useBillingAccounts } from '../../hooks/memberships/useBillingAccounts';
-import type { Section } from '../../types/api';
+import type { BillingAccountFilter } from '../../types/memberships';
 import { getAccountKind } from '../../utils/memberships/memberships';
-import { joinDetails } from '../../utils/text';
-import { Avatar, Badge, Card, EmptyState, ListRow, SearchableList } from '../common';
+import { EmptyState, SearchableList } from '../common';
+import { BillingAccountCard } from './BillingAccountCard';
 
-type BillingAccountListProps = { section: Section; classId?: string; emptyMessage: string };
+type BillingAccountListProps = {
+  filter: BillingAccountFilter;
+  header?: ReactNode;
+  emptyMessage: string;
+};
 
 export function BillingAccountList({
-  section,
-  classId,
+  filter,
+  header,
   emptyMessage,
 }: BillingAccountListProps): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const searchText = useSearchText();
-  const accountsQuery = useBillingAccounts({ section, classId, search: searchText.search });
-  const kind = getAccountKind(section);
+  const accountsQuery = useBillingAccounts({ ...filter, search: searchText.search });
+  const kind = getAccountKind(filter.section);
 
   return (
     <SearchableList
       query={accountsQuery}
       searchText={searchText}
       searchPlaceholder={t(`accounts.${kind}.search`)}
-      renderItem={({ id: accountId, name, className, externalId, memberCount }) => (
-        <Card onPress={() => navigation.navigate('BillingAccountDetail', { section, accountId })}>
-          <ListRow
-            isClamped
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={joinDetails(className, externalId)}
-            trailing={
-              <Badge
-                label={t('accounts.memberCount', { count: memberCount })}
-                tone={memberCount > 0 ? 'success' : 'neutral'}
-              />
-            }
-          />
-        </Card>
-      )}
+      header={header}
+      renderItem={account => <BillingAccountCard account={account} />}
       emptyState={
         <EmptyState
           icon={Contact}

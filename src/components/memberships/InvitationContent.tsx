@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Invitation } from '../../types/memberships';
+import { isBillingHidden } from '../../utils/memberships/memberships';
 import { AppText, Banner, Card, DetailRow, StatusCard, SummaryCard } from '../common';
 import { RoleDetails } from './RoleDetails';
 
@@ -50,6 +51,9 @@ export function InvitationContent({ invitation }: InvitationContentProps): React
       )}
       <Card>
         <RoleDetails assignment={invitation} />
+        {isBillingHidden(invitation) && (
+          <DetailRow label={t('billingAccess.title')} value={t('billingAccess.off')} />
+        )}
         <DetailRow label={t('invitations.sentTo')} value={email} />
         <DetailRow label={t('invitations.createdBy')} value={inviterName} />
         <DetailRow label={t('invitations.createdAt')} value={calendar.formatDateTime(createdAt)} />

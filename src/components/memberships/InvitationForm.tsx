@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../types/api';
@@ -6,9 +6,15 @@ import type { InvitationFields, InvitationRole } from '../../types/memberships';
 import { getRoleKey } from '../../utils/memberships/members';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { Card, FormEmailField, FormLayout, FormSelectField, ScreenHeader } from '../common';
+import { BillingAccessSwitch } from './BillingAccessSwitch';
 import { BillingAccountField } from './BillingAccountField';
 
-type InvitationValues = { role: string; billingAccountId: string; email: string };
+type InvitationValues = {
+  role: string;
+  billingAccountId: string;
+  canViewBilling: boolean;
+  email: string;
+};
 
 type InvitationFormProps = {
   section: Section;
@@ -32,12 +38,22 @@ export function InvitationForm({
     return { ...role, value, label, description: t(`roles.${value}.hint`) };
   });
   const form = useForm<InvitationValues>({
-    defaultValues: { role: options[0]?.value, billingAccountId: accountId, email: '' },
+    defaultValues: {
+      role: options[0]?.value,
+      billingAccountId: accountId,
+      canViewBilling: true,
+      email: '',
+    },
   });
+  const { field: billingField } = useController({ control: form.control, name: 'canViewBilling' });
   const roleKey = useWatch({ control: form.control, name: 'role' });
   const selectedOption = options.find(option => option.value === roleKey);
 
-  async function submitValues({ billingAccountId, email }: InvitationValues): Promise<void> {
+  async function submitValues({
+    billingAccountId,
+    canViewBilling,
+    email,
+  }: InvitationValues): Promise<void> {
     if (!selectedOption) {
       form.setError('role', { message: t('fieldErrors.choice_required') });
       return;
@@ -45,7 +61,7 @@ export function InvitationForm({
     await onSubmit({
       section,
       role: selectedOption.role,
-      billingAccountId: selectedOption.hasBillingAccount ? billingAccountId : undefined,
+      ...(selectedOption.hasBillingAccount && { billingAccountId, canViewBilling }),
       email: email.trim() || undefined,
     });
   }
@@ -81,6 +97,13 @@ export function InvitationForm({
               isRequired={selectedOption?.hasBillingAccount}
             />
           </View>
+        )}
+        {selectedOption?.hasBillingAccount && (
+          <BillingAccessSwitch
+            section={section}
+            isOn={billingField.value}
+            onChange={billingField.onChange}
+          />
         )}
       </Card>
       <Card>

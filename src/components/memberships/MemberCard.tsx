@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Member } from '../../types/memberships';
 import { describeRole, getMemberName, needsIdentityCheck } from '../../utils/memberships/members';
+import { isBillingHidden } from '../../utils/memberships/memberships';
 import { AppText, Avatar, Badge, Card, Icon, ListRow, SelectionMark, Touchable } from '../common';
 
 type MemberCardProps = {
@@ -44,6 +45,11 @@ export function MemberCard({ member, selection, onPress }: MemberCardProps): Rea
                 tone="warning"
                 label={t(selection ? 'members.checkIdentity' : 'memberships.status.pending')}
               />
+            </View>
+          )}
+          {isBillingHidden(member) && (
+            <View style={styles.badge}>
+              <Badge tone="neutral" label={t('billingAccess.hidden')} />
             </View>
           )}
         </View>

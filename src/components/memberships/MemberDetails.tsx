@@ -6,6 +6,7 @@ import { useCalendar } from '../../hooks/common/useCalendar';
 import type { Member } from '../../types/memberships';
 import { needsIdentityCheck } from '../../utils/memberships/members';
 import { Banner, DetailRow, Divider } from '../common';
+import { MemberBillingAccess } from './MemberBillingAccess';
 import { RoleDetails } from './RoleDetails';
 
 type MemberDetailsProps = { member: Member };
@@ -41,6 +42,7 @@ export function MemberDetails({ member }: MemberDetailsProps): React.JSX.Element
       <RoleDetails assignment={member} />
       <DetailRow label={t('members.email')} value={member.email} />
       <DetailRow label={t('members.phone')} value={member.phone} />
+      {member.billingAccountId && <MemberBillingAccess member={member} />}
       <Divider />
       <DetailRow label={t('members.invitedEmail')} value={member.invitedEmail} />
       <DetailRow label={t('members.requested')} value={calendar.formatDateTime(member.createdAt)} />

@@ -1,17 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import type { Membership } from '../../types/api';
 import type { Tone } from '../../types/theme';
 import { getRoleName, getScopeName } from '../../utils/memberships/members';
+import { isBillingHidden } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
-import { Badge, Card, IconTile, ListRow, Overline } from '../common';
+import { AppText, Badge, Card, IconTile, ListRow, Overline } from '../common';
 
-const STATUS_TONES: Record<Membership['status'] | 'rejected', Tone> = {
+const STATUS_TONES: Record<Membership['status'] | 'archived' | 'rejected', Tone> = {
   pending: 'warning',
   active: 'success',
+  archived: 'neutral',
   rejected: 'danger',
   revoked: 'neutral',
 };
+
+function getDisplayStatus(membership: Membership): keyof typeof STATUS_TONES {
+  if (membership.isAccountArchived) {
+    return 'archived';
+  }
+  return membership.isRejected ? 'rejected' : membership.status;
+}
 
 type MembershipGroupProps = { title: string; memberships: Membership[] };
 
@@ -29,12 +39,16 @@ export function MembershipGroup({ title, memberships }: MembershipGroupProps): R
 
 function MembershipCard({ membership }: { membership: Membership }): React.JSX.Element {
   const { t } = useTranslation();
-  const { section, billingAccountName, className } = membership;
-  const status = membership.isRejected ? 'rejected' : membership.status;
+  const navigation = useNavigation();
+  const { section, billingAccountName, className, isAccountArchived } = membership;
+  const status = getDisplayStatus(membership);
+  const hasOnlyBilling = isAccountArchived && !isBillingHidden(membership);
   const sectionName = t(`sections.${section}`);
 
   return (
-    <Card>
+    <Card
+      onPress={hasOnlyBilling ? () => navigation.navigate('SectionHub', { section }) : undefined}
+    >
       <ListRow
         leading={<IconTile {...SECTION_APPEARANCE[section]} />}
         title={getScopeName(membership)}
@@ -42,9 +56,15 @@ function MembershipCard({ membership }: { membership: Membership }): React.JSX.E
           billingAccountName && sectionName,
           className,
           getRoleName(membership),
+          isBillingHidden(membership) ? t('billingAccess.hidden') : null,
         )}
         trailing={<Badge label={t(`memberships.status.${status}`)} tone={STATUS_TONES[status]} />}
       />
+      {hasOnlyBilling && (
+        <AppText variant="label" color="link">
+          {t('leavers.openBilling')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { NewsItem } from '../../types/news';
 import { getExcerpt } from '../../utils/bodyText';
-import { formatAge } from '../../utils/news/news';
+import { describeSource, formatAge } from '../../utils/news/news';
 import { joinDetails } from '../../utils/text';
 import { AppText, Badge, Card, IconTile } from '../common';
 
@@ -25,7 +25,7 @@ export function NewsCard({ item, onPress }: NewsCardProps): React.JSX.Element {
         <View style={styles.source}>
           <IconTile {...SECTION_APPEARANCE[section]} size="small" />
           <AppText variant="caption" color="mutedText" style={styles.sourceText}>
-            {joinDetails(t(`news.sections.${section}`), formatAge(publishedAt, calendar))}
+            {joinDetails(describeSource(item), formatAge(publishedAt, calendar))}
           </AppText>
         </View>
         {kind === 'announcement' && (

@@ -5,65 +5,95 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
-import type { LabelledValue } from '../../types/forms';
-import type { NewsItem, NewsKind, NewsSection, NewsText } from '../../types/news';
+import type { LabelledValue, NamedRecord } from '../../types/forms';
+import type { NewsDraft, NewsItem, NewsSection, NewsText, PostType } from '../../types/news';
 import { Banner, Card, FormLayout, OptionRow, ScreenHeader, TitleAndBodyFields } from '../common';
-import { NEWS_KINDS } from './newsAppearance';
+import { ClassesField } from '../memberships/ClassesField';
 
-type NewsFormValues = NewsText & { kind: NewsKind };
+type NewsFormValues = NewsText & { postType: PostType; classes: NamedRecord[] };
 
 type NewsFormProps = {
   section: NewsSection;
   /** Undefined for a new item. */
   item?: NewsItem;
+  /** The types that a new item can have. */
+  postTypes?: PostType[];
+  /** Starts a new item as an announcement to this class. */
+  initialClass?: NamedRecord;
   remoteChanges?: LabelledValue[];
-  onSubmit: (values: NewsFormValues) => Promise<unknown>;
+  onSubmit: (fields: Omit<NewsDraft, 'clientId' | 'section'>) => Promise<unknown>;
 };
 
 export function NewsForm({
   section,
   item,
+  postTypes = [],
+  initialClass,
   remoteChanges,
   onSubmit,
 }: NewsFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
   const form = useRecordForm<NewsFormValues>({
-    kind: item?.kind ?? 'news',
+    postType: initialClass ? 'classAnnouncement' : (postTypes[0] ?? 'news'),
+    classes: initialClass ? [initialClass] : [],
     title: item?.title ?? '',
     body: item?.body ?? '',
   });
-  const { field: kindField } = useController({ control: form.control, name: 'kind' });
+  const { field: typeField } = useController({ control: form.control, name: 'postType' });
+  const isForClasses = typeField.value === 'classAnnouncement';
+  const kind = typeField.value === 'news' ? 'news' : 'announcement';
+  const hasTypeChoice = postTypes.length > 1;
+  const newTitle = t(hasTypeChoice ? 'news.new' : 'news.newAnnouncement');
 
   return (
     <FormLayout
       form={form}
+      fieldNames={{ classIds: 'classes' }}
       header={
         <ScreenHeader
-          title={t(item ? 'news.edit' : 'news.new')}
+          title={item ? t('news.edit') : newTitle}
           subtitle={t(`news.sections.${section}`)}
         />
       }
       remoteChanges={remoteChanges}
-      submitLabel={item ? t('common.save') : t(`news.kinds.${kindField.value}.publish`)}
-      onSubmit={onSubmit}
+      submitLabel={item ? t('common.save') : t(`news.kinds.${kind}.publish`)}
+      onSubmit={({ title, body, classes }) =>
+        onSubmit({
+          kind,
+          title,
+          body,
+          classIds: isForClasses ? classes.map(({ id }) => id) : undefined,
+        })
+      }
     >
-      {!item && (
-        <Card style={styles.kindCard}>
+      {hasTypeChoice && (
+        <Card style={styles.typeCard}>
           <View role="radiogroup" aria-label={t('news.kind')}>
-            {NEWS_KINDS.map(kind => (
+            {postTypes.map(postType => (
               <OptionRow
-                key={kind}
+                key={postType}
                 role="radio"
-                title={t(`news.kinds.${kind}.title`)}
-                subtitle={t(`news.kinds.${kind}.hint`, {
+                title={t(`news.kinds.${postType}.title`)}
+                subtitle={t(`news.kinds.${postType}.hint`, {
                   audience: t(`news.audiences.${section}`),
                 })}
-                isSelected={kind === kindField.value}
-                onPress={() => kindField.onChange(kind)}
+                isSelected={postType === typeField.value}
+                onPress={() => typeField.onChange(postType)}
               />
             ))}
           </View>
+        </Card>
+      )}
+      {isForClasses && (
+        <Card>
+          <ClassesField
+            control={form.control}
+            name="classes"
+            label={t('classes.title')}
+            hint={t('news.classesHint')}
+            isRequired
+          />
         </Card>
       )}
       {item?.kind === 'announcement' && (
@@ -81,5 +111,5 @@ export function NewsForm({
 }
 
 const styles = StyleSheet.create({
-  kindCard: { paddingVertical: spacing.xs },
+  typeCard: { paddingVertical: spacing.xs },
 });

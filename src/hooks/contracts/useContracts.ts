@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { getContract, listContracts } from '../../services/contracts/contractService';
 import type { Contract, ContractFilter } from '../../types/contracts';
 import { createContractFilter } from '../../utils/contracts/listFilters';
-import { getOwnAccounts } from '../../utils/memberships/memberships';
+import { getPayerAccounts } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
 import { useListedRecord, type ListedRecordQuery } from '../common/useListedRecord';
 import { usePagedQuery, type PagedQuery } from '../common/usePagedQuery';
@@ -36,7 +36,7 @@ export function useContracts(filter: ContractFilter): PagedQuery<Contract> {
 
 /** Keeps a tenant's contracts cached. */
 export function useContractPrefetch(): void {
-  const accounts = getOwnAccounts(useSessionUser());
+  const accounts = getPayerAccounts(useSessionUser());
   usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, 'own', {}],
     fetchPage: cursor => listContracts({ cursor }),

@@ -5,6 +5,7 @@ import {
   linkMembership,
   listMembers,
   reviewMemberships,
+  setBillingAccess,
 } from '../../services/memberships/membershipService';
 import type { RequestBody, Section } from '../../types/api';
 import type {
@@ -63,5 +64,11 @@ export function useChangeMembership(
 ): UseMutationResult<void, Error, MembershipAction> {
   return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, action =>
     changeMembership(membershipId, action),
+  );
+}
+
+export function useSetBillingAccess(membershipId: string): UseMutationResult<void, Error, boolean> {
+  return useSaveMutation(MEMBERSHIP_RELATED_TOPICS, canViewBilling =>
+    setBillingAccess(membershipId, canViewBilling),
   );
 }

@@ -7,6 +7,7 @@ import {
   updateNewsItem,
 } from '../../services/news/newsService';
 import type { NewsDraft, NewsItem, NewsText } from '../../types/news';
+import { joinNames } from '../../utils/text';
 import { useCreateMutation } from '../common/useCreateMutation';
 import { useRecordEditor, type RecordEditor } from '../common/useRecordEditor';
 import { useDeleteMutation, type DeleteMutation } from '../common/useWriteMutations';
@@ -21,12 +22,21 @@ export function useCreateNewsItem(): UseMutationResult<
   Omit<NewsDraft, 'clientId'>
 > {
   return useCreateMutation(NEWS_RELATED_TOPICS, draft => publishNewsItem(draft), {
-    describeSaved: ({ id, kind, title }) => ({
-      summary: t(`news.kinds.${kind}.savedSummary`, { title }),
+    describeSaved: ({ id, kind, title, classNames }) => ({
+      summary:
+        classNames.length > 0
+          ? t('news.savedForClasses', { title, names: joinNames(classNames) })
+          : t(`news.kinds.${kind}.savedSummary`, { title }),
       path: `news/${id}`,
     }),
-    correctSaved: ({ id, kind: savedKind, version }, { kind, title, body }) =>
-      kind === savedKind ? updateNewsItem(id, { title, body, version }) : null,
+    // An edit cannot change the audience, and the saved item has no class ids to compare.
+    correctSaved: (
+      { id, kind: savedKind, classNames, version },
+      { kind, classIds, title, body },
+    ) =>
+      kind === savedKind && classNames.length === 0 && !classIds
+        ? updateNewsItem(id, { title, body, version })
+        : null,
   });
 }
 

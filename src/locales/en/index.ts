@@ -13,6 +13,7 @@ import files from './files.json';
 import guests from './guests.json';
 import home from './home.json';
 import imports from './imports.json';
+import leavers from './leavers.json';
 import listings from './listings.json';
 import map from './map.json';
 import memberships from './memberships.json';
@@ -43,6 +44,7 @@ export const translationBundles = [
   guests,
   home,
   imports,
+  leavers,
   listings,
   map,
   memberships,
@@ -73,6 +75,7 @@ export type Translations = typeof articles &
   typeof guests &
   typeof home &
   typeof imports &
+  typeof leavers &
   typeof listings &
   typeof map &
   typeof memberships &

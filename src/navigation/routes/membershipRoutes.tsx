@@ -1,4 +1,5 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { ArchiveAccountScreen } from '../../screens/memberships/ArchiveAccountScreen';
 import { BillingAccountDetailScreen } from '../../screens/memberships/BillingAccountDetailScreen';
 import { BillingAccountsScreen } from '../../screens/memberships/BillingAccountsScreen';
 import { ClassDetailScreen } from '../../screens/memberships/ClassDetailScreen';
@@ -13,6 +14,7 @@ import { MembersScreen } from '../../screens/memberships/MembersScreen';
 import { NewBillingAccountScreen } from '../../screens/memberships/NewBillingAccountScreen';
 import { NewClassScreen } from '../../screens/memberships/NewClassScreen';
 import { NewInvitationScreen } from '../../screens/memberships/NewInvitationScreen';
+import { PromoteClassesScreen } from '../../screens/memberships/PromoteClassesScreen';
 import { DeleteAccountScreen } from '../../screens/users/DeleteAccountScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
@@ -50,7 +52,9 @@ export const membershipScreens = (
       component={EditBillingAccountScreen}
       getId={getRouteId}
     />
+    <Stack.Screen name="ArchiveAccount" component={ArchiveAccountScreen} getId={getRouteId} />
     <Stack.Screen name="Classes" component={ClassesScreen} getId={getRouteId} />
+    <Stack.Screen name="PromoteClasses" component={PromoteClassesScreen} />
     <Stack.Screen name="NewClass" component={NewClassScreen} />
     <Stack.Screen name="ClassDetail" component={ClassDetailScreen} getId={getRouteId} />
     <Stack.Screen name="EditClass" component={EditClassScreen} getId={getRouteId} />

@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
 import { useRequestSections } from '../../hooks/requests/useRequestSections';
 import type { ScreenProps } from '../../types/navigation';
-import { getOwnAccounts } from '../../utils/memberships/memberships';
+import { getOwnAccounts, getPayerAccounts } from '../../utils/memberships/memberships';
 import { countUnread } from '../../utils/notifications/notifications';
 import { joinDetails, joinNames } from '../../utils/text';
 import { DEFAULT_HUB_TAB, HUB_TABS } from './hubTabs';
@@ -31,8 +31,10 @@ export function SectionHubScreen({
   }
 
   const title = t(`sections.${section}`);
+  const ownAccounts = getOwnAccounts(user, section);
+  const accounts = ownAccounts.length > 0 ? ownAccounts : getPayerAccounts(user, section);
   const subtitle = joinNames(
-    getOwnAccounts(user, section).map(account => joinDetails(account.shortName, account.className)),
+    accounts.map(account => joinDetails(account.shortName, account.className)),
   );
   const options = tabs.map(({ name, categories }) => {
     const tabCounts = categoryCounts.filter(({ category }) => categories.includes(category));

@@ -4,7 +4,7 @@ import { RENTAL_SECTIONS } from '../../config/sections';
 import type { Section, User } from '../../types/api';
 import type { HubTabName } from '../../types/navigation';
 import type { NotificationCategory } from '../../types/notifications';
-import { getOwnAccounts, hasMembership, hasRole } from '../../utils/memberships/memberships';
+import { getPayerAccounts, hasMembership, hasRole } from '../../utils/memberships/memberships';
 import { InvoicesTab } from '../billing/invoices/InvoicesTab';
 import { ContractsTab } from '../contracts/ContractsTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
@@ -30,8 +30,8 @@ function isExpertHub({ section, user }: HubContext): boolean {
   return section === 'expert' && hasRole(user, section, 'member');
 }
 
-function hasAccount({ section, user }: HubContext): boolean {
-  return getOwnAccounts(user, section).length > 0;
+function isPayer({ section, user }: HubContext): boolean {
+  return getPayerAccounts(user, section).length > 0;
 }
 
 /** Selected when the route names no tab. A user who lacks it gets the first available one. */
@@ -45,12 +45,12 @@ export const HUB_TABS: HubTab[] = [
     categories: ['requests', 'bookings'],
     isAvailable: ({ section, requestSections }) => requestSections.includes(section),
   },
-  { name: 'invoices', Content: InvoicesTab, categories: ['billing'], isAvailable: hasAccount },
+  { name: 'invoices', Content: InvoicesTab, categories: ['billing'], isAvailable: isPayer },
   {
     name: 'contracts',
     Content: ContractsTab,
     categories: ['documents'],
-    isAvailable: context => RENTAL_SECTIONS.includes(context.section) && hasAccount(context),
+    isAvailable: context => RENTAL_SECTIONS.includes(context.section) && isPayer(context),
   },
   { name: 'documents', Content: DocumentsTab, categories: ['documents'], isAvailable: isExpertHub },
   { name: 'listings', Content: ListingsTab, categories: [], isAvailable: isExpertHub },

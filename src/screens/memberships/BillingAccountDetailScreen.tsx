@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -16,10 +17,13 @@ import {
   UnavailableScreen,
 } from '../../components/common';
 import { AccountContractsLink } from '../../components/contracts/AccountContractsLink';
+import { AccountOptionsSheet } from '../../components/memberships/AccountOptionsSheet';
 import { BillingAccountSummary } from '../../components/memberships/BillingAccountSummary';
 import { InvitationCard } from '../../components/memberships/InvitationCard';
+import { LeavingBanner } from '../../components/memberships/LeavingBanner';
 import { MemberCard } from '../../components/memberships/MemberCard';
 import { MemberSheet } from '../../components/memberships/MemberSheet';
+import { RestoreAccountButton } from '../../components/memberships/RestoreAccountButton';
 import { RENTAL_SECTIONS } from '../../config/sections';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { INVOICES_TOPIC } from '../../hooks/billing/invoices/useRefreshInvoices';
@@ -27,9 +31,9 @@ import { useRefresh } from '../../hooks/common/useRefresh';
 import { useBillingAccount } from '../../hooks/memberships/useBillingAccounts';
 import { useInvitations } from '../../hooks/memberships/useInvitations';
 import { useMembers } from '../../hooks/memberships/useMembers';
+import { useOpenMember } from '../../hooks/memberships/useOpenMember';
 import { MEMBERSHIP_RELATED_TOPICS } from '../../hooks/memberships/useRefreshMemberships';
 import type { BillingSection } from '../../types/billing';
-import type { Member } from '../../types/memberships';
 import type { ScreenProps } from '../../types/navigation';
 import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
 
@@ -47,7 +51,8 @@ export function BillingAccountDetailScreen({
   const membersQuery = useMembers({ section, billingAccountId: accountId });
   const invitationsQuery = useInvitations({ section, billingAccountId: accountId });
   const refreshAccount = useRefresh(REFRESHED_TOPICS);
-  const [openMember, setOpenMember] = useState<Member | null>(null);
+  const [openMember, setOpenMember] = useOpenMember(membersQuery.data);
+  const [isShowingOptions, setIsShowingOptions] = useState(false);
   const kind = getAccountKind(section);
   const title = t(`accounts.${kind}.label`);
 
@@ -60,15 +65,32 @@ export function BillingAccountDetailScreen({
   const account = accountQuery.data;
   const invitations = invitationsQuery.data ?? [];
 
-  const editButton = (
-    <IconButton
-      icon={Pencil}
-      label={t(`accounts.${kind}.edit`)}
-      onPress={() => navigation.navigate('EditBillingAccount', { section, accountId })}
+  const managerActions = (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t(`accounts.${kind}.edit`)}
+        onPress={() => navigation.navigate('EditBillingAccount', { section, accountId })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('leavers.options')}
+        onPress={() => setIsShowingOptions(true)}
+      />
+    </>
+  );
+  const inviteButton = (
+    <Button
+      icon={MailPlus}
+      label={t('accounts.invite')}
+      onPress={() =>
+        navigation.navigate('NewInvitation', { section, accountId, accountName: account.name })
+      }
     />
   );
   const listHeader = (
     <>
+      <LeavingBanner account={account} />
       <BillingAccountSummary account={account} />
       {/* Only a billing section has accounts. */}
       {canEdit && (
@@ -95,15 +117,9 @@ export function BillingAccountDetailScreen({
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={title} action={canEdit && editButton} />}
+      header={<ScreenHeader title={title} action={canEdit && managerActions} />}
       footer={
-        <Button
-          icon={MailPlus}
-          label={t('accounts.invite')}
-          onPress={() =>
-            navigation.navigate('NewInvitation', { section, accountId, accountName: account.name })
-          }
-        />
+        account.isArchived ? canEdit && <RestoreAccountButton account={account} /> : inviteButton
       }
       isScrollable={false}
     >
@@ -122,6 +138,9 @@ export function BillingAccountDetailScreen({
         }
       />
       {openMember && <MemberSheet member={openMember} onDismiss={() => setOpenMember(null)} />}
+      {isShowingOptions && (
+        <AccountOptionsSheet account={account} onDismiss={() => setIsShowingOptions(false)} />
+      )}
     </ScreenLayout>
   );
 }

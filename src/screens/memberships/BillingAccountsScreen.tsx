@@ -1,17 +1,22 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  ChipGroup,
   ScreenHeader,
   ScreenLayout,
   UnavailableScreen,
 } from '../../components/common';
 import { BillingAccountList } from '../../components/memberships/BillingAccountList';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useBillingAccounts } from '../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../types/navigation';
 import { getAccountKind, isManager, isStaff } from '../../utils/memberships/memberships';
+
+const STATUSES = ['active', 'archived'] as const;
 
 export function BillingAccountsScreen({
   route,
@@ -21,6 +26,9 @@ export function BillingAccountsScreen({
   const { section } = route.params;
   const user = useCurrentUser();
   const canEdit = isManager(user, section);
+  const [selectedStatus, setSelectedStatus] = useState<(typeof STATUSES)[number]>('active');
+  const hasArchived = Boolean(useBillingAccounts({ section, status: 'archived' }).data?.length);
+  const status = hasArchived ? selectedStatus : 'active';
   const title = t('staff.tools.BillingAccounts.title', { context: section });
 
   if (!isStaff(user, section)) {
@@ -49,7 +57,17 @@ export function BillingAccountsScreen({
       isScrollable={false}
     >
       <BillingAccountList
-        section={section}
+        filter={{ section, status }}
+        header={
+          hasArchived && (
+            <ChipGroup
+              label={title}
+              options={STATUSES.map(value => ({ value, label: t(`leavers.filters.${value}`) }))}
+              value={status}
+              onChange={setSelectedStatus}
+            />
+          )
+        }
         emptyMessage={t(canEdit ? 'accounts.emptyMessage' : 'accounts.emptyMessageForStaff')}
       />
     </ScreenLayout>

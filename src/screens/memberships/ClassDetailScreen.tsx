@@ -1,6 +1,8 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   IconButton,
   RemoveButton,
   ScreenFallback,
@@ -72,11 +74,22 @@ export function ClassDetailScreen({
           }
         />
       }
+      footer={
+        studentCount > 0 && (
+          <Button
+            variant="secondary"
+            icon={Megaphone}
+            label={t('news.newAnnouncement')}
+            onPress={() =>
+              navigation.navigate('NewNewsItem', { section: 'school', classId, className: name })
+            }
+          />
+        )
+      }
       isScrollable={false}
     >
       <BillingAccountList
-        section="school"
-        classId={classId}
+        filter={{ section: 'school', classId }}
         emptyMessage={t('classes.noStudentsMessage')}
       />
     </ScreenLayout>

@@ -4,6 +4,7 @@ import School from 'lucide-react-native/icons/school';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  ButtonRow,
   Card,
   EmptyState,
   Icon,
@@ -36,11 +37,18 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
       header={<ScreenHeader title={t('classes.title')} subtitle={t('sections.school')} />}
       footer={
         canEdit && (
-          <Button
-            icon={Plus}
-            label={t('classes.new')}
-            onPress={() => navigation.navigate('NewClass')}
-          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('promotions.title')}
+              onPress={() => navigation.navigate('PromoteClasses')}
+            />
+            <Button
+              icon={Plus}
+              label={t('classes.new')}
+              onPress={() => navigation.navigate('NewClass')}
+            />
+          </ButtonRow>
         )
       }
       isScrollable={false}

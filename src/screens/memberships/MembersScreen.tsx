@@ -20,6 +20,7 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useMembers, useMemberTotals } from '../../hooks/memberships/useMembers';
 import { useMemberSelection } from '../../hooks/memberships/useMemberSelection';
 import { useRefreshMemberships } from '../../hooks/memberships/useRefreshMemberships';
+import { useOpenMember } from '../../hooks/memberships/useOpenMember';
 import type { Member } from '../../types/memberships';
 import type { ScreenProps } from '../../types/navigation';
 import { canInvite, isStaff } from '../../utils/memberships/memberships';
@@ -30,12 +31,12 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>): Re
   const user = useCurrentUser();
   const { limits } = useServerConfig();
   const [status, setStatus] = useState<'pending' | 'active'>('pending');
-  const [openMember, setOpenMember] = useState<Member | null>(null);
   const searchText = useSearchText();
   const { search } = searchText;
   // The largest page lets one bulk approval cover several classes.
   const membersQuery = useMembers({ section, status, search, limit: limits.pageMaxSize });
   const { data: totals } = useMemberTotals(section);
+  const [openMember, setOpenMember] = useOpenMember(membersQuery.data);
   const selection = useMemberSelection(membersQuery.data ?? []);
   const { selectedMembers } = selection;
   const refreshMemberships = useRefreshMemberships();

@@ -4,8 +4,8 @@ import { NewsForm } from '../../components/news/NewsForm';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useNewsItemEditor } from '../../hooks/news/useNewsMutations';
 import type { ScreenProps } from '../../types/navigation';
-import { isStaff } from '../../utils/memberships/memberships';
 import { closeScreen } from '../../utils/navigation';
+import { canManageItem } from '../../utils/news/news';
 import { showToast } from '../../utils/toasts';
 
 export function EditNewsItemScreen({
@@ -20,7 +20,7 @@ export function EditNewsItemScreen({
   if (!itemQuery.data) {
     return <ScreenFallback title={t('news.edit')} query={itemQuery} />;
   }
-  if (!isStaff(user, itemQuery.data.section)) {
+  if (!canManageItem(user, itemQuery.data)) {
     return <UnavailableScreen title={t('news.edit')} />;
   }
   return (

@@ -8,13 +8,16 @@ import {
   StaleDataBanner,
 } from '../../components/common';
 import { NEWS_KIND_ICONS } from '../../components/news/newsAppearance';
+import { ReadershipCard } from '../../components/news/ReadershipCard';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useNewsItem } from '../../hooks/news/useNews';
+import { useRefresh } from '../../hooks/common/useRefresh';
+import { NEWS_TOPIC, useNewsItem } from '../../hooks/news/useNews';
 import { useDeleteNewsItem } from '../../hooks/news/useNewsMutations';
+import { useMarkAnnouncementRead } from '../../hooks/news/useReadership';
 import type { ScreenProps } from '../../types/navigation';
-import { isStaff } from '../../utils/memberships/memberships';
-import { joinDetails } from '../../utils/text';
+import { canManageItem, getClassNames } from '../../utils/news/news';
+import { joinDetails, joinNames } from '../../utils/text';
 
 export function NewsDetailScreen({
   route,
@@ -26,6 +29,8 @@ export function NewsDetailScreen({
   const calendar = useCalendar();
   const itemQuery = useNewsItem(newsItemId);
   const deleteItem = useDeleteNewsItem(newsItemId);
+  const refreshNews = useRefresh([NEWS_TOPIC]);
+  useMarkAnnouncementRead(itemQuery.data);
 
   if (!itemQuery.data) {
     return (
@@ -38,7 +43,8 @@ export function NewsDetailScreen({
   }
 
   const { section, kind, title, body, publishedAt, editedAt } = itemQuery.data;
-  const canEdit = isStaff(user, section);
+  const classNames = getClassNames(itemQuery.data);
+  const canEdit = canManageItem(user, itemQuery.data);
   return (
     <ScreenLayout
       header={
@@ -59,7 +65,7 @@ export function NewsDetailScreen({
           }
         />
       }
-      onRefresh={itemQuery.refetch}
+      onRefresh={refreshNews}
     >
       <StaleDataBanner query={itemQuery} />
       <ReadingCard
@@ -67,11 +73,13 @@ export function NewsDetailScreen({
         overline={t(`news.kinds.${kind}.title`)}
         title={title}
         caption={joinDetails(
+          classNames.length > 0 ? t('news.forClasses', { names: joinNames(classNames) }) : null,
           calendar.formatDateTime(publishedAt),
           editedAt && t('news.edited', { date: calendar.formatDateTime(editedAt) }),
         )}
         body={body}
       />
+      {canEdit && kind === 'announcement' && <ReadershipCard newsItemId={newsItemId} />}
     </ScreenLayout>
   );
 }

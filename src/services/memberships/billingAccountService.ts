@@ -29,3 +29,20 @@ export async function updateBillingAccount(
   const { data } = await apiClient.put<BillingAccount>(`/billing-accounts/${accountId}`, body);
   return data;
 }
+
+export async function archiveBillingAccount(
+  accountId: string,
+  leavingOn: string,
+): Promise<BillingAccount> {
+  const path = `/billing-accounts/${accountId}/archive`;
+  const { data } = await apiClient.post<BillingAccount>(path, { leavingOn });
+  return data;
+}
+
+export async function restoreBillingAccount(accountId: string): Promise<void> {
+  await apiClient.post(`/billing-accounts/${accountId}/restore`);
+}
+
+export async function deleteBillingAccount(accountId: string): Promise<void> {
+  await apiClient.delete(`/billing-accounts/${accountId}`);
+}

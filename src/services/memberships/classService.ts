@@ -1,5 +1,10 @@
 import type { Creation, Page, RequestBody } from '../../types/api';
-import type { ClassFilter, SchoolClass } from '../../types/memberships';
+import type {
+  ClassFilter,
+  ClassPromotion,
+  ClassPromotionPlan,
+  SchoolClass,
+} from '../../types/memberships';
 import { apiClient, postCreation } from '../apiClient';
 
 export async function listClasses(params: ClassFilter): Promise<Page<SchoolClass>> {
@@ -27,4 +32,15 @@ export async function updateClass(
 
 export async function deleteClass(classId: string): Promise<void> {
   await apiClient.delete(`/classes/${classId}`);
+}
+
+export async function getClassPromotionPlan(): Promise<ClassPromotionPlan> {
+  const { data } = await apiClient.get<ClassPromotionPlan>('/class-promotions/plan');
+  return data;
+}
+
+export function promoteClasses(
+  body: RequestBody<'promoteClasses'>,
+): Promise<Creation<ClassPromotion>> {
+  return postCreation('/class-promotions', body);
 }

@@ -37,3 +37,10 @@ export async function changeMembership(
 ): Promise<void> {
   await apiClient.post(`/memberships/${membershipId}/${action}`);
 }
+
+export async function setBillingAccess(
+  membershipId: string,
+  canViewBilling: boolean,
+): Promise<void> {
+  await apiClient.put(`/memberships/${membershipId}/billing-access`, { canViewBilling });
+}

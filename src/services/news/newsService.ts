@@ -1,5 +1,5 @@
 import type { Creation, Page, Versioned } from '../../types/api';
-import type { NewsDraft, NewsFilter, NewsItem, NewsText } from '../../types/news';
+import type { NewsDraft, NewsFilter, NewsItem, NewsReadership, NewsText } from '../../types/news';
 import { apiClient, postCreation } from '../apiClient';
 
 // newsItemId can come from a deep link.
@@ -33,4 +33,17 @@ export async function updateNewsItem(
 
 export async function deleteNewsItem(newsItemId: string): Promise<void> {
   await apiClient.delete(getItemPath(newsItemId));
+}
+
+export async function markAnnouncementRead(newsItemId: string): Promise<void> {
+  await apiClient.post(`${getItemPath(newsItemId)}/read`);
+}
+
+export async function getReadership(newsItemId: string): Promise<NewsReadership> {
+  const { data } = await apiClient.get<NewsReadership>(`${getItemPath(newsItemId)}/readership`);
+  return data;
+}
+
+export async function sendAnnouncementReminder(newsItemId: string): Promise<void> {
+  await apiClient.post(`${getItemPath(newsItemId)}/remind`);
 }

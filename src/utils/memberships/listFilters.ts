@@ -14,7 +14,7 @@ export function createMemberFilter(filter: MemberFilter): ListFilter<Member> {
   return {
     isListed: member =>
       member.section === filter.section &&
-      matchesValue<string>(member.status, filter.status) &&
+      matchesValue<string>(member.isAccountArchived ? 'archived' : member.status, filter.status) &&
       matchesValue(member.billingAccountId, filter.billingAccountId) &&
       matchesSearch([member.displayName, member.email, member.billingAccountName], filter.search),
     compareItems: (left, right) => compareDates(right.createdAt, left.createdAt),
@@ -27,6 +27,7 @@ export function createBillingAccountFilter(
   return {
     isListed: account =>
       account.section === filter.section &&
+      (filter.status === 'all' || Boolean(account.isArchived) === (filter.status === 'archived')) &&
       matchesValue(account.classId, filter.classId) &&
       matchesSearch([account.name, account.externalId, account.className], filter.search),
     compareItems: (left, right) => compareNames(left.name, right.name),

@@ -10,8 +10,25 @@ export type OwnAccount = {
 };
 
 /** In this module, `user` is null for a guest. */
-export function getActiveMemberships(user: User | null): Membership[] {
+function getApprovedMemberships(user: User | null): Membership[] {
   return user?.memberships.filter(membership => membership.status === 'active') ?? [];
+}
+
+/** Lists the memberships that grant services. */
+export function getActiveMemberships(user: User | null): Membership[] {
+  return getApprovedMemberships(user).filter(membership => !membership.isAccountArchived);
+}
+
+/** A record that an earlier release cached has no `canViewBilling`. */
+export function isBillingHidden({ canViewBilling }: { canViewBilling?: boolean }): boolean {
+  return canViewBilling === false;
+}
+
+/** Lists the memberships that grant invoices, statements and contracts, also of archived accounts. */
+export function getPayerMemberships(user: User | null): Membership[] {
+  return getApprovedMemberships(user).filter(
+    membership => membership.billingAccountId !== null && !isBillingHidden(membership),
+  );
 }
 
 export function hasMembership(user: User | null, section: Section): boolean {
@@ -31,9 +48,8 @@ export function getAccountShortName(section: Section, accountName: string): stri
   return section === 'school' ? getFirstName(accountName) : accountName;
 }
 
-/** Lists the billing accounts that `user` is an active member of, in `section` or in any section. */
-export function getOwnAccounts(user: User | null, section?: Section): OwnAccount[] {
-  return getActiveMemberships(user)
+function toAccounts(memberships: Membership[], section: Section | undefined): OwnAccount[] {
+  return memberships
     .filter(membership => !section || membership.section === section)
     .flatMap(({ billingAccountId: id, billingAccountName: name, className, ...membership }) =>
       id && name
@@ -47,13 +63,31 @@ export function getOwnAccounts(user: User | null, section?: Section): OwnAccount
     );
 }
 
+/** Lists the accounts whose services `user` can use, in `section` or in any section. */
+export function getOwnAccounts(user: User | null, section?: Section): OwnAccount[] {
+  return toAccounts(getActiveMemberships(user), section);
+}
+
+/** Lists the accounts whose money `user` can see, in `section` or in any section. */
+export function getPayerAccounts(user: User | null, section?: Section): OwnAccount[] {
+  return toAccounts(getPayerMemberships(user), section);
+}
+
 export function getBillingSections(user: User | null): Section[] {
-  return SECTIONS.filter(section => getOwnAccounts(user, section).length > 0);
+  return SECTIONS.filter(section => getPayerAccounts(user, section).length > 0);
 }
 
 export function hasRole(user: User | null, section: Section, role: Membership['role']): boolean {
   return getActiveMemberships(user).some(
     membership => membership.section === section && membership.role === role,
+  );
+}
+
+/** A mentor is a school member without a billing account, and may have no class yet. */
+export function isMentor(user: User | null): boolean {
+  return getActiveMemberships(user).some(
+    ({ section, role, billingAccountId }) =>
+      section === 'school' && role === 'member' && billingAccountId === null,
   );
 }
 

@@ -3,8 +3,14 @@ import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { ClassSuccession } from '../memberships/promotions/promotionRules.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { ChatNotifier } from './chatNotifier.js';
+import {
+  insertMissingClassThreads,
+  listClassThreads,
+  updateThreadClasses,
+} from './classThreads.repository.js';
 import {
   copyReadMarks,
   insertMergedThread,
@@ -131,6 +137,25 @@ export class ChatLifecycleService {
       transaction,
       await listThreadsById(transaction, threadIds),
     );
+  }
+
+  /** Gives each class's thread to its successor. One without a successor is left to be deleted. */
+  async applyPromotion(transaction: Transaction, successions: ClassSuccession[]): Promise<void> {
+    const classIds = successions.map(({ classId }) => classId);
+    const threads = await listClassThreads(transaction, classIds);
+    const movedThreads = threads.map(thread => ({
+      id: thread.id,
+      classId: successions.find(({ classId }) => classId === thread.classId)?.successorId ?? null,
+    }));
+    const orphanedIds = movedThreads.filter(({ classId }) => !classId).map(({ id }) => id);
+
+    await lockThreads(
+      transaction,
+      threads.map(({ id }) => id),
+    );
+    await updateThreadClasses(transaction, movedThreads);
+    await insertMissingClassThreads(transaction, classIds);
+    await this.notifier.deleteNotifications(transaction, orphanedIds);
   }
 
   deleteOrphanedThreads(): Promise<void> {

@@ -2,6 +2,7 @@ import {
   assertManager,
   assertStaff,
   findAccountMembership,
+  findPayerMembership,
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
@@ -156,7 +157,9 @@ export class PropertyService {
       return true;
     }
     const accountIds = await listPropertyAccountIds(this.dependencies.db, property.id);
-    return accountIds.some(accountId => findAccountMembership(user, accountId));
+    return accountIds.some(
+      accountId => findAccountMembership(user, accountId) ?? findPayerMembership(user, accountId),
+    );
   }
 
   private async authorizeWrite(user: AuthenticatedUser, propertyId: string): Promise<Property> {

@@ -7,6 +7,7 @@ import type { ChatServices } from '../chats/chats.module.js';
 import type { DocumentServices } from '../documents/documents.module.js';
 import type { ListingServices } from '../listings/listings.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NewsServices } from '../news/news.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
 import type { RoomServices } from '../rooms/rooms.module.js';
@@ -19,6 +20,7 @@ export type FeatureServices = AuthServices &
   DocumentServices &
   ListingServices &
   MembershipServices &
+  NewsServices &
   NotificationServices &
   RequestServices &
   RoomServices &
@@ -59,14 +61,42 @@ export class LifecycleService {
         user,
         membershipId,
       );
-      // This step is first, so that it cannot delete a notification that a later step creates.
-      await this.services.notificationService.applyRevocation(transaction, member);
-      for (const feature of this.features) {
-        await feature.applyRevocation(transaction, member);
-      }
+      await this.endServices(transaction, [member]);
       return member;
     });
     await this.services.checkoutService.cancelFormerMemberCheckouts(userId);
+  }
+
+  /** Runs every feature's step for `memberships`, which were revoked or whose account was archived. */
+  async endServices(transaction: Transaction, memberships: Membership[]): Promise<void> {
+    // The notifications are first, so that none that a later step creates is deleted.
+    for (const feature of [this.services.notificationService, ...this.features]) {
+      for (const membership of memberships) {
+        await feature.applyRevocation(transaction, membership);
+      }
+    }
+  }
+
+  /** Switching it off also deletes the user's billing notifications and cancels their checkout. */
+  async setBillingAccess(
+    user: AuthenticatedUser,
+    membershipId: string,
+    canViewBilling: boolean,
+  ): Promise<void> {
+    const { checkoutService, membershipStatusService, notificationService } = this.services;
+    const { userId } = await this.dependencies.db.transaction().execute(async transaction => {
+      const member = await membershipStatusService.setBillingAccess(
+        transaction,
+        user,
+        membershipId,
+        canViewBilling,
+      );
+      if (!canViewBilling) {
+        await notificationService.applyRevocation(transaction, member);
+      }
+      return member;
+    });
+    await checkoutService.cancelFormerMemberCheckouts(userId);
   }
 
   /** The positions go first, because a revoked `accessToken` could not repeat a failed call. */
@@ -85,6 +115,7 @@ export class LifecycleService {
       for (const feature of this.features) {
         await feature.deleteUserData(transaction, userId);
       }
+      await this.services.announcementLifecycleService.deleteUserData(transaction, userId);
       await notificationService.deleteUserData(transaction, userId);
       await sessionService.revokeUserTokens(transaction, userId);
       await userService.markDeleted(transaction, userId);

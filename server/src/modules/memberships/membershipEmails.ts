@@ -55,8 +55,9 @@ export function composeMemberJoinedEmail(
   { OPERATOR_NAME }: Config,
 ): EmailContent {
   const scopeName = getScopeName(member);
+  const access = member.canViewBilling ? 'see and pay the invoices' : 'use the services';
   return {
     subject: `Someone new has access for ${scopeName}`,
-    text: `${getMemberName(member)} can now see and pay the invoices for ${scopeName} in Quadra. If you do not know this person, tell ${OPERATOR_NAME}.`,
+    text: `${getMemberName(member)} can now ${access} for ${scopeName} in Quadra. If you do not know this person, tell ${OPERATOR_NAME}.`,
   };
 }

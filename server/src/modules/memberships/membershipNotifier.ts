@@ -34,6 +34,9 @@ const DIRECTORY_TOPICS: PushTopic[] = ['billing-accounts', 'classes', 'invitatio
 /** The topics whose records show the name or the class of a billing account. */
 const ACCOUNT_NAME_TOPICS: PushTopic[] = ['contracts', 'invoices', 'requests', 'threads'];
 
+/** The topics whose lists depend on the caller's classes. */
+const CLASS_TOPICS: PushTopic[] = ['news', 'threads'];
+
 function composeNotification(userId: string, kind: string, member: MemberRow): NotificationDraft {
   const scopeName = getScopeName(member);
   return {
@@ -107,7 +110,42 @@ export class MembershipNotifier {
     await this.services.notificationService.createNotifications(transaction, [
       composeNotification(member.userId, 'membership_revoked', member),
     ]);
+    if (member.classId) {
+      await this.services.notificationService.deleteFormerClassNotifications(transaction, [
+        member.classId,
+      ]);
+    }
     await this.publishToMembers(transaction, [member], ACCESS_TOPICS);
+  }
+
+  notifyArchived(transaction: Transaction, members: MemberRow[]): Promise<void> {
+    return this.services.notificationService.createNotifications(
+      transaction,
+      members.map(member => composeNotification(member.userId, 'membership_archived', member)),
+    );
+  }
+
+  /** Call it when accounts leave or return, with the `members` who lose or regain their services. */
+  async publishArchiveChange(
+    transaction: Transaction,
+    section: Section,
+    members: MemberRow[],
+  ): Promise<void> {
+    await this.publishToMembers(transaction, members, ACCESS_TOPICS);
+    await this.publishClassChange(
+      transaction,
+      members.flatMap(member => member.classId ?? []),
+    );
+    await this.broadcastToStaff(transaction, section, [
+      ...DIRECTORY_TOPICS,
+      ...ACCOUNT_NAME_TOPICS,
+    ]);
+  }
+
+  async publishBillingAccessChange(transaction: Transaction, member: MemberRow): Promise<void> {
+    await this.publishToMembers(transaction, [member], [...ACCESS_TOPICS, 'notifications']);
+    // Billing shows which accounts have no payer.
+    await this.broadcastToStaff(transaction, member.section, [...DIRECTORY_TOPICS, 'invoices']);
   }
 
   /** Call it after any write to a section's accounts, classes, invitations or memberships. */
@@ -129,10 +167,10 @@ export class MembershipNotifier {
     }
   }
 
-  /** Call it when a class gains or loses a mentor, who thereby joins or leaves its thread. */
+  /** Call it when a class gains or loses a mentor, or is renamed. */
   publishMentorChange(transaction: Transaction, mentorIds: (string | null)[]): Promise<void> {
-    const userIds = mentorIds.filter(mentorId => mentorId !== null);
-    return this.services.pushService.publishChange(transaction, { userIds, topic: 'threads' });
+    const mentors = mentorIds.filter(mentorId => mentorId !== null).map(userId => ({ userId }));
+    return this.publishToMembers(transaction, mentors, [...CLASS_TOPICS, 'classes']);
   }
 
   /** Call it with the class that each student or mentor has left. Null stands for no class. */
@@ -144,10 +182,9 @@ export class MembershipNotifier {
       const { notificationService, pushService } = this.services;
       const classIds = formerClassIds.filter(classId => classId !== null);
       await notificationService.deleteFormerClassNotifications(transaction, classIds);
-      await pushService.broadcastChange(transaction, {
-        audience: 'section:school',
-        topic: 'threads',
-      });
+      for (const topic of CLASS_TOPICS) {
+        await pushService.broadcastChange(transaction, { audience: 'section:school', topic });
+      }
     }
   }
 

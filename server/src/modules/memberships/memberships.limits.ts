@@ -4,6 +4,7 @@ export const MEMBERSHIP_LIMITS = {
   accountNameMaxLength: 120,
   billingAddressMaxLength: 300,
   classNameMaxLength: 40,
+  classPromotionMaxCount: 1000,
   contactEmailMaxCount: 5,
   externalIdMaxLength: 64,
   invitationLifetimeDays: 30,

@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
+import { AccountArchiveService } from './billingAccounts/accountArchive.service.js';
 import { createBillingAccountsRouter } from './billingAccounts/billingAccounts.routes.js';
 import { BillingAccountService } from './billingAccounts/billingAccounts.service.js';
 import { createClassesRouter } from './classes/classes.routes.js';
@@ -13,6 +14,7 @@ import { createMembershipsRouter } from './members/memberships.routes.js';
 import { MembershipService } from './members/memberships.service.js';
 import { MembershipStatusService } from './members/membershipStatus.service.js';
 import { MembershipNotifier } from './membershipNotifier.js';
+import { ClassPromotionService } from './promotions/promotions.service.js';
 
 export function createMembershipsModule(
   dependencies: Dependencies,
@@ -26,6 +28,12 @@ export function createMembershipsModule(
     invitationService,
     notifier,
   );
+  const accountArchiveService = new AccountArchiveService(dependencies, notifier);
+  const classPromotionService = new ClassPromotionService(
+    dependencies,
+    accountArchiveService,
+    notifier,
+  );
   const classService = new ClassService(dependencies, notifier);
   const membershipLinkService = new MembershipLinkService(
     dependencies,
@@ -36,7 +44,9 @@ export function createMembershipsModule(
   const membershipStatusService = new MembershipStatusService(dependencies, notifier);
   return {
     services: {
+      accountArchiveService,
       billingAccountService,
+      classPromotionService,
       classService,
       invitationService,
       membershipService,

@@ -22,16 +22,21 @@ function composeEmailText(body: string): string {
 }
 
 export function composeNotifications(
-  { id, section, title, body }: NewsRow,
+  { id, section, title, body, classNames }: NewsRow,
   userIds: string[],
+  { isReminder }: { isReminder: boolean },
 ): NotificationDraft[] {
+  const heading =
+    classNames.length === 1
+      ? `Announcement for ${classNames[0]}`
+      : `${SECTION_NAMES[section]} announcement`;
   const email = {
-    subject: `${SECTION_NAMES[section]} announcement: ${title}`,
+    subject: isReminder ? `${heading} (reminder): ${title}` : `${heading}: ${title}`,
     text: composeEmailText(body),
   };
   return userIds.map(userId => ({
     userId,
-    kind: 'announcement_published',
+    kind: isReminder ? 'announcement_reminder' : 'announcement_published',
     category: 'announcements',
     topic: 'news',
     section,

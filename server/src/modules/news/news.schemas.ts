@@ -4,6 +4,7 @@ import {
   clientIdSchema,
   createLineSchema,
   createTextSchema,
+  dateSchema,
   idSchema,
   sectionSchema,
   timestampSchema,
@@ -23,6 +24,10 @@ export const newsItemSchema = z
     kind: newsKindSchema,
     title: z.string(),
     body: z.string(),
+    classNames: z
+      .array(z.string())
+      .meta({ description: 'Its classes at publication. Empty when it is for the whole section' }),
+    isAuthor: z.boolean().meta({ description: 'The caller published it' }),
     publishedAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
     version: versionSchema,
@@ -54,9 +59,35 @@ export type NewsText = z.infer<typeof newsTextSchema>;
 export const updateNewsBodySchema = newsTextSchema.extend({ version: expectedVersionSchema });
 export type UpdateNewsBody = z.infer<typeof updateNewsBodySchema>;
 
-export const createNewsBodySchema = newsTextSchema.extend({
-  clientId: clientIdSchema,
-  section: newsSectionSchema,
-  kind: newsKindSchema,
-});
+export const createNewsBodySchema = newsTextSchema
+  .extend({
+    clientId: clientIdSchema,
+    section: newsSectionSchema,
+    kind: newsKindSchema,
+    classIds: z
+      .array(idSchema)
+      .min(1)
+      .max(NEWS_LIMITS.announcementClassMaxCount)
+      .overwrite(ids => [...new Set(ids)])
+      .optional()
+      .meta({
+        description: 'Limits a school announcement to these classes. A mentor must give it',
+      }),
+  })
+  .refine(
+    ({ section, kind, classIds }) => !classIds || (section === 'school' && kind === 'announcement'),
+    { path: ['classIds'], message: 'Expected section "school" and kind "announcement"' },
+  );
 export type CreateNewsBody = z.infer<typeof createNewsBodySchema>;
+
+export const readershipSchema = z
+  .object({
+    recipientCount: z.int().meta({ description: 'Its current audience, without the author' }),
+    readCount: z.int().meta({ description: 'The recipients who have opened it' }),
+    unreachedStudentCount: z
+      .int()
+      .meta({ description: 'Students in its audience whose account has no active member' }),
+    lastRemindedOn: dateSchema.nullable(),
+  })
+  .meta({ id: 'AnnouncementReadership' });
+export type Readership = z.infer<typeof readershipSchema>;

@@ -1,18 +1,21 @@
-import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
+import type { AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
-import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { NotificationService } from '../notifications/notifications.service.js';
-import type { PushService } from '../notifications/push.service.js';
+import type { MembershipServices } from '../memberships/memberships.module.js';
+import type { NotificationServices } from '../notifications/notifications.module.js';
+import { insertAnnouncementClasses, listClassReaderIds } from './announcementClasses.repository.js';
 import { insertDelivery } from './announcements.repository.js';
 import {
+  assertClassesReachable,
   assertNewsReader,
-  canReadNews,
-  getNewsAudience,
+  assertPublisher,
+  authorizeRead,
+  authorizeWrite,
+  getClassScope,
   listReadableSections,
 } from './news.access.js';
 import { ANNOUNCEMENTS_PER_USER } from './news.limits.js';
@@ -31,29 +34,19 @@ import {
   type CreateNewsBody,
   type ListNewsQuery,
   type NewsItem,
-  type NewsSection,
   type UpdateNewsBody,
 } from './news.schemas.js';
 
-function toNewsItem({ authorId, publishedAt, editedAt, ...fields }: NewsRow): NewsItem {
+function toNewsItem(
+  { authorId, publishedAt, editedAt, ...fields }: NewsRow,
+  user: AuthenticatedUser | null,
+): NewsItem {
   return {
     ...fields,
+    isAuthor: authorId === user?.id,
     publishedAt: publishedAt.toISOString(),
     editedAt: editedAt?.toISOString() ?? null,
   };
-}
-
-async function lockEditableItem(
-  transaction: Transaction,
-  user: AuthenticatedUser,
-  id: string,
-): Promise<NewsRow> {
-  const row = await lockNewsItem(transaction, id);
-  if (!row || !canReadNews(user, row.section)) {
-    throw new NotFoundError('News item', id);
-  }
-  assertStaff(user, row.section);
-  return row;
 }
 
 export class NewsService {
@@ -61,8 +54,7 @@ export class NewsService {
 
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly notificationService: NotificationService,
-    private readonly pushService: PushService,
+    private readonly services: MembershipServices & NotificationServices,
   ) {
     this.announcementLimiter = new RateLimiter(dependencies.pool, ANNOUNCEMENTS_PER_USER);
   }
@@ -72,40 +64,46 @@ export class NewsService {
     assertNewsReader(user, sections);
     const rows = await listNewsPage(this.dependencies.db, {
       sections: [...new Set(sections)],
+      classScope: getClassScope(user),
       kind: query.kind,
       cursor: decodeCursor(query.cursor, newsCursorSchema),
       limit: query.limit + 1,
     });
-    const items = rows.map(toNewsItem);
+    const items = rows.map(row => toNewsItem(row, user));
     return createPage(items, query.limit, ({ publishedAt, id }) => ({ publishedAt, id }));
   }
 
   async getItem(user: AuthenticatedUser | null, id: string): Promise<NewsItem> {
-    const row = await findNewsItem(this.dependencies.db, id);
-    if (!row || !canReadNews(user, row.section)) {
-      throw new NotFoundError('News item', id);
-    }
-    return toNewsItem(row);
+    const { db } = this.dependencies;
+    return toNewsItem(await authorizeRead(db, user, id, await findNewsItem(db, id)), user);
   }
 
   /** Returns the original item when `body.clientId` is replayed. A job notifies the members. */
   async publishItem(user: AuthenticatedUser, body: CreateNewsBody): Promise<Creation<NewsItem>> {
     const { db, clock } = this.dependencies;
+    const { classIds = [], ...fields } = body;
     const isAnnouncement = body.kind === 'announcement';
-    assertStaff(user, body.section);
+    assertPublisher(user, body);
     if (isAnnouncement) {
       await this.announcementLimiter.countRequest(user.id);
     }
 
     return db.transaction().execute(async transaction => {
-      const values = { ...body, authorId: user.id, publishedAt: clock.now() };
-      const insertedRow = await insertNewsItem(transaction, values);
-      if (insertedRow && isAnnouncement) {
-        await insertDelivery(transaction, insertedRow.id);
-      }
+      const classes = await this.services.classService.lockReferencedClasses(transaction, classIds);
+      assertClassesReachable(user, classIds, classes);
+      const insertedRow = await insertNewsItem(transaction, {
+        ...fields,
+        classNames: classes.map(({ name }) => name),
+        authorId: user.id,
+        publishedAt: clock.now(),
+      });
       const row = await getNewsItemByClientId(transaction, user.id, body.clientId);
-      await this.broadcastChange(transaction, row.section);
-      return { record: toNewsItem(row), isReplay: !insertedRow };
+      if (insertedRow && isAnnouncement) {
+        await insertAnnouncementClasses(transaction, row, classIds);
+        await insertDelivery(transaction, { newsItemId: row.id, isReminder: false });
+      }
+      await this.publishChange(transaction, row);
+      return { record: toNewsItem(row, user), isReplay: !insertedRow };
     });
   }
 
@@ -118,39 +116,50 @@ export class NewsService {
     const { db, clock } = this.dependencies;
 
     return db.transaction().execute(async transaction => {
-      const row = await lockEditableItem(transaction, user, id);
+      const row = await authorizeWrite(transaction, user, id, await lockNewsItem(transaction, id));
       if (text.title === row.title && text.body === row.body) {
-        return toNewsItem(row);
+        return toNewsItem(row, user);
       }
       assertCurrentVersion(row, version);
       const values = { ...text, editedAt: clock.now() };
       const updatedRow = await updateNewsRow(transaction, id, values);
-      await this.broadcastChange(transaction, row.section);
+      await this.publishChange(transaction, row);
       if (text.title !== row.title) {
-        await this.notificationService.renameRecordNotifications(transaction, {
+        await this.services.notificationService.renameRecordNotifications(transaction, {
           refId: id,
           topic: 'news',
           subject: text.title,
         });
       }
-      return toNewsItem({ ...row, ...values, ...updatedRow });
+      return toNewsItem({ ...row, ...values, ...updatedRow }, user);
     });
   }
 
   async deleteItem(user: AuthenticatedUser, id: string): Promise<void> {
     await this.dependencies.db.transaction().execute(async transaction => {
-      const row = await lockEditableItem(transaction, user, id);
+      const row = await authorizeWrite(transaction, user, id, await lockNewsItem(transaction, id));
+      await this.publishChange(transaction, row);
       await deleteNewsRow(transaction, id);
-      await this.broadcastChange(transaction, row.section);
-      await this.notificationService.deleteRecordNotifications(transaction, {
+      await this.services.notificationService.deleteRecordNotifications(transaction, {
         refIds: [id],
         topic: 'news',
       });
     });
   }
 
-  private broadcastChange(transaction: Transaction, section: NewsSection): Promise<void> {
-    const audience = getNewsAudience(section);
-    return this.pushService.broadcastChange(transaction, { audience, topic: 'news' });
+  private async publishChange(
+    transaction: Transaction,
+    { id, section, classNames }: NewsRow,
+  ): Promise<void> {
+    const { pushService } = this.services;
+    const topic = 'news';
+    if (classNames.length > 0) {
+      const userIds = await listClassReaderIds(transaction, id);
+      await pushService.publishChange(transaction, { userIds, topic });
+      await pushService.broadcastChange(transaction, { audience: 'staff:school', topic });
+    } else {
+      const audience = section === 'city' ? 'everyone' : (`section:${section}` as const);
+      await pushService.broadcastChange(transaction, { audience, topic });
+    }
   }
 }

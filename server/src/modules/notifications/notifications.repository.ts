@@ -192,13 +192,20 @@ export async function deleteFormerClassRows(
   transaction: Transaction,
   classIds: string[],
 ): Promise<string[]> {
-  const { rows } = await sql<{ userId: string }>`
+  const { rows: threadRows } = await sql<{ userId: string }>`
     delete from notifications
     where category = 'messages' and ref_id = any(array(select id from threads where class_id = any(${classIds})))
       and user_id <> all(array(select user_id from thread_participants where thread_id = ref_id))
     returning user_id
   `.execute(transaction);
-  return rows.map(row => row.userId);
+  const { rows: announcementRows } = await sql<{ userId: string }>`
+    delete from notifications
+    where ref_id = any(array(select news_item_id from announcement_classes where class_id = any(${classIds})))
+      and not array(select class_id from announcement_classes where news_item_id = ref_id)
+        && array(select class_id from class_participants where user_id = notifications.user_id)
+    returning user_id
+  `.execute(transaction);
+  return [...threadRows, ...announcementRows].map(row => row.userId);
 }
 
 export async function deleteInaccessibleRows(

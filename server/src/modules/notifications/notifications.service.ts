@@ -92,7 +92,7 @@ export class NotificationService {
     await this.publishRecordChange(transaction, [...userIds, ...otherUserIds], 'threads');
   }
 
-  /** Deletes the notifications that quote the thread of a class which their user has left. */
+  /** Deletes the notifications that quote the thread or an announcement of a class which their user has left. */
   async deleteFormerClassNotifications(
     transaction: Transaction,
     classIds: string[],

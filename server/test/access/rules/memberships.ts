@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { generateEmail } from '../../factories/users.js';
 import { db, factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, ANY_USER, createOutsiderOutcomes } from '../outcomes.js';
+import { ALLOWED, ANY_USER, createOutsiderOutcomes, FILTERED } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 
 async function createMembershipScenario(status = 'pending') {
@@ -38,6 +38,13 @@ export async function createClassScenario() {
 
 async function createEmptyClassScenario() {
   return { ...(await createSectionUsers('school')), record: await factories.createClass() };
+}
+
+async function createEmptyAccountScenario() {
+  return {
+    ...(await createSectionUsers('school')),
+    record: await factories.createBillingAccount(),
+  };
 }
 
 function createAccountFields({ schoolClass }) {
@@ -104,6 +111,11 @@ export const MEMBERSHIP_RULES = {
   approveMemberships: REVIEW_MEMBERSHIPS,
   rejectMemberships: REVIEW_MEMBERSHIPS,
   revokeMembership: { ...WRITE_RECORD, createScenario: () => createMembershipScenario('active') },
+  setBillingAccess: {
+    ...WRITE_RECORD,
+    createScenario: () => createMembershipScenario('active'),
+    createRequest: targetRecord({ body: { canViewBilling: true } }),
+  },
 
   listInvitations: {
     ...READ_SECTION,
@@ -143,11 +155,23 @@ export const MEMBERSHIP_RULES = {
       body: createAccountFields(scenario),
     }),
   },
+  archiveBillingAccount: {
+    ...WRITE_RECORD,
+    createScenario: createAccountScenario,
+    createRequest: targetRecord({ body: { leavingOn: '2027-01-08' } }),
+  },
+  restoreBillingAccount: { ...WRITE_RECORD, createScenario: createAccountScenario },
+  deleteBillingAccount: {
+    ...WRITE_RECORD,
+    createScenario: createEmptyAccountScenario,
+    expected: createOutsiderOutcomes(404, { executor: 404, staff: 403 }),
+  },
 
   listClasses: {
     ...READ_SECTION,
     createScenario: createClassScenario,
     createRequest: ({ record }) => ({ query: { search: record.name } }),
+    expected: { ...READ_SECTION.expected, mentor: FILTERED },
   },
   getClass: { ...READ_RECORD, createScenario: createClassScenario },
   createClass: {
@@ -161,6 +185,18 @@ export const MEMBERSHIP_RULES = {
     createRequest: ({ record, mentor }) => ({
       params: { id: record.id },
       body: { name: randomUUID(), mentorId: mentor.id },
+    }),
+  },
+  getClassPromotionPlan: { ...CREATE_RECORD, createScenario: createClassScenario },
+  promoteClasses: {
+    ...CREATE_RECORD,
+    createScenario: createClassScenario,
+    createRequest: ({ record }) => ({
+      body: {
+        clientId: randomUUID(),
+        moves: [{ classId: record.id, version: record.version, targetName: randomUUID() }],
+        movesMentors: true,
+      },
     }),
   },
   deleteClass: {

@@ -19,6 +19,17 @@ async function createNewsScenario() {
   return { ...(await createSectionUsers('school')), record };
 }
 
+/** `mentor` has published the record to the class of `parent`. `otherMentor` has another class. */
+async function createClassAnnouncementScenario() {
+  const { mentor, parent, schoolClass } = await factories.createClassThread();
+  const { mentor: otherMentor } = await factories.createClassThread();
+  const record = await factories.createClassAnnouncement({
+    authorId: mentor.id,
+    classIds: [schoolClass.id],
+  });
+  return { ...(await createSectionUsers('school')), mentor, otherMentor, parent, record };
+}
+
 async function createEventScenario() {
   const record = await factories.createEvent({ section: 'school' });
   return { ...(await createSectionUsers('school')), record };
@@ -53,6 +64,17 @@ const WRITE_RECORD = {
   createRequest: targetRecord(),
   expected: createOutsiderOutcomes(404, { otherFamily: 403, executor: 403 }),
 };
+const MANAGE_CLASS_ANNOUNCEMENT = {
+  createScenario: createClassAnnouncementScenario,
+  permitted: 'mentor',
+  createRequest: targetRecord(),
+  expected: createOutsiderOutcomes(404, {
+    otherMentor: 404,
+    executor: 404,
+    parent: 403,
+    staff: ALLOWED,
+  }),
+};
 const READ_ARTICLES = {
   createScenario: createArticleScenario,
   permitted: 'executor',
@@ -76,6 +98,13 @@ export const PUBLICATION_RULES = {
     createRequest: targetRecord({ body: NEWS_FIELDS }),
   },
   deleteNewsItem: { ...WRITE_RECORD, createScenario: createNewsScenario },
+  markAnnouncementRead: {
+    ...MANAGE_CLASS_ANNOUNCEMENT,
+    permitted: 'parent',
+    expected: createOutsiderOutcomes(404, { otherMentor: 404, executor: 404 }),
+  },
+  getAnnouncementReadership: MANAGE_CLASS_ANNOUNCEMENT,
+  sendAnnouncementReminder: MANAGE_CLASS_ANNOUNCEMENT,
 
   listEvents: { ...LIST_RECORDS, createScenario: createEventScenario },
   getEventBatch: {

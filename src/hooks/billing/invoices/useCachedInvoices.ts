@@ -5,7 +5,7 @@ import type { Invoice, InvoiceScope, InvoiceTotals } from '../../../types/billin
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { sumOpenInvoices } from '../../../utils/billing/invoiceTotals';
 import { createInvoiceFilter } from '../../../utils/billing/listFilters';
-import { getOwnAccounts } from '../../../utils/memberships/memberships';
+import { getPayerAccounts } from '../../../utils/memberships/memberships';
 import { useSessionUser } from '../../auth/useSessionUser';
 import { useCalendar } from '../../common/useCalendar';
 import { useIsOnline } from '../../common/useIsOnline';
@@ -32,7 +32,7 @@ function hasEveryOpenInvoice({ data: invoices, hasNextPage }: PagedQuery<Invoice
 
 /** Keeps every open invoice of the user cached, with the most recently closed ones. */
 export function useInvoicePrefetch(): void {
-  const query = useUnfilteredInvoices(getOwnAccounts(useSessionUser()).length > 0);
+  const query = useUnfilteredInvoices(getPayerAccounts(useSessionUser()).length > 0);
   const { isSuccess, isFetching, fetchNextPage, dataUpdatedAt } = query;
   const needsNextPage = isSuccess && !isFetching && !hasEveryOpenInvoice(query);
 

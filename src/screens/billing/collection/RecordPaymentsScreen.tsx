@@ -30,7 +30,7 @@ export function RecordPaymentsScreen({
   const calendar = useCalendar();
   const { section, method, paidOn = calendar.getToday() } = route.params;
   const searchText = useSearchText();
-  const accountsQuery = useBillingAccounts({ section, search: searchText.search });
+  const accountsQuery = useBillingAccounts({ section, status: 'all', search: searchText.search });
   const kind = getAccountKind(section);
   const title = t('collection.series.title');
 

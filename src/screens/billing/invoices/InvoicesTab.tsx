@@ -20,7 +20,7 @@ import {
   getInvoiceListPath,
   isInvoiceOpen,
 } from '../../../utils/billing/invoices';
-import { getOwnAccounts } from '../../../utils/memberships/memberships';
+import { getPayerAccounts } from '../../../utils/memberships/memberships';
 
 type InvoicesTabProps = {
   /** Without it, the list covers every section. */
@@ -40,7 +40,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
   const invoicesQuery = useInvoices(filter);
   const totals = useInvoiceTotals(scope);
   const refreshInvoices = useRefreshInvoices();
-  const accounts = getOwnAccounts(user, section);
+  const accounts = getPayerAccounts(user, section);
   const selectedAccount = accounts.find(account => account.id === filter.billingAccountId);
   const showsAccount = accounts.length > 1;
   const statusKey = filter.status ?? 'all';

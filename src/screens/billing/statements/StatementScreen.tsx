@@ -26,7 +26,7 @@ import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import type { ScreenProps } from '../../../types/navigation';
 import type { AccountEntry } from '../../../types/statements';
 import { getStatementPeriod, groupEntriesByMonth } from '../../../utils/billing/statements';
-import { getOwnAccounts, isManager } from '../../../utils/memberships/memberships';
+import { getPayerAccounts, isManager } from '../../../utils/memberships/memberships';
 import { joinDetails } from '../../../utils/text';
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.Element {
@@ -50,7 +50,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): React.JSX.
   const { billingAccountName, invoiceTotals, years } = summary;
   const canPay =
     invoiceTotals.outstandingCount > invoiceTotals.pendingCount &&
-    getOwnAccounts(user).some(account => account.id === accountId);
+    getPayerAccounts(user).some(account => account.id === accountId);
 
   return (
     <ScreenLayout

@@ -118,7 +118,13 @@ export class AccountImporter {
     { section, createdBy: inviterId }: ImportContext,
     matches: AccountMatch[],
   ): Promise<void> {
-    const { billingAccountService, invitationService } = this.services;
+    const { accountArchiveService, billingAccountService, invitationService } = this.services;
+    const restoredIds = matches.flatMap(({ storedAccount }) =>
+      storedAccount?.isArchived ? storedAccount.id : [],
+    );
+    if (restoredIds.length > 0) {
+      await accountArchiveService.restoreAccounts(transaction, section, restoredIds);
+    }
     const drafts = matches
       .filter(({ outcome }) => outcome === 'new' || outcome === 'changed')
       .map(match => match.draft);

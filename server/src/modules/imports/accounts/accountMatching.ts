@@ -92,6 +92,10 @@ export class AccountMatcher {
     const { contactEmails: invitedEmails } =
       account.contactEmails.length > 0 ? account : storedAccount;
     const record = toDecisionRecord(account);
+    const { isArchived } = storedAccount;
+    if (isArchived && this.decisions.addDecision('archived_account', { record }) === 'skip') {
+      return { outcome: 'unchanged', draft: account, invitedEmails: [] };
+    }
     const keptEmails = storedAccount.contactEmails
       .filter(email => !invitedEmails.includes(email))
       .filter(email => this.decisions.addDecision('omitted_email', { record, email }) === 'skip');
@@ -102,7 +106,7 @@ export class AccountMatcher {
       contactEmails: [...invitedEmails, ...keptEmails],
     };
     const changes = listChanges(storedAccount, draft);
-    const outcome = changes.length > 0 ? 'changed' : 'unchanged';
+    const outcome = isArchived || changes.length > 0 ? 'changed' : 'unchanged';
     return { outcome, draft, storedAccount, changes, invitedEmails };
   }
 }

@@ -1,3 +1,4 @@
+import { isAccountActive } from '../../../common/activeAccounts.js';
 import { groupBy } from '../../../common/collections.js';
 import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
@@ -23,7 +24,8 @@ import type { AccountReference, FileInvoice, FileInvoices } from './invoiceRows.
 
 type AccountInvoice = FileInvoice & { billingAccountId: string; account: BillingAccount };
 
-type Outcome = 'new' | 'duplicate' | 'changed_amount' | 'likely_duplicate' | 'unknown_account';
+type Outcome =
+  'new' | 'duplicate' | 'changed_amount' | 'likely_duplicate' | 'unknown_account' | 'after_leaving';
 type CheckedInvoice = AccountInvoice & { outcome: Outcome };
 
 function toRecord({ rowNumber, account, title, dueDate, amount }: AccountInvoice): ImportRecord {
@@ -46,6 +48,14 @@ function isAccountConfirmed(invoice: AccountInvoice, decisions: DecisionList): b
   return action === 'apply';
 }
 
+/** An account that has left by the due date is billed only when the manager confirms it. */
+function isBillable(invoice: AccountInvoice, decisions: DecisionList): boolean {
+  return (
+    isAccountActive(invoice.account, invoice.dueDate) ||
+    decisions.addDecision('after_leaving', { record: toRecord(invoice) }) === 'apply'
+  );
+}
+
 function getOutcome(
   invoice: AccountInvoice,
   matcher: InvoiceMatcher,
@@ -57,6 +67,9 @@ function getOutcome(
   }
   if (!isAccountConfirmed(invoice, decisions)) {
     return 'unknown_account';
+  }
+  if (!isBillable(invoice, decisions)) {
+    return 'after_leaving';
   }
   const similarity = matcher.findSimilarInvoice(invoice);
   if (!similarity) {

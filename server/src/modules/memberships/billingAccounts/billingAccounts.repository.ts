@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
 import type { DB } from '../../../database/schema.generated.js';
 import { filterPageBySearch } from '../../../database/textSearch.js';
 import { getNameSortKey, matchAfterName, type NameCursor } from '../listExpressions.js';
@@ -43,12 +44,15 @@ export function listBillingAccountPage(
   db: Database,
   filter: Omit<ListBillingAccountsQuery, 'cursor'> & { cursor: NameCursor | undefined },
 ): Promise<BillingAccount[]> {
-  const { section, classId, search, cursor, limit } = filter;
+  const { section, classId, status, search, cursor, limit } = filter;
   let query = selectAccounts(db)
     .where('billingAccounts.section', '=', section)
     .where(matchAfterName('billingAccounts', cursor));
   if (classId) {
     query = query.where('billingAccounts.classId', '=', classId);
+  }
+  if (status !== 'all') {
+    query = query.where('billingAccounts.isArchived', '=', sql.lit(status === 'archived'));
   }
   query = query.orderBy(getNameSortKey('billingAccounts')).limit(limit);
   if (search) {
@@ -68,6 +72,31 @@ export function lockBillingAccount(
 ): Promise<BillingAccount | undefined> {
   return selectAccounts(transaction)
     .where('billingAccounts.id', '=', id)
+    .forNoKeyUpdate('billingAccounts')
+    .executeTakeFirst();
+}
+
+/** Rows are locked in id order, as the ledger locks them. */
+export function lockClassAccounts(
+  transaction: Transaction,
+  classIds: string[],
+): Promise<BillingAccount[]> {
+  return selectAccounts(transaction)
+    .where('billingAccounts.classId', '=', matchAny(classIds))
+    .orderBy('billingAccounts.id')
+    .forNoKeyUpdate('billingAccounts')
+    .execute();
+}
+
+/** Locks one of the unarchived accounts whose last day was before `today`. */
+export function lockNextLeaver(
+  transaction: Transaction,
+  today: string,
+): Promise<BillingAccount | undefined> {
+  return selectAccounts(transaction)
+    .where('leavingOn', '<', today)
+    .where(eb => eb.not(eb.ref('isArchived')))
+    .limit(1)
     .forNoKeyUpdate('billingAccounts')
     .executeTakeFirst();
 }
@@ -144,5 +173,6 @@ export async function upsertBillingAccounts(
     order by stored.id, draft."externalId"
     on conflict (section, external_id) do update
     set name = excluded.name, contact_emails = excluded.contact_emails, class_id = excluded.class_id
+    where not billing_accounts.is_archived
   `.execute(transaction);
 }

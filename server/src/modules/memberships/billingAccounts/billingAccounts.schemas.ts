@@ -41,6 +41,7 @@ export const listBillingAccountsQuerySchema = z.object({
   ...pageQuerySchema.shape,
   section: sectionSchema,
   classId: idSchema.optional(),
+  status: z.enum(['active', 'archived', 'all']).default('active'),
   search: searchSchema.optional(),
 });
 export type ListBillingAccountsQuery = z.infer<typeof listBillingAccountsQuerySchema>;
@@ -77,6 +78,10 @@ export const updateBillingAccountBodySchema = billingAccountFieldsSchema.extend(
   version: expectedVersionSchema,
 });
 export type UpdateBillingAccountBody = z.infer<typeof updateBillingAccountBodySchema>;
+
+export const archiveBillingAccountBodySchema = z.object({
+  leavingOn: dateSchema.optional().meta({ description: 'Its last day. The default is today' }),
+});
 
 /** An account as a file describes it: its class is named, and may not exist yet. */
 export type BillingAccountDraft = Pick<

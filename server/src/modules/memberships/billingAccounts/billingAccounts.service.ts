@@ -1,25 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import {
-  assertManager,
-  assertStaff,
-  findAccountMembership,
-  isStaff,
-  type AuthenticatedUser,
-} from '../../../common/access.js';
+import { assertManager, assertStaff, type AuthenticatedUser } from '../../../common/access.js';
+import { assertAccountNotArchived } from '../../../common/activeAccounts.js';
 import type { Creation } from '../../../common/creation.js';
-import { NotFoundError, ValidationError } from '../../../common/errors.js';
+import { ValidationError } from '../../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
 import type { Section } from '../../../common/schemas.js';
 import { assertCurrentVersion } from '../../../common/versions.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { mapConstraintViolation } from '../../../database/constraintViolation.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { insertMissingClasses, lockClass } from '../classes/classes.repository.js';
+import { insertMissingClasses, lockClasses } from '../classes/classes.repository.js';
 import { withdrawContactInvitations } from '../invitations/invitations.repository.js';
 import type { AccountContact } from '../invitations/invitations.schemas.js';
 import type { InvitationService } from '../invitations/invitations.service.js';
 import { nameCursorSchema, toNameCursor } from '../listExpressions.js';
 import type { MembershipNotifier } from '../membershipNotifier.js';
+import {
+  assertAccountVisible,
+  lockManagedAccount,
+  redactAccount,
+} from './billingAccounts.access.js';
 import {
   findBillingAccount,
   getAccountByClientId,
@@ -28,7 +28,6 @@ import {
   listAccountsByExternalId,
   listAccountsBySection,
   listBillingAccountPage,
-  lockBillingAccount,
   updateBillingAccount,
   upsertBillingAccounts,
 } from './billingAccounts.repository.js';
@@ -41,22 +40,15 @@ import type {
   UpdateBillingAccountBody,
 } from './billingAccounts.schemas.js';
 
-function assertAccountVisible(
-  user: AuthenticatedUser,
-  accountId: string,
-  account: BillingAccount | undefined,
-): asserts account is BillingAccount {
-  if (!account || (!isStaff(user, account.section) && !findAccountMembership(user, accountId))) {
-    throw new NotFoundError('Billing account', accountId);
-  }
-}
-
 async function assertClassAssignable(
   transaction: Transaction,
   section: Section,
   classId: string | null,
 ): Promise<void> {
-  if (classId && (section !== 'school' || !(await lockClass(transaction, classId, 'reference')))) {
+  if (!classId) {
+    return;
+  }
+  if (section !== 'school' || (await lockClasses(transaction, [classId], 'reference')) === 0) {
     throw new ValidationError({
       classId: { code: 'class_unknown', message: `Section "${section}" has no class ${classId}` },
     });
@@ -128,8 +120,7 @@ export class BillingAccountService {
   async getAccount(user: AuthenticatedUser, accountId: string): Promise<BillingAccount> {
     const account = await findBillingAccount(this.dependencies.db, accountId);
     assertAccountVisible(user, accountId, account);
-    // The members of one account must not see each other's contact details.
-    return isStaff(user, account.section) ? account : { ...account, contactEmails: [] };
+    return redactAccount(user, account);
   }
 
   /** Also invites the account's contacts. */
@@ -165,10 +156,11 @@ export class BillingAccountService {
     { version, ...fields }: UpdateBillingAccountBody,
   ): Promise<BillingAccount> {
     await this.dependencies.db.transaction().execute(async transaction => {
-      const account = await lockBillingAccount(transaction, accountId);
-      assertAccountVisible(user, accountId, account);
-      assertManager(user, account.section);
+      const account = await lockManagedAccount(transaction, user, accountId);
       assertCurrentVersion(account, version);
+      if (fields.classId || fields.propertyId) {
+        assertAccountNotArchived(account);
+      }
       await assertClassAssignable(transaction, account.section, fields.classId);
 
       await mapAccountViolation(updateBillingAccount(transaction, accountId, fields), fields);
@@ -180,11 +172,13 @@ export class BillingAccountService {
       );
       const removedContacts = listContacts(accountId, account.contactEmails, fields.contactEmails);
       await withdrawContactInvitations(transaction, removedContacts);
-      await this.invitationService.inviteContacts(transaction, {
-        inviterId: user.id,
-        section: account.section,
-        contacts: listContacts(accountId, fields.contactEmails, account.contactEmails),
-      });
+      if (!account.isArchived) {
+        await this.invitationService.inviteContacts(transaction, {
+          inviterId: user.id,
+          section: account.section,
+          contacts: listContacts(accountId, fields.contactEmails, account.contactEmails),
+        });
+      }
     });
     return this.getAccount(user, accountId);
   }
@@ -209,8 +203,9 @@ export class BillingAccountService {
   }
 
   /**
-   * Creates or replaces accounts by `externalId`, which must be unique in `drafts`. Creates missing
-   * classes, and withdraws the open invitations of removed contacts. The caller checks access.
+   * Creates or replaces accounts by `externalId`, which must be unique in `drafts`. Skips archived
+   * accounts, creates missing classes, and withdraws the open invitations of removed contacts. The
+   * caller checks access.
    */
   async upsertAccounts(
     transaction: Transaction,

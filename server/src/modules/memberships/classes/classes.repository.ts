@@ -1,11 +1,17 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
 import type { DB } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/textSearch.js';
 import { getNameSortKey, matchAfterName, type NameCursor } from '../listExpressions.js';
 import type { ClassFields, SchoolClass } from './classes.schemas.js';
 
-type ClassPageFilter = { search?: string; cursor: NameCursor | undefined; limit: number };
+type ClassPageFilter = {
+  mentorId?: string;
+  search?: string;
+  cursor: NameCursor | undefined;
+  limit: number;
+};
 
 function selectClasses(db: Database): SelectQueryBuilder<DB, 'classes', SchoolClass> {
   return db
@@ -21,9 +27,12 @@ function selectClasses(db: Database): SelectQueryBuilder<DB, 'classes', SchoolCl
 
 export function listClassPage(
   db: Database,
-  { search, cursor, limit }: ClassPageFilter,
+  { mentorId, search, cursor, limit }: ClassPageFilter,
 ): Promise<SchoolClass[]> {
   let query = selectClasses(db).where(matchAfterName('classes', cursor));
+  if (mentorId) {
+    query = query.where('mentorId', '=', mentorId);
+  }
   if (search) {
     query = query.where(matchSearch('nameVector', search));
   }
@@ -34,15 +43,27 @@ export function findClass(db: Database, classId: string): Promise<SchoolClass | 
   return selectClasses(db).where('id', '=', classId).executeTakeFirst();
 }
 
-/** Returns whether the class exists. A lock to "reference" a class excludes only one to "change" it. */
-export async function lockClass(
+/** Lists by name, and omits unknown ids. */
+export function listClassesById(db: Database, classIds: string[]): Promise<SchoolClass[]> {
+  return selectClasses(db)
+    .where('id', '=', matchAny(classIds))
+    .orderBy(getNameSortKey('classes'))
+    .execute();
+}
+
+/** Returns the number of classes found. A lock to "reference" a class excludes only one to "change" it. */
+export async function lockClasses(
   transaction: Transaction,
-  classId: string,
+  classIds: string[],
   purpose: 'reference' | 'change',
-): Promise<boolean> {
-  const query = transaction.selectFrom('classes').select('id').where('id', '=', classId);
+): Promise<number> {
+  const query = transaction
+    .selectFrom('classes')
+    .select('id')
+    .where('id', '=', matchAny(classIds))
+    .orderBy('id');
   const rows = await (purpose === 'change' ? query.forUpdate() : query.forKeyShare()).execute();
-  return rows.length > 0;
+  return rows.length;
 }
 
 export function getClassByClientId(

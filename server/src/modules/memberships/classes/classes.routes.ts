@@ -30,6 +30,7 @@ export function createClassesRouter(
     '/classes',
     describeOperation({
       operationId: 'listClasses',
+      description: 'A mentor gets only their own classes',
       request: { query: listClassesQuerySchema },
       responses: {
         200: describeJsonResponse('Classes by name', createPageSchema(schoolClassSchema)),

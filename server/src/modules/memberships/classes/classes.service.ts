@@ -3,6 +3,7 @@ import {
   assertManager,
   assertStaff,
   findAccountMembership,
+  isMentor,
   isStaff,
   type AuthenticatedUser,
 } from '../../../common/access.js';
@@ -22,8 +23,9 @@ import {
   findClass,
   getClassByClientId,
   insertClass,
+  listClassesById,
   listClassPage,
-  lockClass,
+  lockClasses,
   updateClassRow,
 } from './classes.repository.js';
 import type {
@@ -63,7 +65,7 @@ async function lockEditableClass(
   user: AuthenticatedUser,
   classId: string,
 ): Promise<SchoolClass> {
-  await lockClass(transaction, classId, 'change');
+  await lockClasses(transaction, [classId], 'change');
   const schoolClass = await getVisibleClass(transaction, user, classId);
   assertManager(user, 'school');
   return schoolClass;
@@ -95,9 +97,13 @@ export class ClassService {
     private readonly notifier: MembershipNotifier,
   ) {}
 
+  /** A mentor lists only their own classes. */
   async listClasses(user: AuthenticatedUser, query: ListClassesQuery): Promise<Page<SchoolClass>> {
-    assertStaff(user, 'school');
+    if (!isMentor(user)) {
+      assertStaff(user, 'school');
+    }
     const classes = await listClassPage(this.dependencies.db, {
+      mentorId: isStaff(user, 'school') ? undefined : user.id,
       search: query.search,
       cursor: decodeCursor(query.cursor, nameCursorSchema),
       limit: query.limit + 1,
@@ -107,6 +113,15 @@ export class ClassService {
 
   getClass(user: AuthenticatedUser, classId: string): Promise<SchoolClass> {
     return getVisibleClass(this.dependencies.db, user, classId);
+  }
+
+  /** Omits unknown ids. The lock delays an edit or a promotion. The caller checks access. */
+  async lockReferencedClasses(
+    transaction: Transaction,
+    classIds: string[],
+  ): Promise<SchoolClass[]> {
+    await lockClasses(transaction, classIds, 'reference');
+    return listClassesById(transaction, classIds);
   }
 
   async createClass(

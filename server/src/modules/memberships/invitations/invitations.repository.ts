@@ -182,6 +182,19 @@ export async function withdrawContactInvitations(
   `.execute(transaction);
 }
 
+/** Also clears the addresses, so that the contacts of a restored account can be invited again. */
+export async function withdrawAccountInvitations(
+  transaction: Transaction,
+  billingAccountIds: string[],
+): Promise<void> {
+  await transaction
+    .updateTable('invitations')
+    .set({ status: 'withdrawn', email: null })
+    .where('billingAccountId', '=', matchAny(billingAccountIds))
+    .where('status', '=', 'open')
+    .execute();
+}
+
 export async function clearRedeemedInvitationEmails(
   transaction: Transaction,
   userId: string,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assertStaff, type AuthenticatedUser } from '../../../common/access.js';
+import { assertAccountNotArchived } from '../../../common/activeAccounts.js';
 import type { Creation } from '../../../common/creation.js';
 import { addMilliseconds, DAY_MS } from '../../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../../common/errors.js';
@@ -55,6 +56,18 @@ function assertInvitationVisible(
   }
 }
 
+async function assertAccountInvitable(
+  db: Database,
+  section: Section,
+  accountId: string,
+): Promise<void> {
+  const account = await findBillingAccount(db, accountId);
+  if (account?.section !== section) {
+    throw new NotFoundError('Billing account', accountId);
+  }
+  assertAccountNotArchived(account);
+}
+
 export class InvitationService {
   constructor(
     private readonly dependencies: Dependencies,
@@ -108,8 +121,8 @@ export class InvitationService {
     } = body;
     assertCanGrantRole(user, body);
     assertRoleValid(body);
-    if (billingAccountId && (await findBillingAccount(db, billingAccountId))?.section !== section) {
-      throw new NotFoundError('Billing account', billingAccountId);
+    if (billingAccountId) {
+      await assertAccountInvitable(db, section, billingAccountId);
     }
 
     const terms = { section, role, createdBy: user.id };

@@ -1,4 +1,4 @@
-import type { AuthenticatedUser } from '../../../common/access.js';
+import { assertManager, type AuthenticatedUser } from '../../../common/access.js';
 import { ConflictError, ForbiddenError } from '../../../common/errors.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
@@ -10,6 +10,7 @@ import {
   listUserMembershipIds,
   lockMembers,
   lockMentorMembership,
+  markApproved,
   updateMemberships,
   type MemberRow,
 } from './memberships.repository.js';
@@ -42,7 +43,7 @@ async function lockReviewableMembers(
   return members;
 }
 
-/** Moves memberships from pending to active, and from either to revoked. */
+/** Approves, rejects and revokes memberships, and changes what they grant. */
 export class MembershipStatusService {
   constructor(
     private readonly dependencies: Dependencies,
@@ -53,11 +54,7 @@ export class MembershipStatusService {
     const { db, clock } = this.dependencies;
     await db.transaction().execute(async transaction => {
       const members = await lockReviewableMembers(transaction, user, membershipIds);
-      await updateMemberships(transaction, members, {
-        status: 'active',
-        approvedBy: user.id,
-        approvedAt: clock.now(),
-      });
+      await markApproved(transaction, members, { approvedBy: user.id, approvedAt: clock.now() });
       await this.notifier.notifyApproved(transaction, members);
       await this.publishStatusChange(transaction, members);
     });
@@ -90,6 +87,30 @@ export class MembershipStatusService {
       await this.removeFromClasses(transaction, member.userId);
     }
     await this.notifier.notifyRevoked(transaction, member);
+    return member;
+  }
+
+  /** One step of a change of `canViewBilling`, which the lifecycle module runs. */
+  async setBillingAccess(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    membershipId: string,
+    canViewBilling: boolean,
+  ): Promise<MemberRow> {
+    const [member] = await lockMembers(transaction, [membershipId]);
+    assertMemberVisible(user, membershipId, member);
+    assertManager(user, member.section);
+    if (member.status !== 'pending') {
+      assertStatus(member, 'active');
+    }
+    if (!member.billingAccountId) {
+      const message = `Membership ${membershipId} has no billing account`;
+      throw new ConflictError('membership_has_no_account', message);
+    }
+
+    const billingRevokedAt = canViewBilling ? undefined : this.dependencies.clock.now();
+    await updateMemberships(transaction, [member], { canViewBilling, billingRevokedAt });
+    await this.notifier.publishBillingAccessChange(transaction, member);
     return member;
   }
 

@@ -3,7 +3,12 @@ import type { ActiveMembership } from '../../../common/access.js';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
-import type { DB, MembershipRole, Memberships } from '../../../database/schema.generated.js';
+import type {
+  DB,
+  MembershipRole,
+  Memberships,
+  MembershipStatus,
+} from '../../../database/schema.generated.js';
 import { filterPageBySearch } from '../../../database/textSearch.js';
 import { IS_ACCOUNT_ARCHIVED, MEMBERSHIP_STATUS } from '../../users/membershipColumns.js';
 import type {
@@ -118,6 +123,18 @@ export function lockMembers(
     .execute();
 }
 
+/** Rows are locked in the order of `lockMembers`. */
+export function lockAccountMembers(
+  transaction: Transaction,
+  billingAccountIds: string[],
+): Promise<MemberRow[]> {
+  return selectMembers(transaction)
+    .where('memberships.billingAccountId', '=', matchAny(billingAccountIds))
+    .orderBy('memberships.id')
+    .forNoKeyUpdate('memberships')
+    .execute();
+}
+
 export async function listUserMembershipIds(db: Database, userId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('memberships')
@@ -177,6 +194,22 @@ export async function updateMemberships(
   await transaction
     .updateTable('memberships')
     .set(state)
+    .where('id', '=', matchAny(members.map(member => member.id)))
+    .execute();
+}
+
+export async function markApproved(
+  transaction: Transaction,
+  members: MemberRow[],
+  approval: { approvedBy: string; approvedAt: Date },
+): Promise<void> {
+  const status = sql<MembershipStatus>`
+    case when (select is_archived from billing_accounts where id = billing_account_id)
+    then 'archived' else 'active' end::membership_status
+  `;
+  await transaction
+    .updateTable('memberships')
+    .set({ ...approval, status })
     .where('id', '=', matchAny(members.map(member => member.id)))
     .execute();
 }

@@ -63,3 +63,5 @@ export const linkMembershipBodySchema = z.object({
 export const reviewMembershipsBodySchema = z.object({
   membershipIds: z.array(idSchema).min(1).max(MEMBERSHIP_LIMITS.membershipReviewMaxCount),
 });
+
+export const billingAccessBodySchema = membershipSchema.pick({ canViewBilling: true });
