@@ -162,11 +162,18 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   AddComment: defineCase('tenant', '/requests/:id/comment', 'Send comment', {
     list: '/requests?status=open',
   }),
+  AddStaffNote: defineCase('staff', '/requests/:id/note', 'Save note', {
+    list: '/requests/queue?section=school&status=new',
+  }),
+  MarkDuplicate: defineCase('staff', '/requests/:id/duplicate', /Sofia Marin/, {
+    list: '/requests/queue?section=apartment&type=problem&status=new',
+  }),
   RejectRequest: defineCase('staff', '/requests/:id/reject', /Reason/, {
     list: '/requests/queue?section=school&status=new',
   }),
   RequestQueue: defineCase('staff', '/staff/apartment/requests', /Sofia Marin/),
-  PassCheck: defineCase('executor', '/passes/check', 'Check pass'),
+  RequestStatistics: defineCase('manager', '/staff/apartment/requests/report', /^Done within/),
+  PassCheck: defineCase('executor', '/passes/check', /expected today/i),
   MyJobs: defineCase('executor', '/jobs', /Sofia Marin/),
   NewRequest: defineCase('tenant', '/requests/new', 'Car pass'),
   MyReports: defineCase('tenant', '/reports', 'Street lighting'),

@@ -10,6 +10,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -119,6 +120,11 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   },
   request_pass_issued: { icon: Ticket, tone: 'success', getPath: getRequestPath },
   request_pass_revoked: { icon: TicketX, tone: 'danger', getPath: getRequestPath },
+  request_checked_in: { icon: UserRoundCheck, tone: 'success', getPath: getRequestPath },
+  request_note_added: { icon: Lock, tone: 'warning', getPath: getRequestPath },
+  request_marked_duplicate: { icon: Check, tone: 'info', getPath: getRequestPath },
+  request_unmarked_duplicate: { icon: Undo2, tone: 'warning', getPath: getRequestPath },
+  job_urgent: { icon: TriangleAlert, tone: 'danger', getPath: getRequestPath },
   job_assigned: { icon: ClipboardCheck, tone: 'warning', getPath: getRequestPath },
   // A former assignee can no longer open the request.
   job_unassigned: { icon: UserRoundX, tone: 'neutral', getPath: () => 'jobs' },

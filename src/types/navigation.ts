@@ -155,14 +155,17 @@ export type StackParamList = {
   // Requests
   RequestDetail: { requestId: string };
   AddComment: { requestId: string };
+  AddStaffNote: { requestId: string };
+  MarkDuplicate: { requestId: string };
   /** `cause` selects a suggested reason. */
   RejectRequest: { requestId: string; cause?: 'endedPass' };
   RequestQueue: { section: Section };
+  RequestStatistics: { section: Section };
   PassCheck: { section?: Section } | undefined;
   MyJobs: undefined;
   NewRequest: undefined;
-  /** `draft` is the client id of a failed queue item to edit. */
-  RequestForm: { section: Section; type: RequestType; draft?: string };
+  /** `draft` is the client id of a failed queue item to edit, and `followUpOf` a report's id. */
+  RequestForm: { section: Section; type: RequestType; draft?: string; followUpOf?: string };
   MyReports: undefined;
 
   // Rooms

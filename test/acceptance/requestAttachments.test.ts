@@ -27,6 +27,15 @@ it('attaches a PDF after the confirmation', async () => {
   expect(await screen.findByRole('button', { name: 'Enrolment' })).toBeOnTheScreen();
 });
 
+it('finishes a new request with the same confirmation', async () => {
+  const { author, request } = await uploadCertificate();
+
+  await pressButton('Send and finish');
+
+  await screen.findByRole('button', { name: 'Enrolment' });
+  expect((await getRequest(author, request)).status).toBe('done');
+});
+
 it('attaches nothing when the confirmation is closed', async () => {
   const { author, request } = await uploadCertificate();
 

@@ -164,7 +164,7 @@ describe('staff', () => {
   });
 
   it('are asked before the work starts, since Start work replaces Accept', async () => {
-    const { staff, request } = await callFactory('createRequest');
+    const { staff, request } = await callFactory('createRequest', { type: 'problem' });
     await renderRequest(staff, request);
     await pressButton('Accept');
 

@@ -10,9 +10,12 @@ import type { DEMO_USERS } from './users.js';
 export type DemoLogin = keyof typeof DEMO_USERS;
 
 export type DemoStep =
-  | { action: 'accept' | 'assign' | 'start' | 'complete' | 'cancel' | 'revoke_pass' }
+  | { action: 'accept' | 'start' | 'complete' | 'cancel' | 'revoke_pass' }
+  | { action: 'mark_urgent' | 'check_in' }
+  | { action: 'assign'; login: DemoLogin }
+  | { action: 'mark_duplicate'; originalClientId: string }
   | { action: 'reject'; reason: string }
-  | { action: 'comment'; login: DemoLogin; text: string }
+  | { action: 'comment' | 'note'; login: DemoLogin; text: string }
   | { action: 'attach'; document: DemoDocument }
   | { action: 'share_position'; position: Coordinates };
 
@@ -23,20 +26,22 @@ export type DemoScenario = RequestContent & {
   billingAccountId?: string;
   location?: Coordinates;
   picture?: DemoPicture;
+  /** The older scenario that this one follows up. */
+  previousClientId?: string;
   ageInHours: number;
   steps: DemoStep[];
 };
 
 /** `dayOffset` counts days from today, and `time` is HH:mm. */
-type DemoCalendar = {
+export type DemoCalendar = {
   getDate: (dayOffset: number) => string;
   getTimestamp: (dayOffset: number, time: string) => string;
 };
 
-const ACCEPTED: DemoStep[] = [{ action: 'accept' }];
-const ASSIGNED: DemoStep[] = [...ACCEPTED, { action: 'assign' }];
+export const ACCEPTED: DemoStep[] = [{ action: 'accept' }];
+export const ASSIGNED: DemoStep[] = [...ACCEPTED, { action: 'assign', login: 'executor' }];
 const STARTED: DemoStep[] = [...ASSIGNED, { action: 'start' }];
-const COMPLETED: DemoStep[] = [...STARTED, { action: 'complete' }];
+export const COMPLETED: DemoStep[] = [...STARTED, { action: 'complete' }];
 
 function listSchoolScenarios({ getDate }: DemoCalendar): DemoScenario[] {
   const author = { login: 'parent', section: 'school' } as const;
@@ -184,7 +189,7 @@ function listOfficeScenarios({ getDate, getTimestamp }: DemoCalendar): DemoScena
       ...defineCarPass('KM77', -2),
       clientId: 'demo-expired-pass',
       ageInHours: 96,
-      steps: COMPLETED,
+      steps: ACCEPTED,
     },
     {
       ...author,
@@ -237,12 +242,12 @@ const CITY_SCENARIOS: DemoScenario[] = [
   },
 ];
 
-/** Covers every type and status. The oldest is first, so that the numbers ascend with time. */
+/** Covers every type and status. */
 export function listDemoScenarios(calendar: DemoCalendar): DemoScenario[] {
   return [
     ...listSchoolScenarios(calendar),
     ...listApartmentScenarios(calendar),
     ...listOfficeScenarios(calendar),
     ...CITY_SCENARIOS,
-  ].toSorted((left, right) => right.ageInHours - left.ageInHours);
+  ];
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
+import {
+  addDays,
+  addMilliseconds,
+  getLocalInstant,
+  getToday,
+  HOUR_MS,
+} from '../../src/common/dates.js';
 import { createModules } from '../../src/modules/index.js';
 import { createRequestBodySchema } from '../../src/modules/requests/records/requests.schemas.js';
 import { createFileFactories } from './files.js';
@@ -131,6 +137,36 @@ export function createRequestFactories(dependencies) {
     return { author, staff, request: { ...request, fields } };
   }
 
+  /** As `createRequest`, for an issued guest pass of today, with a `guard` of its section. */
+  async function createExpectedGuest({ guestName = 'Priya Nair', ...overrides } = {}) {
+    const fields = { guestName, date: getToday(dependencies) };
+    const pass = { type: 'guest_pass', status: 'accepted', fields, ...overrides };
+    return { guard: await createExecutor({ section: 'office' }), ...(await createRequest(pass)) };
+  }
+
+  /** As `createExpectedGuest`, for a school's car pass with a random plate that is valid for an hour. */
+  async function createCurrentCarPass() {
+    const now = dependencies.clock.now();
+    const fields = {
+      plate: randomUUID().slice(0, 8),
+      validFrom: now.toISOString(),
+      validTo: addMilliseconds(now, HOUR_MS).toISOString(),
+    };
+    const pass = { section: 'school', status: 'accepted', fields };
+    return { guard: await createExecutor({ section: 'school' }), ...(await createRequest(pass)) };
+  }
+
+  /** As `createRequest`, for a problem report that was due three hours ago. */
+  async function createLateReport(overrides = {}) {
+    const report = await createRequest({ type: 'problem', ...overrides });
+    await dependencies.db
+      .updateTable('requests')
+      .set({ dueAt: addMilliseconds(dependencies.clock.now(), -3 * HOUR_MS) })
+      .where('id', '=', report.request.id)
+      .execute();
+    return report;
+  }
+
   return {
     createRequestBody,
     createAuthor,
@@ -140,5 +176,8 @@ export function createRequestFactories(dependencies) {
     createJob,
     createAttachedRequest,
     createEndedPassRequest,
+    createExpectedGuest,
+    createCurrentCarPass,
+    createLateReport,
   };
 }

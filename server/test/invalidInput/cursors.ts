@@ -9,6 +9,7 @@ const INVOICE_CURSORS = [
   { group: 'open', dueDate: date, id },
   { group: 'closed', closedAt: timestamp, id },
 ];
+const GATE_CURSORS = [{ isCheckedIn: false, validFrom: timestamp, visitor: 'AB123', id }];
 const REQUEST_CURSORS = [{ createdAt: timestamp, number: 1 }];
 const THREAD_CURSORS = [{ lastMessageAt: timestamp, id }];
 
@@ -37,6 +38,8 @@ export const VALID_CURSORS = {
   listNews: [{ publishedAt: timestamp, id }],
   listNotifications: [{ sequenceNumber: '1' }],
   listOwnListings: BY_CREATION,
+  listExpectedPasses: GATE_CURSORS,
+  searchPasses: GATE_CURSORS,
   listPasses: [{ validTo: timestamp, id }],
   listProperties: [{ label: 'Linden Court', id }],
   listReportedListings: BY_CREATION,

@@ -74,7 +74,12 @@ describe('the staff queue', () => {
 
     const response = await requestAs(staff).get('/requests/queue/totals?section=apartment');
 
-    expect(response.body).toEqual({ newCount: 1, acceptedCount: 1, inProgressCount: 0 });
+    expect(response.body).toEqual({
+      newCount: 1,
+      acceptedCount: 1,
+      inProgressCount: 0,
+      lateCount: 0,
+    });
   });
 
   it.each(['queue', 'queue/totals', 'assignees'])(

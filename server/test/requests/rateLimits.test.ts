@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { postRequestAction, putPosition, submitRequest, verifyPass } from '../support/requests.js';
-import { db, factories } from '../support/testServer.js';
+import { db, factories, requestAs } from '../support/testServer.js';
 
 afterEach(() => db.deleteFrom('rateLimits').execute());
 
@@ -37,6 +37,15 @@ describe.each([
     await setRateLimitUsage(`passChecksPerUser:${guard.id}`, 1000 + offset);
 
     expect(await verifyPass(guard, 'AB123')).toMatchObject(expectedResponse);
+  });
+
+  it('counts 3,600 searches at the gate per user', async () => {
+    const guard = await factories.createExecutor();
+    await setRateLimitUsage(`passSearchesPerUser:${guard.id}`, 3600 + offset);
+
+    const response = await requestAs(guard).post('/passes/search').send({ search: 'Priya' });
+
+    expect(response).toMatchObject(expectedResponse);
   });
 
   it('counts 3,600 positions per user', async () => {

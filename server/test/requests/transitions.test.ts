@@ -108,11 +108,15 @@ describe('access', () => {
   it.each([
     ['author', 'new', ['cancel', 'comment']],
     ['author', 'accepted', ['comment']],
-    ['staff', 'new', ['accept', 'reject', 'assign', 'comment', 'attach']],
-    ['staff', 'cancelled', ['comment']],
-    ['executor', 'new', ['comment']],
-    ['executor', 'accepted', ['start', 'comment']],
-    ['executor', 'in_progress', ['complete', 'comment', 'share_position']],
+    [
+      'staff',
+      'new',
+      ['accept', 'reject', 'assign', 'comment', 'attach', 'set_urgency', 'add_note'],
+    ],
+    ['staff', 'cancelled', ['comment', 'add_note']],
+    ['executor', 'new', ['comment', 'add_note']],
+    ['executor', 'accepted', ['start', 'comment', 'add_note']],
+    ['executor', 'in_progress', ['complete', 'comment', 'share_position', 'add_note']],
   ])('offers the %s of a %s request %j', async (role, status, expectedActions) => {
     const job = await factories.createJob({ status });
 

@@ -31,3 +31,7 @@ export function putPosition(user, request, position = { lat: 52.43, lon: 13.53 }
 export function verifyPass(user, codeOrPlate) {
   return requestAs(user).post('/passes/verify').send({ codeOrPlate });
 }
+
+export function listEventKinds(request) {
+  return request.events.map(event => event.kind);
+}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { UploadedPdf } from '../../hooks/files/usePdfUpload';
@@ -25,9 +26,16 @@ export function AttachmentSheet({
   const navigation = useNavigation();
   const calendar = useCalendar();
   const command = useRequestCommand(request.id);
+  const canDeliver = request.actions.includes('deliver');
 
-  function attachPdf(): void {
-    command.mutate({ action: 'attachments', body: { url: pdf.url } }, { onSuccess: onClose });
+  function getSendButtonProps(action: 'attachments' | 'deliver'): ComponentProps<typeof Button> {
+    const isOwnAction = command.variables?.action === action;
+    return {
+      label: t(action === 'deliver' ? 'requests.attachment.deliver' : 'requests.attachment.send'),
+      isLoading: command.isPending && isOwnAction,
+      isDisabled: command.isPending && !isOwnAction,
+      onPress: () => command.mutate({ action, body: { url: pdf.url } }, { onSuccess: onClose }),
+    };
   }
 
   /** Closing the sheet during the request would hide a failure. */
@@ -46,10 +54,10 @@ export function AttachmentSheet({
           {command.error && (
             <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(command.error)} />
           )}
+          {canDeliver && <Button variant="accent" {...getSendButtonProps('deliver')} />}
           <Button
-            label={t('requests.attachment.send')}
-            isLoading={command.isPending}
-            onPress={attachPdf}
+            variant={canDeliver ? 'secondary' : 'primary'}
+            {...getSendButtonProps('attachments')}
           />
         </>
       }
@@ -81,7 +89,7 @@ export function AttachmentSheet({
         )}
       />
       <AppText variant="caption" color="mutedText">
-        {t('requests.attachment.hint')}
+        {t(canDeliver ? 'requests.attachment.deliverHint' : 'requests.attachment.hint')}
       </AppText>
     </BottomSheet>
   );

@@ -14,7 +14,7 @@ type PassCardProps = { pass: Pass };
 export function PassCard({ pass }: PassCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { kind, code, plate, guestName, isRevoked } = pass;
+  const { kind, code, plate, guestName, isRevoked, checkedInAt } = pass;
 
   if (!isPassUsable(pass)) {
     return (
@@ -30,6 +30,9 @@ export function PassCard({ pass }: PassCardProps): React.JSX.Element {
     <SummaryCard
       title={t('passes.code')}
       caption={joinDetails(plate, guestName, formatPassValidity(pass, calendar))}
+      notes={
+        checkedInAt ? [t('passes.gate.arrivedAt', { time: calendar.formatTime(checkedInAt) })] : []
+      }
     >
       <View style={styles.row}>
         <AppText

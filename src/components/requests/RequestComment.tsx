@@ -6,7 +6,10 @@ import { formatEventTime } from '../../utils/requests/requests';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common';
 
-type RequestCommentProps = { comment: RequestEvent };
+type RequestCommentProps = {
+  /** A comment or a staff note. */
+  comment: Pick<RequestEvent, 'text' | 'isOwn' | 'actorName' | 'createdAt'>;
+};
 
 export function RequestComment({ comment }: RequestCommentProps): React.JSX.Element {
   const { t } = useTranslation();

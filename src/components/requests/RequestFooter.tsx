@@ -7,10 +7,19 @@ import { Button, ButtonRow } from '../common';
 import { AcceptRequestButton } from './AcceptRequestButton';
 import { ConfirmedRequestButton } from './ConfirmedRequestButton';
 
-const FOOTER_ACTIONS: RequestAction[] = ['accept', 'start', 'complete', 'reject', 'cancel'];
+const FOOTER_ACTIONS: RequestAction[] = ['accept', 'reject', 'cancel', 'follow_up'];
 
-export function hasFooterActions({ actions }: RequestDetail): boolean {
-  return actions.some(action => FOOTER_ACTIONS.includes(action));
+/** The request of an issued pass takes these steps by itself. */
+const WORK_ACTIONS: RequestAction[] = ['start', 'complete'];
+
+function listFooterActions({ actions, pass }: RequestDetail): RequestAction[] {
+  return actions.filter(
+    action => FOOTER_ACTIONS.includes(action) || (!pass && WORK_ACTIONS.includes(action)),
+  );
+}
+
+export function hasFooterActions(request: RequestDetail): boolean {
+  return listFooterActions(request).length > 0;
 }
 
 type RequestFooterProps = { request: RequestDetail; shareablePass: Pass | null };
@@ -18,7 +27,8 @@ type RequestFooterProps = { request: RequestDetail; shareablePass: Pass | null }
 export function RequestFooter({ request, shareablePass }: RequestFooterProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: requestId, actions } = request;
+  const { id: requestId, section, type } = request;
+  const actions = listFooterActions(request);
   const sharePass = useSharePass();
 
   return (
@@ -35,6 +45,15 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
       {actions.includes('start') && <ConfirmedRequestButton request={request} action="start" />}
       {actions.includes('complete') && (
         <ConfirmedRequestButton request={request} action="complete" />
+      )}
+      {actions.includes('follow_up') && (
+        <Button
+          variant="secondary"
+          label={t('requests.followUp.action')}
+          onPress={() =>
+            navigation.navigate('RequestForm', { section, type, followUpOf: requestId })
+          }
+        />
       )}
       {shareablePass && (
         <Button

@@ -5,15 +5,39 @@ import { spacing } from '../../config/theme';
 import type { RequestQueueFilter, RequestQueueTotals, RequestType } from '../../types/requests';
 import { AppText, Card, ChipGroup } from '../common';
 
-const STATUSES = ['new', 'accepted', 'in_progress', 'done', 'rejected', 'cancelled'] as const;
-
-const COUNTED_STATUSES = [
-  ['new', 'newCount'],
-  ['accepted', 'acceptedCount'],
-  ['in_progress', 'inProgressCount'],
+const VIEWS = [
+  'open',
+  'own',
+  'unassigned',
+  'late',
+  'new',
+  'accepted',
+  'in_progress',
+  'done',
+  'rejected',
+  'cancelled',
 ] as const;
 
-export type QueueSelection = Pick<RequestQueueFilter, 'status' | 'type'>;
+const COUNTED_VIEWS = [
+  { view: 'late', countName: 'lateCount', tone: 'danger' },
+  { view: 'new', countName: 'newCount', tone: REQUEST_STATUS_TONES.new },
+  { view: 'in_progress', countName: 'inProgressCount', tone: REQUEST_STATUS_TONES.in_progress },
+] as const;
+
+export type QueueSelection = { view: (typeof VIEWS)[number]; type?: RequestType };
+
+export function toQueueFilter({ view, type }: QueueSelection): Omit<RequestQueueFilter, 'section'> {
+  switch (view) {
+    case 'own':
+      return { status: 'open', assignee: 'me', type };
+    case 'unassigned':
+      return { status: 'open', assignee: 'none', type };
+    case 'late':
+      return { status: 'open', due: 'late', type };
+    default:
+      return { status: view, type };
+  }
+}
 
 type RequestQueueHeaderProps = {
   totals: RequestQueueTotals | undefined;
@@ -32,29 +56,22 @@ export function RequestQueueHeader({
   return (
     <>
       <View style={styles.counts}>
-        {COUNTED_STATUSES.map(([status, countName]) => (
-          <Card
-            key={status}
-            onPress={() => onChange({ ...selection, status })}
-            style={styles.count}
-          >
+        {COUNTED_VIEWS.map(({ view, countName, tone }) => (
+          <Card key={view} onPress={() => onChange({ ...selection, view })} style={styles.count}>
             <AppText variant="caption" color="mutedText" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`requests.status.${status}`)}
+              {t(`requestQueue.views.${view}`)}
             </AppText>
-            <AppText variant="title" color={REQUEST_STATUS_TONES[status]}>
+            <AppText variant="title" color={totals?.[countName] ? tone : 'mutedText'}>
               {totals?.[countName] ?? '–'}
             </AppText>
           </Card>
         ))}
       </View>
-      <ChipGroup<QueueSelection['status']>
+      <ChipGroup
         label={t('requestQueue.filterByStatus')}
-        options={[
-          { value: 'open', label: t('requestQueue.open') },
-          ...STATUSES.map(value => ({ value, label: t(`requests.status.${value}`) })),
-        ]}
-        value={selection.status}
-        onChange={status => onChange({ ...selection, status })}
+        options={VIEWS.map(value => ({ value, label: t(`requestQueue.views.${value}`) }))}
+        value={selection.view}
+        onChange={view => onChange({ ...selection, view })}
       />
       {types.length > 1 && (
         <ChipGroup

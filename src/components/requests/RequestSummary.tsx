@@ -8,10 +8,19 @@ import type { RequestContent } from '../../types/requests';
 import { describeRequest } from '../../utils/requests/requests';
 import { AppText, IconTile } from '../common';
 
-type RequestSummaryProps = { content: RequestContent; badge: ReactNode };
+type RequestSummaryProps = {
+  content: RequestContent;
+  /** Replaces the result of `describeRequest`. */
+  description?: string;
+  badge: ReactNode;
+};
 
 /** The badge shares the title's line, so that the description has the card's full width. */
-export function RequestSummary({ content, badge }: RequestSummaryProps): React.JSX.Element {
+export function RequestSummary({
+  content,
+  description,
+  badge,
+}: RequestSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   return (
@@ -23,7 +32,7 @@ export function RequestSummary({ content, badge }: RequestSummaryProps): React.J
           {badge}
         </View>
         <AppText variant="caption" color="mutedText" numberOfLines={2}>
-          {describeRequest(content, calendar)}
+          {description ?? describeRequest(content, calendar)}
         </AppText>
       </View>
     </View>

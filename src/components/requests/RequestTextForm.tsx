@@ -18,9 +18,10 @@ import {
 } from '../common';
 import { RequestCard } from './RequestCard';
 import { RequestComment } from './RequestComment';
+import { WorkCard } from './WorkCard';
 
 type RequestTextFormProps = {
-  action: 'comment' | 'reject';
+  action: 'comment' | 'note' | 'reject';
   requestId: string;
   initialText?: string;
   onSubmit: (text: string) => Promise<unknown>;
@@ -45,7 +46,12 @@ export function RequestTextForm({
     return <ScreenFallback title={title} query={requestQuery} />;
   }
   const request = requestQuery.data;
-  if (action === 'reject' && !isStaff(user, request.section)) {
+  const isPermitted = {
+    comment: true,
+    note: request.actions.includes('add_note'),
+    reject: isStaff(user, request.section),
+  };
+  if (!isPermitted[action]) {
     return <UnavailableScreen title={title} />;
   }
   const hint = t(`requests.${action}.hint`);
@@ -80,7 +86,7 @@ export function RequestTextForm({
           <RequestComment comment={latestComment} />
         </Card>
       )}
-      <RequestCard request={request} audience={request.isOwn ? 'author' : 'assignee'} />
+      {request.isOwn ? <RequestCard request={request} /> : <WorkCard request={request} />}
     </FormLayout>
   );
 }

@@ -25,6 +25,8 @@ export type PagedQueryOptions<Item> = {
   isEnabled?: boolean;
   /** False postpones refetches until it is true again. */
   isSubscribed?: boolean;
+  /** For a list that changes with time alone, and therefore without a push message. */
+  refetchIntervalMs?: number;
 };
 
 /** An item that moved between two page requests is in both pages; its later copy is kept. */
@@ -42,6 +44,7 @@ export function usePagedQuery<Item extends Identified>({
   isEssential,
   isEnabled = true,
   isSubscribed = true,
+  refetchIntervalMs,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -53,6 +56,7 @@ export function usePagedQuery<Item extends Identified>({
     select: mergePages<Item>,
     enabled: isEnabled,
     subscribed: isSubscribed,
+    refetchInterval: refetchIntervalMs,
     meta: { isPersisted, isEssential, isListed: offlineList?.isListed },
   });
 

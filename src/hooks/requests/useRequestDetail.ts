@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useQuery,
   type QueryKey,
   type UseMutationResult,
@@ -7,6 +8,7 @@ import {
 import { t } from 'i18next';
 import {
   addComment,
+  addNote,
   removeAttachment,
   sendRequestCommand,
   type RequestCommand,
@@ -39,6 +41,12 @@ export function useRequestDetail(requestId: string): UseQueryResult<RequestDetai
   });
 }
 
+/** Fetches nothing while `requestId` is undefined. */
+export function useOptionalRequest(requestId: string | undefined): UseQueryResult<RequestDetail> {
+  const { queryKey, queryFn } = getRequestQueryOptions(requestId ?? '');
+  return useQuery({ queryKey, queryFn: requestId ? queryFn : skipToken });
+}
+
 export function useRequestCommand(
   requestId: string,
   { showsErrorToast = false } = {},
@@ -67,6 +75,20 @@ export function useAddComment(
         path: `requests/${requestId}`,
       };
     },
+  });
+}
+
+export function useAddNote(
+  requestId: string,
+): UseMutationResult<RequestDetail, Error, { text: string }> {
+  return useCreateMutation(REQUEST_RELATED_TOPICS, body => addNote(requestId, body), {
+    getResultKey: () => getRequestQueryOptions(requestId).queryKey,
+    describeSaved: ({ notes }) => ({
+      summary: t('requests.note.savedSummary', {
+        text: notes.filter(({ isOwn }) => isOwn).at(-1)?.text,
+      }),
+      path: `requests/${requestId}`,
+    }),
   });
 }
 

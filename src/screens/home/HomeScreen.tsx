@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { QueryFallback, ScreenLayout, StaleDataBanner } from '../../components/common';
 import { AmountDueCard } from '../../components/home/AmountDueCard';
 import { DistrictServices } from '../../components/home/DistrictServices';
-import { ExecutorTools } from '../../components/home/ExecutorTools';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LatestNews } from '../../components/home/LatestNews';
 import { NoServicesCard } from '../../components/home/NoServicesCard';
@@ -10,6 +9,7 @@ import { NotificationBell } from '../../components/home/NotificationBell';
 import { ProfileButton } from '../../components/home/ProfileButton';
 import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
+import { WorkTools } from '../../components/home/WorkTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useNewestTotals } from '../../hooks/billing/invoices/useCachedInvoices';
 import { useHome } from '../../hooks/home/useHome';
@@ -73,12 +73,7 @@ export function HomeScreen(): React.JSX.Element {
               onOpenMemberships={() => navigation.navigate('Memberships')}
             />
           )}
-          {memberships.some(({ role }) => role === 'executor') && (
-            <ExecutorTools
-              onJobsPress={() => navigation.navigate('MyJobs')}
-              onPassCheckPress={() => navigation.navigate('PassCheck', {})}
-            />
-          )}
+          <WorkTools user={user} />
           <SectionTiles
             user={user}
             unreadCounts={homeQuery.data.tileCounts}

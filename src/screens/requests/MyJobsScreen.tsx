@@ -5,22 +5,33 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   EmptyState,
-  PagedList,
   ScreenHeader,
   ScreenLayout,
+  SearchableList,
   SegmentedControl,
 } from '../../components/common';
-import { RequestCard } from '../../components/requests/RequestCard';
+import { WorkCard } from '../../components/requests/WorkCard';
+import { useSearchText } from '../../hooks/common/useSearchText';
 import { useJobs } from '../../hooks/requests/useWorkLists';
 import { usePositionSharingStore } from '../../stores/positionSharingStore';
 import type { ScreenProps } from '../../types/navigation';
+import type { JobFilter } from '../../types/requests';
 
-const STATUS_GROUPS = ['open', 'closed'] as const;
+const VIEWS = ['open', 'late', 'closed'] as const;
+
+type JobView = (typeof VIEWS)[number];
+
+const VIEW_FILTERS: Record<JobView, JobFilter> = {
+  open: { status: 'open' },
+  late: { status: 'open', due: 'late' },
+  closed: { status: 'closed' },
+};
 
 export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): React.JSX.Element {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<(typeof STATUS_GROUPS)[number]>('open');
-  const jobsQuery = useJobs({ status });
+  const [view, setView] = useState<JobView>('open');
+  const searchText = useSearchText();
+  const jobsQuery = useJobs({ ...VIEW_FILTERS[view], search: searchText.search });
   const isSharingPosition = usePositionSharingStore(
     ({ requestId, failure }) => requestId !== null && failure === null,
   );
@@ -31,34 +42,36 @@ export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): React.JSX.E
         <ScreenHeader title={t('jobs.title')}>
           <SegmentedControl
             label={t('requestQueue.filterByStatus')}
-            options={STATUS_GROUPS.map(value => ({ value, label: t(`jobs.${value}.tab`) }))}
-            value={status}
-            onChange={setStatus}
+            options={VIEWS.map(value => ({ value, label: t(`jobs.${value}.tab`) }))}
+            value={view}
+            onChange={setView}
           />
         </ScreenHeader>
       }
       isScrollable={false}
     >
-      <PagedList
-        key={status}
+      <SearchableList
+        key={view}
         query={jobsQuery}
+        searchText={searchText}
+        searchPlaceholder={t('requestQueue.search')}
         header={
           isSharingPosition && (
             <Banner icon={Navigation} tone="info" message={t('jobs.sharingPosition')} />
           )
         }
         renderItem={job => (
-          <RequestCard
+          <WorkCard
             request={job}
-            audience="assignee"
+            showsAssignee={false}
             onPress={() => navigation.navigate('RequestDetail', { requestId: job.id })}
           />
         )}
         emptyState={
           <EmptyState
             icon={ClipboardCheck}
-            title={t(`jobs.${status}.emptyTitle`)}
-            message={t(`jobs.${status}.emptyMessage`)}
+            title={t(`jobs.${view}.emptyTitle`)}
+            message={t(`jobs.${view}.emptyMessage`)}
           />
         }
       />

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -16,11 +17,15 @@ import { RequestConversation } from '../../components/requests/RequestConversati
 import { RequestDocuments } from '../../components/requests/RequestDocuments';
 import { RequestFieldsCard } from '../../components/requests/RequestFieldsCard';
 import { hasFooterActions, RequestFooter } from '../../components/requests/RequestFooter';
+import { RequestLinks } from '../../components/requests/RequestLinks';
 import { RequestMapCard } from '../../components/requests/RequestMapCard';
+import { RequestOptions } from '../../components/requests/RequestOptions';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
+import { StaffNotes } from '../../components/requests/StaffNotes';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useRequestDetail } from '../../hooks/requests/useRequestDetail';
 import type { ScreenProps } from '../../types/navigation';
+import { isOpenStatus } from '../../utils/requests/priorities';
 import { listRequestEvents } from '../../utils/requests/requestDetails';
 import { formatRequestReference, isPassUsable } from '../../utils/requests/requests';
 
@@ -44,6 +49,8 @@ export function RequestDetailScreen({
   const ownPass = isOwn && pass && isPassUsable(pass) ? pass : null;
   const isFollowingAssignee = isOwn && request.assigneePosition !== null;
   const isAssigneeWaiting = request.status === 'new' && !isOwn && !actions.includes('accept');
+  const isOwnDuplicate = isOwn && request.isDuplicate && isOpenStatus(request.status);
+  const isForDocument = 'kind' in request.fields;
 
   // The author comes for the progress, and staff for what was asked, so the order differs.
   return (
@@ -52,6 +59,7 @@ export function RequestDetailScreen({
         <ScreenHeader
           title={t(`requests.types.${request.type}`)}
           subtitle={formatRequestReference(request)}
+          action={<RequestOptions request={request} />}
         />
       }
       footer={
@@ -73,6 +81,14 @@ export function RequestDetailScreen({
       {isAssigneeWaiting && (
         <Banner icon={Clock} tone="info" message={t('requests.awaitingAcceptance')} />
       )}
+      {isOwnDuplicate && (
+        <Banner
+          icon={Copy}
+          tone="info"
+          title={t('requests.duplicate.authorTitle')}
+          message={t('requests.duplicate.authorMessage')}
+        />
+      )}
       {pass && <PassCard pass={pass} />}
       {actions.includes('share_position') && <PositionSharingCard requestId={requestId} />}
       {isFollowingAssignee && <RequestMapCard request={request} />}
@@ -83,6 +99,9 @@ export function RequestDetailScreen({
         </>
       )}
       {!ownPass && <RequestFieldsCard request={request} />}
+      {!isOwn && isForDocument && <RequestDocuments request={request} />}
+      <RequestLinks links={request.links} />
+      <StaffNotes request={request} />
       {canAssign && <AssignmentCard request={request} />}
       {!isFollowingAssignee && <RequestMapCard request={request} />}
       <RequestConversation
@@ -92,7 +111,7 @@ export function RequestDetailScreen({
       />
       {!isOwn && (
         <>
-          <RequestDocuments request={request} />
+          {!isForDocument && <RequestDocuments request={request} />}
           <RequestTimeline request={request} />
         </>
       )}

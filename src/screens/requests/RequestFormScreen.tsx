@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnavailableScreen } from '../../components/common';
+import { ScreenFallback, UnavailableScreen } from '../../components/common';
 import { RequestForm } from '../../components/requests/forms/RequestForm';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useQueueEntries } from '../../hooks/queue/useQueue';
+import { useOptionalRequest } from '../../hooks/requests/useRequestDetail';
 import { useRequestTypes } from '../../hooks/requests/useRequestTypes';
 import { useSubmitRequest } from '../../hooks/requests/useSubmitRequest';
 import type { LocalFile } from '../../types/files';
 import type { ScreenProps } from '../../types/navigation';
 import type { UnsentRequest } from '../../types/queue';
-import type { CommonRequestValues, RequestDraft } from '../../types/requests';
+import type { CommonRequestValues, RequestDraft, ServiceRequest } from '../../types/requests';
 import { getOwnAccounts, type OwnAccount } from '../../utils/memberships/memberships';
 import { openQueuedRequestList, openSentRequest } from '../../utils/requests/formNavigation';
 import { showToast } from '../../utils/toasts';
@@ -17,12 +18,14 @@ import { showToast } from '../../utils/toasts';
 /** A user with several accounts gets no default, so that no request is for the wrong child. */
 function getCommonValues(
   accounts: OwnAccount[],
-  failedRequest?: UnsentRequest,
+  failedRequest: UnsentRequest | undefined,
+  previousReport: ServiceRequest | undefined,
 ): CommonRequestValues {
+  const source = failedRequest?.payload ?? previousReport;
   const account =
     accounts.length === 1
       ? accounts[0]
-      : accounts.find(({ id }) => id === failedRequest?.payload.billingAccountId);
+      : accounts.find(({ id }) => id === source?.billingAccountId);
   return {
     billingAccountId: account?.id ?? '',
     photos: failedRequest?.photos.map(({ file }) => file) ?? [],
@@ -34,12 +37,14 @@ export function RequestFormScreen({
   navigation,
 }: ScreenProps<'RequestForm'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { section, type, draft: failedClientId } = route.params;
+  const { section, type, draft: failedClientId, followUpOf } = route.params;
   const user = useSessionUser();
   const offeredTypes = useRequestTypes(section);
   const entries = useQueueEntries('request');
   // The entry leaves the queue during the submission, while the form is still visible.
   const [failedRequest] = useState(() => entries.find(entry => entry.clientId === failedClientId));
+  const previousReportQuery = useOptionalRequest(followUpOf);
+  const previousReport = previousReportQuery.data;
   const submitRequest = useSubmitRequest(failedRequest?.clientId);
 
   async function submitDraft(draft: RequestDraft, photos: LocalFile[]): Promise<void> {
@@ -56,12 +61,16 @@ export function RequestFormScreen({
   if (!offeredTypes.includes(type) && !failedRequest) {
     return <UnavailableScreen title={t('requestForms.newRequest')} />;
   }
+  if (followUpOf && !previousReport) {
+    return <ScreenFallback title={t('requestForms.newRequest')} query={previousReportQuery} />;
+  }
   return (
     <RequestForm
       section={section}
       type={type}
-      commonValues={getCommonValues(getOwnAccounts(user, section), failedRequest)}
+      commonValues={getCommonValues(getOwnAccounts(user, section), failedRequest, previousReport)}
       failedRequest={failedRequest}
+      previousReport={previousReport}
       onSubmit={submitDraft}
     />
   );

@@ -1,25 +1,31 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
-  PagedList,
+  IconButton,
+  Overline,
   ScreenHeader,
   ScreenLayout,
+  SearchableList,
   SegmentedControl,
+  UnavailableScreen,
 } from '../../components/common';
-import { RequestCard } from '../../components/requests/RequestCard';
 import {
   RequestQueueHeader,
+  toQueueFilter,
   type QueueSelection,
 } from '../../components/requests/RequestQueueHeader';
+import { WorkCard } from '../../components/requests/WorkCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useSearchText } from '../../hooks/common/useSearchText';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRefreshRequests } from '../../hooks/requests/useRefreshRequests';
 import { useRequestQueue, useRequestQueueTotals } from '../../hooks/requests/useWorkLists';
 import type { Section } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
-import { getStaffSections } from '../../utils/memberships/memberships';
+import { getStaffSections, isManager } from '../../utils/memberships/memberships';
 
 export function RequestQueueScreen({
   route,
@@ -28,24 +34,43 @@ export function RequestQueueScreen({
   const { t } = useTranslation();
   const { section } = route.params;
   const { typesBySection } = useServerConfig().requests;
-  const sections = getStaffSections(useCurrentUser()).filter(own => typesBySection[own].length > 0);
-  const [selection, setSelection] = useState<QueueSelection>({ status: 'open' });
-  const queueQuery = useRequestQueue({ ...selection, section });
+  const user = useCurrentUser();
+  const sections = getStaffSections(user).filter(own => typesBySection[own].length > 0);
+  const [selection, setSelection] = useState<QueueSelection>({ view: 'open' });
+  const searchText = useSearchText();
+  const { search } = searchText;
+  // A search ignores the filters, so that it also finds a closed request.
+  const queueQuery = useRequestQueue({
+    section,
+    ...(search ? { search } : toQueueFilter(selection)),
+  });
   const totalsQuery = useRequestQueueTotals({ section, type: selection.type });
   const refreshRequests = useRefreshRequests();
-  const emptyKey = selection.status === 'open' && !selection.type ? 'open' : 'filtered';
+  const emptyKey = selection.view === 'open' && !selection.type ? 'open' : 'filtered';
 
   function selectSection(nextSection: Section): void {
-    setSelection({ status: selection.status });
+    setSelection({ view: selection.view });
     navigation.setParams({ section: nextSection });
   }
 
+  if (!sections.includes(section)) {
+    return <UnavailableScreen title={t('staff.tools.RequestQueue.title')} />;
+  }
   return (
     <ScreenLayout
       header={
         <ScreenHeader
           title={t('staff.tools.RequestQueue.title')}
           subtitle={sections.length > 1 ? undefined : t(`sections.${section}`)}
+          action={
+            isManager(user, section) && (
+              <IconButton
+                icon={ChartColumn}
+                label={t('requestStatistics.title')}
+                onPress={() => navigation.navigate('RequestStatistics', { section })}
+              />
+            )
+          }
         >
           {sections.length > 1 && (
             <SegmentedControl
@@ -59,12 +84,16 @@ export function RequestQueueScreen({
       }
       isScrollable={false}
     >
-      <PagedList
+      <SearchableList
         key={section}
         query={queueQuery}
+        searchText={searchText}
+        searchPlaceholder={t('requestQueue.search')}
         onRefresh={refreshRequests}
         header={
-          sections.includes(section) && (
+          search ? (
+            <Overline>{t('requestQueue.searchScope')}</Overline>
+          ) : (
             <RequestQueueHeader
               totals={totalsQuery.data}
               types={typesBySection[section]}
@@ -74,9 +103,8 @@ export function RequestQueueScreen({
           )
         }
         renderItem={request => (
-          <RequestCard
+          <WorkCard
             request={request}
-            audience="staff"
             onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
           />
         )}

@@ -1,5 +1,5 @@
 import type { Page, RequestBody } from '../../types/api';
-import type { Pass, PassVerification } from '../../types/requests';
+import type { GateFilter, GatePass, Pass, PassVerification } from '../../types/requests';
 import { apiClient } from '../apiClient';
 import { listAllItems } from '../pagination';
 
@@ -12,6 +12,28 @@ export function listUsablePasses(): Promise<Pass[]> {
 
 export async function verifyPass(body: RequestBody<'verifyPass'>): Promise<PassVerification> {
   const { data } = await apiClient.post<PassVerification>('/passes/verify', body, {
+    isRepeatable: true,
+  });
+  return data;
+}
+
+export async function listTodaysPasses({
+  section,
+  search,
+  cursor,
+}: GateFilter): Promise<Page<GatePass>> {
+  const { data } = search
+    ? await apiClient.post<Page<GatePass>>(
+        '/passes/search',
+        { section, search },
+        { params: { cursor }, isRepeatable: true },
+      )
+    : await apiClient.get<Page<GatePass>>('/passes/expected', { params: { section, cursor } });
+  return data;
+}
+
+export async function checkInVisitor(passId: string): Promise<GatePass> {
+  const { data } = await apiClient.post<GatePass>(`/passes/${passId}/check-in`, undefined, {
     isRepeatable: true,
   });
   return data;

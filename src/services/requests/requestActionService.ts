@@ -5,10 +5,12 @@ import { getRequestPath } from './requestService';
 
 /** `action` is the last segment of the endpoint's path. */
 export type RequestCommand =
-  | { action: RequestTransition | 'revoke-pass'; body?: undefined }
+  | { action: RequestTransition | 'revoke-pass' | 'unmark-duplicate'; body?: undefined }
   | { action: 'reject'; body: RequestBody<'rejectRequest'> }
   | { action: 'assign'; body: RequestBody<'assignRequest'> }
-  | { action: 'attachments'; body: RequestBody<'addRequestAttachment'> };
+  | { action: 'set-urgency'; body: RequestBody<'setRequestUrgency'> }
+  | { action: 'mark-duplicate'; body: RequestBody<'markRequestDuplicate'> }
+  | { action: 'attachments' | 'deliver'; body: RequestBody<'addRequestAttachment'> };
 
 export async function sendRequestCommand(
   requestId: string,
@@ -24,6 +26,13 @@ export function addComment(
   body: RequestBody<'addRequestComment'>,
 ): Promise<Creation<RequestDetail>> {
   return postCreation(`${getRequestPath(requestId)}/comments`, body);
+}
+
+export function addNote(
+  requestId: string,
+  body: RequestBody<'addRequestNote'>,
+): Promise<Creation<RequestDetail>> {
+  return postCreation(`${getRequestPath(requestId)}/notes`, body);
 }
 
 export async function removeAttachment(attachmentUrl: string): Promise<RequestDetail> {

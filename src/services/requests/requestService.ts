@@ -3,6 +3,7 @@ import type {
   Assignee,
   CleaningDay,
   CreateRequestBody,
+  JobFilter,
   RequestDetail,
   RequestFilter,
   RequestQueueFilter,
@@ -31,7 +32,7 @@ export async function listRequests(params: RequestFilter): Promise<Page<ServiceR
   return data;
 }
 
-export async function listJobs(params: RequestFilter): Promise<Page<ServiceRequest>> {
+export async function listJobs(params: JobFilter): Promise<Page<ServiceRequest>> {
   const { data } = await apiClient.get<Page<ServiceRequest>>('/requests/jobs', { params });
   return data;
 }

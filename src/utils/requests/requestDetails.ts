@@ -5,7 +5,7 @@ import type { DistrictCalendar } from '../dates';
 import { getFirstName } from '../text';
 import { formatCleaningSlot, formatPickupTime } from './requests';
 
-const PROGRESS_STEPS = ['submitted', 'accepted', 'started', 'completed'] as const;
+const PROGRESS_STEPS = ['submitted', 'accepted', 'started', 'checked_in', 'completed'] as const;
 
 export type TimelineStep = {
   kind: (typeof PROGRESS_STEPS)[number] | 'rejected' | 'cancelled';
@@ -20,7 +20,9 @@ export function listTimelineSteps({ status, events }: RequestDetail): TimelineSt
     return { kind, reachedAt: events.find(event => event.kind === kind)?.createdAt };
   }
 
-  const steps = PROGRESS_STEPS.map(createStep);
+  const steps = PROGRESS_STEPS.map(createStep).filter(
+    step => step.kind !== 'checked_in' || step.reachedAt,
+  );
   return status === 'rejected' || status === 'cancelled'
     ? [...steps.filter(step => step.reachedAt), createStep(status)]
     : steps;

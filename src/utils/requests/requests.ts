@@ -45,6 +45,10 @@ export function isPassUsable(pass: Pass): boolean {
   return !pass.isRevoked && Date.now() < Date.parse(pass.validTo);
 }
 
+export function getVisitorLabel({ guestName, plate }: Pass): string {
+  return guestName ?? plate ?? '';
+}
+
 /** "Code K7M2QX", or why the pass no longer works. */
 export function describePass(pass: Pass): string {
   if (isPassUsable(pass)) {
@@ -84,6 +88,43 @@ export function describeRequest(
       return joinDetails(t(`requests.categories.${fields.category}`), fields.place);
     default:
       return t(`requests.kinds.${fields.kind}`);
+  }
+}
+
+/** As `describeRequest`, for a card that shows the location on a line of its own. */
+export function describeWork(content: RequestContent, calendar: DistrictCalendar): string {
+  switch (content.type) {
+    case 'taxi':
+      return formatPickupTime(content.fields.pickupTime, calendar);
+    case 'problem':
+    case 'city_problem':
+      return joinDetails(t(`requests.categories.${content.fields.category}`), content.fields.text);
+    default:
+      return describeRequest(content, calendar);
+  }
+}
+
+/** Where the work is, such as "Kitchen · Linden Court 14". Null when the request has no location. */
+export function describeLocation(request: ServiceRequest): string | null {
+  const { propertyLabel } = request;
+  switch (request.type) {
+    case 'taxi':
+      return t('requests.route', {
+        pickup: request.fields.pickupAddress ?? t('requests.mapPoint'),
+        dropoff: request.fields.dropoffAddress ?? t('requests.mapPoint'),
+      });
+    case 'problem':
+    case 'city_problem': {
+      const { place } = request.fields;
+      if (!place) {
+        return t('requests.markedOnMap');
+      }
+      return propertyLabel && place.includes(propertyLabel)
+        ? place
+        : joinDetails(place, propertyLabel);
+    }
+    default:
+      return propertyLabel;
   }
 }
 

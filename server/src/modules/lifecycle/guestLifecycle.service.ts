@@ -62,7 +62,7 @@ export class GuestLifecycleService {
       payerMemberships: [],
     };
     const query = { status: 'open', limit: 1 } as const;
-    const { items } = await this.services.requestService.listOwnRequests(guest, query);
+    const { items } = await this.services.requestListService.listOwnRequests(guest, query);
     return items.length > 0;
   }
 }

@@ -18,14 +18,21 @@ export const REQUEST_LIMITS = {
 
 export const POSITION_LIFETIME_MINUTES = 15;
 
+export const NOTE_MAX_COUNT = 200;
+
+export const TARGET_MAX_DAYS = 90;
+
 export const REQUESTS_PER_USER = createHourlyLimit('requestsPerUser', 120);
 
 // Anyone can obtain another guest token, so the limit per user does not bound guests.
 export const GUEST_REPORTS_PER_IP = createHourlyLimit('guestReportsPerIp', 120);
 
-/** Status changes, assignments, comments, attachments and pass revocations share this limit. */
+/** Every change to a request, a pass or a target shares this limit, except a position. */
 export const REQUEST_ACTIONS_PER_USER = createHourlyLimit('requestActionsPerUser', 2000);
 
 export const PASS_CHECKS_PER_USER = createHourlyLimit('passChecksPerUser', 1000);
+
+// The app searches while the guard types.
+export const PASS_SEARCHES_PER_USER = createHourlyLimit('passSearchesPerUser', 3600);
 
 export const POSITION_UPDATES_PER_USER = createHourlyLimit('positionUpdatesPerUser', 3600);

@@ -32,8 +32,37 @@ async function createAttachmentScenario() {
   return { ...scenario, file };
 }
 
+/** The member's problem report, and another tenant's as its `original`. */
+async function createReportScenario() {
+  const users = await createSectionUsers('apartment');
+  const { request } = await factories.createRequest({
+    author: users.member,
+    type: 'problem',
+    assigneeId: users.executor.id,
+  });
+  const { request: original } = await factories.createRequest({ type: 'problem' });
+  return { ...users, otherExecutor: await factories.createExecutor(), original, record: request };
+}
+
+async function createCertificateScenario() {
+  const users = await createSectionUsers('school');
+  const { request } = await factories.createRequest({ author: users.member, type: 'certificate' });
+  return { ...users, record: request };
+}
+
+/** The pass of the member's guest for today. */
+async function createGateScenario() {
+  const users = await createSectionUsers('office');
+  const { request } = await factories.createExpectedGuest({ author: users.member });
+  return { ...users, record: request.pass };
+}
+
 const createNewScenario = () => createRequestScenario('new');
 const createStartedScenario = () => createRequestScenario('in_progress');
+
+async function targetWithPdf({ record }, caller) {
+  return { params: { id: record.id }, body: { url: (await createUpload(caller, 'pdf')).url } };
+}
 
 // A guest's token is valid wherever the author of a city report can call, so there a guest gets 404.
 // A request belongs to its author, not to a membership, so a revoked author can still read it.
@@ -79,6 +108,21 @@ const SHARE_POSITION = {
   ...JOB_TRANSITION,
   createScenario: createStartedScenario,
   expected: createOutsiderOutcomes(404, { member: 403, otherExecutor: 404, manager: 403 }),
+};
+const REPORT_ACTION = { ...STAFF_ACTION, createScenario: createReportScenario };
+const MANAGE_TARGETS = {
+  createScenario: () => createSectionUsers('apartment'),
+  permitted: 'manager',
+  expected: createOutsiderOutcomes(403, { member: 403, executor: 403, staff: 403 }),
+};
+const READ_GATE = {
+  createScenario: createGateScenario,
+  permitted: 'executor',
+  expected: createOutsiderOutcomes(403, {
+    otherSectionStaff: FILTERED,
+    member: 403,
+    staff: ALLOWED,
+  }),
 };
 
 export const REQUEST_RULES = {
@@ -139,13 +183,7 @@ export const REQUEST_RULES = {
       body: { assigneeId: otherExecutor.id },
     }),
   },
-  addRequestAttachment: {
-    ...STAFF_ACTION,
-    createRequest: async ({ record }, caller) => ({
-      params: { id: record.id },
-      body: { url: (await createUpload(caller, 'pdf')).url },
-    }),
-  },
+  addRequestAttachment: { ...STAFF_ACTION, createRequest: targetWithPdf },
   removeRequestAttachment: {
     ...READ_FILE,
     createScenario: createAttachmentScenario,
@@ -153,6 +191,38 @@ export const REQUEST_RULES = {
     expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
   },
   revokePass: STAFF_ACTION,
+  deliverRequestDocument: {
+    createScenario: createCertificateScenario,
+    permitted: 'staff',
+    createRequest: targetWithPdf,
+    expected: createOutsiderOutcomes(404, { member: 403, executor: 404 }),
+  },
+  setRequestUrgency: {
+    ...REPORT_ACTION,
+    createRequest: targetRecord({ body: { isUrgent: true } }),
+  },
+  markRequestDuplicate: {
+    ...REPORT_ACTION,
+    createRequest: ({ record, original }) => ({
+      params: { id: record.id },
+      body: { originalId: original.id },
+    }),
+  },
+  unmarkRequestDuplicate: REPORT_ACTION,
+  addRequestNote: {
+    ...JOB_TRANSITION,
+    createRequest: ({ record }) => ({
+      params: { id: record.id },
+      body: { text: 'The barrier sticks.', clientId: randomUUID() },
+    }),
+  },
+
+  listRequestTargets: { ...MANAGE_TARGETS, createRequest: targetSection() },
+  setRequestTarget: {
+    ...MANAGE_TARGETS,
+    createRequest: ({ section }) => ({ body: { section, type: 'problem', minutes: 60 } }),
+  },
+  getRequestStatistics: { ...MANAGE_TARGETS, createRequest: targetSection({ month: '2027-01' }) },
 
   listJobs: {
     ...JOB_TRANSITION,
@@ -171,6 +241,16 @@ export const REQUEST_RULES = {
     createScenario: createRequestScenario,
     permitted: 'member',
     expected: createOutsiderOutcomes(FILTERED, { executor: FILTERED }),
+  },
+  listExpectedPasses: { ...READ_GATE, createRequest: () => ({ query: { limit: 100 } }) },
+  searchPasses: {
+    ...READ_GATE,
+    createRequest: ({ record }) => ({ body: { search: record.code } }),
+  },
+  checkInVisitor: {
+    ...READ_GATE,
+    createRequest: targetRecord(),
+    expected: { ...READ_GATE.expected, otherSectionStaff: 404 },
   },
   verifyPass: {
     createScenario: createRequestScenario,

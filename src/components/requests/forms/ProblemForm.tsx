@@ -1,10 +1,13 @@
-import { useForm } from 'react-hook-form';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useRef } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
+import { useOwnAddress } from '../../../hooks/requests/useOwnAddress';
 import type { LocationValue } from '../../../types/map';
 import type { CommonRequestValues, RequestInput } from '../../../types/requests';
 import { getTextRules } from '../../../utils/requests/requestRules';
-import { Card, FormChipField, FormTextField } from '../../common';
+import { Banner, Card, FormChipField, FormTextField } from '../../common';
 import { FormPhotoField } from '../../files/FormPhotoField';
 import { FormLocationField } from '../../map/FormLocationField';
 import { RequestFormLayout, type RequestFormProps } from './RequestFormLayout';
@@ -17,21 +20,43 @@ type ProblemValues = CommonRequestValues & {
 
 type ProblemFormProps = RequestFormProps & { type: 'problem' | 'city_problem' };
 
+/** Fills in the selected account's address, until the user types a text or marks a point. */
+function useAddressDefault(form: UseFormReturn<ProblemValues>): void {
+  const [accountId, { point }] = useWatch({
+    control: form.control,
+    name: ['billingAccountId', 'location'],
+  });
+  const address = useOwnAddress(accountId);
+  const defaultText = point ? '' : address;
+  const previousDefaultText = useRef('');
+
+  useEffect(() => {
+    const location = form.getValues('location');
+    if (location.text === previousDefaultText.current && location.text !== defaultText) {
+      const shouldValidate = form.getFieldState('location').invalid;
+      form.setValue('location', { ...location, text: defaultText }, { shouldValidate });
+    }
+    previousDefaultText.current = defaultText;
+  }, [form, defaultText]);
+}
+
 /** A problem in a building or in the city. The two differ in their categories. */
 export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits, requests: catalog } = useServerConfig();
-  const { type } = props;
+  const { type, previousReport } = props;
   const draft = props.failedRequest?.payload;
-  const fields = draft?.type === type ? draft.fields : undefined;
+  const source = draft ?? previousReport;
+  const fields = source?.type === type ? source.fields : undefined;
   const form = useForm<ProblemValues>({
     defaultValues: {
       ...props.commonValues,
       category: fields?.category ?? '',
-      text: fields?.text ?? '',
-      location: { point: draft?.location ?? null, text: fields?.place ?? '' },
+      text: draft?.type === type ? draft.fields.text : '',
+      location: { point: source?.location ?? null, text: fields?.place ?? '' },
     },
   });
+  useAddressDefault(form);
 
   function toRequestInput({ category, text, location }: ProblemValues): RequestInput {
     // The field offers only the categories of `type`, which the compiler cannot correlate.
@@ -39,6 +64,7 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
       type,
       fields: { category, text: text.trim(), place: location.text.trim() || null },
       location: location.point,
+      followUpOfId: previousReport?.id ?? draft?.followUpOfId,
     } as RequestInput;
   }
 
@@ -54,6 +80,13 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
       }}
       toRequestInput={toRequestInput}
     >
+      {previousReport && (
+        <Banner
+          icon={RotateCcw}
+          tone="info"
+          message={t('requests.followUp.hint', { number: previousReport.number })}
+        />
+      )}
       <Card>
         <FormChipField
           control={form.control}
@@ -70,7 +103,11 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
           name="text"
           rules={getTextRules(limits).problemText}
           label={t('requestForms.problem.text')}
-          placeholder={t('requestForms.problem.textPlaceholder')}
+          placeholder={t(
+            previousReport
+              ? 'requests.followUp.placeholder'
+              : 'requestForms.problem.textPlaceholder',
+          )}
           hint={t('requestForms.problem.textHint', {
             min: limits.problemTextMinLength,
             max: limits.problemTextMaxLength,

@@ -12,6 +12,7 @@ import type {
   RequestDraft,
   RequestInput,
   RequestType,
+  ServiceRequest,
 } from '../../../types/requests';
 import type { FieldNamesByApiPath } from '../../../utils/formErrors';
 import { Banner, FormLayout, ScreenHeader } from '../../common';
@@ -25,6 +26,8 @@ export type RequestFormProps = {
   commonValues: CommonRequestValues;
   /** The rejected request that is being edited. */
   failedRequest: UnsentRequest | undefined;
+  /** The finished report that is not fixed. */
+  previousReport: ServiceRequest | undefined;
   onSubmit: (draft: RequestDraft, photos: LocalFile[]) => Promise<void>;
 };
 

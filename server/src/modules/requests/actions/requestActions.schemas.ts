@@ -28,6 +28,12 @@ export type AddCommentBody = z.infer<typeof addCommentBodySchema>;
 
 export const addAttachmentBodySchema = z.object({ url: uploadUrlSchema });
 
+export const setUrgencyBodySchema = z.object({ isUrgent: z.boolean() });
+
+export const markDuplicateBodySchema = z.object({
+  originalId: idSchema.meta({ description: 'The report of the same section that is worked on' }),
+});
+
 export const listAssigneesQuerySchema = pageQuerySchema.extend({ section: sectionSchema });
 export type ListAssigneesQuery = z.infer<typeof listAssigneesQuerySchema>;
 

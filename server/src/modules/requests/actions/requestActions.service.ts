@@ -5,14 +5,17 @@ import type { RequestEventKind } from '../../../database/schema.generated.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { FileServices } from '../../files/files.module.js';
 import { deletePositions } from '../assignees/assignees.repository.js';
+import { PASS_TYPES, type RequestType } from '../creation/requestCatalog.js';
 import {
   deleteAttachmentEvent,
   listRequestEvents,
   type RequestEventRow,
 } from '../history/requestEvents.repository.js';
 import type { RequestEventService } from '../history/requestEvents.service.js';
+import type { DuplicateService } from '../links/duplicates.service.js';
 import { revokePasses } from '../passes/passes.repository.js';
 import { issuePass } from '../passes/passIssuing.js';
+import { assertActionAllowed } from '../records/requests.access.js';
 import { updateRequests, type RequestRow } from '../records/requests.repository.js';
 import type { RequestAction } from '../records/requests.schemas.js';
 import { REQUEST_LIMITS } from '../requests.limits.js';
@@ -29,6 +32,14 @@ const TRANSITIONS = {
 
 type RequestTransition = keyof typeof TRANSITIONS;
 
+/** Returns the transition that a request's due time applies to. */
+function getFulfillingTransition(type: RequestType): RequestTransition {
+  if (PASS_TYPES.includes(type)) {
+    return 'accept';
+  }
+  return type === 'taxi' ? 'start' : 'complete';
+}
+
 function assertBelowLimit(events: RequestEventRow[], kind: RequestEventKind, limit: number): void {
   if (events.filter(event => event.kind === kind).length >= limit) {
     throw new ConflictError(
@@ -44,6 +55,7 @@ export class RequestActionService {
     private readonly dependencies: Dependencies,
     private readonly services: FileServices,
     private readonly eventService: RequestEventService,
+    private readonly duplicateService: DuplicateService,
   ) {}
 
   changeStatus(
@@ -60,13 +72,28 @@ export class RequestActionService {
         await revokePasses(transaction, [requestId]);
       } else if (transition === 'complete') {
         await deletePositions(transaction, [requestId]);
+        await this.duplicateService.completeDuplicates(transaction, requestId);
       }
       if (transition === 'reject' || transition === 'cancel') {
         await this.deleteCityReportPhotos(transaction, request);
+        await this.duplicateService.releaseDuplicates(transaction, [requestId]);
       }
       const { kind, status } = TRANSITIONS[transition];
       const event = { kind, actorId: user.id, text: reason };
-      await this.eventService.recordEvent(transaction, [requestId], event, { status });
+      const isFulfilling = transition === getFulfillingTransition(request.content.type);
+      const change = isFulfilling ? { status, fulfilledAt: clock.now() } : { status };
+      await this.eventService.recordEvent(transaction, [requestId], event, change);
+    });
+  }
+
+  setUrgency(user: AuthenticatedUser, requestId: string, isUrgent: boolean): Promise<void> {
+    return this.applyAction(user, requestId, 'set_urgency', async (transaction, request) => {
+      const updatedAt = this.dependencies.clock.now();
+      await updateRequests(transaction, [requestId], { isUrgent, updatedAt });
+      if (isUrgent && !request.isUrgent) {
+        await this.eventService.notifyAssignee(transaction, request, 'job_urgent', user.id);
+      }
+      await this.eventService.publishChange(transaction, [request]);
     });
   }
 
@@ -101,24 +128,29 @@ export class RequestActionService {
   }
 
   addAttachment(user: AuthenticatedUser, requestId: string, fileId: string): Promise<void> {
-    const { fileService } = this.services;
-    return this.applyAction(user, requestId, 'attach', async transaction => {
+    return this.applyAction(user, requestId, 'attach', transaction =>
+      this.attachFile(transaction, user, requestId, fileId),
+    );
+  }
+
+  /** Attaches the PDF and completes the request. The author is notified only of the PDF. */
+  deliverDocument(user: AuthenticatedUser, requestId: string, fileId: string): Promise<void> {
+    return this.applyAction(user, requestId, 'attach', async (transaction, request) => {
       const events = await listRequestEvents(transaction, [requestId]);
-      if (events.some(event => event.fileId === fileId)) {
+      const isReplay = request.status === 'done' && events.some(event => event.fileId === fileId);
+      if (isReplay) {
         return;
       }
-      assertBelowLimit(events, 'attached', REQUEST_LIMITS.requestAttachmentMaxCount);
-      const [file] = await fileService.attachFiles(transaction, {
-        userId: user.id,
-        fileIds: [fileId],
-        kind: 'pdf',
-      });
-      await this.eventService.recordEvent(transaction, [requestId], {
-        kind: 'attached',
-        actorId: user.id,
-        text: file?.name,
-        fileId,
-      });
+      assertActionAllowed(user, request, 'deliver');
+      await this.eventService.advanceToInProgress(transaction, [request], user.id);
+      await this.attachFile(transaction, user, requestId, fileId);
+      await this.eventService.appendEvent(
+        transaction,
+        [requestId],
+        { kind: 'completed', actorId: user.id },
+        { status: 'done', fulfilledAt: this.dependencies.clock.now() },
+      );
+      await this.eventService.publishChange(transaction, [request]);
     });
   }
 
@@ -139,6 +171,31 @@ export class RequestActionService {
         kind: 'attachment_removed',
         actorId: user.id,
       });
+    });
+  }
+
+  /** Does nothing when the request already has `fileId`. */
+  private async attachFile(
+    transaction: Transaction,
+    user: AuthenticatedUser,
+    requestId: string,
+    fileId: string,
+  ): Promise<void> {
+    const events = await listRequestEvents(transaction, [requestId]);
+    if (events.some(event => event.fileId === fileId)) {
+      return;
+    }
+    assertBelowLimit(events, 'attached', REQUEST_LIMITS.requestAttachmentMaxCount);
+    const [file] = await this.services.fileService.attachFiles(transaction, {
+      userId: user.id,
+      fileIds: [fileId],
+      kind: 'pdf',
+    });
+    await this.eventService.recordEvent(transaction, [requestId], {
+      kind: 'attached',
+      actorId: user.id,
+      text: file?.name,
+      fileId,
     });
   }
 

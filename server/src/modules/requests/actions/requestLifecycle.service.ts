@@ -8,6 +8,7 @@ import { ASSIGNABLE_ROLES, deletePositions } from '../assignees/assignees.reposi
 import { isPending } from '../creation/requestRules.js';
 import { listRequestEvents, updateEventActor } from '../history/requestEvents.repository.js';
 import type { RequestEventService } from '../history/requestEvents.service.js';
+import type { DuplicateService } from '../links/duplicates.service.js';
 import { revokePasses } from '../passes/passes.repository.js';
 import {
   deleteRequests,
@@ -25,6 +26,7 @@ export class RequestLifecycleService {
     private readonly dependencies: Dependencies,
     private readonly services: FileServices & MembershipServices & NotificationServices,
     private readonly eventService: RequestEventService,
+    private readonly duplicateService: DuplicateService,
   ) {}
 
   /** Call it after `membership` is marked as revoked. */
@@ -48,6 +50,7 @@ export class RequestLifecycleService {
     const requests = await listRequestsById(transaction, requestIds);
     const events = await listRequestEvents(transaction, requestIds);
 
+    await this.duplicateService.releaseDuplicates(transaction, requestIds);
     await deleteRequests(transaction, requestIds);
     await this.services.notificationService.deleteRecordNotifications(transaction, {
       refIds: requestIds,
@@ -92,6 +95,7 @@ export class RequestLifecycleService {
       { kind: 'rejected', actorId: null },
       { status: 'rejected' },
     );
+    await this.duplicateService.releaseDuplicates(transaction, pendingIds);
     await this.eventService.recordEvent(
       transaction,
       revokedIds.filter(id => !pendingIds.includes(id)),

@@ -1,7 +1,8 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
 import type { Transaction } from '../../../database/connection.js';
+import { lockWithDuplicates } from '../links/requestLinks.repository.js';
 import { assertActionAllowed, assertRequestVisible } from '../records/requests.access.js';
-import { findRequest, lockRequests, type RequestRow } from '../records/requests.repository.js';
+import { findRequest, type RequestRow } from '../records/requests.repository.js';
 import type { RequestAction } from '../records/requests.schemas.js';
 
 /** The request is read after its lock is granted, so the loser of a race sees the winner's change. */
@@ -10,7 +11,7 @@ export async function lockVisibleRequest(
   user: AuthenticatedUser,
   requestId: string,
 ): Promise<RequestRow> {
-  await lockRequests(transaction, { id: requestId });
+  await lockWithDuplicates(transaction, [requestId]);
   const request = await findRequest(transaction, requestId);
   assertRequestVisible(user, requestId, request);
   return request;

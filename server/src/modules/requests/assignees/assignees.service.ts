@@ -64,9 +64,7 @@ export class AssigneeService {
         { kind: assigneeId ? 'assigned' : 'unassigned', actorId: user.id },
         { assigneeId },
       );
-      if (request.assigneeId && request.assigneeId !== user.id) {
-        await this.eventService.notifyFormerAssignee(transaction, request, request.assigneeId);
-      }
+      await this.eventService.notifyAssignee(transaction, request, 'job_unassigned', user.id);
     });
   }
 

@@ -15,6 +15,10 @@ export const requestTypeSchema = z
   .meta({ id: 'RequestType' });
 export type RequestType = z.infer<typeof requestTypeSchema>;
 
+export const PASS_TYPES: RequestType[] = ['car_pass', 'guest_pass'];
+export const REPORT_TYPES: RequestType[] = ['problem', 'city_problem'];
+export const DOCUMENT_TYPES: RequestType[] = ['certificate', 'application', 'benefit'];
+
 export const problemCategorySchema = z.enum([
   'plumbing',
   'electrical',

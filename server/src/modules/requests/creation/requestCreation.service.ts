@@ -14,9 +14,12 @@ import type { FileServices } from '../../files/files.module.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
 import type { UserServices } from '../../users/users.module.js';
 import type { RequestEventService } from '../history/requestEvents.service.js';
+import { assertFollowUpAllowed } from '../links/followUps.js';
 import { findRequestId, insertRequest } from '../records/requests.repository.js';
 import type { CreateRequestBody } from '../records/requests.schemas.js';
 import { GUEST_REPORTS_PER_IP, REQUESTS_PER_USER } from '../requests.limits.js';
+import { getDueTime } from '../targets/dueTimes.js';
+import { getTargetMinutes } from '../targets/targets.repository.js';
 import { assertRequestRules } from './requestRules.js';
 
 type RequestCreation = Creation<{ id: string }>;
@@ -95,22 +98,26 @@ export class RequestCreationService {
       // A concurrent replay waits for this lock, and then finds the original.
       await this.services.userService.lockUser(transaction, user.id);
       const replay = await findOriginal(transaction, user.id, body.clientId);
-      return replay ?? this.submitRequest(transaction, user.id, body);
+      return replay ?? this.submitRequest(transaction, user, body);
     });
   }
 
   private async submitRequest(
     transaction: Transaction,
-    userId: string,
+    user: AuthenticatedUser,
     body: CreateRequestBody,
   ): Promise<RequestCreation> {
     const { fileService, membershipService } = this.services;
-    const { clientId, section, type, fields, location } = body;
+    const { clientId, section, type, fields, location, followUpOfId } = body;
+    const userId = user.id;
+    const timeZone = this.dependencies.config.TIME_ZONE;
     const now = this.dependencies.clock.now();
 
     const memberships = await membershipService.lockActiveMemberships(transaction, userId);
     const membershipId = selectMembershipId(memberships, body);
-    assertRequestRules(body, now, this.dependencies.config.TIME_ZONE);
+    assertRequestRules(body, now, timeZone);
+    await assertFollowUpAllowed(transaction, user, body);
+    const targetMinutes = await getTargetMinutes(transaction, section);
     const photoIds = [...new Set(body.photos)];
     await fileService.attachFiles(transaction, { userId, fileIds: photoIds, kind: 'photo' });
 
@@ -124,6 +131,8 @@ export class RequestCreationService {
         fields,
         photoIds,
         location,
+        followUpOfId,
+        ...getDueTime(body, targetMinutes, now, timeZone),
         createdAt: now,
         updatedAt: now,
       }),

@@ -83,15 +83,18 @@ function assertTaxiOrder(fields: TaxiFields, now: Date): void {
   assertTimeWithinDays('fields.pickupTime', pickupTime, now, REQUEST_LIMITS.requestMaxDaysAhead);
 }
 
+export function assertTypeOffered({
+  section,
+  type,
+}: Pick<CreateRequestBody, 'section' | 'type'>): void {
+  if (!REQUEST_CATALOG.typesBySection[section].includes(type)) {
+    throwFieldError('type', 'type_not_offered', `Section "${section}" has no type "${type}"`);
+  }
+}
+
 /** Checks the rules that involve several fields or the current time. The schemas check the rest. */
 export function assertRequestRules(body: CreateRequestBody, now: Date, timeZone: string): void {
-  if (!REQUEST_CATALOG.typesBySection[body.section].includes(body.type)) {
-    throwFieldError(
-      'type',
-      'type_not_offered',
-      `Section "${body.section}" has no type "${body.type}"`,
-    );
-  }
+  assertTypeOffered(body);
 
   const today = getLocalDate(now, timeZone);
   switch (body.type) {
@@ -111,7 +114,7 @@ export function assertRequestRules(body: CreateRequestBody, now: Date, timeZone:
   }
 }
 
-/** True for an open request, unless its pass has ended: that one stays accepted, with nothing to do. */
+/** True for an open request, unless its pass has ended: the next run of a job completes that one. */
 export function isPending({ status, pass }: RequestRow, now: Date): boolean {
   return OPEN_STATUSES.includes(status) && (!pass || now < new Date(pass.validTo));
 }

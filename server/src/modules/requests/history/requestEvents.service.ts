@@ -8,6 +8,7 @@ import { isPending } from '../creation/requestRules.js';
 import {
   listRequestsById,
   updateRequests,
+  type RequestChange,
   type RequestRow,
 } from '../records/requests.repository.js';
 import { insertRequestEvents, type NewRequestEvent } from './requestEvents.repository.js';
@@ -20,15 +21,17 @@ import {
 
 type SectionTeam = { staffIds: string[]; executorIds: string[] };
 
-type RequestChange = Partial<Pick<RequestRow, 'status' | 'assigneeId'>>;
-
 /** These take or free the slot of a cleaning. */
 const SLOT_EVENT_KINDS: NewRequestEvent['kind'][] = ['submitted', 'rejected', 'cancelled'];
+
+/** These make a request wait for staff again, which is no news for its author. */
+const REQUEUE_EVENT_KINDS: NewRequestEvent['kind'][] = ['unassigned', 'unmarked_duplicate'];
 
 function isRelevantToStaff(event: NewRequestEvent, staffIds: string[]): boolean {
   const { kind, actorId } = event;
   const isStaffAction = actorId !== null && staffIds.includes(actorId);
-  const isWorkForOthers = !isStaffAction && (kind === 'commented' || kind === 'unassigned');
+  const isWorkForOthers =
+    !isStaffAction && (kind === 'commented' || REQUEUE_EVENT_KINDS.includes(kind));
   return (
     kind === 'submitted' || kind === 'cancelled' || isWorkForOthers || isClosedByRevocation(event)
   );
@@ -39,10 +42,11 @@ function listRecipientIds(
   event: NewRequestEvent,
   { staffIds, executorIds }: SectionTeam,
 ): string[] {
+  // The assignee of a closed request may have left the section.
+  const assigneeIds = [...staffIds, ...executorIds].filter(userId => userId === request.assigneeId);
   const recipientIds = new Set([
-    ...(event.kind === 'unassigned' ? [] : [request.userId]),
-    // The assignee of a closed request may have left the section.
-    ...[...staffIds, ...executorIds].filter(userId => userId === request.assigneeId),
+    ...(REQUEUE_EVENT_KINDS.includes(event.kind) ? [] : [request.userId]),
+    ...(event.kind === 'checked_in' ? [] : assigneeIds),
     ...(isRelevantToStaff(event, staffIds) ? staffIds : []),
   ]);
   return [...recipientIds].filter(userId => userId !== event.actorId);
@@ -65,9 +69,7 @@ export class RequestEventService {
     if (requestIds.length === 0) {
       return;
     }
-    const now = this.dependencies.clock.now();
-    await updateRequests(transaction, requestIds, { ...change, updatedAt: now });
-    await insertRequestEvents(transaction, requestIds, event, now);
+    await this.appendEvent(transaction, requestIds, event, change);
 
     const requests = await listRequestsById(transaction, requestIds);
     for (const [section, sectionRequests] of groupBy(requests, request => request.section)) {
@@ -85,14 +87,46 @@ export class RequestEventService {
     }
   }
 
-  notifyFormerAssignee(
+  /** As `recordEvent`, without notifications or a push message. */
+  async appendEvent(
+    transaction: Transaction,
+    requestIds: string[],
+    event: NewRequestEvent,
+    change: RequestChange,
+  ): Promise<void> {
+    const now = this.dependencies.clock.now();
+    await updateRequests(transaction, requestIds, { ...change, updatedAt: now });
+    await insertRequestEvents(transaction, requestIds, event, now);
+  }
+
+  /** Appends the steps that the open `requests` lack before they can be completed. */
+  async advanceToInProgress(
+    transaction: Transaction,
+    requests: RequestRow[],
+    actorId: string | null,
+  ): Promise<void> {
+    const newIds = requests.filter(({ status }) => status === 'new').map(({ id }) => id);
+    const unstartedIds = requests
+      .filter(({ status }) => status !== 'in_progress')
+      .map(({ id }) => id);
+    const acceptance = { kind: 'accepted', actorId } as const;
+    const start = { kind: 'started', actorId } as const;
+    await this.appendEvent(transaction, newIds, acceptance, { status: 'accepted' });
+    await this.appendEvent(transaction, unstartedIds, start, { status: 'in_progress' });
+  }
+
+  /** Notifies the assignee in `request`, unless that is `actorId`. */
+  async notifyAssignee(
     transaction: Transaction,
     request: RequestRow,
-    userId: string,
+    kind: 'job_unassigned' | 'job_urgent',
+    actorId: string,
   ): Promise<void> {
-    return this.services.notificationService.createNotifications(transaction, [
-      composeNotification(userId, request, 'job_unassigned'),
-    ]);
+    if (request.assigneeId && request.assigneeId !== actorId) {
+      await this.services.notificationService.createNotifications(transaction, [
+        composeNotification(request.assigneeId, request, kind),
+      ]);
+    }
   }
 
   /** Notifies staff and assignees about those of the erased `requests` that were pending. */
@@ -123,6 +157,15 @@ export class RequestEventService {
         userIds.push(...(await this.listExecutorIds(transaction, section)));
       }
     }
+    await pushService.publishChange(transaction, { userIds, topic: 'requests' });
+  }
+
+  /** Makes the open apps of the section's staff and executors refetch. */
+  async publishTeamChange(transaction: Transaction, section: Section): Promise<void> {
+    const { pushService } = this.services;
+    const audience = `staff:${section}` as const;
+    const userIds = await this.listExecutorIds(transaction, section);
+    await pushService.broadcastChange(transaction, { audience, topic: 'requests' });
     await pushService.publishChange(transaction, { userIds, topic: 'requests' });
   }
 

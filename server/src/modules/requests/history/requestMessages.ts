@@ -19,6 +19,7 @@ const TYPE_NAMES: Record<RequestType, string> = {
 const EMAIL_HEADLINES: Record<string, string> = {
   request_pass_issued: 'Your pass is ready',
   request_pass_revoked: 'Your pass was revoked',
+  request_checked_in: 'Your visitor has arrived',
   request_attached: 'Your document is ready',
   request_attachment_removed: 'A document was taken back',
   request_completed: 'Your request is done',
@@ -56,7 +57,9 @@ export function composeNotification(
   request: RequestRow,
   kind: string,
 ): NotificationDraft {
-  const subject = `${TYPE_NAMES[request.content.type]} · request ${request.number}`;
+  const { content, pass } = request;
+  const visitor = kind === 'request_checked_in' ? (pass?.guestName ?? pass?.plate) : null;
+  const subject = `${visitor ?? TYPE_NAMES[content.type]} · request ${request.number}`;
   const headline = userId === request.userId ? EMAIL_HEADLINES[kind] : undefined;
   return {
     userId,

@@ -1,11 +1,22 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
-import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
-import type { Passes } from '../../../database/schema.generated.js';
+import type {
+  Passes,
+  RequestEventKind,
+  RequestStatus,
+} from '../../../database/schema.generated.js';
 import type { PassCursor } from './passes.schemas.js';
 
 export type PassRow = Selectable<Passes>;
+
+/** A status change that a pass's request makes when the time in `timeColumn` is reached. */
+export type PassStep = {
+  timeColumn: 'validFrom' | 'validTo';
+  fromStatus: RequestStatus;
+  toStatus: RequestStatus;
+  eventKind: RequestEventKind;
+};
 
 /** Returns false, and inserts nothing, when another pass has the same code. */
 export async function insertPass(
@@ -55,22 +66,39 @@ export function listUsablePassPage(
   return query.orderBy('validTo').orderBy('id').limit(limit).execute();
 }
 
-/**
- * A plate can have many passes. This prefers a usable one, earliest first, and otherwise returns
- * the revoked or expired one that ends last.
- */
-export function findRelevantPass(
-  db: Database,
-  { codeOrPlate, sections, now }: { codeOrPlate: string; sections: Section[]; now: Date },
-): Promise<PassRow | undefined> {
-  return db
-    .selectFrom('passes')
-    .innerJoin('requests', 'requests.id', 'passes.requestId')
-    .selectAll('passes')
-    .where(eb => eb.or({ code: codeOrPlate, plate: codeOrPlate }))
-    .where('requests.section', '=', matchAny(sections))
-    .orderBy(sql`case when not is_revoked and valid_to > ${now} then valid_from end`)
-    .orderBy('validTo', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+/** Returns the ids of the requests for which `step` is due. Those that are locked wait for a later call. */
+export async function lockDueRequests(
+  transaction: Transaction,
+  step: PassStep,
+  { now, limit }: { now: Date; limit: number },
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('requests')
+    .innerJoin('passes', 'passes.requestId', 'requests.id')
+    .select('requests.id')
+    // This selects the partial index of open requests.
+    .where('priorityRank', 'is not', null)
+    .where('status', '=', step.fromStatus)
+    .where(step.timeColumn, '<=', now)
+    .limit(limit)
+    .forNoKeyUpdate('requests')
+    .skipLocked()
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Dates each event by its pass, but never before the request's previous step. */
+export async function insertStepEvents(
+  transaction: Transaction,
+  requestIds: string[],
+  step: PassStep,
+): Promise<void> {
+  await sql`
+    insert into request_events (request_id, kind, created_at)
+    select request_id, ${step.eventKind}, greatest(${sql.ref(step.timeColumn)}, (
+      select max(created_at) from request_events
+      where request_id = passes.request_id and request_events.kind in ('accepted', 'started')
+    ))
+    from passes where request_id = any(${requestIds})
+  `.execute(transaction);
 }

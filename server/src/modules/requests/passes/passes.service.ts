@@ -1,31 +1,35 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
-import { ForbiddenError } from '../../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { getWorkSections } from '../records/requests.access.js';
+import { deletePositions } from '../assignees/assignees.repository.js';
+import type { RequestEventService } from '../history/requestEvents.service.js';
 import { toPass } from '../records/requests.mapper.js';
-import { findRequest } from '../records/requests.repository.js';
-import { findRelevantPass, listUsablePassPage } from './passes.repository.js';
+import { listRequestsById, updateRequests } from '../records/requests.repository.js';
 import {
-  passCursorSchema,
-  type ListPassesQuery,
-  type Pass,
-  type PassVerification,
-  type VerifyPassBody,
-} from './passes.schemas.js';
+  insertStepEvents,
+  listUsablePassPage,
+  lockDueRequests,
+  type PassStep,
+} from './passes.repository.js';
+import { passCursorSchema, type ListPassesQuery, type Pass } from './passes.schemas.js';
 
-function getPassStatus(pass: Pass, now: Date): PassVerification['status'] {
-  if (pass.isRevoked) {
-    return 'revoked';
-  }
-  if (now < new Date(pass.validFrom)) {
-    return 'not_yet_valid';
-  }
-  return now < new Date(pass.validTo) ? 'valid' : 'expired';
-}
+const BATCH_SIZE = 500;
+
+const PASS_STEPS: PassStep[] = [
+  {
+    timeColumn: 'validFrom',
+    fromStatus: 'accepted',
+    toStatus: 'in_progress',
+    eventKind: 'started',
+  },
+  { timeColumn: 'validTo', fromStatus: 'in_progress', toStatus: 'done', eventKind: 'completed' },
+];
 
 export class PassService {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly eventService: RequestEventService,
+  ) {}
 
   async listUsablePasses(user: AuthenticatedUser, query: ListPassesQuery): Promise<Page<Pass>> {
     const { db, clock } = this.dependencies;
@@ -38,24 +42,30 @@ export class PassService {
     return createPage(rows.map(toPass), query.limit, ({ validTo, id }) => ({ validTo, id }));
   }
 
-  /** A pass of a section in which `user` does not work is unknown. */
-  async verifyPass(user: AuthenticatedUser, body: VerifyPassBody): Promise<PassVerification> {
-    const { db, clock } = this.dependencies;
-    const sections = getWorkSections(user).filter(own => !body.section || own === body.section);
-    if (sections.length === 0) {
-      throw new ForbiddenError(`User ${user.id} is neither an executor nor staff of the section`);
+  /** Starts and completes the requests whose passes have begun or ended. Nobody is notified. */
+  async advancePassRequests(): Promise<void> {
+    for (const step of PASS_STEPS) {
+      let requestCount: number;
+      do {
+        requestCount = await this.advanceBatch(step);
+      } while (requestCount === BATCH_SIZE);
     }
+  }
 
-    const now = clock.now();
-    const match = await findRelevantPass(db, { codeOrPlate: body.codeOrPlate, sections, now });
-    const request = match && (await findRequest(db, match.requestId));
-    if (!request?.pass) {
-      return { status: 'unknown', pass: null };
-    }
-    const { pass, section, authorName, billingAccountName } = request;
-    return {
-      status: getPassStatus(pass, now),
-      pass: { ...toPass(pass), section, authorName, billingAccountName },
-    };
+  private advanceBatch(step: PassStep): Promise<number> {
+    const { db, clock } = this.dependencies;
+    return db.transaction().execute(async transaction => {
+      const now = clock.now();
+      const requestIds = await lockDueRequests(transaction, step, { now, limit: BATCH_SIZE });
+      if (requestIds.length === 0) {
+        return 0;
+      }
+      await insertStepEvents(transaction, requestIds, step);
+      await updateRequests(transaction, requestIds, { status: step.toStatus, updatedAt: now });
+      await deletePositions(transaction, requestIds);
+      const requests = await listRequestsById(transaction, requestIds);
+      await this.eventService.publishChange(transaction, requests);
+      return requestIds.length;
+    });
   }
 }

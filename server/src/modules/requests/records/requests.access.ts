@@ -1,6 +1,7 @@
 import { hasRole, isStaff, type AuthenticatedUser } from '../../../common/access.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../common/errors.js';
 import { sectionSchema, type Section } from '../../../common/schemas.js';
+import { DOCUMENT_TYPES, REPORT_TYPES } from '../creation/requestCatalog.js';
 import type { RequestRow } from './requests.repository.js';
 import {
   OPEN_STATUSES,
@@ -10,7 +11,9 @@ import {
   type RequestStatus,
 } from './requests.schemas.js';
 
-type RequestRole = 'author' | 'assignee' | 'staff';
+type RequestRole = 'author' | 'assignee' | 'staff' | 'noteReader';
+
+type RequestParties = Pick<RequestRow, 'userId' | 'assigneeId' | 'section'>;
 
 const ACTION_RULES: Record<RequestAction, { roles: RequestRole[]; statuses: RequestStatus[] }> = {
   accept: { roles: ['staff'], statuses: ['new'] },
@@ -23,6 +26,11 @@ const ACTION_RULES: Record<RequestAction, { roles: RequestRole[]; statuses: Requ
   attach: { roles: ['staff'], statuses: [...OPEN_STATUSES, 'done'] },
   revoke_pass: { roles: ['staff'], statuses: ['accepted', 'in_progress', 'done'] },
   share_position: { roles: ['assignee'], statuses: ['in_progress'] },
+  deliver: { roles: ['staff'], statuses: OPEN_STATUSES },
+  set_urgency: { roles: ['staff'], statuses: OPEN_STATUSES },
+  add_note: { roles: ['noteReader'], statuses: requestStatusSchema.options },
+  mark_duplicate: { roles: ['staff'], statuses: OPEN_STATUSES },
+  follow_up: { roles: ['author'], statuses: ['done'] },
 };
 
 /** Returns the sections in which `user` is an executor, staff or a manager. */
@@ -32,12 +40,21 @@ export function getWorkSections(user: AuthenticatedUser): Section[] {
   );
 }
 
-function getRoles(user: AuthenticatedUser, request: RequestRow): Record<RequestRole, boolean> {
-  return {
-    author: request.userId === user.id,
-    assignee: request.assigneeId === user.id && getWorkSections(user).includes(request.section),
-    staff: isStaff(user, request.section),
-  };
+function getRoles(user: AuthenticatedUser, request: RequestParties): Record<RequestRole, boolean> {
+  const author = request.userId === user.id;
+  const assignee =
+    request.assigneeId === user.id && getWorkSections(user).includes(request.section);
+  const staff = isStaff(user, request.section);
+  return { author, assignee, staff, noteReader: (staff || assignee) && !author };
+}
+
+export function canReadRequest(user: AuthenticatedUser, request: RequestParties): boolean {
+  return Object.values(getRoles(user, request)).includes(true);
+}
+
+/** False for the author, also one who is staff or the assignee. */
+export function canReadNotes(user: AuthenticatedUser, request: RequestParties): boolean {
+  return getRoles(user, request).noteReader;
 }
 
 function isPermitted(user: AuthenticatedUser, request: RequestRow, action: RequestAction): boolean {
@@ -45,11 +62,34 @@ function isPermitted(user: AuthenticatedUser, request: RequestRow, action: Reque
   return ACTION_RULES[action].roles.some(role => roles[role]);
 }
 
-function isApplicable({ status, pass }: RequestRow, action: RequestAction): boolean {
-  if (action === 'revoke_pass' && (!pass || pass.isRevoked)) {
-    return false;
+/** The conditions of `action` other than the status. */
+function meetsPrecondition(
+  { content, pass, isDuplicate }: RequestRow,
+  action: RequestAction,
+): boolean {
+  switch (action) {
+    case 'assign':
+    case 'start':
+    case 'complete':
+      return !isDuplicate;
+    case 'set_urgency':
+      return !isDuplicate && !pass;
+    case 'revoke_pass':
+      return pass !== null && !pass.isRevoked;
+    case 'deliver':
+      return DOCUMENT_TYPES.includes(content.type);
+    case 'mark_duplicate':
+    case 'follow_up':
+      return REPORT_TYPES.includes(content.type);
+    default:
+      return true;
   }
-  return ACTION_RULES[action].statuses.includes(status);
+}
+
+function isApplicable(request: RequestRow, action: RequestAction): boolean {
+  return (
+    ACTION_RULES[action].statuses.includes(request.status) && meetsPrecondition(request, action)
+  );
 }
 
 export function listAllowedActions(user: AuthenticatedUser, request: RequestRow): RequestAction[] {
@@ -63,7 +103,7 @@ export function assertRequestVisible(
   requestId: string,
   request: RequestRow | undefined,
 ): asserts request is RequestRow {
-  if (!request || !Object.values(getRoles(user, request)).includes(true)) {
+  if (!request || !canReadRequest(user, request)) {
     throw new NotFoundError('Request', requestId);
   }
 }

@@ -1,8 +1,15 @@
-import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { DB, Requests } from '../../../database/schema.generated.js';
+import type { RequestType } from '../creation/requestCatalog.js';
 import type { Coordinates, RequestContent } from '../creation/requestFields.schemas.js';
 import type { Pass } from '../passes/passes.schemas.js';
 import {
@@ -13,18 +20,29 @@ import {
 
 export type RequestRow = Omit<
   ServiceRequest,
-  'type' | 'fields' | 'photos' | 'createdAt' | 'updatedAt'
-> & { content: RequestContent; photoIds: string[]; createdAt: Date; updatedAt: Date };
+  'type' | 'fields' | 'photos' | 'dueAt' | 'fulfilledAt' | 'createdAt' | 'updatedAt'
+> &
+  Pick<
+    Selectable<Requests>,
+    'photoIds' | 'priorityRank' | 'dueAt' | 'fulfilledAt' | 'createdAt' | 'updatedAt'
+  > & { content: RequestContent };
+
+export type RequestChange = Pick<
+  Updateable<Requests>,
+  'status' | 'assigneeId' | 'photoIds' | 'fulfilledAt' | 'isUrgent' | 'duplicateOfId' | 'updatedAt'
+>;
 
 type RequestKey =
   | { id: string }
   | { userId: string; membershipId?: string }
-  | { assigneeId: string; section?: Section };
+  | { assigneeId: string; section?: Section }
+  | { section: Section; type: RequestType };
 
 const passObject = sql<Pass | null>`(
   select json_build_object(
     'id', id, 'requestId', request_id, 'kind', kind, 'plate', plate, 'guestName', guest_name,
-    'validFrom', valid_from, 'validTo', valid_to, 'code', code, 'isRevoked', is_revoked
+    'validFrom', valid_from, 'validTo', valid_to, 'code', code, 'isRevoked', is_revoked,
+    'checkedInAt', checked_in_at
   )
   from passes where request_id = requests.id
 )`;
@@ -42,11 +60,17 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
       'requests.photoIds',
       'requests.status',
       'requests.assigneeId',
+      'requests.dueAt',
+      'requests.fulfilledAt',
+      'requests.isUrgent',
+      'requests.priorityRank',
       'requests.createdAt',
       'requests.updatedAt',
       'memberships.billingAccountId',
       sql<Coordinates | null>`location`.as('location'),
       sql<RequestContent>`json_build_object('type', type, 'fields', fields)`.as('content'),
+      sql<boolean>`duplicate_of_id is not null`.as('isDuplicate'),
+      sql<boolean>`follow_up_of_id is not null`.as('isFollowUp'),
       passObject.as('pass'),
     ])
     .select(eb => [
@@ -127,11 +151,11 @@ export async function lockRequests(
 export async function updateRequests(
   transaction: Transaction,
   requestIds: string[],
-  state: Pick<Updateable<Requests>, 'status' | 'assigneeId' | 'photoIds' | 'updatedAt'>,
+  change: RequestChange,
 ): Promise<void> {
   await transaction
     .updateTable('requests')
-    .set(state)
+    .set(change)
     .where('id', '=', matchAny(requestIds))
     .execute();
 }

@@ -15,6 +15,7 @@ import { assigneeSchema, listAssigneesQuerySchema } from '../actions/requestActi
 import type { AssigneeService } from '../assignees/assignees.service.js';
 import type { RequestCreationService } from '../creation/requestCreation.service.js';
 import type { RequestFileService } from './requestFiles.service.js';
+import type { RequestListService } from './requestLists.service.js';
 import {
   cleaningDaySchema,
   cleaningSlotsQuerySchema,
@@ -27,17 +28,20 @@ import {
   requestDetailSchema,
   requestFileParamsSchema,
   requestSchema,
+  workQuerySchema,
 } from './requests.schemas.js';
 import type { RequestService } from './requests.service.js';
 
 const requestPageSchema = createPageSchema(requestSchema);
-const WORK_ORDER = 'oldest first if status selects only open ones, otherwise newest first';
+const WORK_ORDER =
+  'oldest first or by order if only open ones are selected, otherwise newest first';
 
 export function createRequestsRouter(
   { requireUser, requireUserOrGuest }: Middleware,
   assigneeService: AssigneeService,
   requestCreationService: RequestCreationService,
   requestFileService: RequestFileService,
+  requestListService: RequestListService,
   requestService: RequestService,
 ): Router {
   const router = Router();
@@ -83,7 +87,7 @@ export function createRequestsRouter(
     requireUserOrGuest,
     async (req, res) => {
       const query = listRequestsQuerySchema.parse(req.query);
-      res.json(await requestService.listOwnRequests(res.locals.user, query));
+      res.json(await requestListService.listOwnRequests(res.locals.user, query));
     },
   );
 
@@ -91,15 +95,15 @@ export function createRequestsRouter(
     '/requests/jobs',
     describeOperation({
       operationId: 'listJobs',
-      request: { query: listRequestsQuerySchema },
+      request: { query: workQuerySchema },
       responses: {
         200: describeJsonResponse(`The caller's jobs: ${WORK_ORDER}`, requestPageSchema),
       },
     }),
     requireUser,
     async (req, res) => {
-      const query = listRequestsQuerySchema.parse(req.query);
-      res.json(await requestService.listJobs(res.locals.user, query));
+      const query = workQuerySchema.parse(req.query);
+      res.json(await requestListService.listJobs(res.locals.user, query));
     },
   );
 
@@ -114,7 +118,8 @@ export function createRequestsRouter(
     }),
     requireUser,
     async (req, res) => {
-      res.json(await requestService.listQueue(res.locals.user, queueQuerySchema.parse(req.query)));
+      const query = queueQuerySchema.parse(req.query);
+      res.json(await requestListService.listQueue(res.locals.user, query));
     },
   );
 
@@ -128,7 +133,7 @@ export function createRequestsRouter(
     requireUser,
     async (req, res) => {
       const scope = queueScopeSchema.parse(req.query);
-      res.json(await requestService.getQueueTotals(res.locals.user, scope));
+      res.json(await requestListService.getQueueTotals(res.locals.user, scope));
     },
   );
 

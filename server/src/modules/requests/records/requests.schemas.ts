@@ -4,6 +4,7 @@ import {
   clientIdSchema,
   dateSchema,
   idSchema,
+  searchSchema,
   sectionSchema,
   timestampSchema,
 } from '../../../common/schemas.js';
@@ -34,6 +35,11 @@ export const requestActionSchema = z
     'attach',
     'revoke_pass',
     'share_position',
+    'deliver',
+    'set_urgency',
+    'add_note',
+    'mark_duplicate',
+    'follow_up',
   ])
   .meta({ id: 'RequestAction' });
 export type RequestAction = z.infer<typeof requestActionSchema>;
@@ -54,6 +60,16 @@ const requestBaseSchema = z.object({
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
   pass: passSchema.nullable(),
+  dueAt: timestampSchema.meta({
+    description: "The request's own date, or else createdAt plus the target of its type",
+  }),
+  fulfilledAt: timestampSchema.nullable().meta({
+    description:
+      "The time of the step that dueAt applies to: a pass's issue, a taxi's start, or else the completion. Null for a duplicate",
+  }),
+  isUrgent: z.boolean(),
+  isDuplicate: z.boolean().meta({ description: 'It is done when its original is done' }),
+  isFollowUp: z.boolean().meta({ description: 'It reports that a finished job is not fixed' }),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -77,6 +93,9 @@ const requestEventSchema = z
       'attached',
       'attachment_removed',
       'pass_revoked',
+      'marked_duplicate',
+      'unmarked_duplicate',
+      'checked_in',
     ]),
     actorName: z.string().nullable(),
     isOwn: z.boolean().meta({ description: 'The caller is the actor' }),
@@ -90,12 +109,36 @@ const requestEventSchema = z
   .meta({ id: 'RequestEvent' });
 export type RequestEvent = z.infer<typeof requestEventSchema>;
 
+const requestNoteSchema = z
+  .object({
+    ...requestEventSchema.pick({ id: true, actorName: true, isOwn: true, createdAt: true }).shape,
+    text: z.string(),
+  })
+  .meta({ id: 'RequestNote' });
+export type RequestNote = z.infer<typeof requestNoteSchema>;
+
+const requestLinkSchema = z
+  .object({
+    ...requestBaseSchema.pick({ id: true, number: true, status: true }).shape,
+    relation: z
+      .enum(['original', 'duplicate', 'previous', 'follow_up'])
+      .meta({ description: 'What the linked request is to this one' }),
+  })
+  .meta({ id: 'RequestLink' });
+export type RequestLink = z.infer<typeof requestLinkSchema>;
+
 export const requestDetailSchema = z
   .object({
     ...requestBaseSchema.shape,
     isOwn: z.boolean().meta({ description: 'The caller is the author' }),
     actions: z.array(requestActionSchema).meta({ description: 'What the caller can do now' }),
     events: z.array(requestEventSchema).meta({ description: 'Oldest first' }),
+    notes: z.array(requestNoteSchema).meta({
+      description: 'For staff and the assignee, oldest first. Empty for the author in any role',
+    }),
+    links: z
+      .array(requestLinkSchema)
+      .meta({ description: 'Only the linked requests that the caller can read' }),
     assigneePosition: z
       .object({ ...coordinatesSchema.shape, recordedAt: timestampSchema })
       .nullable()
@@ -122,6 +165,10 @@ export const createRequestBodySchema = z
       .meta({ description: 'Required when the caller has several accounts in the section' }),
     photos: z.array(uploadUrlSchema).max(FILE_LIMITS.photoMaxCount).optional(),
     location: coordinatesSchema.nullish(),
+    followUpOfId: idSchema.nullish().meta({
+      description:
+        "The caller's done report, of the same section and type, that is not fixed. Returns 409 follow_up_exists if it has one that is not cancelled",
+    }),
   })
   .and(requestContentSchema);
 export type CreateRequestBody = z.infer<typeof createRequestBodySchema>;
@@ -140,19 +187,53 @@ export const listRequestsQuerySchema = z.object({
 });
 export type ListRequestsQuery = z.infer<typeof listRequestsQuerySchema>;
 
-export const queueQuerySchema = listRequestsQuerySchema.extend({ section: sectionSchema });
+export const workQuerySchema = listRequestsQuerySchema.extend({
+  search: searchSchema.optional().meta({
+    description:
+      "A request's number, a plate, a report's place, or the name of the author, account or guest",
+  }),
+  due: z
+    .literal('late')
+    .optional()
+    .meta({ description: 'Open and unfulfilled after dueAt. A duplicate is never late' }),
+  order: z.literal('priority').optional().meta({
+    description:
+      'For open requests: urgent ones first, issued passes and duplicates last, and each group by dueAt',
+  }),
+});
+export type WorkQuery = z.infer<typeof workQuerySchema>;
+
+export const queueQuerySchema = workQuerySchema.extend({
+  section: sectionSchema,
+  assignee: z
+    .enum(['me', 'none'])
+    .optional()
+    .meta({ description: 'none omits issued passes and duplicates, which need no assignee' }),
+});
 export type QueueQuery = z.infer<typeof queueQuerySchema>;
 
 export const queueScopeSchema = queueQuerySchema.pick({ section: true, type: true });
 export type QueueScope = z.infer<typeof queueScopeSchema>;
 
 export const queueTotalsSchema = z
-  .object({ newCount: z.int(), acceptedCount: z.int(), inProgressCount: z.int() })
+  .object({
+    newCount: z.int(),
+    acceptedCount: z.int(),
+    inProgressCount: z.int(),
+    lateCount: z.int(),
+  })
   .meta({ id: 'RequestQueueTotals' });
 export type QueueTotals = z.infer<typeof queueTotalsSchema>;
 
 export const requestCursorSchema = z.object({ createdAt: timestampSchema, number: z.int32() });
 export type RequestCursor = z.infer<typeof requestCursorSchema>;
+
+export const priorityCursorSchema = z.object({
+  priorityRank: z.literal([0, 1, 2]),
+  dueAt: timestampSchema,
+  number: z.int32(),
+});
+export type PriorityCursor = z.infer<typeof priorityCursorSchema>;
 
 export const cleaningSlotsQuerySchema = z.object({ date: dateSchema });
 
