@@ -29,6 +29,31 @@ test('booking a room', async ({ page }) => {
   await saveScreenshot(page, 'rooms-cancelled', 'Booking cancelled');
 });
 
+test('finding a room for a weekly booking', async ({ page }) => {
+  const { id: roomId } = await callFactory('createRoom', { name: 'Meitner', capacity: 6 });
+  await callFactory('createBooking', { roomId, dayCount: 9 });
+  await signIn(page, (await callFactory('createOfficeTenant')).email);
+  await page.goto('/rooms');
+  await clickButton(page, 'Find a room');
+  await clickDay(page, 2);
+  await clickButton(page, /^From/);
+  await page.getByRole('radio', { name: '14:00' }).click();
+  await page.getByLabel('People').fill('500');
+  await saveScreenshot(page, 'rooms-find-empty', 'No room is free then');
+  await page.getByLabel('People').fill('6');
+  await saveScreenshot(page, 'rooms-find', 'Free 14:00–15:00');
+
+  await clickButton(page, /^Meitner/);
+  await saveScreenshot(page, 'rooms-found', '14:00–15:00');
+  await page.getByRole('switch', { name: 'Repeat every week' }).click();
+  await page.getByText(/^Not free on/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'rooms-weekly', /^Not free on/);
+  await clickButton(page, 'Confirm booking');
+  await saveScreenshot(page, 'rooms-weekly-result', 'Was not free');
+  await clickButton(page, 'Cancel booking');
+  await saveScreenshot(page, 'rooms-weekly-cancel', 'This and all later weeks');
+});
+
 test('empty, rejected and offline states', async ({ page, context }) => {
   const tenant = await callFactory('createOfficeTenant');
   await signIn(page, tenant.email);

@@ -217,6 +217,16 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: PROPERTIES,
     button: 'Edit property',
   }),
+  Offer: defineCase('parent', '/', '6 places left', { button: /^Science museum/ }),
+  ManageOffers: defineCase('manager', '/staff/school/billing/offers', 'Science museum'),
+  ManagedOffer: defineCase('manager', '/offers/:id/students', 'Alma Lindqvist', {
+    list: '/offers',
+  }),
+  NewOffer: defineCase('manager', '/offers/new', 'Publish offer'),
+  EditOffer: defineCase('manager', '/offers/:id/edit', 'Save', { list: '/offers' }),
+  CancelOffer: defineCase('manager', '/offers/:id/cancel', 'Refund it', { list: '/offers' }),
+
+  FindRoom: defineCase('office', '/rooms/find', /^\d+ seats$/),
   Rooms: defineCase('office', '/rooms', 'Curie'),
   BookRoom: defineCase('office', '/rooms/:id', 'Confirm booking', { list: '/rooms' }),
   MyBookings: defineCase('office', '/bookings', 'Booked'),

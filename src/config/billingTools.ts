@@ -2,12 +2,13 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { User } from '../types/api';
 import type { BillingSection } from '../types/billing';
 
 type BillingTool = {
   /** A route whose only required parameter is `section`. */
-  route: 'RecordPayments' | 'Issuer';
+  route: 'RecordPayments' | 'ManageOffers' | 'Issuer';
   icon: LucideIcon;
   titleKey: ParseKeys;
   /** Undefined for a tool that every manager has, in every section. */
@@ -17,6 +18,12 @@ type BillingTool = {
 /** The rows of Billing's options sheet, the most used first. */
 export const BILLING_TOOLS: BillingTool[] = [
   { route: 'RecordPayments', icon: Banknote, titleKey: 'monthEnd.recordPayments' },
+  {
+    route: 'ManageOffers',
+    icon: Ticket,
+    titleKey: 'offers.title',
+    isAvailable: (_user, section) => section === 'school',
+  },
   {
     route: 'Issuer',
     icon: Landmark,

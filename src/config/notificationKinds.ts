@@ -44,6 +44,7 @@ const getInvoicesPath: GetPath = ({ section }) => getInvoiceListPath(section);
 const getListingPath: GetPath = ({ refId }) => `listings/${refId}`;
 const getMembershipsPath: GetPath = () => 'memberships';
 const getNewsPath: GetPath = ({ refId }) => `news/${refId}`;
+const getOfferPath: GetPath = ({ refId }) => `offers/${refId}`;
 const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
 const getStatementPath: GetPath = ({ refId }) => `statements/${refId}`;
 const getThreadPath: GetPath = ({ refId }) => `threads/${refId}`;
@@ -86,6 +87,7 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   invoices_kept_as_credit: { icon: Check, tone: 'info', getPath: getInvoicesPath },
   account_kept_as_credit: { icon: Check, tone: 'info', getPath: getStatementPath },
   invoice_credited: { icon: FileMinus, tone: 'success', getPath: getInvoicePath },
+  invoices_credited: { icon: FileMinus, tone: 'success', getPath: getInvoicesPath },
   invoice_extended: { icon: CalendarClock, tone: 'info', getPath: getInvoicePath },
   invoice_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicePath },
   invoices_voided: { icon: Ban, tone: 'neutral', getPath: getInvoicesPath },
@@ -141,6 +143,9 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   announcement_published: { icon: Megaphone, tone: 'warning', getPath: getNewsPath },
   announcement_reminder: { icon: BellRing, tone: 'warning', getPath: getNewsPath },
 
+  offer_published: { icon: Ticket, tone: 'warning', getPath: getOfferPath },
+  offer_reminder: { icon: BellRing, tone: 'warning', getPath: getOfferPath },
+  offer_cancelled: { icon: TicketX, tone: 'danger', getPath: getOfferPath },
   booking_cancelled: {
     icon: CalendarX,
     tone: 'danger',

@@ -13,6 +13,7 @@ import { listingScreens } from './routes/listingRoutes';
 import { membershipScreens } from './routes/membershipRoutes';
 import { newsScreens } from './routes/newsRoutes';
 import { notificationScreens } from './routes/notificationRoutes';
+import { offerScreens } from './routes/offerRoutes';
 import { requestScreens } from './routes/requestRoutes';
 import { roomScreens } from './routes/roomRoutes';
 import { userScreens } from './routes/userRoutes';
@@ -36,6 +37,7 @@ export const featureScreens = (
     {eventScreens}
     {contractScreens}
     {roomScreens}
+    {offerScreens}
     {documentScreens}
     {listingScreens}
   </>

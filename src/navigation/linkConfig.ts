@@ -11,6 +11,7 @@ import { listingLinks } from './routes/listingRoutes';
 import { membershipLinks } from './routes/membershipRoutes';
 import { newsLinks } from './routes/newsRoutes';
 import { notificationLinks } from './routes/notificationRoutes';
+import { offerLinks } from './routes/offerRoutes';
 import { requestLinks } from './routes/requestRoutes';
 import { roomLinks } from './routes/roomRoutes';
 import { userLinks } from './routes/userRoutes';
@@ -34,6 +35,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...eventLinks,
     ...contractLinks,
     ...roomLinks,
+    ...offerLinks,
     ...documentLinks,
     ...listingLinks,
   },

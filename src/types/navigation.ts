@@ -152,6 +152,15 @@ export type StackParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
 
+  // Offers
+  /** `accountId` selects one of several siblings. */
+  Offer: { offerId: string; accountId?: string };
+  ManageOffers: { section: Section };
+  ManagedOffer: { offerId: string };
+  NewOffer: undefined;
+  EditOffer: { offerId: string };
+  CancelOffer: { offerId: string };
+
   // Requests
   RequestDetail: { requestId: string };
   AddComment: { requestId: string };
@@ -170,7 +179,9 @@ export type StackParamList = {
 
   // Rooms
   Rooms: undefined;
-  BookRoom: { roomId: string };
+  FindRoom: undefined;
+  /** The timestamps `start` and `end` preselect a range. */
+  BookRoom: { roomId: string; start?: string; end?: string };
   MyBookings: undefined;
   BookingDetail: { bookingId: string };
   BookingResult: { bookingId: string };

@@ -7,7 +7,7 @@ export const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the YYYY-MM month of a YYYY-MM-DD date. */
 export function getMonth(date: string): string {

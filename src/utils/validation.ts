@@ -28,3 +28,9 @@ export function validateText(
   }
   return validate?.(text);
 }
+
+/** Returns an error message unless `text` is an integer from 1 to `limit`. */
+export function validateCount(text: string, limit: number): string | undefined {
+  const isValid = /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= limit;
+  return isValid ? undefined : getFieldErrorMessage({ code: 'count_out_of_range', limit });
+}

@@ -1,6 +1,7 @@
 import { addDays, getLocalInstant, getToday } from '../../src/common/dates.js';
 import type { Database } from '../../src/database/connection.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { insertSeries } from '../../src/modules/rooms/bookingSeries.repository.js';
 import { insertBooking } from '../../src/modules/rooms/bookings.repository.js';
 import type { CancellationReason } from '../../src/modules/rooms/bookings.schemas.js';
 import { createDemoId } from './ids.js';
@@ -35,6 +36,8 @@ type DemoBooking = {
   /** One booking on each of these days, counted from today. */
   dayCounts: number[];
   times: [start: string, end: string];
+  /** Makes the bookings one series, which starts on the first day. */
+  weekCount?: number;
   cancellationReason?: CancellationReason;
 };
 
@@ -45,7 +48,13 @@ const NEXT_TWO_WEEKS = Array.from({ length: 14 }, (_, dayCount) => dayCount);
 const DEMO_BOOKINGS: DemoBooking[] = [
   { roomName: 'Kepler', owner: lucas, dayCounts: NEXT_TWO_WEEKS, times: ['09:00', '09:30'] },
   { roomName: 'Kepler', owner: priya, dayCounts: NEXT_TWO_WEEKS, times: ['14:00', '15:00'] },
-  { roomName: 'Kepler', owner: office, dayCounts: [-11, -4, 3, 10], times: ['10:00', '11:30'] },
+  {
+    roomName: 'Kepler',
+    owner: office,
+    dayCounts: [-11, -4, 3, 10],
+    times: ['10:00', '11:30'],
+    weekCount: 4,
+  },
   { roomName: 'Curie', owner: priya, dayCounts: [0, 1, 3, 6], times: ['11:00', '12:30'] },
   { roomName: 'Curie', owner: office, dayCounts: [-2, 1], times: ['16:00', '16:30'] },
   { roomName: 'Lovelace', owner: lucas, dayCounts: [1, 2, 5], times: ['13:00', '16:00'] },
@@ -83,7 +92,7 @@ async function seedOtherTenants(db: Database): Promise<void> {
 
 async function seedBookings(dependencies: Dependencies, booking: DemoBooking): Promise<void> {
   const { db, config } = dependencies;
-  const { roomName, owner, dayCounts, times, cancellationReason } = booking;
+  const { roomName, owner, dayCounts, times, weekCount, cancellationReason } = booking;
   const [startTime, endTime] = times;
   const membership = await db
     .selectFrom('memberships')
@@ -92,12 +101,18 @@ async function seedBookings(dependencies: Dependencies, booking: DemoBooking): P
     .where('section', '=', 'office')
     .executeTakeFirstOrThrow();
 
+  const firstDate = addDays(getToday(dependencies), Math.min(...dayCounts));
+  const seriesId = weekCount
+    ? await insertSeries(db, { userId: owner.id, firstDate, weekCount })
+    : null;
+
   for (const dayCount of dayCounts) {
     const date = addDays(getToday(dependencies), dayCount);
     await insertBooking(db, {
       roomId: getRoomId(roomName),
       userId: owner.id,
       membershipId: membership.id,
+      seriesId,
       startsAt: getLocalInstant(date, startTime, config.TIME_ZONE),
       endsAt: getLocalInstant(date, endTime, config.TIME_ZONE),
       status: cancellationReason ? 'cancelled' : 'active',

@@ -11,6 +11,7 @@ import { seedListings } from './listings.js';
 import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
 import { discardQueuedJobs, markOldNotificationsRead, sortNotifications } from './notifications.js';
+import { seedOffers } from './offers.js';
 import { seedRequests } from './requests.js';
 import { seedRooms } from './rooms.js';
 import { seedSessions } from './sessions.js';
@@ -36,6 +37,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedEvents(dependencies);
   await seedContracts(dependencies);
   await seedRooms(dependencies);
+  await seedOffers(dependencies);
   await seedDocuments(dependencies);
   await seedListings(dependencies);
   await seedLeavers(dependencies);

@@ -18,6 +18,7 @@ import { createListingsModule } from './listings/listings.module.js';
 import { createMembershipsModule } from './memberships/memberships.module.js';
 import { createNewsModule } from './news/news.module.js';
 import { createNotificationsModule } from './notifications/notifications.module.js';
+import { createOffersModule } from './offers/offers.module.js';
 import { createRequestsModule } from './requests/requests.module.js';
 import { createRoomsModule } from './rooms/rooms.module.js';
 import { createSystemModule } from './system/system.module.js';
@@ -51,6 +52,10 @@ export function createModules(dependencies: Dependencies) {
     ...accessLayer,
     ...chats.services,
   });
+  const offers = createOffersModule(dependencies, middleware, {
+    ...accessLayer,
+    ...billing.services,
+  });
   const featureLayer = {
     ...accessLayer,
     ...billing.services,
@@ -60,6 +65,7 @@ export function createModules(dependencies: Dependencies) {
     ...events.services,
     ...listings.services,
     ...news.services,
+    ...offers.services,
     ...requests.services,
     ...rooms.services,
   };
@@ -85,6 +91,7 @@ export function createModules(dependencies: Dependencies) {
     memberships,
     contracts,
     rooms,
+    offers,
     documents,
     listings,
     imports,

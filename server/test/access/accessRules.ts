@@ -8,6 +8,7 @@ import { CONTRACT_RULES } from './rules/contracts.js';
 import { DOCUMENT_RULES } from './rules/documents.js';
 import { IMPORT_RULES } from './rules/imports.js';
 import { LEDGER_RULES } from './rules/ledger.js';
+import { OFFER_RULES } from './rules/offers.js';
 import { RECEIVABLE_RULES } from './rules/receivables.js';
 import { LISTING_RULES } from './rules/listings.js';
 import { MEMBERSHIP_RULES } from './rules/memberships.js';
@@ -36,6 +37,7 @@ export const ACCESS_RULES = {
   ...RECEIVABLE_RULES,
   ...LISTING_RULES,
   ...MEMBERSHIP_RULES,
+  ...OFFER_RULES,
   ...PUBLICATION_RULES,
   ...REQUEST_RULES,
   ...ROOM_RULES,

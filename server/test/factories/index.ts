@@ -9,6 +9,7 @@ import { createListingFactories } from './listings.js';
 import { createMembershipFactories } from './memberships.js';
 import { createNewsFactories } from './news.js';
 import { createNotificationFactories } from './notifications.js';
+import { createOfferFactories } from './offers.js';
 import { createRequestFactories } from './requests.js';
 import { createRoomFactories } from './rooms.js';
 import { createUserFactories } from './users.js';
@@ -28,6 +29,7 @@ export function createFactories(dependencies) {
     ...createEventFactories(dependencies),
     ...createContractFactories(dependencies),
     ...createRoomFactories(dependencies),
+    ...createOfferFactories(dependencies),
     ...createDocumentFactories(dependencies),
     ...createListingFactories(dependencies),
   };

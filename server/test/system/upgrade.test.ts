@@ -87,6 +87,11 @@ describe('a database of release 0.1.0', () => {
       select gen_random_uuid(), parent.id, 'announcement_published', 'announcements', 'school', item.id, 'Fair', true, now()
       from parent, item
     `);
+    await client.query(`
+      insert into rooms (name, capacity, open_from, open_to) values ('Kepler', 8, '09:00', '17:00');
+      insert into bookings (room_id, user_id, membership_id, starts_at, ends_at)
+        select rooms.id, user_id, memberships.id, '2027-01-08 10:00Z', '2027-01-08 11:00Z' from rooms, memberships limit 1;
+    `);
     await migrateDatabase(databaseUrl, { timeZone: 'Europe/Berlin' });
   });
 
@@ -133,6 +138,12 @@ describe('a database of release 0.1.0', () => {
       { status: 'awaiting', withdrawal_reason: null, is_delivered: true },
       { status: 'withdrawn', withdrawal_reason: null, is_delivered: null },
     ]);
+  });
+
+  it('keeps a booking, outside any series', async () => {
+    const { rows } = await client.query('select status, series_id from bookings');
+
+    expect(rows).toEqual([{ status: 'active', series_id: null }]);
   });
 
   it('keeps an unreconciled checkout due for reconciliation', async () => {

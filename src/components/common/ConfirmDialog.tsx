@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
@@ -12,6 +13,8 @@ type ConfirmDialogProps = {
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
   dismissLabel?: string;
+  /** A choice between the message and the buttons. */
+  children?: ReactNode;
   isLoading?: boolean;
   isShownWhenCovered?: boolean;
   onConfirm: () => void;
@@ -25,6 +28,7 @@ export function ConfirmDialog({
   confirmLabel,
   confirmVariant = 'destructive',
   dismissLabel,
+  children,
   isLoading,
   isShownWhenCovered,
   onConfirm,
@@ -54,6 +58,7 @@ export function ConfirmDialog({
           <AppText color="mutedText" align="center" style={styles.message}>
             {message}
           </AppText>
+          {children}
           <Button
             variant={confirmVariant}
             label={confirmLabel}

@@ -13,6 +13,9 @@ import { AppText, Button } from '../common';
 type BookingFooterProps = {
   date: string;
   selection: SlotSelection;
+  weekCount: number;
+  /** Undefined until the preview of several weeks has loaded. */
+  freeWeekCount: number | undefined;
   isLoading: boolean;
   onConfirm: (range: TimeRange) => void;
 };
@@ -20,6 +23,8 @@ type BookingFooterProps = {
 export function BookingFooter({
   date,
   selection: { range, restartReason },
+  weekCount,
+  freeWeekCount,
   isLoading,
   onConfirm,
 }: BookingFooterProps): React.JSX.Element {
@@ -30,6 +35,10 @@ export function BookingFooter({
   const durationText = range
     ? formatDuration(getDurationMinutes(range))
     : t('rooms.grid.noSelection');
+  const weeksText = freeWeekCount
+    ? t('bookings.series.share', { count: freeWeekCount, weekCount })
+    : null;
+  const isAwaitingPreview = weekCount > 1 && freeWeekCount === undefined && !isLoading;
 
   return (
     <>
@@ -40,7 +49,7 @@ export function BookingFooter({
       )}
       <View aria-live="polite" style={styles.summary}>
         <AppText variant="caption" color="mutedText" style={styles.day}>
-          {joinDetails(calendar.formatDay(date), durationText)}
+          {joinDetails(calendar.formatDay(date), durationText, weeksText)}
         </AppText>
         {range && (
           <AppText variant="heading" color="link">
@@ -51,7 +60,7 @@ export function BookingFooter({
       <Button
         variant="accent"
         label={t('rooms.grid.confirm')}
-        isDisabled={!range || !isOnline}
+        isDisabled={!range || !isOnline || isAwaitingPreview}
         isLoading={isLoading}
         onPress={() => range && onConfirm(range)}
       />

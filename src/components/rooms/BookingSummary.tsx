@@ -4,6 +4,8 @@ import type { Booking, BookingPhase } from '../../types/rooms';
 import { joinDetails } from '../../utils/text';
 import { formatDuration, formatTimeRange, getDurationMinutes } from '../../utils/timeRanges';
 import { AppText, Card, DetailRow, StatusCard } from '../common';
+import { CalendarFileButton } from '../files/CalendarFileButton';
+import { BookingSeriesCard } from './BookingSeriesCard';
 import { BOOKING_APPEARANCE } from './bookingAppearance';
 
 type BookingSummaryProps = { booking: Booking; phase: BookingPhase };
@@ -37,6 +39,10 @@ export function BookingSummary({ booking, phase }: BookingSummaryProps): React.J
           </AppText>
         )}
       </StatusCard>
+      {booking.seriesId ? <BookingSeriesCard booking={booking} /> : null}
+      {phase === 'upcoming' && (
+        <CalendarFileButton resource="bookings" recordId={booking.id} baseName={booking.roomName} />
+      )}
       <Card title={t('bookings.summary')}>
         <DetailRow label={t('bookings.fields.room')} value={booking.roomName} />
         <DetailRow

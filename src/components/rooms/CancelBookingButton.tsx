@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useCancelBooking } from '../../hooks/rooms/useBookings';
-import type { Booking } from '../../types/rooms';
-import { AppText, Button, ConfirmDialog, type ButtonVariant } from '../common';
+import type { Booking, CancellationScope } from '../../types/rooms';
+import { AppText, Button, ConfirmDialog, OptionRow, type ButtonVariant } from '../common';
+
+const SCOPES: CancellationScope[] = ['single', 'following'];
 
 type CancelBookingButtonProps = { booking: Booking; variant: ButtonVariant };
 
@@ -15,10 +19,9 @@ export function CancelBookingButton({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isOwner = useCurrentUser().id === booking.userId;
-  const cancelBooking = useCancelBooking();
-  const { openDialog, dialogProps } = useConfirmedAction(() =>
-    cancelBooking.mutateAsync(booking.id),
-  );
+  const [scope, setScope] = useState<CancellationScope>('single');
+  const cancelBooking = useCancelBooking(booking.id);
+  const { openDialog, dialogProps } = useConfirmedAction(() => cancelBooking.mutateAsync(scope));
 
   return (
     <>
@@ -39,9 +42,23 @@ export function CancelBookingButton({
         message={t(
           isOwner ? 'bookings.cancelDialog.ownerMessage' : 'bookings.cancelDialog.staffMessage',
         )}
-        confirmLabel={t('bookings.cancelDialog.confirm')}
+        confirmLabel={t(`bookings.cancelDialog.confirm.${scope}`)}
         dismissLabel={t('bookings.cancelDialog.dismiss')}
-      />
+      >
+        {booking.seriesId ? (
+          <View role="radiogroup" aria-label={t('bookings.cancel')}>
+            {SCOPES.map(value => (
+              <OptionRow
+                key={value}
+                role="radio"
+                title={t(`bookings.cancelDialog.scopes.${value}`)}
+                isSelected={value === scope}
+                onPress={() => setScope(value)}
+              />
+            ))}
+          </View>
+        ) : null}
+      </ConfirmDialog>
     </>
   );
 }

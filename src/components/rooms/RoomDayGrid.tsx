@@ -1,14 +1,16 @@
 import { useLinkTo } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useSelectedDate } from '../../hooks/common/useSelectedDate';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useBookingSubmission } from '../../hooks/rooms/useBookingSubmission';
+import { useSeriesPreview } from '../../hooks/rooms/useBookings';
 import { useRefreshRooms, useRoomDay } from '../../hooks/rooms/useRooms';
 import { useSlotSelection } from '../../hooks/rooms/useSlotSelection';
-import type { Booking, Room, RoomSlot } from '../../types/rooms';
-import { getFirstBookableDate } from '../../utils/rooms/bookings';
+import type { Booking, Room, RoomSlot, TimeRange } from '../../types/rooms';
+import { getFirstBookableDate, getMaxWeekCount } from '../../utils/rooms/bookings';
 import { hideToast, showToast } from '../../utils/toasts';
 import {
   ConfirmDialog,
@@ -19,29 +21,40 @@ import {
 } from '../common';
 import { BookingFooter } from './BookingFooter';
 import { DayPicker } from './DayPicker';
+import { RepeatCard } from './RepeatCard';
 import { RoomCard } from './RoomCard';
 import { RoomSlotPicker } from './RoomSlotPicker';
 import { UnconfirmedBooking } from './UnconfirmedBooking';
 
 const GRID_BLOCK_HEIGHTS = [22, 41, 41, 41, 41];
 
-type RoomDayGridProps = { room: Room; onBooked: (booking: Booking) => void };
+type RoomDayGridProps = {
+  room: Room;
+  initialRange: TimeRange | null;
+  onBooked: (booking: Booking) => void;
+};
 
-export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Element {
+export function RoomDayGrid({ room, initialRange, onBooked }: RoomDayGridProps): React.JSX.Element {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
   const calendar = useCalendar();
   const nowMs = useCurrentTime();
   const { limits } = useServerConfig();
   const [date, setDate] = useSelectedDate(
-    getFirstBookableDate(room, limits.bookingStepMinutes, calendar),
+    initialRange
+      ? calendar.getDate(initialRange.start)
+      : getFirstBookableDate(room, limits.bookingStepMinutes, calendar),
   );
   const dayQuery = useRoomDay(room.id, date);
   const refreshRooms = useRefreshRooms();
   const { submitRange, pendingRange, unconfirmedRange, alreadySavedError, clearError } =
     useBookingSubmission(room.id, onBooked);
   const futureSlots = dayQuery.data?.slots.filter(slot => Date.parse(slot.start) > nowMs) ?? [];
-  const { selection, toggleSlot } = useSlotSelection(futureSlots);
+  const { selection, toggleSlot } = useSlotSelection(futureSlots, initialRange);
+  const [requestedWeekCount, setRequestedWeekCount] = useState(1);
+  const maxWeekCount = getMaxWeekCount(date, limits, calendar);
+  const weekCount = Math.min(requestedWeekCount, maxWeekCount);
+  const previewQuery = useSeriesPreview(room.id, selection.range, weekCount);
   const today = calendar.getToday();
 
   function handleSlotPress(slot: RoomSlot): void {
@@ -73,7 +86,9 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
             date={date}
             selection={pendingRange ? { range: pendingRange } : selection}
             isLoading={pendingRange !== null}
-            onConfirm={submitRange}
+            weekCount={weekCount}
+            freeWeekCount={previewQuery.data?.freeDates.length}
+            onConfirm={range => submitRange({ ...range, weekCount })}
           />
         </>
       }
@@ -91,6 +106,15 @@ export function RoomDayGrid({ room, onBooked }: RoomDayGridProps): React.JSX.Ele
         <RoomSlotPicker slots={futureSlots} range={selection.range} onPress={handleSlotPress} />
       ) : (
         <QueryFallback query={dayQuery} blockHeights={GRID_BLOCK_HEIGHTS} />
+      )}
+      {selection.range && maxWeekCount > 1 && (
+        <RepeatCard
+          firstDate={date}
+          weekCount={weekCount}
+          maxWeekCount={maxWeekCount}
+          previewQuery={previewQuery}
+          onChange={setRequestedWeekCount}
+        />
       )}
       {alreadySavedError && (
         <ConfirmDialog

@@ -6,8 +6,9 @@ import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { LabelledValue } from '../../types/forms';
 import type { Room, RoomFields } from '../../types/rooms';
 import { listTimesOfDay } from '../../utils/rooms/bookings';
+import { validateCount } from '../../utils/validation';
 import { Card, FormLayout, FormTextField } from '../common';
-import { OpeningTimeField } from './OpeningTimeField';
+import { TimeStepField } from './TimeStepField';
 
 type RoomFormProps = {
   header: ReactNode;
@@ -30,12 +31,6 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
   });
   const openingTime = useWatch({ control: form.control, name: 'openFrom' });
 
-  function validateCapacity(text: string): string | undefined {
-    const limit = limits.roomMaxCapacity;
-    const isValid = /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= limit;
-    return isValid ? undefined : t('rooms.form.invalidCapacity', { limit });
-  }
-
   return (
     <FormLayout
       {...layoutProps}
@@ -57,21 +52,24 @@ export function RoomForm({ room, onSubmit, ...layoutProps }: RoomFormProps): Rea
         <FormTextField
           control={form.control}
           name="capacity"
-          rules={{ isRequired: true, validate: validateCapacity }}
+          rules={{
+            isRequired: true,
+            validate: text => validateCount(text, limits.roomMaxCapacity),
+          }}
           label={t('rooms.form.capacity')}
           inputMode="numeric"
           enterKeyHint="done"
         />
       </Card>
       <Card title={t('rooms.form.openingHours')}>
-        <OpeningTimeField
+        <TimeStepField
           control={form.control}
           name="openFrom"
           label={t('rooms.form.openFrom')}
           times={times.slice(0, -1)}
           dependentField="openTo"
         />
-        <OpeningTimeField
+        <TimeStepField
           control={form.control}
           name="openTo"
           label={t('rooms.form.openTo')}

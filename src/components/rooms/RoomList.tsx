@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshRooms, useRooms } from '../../hooks/rooms/useRooms';
 import { EmptyState, PagedList } from '../common';
+import { NextFreeTime } from './NextFreeTime';
 import { RoomCard } from './RoomCard';
 
 type RoomListProps = {
@@ -19,7 +20,11 @@ export function RoomList({ header, emptyMessage, onSelect }: RoomListProps): Rea
     <PagedList
       query={roomsQuery}
       header={header}
-      renderItem={room => <RoomCard room={room} onPress={() => onSelect(room.id)} />}
+      renderItem={room => (
+        <RoomCard room={room} onPress={() => onSelect(room.id)}>
+          <NextFreeTime range={room.nextFreeRange} />
+        </RoomCard>
+      )}
       emptyState={
         <EmptyState
           icon={Presentation}

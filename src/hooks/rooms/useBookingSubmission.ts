@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Booking, TimeRange } from '../../types/rooms';
+import type { Booking, TimeRange, WeeklyRange } from '../../types/rooms';
 import { AlreadySavedError, ApiError, hasErrorCode } from '../../utils/apiError';
 import { showErrorToast } from '../../utils/toasts';
 import { useCreateBooking } from './useBookings';
 
 type BookingSubmission = {
-  submitRange: (range: TimeRange) => void;
+  submitRange: (range: WeeklyRange) => void;
   /** Not null while a request is in progress. */
   pendingRange: TimeRange | null;
   /** The range of the last request that got no response. */
@@ -40,7 +40,7 @@ export function useBookingSubmission(
     }
   }
 
-  function submitRange(range: TimeRange): void {
+  function submitRange(range: WeeklyRange): void {
     // Unlike onError, the rejection is also reported after the user has left the screen.
     mutateAsync(range, { onSuccess: onBooked }).catch(failure => handleFailure(failure, range));
   }

@@ -1,12 +1,28 @@
-import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {
   cancelBooking,
   createBooking,
   getBooking,
+  getBookingSeries,
   listOwnBookings,
   listRoomBookings,
+  previewSeries,
 } from '../../services/rooms/bookingService';
-import type { Booking, BookingFilter, TimeRange } from '../../types/rooms';
+import type {
+  Booking,
+  BookingFilter,
+  BookingSeries,
+  CancellationScope,
+  SeriesPreview,
+  TimeRange,
+  WeeklyRange,
+} from '../../types/rooms';
 import { formatBookingTime } from '../../utils/rooms/bookings';
 import { createOwnBookingFilter } from '../../utils/rooms/listFilters';
 import { joinDetails } from '../../utils/text';
@@ -49,11 +65,33 @@ export function useBooking(bookingId: string): ListedRecordQuery<Booking> {
   });
 }
 
+export function useBookingSeries(bookingId: string): UseQueryResult<BookingSeries> {
+  return useQuery({
+    queryKey: [ROOMS_TOPIC, 'series', bookingId],
+    queryFn: () => getBookingSeries(bookingId),
+  });
+}
+
+/** Sends no request without a range, or for a single week. */
+export function useSeriesPreview(
+  roomId: string,
+  range: TimeRange | null,
+  weekCount: number,
+): UseQueryResult<SeriesPreview> {
+  return useQuery({
+    queryKey: [ROOMS_TOPIC, 'series-preview', roomId, { ...range, weekCount }],
+    queryFn:
+      range && weekCount > 1 ? () => previewSeries(roomId, { ...range, weekCount }) : skipToken,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
 function getResultKey({ id }: Booking): QueryKey {
   return getBookingQueryKey(id);
 }
 
-export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, TimeRange> {
+export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, WeeklyRange> {
   const calendar = useCalendar();
   return useCreateMutation([ROOMS_TOPIC], body => createBooking({ ...body, roomId }), {
     getResultKey,
@@ -64,6 +102,12 @@ export function useCreateBooking(roomId: string): UseMutationResult<Booking, Err
   });
 }
 
-export function useCancelBooking(): UseMutationResult<Booking, Error, string> {
-  return useSaveMutation([ROOMS_TOPIC], cancelBooking, { getResultKey });
+export function useCancelBooking(
+  bookingId: string,
+): UseMutationResult<Booking, Error, CancellationScope> {
+  return useSaveMutation(
+    [ROOMS_TOPIC],
+    (scope: CancellationScope) => cancelBooking(bookingId, scope),
+    { getResultKey },
+  );
 }

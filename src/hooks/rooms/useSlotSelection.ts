@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import type { RoomSlot } from '../../types/rooms';
+import type { RoomSlot, TimeRange } from '../../types/rooms';
 import {
-  EMPTY_SELECTION,
   getAvailableSelection,
   selectSlot,
   type SlotSelection,
@@ -10,9 +9,12 @@ import { useServerConfig } from '../common/useServerConfig';
 
 type SlotSelectionState = { selection: SlotSelection; toggleSlot: (slot: RoomSlot) => void };
 
-export function useSlotSelection(slots: RoomSlot[]): SlotSelectionState {
+export function useSlotSelection(
+  slots: RoomSlot[],
+  initialRange: TimeRange | null,
+): SlotSelectionState {
   const maxMinutes = useServerConfig().limits.bookingMaxMinutes;
-  const [lastSelection, setLastSelection] = useState(EMPTY_SELECTION);
+  const [lastSelection, setLastSelection] = useState<SlotSelection>({ range: initialRange });
   const selection = getAvailableSelection(lastSelection, slots);
 
   return {

@@ -20,6 +20,7 @@ import memberships from './memberships.json';
 import monthEnd from './monthEnd.json';
 import news from './news.json';
 import notifications from './notifications.json';
+import offers from './offers.json';
 import queue from './queue.json';
 import requests from './requests.json';
 import rooms from './rooms.json';
@@ -51,6 +52,7 @@ export const translationBundles = [
   monthEnd,
   news,
   notifications,
+  offers,
   queue,
   requests,
   rooms,
@@ -82,6 +84,7 @@ export type Translations = typeof articles &
   typeof monthEnd &
   typeof news &
   typeof notifications &
+  typeof offers &
   typeof queue &
   typeof requests &
   typeof rooms &

@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { BookingDetailScreen } from '../../screens/rooms/BookingDetailScreen';
 import { BookRoomScreen } from '../../screens/rooms/BookRoomScreen';
 import { EditRoomScreen } from '../../screens/rooms/EditRoomScreen';
+import { FindRoomScreen } from '../../screens/rooms/FindRoomScreen';
 import { ManageRoomsScreen } from '../../screens/rooms/ManageRoomsScreen';
 import { MyBookingsScreen } from '../../screens/rooms/MyBookingsScreen';
 import { NewRoomScreen } from '../../screens/rooms/NewRoomScreen';
@@ -13,6 +14,7 @@ import { Stack } from '../Stack';
 
 export const roomLinks: PathConfigMap<StackParamList> = {
   Rooms: 'rooms',
+  FindRoom: 'rooms/find',
   BookRoom: 'rooms/:roomId',
   MyBookings: 'bookings',
   BookingDetail: 'bookings/:bookingId',
@@ -26,6 +28,7 @@ export const roomLinks: PathConfigMap<StackParamList> = {
 export const roomScreens = (
   <>
     <Stack.Screen name="Rooms" component={RoomsScreen} />
+    <Stack.Screen name="FindRoom" component={FindRoomScreen} />
     <Stack.Screen name="BookRoom" component={BookRoomScreen} getId={getRouteId} />
     <Stack.Screen name="MyBookings" component={MyBookingsScreen} />
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} getId={getRouteId} />

@@ -11,6 +11,7 @@ import {
 import { EventDetailGrid } from '../../components/events/EventDetailGrid';
 import { EventHero } from '../../components/events/EventHero';
 import { ReminderActions } from '../../components/events/ReminderActions';
+import { CalendarFileButton } from '../../components/files/CalendarFileButton';
 import { useSessionUser } from '../../hooks/auth/useSessionUser';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useDeleteEvent } from '../../hooks/events/useEventMutations';
@@ -74,6 +75,9 @@ export function EventDetailScreen({
         <Card title={t('events.about')}>
           <BodyText text={event.description} />
         </Card>
+      )}
+      {getEventStatus(event) !== 'ended' && (
+        <CalendarFileButton resource="events" recordId={event.id} baseName={event.title} />
       )}
     </ScreenLayout>
   );

@@ -10,6 +10,7 @@ import { ProfileButton } from '../../components/home/ProfileButton';
 import { SectionTiles } from '../../components/home/SectionTiles';
 import { StaffSections } from '../../components/home/StaffSections';
 import { WorkTools } from '../../components/home/WorkTools';
+import { OpenOffersCard } from '../../components/offers/OpenOffersCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useNewestTotals } from '../../hooks/billing/invoices/useCachedInvoices';
 import { useHome } from '../../hooks/home/useHome';
@@ -67,6 +68,7 @@ export function HomeScreen(): React.JSX.Element {
           {billingSections.length > 0 && invoiceTotals && (
             <AmountDueCard totals={invoiceTotals} onViewInvoices={openInvoices} />
           )}
+          <OpenOffersCard />
           {memberships.length === 0 && !hasStaffTools && (
             <NoServicesCard
               user={user}

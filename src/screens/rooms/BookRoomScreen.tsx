@@ -6,6 +6,7 @@ import { useRoom } from '../../hooks/rooms/useRooms';
 import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
 import { replaceScreen } from '../../utils/navigation';
+import { parseLinkedRange } from '../../utils/rooms/slotSelection';
 
 export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function BookRoomScreen({ navigation, route }: ScreenProps<'BookRoom'>): 
     <RoomDayGrid
       key={room.id}
       room={room}
+      initialRange={parseLinkedRange(route.params)}
       onBooked={booking => replaceScreen(navigation, 'BookingResult', { bookingId: booking.id })}
     />
   );

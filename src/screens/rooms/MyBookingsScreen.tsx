@@ -19,6 +19,7 @@ import { useOwnBookings } from '../../hooks/rooms/useBookings';
 import type { ScreenProps } from '../../types/navigation';
 import type { BookingFilter } from '../../types/rooms';
 import { hasRole } from '../../utils/memberships/memberships';
+import { joinDetails } from '../../utils/text';
 import { formatTimeRange } from '../../utils/timeRanges';
 
 const FILTERS: BookingFilter[] = ['upcoming', 'past', 'cancelled'];
@@ -61,7 +62,10 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
               <DateTile date={booking.start} tone={filter === 'upcoming' ? 'office' : 'neutral'} />
             }
             title={booking.roomName}
-            subtitle={`${calendar.formatWeekday(booking.start)} ${formatTimeRange(booking, calendar)}`}
+            subtitle={joinDetails(
+              `${calendar.formatWeekday(booking.start)} ${formatTimeRange(booking, calendar)}`,
+              booking.seriesId && t('bookings.series.weekly'),
+            )}
             onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
           />
         )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Overline, ScreenHeader, ScreenLayout, UnavailableScreen } from '../../components/common';
-import { MyBookingsLink } from '../../components/rooms/MyBookingsLink';
 import { RoomList } from '../../components/rooms/RoomList';
+import { RoomShortcuts } from '../../components/rooms/RoomShortcuts';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import type { ScreenProps } from '../../types/navigation';
 import { hasRole } from '../../utils/memberships/memberships';
@@ -21,7 +21,7 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>): React.JSX.Ele
       <RoomList
         header={
           <>
-            <MyBookingsLink />
+            <RoomShortcuts />
             <Overline>{t('rooms.choose')}</Overline>
           </>
         }

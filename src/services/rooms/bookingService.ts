@@ -1,5 +1,12 @@
 import type { Creation, Page, QueryParams } from '../../types/api';
-import type { Booking, NewBooking } from '../../types/rooms';
+import type {
+  Booking,
+  BookingSeries,
+  CancellationScope,
+  NewBooking,
+  SeriesPreview,
+  WeeklyRange,
+} from '../../types/rooms';
 import { apiClient, postCreation } from '../apiClient';
 import { getRoomPath } from './roomService';
 
@@ -28,7 +35,21 @@ export function createBooking(booking: NewBooking): Promise<Creation<Booking>> {
   return postCreation('/bookings', booking);
 }
 
-export async function cancelBooking(bookingId: string): Promise<Booking> {
-  const { data } = await apiClient.post<Booking>(`/bookings/${bookingId}/cancel`);
+export async function previewSeries(roomId: string, params: WeeklyRange): Promise<SeriesPreview> {
+  const { data } = await apiClient.get<SeriesPreview>(`${getRoomPath(roomId)}/series-preview`, {
+    params,
+  });
+  return data;
+}
+
+export async function getBookingSeries(bookingId: string): Promise<BookingSeries> {
+  const { data } = await apiClient.get<BookingSeries>(`/bookings/${bookingId}/series`);
+  return data;
+}
+
+export async function cancelBooking(bookingId: string, scope: CancellationScope): Promise<Booking> {
+  const { data } = await apiClient.post<Booking>(`/bookings/${bookingId}/cancel`, undefined, {
+    params: { scope },
+  });
   return data;
 }

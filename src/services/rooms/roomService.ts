@@ -1,5 +1,13 @@
 import type { Creation, Page, QueryParams, Versioned } from '../../types/api';
-import type { NewRoom, Room, RoomChangeOptions, RoomDay, RoomFields } from '../../types/rooms';
+import type {
+  FreeRoomFilter,
+  ListedRoom,
+  NewRoom,
+  Room,
+  RoomChangeOptions,
+  RoomDay,
+  RoomFields,
+} from '../../types/rooms';
 import { apiClient, postCreation } from '../apiClient';
 
 /** `roomId` can come from a deep link. */
@@ -7,8 +15,13 @@ export function getRoomPath(roomId: string): string {
   return `/rooms/${encodeURIComponent(roomId)}`;
 }
 
-export async function listRooms(params: QueryParams<'listRooms'>): Promise<Page<Room>> {
-  const { data } = await apiClient.get<Page<Room>>('/rooms', { params });
+export async function listRooms(params: QueryParams<'listRooms'>): Promise<Page<ListedRoom>> {
+  const { data } = await apiClient.get<Page<ListedRoom>>('/rooms', { params });
+  return data;
+}
+
+export async function listFreeRooms(params: FreeRoomFilter): Promise<Page<Room>> {
+  const { data } = await apiClient.get<Page<Room>>('/rooms/free', { params });
   return data;
 }
 

@@ -1,5 +1,10 @@
 import { DistrictCalendar } from '../dates';
-import { getBookingPhase, getFirstBookableDate } from './bookings';
+import {
+  getBookingPhase,
+  getDefaultSearchStart,
+  getFirstBookableDate,
+  getMaxWeekCount,
+} from './bookings';
 
 afterEach(() => jest.useRealTimers());
 
@@ -24,4 +29,27 @@ it.each([
   const booking = { status, start: '2027-01-08T13:00Z', end: '2027-01-08T14:00Z' };
 
   expect(getBookingPhase(booking, Date.parse(time))).toBe(expectedPhase);
+});
+
+it.each([
+  ['2027-01-08T06:10+01:00', '2027-01-08', '09:00'],
+  ['2027-01-08T10:00+01:00', '2027-01-08', '10:30'],
+  ['2027-01-08T17:30+01:00', '2027-01-09', '09:00'],
+])('at %s, a search for a room starts on %s at %s', (now, date, time) => {
+  jest.useFakeTimers({ now: new Date(now) });
+
+  expect(getDefaultSearchStart(30, new DistrictCalendar('Europe/Berlin'))).toEqual({ date, time });
+});
+
+it.each([
+  ['2027-01-08', 52],
+  ['2028-01-01', 2],
+  ['2028-01-02', 1],
+])('on 2027-01-08, a series from %s can have %i weeks', (firstDate, expectedCount) => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T10:00+01:00') });
+  const limits = { bookingMaxDaysAhead: 365, bookingMaxWeekCount: 52 };
+
+  expect(getMaxWeekCount(firstDate, limits, new DistrictCalendar('Europe/Berlin'))).toBe(
+    expectedCount,
+  );
 });

@@ -1,6 +1,16 @@
+import type { ServerConfig } from '../../types/api';
 import type { Booking, BookingPhase, Room, TimeRange } from '../../types/rooms';
-import { DAY_MINUTES, HOUR_MINUTES, MINUTE_MS, type DistrictCalendar } from '../dates';
+import {
+  DAY_MINUTES,
+  DAYS_PER_WEEK,
+  HOUR_MINUTES,
+  MINUTE_MS,
+  type DistrictCalendar,
+} from '../dates';
+import { joinNames } from '../text';
 import { formatTimeRange } from '../timeRanges';
+
+const WORKING_HOURS = { from: '09:00', to: '18:00' };
 
 export function getBookingPhase({ status, start, end }: Booking, nowMs: number): BookingPhase {
   if (status === 'cancelled') {
@@ -37,4 +47,35 @@ export function listTimesOfDay(stepMinutes: number): string[] {
       .map(value => String(value).padStart(2, '0'))
       .join(':');
   });
+}
+
+/** Returns the next step in working hours, from which a search for a room starts. */
+export function getDefaultSearchStart(
+  stepMinutes: number,
+  calendar: DistrictCalendar,
+): { date: string; time: string } {
+  const today = calendar.getToday();
+  const currentTime = calendar.getNow().format('HH:mm');
+  const time = listTimesOfDay(stepMinutes).find(
+    candidate =>
+      candidate > currentTime && candidate >= WORKING_HOURS.from && candidate < WORKING_HOURS.to,
+  );
+  return time
+    ? { date: today, time }
+    : { date: calendar.addDays(today, 1), time: WORKING_HOURS.from };
+}
+
+/** Returns the length of the longest series from `firstDate`. */
+export function getMaxWeekCount(
+  firstDate: string,
+  limits: ServerConfig['limits'],
+  calendar: DistrictCalendar,
+): number {
+  const remainingDayCount = limits.bookingMaxDaysAhead - calendar.countDaysUntil(firstDate);
+  return Math.min(Math.floor(remainingDayCount / DAYS_PER_WEEK) + 1, limits.bookingMaxWeekCount);
+}
+
+/** "19 Jan, 2 Feb and 9 Feb" */
+export function formatDateList(dates: string[], calendar: DistrictCalendar): string {
+  return joinNames(dates.map(date => calendar.formatShortDate(date)));
 }

@@ -73,3 +73,11 @@ export function selectSlot(
   }
   return { range: extendedRange };
 }
+
+/** Returns null unless both values, which can come from a deep link, are timestamps. */
+export function parseLinkedRange({ start = '', end = '' }: Partial<TimeRange>): TimeRange | null {
+  if (Number.isNaN(Date.parse(start)) || Number.isNaN(Date.parse(end))) {
+    return null;
+  }
+  return { start: new Date(start).toISOString(), end: new Date(end).toISOString() };
+}

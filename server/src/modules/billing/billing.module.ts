@@ -15,6 +15,7 @@ import { createStatementsRouter } from './accounts/statements.routes.js';
 import { StatementService } from './accounts/statements.service.js';
 import { createBatchesRouter } from './batches/batches.routes.js';
 import { InvoiceBatchService } from './batches/batches.service.js';
+import { InvoiceCancellationService } from './collection/cancellation.service.js';
 import { createCollectionRouter } from './collection/collection.routes.js';
 import { createExtensionsRouter } from './collection/extensions.routes.js';
 import { DueDateExtensionService } from './collection/extensions.service.js';
@@ -114,6 +115,7 @@ export function createBillingModule(
       checkoutService,
       creditNoteService,
       dueDateExtensionService,
+      invoiceCancellationService: new InvoiceCancellationService(voidingService, creditNoteService),
       invoiceCreationService,
       invoiceReminderService,
       invoiceService,

@@ -1,4 +1,5 @@
 import type { AuthenticatedUser } from '../../common/access.js';
+import { createCalendarFile, type CalendarFile } from '../../common/calendarFiles.js';
 import type { Creation } from '../../common/creation.js';
 import { applyRetry } from '../../common/creationRetry.js';
 import { DAY_MS, getLocalDayRange } from '../../common/dates.js';
@@ -83,6 +84,20 @@ export class EventService {
       throw new NotFoundError('Event', eventId);
     }
     return event;
+  }
+
+  async exportCalendar(user: AuthenticatedUser | null, eventId: string): Promise<CalendarFile> {
+    const event = await this.getEvent(user, eventId);
+    const entry = {
+      id: event.id,
+      revision: event.version - 1,
+      title: event.title,
+      description: event.description,
+      location: event.place,
+      start: new Date(event.start),
+      end: new Date(event.end),
+    };
+    return createCalendarFile('event', [entry], this.dependencies.clock.now());
   }
 
   async createEvent(

@@ -6,6 +6,7 @@ import {
   categoryUnreadCountSchema,
   unreadCountSchema,
 } from '../notifications/notifications.schemas.js';
+import { openOfferSchema } from '../offers/offers.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
 export const homeSchema = z
@@ -20,6 +21,10 @@ export const homeSchema = z
         "Unread messages in the caller's own threads, and unread notifications of the other categories except memberships",
     }),
     latestNews: z.array(newsItemSchema),
+    openOffers: z.array(openOfferSchema).optional().meta({
+      description:
+        'One for each open offer and student of the caller, the earliest deadline first. Absent when there is none',
+    }),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -9,6 +9,7 @@ import type {
   NotificationCategory,
   UnreadCount,
 } from '../notifications/notifications.schemas.js';
+import type { OfferServices } from '../offers/offers.module.js';
 import type { UserServices } from '../users/users.module.js';
 import type { Home } from './home.schemas.js';
 
@@ -21,6 +22,7 @@ export type FeatureServices = BillingServices &
   ChatServices &
   NewsServices &
   NotificationServices &
+  OfferServices &
   UserServices;
 
 function sumBySection(counts: UnreadCount[]): UnreadCount[] {
@@ -34,15 +36,23 @@ export class HomeService {
   constructor(private readonly services: FeatureServices) {}
 
   async getHome(caller: AuthenticatedUser): Promise<Home> {
-    const { invoiceService, newsService, notificationService, threadService, userService } =
-      this.services;
-    const [user, invoiceTotals, notificationCounts, unreadMessages, newsPage] = await Promise.all([
-      userService.getUser(caller.id),
-      invoiceService.getTotals(caller, {}),
-      notificationService.countUnread(caller.id),
-      threadService.countUnreadMessages(caller),
-      newsService.listItems(caller, { limit: LATEST_NEWS_COUNT }),
-    ]);
+    const {
+      invoiceService,
+      newsService,
+      notificationService,
+      offerService,
+      threadService,
+      userService,
+    } = this.services;
+    const [user, invoiceTotals, notificationCounts, unreadMessages, newsPage, openOffers] =
+      await Promise.all([
+        userService.getUser(caller.id),
+        invoiceService.getTotals(caller, {}),
+        notificationService.countUnread(caller.id),
+        threadService.countUnreadMessages(caller),
+        newsService.listItems(caller, { limit: LATEST_NEWS_COUNT }),
+        offerService.listOpenOffers(caller),
+      ]);
 
     const categoryCounts: CategoryUnreadCount[] = [
       ...notificationCounts.filter(({ category }) => !BELL_ONLY_CATEGORIES.includes(category)),
@@ -60,6 +70,7 @@ export class HomeService {
       tileCounts: sumBySection(categoryCounts),
       categoryCounts,
       latestNews: newsPage.items,
+      openOffers: openOffers.length > 0 ? openOffers : undefined,
     };
   }
 }

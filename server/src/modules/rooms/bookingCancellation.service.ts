@@ -2,6 +2,7 @@ import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import { composeCancellationNotifications } from './bookingMessages.js';
+import { deleteUserSeries } from './bookingSeries.repository.js';
 import {
   deleteUserBookings,
   lockFutureBookings,
@@ -53,6 +54,7 @@ export class BookingCancellationService {
     // DELETE locks rows in no defined order, and could deadlock with the removal of a room.
     await lockFutureBookings(transaction, { userId }, this.dependencies.clock.now());
     const deletedCount = await deleteUserBookings(transaction, userId);
+    await deleteUserSeries(transaction, userId);
     if (deletedCount > 0) {
       await this.services.pushService.broadcastChange(transaction, ROOMS_CHANGE);
     }

@@ -1,5 +1,7 @@
+import { DateTime } from 'luxon';
 import {
   addDays,
+  addMilliseconds,
   getLocalDate,
   getLocalInstant,
   MINUTE_MS,
@@ -12,11 +14,22 @@ import type { OpeningHours, RoomSlot } from './rooms.schemas.js';
 
 const { bookingMaxDaysAhead, bookingMaxMinutes, bookingStepMinutes } = ROOM_LIMITS;
 const STEP_MS = bookingStepMinutes * MINUTE_MS;
+const DAYS_PER_WEEK = 7;
 
-export type OccupiedRange = TimeRange & { isOwn: boolean };
+export type OccupiedRange = TimeRange & { isOwn?: boolean };
+
+export type FreeRange = Pick<RoomSlot, 'start' | 'end'>;
+
+/** The first week's range. `weekCount` is 1 for a booking that does not repeat. */
+export type WeeklyRange = TimeRange & { weekCount: number };
 
 export function parseTimeRange({ start, end }: { start: string; end: string }): TimeRange {
   return { start: new Date(start), end: new Date(end) };
+}
+
+/** Adds `weekCount` weeks to a YYYY-MM-DD date. */
+function addWeeks(date: string, weekCount: number): string {
+  return addDays(date, weekCount * DAYS_PER_WEEK);
 }
 
 export function getOpeningRange(hours: OpeningHours, date: string, timeZone: string): TimeRange {
@@ -58,6 +71,50 @@ export function listSlots(opening: TimeRange, occupiedRanges: OccupiedRange[]): 
   return slots;
 }
 
+/** Returns the first consecutive free slots that start after `now`, as one range. */
+export function findFreeRange(slots: RoomSlot[], now: Date): FreeRange | undefined {
+  const firstSlot = slots.find(({ start, status }) => status === 'free' && new Date(start) > now);
+  const lastSlot = slots.find(
+    (slot, index) =>
+      firstSlot && slot.start >= firstSlot.start && slots[index + 1]?.status !== 'free',
+  );
+  return firstSlot && lastSlot && { start: firstSlot.start, end: lastSlot.end };
+}
+
+export function listWeeklyDates(firstDate: string, weekCount: number): string[] {
+  return Array.from({ length: weekCount }, (_, weekIndex) => addWeeks(firstDate, weekIndex));
+}
+
+/**
+ * Every week has the local start time and the duration of `range`, also after a clock change.
+ * A week that a clock change moves outside the opening hours is omitted.
+ */
+export function listWeeklyRanges(
+  range: WeeklyRange,
+  hours: OpeningHours,
+  timeZone: string,
+): TimeRange[] {
+  const firstStart = DateTime.fromJSDate(range.start, { zone: timeZone });
+  const durationMs = range.end.getTime() - range.start.getTime();
+  return Array.from({ length: range.weekCount }, (_, weeks) =>
+    firstStart.plus({ weeks }).toJSDate(),
+  )
+    .map(start => ({ start, end: addMilliseconds(start, durationMs) }))
+    .filter(weekRange => isWithinOpeningHours(weekRange, hours, timeZone));
+}
+
+function findDateError(date: string, today: string): FieldError | undefined {
+  const lastDate = addDays(today, bookingMaxDaysAhead);
+  if (date <= lastDate) {
+    return undefined;
+  }
+  return {
+    code: 'booking_too_far_ahead',
+    message: `Expected ${lastDate} or earlier, received ${date}`,
+    limit: bookingMaxDaysAhead,
+  };
+}
+
 function createStepError(instant: Date): FieldError {
   return {
     code: 'booking_off_step',
@@ -71,13 +128,9 @@ function findStartError(start: Date, now: Date, timeZone: string): FieldError | 
     return { code: 'booking_in_past', message: `Expected ${now.toISOString()} or later` };
   }
   const date = getLocalDate(start, timeZone);
-  const lastDate = addDays(getLocalDate(now, timeZone), bookingMaxDaysAhead);
-  if (date > lastDate) {
-    return {
-      code: 'booking_too_far_ahead',
-      message: `Expected ${lastDate} or earlier`,
-      limit: bookingMaxDaysAhead,
-    };
+  const dateError = findDateError(date, getLocalDate(now, timeZone));
+  if (dateError) {
+    return dateError;
   }
   // Steps count from local midnight, because a zone's offset need not be a multiple of the step.
   const elapsedMs = start.getTime() - getLocalInstant(date, '00:00', timeZone).getTime();
@@ -103,13 +156,8 @@ function findEndError({ start, end }: TimeRange): FieldError | undefined {
   return durationMs % STEP_MS === 0 ? undefined : createStepError(end);
 }
 
-/** Checks every rule except overlap, which the database enforces. */
-export function assertBookableRange(
-  range: TimeRange,
-  hours: OpeningHours,
-  now: Date,
-  timeZone: string,
-): void {
+/** Checks the rules that apply to every room. */
+export function assertValidRange(range: TimeRange, now: Date, timeZone: string): void {
   const startError = findStartError(range.start, now, timeZone);
   if (startError) {
     throw new ValidationError({ start: startError });
@@ -117,6 +165,21 @@ export function assertBookableRange(
   const endError = findEndError(range);
   if (endError) {
     throw new ValidationError({ end: endError });
+  }
+}
+
+/** Checks every rule except overlap, which the database enforces. */
+export function assertBookableRange(
+  range: WeeklyRange,
+  hours: OpeningHours,
+  now: Date,
+  timeZone: string,
+): void {
+  assertValidRange(range, now, timeZone);
+  const lastDate = addWeeks(getLocalDate(range.start, timeZone), range.weekCount - 1);
+  const lastDateError = findDateError(lastDate, getLocalDate(now, timeZone));
+  if (lastDateError) {
+    throw new ValidationError({ weekCount: lastDateError });
   }
   if (!isWithinOpeningHours(range, hours, timeZone)) {
     throw new ValidationError({

@@ -17,6 +17,8 @@ type BookingQuery = SelectQueryBuilder<
   'bookings' | 'rooms' | 'users' | 'memberships',
   BookingRow
 >;
+type BookingKey = Partial<Record<'id' | 'roomId' | 'userId' | 'membershipId' | 'seriesId', string>>;
+
 type PageOptions = { cursor: BookingCursor | undefined; limit: number };
 
 function toBooking({ startsAt, endsAt, ...row }: BookingRow): Booking {
@@ -45,6 +47,7 @@ function selectBookings(db: Database): BookingQuery {
       'bookings.endsAt',
       'bookings.status',
       'bookings.cancellationReason',
+      'bookings.seriesId',
     ]);
 }
 
@@ -110,18 +113,34 @@ export async function findBooking(db: Database, bookingId: string): Promise<Book
   return row && toBooking(row);
 }
 
-export async function findBookingId(
+/** Lists by start, and includes the cancelled ones. */
+export async function listSeriesBookings(db: Database, seriesId: string): Promise<Booking[]> {
+  const rows = await selectBookings(db)
+    .where('seriesId', '=', seriesId)
+    .orderBy('startsAt')
+    .execute();
+  return rows.map(toBooking);
+}
+
+/** Lists by start. */
+export async function listBookingsById(db: Database, bookingIds: string[]): Promise<Booking[]> {
+  const rows = await selectBookings(db)
+    .where('bookings.id', '=', matchAny(bookingIds))
+    .orderBy('startsAt')
+    .execute();
+  return rows.map(toBooking);
+}
+
+export async function findBookingByClientId(
   db: Database,
   userId: string,
   clientId: string,
-): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('bookings')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('clientId', '=', clientId)
+): Promise<Booking | undefined> {
+  const row = await selectBookings(db)
+    .where('bookings.userId', '=', userId)
+    .where('bookings.clientId', '=', clientId)
     .executeTakeFirst();
-  return row?.id;
+  return row && toBooking(row);
 }
 
 export async function countUpcomingBookings(
@@ -153,25 +172,14 @@ export async function insertBooking(
   return row?.id;
 }
 
-export async function lockBooking(
-  transaction: Transaction,
-  bookingId: string,
-): Promise<Booking | undefined> {
-  const row = await selectBookings(transaction)
-    .where('bookings.id', '=', bookingId)
-    .forUpdate('bookings')
-    .executeTakeFirst();
-  return row && toBooking(row);
-}
-
 /** Locks the active bookings that start after `now`, in id order, so that two callers cannot deadlock. */
 export async function lockFutureBookings(
   transaction: Transaction,
-  { roomId, userId, membershipId }: { roomId?: string; userId?: string; membershipId?: string },
+  { id, userId, ...key }: BookingKey,
   now: Date,
 ): Promise<Booking[]> {
   const rows = await selectBookings(transaction)
-    .where(builder => builder.and({ roomId, 'bookings.userId': userId, membershipId }))
+    .where(builder => builder.and({ ...key, 'bookings.id': id, 'bookings.userId': userId }))
     .where('bookings.status', '=', 'active')
     .where('startsAt', '>', now)
     .orderBy('bookings.id')

@@ -1,62 +1,39 @@
 import { assertStaff, type AuthenticatedUser } from '../../common/access.js';
-import type { Creation } from '../../common/creation.js';
-import { getLocalDayRange } from '../../common/dates.js';
+import type { CalendarFile } from '../../common/calendarFiles.js';
+import { getLocalDate, getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
-import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { MembershipServices } from '../memberships/memberships.module.js';
-import type { NotificationServices } from '../notifications/notifications.module.js';
-import type { UserServices } from '../users/users.module.js';
 import type { BookingCancellationService } from './bookingCancellation.service.js';
-import { assertBookableRange, parseTimeRange } from './bookingRules.js';
+import { createBookingCalendar } from './bookingMessages.js';
+import { listWeeklyDates } from './bookingRules.js';
+import { getSeriesRow } from './bookingSeries.repository.js';
 import {
-  countUpcomingBookings,
   findBooking,
-  findBookingId,
-  insertBooking,
   listRoomBookingPage,
+  listSeriesBookings,
   listUserBookingPage,
-  lockBooking,
+  lockFutureBookings,
 } from './bookings.repository.js';
 import {
   bookingCursorSchema,
   type Booking,
   type BookingCursor,
-  type CreateBookingBody,
+  type BookingSeries,
+  type CancelBookingQuery,
   type ListBookingsQuery,
   type ListRoomBookingsQuery,
 } from './bookings.schemas.js';
-import {
-  assertRoomsVisible,
-  canReadBooking,
-  getTenantMembership,
-  ROOMS_CHANGE,
-} from './rooms.access.js';
-import { ROOM_LIMITS } from './rooms.limits.js';
-import { findRoom, lockRoom } from './rooms.repository.js';
+import { assertRoomsVisible, canReadBooking } from './rooms.access.js';
+import { findRoom } from './rooms.repository.js';
 
 function getCursor({ start, id }: Booking): BookingCursor {
   return { start, id };
 }
 
-async function assertBelowBookingLimit(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  const limit = ROOM_LIMITS.upcomingBookingMaxCount;
-  if ((await countUpcomingBookings(transaction, userId, now)) >= limit) {
-    throw new ConflictError('too_many_bookings', `User ${userId} has ${limit} upcoming bookings`, {
-      params: { limit },
-    });
-  }
-}
-
 export class BookingService {
   constructor(
     private readonly dependencies: Dependencies,
-    private readonly services: MembershipServices & NotificationServices & UserServices,
     private readonly cancellationService: BookingCancellationService,
   ) {}
 
@@ -101,85 +78,57 @@ export class BookingService {
     return booking;
   }
 
-  /** A repeated `clientId` returns the original booking before any validation. */
-  async createBooking(
-    user: AuthenticatedUser,
-    body: CreateBookingBody,
-  ): Promise<Creation<Booking>> {
-    assertRoomsVisible(user);
-    const { bookingId, isReplay } = await this.dependencies.db
-      .transaction()
-      .execute(async transaction => {
-        // A concurrent replay waits for this lock, and then finds the original.
-        await this.services.userService.lockUser(transaction, user.id);
-        const originalId = body.clientId
-          ? await findBookingId(transaction, user.id, body.clientId)
-          : undefined;
-        return originalId
-          ? { bookingId: originalId, isReplay: true }
-          : { bookingId: await this.reserveRoom(transaction, user.id, body), isReplay: false };
-      });
-    return { record: await this.getBooking(user, bookingId), isReplay };
+  async getSeries(user: AuthenticatedUser, bookingId: string): Promise<BookingSeries> {
+    const { db, config } = this.dependencies;
+    const { seriesId } = await this.getBooking(user, bookingId);
+    if (!seriesId) {
+      throw new NotFoundError('Series of booking', bookingId);
+    }
+    const { firstDate, weekCount } = await getSeriesRow(db, seriesId);
+    const bookings = await listSeriesBookings(db, seriesId);
+    const statusesByDate = new Map(
+      bookings.map(({ start, status }) => [
+        getLocalDate(new Date(start), config.TIME_ZONE),
+        status,
+      ]),
+    );
+    const dates = listWeeklyDates(firstDate, weekCount);
+    return { weeks: dates.map(date => ({ date, status: statusesByDate.get(date) ?? 'skipped' })) };
+  }
+
+  /** The file also has the later bookings of the booking's series. */
+  async exportCalendar(user: AuthenticatedUser, bookingId: string): Promise<CalendarFile> {
+    const { db, clock } = this.dependencies;
+    const booking = await this.getBooking(user, bookingId);
+    const bookings = booking.seriesId ? await listSeriesBookings(db, booking.seriesId) : [booking];
+    return createBookingCalendar(
+      bookings.filter(({ start }) => start >= booking.start),
+      clock.now(),
+    );
   }
 
   /** Cancelling a cancelled booking changes nothing, so the call is safe to retry. */
-  async cancelBooking(user: AuthenticatedUser, bookingId: string): Promise<Booking> {
+  async cancelBooking(
+    user: AuthenticatedUser,
+    bookingId: string,
+    { scope }: CancelBookingQuery,
+  ): Promise<Booking> {
     const { db, clock } = this.dependencies;
-    return db.transaction().execute(async (transaction): Promise<Booking> => {
-      const booking = await lockBooking(transaction, bookingId);
-      if (!booking || !canReadBooking(user, booking)) {
-        throw new NotFoundError('Booking', bookingId);
-      }
-      if (booking.status === 'cancelled') {
-        return booking;
-      }
-      if (new Date(booking.start) <= clock.now()) {
-        throw new ConflictError(
-          'booking_started',
-          `Booking ${bookingId} started at ${booking.start}`,
-        );
-      }
-      const cancellationReason = booking.userId === user.id ? 'owner' : 'staff';
-      await this.cancellationService.cancelBookings(transaction, [booking], cancellationReason);
-      return { ...booking, status: 'cancelled', cancellationReason };
-    });
-  }
-
-  /** Returns the id of the new booking. */
-  private async reserveRoom(
-    transaction: Transaction,
-    userId: string,
-    body: CreateBookingBody,
-  ): Promise<string> {
-    const { clock, config } = this.dependencies;
-    const { membershipService, pushService } = this.services;
-    const { roomId, clientId } = body;
-    const range = parseTimeRange(body);
-
-    const memberships = await membershipService.lockActiveMemberships(transaction, userId);
-    const membership = getTenantMembership(userId, memberships);
-    const room = await lockRoom(transaction, roomId);
-    if (!room) {
-      throw new NotFoundError('Room', roomId);
+    const now = clock.now();
+    const { userId, seriesId, start, status } = await this.getBooking(user, bookingId);
+    if (status === 'active' && new Date(start) <= now) {
+      throw new ConflictError('booking_started', `Booking ${bookingId} started at ${start}`);
     }
-    assertBookableRange(range, room, clock.now(), config.TIME_ZONE);
-    await assertBelowBookingLimit(transaction, userId, clock.now());
 
-    const bookingId = await insertBooking(transaction, {
-      roomId,
-      userId,
-      membershipId: membership.id,
-      startsAt: range.start,
-      endsAt: range.end,
-      clientId,
-    });
-    if (!bookingId) {
-      throw new ConflictError(
-        'booking_conflict',
-        `Room ${roomId} has a booking between ${body.start} and ${body.end}`,
+    await db.transaction().execute(async transaction => {
+      const key = scope === 'following' && seriesId ? { seriesId } : { id: bookingId };
+      const bookings = await lockFutureBookings(transaction, key, now);
+      await this.cancellationService.cancelBookings(
+        transaction,
+        bookings.filter(booking => booking.start >= start),
+        userId === user.id ? 'owner' : 'staff',
       );
-    }
-    await pushService.broadcastChange(transaction, ROOMS_CHANGE);
-    return bookingId;
+    });
+    return this.getBooking(user, bookingId);
   }
 }

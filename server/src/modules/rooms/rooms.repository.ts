@@ -14,7 +14,7 @@ function removeSeconds(time: string): string {
   return time.slice(0, 'HH:mm'.length);
 }
 
-function toRoom({ id, name, capacity, openFrom, openTo, version }: RoomRow): Room {
+export function toRoom({ id, name, capacity, openFrom, openTo, version }: RoomRow): Room {
   return {
     id,
     name,
@@ -25,7 +25,7 @@ function toRoom({ id, name, capacity, openFrom, openTo, version }: RoomRow): Roo
   };
 }
 
-function selectRooms(db: Database): SelectQueryBuilder<DB, 'rooms', RoomRow> {
+export function selectRooms(db: Database): SelectQueryBuilder<DB, 'rooms', RoomRow> {
   return db.selectFrom('rooms').selectAll().where('removedAt', 'is', null);
 }
 

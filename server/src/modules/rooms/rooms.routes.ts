@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import { describeCreationResponse, sendCreation } from '../../common/creation.js';
 import { describeJsonBody, describeJsonResponse, describeOperation } from '../../common/openapi.js';
-import { createPageSchema, pageQuerySchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import type { Middleware } from '../../middleware/index.js';
 import { ROOM_WRITES_PER_USER } from './rooms.limits.js';
@@ -25,20 +24,6 @@ export function createRoomsRouter(
 ): Router {
   const router = Router();
   const limitWrites = limitPerUser(ROOM_WRITES_PER_USER);
-
-  router.get(
-    '/rooms',
-    describeOperation({
-      operationId: 'listRooms',
-      request: { query: pageQuerySchema },
-      responses: { 200: describeJsonResponse('The rooms, by name', createPageSchema(roomSchema)) },
-    }),
-    requireUser,
-    async (req, res) => {
-      const query = pageQuerySchema.parse(req.query);
-      res.json(await roomService.listRooms(res.locals.user, query));
-    },
-  );
 
   router.post(
     '/rooms',

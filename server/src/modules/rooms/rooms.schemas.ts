@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { pageQuerySchema } from '../../common/pagination.js';
+import { pageQuerySchema } from '../../common/pagination.js';
 import {
   clientIdSchema,
   createLineSchema,
@@ -11,6 +11,7 @@ import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { ROOM_LIMITS } from './rooms.limits.js';
 
 const roomNameSchema = createLineSchema(ROOM_LIMITS.roomNameMaxLength);
+const capacitySchema = z.int().min(1).max(ROOM_LIMITS.roomMaxCapacity);
 
 const openingTimeSchema = z
   .string()
@@ -30,6 +31,27 @@ export const roomSchema = z
 export type Room = z.infer<typeof roomSchema>;
 export type OpeningHours = Pick<Room, 'openFrom' | 'openTo'>;
 
+export const listedRoomSchema = z
+  .object({
+    ...roomSchema.shape,
+    nextFreeRange: z
+      .object({ start: timestampSchema, end: timestampSchema })
+      .nullable()
+      .meta({ description: 'Null when no slot is free in limits.freeTimeSearchDayCount days' }),
+  })
+  .meta({ id: 'ListedRoom' });
+export type ListedRoom = z.infer<typeof listedRoomSchema>;
+
+export const listFreeRoomsQuerySchema = pageQuerySchema.extend({
+  start: timestampSchema,
+  end: timestampSchema,
+  minCapacity: z.coerce.number().int().min(1).max(ROOM_LIMITS.roomMaxCapacity).default(1),
+});
+export type ListFreeRoomsQuery = z.infer<typeof listFreeRoomsQuerySchema>;
+
+export const freeRoomCursorSchema = z.object({ capacity: capacitySchema, name: roomNameSchema });
+export type FreeRoomCursor = z.infer<typeof freeRoomCursorSchema>;
+
 export type ListRoomsQuery = z.infer<typeof pageQuerySchema>;
 
 export const roomCursorSchema = z.object({ name: roomNameSchema });
@@ -38,7 +60,7 @@ export type RoomCursor = z.infer<typeof roomCursorSchema>;
 const roomFieldsSchema = z
   .object({
     name: roomNameSchema,
-    capacity: z.int().min(1).max(ROOM_LIMITS.roomMaxCapacity),
+    capacity: capacitySchema,
     openFrom: openingTimeSchema,
     openTo: openingTimeSchema,
   })

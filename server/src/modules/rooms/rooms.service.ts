@@ -4,7 +4,6 @@ import type { Creation } from '../../common/creation.js';
 import { applyRetry } from '../../common/creationRetry.js';
 import { getLocalDayRange } from '../../common/dates.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../common/errors.js';
-import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import { mapConstraintViolation } from '../../database/constraintViolation.js';
@@ -24,20 +23,17 @@ import {
   findRoom,
   findRoomOccupancy,
   insertRoom,
-  listRoomPage,
   lockCreatedRoom,
   lockRoomForUpdate,
   updateRoomRow,
 } from './rooms.repository.js';
-import {
-  roomCursorSchema,
-  type CreateRoomBody,
-  type ListRoomsQuery,
-  type Room,
-  type RoomChangeQuery,
-  type RoomDay,
-  type RoomFields,
-  type UpdateRoomBody,
+import type {
+  CreateRoomBody,
+  Room,
+  RoomChangeQuery,
+  RoomDay,
+  RoomFields,
+  UpdateRoomBody,
 } from './rooms.schemas.js';
 
 /** Awaits a `statement` that writes `name`, and reports a duplicate at its field. */
@@ -77,13 +73,6 @@ export class RoomService {
     private readonly services: NotificationServices & UserServices,
     private readonly cancellationService: BookingCancellationService,
   ) {}
-
-  async listRooms(user: AuthenticatedUser, query: ListRoomsQuery): Promise<Page<Room>> {
-    assertRoomsVisible(user);
-    const cursor = decodeCursor(query.cursor, roomCursorSchema);
-    const rooms = await listRoomPage(this.dependencies.db, cursor, query.limit + 1);
-    return createPage(rooms, query.limit, ({ name }) => ({ name }));
-  }
 
   async getRoom(user: AuthenticatedUser, roomId: string): Promise<Room> {
     assertRoomsVisible(user);

@@ -10,6 +10,7 @@ import { IMPORT_LIMITS } from '../imports/imports.limits.js';
 import { LISTING_LIMITS } from '../listings/listings.limits.js';
 import { MEMBERSHIP_LIMITS } from '../memberships/memberships.limits.js';
 import { NEWS_LIMITS } from '../news/news.limits.js';
+import { OFFER_LIMITS } from '../offers/offers.limits.js';
 import { REQUEST_LIMITS } from '../requests/requests.limits.js';
 import { ROOM_LIMITS } from '../rooms/rooms.limits.js';
 
@@ -27,6 +28,7 @@ export const PUBLIC_LIMITS = {
   ...EVENT_LIMITS,
   ...CONTRACT_LIMITS,
   ...ROOM_LIMITS,
+  ...OFFER_LIMITS,
   ...DOCUMENT_LIMITS,
   ...LISTING_LIMITS,
 };

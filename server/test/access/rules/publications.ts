@@ -113,6 +113,7 @@ export const PUBLICATION_RULES = {
     createRequest: ({ record }) => ({ query: { ids: record.id } }),
   },
   getEvent: { ...READ_RECORD, createScenario: createEventScenario },
+  exportEventCalendar: { ...READ_RECORD, createScenario: createEventScenario },
   createEvent: {
     ...CREATE_RECORD,
     createScenario: createEventScenario,

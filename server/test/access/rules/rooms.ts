@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { TOMORROW } from '../../support/rooms.js';
+import { postBooking, TOMORROW } from '../../support/rooms.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
 import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
+
+const RANGE = { start: `${TOMORROW}T10:00:00+01:00`, end: `${TOMORROW}T11:00:00+01:00` };
 
 async function createRoomScenario() {
   return { ...(await createSectionUsers('office')), record: await factories.createRoom() };
@@ -18,10 +20,16 @@ function createRoomFields() {
   return { name: randomUUID(), capacity: 8, openFrom: '09:00', openTo: '17:00' };
 }
 
+async function createSeriesScenario() {
+  const users = await createSectionUsers('office');
+  const room = await factories.createRoom();
+  const { body } = await postBooking(users.member, room, '10:00', '11:00', { weekCount: 2 });
+  return { ...users, record: body };
+}
+
 async function createBookingRequest() {
   const room = await factories.createRoom();
-  const interval = { start: `${TOMORROW}T10:00:00+01:00`, end: `${TOMORROW}T11:00:00+01:00` };
-  return { body: { ...interval, roomId: room.id, clientId: randomUUID() } };
+  return { body: { ...RANGE, roomId: room.id, clientId: randomUUID() } };
 }
 
 const READ_ROOMS = {
@@ -41,8 +49,22 @@ const USE_BOOKING = {
   expected: createOutsiderOutcomes(404, { executor: 404 }),
 };
 
+const READ_BOOKING = {
+  ...USE_BOOKING,
+  expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
+};
+
 export const ROOM_RULES = {
   listRooms: READ_ROOMS,
+  listFreeRooms: {
+    ...READ_ROOMS,
+    createRequest: () => ({ query: RANGE }),
+    containsRecord: response => response.body.items.length > 0,
+  },
+  previewBookingSeries: {
+    ...READ_ROOMS,
+    createRequest: targetRecord({ query: { ...RANGE, weekCount: 4 } }),
+  },
   getRoom: { ...READ_ROOMS, createRequest: targetRecord() },
   getRoomDay: { ...READ_ROOMS, createRequest: targetRecord({ query: { date: TOMORROW } }) },
   createRoom: {
@@ -66,10 +88,9 @@ export const ROOM_RULES = {
     permitted: 'member',
     expected: createOutsiderOutcomes(404, { otherFamily: FILTERED, executor: 404 }),
   },
-  getBooking: {
-    ...USE_BOOKING,
-    expected: createOutsiderOutcomes(404, { executor: 404, staff: ALLOWED }),
-  },
+  getBooking: READ_BOOKING,
+  getBookingSeries: { ...READ_BOOKING, createScenario: createSeriesScenario },
+  exportBookingCalendar: READ_BOOKING,
   cancelBooking: USE_BOOKING,
   listRoomBookings: {
     createScenario: createBookingScenario,

@@ -10,20 +10,27 @@ import {
 import { useSaveMutation, type SaveOptions } from '../../common/useWriteMutations';
 import { INVOICE_RELATED_TOPICS } from '../invoices/useRefreshInvoices';
 
-/** Without an amount, the payment covers all that is due. */
+/** Returns a function that starts one invoice's payment. Without an amount, that covers all that is due. */
+export function useOpenCheckout(): (invoiceId: string, amount?: string) => Promise<void> {
+  const { links } = usePlatform();
+
+  return async (invoiceId, amount) => {
+    const returnUrl = `${links.prefix}invoices/${invoiceId}`;
+    const { checkoutUrl } = await payInvoice(invoiceId, { amount, returnUrl });
+    await links.openUrl(checkoutUrl);
+  };
+}
+
 export function usePayInvoice(
   invoiceId: string,
   options?: SaveOptions<void>,
 ): UseMutationResult<void, Error, { amount?: string }> {
-  const { links } = usePlatform();
-
-  async function openCheckout({ amount }: { amount?: string }): Promise<void> {
-    const returnUrl = `${links.prefix}invoices/${invoiceId}`;
-    const { checkoutUrl } = await payInvoice(invoiceId, { amount, returnUrl });
-    await links.openUrl(checkoutUrl);
-  }
-
-  return useSaveMutation(INVOICE_RELATED_TOPICS, openCheckout, options);
+  const openCheckout = useOpenCheckout();
+  return useSaveMutation(
+    INVOICE_RELATED_TOPICS,
+    ({ amount }) => openCheckout(invoiceId, amount),
+    options,
+  );
 }
 
 /** The checkout returns to the link path `returnPath`. */

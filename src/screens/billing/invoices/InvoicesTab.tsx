@@ -8,6 +8,7 @@ import { OutstandingCard } from '../../../components/billing/invoices/Outstandin
 import { PayAllSheet } from '../../../components/billing/payments/PayAllSheet';
 import { StatementAccountSheet } from '../../../components/billing/statements/StatementAccountSheet';
 import { EmptyState, PagedList } from '../../../components/common';
+import { OpenOffersCard } from '../../../components/offers/OpenOffersCard';
 import { useCurrentUser } from '../../../hooks/auth/useCurrentUser';
 import { useInvoices, useInvoiceTotals } from '../../../hooks/billing/invoices/useInvoices';
 import { usePaymentHorizon } from '../../../hooks/billing/invoices/usePaymentHorizon';
@@ -76,6 +77,7 @@ export function InvoicesTab({ section }: InvoicesTabProps): React.JSX.Element {
                 onOpenStatement={accounts.length > 0 ? openStatement : undefined}
               />
             )}
+            {section === 'school' && <OpenOffersCard includesAnswered />}
             <InvoiceFilters
               filter={filter}
               totals={totals}

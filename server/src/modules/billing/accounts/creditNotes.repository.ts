@@ -25,13 +25,13 @@ export function findCreditNoteByClientId(
     .executeTakeFirst();
 }
 
-export function insertCreditNote(
+export function insertCreditNotes(
   transaction: Transaction,
-  creditNote: Insertable<CreditNotes>,
-): Promise<CreditNote> {
+  creditNotes: Insertable<CreditNotes>[],
+): Promise<CreditNote[]> {
   return transaction
     .insertInto('creditNotes')
-    .values(creditNote)
+    .values(creditNotes)
     .returning(CREDIT_NOTE_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .execute();
 }

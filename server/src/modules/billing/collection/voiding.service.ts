@@ -1,6 +1,8 @@
 import type { AuthenticatedUser } from '../../../common/access.js';
+import { groupBy } from '../../../common/collections.js';
 import { fromCents } from '../../../common/money.js';
 import type { Section } from '../../../common/schemas.js';
+import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { MembershipService } from '../../memberships/members/memberships.service.js';
 import { getManagedInvoiceAccount } from '../accounts/accounts.access.js';
@@ -15,7 +17,9 @@ import type { Entry } from '../ledger/ledger.types.js';
 import { findVoidConflict, postVoid } from '../ledger/postingRules.js';
 import type { VoidedInvoices } from './collection.schemas.js';
 
-type Voiding = { section: Section; actorId: string; reason: string };
+export type AccountInvoice = Pick<InvoiceRow, 'id' | 'billingAccountId'>;
+
+export type Voiding = { section: Section; actorId: string; reason: string };
 
 export class VoidingService {
   constructor(
@@ -38,10 +42,7 @@ export class VoidingService {
   }
 
   /** Skips an invoice that cannot be voided. Each member gets one message. The caller checks access. */
-  async voidInvoices(
-    voiding: Voiding,
-    invoices: Pick<InvoiceRow, 'id' | 'billingAccountId'>[],
-  ): Promise<VoidedInvoices> {
+  async voidInvoices(voiding: Voiding, invoices: AccountInvoice[]): Promise<VoidedInvoices> {
     const chunks = await this.membershipService.splitByFamily(
       this.dependencies.db,
       invoices,
@@ -62,29 +63,57 @@ export class VoidingService {
     return { invoiceCount: voidEntries.length, totalAmount: fromCents(-sumCents(voidEntries)) };
   }
 
+  /**
+   * Returns the ids of the invoices whose amount due has changed, or throws for one that cannot be
+   * voided. The caller checks access, and has locked the section.
+   */
+  async createVoids(
+    transaction: Transaction,
+    voiding: Voiding,
+    invoices: AccountInvoice[],
+  ): Promise<string[]> {
+    const invoicesByAccount = groupBy(invoices, invoice => invoice.billingAccountId);
+    const { invoiceIds } = await this.storeVoids(
+      transaction,
+      voiding,
+      [...invoicesByAccount.keys()],
+      ledger => invoicesByAccount.get(ledger.account.id)?.forEach(({ id }) => postVoid(ledger, id)),
+    );
+    return invoiceIds;
+  }
+
   private async postVoids(
-    { section, actorId, reason }: Voiding,
+    voiding: Voiding,
     accountIds: string[],
     applyRules: (ledger: AccountLedger) => void,
   ): Promise<Entry[]> {
-    const { entries } = await this.actionRunner.runAction(section, async transaction => {
-      const result = await this.ledgerService.postEntries(
-        transaction,
-        { accountIds, actorId, voidReason: reason },
-        applyRules,
-      );
-      const newEntries = result.ledgers.flatMap(ledger => ledger.newEntries);
-      const voidedIds = newEntries.flatMap(entry => entry.invoiceId ?? []);
-      const createdAt = this.dependencies.clock.now();
-      await insertInvoiceEvents(transaction, voidedIds, {
-        kind: 'voided',
-        note: reason,
-        actorId,
-        createdAt,
-      });
-      await this.notifier.notifyOfPosting(transaction, result, { kind: 'voided' });
-      return { entries: newEntries, invoiceIds: result.invoiceIds };
-    });
+    const { entries } = await this.actionRunner.runAction(voiding.section, transaction =>
+      this.storeVoids(transaction, voiding, accountIds, applyRules),
+    );
     return entries;
+  }
+
+  private async storeVoids(
+    transaction: Transaction,
+    { actorId, reason }: Voiding,
+    accountIds: string[],
+    applyRules: (ledger: AccountLedger) => void,
+  ): Promise<{ entries: Entry[]; invoiceIds: string[] }> {
+    const result = await this.ledgerService.postEntries(
+      transaction,
+      { accountIds, actorId, voidReason: reason },
+      applyRules,
+    );
+    const newEntries = result.ledgers.flatMap(ledger => ledger.newEntries);
+    const voidedIds = newEntries.flatMap(entry => entry.invoiceId ?? []);
+    const createdAt = this.dependencies.clock.now();
+    await insertInvoiceEvents(transaction, voidedIds, {
+      kind: 'voided',
+      note: reason,
+      actorId,
+      createdAt,
+    });
+    await this.notifier.notifyOfPosting(transaction, result, { kind: 'voided' });
+    return { entries: newEntries, invoiceIds: result.invoiceIds };
   }
 }

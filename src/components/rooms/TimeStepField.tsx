@@ -5,15 +5,15 @@ import { BottomSheet, PickerField, SlotGrid } from '../common';
 
 const COLUMN_COUNT = 4;
 
-type OpeningTimeFieldProps<Values extends FieldValues> = FormPickerProps<Values> & {
+type TimeStepFieldProps<Values extends FieldValues> = FormPickerProps<Values> & {
   /** The HH:mm values to choose from. */
   times: string[];
 };
 
-export function OpeningTimeField<Values extends FieldValues>({
+export function TimeStepField<Values extends FieldValues>({
   times,
   ...pickerProps
-}: OpeningTimeFieldProps<Values>): React.JSX.Element {
+}: TimeStepFieldProps<Values>): React.JSX.Element {
   const { value, selectValue, fieldProps, sheetProps } = usePickerField(pickerProps);
   return (
     <View>

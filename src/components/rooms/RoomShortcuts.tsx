@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
@@ -7,7 +8,7 @@ import { useOwnBookings } from '../../hooks/rooms/useBookings';
 import { getBookingPhase } from '../../utils/rooms/bookings';
 import { MenuCard } from '../common';
 
-export function MyBookingsLink(): React.JSX.Element {
+export function RoomShortcuts(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const calendar = useCalendar();
@@ -24,6 +25,12 @@ export function MyBookingsLink(): React.JSX.Element {
   return (
     <MenuCard
       items={[
+        {
+          icon: Search,
+          title: t('rooms.search.title'),
+          subtitle: t('rooms.search.hint'),
+          onPress: () => navigation.navigate('FindRoom'),
+        },
         {
           icon: CalendarCheck,
           title: t('bookings.title'),
