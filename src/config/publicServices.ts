@@ -4,18 +4,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Translations } from '../locales/en';
-import type { StackParamList } from '../types/navigation';
 import type { Tone } from '../types/theme';
-
-type RouteWithoutParams = {
-  [Name in keyof StackParamList]: StackParamList[Name] extends undefined ? Name : never;
-}[keyof StackParamList];
 
 export type PublicService = {
   name: keyof Translations['publicServices'];
   icon: LucideIcon;
   tone: Tone;
-  route: RouteWithoutParams;
+  route: 'Reference' | 'Events' | 'MyReports' | 'Support';
 };
 
 /** What everyone can use, in display order: a guest's tiles, and a row on a member's Home. */

@@ -9,7 +9,7 @@ import { AppText, Card, Icon, IconTile, Touchable, UnreadBadge } from '../common
 
 type DistrictServicesProps = {
   unreadCounts: Partial<Record<PublicService['name'], number>>;
-  onSelect: (route: PublicService['route']) => void;
+  onSelect: (route: PublicService['route'] | 'Experts') => void;
 };
 
 /** What every signed-in user has without a membership: the public services and Experts. */
