@@ -9,6 +9,7 @@ import { readEnvironment } from '../src/config.js';
 import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { startServer } from '../src/server.js';
+import { createDemoStatementRouter } from './bankStatements/demoStatement.js';
 import { createDevConfig, DEV_SIGNING_DIRECTORY, DEV_STORAGE_DIRECTORY } from './config.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { seedDemoData } from './demo/seed.js';
@@ -46,6 +47,7 @@ await runEntryPoint(async () => {
     ...devTools.adapters,
   };
   await seedDemoData(dependencies);
+  devTools.app.use(createDemoStatementRouter(dependencies));
 
   exitOnUnhandledRejection(logger);
   // The demo data is paid through the simulator in either case.

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { seedAccounts } from './accounts.js';
 import { seedArticles } from './articles.js';
+import { seedBankStatements } from './bankStatements.js';
 import { seedChats } from './chats.js';
 import { seedContracts } from './contracts.js';
 import { seedDocuments } from './documents.js';
@@ -30,6 +31,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedSessions(dependencies);
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
+  await seedBankStatements(dependencies);
   await seedRequests(dependencies);
   await seedChats(dependencies);
   await seedNews(dependencies);

@@ -5,6 +5,7 @@ import { createMiddleware } from '../middleware/index.js';
 import { createArticlesModule } from './articles/articles.module.js';
 import { createAuthModule } from './auth/auth.module.js';
 import { SessionService } from './auth/sessions.service.js';
+import { createBankStatementsModule } from './bankStatements/bankStatements.module.js';
 import { createBillingModule } from './billing/billing.module.js';
 import { createChatsModule } from './chats/chats.module.js';
 import { createContractsModule } from './contracts/contracts.module.js';
@@ -72,6 +73,10 @@ export function createModules(dependencies: Dependencies) {
 
   const home = createHomeModule(middleware, featureLayer);
   const imports = createImportsModule(dependencies, middleware, featureLayer);
+  const bankStatements = createBankStatementsModule(dependencies, middleware, {
+    ...featureLayer,
+    ...imports.services,
+  });
   const lifecycle = createLifecycleModule(dependencies, middleware, featureLayer);
 
   // Express tries the routers in this order, so the most requested ones are first.
@@ -95,10 +100,11 @@ export function createModules(dependencies: Dependencies) {
     documents,
     listings,
     imports,
+    bankStatements,
     lifecycle,
   ];
   return {
-    services: { ...featureLayer, ...imports.services, ...lifecycle.services },
+    services: { ...featureLayer, ...imports.services, ...bankStatements.services, ...lifecycle.services },
     routers: modules.flatMap(({ routers }) => routers),
     jobs: modules.flatMap(({ jobs = [] }) => jobs),
   };

@@ -15,6 +15,8 @@ type TaskLimits = {
 const TASK_LIMITS: Record<TaskName, TaskLimits> = {
   readImportRecords: { threadCount: 1, queueLength: 20, heapMegabytes: 256, timeoutMs: 30_000 },
   readImportTable: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 60_000 },
+  readStatementFile: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 60_000 },
+  readStatementRows: { threadCount: 1, queueLength: 20, heapMegabytes: 256, timeoutMs: 30_000 },
   renderBillingPdf: { threadCount: 2, queueLength: 200, heapMegabytes: 128, timeoutMs: 12_000 },
   validatePdf: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 30_000 },
   writeWorkbook: { threadCount: 1, queueLength: 5, heapMegabytes: 256, timeoutMs: 12_000 },

@@ -1,4 +1,5 @@
 import { writeWorkbook } from '../common/workbook.js';
+import { readStatementFile, readStatementRows } from '../modules/bankStatements/readers/statementTasks.js';
 import { renderBillingPdf } from '../modules/billing/documents/pdfRenderer.js';
 import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
@@ -10,6 +11,8 @@ import { readImportRecords, readImportTable } from '../modules/imports/importTas
 export const THREAD_TASKS = {
   readImportRecords,
   readImportTable,
+  readStatementFile,
+  readStatementRows,
   renderBillingPdf,
   validatePdf,
   writeWorkbook,

@@ -1,6 +1,7 @@
 import { sendRequest } from './operations.js';
 import { getOutcome } from './outcomes.js';
 import { ACCOUNT_RULES } from './rules/account.js';
+import { BANK_STATEMENT_RULES } from './rules/bankStatements.js';
 import { BILLING_RULES } from './rules/billing.js';
 import { BILLING_DOCUMENT_RULES } from './rules/billingDocuments.js';
 import { CHAT_RULES } from './rules/chats.js';
@@ -27,6 +28,7 @@ import { ROOM_RULES } from './rules/rooms.js';
  */
 export const ACCESS_RULES = {
   ...ACCOUNT_RULES,
+  ...BANK_STATEMENT_RULES,
   ...BILLING_RULES,
   ...BILLING_DOCUMENT_RULES,
   ...CHAT_RULES,

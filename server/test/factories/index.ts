@@ -1,4 +1,5 @@
 import { createArticleFactories } from './articles.js';
+import { createBankStatementFactories } from './bankStatements.js';
 import { createChatFactories } from './chats.js';
 import { createContractFactories } from './contracts.js';
 import { createDocumentFactories } from './documents.js';
@@ -19,6 +20,7 @@ export function createFactories(dependencies) {
   return {
     ...createUserFactories(dependencies),
     ...createInvoiceFactories(dependencies),
+    ...createBankStatementFactories(dependencies),
     ...createNotificationFactories(dependencies),
     ...createMembershipFactories(dependencies),
     ...createFileFactories(dependencies),

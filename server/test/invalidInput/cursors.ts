@@ -18,6 +18,8 @@ export const VALID_CURSORS = {
   listAccountEntries: [{ effectiveOn: date, id: '1' }],
   listArticles: [{ rank: 0, topic: 'Transport', title: 'Parking', id }],
   listAssignees: BY_NAME,
+  listBankStatements: BY_CREATION,
+  listBankTransfers: [{ bookedOn: date, id }],
   listBillingAccounts: BY_NAME,
   listBookings: BY_START,
   listClasses: BY_NAME,

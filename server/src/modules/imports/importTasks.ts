@@ -20,8 +20,8 @@ import { readInvoices, type AccountReference, type FileInvoice } from './invoice
 import { stringifyBatches, type JsonBatches } from './jsonBatches.js';
 import { isExampleRow, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
 import type { RowReader } from './spreadsheet/rowReader.js';
-import { formatColumnLetter, TooManyRowsError } from './spreadsheet/sheet.js';
-import { readTable, type SpreadsheetFile, type Table } from './spreadsheet/table.js';
+import { TooManyRowsError } from './spreadsheet/sheet.js';
+import { listColumnHeaders, readTable, type ColumnHeader, type SpreadsheetFile, type Table } from './spreadsheet/table.js';
 
 type LayoutOptions = ImportTarget & { currency: string };
 
@@ -53,15 +53,11 @@ export function createLayout({ section, kind, currency }: LayoutOptions): Layout
 
 export async function readImportTable(options: LayoutOptions & { file: SpreadsheetFile }): Promise<{
   tableJson: string;
-  columns: { letter: string; header: string }[];
+  columns: ColumnHeader[];
   otherSheetNames: string[];
 }> {
   const { table, otherSheetNames } = await readTable(options.file, createLayout(options));
-  const columns = table.columns.map(({ index, header }) => ({
-    letter: formatColumnLetter(index + 1),
-    header,
-  }));
-  return { tableJson: JSON.stringify(table), columns, otherSheetNames };
+  return { tableJson: JSON.stringify(table), columns: listColumnHeaders(table), otherSheetNames };
 }
 
 function collectErrors(readers: RowReader[]): RowErrors {

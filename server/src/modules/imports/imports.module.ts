@@ -3,6 +3,7 @@ import type { Middleware } from '../../middleware/index.js';
 import type { BillingServices } from '../billing/billing.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import { AccountImporter } from './accounts/accountImporter.js';
+import { ColumnChoiceService } from './columns/columnChoices.service.js';
 import { ImportPlanner } from './importPlanner.js';
 import { ImportRunService } from './importRuns.service.js';
 import { createImportJobs } from './imports.jobs.js';
@@ -23,8 +24,10 @@ export function createImportsModule(
   const importRunService = new ImportRunService(dependencies, planner);
   const importService = new ImportService(dependencies, planner, importRunService);
   return {
-    services: { importRunService },
+    services: { columnChoiceService: new ColumnChoiceService(dependencies), importRunService },
     routers: [createImportsRouter(middleware, importService)],
     jobs: createImportJobs(importRunService),
   };
 }
+
+export type ImportServices = ReturnType<typeof createImportsModule>['services'];

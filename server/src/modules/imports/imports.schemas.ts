@@ -34,7 +34,7 @@ export type ImportFormats = z.infer<typeof importFormatsSchema>;
 
 const formatSchema = z.enum([...dateOrderSchema.options, ...decimalSeparatorSchema.options]);
 
-const formatQuestionSchema = z
+export const formatQuestionSchema = z
   .object({
     name: importFormatsSchema.keyof(),
     example: z.string().meta({ description: 'A cell whose value depends on the answer' }),
@@ -53,7 +53,7 @@ const formatQuestionSchema = z
   .meta({ id: 'ImportQuestion' });
 export type FormatQuestion = z.infer<typeof formatQuestionSchema>;
 
-const rowErrorSchema = z
+export const rowErrorSchema = z
   .object({
     rowNumber: z.int().meta({ description: 'As a spreadsheet numbers it' }),
     cell: z

@@ -16,7 +16,7 @@ export type NewPayment = Omit<NewPaymentRow, 'reference'> & PaymentDivision;
 type Recording = {
   actorId: string;
   payments: NewPayment[];
-  onProgress?: (recordedCount: number) => Promise<void>;
+  onProgress?: (recordedCount: number) => void;
 };
 
 function listAccountIds({ billingAccountId, targets }: PaymentDivision): string[] {
@@ -56,7 +56,7 @@ export class PaymentRecorder {
     for (const batch of splitIntoBatches([...rowsByAccount.values()].flat(), PAYMENTS_PER_BATCH)) {
       invoiceIds.push(await this.recordBatch(transaction, actorId, batch));
       recordedCount += batch.length;
-      await onProgress?.(recordedCount);
+      onProgress?.(recordedCount);
     }
     return invoiceIds.flat();
   }

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '../../../database/connection.js';
+import type { ColumnHeader } from '../spreadsheet/table.js';
 import type { ConfirmedColumnChoice } from './columns.schemas.js';
 
-type ColumnHeader = { letter: string; header: string };
-type ChoiceKey = { userId: string; layoutName: string; columns: ColumnHeader[] };
+export type ChoiceKey = { userId: string; layoutName: string; columns: ColumnHeader[] };
 
 function hashHeaders(columns: ColumnHeader[]): string {
   const headers = columns.map(({ letter, header }) => [letter, header.toLowerCase()]);
@@ -39,5 +39,15 @@ export async function saveColumnChoice(
     .onConflict(conflict =>
       conflict.columns(['userId', 'layoutName', 'headersHash']).doUpdateSet({ choice }),
     )
+    .execute();
+}
+
+export async function deleteColumnChoices(
+  db: Database,
+  { userId, layoutName }: Omit<ChoiceKey, 'columns'>,
+): Promise<void> {
+  await db
+    .deleteFrom('columnChoices')
+    .where(eb => eb.and({ userId, layoutName }))
     .execute();
 }

@@ -1,6 +1,20 @@
 import { groupBy } from '../../../common/collections.js';
-import type { DateOrder, DecimalSeparator, FormatQuestion } from '../imports.schemas.js';
+import type { DateOrder, DecimalSeparator, FormatQuestion, ImportFormats } from '../imports.schemas.js';
 import type { CellValue } from '../spreadsheet/sheet.js';
+import { parseDate } from './dates.js';
+import type { NumberParser } from './numbers.js';
+
+// With this separator as the decimal one, "1.250" is 1.25, where most people mean 1,250.
+const THREE_DECIMALS: Record<DecimalSeparator, RegExp> = {
+  point: /\.\d{3}(?!\d)/,
+  comma: /,\d{3}(?!\d)/,
+};
+
+/** `formats` is undefined while a question has no answer. */
+export type FormatSelection = {
+  formats: Required<ImportFormats> | undefined;
+  questions: FormatQuestion[];
+};
 
 type CellParser<Format> = (cell: CellValue, format: Format) => string | null;
 
@@ -20,7 +34,7 @@ type FormatCandidates<Format> = {
  * Selects one format for a whole file: the one in which more of its cells are valid. The manager is
  * asked, and `format` is the answer, when the counts are equal or a cell's reading would be unusual.
  */
-export function selectFormat<Format extends DateOrder | DecimalSeparator>({
+function selectFormat<Format extends DateOrder | DecimalSeparator>({
   name,
   formats,
   cells,
@@ -60,4 +74,31 @@ export function selectFormat<Format extends DateOrder | DecimalSeparator>({
     return { format, exampleValue, exactValue: exactValue ?? undefined };
   });
   return { format: answer, question: { name, example, options, answer } };
+}
+
+export function selectFileFormats(
+  cells: { dates: CellValue[]; numbers: CellValue[] },
+  answers: ImportFormats,
+  numberParser: NumberParser,
+): FormatSelection {
+  const { format: dateOrder, question: dateQuestion } = selectFormat({
+    name: 'dateOrder',
+    formats: ['day_first', 'month_first'],
+    cells: cells.dates,
+    parseCell: parseDate,
+    answer: answers.dateOrder,
+  });
+  const { format: decimalSeparator, question: numberQuestion } = selectFormat({
+    name: 'decimalSeparator',
+    formats: ['point', 'comma'],
+    cells: cells.numbers,
+    parseCell: (cell, separator) => numberParser.parseDecimal(cell, separator),
+    parseExample: (cell, separator) => numberParser.parseAmount(cell, separator),
+    isUnusualReading: (text, separator) => THREE_DECIMALS[separator].test(text),
+    answer: answers.decimalSeparator,
+  });
+  return {
+    formats: dateOrder && decimalSeparator && { dateOrder, decimalSeparator },
+    questions: [dateQuestion, numberQuestion].filter(question => question !== undefined),
+  };
 }

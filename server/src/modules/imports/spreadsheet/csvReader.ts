@@ -24,14 +24,6 @@ const PARSE_OPTIONS = {
   to: SHEET_MAX_ROW_COUNT + 1,
 } satisfies Options;
 
-function decodeText(content: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(content);
-  } catch {
-    throw new ImportFileError('import_invalid_encoding', 'The file is not valid UTF-8');
-  }
-}
-
 /** Returns the delimiter that splits one of the first lines into the best header. */
 function findDelimiter(text: string, layout: Layout): string {
   const lines = text.slice(0, CSV_ROW_MAX_LENGTH).split(/\r\n|\r|\n/, HEADER_SEARCH_ROW_COUNT);
@@ -58,8 +50,8 @@ function parseRecords(text: string, delimiter: string): string[][] {
   }
 }
 
-export function readCsv(content: Uint8Array, layout: Layout): Sheet {
-  const text = decodeText(content)
+export function readCsv(fileText: string, layout: Layout): Sheet {
+  const text = fileText
     .replace(DELIMITER_DECLARATION, '')
     .replace(TRAILING_EMPTY_CELLS, '');
   const records = parseRecords(text, findDelimiter(text, layout));

@@ -3,7 +3,7 @@ import { toFieldErrors } from '../../../common/fieldErrors.js';
 import { createLineSchema } from '../../../common/schemas.js';
 import { CELL_EXCERPT_LENGTH } from '../imports.limits.js';
 import type { RowError } from '../imports.schemas.js';
-import { getCellText, getCellValue, type Cell } from './sheet.js';
+import { getCellText, getCellValue, type Cell, type CellValue } from './sheet.js';
 import type { Row } from './table.js';
 
 const FORMULA_ERROR = /^#(REF!|N\/A|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!)$/;
@@ -130,4 +130,12 @@ export class RowReader<Field extends string = string> {
   private addErrorAt(column: MappedColumn | undefined, details: ErrorDetails): void {
     this.errors.push({ rowNumber: this.row.number, cell: this.describeCellAt(column), ...details });
   }
+}
+
+/** Lists the values of `field` in all rows, except empty ones. */
+export function listCellValues<Field extends string>(
+  readers: RowReader<Field>[],
+  field: Field,
+): CellValue[] {
+  return readers.flatMap(reader => reader.listCells(field)).map(getCellValue);
 }

@@ -2,12 +2,16 @@ import { extname } from 'node:path';
 import { compareHeaders, findHeader, type Header } from '../columns/header.js';
 import type { Layout } from '../columns/layout.js';
 import { SHEET_MAX_ROW_COUNT } from '../imports.limits.js';
-import { ImportFileError, TooManyRowsError, type Cell, type Sheet } from './sheet.js';
+import { formatColumnLetter, ImportFileError, TooManyRowsError, type Cell, type Sheet } from './sheet.js';
+import { decodeText } from './textEncoding.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.numbers', '.ods', '.pdf'];
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
-export type SpreadsheetFile = { name: string; content: Uint8Array };
+/** `encoding` applies to a CSV file, and is UTF-8 by default. */
+export type SpreadsheetFile = { name: string; content: Uint8Array; encoding?: string };
+
+export type ColumnHeader = { letter: string; header: string };
 
 /** `index` is the column's position in the sheet. */
 export type Column = { index: number; header: string };
@@ -23,20 +27,30 @@ export type Row = {
 /** The columns that have a header or a value, and the rows below the header that have a value. */
 export type Table = { columns: Column[]; rows: Row[] };
 
-async function readSheets({ name, content }: SpreadsheetFile, layout: Layout): Promise<Sheet[]> {
+/** Throws ImportFileError for a binary format that has no reader. */
+export function getFileKind({ name, content }: SpreadsheetFile): 'workbook' | 'text' {
   const extension = extname(name).toLowerCase();
   if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
     throw new ImportFileError('import_unsupported_format', `Cannot import a ${extension} file`, {
       extension,
     });
   }
+  const isArchive = ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length));
+  return extension === '.xlsx' || isArchive ? 'workbook' : 'text';
+}
+
+async function readSheets(file: SpreadsheetFile, layout: Layout): Promise<Sheet[]> {
   // The readers are loaded at first use, so that only their own threads hold their libraries.
-  if (extension === '.xlsx' || ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length))) {
+  if (getFileKind(file) === 'workbook') {
     const { readWorkbook } = await import('./workbookReader.js');
-    return readWorkbook(content);
+    return readWorkbook(file.content);
   }
   const { readCsv } = await import('./csvReader.js');
-  return [readCsv(content, layout)];
+  return [readCsv(decodeText(file.content, file.encoding), layout)];
+}
+
+export function listColumnHeaders({ columns }: Table): ColumnHeader[] {
+  return columns.map(({ index, header }) => ({ letter: formatColumnLetter(index + 1), header }));
 }
 
 function hasValue(cells: Cell[]): boolean {

@@ -1,0 +1,80 @@
+import { NUMBER_PREFIXES } from '../../billing/invoices/invoiceNumbers.js';
+import {
+  createAccountReference,
+  createInvoiceReference,
+  findReferences,
+} from '../../billing/transfers/transferReferences.js';
+
+/** Something in a transfer's text that names an invoice or an account, or was meant to. */
+export type Identifier = {
+  /** A "number" is an invoice number without check digits. */
+  kind: 'valid_reference' | 'invalid_reference' | 'number';
+  /** Without separators, as in "RF89SCH20270142". */
+  text: string;
+  /** `text` without "RF" and the check digits. */
+  subject: string;
+};
+
+// A bank can break a line between any two characters.
+const INVOICE_PREFIXES = Object.values(NUMBER_PREFIXES).map(prefix => [...prefix].join(' ?'));
+const IDENTIFIER_PATTERN = new RegExp(
+  `(R ?F(?:[ -]?\\d){1,3}(?:[ -]?[A-Z]){3}|(?<!CN-)(?:${INVOICE_PREFIXES.join('|')}))(?:[ /.-]{0,3}\\d){7,8}\\d*`,
+  'g',
+);
+
+export function getSubject(reference: string): string {
+  return reference.replace(/^RF\d+/, '');
+}
+
+/** Returns "SCH-2027-0142" for "SCH20270142". */
+export function toInvoiceNumber(subject: string): string {
+  return subject.replace(/^(\D+)(\d{4})/, '$1-$2-');
+}
+
+/** Lists each subject once, with the valid references first. `text` has only single spaces. */
+export function findIdentifiers(text: string): Identifier[] {
+  const validReferences = findReferences(text).map(target =>
+    target.kind === 'invoice'
+      ? createInvoiceReference(target.invoiceNumber)
+      : createAccountReference(target.accountNumber),
+  );
+  const otherTexts = (text.toUpperCase().match(IDENTIFIER_PATTERN) ?? [])
+    .map(candidate => candidate.replace(/[^A-Z\d]/g, ''))
+    .filter(candidate => !validReferences.some(reference => reference.includes(candidate)));
+
+  const createIdentifier = (kind: Identifier['kind'], value: string): Identifier => ({
+    kind,
+    text: value,
+    subject: getSubject(value),
+  });
+  return [
+    ...validReferences.map(reference => createIdentifier('valid_reference', reference)),
+    ...[...new Set(otherTexts)].map(value =>
+      createIdentifier(value.startsWith('RF') ? 'invalid_reference' : 'number', value),
+    ),
+  ];
+}
+
+/** True for equal texts, and for one wrong, missing, added or transposed character. */
+function isWithinOneEdit(left: string, right: string): boolean {
+  const index = [...left].findIndex((character, position) => character !== right[position]);
+  if (index === -1) {
+    return right.length - left.length <= 1;
+  }
+  const leftRest = left.slice(index);
+  const rightRest = right.slice(index);
+  return (
+    leftRest.slice(1) === rightRest.slice(1) ||
+    leftRest.slice(1) === rightRest ||
+    leftRest === rightRest.slice(1) ||
+    leftRest.replace(/^(.)(.)/, '$2$1') === rightRest
+  );
+}
+
+/** True when `identifier` is `reference` or its number, with at most one typing error. */
+export function isSimilarToReference(identifier: Identifier, reference: string): boolean {
+  return isWithinOneEdit(
+    identifier.text,
+    identifier.kind === 'number' ? getSubject(reference) : reference,
+  );
+}

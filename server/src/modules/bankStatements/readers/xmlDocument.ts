@@ -1,0 +1,65 @@
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { ImportFileError } from '../../imports/spreadsheet/sheet.js';
+import { XML_MAX_DEPTH } from '../bankStatements.limits.js';
+import { createDamagedFileError } from './statementFile.js';
+
+/** An element without children or attributes is its text. An attribute's name starts with "@". */
+export type XmlNode = string | { [name: string]: XmlNode | XmlNode[] };
+
+const parser = new XMLParser({
+  attributeNamePrefix: '@',
+  ignoreAttributes: false,
+  removeNSPrefix: true,
+  parseTagValue: false,
+  trimValues: false,
+  // Decodes character references, such as "&#252;".
+  htmlEntities: true,
+  maxNestedTags: XML_MAX_DEPTH,
+});
+
+export function parseXml(text: string): XmlNode {
+  if (/<!(DOCTYPE|ENTITY)/i.test(text)) {
+    throw new ImportFileError(
+      'bank_statement_has_entities',
+      'The file has a document type or entity declaration',
+    );
+  }
+  // The parser alone accepts a truncated document, and omits its last entries.
+  const validation = XMLValidator.validate(text);
+  if (validation !== true) {
+    throw createDamagedFileError(`${validation.err.code} in line ${validation.err.line}`);
+  }
+  try {
+    return parser.parse(text) as XmlNode;
+  } catch (error) {
+    throw createDamagedFileError(String(error));
+  }
+}
+
+/** `path` is a list of element names, separated by "/". */
+export function findNodes(node: XmlNode, path: string): XmlNode[] {
+  let nodes: XmlNode[] = [node];
+  for (const name of path.split('/')) {
+    nodes = nodes.flatMap<XmlNode>(parent => (typeof parent === 'string' ? [] : (parent[name] ?? [])));
+  }
+  return nodes;
+}
+
+/** Omits elements without text. */
+export function findTexts(node: XmlNode, path: string): string[] {
+  return findNodes(node, path)
+    .map(element => (typeof element === 'string' ? element : element['#text']))
+    .map(text => (typeof text === 'string' ? text.trim() : ''))
+    .filter(text => text !== '');
+}
+
+/** Returns the text at the first of `paths` that has one, or "". */
+export function findText(node: XmlNode, ...paths: string[]): string {
+  for (const path of paths) {
+    const [text] = findTexts(node, path);
+    if (text) {
+      return text;
+    }
+  }
+  return '';
+}
