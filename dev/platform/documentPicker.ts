@@ -4,6 +4,7 @@ import { openFileDialog } from './fileDialog';
 const FILE_EXTENSIONS: Record<DocumentKind, string> = {
   pdf: '.pdf',
   spreadsheet: '.csv,.txt,.xlsx',
+  bankStatement: '',
 };
 
 export const documentPicker: DocumentPicker = {

@@ -153,6 +153,14 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: '/classes?search=2A',
     button: 'Edit class',
   }),
+  BankStatements: defineCase('manager', '/staff/school/bank-statements', /transfers to check/),
+  BankStatement: defineCase('manager', '/bank-statements/:id', 'Brightline Robotics', {
+    list: '/bank-statements?section=school',
+  }),
+  BankTransfers: defineCase('manager', '/staff/school/bank-transfers', 'Brightline Robotics'),
+  AssignTransfer: defineCase('manager', '/bank-transfers/:id/assign', 'Alma Lindqvist', {
+    list: '/bank-transfers?section=school&status=review',
+  }),
   Import: defineCase('manager', '/staff/school/import/invoices', 'Use your spreadsheet'),
   Notifications: defineCase('parent', '/notifications', /Museum trip/),
   NotificationSettings: defineCase('parent', '/settings/notifications', /Invoices/),

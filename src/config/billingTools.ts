@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Building2 from 'lucide-react-native/icons/building-2';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { User } from '../types/api';
@@ -8,7 +9,7 @@ import type { BillingSection } from '../types/billing';
 
 type BillingTool = {
   /** A route whose only required parameter is `section`. */
-  route: 'RecordPayments' | 'ManageOffers' | 'Issuer';
+  route: 'BankStatements' | 'RecordPayments' | 'ManageOffers' | 'Issuer';
   icon: LucideIcon;
   titleKey: ParseKeys;
   /** Undefined for a tool that every manager has, in every section. */
@@ -17,6 +18,7 @@ type BillingTool = {
 
 /** The rows of Billing's options sheet, the most used first. */
 export const BILLING_TOOLS: BillingTool[] = [
+  { route: 'BankStatements', icon: Landmark, titleKey: 'bankStatements.title' },
   { route: 'RecordPayments', icon: Banknote, titleKey: 'monthEnd.recordPayments' },
   {
     route: 'ManageOffers',
@@ -26,7 +28,7 @@ export const BILLING_TOOLS: BillingTool[] = [
   },
   {
     route: 'Issuer',
-    icon: Landmark,
+    icon: Building2,
     titleKey: 'issuers.title',
     isAvailable: user => user.roles.includes('admin'),
   },

@@ -3,6 +3,7 @@ import { SectionHubScreen } from '../screens/home/SectionHubScreen';
 import { StaffHubScreen } from '../screens/home/StaffHubScreen';
 import { getRouteId } from './getRouteId';
 import { articleScreens } from './routes/articleRoutes';
+import { bankStatementScreens } from './routes/bankStatementRoutes';
 import { billingScreens } from './routes/billingRoutes';
 import { chatScreens } from './routes/chatRoutes';
 import { contractScreens } from './routes/contractRoutes';
@@ -29,6 +30,7 @@ export const featureScreens = (
     {billingScreens}
     {membershipScreens}
     {importScreens}
+    {bankStatementScreens}
     {notificationScreens}
     {requestScreens}
     {chatScreens}

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { StackParamList } from '../types/navigation';
 import { articleLinks } from './routes/articleRoutes';
+import { bankStatementLinks } from './routes/bankStatementRoutes';
 import { billingLinks } from './routes/billingRoutes';
 import { chatLinks } from './routes/chatRoutes';
 import { contractLinks } from './routes/contractRoutes';
@@ -27,6 +28,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...billingLinks,
     ...membershipLinks,
     ...importLinks,
+    ...bankStatementLinks,
     ...notificationLinks,
     ...requestLinks,
     ...chatLinks,

@@ -72,7 +72,7 @@ export interface FileStore {
   createFormData(file: LocalFile): Promise<FormData>;
 }
 
-export type DocumentKind = 'pdf' | 'spreadsheet';
+export type DocumentKind = 'pdf' | 'spreadsheet' | 'bankStatement';
 
 export interface DocumentPicker {
   /** Returns a copy that stays readable without its provider, or null when the user cancels. */

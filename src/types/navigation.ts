@@ -109,6 +109,12 @@ export type StackParamList = {
   NewEvent: { section: Section; date?: string };
   EditEvent: { eventId: string };
 
+  // Bank statements
+  BankStatements: { section: BillingSection };
+  BankStatement: { statementId: string };
+  BankTransfers: { section: BillingSection };
+  AssignTransfer: { transferId: string };
+
   // Imports
   Import: ImportTarget;
   ImportDetail: { importId: string };

@@ -83,7 +83,9 @@ export async function generateDemoStatement(
 
 export function createDemoStatementRouter(dependencies: Dependencies): Router {
   return Router().get('/bank-statement', async (req, res) => {
-    const { section } = z.object({ section: billingSectionSchema.default('school') }).parse(req.query);
+    const { section } = z
+      .object({ section: billingSectionSchema.default('school') })
+      .parse(req.query);
     const statement = await generateDemoStatement(dependencies, section);
     res.attachment(`${section}-${getToday(dependencies)}.xml`).send(statement);
   });

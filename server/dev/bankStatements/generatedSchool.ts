@@ -21,8 +21,12 @@ export type GeneratedSchool = {
   ibans: KnownIban[];
 };
 
-const PARENT_NAMES = 'Anna Marco Sara Peter Nadia Thomas Laura Samir Eva Jörg Inês Pavel'.split(' ');
-const CHILD_NAMES = 'Alma Bruno Chloé Dario Emil Farah Greta Hugo Iris Jonas Kaito Lina Zoë'.split(' ');
+const PARENT_NAMES = 'Anna Marco Sara Peter Nadia Thomas Laura Samir Eva Jörg Inês Pavel'.split(
+  ' ',
+);
+const CHILD_NAMES = 'Alma Bruno Chloé Dario Emil Farah Greta Hugo Iris Jonas Kaito Lina Zoë'.split(
+  ' ',
+);
 const SURNAME_STEMS = 'Lind Berg Möll Nov Hadd Kov Sant Wójc Dub Horv Sand Mel Kell Nyb'.split(' ');
 const SURNAME_INFIXES = ['', 'en', 'ar', 'il', 'ov', 'an', 'el', 'or', 'in', 'al'];
 const SURNAME_ENDINGS = 'er ak ič os mann ini ström escu'.split(' ');
@@ -81,7 +85,11 @@ export function generateSchool(studentCount: number, invoicesPerStudent: number)
     .toSorted((left, right) => getSurname(left).localeCompare(getSurname(right), 'en'));
   for (const [studentIndex, student] of students.entries()) {
     student.invoices = Array.from({ length: invoicesPerStudent }, (_, periodIndex) => {
-      const number = formatInvoiceNumber('school', 2027, periodIndex * studentCount + studentIndex + 1);
+      const number = formatInvoiceNumber(
+        'school',
+        2027,
+        periodIndex * studentCount + studentIndex + 1,
+      );
       return {
         id: createDemoId(number),
         section: 'school',
@@ -97,5 +105,10 @@ export function generateSchool(studentCount: number, invoicesPerStudent: number)
     .flatMap(({ payerIban: iban, students: children }) =>
       children.flatMap(child => (iban ? { iban, billingAccountId: child.id } : [])),
     );
-  return { families, accounts: students, invoices: students.flatMap(student => student.invoices), ibans };
+  return {
+    families,
+    accounts: students,
+    invoices: students.flatMap(student => student.invoices),
+    ibans,
+  };
 }

@@ -27,12 +27,16 @@ type TextStyle = {
 
 export type GeneratedTransfer = TransferFacts & { style: TextStyle; invoices: IndexedInvoice[] };
 
-export type Outcome = 'matched' | 'wrongMatch' | 'rightSuggestion' | 'wrongSuggestion' | 'noSuggestion';
+export type Outcome =
+  'matched' | 'wrongMatch' | 'rightSuggestion' | 'wrongSuggestion' | 'noSuggestion';
 
 /** Replaces one of the last four digits with another. */
 function mistypeDigit(text: string, seed: string): string {
   const index = text.length - pickItem([1, 2, 3, 4], `${seed} index`);
-  const digit = pickItem([...'0123456789'].filter(other => other !== text[index]), `${seed} digit`);
+  const digit = pickItem(
+    [...'0123456789'].filter(other => other !== text[index]),
+    `${seed} digit`,
+  );
   return text.slice(0, index) + digit + text.slice(index + 1);
 }
 
@@ -133,7 +137,9 @@ export function evaluateTransfers(
     if (!suggestion) {
       return 'noSuggestion';
     }
-    return joinAccountIds(suggestion.targets) === expectedIds ? 'rightSuggestion' : 'wrongSuggestion';
+    return joinAccountIds(suggestion.targets) === expectedIds
+      ? 'rightSuggestion'
+      : 'wrongSuggestion';
   }
 
   return transfers.map(transfer => ({ ...transfer, outcome: getOutcome(transfer) }));

@@ -104,7 +104,12 @@ export function createModules(dependencies: Dependencies) {
     lifecycle,
   ];
   return {
-    services: { ...featureLayer, ...imports.services, ...bankStatements.services, ...lifecycle.services },
+    services: {
+      ...featureLayer,
+      ...imports.services,
+      ...bankStatements.services,
+      ...lifecycle.services,
+    },
     routers: modules.flatMap(({ routers }) => routers),
     jobs: modules.flatMap(({ jobs = [] }) => jobs),
   };

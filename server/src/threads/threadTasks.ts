@@ -1,5 +1,8 @@
 import { writeWorkbook } from '../common/workbook.js';
-import { readStatementFile, readStatementRows } from '../modules/bankStatements/readers/statementTasks.js';
+import {
+  readStatementFile,
+  readStatementRows,
+} from '../modules/bankStatements/readers/statementTasks.js';
 import { renderBillingPdf } from '../modules/billing/documents/pdfRenderer.js';
 import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';

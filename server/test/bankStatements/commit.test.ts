@@ -16,7 +16,15 @@ import {
 } from '../support/bankStatements.js';
 import { listNotificationKinds } from '../support/billing.js';
 import { getBalance, listEntries } from '../support/ledger.js';
-import { clock, db, dependencies, factories, requestAs, runJob, services } from '../support/testServer.js';
+import {
+  clock,
+  db,
+  dependencies,
+  factories,
+  requestAs,
+  runJob,
+  services,
+} from '../support/testServer.js';
 
 let manager;
 let parent;

@@ -70,11 +70,14 @@ describe('in one format', () => {
     expect(statement).toMatchObject({ matchedCount: 1, duplicateCount: 1 });
   });
 
-  it.each(['NONREF', 'B1', ''])('records two identical transfers with the bank id "%s"', async bankId => {
-    await importEntries(manager, Array(2).fill({ ...entry, bankId }));
+  it.each(['NONREF', 'B1', ''])(
+    'records two identical transfers with the bank id "%s"',
+    async bankId => {
+      await importEntries(manager, Array(2).fill({ ...entry, bankId }));
 
-    expect(await getAccountBalance()).toBe('-85.00');
-  });
+      expect(await getAccountBalance()).toBe('-85.00');
+    },
+  );
 
   it('records a file once when two managers import it at the same time', async () => {
     const managers = [manager, await factories.createManager()];
@@ -83,7 +86,10 @@ describe('in one format', () => {
       managers.map(async user => {
         const statement = await uploadEntries(user, [entry]);
         await postStatementAction(user, statement, 'commit').expect(202);
-        await createTaskList().commit_bank_statement({ statementId: statement.id, actorId: user.id });
+        await createTaskList().commit_bank_statement({
+          statementId: statement.id,
+          actorId: user.id,
+        });
       }),
     );
 
@@ -107,7 +113,9 @@ describe('in two formats', () => {
 
   it('matches the same amount for another invoice of the account', async () => {
     await importEntries(manager, [entry]);
-    const otherInvoice = await factories.createInvoice({ billingAccountId: invoice.billingAccountId });
+    const otherInvoice = await factories.createInvoice({
+      billingAccountId: invoice.billingAccountId,
+    });
 
     const statement = await uploadStatement(manager, createMt940(otherInvoice));
 
@@ -117,7 +125,10 @@ describe('in two formats', () => {
   it('matches the same transfer a week later', async () => {
     await importEntries(manager, [entry]);
 
-    const statement = await uploadStatement(manager, createMt940(invoice, addDays(entry.bookedOn, 7)));
+    const statement = await uploadStatement(
+      manager,
+      createMt940(invoice, addDays(entry.bookedOn, 7)),
+    );
 
     expect(statement.matchedCount).toBe(1);
   });
@@ -134,7 +145,9 @@ describe('in two formats', () => {
   it('does not commit a transfer whose copy was accepted', async () => {
     const statement = await uploadStatement(manager, createMt940());
     const copy = await uploadTransfer(manager, entry);
-    await postTransferAction(manager, copy, 'record', { billingAccountId: invoice.billingAccountId });
+    await postTransferAction(manager, copy, 'record', {
+      billingAccountId: invoice.billingAccountId,
+    });
 
     await commitStatement(manager, statement);
 
@@ -213,7 +226,10 @@ describe('sections that share a bank account', () => {
   }
 
   it("skip each other's references", async () => {
-    expect(await uploadAsLandlord(entry)).toMatchObject({ status: 'skipped', flag: 'other_section' });
+    expect(await uploadAsLandlord(entry)).toMatchObject({
+      status: 'skipped',
+      flag: 'other_section',
+    });
   });
 
   it('skip a transfer that the other has recorded', async () => {
@@ -228,8 +244,12 @@ describe('sections that share a bank account', () => {
     const rentTransfer = await uploadAsLandlord(sharedEntry);
 
     const responses = await Promise.all([
-      postTransferAction(manager, schoolTransfer, 'record', { billingAccountId: invoice.billingAccountId }),
-      postTransferAction(landlord, rentTransfer, 'record', { billingAccountId: tenant.billingAccountId }),
+      postTransferAction(manager, schoolTransfer, 'record', {
+        billingAccountId: invoice.billingAccountId,
+      }),
+      postTransferAction(landlord, rentTransfer, 'record', {
+        billingAccountId: tenant.billingAccountId,
+      }),
     ]);
 
     expect(responses.map(response => response.status).toSorted()).toEqual([200, 409]);

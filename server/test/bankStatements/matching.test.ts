@@ -68,7 +68,11 @@ describe('matchTransfer', () => {
     ],
     ['a number and a surname', { text: 'SCH-2027-0192', payerName: 'K MUELLER' }, ['zoe Tuition']],
     ['a number and an IBAN', { text: 'sch 2027/0192', payerIban: PAYER_IBAN }, ['zoe Tuition']],
-    ['a number and a name in the text', { text: 'MULLER SCH-2027-0192', payerName: null }, ['zoe Tuition']],
+    [
+      'a number and a name in the text',
+      { text: 'MULLER SCH-2027-0192', payerName: null },
+      ['zoe Tuition'],
+    ],
   ])('matches %s', (_description, overrides, expectedIds) => {
     const match = matchTransfer(createTransfer(overrides), context);
 
@@ -106,10 +110,22 @@ describe('suggestTargets', () => {
     ['name_and_amount', { payerName: 'E. Novak', amount: '85.00', text: 'for Leo' }, ['leo Trip']],
     ['name_and_amount', { text: 'Zoe Mueller' }, ['zoe Tuition']],
     ['name_and_amount', { payerName: 'Elena Novak', amount: '685.00' }, ['mia']],
-    ['name_and_amount', { payerName: 'Elena Novak', amount: '1140.00' }, ['mia Tuition', 'leo Tuition']],
-    ['name_and_amount', { payerName: 'Elena Novak', amount: '85.00', text: 'SCH-2027-0556' }, ['leo Trip']],
+    [
+      'name_and_amount',
+      { payerName: 'Elena Novak', amount: '1140.00' },
+      ['mia Tuition', 'leo Tuition'],
+    ],
+    [
+      'name_and_amount',
+      { payerName: 'Elena Novak', amount: '85.00', text: 'SCH-2027-0556' },
+      ['leo Trip'],
+    ],
     ['similar_number', { text: 'SCH-2027-0192' }, ['zoe Tuition']],
-    ['similar_number', { payerName: 'Elena Novak', amount: '50.00', text: 'RF89SCH20270412' }, ['mia Tuition']],
+    [
+      'similar_number',
+      { payerName: 'Elena Novak', amount: '50.00', text: 'RF89SCH20270412' },
+      ['mia Tuition'],
+    ],
     [
       'partial_reference',
       { payerName: 'Elena Novak', amount: '1140.00', text: 'RF89SCH20270142 RF00SCH20270143' },

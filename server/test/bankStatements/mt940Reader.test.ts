@@ -49,7 +49,10 @@ it.each([
 it('keeps unstructured details whole, and finds their IBAN', () => {
   const text = `ELENA NOVAK ${PAYER_IBAN} TRIP`;
 
-  expect(readFirstEntry([CREDIT_LINE, `:86:${text}`])).toMatchObject({ text, payerIban: PAYER_IBAN });
+  expect(readFirstEntry([CREDIT_LINE, `:86:${text}`])).toMatchObject({
+    text,
+    payerIban: PAYER_IBAN,
+  });
 });
 
 it('reads a reference in field 61', () => {

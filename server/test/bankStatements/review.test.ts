@@ -32,7 +32,10 @@ async function getTransfer({ id }) {
 }
 
 it("suggests an invoice by a parent's name and its amount", async () => {
-  const parent = await factories.createParent({ displayName: 'Samir Haddad', childName: 'Omar Aziz' });
+  const parent = await factories.createParent({
+    displayName: 'Samir Haddad',
+    childName: 'Omar Aziz',
+  });
   await factories.createInvoice({ billingAccountId: parent.billingAccountId, amount: '540.00' });
 
   const transfer = await uploadTransfer(manager, { payerName: 'S. HADDAD', amount: '540.00' });
@@ -48,7 +51,9 @@ it('divides a transfer between unrelated accounts', async () => {
   const otherAccount = await factories.createBillingAccount();
   const transfer = await uploadTransfer(manager, { amount: '100.00' });
 
-  await recordTransfer(transfer, { targets: [{ billingAccountId: otherAccount.id, amount: '30.00' }] });
+  await recordTransfer(transfer, {
+    targets: [{ billingAccountId: otherAccount.id, amount: '30.00' }],
+  });
 
   expect((await getBalance(manager, otherAccount.id)).creditAmount).toBe('30.00');
   expect((await getBalance(manager, billingAccountId)).amountDue).toBe('15.00');
@@ -95,7 +100,7 @@ describe('recording', () => {
 
     const { body } = await recordTransfer(transfer, { targets });
 
-    expect(body).toMatchObject({ status: 409, code: 'bank_transfer_target_changed' });
+    expect(body).toMatchObject({ status: 409, code: 'bank_transfer_exceeds_due' });
   });
 });
 
@@ -148,7 +153,8 @@ describe('an accepted transfer', () => {
 
   beforeEach(async () => {
     otherTransfer = await uploadTransfer(manager, { payerIban: PAYER_IBAN, amount: '10.00' });
-    transfer = (await recordTransfer(await uploadTransfer(manager, { payerIban: PAYER_IBAN }))).body;
+    transfer = (await recordTransfer(await uploadTransfer(manager, { payerIban: PAYER_IBAN })))
+      .body;
   });
 
   it("suggests its account for the payer's other transfers", async () => {

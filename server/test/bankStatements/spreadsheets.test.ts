@@ -15,7 +15,12 @@ const HEADER = 'Date,Name,Reference,Amount';
 const ROWS = '2026-12-14,Zoë Müller,Trip,1250.50\n2026-12-15,Bakery,Bread,-20.00';
 const UNKNOWN_HEADERS_FILE = `When,Who,Why,How much\n${ROWS}`;
 const COLUMNS = { A: 'date', B: 'payerName', C: 'text', D: 'amount' };
-const TRANSFER = { bookedOn: '2026-12-14', payerName: 'Zoë Müller', text: 'Trip', amount: '1250.50' };
+const TRANSFER = {
+  bookedOn: '2026-12-14',
+  payerName: 'Zoë Müller',
+  text: 'Trip',
+  amount: '1250.50',
+};
 
 let manager;
 
@@ -64,7 +69,10 @@ it('reads a workbook with typed dates and numbers', async () => {
 });
 
 it('reads a transfer whose text is "Balance"', async () => {
-  const statement = await uploadStatement(manager, `${HEADER}\n2026-12-14,Zoë Müller,Balance,10.00`);
+  const statement = await uploadStatement(
+    manager,
+    `${HEADER}\n2026-12-14,Zoë Müller,Balance,10.00`,
+  );
 
   expect(statement.creditCount).toBe(1);
 });
@@ -117,7 +125,10 @@ describe('a question', () => {
   });
 
   it('about a status leaves out the pending rows', async () => {
-    const statement = await uploadStatement(manager, `${HEADER},Status\n2026-12-14,Zoë,Trip,85.00,Pending`);
+    const statement = await uploadStatement(
+      manager,
+      `${HEADER},Status\n2026-12-14,Zoë,Trip,85.00,Pending`,
+    );
 
     const result = await chooseColumns(statement, statement.table.mapping.choice);
 

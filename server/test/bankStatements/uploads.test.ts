@@ -92,9 +92,17 @@ it.each([
     CAMT.replace('<Document', '<!DOCTYPE Document [<!ENTITY name "Novak">]><Document'),
     'bank_statement_has_entities',
   ],
-  ['another XML message', '<Document><CstmrCdtTrfInitn/></Document>', 'bank_statement_unknown_format'],
+  [
+    'another XML message',
+    '<Document><CstmrCdtTrfInitn/></Document>',
+    'bank_statement_unknown_format',
+  ],
   ['a false encoding declaration', Buffer.from(CAMT, 'latin1'), 'bank_statement_wrong_encoding'],
-  ['too many camt entries', '<Ntry></Ntry>'.repeat(EXCESSIVE_COUNT), 'bank_statement_too_many_entries'],
+  [
+    'too many camt entries',
+    '<Ntry></Ntry>'.repeat(EXCESSIVE_COUNT),
+    'bank_statement_too_many_entries',
+  ],
   [
     'too many MT940 entries',
     formatMt940(Array(EXCESSIVE_COUNT).fill(MT940_LINE)),

@@ -1,5 +1,6 @@
 import articles from './articles.json';
 import auth from './auth.json';
+import bankStatements from './bankStatements.json';
 import billing from './billing.json';
 import billingDocuments from './billingDocuments.json';
 import chats from './chats.json';
@@ -32,6 +33,7 @@ import users from './users.json';
 export const translationBundles = [
   articles,
   auth,
+  bankStatements,
   billing,
   billingDocuments,
   chats,
@@ -64,6 +66,7 @@ export const translationBundles = [
 
 export type Translations = typeof articles &
   typeof auth &
+  typeof bankStatements &
   typeof billing &
   typeof billingDocuments &
   typeof chats &

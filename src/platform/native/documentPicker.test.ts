@@ -35,6 +35,15 @@ it('accepts a document whose provider reports no metadata', async () => {
   });
 });
 
+it('offers files of every type for a bank statement', async () => {
+  pick.mockResolvedValue([{ uri, name: 'December.sta', type: null, size: 512 }]);
+
+  await documentPicker.pickDocument('bankStatement');
+
+  const expectedType = Platform.select({ ios: 'public.item', android: '*/*' });
+  expect(pick).toHaveBeenLastCalledWith(expect.objectContaining({ type: [expectedType] }));
+});
+
 it('rejects a document that its provider cannot deliver', async () => {
   pick.mockResolvedValue([{ uri, name: 'Lease.pdf', type: 'application/pdf', size: 512 }]);
   keepLocalCopy.mockResolvedValue([{ status: 'error', sourceUri: uri, copyError: 'No network' }]);

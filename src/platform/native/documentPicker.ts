@@ -12,6 +12,8 @@ const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {
   pdf: [types.pdf],
   // Android file providers also label CSV files as plain text or as Excel 97 workbooks.
   spreadsheet: [types.csv, types.xlsx, types.xls, types.plainText].flat(),
+  // Neither system has a type for MT940 files, whose extensions include .sta, .940 and .swi.
+  bankStatement: [types.allFiles],
 };
 
 /**

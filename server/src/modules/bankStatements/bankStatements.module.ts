@@ -27,12 +27,27 @@ export function createBankStatementsModule(
     columnChoiceService,
     new StatementWriter(dependencies, pushService),
   );
-  const commitService = new StatementCommitService(dependencies, statementService, recorder, services);
-  const transferService = new BankTransferService(dependencies, managerActionRunner, recorder, pushService);
+  const commitService = new StatementCommitService(
+    dependencies,
+    statementService,
+    recorder,
+    services,
+  );
+  const transferService = new BankTransferService(
+    dependencies,
+    managerActionRunner,
+    recorder,
+    pushService,
+  );
   return {
     services: { statementUploadService },
     routers: [
-      createBankStatementsRouter(middleware, statementService, statementUploadService, commitService),
+      createBankStatementsRouter(
+        middleware,
+        statementService,
+        statementUploadService,
+        commitService,
+      ),
       createBankTransfersRouter(middleware, transferService),
     ],
     jobs: createBankStatementJobs(commitService),

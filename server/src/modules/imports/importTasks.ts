@@ -21,7 +21,13 @@ import { stringifyBatches, type JsonBatches } from './jsonBatches.js';
 import { isExampleRow, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
 import type { RowReader } from './spreadsheet/rowReader.js';
 import { TooManyRowsError } from './spreadsheet/sheet.js';
-import { listColumnHeaders, readTable, type ColumnHeader, type SpreadsheetFile, type Table } from './spreadsheet/table.js';
+import {
+  listColumnHeaders,
+  readTable,
+  type ColumnHeader,
+  type SpreadsheetFile,
+  type Table,
+} from './spreadsheet/table.js';
 
 type LayoutOptions = ImportTarget & { currency: string };
 

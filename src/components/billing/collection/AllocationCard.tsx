@@ -30,6 +30,8 @@ type AllocationCardProps = {
   /** The invoices that the payment can go to. */
   invoices: OpenInvoice[];
   plan: PaymentPlan;
+  /** False when the screen has its own way to choose accounts. */
+  offersSiblings?: boolean;
 };
 
 /** Shows where a payment goes, and lets the manager change that. */
@@ -38,6 +40,7 @@ export function AllocationCard({
   receivables,
   invoices,
   plan,
+  offersSiblings = true,
 }: AllocationCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useServerConfig();
@@ -127,7 +130,7 @@ export function AllocationCard({
           })}
         </AppText>
       )}
-      {siblings.length > 0 && (
+      {offersSiblings && siblings.length > 0 && (
         <>
           <Divider />
           <SiblingPicker control={form.control} receivables={receivables} />

@@ -1,14 +1,17 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBankStatementSummary } from '../../../hooks/bankStatements/useBankStatements';
 import {
   useReminderRun,
   useSendOverdueReminders,
 } from '../../../hooks/billing/collection/useCollection';
 import { useOnChange } from '../../../hooks/common/useOnChange';
 import type { BillingSection } from '../../../types/billing';
+import { countWaitingTransfers } from '../../../utils/bankStatements/statements';
 import { showToast } from '../../../utils/toasts';
-import { Button, ConfirmDialog } from '../../common';
+import { Banner, Button, ConfirmDialog } from '../../common';
 import { ReminderProgress } from './ReminderProgress';
 
 type OverdueRemindersButtonProps = { section: BillingSection };
@@ -20,6 +23,7 @@ export function OverdueRemindersButton({
   const sendOverdueReminders = useSendOverdueReminders();
   const [isConfirming, setIsConfirming] = useState(false);
   const run = useReminderRun(section);
+  const waitingCount = countWaitingTransfers(useBankStatementSummary(section));
 
   useOnChange(run && Number(run.isRunning), () => {
     if (run?.isRunning === false) {
@@ -55,7 +59,15 @@ export function OverdueRemindersButton({
         confirmVariant="primary"
         onConfirm={sendReminders}
         onDismiss={() => setIsConfirming(false)}
-      />
+      >
+        {waitingCount > 0 && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={t('bankStatements.reminderWarning', { count: waitingCount })}
+          />
+        )}
+      </ConfirmDialog>
     </>
   );
 }

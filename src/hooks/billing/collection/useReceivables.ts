@@ -1,7 +1,9 @@
 import {
+  useQueries,
   useQuery,
   type QueryKey,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -23,12 +25,20 @@ import { INVOICES_TOPIC } from '../invoices/useRefreshInvoices';
 /** A form takes its default amount from these queries, so it must not open on a cached result. */
 const UNCACHED_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
-export function useReceivables(accountId: string): UseQueryResult<Receivables> {
-  return useQuery({
+function createReceivablesQuery(accountId: string): UseQueryOptions<Receivables> {
+  return {
     queryKey: [INVOICES_TOPIC, 'receivables', accountId],
     queryFn: () => getReceivables(accountId),
     ...UNCACHED_QUERY_OPTIONS,
-  });
+  };
+}
+
+export function useReceivables(accountId: string): UseQueryResult<Receivables> {
+  return useQuery(createReceivablesQuery(accountId));
+}
+
+export function useReceivablesOfAccounts(accountIds: string[]): UseQueryResult<Receivables>[] {
+  return useQueries({ queries: accountIds.map(createReceivablesQuery) });
 }
 
 export function usePaymentDetail(

@@ -1,23 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Contact from 'lucide-react-native/icons/contact';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Card,
-  EmptyState,
-  Icon,
-  ListRow,
-  ScreenHeader,
-  ScreenLayout,
-  SearchableList,
-  UnavailableScreen,
-} from '../../../components/common';
+import { AccountChoiceList } from '../../../components/billing/collection/AccountChoiceList';
+import { ScreenHeader, ScreenLayout, UnavailableScreen } from '../../../components/common';
 import { useCurrentUser } from '../../../hooks/auth/useCurrentUser';
 import { useCalendar } from '../../../hooks/common/useCalendar';
-import { useSearchText } from '../../../hooks/common/useSearchText';
-import { useBillingAccounts } from '../../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../../types/navigation';
-import { getAccountKind, isManager } from '../../../utils/memberships/memberships';
+import { isManager } from '../../../utils/memberships/memberships';
 import { joinDetails } from '../../../utils/text';
 
 /** Chooses the account for one payment after another. Each returns here with its date and method. */
@@ -29,15 +16,7 @@ export function RecordPaymentsScreen({
   const user = useCurrentUser();
   const calendar = useCalendar();
   const { section, method, paidOn = calendar.getToday() } = route.params;
-  const searchText = useSearchText();
-  const accountsQuery = useBillingAccounts({ section, status: 'all', search: searchText.search });
-  const kind = getAccountKind(section);
   const title = t('collection.series.title');
-
-  function openPaymentForm(accountId: string): void {
-    navigation.navigate('RecordAccountPayment', { accountId, method, paidOn });
-    searchText.searchBoxProps.onChangeText('');
-  }
 
   if (!isManager(user, section)) {
     return <UnavailableScreen title={title} />;
@@ -55,28 +34,11 @@ export function RecordPaymentsScreen({
       }
       isScrollable={false}
     >
-      <SearchableList
-        query={accountsQuery}
-        searchText={searchText}
-        searchPlaceholder={t(`accounts.${kind}.search`)}
-        getGroupTitle={() => t('collection.series.question')}
-        renderItem={({ id, name, className, externalId }) => (
-          <Card onPress={() => openPaymentForm(id)}>
-            <ListRow
-              isClamped
-              leading={<Avatar name={name} />}
-              title={name}
-              subtitle={joinDetails(className, externalId)}
-              trailing={<Icon icon={ChevronRight} color="mutedText" size={18} />}
-            />
-          </Card>
-        )}
-        emptyState={
-          <EmptyState
-            icon={Contact}
-            title={t(`accounts.${kind}.emptyTitle`)}
-            message={t('accounts.emptyMessageForStaff')}
-          />
+      <AccountChoiceList
+        section={section}
+        question={t('collection.series.question')}
+        onChoose={accountId =>
+          navigation.navigate('RecordAccountPayment', { accountId, method, paidOn })
         }
       />
     </ScreenLayout>

@@ -6,6 +6,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverdueRemindersButton } from '../../../components/billing/collection/OverdueRemindersButton';
+import { BillingNotices } from '../../../components/billing/reports/BillingNotices';
 import { BillingSummary } from '../../../components/billing/reports/BillingSummary';
 import { ExportButton } from '../../../components/billing/reports/ExportButton';
 import { ManagedInvoiceCard } from '../../../components/billing/reports/ManagedInvoiceCard';
@@ -145,6 +146,7 @@ export function BillingScreen({ route, navigation }: ScreenProps<'Billing'>): Re
           <>
             {/* Search results need the summary's space above the keyboard. */}
             {!search && renderSummary()}
+            {!search && <BillingNotices section={section} />}
             <SearchBox placeholder={t(`billing.search.${section}`)} {...searchBoxProps} />
             <ChipGroup
               label={t('invoices.filterByStatus')}

@@ -117,7 +117,11 @@ export class AccountIndex {
     return new Map(
       accountIds.map(id => [
         id,
-        { hasIban: ibanIds.has(id), hasSurname: surnameIds.has(id), hasFullName: fullNameIds.has(id) },
+        {
+          hasIban: ibanIds.has(id),
+          hasSurname: surnameIds.has(id),
+          hasFullName: fullNameIds.has(id),
+        },
       ]),
     );
   }

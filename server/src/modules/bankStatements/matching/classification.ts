@@ -99,7 +99,11 @@ export async function classifyNewTransfers(
   const context = await loadMatchingContext(db, section, newTransfers, 'matching');
   const transfers = newTransfers.map(transfer => {
     const match = matchTransfer(transfer, context);
-    return { ...transfer, match, accountIds: listAccountIds(transfer, match.targets, context.index) };
+    return {
+      ...transfer,
+      match,
+      accountIds: listAccountIds(transfer, match.targets, context.index),
+    };
   });
   const similarTransferIds = findSimilarTransfers(
     transfers,

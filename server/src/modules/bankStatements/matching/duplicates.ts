@@ -19,6 +19,9 @@ export type ComparedTransfer = TransferFacts & {
 
 export type ManualPayment = { id: string; amount: string; paidOn: string; accountIds: string[] };
 
+/** Two copies of a transfer share a `lookupKey`. A lower `rank` is stronger evidence. */
+type Lookup<Transfer> = { lookupKey: string; rank: number; transfer: Transfer; subjects: string[] };
+
 type Pair = { key: string; ids: string[]; distance: number };
 
 function countDays(startDate: string, endDate: string): number {
@@ -38,13 +41,10 @@ function selectClosestPairs(pairs: Pair[]): Map<string, string[]> {
   return idsByKey;
 }
 
-/** Two copies of a transfer share a lookup key. A lower `rank` is stronger evidence. */
-function describeTransfer<Transfer extends ComparedTransfer>(transfer: Transfer) {
+function listLookups<Transfer extends ComparedTransfer>(transfer: Transfer): Lookup<Transfer>[] {
   const { amount, payerIban, text, accountIds } = transfer;
   const subjects = findIdentifiers(text).map(identifier => identifier.subject);
-  const name = listPayerWords(transfer)
-    .toSorted()
-    .join(' ');
+  const name = listPayerWords(transfer).toSorted().join(' ');
   const lookups = [subjects, payerIban ? [payerIban] : [], [name], accountIds].flatMap(
     (values, rank) => values.map(value => ({ lookupKey: `${amount} ${rank} ${value}`, rank })),
   );
@@ -59,8 +59,8 @@ export function findSimilarTransfers(
   transfers: (ComparedTransfer & { hasBankId: boolean })[],
   storedTransfers: (ComparedTransfer & { id: string })[],
 ): Map<string, string[]> {
-  const storedByKey = groupBy(storedTransfers.flatMap(describeTransfer), item => item.lookupKey);
-  const pairs = transfers.flatMap(describeTransfer).flatMap(({ lookupKey, rank, transfer, subjects }) =>
+  const storedByKey = groupBy(storedTransfers.flatMap(listLookups), item => item.lookupKey);
+  const pairs = transfers.flatMap(listLookups).flatMap(({ lookupKey, rank, transfer, subjects }) =>
     (storedByKey.get(lookupKey) ?? []).flatMap(stored => {
       const dayCount = Math.abs(countDays(transfer.bookedOn, stored.transfer.bookedOn));
       const isClose =
@@ -102,7 +102,11 @@ export function findSimilarPayments(
       }
       return [...group.map(payment => [payment]), group]
         .filter(selection => sumAmounts(selection.map(payment => payment.amount)) === amount)
-        .map(selection => ({ key, ids: selection.map(({ id }) => id), distance: Math.abs(dayCount) }));
+        .map(selection => ({
+          key,
+          ids: selection.map(({ id }) => id),
+          distance: Math.abs(dayCount),
+        }));
     });
   });
   return selectClosestPairs(pairs);

@@ -26,11 +26,12 @@ function isNumberConfirmed(
   transfer: TransferFacts,
   { index, openInvoices }: MatchingContext,
 ): boolean {
-  const isAmbiguous = index.listRelatedIds(transfer)
-      .filter(accountId => accountId !== billingAccountId)
-      .flatMap(accountId => openInvoices.get(accountId) ?? [])
-      .filter(other => other.amountDue === transfer.amount)
-      .some(other => isSimilarToReference(identifier, createInvoiceReference(other.number)));
+  const isAmbiguous = index
+    .listRelatedIds(transfer)
+    .filter(accountId => accountId !== billingAccountId)
+    .flatMap(accountId => openInvoices.get(accountId) ?? [])
+    .filter(other => other.amountDue === transfer.amount)
+    .some(other => isSimilarToReference(identifier, createInvoiceReference(other.number)));
   return index.findPayerAccounts(transfer).has(billingAccountId) && !isAmbiguous;
 }
 
@@ -44,7 +45,9 @@ function resolveIdentifier(
     case 'valid_reference':
       return record;
     case 'number':
-      return record && isNumberConfirmed(identifier, record, transfer, context) ? record : undefined;
+      return record && isNumberConfirmed(identifier, record, transfer, context)
+        ? record
+        : undefined;
     case 'invalid_reference':
       return undefined;
   }

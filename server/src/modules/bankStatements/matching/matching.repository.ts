@@ -15,7 +15,14 @@ export type StoredTransfer = Omit<ComparedTransfer, 'accountIds'> & {
   similarTransferId: string | null;
 };
 
-const INVOICE_COLUMNS = ['id', 'section', 'billingAccountId', 'number', 'title', 'amountDue'] as const;
+const INVOICE_COLUMNS = [
+  'id',
+  'section',
+  'billingAccountId',
+  'number',
+  'title',
+  'amountDue',
+] as const;
 
 /** Lists the section's accounts, archived ones included, and any others with one of `accountNumbers`. */
 export async function listIndexedAccounts(
@@ -59,7 +66,11 @@ export function listOpenInvoices(db: Database, accountIds: string[]): Promise<In
     .execute();
 }
 
-export function listKnownIbans(db: Database, section: Section, ibans: string[]): Promise<KnownIban[]> {
+export function listKnownIbans(
+  db: Database,
+  section: Section,
+  ibans: string[],
+): Promise<KnownIban[]> {
   return db
     .selectFrom('payerIbans')
     .innerJoin('billingAccounts', 'billingAccounts.id', 'billingAccountId')

@@ -57,7 +57,10 @@ function applyDetails(entry: StatementEntry, details: XmlNode): StatementEntry {
     ...entry,
     payerName: findText(details, 'RltdPties/Dbtr/Pty/Nm', 'RltdPties/Dbtr/Nm'),
     payerIban: findText(details, 'RltdPties/DbtrAcct/Id/IBAN'),
-    text: appendReferenceText(message || bankText, [findText(details, 'Refs/EndToEndId'), bankText]),
+    text: appendReferenceText(message || bankText, [
+      findText(details, 'Refs/EndToEndId'),
+      bankText,
+    ]),
     bankId: findText(details, 'Refs/AcctSvcrRef') || entry.bankId,
     flag: findNodes(details, 'RtrInf').length > 0 ? 'reversal' : entry.flag,
   };

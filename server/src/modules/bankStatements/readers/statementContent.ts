@@ -48,7 +48,17 @@ function createTransfers(entries: StatementEntry[], format: string): FileTransfe
     const occurrenceNumber = (occurrenceCounts.get(identity) ?? 0) + 1;
     occurrenceCounts.set(identity, occurrenceNumber);
     const key = createHash('sha256').update(`${identity},${occurrenceNumber}`).digest('base64url');
-    return { key, format, bookedOn, amount, payerName: name || null, payerIban, text, hasBankId, flag };
+    return {
+      key,
+      format,
+      bookedOn,
+      amount,
+      payerName: name || null,
+      payerIban,
+      text,
+      hasBankId,
+      flag,
+    };
   });
 }
 

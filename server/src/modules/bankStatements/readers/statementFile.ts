@@ -31,7 +31,10 @@ export type StatementFile = {
 };
 
 export function createDamagedFileError(reason: string): ImportFileError {
-  return new ImportFileError('bank_statement_damaged', `The file is truncated or invalid: ${reason}`);
+  return new ImportFileError(
+    'bank_statement_damaged',
+    `The file is truncated or invalid: ${reason}`,
+  );
 }
 
 export function assertEntryCount(entryCount: number): void {

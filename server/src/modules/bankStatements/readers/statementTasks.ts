@@ -15,7 +15,11 @@ import type { StatementFile } from './statementFile.js';
 import { createStatementLayout } from './statementLayout.js';
 import { readStatementTable } from './tableReader.js';
 
-export type StatementSheet = { tableJson: string; columns: ColumnHeader[]; hasOtherSheets: boolean };
+export type StatementSheet = {
+  tableJson: string;
+  columns: ColumnHeader[];
+  hasOtherSheets: boolean;
+};
 
 const XML_DECLARATION_MAX_BYTES = 200;
 const XML_ENCODING_PATTERN = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.-]+)["']/;

@@ -22,7 +22,12 @@ import {
 } from '../../imports/spreadsheet/sheet.js';
 import type { Table } from '../../imports/spreadsheet/table.js';
 import type { TableAnswers, TableReport } from '../statements/statements.schemas.js';
-import { assertEntryCount, findIban, type StatementEntry, type StatementFile } from './statementFile.js';
+import {
+  assertEntryCount,
+  findIban,
+  type StatementEntry,
+  type StatementFile,
+} from './statementFile.js';
 import {
   createStatementLayout,
   CURRENCY_CODES,
@@ -56,9 +61,14 @@ function removeCurrencySign(cell: Cell): CellValue {
 function isEntryRow(reader: Reader, index: number, readers: Reader[]): boolean {
   const hasDate = /\d/.test(reader.getText('date'));
   const isLastRow = index === readers.length - 1;
-  const labels = reader.listTexts().filter(text => /\p{L}{3}/u.test(text) && !findCurrencySign(text));
+  const labels = reader
+    .listTexts()
+    .filter(text => /\p{L}{3}/u.test(text) && !findCurrencySign(text));
   // A payer can write "Balance" or "Total" too, but a transfer also has a date and a payer.
-  if (labels.some(label => BALANCE_LABEL_PATTERN.test(label)) && (!hasDate || labels.length === 1)) {
+  if (
+    labels.some(label => BALANCE_LABEL_PATTERN.test(label)) &&
+    (!hasDate || labels.length === 1)
+  ) {
     return false;
   }
   if (hasDate) {
@@ -75,7 +85,8 @@ function readCents(reader: Reader, schemas: CellSchemas): bigint | undefined {
   const debit = reader.readOptionalCell('debit', schemas.amount);
   // Without a column of debits, an outgoing row has nothing in the column of credits.
   const canBeEmpty = reader.hasColumn('debit') ? !reader.isEmpty('debit') : field === 'credit';
-  const amount = canBeEmpty && reader.isEmpty(field) ? '0.00' : reader.readCell(field, schemas.amount);
+  const amount =
+    canBeEmpty && reader.isEmpty(field) ? '0.00' : reader.readCell(field, schemas.amount);
   if (amount === undefined) {
     return undefined;
   }
@@ -121,7 +132,10 @@ function createCellSchemas(
 ): CellSchemas {
   return {
     date: createDateCellSchema(dateOrder),
-    amount: z.preprocess(removeCurrencySign, createAmountCellSchema(decimalSeparator, numberParser)),
+    amount: z.preprocess(
+      removeCurrencySign,
+      createAmountCellSchema(decimalSeparator, numberParser),
+    ),
     direction: createValueCellSchema(cell => parseDirection(String(cell)), 'invalid_direction'),
   };
 }

@@ -40,7 +40,9 @@ export function parseXml(text: string): XmlNode {
 export function findNodes(node: XmlNode, path: string): XmlNode[] {
   let nodes: XmlNode[] = [node];
   for (const name of path.split('/')) {
-    nodes = nodes.flatMap<XmlNode>(parent => (typeof parent === 'string' ? [] : (parent[name] ?? [])));
+    nodes = nodes.flatMap<XmlNode>(parent =>
+      typeof parent === 'string' ? [] : (parent[name] ?? []),
+    );
   }
   return nodes;
 }

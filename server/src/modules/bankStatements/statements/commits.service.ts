@@ -37,7 +37,7 @@ async function lockMatchedTransfers(
   section: BillingSection,
   statementId: string,
 ): Promise<LockedTransfer[]> {
-  const transferIds = await listTransferIds(transaction, statementId);
+  const transferIds = await listTransferIds(transaction, { statementId, status: 'matched' });
   const transfers = (await lockUnrecordedTransfers(transaction, transferIds))
     .filter(transfer => transfer.status === 'matched')
     .map(transfer => ({
@@ -68,7 +68,10 @@ export class StatementCommitService {
     private readonly dependencies: Dependencies,
     private readonly statementService: BankStatementService,
     private readonly recorder: TransferRecorder,
-    private readonly services: { managerActionRunner: ManagerActionRunner; pushService: PushService },
+    private readonly services: {
+      managerActionRunner: ManagerActionRunner;
+      pushService: PushService;
+    },
   ) {}
 
   /** A repeated call only returns the statement's current state. */

@@ -3,7 +3,7 @@ import type { BillingSection } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { BankStatements, ImportStatus } from '../../../database/schema.generated.js';
-import { DUPLICATE_FLAGS } from '../transfers/transfers.repository.js';
+import { DUPLICATE_FLAGS, IS_UNSHARED } from '../transfers/transfers.repository.js';
 import type {
   BankStatement,
   CommitJob,
@@ -27,7 +27,11 @@ export type StatementRow = Omit<BankStatement, 'createdAt' | 'table'> & {
 const SELECT_STATEMENTS = sql`
   select id, section, status, file_name, is_spreadsheet, table_state, first_date, last_date,
     credit_count, credit_total, duplicate_count, outgoing_count, pending_count, other_currency_count,
-    warnings, progress_percent, created_by, created_at, counts.*
+    warnings, progress_percent, created_by, created_at, counts.*,
+    status <> 'running' and not exists (
+      select from bank_statement_transfers as own join bank_transfers on id = transfer_id
+      where statement_id = bank_statements.id and bank_transfers.status = 'recorded' and ${IS_UNSHARED}
+    ) as can_delete
   from bank_statements
   cross join lateral (
     select
@@ -73,7 +77,9 @@ export function getStatementSummary(
   return db
     .selectFrom('bankTransfers')
     .select([
-      sql<string | null>`(select max(last_date) from bank_statements where section = ${section})`.as('lastDate'),
+      sql<
+        string | null
+      >`(select max(last_date) from bank_statements where section = ${section})`.as('lastDate'),
       sql<number>`count(*) filter (where status = 'matched')::integer`.as('matchedCount'),
       sql<number>`count(*) filter (where status = 'review')::integer`.as('reviewCount'),
     ])

@@ -71,7 +71,9 @@ export const bankStatementSchema = z
   .object({
     ...importSchema.omit({ kind: true }).shape,
     ...fileTotalsSchema.shape,
-    transferCount: z.int().meta({ description: "The incoming transfers in the district's currency" }),
+    transferCount: z
+      .int()
+      .meta({ description: "The incoming transfers in the district's currency" }),
     transferTotal: amountSchema,
     duplicateCount: z.int().meta({
       description: 'Transfers that an earlier statement had, except those that were still matched',
@@ -84,6 +86,9 @@ export const bankStatementSchema = z
     }),
     skippedCount: z.int().meta({
       description: 'Includes outgoing and pending entries, and those in other currencies',
+    }),
+    canDelete: z.boolean().meta({
+      description: 'False during a commit, and when a recorded transfer is in no other statement',
     }),
     warnings: z.array(warningSchema),
     table: tableReportSchema.optional(),

@@ -78,7 +78,8 @@ export class BankStatementService {
   async skipDuplicates(user: AuthenticatedUser, id: string): Promise<BankStatement> {
     const { section } = await this.getManagedRow(user, id);
     await this.dependencies.db.transaction().execute(async transaction => {
-      await skipLikelyDuplicates(transaction, await listTransferIds(transaction, id));
+      const transferIds = await listTransferIds(transaction, { statementId: id, status: 'review' });
+      await skipLikelyDuplicates(transaction, transferIds);
       await publishTransferChange(this.pushService, transaction, section);
     });
     return this.getStatement(user, id);

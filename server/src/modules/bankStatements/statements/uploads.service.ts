@@ -51,7 +51,10 @@ export class StatementUploadService {
     const result = await taskRunner
       .runTask('readStatementFile', { file, currency: config.CURRENCY })
       .catch(rethrowReadError);
-    const sheet = result.sheet && { ...result.sheet, ...(await this.readSheet(user, result.sheet)) };
+    const sheet = result.sheet && {
+      ...result.sheet,
+      ...(await this.readSheet(user, result.sheet)),
+    };
     const content = result.content ?? sheet?.content;
     const unreadSheet = content ? undefined : sheet;
 

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
+import type { DB } from '../../../database/schema.generated.js';
 import type { PaymentTarget } from '../../billing/accounts/paymentShares.js';
 import type { BankTransfer, ListTransfersQuery, TransferCursor } from './transfers.schemas.js';
 
@@ -12,7 +13,7 @@ export type TransferRow = Omit<BankTransfer, 'targets' | 'suggestionReason'> & {
 
 type TransferFilter = Omit<ListTransfersQuery, 'cursor'> & { cursor: TransferCursor | undefined };
 
-function selectTransfers(db: Database) {
+function selectTransfers(db: Database): SelectQueryBuilder<DB, 'bankTransfers', TransferRow> {
   return db
     .selectFrom('bankTransfers')
     .select(['id', 'section', 'status', 'bookedOn', 'amount', 'payerName', 'payerIban', 'text'])

@@ -11,6 +11,9 @@ const INSERT_BATCH_SIZE = 1000;
 
 export const DUPLICATE_FLAGS: TransferFlag[] = ['similar_payment', 'similar_transfer'];
 
+/** True when only one statement has the transfer of `own`, a row of `bank_statement_transfers`. */
+export const IS_UNSHARED = sql`(select count(*) from bank_statement_transfers where transfer_id = own.transfer_id) = 1`;
+
 export type NewTransfer = Omit<FileTransfer, 'flag'> & {
   status: TransferStatus;
   flag?: TransferFlag;
@@ -64,12 +67,13 @@ export async function linkTransfers(
 
 export async function listTransferIds(
   transaction: Transaction,
-  statementId: string,
+  filter: { statementId: string; status: TransferStatus },
 ): Promise<string[]> {
   const rows = await transaction
     .selectFrom('bankStatementTransfers')
+    .innerJoin('bankTransfers', 'id', 'transferId')
     .select('transferId')
-    .where('statementId', '=', statementId)
+    .where(eb => eb.and(filter))
     .execute();
   return rows.map(row => row.transferId);
 }
@@ -82,7 +86,10 @@ export async function lockUnrecordedTransfers(
   transaction: Transaction,
   ids: string[],
 ): Promise<LockedTransfer[]> {
-  const keys = transaction.selectFrom('bankTransfers').select('key').where('id', '=', matchAny(ids));
+  const keys = transaction
+    .selectFrom('bankTransfers')
+    .select('key')
+    .where('id', '=', matchAny(ids));
   const rows = await transaction
     .selectFrom('bankTransfers')
     .select(['id', 'section', 'key', 'status', 'bookedOn', 'amount', 'payerName', 'targets'])
@@ -183,8 +190,7 @@ export async function deleteUnsharedTransfers(
 ): Promise<TransferStatus[]> {
   const unsharedIds = sql`array(
     select transfer_id from bank_statement_transfers as own
-    where statement_id = ${statementId}
-      and (select count(*) from bank_statement_transfers where transfer_id = own.transfer_id) = 1
+    where statement_id = ${statementId} and ${IS_UNSHARED}
   )`;
   await sql`
     update bank_transfers

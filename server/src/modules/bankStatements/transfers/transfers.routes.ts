@@ -60,9 +60,11 @@ export function createBankTransfersRouter(
     describeOperation({
       operationId: 'recordBankTransfer',
       description:
-        'Returns 409 with bank_transfer_recorded, bank_transfer_outgoing or bank_transfer_target_changed',
+        'Returns 409 with bank_transfer_recorded, bank_transfer_outgoing or bank_transfer_exceeds_due',
       request: { params: idParamsSchema, body: describeJsonBody(recordTransferBodySchema) },
-      responses: { 200: describeJsonResponse('The transfer, with its payment', bankTransferSchema) },
+      responses: {
+        200: describeJsonResponse('The transfer, with its payment', bankTransferSchema),
+      },
     }),
     requireUser,
     limitActions,

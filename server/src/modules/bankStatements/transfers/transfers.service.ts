@@ -60,7 +60,7 @@ async function assertValidTargets(
     }
     if (invoice && target.amount && toCents(target.amount) > toCents(invoice.amountDue)) {
       throw new ConflictError(
-        'bank_transfer_target_changed',
+        'bank_transfer_exceeds_due',
         `Amount ${target.amount} exceeds the ${invoice.amountDue} due on invoice ${invoice.id}`,
       );
     }

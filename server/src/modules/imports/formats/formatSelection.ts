@@ -1,5 +1,10 @@
 import { groupBy } from '../../../common/collections.js';
-import type { DateOrder, DecimalSeparator, FormatQuestion, ImportFormats } from '../imports.schemas.js';
+import type {
+  DateOrder,
+  DecimalSeparator,
+  FormatQuestion,
+  ImportFormats,
+} from '../imports.schemas.js';
 import type { CellValue } from '../spreadsheet/sheet.js';
 import { parseDate } from './dates.js';
 import type { NumberParser } from './numbers.js';

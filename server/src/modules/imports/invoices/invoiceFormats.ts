@@ -2,7 +2,12 @@ import * as z from 'zod';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
 import { quantitySchema, unitPriceSchema } from '../../billing/issuing/measuredLines.js';
 import { taxRateSchema } from '../../billing/taxes/taxes.schemas.js';
-import { createAmountCellSchema, createDateCellSchema, createValueCellSchema, replaceZeroDash } from '../formats/cellSchemas.js';
+import {
+  createAmountCellSchema,
+  createDateCellSchema,
+  createValueCellSchema,
+  replaceZeroDash,
+} from '../formats/cellSchemas.js';
 import { selectFileFormats, type FormatSelection } from '../formats/formatSelection.js';
 import { parsePercent, type NumberParser } from '../formats/numbers.js';
 import type { ImportFormats } from '../imports.schemas.js';

@@ -51,9 +51,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
 }
 
 export function readCsv(fileText: string, layout: Layout): Sheet {
-  const text = fileText
-    .replace(DELIMITER_DECLARATION, '')
-    .replace(TRAILING_EMPTY_CELLS, '');
+  const text = fileText.replace(DELIMITER_DECLARATION, '').replace(TRAILING_EMPTY_CELLS, '');
   const records = parseRecords(text, findDelimiter(text, layout));
   if (records.length > SHEET_MAX_ROW_COUNT) {
     throw new TooManyRowsError();

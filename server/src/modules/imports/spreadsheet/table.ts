@@ -2,7 +2,13 @@ import { extname } from 'node:path';
 import { compareHeaders, findHeader, type Header } from '../columns/header.js';
 import type { Layout } from '../columns/layout.js';
 import { SHEET_MAX_ROW_COUNT } from '../imports.limits.js';
-import { formatColumnLetter, ImportFileError, TooManyRowsError, type Cell, type Sheet } from './sheet.js';
+import {
+  formatColumnLetter,
+  ImportFileError,
+  TooManyRowsError,
+  type Cell,
+  type Sheet,
+} from './sheet.js';
 import { decodeText } from './textEncoding.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.numbers', '.ods', '.pdf'];
