@@ -25,14 +25,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
   const { isGuest, startGuestSession } = useGuestMode();
   const hasDeferredLink = useDeferredLinkStore(state => state.path !== null);
   const scrollView = useRef<ScrollView>(null);
+  const formOffset = useRef(0);
 
-  // The form is at the end of the page, where the keyboard would cover its button.
+  // The keyboard would cover the form's button. Scrolling to the end would hide its field.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollView.current?.scrollToEnd(),
+      scrollView.current?.scrollTo({ y: formOffset.current - insets.top }),
     );
     return () => subscription.remove();
-  }, []);
+  }, [insets.top]);
 
   // A guest who goes back has declined to sign in for the link.
   useEffect(() => navigation.addListener('beforeRemove', clearDeferredLink), [navigation]);
@@ -68,7 +69,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <WelcomeHeader />
-        <View style={styles.form}>
+        <View
+          style={styles.form}
+          onLayout={({ nativeEvent }) => {
+            formOffset.current = nativeEvent.layout.y;
+          }}
+        >
           <AppText role="heading" variant="title">
             {t('auth.signIn')}
           </AppText>
