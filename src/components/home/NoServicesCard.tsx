@@ -1,7 +1,8 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../types/api';
-import { Card, EmptyState } from '../common';
+import { Card, EmptyState, MenuCard } from '../common';
 
 type NoServicesCardProps = {
   user: User;
@@ -14,7 +15,23 @@ export function NoServicesCard({
 }: NoServicesCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const hasPendingMembership = user.memberships.some(({ status }) => status === 'pending');
+  const hasLeft = user.memberships.some(({ isAccountArchived }) => isAccountArchived);
 
+  if (hasLeft && !hasPendingMembership) {
+    return (
+      <MenuCard
+        items={[
+          {
+            icon: DoorOpen,
+            tone: 'neutral',
+            title: t('leavers.home.title'),
+            subtitle: t('leavers.home.message'),
+            onPress: onOpenMemberships,
+          },
+        ]}
+      />
+    );
+  }
   return (
     <Card>
       <EmptyState
