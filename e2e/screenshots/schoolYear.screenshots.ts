@@ -20,7 +20,7 @@ test('leavers', async ({ page }) => {
   await clickButton(page, /^Delete/);
   await clickButton(page, 'Yes, delete');
   await saveScreenshot(page, 'leavers-delete', /can only be archived/);
-  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Back');
 
   await page.getByRole('radio', { name: 'Archived' }).click();
@@ -54,8 +54,8 @@ test('billing access', async ({ page }) => {
   await page.getByRole('tab', { name: /^Active/ }).click();
   await clickButton(page, 'Ines Duarte');
   await saveScreenshot(page, 'billing-access-member', 'Sees billing');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Invite someone');
+  await page.goto('/staff/school/invitations');
+  await clickButton(page, 'New invitation');
   await saveScreenshot(page, 'billing-access-invitation', 'Create invitation');
 });
 
@@ -76,4 +76,15 @@ test('class announcements', async ({ page }) => {
   await saveScreenshot(page, 'class-announcement-readership', /^Read by /);
   await clickButton(page, /^Remind \d/);
   await saveScreenshot(page, 'class-announcement-reminder', 'Yes, remind');
+});
+
+test('an announcement by staff to chosen classes', async ({ page }) => {
+  await signIn(page, 'staff@example.com');
+  await page.goto('/staff/school/news/new');
+  await page.getByRole('radio', { name: /^To chosen classes/ }).click();
+  await clickButton(page, /^Classes: /);
+  await page.getByRole('checkbox', { name: /^2A/ }).click();
+  await page.getByRole('checkbox', { name: /^7C/ }).click();
+  await clickButton(page, /^Done/);
+  await saveScreenshot(page, 'class-announcement-staff-form', '2A and 7C');
 });

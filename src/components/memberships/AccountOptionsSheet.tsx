@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeleteBillingAccount } from '../../hooks/memberships/useAccountArchive';
 import type { BillingAccount } from '../../types/memberships';
+import { hasErrorCode } from '../../utils/apiError';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { closeScreen } from '../../utils/navigation';
 import { showToast } from '../../utils/toasts';
@@ -44,6 +45,7 @@ export function AccountOptionsSheet({
       navigation.navigate('ArchiveAccount', { accountId: account.id });
     },
   };
+  const archiveItems = account.isArchived ? [] : [archiveItem];
   const deleteItem: MenuItem = {
     icon: Trash2,
     tone: 'danger',
@@ -69,6 +71,16 @@ export function AccountOptionsSheet({
     </>
   );
 
+  if (hasErrorCode(error, 'account_has_records')) {
+    return (
+      <BottomSheet isVisible title={name} onDismiss={onDismiss}>
+        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />
+        <View>
+          <MenuRows items={archiveItems} />
+        </View>
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       isVisible
@@ -85,7 +97,7 @@ export function AccountOptionsSheet({
         />
       ) : (
         <View>
-          <MenuRows items={account.isArchived ? [deleteItem] : [archiveItem, deleteItem]} />
+          <MenuRows items={[...archiveItems, deleteItem]} />
         </View>
       )}
     </BottomSheet>
