@@ -15,8 +15,9 @@ const TYPE_NAMES: Record<RequestType, string> = {
   city_problem: 'City report',
 };
 
-/** The author gets these outcomes by email too, because a closed app receives no push. */
+/** The author gets these by email too, because a closed app receives no push. */
 const EMAIL_HEADLINES: Record<string, string> = {
+  request_commented: 'Your request has a new comment',
   request_pass_issued: 'Your pass is ready',
   request_pass_revoked: 'Your pass was revoked',
   request_checked_in: 'Your visitor has arrived',
@@ -25,6 +26,8 @@ const EMAIL_HEADLINES: Record<string, string> = {
   request_completed: 'Your request is done',
   request_rejected: 'Your request was rejected',
 };
+
+const ASSIGNEE_EMAIL_HEADLINES: Record<string, string> = { job_assigned: 'You have a new job' };
 
 /** A rejection without an actor comes from the revocation of the author's membership. */
 export function isClosedByRevocation({ kind, actorId }: NewRequestEvent): boolean {
@@ -60,7 +63,8 @@ export function composeNotification(
   const { content, pass } = request;
   const visitor = kind === 'request_checked_in' ? (pass?.guestName ?? pass?.plate) : null;
   const subject = `${visitor ?? TYPE_NAMES[content.type]} · request ${request.number}`;
-  const headline = userId === request.userId ? EMAIL_HEADLINES[kind] : undefined;
+  const headline =
+    userId === request.userId ? EMAIL_HEADLINES[kind] : ASSIGNEE_EMAIL_HEADLINES[kind];
   return {
     userId,
     kind,
