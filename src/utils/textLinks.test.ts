@@ -9,6 +9,8 @@ it.each([
   ['(HTTPS://example.org/Rules)', 'https://example.org/Rules'],
   ['https://example.org/Linden_(tree), or ask', 'https://example.org/Linden_(tree)'],
   ['https://example.org/03023125100', 'https://example.org/03023125100'],
+  ['See www.example.org/trip.', 'https://www.example.org/trip'],
+  ['Write to ben@www.example.org', 'mailto:ben@www.example.org'],
   ['Write to ben&jo@example.org.', 'mailto:ben%26jo@example.org'],
   ['Write to post@bäckerei.example.', 'mailto:post@b%C3%A4ckerei.example'],
   ['Write to mira.k+fair@example.org.', 'mailto:mira.k+fair@example.org'],

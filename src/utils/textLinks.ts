@@ -20,9 +20,10 @@ function getPhoneUrl(text: string): string | undefined {
 const LINK_PATTERNS: LinkPattern[] = [
   {
     // Parentheses belong to the URL only in pairs, and it does not end with punctuation.
-    pattern: /\bhttps:\/\/(?:[^\s<>"()]|\([^\s<>"()]*\))+(?<![.,;:!?'’”»\]])/gi,
+    pattern:
+      /(?:\bhttps:\/\/|(?<![^\s(])www\.)(?:[^\s<>"()]|\([^\s<>"()]*\))+(?<![.,;:!?'’”»\]])/gi,
     // Android resolves only a lowercase scheme.
-    getUrl: text => text.replace(/^https/i, 'https'),
+    getUrl: text => text.replace(/^(https:\/\/)?/i, 'https://'),
   },
   {
     pattern: /(?<![^\s(<:,;"“])[\w.%+&'-]+@[\p{L}\p{M}\d-]+(?:\.[\p{L}\p{M}\d-]+)+/gu,
@@ -50,7 +51,7 @@ function splitByPattern(text: string, { pattern, getUrl }: LinkPattern): TextSeg
   return [...segments, { text: text.slice(startIndex) }];
 }
 
-/** Splits `text` so that each https address, email address and phone number is a segment with a URL. */
+/** Splits `text` so that each web address, email address and phone number is a segment with a URL. */
 export function splitLinks(text: string): TextSegment[] {
   let segments: TextSegment[] = [{ text }];
   for (const linkPattern of LINK_PATTERNS) {

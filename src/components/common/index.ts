@@ -32,6 +32,7 @@ export * from './HeaderBar';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './LinkedText';
 export * from './ListRow';
 export * from './MenuCard';
 export * from './MenuSheet';
