@@ -38,6 +38,14 @@ export function createChatFactories(dependencies) {
     };
   }
 
+  /** As `createClassThread`, but `threadId` is the first parent's thread with the mentor. */
+  async function createMentorThread(classOverrides = {}) {
+    const { threadId: classThreadId, ...records } = await createClassThread(classOverrides);
+    const { parent, mentor } = records;
+    const thread = await createThread({ userId: parent.id, kind: 'mentor', mentorId: mentor.id });
+    return { ...records, classThreadId, threadId: thread.id };
+  }
+
   /** Gives a class the new mentor "Samuel Okafor", and returns him. */
   async function replaceMentor({ id, name }) {
     const mentor = await createMember({ displayName: 'Samuel Okafor' });
@@ -90,9 +98,15 @@ export function createChatFactories(dependencies) {
     await services.messageReportService.reportMessage(await loadCaller(db, userId), messageId);
   }
 
+  function blockUser({ blockerId, blockedId }) {
+    return services.blockService.blockUser({ blockerId, blockedId });
+  }
+
   return {
+    blockUser,
     createThread,
     createClassThread,
+    createMentorThread,
     replaceMentor,
     createMessage,
     createMessageHistory,

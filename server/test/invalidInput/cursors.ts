@@ -21,6 +21,7 @@ export const VALID_CURSORS = {
   listBankStatements: BY_CREATION,
   listBankTransfers: [{ bookedOn: date, id }],
   listBillingAccounts: BY_NAME,
+  listBlockedUsers: [{ blockedAt: timestamp, id }],
   listBookings: BY_START,
   listClasses: BY_NAME,
   listContracts: [{ lastActiveDate: date, id }],
@@ -55,6 +56,7 @@ export const VALID_CURSORS = {
   listRooms: [{ name: 'Linden' }],
   listSectionInvoices: INVOICE_CURSORS,
   listSessions: [{ isCurrent: true, lastUsedAt: timestamp, id }],
+  listThreadRecipients: BY_NAME,
   listThreads: THREAD_CURSORS,
 };
 

@@ -146,6 +146,18 @@ describe('a database of release 0.1.0', () => {
     expect(rows).toEqual([{ status: 'active', series_id: null }]);
   });
 
+  it('schedules no email about its unread messages', async () => {
+    const { rows } = await client.query('select * from thread_email_states');
+
+    expect(rows).toEqual([]);
+  });
+
+  it('gives its threads the numbers that tell guests apart', async () => {
+    const { rows } = await client.query('select serial_number from threads order by 1');
+
+    expect(rows).toEqual([{ serial_number: 1 }, { serial_number: 2 }]);
+  });
+
   it('keeps an unreconciled checkout due for reconciliation', async () => {
     const { rows } = await client.query('select next_check_at <= now() as is_due from checkouts');
 
@@ -172,6 +184,7 @@ describe('a database of release 0.1.0', () => {
     ['articles', 'search_vector', 'wifi', { title: 'Free Wi-Fi', version: 1 }],
     ['invoice_titles', 'title_vector', 'trip museum', { title: 'Museum trip' }],
     ['users', 'search_vector', 'novotna zoe', { display_name: 'Zoë Novotná' }],
+    ['users', 'display_name_vector', 'novotna zoe', { display_name: 'Zoë Novotná' }],
     ['classes', 'name_vector', '5c', { name: '5Č' }],
     ['billing_accounts', 'name_vector', 'novotny jiri', { name: 'Jiří Novotný' }],
     ['properties', 'label_vector', 'grosse allee 1', { label: 'Große Allee 1' }],

@@ -19,6 +19,7 @@ function createEmptyThread({ target, section, contactName }: ThreadContact): Uns
     lastMessageAt: null,
     unreadCount: 0,
     canSend: true,
+    isContactBlocked: false,
     isFormerMentor: false,
   };
 }

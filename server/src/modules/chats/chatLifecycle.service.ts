@@ -5,6 +5,7 @@ import type { FileServices } from '../files/files.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { ClassSuccession } from '../memberships/promotions/promotionRules.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import { deleteBlocks } from './blocks.repository.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import {
   insertMissingClassThreads,
@@ -38,6 +39,7 @@ import {
   type ThreadRow,
 } from './threads.repository.js';
 import { toThreadKey } from './threadTargets.js';
+import { deleteEmailStates } from './unreadEmails.repository.js';
 
 function findSupportThread(
   transaction: Transaction,
@@ -78,7 +80,7 @@ export class ChatLifecycleService {
     );
   }
 
-  /** Erases the threads that the user opened, and the user's messages in all other threads. */
+  /** Erases the threads that the user owns, and the user's messages in all other threads. */
   async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
     const ownedIds = await listOwnedThreadIds(transaction, userId);
     // The listings step changes received threads, and a second ordered lock could deadlock.
@@ -94,6 +96,9 @@ export class ChatLifecycleService {
     await this.eraseMessages(transaction, threadIds, { senderId: userId });
     await refreshLastMessageTimes(transaction, threadIds);
     await deleteReadMarks(transaction, userId);
+    await deleteEmailStates(transaction, userId);
+    await deleteBlocks(transaction, { blockerId: userId });
+    await deleteBlocks(transaction, { blockedId: userId });
     for (const thread of await listThreadsById(transaction, writtenIds)) {
       await this.notifier.refreshNotifications(transaction, thread);
     }

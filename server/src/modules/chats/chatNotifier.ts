@@ -3,24 +3,26 @@ import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
 import type { PushAudience } from '../notifications/pushAudiences.js';
+import { listBlockerIds } from './blocks.repository.js';
 import { MESSAGE_PREVIEW_LENGTH } from './chats.limits.js';
 import type { MessageRow } from './messages.repository.js';
 import { listLastUnreadMessages } from './readMarks.repository.js';
 import { isSentToInbox } from './threads.access.js';
 import type { ThreadRow } from './threads.repository.js';
+import { markEmailsPending } from './unreadEmails.repository.js';
 
 type QuotedMessage = Pick<MessageRow, 'senderName' | 'text'>;
 
-function getSenderName(message: QuotedMessage): string {
-  return message.senderName ?? 'Guest';
+function getSenderName(thread: ThreadRow, message: QuotedMessage): string {
+  return message.senderName ?? `Guest ${thread.serialNumber}`;
 }
 
-function formatPreview(message: QuotedMessage): string {
+function formatPreview(thread: ThreadRow, message: QuotedMessage): string {
   // Slicing by code point cannot split a surrogate pair.
   const text = Array.from(message.text.replace(/\s+/g, ' '))
     .slice(0, MESSAGE_PREVIEW_LENGTH)
     .join('');
-  return `${getSenderName(message)}: ${text || 'Photo'}`;
+  return `${getSenderName(thread, message)}: ${text || 'Photo'}`;
 }
 
 function composeMessageNotification(
@@ -35,28 +37,41 @@ function composeMessageNotification(
     topic: 'threads',
     section: thread.section,
     refId: thread.id,
-    subject: formatPreview(message),
+    subject: formatPreview(thread, message),
   };
 }
 
 export class ChatNotifier {
   constructor(private readonly services: MembershipServices & NotificationServices) {}
 
-  /** Replaces the thread's notifications, so that they describe its last message. */
+  /**
+   * Replaces the thread's notifications, so that they describe its last message, and schedules its
+   * emails. Nothing changes for a user who has blocked the sender.
+   */
   async notifyMessage(
     transaction: Transaction,
     thread: ThreadRow,
     message: MessageRow,
   ): Promise<void> {
+    const { notificationService } = this.services;
+    const blockerIds = thread.isInInbox ? [] : await listBlockerIds(transaction, message.senderId);
     const recipientIds = isSentToInbox(thread, message)
       ? await this.listInboxReaderIds(transaction, thread)
-      : thread.memberIds.filter(userId => userId !== message.senderId);
+      : thread.memberIds.filter(id => id !== message.senderId && !blockerIds.includes(id));
 
-    await this.deleteNotifications(transaction, [thread.id]);
-    await this.services.notificationService.createNotifications(
+    await notificationService.deleteRecordNotifications(transaction, {
+      refIds: [thread.id],
+      topic: 'threads',
+      retainedUserIds: blockerIds,
+    });
+    await notificationService.createNotifications(
       transaction,
       recipientIds.map(userId => composeMessageNotification(userId, thread, message)),
     );
+    await markEmailsPending(transaction, message, {
+      userIds: recipientIds,
+      isSummarized: thread.kind === 'class' || isSentToInbox(thread, message),
+    });
     await this.publishToUsers(transaction, [message.senderId]);
     if (thread.isInInbox) {
       await this.publishToAudience(transaction, `staff:${thread.section}`);
@@ -68,9 +83,10 @@ export class ChatNotifier {
 
   async notifyReport(
     transaction: Transaction,
-    { section }: ThreadRow,
+    thread: ThreadRow,
     message: MessageRow,
   ): Promise<void> {
+    const { section } = thread;
     const { membershipService, notificationService } = this.services;
     const managerIds = await membershipService.listSectionUserIds(transaction, section, [
       'manager',
@@ -86,7 +102,7 @@ export class ChatNotifier {
           topic: 'threads',
           section,
           refId: message.id,
-          subject: `Sent by ${getSenderName(message)}`,
+          subject: `Sent by ${getSenderName(thread, message)}`,
         })),
     );
     await this.publishToAudience(transaction, `managers:${section}`);
@@ -94,19 +110,35 @@ export class ChatNotifier {
 
   /**
    * Call it after messages were removed or moved. Each reader who has an unread message is left with a
-   * notification that quotes the newest, and nobody else has one.
+   * notification that quotes the newest, and nobody else has one. `skippedUserIds` keep what they have.
    */
-  async refreshNotifications(transaction: Transaction, thread: ThreadRow): Promise<void> {
-    const readerIds = [
-      ...thread.memberIds,
-      ...(await this.listInboxReaderIds(transaction, thread)),
-    ];
+  async refreshNotifications(
+    transaction: Transaction,
+    thread: ThreadRow,
+    skippedUserIds: string[] = [],
+  ): Promise<void> {
+    const staffIds = await this.listInboxReaderIds(transaction, thread);
+    const readerIds = [...thread.memberIds, ...staffIds].filter(id => !skippedUserIds.includes(id));
     const messages = await listLastUnreadMessages(transaction, thread.id, readerIds);
     await this.services.notificationService.replaceThreadNotifications(
       transaction,
       thread.id,
       messages.map(message => composeMessageNotification(message.readerId, thread, message)),
+      skippedUserIds,
     );
+  }
+
+  /** Updates the blocker's notifications and phones. No other user receives a push message. */
+  async notifyBlockChange(
+    transaction: Transaction,
+    threads: ThreadRow[],
+    blockerId: string,
+  ): Promise<void> {
+    for (const thread of threads) {
+      const otherUserIds = thread.memberIds.filter(userId => userId !== blockerId);
+      await this.refreshNotifications(transaction, thread, otherUserIds);
+    }
+    await this.publishToUsers(transaction, [blockerId]);
   }
 
   markNotificationsRead(

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '../../common/dates.js';
 import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const CHAT_LIMITS = { messageMaxLength: 4000 } as const;
@@ -17,3 +18,16 @@ export const GUEST_MESSAGES_PER_IP = createHourlyLimit('guestMessagesPerIp', 600
 export const THREAD_ACTIONS_PER_USER = createHourlyLimit('threadActionsPerUser', 5000);
 
 export const MESSAGE_REPORTS_PER_USER = createHourlyLimit('messageReportsPerUser', 60);
+
+/** Blocking and unblocking. */
+export const BLOCK_CHANGES_PER_USER = createHourlyLimit('blockChangesPerUser', 60);
+
+export const UNREAD_EMAIL_LIMITS = {
+  /** A message that is read or removed within this time is not emailed. */
+  delayMs: 5 * MINUTE_MS,
+  /** The interval between two emails about a private thread that stays unread. */
+  intervalMs: DAY_MS,
+  /** The local time of the daily summary. */
+  summaryTime: '17:00',
+  quotedMessageMaxCount: 5,
+} as const;

@@ -8,7 +8,7 @@ import {
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { DB, Messages } from '../../database/schema.generated.js';
-import type { MessageCursor } from './messages.schemas.js';
+import { matchVisibleMessage } from './messageConditions.js';
 
 export type MessageContentRow = Selectable<Messages> & { senderName: string | null };
 export type MessageRow = MessageContentRow & { readBy: string[] };
@@ -27,7 +27,7 @@ const READER_IDS = sql<string[]>`array(
 )`.as('readBy');
 
 function selectMessages(db: Database): SelectQueryBuilder<DB, 'messages', MessageRow> {
-  return db.selectFrom('messages').selectAll().select([SENDER_NAME, READER_IDS]);
+  return db.selectFrom('messages').selectAll('messages').select([SENDER_NAME, READER_IDS]);
 }
 
 export function findMessage(db: Database, key: MessageKey): Promise<MessageRow | undefined> {
@@ -36,15 +36,18 @@ export function findMessage(db: Database, key: MessageKey): Promise<MessageRow |
     .executeTakeFirst();
 }
 
+/** Omits the messages that a block hides from `readerId`. `before` is a sequence number. */
 export function listMessagePage(
   db: Database,
-  threadId: string,
-  cursor: MessageCursor | undefined,
-  limit: number,
+  { threadId, readerId }: { threadId: string; readerId: string },
+  { before, limit }: { before: number | undefined; limit: number },
 ): Promise<MessageRow[]> {
-  let query = selectMessages(db).where('threadId', '=', threadId);
-  if (cursor) {
-    query = query.where('sequenceNumber', '<', cursor.sequenceNumber);
+  let query = selectMessages(db)
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
+    .where('threadId', '=', threadId)
+    .where(matchVisibleMessage(readerId));
+  if (before !== undefined) {
+    query = query.where('sequenceNumber', '<', before);
   }
   return query.orderBy('sequenceNumber', 'desc').limit(limit).execute();
 }

@@ -26,6 +26,7 @@ export const messageSchema = z
   .object({
     ...messageContentSchema.shape,
     threadId: idSchema,
+    sequenceNumber: z.int().meta({ description: 'Increases within the thread, and can have gaps' }),
     clientId: z.string(),
     readBy: z.array(idSchema).meta({ description: 'The readers, without the sender' }),
     isRemoved: z.boolean(),
@@ -57,10 +58,26 @@ export const sendMessageBodySchema = messageReplayKeySchema
 
 export type MessageDraft = { clientId: string; text: string; photoId?: string };
 
-export type ListMessagesQuery = z.infer<typeof pageQuerySchema>;
+export const listMessagesQuerySchema = pageQuerySchema.extend({
+  before: z.coerce.number().pipe(z.int32().min(1)).optional().meta({
+    description: 'Lists the messages with a lower sequenceNumber. A cursor takes precedence',
+  }),
+});
+export type ListMessagesQuery = z.infer<typeof listMessagesQuerySchema>;
+
+export const messagePageSchema = z
+  .object({
+    items: z.array(messageSchema),
+    nextCursor: z.string().nullable(),
+    firstUnreadSequenceNumber: z
+      .int()
+      .nullable()
+      .meta({ description: "Of the caller's oldest unread message, on any page" }),
+  })
+  .meta({ id: 'MessagePage' });
+export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const messageCursorSchema = z.object({ sequenceNumber: z.int32() });
-export type MessageCursor = z.infer<typeof messageCursorSchema>;
 
 export const markThreadReadBodySchema = z.object({
   messageId: idSchema

@@ -1,7 +1,7 @@
 import type { AuthenticatedUser } from '../../common/access.js';
 import type { Creation } from '../../common/creation.js';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
-import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
+import { createPage, decodeCursor } from '../../common/pagination.js';
 import { RateLimiter } from '../../common/rateLimiter.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -9,6 +9,7 @@ import type { FileServices } from '../files/files.module.js';
 import type { FileVariant } from '../files/files.schemas.js';
 import type { FileDownload } from '../files/files.service.js';
 import type { UserServices } from '../users/users.module.js';
+import { listBlockerIds } from './blocks.repository.js';
 import type { ChatNotifier } from './chatNotifier.js';
 import { GUEST_MESSAGES_PER_IP, MESSAGES_PER_USER } from './chats.limits.js';
 import { toMessage } from './chats.mapper.js';
@@ -23,17 +24,35 @@ import {
   type ListMessagesQuery,
   type Message,
   type MessageDraft,
+  type MessagePage,
 } from './messages.schemas.js';
+import { findFirstInboxUnreadNumber, findFirstUnreadNumber } from './readMarks.repository.js';
 import {
   canRemoveMessage,
   canReviewMessage,
+  getContactId,
   getVisibleThread,
+  isInboxReader,
   isSentToInbox,
   isThreadOpen,
   isThreadVisible,
   lockVisibleThread,
 } from './threads.access.js';
-import { findThread, updateThread } from './threads.repository.js';
+import { findThread, updateThread, type ThreadRow } from './threads.repository.js';
+
+async function assertCanSend(
+  transaction: Transaction,
+  senderId: string,
+  thread: ThreadRow,
+): Promise<void> {
+  if (!isThreadOpen(thread)) {
+    throw new ConflictError('thread_closed', `Thread ${thread.id} has canSend false`);
+  }
+  const contactId = getContactId(thread, senderId);
+  if (contactId && (await listBlockerIds(transaction, contactId)).includes(senderId)) {
+    throw new ConflictError('contact_blocked', `User ${senderId} has blocked user ${contactId}`);
+  }
+}
 
 export class MessageService {
   // These limits are not route middleware, because a replay is not counted.
@@ -53,16 +72,24 @@ export class MessageService {
     user: AuthenticatedUser,
     threadId: string,
     query: ListMessagesQuery,
-  ): Promise<Page<Message>> {
+  ): Promise<MessagePage> {
     const { db } = this.dependencies;
     const cursor = decodeCursor(query.cursor, messageCursorSchema);
     const thread = await getVisibleThread(db, user, threadId);
-    const rows = await listMessagePage(db, thread.id, cursor, query.limit + 1);
+    const rows = await listMessagePage(
+      db,
+      { threadId: thread.id, readerId: user.id },
+      { before: cursor?.sequenceNumber ?? query.before, limit: query.limit + 1 },
+    );
+    // This read is the later one, so that it covers every message of the page.
+    const firstUnreadSequenceNumber = isInboxReader(user, thread)
+      ? await findFirstInboxUnreadNumber(db, thread.id)
+      : await findFirstUnreadNumber(db, { threadId: thread.id, userId: user.id });
     const page = createPage(rows, query.limit, ({ sequenceNumber }) => ({ sequenceNumber }));
     const items = page.items.map(row =>
       toMessage(row, user.id, canRemoveMessage(user, thread, row)),
     );
-    return { ...page, items };
+    return { ...page, items, firstUnreadSequenceNumber };
   }
 
   async findOwnMessage(user: AuthenticatedUser, clientId: string): Promise<Message | undefined> {
@@ -119,9 +146,7 @@ export class MessageService {
     draft: MessageDraft,
   ): Promise<MessageRow> {
     const thread = await lockVisibleThread(transaction, user, threadId);
-    if (!isThreadOpen(thread)) {
-      throw new ConflictError('thread_closed', `Thread ${thread.id} has canSend false`);
-    }
+    await assertCanSend(transaction, user.id, thread);
     await this.services.fileService.attachFiles(transaction, {
       userId: user.id,
       fileIds: draft.photoId ? [draft.photoId] : [],

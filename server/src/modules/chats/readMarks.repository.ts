@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection.js';
 import { UNREAD_MAX_COUNT } from './chats.limits.js';
+import { matchUnreadMessage } from './messageConditions.js';
 import type { MessageRow } from './messages.repository.js';
 
 type ReadMarkKey = { threadId: string; userId: string };
@@ -66,6 +67,35 @@ export async function countInboxMessagesAfter(
   return messageCount;
 }
 
+export async function findFirstUnreadNumber(
+  db: Database,
+  { threadId, userId }: ReadMarkKey,
+): Promise<number | null> {
+  const { rows } = await sql<{ sequenceNumber: number | null }>`
+    select (select min(sequence_number) from messages where ${matchUnreadMessage(userId)}) as sequence_number
+    from threads where id = ${threadId}
+  `.execute(db);
+  return rows[0]?.sequenceNumber ?? null;
+}
+
+/** The unread messages of an inbox are the owner's last `inbox_unread_count`. */
+export async function findFirstInboxUnreadNumber(
+  db: Database,
+  threadId: string,
+): Promise<number | null> {
+  const { rows } = await sql<{ sequenceNumber: number | null }>`
+    select min(sequence_number) as sequence_number
+    from threads cross join lateral (
+      select sequence_number from messages
+      where thread_id = threads.id and sender_id = owner_id and not is_removed
+      order by sequence_number desc
+      limit inbox_unread_count
+    ) as unread_messages
+    where threads.id = ${threadId}
+  `.execute(db);
+  return rows[0]?.sequenceNumber ?? null;
+}
+
 /** Lists the newest unread message of each of `readerIds` who has one. */
 export async function listLastUnreadMessages(
   db: Database,
@@ -76,14 +106,8 @@ export async function listLastUnreadMessages(
     select reader_id, text, (select display_name from users where id = sender_id) as sender_name
     from threads
     cross join unnest(${readerIds}::uuid[]) as reader_id
-    left join read_marks on thread_id = threads.id and user_id = reader_id
     cross join lateral (
-      select text, sender_id from messages
-      where thread_id = threads.id and not is_removed and case
-        when is_in_inbox and reader_id <> owner_id then sender_id = owner_id and inbox_unread_count > 0
-        else sender_id <> reader_id
-      end
-      and sequence_number > coalesce(read_marks.sequence_number, 0)
+      select text, sender_id from messages where ${matchUnreadMessage(sql.ref('reader_id'))}
       order by sequence_number desc
       limit 1
     ) as last_message

@@ -9,13 +9,13 @@ import { THREAD_ACTIONS_PER_USER } from './chats.limits.js';
 import { isThreadVisible } from './threads.access.js';
 import {
   countExpertThreads,
+  findOrInsertThread,
   findThreadByKey,
-  insertThread,
   listMentors,
   listStartedThreads,
   type ThreadKey,
 } from './threads.repository.js';
-import type { ThreadContact, ThreadTarget } from './threads.schemas.js';
+import { NON_STAFF_ROLES, type ThreadContact, type ThreadTarget } from './threads.schemas.js';
 import { toThreadKey, toThreadTarget } from './threadTargets.js';
 
 type Contact = Omit<ThreadContact, 'threadId'>;
@@ -30,8 +30,6 @@ const SUPPORT_CONTACT: Contact = {
   section: 'city',
   contactName: null,
 };
-
-const NON_STAFF_ROLES = ['member', 'parent', 'executor'] as const;
 
 /** Decides whom a user can write to, and opens those threads. */
 export class ThreadContactService {
@@ -98,10 +96,8 @@ export class ThreadContactService {
   private async findOrCreateThread(key: ThreadKey, title?: string): Promise<string> {
     await this.actionLimiter.countRequest(key.ownerId);
     return this.dependencies.db.transaction().execute(async transaction => {
-      // A concurrent call waits for this lock, and then finds the thread.
       await this.userService.lockUser(transaction, key.ownerId);
-      const thread = await findThreadByKey(transaction, key);
-      return thread?.id ?? insertThread(transaction, { ...key, title });
+      return findOrInsertThread(transaction, key, title);
     });
   }
 

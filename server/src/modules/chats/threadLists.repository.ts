@@ -2,18 +2,22 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Section } from '../../common/schemas.js';
 import type { Database } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
+import { selectBlockedIds } from './blocks.repository.js';
 import { MESSAGE_PREVIEW_LENGTH, UNREAD_MAX_COUNT } from './chats.limits.js';
+import { matchUnreadMessage, matchVisibleMessage, selectCappedCount } from './messageConditions.js';
+import { matchPerson, selectMembershipSummaries } from './recipients.repository.js';
 import {
   IS_FORMER_MENTOR,
   matchThreadId,
   MEMBER_IDS,
   type ThreadRow,
 } from './threads.repository.js';
-import type { SectionUnreadMessages, Thread, ThreadCursor } from './threads.schemas.js';
+import type { InboxQuery, SectionUnreadMessages, Thread, ThreadCursor } from './threads.schemas.js';
 
 export type ThreadSummaryRow = ThreadRow &
   Pick<Thread, 'contactName' | 'ownerMemberships' | 'lastMessage' | 'unreadCount'> & {
     className: string | null;
+    isContactBlocked: boolean;
     mergedThreadIds: string[] | null;
   };
 
@@ -21,36 +25,30 @@ type PageBounds = { cursor: ThreadCursor | undefined; limit: number };
 
 /** Counts, for the `threads` row of the enclosing query, the messages after the user's read mark. */
 function selectOwnUnreadCount(userId: string): RawBuilder<number> {
-  return sql<number>`(
-    select count(*)::integer from (
-      select from messages
-      where thread_id = threads.id and sender_id <> ${userId} and not is_removed
-        and sequence_number > coalesce(
-          (select sequence_number from read_marks where thread_id = threads.id and user_id = ${userId}),
-          0
-        )
-      order by sequence_number
-      limit ${sql.lit(UNREAD_MAX_COUNT)}
-    ) as unread_messages
-  )`;
+  return selectCappedCount(matchUnreadMessage(userId));
 }
 
 const INBOX_UNREAD_COUNT = sql<number>`least(inbox_unread_count, ${sql.lit(UNREAD_MAX_COUNT)})`;
 
 // A mentor sees only the owner's children in that mentor's classes.
-const OWNER_MEMBERSHIPS = sql<Thread['ownerMemberships']>`(
-  select coalesce(json_agg(json_build_object(
-    'section', memberships.section,
-    'role', role,
-    'billingAccountName', billing_accounts.name,
-    'className', classes.name
-  ) order by memberships.created_at), '[]')
-  from memberships
-  left join billing_accounts on billing_accounts.id = billing_account_id
-  left join classes on classes.id = billing_accounts.class_id
-  where user_id = threads.owner_id and memberships.section = threads.section and status = 'active'
+const OWNER_MEMBERSHIPS = selectMembershipSummaries(sql`
+  user_id = threads.owner_id and memberships.section = threads.section
     and (threads.is_in_inbox or classes.mentor_id = threads.recipient_id)
-)`;
+`);
+
+function matchBlockedContact(userId: string): RawBuilder<boolean> {
+  return sql<boolean>`
+    (recipient_id is not null and array[owner_id, recipient_id] && ${selectBlockedIds(userId)})
+  `;
+}
+
+function matchGuestName(search: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    kind = 'support'
+    and to_tsvector('simple', 'guest ' || serial_number) @@ create_search_query(${search})
+    and (select display_name is null from users where id = owner_id)
+  )`;
+}
 
 function selectSummaries(
   db: Database,
@@ -62,6 +60,7 @@ function selectSummaries(
     .select([
       MEMBER_IDS,
       IS_FORMER_MENTOR,
+      matchBlockedContact(userId).as('isContactBlocked'),
       sql<string[] | null>`
         (select array_agg(id) from merged_threads where thread_id = threads.id)
       `.as('mergedThreadIds'),
@@ -79,7 +78,8 @@ function selectSummaries(
           'hasAttachment', photo_id is not null,
           'isRemoved', is_removed
         )
-        from messages where thread_id = threads.id order by sequence_number desc limit 1
+        from messages where thread_id = threads.id and ${matchVisibleMessage(userId)}
+        order by sequence_number desc limit 1
       )`.as('lastMessage'),
       sql<number>`
         case when is_in_inbox and owner_id <> ${userId} then ${INBOX_UNREAD_COUNT}
@@ -103,7 +103,7 @@ export function findThreadSummary(
   return selectSummaries(db, userId).where(matchThreadId(threadId)).executeTakeFirst();
 }
 
-/** Class threads without a message come last. */
+/** Class threads without a message come last. A private thread with a blocked user is omitted. */
 export function listOwnThreadPage(
   db: Database,
   userId: string,
@@ -112,6 +112,7 @@ export function listOwnThreadPage(
   const sortKey = sql`coalesce(last_message_at, '-infinity')`;
   let query = selectSummaries(db, userId)
     .where(matchParticipant(userId))
+    .where(eb => eb.not(matchBlockedContact(userId)))
     .where(eb => eb('lastMessageAt', 'is not', null).or('classId', 'is not', null));
   if (section) {
     query = query.where('section', '=', section);
@@ -123,11 +124,11 @@ export function listOwnThreadPage(
   return query.orderBy(sortKey, 'desc').orderBy('id', 'desc').limit(limit).execute();
 }
 
-/** Omits the thread that `userId` opened, which is in that user's own list. */
+/** Omits the thread that `userId` owns, which is in that user's own list. */
 export function listInboxPage(
   db: Database,
   userId: string,
-  { section, status, cursor, limit }: PageBounds & { section: Section; status: 'all' | 'unread' },
+  { section, status, search, cursor, limit }: PageBounds & Omit<InboxQuery, 'cursor'>,
 ): Promise<ThreadSummaryRow[]> {
   let query = selectSummaries(db, userId)
     .where(eb => eb.ref('isInInbox'))
@@ -136,6 +137,10 @@ export function listInboxPage(
     .where('ownerId', '<>', userId);
   if (status === 'unread') {
     query = query.where('inboxUnreadCount', '>', sql.lit(0));
+  }
+  if (search) {
+    const ownerCondition = matchPerson(db, 'threads.ownerId', { section, search });
+    query = query.where(eb => eb.or([ownerCondition, matchGuestName(search)]));
   }
   if (cursor) {
     query = query.where(

@@ -1,3 +1,4 @@
+import type { Section } from '../../common/schemas.js';
 import type { ThreadKey, ThreadRow } from './threads.repository.js';
 import type { ThreadTarget } from './threads.schemas.js';
 
@@ -30,4 +31,16 @@ export function toThreadTarget({
     return { kind, mentorId: recipientId };
   }
   return undefined;
+}
+
+/** Returns the target whose threads are in the shared inbox of `section`. */
+export function getStaffTarget(section: Exclude<Section, 'expert'>): ThreadTarget {
+  switch (section) {
+    case 'school':
+      return { kind: 'admin' };
+    case 'city':
+      return { kind: 'support' };
+    default:
+      return { kind: 'manager', section };
+  }
 }

@@ -4,7 +4,7 @@ import type { Database, Transaction } from '../../database/connection.js';
 import type { MessageRow } from './messages.repository.js';
 import { findThread, lockThreads, type ThreadRow } from './threads.repository.js';
 
-/** A staff member who opened the thread is its owner, and does not read it for the inbox. */
+/** A staff member who owns the thread does not read it for the inbox. */
 export function isInboxReader(user: AuthenticatedUser, thread: ThreadRow): boolean {
   return thread.isInInbox && thread.ownerId !== user.id && isStaff(user, thread.section);
 }
@@ -20,6 +20,15 @@ export function isThreadOpen(thread: ThreadRow): boolean {
     !isFormerMentor &&
     [ownerId, recipientId].every(userId => userId === null || memberIds.includes(userId))
   );
+}
+
+/** Returns the other user of a mentor or an expert thread. */
+export function getContactId(thread: ThreadRow, userId: string): string | undefined {
+  const { ownerId, recipientId } = thread;
+  if (ownerId === null || recipientId === null) {
+    return undefined;
+  }
+  return ownerId === userId ? recipientId : ownerId;
 }
 
 export function isSentToInbox(thread: ThreadRow, message: MessageRow): boolean {

@@ -1,10 +1,4 @@
-import {
-  sql,
-  type Insertable,
-  type RawBuilder,
-  type Selectable,
-  type SelectQueryBuilder,
-} from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Section } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
@@ -57,14 +51,21 @@ export function listThreadsById(db: Database, threadIds: string[]): Promise<Thre
   return selectThreads(db).where('id', '=', matchAny(threadIds)).execute();
 }
 
-export async function insertThread(
-  transaction: Transaction,
-  values: Insertable<Threads>,
+/** Concurrent calls with one `key` return the same id. */
+export async function findOrInsertThread(
+  db: Database,
+  key: ThreadKey,
+  title?: string,
 ): Promise<string> {
-  const { id } = await transaction
+  await db
     .insertInto('threads')
-    .values(values)
-    .returning('id')
+    .values({ ...key, title })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const { id } = await db
+    .selectFrom('threads')
+    .select('id')
+    .where(eb => eb.and(key))
     .executeTakeFirstOrThrow();
   return id;
 }

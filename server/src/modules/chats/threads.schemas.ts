@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../../common/pagination.js';
-import { idSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
+import { idSchema, searchSchema, sectionSchema, timestampSchema } from '../../common/schemas.js';
 import { membershipRoleSchema } from '../users/users.schemas.js';
 import { MESSAGE_PREVIEW_LENGTH, UNREAD_MAX_COUNT } from './chats.limits.js';
+
+/** The roles that have a thread with their section's staff. */
+export const NON_STAFF_ROLES = ['member', 'parent', 'executor'] as const;
 
 export const threadKindSchema = z
   .enum(['admin', 'mentor', 'class', 'manager', 'support', 'expert'])
@@ -32,12 +35,13 @@ export const threadContactSchema = z
   .meta({ id: 'ThreadContact' });
 export type ThreadContact = z.infer<typeof threadContactSchema>;
 
-const ownerMembershipSchema = z.object({
+export const membershipSummarySchema = z.object({
   section: sectionSchema,
   role: membershipRoleSchema,
   billingAccountName: z.string().nullable(),
   className: z.string().nullable(),
 });
+export type MembershipSummary = z.infer<typeof membershipSummarySchema>;
 
 const messagePreviewSchema = z.object({
   senderName: z.string().nullable(),
@@ -55,7 +59,10 @@ export const threadSchema = z
     memberIds: z
       .array(idSchema)
       .meta({ description: 'The current participants, without the staff of a shared inbox' }),
-    isOwner: z.boolean().meta({ description: 'Whether the caller opened the thread' }),
+    isOwner: z.boolean().meta({
+      description:
+        'Whether the caller is the one who writes to the staff, the mentor or the expert',
+    }),
     target: threadTargetSchema.optional(),
     listingId: idSchema.optional().meta({ description: 'For a thread of kind "expert"' }),
     title: z.string().nullable().meta({ description: "The class's name or the listing's title" }),
@@ -63,17 +70,26 @@ export const threadSchema = z
       description:
         'For the owner, the mentor or the expert. For anyone else, the owner; null for a guest',
     }),
+    contactId: idSchema
+      .optional()
+      .meta({ description: 'The other user of a mentor or an expert thread' }),
+    isContactBlocked: z.boolean().meta({ description: 'Whether the caller has blocked contactId' }),
+    guestNumber: z
+      .int()
+      .optional()
+      .meta({ description: "Tells guests apart, for the city's staff" }),
     ownerMemberships: z
-      .array(ownerMembershipSchema)
+      .array(membershipSummarySchema)
       .meta({ description: "The owner's roles in the section, for staff and the mentor" }),
     lastMessage: messagePreviewSchema.nullable(),
     lastMessageAt: timestampSchema.nullable(),
     unreadCount: z
       .int()
       .meta({ description: `At most ${UNREAD_MAX_COUNT}. The staff of an inbox share it` }),
-    canSend: z
-      .boolean()
-      .meta({ description: 'False when the other person has lost access, or with isFormerMentor' }),
+    canSend: z.boolean().meta({
+      description:
+        'False when the other person has lost access, or with isFormerMentor or isContactBlocked',
+    }),
     isFormerMentor: z
       .boolean()
       .meta({ description: "True when the thread's mentor has none of the owner's students" }),
@@ -90,6 +106,10 @@ export type ListThreadsQuery = z.infer<typeof listThreadsQuerySchema>;
 export const inboxQuerySchema = pageQuerySchema.extend({
   section: sectionSchema,
   status: z.enum(['all', 'unread']).default('all'),
+  search: searchSchema.optional().meta({
+    description:
+      'Matches the names of the owner, the billing account and its class, or guestNumber',
+  }),
 });
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 

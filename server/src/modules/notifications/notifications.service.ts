@@ -71,23 +71,32 @@ export class NotificationService {
     await this.publishRecordChange(transaction, userIds, topic);
   }
 
-  /** Deletes every notification about the records `refIds`. */
+  /** Deletes every notification about the records `refIds`, except those of `retainedUserIds`. */
   async deleteRecordNotifications(
     transaction: Transaction,
-    { refIds, topic }: { refIds: string[]; topic: PushTopic },
+    {
+      refIds,
+      topic,
+      retainedUserIds,
+    }: { refIds: string[]; topic: PushTopic; retainedUserIds?: string[] },
   ): Promise<void> {
-    const userIds = await deleteByRefIds(transaction, refIds);
+    const userIds = await deleteByRefIds(transaction, refIds, retainedUserIds);
     await this.publishRecordChange(transaction, userIds, topic);
   }
 
-  /** Makes `drafts` the only notifications about `threadId`, without a new alert. */
+  /** Replaces the notifications about `threadId`, except those of `retainedUserIds`, without an alert. */
   async replaceThreadNotifications(
     transaction: Transaction,
     threadId: string,
     drafts: NotificationDraft[],
+    retainedUserIds: string[],
   ): Promise<void> {
     const userIds = drafts.map(draft => draft.userId);
-    const otherUserIds = await deleteByRefIds(transaction, [threadId], userIds);
+    const otherUserIds = await deleteByRefIds(
+      transaction,
+      [threadId],
+      [...userIds, ...retainedUserIds],
+    );
     await upsertMessageNotifications(transaction, drafts, this.dependencies.clock.now());
     await this.publishRecordChange(transaction, [...userIds, ...otherUserIds], 'threads');
   }

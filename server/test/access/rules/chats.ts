@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sendMessage } from '../../support/chats.js';
 import { factories } from '../../support/testServer.js';
 import { createSectionUsers } from '../callers.js';
-import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
+import { ALLOWED, ANY_USER, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord, targetSection } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
 
@@ -39,6 +39,17 @@ async function createReportScenario() {
   const scenario = await createClassMessageScenario();
   await factories.reportMessage({ messageId: scenario.record.id, userId: scenario.member.id });
   return scenario;
+}
+
+async function createRecipientScenario() {
+  const users = await createSectionUsers('school');
+  return { ...users, mentor: (await factories.createClassThread()).mentor, record: users.member };
+}
+
+async function createBlockScenario() {
+  const scenario = await createClassMessageScenario();
+  await factories.blockUser({ blockerId: scenario.member.id, blockedId: scenario.mentor.id });
+  return { ...scenario, record: scenario.mentor };
 }
 
 // A guest's token is valid on these operations, because a guest has a support thread.
@@ -80,6 +91,20 @@ export const CHAT_RULES = {
     permitted: 'staff',
     createRequest: targetSection(),
     expected: createOutsiderOutcomes(403, { executor: 403 }),
+  },
+  listThreadRecipients: {
+    createScenario: createRecipientScenario,
+    permitted: 'staff',
+    createRequest: ({ section, member }) => ({
+      query: { section, billingAccountId: member.billingAccountId },
+    }),
+    expected: createOutsiderOutcomes(403, { mentor: 403, executor: 403 }),
+  },
+  startThread: {
+    createScenario: createRecipientScenario,
+    permitted: 'staff',
+    createRequest: ({ section, member }) => ({ body: { section, userId: member.id } }),
+    expected: createOutsiderOutcomes(403, { mentor: 403, executor: 403 }),
   },
   getThread: USE_THREAD,
   markThreadRead: {
@@ -130,4 +155,27 @@ export const CHAT_RULES = {
   },
   removeMessage: MODERATE_MESSAGE,
   dismissMessageReport: MODERATE_MESSAGE,
+
+  listBlockedUsers: {
+    createScenario: createBlockScenario,
+    permitted: 'member',
+    expected: createOutsiderOutcomes(FILTERED, {
+      mentor: FILTERED,
+      manager: FILTERED,
+      revoked: ALLOWED,
+    }),
+  },
+  blockUser: {
+    createScenario: createClassMessageScenario,
+    permitted: 'member',
+    createRequest: ({ mentor }) => ({ body: { userId: mentor.id } }),
+    expected: createOutsiderOutcomes(404, { mentor: 403, staff: 404, manager: 404 }),
+  },
+  unblockUser: {
+    createScenario: createBlockScenario,
+    permitted: 'member',
+    createRequest: targetRecord(),
+    // It deletes only the caller's own block, and does not disclose whether there was one.
+    expected: ANY_USER,
+  },
 };
