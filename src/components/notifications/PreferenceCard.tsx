@@ -6,14 +6,13 @@ import { Card, Divider, IconTile, ListRow, SwitchRow } from '../common';
 
 type PreferenceCardProps = {
   preference: NotificationPreference;
-  /** Null hides the email toggle. */
-  emailAddress: string | null;
+  hasEmailToggle: boolean;
   onChange: (change: PreferenceChange) => void;
 };
 
 export function PreferenceCard({
   preference: { category, isAlertEnabled, isEmailEnabled },
-  emailAddress,
+  hasEmailToggle,
   onChange,
 }: PreferenceCardProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -35,10 +34,10 @@ export function PreferenceCard({
           isOn={isAlertEnabled}
           onChange={isEnabled => onChange({ category, field: 'isAlertEnabled', isEnabled })}
         />
-        {emailAddress !== null && (
+        {hasEmailToggle && (
           <SwitchRow
             title={t('notificationSettings.email')}
-            subtitle={emailAddress}
+            subtitle={t(`notificationCategories.${category}.emailHint`)}
             label={t('notificationSettings.emailFor', { title })}
             isOn={isEmailEnabled}
             onChange={isEnabled => onChange({ category, field: 'isEmailEnabled', isEnabled })}

@@ -50,7 +50,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
           <PreferenceCard
             key={preference.category}
             preference={preference}
-            emailAddress={email}
+            hasEmailToggle={email !== null}
             onChange={updatePreference.mutate}
           />
         ))
@@ -60,6 +60,11 @@ export function NotificationSettingsScreen(): React.JSX.Element {
       <AppText variant="caption" color="mutedText" align="center">
         {t('notificationSettings.footnote')}
       </AppText>
+      {email !== null && (
+        <AppText variant="caption" color="mutedText" align="center">
+          {t('notificationSettings.emailFootnote', { email })}
+        </AppText>
+      )}
     </ScreenLayout>
   );
 }
