@@ -117,7 +117,7 @@ test('the demo class thread', async ({ page }) => {
 test('a new message while the list is scrolled up', async ({ page }) => {
   const { manager, thread } = await signInWithHistory(page, 40);
   await page.goto(`/threads/${thread.id}`);
-  await page.waitForResponse('**/read');
+  await page.getByText('Message 40').waitFor();
   await scrollUpTo(page, 'Message 15');
   await postMessage(manager, thread, REPLY_TEXT);
   await getButton(page, /new message/).waitFor();

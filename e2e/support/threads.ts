@@ -3,11 +3,12 @@ import { callFactory } from '../../test/support/testServer';
 import { createOfficeThread } from '../../test/support/threads';
 import { clickButton, getVisibleText, signIn } from './app';
 
-/** Signs in as a parent whose thread has "Message 1" to "Message `messageCount`". */
+/** Signs in as a parent who has read "Message 1" to "Message `messageCount`". */
 export async function signInWithHistory(page: Page, messageCount: number) {
   const { parent, manager, thread } = await createOfficeThread();
   const history = { threadId: thread.id, senderId: manager.id, messageCount };
   await callFactory('createMessageHistory', history);
+  await callFactory('markThreadRead', { threadId: thread.id, userId: parent.id });
   await signIn(page, parent.email);
   return { parent, manager, thread };
 }

@@ -3,13 +3,15 @@ import { setOnline } from './device';
 import { waitUntilPushRegistered } from './push';
 import { waitUntilCached } from './queryCache';
 import { fillField, pressButton, renderApp } from './renderApp';
+import { callFactory } from './testServer';
 import { createOfficeThread, postMessage } from './threads';
 
-/** Opens a parent's thread, in which the manager has written "Welcome back". */
+/** Opens a parent's thread, in which the parent has read the manager's "Welcome back". */
 export async function renderThread(proxy) {
   const records = await createOfficeThread();
   const { parent, manager, thread } = records;
   await postMessage(manager, thread, 'Welcome back');
+  await callFactory('markThreadRead', { threadId: thread.id, userId: parent.id });
   const options = { initialUrl: `quadra://threads/${thread.id}`, apiBaseUrl: proxy.url };
   const platform = await renderApp({ user: parent, ...options });
   await screen.findByText('Welcome back');

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import type { Tone } from '../../types/theme';
 import type { ThreadMessage } from '../../utils/chats/messages';
-import { AppText, Touchable } from '../common';
+import { splitLinks } from '../../utils/textLinks';
+import { AppText, LinkedText, Touchable } from '../common';
 import { MessageFooter } from './MessageFooter';
 import { MessagePhoto } from './MessagePhoto';
 
@@ -33,6 +35,7 @@ export function MessageBubble({
 }: MessageBubbleProps): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
+  const openLink = useOpenLink(t('bodyText.linkFailed'));
   const time = useCalendar().formatTime(message.sentAt);
   const { isOwn, text, attachmentUrl, status, queueEntry } = message;
   const senderName = message.senderName ?? t('chats.guest');
@@ -44,10 +47,16 @@ export function MessageBubble({
     time,
     isOwn && t(`threads.status.${status}`),
   ];
+  // A screen reader treats the bubble as one element, so each link is an action, named by its URL.
+  const linkActions = splitLinks(text).flatMap(link =>
+    link.url ? { name: link.url, label: t('threads.openLink', { text: link.text }) } : [],
+  );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'longpress') {
       onOpenOptions();
+    } else {
+      openLink(nativeEvent.actionName);
     }
   }
 
@@ -60,8 +69,9 @@ export function MessageBubble({
   }
   return (
     <Touchable
+      role={linkActions.length > 0 ? 'group' : 'button'}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityActions={[{ name: 'longpress', label: t('threads.options') }]}
+      accessibilityActions={[{ name: 'longpress', label: t('threads.options') }, ...linkActions]}
       onAccessibilityAction={handleAccessibilityAction}
       onPress={attachmentUrl ? () => onOpenPhoto(attachmentUrl) : undefined}
       onLongPress={onOpenOptions}
@@ -88,9 +98,13 @@ export function MessageBubble({
         </View>
       )}
       {text !== '' && (
-        <AppText variant="message" color={isOwn ? 'onPrimary' : 'text'}>
-          {text}
-        </AppText>
+        <LinkedText
+          text={text}
+          variant="message"
+          color={isOwn ? 'onPrimary' : 'text'}
+          linkColor={isOwn ? 'onPrimary' : 'link'}
+          onLinkLongPress={onOpenOptions}
+        />
       )}
       <MessageFooter time={time} status={isOwn ? status : undefined} />
     </Touchable>

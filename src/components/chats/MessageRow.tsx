@@ -6,6 +6,7 @@ import { isSameGroup, type ThreadMessage } from '../../utils/chats/messages';
 import { Avatar } from '../common';
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
+import { UnreadSeparator } from './UnreadSeparator';
 import { UnsentMessageNote } from './UnsentMessageNote';
 
 export type MessageHandlers = {
@@ -22,6 +23,7 @@ type MessageRowProps = MessageHandlers & {
   previousMessage: ThreadMessage | undefined;
   nextMessage: ThreadMessage | undefined;
   threadKind: ThreadKind | undefined;
+  isFirstUnread: boolean;
 };
 
 export function MessageRow({
@@ -29,6 +31,7 @@ export function MessageRow({
   previousMessage,
   nextMessage,
   threadKind,
+  isFirstUnread,
   onOpenPhoto,
   onOpenOptions,
   onRetry,
@@ -40,13 +43,14 @@ export function MessageRow({
   // An unsent message is listed last even when it is older, and then starts no day.
   const isFirstOfDay =
     !previousMessage || calendar.getDate(sentAt) > calendar.getDate(previousMessage.sentAt);
-  const isFirstInGroup = isFirstOfDay || !isSameGroup(previousMessage, message);
+  const isFirstInGroup = isFirstOfDay || isFirstUnread || !isSameGroup(previousMessage, message);
   const isLastInGroup = !isSameGroup(message, nextMessage);
   const isOneToOne = threadKind === 'mentor' || threadKind === 'expert';
 
   return (
     <View style={[styles.row, isLastInGroup && styles.lastRowInGroup]}>
       {isFirstOfDay && <DaySeparator timestamp={sentAt} />}
+      {isFirstUnread && <UnreadSeparator />}
       <View style={[styles.line, isOwn && styles.ownLine]}>
         {threadKind === 'class' && !isOwn && (
           <View style={styles.avatarColumn}>

@@ -4,6 +4,7 @@ import type { Thread, ThreadTarget } from '../../types/chats';
 import { describeTarget, describeThread } from '../../utils/chats/threads';
 import { IconButton, ScreenHeader } from '../common';
 import { SupportOptionsButton } from '../users/SupportOptionsButton';
+import { ContactOptionsButton } from './ContactOptionsButton';
 
 type ThreadHeaderProps = {
   thread: Thread | undefined;
@@ -25,23 +26,26 @@ export function ThreadHeader({
   const description = thread
     ? describeThread(thread)
     : target && describeTarget(target, { contactName, isFormerMentor });
+  const title = description?.title ?? t('threads.title');
   const listingId = thread?.listingId;
   return (
     <ScreenHeader
-      title={description?.title ?? t('threads.title')}
+      title={title}
       subtitle={description?.subtitle}
       action={
-        target?.kind === 'support' ? (
-          <SupportOptionsButton />
-        ) : (
-          listingId !== undefined && (
+        <>
+          {target?.kind === 'support' && <SupportOptionsButton />}
+          {listingId !== undefined && (
             <IconButton
               icon={Award}
               label={t('listings.view')}
               onPress={() => onOpenListing(listingId)}
             />
-          )
-        )
+          )}
+          {thread?.contactId !== undefined && (
+            <ContactOptionsButton contactId={thread.contactId} name={title} />
+          )}
+        </>
       }
     />
   );

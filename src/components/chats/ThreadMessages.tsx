@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
-import { useMarkThreadRead } from '../../hooks/chats/useMarkThreadRead';
 import type { MessageHistory } from '../../hooks/chats/useMessageHistory';
 import type { MessageAction, Thread } from '../../types/chats';
 import type { ThreadMessage } from '../../utils/chats/messages';
@@ -18,6 +17,7 @@ type ThreadMessagesProps = Pick<MessageHandlers, 'onRetry' | 'onEdit'> & {
   thread: Thread | undefined;
   messages: ThreadMessage[];
   history: MessageHistory;
+  onScrollToEnd: () => void;
 };
 
 /** The message list, with the photo viewer and the options sheet that it opens. */
@@ -28,14 +28,20 @@ export function ThreadMessages({
   history,
   onRetry,
   onEdit,
+  onScrollToEnd,
 }: ThreadMessagesProps): React.JSX.Element {
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { range } = history;
+  // The list takes its position when it mounts.
+  const listKey = `${range?.revision ?? 0}:${range?.anchorSequenceNumber ?? 'end'}`;
   const [selection, setSelection] = useState<Selection | null>(null);
   const [openPhotoPath, setOpenPhotoPath] = useState<string | null>(null);
   const selectedMessage = selection && messages.find(({ key }) => key === selection.messageKey);
   const photoPaths = messages.flatMap(message => message.attachmentUrl ?? []);
-  const unreadCount = thread?.unreadCount ?? 0;
-  useMarkThreadRead(isAtEnd ? history.messages?.[0] : undefined, unreadCount);
+
+  // A block hides the selected message, whose sheet must not return with it after an unblock.
+  if (selection && !selectedMessage) {
+    setSelection(null);
+  }
 
   function openSheet(message: ThreadMessage, action?: MessageAction): void {
     Keyboard.dismiss();
@@ -47,39 +53,28 @@ export function ThreadMessages({
     setOpenPhotoPath(path);
   }
 
-  /** FlashList does not always follow its end when the composer or a banner reduces its height. */
-  function keepEndVisible(): void {
-    if (isAtEnd) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-  }
-
   return (
     <>
       <MessageList
+        key={listKey}
         ref={listRef}
         messages={messages}
-        olderMessages={history.olderMessages}
+        history={history}
         threadKind={thread?.kind}
-        onIsAtEndChange={setIsAtEnd}
-        onHeightDecrease={keepEndVisible}
         onOpenPhoto={openPhoto}
         onOpenOptions={openSheet}
         onRetry={onRetry}
         onEdit={onEdit}
         onDiscard={message => openSheet(message, 'discard')}
       />
-      {!isAtEnd && (
-        <ScrollToEndButton
-          unreadCount={unreadCount}
-          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
-        />
+      {range?.isAtEnd === false && (
+        <ScrollToEndButton unreadCount={thread?.unreadCount ?? 0} onPress={onScrollToEnd} />
       )}
       {selectedMessage && (
         <MessageSheet
           message={selectedMessage}
           initialAction={selection.action}
-          onRemoved={history.markRemoved}
+          history={history}
           onDismiss={() => setSelection(null)}
         />
       )}

@@ -10,7 +10,9 @@ import { useThreadQueue } from '../../hooks/chats/useThreadQueue';
 import { useHasLostAccess } from '../../hooks/common/useHasLostAccess';
 import type { MessageContent, ThreadAddress } from '../../types/chats';
 import { listThreadMessages, type ThreadMessage } from '../../utils/chats/messages';
+import { describeThread } from '../../utils/chats/threads';
 import { Banner, ScreenFallback, ScreenLayout } from '../common';
+import { BlockedThreadView } from './BlockedThreadView';
 import { DraftComposer } from './DraftComposer';
 import { EditComposer } from './EditComposer';
 import { FormerMentorFooter } from './FormerMentorFooter';
@@ -26,30 +28,40 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
   const { thread, threadQuery, contact } = useThread(address);
   const threadId = thread?.id ?? ('threadId' in address ? address.threadId : undefined);
   const target = 'threadId' in address ? thread?.target : address;
-  const history = useMessageHistory(threadId);
+  const history = useMessageHistory(thread?.isContactBlocked ? undefined : threadId);
   const { entries, enqueueMessage, retryMessage } = useThreadQueue(address, thread);
   const [editedClientId, setEditedClientId] = useState<string | null>(null);
   const editedEntry = entries.find(entry => entry.clientId === editedClientId && entry.error);
 
   // The screen shows the state of the thread's query first, and then that of its messages.
-  const query = thread ? history.latestQuery : threadQuery;
+  const query = thread ? history.query : threadQuery;
   const hasLostAccess = useHasLostAccess(query);
   const isReadOnly = hasLostAccess || thread?.canSend === false;
   // A mentor who was replaced before the first message has no thread, so the target returns 404.
   const isFormerMentor = thread
     ? thread.isFormerMentor
     : hasLostAccess && target?.kind === 'mentor';
-  const sentMessages = hasLostAccess ? undefined : history.messages;
+  const sentMessages = hasLostAccess ? undefined : history.range?.page?.items;
+  // Unsent messages follow the thread's last message, so they are listed only with it.
+  const isEndLoaded = history.newerPage.status === 'none';
   const messages = useMemo(
-    () => listThreadMessages(sentMessages ?? [], entries, thread),
-    [sentMessages, entries, thread],
+    () => listThreadMessages(sentMessages ?? [], isEndLoaded ? entries : [], thread),
+    [sentMessages, isEndLoaded, entries, thread],
   );
   useSuppressThreadAlerts(threadId);
+
+  function scrollToEnd(): void {
+    if (isEndLoaded) {
+      listRef.current?.scrollToEnd({ animated: false });
+    } else {
+      history.showLatestPage();
+    }
+  }
 
   async function sendMessage(content: MessageContent, replacedClientId?: string): Promise<void> {
     await enqueueMessage(content, replacedClientId);
     setEditedClientId(null);
-    listRef.current?.scrollToEnd({ animated: false });
+    scrollToEnd();
   }
 
   function retryWithoutEdit(clientId: string): void {
@@ -85,6 +97,9 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
     );
   }
 
+  if (thread?.isContactBlocked && thread.contactId) {
+    return <BlockedThreadView contactId={thread.contactId} {...describeThread(thread)} />;
+  }
   if (hasLostAccess && messages.length === 0) {
     return <ScreenFallback title={t('threads.title')} query={query} />;
   }
@@ -109,6 +124,7 @@ export function ThreadView({ address }: { address: ThreadAddress }): React.JSX.E
           thread={thread}
           messages={messages}
           history={history}
+          onScrollToEnd={scrollToEnd}
           onRetry={message => retryWithoutEdit(message.id)}
           onEdit={isReadOnly ? undefined : message => setEditedClientId(message.id)}
         />

@@ -7,8 +7,11 @@ import { useIsForeground } from '../common/useIsForeground';
 import { useIsOnline } from '../common/useIsOnline';
 import { useRefreshThreads } from './useThreadLists';
 
-/** Marks the thread as read through `visibleMessage`, but only while the user can see the screen. */
-export function useMarkThreadRead(visibleMessage: Message | undefined, unreadCount: number): void {
+/** Scrolling sends one request when it pauses, not one for each message. */
+const DEBOUNCE_MS = 300;
+
+/** Marks the thread as read through `seenMessage`, but only while the user can see the screen. */
+export function useMarkThreadRead(seenMessage: Message | undefined): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
@@ -16,11 +19,13 @@ export function useMarkThreadRead(visibleMessage: Message | undefined, unreadCou
     mutationFn: markReadThrough,
     onSuccess: useRefreshThreads(),
   });
-  const shouldMarkRead = isFocused && isForeground && isOnline && unreadCount > 0;
+  const canMarkRead = isFocused && isForeground && isOnline;
 
   useEffect(() => {
-    if (shouldMarkRead && visibleMessage) {
-      markRead(visibleMessage);
+    if (!canMarkRead || !seenMessage) {
+      return undefined;
     }
-  }, [shouldMarkRead, visibleMessage, markRead]);
+    const timer = setTimeout(() => markRead(seenMessage), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [canMarkRead, seenMessage, markRead]);
 }

@@ -1,68 +1,87 @@
-import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { listMessages } from '../../services/chats/messageService';
 import type { Page } from '../../types/api';
 import type { Message } from '../../types/chats';
-import { mergeLatestPage } from '../../utils/chats/messages';
-import { getLatestMessagesKey } from './messageCache';
+import {
+  appendNewerPage,
+  createRangeAtEnd,
+  hasNewerMessages,
+  MESSAGE_PAGE_SIZE,
+  type MessageRange,
+} from '../../utils/chats/messageRange';
+import { useMessageRange } from './useMessageRange';
 
-export type OlderMessages = {
+export type AdjacentPage = {
   status: 'none' | 'available' | 'loading' | 'failed';
   loadPage: () => void;
 };
 
 export type MessageHistory = {
-  latestQuery: UseQueryResult<Page<Message>>;
-  /** Newest first. Undefined until the latest page has loaded. */
-  messages: Message[] | undefined;
-  olderMessages: OlderMessages;
+  query: UseQueryResult;
+  range: MessageRange | undefined;
+  olderPage: AdjacentPage;
+  newerPage: AdjacentPage;
+  setIsAtEnd: (isAtEnd: boolean) => void;
+  /** Replaces the range with the latest page. */
+  showLatestPage: () => void;
   /** Erases the content of a loaded message, which may be on a page that is not refetched. */
   markRemoved: (messageId: string) => void;
+  /** Drops a blocked user's messages from such pages. */
+  hideSender: (senderId: string) => void;
 };
 
-/**
- * Only the latest page is a query, so a push message costs one request and the offline cache holds
- * one page. Earlier messages accumulate in state while the screen is open.
- */
-export function useMessageHistory(threadId: string | undefined): MessageHistory {
-  const latestQuery = useQuery({
-    queryKey: getLatestMessagesKey(threadId),
-    queryFn: threadId ? () => listMessages(threadId) : skipToken,
-  });
-  const latestPage = latestQuery.data;
-  const [history, setHistory] = useState(latestPage);
-  const [mergedPage, setMergedPage] = useState(latestPage);
+function getPageStatus(
+  isAvailable: boolean,
+  { isPending, isError }: { isPending: boolean; isError: boolean },
+): AdjacentPage['status'] {
+  if (!isAvailable) {
+    return 'none';
+  }
+  if (isPending) {
+    return 'loading';
+  }
+  return isError ? 'failed' : 'available';
+}
 
-  if (latestPage !== mergedPage) {
-    setMergedPage(latestPage);
-    setHistory(latestPage && mergeLatestPage(history, latestPage));
+/** A thread's range of messages, with the actions that extend and change it. */
+export function useMessageHistory(threadId: string | undefined): MessageHistory {
+  const { query, range, updateRange } = useMessageRange(threadId);
+  const olderCursor = range?.page?.nextCursor;
+  const hasNewerPage = range !== undefined && hasNewerMessages(range);
+
+  function updatePage(transform: (page: Page<Message>) => Page<Message>): void {
+    updateRange(current => ({ ...current, page: current.page && transform(current.page) }));
   }
 
-  const olderPage = useMutation({
+  // Each result is dropped when another range has replaced the one that it would extend.
+  const olderMutation = useMutation({
     mutationFn: (request: { threadId: string; cursor: string }) =>
-      listMessages(request.threadId, request.cursor),
-    // The cursor differs when a new latest page has replaced the history during the request.
+      listMessages(request.threadId, { cursor: request.cursor }),
     onSuccess: ({ items, nextCursor }, { cursor }) =>
-      setHistory(current =>
-        current?.nextCursor === cursor
-          ? { items: [...current.items, ...items], nextCursor }
+      updatePage(page =>
+        page.nextCursor === cursor ? { items: [...page.items, ...items], nextCursor } : page,
+      ),
+  });
+  const newerMutation = useMutation({
+    mutationFn: (request: { threadId: string; before: number }) =>
+      listMessages(request.threadId, { before: request.before }),
+    onSuccess: (page, { before }) =>
+      updateRange(current =>
+        current.endSequenceNumber + MESSAGE_PAGE_SIZE === before
+          ? appendNewerPage(current, page, before)
           : current,
       ),
   });
 
-  function getOlderStatus(): OlderMessages['status'] {
-    if (!history?.nextCursor) {
-      return 'none';
+  function loadOlderPage(): void {
+    if (threadId && olderCursor && !olderMutation.isPending) {
+      olderMutation.mutate({ threadId, cursor: olderCursor });
     }
-    if (olderPage.isPending) {
-      return 'loading';
-    }
-    return olderPage.isError ? 'failed' : 'available';
   }
 
-  function loadPage(): void {
-    if (threadId && history?.nextCursor && !olderPage.isPending) {
-      olderPage.mutate({ threadId, cursor: history.nextCursor });
+  function loadNewerPage(): void {
+    if (threadId && hasNewerPage && !newerMutation.isPending) {
+      newerMutation.mutate({ threadId, before: range.endSequenceNumber + MESSAGE_PAGE_SIZE });
     }
   }
 
@@ -71,13 +90,26 @@ export function useMessageHistory(threadId: string | undefined): MessageHistory 
       message.id === messageId
         ? { ...message, isRemoved: true, text: '', attachmentUrl: null }
         : message;
-    setHistory(current => current && { ...current, items: current.items.map(eraseContent) });
+    updatePage(page => ({ ...page, items: page.items.map(eraseContent) }));
+  }
+
+  function hideSender(senderId: string): void {
+    updatePage(page => ({ ...page, items: page.items.filter(item => item.senderId !== senderId) }));
   }
 
   return {
-    latestQuery,
-    messages: history?.items,
-    olderMessages: { status: getOlderStatus(), loadPage },
+    query,
+    range,
+    olderPage: {
+      status: getPageStatus(Boolean(olderCursor), olderMutation),
+      loadPage: loadOlderPage,
+    },
+    newerPage: { status: getPageStatus(hasNewerPage, newerMutation), loadPage: loadNewerPage },
+    setIsAtEnd: isAtEnd =>
+      updateRange(current => (current.isAtEnd === isAtEnd ? current : { ...current, isAtEnd })),
+    showLatestPage: () =>
+      updateRange(current => createRangeAtEnd({ ...current, revision: current.revision + 1 })),
     markRemoved,
+    hideSender,
   };
 }

@@ -3,6 +3,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,6 +21,10 @@ type ThreadState = {
   /** The contact that `address` names, if the list of contacts has been loaded. */
   contact: ThreadContact | undefined;
 };
+
+export function getThreadQueryKey(address: ThreadAddress): QueryKey {
+  return [THREADS_TOPIC, 'detail', getThreadKey(address)];
+}
 
 function findCachedThread(queryClient: QueryClient, address: ThreadAddress): Thread | undefined {
   const openedThreads = queryClient
@@ -47,7 +52,7 @@ export function useThread(address: ThreadAddress): ThreadState {
   const queryClient = useQueryClient();
   const [cachedThread] = useState(() => findCachedThread(queryClient, address));
   const threadQuery = useQuery({
-    queryKey: [THREADS_TOPIC, 'detail', getThreadKey(address)],
+    queryKey: getThreadQueryKey(address),
     queryFn: () => openThread(address),
     enabled: useHasAccessToken() || 'threadId' in address,
   });

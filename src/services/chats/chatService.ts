@@ -1,5 +1,12 @@
 import type { Page, QueryParams } from '../../types/api';
-import type { ReportedMessage, Thread, ThreadContact } from '../../types/chats';
+import type {
+  RecipientFilter,
+  ReportedMessage,
+  StartThreadBody,
+  Thread,
+  ThreadContact,
+  ThreadRecipient,
+} from '../../types/chats';
 import { apiClient } from '../apiClient';
 
 export async function listThreads(params: QueryParams<'listThreads'>): Promise<Page<Thread>> {
@@ -10,6 +17,18 @@ export async function listThreads(params: QueryParams<'listThreads'>): Promise<P
 export async function listThreadContacts(): Promise<ThreadContact[]> {
   const { data } = await apiClient.get<Page<ThreadContact>>('/threads/contacts');
   return data.items;
+}
+
+export async function listThreadRecipients(
+  params: RecipientFilter,
+): Promise<Page<ThreadRecipient>> {
+  const { data } = await apiClient.get<Page<ThreadRecipient>>('/threads/recipients', { params });
+  return data;
+}
+
+export async function startThread(body: StartThreadBody): Promise<Thread> {
+  const { data } = await apiClient.post<Thread>('/threads/start', body);
+  return data;
 }
 
 export async function listInbox(params: QueryParams<'listInbox'>): Promise<Page<Thread>> {

@@ -1,8 +1,13 @@
-import type { Creation, Page } from '../../types/api';
-import type { Message, SendMessageBody, Thread, ThreadAddress } from '../../types/chats';
+import type { Creation, Page, QueryParams } from '../../types/api';
+import type {
+  Message,
+  MessagePage,
+  SendMessageBody,
+  Thread,
+  ThreadAddress,
+} from '../../types/chats';
+import { MESSAGE_PAGE_SIZE } from '../../utils/chats/messageRange';
 import { apiClient, postCreation } from '../apiClient';
-
-const MESSAGE_PAGE_SIZE = 50;
 
 function getThreadPath(threadId: string): string {
   // threadId can come from a deep link.
@@ -18,9 +23,12 @@ export async function openThread(address: ThreadAddress): Promise<Thread> {
   return data;
 }
 
-export async function listMessages(threadId: string, cursor?: string): Promise<Page<Message>> {
-  const { data } = await apiClient.get<Page<Message>>(`${getThreadPath(threadId)}/messages`, {
-    params: { cursor, limit: MESSAGE_PAGE_SIZE },
+export async function listMessages(
+  threadId: string,
+  params?: QueryParams<'listMessages'>,
+): Promise<MessagePage> {
+  const { data } = await apiClient.get<MessagePage>(`${getThreadPath(threadId)}/messages`, {
+    params: { ...params, limit: MESSAGE_PAGE_SIZE },
   });
   return data;
 }

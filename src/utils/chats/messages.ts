@@ -15,6 +15,8 @@ export type ThreadMessage = Pick<
   /** Stays the same when the server's copy replaces a queued message. */
   key: string;
   senderId: string | null;
+  sequenceNumber: number | null;
+  canBlockSender: boolean;
   status: MessageStatus;
   queueEntry: UnsentMessage | null;
 };
@@ -43,6 +45,8 @@ function convertQueueEntry(entry: UnsentMessage): ThreadMessage {
     id: entry.clientId,
     key: entry.error ? `failed:${entry.clientId}` : entry.clientId,
     senderId: null,
+    sequenceNumber: null,
+    canBlockSender: false,
     senderName: null,
     isOwn: true,
     text: entry.payload.text,
@@ -70,9 +74,11 @@ export function listThreadMessages(
   const readIndex = sentMessages.findIndex(
     message => message.isOwn && isReadByRecipient(message, thread),
   );
+  const isBlockable = thread?.kind === 'class' || thread?.contactId !== undefined;
   const messages = sentMessages.map((message, index): ThreadMessage => ({
     ...message,
     key: message.isOwn ? message.clientId : message.id,
+    canBlockSender: isBlockable && !message.isOwn,
     status: readIndex !== -1 && index >= readIndex ? 'read' : 'sent',
     queueEntry: null,
   }));
@@ -112,6 +118,10 @@ export function listMessageActions(message: ThreadMessage): MessageAction[] {
   if (message.queueEntry) {
     return ['discard'];
   }
-  const actions: MessageAction[] = message.isOwn ? [] : ['report'];
-  return message.canRemove ? [...actions, 'remove'] : actions;
+  const actions: (MessageAction | false)[] = [
+    !message.isOwn && 'report',
+    message.canBlockSender && 'block',
+    message.canRemove && 'remove',
+  ];
+  return actions.filter(action => action !== false);
 }

@@ -26,10 +26,10 @@ describe('describeThread', () => {
     );
   });
 
-  it('names an owner without a name "Guest"', () => {
-    const thread = createThread({ kind: 'support', contactName: null });
+  it('names a guest by number', () => {
+    const thread = createThread({ kind: 'support', contactName: null, guestNumber: 57 });
 
-    expect(describeThread(thread)).toEqual({ title: 'Guest', subtitle: 'Support chat' });
+    expect(describeThread(thread)).toEqual({ title: 'Guest 57', subtitle: 'Support chat' });
   });
 });
 

@@ -24,7 +24,7 @@ export function describeTarget(
 }
 
 /** "Parent of Mia Novak · 5B and Leo Novak · 2A" */
-function describeOwnerRoles(memberships: Thread['ownerMemberships']): string {
+export function describeOwnerRoles(memberships: Thread['ownerMemberships']): string {
   const children = memberships
     .filter(({ role }) => role === 'parent')
     .map(({ billingAccountName, className }) => joinDetails(billingAccountName, className));
@@ -36,7 +36,7 @@ function describeOwnerRoles(memberships: Thread['ownerMemberships']): string {
 
 /** Names the other side of `thread`, as the caller sees it. */
 export function describeThread(thread: Thread): ThreadDescription {
-  const { kind, target, title, contactName, memberIds, ownerMemberships } = thread;
+  const { kind, target, title, contactName, guestNumber, memberIds, ownerMemberships } = thread;
   if (target) {
     return describeTarget(target, thread);
   }
@@ -50,7 +50,7 @@ export function describeThread(thread: Thread): ThreadDescription {
     ? t('chats.formerStudent')
     : describeOwnerRoles(ownerMemberships);
   return {
-    title: contactName ?? t('chats.guest'),
+    title: contactName ?? t(guestNumber ? 'chats.numberedGuest' : 'chats.guest', { guestNumber }),
     subtitle: title ?? (roles || t(`chats.kinds.${kind}`)),
   };
 }
