@@ -78,7 +78,10 @@ export type StackParamList = {
   VoidInvoice: { invoiceId: string };
 
   // Chats
+  BlockedUsers: undefined;
   Inbox: { section: Section };
+  /** `section` selects the inbox to write from. */
+  NewChat: { section?: Section } | undefined;
   ReportedMessages: { section: Section };
   /** A thread's id, or the target of one of the user's contacts, whose thread may not exist yet. */
   Thread: ThreadAddress;

@@ -15,8 +15,9 @@ export type DemoMessage = [
 
 /** Consecutive messages of one thread. Each sender first reads the messages before their own. */
 export type DemoConversation = {
-  /** A class's name, or the target or the listing that the first sender writes to. */
-  thread: keyof typeof DEMO_CLASSES | ThreadTarget | { listingTitle: string };
+  /** A class's name, or the target, the listing or the parent that the first sender writes to. */
+  thread:
+    keyof typeof DEMO_CLASSES | ThreadTarget | { listingTitle: string } | { parent: DemoSender };
   start: { daysAgo: number; time: string } | { minutesAgo: number };
   messages: [DemoMessage, ...DemoMessage[]];
   readBy?: DemoSender[];
@@ -38,6 +39,15 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
       ['manager', 'Yes. Sign in on each with the same email address, and both stay up to date.'],
     ],
     readBy: ['expert'],
+  },
+  {
+    thread: { parent: 'parent' },
+    start: { daysAgo: 8, time: '11:05' },
+    messages: [
+      ['manager', 'Leo is unwell, please collect him. He is with our nurse, on +49 30 23125 140.'],
+      ['parent', 'On my way, I will be there in 20 minutes.'],
+    ],
+    readBy: ['manager'],
   },
   {
     thread: BUILDING_MANAGER,

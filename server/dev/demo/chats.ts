@@ -61,6 +61,13 @@ class ChatSeeder {
       return getClassThreadId(this.dependencies.db, DEMO_CLASSES[thread].id);
     }
     const caller = await this.getCaller(sender);
+    if ('parent' in thread) {
+      return this.services.threadRecipientService.startThread(caller, {
+        userId: createDemoId(thread.parent),
+        section: 'school',
+        senderRole: 'staff',
+      });
+    }
     return 'listingTitle' in thread
       ? this.services.listingService.openThread(caller, createDemoId(thread.listingTitle))
       : this.services.threadContactService.openThread(caller, thread);
@@ -116,4 +123,8 @@ export async function seedChats(dependencies: Dependencies): Promise<void> {
   await new SessionService(dependencies).issueToken(dependencies.db, guest.id);
 
   await seedConversations(dependencies, DEMO_CONVERSATIONS);
+  await createModules(dependencies).services.blockService.blockUser({
+    blockerId: createDemoId('student'),
+    blockedId: createDemoId('family30@example.org'),
+  });
 }

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../config/theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing, useColors } from '../../config/theme';
 import { Card, Icon, ListRow, UnreadBadge } from '../common';
 
 type ChatLinkCardProps = {
@@ -9,6 +9,7 @@ type ChatLinkCardProps = {
   title: string;
   subtitle?: string;
   unreadCount?: number;
+  isLoading?: boolean;
   onPress: () => void;
 };
 
@@ -18,8 +19,16 @@ export function ChatLinkCard({
   title,
   subtitle,
   unreadCount = 0,
+  isLoading = false,
   onPress,
 }: ChatLinkCardProps): React.JSX.Element {
+  const colors = useColors();
+  const indicator = isLoading ? (
+    <ActivityIndicator aria-hidden color={colors.link} />
+  ) : (
+    <Icon icon={ChevronRight} color="mutedText" size={18} />
+  );
+
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
@@ -27,13 +36,7 @@ export function ChatLinkCard({
         leading={icon}
         title={title}
         subtitle={subtitle}
-        trailing={
-          unreadCount > 0 ? (
-            <UnreadBadge count={unreadCount} />
-          ) : (
-            <Icon icon={ChevronRight} color="mutedText" size={18} />
-          )
-        }
+        trailing={unreadCount > 0 ? <UnreadBadge count={unreadCount} /> : indicator}
       />
     </Card>
   );

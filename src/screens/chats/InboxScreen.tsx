@@ -1,16 +1,20 @@
 import Inbox from 'lucide-react-native/icons/inbox';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadCard } from '../../components/chats/ThreadCard';
 import {
+  Button,
   EmptyState,
-  PagedList,
   ScreenHeader,
   ScreenLayout,
+  SearchableList,
   SegmentedControl,
 } from '../../components/common';
 import { useInbox } from '../../hooks/chats/useThreadLists';
+import { useSearchText } from '../../hooks/common/useSearchText';
 import type { ScreenProps } from '../../types/navigation';
+import { hasRecipientList } from '../../utils/chats/senders';
 
 const STATUS_FILTERS = ['all', 'unread'] as const;
 
@@ -18,7 +22,8 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): React.
   const { t } = useTranslation();
   const { section } = route.params;
   const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('all');
-  const inboxQuery = useInbox({ section, status });
+  const searchText = useSearchText();
+  const inboxQuery = useInbox({ section, status, search: searchText.search });
 
   return (
     <ScreenLayout
@@ -33,9 +38,20 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): React.
           />
         </ScreenHeader>
       }
+      footer={
+        hasRecipientList(section) && (
+          <Button
+            icon={SquarePen}
+            label={t('newChat.title')}
+            onPress={() => navigation.navigate('NewChat', { section })}
+          />
+        )
+      }
     >
-      <PagedList
+      <SearchableList
         query={inboxQuery}
+        searchText={searchText}
+        searchPlaceholder={t(`chats.search.${hasRecipientList(section) ? section : 'city'}`)}
         renderItem={thread => (
           <ThreadCard
             thread={thread}

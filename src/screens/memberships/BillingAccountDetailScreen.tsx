@@ -5,6 +5,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountBilling } from '../../components/billing/accounts/AccountBilling';
+import { AccountChatLink } from '../../components/chats/AccountChatLink';
 import {
   Button,
   EmptyState,
@@ -97,6 +98,7 @@ export function BillingAccountDetailScreen({
         <AccountBilling section={account.section as BillingSection} accountId={accountId} />
       )}
       {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
+      <AccountChatLink section={account.section as BillingSection} accountId={accountId} />
       {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
       {invitations.map(invitation => (
         <InvitationCard

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
+import { RequestChatLink } from '../../components/chats/RequestChatLink';
 import {
   Banner,
   ScreenFallback,
@@ -104,6 +105,7 @@ export function RequestDetailScreen({
       <StaffNotes request={request} />
       {canAssign && <AssignmentCard request={request} />}
       {!isFollowingAssignee && <RequestMapCard request={request} />}
+      <RequestChatLink request={request} />
       <RequestConversation
         assigneeName={canAssign ? null : request.assigneeName}
         comments={listRequestEvents(request, 'commented')}

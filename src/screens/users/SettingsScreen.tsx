@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -50,6 +51,13 @@ export function SettingsScreen(): React.JSX.Element {
             title: t('settings.notifications'),
             subtitle: t('settings.notificationsHint'),
             onPress: () => navigation.navigate('NotificationSettings'),
+          },
+          {
+            icon: Ban,
+            tone: 'neutral',
+            title: t('blocks.title'),
+            subtitle: t('blocks.hint'),
+            onPress: () => navigation.navigate('BlockedUsers'),
           },
           {
             icon: MapPin,
