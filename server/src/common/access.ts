@@ -103,3 +103,8 @@ export function getMemberAccountIds(user: AuthenticatedUser, filter: AccountFilt
 export function getPayerAccountIds(user: AuthenticatedUser, filter: AccountFilter): string[] {
   return listAccountIds(user.payerMemberships, filter);
 }
+
+/** Unlike `hasSectionAccess`, it stays true after the user's last account is archived. */
+export function isPayer(user: AuthenticatedUser, section: Section): boolean {
+  return user.payerMemberships.some(membership => membership.section === section);
+}

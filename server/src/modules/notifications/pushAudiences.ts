@@ -2,14 +2,15 @@ import {
   getPayerAccountIds,
   hasSectionAccess,
   isManager,
+  isPayer,
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
 import { sectionSchema, type Section } from '../../common/schemas.js';
 
 /**
- * "section" is every role in a section. "staff" includes its managers, and all three include admins.
- * "account" is the payers of one billing account.
+ * "section" is every role in a section, and the payers of its archived accounts. "staff" includes its
+ * managers, and all three include admins. "account" is the payers of one billing account.
  */
 export type PushAudience =
   'everyone' | `${'section' | 'staff' | 'managers'}:${Section}` | `account:${string}`;
@@ -17,7 +18,7 @@ export type PushAudience =
 export function listAudiences(user: AuthenticatedUser): PushAudience[] {
   const audiences: PushAudience[] = ['everyone'];
   for (const section of sectionSchema.options) {
-    if (hasSectionAccess(user, section)) {
+    if (hasSectionAccess(user, section) || isPayer(user, section)) {
       audiences.push(`section:${section}`);
     }
     if (isStaff(user, section)) {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { hasSectionAccess, type AuthenticatedUser } from '../../../common/access.js';
+import { hasSectionAccess, isPayer, type AuthenticatedUser } from '../../../common/access.js';
 import { ForbiddenError, ValidationError } from '../../../common/errors.js';
 import { billingSectionSchema, type BillingSection } from '../../../common/schemas.js';
 import { assertCurrentVersion } from '../../../common/versions.js';
@@ -34,7 +34,7 @@ export class IssuerService {
   ) {}
 
   async getIssuer(user: AuthenticatedUser, section: BillingSection): Promise<Issuer> {
-    if (!hasSectionAccess(user, section)) {
+    if (!hasSectionAccess(user, section) && !isPayer(user, section)) {
       throw new ForbiddenError(`User ${user.id} has no role in section "${section}"`);
     }
     return getCurrentIssuer(this.dependencies.db, this.dependencies.config, section);
