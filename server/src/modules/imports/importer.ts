@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-import { splitIntoBatches } from '../../common/collections.js';
 import type { BillingSection } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DecisionList } from './decisions.js';
@@ -26,19 +24,6 @@ export type RecordPlan = {
   errors: RowError[];
   steps: ImportStep[];
 };
-
-/** Yields to the event loop between batches, so that a large file delays no other request. */
-export async function mapInBatches<Item, Result>(
-  items: Item[],
-  mapItem: (item: Item) => Result,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const batch of splitIntoBatches(items, RECORDS_PER_STEP)) {
-    results.push(...batch.map(mapItem));
-    await setImmediate();
-  }
-  return results;
-}
 
 export function sortByRow<Item extends { rowNumber: number }>(items: Item[]): Item[] {
   return items.toSorted((left, right) => left.rowNumber - right.rowNumber);

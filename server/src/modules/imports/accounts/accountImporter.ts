@@ -1,14 +1,9 @@
-import { groupBy, splitIntoBatches } from '../../../common/collections.js';
+import { groupBy, mapInBatches, splitIntoBatches } from '../../../common/collections.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import type { AccountContact } from '../../memberships/invitations/invitations.schemas.js';
 import { MEMBERSHIP_LIMITS } from '../../memberships/memberships.limits.js';
 import type { MembershipServices } from '../../memberships/memberships.module.js';
-import {
-  mapInBatches,
-  RECORDS_PER_STEP,
-  type ImportContext,
-  type RecordPlan,
-} from '../importer.js';
+import { RECORDS_PER_STEP, type ImportContext, type RecordPlan } from '../importer.js';
 import { PREVIEW_MAX_CHANGE_COUNT, PREVIEW_MAX_RECORD_COUNT } from '../imports.limits.js';
 import type { ImportRecord, RowError } from '../imports.schemas.js';
 import { describeAccount, loadAccountIndex } from './accountIndex.js';

@@ -1,11 +1,11 @@
-import { groupBy } from '../../../common/collections.js';
+import { groupBy, mapInBatches } from '../../../common/collections.js';
 import type {
   BillingAccount,
   BillingAccountDraft,
 } from '../../memberships/billingAccounts/billingAccounts.schemas.js';
 import type { BillingAccountService } from '../../memberships/billingAccounts/billingAccounts.service.js';
 import { createNameKey, createSimilarityKey } from '../formats/textKeys.js';
-import { mapInBatches, type ImportContext } from '../importer.js';
+import type { ImportContext } from '../importer.js';
 
 type Entry = { account: BillingAccount; idKey: string; nameKey: string };
 

@@ -1,5 +1,5 @@
 import { isAccountActive } from '../../../common/activeAccounts.js';
-import { groupBy } from '../../../common/collections.js';
+import { groupBy, mapInBatches } from '../../../common/collections.js';
 import { getToday } from '../../../common/dates.js';
 import { sumAmounts } from '../../../common/money.js';
 import type { Dependencies } from '../../../dependencies.js';
@@ -10,7 +10,6 @@ import { describeAccount, loadAccountIndex } from '../accounts/accountIndex.js';
 import type { DecisionList } from '../decisions.js';
 import { createNameKey } from '../formats/textKeys.js';
 import {
-  mapInBatches,
   RECORDS_PER_STEP,
   sortByRow,
   type ImportContext,

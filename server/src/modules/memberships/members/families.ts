@@ -1,14 +1,14 @@
-import { groupBy } from '../../../common/collections.js';
+import { groupBy, mapInBatches } from '../../../common/collections.js';
 import type { AccountMember } from './memberships.repository.js';
 
 /**
  * Groups `items` by family: the accounts that share a member, directly or through other accounts.
  * Families are in the order of their first item.
  */
-export function groupByFamily<Item extends { billingAccountId: string }>(
+export async function groupByFamily<Item extends { billingAccountId: string }>(
   items: Item[],
   members: AccountMember[],
-): Item[][] {
+): Promise<Item[][]> {
   const ungroupedItems = groupBy(items, item => item.billingAccountId);
   const membersByAccount = groupBy(members, member => member.billingAccountId);
   const membersByUser = groupBy(members, member => member.userId);
@@ -24,13 +24,18 @@ export function groupByFamily<Item extends { billingAccountId: string }>(
     return [...accountIds];
   }
 
-  const families: Item[][] = [];
-  for (const firstAccountId of ungroupedItems.keys()) {
-    const accountIds = listFamilyAccountIds(firstAccountId);
-    families.push(accountIds.flatMap(accountId => ungroupedItems.get(accountId) ?? []));
+  /** Returns no items for an account that an earlier family has taken. */
+  function takeFamilyItems(firstAccountId: string): Item[] {
+    const accountIds = ungroupedItems.has(firstAccountId)
+      ? listFamilyAccountIds(firstAccountId)
+      : [];
+    const familyItems = accountIds.flatMap(accountId => ungroupedItems.get(accountId) ?? []);
     accountIds.forEach(accountId => ungroupedItems.delete(accountId));
+    return familyItems;
   }
-  return families;
+
+  const families = await mapInBatches([...ungroupedItems.keys()], takeFamilyItems);
+  return families.filter(familyItems => familyItems.length > 0);
 }
 
 /** Joins whole `groups` into batches of at most `batchSize` items. A larger group is its own batch. */

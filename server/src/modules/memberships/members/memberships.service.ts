@@ -3,6 +3,7 @@ import {
   type ActiveMembership,
   type AuthenticatedUser,
 } from '../../../common/access.js';
+import { splitIntoBatches } from '../../../common/collections.js';
 import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
 import type { Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
@@ -25,6 +26,9 @@ import {
   type Member,
   type MemberTotals,
 } from './memberships.schemas.js';
+
+/** Bounds how long reading one result occupies the event loop. */
+const ACCOUNTS_PER_QUERY = 2000;
 
 function toMember(row: MemberRow, user: AuthenticatedUser): Member {
   return {
@@ -70,8 +74,11 @@ export class MembershipService {
     batchSize: number,
   ): Promise<Item[][]> {
     const accountIds = new Set(items.map(item => item.billingAccountId));
-    const members = await listAccountPayers(db, [...accountIds]);
-    return joinIntoBatches(groupByFamily(items, members), batchSize);
+    const members: AccountMember[] = [];
+    for (const ids of splitIntoBatches([...accountIds], ACCOUNTS_PER_QUERY)) {
+      members.push(...(await listAccountPayers(db, ids)));
+    }
+    return joinIntoBatches(await groupByFamily(items, members), batchSize);
   }
 
   /** The lock delays a concurrent revocation until `transaction` ends. */
