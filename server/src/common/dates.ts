@@ -11,6 +11,11 @@ export type TimeRange = { start: Date; end: Date };
 // Constructing an Intl.DateTimeFormat is far slower than using one.
 const isoDateFormats = new Map<string, Intl.DateTimeFormat>();
 const longDateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+const monthFormat = new Intl.DateTimeFormat('en-GB', {
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
 
 /** Returns the calendar date of `instant` in `timeZone`, as YYYY-MM-DD. */
 export function getLocalDate(instant: Date, timeZone: string): string {
@@ -56,6 +61,23 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
 /** Adds `dayCount` days to a YYYY-MM-DD date. */
 export function addDays(date: string, dayCount: number): string {
   return getLocalDate(addMilliseconds(new Date(date), dayCount * DAY_MS), 'UTC');
+}
+
+/** Returns the YYYY-MM month of a YYYY-MM-DD date. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+/** Adds `monthCount` months to a YYYY-MM `month`. */
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(month);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
+}
+
+/** Formats a YYYY-MM `month` as "January 2027". */
+export function formatMonth(month: string): string {
+  return monthFormat.format(new Date(month));
 }
 
 /** Formats a YYYY-MM-DD date as "15 January 2027". */

@@ -25,6 +25,11 @@ export function multiplyAmount(amount: string, quantity: number): string {
   return fromCents(toCents(amount) * BigInt(quantity));
 }
 
+/** `divisor` must be positive. A half rounds away from zero. */
+export function divideRounded(dividend: bigint, divisor: bigint): bigint {
+  return (2n * dividend + (dividend < 0n ? -divisor : divisor)) / (2n * divisor);
+}
+
 /** Returns `decimal` as a fraction whose denominator is a power of ten. */
 function toFraction(decimal: string): { numerator: bigint; denominator: bigint } {
   if (!/^-?\d+(\.\d+)?$/.test(decimal)) {

@@ -1,6 +1,8 @@
 import { createHourlyLimit } from '../../common/rateLimiter.js';
 
 export const BILLING_LIMITS = {
+  /** Rent is issued this many days before it is due, and so is a schedule by default. */
+  defaultLeadDayCount: 14,
   invoiceLineMaxCount: 50,
   invoiceLineMaxQuantity: 10_000,
   invoiceNoteMaxLength: 300,

@@ -115,6 +115,7 @@ export function createBillingModule(
       checkoutService,
       creditNoteService,
       dueDateExtensionService,
+      invoiceBatchService,
       invoiceCancellationService: new InvoiceCancellationService(voidingService, creditNoteService),
       invoiceCreationService,
       invoiceReminderService,

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
+import { matchAny } from '../../../database/expressions.js';
 import type { DB } from '../../../database/schema.generated.js';
 import { IS_VOIDABLE } from '../collection/voiding.repository.js';
 import type { BatchCursor, InvoiceBatch, ListInvoiceBatchesQuery } from './batches.schemas.js';
@@ -67,7 +68,11 @@ export function findBatch(db: Database, batchId: string): Promise<BatchRow | und
   return selectBatches(db).where('id', '=', batchId).executeTakeFirst();
 }
 
-/** Lists the batches of classes and imports, newest first. */
+export function listBatchesById(db: Database, batchIds: string[]): Promise<BatchRow[]> {
+  return selectBatches(db).where('id', '=', matchAny(batchIds)).orderBy('createdAt').execute();
+}
+
+/** Lists the batches of classes, imports and schedules, newest first. */
 export function listBatchPage(
   db: Database,
   { section, invoiceId, cursor, limit }: BatchFilter,

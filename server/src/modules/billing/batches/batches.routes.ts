@@ -25,7 +25,7 @@ export function createBatchesRouter(
       request: { query: listInvoiceBatchesQuerySchema },
       responses: {
         200: describeJsonResponse(
-          'The batches of classes and imports, newest first',
+          'The batches of classes, imports and schedules, newest first',
           createPageSchema(invoiceBatchSchema),
         ),
       },

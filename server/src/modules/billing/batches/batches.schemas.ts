@@ -10,9 +10,11 @@ import {
 
 export const invoiceBatchSchema = z
   .object({
-    id: idSchema.meta({ description: "An import's batch has the id of the import" }),
+    id: idSchema.meta({
+      description: "The batch of an import, or of a schedule's period, has the id of that record",
+    }),
     section: sectionSchema,
-    kind: z.enum(['account', 'class', 'import']),
+    kind: z.enum(['account', 'class', 'import', 'schedule']),
     name: z.string().nullable().meta({
       description: 'The name of the account, the class or the file at the time of issue, if known',
     }),
@@ -45,7 +47,10 @@ export const invoiceBatchSchema = z
     voidCount: z.int(),
     voidAmount: amountSchema,
   })
-  .meta({ id: 'InvoiceBatch', description: 'The invoices that one request or one import issued' });
+  .meta({
+    id: 'InvoiceBatch',
+    description: 'The invoices that one request, one import or one period of a schedule issued',
+  });
 export type InvoiceBatch = z.infer<typeof invoiceBatchSchema>;
 
 export const listInvoiceBatchesQuerySchema = z.object({

@@ -1,11 +1,15 @@
 import { assertManager, isManager, type AuthenticatedUser } from '../../../common/access.js';
 import { NotFoundError } from '../../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../../common/pagination.js';
+import type { Section } from '../../../common/schemas.js';
+import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { VoidedInvoices } from '../collection/collection.schemas.js';
 import type { VoidingService } from '../collection/voiding.service.js';
 import {
   findBatch,
+  insertBatch,
+  listBatchesById,
   listBatchPage,
   listVoidableInvoices,
   type BatchRow,
@@ -44,6 +48,21 @@ export class InvoiceBatchService {
       throw new NotFoundError('Invoice batch', batchId);
     }
     return toInvoiceBatch(row);
+  }
+
+  /** The caller checks access. */
+  async listBatchesById(batchIds: string[]): Promise<InvoiceBatch[]> {
+    return (await listBatchesById(this.dependencies.db, batchIds)).map(toInvoiceBatch);
+  }
+
+  /** `transaction` must also issue an invoice with this `batchId`. */
+  async createScheduleBatch(
+    transaction: Transaction,
+    batchId: string,
+    section: Section,
+  ): Promise<void> {
+    const createdAt = this.dependencies.clock.now();
+    await insertBatch(transaction, { id: batchId, kind: 'schedule', section, createdAt });
   }
 
   async voidBatch(

@@ -8,9 +8,12 @@ export type InvoiceKey = Pick<InvoiceRow, 'billingAccountId' | 'title' | 'dueDat
 export type IssuedInvoice = InvoiceKey & Pick<InvoiceRow, 'number' | 'amount' | 'voidReason'>;
 export type DueDateFilter = { billingAccountIds: string[]; firstDate: string; lastDate: string };
 
-type SharedColumns = Pick<InvoiceRow, 'section' | 'currency' | 'issueDate' | 'batchId'>;
+type SharedColumns = Pick<InvoiceRow, 'section' | 'currency' | 'issueDate'>;
 type NewInvoice = InvoiceKey &
-  Pick<InvoiceRow, 'id' | 'number' | 'lines' | 'taxes' | 'amount' | 'status' | 'closedAt'>;
+  Pick<
+    InvoiceRow,
+    'id' | 'number' | 'lines' | 'taxes' | 'amount' | 'status' | 'closedAt' | 'batchId'
+  >;
 
 /** An invoice whose due date was extended is still a duplicate of the same draft. */
 export const ISSUED_DUE_DATE = sql<string>`coalesce(original_due_date, due_date)`;
@@ -37,16 +40,16 @@ export async function reserveNumbers(
 /** `invoices` is sent as one JSON value, because a statement has at most 65,535 parameters. */
 export async function insertInvoices(
   transaction: Transaction,
-  { section, currency, issueDate, batchId }: SharedColumns,
+  { section, currency, issueDate }: SharedColumns,
   invoices: NewInvoice[],
 ): Promise<void> {
   await sql`
     insert into invoices (section, currency, issue_date, batch_id,
       id, billing_account_id, number, title, lines, taxes, amount, due_date, status, closed_at, amount_due)
-    select ${section}::section, ${currency}, ${issueDate}::date, ${batchId}::uuid, invoice.*, invoice.amount
+    select ${section}::section, ${currency}, ${issueDate}::date, invoice.*, invoice.amount
     from json_to_recordset(${JSON.stringify(invoices)}) as invoice (
-      id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, taxes jsonb, amount numeric,
-      "dueDate" date, status invoice_status, "closedAt" timestamptz
+      "batchId" uuid, id uuid, "billingAccountId" uuid, number text, title text, lines jsonb, taxes jsonb,
+      amount numeric, "dueDate" date, status invoice_status, "closedAt" timestamptz
     )
   `.execute(transaction);
 }

@@ -23,7 +23,11 @@ import { insertBatch } from '../batches/batches.repository.js';
 import { calculateTaxes } from '../taxes/taxes.js';
 
 export type { IssuedInvoice };
-export type InvoiceDraft = InvoiceKey & { lines: DraftLine[] };
+export type InvoiceDraft = InvoiceKey & {
+  lines: DraftLine[];
+  /** An existing batch. One call, and so one message for a family, can then cover several batches. */
+  batchId?: string;
+};
 
 /** `name` is that of the account, the class or the imported file. */
 export type BatchSource = { id: string; kind: InvoiceBatchKind; name: string };
@@ -74,6 +78,7 @@ export class InvoiceCreationService {
         dueDate: draft.dueDate,
         status: isPaid ? 'paid' : 'unpaid',
         closedAt: isPaid ? now : null,
+        batchId: draft.batchId ?? batch?.id ?? null,
       } as const;
     });
     const invoiceIds = invoices.map(invoice => invoice.id);
@@ -81,11 +86,7 @@ export class InvoiceCreationService {
     if (batch) {
       await insertBatch(transaction, { ...batch, section, issuerId, createdAt: now });
     }
-    await insertInvoices(
-      transaction,
-      { section, currency: config.CURRENCY, issueDate, batchId: batch?.id ?? null },
-      invoices,
-    );
+    await insertInvoices(transaction, { section, currency: config.CURRENCY, issueDate }, invoices);
     await insertInvoiceEvents(transaction, invoiceIds, {
       kind: 'issued',
       actorId: issuerId,

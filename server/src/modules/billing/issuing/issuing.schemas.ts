@@ -14,7 +14,7 @@ import { measuredLineSchema } from './measuredLines.js';
 
 const titleSchema = createLineSchema(BILLING_LIMITS.invoiceTitleMaxLength);
 
-const draftLineSchema = z.object({
+const ordinaryLineSchema = z.object({
   title: titleSchema,
   qty: z.int().min(1).max(BILLING_LIMITS.invoiceLineMaxQuantity),
   price: z
@@ -23,6 +23,11 @@ const draftLineSchema = z.object({
     .meta({ description: 'A decimal with two places; negative for a discount', example: '4.30' }),
   taxRate: taxRateSchema.optional(),
 });
+
+export const inputLinesSchema = z
+  .array(z.union([ordinaryLineSchema, measuredLineSchema]))
+  .min(1)
+  .max(BILLING_LIMITS.invoiceLineMaxCount);
 
 const duplicatePolicySchema = z.enum(['issue', 'reject', 'skip']).meta({
   id: 'DuplicatePolicy',
@@ -37,10 +42,7 @@ const invoiceContentSchema = z.object({
   }),
   title: titleSchema,
   dueDate: dateSchema,
-  lines: z
-    .array(z.union([draftLineSchema, measuredLineSchema]))
-    .min(1)
-    .max(BILLING_LIMITS.invoiceLineMaxCount),
+  lines: inputLinesSchema,
   duplicatePolicy: duplicatePolicySchema.optional(),
 });
 
@@ -65,3 +67,12 @@ export const issuedInvoiceSchema = z
 export const issuedInvoicesSchema = z
   .object({ invoiceCount: z.int(), totalAmount: amountSchema, batch: invoiceBatchSchema })
   .meta({ id: 'IssuedInvoices' });
+
+export const savePreviewSchema = z
+  .object({
+    immediateIssues: z.array(
+      z.object({ dueDate: dateSchema, invoiceCount: z.int(), totalAmount: amountSchema }),
+    ),
+  })
+  .meta({ id: 'SavePreview', description: 'The invoices that saving would issue at once' });
+export type SavePreview = z.infer<typeof savePreviewSchema>;

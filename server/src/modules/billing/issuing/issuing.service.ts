@@ -14,7 +14,7 @@ import type { BatchSource, InvoiceCreationService } from './invoiceCreation.serv
 import { calculateInvoice } from './invoiceLines.js';
 import { lockSectionIssuing } from './issuing.repository.js';
 import type { IssueClassInvoicesBody, IssueInvoiceBody } from './issuing.schemas.js';
-import { createDraftLine } from './measuredLines.js';
+import { toDraftLines } from './measuredLines.js';
 
 type Recipient = Omit<BatchSource, 'id'> & { section: BillingSection; accountIds: string[] };
 
@@ -97,7 +97,7 @@ export class IssuingService {
     }
 
     assertRecipientCount(accountIds.length, expectedCount);
-    const lines = body.lines.map(line => ('quantity' in line ? createDraftLine(line) : line));
+    const lines = toDraftLines(body.lines);
     const content = { title, dueDate, amount: calculateInvoice(lines).amount };
     await lockSectionIssuing(transaction, section);
     const invoicedIds = await applyDuplicatePolicy(

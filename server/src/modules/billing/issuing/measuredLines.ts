@@ -77,3 +77,7 @@ export function createDraftLine(line: MeasuredLine): DraftLine {
     taxRate,
   };
 }
+
+export function toDraftLines(lines: (DraftLine | MeasuredLine)[]): DraftLine[] {
+  return lines.map(line => ('quantity' in line ? createDraftLine(line) : line));
+}

@@ -102,9 +102,13 @@ function matchAccount({ billingAccountId }: ReportFilter): Condition {
   return billingAccountId ? sql`billing_account_id = ${billingAccountId}` : sql`true`;
 }
 
+function matchBatch({ batchId }: ReportFilter): Condition {
+  return batchId ? sql`batch_id = ${batchId}` : sql`true`;
+}
+
 /** Applies every part of `filter` except its month. */
 export function matchFilter(filter: ReportFilter): Condition {
-  return sql`invoices.section = ${filter.section} and ${matchAccount(filter)}
+  return sql`invoices.section = ${filter.section} and ${matchAccount(filter)} and ${matchBatch(filter)}
     and ${matchStatus(filter)} and ${matchFoundInvoices(filter)}`;
 }
 

@@ -25,6 +25,7 @@ export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 export const billingFilterSchema = z.object({
   ...billingPeriodSchema.shape,
   billingAccountId: idSchema.optional(),
+  batchId: idSchema.optional(),
   status: z.enum(['overdue', 'unpaid', 'paid', 'refund_due', 'void']).optional(),
   search: searchSchema.optional().meta({
     description:

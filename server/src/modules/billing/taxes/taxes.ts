@@ -1,5 +1,5 @@
 import { groupBy } from '../../../common/collections.js';
-import { fromCents, sumAmounts, toCents } from '../../../common/money.js';
+import { divideRounded, fromCents, sumAmounts, toCents } from '../../../common/money.js';
 import type { Tax } from './taxes.schemas.js';
 
 /** An invoice or a credit note. The part of `amount` that `taxes` do not cover is untaxed. */
@@ -7,11 +7,6 @@ export type TaxedAmount = { amount: string; taxes: Tax[] };
 
 /** Makes a rate with three decimal places an integer. */
 const RATE_SCALE = 1000;
-
-/** `divisor` must be positive. A half rounds away from zero. */
-function divideRounded(dividend: bigint, divisor: bigint): bigint {
-  return (2n * dividend + (dividend < 0n ? -divisor : divisor)) / (2n * divisor);
-}
 
 function calculateTaxCents(grossCents: bigint, rate: string): bigint {
   const scaledRate = BigInt(Math.round(Number(rate) * RATE_SCALE));
