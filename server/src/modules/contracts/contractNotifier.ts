@@ -1,32 +1,26 @@
-import { formatDate } from '../../common/dates.js';
+import { isDeepStrictEqual } from 'node:util';
 import type { Section } from '../../common/schemas.js';
 import type { Transaction } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
-import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import {
+  composeTenantMessage,
+  getSubject,
+  type ContractMessage,
+  type TenantMessageKind,
+} from './contractMessages.js';
 import type { ContractRow } from './contracts.repository.js';
 
-const EMAIL_SUBJECTS = {
-  contract_added: 'New contract',
-  contract_dates_changed: 'New dates for contract',
-  contract_ended: 'Early end of contract',
-  contract_pdf_replaced: 'New document for contract',
-  contract_reopened: 'Reopened contract',
-};
-
-type NotificationKind = keyof typeof EMAIL_SUBJECTS;
-
-function getSubject({ number, property, tenantName }: ContractRow): string {
-  return `${number} · ${property?.label ?? tenantName}`;
+function getRentChangeKind(previous: ContractRow, contract: ContractRow): TenantMessageKind {
+  if (!contract.rent) {
+    return 'contract_rent_stopped';
+  }
+  return previous.rent ? 'contract_rent_changed' : 'contract_rent_added';
 }
 
-function describeTerm({ startDate, endDate, terminationDate }: ContractRow): string {
-  const term = `Term: ${formatDate(startDate)} to ${formatDate(endDate)}`;
-  return terminationDate ? `${term}\nEnded early on ${formatDate(terminationDate)}` : term;
-}
-
-function listChangeKinds(previous: ContractRow, contract: ContractRow): NotificationKind[] {
-  const kinds: NotificationKind[] = [];
+function listChangeKinds(previous: ContractRow, contract: ContractRow): TenantMessageKind[] {
+  const kinds: TenantMessageKind[] = [];
   if (contract.startDate !== previous.startDate || contract.endDate !== previous.endDate) {
     kinds.push('contract_dates_changed');
   }
@@ -36,35 +30,18 @@ function listChangeKinds(previous: ContractRow, contract: ContractRow): Notifica
   if (contract.fileId !== previous.fileId) {
     kinds.push('contract_pdf_replaced');
   }
+  if (!isDeepStrictEqual(contract.rent, previous.rent)) {
+    kinds.push(getRentChangeKind(previous, contract));
+  }
   return kinds;
-}
-
-function composeNotification(
-  userId: string,
-  kind: NotificationKind,
-  contract: ContractRow,
-): NotificationDraft {
-  const { id, section, number } = contract;
-  const subject = getSubject(contract);
-  const paragraphs = [
-    `Contract ${subject}\n${describeTerm(contract)}`,
-    'Open Contracts in the Quadra app to read it.',
-  ];
-  return {
-    userId,
-    kind,
-    category: 'documents',
-    topic: 'contracts',
-    section,
-    refId: id,
-    subject,
-    email: { subject: `${EMAIL_SUBJECTS[kind]} ${number}`, text: paragraphs.join('\n\n') },
-  };
 }
 
 /** Notifies users about changed contracts and properties. Call it in the transaction of the change. */
 export class ContractNotifier {
-  constructor(private readonly services: MembershipServices & NotificationServices) {}
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: MembershipServices & NotificationServices,
+  ) {}
 
   async notifyAdded(transaction: Transaction, contract: ContractRow): Promise<void> {
     await this.notifyMembers(transaction, 'contract_added', contract);
@@ -130,18 +107,37 @@ export class ContractNotifier {
     });
   }
 
-  private async notifyMembers(
+  async notifyMembers(
     transaction: Transaction,
-    kind: NotificationKind,
+    kind: TenantMessageKind,
     contract: ContractRow,
   ): Promise<void> {
-    const { membershipService, notificationService } = this.services;
-    const members = await membershipService.listAccountPayers(transaction, [
+    const members = await this.services.membershipService.listAccountPayers(transaction, [
       contract.billingAccountId,
     ]);
-    await notificationService.createNotifications(
+    await this.sendMessage(
       transaction,
-      members.map(({ userId }) => composeNotification(userId, kind, contract)),
+      members.map(member => member.userId),
+      composeTenantMessage(kind, contract, this.dependencies.config.CURRENCY),
+    );
+  }
+
+  async notifyManagers(transaction: Transaction, message: ContractMessage): Promise<void> {
+    const { membershipService } = this.services;
+    const userIds = await membershipService.listSectionUserIds(transaction, message.section, [
+      'manager',
+    ]);
+    await this.sendMessage(transaction, userIds, message);
+  }
+
+  private sendMessage(
+    transaction: Transaction,
+    userIds: string[],
+    message: ContractMessage,
+  ): Promise<void> {
+    return this.services.notificationService.createNotifications(
+      transaction,
+      userIds.map(userId => ({ ...message, userId, category: 'documents', topic: 'contracts' })),
     );
   }
 }

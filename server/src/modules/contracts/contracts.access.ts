@@ -1,19 +1,49 @@
 import {
+  assertManager,
   assertStaff,
   findPayerMembership,
   getPayerAccountIds,
   isStaff,
   type AuthenticatedUser,
 } from '../../common/access.js';
-import { ValidationError } from '../../common/errors.js';
-import type { ContractRow, ContractScope } from './contracts.repository.js';
+import { NotFoundError, ValidationError } from '../../common/errors.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import {
+  findContract,
+  lockContract,
+  type ContractRow,
+  type ContractScope,
+} from './contracts.repository.js';
 import type { ListContractsQuery } from './contracts.schemas.js';
 
-export function canReadContract(user: AuthenticatedUser, contract: ContractRow): boolean {
+function canReadContract(user: AuthenticatedUser, contract: ContractRow): boolean {
   return (
     isStaff(user, contract.section) ||
     findPayerMembership(user, contract.billingAccountId) !== undefined
   );
+}
+
+export async function getVisibleContract(
+  db: Database,
+  user: AuthenticatedUser,
+  contractId: string,
+): Promise<ContractRow> {
+  const row = await findContract(db, contractId);
+  if (!row || !canReadContract(user, row)) {
+    throw new NotFoundError('Contract', contractId);
+  }
+  return row;
+}
+
+export async function lockManagedContract(
+  transaction: Transaction,
+  user: AuthenticatedUser,
+  contractId: string,
+): Promise<ContractRow> {
+  await lockContract(transaction, contractId);
+  const row = await getVisibleContract(transaction, user, contractId);
+  assertManager(user, row.section);
+  return row;
 }
 
 export function authorizeListScope(

@@ -9,23 +9,27 @@ import type { RentedProperty } from './properties.schemas.js';
 
 export type ContractRow = Omit<
   Contract,
-  'membershipId' | 'landlordName' | 'status' | 'pdfUrl' | 'pdfUploadUrl'
+  'membershipId' | 'landlordName' | 'status' | 'lastRentDate' | 'pdfUrl' | 'pdfUploadUrl'
 > & {
   fileId: string;
   lastActiveDate: string;
+  lastRentDate: string;
 };
 
 export type ContractScope = { section?: Section; billingAccountIds?: string[] };
 
 type ContractFilter = Pick<
   ListContractsQuery,
-  'status' | 'propertyId' | 'from' | 'to' | 'search' | 'limit'
+  'status' | 'propertyId' | 'from' | 'to' | 'endsBy' | 'search' | 'limit'
 > & {
   cursor: ContractCursor | undefined;
   today: string;
 };
 
-function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', ContractRow> {
+/** Rent stops with the contract, or on the day when its tenant leaves. */
+export const LAST_RENT_DATE = sql<string>`least(contracts.last_active_date, billing_accounts.leaving_on)`;
+
+export function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', ContractRow> {
   return db
     .selectFrom('contracts')
     .innerJoin('billingAccounts', 'billingAccounts.id', 'contracts.billingAccountId')
@@ -45,6 +49,8 @@ function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', Cont
       'billingAccounts.name as tenantName',
       'files.name as pdfName',
       'files.byteCount as pdfByteCount',
+      LAST_RENT_DATE.as('lastRentDate'),
+      sql<Contract['rent']>`contracts.rent`.as('rent'),
       sql<RentedProperty | null>`(
         select to_json(property) from (
           select id, section, label, area::text, rooms, description
@@ -58,7 +64,7 @@ function selectContracts(db: Database): SelectQueryBuilder<DB, 'contracts', Cont
 export function listContractPage(
   db: Database,
   { section, billingAccountIds }: ContractScope,
-  { status, propertyId, from, to, search, cursor, limit, today }: ContractFilter,
+  { status, propertyId, from, to, endsBy, search, cursor, limit, today }: ContractFilter,
 ): Promise<ContractRow[]> {
   const direction = status === 'active' ? 'asc' : 'desc';
   let query = selectContracts(db);
@@ -77,6 +83,9 @@ export function listContractPage(
   }
   if (to) {
     query = query.where('startDate', '<=', to);
+  }
+  if (endsBy) {
+    query = query.where('lastActiveDate', '<=', endsBy);
   }
   if (status) {
     query = query.where('lastActiveDate', status === 'active' ? '>=' : '<', today);
@@ -122,6 +131,17 @@ export async function findContractId(
     .where(eb => eb.and(key))
     .executeTakeFirst();
   return row?.id;
+}
+
+export function getTenant(
+  db: Database,
+  billingAccountId: string,
+): Promise<{ id: string; isArchived: boolean }> {
+  return db
+    .selectFrom('billingAccounts')
+    .select(['id', 'isArchived'])
+    .where('id', '=', billingAccountId)
+    .executeTakeFirstOrThrow();
 }
 
 /** Returns the contract's id. */

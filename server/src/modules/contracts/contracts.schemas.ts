@@ -12,6 +12,7 @@ import { expectedVersionSchema, versionSchema } from '../../common/versions.js';
 import { uploadUrlSchema } from '../files/files.schemas.js';
 import { CONTRACT_LIMITS } from './contracts.limits.js';
 import { rentalSectionSchema, rentedPropertySchema } from './properties.schemas.js';
+import { rentSchema } from './rent/rent.schemas.js';
 
 const contractStatusSchema = z
   .enum(['active', 'ended'])
@@ -34,6 +35,11 @@ export const contractSchema = z
       .nullable()
       .meta({ description: 'The day on which a manager ended it early' }),
     status: contractStatusSchema,
+    rent: z.object(rentSchema.shape).nullable(),
+    lastRentDate: dateSchema.nullable().meta({
+      description:
+        "The last day for which rent is owed: the contract's, or its tenant's leaving date. Null without rent",
+    }),
     pdfUrl: z.string().meta({ description: 'Relative to the API' }),
     pdfName: z.string(),
     pdfByteCount: z.int(),
@@ -56,6 +62,7 @@ export const listContractsQuerySchema = pageQuerySchema.extend({
   propertyId: idSchema.optional(),
   from: dateSchema.optional().meta({ description: 'Omits contracts that end before this date' }),
   to: dateSchema.optional().meta({ description: 'Omits contracts that start after this date' }),
+  endsBy: dateSchema.optional().meta({ description: 'Omits contracts that end after this date' }),
   search: searchSchema.optional().meta({ description: 'Part of a number, a tenant or an address' }),
 });
 export type ListContractsQuery = z.infer<typeof listContractsQuerySchema>;

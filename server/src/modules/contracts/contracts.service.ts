@@ -1,11 +1,12 @@
 import { assertManager, findPayerMembership, type AuthenticatedUser } from '../../common/access.js';
+import { assertAccountNotArchived } from '../../common/activeAccounts.js';
 import type { Creation } from '../../common/creation.js';
 import { applyRetry } from '../../common/creationRetry.js';
 import { getToday } from '../../common/dates.js';
-import { ConflictError, NotFoundError } from '../../common/errors.js';
+import { ConflictError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { assertCurrentVersion } from '../../common/versions.js';
-import type { Database, Transaction } from '../../database/connection.js';
+import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FileServices } from '../files/files.module.js';
 import { UPLOAD_URL_PREFIX } from '../files/files.schemas.js';
@@ -13,14 +14,13 @@ import type { FileDownload } from '../files/files.service.js';
 import type { UserServices } from '../users/users.module.js';
 import type { ContractNotifier } from './contractNotifier.js';
 import { assertValidTerm, mapContractViolation } from './contractRules.js';
-import { authorizeListScope, canReadContract } from './contracts.access.js';
+import { authorizeListScope, getVisibleContract, lockManagedContract } from './contracts.access.js';
 import {
   deleteContractRow,
-  findContract,
   findContractId,
+  getTenant,
   insertContract,
   listContractPage,
-  lockContract,
   updateContractRow,
   type ContractRow,
 } from './contracts.repository.js';
@@ -32,29 +32,6 @@ import {
   type ListContractsQuery,
   type UpdateContractBody,
 } from './contracts.schemas.js';
-
-async function getVisibleContract(
-  db: Database,
-  user: AuthenticatedUser,
-  contractId: string,
-): Promise<ContractRow> {
-  const row = await findContract(db, contractId);
-  if (!row || !canReadContract(user, row)) {
-    throw new NotFoundError('Contract', contractId);
-  }
-  return row;
-}
-
-async function lockManagedContract(
-  transaction: Transaction,
-  user: AuthenticatedUser,
-  contractId: string,
-): Promise<ContractRow> {
-  await lockContract(transaction, contractId);
-  const row = await getVisibleContract(transaction, user, contractId);
-  assertManager(user, row.section);
-  return row;
-}
 
 export class ContractService {
   constructor(
@@ -109,6 +86,7 @@ export class ContractService {
         insertContract(transaction, { ...columns, ...key, fileId }),
         body,
       );
+      assertAccountNotArchived(await getTenant(transaction, body.billingAccountId));
       const row = await getVisibleContract(transaction, user, id);
       await this.notifier.notifyAdded(transaction, row);
       return { record: this.toContract(row, user), isReplay: false };
@@ -204,12 +182,13 @@ export class ContractService {
   }
 
   private toContract(row: ContractRow, user: AuthenticatedUser): Contract {
-    const { fileId, lastActiveDate, ...fields } = row;
+    const { fileId, lastActiveDate, lastRentDate, ...fields } = row;
     return {
       ...fields,
       membershipId: findPayerMembership(user, row.billingAccountId)?.id ?? null,
       landlordName: this.dependencies.config.OPERATOR_NAME,
       status: lastActiveDate < getToday(this.dependencies) ? 'ended' : 'active',
+      lastRentDate: row.rent && lastRentDate,
       pdfUrl: `/contracts/${row.id}/pdf`,
       pdfUploadUrl: `${UPLOAD_URL_PREFIX}${fileId}`,
     };
