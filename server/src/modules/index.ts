@@ -22,6 +22,7 @@ import { createNotificationsModule } from './notifications/notifications.module.
 import { createOffersModule } from './offers/offers.module.js';
 import { createRequestsModule } from './requests/requests.module.js';
 import { createRoomsModule } from './rooms/rooms.module.js';
+import { createSchedulesModule } from './schedules/schedules.module.js';
 import { createSystemModule } from './system/system.module.js';
 import { createUsersModule } from './users/users.module.js';
 
@@ -78,6 +79,7 @@ export function createModules(dependencies: Dependencies) {
     ...imports.services,
   });
   const lifecycle = createLifecycleModule(dependencies, middleware, featureLayer);
+  const schedules = createSchedulesModule(dependencies, middleware, featureLayer);
 
   // Express tries the routers in this order, so the most requested ones are first.
   const modules: { routers: Router[]; jobs?: JobDefinition[] }[] = [
@@ -95,6 +97,7 @@ export function createModules(dependencies: Dependencies) {
     auth,
     memberships,
     contracts,
+    schedules,
     rooms,
     offers,
     documents,
@@ -109,6 +112,7 @@ export function createModules(dependencies: Dependencies) {
       ...imports.services,
       ...bankStatements.services,
       ...lifecycle.services,
+      ...schedules.services,
     },
     routers: modules.flatMap(({ routers }) => routers),
     jobs: modules.flatMap(({ jobs = [] }) => jobs),

@@ -13,6 +13,7 @@ import { NEWS_LIMITS } from '../news/news.limits.js';
 import { OFFER_LIMITS } from '../offers/offers.limits.js';
 import { REQUEST_LIMITS } from '../requests/requests.limits.js';
 import { ROOM_LIMITS } from '../rooms/rooms.limits.js';
+import { SCHEDULE_LIMITS } from '../schedules/schedules.limits.js';
 
 /** `GET /config` serves these, so that the app's forms check the same values as the API. */
 export const PUBLIC_LIMITS = {
@@ -27,6 +28,7 @@ export const PUBLIC_LIMITS = {
   ...ARTICLE_LIMITS,
   ...EVENT_LIMITS,
   ...CONTRACT_LIMITS,
+  ...SCHEDULE_LIMITS,
   ...ROOM_LIMITS,
   ...OFFER_LIMITS,
   ...DOCUMENT_LIMITS,
