@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../src/common/dates.js';
 import { runEntryPoint, StartupError } from '../src/common/startup.js';
 import { readEnvironment } from '../src/config.js';
 import { runBackupScenario } from './backup.js';
+import { runBillingYearScenario } from './billingYear/billingYear.js';
 import { runCrashScenario } from './crash.js';
 import { runFrozenBackendScenario } from './frozenBackend.js';
 import { runHangingProviderScenario } from './hangingProvider.js';
@@ -25,6 +26,7 @@ const SCENARIOS: Record<string, () => Promise<void>> = {
   'hanging-provider': runHangingProviderScenario,
   'limited-relay': runLimitedRelayScenario,
   backup: runBackupScenario,
+  'billing-year': runBillingYearScenario,
   load: runLoadScenario,
   crash: runCrashScenario,
 };
