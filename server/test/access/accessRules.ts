@@ -16,6 +16,7 @@ import { MEMBERSHIP_RULES } from './rules/memberships.js';
 import { PUBLICATION_RULES } from './rules/publications.js';
 import { REQUEST_RULES } from './rules/requests.js';
 import { ROOM_RULES } from './rules/rooms.js';
+import { SCHEDULE_RULES } from './rules/schedules.js';
 
 /**
  * One rule for each operationId in openapi.json:
@@ -43,6 +44,7 @@ export const ACCESS_RULES = {
   ...PUBLICATION_RULES,
   ...REQUEST_RULES,
   ...ROOM_RULES,
+  ...SCHEDULE_RULES,
 };
 
 /** Without `caller`, returns the request of the permitted user. */

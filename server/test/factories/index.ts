@@ -13,6 +13,7 @@ import { createNotificationFactories } from './notifications.js';
 import { createOfferFactories } from './offers.js';
 import { createRequestFactories } from './requests.js';
 import { createRoomFactories } from './rooms.js';
+import { createScheduleFactories } from './schedules.js';
 import { createUserFactories } from './users.js';
 
 /** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
@@ -30,6 +31,7 @@ export function createFactories(dependencies) {
     ...createArticleFactories(dependencies),
     ...createEventFactories(dependencies),
     ...createContractFactories(dependencies),
+    ...createScheduleFactories(dependencies),
     ...createRoomFactories(dependencies),
     ...createOfferFactories(dependencies),
     ...createDocumentFactories(dependencies),

@@ -40,6 +40,14 @@ function createPropertyFields() {
   return { label: randomUUID(), area: '68.50', rooms: 3, description: 'A corner apartment.' };
 }
 
+const RENT = {
+  amount: '1180.50',
+  dueDay: 3,
+  firstMonth: '2099-02',
+  taxRate: '19',
+  changes: [{ month: '2099-07', amount: '1225.00' }],
+};
+
 const READ_CONTRACT = {
   createScenario: createContractScenario,
   permitted: 'member',
@@ -50,6 +58,11 @@ const WRITE_CONTRACT = {
   ...READ_CONTRACT,
   permitted: 'manager',
   expected: createOutsiderOutcomes(404, { member: 403, executor: 404, staff: 403 }),
+};
+const WRITE_RENT = {
+  ...WRITE_CONTRACT,
+  createScenario: () => createContractScenario({ startDate: '2099-01-01', endDate: '2099-12-31' }),
+  createRequest: targetRecord({ body: RENT }),
 };
 const CREATE_RECORD = {
   permitted: 'manager',
@@ -87,6 +100,19 @@ export const CONTRACT_RULES = {
   reopenContract: {
     ...WRITE_CONTRACT,
     createScenario: () => createContractScenario({ terminationDate: '2027-01-07' }),
+  },
+
+  setRent: WRITE_RENT,
+  previewRentSave: WRITE_RENT,
+  deleteRent: WRITE_CONTRACT,
+  listRentPeriods: {
+    ...READ_CONTRACT,
+    createScenario: () => createContractScenario({ endDate: '2099-12-31', rent: RENT }),
+    containsRecord: ({ body }) => body.items.length > 0,
+  },
+  getRentStatus: {
+    ...READ_CONTRACT,
+    expected: createOutsiderOutcomes(404, { executor: 404, staff: 403, manager: ALLOWED }),
   },
 
   listProperties: {
