@@ -6,7 +6,7 @@ import { createDemoId } from './ids.js';
 import { defineLine, type DemoInvoice, type InvoiceOutcome } from './invoiceHistory.js';
 import { DEMO_USERS } from './users.js';
 
-const NEXT_RENT_DUE_IN_DAYS = 17;
+export const NEXT_RENT_DUE_IN_DAYS = 17;
 const RENT_INTERVAL_DAYS = 30;
 
 /** `outcomes` has one entry for each month, newest first. */

@@ -13,8 +13,10 @@ import { seedMemberships } from './memberships.js';
 import { seedNews } from './news.js';
 import { discardQueuedJobs, markOldNotificationsRead, sortNotifications } from './notifications.js';
 import { seedOffers } from './offers.js';
+import { seedRent } from './rent.js';
 import { seedRequests } from './requests.js';
 import { seedRooms } from './rooms.js';
+import { seedSchedules } from './schedules.js';
 import { seedSessions } from './sessions.js';
 import { seedUsers } from './users.js';
 
@@ -38,6 +40,8 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedArticles(dependencies);
   await seedEvents(dependencies);
   await seedContracts(dependencies);
+  await seedRent(dependencies);
+  await seedSchedules(dependencies);
   await seedRooms(dependencies);
   await seedOffers(dependencies);
   await seedDocuments(dependencies);

@@ -117,4 +117,15 @@ export const DEMO_TENANCIES: DemoTenancy[] = [
     tenant: { externalId: 'O-1104', name: 'Verdant Biolabs' },
     terms: [{ startMonthOffset: 1, monthCount: 60, rent: '5,100.00' }],
   },
+  {
+    section: 'apartment',
+    property: {
+      label: '8 Alder Yard, second floor',
+      area: '55.00',
+      rooms: 2,
+      description: 'A quiet apartment at the back of the house, with a loggia.',
+    },
+    tenant: { externalId: 'A-0808', name: 'Sandoval household' },
+    terms: [{ startMonthOffset: -7, monthCount: 24, rent: '870.00' }],
+  },
 ];
