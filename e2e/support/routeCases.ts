@@ -42,6 +42,7 @@ type RouteName = Exclude<keyof StackParamList | keyof TabParamList, SeparateRout
 
 const OVERDUE_INVOICES = '/billing/invoices?section=school&status=overdue&search=Conti';
 const STUDENTS = '/billing-accounts?section=school&search=S-1001';
+const SCHEDULES = '/billing-schedules?section=school';
 const PROPERTIES = '/properties?section=office';
 const AWAITING_DOCUMENTS = '/documents?status=awaiting';
 
@@ -213,6 +214,32 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   ManageContracts: defineCase('manager', '/staff/apartment/contracts', 'Okafor household'),
   NewContract: defineCase('manager', '/staff/apartment/contracts', 'Add contract', {
     button: 'New contract',
+  }),
+  EditRent: defineCase('manager', '/contracts/:id', 'Add a future change', {
+    list: '/contracts?scope=section&section=apartment&search=Marin',
+    button: 'Edit rent',
+  }),
+  RentPeriods: defineCase('tenant', '/contracts/:id', '€980.00', {
+    list: '/contracts',
+    button: 'All months',
+  }),
+  Schedules: defineCase('manager', '/staff/school/billing/schedules', 'Homework club'),
+  NewSchedule: defineCase('manager', '/staff/school/billing/schedules/new', 'Days to pay'),
+  ScheduleDetail: defineCase('manager', '/billing-schedules/:id', 'Preview', { list: SCHEDULES }),
+  EditSchedule: defineCase('manager', '/billing-schedules/:id', 'Save', {
+    list: SCHEDULES,
+    button: 'Edit repeating invoice',
+  }),
+  BatchInvoices: defineCase('manager', '/staff/school/billing/schedules', /^SCH-\d+-\d+$/, {
+    button: ['Homework club', /of 8 paid/],
+  }),
+  NewDiscount: defineCase('manager', '/staff/school/accounts/:id', 'Percent off', {
+    list: STUDENTS,
+    button: 'Add a standing discount',
+  }),
+  EditDiscount: defineCase('manager', '/staff/school/accounts/:id', 'Save', {
+    list: '/billing-accounts?section=school&search=S-1002',
+    button: /^Sibling discount/,
   }),
   EditContract: defineCase('manager', '/contracts/:id', 'Save', {
     list: '/contracts?scope=section&section=office',

@@ -16,6 +16,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Play from 'lucide-react-native/icons/play';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -46,6 +47,7 @@ const getMembershipsPath: GetPath = () => 'memberships';
 const getNewsPath: GetPath = ({ refId }) => `news/${refId}`;
 const getOfferPath: GetPath = ({ refId }) => `offers/${refId}`;
 const getRequestPath: GetPath = ({ refId }) => `requests/${refId}`;
+const getSchedulePath: GetPath = ({ refId }) => `billing-schedules/${refId}`;
 const getStatementPath: GetPath = ({ refId }) => `statements/${refId}`;
 const getThreadPath: GetPath = ({ refId }) => `threads/${refId}`;
 
@@ -168,9 +170,28 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   certificate_expiring: { icon: TriangleAlert, tone: 'warning', getPath: getDocumentsPath },
   certificate_expired: { icon: TriangleAlert, tone: 'danger', getPath: getDocumentsPath },
 
+  schedule_run_upcoming: { icon: Repeat, tone: 'info', getPath: getSchedulePath },
+  schedule_run_failed: { icon: TriangleAlert, tone: 'danger', getPath: getSchedulePath },
+  rent_run_upcoming: {
+    icon: Repeat,
+    tone: 'info',
+    getPath: ({ section }) => `staff/${section}/contracts`,
+  },
+  rent_run_failed: { icon: TriangleAlert, tone: 'danger', getPath: getBillingPath },
+
   contract_added: { icon: FileText, tone: 'info', getPath: getContractPath },
   contract_dates_changed: { icon: FileText, tone: 'warning', getPath: getContractPath },
   contract_ended: { icon: FileText, tone: 'neutral', getPath: getContractPath },
+  contract_ending: { icon: CalendarClock, tone: 'warning', getPath: getContractPath },
+  contracts_ending: {
+    icon: CalendarClock,
+    tone: 'warning',
+    getPath: ({ section }) => `staff/${section}/contracts?tab=ending`,
+  },
+  last_contract_ended: { icon: FileText, tone: 'neutral', getPath: getContractPath },
+  contract_rent_added: { icon: Repeat, tone: 'info', getPath: getContractPath },
+  contract_rent_changed: { icon: Repeat, tone: 'warning', getPath: getContractPath },
+  contract_rent_stopped: { icon: Repeat, tone: 'neutral', getPath: getContractPath },
   contract_reopened: { icon: FileText, tone: 'success', getPath: getContractPath },
   contract_pdf_replaced: { icon: FileText, tone: 'info', getPath: getContractPath },
 };

@@ -17,6 +17,7 @@ import { notificationScreens } from './routes/notificationRoutes';
 import { offerScreens } from './routes/offerRoutes';
 import { requestScreens } from './routes/requestRoutes';
 import { roomScreens } from './routes/roomRoutes';
+import { scheduleScreens } from './routes/scheduleRoutes';
 import { userScreens } from './routes/userRoutes';
 import { Stack } from './Stack';
 
@@ -38,6 +39,7 @@ export const featureScreens = (
     {articleScreens}
     {eventScreens}
     {contractScreens}
+    {scheduleScreens}
     {roomScreens}
     {offerScreens}
     {documentScreens}

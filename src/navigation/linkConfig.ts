@@ -15,6 +15,7 @@ import { notificationLinks } from './routes/notificationRoutes';
 import { offerLinks } from './routes/offerRoutes';
 import { requestLinks } from './routes/requestRoutes';
 import { roomLinks } from './routes/roomRoutes';
+import { scheduleLinks } from './routes/scheduleRoutes';
 import { userLinks } from './routes/userRoutes';
 
 export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
@@ -36,6 +37,7 @@ export const LINK_CONFIG: LinkingOptions<StackParamList>['config'] = {
     ...articleLinks,
     ...eventLinks,
     ...contractLinks,
+    ...scheduleLinks,
     ...roomLinks,
     ...offerLinks,
     ...documentLinks,

@@ -22,6 +22,7 @@ export type DuplicatePolicy = Schemas['DuplicatePolicy'];
 export type InvoiceBatch = Schemas['InvoiceBatch'];
 export type MeasuredLine = Schemas['MeasuredLine'];
 export type ReminderRun = Schemas['ReminderRun'];
+export type SavePreview = Schemas['SavePreview'];
 export type SentReminders = Schemas['SentReminders'];
 export type VoidedInvoices = Schemas['VoidedInvoices'];
 
@@ -29,7 +30,7 @@ export type BillingFilter = QueryParams<'exportInvoices'>;
 export type BillingPeriod = QueryParams<'getBillingTotals'>;
 export type InvoiceBatchFilter = QueryParams<'listInvoiceBatches'>;
 
-export type RecipientKind = Exclude<InvoiceBatch['kind'], 'import'>;
+export type RecipientKind = Extract<InvoiceBatch['kind'], 'account' | 'class'>;
 
 export type InvoiceDraft = Pick<RequestBody<'issueInvoice'>, 'title' | 'dueDate' | 'lines'> & {
   recipientKind: RecipientKind;
@@ -42,10 +43,11 @@ export type DuplicateInvoices = { duplicateCount: number; otherCount: number; nu
 /** A line as it is typed. A discount's price is positive, because a decimal keypad has no minus. */
 export type LineFormValues = Required<MeasuredLine> & { isDiscount: boolean };
 
-export type InvoiceFormValues = {
+export type LinesFormValues = { lines: LineFormValues[] };
+
+export type InvoiceFormValues = LinesFormValues & {
   /** The id of a billing account or of a class. */
   recipientId: string;
   title: string;
   dueDate: string;
-  lines: LineFormValues[];
 };

@@ -4,6 +4,7 @@ import type { Section } from './api';
 import type { BillingSection } from './billing';
 import type { PaymentDefaults } from './collection';
 import type { ThreadAddress } from './chats';
+import type { ContractTab } from './contracts';
 import type { CodeDelivery } from './documents';
 import type { ImportTarget } from './imports';
 import type { RequestType } from './requests';
@@ -66,13 +67,14 @@ export type StackParamList = {
   Issuer: { section: BillingSection };
   InvoiceBatches: { section: BillingSection };
   InvoiceBatch: { batchId: string };
+  BatchInvoices: { section: BillingSection; batchId: string };
   RecordPayment: { invoiceId: string };
   RecordAccountPayment: PaymentDefaults & { accountId: string };
   RecordPayments: PaymentDefaults & { section: BillingSection };
   RecordRefund: { accountId: string };
   ReversePayment: { accountId: string; paymentId: string };
   ReverseRefund: { accountId: string; refundId: string };
-  IssueCreditNote: { invoiceId: string };
+  IssueCreditNote: { invoiceId: string; amount?: string; reason?: string };
   ExtendDueDate: { invoiceId: string };
   AccountInvoices: { section: BillingSection; accountId: string };
   VoidInvoice: { invoiceId: string };
@@ -89,9 +91,11 @@ export type StackParamList = {
 
   // Contracts
   ContractDetail: { contractId: string };
-  ManageContracts: ContractContext;
+  ManageContracts: ContractContext & { tab?: ContractTab };
   NewContract: ContractContext;
   EditContract: { contractId: string };
+  EditRent: { contractId: string };
+  RentPeriods: { contractId: string };
   Properties: { section: Section };
   PropertyDetail: { section: Section; propertyId: string };
   NewProperty: { section: Section };
@@ -198,6 +202,14 @@ export type StackParamList = {
   NewRoom: undefined;
   RoomBookings: { roomId: string };
   EditRoom: { roomId: string };
+
+  // Schedules
+  Schedules: { section: BillingSection };
+  NewSchedule: { section: BillingSection };
+  ScheduleDetail: { scheduleId: string };
+  EditSchedule: { scheduleId: string };
+  NewDiscount: { accountId: string };
+  EditDiscount: { discountId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

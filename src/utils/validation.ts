@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { getFieldErrorMessage } from './errorMessages';
 
 // As on the server. U+2800 is the blank Braille pattern, which Unicode classes as a symbol.
@@ -29,8 +30,12 @@ export function validateText(
   return validate?.(text);
 }
 
-/** Returns an error message unless `text` is an integer from 1 to `limit`. */
-export function validateCount(text: string, limit: number): string | undefined {
-  const isValid = /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= limit;
-  return isValid ? undefined : getFieldErrorMessage({ code: 'count_out_of_range', limit });
+/** Returns an error message unless `text` is an integer from `minimum` to `limit`. */
+export function validateCount(
+  text: string,
+  limit: number,
+  minimum: number = 1,
+): string | undefined {
+  const isValid = /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= limit;
+  return isValid ? undefined : t('fieldErrors.count_out_of_range', { minimum, limit });
 }

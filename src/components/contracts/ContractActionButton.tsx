@@ -44,7 +44,7 @@ export function ContractActionButton({
         message={
           overlapLookup.data
             ? describeOverlap(overlapLookup.data, calendar)
-            : t(`contracts.actions.${action}.message`)
+            : t(`contracts.actions.${action}.${contract.rent ? 'rentMessage' : 'message'}`)
         }
         confirmLabel={t(`contracts.actions.${action}.confirm`)}
         confirmVariant={action === 'end' ? 'destructive' : 'primary'}

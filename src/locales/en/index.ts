@@ -23,8 +23,10 @@ import news from './news.json';
 import notifications from './notifications.json';
 import offers from './offers.json';
 import queue from './queue.json';
+import rent from './rent.json';
 import requests from './requests.json';
 import rooms from './rooms.json';
+import schedules from './schedules.json';
 import staff from './staff.json';
 import statements from './statements.json';
 import transfers from './transfers.json';
@@ -56,8 +58,10 @@ export const translationBundles = [
   notifications,
   offers,
   queue,
+  rent,
   requests,
   rooms,
+  schedules,
   staff,
   statements,
   transfers,
@@ -89,8 +93,10 @@ export type Translations = typeof articles &
   typeof notifications &
   typeof offers &
   typeof queue &
+  typeof rent &
   typeof requests &
   typeof rooms &
+  typeof schedules &
   typeof staff &
   typeof statements &
   typeof transfers &

@@ -1,5 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { AccountInvoicesScreen } from '../../screens/billing/accounts/AccountInvoicesScreen';
+import { BatchInvoicesScreen } from '../../screens/billing/batches/BatchInvoicesScreen';
 import { InvoiceBatchesScreen } from '../../screens/billing/batches/InvoiceBatchesScreen';
 import { InvoiceBatchScreen } from '../../screens/billing/batches/InvoiceBatchScreen';
 import { ExtendDueDateScreen } from '../../screens/billing/collection/ExtendDueDateScreen';
@@ -61,6 +62,7 @@ export const billingScreens = (
     <Stack.Screen name="Issuer" component={IssuerScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatches" component={InvoiceBatchesScreen} getId={getRouteId} />
     <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} getId={getRouteId} />
+    <Stack.Screen name="BatchInvoices" component={BatchInvoicesScreen} getId={getRouteId} />
     <Stack.Screen name="RecordPayment" component={RecordPaymentScreen} getId={getRouteId} />
     <Stack.Screen name="ReversePayment" component={ReversePaymentScreen} getId={getRouteId} />
     <Stack.Screen name="ExtendDueDate" component={ExtendDueDateScreen} getId={getRouteId} />

@@ -1,22 +1,29 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { AskStaffCard } from '../../components/chats/AskStaffCard';
 import {
   Card,
   DetailRow,
+  MenuCard,
   RecordActions,
   RecordFallback,
   ScreenHeader,
   ScreenLayout,
   StaleDataBanner,
 } from '../../components/common';
+import { ArchiveTenantCard } from '../../components/contracts/ArchiveTenantCard';
 import { ContractActionButton } from '../../components/contracts/ContractActionButton';
 import { ContractTermCard } from '../../components/contracts/ContractTermCard';
+import { OverbilledRentCard } from '../../components/contracts/OverbilledRentCard';
 import { PropertyCard } from '../../components/contracts/PropertyCard';
 import { ReadContractButton } from '../../components/contracts/ReadContractButton';
+import { RentCard } from '../../components/contracts/RentCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { INVOICES_TOPIC } from '../../hooks/billing/invoices/useRefreshInvoices';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useRefresh } from '../../hooks/common/useRefresh';
 import { useDeleteContract } from '../../hooks/contracts/useContractMutations';
-import { useContract } from '../../hooks/contracts/useContracts';
+import { CONTRACTS_TOPIC, useContract } from '../../hooks/contracts/useContracts';
 import type { ScreenProps } from '../../types/navigation';
 import { canReopen } from '../../utils/contracts/contracts';
 import { isManager } from '../../utils/memberships/memberships';
@@ -31,6 +38,7 @@ export function ContractDetailScreen({
   const calendar = useCalendar();
   const contractQuery = useContract(contractId);
   const deleteContract = useDeleteContract(contractId);
+  const refreshContract = useRefresh([CONTRACTS_TOPIC, INVOICES_TOPIC]);
   const title = t('contracts.contract');
 
   if (!contractQuery.data) {
@@ -45,6 +53,12 @@ export function ContractDetailScreen({
 
   const contract = contractQuery.data;
   const canEdit = isManager(user, contract.section);
+  const setUpRentItem = {
+    icon: Repeat,
+    title: t('rent.setUp'),
+    subtitle: t('rent.setUpHint'),
+    onPress: () => navigation.navigate('EditRent', { contractId }),
+  };
   const headerActions = (
     <RecordActions
       resource="contracts"
@@ -59,10 +73,14 @@ export function ContractDetailScreen({
         <ScreenHeader title={title} subtitle={contract.number} action={canEdit && headerActions} />
       }
       footer={<ReadContractButton contract={contract} />}
-      onRefresh={contractQuery.refetch}
+      onRefresh={refreshContract}
     >
       <StaleDataBanner query={contractQuery} />
       {contract.property && <PropertyCard property={contract.property} />}
+      {contract.rent && <RentCard contract={contract} rent={contract.rent} canEdit={canEdit} />}
+      {canEdit && !contract.rent && contract.status === 'active' && (
+        <MenuCard items={[setUpRentItem]} />
+      )}
       <ContractTermCard contract={contract} />
       <Card title={t('contracts.parties')}>
         <DetailRow label={t('contracts.landlord')} value={contract.landlordName} />
@@ -74,6 +92,10 @@ export function ContractDetailScreen({
           title={t('contracts.ask')}
           draftText={t('contracts.askDraft', { number: contract.number })}
         />
+      )}
+      {canEdit && <OverbilledRentCard contract={contract} />}
+      {canEdit && contract.status === 'ended' && (
+        <ArchiveTenantCard section={contract.section} accountId={contract.billingAccountId} />
       )}
       {canEdit && contract.status === 'active' && (
         <ContractActionButton contract={contract} action="end" />

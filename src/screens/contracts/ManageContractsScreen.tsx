@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -12,27 +11,34 @@ import {
 } from '../../components/common';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
+import { useCalendar } from '../../hooks/common/useCalendar';
 import { useSearchText } from '../../hooks/common/useSearchText';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useContracts } from '../../hooks/contracts/useContracts';
-import type { ContractStatus } from '../../types/contracts';
+import type { ContractTab } from '../../types/contracts';
 import type { ScreenProps } from '../../types/navigation';
 import { isManager } from '../../utils/memberships/memberships';
 
-const STATUSES: ContractStatus[] = ['active', 'ended'];
+const TABS: ContractTab[] = ['active', 'ending', 'ended'];
 
 export function ManageContractsScreen({
   route,
   navigation,
 }: ScreenProps<'ManageContracts'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { section, accountId, accountName } = route.params;
+  const { tab: requestedTab, ...context } = route.params;
+  const { section, accountId, accountName } = context;
+  const calendar = useCalendar();
+  const { contractEndNoticeDayCount: dayCount } = useServerConfig().limits;
   const canEdit = isManager(useCurrentUser(), section);
-  const [status, setStatus] = useState<ContractStatus>('active');
+  // A link can name any tab.
+  const tab = TABS.find(name => name === requestedTab) ?? 'active';
   const searchText = useSearchText();
   const contractsQuery = useContracts({
     scope: 'section',
     section,
-    status,
+    status: tab === 'ended' ? 'ended' : 'active',
+    endsBy: tab === 'ending' ? calendar.addDays(calendar.getToday(), dayCount) : undefined,
     billingAccountId: accountId,
     search: searchText.search,
   });
@@ -46,9 +52,9 @@ export function ManageContractsScreen({
         >
           <SegmentedControl
             label={t('contracts.statusFilter')}
-            options={STATUSES.map(value => ({ value, label: t(`contracts.status.${value}`) }))}
-            value={status}
-            onChange={setStatus}
+            options={TABS.map(value => ({ value, label: t(`contracts.status.${value}`) }))}
+            value={tab}
+            onChange={value => navigation.setParams({ tab: value })}
           />
         </ScreenHeader>
       }
@@ -57,7 +63,7 @@ export function ManageContractsScreen({
           <Button
             icon={Plus}
             label={t('contracts.new')}
-            onPress={() => navigation.navigate('NewContract', route.params)}
+            onPress={() => navigation.navigate('NewContract', context)}
           />
         )
       }
@@ -77,8 +83,8 @@ export function ManageContractsScreen({
         emptyState={
           <EmptyState
             icon={FileText}
-            title={t(`contracts.empty.${status}.title`)}
-            message={t(`contracts.empty.${status}.message`)}
+            title={t(`contracts.empty.${tab}.title`)}
+            message={t(`contracts.empty.${tab}.message`, { dayCount })}
           />
         }
       />

@@ -9,7 +9,7 @@ import type {
 import { apiClient, postCreation } from '../apiClient';
 
 /** `contractId` can come from a deep link. */
-function getContractPath(contractId: string): string {
+export function getContractPath(contractId: string): string {
   return `/contracts/${encodeURIComponent(contractId)}`;
 }
 

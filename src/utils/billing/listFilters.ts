@@ -50,12 +50,12 @@ export function createInvoiceFilter(
   };
 }
 
-/** Returns undefined for "refund_due", which a row does not show. */
+/** Returns undefined for "refund_due" and for a batch, which a row does not show. */
 export function createBillingFilter(
-  { section, billingAccountId, month, status, search }: BillingFilter,
+  { section, billingAccountId, batchId, month, status, search }: BillingFilter,
   calendar: DistrictCalendar,
 ): ListFilter<Invoice> | undefined {
-  if (status === 'refund_due') {
+  if (status === 'refund_due' || batchId) {
     return undefined;
   }
   const today = calendar.getToday();

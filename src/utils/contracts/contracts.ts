@@ -56,7 +56,7 @@ export function getElapsedPercent(
   return clampValue(elapsedDayCount / totalDayCount, 0, 1) * 100;
 }
 
-function getLastDate({ endDate, terminationDate }: Term): string {
+export function getLastDate({ endDate, terminationDate }: Term): string {
   return terminationDate && terminationDate < endDate ? terminationDate : endDate;
 }
 

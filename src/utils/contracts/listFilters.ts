@@ -16,6 +16,7 @@ export function createContractFilter(filter: ContractFilter): ListFilter<Contrac
       matchesValue(contract.status, filter.status) &&
       matchesValue(contract.billingAccountId, filter.billingAccountId) &&
       matchesValue(contract.propertyId, filter.propertyId) &&
+      (!filter.endsBy || getLastDate(contract) <= filter.endsBy) &&
       matchesSearch(
         [contract.number, contract.tenantName, contract.property?.label],
         filter.search,

@@ -9,6 +9,7 @@ import type { BillingSection } from '../../../types/billing';
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { isPositiveAmount } from '../../../utils/money';
 import { MenuCard, QueryFallback, type MenuItem } from '../../common';
+import { AccountDiscounts } from '../../schedules/AccountDiscounts';
 import { RefundActionsCard } from '../collection/RefundActionsCard';
 import { BalanceCard } from '../statements/BalanceCard';
 import { AccountInvoiceCard } from './AccountInvoiceCard';
@@ -68,6 +69,7 @@ export function AccountBilling({ section, accountId }: AccountBillingProps): Rea
           <AccountInvoiceCard key={invoice.id} invoice={invoice} />
         ))}
       <MenuCard items={items} />
+      <AccountDiscounts accountId={accountId} />
       <PartPaymentSwitch accountId={accountId} />
     </>
   );

@@ -1,4 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Repeat from 'lucide-react-native/icons/repeat';
 import School from 'lucide-react-native/icons/school';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import { formatInvoiceCount, getBatchTitle } from '../../../utils/billing/invoic
 import { joinDetails } from '../../../utils/text';
 import { Amount, Badge, Card, IconTile, ListRow } from '../../common';
 import { InvoiceStatusBadge } from '../invoices/InvoiceStatusBadge';
+
+const KIND_ICONS = { account: School, class: School, import: FileSpreadsheet, schedule: Repeat };
 
 type InvoiceBatchCardProps = { batch: InvoiceBatch; onPress: () => void };
 
@@ -34,7 +37,7 @@ export function InvoiceBatchCard({ batch, onPress }: InvoiceBatchCardProps): Rea
   return (
     <Card onPress={onPress}>
       <ListRow
-        leading={<IconTile icon={batch.kind === 'import' ? FileSpreadsheet : School} tone="info" />}
+        leading={<IconTile icon={KIND_ICONS[batch.kind]} tone="info" />}
         title={getBatchTitle(batch)}
         subtitle={joinDetails(
           formatInvoiceCount(batch.invoiceCount),

@@ -8,7 +8,7 @@ import { InvoiceBatchCard } from './InvoiceBatchCard';
 
 type RelatedBatchProps = { invoice: Invoice };
 
-/** Links to the class issue or import of `invoice`, while that has other invoices to void. */
+/** Links to the batch of `invoice`, while that has other invoices to void. */
 export function RelatedBatch({ invoice }: RelatedBatchProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,6 +7,8 @@ import { FormTextField } from '../../common';
 type AmountFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  /** "Amount" with the currency by default. */
+  label?: string;
   hint?: string;
 };
 
@@ -30,8 +32,8 @@ export function AmountField<Values extends FieldValues>(
 
   return (
     <FormTextField
-      {...fieldProps}
       label={t('collection.amount', { currency })}
+      {...fieldProps}
       placeholder={t('billing.lines.pricePlaceholder')}
       inputMode="decimal"
       selectTextOnFocus

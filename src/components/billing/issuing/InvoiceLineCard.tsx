@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
-import type { InvoiceFormValues, LineFormValues } from '../../../types/billing';
+import type { LineFormValues, LinesFormValues } from '../../../types/billing';
 import {
   calculateLineAmount,
   isMeasuredLine,
@@ -18,7 +18,7 @@ import { DecimalReadings } from './DecimalReadings';
 const NUMBER_FIELDS = ['quantity', 'unitPrice'] as const;
 
 type InvoiceLineCardProps = {
-  form: UseFormReturn<InvoiceFormValues>;
+  form: UseFormReturn<LinesFormValues>;
   index: number;
   initialLine: LineFormValues;
   hasTaxRate: boolean;

@@ -1,21 +1,30 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
-import type { InvoiceFormValues } from '../../../types/billing';
+import type { LinesFormValues } from '../../../types/billing';
 import { EMPTY_LINE } from '../../../utils/billing/invoiceForm';
 import { AppText, Button, ButtonRow } from '../../common';
 import { InvoiceLineCard } from './InvoiceLineCard';
 
-type InvoiceLineEditorProps = { form: UseFormReturn<InvoiceFormValues> };
-
-export function InvoiceLineEditor({ form }: InvoiceLineEditorProps): React.JSX.Element {
+/** Edits the `lines` of the enclosing FormProvider's form. */
+export function InvoiceLineEditor(): React.JSX.Element {
   const { t } = useTranslation();
   const { limits } = useServerConfig();
+  const form = useFormContext<LinesFormValues>();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const [hasTaxRates, setHasTaxRates] = useState(false);
+  const isTaxed = useWatch({
+    control: form.control,
+    name: 'lines',
+    compute: lines => lines.some(line => line.taxRate !== ''),
+  });
+  // A saved line can have a rate. The fields then stay visible while the user retypes it.
+  if (isTaxed && !hasTaxRates) {
+    setHasTaxRates(true);
+  }
 
   /** A new line starts with the tax rate of the line above it. */
   function addLine({ isDiscount }: { isDiscount: boolean }): void {

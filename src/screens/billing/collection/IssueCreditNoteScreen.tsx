@@ -29,7 +29,11 @@ export function IssueCreditNoteScreen({
   const { currency } = useServerConfig();
   const issueCreditNote = useIssueCreditNote(invoiceId);
   const form = useForm<CreditNoteFormValues>({
-    defaultValues: { amount: '', reason: '', surplus: 'credit' },
+    defaultValues: {
+      amount: route.params.amount ?? '',
+      reason: route.params.reason ?? '',
+      surplus: 'credit',
+    },
   });
   const { field: surplusField } = useController({ control: form.control, name: 'surplus' });
   const amount = readTypedAmount(useWatch({ control: form.control, name: 'amount' }));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClassInvoicesDialog } from '../../../components/billing/issuing/ClassInvoicesDialog';
 import { DuplicateInvoicesSheet } from '../../../components/billing/issuing/DuplicateInvoicesSheet';
@@ -152,7 +152,9 @@ export function NewInvoiceScreen({
           isRequired
         />
       </Card>
-      <InvoiceLineEditor form={form} />
+      <FormProvider {...form}>
+        <InvoiceLineEditor />
+      </FormProvider>
       {classDialog.confirmation && (
         <ClassInvoicesDialog
           schoolClass={classDialog.confirmation.subject}
