@@ -67,6 +67,13 @@ describe('findReferences', () => {
     expect(findReferences(`${createInvoiceReference('SCH-2027-1234')}5`)).toEqual([]);
   });
 
+  it('finds nothing when the check digits are valid with and without the last group', () => {
+    const reference = createInvoiceReference('SCH-2027-100054');
+
+    expect(isValidReference(reference.slice(0, -1))).toBe(true);
+    expect(findReferences(formatReference(reference))).toEqual([]);
+  });
+
   it('lists adjacent account and invoice references in order', () => {
     expect(findReferences(`${createAccountReference(10000007)}RF89SCH20270142`)).toEqual([
       { kind: 'account', accountNumber: 10000007 },

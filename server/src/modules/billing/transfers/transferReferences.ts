@@ -10,7 +10,7 @@ const SEPARATOR_PATTERN = /[\s-]+/g;
 const CANDIDATE_PATTERN = /R[\s-]*F(?:[\s-]*\d){2}(?:[\s-]*[A-Z]){3}(?:[\s-]*\d){8,18}/g;
 // An account number and a zero-padded sequence number have a fixed length, so these omit later digits.
 const ACCOUNT_PATTERN = new RegExp(`^RF\\d{2}${ACCOUNT_PREFIX}(\\d{8})`);
-const INVOICE_PATTERN = /^RF\d{2}([A-Z]{3})(\d{4})(0\d{3}|[1-9]\d{3,})/;
+const INVOICE_PATTERN = /^RF\d{2}([A-Z]{3})(\d{4})(0\d{3}|[1-9]\d{3,6}$)/;
 
 /** Computes the ISO 7064 MOD 97-10 remainder, with the letters A to Z as 10 to 35. */
 function computeRemainder(text: string): number {
@@ -64,15 +64,26 @@ function parseReference(text: string): ReferenceTarget | undefined {
   return undefined;
 }
 
+function removeDuplicates(targets: ReferenceTarget[]): ReferenceTarget[] {
+  const targetsByNumber = new Map(
+    targets.map(target => [
+      target.kind === 'invoice' ? target.invoiceNumber : target.accountNumber,
+      target,
+    ]),
+  );
+  return [...targetsByNumber.values()];
+}
+
 /**
- * `candidate` can end in unrelated numbers, such as a date. It is cut only at separators: one in 97
- * prefixes of a mistyped number has valid check digits, and names another invoice.
+ * `candidate` can end in unrelated numbers, such as a date. One in 97 wrong cuts has valid check
+ * digits, so it is cut only at separators, and is ambiguous when two cuts name different targets.
  */
 function parseCandidate(candidate: string): ReferenceTarget | undefined {
   const groups = candidate.split(SEPARATOR_PATTERN);
-  return groups
-    .map((_, index) => parseReference(groups.slice(0, index + 1).join('')))
-    .find(target => target !== undefined);
+  const targets = removeDuplicates(
+    groups.flatMap((_, index) => parseReference(groups.slice(0, index + 1).join('')) ?? []),
+  );
+  return targets.length === 1 ? targets[0] : undefined;
 }
 
 /**
@@ -81,12 +92,5 @@ function parseCandidate(candidate: string): ReferenceTarget | undefined {
  */
 export function findReferences(text: string): ReferenceTarget[] {
   const candidates = text.toUpperCase().match(CANDIDATE_PATTERN) ?? [];
-  const targets = candidates.flatMap(candidate => parseCandidate(candidate) ?? []);
-  const targetsByNumber = new Map(
-    targets.map(target => [
-      target.kind === 'invoice' ? target.invoiceNumber : target.accountNumber,
-      target,
-    ]),
-  );
-  return [...targetsByNumber.values()];
+  return removeDuplicates(candidates.flatMap(candidate => parseCandidate(candidate) ?? []));
 }
