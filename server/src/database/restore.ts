@@ -8,6 +8,9 @@ type RestoreOptions = {
   skippedNumberCount: number;
 };
 
+// A standing order can still name a lost account's number. An import uses one for each of its rows.
+const SKIPPED_ACCOUNT_NUMBER_COUNT = 100_000;
+
 async function deleteCredentials(transaction: Transaction): Promise<void> {
   await transaction.deleteFrom('accessTokens').execute();
   await transaction.deleteFrom('signInCodes').execute();
@@ -32,13 +35,15 @@ async function advanceCounters(
     .execute();
 }
 
-async function advanceRequestCounter(
+async function advanceIdentity(
   transaction: Transaction,
+  table: string,
+  column: string,
   skippedNumberCount: number,
 ): Promise<void> {
   await sql`
     select setval(sequence_name, nextval(sequence_name) - 1 + ${skippedNumberCount})
-    from pg_get_serial_sequence('requests', 'number') as sequence_name
+    from pg_get_serial_sequence(${table}, ${column}) as sequence_name
   `.execute(transaction);
 }
 
@@ -48,6 +53,12 @@ export function finishRestore(db: Database, options: RestoreOptions): Promise<vo
     await deleteCredentials(transaction);
     await advanceCounters(transaction, 'invoiceCounters', options);
     await advanceCounters(transaction, 'creditNoteCounters', options);
-    await advanceRequestCounter(transaction, options.skippedNumberCount);
+    await advanceIdentity(transaction, 'requests', 'number', options.skippedNumberCount);
+    await advanceIdentity(
+      transaction,
+      'billing_accounts',
+      'account_number',
+      SKIPPED_ACCOUNT_NUMBER_COUNT,
+    );
   });
 }

@@ -59,6 +59,15 @@ it('skips request numbers', async () => {
   expect(request.number).toBe(earlierRequest.number + 501);
 });
 
+it('skips 100,000 account numbers', async () => {
+  const earlierAccount = await factories.createBillingAccount();
+
+  await runAfterRestore('500');
+
+  const account = await factories.createBillingAccount();
+  expect(account.accountNumber).toBe(earlierAccount.accountNumber + 100_001);
+});
+
 it.each(['0', 'many', '1.5'])('prints the usage for the count "%s"', async count => {
   await expect(runAfterRestore(count)).rejects.toMatchObject({
     code: 1,

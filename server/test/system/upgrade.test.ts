@@ -100,6 +100,14 @@ describe('a database of release 0.1.0', () => {
     await dropDatabase(databaseUrl);
   });
 
+  it('gives an existing account the number of its transfer reference', async () => {
+    const { rows } = await client.query(
+      `select account_number from billing_accounts where external_id = 'S-1'`,
+    );
+
+    expect(String(rows[0].account_number)).toMatch(/^\d{8}$/);
+  });
+
   it('stops counting a removed message as unread', async () => {
     const { rows } = await client.query(
       `select inbox_unread_count from threads where kind = 'admin'`,
