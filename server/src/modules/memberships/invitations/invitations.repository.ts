@@ -9,7 +9,10 @@ import type {
   ListInvitationsQuery,
 } from './invitations.schemas.js';
 
-export type InvitationRow = Omit<Selectable<Invitations>, 'clientId' | 'emailVector'> & {
+export type InvitationRow = Omit<
+  Selectable<Invitations>,
+  'clientId' | 'emailVector' | 'resentAt'
+> & {
   billingAccountName: string | null;
   className: string | null;
   inviterName: string | null;

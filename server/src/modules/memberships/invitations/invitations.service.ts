@@ -192,10 +192,7 @@ export class InvitationService {
     return invitations;
   }
 
-  private enqueueEmails(
-    transaction: Transaction,
-    invitations: InsertedInvitation[],
-  ): Promise<void> {
+  enqueueEmails(transaction: Transaction, invitations: InsertedInvitation[]): Promise<void> {
     const { config } = this.dependencies;
     const emails = invitations.flatMap(invitation =>
       invitation.email
