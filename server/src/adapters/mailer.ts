@@ -7,6 +7,9 @@ export type Email = { to: string; subject: string; text: string; attachments?: E
 /** The relay permanently rejected the email's recipient or content, so a retry cannot succeed. */
 export class EmailRejectedError extends Error {}
 
+/** The relay permanently rejected the address itself, whatever the email's content. */
+export class RecipientRejectedError extends EmailRejectedError {}
+
 export interface Mailer {
   /** For an email that a user waits for. It goes before queued emails, and settles within seconds. */
   sendEmail(email: Email): Promise<void>;

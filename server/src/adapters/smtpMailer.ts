@@ -2,7 +2,7 @@ import { domainToASCII } from 'node:url';
 import { createTransport, type NodemailerError, type Transporter } from 'nodemailer';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { Semaphore } from '../common/semaphore.js';
-import { EmailRejectedError, type Email, type Mailer } from './mailer.js';
+import { EmailRejectedError, RecipientRejectedError, type Email, type Mailer } from './mailer.js';
 
 export const DEFAULT_SMTP_CONNECTION_COUNT = 5;
 
@@ -27,7 +27,10 @@ function toMailerError(error: NodemailerError): Error {
       ? `The SMTP server rejected the email's content with reply code ${responseCode}`
       : error.message;
   const isPermanent = responseCode >= 500 && responseCode !== AUTHENTICATION_REQUIRED_REPLY;
-  return isPermanent ? new EmailRejectedError(message) : new Error(message);
+  if (!isPermanent) {
+    return new Error(message);
+  }
+  return command === 'DATA' ? new EmailRejectedError(message) : new RecipientRejectedError(message);
 }
 
 function getSenderDomain(from: string): string {

@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import * as z from 'zod';
-import { EmailRejectedError, type Email } from '../../adapters/mailer.js';
+import { EmailRejectedError, RecipientRejectedError, type Email } from '../../adapters/mailer.js';
 import { splitIntoBatches } from '../../common/collections.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import { deleteUserRejection } from './emailRejections.repository.js';
+import type { EmailRejectionService } from './emailRejections.service.js';
 import {
   deleteEmailJobs,
   deleteOldHeartbeats,
@@ -49,7 +51,10 @@ function hashEmail(email: Email): string {
 }
 
 export class EmailService {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly rejectionService: EmailRejectionService,
+  ) {}
 
   /** Adds one job per email. The jobs exist only if `transaction` commits. */
   async enqueueEmails(transaction: Transaction, emails: Email[]): Promise<void> {
@@ -77,11 +82,15 @@ export class EmailService {
     );
     try {
       await mailer.sendQueuedEmail(email, emailId);
+      await this.rejectionService.recordDelivery(email.to);
     } catch (error) {
       if (!(error instanceof EmailRejectedError)) {
         throw error;
       }
       logger.warn({ err: error, emailId }, 'Email was rejected permanently');
+      if (error instanceof RecipientRejectedError) {
+        await this.rejectionService.recordRejection(email.to);
+      }
     } finally {
       clearInterval(heartbeatTimer);
     }
@@ -94,9 +103,10 @@ export class EmailService {
     await unlockEmailJobs(db, LOCK_TIMEOUT_SECONDS);
   }
 
-  /** Cancels the emails that are queued for the user's address. Call it before that is erased. */
-  deleteUserData(transaction: Transaction, userId: string): Promise<void> {
-    return deleteEmailJobs(transaction, userId);
+  /** Deletes the queued emails and the rejection of the user's address. Call it before that is erased. */
+  async deleteUserData(transaction: Transaction, userId: string): Promise<void> {
+    await deleteEmailJobs(transaction, userId);
+    await deleteUserRejection(transaction, userId);
   }
 
   /** Shows `retryStalledEmails` that this process still waits for a slow relay. */

@@ -1,10 +1,12 @@
 import type { JobDefinition } from '../../common/jobs.js';
+import type { EmailRejectionService } from './emailRejections.service.js';
 import { SEND_EMAIL_JOB } from './emails.repository.js';
 import type { EmailService } from './emails.service.js';
 import type { NotificationService } from './notifications.service.js';
 import type { PushService } from './push.service.js';
 
 export function createNotificationJobs(
+  emailRejectionService: EmailRejectionService,
   emailService: EmailService,
   notificationService: NotificationService,
   pushService: PushService,
@@ -15,6 +17,11 @@ export function createNotificationJobs(
       name: 'retry_stalled_emails',
       schedule: '* * * * *',
       run: () => emailService.retryStalledEmails(),
+    },
+    {
+      name: 'delete_expired_email_rejections',
+      schedule: '25 3 * * *',
+      run: () => emailRejectionService.deleteExpiredRejections(),
     },
     {
       name: 'delete_expired_push_events',

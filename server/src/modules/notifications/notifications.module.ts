@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { Middleware } from '../../middleware/index.js';
+import { EmailRejectionService } from './emailRejections.service.js';
 import { EmailService } from './emails.service.js';
 import { createNotificationJobs } from './notifications.jobs.js';
 import { createNotificationsRouter } from './notifications.routes.js';
@@ -10,9 +11,10 @@ import { PushService } from './push.service.js';
 import { PushListener } from './pushListener.js';
 
 export function createNotificationsModule(dependencies: Dependencies, middleware: Middleware) {
-  const emailService = new EmailService(dependencies);
   const pollRegistry = new PollRegistry(dependencies.pool);
   const pushService = new PushService(dependencies, pollRegistry);
+  const emailRejectionService = new EmailRejectionService(dependencies, pushService);
+  const emailService = new EmailService(dependencies, emailRejectionService);
   const notificationPreferenceService = new NotificationPreferenceService(
     dependencies,
     pushService,
@@ -34,7 +36,12 @@ export function createNotificationsModule(dependencies: Dependencies, middleware
         pushService,
       ),
     ],
-    jobs: createNotificationJobs(emailService, notificationService, pushService),
+    jobs: createNotificationJobs(
+      emailRejectionService,
+      emailService,
+      notificationService,
+      pushService,
+    ),
   };
 }
 
