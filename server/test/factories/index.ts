@@ -3,6 +3,7 @@ import { createBankStatementFactories } from './bankStatements.js';
 import { createChatFactories } from './chats.js';
 import { createContractFactories } from './contracts.js';
 import { createDocumentFactories } from './documents.js';
+import { createEmailRejectionFactories } from './emailRejections.js';
 import { createEventFactories } from './events.js';
 import { createFileFactories } from './files.js';
 import { createInvoiceFactories } from './invoices.js';
@@ -29,6 +30,7 @@ export function createFactories(dependencies) {
     ...createChatFactories(dependencies),
     ...createNewsFactories(dependencies),
     ...createArticleFactories(dependencies),
+    ...createEmailRejectionFactories(dependencies),
     ...createEventFactories(dependencies),
     ...createContractFactories(dependencies),
     ...createScheduleFactories(dependencies),

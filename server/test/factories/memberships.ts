@@ -19,7 +19,8 @@ export function createMembershipFactories(dependencies) {
         code: generateInvitationCode(),
         section: 'school',
         role: 'parent',
-        billingAccountId: (await createBillingAccount({ name: childName })).id,
+        billingAccountId:
+          overrides.billingAccountId ?? (await createBillingAccount({ name: childName })).id,
         createdBy: (await createUser({ displayName: 'Hanna Berg' })).id,
         createdAt: clock.now(),
         expiresAt: addMilliseconds(clock.now(), DAY_MS),

@@ -15,6 +15,10 @@ import { MembershipService } from './members/memberships.service.js';
 import { MembershipStatusService } from './members/membershipStatus.service.js';
 import { MembershipNotifier } from './membershipNotifier.js';
 import { ClassPromotionService } from './promotions/promotions.service.js';
+import { createRejectedAddressesRouter } from './rejectedAddresses/rejectedAddresses.routes.js';
+import { RejectedAddressService } from './rejectedAddresses/rejectedAddresses.service.js';
+import { createUnjoinedAccountsRouter } from './unjoined/unjoined.routes.js';
+import { UnjoinedAccountService } from './unjoined/unjoined.service.js';
 
 export function createMembershipsModule(
   dependencies: Dependencies,
@@ -32,6 +36,11 @@ export function createMembershipsModule(
   const classPromotionService = new ClassPromotionService(
     dependencies,
     accountArchiveService,
+    notifier,
+  );
+  const unjoinedAccountService = new UnjoinedAccountService(
+    dependencies,
+    invitationService,
     notifier,
   );
   const classService = new ClassService(dependencies, notifier);
@@ -60,6 +69,8 @@ export function createMembershipsModule(
         membershipStatusService,
       ),
       createInvitationsRouter(middleware, invitationService),
+      createRejectedAddressesRouter(middleware, new RejectedAddressService(dependencies)),
+      createUnjoinedAccountsRouter(middleware, unjoinedAccountService),
       createBillingAccountsRouter(middleware, billingAccountService),
       createClassesRouter(middleware, classService),
     ],
