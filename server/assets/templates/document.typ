@@ -1,6 +1,8 @@
 // The layout of invoices, credit notes, receipts and statements.
 // Each of `documents` is a PdfContent: see src/modules/billing/documents/pdfContent.ts.
-#let documents = json(bytes(sys.inputs.documents))
+#import "fonts.typ": font-settings
+
+#let documents = json(bytes(sys.inputs.content))
 #let get-document-name(data) = data.heading + " " + data.number
 
 #let primary-color = rgb("#1B4F72")
@@ -14,18 +16,7 @@
   author: documents.first().issuer.name,
   date: none,
 )
-#set text(
-  font: (
-    "Inter", "Noto Sans Arabic", "Noto Sans Hebrew", "Noto Sans Devanagari", "Noto Sans Thai",
-    "Noto Sans SC", "Noto Sans KR", "Noto Sans JP",
-  ),
-  // The host's fonts are not used. A character that none of ours has gets Inter's placeholder.
-  fallback: false,
-  // Inter's contextual alternates would print "->" as an arrow.
-  features: (calt: 0),
-  size: 9.5pt,
-  fill: rgb("#1A1A2E"),
-)
+#set text(..font-settings, size: 9.5pt, fill: rgb("#1A1A2E"))
 #set par(spacing: 0.75em, leading: 0.75em)
 
 #let right-to-left-pattern = regex("^\P{L}*[\p{Arabic}\p{Hebrew}]")

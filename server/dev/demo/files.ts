@@ -16,7 +16,10 @@ export async function renderDemoPicture(picture: DemoPicture): Promise<Buffer> {
   return sharp(svg).jpeg({ quality: 92 }).toBuffer();
 }
 
-async function renderDemoPdf(config: Config, { title, paragraphs }: DemoDocument): Promise<Buffer> {
+export async function renderDemoPdf(
+  config: Config,
+  { title, paragraphs }: DemoDocument,
+): Promise<Buffer> {
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({ size: 'A4', margin: 64, info: { Title: title } });
   for (const weight of ['Regular', 'Bold']) {

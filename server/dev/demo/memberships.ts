@@ -19,6 +19,8 @@ type DemoInvitation = {
   linkedBy?: { displayName: string; email: string };
 };
 
+export const MISTYPED_EMAIL = 'karim.rahmna@example.org';
+
 const ACTIVE_MEMBERSHIP_AGE_DAYS = 140;
 
 const { omar, tilda, yusuf, noor, household, company } = DEMO_ACCOUNTS;
@@ -34,6 +36,7 @@ function defineLink(
 const DEMO_INVITATIONS: DemoInvitation[] = [
   { role: 'parent', account: omar, ageDays: 0, email: DEMO_USERS.new.email, code: 'QUADRA2345' },
   { role: 'parent', account: noor, ageDays: 3, email: 'leila.rahman@example.org' },
+  { role: 'parent', account: noor, ageDays: 3, email: MISTYPED_EMAIL },
   { role: 'parent', account: tilda, ageDays: 6, email: 'jon.ekberg@example.org' },
   { role: 'executor', ageDays: 12 },
   { role: 'member', account: company, ageDays: 4, email: 'finance@brightline.example.org' },

@@ -18,6 +18,7 @@ import { seedRequests } from './requests.js';
 import { seedRooms } from './rooms.js';
 import { seedSchedules } from './schedules.js';
 import { seedSessions } from './sessions.js';
+import { seedUnjoinedFamilies } from './unjoinedFamilies.js';
 import { seedUsers } from './users.js';
 
 /** Does nothing when the database already has users. */
@@ -34,6 +35,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedInvoices(dependencies);
   await seedMemberships(dependencies);
   await seedBankStatements(dependencies);
+  await seedUnjoinedFamilies(dependencies);
   await seedRequests(dependencies);
   await seedChats(dependencies);
   await seedNews(dependencies);

@@ -18,6 +18,8 @@ const TASK_LIMITS: Record<TaskName, TaskLimits> = {
   readStatementFile: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 60_000 },
   readStatementRows: { threadCount: 1, queueLength: 20, heapMegabytes: 256, timeoutMs: 30_000 },
   renderBillingPdf: { threadCount: 2, queueLength: 200, heapMegabytes: 128, timeoutMs: 12_000 },
+  renderCombinedPdf: { threadCount: 1, queueLength: 2, heapMegabytes: 256, timeoutMs: 14_000 },
+  preparePdfSignature: { threadCount: 1, queueLength: 5, heapMegabytes: 256, timeoutMs: 12_000 },
   validatePdf: { threadCount: 1, queueLength: 10, heapMegabytes: 256, timeoutMs: 30_000 },
   writeWorkbook: { threadCount: 1, queueLength: 5, heapMegabytes: 256, timeoutMs: 12_000 },
 };

@@ -3,7 +3,8 @@ import {
   readStatementFile,
   readStatementRows,
 } from '../modules/bankStatements/readers/statementTasks.js';
-import { renderBillingPdf } from '../modules/billing/documents/pdfRenderer.js';
+import { renderBillingPdf, renderCombinedPdf } from '../modules/billing/documents/pdfRenderer.js';
+import { preparePdfSignature } from '../modules/documents/pdfSignature/signaturePlaceholder.js';
 import { validatePdf } from '../modules/files/pdfValidation.js';
 import { readImportRecords, readImportTable } from '../modules/imports/importTasks.js';
 
@@ -17,6 +18,8 @@ export const THREAD_TASKS = {
   readStatementFile,
   readStatementRows,
   renderBillingPdf,
+  renderCombinedPdf,
+  preparePdfSignature,
   validatePdf,
   writeWorkbook,
 };

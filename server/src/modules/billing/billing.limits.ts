@@ -23,6 +23,11 @@ export const INVOICES_PER_TRANSACTION = 500;
 /** Bounds the time and the memory that one statement's PDF takes. */
 export const STATEMENT_MAX_ENTRY_COUNT = 1000;
 
+/** Bounds the time that one PDF of many invoices takes. An invoice counts once per `lineCount` lines. */
+export const COMBINED_PDF_LIMITS = { invoiceCount: 400, lineCount: 10 } as const;
+
+export const COMBINED_PDFS_PER_USER = createHourlyLimit('combinedPdfsPerUser', 60);
+
 /** Starting, continuing and cancelling a payment share this limit. */
 export const PAYMENTS_PER_USER = createHourlyLimit('paymentsPerUser', 300);
 

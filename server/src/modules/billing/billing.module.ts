@@ -25,6 +25,8 @@ import { InvoiceReminderService } from './collection/reminders.service.js';
 import { DocumentPrinter } from './documents/documentPrinter.js';
 import { createBillingDocumentsRouter } from './documents/documents.routes.js';
 import { BillingDocumentService } from './documents/documents.service.js';
+import { createUndeliveredInvoicesRouter } from './documents/undeliveredInvoices.routes.js';
+import { UndeliveredInvoiceService } from './documents/undeliveredInvoices.service.js';
 import { InvoiceNotifier } from './invoices/invoiceNotifier.js';
 import { createInvoicesRouter } from './invoices/invoices.routes.js';
 import { InvoiceService } from './invoices/invoices.service.js';
@@ -91,10 +93,9 @@ export function createBillingModule(
   const invoiceBatchService = new InvoiceBatchService(dependencies, voidingService);
   const monthEndService = new MonthEndService(dependencies, services.pushService);
   const billingReportService = new BillingReportService(dependencies);
-  const documentService = new BillingDocumentService(
-    dependencies,
-    new DocumentPrinter(dependencies),
-  );
+  const printer = new DocumentPrinter(dependencies);
+  const documentService = new BillingDocumentService(dependencies, printer);
+  const undeliveredInvoiceService = new UndeliveredInvoiceService(dependencies, printer);
   const issuerService = new IssuerService(dependencies, services);
   const invoiceReminderService = new InvoiceReminderService(dependencies, notifier, services);
   const issuingService = new IssuingService(
@@ -137,6 +138,7 @@ export function createBillingModule(
       createMonthEndRouter(middleware, monthEndService),
       createReportsRouter(middleware, billingReportService),
       createBillingDocumentsRouter(middleware, documentService),
+      createUndeliveredInvoicesRouter(middleware, undeliveredInvoiceService),
       createIssuersRouter(middleware, issuerService),
       createIssuingRouter(middleware, invoiceService, issuingService),
       createBatchesRouter(middleware, invoiceBatchService),

@@ -3,8 +3,19 @@ import type { Dependencies } from '../../../dependencies.js';
 import { getCurrentIssuer, getEnvironmentIssuer } from '../issuers/currentIssuer.js';
 import { findIssuerByVersion } from '../issuers/issuers.repository.js';
 import type { Issuer } from '../issuers/issuers.schemas.js';
-import type { PdfBody, Recipient } from './pdfContent.js';
+import type { PdfBody, PdfContent, PdfParties, Recipient } from './pdfContent.js';
 import { getCurrentRecipient, type DocumentSnapshot } from './snapshots.repository.js';
+
+export type IssuedDocument = { body: PdfBody; snapshot: DocumentSnapshot };
+
+function createParties(section: Section, issuer: Issuer, recipient: Recipient): PdfParties {
+  return {
+    issuer,
+    recipient,
+    recipientLabel: section === 'school' ? 'Student' : 'Billed to',
+    externalIdLabel: section === 'school' ? 'Student ID' : 'Account ID',
+  };
+}
 
 /** Adds the issuer and the recipient to a document's body, and renders it in the thread pool. */
 export class DocumentPrinter {
@@ -13,32 +24,36 @@ export class DocumentPrinter {
   async printWithSnapshot(
     body: PdfBody,
     section: Section,
-    { issuerVersion, recipient }: DocumentSnapshot,
+    snapshot: DocumentSnapshot,
   ): Promise<Buffer> {
-    const { db, config } = this.dependencies;
-    const issuer = await findIssuerByVersion(db, section, issuerVersion);
-    return this.renderPdf(body, section, issuer ?? getEnvironmentIssuer(config), recipient);
+    return this.renderPdf({ ...body, ...(await this.getSnapshotParties(section, snapshot)) });
   }
 
   async printWithCurrentNames(body: PdfBody, section: Section, accountId: string): Promise<Buffer> {
     const { db, config } = this.dependencies;
     const issuer = await getCurrentIssuer(db, config, section);
-    return this.renderPdf(body, section, issuer, await getCurrentRecipient(db, accountId));
+    const recipient = await getCurrentRecipient(db, accountId);
+    return this.renderPdf({ ...body, ...createParties(section, issuer, recipient) });
   }
 
-  private async renderPdf(
-    body: PdfBody,
+  async printAsOnePdf(documents: IssuedDocument[], section: Section): Promise<Buffer> {
+    const contents: PdfContent[] = [];
+    for (const { body, snapshot } of documents) {
+      contents.push({ ...body, ...(await this.getSnapshotParties(section, snapshot)) });
+    }
+    return Buffer.from(await this.dependencies.taskRunner.runTask('renderCombinedPdf', contents));
+  }
+
+  private async getSnapshotParties(
     section: Section,
-    issuer: Issuer,
-    recipient: Recipient,
-  ): Promise<Buffer> {
-    const pdf = await this.dependencies.taskRunner.runTask('renderBillingPdf', {
-      ...body,
-      issuer,
-      recipient,
-      recipientLabel: section === 'school' ? 'Student' : 'Billed to',
-      externalIdLabel: section === 'school' ? 'Student ID' : 'Account ID',
-    });
-    return Buffer.from(pdf);
+    { issuerVersion, recipient }: DocumentSnapshot,
+  ): Promise<PdfParties> {
+    const { db, config } = this.dependencies;
+    const issuer = await findIssuerByVersion(db, section, issuerVersion);
+    return createParties(section, issuer ?? getEnvironmentIssuer(config), recipient);
+  }
+
+  private async renderPdf(content: PdfContent): Promise<Buffer> {
+    return Buffer.from(await this.dependencies.taskRunner.runTask('renderBillingPdf', content));
   }
 }

@@ -1,23 +1,12 @@
-import { join } from 'node:path';
-import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { renderSVG } from 'uqr';
-import { FONTS_DIRECTORY, TEMPLATES_DIRECTORY } from '../../../paths.js';
+import { splitIntoBatches } from '../../../common/collections.js';
+import { renderTemplate } from '../../../common/typst.js';
 import type { PdfContent, PdfNote } from './pdfContent.js';
 
-/** The number of documents for which Typst keeps an unused layout result. */
-const CACHE_MAX_AGE = 10;
+const TEMPLATE = 'document.typ';
 
-let compiler: NodeCompiler | undefined;
-
-async function getCompiler(): Promise<NodeCompiler> {
-  // Imported on first use, because the threads of other tasks also load this module.
-  const { NodeCompiler } = await import('@myriaddreamin/typst-ts-node-compiler');
-  compiler ??= NodeCompiler.create({
-    workspace: TEMPLATES_DIRECTORY,
-    fontArgs: [{ fontPaths: [FONTS_DIRECTORY] }],
-  });
-  return compiler;
-}
+/** Typst needs about 2 MB for each document that it lays out at once. */
+const DOCUMENTS_PER_RENDERING = 20;
 
 /** EPC069-12 requires error level M. The border is the quiet zone, in modules. */
 function addQrImage({ qrText, ...note }: PdfNote): PdfNote & { qrSvg: string | null } {
@@ -27,21 +16,23 @@ function addQrImage({ qrText, ...note }: PdfNote): PdfNote & { qrSvg: string | n
   };
 }
 
-/**
- * Each document starts a page, and has its own page numbers. The template receives `contents` as
- * JSON, so none of it is evaluated as markup.
- */
-export async function renderCombinedPdf(contents: PdfContent[]): Promise<Uint8Array> {
-  const typst = await getCompiler();
-  const documents = contents.map(content => ({ ...content, notes: content.notes.map(addQrImage) }));
-  const pdf = typst.pdf({
-    mainFilePath: join(TEMPLATES_DIRECTORY, 'document.typ'),
-    inputs: { documents: JSON.stringify(documents) },
-  });
-  typst.evictCache(contents.length > 1 ? 0 : CACHE_MAX_AGE);
-  return pdf;
+function toTemplateInput(content: PdfContent): PdfContent {
+  return { ...content, notes: content.notes.map(addQrImage) };
 }
 
 export function renderBillingPdf(content: PdfContent): Promise<Uint8Array> {
-  return renderCombinedPdf([content]);
+  return renderTemplate(TEMPLATE, [toTemplateInput(content)]);
+}
+
+/** Each document starts a page, and has its own page numbers. */
+export async function renderCombinedPdf(contents: PdfContent[]): Promise<Uint8Array> {
+  const { ParseSpeeds, PDFDocument } = await import('@cantoo/pdf-lib');
+  const combinedPdf = await PDFDocument.create({ updateMetadata: false });
+  for (const batch of splitIntoBatches(contents, DOCUMENTS_PER_RENDERING)) {
+    const bytes = await renderTemplate(TEMPLATE, batch.map(toTemplateInput), { cacheMaxAge: 0 });
+    const pdf = await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest });
+    const pages = await combinedPdf.copyPages(pdf, pdf.getPageIndices());
+    pages.forEach(page => combinedPdf.addPage(page));
+  }
+  return combinedPdf.save({ objectsPerTick: Infinity });
 }
