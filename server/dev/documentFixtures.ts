@@ -4,7 +4,7 @@ import type { Dependencies } from '../src/dependencies.js';
 import type { SignDocument } from '../src/modules/documents/documents.schemas.js';
 import { createModules, type Services } from '../src/modules/index.js';
 import { loadCaller } from './callers.js';
-import { uploadDemoPdf, type DemoDocument } from './demo/files.js';
+import { renderDemoPdf, type DemoDocument } from './demo/files.js';
 import { MessageLog } from './messageLog.js';
 
 /** Puts documents into a given state, for demo data and test factories. */
@@ -25,12 +25,23 @@ export class DocumentFixtures {
     expertId: string,
     content: DemoDocument,
   ): Promise<SignDocument> {
+    const pdf = await renderDemoPdf(this.dependencies.config, content);
+    return this.sendPdf(senderId, expertId, content.title, pdf);
+  }
+
+  async sendPdf(
+    senderId: string,
+    expertId: string,
+    title: string,
+    pdf: Buffer,
+  ): Promise<SignDocument> {
     const sender = await loadCaller(this.dependencies.db, senderId);
-    const upload = await uploadDemoPdf(this.dependencies, senderId, content);
+    const file = { name: title, readContent: () => Promise.resolve(pdf) };
+    const upload = await this.services.fileService.storeUpload(senderId, 'pdf', file);
     const { record } = await this.services.documentService.createDocument(sender, {
       clientId: randomUUID(),
       expertId,
-      title: content.title,
+      title,
       pdfUrl: upload.id,
     });
     return record;

@@ -1,4 +1,4 @@
-import { subtle } from 'node:crypto';
+import { createHash, subtle, type X509Certificate } from 'node:crypto';
 import * as asn1js from 'asn1js';
 import * as pkijs from 'pkijs';
 import type { SignatureRequest } from './documentSigner.js';
@@ -10,6 +10,7 @@ const ATTRIBUTE_OIDS = {
   documentIdentifier: '0.9.2342.19200300.100.1.11',
   emailAddress: '1.2.840.113549.1.9.1',
   messageDigest: '1.2.840.113549.1.9.4',
+  signingCertificateV2: '1.2.840.113549.1.9.16.2.47',
   signingTime: '1.2.840.113549.1.9.5',
   telephoneNumber: '2.5.4.20',
   userId: '0.9.2342.19200300.100.1.1',
@@ -30,20 +31,33 @@ function encodeTime(instant: Date): object {
     : new asn1js.GeneralizedTime({ valueDate });
 }
 
+/** RFC 5035's SigningCertificateV2, with one ESSCertIDv2 and its default algorithm, SHA-256. */
+function encodeCertificateReference({ raw }: X509Certificate): object {
+  const hash = new asn1js.OctetString({ valueHex: createHash('sha256').update(raw).digest() });
+  const certificateId = new asn1js.Sequence({ value: [hash] });
+  return new asn1js.Sequence({ value: [new asn1js.Sequence({ value: [certificateId] })] });
+}
+
 function encodeDer(object: pkijs.Attribute | pkijs.ContentInfo): Buffer {
   return Buffer.from(object.toSchema().toBER());
 }
 
-function createSignedAttributes(request: SignatureRequest): pkijs.SignedAndUnsignedAttributes {
+function createSignedAttributes(
+  request: SignatureRequest,
+  certificate: X509Certificate,
+): pkijs.SignedAndUnsignedAttributes {
   const { documentId, pdfDigest, signer, signedAt } = request;
   const attributes = [
     createAttribute('contentType', new asn1js.ObjectIdentifier({ value: pkijs.ContentInfo.DATA })),
     createAttribute('messageDigest', new asn1js.OctetString({ valueHex: pdfDigest })),
-    createAttribute('signingTime', encodeTime(signedAt)),
+    createAttribute('signingCertificateV2', encodeCertificateReference(certificate)),
     createAttribute('documentIdentifier', new asn1js.Utf8String({ value: documentId })),
     createAttribute('userId', new asn1js.Utf8String({ value: signer.id })),
     createAttribute('commonName', new asn1js.Utf8String({ value: signer.name })),
   ];
+  if (signedAt) {
+    attributes.push(createAttribute('signingTime', encodeTime(signedAt)));
+  }
   if (signer.email) {
     attributes.push(createAttribute('emailAddress', new asn1js.IA5String({ value: signer.email })));
   }
@@ -75,7 +89,7 @@ export async function createCmsSignature(
       new pkijs.SignerInfo({
         version: 1,
         sid: new pkijs.IssuerAndSerialNumber({ issuer, serialNumber }),
-        signedAttrs: createSignedAttributes(request),
+        signedAttrs: createSignedAttributes(request, certificate),
       }),
     ],
   });

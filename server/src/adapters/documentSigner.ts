@@ -1,9 +1,10 @@
 export type SignatureRequest = {
   documentId: string;
-  /** The SHA-256 digest of the PDF. */
+  /** The SHA-256 digest of the PDF, or of the byte ranges around an embedded signature. */
   pdfDigest: Buffer;
   signer: { id: string; name: string; email: string | null; phone: string | null };
-  signedAt: Date;
+  /** Null for an embedded signature: PAdES keeps the time in the PDF, and forbids this attribute. */
+  signedAt: Date | null;
 };
 
 export interface DocumentSigner {

@@ -2,6 +2,7 @@ import { DocumentFixtures } from '../../dev/documentFixtures.js';
 import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { addMilliseconds } from '../../src/common/dates.js';
 import { upsertFailureRecord } from '../../src/modules/documents/signing.repository.js';
+import { createEncryptedPdf } from '../support/samplePdfs.js';
 import { createUserFactories } from './users.js';
 
 export function createDocumentFactories(dependencies) {
@@ -13,6 +14,7 @@ export function createDocumentFactories(dependencies) {
   async function createDocument({
     title = 'Mentoring agreement',
     status = 'awaiting',
+    pdf,
     ...users
   } = {}) {
     const section = 'expert';
@@ -20,7 +22,9 @@ export function createDocumentFactories(dependencies) {
     const staff =
       users.staff ?? (await createMember({ section, role: 'staff', displayName: 'Hanna Berg' }));
     const paragraphs = ['The Expert mentors up to three start-ups.'];
-    const document = await fixtures.sendDocument(staff.id, expert.id, { title, paragraphs });
+    const document = await (pdf
+      ? fixtures.sendPdf(staff.id, expert.id, title, pdf)
+      : fixtures.sendDocument(staff.id, expert.id, { title, paragraphs }));
     const transitions = {
       awaiting: () => document,
       signed: () => fixtures.signDocument(document),
@@ -28,6 +32,13 @@ export function createDocumentFactories(dependencies) {
       withdrawn: () => fixtures.withdrawDocument(document, staff.id),
     };
     return { expert, staff, document: await transitions[status]() };
+  }
+
+  async function createEncryptedSignedDocument() {
+    return createDocument({
+      status: 'signed',
+      pdf: await createEncryptedPdf({ ownerPassword: 'owner' }),
+    });
   }
 
   function lockSigning({ expertId, durationSeconds }) {
@@ -40,5 +51,5 @@ export function createDocumentFactories(dependencies) {
     return createMinimalPdf();
   }
 
-  return { createDocument, lockSigning, renderPdf };
+  return { createDocument, createEncryptedSignedDocument, lockSigning, renderPdf };
 }

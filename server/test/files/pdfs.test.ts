@@ -5,14 +5,8 @@ import { createMinimalPdf } from '../../dev/minimalPdf.js';
 import { MEGABYTE } from '../../src/common/limits.js';
 import { ThreadPool } from '../../src/threads/threadPool.js';
 import { MINIMAL_PDF, uploadFile } from '../support/files.js';
+import { createEncryptedPdf } from '../support/samplePdfs.js';
 import { factories } from '../support/testServer.js';
-
-async function createEncryptedPdf(passwords) {
-  const document = await PDFDocument.create();
-  document.addPage();
-  document.encrypt(passwords);
-  return Buffer.from(await document.save());
-}
 
 async function createPdfWithoutPages() {
   const document = await PDFDocument.create();

@@ -71,6 +71,10 @@ export class DocumentNotifier {
     } else {
       await this.notifySender(transaction, status, document);
     }
+    await this.publishChange(transaction, document);
+  }
+
+  async publishChange(transaction: Transaction, { expertId }: DocumentRow): Promise<void> {
     await this.services.pushService.publishChange(transaction, {
       userIds: [expertId],
       topic: 'documents',

@@ -13,3 +13,5 @@ export const DOCUMENT_LIMITS = {
 export const DOCUMENT_WRITES_PER_USER = createHourlyLimit('documentWritesPerUser', 300);
 
 export const SIGNING_CODES_PER_USER = createHourlyLimit('signingCodesPerUser', 30);
+
+export const SIGNED_PDF_DOWNLOADS_PER_USER = createHourlyLimit('signedPdfDownloadsPerUser', 600);

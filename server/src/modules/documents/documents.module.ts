@@ -11,6 +11,7 @@ import { DocumentNotifier } from './documentNotifier.js';
 import { createDocumentJobs } from './documents.jobs.js';
 import { createDocumentsRouter } from './documents.routes.js';
 import { DocumentService } from './documents.service.js';
+import { SignedPdfService } from './signedPdfs.service.js';
 import { SigningService } from './signing.service.js';
 
 export function createDocumentsModule(
@@ -20,8 +21,9 @@ export function createDocumentsModule(
 ) {
   const notifier = new DocumentNotifier(services);
   const certificateWarningService = new CertificateWarningService(dependencies, services);
-  const documentService = new DocumentService(dependencies, services, notifier);
-  const signingService = new SigningService(dependencies, services, notifier);
+  const signedPdfService = new SignedPdfService(dependencies, services.fileService, notifier);
+  const documentService = new DocumentService(dependencies, services, notifier, signedPdfService);
+  const signingService = new SigningService(dependencies, services, notifier, signedPdfService);
   return {
     services: {
       documentLifecycleService: new DocumentLifecycleService(

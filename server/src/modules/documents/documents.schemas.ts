@@ -29,6 +29,10 @@ export const signDocumentSchema = z
     status: documentStatusSchema,
     pdfUrl: z.string().meta({ description: 'Relative to the API' }),
     signatureUrl: z.string().nullable().meta({ description: 'Relative to the API' }),
+    signedPdfUrl: z.string().nullable().meta({
+      description:
+        'Relative to the API. Also null when the PDF is encrypted or certified against changes',
+    }),
     createdAt: timestampSchema,
     signedAt: timestampSchema.nullable(),
     closedAt: timestampSchema

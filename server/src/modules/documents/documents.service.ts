@@ -40,10 +40,11 @@ import {
   type Recipient,
   type SignDocument,
 } from './documents.schemas.js';
+import type { SignedPdfService } from './signedPdfs.service.js';
 import { requireSigner } from './signerAvailability.js';
 
 /** A path separator would cut the name short in Content-Disposition. */
-function getPdfName({ title }: DocumentRow): string {
+function getPdfName(title: string): string {
   return `${title.replace(/[/\\]/g, '-')}.pdf`;
 }
 
@@ -52,6 +53,7 @@ export class DocumentService {
     private readonly dependencies: Dependencies,
     private readonly services: FileServices & MembershipServices & UserServices,
     private readonly notifier: DocumentNotifier,
+    private readonly signedPdfService: SignedPdfService,
   ) {}
 
   async listDocuments(
@@ -97,7 +99,14 @@ export class DocumentService {
   async openPdf(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
     const document = await this.getVisibleRow(user, documentId);
     const file = await this.services.fileService.openFile(getPdfFileId(document));
-    return { ...file, name: getPdfName(document) };
+    return { ...file, name: getPdfName(document.title) };
+  }
+
+  async openSignedPdf(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
+    const document = await this.getVisibleRow(user, documentId);
+    const fileId = await this.signedPdfService.getFileId(document);
+    const file = await this.services.fileService.openFile(fileId);
+    return { ...file, name: getPdfName(`${document.title} (signed)`) };
   }
 
   async openSignature(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {
@@ -107,7 +116,7 @@ export class DocumentService {
       throw new NotFoundError('Signature of document', documentId);
     }
     return {
-      name: `${getPdfName(document)}.p7s`,
+      name: `${getPdfName(document.title)}.p7s`,
       mediaType: SIGNATURE_MEDIA_TYPE,
       stream: Readable.from(signature),
       byteCount: signature.length,
