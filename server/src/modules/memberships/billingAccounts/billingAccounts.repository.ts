@@ -66,6 +66,15 @@ export function findBillingAccount(db: Database, id: string): Promise<BillingAcc
   return selectAccounts(db).where('billingAccounts.id', '=', id).executeTakeFirst();
 }
 
+export async function getAccountNumber(db: Database, id: string): Promise<number> {
+  const { accountNumber } = await db
+    .selectFrom('billingAccounts')
+    .select('accountNumber')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return accountNumber;
+}
+
 export function lockBillingAccount(
   transaction: Transaction,
   id: string,

@@ -31,6 +31,10 @@ export const billingAccountSchema = z
       .nullable()
       .meta({ description: 'Its last day. An account with a future one is archived after it' }),
     isArchived: z.boolean(),
+    transferReference: z.string().optional().meta({
+      description:
+        'The ISO 11649 reference for standing orders and for several invoices. Present in the detail',
+    }),
     memberCount: z.int().meta({ description: 'Active members' }),
     version: versionSchema,
   })

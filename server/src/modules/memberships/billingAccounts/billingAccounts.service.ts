@@ -9,6 +9,7 @@ import { assertCurrentVersion } from '../../../common/versions.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { mapConstraintViolation } from '../../../database/constraintViolation.js';
 import type { Dependencies } from '../../../dependencies.js';
+import { createAccountReference } from '../../billing/transfers/transferReferences.js';
 import { insertMissingClasses, lockClasses } from '../classes/classes.repository.js';
 import { withdrawContactInvitations } from '../invitations/invitations.repository.js';
 import type { AccountContact } from '../invitations/invitations.schemas.js';
@@ -23,6 +24,7 @@ import {
 import {
   findBillingAccount,
   getAccountByClientId,
+  getAccountNumber,
   insertBillingAccount,
   listAccountsByClass,
   listAccountsByExternalId,
@@ -120,7 +122,10 @@ export class BillingAccountService {
   async getAccount(user: AuthenticatedUser, accountId: string): Promise<BillingAccount> {
     const account = await findBillingAccount(this.dependencies.db, accountId);
     assertAccountVisible(user, accountId, account);
-    return redactAccount(user, account);
+    const transferReference = createAccountReference(
+      await getAccountNumber(this.dependencies.db, accountId),
+    );
+    return { ...redactAccount(user, account), transferReference };
   }
 
   /** Also invites the account's contacts. */
