@@ -13,6 +13,7 @@ import { OFFER_RULES } from './rules/offers.js';
 import { RECEIVABLE_RULES } from './rules/receivables.js';
 import { LISTING_RULES } from './rules/listings.js';
 import { MEMBERSHIP_RULES } from './rules/memberships.js';
+import { UNJOINED_ACCOUNT_RULES } from './rules/unjoinedAccounts.js';
 import { PUBLICATION_RULES } from './rules/publications.js';
 import { REQUEST_RULES } from './rules/requests.js';
 import { ROOM_RULES } from './rules/rooms.js';
@@ -41,6 +42,7 @@ export const ACCESS_RULES = {
   ...LISTING_RULES,
   ...MEMBERSHIP_RULES,
   ...OFFER_RULES,
+  ...UNJOINED_ACCOUNT_RULES,
   ...PUBLICATION_RULES,
   ...REQUEST_RULES,
   ...ROOM_RULES,

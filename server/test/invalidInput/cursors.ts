@@ -51,6 +51,7 @@ export const VALID_CURSORS = {
   listProperties: [{ label: 'Linden Court', id }],
   listRentPeriods: [{ month: '2027-01' }],
   listReportedListings: BY_CREATION,
+  listRejectedAddresses: [{ email: 'ana@example.org' }],
   listReportedMessages: [{ reportedAt: timestamp, id }],
   listRequestQueue: REQUEST_CURSORS,
   listRequests: REQUEST_CURSORS,
@@ -60,6 +61,7 @@ export const VALID_CURSORS = {
   listSessions: [{ isCurrent: true, lastUsedAt: timestamp, id }],
   listThreadRecipients: BY_NAME,
   listThreads: THREAD_CURSORS,
+  listUnjoinedAccounts: BY_NAME,
 };
 
 export function encodeCursor(content) {

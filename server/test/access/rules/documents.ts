@@ -52,6 +52,7 @@ export const DOCUMENT_RULES = {
   },
   getDocument: READ_DOCUMENT,
   downloadDocumentPdf: READ_DOCUMENT,
+  downloadSignedPdf: { ...READ_DOCUMENT, createScenario: () => createDocumentScenario('signed') },
   downloadDocumentSignature: {
     ...READ_DOCUMENT,
     createScenario: () => createDocumentScenario('signed'),
