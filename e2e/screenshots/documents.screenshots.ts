@@ -16,7 +16,7 @@ test("an expert's documents", async ({ page, context }) => {
   await clickButton(page, 'Back');
 
   await clickButton(page, 'Mentoring agreement');
-  await expect(getButton(page, 'Share PDF')).toBeVisible();
+  await expect(getButton(page, 'Share signed PDF')).toBeVisible();
   await clickButton(page, 'Decline');
   await saveScreenshot(page, 'documents-decline', 'Decline to sign');
   await clickButton(page, 'Back');
@@ -56,7 +56,7 @@ test('the staff tools', async ({ page }) => {
   await saveScreenshot(page, 'documents-staff-list', 'Demo Day jury declaration');
 
   await clickButton(page, 'Demo Day jury declaration');
-  await expect(getButton(page, 'Share PDF')).toBeVisible();
+  await expect(getButton(page, 'Share signed PDF')).toBeVisible();
   await saveScreenshot(page, 'documents-staff-awaiting', 'Withdraw');
   await clickButton(page, 'Withdraw');
   await saveScreenshot(page, 'documents-staff-withdraw', 'Withdraw this document?');

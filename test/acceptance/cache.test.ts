@@ -235,11 +235,11 @@ describe('stored files', () => {
   it('shares a stored PDF offline', async () => {
     const { expert, document } = await callFactory('createDocument', { status: 'signed' });
     const platform = await renderAs(expert, `documents/${document.id}`);
-    await pressButton('Share PDF');
+    await pressButton('Share signed PDF');
     await waitFor(() => expect(platform.fileStore.sharedFiles).toHaveLength(1));
     await setOnline(platform, proxy, false);
 
-    await pressButton('Share PDF');
+    await pressButton('Share signed PDF');
 
     await waitFor(() => expect(platform.fileStore.sharedFiles).toHaveLength(2));
   });

@@ -99,7 +99,7 @@ describe('an expert', () => {
 
     await renderApp({ user: expert, platform, ...getLinkOptions(document) });
 
-    await screen.findByLabelText('Share PDF');
+    await screen.findByLabelText('Share signed PDF');
     expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
   });
 
@@ -146,7 +146,8 @@ describe('an expert', () => {
 
 it.each([
   ['expert', 'Share signature', 'Mentoring agreement.pdf.p7s'],
-  ['staff', 'Share PDF', 'Mentoring agreement.pdf'],
+  ['expert', 'Share signed PDF', 'Mentoring agreement (signed).pdf'],
+  ['staff', 'Share original', 'Mentoring agreement.pdf'],
 ])('lets %s use %s on a signed document', async (role, buttonName, expectedName) => {
   const { platform } = await renderDocument({ role, status: 'signed' });
 
@@ -155,6 +156,15 @@ it.each([
   await waitFor(() =>
     expect(platform.fileStore.sharedFiles).toMatchObject([{ name: expectedName }]),
   );
+});
+
+it('offers only the original and the signature file for an encrypted PDF', async () => {
+  const { expert, document } = await callFactory('createEncryptedSignedDocument');
+
+  await renderApp({ user: expert, ...getLinkOptions(document) });
+
+  expect(await screen.findByText(/^This PDF is protected against changes/)).toBeOnTheScreen();
+  expect(screen.queryByText('Share signed PDF')).not.toBeOnTheScreen();
 });
 
 describe('staff', () => {

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { ListedRecordQuery } from '../../hooks/common/useListedRecord';
-import { useShareRemoteFile } from '../../hooks/files/useShareRemoteFile';
+import { findOfflineCopy } from '../../stores/offlineFileStore';
 import type { SignDocument } from '../../types/documents';
-import { getPdfFile, getSignatureFile } from '../../utils/documents/documents';
+import { getPdfFile, getSignatureFile, getSignedPdfFile } from '../../utils/documents/documents';
 import {
+  AppText,
   Banner,
-  Button,
   ButtonRow,
   Card,
   DetailRow,
@@ -19,6 +21,7 @@ import {
   StaleDataBanner,
 } from '../common';
 import { DocumentOutcome } from './DocumentOutcome';
+import { ShareFileButton } from './ShareFileButton';
 
 type ClosedDocumentProps = { document: SignDocument; query: ListedRecordQuery<SignDocument> };
 
@@ -27,38 +30,50 @@ export function ClosedDocument({ document, query }: ClosedDocumentProps): React.
   const { t } = useTranslation();
   const navigation = useNavigation();
   const calendar = useCalendar();
-  const sharePdf = useShareRemoteFile({ usesOfflineCopy: true });
-  const shareSignature = useShareRemoteFile({ usesOfflineCopy: true });
+  const isOnline = useIsOnline();
+  const signedPdfFile = getSignedPdfFile(document);
   const signatureFile = getSignatureFile(document);
   const hasPdf = document.withdrawalReason !== 'account_deleted';
   const statusLabel = t(`documents.statuses.${document.status}.label`);
 
   function openPdf(): void {
+    const { pdfUrl, signedPdfUrl } = document;
+    // Offline, the phone may have only the original that the expert read before signing.
+    const isSignedPdfAvailable = signedPdfUrl && (isOnline || findOfflineCopy(signedPdfUrl));
     navigation.navigate('PdfViewer', {
       title: document.title,
       subtitle: statusLabel,
-      filePath: document.pdfUrl,
+      filePath: isSignedPdfAvailable ? signedPdfUrl : pdfUrl,
     });
+  }
+
+  function renderDetachedButtons(): ReactNode {
+    return (
+      signatureFile && (
+        <ButtonRow>
+          <ShareFileButton
+            variant="secondary"
+            file={signatureFile}
+            label={t('documents.files.shareSignature')}
+          />
+          <ShareFileButton
+            variant={signedPdfFile ? 'secondary' : 'primary'}
+            file={getPdfFile(document)}
+            label={t(signedPdfFile ? 'documents.files.shareOriginal' : 'documents.files.sharePdf')}
+          />
+        </ButtonRow>
+      )
+    );
   }
 
   return (
     <ScreenLayout
       header={<ScreenHeader title={t('documents.document')} subtitle={statusLabel} />}
       footer={
-        signatureFile && (
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('documents.files.shareSignature')}
-              isLoading={shareSignature.isPending}
-              onPress={() => shareSignature.mutate(signatureFile)}
-            />
-            <Button
-              label={t('documents.files.sharePdf')}
-              isLoading={sharePdf.isPending}
-              onPress={() => sharePdf.mutate(getPdfFile(document))}
-            />
-          </ButtonRow>
+        signedPdfFile ? (
+          <ShareFileButton file={signedPdfFile} label={t('documents.files.shareSignedPdf')} />
+        ) : (
+          renderDetachedButtons()
         )
       }
       onRefresh={query.refetch}
@@ -83,7 +98,21 @@ export function ClosedDocument({ document, query }: ClosedDocumentProps): React.
         <DetailRow label={t('documents.sentOn')} value={calendar.formatDate(document.createdAt)} />
       </Card>
       {signatureFile && (
-        <Banner icon={ShieldCheck} tone="info" message={t('documents.files.signedHint')} />
+        <Banner
+          icon={ShieldCheck}
+          tone="info"
+          message={t(
+            signedPdfFile ? 'documents.files.signedHint' : 'documents.files.detachedOnlyHint',
+          )}
+        />
+      )}
+      {signedPdfFile && (
+        <Card title={t('documents.files.detachedTitle')}>
+          <AppText variant="caption" color="mutedText">
+            {t('documents.files.detachedHint')}
+          </AppText>
+          {renderDetachedButtons()}
+        </Card>
       )}
     </ScreenLayout>
   );

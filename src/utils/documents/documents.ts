@@ -31,6 +31,11 @@ export function getPdfFile({ pdfUrl, title }: SignDocument): RemoteFile {
   return { path: pdfUrl, name: `${title}.pdf`, mimeType: 'application/pdf' };
 }
 
+export function getSignedPdfFile({ signedPdfUrl, title }: SignDocument): RemoteFile | null {
+  const name = `${t('documents.files.signedName', { title })}.pdf`;
+  return signedPdfUrl ? { path: signedPdfUrl, name, mimeType: 'application/pdf' } : null;
+}
+
 /** Verification tools pair a detached signature with its file by this name. */
 export function getSignatureFile(document: SignDocument): RemoteFile | null {
   if (!document.signatureUrl) {
