@@ -3,7 +3,14 @@ import { fileStore } from './fileStore';
 
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: {}, cp: jest.fn(), exists: jest.fn(), mkdir: jest.fn(), unlink: jest.fn() },
+  fs: {
+    dirs: {},
+    cp: jest.fn(),
+    exists: jest.fn(),
+    mkdir: jest.fn(),
+    unlink: jest.fn(),
+    writeFile: jest.fn(),
+  },
   ios: { excludeFromBackupKey: jest.fn() },
 }));
 
@@ -52,4 +59,11 @@ it('deletes the persisted copy', async () => {
   await fileStore.deletePersistedFile(persistedFile);
 
   expect(fs.unlink).toHaveBeenCalledWith(fs.cp.mock.lastCall[1]);
+});
+
+it('writes generated content to the cache directory, which the share sheet can read', async () => {
+  const { uri } = await fileStore.writeFile({ name: 'QR code.png', mimeType: 'image/png' }, 'UE5H');
+
+  expect(uri).toMatch(/\/downloads\/QR-code\.png$/);
+  expect(fs.writeFile).toHaveBeenCalledWith(uri.replace('file://', ''), 'UE5H', 'base64');
 });
