@@ -67,6 +67,12 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   }),
   Statement: defineCase('tenant', '/invoices', /^.* · Sofia Marin$/, { button: 'Statement' }),
   Billing: defineCase('manager', '/staff/school/billing', 'Collected'),
+  UnjoinedAccounts: defineCase(
+    'manager',
+    '/staff/school/billing/not-joined',
+    'Get one PDF to print',
+  ),
+  RejectedAddresses: defineCase('staff', '/staff/school/rejected-addresses', /^Noor Rahman/),
   MonthReport: defineCase('manager', '/staff/school/billing/reports/2100-01', 'Debts by age'),
   Debtors: defineCase(
     'manager',

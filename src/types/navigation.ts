@@ -62,6 +62,7 @@ export type StackParamList = {
   Statement: { accountId: string };
   MonthReport: { section: BillingSection; month: string };
   Debtors: { section: BillingSection; month: string };
+  UnjoinedAccounts: { section: BillingSection };
   Billing: { section: Section };
   NewInvoice: { section: BillingSection };
   Issuer: { section: BillingSection };
@@ -138,6 +139,7 @@ export type StackParamList = {
   Memberships: undefined;
   Members: { section: Section };
   Invitations: { section: Section };
+  RejectedAddresses: { section: Section };
   NewInvitation: { section: Section; accountId?: string; accountName?: string };
   InvitationDetail: { invitationId: string };
   EmailInvitation: { invitationId: string; email: string };

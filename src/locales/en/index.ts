@@ -30,6 +30,7 @@ import schedules from './schedules.json';
 import staff from './staff.json';
 import statements from './statements.json';
 import transfers from './transfers.json';
+import unjoinedAccounts from './unjoinedAccounts.json';
 import users from './users.json';
 
 export const translationBundles = [
@@ -65,6 +66,7 @@ export const translationBundles = [
   staff,
   statements,
   transfers,
+  unjoinedAccounts,
   users,
 ];
 
@@ -100,4 +102,5 @@ export type Translations = typeof articles &
   typeof staff &
   typeof statements &
   typeof transfers &
+  typeof unjoinedAccounts &
   typeof users;

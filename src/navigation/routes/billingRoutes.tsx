@@ -21,6 +21,7 @@ import { MonthReportScreen } from '../../screens/billing/monthEnd/MonthReportScr
 import { BillingScreen } from '../../screens/billing/reports/BillingScreen';
 import { StatementScreen } from '../../screens/billing/statements/StatementScreen';
 import { BankTransferScreen } from '../../screens/billing/transfers/BankTransferScreen';
+import { UnjoinedAccountsScreen } from '../../screens/billing/unjoined/UnjoinedAccountsScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
 import { Stack } from '../Stack';
@@ -32,6 +33,7 @@ export const billingLinks: PathConfigMap<StackParamList> = {
   Statement: 'statements/:accountId',
   MonthReport: 'staff/:section/billing/reports/:month',
   Debtors: 'staff/:section/billing/reports/:month/debtors',
+  UnjoinedAccounts: 'staff/:section/billing/not-joined',
   Billing: 'staff/:section/billing',
   NewInvoice: 'staff/:section/billing/new',
   Issuer: 'staff/:section/billing/issuer',
@@ -57,6 +59,7 @@ export const billingScreens = (
     <Stack.Screen name="Statement" component={StatementScreen} getId={getRouteId} />
     <Stack.Screen name="MonthReport" component={MonthReportScreen} getId={getRouteId} />
     <Stack.Screen name="Debtors" component={DebtorsScreen} getId={getRouteId} />
+    <Stack.Screen name="UnjoinedAccounts" component={UnjoinedAccountsScreen} getId={getRouteId} />
     <Stack.Screen name="Billing" component={BillingScreen} getId={getRouteId} />
     <Stack.Screen name="NewInvoice" component={NewInvoiceScreen} getId={getRouteId} />
     <Stack.Screen name="Issuer" component={IssuerScreen} getId={getRouteId} />

@@ -15,6 +15,7 @@ import { NewBillingAccountScreen } from '../../screens/memberships/NewBillingAcc
 import { NewClassScreen } from '../../screens/memberships/NewClassScreen';
 import { NewInvitationScreen } from '../../screens/memberships/NewInvitationScreen';
 import { PromoteClassesScreen } from '../../screens/memberships/PromoteClassesScreen';
+import { RejectedAddressesScreen } from '../../screens/memberships/RejectedAddressesScreen';
 import { DeleteAccountScreen } from '../../screens/users/DeleteAccountScreen';
 import type { StackParamList } from '../../types/navigation';
 import { getRouteId } from '../getRouteId';
@@ -24,6 +25,7 @@ export const membershipLinks: PathConfigMap<StackParamList> = {
   Memberships: 'memberships',
   Members: 'staff/:section/members',
   Invitations: 'staff/:section/invitations',
+  RejectedAddresses: 'staff/:section/rejected-addresses',
   InvitationDetail: 'invitations/:invitationId',
   BillingAccounts: 'staff/:section/accounts',
   BillingAccountDetail: 'staff/:section/accounts/:accountId',
@@ -37,6 +39,7 @@ export const membershipScreens = (
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="Members" component={MembersScreen} getId={getRouteId} />
     <Stack.Screen name="Invitations" component={InvitationsScreen} getId={getRouteId} />
+    <Stack.Screen name="RejectedAddresses" component={RejectedAddressesScreen} getId={getRouteId} />
     <Stack.Screen name="NewInvitation" component={NewInvitationScreen} getId={getRouteId} />
     <Stack.Screen name="InvitationDetail" component={InvitationDetailScreen} getId={getRouteId} />
     <Stack.Screen name="EmailInvitation" component={EmailInvitationScreen} getId={getRouteId} />

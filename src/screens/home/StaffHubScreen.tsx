@@ -7,6 +7,7 @@ import {
   ScreenLayout,
   UnavailableScreen,
 } from '../../components/common';
+import { RejectedAddressesLink } from '../../components/memberships/RejectedAddressesLink';
 import { STAFF_TOOL_GROUPS } from '../../config/staffTools';
 import { useCurrentUser } from '../../hooks/auth/useCurrentUser';
 import { useCachedHome } from '../../hooks/home/useHome';
@@ -57,6 +58,7 @@ export function StaffHubScreen({ route, navigation }: ScreenProps<'StaffHub'>): 
           <MenuCard items={items} />
         </Fragment>
       ))}
+      <RejectedAddressesLink section={section} />
     </ScreenLayout>
   );
 }

@@ -13,6 +13,7 @@ import {
   StaleDataBanner,
 } from '../../components/common';
 import { InvitationContent } from '../../components/memberships/InvitationContent';
+import { RejectedAddressBanner } from '../../components/memberships/RejectedAddressBanner';
 import { useConfirmedAction } from '../../hooks/common/useConfirmedAction';
 import {
   useInvitation,
@@ -63,6 +64,7 @@ export function InvitationDetailScreen({
       onRefresh={invitationQuery.refetch}
     >
       <StaleDataBanner query={invitationQuery} />
+      <RejectedAddressBanner section={invitation.section} invitationId={invitationId} />
       <InvitationContent invitation={invitation} />
       {isOpen && (
         <MenuCard
