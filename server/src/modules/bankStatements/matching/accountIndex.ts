@@ -1,8 +1,8 @@
 import { groupBy } from '../../../common/collections.js';
 import type { Section } from '../../../common/schemas.js';
-import { createAccountReference } from '../../billing/transfers/transferReferences.js';
-import { findIdentifiers, getSubject, type Identifier } from './identifiers.js';
-import { containsFullName, findSurname, listNameWords } from './names.js';
+import { ACCOUNT_PREFIX } from '../../billing/transfers/transferReferences.js';
+import { findIdentifiers, type Identifier } from './identifiers.js';
+import { containsFullName, listNameWords, parseName, type ParsedName } from './names.js';
 
 export type TransferFacts = {
   amount: string;
@@ -37,7 +37,7 @@ export type NamedRecord = { section: Section; billingAccountId: string; invoice?
 /** What links a transfer's payer to an account. */
 export type PayerEvidence = { hasIban: boolean; hasSurname: boolean; hasFullName: boolean };
 
-type NameEntry = { accountId: string; words: string[]; surname: string };
+type NameEntry = ParsedName & { accountId: string };
 
 /** The records that transfers are matched against. */
 export type MatchingContext = {
@@ -65,7 +65,7 @@ export class AccountIndex {
   ) {
     const { accounts, invoices, ibans } = records;
     for (const account of accounts) {
-      this.recordsBySubject.set(getSubject(createAccountReference(account.accountNumber)), {
+      this.recordsBySubject.set(`${ACCOUNT_PREFIX}${account.accountNumber}`, {
         section: account.section,
         billingAccountId: account.id,
       });
@@ -80,11 +80,7 @@ export class AccountIndex {
     const names = accounts
       .filter(account => account.section === section)
       .flatMap(({ id: accountId, name: accountName, payerNames }) =>
-        [accountName, ...payerNames].map(name => ({
-          accountId,
-          words: listNameWords(name),
-          surname: findSurname(name) ?? '',
-        })),
+        [accountName, ...payerNames].map(name => ({ accountId, ...parseName(name) })),
       );
     this.namesBySurname = groupBy(names, entry => entry.surname);
     this.accountsById = new Map(accounts.map(account => [account.id, account]));

@@ -22,7 +22,7 @@ const IDENTIFIER_PATTERN = new RegExp(
   'g',
 );
 
-export function getSubject(reference: string): string {
+function getSubject(reference: string): string {
   return reference.replace(/^RF\d+/, '');
 }
 

@@ -30,7 +30,14 @@ async function loadAccountIndex(
   });
 }
 
-/** Matching needs no open invoices for a transfer whose references are all valid. */
+/** A single reference matches, or does not, by its check digits alone. */
+function needsOpenInvoices({ text }: TransferFacts): boolean {
+  const identifiers = findIdentifiers(text);
+  return identifiers.some(({ kind }) =>
+    identifiers.length > 1 ? kind !== 'valid_reference' : kind === 'number',
+  );
+}
+
 export async function loadMatchingContext(
   db: Database,
   section: Section,
@@ -38,12 +45,8 @@ export async function loadMatchingContext(
   purpose: 'matching' | 'suggestions',
 ): Promise<MatchingContext> {
   const index = await loadAccountIndex(db, section, transfers);
-  const hasDoubtfulIdentifier = ({ text }: TransferFacts): boolean =>
-    findIdentifiers(text).some(
-      identifier => identifier.kind !== 'valid_reference' || !index.findRecord(identifier),
-    );
   const accountIds = transfers
-    .filter(transfer => purpose === 'suggestions' || hasDoubtfulIdentifier(transfer))
+    .filter(transfer => purpose === 'suggestions' || needsOpenInvoices(transfer))
     .flatMap(transfer => index.listCandidateIds(transfer));
   const invoices = await listOpenInvoices(db, accountIds);
   return { index, openInvoices: groupBy(invoices, invoice => invoice.billingAccountId) };

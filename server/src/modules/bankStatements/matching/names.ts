@@ -1,5 +1,7 @@
 import { listWords } from '../../imports/formats/textKeys.js';
 
+export type ParsedName = { words: string[]; surname: string };
+
 // Banks write "Müller" as "MUELLER" or "MULLER", and these letters have no accent to remove.
 const SPELLINGS: Record<string, string> = {
   ae: 'a',
@@ -25,10 +27,12 @@ export function listNameWords(text: string): string[] {
     .map(word => word.replace(SPELLING_PATTERN, letters => SPELLINGS[letters] ?? letters));
 }
 
-/** Returns "novak" for "Mia Novak" and "Novak, Mia", and nothing for "Linden Court 14". */
-export function findSurname(name: string): string | undefined {
+/** The surname is "novak" for "Mia Novak" and "Novak, Mia", and empty for "Linden Court 14". */
+export function parseName(name: string): ParsedName {
+  const words = listNameWords(name);
   const [firstPart = ''] = name.split(',');
-  return ADDRESS_PATTERN.test(firstPart) ? undefined : listNameWords(firstPart).at(-1);
+  const surname = (firstPart === name ? words : listNameWords(firstPart)).at(-1) ?? '';
+  return { words, surname: ADDRESS_PATTERN.test(firstPart) ? '' : surname };
 }
 
 /** True when `words` has all of `nameWords`, which must be more than a surname. */

@@ -14,7 +14,7 @@ import type {
 } from './accountIndex.js';
 import { isSimilarToReference, toInvoiceNumber, type Identifier } from './identifiers.js';
 import { matchTransfer, type Match } from './matcher.js';
-import { containsFullName, findSurname, listNameWords } from './names.js';
+import { containsFullName, listNameWords, parseName } from './names.js';
 
 export type Suggestion = { reason: SuggestionReason; targets: PaymentTarget[] };
 
@@ -64,10 +64,9 @@ function findReason({ evidence }: Option): SuggestionReason | undefined {
 
 /** The first name is enough when the payer is linked to the account. */
 function isNamedInText(name: string, words: string[], payer: PayerEvidence | undefined): boolean {
-  const nameWords = listNameWords(name);
-  const surname = findSurname(name);
+  const { words: nameWords, surname } = parseName(name);
   return payer
-    ? surname !== undefined && nameWords.some(word => word !== surname && words.includes(word))
+    ? surname !== '' && nameWords.some(word => word !== surname && words.includes(word))
     : containsFullName(words, nameWords);
 }
 

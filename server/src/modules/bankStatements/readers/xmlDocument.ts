@@ -15,6 +15,8 @@ const parser = new XMLParser({
   // Decodes character references, such as "&#252;".
   htmlEntities: true,
   maxNestedTags: XML_MAX_DEPTH,
+  // By default, the parser builds each element's path as text, for callbacks.
+  jPath: false,
 });
 
 export function parseXml(text: string): XmlNode {
@@ -36,13 +38,22 @@ export function parseXml(text: string): XmlNode {
   }
 }
 
+function listChildren(parents: XmlNode[], name: string): XmlNode[] {
+  const children: XmlNode[] = [];
+  for (const parent of parents) {
+    const value = typeof parent === 'string' ? [] : (parent[name] ?? []);
+    for (const child of Array.isArray(value) ? value : [value]) {
+      children.push(child);
+    }
+  }
+  return children;
+}
+
 /** `path` is a list of element names, separated by "/". */
 export function findNodes(node: XmlNode, path: string): XmlNode[] {
-  let nodes: XmlNode[] = [node];
+  let nodes = [node];
   for (const name of path.split('/')) {
-    nodes = nodes.flatMap<XmlNode>(parent =>
-      typeof parent === 'string' ? [] : (parent[name] ?? []),
-    );
+    nodes = listChildren(nodes, name);
   }
   return nodes;
 }

@@ -5,7 +5,7 @@ export type ReferenceTarget =
   | { kind: 'invoice'; section: BillingSection; invoiceNumber: string }
   | { kind: 'account'; accountNumber: number };
 
-const ACCOUNT_PREFIX = 'ACC';
+export const ACCOUNT_PREFIX = 'ACC';
 const SEPARATOR_PATTERN = /[\s-]+/g;
 const CANDIDATE_PATTERN = /R[\s-]*F(?:[\s-]*\d){2}(?:[\s-]*[A-Z]){3}(?:[\s-]*\d){8,18}/g;
 // An account number and a zero-padded sequence number have a fixed length, so these omit later digits.
