@@ -199,3 +199,12 @@ it.each([
   expect(listErrors({ report: statement.table })).toEqual([expectedError]);
   expect(statement.transferCount).toBe(0);
 });
+
+it('reports a currency that it does not know', async () => {
+  const { table } = await uploadStatement(
+    manager,
+    `${HEADER},Currency\n2026-12-14,Zoë,Trip,85.00,Euros`,
+  );
+
+  expect(listErrors({ report: table })).toEqual(['E2 invalid_currency']);
+});

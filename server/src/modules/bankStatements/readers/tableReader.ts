@@ -36,7 +36,7 @@ import {
 } from './statementLayout.js';
 
 type Reader = RowReader<StatementField>;
-type CellSchemas = Record<'date' | 'amount' | 'direction', z.ZodType<string>>;
+type CellSchemas = Record<'date' | 'amount' | 'direction' | 'currency', z.ZodType<string>>;
 
 const AMOUNT_FIELDS = ['amount', 'credit', 'debit'] as const;
 const CURRENCY_SIGN_PATTERN = /[A-Z]{0,2}\p{Sc}|(?<![A-Z])[A-Z]{3}(?![A-Z])/gu;
@@ -96,12 +96,14 @@ function readCents(reader: Reader, schemas: CellSchemas): bigint | undefined {
 }
 
 /** The currency can have its own column, or be a part of the amount or of its header. */
-function findRowCurrency(reader: Reader): string | undefined {
+function readCurrencySign(reader: Reader, schemas: CellSchemas): string | undefined {
   const amountTexts = AMOUNT_FIELDS.flatMap(field => {
     const cell = reader.describeCell(field);
     return cell ? [cell.text, cell.header] : [];
   });
-  return reader.getText('currency') || findCurrencySign(amountTexts.join(' '));
+  return (
+    reader.readOptionalCell('currency', schemas.currency) ?? findCurrencySign(amountTexts.join(' '))
+  );
 }
 
 function readEntry(reader: Reader, schemas: CellSchemas, currency: string): StatementEntry[] {
@@ -137,6 +139,10 @@ function createCellSchemas(
       createAmountCellSchema(decimalSeparator, numberParser),
     ),
     direction: createValueCellSchema(cell => parseDirection(String(cell)), 'invalid_direction'),
+    currency: createValueCellSchema(
+      cell => findCurrencySign(String(cell).toUpperCase()) ?? null,
+      'invalid_currency',
+    ),
   };
 }
 
@@ -178,7 +184,7 @@ export function readStatementTable(
 
   const schemas = createCellSchemas(formats, numberParser);
   const entries = readers.flatMap(reader => {
-    const sign = findRowCurrency(reader) ?? currency;
+    const sign = readCurrencySign(reader, schemas) ?? currency;
     return readEntry(reader, schemas, numberParser.isCurrencySign(sign) ? currency : sign);
   });
   const errors = readers.flatMap(reader => reader.errors);
