@@ -122,6 +122,25 @@ describe('in two formats', () => {
     expect(statement.matchedCount).toBe(1);
   });
 
+  it('matches the second of two identical transfers when the other format has one', async () => {
+    await commitStatement(manager, await uploadStatement(manager, createMt940()));
+
+    const statement = await uploadEntries(manager, [entry, entry]);
+
+    expect(statement).toMatchObject({ matchedCount: 1, likelyDuplicateCount: 1 });
+  });
+
+  it("recognises a copy without a reference by its payer's name", async () => {
+    await uploadStatement(manager, `Date,Name,Amount\n${entry.bookedOn},MUELLER ZOE,85.00`);
+
+    const copy = await uploadTransfer(manager, {
+      bookedOn: entry.bookedOn,
+      payerName: 'Zoë Müller',
+    });
+
+    expect(copy.flag).toBe('similar_transfer');
+  });
+
   it('matches the same transfer a week later', async () => {
     await importEntries(manager, [entry]);
 

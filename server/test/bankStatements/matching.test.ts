@@ -120,6 +120,7 @@ describe('suggestTargets', () => {
       { payerName: 'Elena Novak', amount: '85.00', text: 'SCH-2027-0556' },
       ['leo Trip'],
     ],
+    ['name_and_amount', { payerName: 'Elena Novak', amount: '1310.00' }, ['mia', 'leo']],
     ['similar_number', { text: 'SCH-2027-0192' }, ['zoe Tuition']],
     [
       'similar_number',

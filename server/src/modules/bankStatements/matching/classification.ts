@@ -5,15 +5,15 @@ import type { PaymentTarget } from '../../billing/accounts/paymentShares.js';
 import type { FileTransfer } from '../readers/statementContent.js';
 import type { NewTransfer } from '../transfers/transfers.repository.js';
 import type { AccountIndex, TransferFacts } from './accountIndex.js';
-import {
-  findSimilarPayments,
-  findSimilarTransfers,
-  SIMILAR_PAYMENT_DAYS,
-  SIMILAR_TRANSFER_MAX_DAYS,
-} from './duplicates.js';
 import { matchTransfer, type Match } from './matcher.js';
 import { listManualPayments, listStoredTransfers, type DateRange } from './matching.repository.js';
 import { loadMatchingContext } from './matchingContext.js';
+import {
+  findSimilarPayments,
+  SIMILAR_PAYMENT_DAYS,
+  type AccountTransfer,
+} from './similarPayments.js';
+import { findSimilarTransfers, SIMILAR_TRANSFER_MAX_DAYS } from './similarTransfers.js';
 
 type Classification = Omit<NewTransfer, Exclude<keyof FileTransfer, 'flag'>>;
 
@@ -53,7 +53,7 @@ function listAccountIds(
 /** Returns, by key, the ids of the manually recorded payments that each transfer resembles. */
 export async function loadSimilarPayments(
   db: Database,
-  transfers: Parameters<typeof findSimilarPayments>[0],
+  transfers: AccountTransfer[],
 ): Promise<Map<string, string[]>> {
   const dateRange = findDateRange(transfers, SIMILAR_PAYMENT_DAYS);
   const accountIds = transfers.flatMap(transfer => transfer.accountIds);
@@ -121,7 +121,7 @@ export async function classifyNewTransfers(
     ...classifyTransfer(transfer, {
       match,
       isRecordedElsewhere: storedKeys.has(transfer.key),
-      similarTransferId: similarTransferIds.get(transfer.key)?.[0],
+      similarTransferId: similarTransferIds.get(transfer.key),
       similarPaymentIds: similarPaymentIds.get(transfer.key),
     }),
   }));

@@ -4,7 +4,8 @@ import type { Database } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
 import type { PaymentTarget } from '../../billing/accounts/paymentShares.js';
 import type { IndexedAccount, IndexedInvoice, KnownIban } from './accountIndex.js';
-import type { ComparedTransfer, ManualPayment } from './duplicates.js';
+import type { ManualPayment } from './similarPayments.js';
+import type { ComparedTransfer } from './similarTransfers.js';
 
 export type DateRange = { firstDate: string; lastDate: string };
 

@@ -106,17 +106,18 @@ function createFamilyOption(candidates: Candidate[], amount: string): Option | u
     ({ evidence, invoices }) =>
       invoices.length > 0 && (evidence.hasIban || evidence.hasFullName || evidence.hasNameInText),
   );
-  const invoices = [
-    siblings.flatMap(sibling => sibling.invoices.slice(0, 1)),
-    siblings.flatMap(sibling => sibling.invoices),
-  ].find(selection => sumAmountDue(selection) === amount);
-  if (siblings.length < 2 || !invoices) {
+  const earliestInvoices = siblings.flatMap(sibling => sibling.invoices.slice(0, 1));
+  const paysEarliest = sumAmountDue(earliestInvoices) === amount;
+  const paysAll = sumAmountDue(siblings.flatMap(sibling => sibling.invoices)) === amount;
+  if (siblings.length < 2 || !(paysEarliest || paysAll)) {
     return undefined;
   }
   const hasEvidence = (name: keyof Evidence): boolean =>
     siblings.some(sibling => sibling.evidence[name]);
   return {
-    targets: invoices.map(({ billingAccountId, id }) => ({ billingAccountId, invoiceId: id })),
+    targets: paysEarliest
+      ? earliestInvoices.map(({ billingAccountId, id }) => ({ billingAccountId, invoiceId: id }))
+      : siblings.map(sibling => ({ billingAccountId: sibling.account.id })),
     evidence: {
       hasAmount: true,
       hasIban: hasEvidence('hasIban'),
