@@ -47,7 +47,7 @@ export async function insertTransfers(
   }
 }
 
-/** Returns the statement's transfers. */
+/** Returns the statement's incoming transfers. */
 export async function linkTransfers(
   transaction: Transaction,
   statement: { id: string; section: BillingSection },
@@ -55,12 +55,13 @@ export async function linkTransfers(
 ): Promise<Pick<LockedTransfer, 'key' | 'status'>[]> {
   const { rows } = await sql<Pick<LockedTransfer, 'key' | 'status'>>`
     with transfers as (
-      select id, key, status from bank_transfers where section = ${statement.section} and key = ${matchAny(keys)}
+      select id, key, status, amount from bank_transfers
+      where section = ${statement.section} and key = ${matchAny(keys)}
     ), links as (
       insert into bank_statement_transfers (statement_id, transfer_id)
       select ${statement.id}::uuid, id from transfers
     )
-    select key, status from transfers
+    select key, status from transfers where amount > 0
   `.execute(transaction);
   return rows;
 }
