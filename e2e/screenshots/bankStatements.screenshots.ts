@@ -42,7 +42,7 @@ test('statement review', async ({ page }) => {
 test('assigning a transfer', async ({ page }) => {
   await openAsManager(page, 'bank-transfers');
   await clickButton(page, /^Samir Haddad/);
-  await saveScreenshot(page, 'bank-transfer-sheet', 'From IBAN');
+  await saveScreenshot(page, 'bank-transfer-sheet', 'Booked on');
   await clickButton(page, 'Choose a student');
   await saveScreenshot(page, 'bank-choose', 'Alma Lindqvist');
   await clickButton(page, /Alma Lindqvist/);

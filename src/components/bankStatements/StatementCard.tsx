@@ -1,10 +1,10 @@
-import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { BankStatement } from '../../types/bankStatements';
 import { countWaitingTransfers, formatPeriod } from '../../utils/bankStatements/statements';
-import { Amount, Badge, Card, IconTile, ListRow } from '../common';
+import { joinDetails } from '../../utils/text';
+import { Amount, Badge, Card, ListRow } from '../common';
 
 type StatementCardProps = { statement: BankStatement; onPress: () => void };
 
@@ -18,9 +18,11 @@ export function StatementCard({ statement, onPress }: StatementCardProps): React
     <Card onPress={onPress}>
       <ListRow
         isClamped
-        leading={<IconTile icon={Landmark} tone="info" />}
-        title={formatPeriod(statement, calendar) ?? statement.fileName}
-        subtitle={t('bankStatements.transferCount', { count: statement.transferCount })}
+        title={formatPeriod(statement, calendar) ?? t('bankStatements.statement')}
+        subtitle={joinDetails(
+          t('bankStatements.transferCount', { count: statement.transferCount }),
+          statement.fileName,
+        )}
         trailing={
           <>
             <Amount

@@ -15,7 +15,7 @@ import {
   findSuggestedAssignment,
   isLikelyDuplicate,
 } from '../../utils/bankStatements/transfers';
-import { Card, Divider, ListRow, Touchable } from '../common';
+import { Badge, Card, Divider, ListRow, Touchable } from '../common';
 import { RowButton } from './RowButton';
 import { TransferHeading } from './TransferHeading';
 import { TransferSheet } from './TransferSheet';
@@ -41,7 +41,13 @@ export function TransferCard({ transfer }: TransferCardProps): React.JSX.Element
     onReopen: () => reopenTransfer.mutate(transfer.id),
   };
 
-  function renderMainAction(): ReactNode {
+  function renderAction(): ReactNode {
+    if (transfer.status === 'recorded') {
+      return <Badge tone="success" label={t('bankTransfers.statuses.recorded')} />;
+    }
+    if (!isInReview) {
+      return null;
+    }
     const props = {
       subject: transfer.payerName ?? transfer.text,
       isLoading: recordTransfer.isPending || skipTransfer.isPending,
@@ -73,7 +79,7 @@ export function TransferCard({ transfer }: TransferCardProps): React.JSX.Element
         {...describeOutcome(transfer, calendar)}
         titleVariant="label"
         titleColor={isInReview && transfer.flag ? 'warning' : 'text'}
-        trailing={isInReview && renderMainAction()}
+        trailing={renderAction()}
       />
       {isSheetOpen && (
         <TransferSheet transfer={transfer} {...actions} onDismiss={() => setIsSheetOpen(false)} />

@@ -18,7 +18,7 @@ export function TransferHeading({ transfer, isClamped }: TransferHeadingProps): 
   return (
     <ListRow
       isClamped={isClamped}
-      title={payerName ?? t('bankTransfers.unnamedPayer')}
+      title={payerName ?? t('bankTransfers.transfer')}
       subtitle={joinDetails(
         calendar.formatShortDate(bookedOn),
         text ? t('bankTransfers.quotedText', { text }) : t('bankTransfers.noText'),

@@ -85,11 +85,8 @@ export function TransferSheet({
   }
 
   return (
-    <MenuSheet
-      title={transfer.payerName ?? t('bankTransfers.unnamedPayer')}
-      items={items}
-      onDismiss={onDismiss}
-    >
+    <MenuSheet title={t('bankTransfers.transfer')} items={items} onDismiss={onDismiss}>
+      <DetailRow label={t('bankTransfers.payerName')} value={transfer.payerName} />
       <DetailRow label={t('bankTransfers.amount')} value={formatAmount(amount, currency)} />
       <DetailRow
         label={t('bankTransfers.bookedOn')}
