@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useStartThread, useThreadRecipients } from '../../hooks/chats/useStartThread';
 import type { BillingSection } from '../../types/billing';
 import { describeOwnerRoles } from '../../utils/chats/threads';
-import { joinNames } from '../../utils/text';
 import { MenuCard, MenuSheet } from '../common';
 
 /** The API's largest page. New chat finds any further member of the account. */
@@ -44,7 +43,10 @@ export function AccountChatLink({
           {
             icon: MessageCircle,
             title: t('newChat.sendMessage'),
-            subtitle: joinNames(recipients.map(recipient => recipient.name)),
+            subtitle: t('newChat.recipients', {
+              name: firstRecipient.name,
+              count: recipients.length,
+            }),
             onPress: () =>
               recipients.length > 1 ? setIsChoosing(true) : openThread(firstRecipient.id),
           },

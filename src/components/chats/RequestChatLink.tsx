@@ -35,6 +35,9 @@ function AuthorLink({ request, section }: AuthorLinkProps): React.JSX.Element {
   }
 
   const title = t('newChat.sendMessage');
-  const subtitle = request.authorName ?? t('chats.guest');
+  const subtitle = t('newChat.recipients', {
+    name: request.authorName ?? t('chats.guest'),
+    count: 1,
+  });
   return <MenuCard items={[{ icon: MessageCircle, title, subtitle, onPress: openThread }]} />;
 }
