@@ -196,12 +196,31 @@ describe('the search', () => {
     expect(await listQueue({ section: 'office', search: 'Marin' })).toHaveLength(1);
   });
 
+  it('pages authors who match by both their own and their account’s name', async () => {
+    async function createMarinRequest(clientId) {
+      const author = await factories.createTenant({ accountName: 'Marin household' });
+      await factories.createRequest({ author, clientId });
+    }
+    await createMarinRequest('first');
+    await createMarinRequest('second');
+    await createMarinRequest('third');
+
+    expect(await listQueue({ search: 'Marin' })).toEqual(['third', 'second', 'first']);
+  });
+
   it('by a student’s name omits the requests for a sibling', async () => {
     const { author } = await factories.createRequest({ type: 'certificate' });
     const { id: billingAccountId } = await factories.addChild({ parentId: author.id });
     await factories.createRequest({ author, billingAccountId, type: 'benefit', clientId: 'Leo' });
 
     expect(await listQueue({ section: 'school', search: 'Leo' })).toEqual(['Leo']);
+  });
+
+  it('by a household’s name omits its member’s city report', async () => {
+    const author = await factories.createTenant({ accountName: 'Elm Yard' });
+    await factories.createRequest({ author, type: 'city_problem' });
+
+    expect(await listQueue({ section: 'city', search: 'Elm' })).toEqual([]);
   });
 
   it('omits other sections', async () => {

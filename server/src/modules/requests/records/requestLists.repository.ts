@@ -94,11 +94,11 @@ function selectSortKeys(db: Database, filter: RequestPageFilter): RequestQuery {
 }
 
 /**
- * Reads one page of index entries for each status, and in a search for each matching author, so
- * that the cost does not depend on the length of the history.
+ * Reads one page of index entries for each status, so that the cost does not depend on the length
+ * of the history. A search does so for each author too, but reads every match of `matchRequestFields`.
  */
 function selectCandidates(db: Database, filter: RequestPageFilter): RawBuilder<unknown> {
-  const { statuses, search } = filter;
+  const { statuses, search, sort, limit } = filter;
   const page = selectSortKeys(db, filter);
   const listedStatuses = sql`unnest(${statuses}::request_status[]) as listed_status`;
   const statusPage = page.where('status', '=', sql<RequestStatus>`listed_status`);
@@ -106,12 +106,21 @@ function selectCandidates(db: Database, filter: RequestPageFilter): RawBuilder<u
     return sql`select page.* from ${listedStatuses}, lateral ${statusPage} as page`;
   }
 
+  // With OR instead of coalesce, the planner expects one row, and sorts the author's whole history.
   const authorPage = statusPage.where(sql<boolean>`
-    user_id = authors.user_id and (authors.membership_id is null or membership_id = authors.membership_id)
+    user_id = authors.user_id
+    and coalesce(membership_id = authors.membership_id, authors.membership_id is null)
   `);
+  // An author and status can contribute to the page only if their first request does.
+  const leadingAuthors = sql`
+    select authors.*, listed_status
+    from (${selectMatchingAuthors(search)}) as authors, ${listedStatuses},
+      lateral ${authorPage.limit(1)} as first_request
+    order by ${getOrdering(sort)}
+    limit ${limit}
+  `;
   return sql`
-    select page.*
-    from (${selectMatchingAuthors(search)}) as authors, ${listedStatuses}, lateral ${authorPage} as page
+    select page.* from (${leadingAuthors}) as authors, lateral ${authorPage} as page
     union ${page.where('status', '=', matchAny(statuses)).where(matchRequestFields(search))}
   `;
 }

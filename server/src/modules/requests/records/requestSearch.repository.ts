@@ -12,18 +12,20 @@ export function matchRequestFields(search: string): RawBuilder<boolean> {
 
 /**
  * Selects `user_id` and `membership_id` by the name of a user or of an account. The latter is null
- * for a user's name, which matches the requests of all their memberships.
+ * for a user's name, which matches the requests of all their memberships. No request matches two rows.
  */
 export function selectMatchingAuthors(search: string): RawBuilder<unknown> {
   // The indexed vector of a user also has the contact details, which an executor must not search.
   return sql`
-    select id as user_id, null::uuid as membership_id
-    from users
-    where ${matchSearch('searchVector', search)}
-      and create_name_vector(display_name) @@ create_search_query(${search})
+    with named_users as (
+      select id from users
+      where ${matchSearch('searchVector', search)}
+        and create_name_vector(display_name) @@ create_search_query(${search})
+    )
+    select id as user_id, null::uuid as membership_id from named_users
     union all
     select user_id, memberships.id
     from billing_accounts join memberships on billing_account_id = billing_accounts.id
-    where ${matchSearch('nameVector', search)}
+    where ${matchSearch('nameVector', search)} and user_id not in (select id from named_users)
   `;
 }
