@@ -12,6 +12,7 @@ export type DemoLogin = keyof typeof DEMO_USERS;
 export type DemoStep =
   | { action: 'accept' | 'start' | 'complete' | 'cancel' | 'revoke_pass' }
   | { action: 'mark_urgent' | 'check_in' }
+  | { action: 'wait'; hours: number }
   | { action: 'assign'; login: DemoLogin }
   | { action: 'mark_duplicate'; originalClientId: string }
   | { action: 'reject'; reason: string }

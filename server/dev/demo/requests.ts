@@ -84,6 +84,8 @@ class RequestSeeder {
     switch (step.action) {
       case 'assign':
         return assigneeService.assignRequest(manager, id, DEMO_USERS[step.login].id);
+      case 'wait':
+        return this.clock.advanceTime(step.hours * HOUR_MS);
       case 'mark_urgent':
         return requestActionService.setUrgency(manager, id, true);
       case 'mark_duplicate':

@@ -43,7 +43,7 @@ const REPORT_SCENARIOS: DemoScenario[] = [
     clientId: 'demo-socket',
     fields: { category: 'electrical', place: 'Hallway', text: 'The socket by the door is loose.' },
     ageInHours: 100,
-    steps: COMPLETED,
+    steps: [{ action: 'wait', hours: 70 }, ...COMPLETED],
   },
   {
     ...TENANT_REPORT,
