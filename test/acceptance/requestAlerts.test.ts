@@ -66,7 +66,7 @@ describe('an alert about another request', () => {
     const scenario = await pressAlertDuringUpload();
 
     await pressButton('Back');
-    await pressButton('Send PDF');
+    await pressButton('Send and keep open');
 
     await screen.findByRole('button', { name: /^Remove / });
     expect(await getBothRequests(scenario)).toMatchObject([

@@ -22,7 +22,7 @@ it('shows the file and the recipient before it sends a PDF', async () => {
 it('attaches a PDF after the confirmation', async () => {
   await uploadCertificate();
 
-  await pressButton('Send PDF');
+  await pressButton('Send and keep open');
 
   expect(await screen.findByRole('button', { name: 'Enrolment' })).toBeOnTheScreen();
 });

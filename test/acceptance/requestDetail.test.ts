@@ -174,6 +174,15 @@ describe('staff', () => {
     expect((await getRequest(staff, request)).status).toBe('accepted');
   });
 
+  it('are offered no further step for an issued pass', async () => {
+    const { staff, request } = await callFactory('createRequest', { status: 'accepted' });
+
+    await renderRequest(staff, request);
+
+    await screen.findByText(request.pass.code);
+    expect(screen.queryByRole('button', { name: 'Start work' })).not.toBeOnTheScreen();
+  });
+
   it('reject a request with a reason', async () => {
     const { staff, request } = await callFactory('createRequest');
     await renderRequest(staff, request);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../hooks/common/useCalendar';
 import type { UploadedPdf } from '../../hooks/files/usePdfUpload';
@@ -27,15 +26,10 @@ export function AttachmentSheet({
   const calendar = useCalendar();
   const command = useRequestCommand(request.id);
   const canDeliver = request.actions.includes('deliver');
+  const pendingAction = command.isPending ? command.variables.action : null;
 
-  function getSendButtonProps(action: 'attachments' | 'deliver'): ComponentProps<typeof Button> {
-    const isOwnAction = command.variables?.action === action;
-    return {
-      label: t(action === 'deliver' ? 'requests.attachment.deliver' : 'requests.attachment.send'),
-      isLoading: command.isPending && isOwnAction,
-      isDisabled: command.isPending && !isOwnAction,
-      onPress: () => command.mutate({ action, body: { url: pdf.url } }, { onSuccess: onClose }),
-    };
+  function sendPdf(action: 'attachments' | 'deliver'): void {
+    command.mutate({ action, body: { url: pdf.url } }, { onSuccess: onClose });
   }
 
   /** Closing the sheet during the request would hide a failure. */
@@ -54,10 +48,21 @@ export function AttachmentSheet({
           {command.error && (
             <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(command.error)} />
           )}
-          {canDeliver && <Button variant="accent" {...getSendButtonProps('deliver')} />}
+          {canDeliver && (
+            <Button
+              variant="accent"
+              label={t('requests.attachment.deliver')}
+              isLoading={pendingAction === 'deliver'}
+              isDisabled={pendingAction === 'attachments'}
+              onPress={() => sendPdf('deliver')}
+            />
+          )}
           <Button
             variant={canDeliver ? 'secondary' : 'primary'}
-            {...getSendButtonProps('attachments')}
+            label={t(canDeliver ? 'requests.attachment.keepOpen' : 'requests.attachment.send')}
+            isLoading={pendingAction === 'attachments'}
+            isDisabled={pendingAction === 'deliver'}
+            onPress={() => sendPdf('attachments')}
           />
         </>
       }
@@ -89,7 +94,7 @@ export function AttachmentSheet({
         )}
       />
       <AppText variant="caption" color="mutedText">
-        {t(canDeliver ? 'requests.attachment.deliverHint' : 'requests.attachment.hint')}
+        {t('requests.attachment.hint')}
       </AppText>
     </BottomSheet>
   );

@@ -25,8 +25,9 @@ export function RequestFieldsCard({ request }: RequestFieldsCardProps): React.JS
 
   return (
     <Card>
-      <StatusHeading title={t('requests.details')} status={isOwn ? null : request.status} />
-      {showsPriority && <RequestFlags request={request} nowMs={nowMs} />}
+      <StatusHeading title={t('requests.details')} status={isOwn ? null : request.status}>
+        {showsPriority && <RequestFlags request={request} nowMs={nowMs} />}
+      </StatusHeading>
       {showsPriority && isAwaitingFulfilment(request) && (
         <DetailRow
           label={t('requests.due.label')}

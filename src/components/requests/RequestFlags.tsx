@@ -28,5 +28,5 @@ export function RequestFlags({ request, nowMs }: RequestFlagsProps): React.JSX.E
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

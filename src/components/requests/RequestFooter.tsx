@@ -3,19 +3,18 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useSharePass } from '../../hooks/requests/usePasses';
 import type { Pass, RequestAction, RequestDetail } from '../../types/requests';
+import { needsWork } from '../../utils/requests/priorities';
 import { Button, ButtonRow } from '../common';
 import { AcceptRequestButton } from './AcceptRequestButton';
 import { ConfirmedRequestButton } from './ConfirmedRequestButton';
 
-const FOOTER_ACTIONS: RequestAction[] = ['accept', 'reject', 'cancel', 'follow_up'];
+const AUTHOR_ACTIONS: RequestAction[] = ['cancel', 'follow_up'];
+const WORK_ACTIONS: RequestAction[] = ['accept', 'reject', 'start', 'complete'];
 
-/** The request of an issued pass takes these steps by itself. */
-const WORK_ACTIONS: RequestAction[] = ['start', 'complete'];
-
-function listFooterActions({ actions, pass }: RequestDetail): RequestAction[] {
-  return actions.filter(
-    action => FOOTER_ACTIONS.includes(action) || (!pass && WORK_ACTIONS.includes(action)),
-  );
+/** An issued pass and a duplicate take their remaining steps by themselves. */
+function listFooterActions(request: RequestDetail): RequestAction[] {
+  const footerActions = needsWork(request) ? [...AUTHOR_ACTIONS, ...WORK_ACTIONS] : AUTHOR_ACTIONS;
+  return request.actions.filter(action => footerActions.includes(action));
 }
 
 export function hasFooterActions(request: RequestDetail): boolean {

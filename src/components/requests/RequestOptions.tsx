@@ -4,10 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCommand } from '../../hooks/requests/useRequestDetail';
 import type { RequestDetail } from '../../types/requests';
+import { needsWork } from '../../utils/requests/priorities';
 import { IconButton, MenuSheet, type MenuItem } from '../common';
 
 type RequestOptionsProps = { request: RequestDetail };
@@ -55,6 +57,15 @@ export function RequestOptions({ request }: RequestOptionsProps): React.JSX.Elem
       title: t('requests.options.unmarkDuplicate'),
       subtitle: t('requests.options.unmarkDuplicateHint'),
       onPress: () => command.mutate({ action: 'unmark-duplicate' }),
+    });
+  }
+  // The footer has this action while the request needs work.
+  if (actions.includes('reject') && !needsWork(request)) {
+    items.push({
+      icon: X,
+      tone: 'danger',
+      title: t('requests.reject.title'),
+      onPress: () => navigation.navigate('RejectRequest', { requestId }),
     });
   }
 

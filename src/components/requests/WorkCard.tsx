@@ -7,12 +7,17 @@ import { useClampedLineCount } from '../../hooks/common/useClampedLineCount';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import type { ServiceRequest } from '../../types/requests';
 import { describeDueTime, isAwaitingFulfilment, isLate } from '../../utils/requests/priorities';
-import { describeAuthor, describeLocation, describeWork } from '../../utils/requests/requests';
+import {
+  describeAuthor,
+  describeLocation,
+  describePass,
+  describeWork,
+} from '../../utils/requests/requests';
 import { AppText, Card, Divider, Icon } from '../common';
 import { DetailLine } from './DetailLine';
 import { RequestFlags } from './RequestFlags';
 import { RequestStatusBadge } from './RequestStatusBadge';
-import { RequestSummary } from './RequestSummary';
+import { SummaryRow } from './SummaryRow';
 
 type WorkCardProps = {
   request: ServiceRequest;
@@ -31,18 +36,28 @@ export function WorkCard({
   const calendar = useCalendar();
   const lineCount = useClampedLineCount();
   const nowMs = useCurrentTime();
-  const { number, assigneeName, dueAt, createdAt } = request;
+  const { number, assigneeName, pass, dueAt, createdAt } = request;
   const location = describeLocation(request);
   const isDueLater = isAwaitingFulfilment(request) && !isLate(request, nowMs);
   const assignment = assigneeName
     ? t('requests.assignedTo', { name: assigneeName })
     : t('requests.unassigned');
 
+  function describeTiming(): string {
+    if (isDueLater) {
+      return describeDueTime(dueAt, calendar);
+    }
+    return pass
+      ? describePass(pass)
+      : t('requests.sentOn', { date: calendar.formatShortDate(createdAt) });
+  }
+
   return (
     <Card onPress={onPress} style={styles.card}>
       <RequestFlags request={request} nowMs={nowMs} />
-      <RequestSummary
-        content={request}
+      <SummaryRow
+        type={request.type}
+        title={t(`requests.types.${request.type}`)}
         description={describeWork(request, calendar)}
         badge={<RequestStatusBadge status={request.status} />}
       />
@@ -59,11 +74,7 @@ export function WorkCard({
         <DetailLine text={describeAuthor(request)} value={t('requests.shortNumber', { number })} />
         <DetailLine
           text={showsAssignee ? assignment : t(`sections.${request.section}`)}
-          value={
-            isDueLater
-              ? describeDueTime(dueAt, calendar)
-              : t('requests.sentOn', { date: calendar.formatShortDate(createdAt) })
-          }
+          value={describeTiming()}
           isValueEmphasized={isDueLater}
         />
       </View>

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { getBillingAccount } from '../../services/memberships/billingAccountService';
 import { getActiveMemberships } from '../../utils/memberships/memberships';
 import { useSessionUser } from '../auth/useSessionUser';
@@ -11,7 +11,8 @@ export function useOwnAddress(accountId: string): string {
   );
   const { data: account } = useQuery({
     queryKey: [BILLING_ACCOUNTS_TOPIC, 'detail', accountId],
-    queryFn: hasProperty ? () => getBillingAccount(accountId) : skipToken,
+    queryFn: () => getBillingAccount(accountId),
+    enabled: hasProperty,
   });
-  return (hasProperty && account?.propertyLabel) || '';
+  return hasProperty ? (account?.propertyLabel ?? '') : '';
 }

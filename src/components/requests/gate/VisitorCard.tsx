@@ -1,11 +1,11 @@
 import { t } from 'i18next';
-import { REQUEST_TYPE_APPEARANCE } from '../../../config/requestTypes';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import type { GatePass } from '../../../types/requests';
 import type { Tone } from '../../../types/theme';
 import type { DistrictCalendar } from '../../../utils/dates';
 import { describeAuthor, getVisitorLabel, isPassUsable } from '../../../utils/requests/requests';
-import { Badge, Card, IconTile, ListRow } from '../../common';
+import { Badge, Card } from '../../common';
+import { SummaryRow } from '../SummaryRow';
 
 /** "All day", "10:00–12:00", or one end of a pass that crosses midnight. */
 function formatTodaysHours(
@@ -43,12 +43,11 @@ export function VisitorCard({ pass, onPress }: VisitorCardProps): React.JSX.Elem
   const calendar = useCalendar();
   return (
     <Card onPress={onPress}>
-      <ListRow
-        isClamped
-        leading={<IconTile {...REQUEST_TYPE_APPEARANCE[`${pass.kind}_pass`]} />}
+      <SummaryRow
+        type={`${pass.kind}_pass`}
         title={getVisitorLabel(pass)}
-        subtitle={describeAuthor(pass)}
-        trailing={<Badge {...getBadge(pass, calendar)} />}
+        description={describeAuthor(pass)}
+        badge={<Badge {...getBadge(pass, calendar)} />}
       />
     </Card>
   );
