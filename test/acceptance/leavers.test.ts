@@ -97,7 +97,7 @@ describe('billing access', () => {
   it("is switched off in a member's sheet", async () => {
     const parent = await callFactory('createParent');
     await renderAccount(parent.billingAccountId);
-    await pressButton(/Elena Novak/);
+    await pressButton('Elena Novak');
 
     await userEvent.press(await screen.findByText('Sees billing'));
 
