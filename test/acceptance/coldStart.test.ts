@@ -20,7 +20,7 @@ async function startWithCachedHome() {
   const { body: home } = await callApi(parent, 'GET', '/home');
   const clock = mockEarlierClock(HOUR_MS);
   const platform = await renderApp({ user: parent });
-  await waitUntilCached(parent, '"invoiceTotals"');
+  await waitUntilCached(parent, '"queryKey":["issuers","school"]');
   clock.mockRestore();
 
   const homeRequest = proxy.holdRequest('/home');
@@ -46,7 +46,7 @@ it('sends one request for Home, and defers the others', async () => {
   expect(listRequestsExceptLongPoll()).toEqual(['GET /home']);
 });
 
-it('refreshes the settings, the invoices and the passes after Home has loaded', async () => {
+it('refreshes the settings, the invoices, the issuer and the passes after Home has loaded', async () => {
   const { home, sendHomeResponse } = await startWithCachedHome();
 
   await sendHomeResponse(200, home);
@@ -56,6 +56,7 @@ it('refreshes the settings, the invoices and the passes after Home has loaded', 
       'GET /config',
       'GET /home',
       'GET /invoices',
+      'GET /issuers/school',
       'GET /passes',
     ]),
   );
