@@ -37,6 +37,18 @@ it('reports a listing with a reason', async () => {
   );
 });
 
+it('keeps a reported listing', async () => {
+  const { listing, manager, reporter } = await createScenario();
+  await callApi(reporter, 'POST', `/listings/${listing.id}/report`);
+  await renderApp({ user: manager, initialUrl: REVIEW_URL });
+
+  await pressCardButton(listing, 'Keep');
+  await pressButton('Yes, keep it');
+
+  await waitUntilCardRemoved(listing);
+  expect((await callApi(reporter, 'GET', `/listings/${listing.id}`)).status).toBe(200);
+});
+
 it('takes a reported listing down with a reason', async () => {
   const { expert, listing, manager, reporter } = await createScenario();
   await callApi(reporter, 'POST', `/listings/${listing.id}/report`);

@@ -115,6 +115,14 @@ describe('a dismissal', () => {
     expect((await postAction(expert, listing, 'dismiss-reports')).status).toBe(403);
   });
 
+  it('succeeds again for an archived listing', async () => {
+    const { expert, listing, manager } = await createReportedListing();
+    await postAction(expert, listing, 'archive').expect(200);
+    await postAction(manager, listing, 'dismiss-reports').expect(204);
+
+    expect((await postAction(manager, listing, 'dismiss-reports')).status).toBe(204);
+  });
+
   it('returns 409 after a takedown', async () => {
     const { listing, manager } = await createTakenDownListing();
 
@@ -157,8 +165,9 @@ describe('a takedown', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'listing_taken_down' });
   });
 
-  it('reaches a listing that was archived after its report', async () => {
-    const { expert, listing, manager } = await createReportedListing();
+  it('applies to a listing that its expert has just archived', async () => {
+    const { expert, listing } = await factories.createExpertWithListing();
+    const manager = await factories.createManager({ section: 'expert' });
     await postAction(expert, listing, 'archive').expect(200);
 
     expect((await postAction(manager, listing, 'take-down')).status).toBe(204);
@@ -206,6 +215,13 @@ describe('a reinstatement', () => {
       status: 'active',
       takedownReason: null,
     });
+  });
+
+  it('succeeds again after a lost response', async () => {
+    const { listing, manager } = await createTakenDownListing();
+    await postAction(manager, listing, 'reinstate').expect(204);
+
+    expect((await postAction(manager, listing, 'reinstate')).status).toBe(204);
   });
 
   it("replaces the expert's notification", async () => {

@@ -51,7 +51,7 @@ export function ReportedListingCard({
         <AppText variant="captionMedium">{summary}</AppText>
         {getDisplayStatus(listing) === 'archived' && (
           <AppText variant="caption" color="mutedText">
-            {t('listingReports.archivedByExpert')}
+            {t('listingReports.archived')}
           </AppText>
         )}
         {isOwn && (

@@ -36,10 +36,11 @@ export async function upsertReport(
 
 export async function hasOpenReport(db: Database, listingId: string): Promise<boolean> {
   const row = await db
-    .selectFrom('listings')
-    .select('id')
-    .where('id', '=', listingId)
-    .where(REVIEW_CONDITIONS.open)
+    .selectFrom('listingReports')
+    .select('listingId')
+    .where('listingId', '=', listingId)
+    .where('isOpen', 'is', true)
+    .limit(1)
     .executeTakeFirst();
   return row !== undefined;
 }
@@ -51,16 +52,6 @@ export async function closeReports(transaction: Transaction, listingId: string):
     .where('listingId', '=', listingId)
     .where('isOpen', 'is', true)
     .execute();
-}
-
-/** Finds a listing that has an open report or is taken down, whether or not it is public. */
-export function findReviewedListing(db: Database, id: string): Promise<ListingRow | undefined> {
-  return db
-    .selectFrom('listings')
-    .select(LISTING_COLUMNS)
-    .where('id', '=', id)
-    .where(eb => eb.or(Object.values(REVIEW_CONDITIONS)))
-    .executeTakeFirst();
 }
 
 export function listReportedListingPage(

@@ -1,8 +1,7 @@
 import { assertManager, hasRole, isManager, type AuthenticatedUser } from '../../common/access.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../common/errors.js';
 import type { Database } from '../../database/connection.js';
-import { findReviewedListing } from './listingReports.repository.js';
-import { findVisibleListing, type ListingRow } from './listings.repository.js';
+import { findListing, findVisibleListing, type ListingRow } from './listings.repository.js';
 
 export function assertExpert(user: AuthenticatedUser): void {
   if (!hasRole(user, 'expert', 'member')) {
@@ -35,16 +34,18 @@ export async function getWritableListing(
   return listing;
 }
 
-/** A manager also reaches an archived listing under review, so that archiving evades no report. */
+/** A manager also decides on an archived listing, so that archiving cannot prevent a takedown. */
 export async function getListingForDecision(
   db: Database,
   user: AuthenticatedUser,
   listingId: string,
 ): Promise<ListingRow> {
-  const reviewedListing = isManager(user, 'expert')
-    ? await findReviewedListing(db, listingId)
-    : undefined;
-  const listing = reviewedListing ?? (await getVisibleListing(db, user, listingId));
+  const listing = isManager(user, 'expert')
+    ? await findListing(db, listingId)
+    : await findVisibleListing(db, user.id, listingId);
+  if (!listing) {
+    throw new NotFoundError('Listing', listingId);
+  }
   assertManager(user, 'expert');
   return listing;
 }

@@ -96,6 +96,10 @@ export async function findEqualField(
   return row?.field;
 }
 
+export function findListing(db: Database, id: string): Promise<ListingRow | undefined> {
+  return db.selectFrom('listings').select(LISTING_COLUMNS).where('id', '=', id).executeTakeFirst();
+}
+
 /** Finds a listing that is public or that belongs to `userId`. */
 export function findVisibleListing(
   db: Database,
