@@ -13,7 +13,8 @@ const ERROR_DESCRIPTIONS: Record<string, ErrorDescription> = {
   },
   code_expired: {
     step: 'code',
-    errorMessage: 'That code has expired or was already used. Ask for a new one.',
+    errorMessage:
+      'That code has expired or was already used. If you sent it twice, your account may be deleted already. Ask for a new code to check.',
   },
   too_many_attempts: { step: 'code', errorMessage: 'Too many wrong codes. Ask for a new one.' },
   code_delivery_failed: {

@@ -31,6 +31,7 @@ const STYLESHEET = `
   #code { font-size: 22px; font-weight: 700; letter-spacing: 8px; text-align: center; }
   .destructive { background: #b42318; }
   .secondary { margin: 0; background: none; color: var(--link); }
+  a.secondary { padding: 10px; font-weight: 700; text-align: center; text-decoration: none; }
   .error { color: var(--danger); font-weight: 500; }
 `;
 
@@ -85,6 +86,7 @@ function renderCodeStep({ email, errorMessage }: DeletionPage): string {
       <button class="destructive">Delete my account</button>
     </form>
     <form method="post">${emailInput}<button class="secondary">Send a new code</button></form>
+    <a href="" class="secondary">Use another address</a>
   </section>
   ${EFFECTS}`;
 }
