@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '../../src/common/dates.js';
+import { completeEmailChange } from '../support/accountCodes.js';
 import { receiveCode, requestCode, startSigning, submitCode } from '../support/signing.js';
 import { clock, factories, messageLog } from '../support/testServer.js';
 
@@ -84,5 +85,24 @@ describe('onValidCode=keep', () => {
     await factories.lockSigning({ expertId: signing.expert.id, durationSeconds: 60 });
 
     expect((await requestCodeIfNeeded(signing)).status).toBe(423);
+  });
+});
+
+describe("after a change of the expert's address", () => {
+  it('rejects the code that the old address received', async () => {
+    const signing = await startSigning();
+
+    await completeEmailChange(signing.expert);
+
+    expect((await submitCode(signing, signing.code)).status).toBe(422);
+  });
+
+  it('sends a new code despite onValidCode=keep', async () => {
+    const signing = await startSigning();
+    const recipient = await completeEmailChange(signing.expert);
+
+    const { body } = await requestCodeIfNeeded(signing);
+
+    expect(body).toMatchObject({ recipient, isNew: true });
   });
 });

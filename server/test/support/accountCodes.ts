@@ -20,6 +20,13 @@ export async function receiveChangeCodes(user, email = generateEmail()) {
   };
 }
 
+/** Returns the new address. */
+export async function completeEmailChange(user) {
+  const codes = await receiveChangeCodes(user);
+  await requestAs(user).post('/me/email').send(codes).expect(200);
+  return codes.email;
+}
+
 export function submitDeletionForm(fields) {
   return api.post('/delete-account').type('form').send(fields);
 }

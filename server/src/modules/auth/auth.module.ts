@@ -6,8 +6,6 @@ import { createAuthJobs } from './auth.jobs.js';
 import { createAuthRouter } from './auth.routes.js';
 import { createDeviceSessionsRouter } from './deviceSessions.routes.js';
 import { DeviceSessionService } from './deviceSessions.service.js';
-import { createEmailChangeRouter } from './emailChange.routes.js';
-import { EmailChangeService } from './emailChange.service.js';
 import { GuestSessionService } from './guestSessions.service.js';
 import { OneTimeCodeService } from './oneTimeCodes.service.js';
 import type { SessionService } from './sessions.service.js';
@@ -25,11 +23,6 @@ export function createAuthModule(
   const oneTimeCodeService = new OneTimeCodeService(dependencies);
   const verificationCodeService = new VerificationCodeService(dependencies, oneTimeCodeService);
   const deviceSessionService = new DeviceSessionService(dependencies, services, sessionService);
-  const emailChangeService = new EmailChangeService(
-    dependencies,
-    services,
-    verificationCodeService,
-  );
   const signInService = new SignInService(
     dependencies,
     userService,
@@ -43,7 +36,6 @@ export function createAuthModule(
     routers: [
       createAuthRouter(middleware, guestSessionService, signInService),
       createDeviceSessionsRouter(middleware, deviceSessionService),
-      createEmailChangeRouter(middleware, emailChangeService),
     ],
     jobs: createAuthJobs(sessionService, signInService),
   };

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../../common/limits.js';
 import { createLineSchema, emailSchema, idSchema, timestampSchema } from '../../common/schemas.js';
-import { cursorTimeSchema } from '../chats/threads.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
 const DEVICE_NAME_MAX_LENGTH = 80;
@@ -58,7 +57,7 @@ export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 
 export const sessionCursorSchema = z.object({
   isCurrent: z.boolean(),
-  lastUsedAt: cursorTimeSchema,
+  lastUsedAt: timestampSchema,
   id: idSchema,
 });
 export type SessionCursor = z.infer<typeof sessionCursorSchema>;

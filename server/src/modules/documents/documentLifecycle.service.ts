@@ -11,7 +11,7 @@ import {
   type DocumentRow,
   type WithdrawalCause,
 } from './documents.repository.js';
-import { deleteFailureRecord } from './signing.repository.js';
+import { deleteExpertCodes, deleteFailureRecord } from './signing.repository.js';
 
 /** The steps that the lifecycle module runs inside its own transactions. */
 export class DocumentLifecycleService {
@@ -29,6 +29,11 @@ export class DocumentLifecycleService {
         withdrawalReason: 'membership_revoked',
       });
     }
+  }
+
+  /** A signature names the expert's current address, so a code sent to the old one must not sign. */
+  applyEmailChange(transaction: Transaction, userId: string): Promise<void> {
+    return deleteExpertCodes(transaction, userId);
   }
 
   /** Signed documents are retained. Awaiting ones are withdrawn, and stay listed without their PDF. */

@@ -44,6 +44,14 @@ export function findMatchingCode(
     .executeTakeFirst();
 }
 
+export async function deleteExpertCodes(transaction: Transaction, expertId: string): Promise<void> {
+  const documentIds = transaction
+    .selectFrom('documents')
+    .select('id')
+    .where('expertId', '=', expertId);
+  await transaction.deleteFrom('signingCodes').where('documentId', 'in', documentIds).execute();
+}
+
 export function findFailureRecord(
   db: Database,
   expertId: string,

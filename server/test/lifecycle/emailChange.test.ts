@@ -7,6 +7,7 @@ import {
   requestEmailChange,
 } from '../support/accountCodes.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { fetchAccount, linkMembership, listEmailedCodes } from '../support/memberships.js';
 import { capturePushMessage } from '../support/push.js';
 import { setRateLimitUsage } from '../support/rateLimitUsage.js';
 import { receiveCode, verifyCode } from '../support/signIn.js';
@@ -89,6 +90,28 @@ describe('a change with both codes', () => {
     const response = await changeEmail(user, codes);
 
     expect(response.body.fieldErrors.currentCode.code).toBe('code_expired');
+  });
+});
+
+describe("the staff's invitations", () => {
+  it('can be redeemed although they went to the old address', async () => {
+    const { user, codes } = await startChange();
+    const { code } = await factories.createInvitation({ email: user.email });
+    await changeEmail(user, codes).expect(200);
+
+    expect((await linkMembership(user, code)).body.status).toBe('pending');
+  });
+
+  it("skip the new address when it becomes the account's contact", async () => {
+    const { user, codes } = await startChange();
+    await changeEmail(user, codes).expect(200);
+
+    await requestAs(await factories.createManager())
+      .put(`/billing-accounts/${user.billingAccountId}`)
+      .send({ ...(await fetchAccount(user)), contactEmails: [codes.email] })
+      .expect(200);
+
+    expect(await listEmailedCodes(codes.email)).toEqual([]);
   });
 });
 

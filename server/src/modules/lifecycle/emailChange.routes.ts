@@ -1,9 +1,9 @@
 import { Router } from 'express';
 import { describeJsonBody, describeJsonResponse, describeOperation } from '../../common/openapi.js';
 import type { Middleware } from '../../middleware/index.js';
+import { CODE_REQUESTS_PER_IP, CODE_VERIFICATIONS_PER_IP } from '../auth/auth.limits.js';
+import { changeEmailBodySchema, requestEmailChangeBodySchema } from '../auth/auth.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
-import { CODE_REQUESTS_PER_IP, CODE_VERIFICATIONS_PER_IP } from './auth.limits.js';
-import { changeEmailBodySchema, requestEmailChangeBodySchema } from './auth.schemas.js';
 import type { EmailChangeService } from './emailChange.service.js';
 
 export function createEmailChangeRouter(
