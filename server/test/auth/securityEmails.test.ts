@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/common/dates.js';
 import { notificationCategorySchema } from '../../src/modules/notifications/notifications.schemas.js';
 import { generateEmail } from '../factories/users.js';
-import { receiveChangeCodes } from '../support/accountCodes.js';
+import { completeEmailChange, receiveChangeCodes } from '../support/accountCodes.js';
 import { receiveCode, verifyCode } from '../support/signIn.js';
 import { startSmtpApp } from '../support/smtpApp.js';
 import { clock, factories, requestAs } from '../support/testServer.js';
@@ -21,6 +21,13 @@ function disableAllEmails(user) {
         .expect(200),
     ),
   );
+}
+
+async function createUserWithQueuedEmail() {
+  const { expert, listing } = await factories.createExpertWithListing();
+  const manager = await factories.createManager({ section: 'expert' });
+  await requestAs(manager).post(`/listings/${listing.id}/take-down`).expect(204);
+  return expert;
 }
 
 function getCode({ text }) {
@@ -119,14 +126,13 @@ describe('a change of address', () => {
   it('is reported to the old mailbox', async () => {
     const { listReceivedEmails } = await startSmtpApp();
     const user = await factories.createUser();
-    const codes = await receiveChangeCodes(user);
 
-    await requestAs(user).post('/me/email').send(codes).expect(200);
+    const email = await completeEmailChange(user);
 
     expect(await listReceivedEmails(user.email)).toMatchObject([
       {
         subject: 'Your Quadra email address was changed',
-        text: expect.stringContaining(`now uses ${codes.email}`),
+        text: expect.stringContaining(`now uses ${email}`),
       },
     ]);
   });
@@ -139,6 +145,42 @@ describe('a change of address', () => {
     await requestAs(user).post('/me/email').send(codes).expect(409);
 
     expect(await listReceivedEmails(user.email)).toEqual([]);
+  });
+});
+
+describe('an email that was queued before a change of address', () => {
+  it('goes to the new address', async () => {
+    const { listReceivedEmails } = await startSmtpApp();
+
+    const email = await completeEmailChange(await createUserWithQueuedEmail());
+
+    expect(await listReceivedEmails(email)).toMatchObject([
+      { subject: 'Your listing was taken down' },
+    ]);
+  });
+
+  it('goes to the old address if it reports a sign-in', async () => {
+    const { listReceivedEmails } = await startSmtpApp();
+    const user = await factories.createUser();
+    await signIn(user.email);
+
+    await completeEmailChange(user);
+
+    expect(await listReceivedEmails(user.email)).toContainEqual(
+      expect.objectContaining({ subject: 'New sign-in to your Quadra account' }),
+    );
+  });
+
+  it('is not sent once the account is deleted', async () => {
+    const { listReceivedEmails } = await startSmtpApp();
+    const user = await createUserWithQueuedEmail();
+    await completeEmailChange(user);
+
+    await requestAs(user).delete('/me').expect(204);
+
+    expect(await listReceivedEmails(user.email)).toMatchObject([
+      { subject: 'Your Quadra email address was changed' },
+    ]);
   });
 });
 

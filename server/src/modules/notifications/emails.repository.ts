@@ -4,7 +4,10 @@ import type { Database, Transaction } from '../../database/connection.js';
 
 export const SEND_EMAIL_JOB = 'send_email';
 
-export type QueuedEmail = Email & { id: string };
+/** With `userId`, it is sent to that user's address at that time, which can differ from `to`. */
+export type OutgoingEmail = Email & { userId?: string };
+
+export type QueuedEmail = OutgoingEmail & { id: string };
 
 /** graphile-worker's public view of the jobs has no payload, so the key names the recipient. */
 function getJobKey({ id, to }: QueuedEmail): string {
@@ -23,7 +26,8 @@ export async function insertEmailJobs(
       select (
         ${SEND_EMAIL_JOB},
         json_strip_nulls(json_build_object(
-          'id', id, 'to', "to", 'subject', subject, 'text', text, 'attachments', attachments
+          'id', id, 'to', "to", 'userId', user_id,
+          'subject', subject, 'text', text, 'attachments', attachments
         )),
         null, null, ${options.maxAttempts}, job_key, ${options.priority}, null
       )::graphile_worker.job_spec
@@ -31,12 +35,23 @@ export async function insertEmailJobs(
         ${emails.map(getJobKey)}::text[],
         ${emails.map(email => email.id)}::text[],
         ${emails.map(email => email.to)}::text[],
+        ${emails.map(email => email.userId ?? null)}::text[],
         ${emails.map(email => email.subject)}::text[],
         ${emails.map(email => email.text)}::text[],
         ${emails.map(email => JSON.stringify(email.attachments ?? null))}::json[]
-      ) as email (job_key, id, "to", subject, text, attachments)
+      ) as email (job_key, id, "to", user_id, subject, text, attachments)
     ))
   `.execute(transaction);
+}
+
+/** Returns null for a deleted user. */
+export async function findUserEmail(db: Database, userId: string): Promise<string | null> {
+  const { email } = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return email;
 }
 
 /** A job that is running is not interrupted, but it is not retried. */

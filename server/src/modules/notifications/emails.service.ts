@@ -10,9 +10,11 @@ import type { EmailRejectionService } from './emailRejections.service.js';
 import {
   deleteEmailJobs,
   deleteOldHeartbeats,
+  findUserEmail,
   insertEmailJobs,
   unlockEmailJobs,
   upsertHeartbeat,
+  type OutgoingEmail,
   type QueuedEmail,
 } from './emails.repository.js';
 
@@ -39,6 +41,7 @@ const emailPayloadSchema = z.object({
   /** A job that release 0.1 queued has none. */
   id: z.string().optional(),
   to: z.string(),
+  userId: z.string().optional(),
   subject: z.string(),
   text: z.string(),
   attachments: z
@@ -57,7 +60,7 @@ export class EmailService {
   ) {}
 
   /** Adds one job per email. The jobs exist only if `transaction` commits. */
-  async enqueueEmails(transaction: Transaction, emails: Email[]): Promise<void> {
+  async enqueueEmails(transaction: Transaction, emails: OutgoingEmail[]): Promise<void> {
     const isBulk = emails.length >= BULK_MIN_EMAIL_COUNT;
     for (const batch of splitIntoBatches(emails, INSERT_BATCH_SIZE)) {
       const queuedEmails = batch.map(email => ({ ...email, id: randomUUID() }));
@@ -70,14 +73,19 @@ export class EmailService {
 
   /** Rejects after a temporary failure, so that the job is retried. */
   async sendQueuedEmail(payload: unknown): Promise<void> {
-    const { mailer, logger, pool } = this.dependencies;
+    const { db, mailer, logger, pool } = this.dependencies;
     if (pool.isCongested()) {
       await setTimeout(CONGESTION_DELAY_MS);
     }
-    const { id, ...email } = emailPayloadSchema.parse(payload);
+    const { id, userId, ...queuedEmail } = emailPayloadSchema.parse(payload);
+    const to = userId ? await findUserEmail(db, userId) : queuedEmail.to;
+    if (to === null) {
+      return;
+    }
+    const email = { ...queuedEmail, to };
     const emailId = id ?? hashEmail(email);
     const heartbeatTimer = setInterval(
-      () => this.recordHeartbeat({ ...email, id: emailId }),
+      () => this.recordHeartbeat({ ...queuedEmail, id: emailId }),
       HEARTBEAT_INTERVAL_MS,
     );
     try {

@@ -231,7 +231,7 @@ export class NotificationService {
       if (!email || !recipient || recipient.disabledCategories.includes(category)) {
         return [];
       }
-      return [{ ...email, to: recipient.email }];
+      return [{ ...email, to: recipient.email, userId }];
     });
     await this.emailService.enqueueEmails(transaction, emails);
   }
