@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const ITEMS_PER_EVENT_LOOP_TURN = 500;
+const ITEMS_PER_EVENT_LOOP_TURN = 100;
 
 /** Node 20 has no `Map.groupBy`. Groups and their items keep the order of `items`. */
 export function groupBy<Item, Key extends string>(
