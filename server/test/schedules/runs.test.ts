@@ -7,12 +7,13 @@ import { listNotifications } from '../support/notifications.js';
 import {
   createClassSchedule,
   listAccountInvoices,
+  listAmounts,
   listDueDates,
   rejectInvoices,
   runBillingOn,
   updateAccount,
 } from '../support/schedules.js';
-import { clock, factories, runJob } from '../support/testServer.js';
+import { clock, factories, requestAs, runJob } from '../support/testServer.js';
 
 /** A manager also hears of the other tests' schedules. */
 async function listScheduleNotifications({ manager, schedule }) {
@@ -108,6 +109,23 @@ describe('a run', () => {
     await runBillingOn('2027-02-19');
 
     expect(await listDueDates(student.id)).toEqual(['2027-02-05']);
+  });
+
+  it("bills a student who has moved up by the new class's schedule", async () => {
+    const lower = await createClassSchedule();
+    const upper = await createClassSchedule({ price: '700.00' });
+    await runBillingOn('2027-01-22');
+    const moves = [
+      { classId: lower.classId, version: 1, targetName: upper.schedule.classes[0].name },
+    ];
+    await requestAs(lower.manager)
+      .post('/class-promotions')
+      .send({ clientId: lower.classId, moves })
+      .expect(201);
+
+    await runBillingOn('2027-02-19');
+
+    expect(await listAmounts(lower.student.id)).toEqual(['600.00', '700.00']);
   });
 
   it('skips a period that has no recipient', async () => {

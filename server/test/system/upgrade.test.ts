@@ -92,6 +92,16 @@ describe('a database of release 0.1.0', () => {
       insert into bookings (room_id, user_id, membership_id, starts_at, ends_at)
         select rooms.id, user_id, memberships.id, '2027-01-08 10:00Z', '2027-01-08 11:00Z' from rooms, memberships limit 1;
     `);
+    await client.query(`
+      with account as (
+        insert into billing_accounts (section, external_id, name) values ('office', 'O-1', 'Kestrel Optics') returning id
+      ), file as (
+        insert into files (kind, status, name, byte_count, uploaded_by, created_at)
+        select 'pdf', 'attached', 'lease', 1, author_id, now() from properties returning id, uploaded_by
+      )
+      insert into contracts (section, billing_account_id, number, start_date, end_date, file_id, author_id, client_id)
+      select 'office', account.id, 'OL-1', '2026-01-01', '2028-12-31', file.id, uploaded_by, 'first' from account, file
+    `);
     await migrateDatabase(databaseUrl, { timeZone: 'Europe/Berlin' });
   });
 
@@ -164,6 +174,12 @@ describe('a database of release 0.1.0', () => {
     const { rows } = await client.query('select serial_number from threads order by 1');
 
     expect(rows).toEqual([{ serial_number: 1 }, { serial_number: 2 }]);
+  });
+
+  it('keeps a contract, with no rent to issue', async () => {
+    const { rows } = await client.query('select number, rent from contracts');
+
+    expect(rows).toEqual([{ number: 'OL-1', rent: null }]);
   });
 
   it('keeps an unreconciled checkout due for reconciliation', async () => {
