@@ -29,6 +29,22 @@ test('repeating invoices', async ({ page }) => {
   await saveScreenshot(page, 'schedules-classes', 'Done · 1 chosen');
 });
 
+test('a failed run, and the same page offline', async ({ page, context }) => {
+  await signIn(page, (await callFactory('createManager')).email);
+  await page.route(/billing-schedules\/[\w-]+$/, async route => {
+    const response = await route.fetch();
+    const schedule = await response.json();
+    schedule.periods[0].status = 'failed';
+    await route.fulfill({ response, json: schedule });
+  });
+  await navigateInPage(page, '/staff/school/billing/schedules');
+  await clickButton(page, /^Tuition/);
+  await saveScreenshot(page, 'schedules-failed', 'Waiting to go out');
+  await page.unrouteAll();
+  await context.setOffline(true);
+  await saveScreenshot(page, 'schedules-offline', /^Offline/);
+});
+
 test('a new repeating invoice', async ({ page }) => {
   await signIn(page, (await callFactory('createManager', { section: 'office' })).email);
   await navigateInPage(page, '/staff/office/billing/schedules');
