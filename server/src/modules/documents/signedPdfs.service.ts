@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { DateTime } from 'luxon';
 import { ConflictError, NotFoundError } from '../../common/errors.js';
 import type { Config } from '../../config.js';
@@ -85,7 +84,7 @@ export class SignedPdfService {
     const signer = requireSigner(this.dependencies);
     const { stream } = await this.fileService.openFile(getPdfFileId(document));
     const preparedPdf = await taskRunner.runTask('preparePdfSignature', {
-      pdf: await buffer(stream),
+      pdf: Buffer.concat((await stream.toArray()) as Buffer[]),
       documentId,
       signerName: expertName,
       statement: composeStatement(document, config),

@@ -8,6 +8,11 @@ export type PreparedPdf = { pdf: Uint8Array; digest: Uint8Array; contentsOffset:
 const SIGNATURE_MAX_BYTES = 16_384;
 const EMPTY_HEX_SIGNATURE = '00'.repeat(SIGNATURE_MAX_BYTES);
 
+/** Unlike `Buffer.from(bytes)`, it copies nothing. */
+function viewAsBuffer({ buffer, byteOffset, byteLength }: Uint8Array): Buffer {
+  return Buffer.from(buffer, byteOffset, byteLength);
+}
+
 /** Replaces the last /ByteRange in place, so that no offset changes. */
 function completeByteRange(pdf: Buffer): PreparedPdf {
   const contents = `<${EMPTY_HEX_SIGNATURE}>`;
@@ -32,7 +37,7 @@ export async function preparePdfSignature({
   // Imported on first use, because pdf-lib would add to every start-up.
   const { appendUpdate } = await import('./incrementalUpdate.js');
   const { addSignatureField } = await import('./signatureField.js');
-  const updatedPdf = await appendUpdate(Buffer.from(pdf), document =>
+  const updatedPdf = await appendUpdate(viewAsBuffer(pdf), document =>
     addSignatureField(document, details, EMPTY_HEX_SIGNATURE),
   );
   return updatedPdf && completeByteRange(updatedPdf);
@@ -44,7 +49,7 @@ export function insertSignature({ pdf, contentsOffset }: PreparedPdf, signature:
       `The signature has ${signature.length} bytes; the limit is ${SIGNATURE_MAX_BYTES}`,
     );
   }
-  const signedPdf = Buffer.from(pdf);
+  const signedPdf = viewAsBuffer(pdf);
   signedPdf.write(signature.toString('hex'), contentsOffset);
   return signedPdf;
 }
