@@ -57,7 +57,7 @@ const STUDENT_STATUS = sql`
   end
 `;
 
-export function matchOpenOffer(today: string): RawBuilder<boolean> {
+export function matchOpenOffer(today: string | RawBuilder<string>): RawBuilder<boolean> {
   return sql`(offers.cancellation_reason is null and offers.deadline >= ${today})`;
 }
 
@@ -134,20 +134,26 @@ export async function listStudents(
   return rows;
 }
 
-/** Lists one row for each open offer and student, the earliest deadline first. */
+/**
+ * Lists one row for each open offer and student of the payer, the earliest deadline first.
+ * Planning takes ten times as long as execution. PostgreSQL reuses the plan only because no
+ * parameter changes its estimates: hence a user id instead of an array, and `today` in a subquery.
+ */
 export async function listOpenOfferRows(
   db: Database,
-  accountIds: string[],
+  payerId: string,
   today: string,
 ): Promise<OpenOffer[]> {
   const { rows } = await sql<OpenOffer>`
     select offers.id as offer_id, offers.title, price, deadline, ${STUDENT_STATUS} as status,
       billing_accounts.id as billing_account_id, billing_accounts.name as billing_account_name
-    from billing_accounts
-    join offer_classes using (class_id)
+    from memberships
+    join billing_accounts on billing_accounts.id = memberships.billing_account_id
+    join offer_classes on offer_classes.class_id = billing_accounts.class_id
     join offers on offers.id = offer_id
     ${RESPONSE_JOINS}
-    where billing_accounts.id = ${matchAny(accountIds)} and ${matchOpenOffer(today)}
+    where memberships.user_id = ${payerId} and is_payer
+      and ${matchOpenOffer(sql`(select ${today}::date)`)}
     order by deadline, offers.id, billing_accounts.name
     limit ${sql.lit(OPEN_OFFER_MAX_COUNT)}
   `.execute(db);

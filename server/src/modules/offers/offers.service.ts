@@ -64,10 +64,10 @@ export class OfferService {
 
   /** Runs no query for a user who pays for no student. */
   async listOpenOffers(user: AuthenticatedUser): Promise<OpenOffer[]> {
-    const accountIds = getPayerAccountIds(user, { section: 'school' });
-    return accountIds.length === 0
-      ? []
-      : listOpenOfferRows(this.dependencies.db, accountIds, getToday(this.dependencies));
+    if (getPayerAccountIds(user, { section: 'school' }).length === 0) {
+      return [];
+    }
+    return listOpenOfferRows(this.dependencies.db, user.id, getToday(this.dependencies));
   }
 
   getOffer(user: AuthenticatedUser, offerId: string): Promise<Offer> {
