@@ -1,28 +1,19 @@
 import type { AuthenticatedUser } from '../../common/access.js';
-import { addDays, getLocalDate, getLocalDayRange, getToday } from '../../common/dates.js';
+import { getLocalDate } from '../../common/dates.js';
 import { NotFoundError } from '../../common/errors.js';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import type { Dependencies } from '../../dependencies.js';
-import {
-  filterFreeRanges,
-  listFreeRoomPage,
-  listOccupiedRanges,
-} from './availability.repository.js';
+import { filterFreeRanges, listFreeRoomPage, listRoomPage } from './availability.repository.js';
 import {
   assertBookableRange,
   assertValidRange,
-  findFreeRange,
-  getOpeningRange,
-  listSlots,
   listWeeklyDates,
   listWeeklyRanges,
   parseTimeRange,
-  type FreeRange,
 } from './bookingRules.js';
 import type { SeriesPreview, SeriesPreviewQuery } from './bookings.schemas.js';
 import { assertRoomsVisible } from './rooms.access.js';
-import { ROOM_LIMITS } from './rooms.limits.js';
-import { findRoom, listRoomPage } from './rooms.repository.js';
+import { findRoom } from './rooms.repository.js';
 import {
   freeRoomCursorSchema,
   roomCursorSchema,
@@ -37,15 +28,15 @@ export class RoomAvailabilityService {
   constructor(private readonly dependencies: Dependencies) {}
 
   async listRooms(user: AuthenticatedUser, query: ListRoomsQuery): Promise<Page<ListedRoom>> {
+    const { db, clock, config } = this.dependencies;
     assertRoomsVisible(user);
-    const cursor = decodeCursor(query.cursor, roomCursorSchema);
-    const rooms = await listRoomPage(this.dependencies.db, cursor, query.limit + 1);
-    const rangesByRoom = await this.findNextFreeRanges(rooms);
-    const items = rooms.map(room => ({
-      ...room,
-      nextFreeRange: rangesByRoom.get(room.id) ?? null,
-    }));
-    return createPage(items, query.limit, ({ name }) => ({ name }));
+    const rooms = await listRoomPage(db, {
+      now: clock.now(),
+      timeZone: config.TIME_ZONE,
+      cursor: decodeCursor(query.cursor, roomCursorSchema),
+      limit: query.limit + 1,
+    });
+    return createPage(rooms, query.limit, ({ name }) => ({ name }));
   }
 
   async listFreeRooms(user: AuthenticatedUser, query: ListFreeRoomsQuery): Promise<Page<Room>> {
@@ -82,29 +73,5 @@ export class RoomAvailabilityService {
     const freeDates = freeRanges.map(({ start }) => getLocalDate(start, timeZone));
     const dates = listWeeklyDates(getLocalDate(series.start, timeZone), series.weekCount);
     return { freeDates, conflictingDates: dates.filter(date => !freeDates.includes(date)) };
-  }
-
-  /** Reads one day at a time, because nearly every room is free today or tomorrow. */
-  private async findNextFreeRanges(rooms: Room[]): Promise<Map<string, FreeRange | undefined>> {
-    const { db, clock, config } = this.dependencies;
-    const rangesByRoom = new Map<string, FreeRange | undefined>();
-
-    for (let dayOffset = 0; dayOffset < ROOM_LIMITS.freeTimeSearchDayCount; dayOffset += 1) {
-      const remainingRooms = rooms.filter(room => !rangesByRoom.get(room.id));
-      if (remainingRooms.length === 0) {
-        break;
-      }
-      const date = addDays(getToday(this.dependencies), dayOffset);
-      const bookings = await listOccupiedRanges(db, getLocalDayRange(date, config.TIME_ZONE));
-      for (const room of remainingRooms) {
-        const opening = getOpeningRange(room, date, config.TIME_ZONE);
-        const slots = listSlots(
-          opening,
-          bookings.filter(({ roomId }) => roomId === room.id),
-        );
-        rangesByRoom.set(room.id, findFreeRange(slots, clock.now()));
-      }
-    }
-    return rangesByRoom;
   }
 }

@@ -16,9 +16,7 @@ const { bookingMaxDaysAhead, bookingMaxMinutes, bookingStepMinutes } = ROOM_LIMI
 const STEP_MS = bookingStepMinutes * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 
-export type OccupiedRange = TimeRange & { isOwn?: boolean };
-
-export type FreeRange = Pick<RoomSlot, 'start' | 'end'>;
+export type OccupiedRange = TimeRange & { isOwn: boolean };
 
 /** The first week's range. `weekCount` is 1 for a booking that does not repeat. */
 export type WeeklyRange = TimeRange & { weekCount: number };
@@ -69,16 +67,6 @@ export function listSlots(opening: TimeRange, occupiedRanges: OccupiedRange[]): 
     });
   }
   return slots;
-}
-
-/** Returns the first consecutive free slots that start after `now`, as one range. */
-export function findFreeRange(slots: RoomSlot[], now: Date): FreeRange | undefined {
-  const firstSlot = slots.find(({ start, status }) => status === 'free' && new Date(start) > now);
-  const lastSlot = slots.find(
-    (slot, index) =>
-      firstSlot && slot.start >= firstSlot.start && slots[index + 1]?.status !== 'free',
-  );
-  return firstSlot && lastSlot && { start: firstSlot.start, end: lastSlot.end };
 }
 
 export function listWeeklyDates(firstDate: string, weekCount: number): string[] {

@@ -1,11 +1,11 @@
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { TimeRange } from '../../common/dates.js';
 import type { Database, Transaction } from '../../database/connection.js';
 import type { DB } from '../../database/schema.generated.js';
 import { parseTimeRange, type OccupiedRange } from './bookingRules.js';
 import { matchActiveEndingAfter } from './bookings.repository.js';
-import type { CreateRoomBody, Room, RoomCursor, RoomFields } from './rooms.schemas.js';
+import type { CreateRoomBody, Room, RoomFields } from './rooms.schemas.js';
 
 type RoomRow = Selectable<DB['rooms']>;
 
@@ -27,21 +27,6 @@ export function toRoom({ id, name, capacity, openFrom, openTo, version }: RoomRo
 
 export function selectRooms(db: Database): SelectQueryBuilder<DB, 'rooms', RoomRow> {
   return db.selectFrom('rooms').selectAll().where('removedAt', 'is', null);
-}
-
-/** Lists by name, which is unique and therefore a complete cursor. */
-export async function listRoomPage(
-  db: Database,
-  cursor: RoomCursor | undefined,
-  limit: number,
-): Promise<Room[]> {
-  let query = selectRooms(db)
-    .orderBy(sql`lower(name)`)
-    .limit(limit);
-  if (cursor) {
-    query = query.where(sql<boolean>`lower(name) > lower(${cursor.name})`);
-  }
-  return (await query.execute()).map(toRoom);
 }
 
 export async function findRoom(db: Database, roomId: string): Promise<Room | undefined> {
