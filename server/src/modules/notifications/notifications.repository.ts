@@ -3,7 +3,6 @@ import type { Database, Transaction } from '../../database/connection.js';
 import { matchAny } from '../../database/expressions.js';
 import type { Notifications } from '../../database/schema.generated.js';
 import type {
-  NotificationCategory,
   NotificationCursor,
   NotificationDraft,
   CategoryUnreadCount,
@@ -88,19 +87,18 @@ export function listAlerts(
     .execute();
 }
 
-export function countUnreadByCategory(
+export async function countUnreadByCategory(
   db: Database,
   userId: string,
 ): Promise<CategoryUnreadCount[]> {
-  return db
-    .selectFrom('notifications')
-    .select(['section', 'category', sql<number>`count(*)::integer`.as('count')])
-    .where('userId', '=', userId)
-    .where(eb => eb.not(eb.ref('read')))
-    .groupBy(['section', 'category'])
-    .orderBy('section')
-    .$narrowType<{ category: NotificationCategory }>()
-    .execute();
+  const { rows } = await sql<CategoryUnreadCount>`
+    select section, category, count(*)::integer as count
+    from notifications
+    where user_id = ${userId} and not read
+    group by section, category
+    order by section
+  `.execute(db);
+  return rows;
 }
 
 export function findNotification(

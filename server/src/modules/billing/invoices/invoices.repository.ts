@@ -88,35 +88,34 @@ export function listInvoiceSummaries(
     .execute();
 }
 
-export function sumOpenInvoices(
+export async function sumOpenInvoices(
   db: Database,
   billingAccountIds: string[],
   today: string,
 ): Promise<InvoiceTotals> {
-  const isDueLater = sql`due_date > ${addDays(today, BILLING_LIMITS.paymentHorizonDayCount)}`;
-  return db
-    .selectFrom('invoices')
-    .select([
-      sql<string>`coalesce(sum(amount_due), 0.00)`.as('outstandingAmount'),
-      sql<number>`count(*)::integer`.as('outstandingCount'),
-      sql<string>`coalesce(sum(amount_due) filter (where due_date < ${today}), 0.00)`.as(
-        'overdueAmount',
-      ),
-      sql<number>`count(*) filter (where due_date < ${today})::integer`.as('overdueCount'),
-      sql<string>`coalesce(sum(amount_due) filter (where not ${isDueLater}), 0.00)`.as(
-        'dueSoonAmount',
-      ),
-      sql<number>`count(*) filter (where not ${isDueLater})::integer`.as('dueSoonCount'),
-      sql<string>`coalesce(sum(amount_due) filter (where ${isDueLater}), 0.00)`.as(
-        'dueLaterAmount',
-      ),
-      sql<number>`count(*) filter (where ${isDueLater})::integer`.as('dueLaterCount'),
-      sql<number>`count(*) filter (where status = 'pending')::integer`.as('pendingCount'),
-      sql<string | null>`min(due_date) filter (where due_date >= ${today})`.as('nextDueDate'),
-    ])
-    .where('billingAccountId', '=', matchAny(billingAccountIds))
-    .where('closedAt', 'is', null)
-    .executeTakeFirstOrThrow();
+  const horizonDate = addDays(today, BILLING_LIMITS.paymentHorizonDayCount);
+  // The array is in a subquery, because PostgreSQL would otherwise plan every call for its length.
+  const { rows } = await sql<InvoiceTotals>`
+    select
+      coalesce(sum(amount_due), 0.00) as outstanding_amount,
+      count(*)::integer as outstanding_count,
+      coalesce(sum(amount_due) filter (where is_overdue), 0.00) as overdue_amount,
+      count(*) filter (where is_overdue)::integer as overdue_count,
+      coalesce(sum(amount_due) filter (where not is_due_later), 0.00) as due_soon_amount,
+      count(*) filter (where not is_due_later)::integer as due_soon_count,
+      coalesce(sum(amount_due) filter (where is_due_later), 0.00) as due_later_amount,
+      count(*) filter (where is_due_later)::integer as due_later_count,
+      count(*) filter (where status = 'pending')::integer as pending_count,
+      min(due_date) filter (where not is_overdue) as next_due_date
+    from invoices,
+      lateral (select due_date < ${today} as is_overdue, due_date > ${horizonDate} as is_due_later) as timing
+    where billing_account_id = any((select ${billingAccountIds}::uuid[])::uuid[]) and closed_at is null
+  `.execute(db);
+  const [totals] = rows;
+  if (!totals) {
+    throw new Error('The aggregate over open invoices returned no row');
+  }
+  return totals;
 }
 
 /**
