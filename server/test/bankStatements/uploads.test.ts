@@ -86,6 +86,7 @@ it.each([
   ['a truncated camt file', CAMT.slice(0, CAMT.indexOf('</Stmt>')), 'bank_statement_damaged'],
   ['a truncated MT940 file', formatMt940([MT940_LINE]).split(':62F:')[0], 'bank_statement_damaged'],
   ['an invalid amount', CAMT.replaceAll('85.00', '85,00'), 'bank_statement_damaged'],
+  ['an invalid date', formatMt940([':61:261303C85,NTRFNONREF']), 'bank_statement_damaged'],
   ['deep nesting', '<a>'.repeat(100) + '</a>'.repeat(100), 'bank_statement_damaged'],
   [
     'XML entities',

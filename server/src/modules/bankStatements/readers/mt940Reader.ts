@@ -14,6 +14,8 @@ import {
 type Details = Pick<StatementEntry, 'payerName' | 'payerIban' | 'text'>;
 
 const YEAR_MS = 365 * DAY_MS;
+// The parser would read month 13 as January. Day 30 of February is a usual value date.
+const INVALID_DATE_PATTERN = /^:61:(?!\d\d((0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])){1,2}\D)/m;
 // A line holds 65 characters, which can include the tag. A full line ends in the middle of a word.
 const FULL_LINE_PATTERN = /^(.{61,})\n/gm;
 const FULL_SUBFIELD_LENGTH = 27;
@@ -99,5 +101,8 @@ function parseStatements(text: string): SwiftStatement[] {
 
 export function readMt940(text: string): StatementFile {
   assertEntryCount(text.match(/^:61:/gm)?.length ?? 0);
+  if (INVALID_DATE_PATTERN.test(text)) {
+    throw createDamagedFileError('a field 61 has no valid date');
+  }
   return mergeStatements('mt940', parseStatements(text).map(readStatement));
 }
