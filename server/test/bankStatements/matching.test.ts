@@ -28,6 +28,7 @@ const invoices = [
   ['leo', 'Trip', '0556', '85.00'],
   ['jan', 'Tuition', '0871', '600.00'],
   ['zoe', 'Tuition', '0192', '600.00'],
+  ['zoe', 'Books', '1041', '32.00'],
 ].map(([billingAccountId, title, sequenceNumber, amountDue]) => ({
   id: `${billingAccountId} ${title}`,
   section: 'school',
@@ -55,6 +56,11 @@ describe('matchTransfer', () => {
   it.each([
     ['a reference', { text: 'RF89SCH20270142' }, ['mia Tuition']],
     ['a broken reference in lower case', { text: 'fees rf8 9sch2027 0142 5b' }, ['mia Tuition']],
+    [
+      'a reference that stays valid with the month after it',
+      { text: 'RF66SCH20271041 01.2027' },
+      ['zoe Books'],
+    ],
     ['an account reference', { text: createAccountReference(10_000_002) }, ['leo']],
     [
       'several references',

@@ -91,8 +91,10 @@ export class AccountIndex {
     return this.accountsById.get(accountId);
   }
 
-  findRecord({ subject }: Identifier): NamedRecord | undefined {
-    return this.recordsBySubject.get(subject);
+  /** Returns undefined unless exactly one of the identifier's readings exists. */
+  findRecord({ subjects }: Identifier): NamedRecord | undefined {
+    const records = subjects.flatMap(subject => this.recordsBySubject.get(subject) ?? []);
+    return records.length === 1 ? records[0] : undefined;
   }
 
   /** Returns the evidence by account id. A payer who is known to one family excludes its namesakes. */

@@ -2,7 +2,8 @@ import { NUMBER_PREFIXES } from '../../billing/invoices/invoiceNumbers.js';
 import {
   createAccountReference,
   createInvoiceReference,
-  findReferences,
+  findReferenceReadings,
+  type ReferenceTarget,
 } from '../../billing/transfers/transferReferences.js';
 
 /** Something in a transfer's text that names an invoice or an account, or was meant to. */
@@ -11,8 +12,8 @@ export type Identifier = {
   kind: 'valid_reference' | 'invalid_reference' | 'number';
   /** Without separators, as in "RF89SCH20270142". */
   text: string;
-  /** `text` without "RF" and the check digits. */
-  subject: string;
+  /** `text` without "RF" and the check digits. Rarely, a valid reference has a second reading. */
+  subjects: string[];
 };
 
 // A bank can break a line between any two characters.
@@ -31,28 +32,30 @@ export function toInvoiceNumber(subject: string): string {
   return subject.replace(/^(\D+)(\d{4})/, '$1-$2-');
 }
 
-/** Lists each subject once, with the valid references first. `text` has only single spaces. */
-export function findIdentifiers(text: string): Identifier[] {
-  const validReferences = findReferences(text).map(target =>
-    target.kind === 'invoice'
-      ? createInvoiceReference(target.invoiceNumber)
-      : createAccountReference(target.accountNumber),
-  );
-  const otherTexts = (text.toUpperCase().match(IDENTIFIER_PATTERN) ?? [])
-    .map(candidate => candidate.replace(/[^A-Z\d]/g, ''))
-    .filter(candidate => !validReferences.some(reference => reference.includes(candidate)));
+function formatTargetReference(target: ReferenceTarget): string {
+  return target.kind === 'invoice'
+    ? createInvoiceReference(target.invoiceNumber)
+    : createAccountReference(target.accountNumber);
+}
 
-  const createIdentifier = (kind: Identifier['kind'], value: string): Identifier => ({
-    kind,
-    text: value,
-    subject: getSubject(value),
-  });
-  return [
-    ...validReferences.map(reference => createIdentifier('valid_reference', reference)),
-    ...[...new Set(otherTexts)].map(value =>
-      createIdentifier(value.startsWith('RF') ? 'invalid_reference' : 'number', value),
-    ),
-  ];
+/** Lists each identifier once, with the valid references first. `text` has only single spaces. */
+export function findIdentifiers(text: string): Identifier[] {
+  const readings = findReferenceReadings(text).map(targets => targets.map(formatTargetReference));
+  const validIdentifiers = readings.map((references): Identifier => ({
+    kind: 'valid_reference',
+    text: references[0] ?? '',
+    subjects: references.map(getSubject),
+  }));
+  const otherIdentifiers = (text.toUpperCase().match(IDENTIFIER_PATTERN) ?? [])
+    .map(candidate => candidate.replace(/[^A-Z\d]/g, ''))
+    .filter(candidate => !readings.flat().some(reference => reference.includes(candidate)))
+    .map((candidate): Identifier => ({
+      kind: candidate.startsWith('RF') ? 'invalid_reference' : 'number',
+      text: candidate,
+      subjects: [getSubject(candidate)],
+    }));
+  const identifiers = [...validIdentifiers, ...otherIdentifiers];
+  return [...new Map(identifiers.map(identifier => [identifier.text, identifier])).values()];
 }
 
 /** True for equal texts, and for one wrong, missing, added or transposed character. */

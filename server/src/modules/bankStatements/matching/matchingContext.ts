@@ -21,7 +21,7 @@ async function loadAccountIndex(
     .flatMap(target => (target.kind === 'account' ? target.accountNumber : []));
   const invoiceNumbers = transfers
     .flatMap(transfer => findIdentifiers(transfer.text))
-    .map(identifier => toInvoiceNumber(identifier.subject));
+    .flatMap(identifier => identifier.subjects.map(toInvoiceNumber));
   const ibans = transfers.flatMap(transfer => transfer.payerIban ?? []);
   return new AccountIndex(section, {
     accounts: await listIndexedAccounts(db, section, accountNumbers),

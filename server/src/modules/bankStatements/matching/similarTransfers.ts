@@ -27,7 +27,7 @@ function addFeatures<Transfer extends ComparedTransfer>(transfer: Transfer): Tra
   return {
     ...transfer,
     dayNumber: Date.parse(bookedOn) / DAY_MS,
-    subjects: findIdentifiers(text).map(identifier => identifier.subject),
+    subjects: findIdentifiers(text).flatMap(identifier => identifier.subjects),
     ibans: payerIban ? [payerIban] : [],
     names: [payerName ? listNameWords(payerName).toSorted().join(' ') : text],
   };

@@ -75,22 +75,29 @@ function removeDuplicates(targets: ReferenceTarget[]): ReferenceTarget[] {
 }
 
 /**
- * `candidate` can end in unrelated numbers, such as a date. One in 97 wrong cuts has valid check
- * digits, so it is cut only at separators, and is ambiguous when two cuts name different targets.
+ * Lists the possible targets of each valid reference in `text`. A reference can be followed by
+ * unrelated numbers, such as a date. One in 97 wrong cuts has valid check digits, so it is cut only
+ * at separators, and has several readings when two cuts name different targets.
  */
-function parseCandidate(candidate: string): ReferenceTarget | undefined {
-  const groups = candidate.split(SEPARATOR_PATTERN);
-  const targets = removeDuplicates(
-    groups.flatMap((_, index) => parseReference(groups.slice(0, index + 1).join('')) ?? []),
-  );
-  return targets.length === 1 ? targets[0] : undefined;
+export function findReferenceReadings(text: string): ReferenceTarget[][] {
+  const candidates = text.toUpperCase().match(CANDIDATE_PATTERN) ?? [];
+  return candidates
+    .map(candidate => candidate.split(SEPARATOR_PATTERN))
+    .map(groups =>
+      groups.flatMap((_, index) => parseReference(groups.slice(0, index + 1).join('')) ?? []),
+    )
+    .map(removeDuplicates)
+    .filter(readings => readings.length > 0);
 }
 
 /**
- * Lists the targets of the valid references in a transfer's text, each once and in the text's order.
- * Ignores case, white space and hyphens. A target need not exist.
+ * Lists the targets of the valid, unambiguous references in a transfer's text, each once and in the
+ * text's order. Ignores case, white space and hyphens. A target need not exist.
  */
 export function findReferences(text: string): ReferenceTarget[] {
-  const candidates = text.toUpperCase().match(CANDIDATE_PATTERN) ?? [];
-  return removeDuplicates(candidates.flatMap(candidate => parseCandidate(candidate) ?? []));
+  return removeDuplicates(
+    findReferenceReadings(text)
+      .filter(readings => readings.length === 1)
+      .flat(),
+  );
 }
