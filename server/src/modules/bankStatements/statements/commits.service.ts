@@ -26,6 +26,7 @@ import {
   failStalledStatements,
   findStatement,
   insertCommitJob,
+  preferIndexScans,
   updateStatement,
 } from './statements.repository.js';
 import type { BankStatement, CommitJob } from './statements.schemas.js';
@@ -130,6 +131,7 @@ export class StatementCommitService {
       const [firstTarget] = transfer.targets;
       return firstTarget ? { ...transfer, billingAccountId: firstTarget.billingAccountId } : [];
     });
+    await preferIndexScans(transaction);
     const invoiceIds = await this.recorder.recordTransfers(transaction, {
       actorId,
       transfers,
