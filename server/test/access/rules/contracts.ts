@@ -107,7 +107,8 @@ export const CONTRACT_RULES = {
   deleteRent: WRITE_CONTRACT,
   listRentPeriods: {
     ...READ_CONTRACT,
-    createScenario: () => createContractScenario({ endDate: '2099-12-31', rent: RENT }),
+    createScenario: () =>
+      createContractScenario({ rent: { ...RENT, firstMonth: '2027-01', changes: [] } }),
     containsRecord: ({ body }) => body.items.length > 0,
   },
   getRentStatus: {
