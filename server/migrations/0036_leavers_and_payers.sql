@@ -34,8 +34,20 @@ ALTER TABLE memberships ADD COLUMN is_payer boolean NOT NULL GENERATED ALWAYS AS
   can_view_billing AND billing_account_id IS NOT NULL AND status NOT IN ('pending', 'revoked')
 ) STORED;
 
--- When can_view_billing was last switched off.
-ALTER TABLE memberships ADD COLUMN billing_revoked_at timestamptz(3);
+-- The accounts that a billing notification concerns. Without any, it is only for managers.
+ALTER TABLE notifications ADD COLUMN billing_account_ids uuid[];
+
+-- ref_id is an invoice or an account. A total names only its first invoice, so it can concern any of
+-- its user's accounts.
+UPDATE notifications
+SET billing_account_ids = array(
+  SELECT coalesce((SELECT billing_account_id FROM invoices WHERE id = ref_id), ref_id)
+  UNION
+  SELECT billing_account_id FROM memberships
+  WHERE starts_with(kind, 'invoices_') AND status = 'active' AND billing_account_id IS NOT NULL
+    AND user_id = notifications.user_id AND section = notifications.section
+)
+WHERE category = 'billing';
 
 -- Invoices and contracts are covered only by a payer's membership.
 CREATE OR REPLACE VIEW inaccessible_notifications AS
@@ -47,17 +59,18 @@ CREATE OR REPLACE VIEW inaccessible_notifications AS
       coalesce(array_agg(role) FILTER (WHERE status = 'active'), '{}') AS roles,
       array_agg(billing_account_id) FILTER (WHERE status = 'active') AS account_ids,
       array_agg(billing_account_id) FILTER (WHERE is_payer) AS payer_account_ids,
-      max(greatest(revoked_at, billing_revoked_at)) FILTER (WHERE NOT is_rejected) AS last_revoked_at
+      array_agg(billing_account_id) FILTER (WHERE is_payer AND status = 'active') AS offer_account_ids
     FROM memberships
     WHERE memberships.user_id = notifications.user_id AND memberships.section = notifications.section
   ) AS access
   WHERE NOT users.roles && '{admin}' AND NOT access.roles && '{manager}' AND NOT CASE category
     WHEN 'announcements' THEN notifications.section = 'city' OR access.roles <> '{}'
     WHEN 'billing' THEN
-      (ref_id = ANY (payer_account_ids)) IS TRUE
-      OR EXISTS (SELECT FROM invoices WHERE id = ref_id AND billing_account_id = ANY (payer_account_ids))
-      -- ref_id is only the first invoice of a total, which can include those of a revoked account.
-      AND (starts_with(kind, 'invoices_') AND notifications.created_at <= last_revoked_at) IS NOT TRUE
+      -- An offer stays open through any of its students, but an amount covers all of its accounts.
+      CASE
+        WHEN starts_with(kind, 'offer_') THEN billing_account_ids && offer_account_ids
+        ELSE billing_account_ids <@ payer_account_ids
+      END IS TRUE
     WHEN 'documents' THEN
       access.roles && '{staff}'
       OR (notifications.section = 'expert' AND access.roles && '{member}')
@@ -68,6 +81,7 @@ CREATE OR REPLACE VIEW inaccessible_notifications AS
         SELECT FROM memberships
         WHERE id = ref_id AND (user_id = users.id OR billing_account_id = ANY (account_ids))
       )
+      OR EXISTS (SELECT FROM listings WHERE id = ref_id AND expert_id = users.id)
     WHEN 'requests' THEN
       access.roles && '{staff}'
       OR EXISTS (

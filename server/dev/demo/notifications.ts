@@ -12,7 +12,7 @@ export async function discardQueuedJobs({ db }: Dependencies): Promise<void> {
 
 /** The list is ordered by insertion, and each feature seeds its own history. This interleaves them by time. */
 export async function sortNotifications({ db }: Dependencies): Promise<void> {
-  const columns = sql`id, user_id, kind, category, section, ref_id, subject, read, created_at`;
+  const columns = sql`id, user_id, kind, category, section, ref_id, billing_account_ids, subject, read, created_at`;
   await sql`
     with deleted as (delete from notifications returning *)
     insert into notifications (${columns})

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { revokeMembership } from '../support/memberships.js';
+import { listNotificationKinds } from '../support/billing.js';
+import { recordPayment } from '../support/ledger.js';
+import { archiveAccount, revokeMembership, setBillingAccess } from '../support/memberships.js';
 import { listNotifications } from '../support/notifications.js';
+import { moveStudent } from '../support/offers.js';
 import { factories } from '../support/testServer.js';
+
+const manager = await factories.createManager();
 
 /** Omits the notification about the revocation itself. */
 async function listRemainingRefIds(user) {
@@ -22,12 +27,66 @@ async function notifyOfAnnouncement(user, section) {
   return refId;
 }
 
-describe('revoking a parent who keeps another child', () => {
-  async function createFamily() {
-    const parent = await factories.createParent();
-    return { parent, sibling: await factories.addChild({ parentId: parent.id }) };
-  }
+async function createFamily() {
+  const parent = await factories.createParent();
+  return { parent, sibling: await factories.addChild({ parentId: parent.id }) };
+}
 
+async function publishOffer(accountIds) {
+  const { id: classId } = await factories.createClass();
+  await Promise.all(accountIds.map(accountId => moveStudent(accountId, classId)));
+  await factories.createOffer({ classIds: [classId] });
+}
+
+function hideBilling(parent) {
+  return setBillingAccess(parent, false);
+}
+
+describe.each([
+  ['a revocation', revokeMembership],
+  ['archiving', archiveAccount],
+  ['switching canViewBilling off', hideBilling],
+])('%s for one of two children', (_name, endAccess) => {
+  it("keeps the notification about the sibling's statement", async () => {
+    const { parent, sibling } = await createFamily();
+    await recordPayment(manager, sibling.id, '10.00');
+
+    await endAccess(parent);
+
+    expect(await listNotificationKinds(parent)).toContain('account_paid');
+  });
+
+  it("keeps a total of only the sibling's invoices", async () => {
+    const { parent, sibling } = await createFamily();
+    await factories.createInvoice({ billingAccountId: sibling.id, amount: '5.00' });
+    await factories.createInvoice({ billingAccountId: sibling.id, amount: '5.00' });
+    await recordPayment(manager, sibling.id, '10.00');
+
+    await endAccess(parent);
+
+    expect(await listNotificationKinds(parent)).toContain('invoices_paid');
+  });
+
+  it('keeps an offer to both children', async () => {
+    const { parent, sibling } = await createFamily();
+    await publishOffer([parent.billingAccountId, sibling.id]);
+
+    await endAccess(parent);
+
+    expect(await listNotificationKinds(parent)).toContain('offer_published');
+  });
+
+  it('deletes an offer to only that child', async () => {
+    const { parent } = await createFamily();
+    await publishOffer([parent.billingAccountId]);
+
+    await endAccess(parent);
+
+    expect(await listNotificationKinds(parent)).not.toContain('offer_published');
+  });
+});
+
+describe('revoking a parent who keeps another child', () => {
   it("deletes only the notification about the revoked child's invoice", async () => {
     const { parent, sibling } = await createFamily();
     await factories.createInvoice({ billingAccountId: parent.billingAccountId });
@@ -38,10 +97,14 @@ describe('revoking a parent who keeps another child', () => {
     expect(await listRemainingRefIds(parent)).toEqual([siblingInvoice.id]);
   });
 
-  it("deletes a total of several invoices that starts with the other child's", async () => {
+  it("deletes a total of both children's invoices", async () => {
     const { parent, sibling } = await createFamily();
-    const { id: refId } = await factories.createInvoice({ billingAccountId: sibling.id });
-    await factories.createNotification({ userId: parent.id, kind: 'invoices_issued', refId });
+    const invoices = [
+      await factories.createInvoice({ billingAccountId: sibling.id, amount: '5.00' }),
+      await factories.createInvoice({ billingAccountId: parent.billingAccountId, amount: '5.00' }),
+    ];
+    const allocations = invoices.map(({ id }) => ({ invoiceId: id, amount: '5.00' }));
+    await recordPayment(manager, sibling.id, '10.00', { allocations }).expect(201);
 
     await revokeMembership(parent);
 
@@ -124,4 +187,20 @@ describe("revoking a user's last membership in a section", () => {
 
     expect(await listRemainingRefIds(tenant)).toEqual([request.id]);
   });
+});
+
+it("keeps the notification about an expert's listing when their staff role is revoked", async () => {
+  const staff = await factories.createStaff({ section: 'expert' });
+  await factories.createMembership({ userId: staff.id, section: 'expert', role: 'member' });
+  const { id: refId } = await factories.createListing({ expertId: staff.id });
+  await factories.createNotification({
+    userId: staff.id,
+    category: 'memberships',
+    section: 'expert',
+    refId,
+  });
+
+  await revokeMembership(staff);
+
+  expect(await listRemainingRefIds(staff)).toEqual([refId]);
 });

@@ -88,6 +88,11 @@ describe('a database of release 0.1.0', () => {
       from parent, item
     `);
     await client.query(`
+      insert into notifications (id, user_id, kind, category, section, ref_id, subject, created_at)
+      select gen_random_uuid(), users.id, 'invoices_issued', 'billing', 'school', invoices.id, '2 invoices', now()
+      from users, invoices where email = 'jan@example.org' and number = '1'
+    `);
+    await client.query(`
       insert into rooms (name, capacity, open_from, open_to) values ('Kepler', 8, '09:00', '17:00');
       insert into bookings (room_id, user_id, membership_id, starts_at, ends_at)
         select rooms.id, user_id, memberships.id, '2027-01-08 10:00Z', '2027-01-08 11:00Z' from rooms, memberships limit 1;
@@ -130,6 +135,15 @@ describe('a database of release 0.1.0', () => {
     const { rows } = await client.query(`select section from notifications where subject = 'Trip'`);
 
     expect(rows).toEqual([{ section: 'city' }]);
+  });
+
+  it('gives a billing notification its accounts', async () => {
+    const { rows } = await client.query(`
+      select external_id from notifications
+      join billing_accounts on billing_accounts.id = any(billing_account_ids)
+    `);
+
+    expect(rows).toEqual([{ external_id: 'S-1' }]);
   });
 
   it('makes only its active parent a payer', async () => {

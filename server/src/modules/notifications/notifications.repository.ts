@@ -20,16 +20,18 @@ export async function insertNotifications(
   createdAt: Date,
 ): Promise<void> {
   await sql`
-    insert into notifications (id, user_id, kind, category, section, ref_id, subject, created_at)
-    select *, ${createdAt} from unnest(
+    insert into notifications (id, user_id, kind, category, section, ref_id, subject, billing_account_ids, created_at)
+    select id, user_id, kind, category, section, ref_id, subject, string_to_array(account_ids, ',')::uuid[], ${createdAt}
+    from unnest(
       ${rows.map(row => row.id)}::uuid[],
       ${rows.map(row => row.userId)}::uuid[],
       ${rows.map(row => row.kind)}::text[],
       ${rows.map(row => row.category)}::text[],
       ${rows.map(row => row.section)}::section[],
       ${rows.map(row => row.refId)}::uuid[],
-      ${rows.map(row => row.subject)}::text[]
-    )
+      ${rows.map(row => row.subject)}::text[],
+      ${rows.map(row => row.billingAccountIds?.join(',') ?? null)}::text[]
+    ) as draft (id, user_id, kind, category, section, ref_id, subject, account_ids)
   `.execute(transaction);
 }
 

@@ -48,6 +48,8 @@ export type NotificationDraft = {
   section: Section;
   /** The id of the record that the notification opens. */
   refId: string;
+  /** The accounts that a billing notification concerns. It is deleted when its user loses them. */
+  billingAccountIds?: string[];
   /** The record's own text, such as "Spring term · Mia Novak". */
   subject: string;
   email?: Omit<Email, 'to'>;

@@ -49,6 +49,7 @@ export class OfferNotifier {
           topic: TOPIC,
           section: 'school',
           refId: offer.id,
+          billingAccountIds: accounts.map(account => account.billingAccountId),
           subject: this.formatSubject(offer),
           email: {
             subject: `${HEADINGS[kind]}: ${offer.title} for ${names.sort().join(', ')}`,

@@ -152,6 +152,7 @@ export class InvoiceNotifier {
       for (const batch of splitIntoBatches([...groups.values()], NOTIFICATION_BATCH_SIZE)) {
         const messages = batch.map(([first, ...others]) => ({
           userId: first.userId,
+          accountIds: new Set([first, ...others].map(({ item }) => item.billingAccountId)),
           ...composeMessage([first.item, ...others.map(({ item }) => item)]),
         }));
         const bankDetails = messages.some(message => message.payableInvoices.length > 0)
@@ -159,10 +160,11 @@ export class InvoiceNotifier {
           : undefined;
         await this.services.notificationService.createNotifications(
           transaction,
-          messages.map(({ userId, ...message }) => ({
+          messages.map(({ userId, accountIds, ...message }) => ({
             userId,
             section,
             category: 'billing',
+            billingAccountIds: [...accountIds],
             topic: 'invoices',
             ...renderMessage(message, config.OPERATOR_NAME, bankDetails),
           })),

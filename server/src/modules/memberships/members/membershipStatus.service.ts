@@ -108,8 +108,7 @@ export class MembershipStatusService {
       throw new ConflictError('membership_has_no_account', message);
     }
 
-    const billingRevokedAt = canViewBilling ? undefined : this.dependencies.clock.now();
-    await updateMemberships(transaction, [member], { canViewBilling, billingRevokedAt });
+    await updateMemberships(transaction, [member], { canViewBilling });
     await this.notifier.publishBillingAccessChange(transaction, member);
     return member;
   }
