@@ -131,6 +131,7 @@ describe('a member without canViewBilling', () => {
     const response = await requestAs(student).get(`/billing-accounts/${account.id}`);
 
     expect(response.body).toMatchObject({ taxId: null, billingAddress: null });
+    expect(response.body).not.toHaveProperty('transferReference');
   });
 
   it('cannot switch it on', async () => {

@@ -28,7 +28,13 @@ export function redactAccount(user: AuthenticatedUser, account: BillingAccount):
   }
   return findPayerMembership(user, account.id)
     ? { ...account, contactEmails: [] }
-    : { ...account, contactEmails: [], billingAddress: null, taxId: null };
+    : {
+        ...account,
+        contactEmails: [],
+        billingAddress: null,
+        taxId: null,
+        transferReference: undefined,
+      };
 }
 
 export async function lockManagedAccount(

@@ -125,7 +125,7 @@ export class BillingAccountService {
     const transferReference = createAccountReference(
       await getAccountNumber(this.dependencies.db, accountId),
     );
-    return { ...redactAccount(user, account), transferReference };
+    return redactAccount(user, { ...account, transferReference });
   }
 
   /** Also invites the account's contacts. */
