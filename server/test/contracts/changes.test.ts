@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { archiveAccount } from '../support/memberships.js';
 import { deliverQueuedEmails, listNotifications } from '../support/notifications.js';
 import { capturePushMessage } from '../support/push.js';
 import { factories, messageLog, requestAs } from '../support/testServer.js';
@@ -109,4 +110,23 @@ it('returns 409 when a contract is reopened after its last day', async () => {
   const { body } = await postAction('reopen');
 
   expect(body).toMatchObject({ status: 409, code: 'contract_expired' });
+});
+
+it('returns 409 for an edit that gives a contract to an archived account', async () => {
+  const { putContract } = await createTenancy();
+  const leaver = await factories.createTenant();
+  await archiveAccount(leaver);
+
+  const { body } = await putContract({ billingAccountId: leaver.billingAccountId });
+
+  expect(body).toMatchObject({ status: 409, code: 'account_archived' });
+});
+
+it("accepts an edit of an archived account's contract", async () => {
+  const { tenant, putContract } = await createTenancy();
+  await archiveAccount(tenant);
+
+  const response = await putContract({ endDate: '2029-12-31' });
+
+  expect(response.status).toBe(200);
 });

@@ -167,6 +167,9 @@ export class ContractService {
       updateContractRow(transaction, row.id, { ...columns, fileId }),
       fields,
     );
+    if (fields.billingAccountId !== row.billingAccountId) {
+      assertAccountNotArchived(await getTenant(transaction, fields.billingAccountId));
+    }
     return this.publishUpdate(transaction, user, row);
   }
 
