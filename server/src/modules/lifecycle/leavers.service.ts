@@ -50,12 +50,18 @@ export class LeaverService {
     user: AuthenticatedUser,
     body: PromoteClassesBody,
   ): Promise<Creation<ClassPromotion>> {
-    const { announcementLifecycleService, chatLifecycleService, classPromotionService } =
-      this.services;
+    const {
+      announcementLifecycleService,
+      chatLifecycleService,
+      classPromotionService,
+      offerLifecycleService,
+    } = this.services;
     return classPromotionService.promoteClasses(user, body, {
+      lockRecords: transaction => offerLifecycleService.lockOpenOffers(transaction),
       endServices: (transaction, members) =>
         this.lifecycleService.endServices(transaction, members),
-      async moveClassRecords(transaction, successions) {
+      async moveClassRecords(transaction, moves, successions) {
+        await offerLifecycleService.applyPromotion(transaction, moves);
         await chatLifecycleService.applyPromotion(transaction, successions);
         await announcementLifecycleService.applyPromotion(transaction, successions);
       },

@@ -9,6 +9,7 @@ import type { ListingServices } from '../listings/listings.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NewsServices } from '../news/news.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
+import type { OfferServices } from '../offers/offers.module.js';
 import type { RequestServices } from '../requests/requests.module.js';
 import type { RoomServices } from '../rooms/rooms.module.js';
 import type { UserServices } from '../users/users.module.js';
@@ -22,6 +23,7 @@ export type FeatureServices = AuthServices &
   MembershipServices &
   NewsServices &
   NotificationServices &
+  OfferServices &
   RequestServices &
   RoomServices &
   UserServices;

@@ -4,6 +4,7 @@ import type { BillingServices } from '../billing/billing.module.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { UserServices } from '../users/users.module.js';
+import { OfferLifecycleService } from './offerLifecycle.service.js';
 import { OfferNotifier } from './offerNotifier.js';
 import { OfferPublishingService } from './offerPublishing.service.js';
 import { createOfferResponsesRouter } from './offerResponses.routes.js';
@@ -24,9 +25,10 @@ export function createOffersModule(
     services.userService,
   );
   const offerResponseService = new OfferResponseService(dependencies, notifier, services);
+  const offerLifecycleService = new OfferLifecycleService(dependencies, notifier);
 
   return {
-    services: { offerPublishingService, offerResponseService, offerService },
+    services: { offerLifecycleService, offerPublishingService, offerResponseService, offerService },
     routers: [
       createOffersRouter(middleware, offerService, offerPublishingService),
       createOfferResponsesRouter(middleware, offerService, offerResponseService),

@@ -44,8 +44,14 @@ import type {
 
 /** The steps of other features, which run in the promotion's transaction. */
 export type PromotionSteps = {
+  /** Takes the locks that other writes take before those of accounts and classes. */
+  lockRecords: (transaction: Transaction) => Promise<void>;
   endServices: (transaction: Transaction, members: MemberRow[]) => Promise<void>;
-  moveClassRecords: (transaction: Transaction, successions: ClassSuccession[]) => Promise<void>;
+  moveClassRecords: (
+    transaction: Transaction,
+    moves: ClassMove[],
+    successions: ClassSuccession[],
+  ) => Promise<void>;
 };
 
 function toPromotion(row: PromotionRow): ClassPromotion {
@@ -142,6 +148,7 @@ export class ClassPromotionService {
     body: PromoteClassesBody,
     steps: PromotionSteps,
   ): Promise<Pick<ClassPromotion, 'movedCount' | 'leaverCount'>> {
+    await steps.lockRecords(transaction);
     const { moves, students } = await lockMoves(transaction, body.moves);
     const classes = moves.flatMap(({ source, target }) => (target ? [source, target] : source));
     const classIds = classes.map(({ id }) => id);
@@ -155,7 +162,7 @@ export class ClassPromotionService {
     await steps.endServices(transaction, await this.archiveLeavers(transaction, leaverIds));
 
     const successions = listSuccessions(moves);
-    await steps.moveClassRecords(transaction, successions);
+    await steps.moveClassRecords(transaction, moves, successions);
     if (body.movesMentors) {
       await moveMentors(transaction, successions);
     }
