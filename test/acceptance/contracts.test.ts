@@ -112,6 +112,15 @@ describe('a tenant', () => {
 
     await waitFor(() => expect(platform.fileStore.downloads.size).toBe(0));
   });
+
+  it('keeps no PDF after canViewBilling is switched off', async () => {
+    const { tenancy, platform } = await renderOpenedPdf();
+    const path = `/memberships/${tenancy.tenant.membershipId}/billing-access`;
+
+    await callApi(await createManager(), 'PUT', path, { canViewBilling: false });
+
+    await waitFor(() => expect(platform.fileStore.downloads.size).toBe(0));
+  });
 });
 
 it('shows no Contracts tab in the School hub', async () => {
