@@ -103,6 +103,7 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
   membership_rejected: { icon: UserRoundX, tone: 'danger', getPath: getMembershipsPath },
   membership_revoked: { icon: Ban, tone: 'neutral', getPath: getMembershipsPath },
   membership_archived: { icon: UserRoundX, tone: 'neutral', getPath: getMembershipsPath },
+  membership_restored: { icon: UserRoundCheck, tone: 'success', getPath: getMembershipsPath },
   member_joined: { icon: UserRoundPlus, tone: 'info', getPath: getMembershipsPath },
 
   request_submitted: { icon: ClipboardList, tone: 'info', getPath: getRequestPath },

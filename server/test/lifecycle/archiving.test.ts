@@ -240,6 +240,18 @@ describe('restoring an account', () => {
     expect((await requestAs(parent).get(`/threads/${threadId}`)).status).toBe(200);
   });
 
+  it('notifies its members once', async () => {
+    const parent = await factories.createParent();
+    await archiveAccount(parent);
+
+    await Promise.all([restoreAccount(parent), restoreAccount(parent)]);
+
+    expect(await listNotificationKinds(parent)).toEqual([
+      'membership_restored',
+      'membership_archived',
+    ]);
+  });
+
   it('does not return a membership that was revoked in the meantime', async () => {
     const parent = await factories.createParent();
     await archiveAccount(parent);

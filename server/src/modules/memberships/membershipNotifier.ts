@@ -118,10 +118,14 @@ export class MembershipNotifier {
     await this.publishToMembers(transaction, [member], ACCESS_TOPICS);
   }
 
-  notifyArchived(transaction: Transaction, members: MemberRow[]): Promise<void> {
+  notifyArchiveChange(
+    transaction: Transaction,
+    kind: 'membership_archived' | 'membership_restored',
+    members: MemberRow[],
+  ): Promise<void> {
     return this.services.notificationService.createNotifications(
       transaction,
-      members.map(member => composeNotification(member.userId, 'membership_archived', member)),
+      members.map(member => composeNotification(member.userId, kind, member)),
     );
   }
 

@@ -72,7 +72,7 @@ export class AccountArchiveService {
 
     await markArchived(transaction, accountIds);
     await updateMemberships(transaction, activeMembers, { status: 'archived' });
-    await this.notifier.notifyArchived(transaction, activeMembers);
+    await this.notifier.notifyArchiveChange(transaction, 'membership_archived', activeMembers);
     await this.notifier.publishArchiveChange(transaction, section, activeMembers);
     return activeMembers;
   }
@@ -97,6 +97,7 @@ export class AccountArchiveService {
     const members = await lockAccountMembers(transaction, accountIds);
     const archivedMembers = members.filter(member => member.isAccountArchived);
     await updateMemberships(transaction, archivedMembers, { status: 'active' });
+    await this.notifier.notifyArchiveChange(transaction, 'membership_restored', archivedMembers);
     await this.notifier.publishArchiveChange(transaction, section, archivedMembers);
   }
 
