@@ -123,6 +123,7 @@ export const NOTIFICATION_KINDS: Record<string, NotificationKind> = {
     tone: 'neutral',
     getPath: ({ section }) => `staff/${section}/requests`,
   },
+  request_expired: { icon: TicketX, tone: 'neutral', getPath: getRequestPath },
   request_pass_issued: { icon: Ticket, tone: 'success', getPath: getRequestPath },
   request_pass_revoked: { icon: TicketX, tone: 'danger', getPath: getRequestPath },
   request_checked_in: { icon: UserRoundCheck, tone: 'success', getPath: getRequestPath },

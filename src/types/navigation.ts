@@ -181,8 +181,7 @@ export type StackParamList = {
   AddComment: { requestId: string };
   AddStaffNote: { requestId: string };
   MarkDuplicate: { requestId: string };
-  /** `cause` selects a suggested reason. */
-  RejectRequest: { requestId: string; cause?: 'endedPass' };
+  RejectRequest: { requestId: string };
   RequestQueue: { section: Section };
   RequestStatistics: { section: Section };
   PassCheck: { section?: Section } | undefined;

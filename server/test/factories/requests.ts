@@ -125,18 +125,6 @@ export function createRequestFactories(dependencies) {
     return { author, staff, request, fileId, attachmentUrl };
   }
 
-  /** As `createRequest`, for a guest pass whose day was yesterday. */
-  async function createEndedPassRequest() {
-    const { author, staff, request } = await createRequest({ type: 'guest_pass' });
-    const fields = { ...request.fields, date: addDays(getToday(dependencies), -1) };
-    await dependencies.db
-      .updateTable('requests')
-      .set({ fields })
-      .where('id', '=', request.id)
-      .execute();
-    return { author, staff, request: { ...request, fields } };
-  }
-
   /** As `createRequest`, for an issued guest pass of today, with a `guard` of its section. */
   async function createExpectedGuest({ guestName = 'Priya Nair', ...overrides } = {}) {
     const fields = { guestName, date: getToday(dependencies) };
@@ -175,7 +163,6 @@ export function createRequestFactories(dependencies) {
     createRequest,
     createJob,
     createAttachedRequest,
-    createEndedPassRequest,
     createExpectedGuest,
     createCurrentCarPass,
     createLateReport,

@@ -23,7 +23,6 @@ import { WorkCard } from './WorkCard';
 type RequestTextFormProps = {
   action: 'comment' | 'note' | 'reject';
   requestId: string;
-  initialText?: string;
   onSubmit: (text: string) => Promise<unknown>;
 };
 
@@ -31,7 +30,6 @@ type RequestTextFormProps = {
 export function RequestTextForm({
   action,
   requestId,
-  initialText = '',
   onSubmit,
 }: RequestTextFormProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -39,7 +37,7 @@ export function RequestTextForm({
   const user = useSessionUser();
   const { limits } = useServerConfig();
   const requestQuery = useRequestDetail(requestId);
-  const form = useForm({ defaultValues: { text: initialText } });
+  const form = useForm({ defaultValues: { text: '' } });
   const title = t(`requests.${action}.title`);
 
   if (!requestQuery.data) {

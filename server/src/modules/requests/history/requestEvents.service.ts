@@ -115,6 +115,16 @@ export class RequestEventService {
     await this.appendEvent(transaction, unstartedIds, start, { status: 'in_progress' });
   }
 
+  notifyAuthor(
+    transaction: Transaction,
+    request: RequestRow,
+    kind: 'request_expired',
+  ): Promise<void> {
+    return this.services.notificationService.createNotifications(transaction, [
+      composeNotification(request.userId, request, kind),
+    ]);
+  }
+
   /** Notifies the assignee in `request`, unless that is `actorId`. */
   async notifyAssignee(
     transaction: Transaction,

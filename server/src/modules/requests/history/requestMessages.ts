@@ -29,9 +29,9 @@ const EMAIL_HEADLINES: Record<string, string> = {
 
 const ASSIGNEE_EMAIL_HEADLINES: Record<string, string> = { job_assigned: 'You have a new job' };
 
-/** A rejection without an actor comes from the revocation of the author's membership. */
-export function isClosedByRevocation({ kind, actorId }: NewRequestEvent): boolean {
-  return kind === 'rejected' && actorId === null;
+/** A rejection without an actor and a reason comes from the revocation of the author's membership. */
+export function isClosedByRevocation({ kind, actorId, text }: NewRequestEvent): boolean {
+  return kind === 'rejected' && actorId === null && !text;
 }
 
 export function getNotificationKind(

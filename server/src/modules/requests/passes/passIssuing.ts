@@ -30,6 +30,11 @@ function getPassTerms({ type, fields }: RequestContent, timeZone: string): PassT
   }
 }
 
+export function hasPassPeriodEnded(content: RequestContent, now: Date, timeZone: string): boolean {
+  const terms = getPassTerms(content, timeZone);
+  return terms !== null && terms.validTo <= now;
+}
+
 /** Does nothing unless `request` is for a car pass or a guest pass. */
 export async function issuePass(
   transaction: Transaction,

@@ -8,5 +8,10 @@ export function createPassJobs(passService: PassService): JobDefinition[] {
       schedule: '* * * * *',
       run: () => passService.advancePassRequests(),
     },
+    {
+      name: 'reject_expired_pass_requests',
+      schedule: '* * * * *',
+      run: () => passService.rejectExpiredRequests(),
+    },
   ];
 }

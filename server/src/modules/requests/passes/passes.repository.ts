@@ -6,6 +6,8 @@ import type {
   RequestEventKind,
   RequestStatus,
 } from '../../../database/schema.generated.js';
+import { PASS_TYPES } from '../creation/requestCatalog.js';
+import { contentObject, type RequestRow } from '../records/requests.repository.js';
 import type { PassCursor } from './passes.schemas.js';
 
 export type PassRow = Selectable<Passes>;
@@ -17,6 +19,9 @@ export type PassStep = {
   toStatus: RequestStatus;
   eventKind: RequestEventKind;
 };
+
+/** The predicate of the partial index of open requests. */
+const isOpen = sql<boolean>`priority_rank is not null`;
 
 /** Returns false, and inserts nothing, when another pass has the same code. */
 export async function insertPass(
@@ -66,6 +71,16 @@ export function listUsablePassPage(
   return query.orderBy('validTo').orderBy('id').limit(limit).execute();
 }
 
+export function listNewPassRequests(db: Database): Promise<Pick<RequestRow, 'id' | 'content'>[]> {
+  return db
+    .selectFrom('requests')
+    .select(['id', contentObject.as('content')])
+    .where(isOpen)
+    .where('status', '=', 'new')
+    .where('type', '=', matchAny(PASS_TYPES))
+    .execute();
+}
+
 /** Returns the ids of the requests for which `step` is due. Those that are locked wait for a later call. */
 export async function lockDueRequests(
   transaction: Transaction,
@@ -76,8 +91,7 @@ export async function lockDueRequests(
     .selectFrom('requests')
     .innerJoin('passes', 'passes.requestId', 'requests.id')
     .select('requests.id')
-    // This selects the partial index of open requests.
-    .where('priorityRank', 'is not', null)
+    .where(isOpen)
     .where('status', '=', step.fromStatus)
     .where(step.timeColumn, '<=', now)
     .limit(limit)

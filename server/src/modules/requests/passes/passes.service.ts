@@ -4,14 +4,16 @@ import type { Dependencies } from '../../../dependencies.js';
 import { deletePositions } from '../assignees/assignees.repository.js';
 import type { RequestEventService } from '../history/requestEvents.service.js';
 import { toPass } from '../records/requests.mapper.js';
-import { listRequestsById, updateRequests } from '../records/requests.repository.js';
+import { listRequestsById, lockRequests, updateRequests } from '../records/requests.repository.js';
 import {
   insertStepEvents,
+  listNewPassRequests,
   listUsablePassPage,
   lockDueRequests,
   type PassStep,
 } from './passes.repository.js';
 import { passCursorSchema, type ListPassesQuery, type Pass } from './passes.schemas.js';
+import { hasPassPeriodEnded } from './passIssuing.js';
 
 const BATCH_SIZE = 500;
 
@@ -24,6 +26,12 @@ const PASS_STEPS: PassStep[] = [
   },
   { timeColumn: 'validTo', fromStatus: 'in_progress', toStatus: 'done', eventKind: 'completed' },
 ];
+
+const EXPIRY_EVENT = {
+  kind: 'rejected',
+  actorId: null,
+  text: 'The time of this pass was over before we could issue it. Please request a new one if you still need it.',
+} as const;
 
 export class PassService {
   constructor(
@@ -50,6 +58,30 @@ export class PassService {
         requestCount = await this.advanceBatch(step);
       } while (requestCount === BATCH_SIZE);
     }
+  }
+
+  /** Rejects the new requests whose passes can no longer be issued. */
+  async rejectExpiredRequests(): Promise<void> {
+    const { db, clock, config } = this.dependencies;
+    for (const { id, content } of await listNewPassRequests(db)) {
+      if (hasPassPeriodEnded(content, clock.now(), config.TIME_ZONE)) {
+        await this.rejectExpiredRequest(id);
+      }
+    }
+  }
+
+  private rejectExpiredRequest(requestId: string): Promise<void> {
+    return this.dependencies.db.transaction().execute(async transaction => {
+      const lockedIds = await lockRequests(transaction, { id: requestId }, ['new']);
+      const [request] = await listRequestsById(transaction, lockedIds);
+      if (!request) {
+        return;
+      }
+      const change = { status: 'rejected' } as const;
+      await this.eventService.appendEvent(transaction, lockedIds, EXPIRY_EVENT, change);
+      await this.eventService.notifyAuthor(transaction, request, 'request_expired');
+      await this.eventService.publishChange(transaction, [request]);
+    });
   }
 
   private advanceBatch(step: PassStep): Promise<number> {

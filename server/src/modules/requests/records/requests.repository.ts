@@ -38,6 +38,8 @@ type RequestKey =
   | { assigneeId: string; section?: Section }
   | { section: Section; type: RequestType };
 
+export const contentObject = sql<RequestContent>`json_build_object('type', type, 'fields', fields)`;
+
 const passObject = sql<Pass | null>`(
   select json_build_object(
     'id', id, 'requestId', request_id, 'kind', kind, 'plate', plate, 'guestName', guest_name,
@@ -68,7 +70,7 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
       'requests.updatedAt',
       'memberships.billingAccountId',
       sql<Coordinates | null>`location`.as('location'),
-      sql<RequestContent>`json_build_object('type', type, 'fields', fields)`.as('content'),
+      contentObject.as('content'),
       sql<boolean>`duplicate_of_id is not null`.as('isDuplicate'),
       sql<boolean>`follow_up_of_id is not null`.as('isFollowUp'),
       passObject.as('pass'),
