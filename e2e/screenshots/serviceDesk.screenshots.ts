@@ -59,7 +59,7 @@ test('a tenant’s reports', async ({ page }) => {
   await saveScreenshot(page, 'desk-follow-up-form', /^We’re sorry/);
   await page.getByLabel('Description').fill('The socket has come loose again.');
   await clickButton(page, 'Send report');
-  await saveScreenshot(page, 'desk-follow-up', /^Not fixed by/);
+  await saveScreenshot(page, 'desk-follow-up', /^Follow-up to/);
 });
 
 test.describe('the gate', () => {

@@ -48,6 +48,14 @@ it('lets a guest follow up a city report', async () => {
   expect(await getSubmissionResult(getFollowUpFields(report))).toBe('created');
 });
 
+it('links a problem report to a finished cleaning', async () => {
+  const { author, request } = await createDoneReport({ type: 'cleaning' });
+
+  await submitRequest({ author, type: 'problem', followUpOfId: request.id });
+
+  expect((await getRequest(author, request)).links).toMatchObject([{ relation: 'follow_up' }]);
+});
+
 it('rejects a second follow-up', async () => {
   const report = await createDoneReport();
   await submitRequest(getFollowUpFields(report));

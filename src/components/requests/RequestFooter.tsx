@@ -28,6 +28,7 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
   const navigation = useNavigation();
   const { id: requestId, section, type } = request;
   const actions = listFooterActions(request);
+  const followUpType = type === 'cleaning' ? 'problem' : type;
   const sharePass = useSharePass();
 
   return (
@@ -48,9 +49,13 @@ export function RequestFooter({ request, shareablePass }: RequestFooterProps): R
       {actions.includes('follow_up') && (
         <Button
           variant="secondary"
-          label={t('requests.followUp.action')}
+          label={t('requests.followUp.action', { context: type })}
           onPress={() =>
-            navigation.navigate('RequestForm', { section, type, followUpOf: requestId })
+            navigation.navigate('RequestForm', {
+              section,
+              type: followUpType,
+              followUpOf: requestId,
+            })
           }
         />
       )}

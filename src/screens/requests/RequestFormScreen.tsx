@@ -19,9 +19,9 @@ import { showToast } from '../../utils/toasts';
 function getCommonValues(
   accounts: OwnAccount[],
   failedRequest: UnsentRequest | undefined,
-  previousReport: ServiceRequest | undefined,
+  previousRequest: ServiceRequest | undefined,
 ): CommonRequestValues {
-  const source = failedRequest?.payload ?? previousReport;
+  const source = failedRequest?.payload ?? previousRequest;
   const account =
     accounts.length === 1
       ? accounts[0]
@@ -43,8 +43,8 @@ export function RequestFormScreen({
   const entries = useQueueEntries('request');
   // The entry leaves the queue during the submission, while the form is still visible.
   const [failedRequest] = useState(() => entries.find(entry => entry.clientId === failedClientId));
-  const previousReportQuery = useOptionalRequest(followUpOf);
-  const previousReport = previousReportQuery.data;
+  const previousRequestQuery = useOptionalRequest(followUpOf);
+  const previousRequest = previousRequestQuery.data;
   const submitRequest = useSubmitRequest(failedRequest?.clientId);
 
   async function submitDraft(draft: RequestDraft, photos: LocalFile[]): Promise<void> {
@@ -61,16 +61,16 @@ export function RequestFormScreen({
   if (!offeredTypes.includes(type) && !failedRequest) {
     return <UnavailableScreen title={t('requestForms.newRequest')} />;
   }
-  if (followUpOf && !previousReport) {
-    return <ScreenFallback title={t('requestForms.newRequest')} query={previousReportQuery} />;
+  if (followUpOf && !previousRequest) {
+    return <ScreenFallback title={t('requestForms.newRequest')} query={previousRequestQuery} />;
   }
   return (
     <RequestForm
       section={section}
       type={type}
-      commonValues={getCommonValues(getOwnAccounts(user, section), failedRequest, previousReport)}
+      commonValues={getCommonValues(getOwnAccounts(user, section), failedRequest, previousRequest)}
       failedRequest={failedRequest}
-      previousReport={previousReport}
+      previousRequest={previousRequest}
       onSubmit={submitDraft}
     />
   );

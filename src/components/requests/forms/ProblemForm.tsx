@@ -44,14 +44,14 @@ function useAddressDefault(form: UseFormReturn<ProblemValues>): void {
 export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const { limits, requests: catalog } = useServerConfig();
-  const { type, previousReport } = props;
+  const { type, previousRequest } = props;
   const draft = props.failedRequest?.payload;
-  const source = draft ?? previousReport;
+  const source = draft ?? previousRequest;
   const fields = source?.type === type ? source.fields : undefined;
   const form = useForm<ProblemValues>({
     defaultValues: {
       ...props.commonValues,
-      category: fields?.category ?? '',
+      category: fields?.category ?? (previousRequest ? 'other' : ''),
       text: draft?.type === type ? draft.fields.text : '',
       location: { point: source?.location ?? null, text: fields?.place ?? '' },
     },
@@ -64,7 +64,7 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
       type,
       fields: { category, text: text.trim(), place: location.text.trim() || null },
       location: location.point,
-      followUpOfId: previousReport?.id ?? draft?.followUpOfId,
+      followUpOfId: previousRequest?.id ?? draft?.followUpOfId,
     } as RequestInput;
   }
 
@@ -80,11 +80,11 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
       }}
       toRequestInput={toRequestInput}
     >
-      {previousReport && (
+      {previousRequest && (
         <Banner
           icon={RotateCcw}
           tone="info"
-          message={t('requests.followUp.hint', { number: previousReport.number })}
+          message={t('requests.followUp.hint', { number: previousRequest.number })}
         />
       )}
       <Card>
@@ -104,7 +104,7 @@ export function ProblemForm(props: ProblemFormProps): React.JSX.Element {
           rules={getTextRules(limits).problemText}
           label={t('requestForms.problem.text')}
           placeholder={t(
-            previousReport
+            previousRequest
               ? 'requests.followUp.placeholder'
               : 'requestForms.problem.textPlaceholder',
           )}

@@ -26,8 +26,8 @@ export type RequestFormProps = {
   commonValues: CommonRequestValues;
   /** The rejected request that is being edited. */
   failedRequest: UnsentRequest | undefined;
-  /** The finished report that is not fixed. */
-  previousReport: ServiceRequest | undefined;
+  /** The finished report or cleaning that is not fixed. */
+  previousRequest: ServiceRequest | undefined;
   onSubmit: (draft: RequestDraft, photos: LocalFile[]) => Promise<void>;
 };
 

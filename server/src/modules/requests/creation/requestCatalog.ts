@@ -19,6 +19,13 @@ export const PASS_TYPES: RequestType[] = ['car_pass', 'guest_pass'];
 export const REPORT_TYPES: RequestType[] = ['problem', 'city_problem'];
 export const DOCUMENT_TYPES: RequestType[] = ['certificate', 'application', 'benefit'];
 
+/** For each type whose work can be reported as not fixed, the type of that report. */
+export const FOLLOW_UP_TYPES: Partial<Record<RequestType, RequestType>> = {
+  cleaning: 'problem',
+  problem: 'problem',
+  city_problem: 'city_problem',
+};
+
 export const problemCategorySchema = z.enum([
   'plumbing',
   'electrical',

@@ -2,6 +2,7 @@ import type { AuthenticatedUser } from '../../../common/access.js';
 import { ConflictError, ValidationError } from '../../../common/errors.js';
 import type { Transaction } from '../../../database/connection.js';
 import { lockRequestForAction } from '../actions/requestLock.js';
+import { FOLLOW_UP_TYPES } from '../creation/requestCatalog.js';
 import type { CreateRequestBody, RequestLink } from '../records/requests.schemas.js';
 import { listRequestLinks } from './requestLinks.repository.js';
 
@@ -19,8 +20,8 @@ export async function assertFollowUpAllowed(
     return;
   }
   const previous = await lockRequestForAction(transaction, user, followUpOfId, 'follow_up');
-  if (previous.section !== section || previous.content.type !== type) {
-    const message = `Expected a request with section "${section}" and type "${type}"`;
+  if (previous.section !== section || FOLLOW_UP_TYPES[previous.content.type] !== type) {
+    const message = `Request ${followUpOfId} cannot have a follow-up with section "${section}" and type "${type}"`;
     throw new ValidationError({ followUpOfId: { code: 'invalid', message } });
   }
   if (hasFollowUp(await listRequestLinks(transaction, previous))) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../../database/connection.js';
 import { matchAny } from '../../../database/expressions.js';
-import { REPORT_TYPES } from '../creation/requestCatalog.js';
+import { FOLLOW_UP_TYPES } from '../creation/requestCatalog.js';
 import type { RequestRow } from '../records/requests.repository.js';
 import { OPEN_STATUSES, type RequestLink } from '../records/requests.schemas.js';
 
@@ -12,7 +12,8 @@ export async function listRequestLinks(
   db: Database,
   request: RequestRow,
 ): Promise<RequestLinkRow[]> {
-  if (!REPORT_TYPES.includes(request.content.type)) {
+  // These types include those that can be duplicates.
+  if (!(request.content.type in FOLLOW_UP_TYPES)) {
     return [];
   }
   const { rows } = await sql<RequestLinkRow>`

@@ -1,7 +1,7 @@
 import { hasRole, isStaff, type AuthenticatedUser } from '../../../common/access.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../common/errors.js';
 import { sectionSchema, type Section } from '../../../common/schemas.js';
-import { DOCUMENT_TYPES, REPORT_TYPES } from '../creation/requestCatalog.js';
+import { DOCUMENT_TYPES, FOLLOW_UP_TYPES, REPORT_TYPES } from '../creation/requestCatalog.js';
 import type { RequestRow } from './requests.repository.js';
 import {
   OPEN_STATUSES,
@@ -79,8 +79,9 @@ function meetsPrecondition(
     case 'deliver':
       return DOCUMENT_TYPES.includes(content.type);
     case 'mark_duplicate':
-    case 'follow_up':
       return REPORT_TYPES.includes(content.type);
+    case 'follow_up':
+      return content.type in FOLLOW_UP_TYPES;
     default:
       return true;
   }

@@ -167,7 +167,7 @@ export const createRequestBodySchema = z
     location: coordinatesSchema.nullish(),
     followUpOfId: idSchema.nullish().meta({
       description:
-        "The caller's done report, of the same section and type, that is not fixed. Returns 409 follow_up_exists if it has one that is not cancelled",
+        "The caller's done request in this section that is not fixed: a report of this type or, for a problem, a cleaning. Returns 409 follow_up_exists if it has one that is not cancelled",
     }),
   })
   .and(requestContentSchema);
