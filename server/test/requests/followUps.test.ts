@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { revokeMembership } from '../support/memberships.js';
 import {
   getRequest,
   getSubmissionResult,
@@ -54,6 +55,14 @@ it('links a problem report to a finished cleaning', async () => {
   await submitRequest({ author, type: 'problem', followUpOfId: request.id });
 
   expect((await getRequest(author, request)).links).toMatchObject([{ relation: 'follow_up' }]);
+});
+
+it('offers no follow-up to an author who has left the section', async () => {
+  const { author, request } = await createDoneReport();
+
+  await revokeMembership(author);
+
+  expect((await getRequest(author, request)).actions).toEqual(['comment']);
 });
 
 it('rejects a second follow-up', async () => {

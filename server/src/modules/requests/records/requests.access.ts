@@ -1,4 +1,9 @@
-import { hasRole, isStaff, type AuthenticatedUser } from '../../../common/access.js';
+import {
+  hasRole,
+  hasSectionAccess,
+  isStaff,
+  type AuthenticatedUser,
+} from '../../../common/access.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../common/errors.js';
 import { sectionSchema, type Section } from '../../../common/schemas.js';
 import { DOCUMENT_TYPES, FOLLOW_UP_TYPES, REPORT_TYPES } from '../creation/requestCatalog.js';
@@ -11,7 +16,7 @@ import {
   type RequestStatus,
 } from './requests.schemas.js';
 
-type RequestRole = 'author' | 'assignee' | 'staff' | 'noteReader';
+type RequestRole = 'author' | 'activeAuthor' | 'assignee' | 'staff' | 'noteReader';
 
 type RequestParties = Pick<RequestRow, 'userId' | 'assigneeId' | 'section'>;
 
@@ -30,7 +35,7 @@ const ACTION_RULES: Record<RequestAction, { roles: RequestRole[]; statuses: Requ
   set_urgency: { roles: ['staff'], statuses: OPEN_STATUSES },
   add_note: { roles: ['noteReader'], statuses: requestStatusSchema.options },
   mark_duplicate: { roles: ['staff'], statuses: OPEN_STATUSES },
-  follow_up: { roles: ['author'], statuses: ['done'] },
+  follow_up: { roles: ['activeAuthor'], statuses: ['done'] },
 };
 
 /** Returns the sections in which `user` is an executor, staff or a manager. */
@@ -42,10 +47,12 @@ export function getWorkSections(user: AuthenticatedUser): Section[] {
 
 function getRoles(user: AuthenticatedUser, request: RequestParties): Record<RequestRole, boolean> {
   const author = request.userId === user.id;
+  const activeAuthor =
+    author && (request.section === 'city' || hasSectionAccess(user, request.section));
   const assignee =
     request.assigneeId === user.id && getWorkSections(user).includes(request.section);
   const staff = isStaff(user, request.section);
-  return { author, assignee, staff, noteReader: (staff || assignee) && !author };
+  return { author, activeAuthor, assignee, staff, noteReader: (staff || assignee) && !author };
 }
 
 export function canReadRequest(user: AuthenticatedUser, request: RequestParties): boolean {
