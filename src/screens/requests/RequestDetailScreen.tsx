@@ -47,7 +47,8 @@ export function RequestDetailScreen({
   const { isOwn, actions, pass } = request;
   const [rejection] = listRequestEvents(request, 'rejected');
   const canAssign = actions.includes('assign');
-  const ownPass = isOwn && pass && isPassUsable(pass) ? pass : null;
+  const usablePass = pass && isPassUsable(pass) ? pass : null;
+  const ownPass = isOwn ? usablePass : null;
   const isFollowingAssignee = isOwn && request.assigneePosition !== null;
   const isAssigneeWaiting = request.status === 'new' && !isOwn && !actions.includes('accept');
   const isOwnDuplicate = isOwn && request.isDuplicate && isOpenStatus(request.status);
@@ -117,7 +118,7 @@ export function RequestDetailScreen({
           <RequestTimeline request={request} />
         </>
       )}
-      {actions.includes('revoke_pass') && (
+      {usablePass && actions.includes('revoke_pass') && (
         <ConfirmedRequestButton request={request} action="revoke-pass" />
       )}
     </ScreenLayout>
