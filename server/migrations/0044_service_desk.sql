@@ -85,13 +85,15 @@ WHERE own_dates.id = requests.id;
 
 ALTER TABLE requests
   ALTER due_at SET NOT NULL,
-  -- Open requests are listed by this, then by due_at. Those with rank 2 close without further work.
+  -- Open requests are listed by this, then by due_at. Rank 2 is a started taxi, whose due_at no longer
+  -- applies. Those with rank 3 close without further work.
   ADD priority_rank smallint GENERATED ALWAYS AS (
     CASE
       WHEN status IN ('done', 'rejected', 'cancelled') THEN NULL
-      WHEN duplicate_of_id IS NOT NULL OR (type IN ('car_pass', 'guest_pass') AND status <> 'new') THEN 2
+      WHEN duplicate_of_id IS NOT NULL OR (type IN ('car_pass', 'guest_pass') AND status <> 'new') THEN 3
       WHEN is_urgent THEN 0
-      ELSE 1
+      WHEN fulfilled_at IS NULL THEN 1
+      ELSE 2
     END
   ) STORED,
   ADD search_vector tsvector GENERATED ALWAYS AS (

@@ -21,13 +21,21 @@ function setUrgency({ staff, request }, isUrgent) {
 beforeEach(() => db.deleteFrom('requests').execute());
 
 describe('the order by priority', () => {
-  const EXPECTED_ORDER = ['urgent', 'late', 'due tomorrow', 'due in two days', 'issued pass'];
+  const EXPECTED_ORDER = [
+    'urgent',
+    'late',
+    'due tomorrow',
+    'due in two days',
+    'started taxi',
+    'issued pass',
+  ];
 
-  /** Returns the executor of five jobs, which are created in the reverse of `EXPECTED_ORDER`. */
+  /** Returns the executor of six jobs, which are created in the reverse of `EXPECTED_ORDER`. */
   async function createBacklog() {
     const executor = await factories.createExecutor();
     const createJob = job => factories.createRequest({ assigneeId: executor.id, ...job });
     await createJob({ clientId: 'issued pass', type: 'car_pass', status: 'accepted' });
+    await createJob({ clientId: 'started taxi', type: 'taxi', status: 'in_progress' });
     await createJob({ clientId: 'due in two days', type: 'problem', status: 'in_progress' });
     await createJob({ clientId: 'due tomorrow', type: 'cleaning' });
     await createJob({ clientId: 'late', type: 'taxi', status: 'accepted' });

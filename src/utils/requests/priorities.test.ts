@@ -42,6 +42,15 @@ it('orders urgent work first, then by due time, and duplicates last', () => {
   expect(requests.sort(compareByPriority).map(({ number }) => number)).toEqual([4, 3, 2, 1]);
 });
 
+it('orders late work before an earlier taxi that has started', () => {
+  const taxi = createRequest({
+    dueAt: '2027-01-08T07:00:00Z',
+    fulfilledAt: '2027-01-08T07:00:00Z',
+  });
+
+  expect(compareByPriority(createRequest({}), taxi)).toBeLessThan(0);
+});
+
 it.each([
   ['2027-01-08T08:59:50Z', '1 min late'],
   ['2027-01-08T08:01:00Z', '59 min late'],

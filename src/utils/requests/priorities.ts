@@ -26,9 +26,12 @@ export function isLate(request: ServiceRequest, nowMs: number): boolean {
 
 function getPriorityRank(request: ServiceRequest): number {
   if (!needsWork(request)) {
-    return 2;
+    return 3;
   }
-  return request.isUrgent ? 0 : 1;
+  if (request.isUrgent) {
+    return 0;
+  }
+  return isAwaitingFulfilment(request) ? 1 : 2;
 }
 
 /** Repeats the server's order "priority". */

@@ -40,7 +40,7 @@ export type RequestPageFilter = {
 type RequestQuery = SelectQueryBuilder<DB, 'requests', object>;
 
 /** False for an issued pass and a duplicate, which close by themselves. */
-const needsWork = sql<boolean>`priority_rank < 2`;
+const needsWork = sql<boolean>`priority_rank < 3`;
 
 function matchLate(now: Date): RawBuilder<boolean> {
   return sql`(${needsWork} and fulfilled_at is null and due_at < ${now})`;

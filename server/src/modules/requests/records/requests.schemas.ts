@@ -198,7 +198,7 @@ export const workQuerySchema = listRequestsQuerySchema.extend({
     .meta({ description: 'Open and unfulfilled after dueAt. A duplicate is never late' }),
   order: z.literal('priority').optional().meta({
     description:
-      'For open requests: urgent ones first, issued passes and duplicates last, and each group by dueAt',
+      'For open requests: urgent ones, unfulfilled ones, started taxis, and then issued passes and duplicates, each group by dueAt',
   }),
 });
 export type WorkQuery = z.infer<typeof workQuerySchema>;
@@ -229,7 +229,7 @@ export const requestCursorSchema = z.object({ createdAt: timestampSchema, number
 export type RequestCursor = z.infer<typeof requestCursorSchema>;
 
 export const priorityCursorSchema = z.object({
-  priorityRank: z.literal([0, 1, 2]),
+  priorityRank: z.literal([0, 1, 2, 3]),
   dueAt: timestampSchema,
   number: z.int32(),
 });
