@@ -22,6 +22,7 @@ export type ContractValues = Record<keyof ContractFields, string>;
 
 export type Rent = Schemas['Rent'];
 export type RentFields = EditableFields<'setRent'>;
+export type ContractTerm = RequestBody<'previewContractTerm'>;
 export type RentPeriod = Schemas['RentPeriod'];
 export type RentStatus = Schemas['RentStatus'];
 

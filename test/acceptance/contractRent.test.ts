@@ -92,6 +92,60 @@ describe('ending a contract early', () => {
   });
 });
 
+describe('missed rent', () => {
+  const MISSED_ISSUE = /^1 invoice for €930.00, due 1 /;
+
+  /** The rent starts this month, so a last day before it leaves this month unissued. */
+  async function getRentDates() {
+    const calendar = await getCalendar();
+    const firstMonth = calendar.getToday().slice(0, 7);
+    return {
+      rent: { amount: '930.00', dueDay: 1, firstMonth, changes: [] },
+      lastDate: calendar.addDays(`${firstMonth}-01`, -1),
+    };
+  }
+
+  it('is named before a contract is extended', async () => {
+    const { rent, lastDate } = await getRentDates();
+    const { contract } = await callFactory('createTenantWithContract', { rent, endDate: lastDate });
+    await renderAsManager(`contracts/${contract.id}`);
+    await pressButton('Edit contract');
+    await pressControl('radio', '1 year');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(MISSED_ISSUE)).toBeOnTheScreen();
+  });
+
+  it('is named before a contract is reopened', async () => {
+    const { rent, lastDate } = await getRentDates();
+    const { contract } = await callFactory('createTenantWithContract', {
+      rent,
+      terminationDate: lastDate,
+    });
+    await renderAsManager(`contracts/${contract.id}`);
+
+    await pressButton('Reopen contract');
+
+    expect(await screen.findByText(MISSED_ISSUE)).toBeOnTheScreen();
+  });
+
+  it('is named before a tenant is restored', async () => {
+    const { rent, lastDate } = await getRentDates();
+    const { id, billingAccountId } = (await callFactory('createTenantWithContract')).contract;
+    const manager = await createManager();
+    await callApi(manager, 'POST', `/billing-accounts/${billingAccountId}/archive`, {
+      leavingOn: lastDate,
+    });
+    await callApi(manager, 'PUT', `/contracts/${id}/rent`, rent);
+    await renderAsManager(`staff/apartment/accounts/${billingAccountId}`);
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(MISSED_ISSUE)).toBeOnTheScreen();
+  });
+});
+
 it('lists only the contracts that end soon from their link', async () => {
   const calendar = await getCalendar();
   await callFactory('createTenantWithContract', {

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIssueConfirmation } from '../../hooks/billing/issuing/useIssueConfirmation';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useRentSavePreview } from '../../hooks/contracts/useRent';
-import type { SavePreview } from '../../types/billing';
 import type { Contract, RentFields, RentFormValues } from '../../types/contracts';
 import type { LabelledValue } from '../../types/forms';
 import { parseTaxRate } from '../../utils/billing/invoiceForm';
@@ -49,7 +48,7 @@ export function RentForm({
   const { control } = form;
   const [isTaxRequested, setIsTaxRequested] = useState(false);
   const savePreview = useRentSavePreview(contract.id);
-  const { confirmation, requestConfirmation } = useConfirmation<SavePreview>();
+  const { confirmIssues, issueDialogProps } = useIssueConfirmation();
   const monthOptions = listSelectableMonths(contract, calendar).map(month => ({
     value: month,
     label: calendar.formatMonth(month),
@@ -58,7 +57,7 @@ export function RentForm({
   async function submitRent(values: RentFormValues): Promise<void> {
     const fields = toRentFields(values);
     const preview = await savePreview.mutateAsync(fields);
-    if (preview.immediateIssues.length === 0 || (await requestConfirmation(preview))) {
+    if (await confirmIssues(preview)) {
       await onSubmit(fields);
     }
   }
@@ -125,9 +124,7 @@ export function RentForm({
       <AppText variant="caption" color="mutedText" align="center">
         {t('rent.form.explanation')}
       </AppText>
-      {confirmation && (
-        <ImmediateIssuesDialog preview={confirmation.subject} onResolve={confirmation.resolve} />
-      )}
+      {issueDialogProps && <ImmediateIssuesDialog {...issueDialogProps} />}
     </FormLayout>
   );
 }

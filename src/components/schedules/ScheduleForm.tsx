@@ -1,11 +1,11 @@
 import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useIssueConfirmation } from '../../hooks/billing/issuing/useIssueConfirmation';
 import { useCalendar } from '../../hooks/common/useCalendar';
-import { useConfirmation } from '../../hooks/common/useConfirmation';
 import { useRecordForm } from '../../hooks/common/useRecordForm';
 import { useServerConfig } from '../../hooks/common/useServerConfig';
 import { useScheduleSavePreview } from '../../hooks/schedules/useScheduleMutations';
-import type { BillingSection, SavePreview } from '../../types/billing';
+import type { BillingSection } from '../../types/billing';
 import type { LabelledValue } from '../../types/forms';
 import type { BillingSchedule, ScheduleFields, ScheduleFormValues } from '../../types/schedules';
 import { getAccountKind } from '../../utils/memberships/memberships';
@@ -51,13 +51,13 @@ export function ScheduleForm({
   const [dateKind, priceKind] = useWatch({ control, name: ['dateKind', 'priceKind'] });
   const { field: discountField } = useController({ control, name: 'isDiscountable' });
   const savePreview = useScheduleSavePreview();
-  const { confirmation, requestConfirmation } = useConfirmation<SavePreview>();
+  const { confirmIssues, issueDialogProps } = useIssueConfirmation();
   const closedDates = schedule ? listClosedDates(schedule) : [];
 
   async function submitSchedule(values: ScheduleFormValues): Promise<void> {
     const fields = toScheduleFields(values, closedDates, calendar);
     const preview = await savePreview.mutateAsync({ ...fields, section, scheduleId: schedule?.id });
-    if (preview.immediateIssues.length === 0 || (await requestConfirmation(preview))) {
+    if (await confirmIssues(preview)) {
       await onSubmit(fields);
     }
   }
@@ -121,9 +121,7 @@ export function ScheduleForm({
         />
       </Card>
       <DueDateFields control={control} closedDates={closedDates} />
-      {confirmation && (
-        <ImmediateIssuesDialog preview={confirmation.subject} onResolve={confirmation.resolve} />
-      )}
+      {issueDialogProps && <ImmediateIssuesDialog {...issueDialogProps} />}
     </FormLayout>
   );
 }

@@ -9,11 +9,19 @@ import {
   deleteRent,
   getRentStatus,
   listRentPeriods,
+  previewContractTerm,
+  previewLeavingDate,
   previewRentSave,
   setRent,
 } from '../../services/contracts/rentService';
 import type { SavePreview } from '../../types/billing';
-import type { Contract, RentFields, RentPeriod, RentStatus } from '../../types/contracts';
+import type {
+  Contract,
+  ContractTerm,
+  RentFields,
+  RentPeriod,
+  RentStatus,
+} from '../../types/contracts';
 import { describeRentFields, getRentValues, toRentFields } from '../../utils/contracts/rent';
 import { isManager } from '../../utils/memberships/memberships';
 import { useCurrentUser } from '../auth/useCurrentUser';
@@ -67,6 +75,19 @@ export function useRentSavePreview(
   contractId: string,
 ): UseMutationResult<SavePreview, Error, RentFields> {
   return useMutation({ mutationFn: fields => previewRentSave(contractId, fields) });
+}
+
+export function useTermPreview(
+  contractId: string,
+): UseMutationResult<SavePreview, Error, ContractTerm> {
+  return useMutation({ mutationFn: term => previewContractTerm(contractId, term) });
+}
+
+/** The mutation takes the account's new last day, or null to remove it. */
+export function useLeavingDatePreview(
+  accountId: string,
+): UseMutationResult<SavePreview, Error, string | null> {
+  return useMutation({ mutationFn: leavingOn => previewLeavingDate(accountId, leavingOn) });
 }
 
 export function useDeleteRent(contractId: string): UseMutationResult<void, Error, void> {

@@ -1,6 +1,12 @@
 import type { Page, Versioned } from '../../types/api';
 import type { SavePreview } from '../../types/billing';
-import type { Contract, RentFields, RentPeriod, RentStatus } from '../../types/contracts';
+import type {
+  Contract,
+  ContractTerm,
+  RentFields,
+  RentPeriod,
+  RentStatus,
+} from '../../types/contracts';
 import { apiClient } from '../apiClient';
 import { getContract, getContractPath } from './contractService';
 
@@ -14,15 +20,25 @@ export async function deleteRent(contractId: string): Promise<void> {
   await apiClient.delete(`${getContractPath(contractId)}/rent`);
 }
 
-export async function previewRentSave(contractId: string, body: RentFields): Promise<SavePreview> {
-  const { data } = await apiClient.post<SavePreview>(
-    `${getContractPath(contractId)}/rent/preview`,
-    body,
-    {
-      isRepeatable: true,
-    },
-  );
+async function fetchPreview(path: string, body: object): Promise<SavePreview> {
+  const { data } = await apiClient.post<SavePreview>(path, body, { isRepeatable: true });
   return data;
+}
+
+export function previewRentSave(contractId: string, body: RentFields): Promise<SavePreview> {
+  return fetchPreview(`${getContractPath(contractId)}/rent/preview`, body);
+}
+
+export function previewContractTerm(contractId: string, body: ContractTerm): Promise<SavePreview> {
+  return fetchPreview(`${getContractPath(contractId)}/term/preview`, body);
+}
+
+export function previewLeavingDate(
+  accountId: string,
+  leavingOn: string | null,
+): Promise<SavePreview> {
+  const path = `/billing-accounts/${encodeURIComponent(accountId)}/leaving-date/preview`;
+  return fetchPreview(path, { leavingOn });
 }
 
 export async function listRentPeriods(

@@ -14,6 +14,7 @@ import { PropertyService } from './properties.service.js';
 import { createRentRouter } from './rent/rent.routes.js';
 import { RentService } from './rent/rent.service.js';
 import { RentIssuingService } from './rent/rentIssuing.service.js';
+import { RentPreviewService } from './rent/rentPreviews.service.js';
 
 export function createContractsModule(
   dependencies: Dependencies,
@@ -36,7 +37,7 @@ export function createContractsModule(
     routers: [
       createContractsRouter(middleware, contractService),
       createPropertiesRouter(middleware, propertyService),
-      createRentRouter(middleware, rentService),
+      createRentRouter(middleware, rentService, new RentPreviewService(dependencies)),
     ],
     jobs: createContractJobs(contractReminderService),
   };

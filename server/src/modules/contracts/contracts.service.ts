@@ -8,6 +8,7 @@ import { createPage, decodeCursor, type Page } from '../../common/pagination.js'
 import { assertCurrentVersion } from '../../common/versions.js';
 import type { Transaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import { enqueueBillingRun } from '../billing/issuing/billingRunJob.js';
 import type { FileServices } from '../files/files.module.js';
 import { UPLOAD_URL_PREFIX } from '../files/files.schemas.js';
 import type { FileDownload } from '../files/files.service.js';
@@ -181,6 +182,9 @@ export class ContractService {
   ): Promise<ContractRow> {
     const row = await getVisibleContract(transaction, user, previousRow.id);
     await this.notifier.notifyUpdated(transaction, previousRow, row);
+    if (row.rent) {
+      await enqueueBillingRun(transaction);
+    }
     return row;
   }
 

@@ -4,6 +4,7 @@ import { createSectionUsers } from '../callers.js';
 import { ALLOWED, FILTERED, createOutsiderOutcomes } from '../outcomes.js';
 import { targetRecord } from '../requestBuilders.js';
 import { createUpload } from '../uploads.js';
+import { MANAGE_ACCOUNT } from './ledger.js';
 
 async function createContractScenario(overrides = {}) {
   const users = await createSectionUsers('apartment');
@@ -104,6 +105,20 @@ export const CONTRACT_RULES = {
 
   setRent: WRITE_RENT,
   previewRentSave: WRITE_RENT,
+  previewContractTerm: {
+    ...WRITE_CONTRACT,
+    createRequest: ({ record: { id, billingAccountId, startDate, endDate } }) => ({
+      params: { id },
+      body: { billingAccountId, startDate, endDate, isReopened: true },
+    }),
+  },
+  previewLeavingDate: {
+    ...MANAGE_ACCOUNT,
+    createRequest: ({ member }) => ({
+      params: { id: member.billingAccountId },
+      body: { leavingOn: '2099-01-31' },
+    }),
+  },
   deleteRent: WRITE_CONTRACT,
   listRentPeriods: {
     ...READ_CONTRACT,

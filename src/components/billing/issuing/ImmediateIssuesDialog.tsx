@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { SavePreview } from '../../../types/billing';
-import { formatAmount } from '../../../utils/money';
+import {
+  countImmediateInvoices,
+  describeImmediateIssues,
+} from '../../../utils/billing/immediateIssues';
 import { ConfirmDialog } from '../../common';
 
 type ImmediateIssuesDialogProps = {
@@ -10,28 +13,21 @@ type ImmediateIssuesDialogProps = {
   onResolve: (isConfirmed: boolean) => void;
 };
 
-/** Names the invoices that saving a schedule or a rent will issue at once. */
+/** Names the invoices that saving a form will issue at once. */
 export function ImmediateIssuesDialog({
-  preview: { immediateIssues },
+  preview,
   onResolve,
 }: ImmediateIssuesDialogProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency } = useServerConfig();
-  const count = immediateIssues.reduce((sum, { invoiceCount }) => sum + invoiceCount, 0);
-  const lines = immediateIssues.map(({ dueDate, invoiceCount, totalAmount }) =>
-    t('schedules.immediate.line', {
-      count: invoiceCount,
-      total: formatAmount(totalAmount, currency),
-      date: calendar.formatShortDate(dueDate),
-    }),
-  );
+  const count = countImmediateInvoices(preview);
 
   return (
     <ConfirmDialog
       isVisible
       title={t('schedules.immediate.title', { count })}
-      message={lines.join('\n')}
+      message={describeImmediateIssues(preview, currency, calendar)}
       confirmLabel={t(
         count > 0 ? 'schedules.immediate.confirm' : 'schedules.immediate.confirmEmpty',
       )}

@@ -1,8 +1,8 @@
 import { sql, type Selectable } from 'kysely';
-import type { BillingSection } from '../../../common/schemas.js';
+import type { BillingSection, Section } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
 import type { RentInvoices } from '../../../database/schema.generated.js';
-import { LAST_RENT_DATE } from '../contracts.repository.js';
+import { LAST_RENT_DATE, selectContracts, type ContractRow } from '../contracts.repository.js';
 import type { Rent } from './rent.schemas.js';
 import type { RentTerm } from './rentPeriods.js';
 
@@ -26,6 +26,29 @@ export type UnissuedMonthRow = RentTerm & {
   rent: Rent;
   month: string;
 };
+
+export function listTenantContracts(
+  db: Database,
+  billingAccountId: string,
+): Promise<ContractRow[]> {
+  return selectContracts(db)
+    .where('contracts.billingAccountId', '=', billingAccountId)
+    .orderBy('contracts.number')
+    .execute();
+}
+
+/** Also returns null when the section has no such account. */
+export async function findLeavingDate(
+  db: Database,
+  account: { id: string; section: Section },
+): Promise<string | null> {
+  const row = await db
+    .selectFrom('billingAccounts')
+    .select('leavingOn')
+    .where(eb => eb.and(account))
+    .executeTakeFirst();
+  return row?.leavingOn ?? null;
+}
 
 /** Earliest first. */
 export function listRentInvoices(db: Database, contractId: string): Promise<RentInvoiceRow[]> {

@@ -41,6 +41,18 @@ export type RentFields = z.infer<typeof rentFieldsSchema>;
 export const setRentBodySchema = rentFieldsSchema.extend({ version: expectedVersionSchema });
 export type SetRentBody = z.infer<typeof setRentBodySchema>;
 
+export const previewTermBodySchema = z.object({
+  billingAccountId: idSchema,
+  startDate: dateSchema,
+  endDate: dateSchema,
+  isReopened: z.boolean().optional().meta({ description: 'Ignores an early end' }),
+});
+export type PreviewTermBody = z.infer<typeof previewTermBodySchema>;
+
+export const previewLeavingBodySchema = z.object({
+  leavingOn: dateSchema.nullable().meta({ description: 'Null for restoring the account' }),
+});
+
 export const rentPeriodSchema = z
   .object({ month: monthSchema, dueDate: dateSchema, amount: amountSchema })
   .meta({ id: 'RentPeriod' });

@@ -11,7 +11,6 @@ import { assertCurrentVersion } from '../../../common/versions.js';
 import type { Transaction } from '../../../database/connection.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { enqueueBillingRun } from '../../billing/issuing/billingRunJob.js';
-import type { SavePreview } from '../../billing/issuing/issuing.schemas.js';
 import type { ContractNotifier } from '../contractNotifier.js';
 import { getVisibleContract, lockManagedContract } from '../contracts.access.js';
 import { updateContractRow, type ContractRow } from '../contracts.repository.js';
@@ -19,28 +18,18 @@ import { listRentInvoices, type RentInvoiceRow } from './rent.repository.js';
 import {
   rentPeriodCursorSchema,
   type Rent,
-  type RentFields,
   type RentPeriod,
   type RentStatus,
   type SetRentBody,
 } from './rent.schemas.js';
 import {
   countRentDays,
-  getLastIssuableDueDate,
   getRentPeriod,
+  listMonthsToIssue,
   listRentMonths,
   prorateAmount,
 } from './rentPeriods.js';
 import { createRent } from './rentRules.js';
-
-function listMonthsToIssue(
-  contract: ContractRow,
-  rent: Rent,
-  invoices: RentInvoiceRow[],
-): string[] {
-  const issuedMonths = new Set(invoices.map(invoice => invoice.month));
-  return listRentMonths(contract, rent).filter(month => !issuedMonths.has(month));
-}
 
 function findNextPayment(
   contract: ContractRow,
@@ -99,29 +88,6 @@ export class RentService {
       const contract = await lockManagedContract(transaction, user, contractId);
       await this.storeRent(transaction, contract, null);
     });
-  }
-
-  async previewSave(
-    user: AuthenticatedUser,
-    contractId: string,
-    fields: RentFields,
-  ): Promise<SavePreview> {
-    const { db } = this.dependencies;
-    const today = getToday(this.dependencies);
-    const contract = await getVisibleContract(db, user, contractId);
-    assertManager(user, contract.section);
-
-    const rent = createRent(contract, fields, today);
-    const lastDueDate = getLastIssuableDueDate(today);
-    const immediateIssues = listMonthsToIssue(
-      contract,
-      rent,
-      await listRentInvoices(db, contractId),
-    )
-      .map(month => getRentPeriod(contract, rent, month))
-      .filter(period => period.dueDate <= lastDueDate)
-      .map(({ dueDate, amount }) => ({ dueDate, invoiceCount: 1, totalAmount: amount }));
-    return { immediateIssues };
   }
 
   /** An issued month has the due date and the amount of its invoice. */

@@ -50,6 +50,15 @@ export function listRentMonths(
   return months;
 }
 
+export function listMonthsToIssue(
+  term: RentTerm,
+  rent: Rent,
+  invoices: { month: string }[],
+): string[] {
+  const issuedMonths = new Set(invoices.map(invoice => invoice.month));
+  return listRentMonths(term, rent).filter(month => !issuedMonths.has(month));
+}
+
 export function getRentPeriod(term: RentTerm, rent: Rent, month: string): RentPeriod {
   const days = countRentDays(term, month);
   const dueDate = addDays(`${month}-01`, Math.min(rent.dueDay, days.monthDayCount) - 1);
