@@ -240,6 +240,14 @@ describe('a run that fails for its last account', () => {
     expect((await getSchedule()).periods).toMatchObject([{ status: 'failed' }]);
   });
 
+  it('does not delay another schedule', async () => {
+    const { student } = await createClassSchedule();
+
+    await failRun();
+
+    expect(await listDueDates(student.id)).toEqual(['2027-02-05']);
+  });
+
   it('does not delay another section', async () => {
     const { billingAccountId } = await factories.createTenant();
     await failRun();

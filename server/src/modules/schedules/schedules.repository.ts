@@ -1,6 +1,7 @@
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { BillingSection } from '../../common/schemas.js';
 import type { Database, Transaction } from '../../database/connection.js';
+import { matchAny } from '../../database/expressions.js';
 import type {
   BillingSchedules,
   BillingScheduleStatus,
@@ -82,29 +83,14 @@ export function listDueSchedules(db: Database, issueDate: string): Promise<Sched
 }
 
 /** A schedule's lock also covers its periods. Read them in a later statement, which has a new snapshot. */
-export async function lockSchedule(transaction: Transaction, id: string): Promise<void> {
+export async function lockSchedules(transaction: Transaction, ids: string[]): Promise<void> {
   await transaction
     .selectFrom('billingSchedules')
     .select('id')
-    .where('id', '=', id)
-    .forUpdate()
-    .execute();
-}
-
-/** Returns the ids of the locked schedules. */
-export async function lockActiveSchedules(
-  transaction: Transaction,
-  section: BillingSection,
-): Promise<Set<string>> {
-  const rows = await transaction
-    .selectFrom('billingSchedules')
-    .select('id')
-    .where('section', '=', section)
-    .where('status', '=', 'active')
+    .where('id', '=', matchAny(ids))
     .orderBy('id')
     .forUpdate()
     .execute();
-  return new Set(rows.map(row => row.id));
 }
 
 /** Returns undefined when the author has already used `clientId` in the section. */

@@ -20,7 +20,7 @@ import {
   getScheduleIdByClientId,
   insertSchedule,
   listSchedulePage,
-  lockSchedule,
+  lockSchedules,
   updateScheduleRow,
 } from './schedules.repository.js';
 import {
@@ -143,7 +143,7 @@ export class ScheduleService {
     scheduleId: string,
   ): Promise<BillingSchedule> {
     const today = getToday(this.dependencies);
-    await lockSchedule(transaction, scheduleId);
+    await lockSchedules(transaction, [scheduleId]);
     const row = await getManagedSchedule(transaction, user, scheduleId);
     if (row.status === 'paused') {
       await skipPeriodsDueBefore(transaction, scheduleId, today);

@@ -15,12 +15,14 @@ import { formatPeriodTitle, listPeriodInvoices, sumInvoices } from '../periodInv
 import { setPeriodStatus } from '../periods.repository.js';
 import { INVOICES_PER_RUN_STEP } from '../schedules.limits.js';
 import { toSchedule } from '../schedules.mapper.js';
-import { listDueSchedules, lockActiveSchedules } from '../schedules.repository.js';
+import { listDueSchedules, lockSchedules } from '../schedules.repository.js';
 import type { BillingSchedule, SchedulePeriod } from '../schedules.schemas.js';
 import { tryLockSectionRun } from './billingRuns.repository.js';
 import type { RunNotifier, RunSource } from './runNotifier.js';
 
 type RunDraft = InvoiceDraft & { rentMonth?: RentMonth };
+
+type BillingRun = { section: BillingSection; sources: RunSource[]; today: string };
 
 export type BillingRunServices = BillingServices &
   ContractServices &
@@ -33,7 +35,7 @@ function createRentSource(section: BillingSection): RunSource {
 
 /**
  * A run issues all that is due in one section, from schedules and from rent, in one transaction.
- * A family therefore gets one message, and a failed run leaves everything for the next one.
+ * A family therefore gets one message, and a failed run issues nothing.
  */
 export class BillingRunService {
   constructor(
@@ -43,19 +45,11 @@ export class BillingRunService {
   ) {}
 
   async issueDueInvoices(): Promise<void> {
-    const { db, logger } = this.dependencies;
     const today = getToday(this.dependencies);
     const sourcesBySection = groupBy(await this.listDueSources(today), source => source.section);
 
     for (const [section, sources] of sourcesBySection) {
-      try {
-        await db.transaction().execute(transaction => this.runSection(transaction, section, today));
-      } catch (error) {
-        logger.error({ err: error, section }, 'Billing run failed');
-        for (const source of sources) {
-          await this.notifier.notifyOfFailedRun(source);
-        }
-      }
+      await this.attemptRun({ section, sources, today });
     }
   }
 
@@ -108,17 +102,34 @@ export class BillingRunService {
     ];
   }
 
-  private async runSection(
-    transaction: Transaction,
-    section: BillingSection,
-    today: string,
-  ): Promise<void> {
+  /** After a failure each source runs alone, so that a faulty one delays no other. */
+  private async attemptRun(run: BillingRun): Promise<void> {
+    const { db, logger } = this.dependencies;
+    const { section, sources } = run;
+    try {
+      await db.transaction().execute(transaction => this.executeRun(transaction, run));
+    } catch (error) {
+      logger.error({ err: error, section }, 'Billing run failed');
+      for (const source of sources) {
+        if (sources.length > 1) {
+          await this.attemptRun({ ...run, sources: [source] });
+        } else {
+          await this.notifier.notifyOfFailedRun(source);
+        }
+      }
+    }
+  }
+
+  private async executeRun(transaction: Transaction, run: BillingRun): Promise<void> {
     const { membershipService, pushService, rentIssuingService } = this.services;
+    const { section, sources, today } = run;
     if (!(await tryLockSectionRun(transaction, section))) {
       return;
     }
-    const scheduleDrafts = await this.claimDuePeriods(transaction, section, today);
-    const rentDrafts = await rentIssuingService.lockDrafts(transaction, section, today);
+    const scheduleDrafts = await this.claimDuePeriods(transaction, run);
+    const rentDrafts = sources.some(source => source.type === 'rent')
+      ? await rentIssuingService.lockDrafts(transaction, section, today)
+      : [];
     const drafts = scheduleDrafts.concat(rentDrafts);
 
     for (const step of await membershipService.splitByFamily(
@@ -135,17 +146,17 @@ export class BillingRunService {
     });
   }
 
-  /** Marks the section's due periods as issued, and returns their invoices. */
+  /** Marks the due periods of the run's schedules as issued, and returns their invoices. */
   private async claimDuePeriods(
     transaction: Transaction,
-    section: BillingSection,
-    today: string,
+    { sources, today }: BillingRun,
   ): Promise<RunDraft[]> {
-    const lockedIds = await lockActiveSchedules(transaction, section);
+    const scheduleIds = sources.filter(({ type }) => type === 'schedule').map(({ refId }) => refId);
+    await lockSchedules(transaction, scheduleIds);
     const rows = await listDueSchedules(transaction, today);
     const drafts: RunDraft[][] = [];
 
-    for (const row of rows.filter(({ id }) => lockedIds.has(id))) {
+    for (const row of rows.filter(({ id }) => scheduleIds.includes(id))) {
       const schedule = toSchedule(row, today);
       const duePeriods = schedule.periods.filter(
         ({ status }) => status === 'issuing' || status === 'failed',
