@@ -1,3 +1,4 @@
+import { mapInBatches } from '../../../common/collections.js';
 import { formatMonth } from '../../../common/dates.js';
 import type { BillingSection } from '../../../common/schemas.js';
 import type { Database, Transaction } from '../../../database/connection.js';
@@ -53,7 +54,8 @@ export class RentIssuingService {
   async listDrafts(db: Database, issueDate: string): Promise<RentDraft[]> {
     const lastDueDate = getLastIssuableDueDate(issueDate);
     const rows = await listUnissuedMonths(db, lastDueDate);
-    return rows.map(toRentDraft).filter(draft => draft.dueDate <= lastDueDate);
+    const drafts = await mapInBatches(rows, toRentDraft);
+    return drafts.filter(draft => draft.dueDate <= lastDueDate);
   }
 
   /** As `listDrafts`, for one section, whose rent then cannot change until `transaction` ends. */
