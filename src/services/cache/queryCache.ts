@@ -6,6 +6,7 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { storage } from '../../stores/storage';
 import { ApiError } from '../../utils/apiError';
 import { enforceCachePolicy } from './cachePolicy';
+import { deserializeQueryCache } from './deserializeQueryCache';
 import { serializeQueryCache } from './serializeQueryCache';
 
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -57,6 +58,7 @@ export function createPersistOptions(
   const persister = createAsyncStoragePersister({
     key: getStorageKey(userId),
     serialize: serializeQueryCache,
+    deserialize: deserializeQueryCache,
     storage: {
       getItem: key => storage.getItem(key),
       removeItem: key => storage.removeItem(key),
@@ -72,7 +74,7 @@ export function createPersistOptions(
   return {
     persister,
     maxAge: CACHE_MAX_AGE_MS,
-    // Another app version may expect other response fields, so it refetches everything.
+    // Another version's responses may lack fields, so its cache is erased unless it was migrated.
     buster: appVersion,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
