@@ -1,28 +1,7 @@
 import type { HubTabName, StackParamList, TabParamList } from '../../src/types/navigation';
 import type { RequestType } from '../../src/types/requests';
-
-export type RouteCase = {
-  /** The demo user's email address before the "@". */
-  login: string;
-  path: string;
-  /** A text that the screen shows only when its data has loaded. */
-  text: string | RegExp;
-  /** An API list. The id of its first item replaces ":id" in `path`. */
-  list?: string;
-  /** The button at `path`, or the sequence of buttons, that opens a route without a link. */
-  button?: string | RegExp | (string | RegExp)[];
-};
-
-type Navigation = Pick<RouteCase, 'list' | 'button'>;
-
-function defineCase(
-  login: string,
-  path: string,
-  text: RouteCase['text'],
-  navigation?: Navigation,
-): RouteCase {
-  return { login, path, text, ...navigation };
-}
+import { BILLING_ROUTE_CASES, STUDENTS } from './billingRouteCases';
+import { defineCase, type RouteCase } from './routeCase';
 
 /** "Tabs" is a navigator. The others have a table below, or a test of their own in routes.spec.ts. */
 type SeparateRoute =
@@ -40,14 +19,12 @@ type SeparateRoute =
 
 type RouteName = Exclude<keyof StackParamList | keyof TabParamList, SeparateRoute>;
 
-const OVERDUE_INVOICES = '/billing/invoices?section=school&status=overdue&search=Conti';
-const STUDENTS = '/billing-accounts?section=school&search=S-1001';
-const SCHEDULES = '/billing-schedules?section=school';
 const PROPERTIES = '/properties?section=office';
 const AWAITING_DOCUMENTS = '/documents?status=awaiting';
 
 /** A route without a row is a type error. */
 const ROUTE_CASES: Record<RouteName, RouteCase> = {
+  ...BILLING_ROUTE_CASES,
   Home: defineCase('parent', '/', '€1,431.50'),
   Requests: defineCase('tenant', '/requests', 'Taxi'),
   Chats: defineCase('parent', '/chats', 'Class 5B'),
@@ -58,65 +35,7 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: '/contracts',
     button: 'Read the contract',
   }),
-  Invoices: defineCase('parent', '/invoices', 'Spring term'),
-  InvoiceDetail: defineCase('parent', '/invoices/:id', 'Total', {
-    list: '/invoices?status=unpaid',
-  }),
-  BankTransfer: defineCase('tenant', '/pay-by-transfer/apartment/:id', 'Show QR code', {
-    list: '/invoices?status=overdue',
-  }),
-  Statement: defineCase('tenant', '/invoices', /^.* · Sofia Marin$/, { button: 'Statement' }),
-  Billing: defineCase('manager', '/staff/school/billing', 'Collected'),
-  UnjoinedAccounts: defineCase(
-    'manager',
-    '/staff/school/billing/not-joined',
-    'Get one PDF to print',
-  ),
   RejectedAddresses: defineCase('staff', '/staff/school/rejected-addresses', /^Noor Rahman/),
-  MonthReport: defineCase('manager', '/staff/school/billing/reports/2100-01', 'Debts by age'),
-  Debtors: defineCase(
-    'manager',
-    '/staff/school/billing/reports/2100-01/debtors',
-    'Over 60 days late',
-  ),
-  NewInvoice: defineCase('manager', '/staff/apartment/billing/new', 'Add discount'),
-  Issuer: defineCase('admin', '/staff/school/billing/issuer', 'Bank account'),
-  InvoiceBatches: defineCase('manager', '/staff/school/billing/batches', 'Spring term · 5B'),
-  InvoiceBatch: defineCase('manager', '/invoice-batches/:id', /of \d+ invoices?$/, {
-    list: '/invoice-batches?section=school',
-  }),
-  RecordPayment: defineCase('manager', '/invoices/:id/record-payment', /€/, {
-    list: OVERDUE_INVOICES,
-  }),
-  ReversePayment: defineCase('manager', '/invoices/:id', /€/, {
-    list: '/billing/invoices?section=school&status=paid&search=Vogel',
-    button: ['More actions', 'Reverse payment'],
-  }),
-  ReverseRefund: defineCase('manager', '/statements/:id', 'Reverse €40.00', {
-    list: STUDENTS,
-    button: [/^Refund/, 'Reverse refund'],
-  }),
-  RecordAccountPayment: defineCase('manager', '/accounts/:id/record-payment', 'Goes towards', {
-    list: STUDENTS,
-  }),
-  RecordPayments: defineCase(
-    'manager',
-    '/staff/apartment/billing/payments',
-    'Who is the next payment for?',
-  ),
-  RecordRefund: defineCase('manager', '/accounts/:id/record-refund', 'Can be refunded', {
-    list: STUDENTS,
-  }),
-  IssueCreditNote: defineCase('manager', '/invoices/:id/credit-note', /^Up to €/, {
-    list: OVERDUE_INVOICES,
-  }),
-  ExtendDueDate: defineCase('manager', '/invoices/:id/extend', 'New due date', {
-    list: OVERDUE_INVOICES,
-  }),
-  AccountInvoices: defineCase('manager', '/staff/school/accounts/:id/invoices', 'Spring term', {
-    list: STUDENTS,
-  }),
-  VoidInvoice: defineCase('manager', '/invoices/:id/void', /€/, { list: OVERDUE_INVOICES }),
   Memberships: defineCase('parent', '/memberships', 'Active'),
   ChangeEmail: defineCase('parent', '/settings/email', 'Send codes'),
   SignedInPhones: defineCase('parent', '/settings/phones', 'In use now'),
@@ -159,14 +78,6 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
   EditClass: defineCase('manager', '/classes/:id', 'Save', {
     list: '/classes?search=2A',
     button: 'Edit class',
-  }),
-  BankStatements: defineCase('manager', '/staff/school/bank-statements', /transfers to check/),
-  BankStatement: defineCase('manager', '/bank-statements/:id', 'Brightline Robotics', {
-    list: '/bank-statements?section=school',
-  }),
-  BankTransfers: defineCase('manager', '/staff/school/bank-transfers', 'Brightline Robotics'),
-  AssignTransfer: defineCase('manager', '/bank-transfers/:id/assign', 'Alma Lindqvist', {
-    list: '/bank-transfers?section=school&status=review',
   }),
   Import: defineCase('manager', '/staff/school/import/invoices', 'Use your spreadsheet'),
   Notifications: defineCase('parent', '/notifications', /Museum trip/),
@@ -229,24 +140,6 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: '/contracts',
     button: 'All months',
   }),
-  Schedules: defineCase('manager', '/staff/school/billing/schedules', 'Homework club'),
-  NewSchedule: defineCase('manager', '/staff/school/billing/schedules/new', 'Days to pay'),
-  ScheduleDetail: defineCase('manager', '/billing-schedules/:id', 'Preview', { list: SCHEDULES }),
-  EditSchedule: defineCase('manager', '/billing-schedules/:id', 'Save', {
-    list: SCHEDULES,
-    button: 'Edit repeating invoice',
-  }),
-  BatchInvoices: defineCase('manager', '/staff/school/billing/schedules', /^SCH-\d+-\d+$/, {
-    button: ['Homework club', /of 8 paid/],
-  }),
-  NewDiscount: defineCase('manager', '/staff/school/accounts/:id', 'Percent off', {
-    list: STUDENTS,
-    button: 'Add a standing discount',
-  }),
-  EditDiscount: defineCase('manager', '/staff/school/accounts/:id', 'Save', {
-    list: '/billing-accounts?section=school&search=S-1002',
-    button: /^Sibling discount/,
-  }),
   EditContract: defineCase('manager', '/contracts/:id', 'Save', {
     list: '/contracts?scope=section&section=office',
     button: 'Edit contract',
@@ -260,14 +153,6 @@ const ROUTE_CASES: Record<RouteName, RouteCase> = {
     list: PROPERTIES,
     button: 'Edit property',
   }),
-  Offer: defineCase('parent', '/', '6 places left', { button: /^Science museum/ }),
-  ManageOffers: defineCase('manager', '/staff/school/billing/offers', 'Science museum'),
-  ManagedOffer: defineCase('manager', '/offers/:id/students', 'Alma Lindqvist', {
-    list: '/offers',
-  }),
-  NewOffer: defineCase('manager', '/offers/new', 'Publish offer'),
-  EditOffer: defineCase('manager', '/offers/:id/edit', 'Save', { list: '/offers' }),
-  CancelOffer: defineCase('manager', '/offers/:id/cancel', 'Refund it', { list: '/offers' }),
 
   FindRoom: defineCase('office', '/rooms/find', /^\d+ seats$/),
   Rooms: defineCase('office', '/rooms', 'Curie'),

@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 import { callApi } from '../../test/support/testServer';
 import { clickButton, getAccessToken, getVisibleText } from './app';
-import type { RouteCase } from './routeCases';
+import type { RouteCase } from './routeCase';
 
 /** Navigates as the browser's Back button does, which is much faster than loading the bundle again. */
 export function navigateInPage(page: Page, path: string) {
