@@ -1,9 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { setUpApiProxy } from '../support/apiProxy';
+import { setOnline } from '../support/device';
+import { readStoredQueries, waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 import { postMessage } from '../support/threads';
 import { findMessage, sendText } from '../support/threadScreen';
+
+const proxy = setUpApiProxy();
 
 it('lets a mentor write first to a parent of the class', async () => {
   const { mentor, otherParent } = await callFactory('createClassThread');
@@ -60,24 +64,47 @@ describe("on a request's page", () => {
   });
 });
 
-it("narrows the inbox to a student's family", async () => {
-  const childName = `Leo ${randomUUID()}`;
-  const parent = await callFactory('createParent', { childName });
-  await postMessage(parent, await callFactory('createThread', { userId: parent.id }), 'Hello');
-  const otherParent = await callFactory('createParent');
-  const otherText = randomUUID();
-  await postMessage(
-    otherParent,
-    await callFactory('createThread', { userId: otherParent.id }),
-    otherText,
-  );
-  const staff = await callFactory('createStaff', { section: 'school' });
-  await renderApp({ user: staff, initialUrl: 'quadra://staff/school/inbox' });
+describe('a search in the inbox', () => {
+  async function createInboxThread(childName) {
+    const parent = await callFactory('createParent', { childName });
+    await postMessage(parent, await callFactory('createThread', { userId: parent.id }), 'Hello');
+  }
 
-  await fillField('Search name or class', childName);
+  async function renderInbox(childName) {
+    await createInboxThread('Anika Sharma');
+    await createInboxThread(childName);
+    const staff = await callFactory('createStaff', { section: 'school' });
+    const initialUrl = 'quadra://staff/school/inbox';
+    const platform = await renderApp({ user: staff, apiBaseUrl: proxy.url, initialUrl });
+    await screen.findByText(`Parent of ${childName}`);
+    return { staff, platform };
+  }
 
-  await waitFor(() => {
-    expect(screen.getByText(`Parent of ${childName}`)).toBeOnTheScreen();
-    expect(screen.queryByText(otherText)).not.toBeOnTheScreen();
+  async function searchForOneResult(childName) {
+    await fillField('Search name or class', childName);
+    return screen.findByText(/^Parent of/);
+  }
+
+  it("finds a student's family", async () => {
+    await renderInbox('Leo Adler');
+
+    expect(await searchForOneResult('Leo Adler')).toHaveTextContent('Parent of Leo Adler');
+  });
+
+  it('filters the cached threads offline', async () => {
+    const { platform } = await renderInbox('Leo Brandt');
+    await setOnline(platform, proxy, false);
+
+    expect(await searchForOneResult('Leo Brandt')).toHaveTextContent('Parent of Leo Brandt');
+  });
+
+  it('is not stored in the offline cache', async () => {
+    const { staff } = await renderInbox('Leo Conrad');
+    await searchForOneResult('Leo Conrad');
+
+    await pressButton('Elena Novak');
+    await waitUntilCached(staff, '"latestMessages"');
+
+    expect(await readStoredQueries(staff)).not.toContain('"search"');
   });
 });

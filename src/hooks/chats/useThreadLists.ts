@@ -36,6 +36,7 @@ export function useInbox(filter: InboxFilter): PagedQuery<Thread> {
     queryKey: [THREADS_TOPIC, 'list', 'inbox', filter],
     fetchPage: cursor => listInbox({ ...filter, cursor }),
     offlineList: createThreadFilter(filter),
+    isPersisted: !filter.search,
   });
 }
 
