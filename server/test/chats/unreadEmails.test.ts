@@ -28,6 +28,10 @@ async function createEmailedMessage() {
   return records;
 }
 
+function setEmailEnabled(user, isEmailEnabled) {
+  return requestAs(user).patch('/notification-preferences/messages').send({ isEmailEnabled });
+}
+
 async function removeMessage(message) {
   await requestAs(await factories.createManager())
     .post(`/messages/${message.id}/remove`)
@@ -174,7 +178,29 @@ describe('after an email about a thread', () => {
   });
 });
 
+it('emails the first message after the toggle is turned on, although an earlier one is unread', async () => {
+  const { parent, staff, threadId } = await createUnreadMessage('First');
+  await setEmailEnabled(parent, false);
+  await runJobAfter(5);
+  await setEmailEnabled(parent, true);
+  await sendMessage(staff, threadId, { text: 'Second' });
+
+  await runJobAfter(5);
+
+  expect(await receiveEmails(parent)).toMatchObject([
+    { text: expect.stringContaining('> Second') },
+  ]);
+});
+
 describe('the email', () => {
+  it('says that further messages are not emailed while the thread is unread', async () => {
+    const { parent } = await createEmailedMessage();
+
+    expect(await receiveEmails(parent)).toMatchObject([
+      { text: expect.stringContaining('we email you about it at most once a day') },
+    ]);
+  });
+
   it('covers consecutive messages', async () => {
     const { parent, staff, threadId } = await createUnreadMessage('First');
     await sendMessage(staff, threadId, { text: 'Second' });

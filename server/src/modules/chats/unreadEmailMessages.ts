@@ -41,6 +41,7 @@ export function composeThreadEmail(thread: PendingThread, timeZone: string): Omi
     ...(title === null ? [] : [`About “${title}”`]),
     ...quotedMessages.map(message => formatQuote(message, timeZone)),
     `Open Chats in the Quadra app to ${purpose}. A reply to this email does not appear in the chat.`,
+    'Until you read this chat in the app, we email you about it at most once a day.',
     SETTINGS_NOTE,
   ];
   return { subject: `${headline} from ${sender}`, text: paragraphs.join('\n\n') };

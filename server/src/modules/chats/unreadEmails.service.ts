@@ -46,7 +46,7 @@ export class UnreadEmailService {
 
     await this.processBatches({ isSummarized: false, cutoff }, async (transaction, threads) => {
       const dueThreads = threads.filter(thread => isEmailDue(thread, now));
-      await this.services.notificationService.enqueueDraftEmails(
+      const emailedUserIds = await this.services.notificationService.enqueueDraftEmails(
         transaction,
         dueThreads.map(thread => ({
           userId: thread.userId,
@@ -54,7 +54,11 @@ export class UnreadEmailService {
           email: composeThreadEmail(thread, config.TIME_ZONE),
         })),
       );
-      await markEmailed(transaction, dueThreads, now);
+      // An email that a user's preferences suppressed must not throttle the next one.
+      const emailedThreads = dueThreads.filter(thread => emailedUserIds.includes(thread.userId));
+      const suppressedThreads = dueThreads.filter(thread => !emailedThreads.includes(thread));
+      await markEmailed(transaction, emailedThreads, now);
+      await clearPendingStates(transaction, suppressedThreads);
     });
   }
 

@@ -214,14 +214,17 @@ export class NotificationService {
     await this.emailService.enqueueEmails(transaction, emails);
   }
 
-  /** Queues the emails that their users' preferences allow, and stores no notification. */
+  /**
+   * Queues the emails that their users' preferences allow, and stores no notification. Returns the
+   * ids of the users for whom it queued one.
+   */
   async enqueueDraftEmails(
     transaction: Transaction,
     drafts: Pick<NotificationDraft, 'userId' | 'category' | 'email'>[],
-  ): Promise<void> {
+  ): Promise<string[]> {
     const userIds = new Set(drafts.filter(draft => draft.email).map(draft => draft.userId));
     if (userIds.size === 0) {
-      return;
+      return [];
     }
     const recipients = await listEmailRecipients(transaction, [...userIds]);
     const recipientsById = new Map(recipients.map(recipient => [recipient.id, recipient]));
@@ -234,5 +237,6 @@ export class NotificationService {
       return [{ ...email, to: recipient.email, userId }];
     });
     await this.emailService.enqueueEmails(transaction, emails);
+    return emails.map(email => email.userId);
   }
 }
