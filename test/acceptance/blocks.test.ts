@@ -35,6 +35,29 @@ it("hides a sender's messages in a class thread", async () => {
   await waitFor(() => expect(screen.queryAllByText('Buy now')).toHaveLength(0));
 });
 
+it('continues at the first unread message when a block hides every visible one', async () => {
+  const { threadId, parent, otherParent, mentor } = await callFactory('createClassThread');
+  await callFactory('createMessageHistory', { threadId, senderId: mentor.id, messageCount: 100 });
+  await callFactory('markThreadRead', { threadId, userId: parent.id });
+  await callFactory('createMessageHistory', {
+    threadId,
+    senderId: otherParent.id,
+    messageCount: 100,
+  });
+  await callFactory('createMessage', { threadId, senderId: mentor.id, text: 'Trip on Friday' });
+  await renderApp({ user: parent, initialUrl: `quadra://threads/${threadId}` });
+  fireEvent(
+    await findMessage(/^Nadia Sharma, Message 1,/),
+    'accessibilityAction',
+    LONG_PRESS_EVENT,
+  );
+
+  await pressButton('Block Nadia Sharma');
+  await pressButton('Yes, block');
+
+  await waitFor(() => expect(screen.getByText('Trip on Friday')).toBeOnTheScreen());
+});
+
 it('replaces a private thread when its other person is blocked', async () => {
   await openBlockConfirmation();
 

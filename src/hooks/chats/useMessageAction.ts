@@ -27,7 +27,8 @@ export function useMessageAction(
     async block() {
       if (senderId !== null) {
         await blockUser.mutateAsync(senderId);
-        history.hideSender(senderId);
+        // Older pages are not refetched, and a list whose visible rows are removed loses its position.
+        history.showFirstUnread();
       }
     },
     async remove() {

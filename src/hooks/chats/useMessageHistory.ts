@@ -5,6 +5,7 @@ import type { Message } from '../../types/chats';
 import {
   appendNewerPage,
   createRangeAtEnd,
+  createRangeAtFirstUnread,
   hasNewerMessages,
   MESSAGE_PAGE_SIZE,
   type MessageRange,
@@ -24,10 +25,10 @@ export type MessageHistory = {
   setIsAtEnd: (isAtEnd: boolean) => void;
   /** Replaces the range with the latest page. */
   showLatestPage: () => void;
+  /** Replaces the range with the one that the thread would open at. */
+  showFirstUnread: () => void;
   /** Erases the content of a loaded message, which may be on a page that is not refetched. */
   markRemoved: (messageId: string) => void;
-  /** Drops a blocked user's messages from such pages. */
-  hideSender: (senderId: string) => void;
 };
 
 function getPageStatus(
@@ -93,10 +94,6 @@ export function useMessageHistory(threadId: string | undefined): MessageHistory 
     updatePage(page => ({ ...page, items: page.items.map(eraseContent) }));
   }
 
-  function hideSender(senderId: string): void {
-    updatePage(page => ({ ...page, items: page.items.filter(item => item.senderId !== senderId) }));
-  }
-
   return {
     query,
     range,
@@ -109,7 +106,10 @@ export function useMessageHistory(threadId: string | undefined): MessageHistory 
       updateRange(current => (current.isAtEnd === isAtEnd ? current : { ...current, isAtEnd })),
     showLatestPage: () =>
       updateRange(current => createRangeAtEnd({ ...current, revision: current.revision + 1 })),
+    showFirstUnread: () =>
+      updateRange(current =>
+        createRangeAtFirstUnread({ ...current, revision: current.revision + 1 }),
+      ),
     markRemoved,
-    hideSender,
   };
 }

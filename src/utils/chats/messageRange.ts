@@ -65,7 +65,7 @@ export function createRangeAtEnd({ latestPage, isFetched, revision }: RangeSourc
   };
 }
 
-function createRangeAtFirstUnread(source: RangeSource): MessageRange {
+export function createRangeAtFirstUnread(source: RangeSource): MessageRange {
   const { latestPage, isFetched } = source;
   const anchorSequenceNumber = latestPage.firstUnreadSequenceNumber;
   if (anchorSequenceNumber === null) {

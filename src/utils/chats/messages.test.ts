@@ -26,6 +26,12 @@ describe('mergeLatestPage', () => {
 
     expect(mergeLatestPage(createPage(['b', 'a'], null), latestPage)).toEqual(latestPage);
   });
+
+  it('drops a first message that a complete latest page no longer has', () => {
+    const latestPage = createPage(['b'], null);
+
+    expect(mergeLatestPage(createPage(['b', 'a'], null), latestPage)).toEqual(latestPage);
+  });
 });
 
 describe('listThreadMessages', () => {

@@ -31,6 +31,10 @@ export function mergeLatestPage(
   history: Page<Message> | undefined,
   latestPage: Page<Message>,
 ): Page<Message> {
+  // It is the whole thread, so any older message of `history` has been deleted or hidden by a block.
+  if (latestPage.nextCursor === null) {
+    return latestPage;
+  }
   const oldestId = latestPage.items.at(-1)?.id;
   const overlapIndex = history?.items.findIndex(message => message.id === oldestId) ?? -1;
   const olderMessages = history?.items.slice(overlapIndex + 1) ?? [];
