@@ -21,9 +21,8 @@ const LINK_PATTERNS: LinkPattern[] = [
   {
     // Parentheses belong to the URL only in pairs, and it does not end with punctuation.
     pattern:
-      /(?:\bhttps:\/\/|(?<![^\s(])www\.)(?:[^\s<>"()]|\([^\s<>"()]*\))+(?<![.,;:!?'’”»\]])/gi,
-    // Android resolves only a lowercase scheme.
-    getUrl: text => text.replace(/^(https:\/\/)?/i, 'https://'),
+      /(?:\bhttps?:\/\/|(?<![^\s(])www\.)(?:[^\s<>"()]|\([^\s<>"()]*\))+(?<![.,;:!?'’”»\]])/gi,
+    getUrl: text => (/^www/i.test(text) ? `https://${text}` : text),
   },
   {
     pattern: /(?<![^\s(<:,;"“])[\w.%+&'-]+@[\p{L}\p{M}\d-]+(?:\.[\p{L}\p{M}\d-]+)+/gu,
