@@ -94,11 +94,11 @@ export function BillingAccountDetailScreen({
       <LeavingBanner account={account} />
       <BillingAccountSummary account={account} />
       {/* Only a billing section has accounts. */}
+      <AccountChatLink section={account.section as BillingSection} accountId={accountId} />
       {canEdit && (
         <AccountBilling section={account.section as BillingSection} accountId={accountId} />
       )}
       {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
-      <AccountChatLink section={account.section as BillingSection} accountId={accountId} />
       {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
       {invitations.map(invitation => (
         <InvitationCard
