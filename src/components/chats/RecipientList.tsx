@@ -21,6 +21,7 @@ export function RecipientList({ sender, onStarted }: RecipientListProps): React.
       query={recipientsQuery}
       searchText={searchText}
       searchPlaceholder={t(`chats.search.${getSenderKey(sender)}`)}
+      noMatchesMessage={t(`newChat.noMatchesMessage.${sender.senderRole}`)}
       renderItem={({ id: userId, name, memberships }) => (
         <ChatLinkCard
           icon={<Avatar name={name} size="medium" />}

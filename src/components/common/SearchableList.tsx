@@ -11,12 +11,14 @@ export type SearchableListProps<Item extends { id: string }> = ComponentProps<
 > & {
   searchText: SearchText;
   searchPlaceholder: string;
+  noMatchesMessage?: string;
 };
 
 /** A PagedList under a search box. `emptyState` shows only while nothing is searched for. */
 export function SearchableList<Item extends { id: string }>({
   searchText,
   searchPlaceholder,
+  noMatchesMessage,
   header,
   emptyState,
   ...listProps
@@ -37,7 +39,7 @@ export function SearchableList<Item extends { id: string }>({
             icon={SearchX}
             tone="neutral"
             title={t('common.noMatchesTitle')}
-            message={t('common.noMatchesMessage')}
+            message={noMatchesMessage ?? t('common.noMatchesMessage')}
           />
         ) : (
           emptyState
