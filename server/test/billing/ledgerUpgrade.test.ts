@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { runner } from 'node-pg-migrate';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
@@ -8,9 +7,8 @@ import { connectDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 import { getSnapshot } from '../../src/modules/billing/documents/snapshots.repository.js';
 import { findBalance } from '../../src/modules/billing/ledger/balances.repository.js';
-import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
+import { migrateToRelease } from '../support/releasedMigrations.js';
 
-const RELEASED_MIGRATION_COUNT = 19;
 const INVOICE_STATE_QUERY = `
   select number, status, amount, due_date, payment_reference, closed_at,
     (select json_agg(events order by id) from invoice_events as events where invoice_id = invoices.id) as history
@@ -30,14 +28,7 @@ async function getAccountId(name) {
 }
 
 beforeAll(async () => {
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    count: RELEASED_MIGRATION_COUNT,
-    log: () => undefined,
-  });
+  await migrateToRelease(databaseUrl, '0.1.1');
   await pool.query(
     await readFile(new URL('../fixtures/billing.0019.sql', import.meta.url), 'utf8'),
   );

@@ -1,13 +1,11 @@
-import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
 import { getImport, listStoredInvoices, runDraft } from '../support/imports.js';
+import { migrateToRelease } from '../support/releasedMigrations.js';
 import { clock, db, factories } from '../support/testServer.js';
 
-const RELEASED_MIGRATION_COUNT = 19;
 const RELEASED_REPORT = {
   newCount: 1,
   updatedCount: 0,
@@ -55,14 +53,7 @@ it('migrates an import of release 0.1.0 to one with no answers', async () => {
   const databaseUrl = await createTemporaryDatabase();
   const client = new pg.Client(databaseUrl);
   onTestFinished(() => client.end().then(() => dropDatabase(databaseUrl)));
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    count: RELEASED_MIGRATION_COUNT,
-    log: () => undefined,
-  });
+  await migrateToRelease(databaseUrl, '0.1.1');
   await client.connect();
   await client.query(`
     insert into users (email) values ('bursar@example.org');

@@ -1,11 +1,8 @@
-import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
-
-const RELEASED_MIGRATION_COUNT = 19;
+import { migrateToRelease } from '../support/releasedMigrations.js';
 
 /** Each was submitted on 26 March at 09:00 UTC. The clocks in Berlin go forward on 28 March. */
 const RELEASED_REQUESTS = [
@@ -25,14 +22,7 @@ let client;
 
 beforeAll(async () => {
   databaseUrl = await createTemporaryDatabase();
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    count: RELEASED_MIGRATION_COUNT,
-    log: () => undefined,
-  });
+  await migrateToRelease(databaseUrl, '0.1.1');
   client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(`insert into users (display_name) values ('Sofia Marin')`);

@@ -1,25 +1,16 @@
-import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
+import { migrateToRelease } from '../support/releasedMigrations.js';
 
 describe('a database of release 0.1.0', () => {
-  const RELEASED_MIGRATION_COUNT = 18;
   let databaseUrl;
   let client;
 
   beforeAll(async () => {
     databaseUrl = await createTemporaryDatabase();
-    await runner({
-      databaseUrl,
-      dir: MIGRATIONS_DIRECTORY,
-      direction: 'up',
-      migrationsTable: 'migrations',
-      count: RELEASED_MIGRATION_COUNT,
-      log: () => undefined,
-    });
+    await migrateToRelease(databaseUrl, '0.1.0');
     client = new pg.Client(databaseUrl);
     await client.connect();
     await client.query(`

@@ -1,14 +1,12 @@
 import { domainToASCII } from 'node:url';
-import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { MIGRATIONS_DIRECTORY } from '../../src/paths.js';
+import { migrateToRelease } from '../support/releasedMigrations.js';
 import { createAppWith, dependencies, requestAs } from '../support/testServer.js';
 
-const RELEASED_MIGRATION_COUNT = 19;
 const DOMAINS = ['bäckerei.example', 'mail.grün-weiß.example', 'школа.example', '例え.example'];
 const UNCHANGED_EMAILS = ['xn--a@example.org', 'a@xn--0.example', 'a@xn--99999999999.example'];
 const STORED_EMAILS = [...DOMAINS.map(domain => `a@${domainToASCII(domain)}`), ...UNCHANGED_EMAILS];
@@ -19,14 +17,7 @@ let client;
 
 beforeAll(async () => {
   databaseUrl = await createTemporaryDatabase();
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    count: RELEASED_MIGRATION_COUNT,
-    log: () => undefined,
-  });
+  await migrateToRelease(databaseUrl, '0.1.1');
   client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query('insert into users (email) select unnest($1::text[])', [STORED_EMAILS]);
