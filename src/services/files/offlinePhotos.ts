@@ -6,7 +6,7 @@ import { getAccessKey, hasLostAccess } from '../../utils/memberships/accessKey';
 import { createStatusError } from './downloadService';
 import { requestPersistedFile } from './offlineFiles';
 
-export const OFFLINE_PHOTO_MAX_COUNT = 300;
+const OFFLINE_PHOTO_MAX_COUNT = 300;
 
 function listPhotos(): OfflinePhoto[] {
   return useOfflineFileStore.getState().photos;

@@ -7,7 +7,7 @@ export type SlotSelection = {
   restartReason?: 'tooLong' | 'occupied' | 'taken';
 };
 
-export const EMPTY_SELECTION: SlotSelection = { range: null };
+const EMPTY_SELECTION: SlotSelection = { range: null };
 
 export function containsSlot(range: TimeRange, slot: TimeRange): boolean {
   return slot.start >= range.start && slot.end <= range.end;

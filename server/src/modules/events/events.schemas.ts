@@ -59,7 +59,7 @@ export const eventBatchSchema = z
   .object({ items: z.array(calendarEventSchema) })
   .meta({ id: 'EventBatch' });
 
-export const eventFieldsSchema = z.object({
+const eventFieldsSchema = z.object({
   title: createLineSchema(EVENT_LIMITS.eventTitleMaxLength),
   description: createTextSchema(EVENT_LIMITS.eventDescriptionMaxLength).nullable().default(null),
   place: createLineSchema(EVENT_LIMITS.eventPlaceMaxLength),

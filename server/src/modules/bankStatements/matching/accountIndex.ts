@@ -47,7 +47,7 @@ export type MatchingContext = {
 };
 
 /** A file without a field for the payer has the name in the text. */
-export function listPayerWords({ payerName, text }: TransferFacts): string[] {
+function listPayerWords({ payerName, text }: TransferFacts): string[] {
   return listNameWords(payerName ?? text);
 }
 

@@ -10,7 +10,7 @@ import type { TaskRunner } from '../../../threads/threadTasks.js';
 
 const BATCH_SIZE = 500;
 /** A workbook is built in memory, while a CSV file is streamed and has no limit. */
-export const WORKBOOK_MAX_ROW_COUNT = 30_000;
+const WORKBOOK_MAX_ROW_COUNT = 30_000;
 const WORKBOOK_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export const exportFormatSchema = z

@@ -22,7 +22,7 @@ export const billingPeriodSchema = z.object({
 });
 export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 
-export const billingFilterSchema = z.object({
+const billingFilterSchema = z.object({
   ...billingPeriodSchema.shape,
   billingAccountId: idSchema.optional(),
   batchId: idSchema.optional(),

@@ -71,10 +71,7 @@ function readAccount(reader: AccountReader): FileAccount | undefined {
 }
 
 /** Class names ignore case, as they do in the database. */
-export function hasSameNameAndClass(
-  left: BillingAccountDraft,
-  right: BillingAccountDraft,
-): boolean {
+function hasSameNameAndClass(left: BillingAccountDraft, right: BillingAccountDraft): boolean {
   return (
     left.name === right.name && left.className?.toLowerCase() === right.className?.toLowerCase()
   );

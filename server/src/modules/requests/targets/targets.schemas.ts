@@ -7,7 +7,7 @@ import { TARGET_MAX_DAYS } from '../requests.limits.js';
 
 export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
-export const targetSchema = z
+const targetSchema = z
   .object({
     type: requestTypeSchema
       .exclude(['cleaning'])
