@@ -2,10 +2,7 @@ import type { ListFilter } from '../../types/cache';
 import type { Contract, ContractFilter, Property, PropertyFilter } from '../../types/contracts';
 import { compareDates, compareNames, matchesValue } from '../listFilters/conditions';
 import { matchesSearch } from '../listFilters/search';
-
-function getLastDate({ terminationDate, endDate }: Contract): string {
-  return terminationDate ?? endDate;
-}
+import { getLastDate } from './contracts';
 
 export function createContractFilter(filter: ContractFilter): ListFilter<Contract> {
   const direction = filter.status === 'active' ? 1 : -1;
