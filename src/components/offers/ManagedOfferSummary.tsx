@@ -20,7 +20,8 @@ export function ManagedOfferSummary({
   const calendar = useCalendar();
   const { currency } = useServerConfig();
   const { capacity, cancellationReason } = offer;
-  const { goingCount, paidCount, amountDue } = totals;
+  const { goingCount, declinedCount, unansweredCount, paidCount, amountDue } = totals;
+  const studentCount = goingCount + declinedCount + unansweredCount;
   const caption = joinDetails(
     t('offers.totals.paid', { paidCount }),
     isPositiveAmount(amountDue)
@@ -34,8 +35,8 @@ export function ManagedOfferSummary({
         <SummaryCard title={t('offers.filters.going')} caption={caption}>
           <AppText variant="display" color="onPrimary">
             {capacity === null
-              ? t('classes.studentCount', { count: goingCount })
-              : t('offers.totals.ofCapacity', { goingCount, capacity })}
+              ? t('offers.totals.ofStudents', { goingCount, count: studentCount })
+              : t('offers.totals.ofCapacity', { goingCount, count: capacity })}
           </AppText>
           {capacity !== null && (
             <View style={styles.progress}>
