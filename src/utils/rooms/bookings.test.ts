@@ -1,5 +1,7 @@
+import '../../config/i18n';
 import { DistrictCalendar } from '../dates';
 import {
+  formatDateList,
   getBookingPhase,
   getDefaultSearchStart,
   getFirstBookableDate,
@@ -52,4 +54,14 @@ it.each([
   expect(getMaxWeekCount(firstDate, limits, new DistrictCalendar('Europe/Berlin'))).toBe(
     expectedCount,
   );
+});
+
+it.each([
+  [['2027-01-12'], '12 Jan'],
+  [['2027-01-12', '2027-01-19'], '12 Jan and 19 Jan'],
+  [['2027-01-12', '2027-01-26', '2027-02-02', '2027-02-09'], '12 Jan and 26 Jan–9 Feb'],
+])('formats the dates %j as "%s"', (dates, expectedText) => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T10:00+01:00') });
+
+  expect(formatDateList(dates, new DistrictCalendar('Europe/Berlin'))).toBe(expectedText);
 });

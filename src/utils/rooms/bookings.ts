@@ -75,7 +75,25 @@ export function getMaxWeekCount(
   return Math.min(Math.floor(remainingDayCount / DAYS_PER_WEEK) + 1, limits.bookingMaxWeekCount);
 }
 
-/** "19 Jan, 2 Feb and 9 Feb" */
+function groupConsecutiveWeeks(dates: string[], calendar: DistrictCalendar): string[][] {
+  const groups: string[][] = [];
+  for (const date of dates) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.at(-1) === calendar.addDays(date, -DAYS_PER_WEEK)) {
+      lastGroup.push(date);
+    } else {
+      groups.push([date]);
+    }
+  }
+  return groups;
+}
+
+/** "19 Jan and 2 Feb–13 Apr". Three or more consecutive weeks become a range. */
 export function formatDateList(dates: string[], calendar: DistrictCalendar): string {
-  return joinNames(dates.map(date => calendar.formatShortDate(date)));
+  return joinNames(
+    groupConsecutiveWeeks(dates, calendar).flatMap(group => {
+      const labels = group.map(date => calendar.formatShortDate(date));
+      return labels.length > 2 ? `${labels[0]}–${labels.at(-1)}` : labels;
+    }),
+  );
 }
