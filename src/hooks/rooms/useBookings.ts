@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import {
   cancelBooking,
   createBooking,
@@ -92,11 +93,16 @@ function getResultKey({ id }: Booking): QueryKey {
 }
 
 export function useCreateBooking(roomId: string): UseMutationResult<Booking, Error, WeeklyRange> {
+  const { t } = useTranslation();
   const calendar = useCalendar();
   return useCreateMutation([ROOMS_TOPIC], body => createBooking({ ...body, roomId }), {
     getResultKey,
     describeSaved: booking => ({
-      summary: joinDetails(booking.roomName, formatBookingTime(booking, calendar)),
+      summary: joinDetails(
+        booking.roomName,
+        formatBookingTime(booking, calendar),
+        booking.seriesId ? t('bookings.series.weekly') : null,
+      ),
       path: `bookings/${booking.id}`,
     }),
   });
