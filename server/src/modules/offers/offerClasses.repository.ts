@@ -4,6 +4,21 @@ import { matchAny } from '../../database/expressions.js';
 import type { ClassMove } from '../memberships/promotions/promotionRules.js';
 import { matchOpenOffer } from './offerStudents.repository.js';
 
+export async function listClassAccountIds(
+  transaction: Transaction,
+  offerId: string,
+  limit: number,
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('offerClasses')
+    .innerJoin('billingAccounts', 'billingAccounts.classId', 'offerClasses.classId')
+    .select('id')
+    .where('offerId', '=', offerId)
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.id);
+}
+
 export async function lockOpenOfferRows(transaction: Transaction, today: string): Promise<void> {
   await transaction
     .selectFrom('offers')

@@ -6,6 +6,9 @@ import type { Dependencies } from '../../dependencies.js';
 import type { MembershipServices } from '../memberships/memberships.module.js';
 import type { NotificationServices } from '../notifications/notifications.module.js';
 import type { NotificationDraft } from '../notifications/notifications.schemas.js';
+import type { PushAudience } from '../notifications/pushAudiences.js';
+import { listClassAccountIds } from './offerClasses.repository.js';
+import type { StoredResponse } from './offerStudents.repository.js';
 import type { NamedStudent, Offer } from './offers.schemas.js';
 
 const HEADINGS = {
@@ -18,6 +21,23 @@ type MessageKind = keyof typeof HEADINGS;
 
 /** A student's status follows their invoice, so offers share the topic of invoices. */
 const TOPIC = 'invoices';
+
+/** Each audience is a row, so a larger offer addresses the whole section instead. */
+const ACCOUNT_AUDIENCE_MAX_COUNT = 100;
+
+async function listClassAudiences(
+  transaction: Transaction,
+  offerId: string,
+): Promise<PushAudience[]> {
+  const accountIds = await listClassAccountIds(
+    transaction,
+    offerId,
+    ACCOUNT_AUDIENCE_MAX_COUNT + 1,
+  );
+  return accountIds.length > ACCOUNT_AUDIENCE_MAX_COUNT
+    ? ['section:school']
+    : accountIds.map(accountId => `account:${accountId}` as const);
+}
 
 /** Call it after the change, in the same transaction. */
 export class OfferNotifier {
@@ -78,15 +98,17 @@ export class OfferNotifier {
     });
   }
 
-  /** Other families see a response only as a change of the remaining capacity. */
-  publishResponse(transaction: Transaction, offer: Offer, student: NamedStudent): Promise<void> {
-    if (offer.capacity !== null) {
-      return this.publishOfferChange(transaction);
+  /** The offer's other families see a response only as a change of the remaining capacity. */
+  async publishResponse(
+    transaction: Transaction,
+    offer: Offer,
+    { billingAccountId, status }: StoredResponse,
+  ): Promise<void> {
+    const audiences: PushAudience[] = [`account:${billingAccountId}`, 'managers:school'];
+    if (offer.capacity !== null && status !== 'declined') {
+      audiences.push(...(await listClassAudiences(transaction, offer.id)));
     }
-    return this.services.pushService.broadcastChanges(transaction, {
-      audiences: [`account:${student.billingAccountId}`, 'managers:school'],
-      topic: TOPIC,
-    });
+    await this.services.pushService.broadcastChanges(transaction, { audiences, topic: TOPIC });
   }
 
   private formatSubject({ title, price }: Offer): string {

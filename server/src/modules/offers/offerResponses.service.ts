@@ -192,14 +192,9 @@ export class OfferResponseService {
         const response = await action(transaction, offer, student);
         if (response) {
           const { status, invoiceId } = response;
-          await upsertResponse(transaction, {
-            ...key,
-            status,
-            invoiceId,
-            responderId: user.id,
-            respondedOn: today,
-          });
-          await this.notifier.publishResponse(transaction, offer, student);
+          const row = { ...key, status, invoiceId, responderId: user.id, respondedOn: today };
+          await upsertResponse(transaction, row);
+          await this.notifier.publishResponse(transaction, offer, row);
         }
         return response?.changedInvoiceIds;
       });

@@ -30,7 +30,7 @@ type StudentFilter = {
   limit?: number;
 };
 
-type StoredResponse = {
+export type StoredResponse = {
   offerId: string;
   billingAccountId: string;
   status: OfferResponseStatus;
