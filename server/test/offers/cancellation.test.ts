@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { listEmails } from '../support/billing.js';
+import { listEmails, listNotificationKinds } from '../support/billing.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { listOwnInvoices } from '../support/invoiceBatches.js';
 import { getBalance, issueCreditNote, recordPayment } from '../support/ledger.js';
@@ -108,6 +108,14 @@ it('emails the reason to a family that had signed up', async () => {
   expect(await listEmails(parent, 'Cancelled: Science museum for Leo Novak')).toMatchObject([
     { text: expect.stringContaining('The museum is closed.') },
   ]);
+});
+
+it('deletes the notifications that ask for a response', async () => {
+  await postOfferAction(manager, offer, 'remind').expect(200);
+
+  await cancelOffer();
+
+  expect(await listNotificationKinds(parent)).toEqual([]);
 });
 
 it('rejects a later acceptance', async () => {

@@ -91,6 +91,23 @@ export class OfferNotifier {
     });
   }
 
+  /** Deletes the notifications about `offer`, except those of the payers of `retainedStudents`. */
+  async deleteNotifications(
+    transaction: Transaction,
+    offer: Offer,
+    retainedStudents: NamedStudent[] = [],
+  ): Promise<void> {
+    const payers = await this.services.membershipService.listAccountPayers(
+      transaction,
+      retainedStudents.map(student => student.billingAccountId),
+    );
+    await this.services.notificationService.deleteRecordNotifications(transaction, {
+      refIds: [offer.id],
+      topic: TOPIC,
+      retainedUserIds: payers.map(payer => payer.userId),
+    });
+  }
+
   publishOfferChange(transaction: Transaction): Promise<void> {
     return this.services.pushService.broadcastChange(transaction, {
       audience: 'section:school',

@@ -13,7 +13,11 @@ import {
   assertValidDeadline,
   assertValidEdit,
 } from './offerRules.js';
-import { insertMissingResponses, listStudents } from './offerStudents.repository.js';
+import {
+  deleteObsoleteResponses,
+  insertMissingResponses,
+  listStudents,
+} from './offerStudents.repository.js';
 import { getVisibleOffer, lockManagedOffer } from './offers.access.js';
 import { OFFER_LIMITS } from './offers.limits.js';
 import {
@@ -99,6 +103,11 @@ export class OfferPublishingService {
       await updateOfferRow(transaction, offerId, columns);
       await storeClasses(transaction, offerId, classIds);
       const offer = await getVisibleOffer(transaction, user, offerId, today);
+      if (offer.status === 'open') {
+        await deleteObsoleteResponses(transaction, offerId);
+        const students = await listStudents(transaction, { offerId, today });
+        await this.notifier.deleteNotifications(transaction, offer, students);
+      }
       await this.notifier.renameNotifications(transaction, offer);
       await this.announceOffer(transaction, offer);
       return offer;

@@ -161,6 +161,7 @@ export class OfferResponseService {
         const changes = { cancellationReason: reason };
         await updateOfferRow(transaction, offerId, changes);
         await withdrawAcceptances(transaction, offerId);
+        await this.notifier.deleteNotifications(transaction, offer);
         await this.notifier.notifyPayers(
           transaction,
           'offer_cancelled',

@@ -179,6 +179,19 @@ export async function insertMissingResponses(
   return rows;
 }
 
+/** Deletes the unanswered rows of the students who are in no class of the offer. */
+export async function deleteObsoleteResponses(
+  transaction: Transaction,
+  offerId: string,
+): Promise<void> {
+  await sql`
+    delete from offer_responses
+    where offer_id = ${offerId} and status = 'unanswered' and billing_account_id not in (
+      select id from offer_classes join billing_accounts using (class_id) where offer_id = ${offerId}
+    )
+  `.execute(transaction);
+}
+
 export async function upsertResponse(
   transaction: Transaction,
   response: StoredResponse,
