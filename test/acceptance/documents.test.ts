@@ -99,7 +99,7 @@ describe('an expert', () => {
 
     await renderApp({ user: expert, platform, ...getLinkOptions(document) });
 
-    await screen.findByLabelText('Share signed PDF');
+    await screen.findByLabelText('Share PDF');
     expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
   });
 
@@ -163,7 +163,7 @@ it('offers only the original and the signature file for an encrypted PDF', async
 
   await renderApp({ user: expert, ...getLinkOptions(document) });
 
-  expect(await screen.findByText(/^This PDF is protected against changes/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The signature couldn’t be added/)).toBeOnTheScreen();
   expect(screen.queryByText('Share signed PDF')).not.toBeOnTheScreen();
 });
 

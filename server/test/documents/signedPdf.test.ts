@@ -1,5 +1,5 @@
 import { degrees, PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { MINIMAL_PDF } from '../support/files.js';
 import { printSignature, verifySignature } from '../support/openssl.js';
 import {
@@ -13,6 +13,7 @@ import { createAppWith, db, dependencies, factories, requestAs } from '../suppor
 
 const certificatePem = dependencies.documentSigner.credentials.certificate.toString();
 const plainPdf = await createPdf();
+const failingTaskRunner = { runTask: () => Promise.reject(new Error('Thread exited')) };
 
 function requestSignedPdf({ expert, document }, app?) {
   return requestAs(expert, app).get(`/documents/${document.id}/signed-pdf`);
@@ -51,8 +52,8 @@ async function getSignatureField(pdf) {
 }
 
 /** As after an upgrade from a release without signed copies. */
-async function createDocumentWithoutCopy() {
-  const scenario = await createSignedDocument(plainPdf);
+async function createDocumentWithoutCopy(pdf = plainPdf) {
+  const scenario = await createSignedDocument(pdf);
   await db.deleteFrom('signedPdfs').where('documentId', '=', scenario.document.id).execute();
   return scenario;
 }
@@ -182,11 +183,39 @@ describe('GET /documents/:id/signed-pdf', () => {
 
   it('creates the copy that failed at signing', async () => {
     const scenario = await startSigning({ pdf: plainPdf });
-    const taskRunner = { runTask: vi.fn().mockRejectedValue(new Error('Thread exited')) };
-    await submitCode(scenario, scenario.code, createAppWith({ taskRunner })).expect(200);
+    const failingApp = createAppWith({ taskRunner: failingTaskRunner });
+    await submitCode(scenario, scenario.code, failingApp).expect(200);
 
     const response = await requestSignedPdf(scenario);
 
     expect(verifySignatures(response.body)).toEqual([true]);
+  });
+});
+
+describe('GET /documents/:id of a signed document without a copy', () => {
+  async function getSignedPdfUrl({ expert, document }, app?) {
+    const response = await requestAs(expert, app).get(`/documents/${document.id}`).expect(200);
+    return response.body.signedPdfUrl;
+  }
+
+  it('creates and offers the copy', async () => {
+    const scenario = await createDocumentWithoutCopy();
+
+    expect(await getSignedPdfUrl(scenario)).toBe(`/documents/${scenario.document.id}/signed-pdf`);
+  });
+
+  it('offers none for an encrypted PDF', async () => {
+    const pdf = await createEncryptedPdf({ ownerPassword: 'owner' });
+
+    expect(await getSignedPdfUrl(await createDocumentWithoutCopy(pdf))).toBeNull();
+  });
+
+  it.each([
+    ['without a signing key', { documentSigner: null }],
+    ['when embedding fails', { taskRunner: failingTaskRunner }],
+  ])('offers none %s', async (_name, overrides) => {
+    const scenario = await createDocumentWithoutCopy();
+
+    expect(await getSignedPdfUrl(scenario, createAppWith(overrides))).toBeNull();
   });
 });

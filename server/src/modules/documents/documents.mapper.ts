@@ -14,7 +14,7 @@ export function toSignDocument(row: DocumentRow): SignDocument {
     status,
     pdfUrl: `/documents/${id}/pdf`,
     signatureUrl: isSigned ? `/documents/${id}/signature` : null,
-    signedPdfUrl: isSigned && !row.isDetachedOnly ? `/documents/${id}/signed-pdf` : null,
+    signedPdfUrl: row.hasSignedPdf ? `/documents/${id}/signed-pdf` : null,
     createdAt: row.createdAt.toISOString(),
     signedAt: isSigned ? closedAt : null,
     closedAt,

@@ -7,8 +7,7 @@ import type { DocumentCursor, Recipient, RecipientCursor } from './documents.sch
 export type DocumentRow = Omit<Selectable<Documents>, 'clientId' | 'signature' | 'signerName'> & {
   expertName: string;
   senderName: string | null;
-  /** True once its PDF was found to permit no embedded signature. */
-  isDetachedOnly: boolean;
+  hasSignedPdf: boolean;
 };
 
 export type WithdrawalCause =
@@ -50,8 +49,8 @@ function selectDocuments(db: Database): SelectQueryBuilder<DB, 'documents', Docu
       sql<string>`coalesce(signer_name, ${currentExpertName})`.as('expertName'),
       'senders.displayName as senderName',
       sql<boolean>`exists (
-        select from signed_pdfs where document_id = documents.id and signed_file_id is null
-      )`.as('isDetachedOnly'),
+        select from signed_pdfs where document_id = documents.id and signed_file_id is not null
+      )`.as('hasSignedPdf'),
     ]);
 }
 

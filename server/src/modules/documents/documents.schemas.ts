@@ -31,7 +31,7 @@ export const signDocumentSchema = z
     signatureUrl: z.string().nullable().meta({ description: 'Relative to the API' }),
     signedPdfUrl: z.string().nullable().meta({
       description:
-        'Relative to the API. Also null when the PDF is encrypted or certified against changes',
+        'Relative to the API. Null while there is no such copy, as for a PDF that is encrypted or certified against changes',
     }),
     createdAt: timestampSchema,
     signedAt: timestampSchema.nullable(),

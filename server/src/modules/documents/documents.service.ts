@@ -93,7 +93,8 @@ export class DocumentService {
   }
 
   async getDocument(user: AuthenticatedUser, documentId: string): Promise<SignDocument> {
-    return toSignDocument(await this.getVisibleRow(user, documentId));
+    const document = await this.getVisibleRow(user, documentId);
+    return toSignDocument(await this.signedPdfService.addSignedPdf(document));
   }
 
   async openPdf(user: AuthenticatedUser, documentId: string): Promise<FileDownload> {

@@ -8,7 +8,7 @@ import { getPdfFileId } from './documents.access.js';
 import type { DocumentRow } from './documents.repository.js';
 import { insertSignature } from './pdfSignature/signaturePlaceholder.js';
 import { findSignedPdf, insertSignedPdf } from './signedPdfs.repository.js';
-import { requireSigner } from './signerAvailability.js';
+import { findAvailableSigner, requireSigner } from './signerAvailability.js';
 
 type SignedDocument = DocumentRow & { closedAt: Date };
 
@@ -32,13 +32,28 @@ export class SignedPdfService {
     private readonly notifier: DocumentNotifier,
   ) {}
 
-  /** Creates the copy if signing did not, as for a document that an earlier release signed. */
-  async getFileId(document: DocumentRow): Promise<string> {
-    const { db } = this.dependencies;
-    if (!(await findSignedPdf(db, document.id))) {
-      await this.createSignedPdf(document);
+  /**
+   * Gives a signed document its copy if that is missing, as it is when an earlier release signed it.
+   * A failure leaves the document usable with its detached signature, and the next call tries again.
+   */
+  async addSignedPdf(document: DocumentRow): Promise<DocumentRow> {
+    const isMissing = document.status === 'signed' && !document.hasSignedPdf;
+    if (!isMissing || !findAvailableSigner(this.dependencies)) {
+      return document;
     }
-    const fileId = (await findSignedPdf(db, document.id))?.signedFileId;
+    try {
+      return { ...document, hasSignedPdf: (await this.findOrCreateFileId(document)) !== null };
+    } catch (error) {
+      this.dependencies.logger.error(
+        { err: error, documentId: document.id },
+        'Embedding a signature failed',
+      );
+      return document;
+    }
+  }
+
+  async getFileId(document: DocumentRow): Promise<string> {
+    const fileId = await this.findOrCreateFileId(document);
     if (!fileId) {
       throw new ConflictError(
         'signature_not_embeddable',
@@ -48,9 +63,18 @@ export class SignedPdfService {
     return fileId;
   }
 
-  /** Returns false when the PDF permits no further signature. Of concurrent calls, the first copy is kept. */
-  async createSignedPdf(document: DocumentRow): Promise<boolean> {
+  /** Returns null when the PDF permits no further signature. */
+  private async findOrCreateFileId(document: DocumentRow): Promise<string | null> {
+    const { db } = this.dependencies;
     assertSigned(document);
+    if (!(await findSignedPdf(db, document.id))) {
+      await this.createSignedPdf(document);
+    }
+    return (await findSignedPdf(db, document.id))?.signedFileId ?? null;
+  }
+
+  /** Of concurrent calls, the first copy is kept, and the others expire as unattached uploads. */
+  private async createSignedPdf(document: SignedDocument): Promise<void> {
     const { id: documentId, senderId: userId, title } = document;
     const pdf = await this.embedSignature(document);
     const upload =
@@ -65,17 +89,15 @@ export class SignedPdfService {
         documentId,
         signedFileId: upload?.id ?? null,
       });
-      if (!upload) {
-        await this.notifier.publishChange(transaction, document);
-      } else if (isFirst) {
+      if (isFirst && upload) {
         await this.fileService.attachFiles(transaction, {
           userId,
           fileIds: [upload.id],
           kind: 'pdf',
         });
+        await this.notifier.publishChange(transaction, document);
       }
     });
-    return upload !== null;
   }
 
   private async embedSignature(document: SignedDocument): Promise<Buffer | null> {

@@ -108,26 +108,12 @@ export class SigningService {
         : { attemptState: await recordFailure(transaction, user.id, clock.now()) };
     });
     if (result.document) {
-      return toSignDocument(await this.addSignedPdf(result.document));
+      return toSignDocument(await this.signedPdfService.addSignedPdf(result.document));
     }
 
     assertUnlocked(result.attemptState);
     const message = `The code does not match. Remaining attempts: ${result.attemptState.remainingAttemptCount}`;
     throw new ValidationError({ code: { code: 'code_incorrect', message } });
-  }
-
-  /** A failure leaves the document signed, and its first download tries again. */
-  private async addSignedPdf(document: DocumentRow): Promise<DocumentRow> {
-    try {
-      const isEmbedded = await this.signedPdfService.createSignedPdf(document);
-      return { ...document, isDetachedOnly: !isEmbedded };
-    } catch (error) {
-      this.dependencies.logger.error(
-        { err: error, documentId: document.id },
-        'Embedding a signature failed',
-      );
-      return document;
-    }
   }
 
   /** Returns the code's expiry. The PDF is hashed here, so that signing reads no file under row locks. */
