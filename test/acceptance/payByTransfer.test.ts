@@ -8,6 +8,7 @@ import { createSeparatedParents, recordCashPayment } from '../support/statements
 import { callApi, callFactory } from '../support/testServer';
 
 const IBAN = 'DE36 0000 0000 0000 0000 00';
+const CACHED_ISSUER_KEY = '"queryKey":["issuers","school"]';
 
 const proxy = setUpApiProxy();
 
@@ -114,6 +115,19 @@ describe('one invoice', () => {
     expect(await screen.findByText(IBAN)).toBeOnTheScreen();
   });
 
+  it('shows no cached IBAN online until the server confirms it', async () => {
+    const { parent, invoice } = await callFactory('createParentWithInvoice');
+    const initialUrl = `quadra://invoices/${invoice.id}`;
+    await renderApp({ user: parent, initialUrl, apiBaseUrl: proxy.url });
+    await waitUntilCached(parent, CACHED_ISSUER_KEY);
+    proxy.respondOnce('/issuers/school', 500, { status: 500, code: 'internal_error' });
+
+    await pressButton('Pay by bank transfer');
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.queryByText(IBAN)).not.toBeOnTheScreen();
+  });
+
   it('is not offered when the issuer has no IBAN', async () => {
     const { parent, invoice } = await callFactory('createParentWithInvoice');
     const { body: issuer } = await callApi(parent, 'GET', '/issuers/school');
@@ -155,7 +169,8 @@ describe('Pay all', () => {
   it('works after an offline restart, although only Home was opened before', async () => {
     const { parent } = await createFamily();
     const platform = await renderApp({ user: parent, apiBaseUrl: proxy.url });
-    await waitUntilCached(parent, '"queryKey":["issuers","school"]');
+    await waitUntilCached(parent, CACHED_ISSUER_KEY);
+    await waitUntilCached(parent, '"queryKey":["invoices","list",{}]');
     proxy.disconnect();
     await restartApp(platform, { apiBaseUrl: proxy.url, initialUrl: 'quadra://invoices' });
 

@@ -4,6 +4,7 @@ import type { Issuer } from '../../../types/issuers';
 import type { Transfer } from '../../../types/transfers';
 import { sumAmountsDue } from '../../../utils/billing/invoiceTotals';
 import { chooseReferences } from '../../../utils/billing/transfers';
+import { useIsOnline } from '../../common/useIsOnline';
 import type { ListedRecordQuery } from '../../common/useListedRecord';
 import { useServerConfig } from '../../common/useServerConfig';
 import { useCachedOpenInvoices, useUnfilteredInvoices } from '../invoices/useCachedInvoices';
@@ -22,9 +23,14 @@ type TransferQuery = Omit<ListedRecordQuery<TransferPlan>, 'isNotFound' | 'refet
   refetch: () => Promise<unknown>;
 };
 
+function isCurrent(query: { isSuccess: boolean; isFetchedAfterMount: boolean }): boolean {
+  return query.isSuccess && query.isFetchedAfterMount;
+}
+
 /** Uses the prefetched invoices and bank details, so it works offline. Online, it refetches both. */
 export function useBankTransfer(section: Section, invoiceIds: string[]): TransferQuery {
   const { currency } = useServerConfig();
+  const isOnline = useIsOnline();
   const issuerQuery = useIssuer(section);
   const invoicesQuery = useUnfilteredInvoices(true);
   const cachedInvoices = useCachedOpenInvoices({ section });
@@ -43,11 +49,12 @@ export function useBankTransfer(section: Section, invoiceIds: string[]): Transfe
     return { invoices, transfer, isExact };
   }
 
-  const plan = issuerQuery.data && cachedInvoices && createPlan(issuerQuery.data, cachedInvoices);
+  // The cached IBAN can be outdated, so it is shown only when the server is unreachable.
+  const issuer = isOnline && !isCurrent(issuerQuery) ? undefined : issuerQuery.data;
+  const plan = issuer && cachedInvoices && createPlan(issuer, cachedInvoices);
   // An invoice can be newer than the cached list, so only a current list shows that nothing is payable.
-  const isListCurrent = invoicesQuery.isSuccess && invoicesQuery.isFetchedAfterMount;
   return {
-    data: plan?.invoices.length === 0 && !isListCurrent ? undefined : plan,
+    data: plan?.invoices.length === 0 && !isCurrent(invoicesQuery) ? undefined : plan,
     dataUpdatedAt: Math.min(...queries.map(query => query.dataUpdatedAt)),
     error: issuerQuery.error ?? invoicesQuery.error,
     isFetching: queries.some(query => query.isFetching),
