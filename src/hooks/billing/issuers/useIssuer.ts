@@ -9,11 +9,13 @@ import { getIssuer, updateIssuer } from '../../../services/billing/issuerService
 import type { Section } from '../../../types/api';
 import type { LabelledValue } from '../../../types/forms';
 import type { Issuer, IssuerFields } from '../../../types/issuers';
+import { getBillingSections } from '../../../utils/memberships/memberships';
+import { useSessionUser } from '../../auth/useSessionUser';
 import { useRecordEditor, type RecordEditor } from '../../common/useRecordEditor';
-import { useCachedOpenInvoices } from '../invoices/useCachedInvoices';
 
 const ISSUERS_TOPIC = 'issuers';
-const PREFETCH_STALE_TIME_MS = 15 * 60 * 1000;
+/** Limits the age of the offline copy, because a closed app misses the push message of a change. */
+const PREFETCH_STALE_TIME_MS = 7 * 24 * 60 * 60 * 1000;
 const FIELD_NAMES = ['name', 'address', 'taxId', 'iban', 'bic', 'footer'] as const;
 
 function getIssuerQuery(section: Section, staleTime: number): UseQueryOptions<Issuer> {
@@ -34,11 +36,11 @@ export function useAcceptsTransfers(section: Section): boolean {
   return useQuery(getIssuerQuery(section, PREFETCH_STALE_TIME_MS)).data?.iban !== null;
 }
 
-/** Keeps the bank details cached for each section in which the user has something to pay. */
+/** Keeps the bank details cached for each section in which the user pays. */
 export function useIssuerPrefetch(): void {
-  const sections = new Set(useCachedOpenInvoices({})?.map(invoice => invoice.section));
+  const sections = getBillingSections(useSessionUser());
   useQueries({
-    queries: [...sections].map(section => getIssuerQuery(section, PREFETCH_STALE_TIME_MS)),
+    queries: sections.map(section => getIssuerQuery(section, PREFETCH_STALE_TIME_MS)),
   });
 }
 
