@@ -5,6 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useSectionInvoices } from '../../../hooks/billing/reports/useBillingReport';
 import { useStatementSummary } from '../../../hooks/billing/statements/useStatement';
+import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { BillingSection } from '../../../types/billing';
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { isPositiveAmount } from '../../../utils/money';
@@ -24,6 +25,7 @@ type AccountBillingProps = { section: BillingSection; accountId: string };
 export function AccountBilling({ section, accountId }: AccountBillingProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isOnlinePaymentEnabled } = useServerConfig();
   const summaryQuery = useStatementSummary(accountId);
   const { data: invoices = [] } = useSectionInvoices({ section, billingAccountId: accountId });
 
@@ -70,7 +72,7 @@ export function AccountBilling({ section, accountId }: AccountBillingProps): Rea
         ))}
       <MenuCard items={items} />
       <AccountDiscounts accountId={accountId} />
-      <PartPaymentSwitch accountId={accountId} />
+      {isOnlinePaymentEnabled && <PartPaymentSwitch accountId={accountId} />}
     </>
   );
 }
