@@ -45,12 +45,11 @@ export function useUnjoinedAccounts(section: BillingSection): PagedQuery<Unjoine
 /** `accountCount` is in the key, because a family's joining changes the totals but no invoice. */
 export function useUndeliveredInvoiceTotals(
   section: BillingSection,
-  accountCount: number | undefined,
+  accountCount: number,
 ): UseQueryResult<UndeliveredInvoiceTotals> {
   return useQuery({
     queryKey: [INVOICES_TOPIC, 'undelivered', section, accountCount],
     queryFn: () => getUndeliveredInvoiceTotals(section),
-    enabled: accountCount !== undefined,
     placeholderData: keepPreviousData,
   });
 }
