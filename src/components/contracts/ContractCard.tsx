@@ -1,8 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECTION_APPEARANCE } from '../../config/sections';
 import { spacing } from '../../config/theme';
 import { useCalendar } from '../../hooks/common/useCalendar';
+import { useServerConfig } from '../../hooks/common/useServerConfig';
 import type { Contract } from '../../types/contracts';
 import {
   describeRemainingTime,
@@ -10,6 +12,9 @@ import {
   getContractPhase,
 } from '../../utils/contracts/contracts';
 import { describeSize } from '../../utils/contracts/properties';
+import { getMonthlyAmount } from '../../utils/contracts/rent';
+import { getMonth } from '../../utils/dates';
+import { formatAmount } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { AppText, Card, Divider, IconTile, ListRow } from '../common';
 import { ContractStatusBadge } from './ContractStatusBadge';
@@ -26,11 +31,14 @@ export function ContractCard({
   titleField,
   onPress,
 }: ContractCardProps): React.JSX.Element {
+  const { t } = useTranslation();
   const calendar = useCalendar();
-  const { section, number, tenantName, property } = contract;
+  const { currency } = useServerConfig();
+  const { section, number, tenantName, property, rent } = contract;
   const phase = getContractPhase(contract, calendar);
   const tone = phase === 'active' ? SECTION_APPEARANCE[section].tone : 'neutral';
   const remainingTime = describeRemainingTime(contract, calendar);
+  const rentAmount = rent && getMonthlyAmount(rent, getMonth(calendar.getToday()));
   const texts =
     titleField === 'property' && property
       ? { title: property.label, subtitle: joinDetails(number, describeSize(property)) }
@@ -46,6 +54,11 @@ export function ContractCard({
           {remainingTime !== null && (
             <AppText variant="caption" color="mutedText">
               {remainingTime}
+            </AppText>
+          )}
+          {rentAmount !== null && phase !== 'ended' && (
+            <AppText variant="caption" color="mutedText">
+              {t('schedules.price.monthly', { amount: formatAmount(rentAmount, currency) })}
             </AppText>
           )}
         </View>
