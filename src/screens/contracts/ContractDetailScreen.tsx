@@ -53,6 +53,7 @@ export function ContractDetailScreen({
 
   const contract = contractQuery.data;
   const canEdit = isManager(user, contract.section);
+  const isTerminated = contract.terminationDate !== null;
   const setUpRentItem = {
     icon: Repeat,
     title: t('rent.setUp'),
@@ -66,6 +67,15 @@ export function ContractDetailScreen({
       onRemove={deleteContract.mutateAsync}
     />
   );
+  // These come first, except after an early end, when they replace the button that was pressed.
+  const followUpCards = canEdit && (
+    <>
+      <OverbilledRentCard contract={contract} />
+      {contract.status === 'ended' && (
+        <ArchiveTenantCard section={contract.section} accountId={contract.billingAccountId} />
+      )}
+    </>
+  );
 
   return (
     <ScreenLayout
@@ -76,6 +86,7 @@ export function ContractDetailScreen({
       onRefresh={refreshContract}
     >
       <StaleDataBanner query={contractQuery} />
+      {!isTerminated && followUpCards}
       {contract.property && <PropertyCard property={contract.property} />}
       {contract.rent && <RentCard contract={contract} rent={contract.rent} canEdit={canEdit} />}
       {canEdit && !contract.rent && contract.status === 'active' && (
@@ -93,10 +104,7 @@ export function ContractDetailScreen({
           draftText={t('contracts.askDraft', { number: contract.number })}
         />
       )}
-      {canEdit && <OverbilledRentCard contract={contract} />}
-      {canEdit && contract.status === 'ended' && (
-        <ArchiveTenantCard section={contract.section} accountId={contract.billingAccountId} />
-      )}
+      {isTerminated && followUpCards}
       {canEdit && contract.status === 'active' && (
         <ContractActionButton contract={contract} action="end" />
       )}
