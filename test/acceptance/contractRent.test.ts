@@ -93,7 +93,7 @@ describe('ending a contract early', () => {
 });
 
 describe('missed rent', () => {
-  const MISSED_ISSUE = /^1 invoice for €930.00, due 1 /;
+  const MISSED_ISSUE = /^€930.00, due 1 /;
 
   /** The rent starts this month, so a last day before it leaves this month unissued. */
   async function getRentDates() {

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { listAmounts, runBillingOn, updateAccount } from '../support/schedules.js';
+import { postInvoiceAction } from '../support/billing.js';
+import {
+  listAccountInvoices,
+  listAmounts,
+  runBillingOn,
+  updateAccount,
+} from '../support/schedules.js';
 import { factories, requestAs } from '../support/testServer.js';
 
 const TODAY = '2027-01-08';
@@ -84,6 +90,40 @@ describe('the preview of a term', () => {
     const { billingAccountId } = await factories.createTenant();
 
     expect(await previewTerm({ billingAccountId })).toEqual([DECEMBER, JANUARY]);
+  });
+});
+
+describe('underbilledMonths', () => {
+  async function previewFullTerm({ manager, contract }) {
+    const { body } = await requestAs(manager)
+      .post(`/contracts/${contract.id}/term/preview`)
+      .send({ ...contract, endDate: '2027-10-31', isReopened: true });
+    return body.underbilledMonths;
+  }
+
+  it('has the rest of an issued part month', async () => {
+    const tenancy = await createTenancy({ endDate: '2026-11-20' });
+
+    expect(await previewFullTerm(tenancy)).toEqual([{ month: '2026-11', amount: '310.00' }]);
+  });
+
+  it('has the days that were credited after an early end', async () => {
+    const tenancy = await createTenancy({});
+    const { manager, contract } = tenancy;
+    await requestAs(manager).post(`/contracts/${contract.id}/end`).expect(200);
+    const invoice = (await listAccountInvoices(contract.billingAccountId)).at(-1);
+    const creditNote = { clientId: contract.id, amount: '720.00', reason: 'Ended early' };
+    await postInvoiceAction(manager, invoice, 'credit-notes', creditNote).expect(201);
+
+    expect(await previewFullTerm(tenancy)).toEqual([{ month: '2027-01', amount: '720.00' }]);
+  });
+
+  it('omits a month of the current term that was voided', async () => {
+    const tenancy = await createTenancy({ endDate: '2027-06-30' });
+    const [invoice] = await listAccountInvoices(tenancy.contract.billingAccountId);
+    await postInvoiceAction(tenancy.manager, invoice, 'void', { reason: 'Rent-free' }).expect(204);
+
+    expect(await previewFullTerm(tenancy)).toEqual([]);
   });
 });
 

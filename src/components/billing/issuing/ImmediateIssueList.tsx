@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useCalendar } from '../../../hooks/common/useCalendar';
 import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { SavePreview } from '../../../types/billing';
 import {
-  countImmediateInvoices,
-  describeImmediateIssues,
+  describePreview,
+  getPreviewTitle,
+  isPreviewEmpty,
 } from '../../../utils/billing/immediateIssues';
 import { AppText } from '../../common';
 
@@ -14,20 +14,19 @@ type ImmediateIssueListProps = { preview: SavePreview | undefined };
 
 /** Names the invoices that an action will issue at once, inside that action's own dialog. */
 export function ImmediateIssueList({ preview }: ImmediateIssueListProps): React.JSX.Element | null {
-  const { t } = useTranslation();
   const calendar = useCalendar();
   const { currency } = useServerConfig();
 
-  if (!preview || preview.immediateIssues.length === 0) {
+  if (!preview || isPreviewEmpty(preview)) {
     return null;
   }
   return (
     <View style={styles.list}>
       <AppText variant="label" align="center">
-        {t('schedules.immediate.title', { count: countImmediateInvoices(preview) })}
+        {getPreviewTitle(preview)}
       </AppText>
       <AppText color="mutedText" align="center">
-        {describeImmediateIssues(preview, currency, calendar)}
+        {describePreview(preview, currency, calendar)}
       </AppText>
     </View>
   );

@@ -4,7 +4,8 @@ import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { SavePreview } from '../../../types/billing';
 import {
   countImmediateInvoices,
-  describeImmediateIssues,
+  describePreview,
+  getPreviewTitle,
 } from '../../../utils/billing/immediateIssues';
 import { ConfirmDialog } from '../../common';
 
@@ -26,8 +27,8 @@ export function ImmediateIssuesDialog({
   return (
     <ConfirmDialog
       isVisible
-      title={t('schedules.immediate.title', { count })}
-      message={describeImmediateIssues(preview, currency, calendar)}
+      title={getPreviewTitle(preview)}
+      message={describePreview(preview, currency, calendar)}
       confirmLabel={t(
         count > 0 ? 'schedules.immediate.confirm' : 'schedules.immediate.confirmEmpty',
       )}

@@ -1,4 +1,5 @@
 import type { SavePreview } from '../../../types/billing';
+import { isPreviewEmpty } from '../../../utils/billing/immediateIssues';
 import { useConfirmation } from '../../common/useConfirmation';
 
 type IssueConfirmation = {
@@ -11,8 +12,7 @@ type IssueConfirmation = {
 export function useIssueConfirmation(): IssueConfirmation {
   const { confirmation, requestConfirmation } = useConfirmation<SavePreview>();
   return {
-    confirmIssues: async preview =>
-      preview.immediateIssues.length === 0 || (await requestConfirmation(preview)),
+    confirmIssues: async preview => isPreviewEmpty(preview) || (await requestConfirmation(preview)),
     issueDialogProps: confirmation && {
       preview: confirmation.subject,
       onResolve: confirmation.resolve,

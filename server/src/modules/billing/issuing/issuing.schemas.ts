@@ -9,6 +9,7 @@ import {
 import { invoiceBatchSchema } from '../batches/batches.schemas.js';
 import { BILLING_LIMITS } from '../billing.limits.js';
 import { invoiceDetailSchema } from '../invoices/invoices.schemas.js';
+import { monthSchema } from '../reports/reports.schemas.js';
 import { taxRateSchema } from '../taxes/taxes.schemas.js';
 import { measuredLineSchema } from './measuredLines.js';
 
@@ -73,6 +74,12 @@ export const savePreviewSchema = z
     immediateIssues: z.array(
       z.object({ dueDate: dateSchema, invoiceCount: z.int(), totalAmount: amountSchema }),
     ),
+    underbilledMonths: z
+      .array(z.object({ month: monthSchema, amount: amountSchema }))
+      .optional()
+      .meta({
+        description: 'The rent that saving adds to months that have an invoice. It is never issued',
+      }),
   })
   .meta({ id: 'SavePreview', description: 'The invoices that saving would issue at once' });
 export type SavePreview = z.infer<typeof savePreviewSchema>;

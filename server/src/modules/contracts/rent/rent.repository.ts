@@ -4,7 +4,6 @@ import type { Database, Transaction } from '../../../database/connection.js';
 import type { RentInvoices } from '../../../database/schema.generated.js';
 import { LAST_RENT_DATE, selectContracts, type ContractRow } from '../contracts.repository.js';
 import type { Rent } from './rent.schemas.js';
-import type { RentTerm } from './rentPeriods.js';
 
 export type RentInvoiceLink = Selectable<RentInvoices>;
 
@@ -17,7 +16,7 @@ export type RentInvoiceRow = RentInvoiceLink & {
   isVoid: boolean;
 };
 
-export type UnissuedMonthRow = RentTerm & {
+export type UnissuedMonthRow = Pick<ContractRow, 'startDate' | 'lastRentDate'> & {
   contractId: string;
   section: BillingSection;
   billingAccountId: string;

@@ -22,13 +22,7 @@ import {
   type RentStatus,
   type SetRentBody,
 } from './rent.schemas.js';
-import {
-  countRentDays,
-  getRentPeriod,
-  listMonthsToIssue,
-  listRentMonths,
-  prorateAmount,
-} from './rentPeriods.js';
+import { getExcessCents, getRentPeriod, listMonthsToIssue, listRentMonths } from './rentPeriods.js';
 import { createRent } from './rentRules.js';
 
 function findNextPayment(
@@ -55,10 +49,10 @@ function listOverbilledMonths(
   contract: ContractRow,
   invoices: RentInvoiceRow[],
 ): RentStatus['overbilledMonths'] {
-  return invoices.flatMap(({ month, invoiceId, monthlyAmount, amount, creditedAmount, isVoid }) => {
-    const owedAmount = prorateAmount(monthlyAmount, countRentDays(contract, month));
-    const excessCents = toCents(amount) - toCents(creditedAmount) - toCents(owedAmount);
-    return !isVoid && excessCents > 0n ? { month, invoiceId, amount: fromCents(excessCents) } : [];
+  return invoices.flatMap(invoice => {
+    const { month, invoiceId } = invoice;
+    const excessCents = getExcessCents(contract, invoice);
+    return excessCents > 0n ? { month, invoiceId, amount: fromCents(excessCents) } : [];
   });
 }
 

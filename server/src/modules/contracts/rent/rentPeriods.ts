@@ -1,6 +1,7 @@
 import { addDays, addMonths, getMonth, getMonthDays } from '../../../common/dates.js';
 import { divideRounded, fromCents, toCents } from '../../../common/money.js';
 import { BILLING_LIMITS } from '../../billing/billing.limits.js';
+import type { RentInvoiceRow } from './rent.repository.js';
 import type { Rent, RentPeriod } from './rent.schemas.js';
 
 /** The days for which rent is owed. `lastRentDate` can be before `startDate`. */
@@ -22,11 +23,15 @@ export function countRentDays({ startDate, lastRentDate }: RentTerm, month: stri
   };
 }
 
-export function prorateAmount(
-  monthlyAmount: string,
-  { dayCount, monthDayCount }: RentDays,
-): string {
+function prorateAmount(monthlyAmount: string, { dayCount, monthDayCount }: RentDays): string {
   return fromCents(divideRounded(toCents(monthlyAmount) * BigInt(dayCount), BigInt(monthDayCount)));
+}
+
+/** Returns what `invoice` still charges beyond the rent for its month's days of `term`. It can be negative. */
+export function getExcessCents(term: RentTerm, invoice: RentInvoiceRow): bigint {
+  const { month, monthlyAmount, amount, creditedAmount, isVoid } = invoice;
+  const chargedCents = isVoid ? 0n : toCents(amount) - toCents(creditedAmount);
+  return chargedCents - toCents(prorateAmount(monthlyAmount, countRentDays(term, month)));
 }
 
 export function getMonthlyAmount({ amount, changes }: Rent, month: string): string {
@@ -53,7 +58,7 @@ export function listRentMonths(
 export function listMonthsToIssue(
   term: RentTerm,
   rent: Rent,
-  invoices: { month: string }[],
+  invoices: RentInvoiceRow[],
 ): string[] {
   const issuedMonths = new Set(invoices.map(invoice => invoice.month));
   return listRentMonths(term, rent).filter(month => !issuedMonths.has(month));
