@@ -31,6 +31,10 @@ it.each([
     `:86:166?00GUTSCHRIFT?20EREF+77?21SVWZ+Museum trip for Mia an?22d Leo\r\n?31${PAYER_IBAN}?32Elena Novak`,
   ],
   [
+    'subfields with another separator',
+    `:86:020~00VE02~20Museum trip for\r\n~21Mia and Leo~32Elena Novak~38${PAYER_IBAN}`,
+  ],
+  [
     'named subfields',
     `:86:/IBAN/${PAYER_IBAN}/NAME/Elena Novak/REMI/Museum t\r\nrip for Mia and Leo/EREF/77`,
   ],
@@ -44,6 +48,27 @@ it.each([
     payerIban: PAYER_IBAN,
     text: 'Museum trip for Mia and Leo',
   });
+});
+
+it.each([
+  ['a date with slashes', [':86:/NAME/Novak/REMI/Trip 14/12/2026/EREF/77'], 'Trip 14/12/2026'],
+  ['several fields 86', [':86:Novak', ':86:RF89SCH20270142'], 'Novak RF89SCH20270142'],
+  ['a line that starts with a brace', [':86:Trip', '{Mia}'], 'Trip {Mia}'],
+  ['a line that starts like a field', [':86:Sent at 12', ':45:10'], 'Sent at 12 :45:10'],
+])('reads the whole message with %s', (_description, lines, expectedText) => {
+  expect(readFirstEntry([CREDIT_LINE, ...lines]).text).toBe(expectedText);
+});
+
+it('reads a payer after more than 390 characters', () => {
+  const details = `:86:166?20${'Trip '.repeat(80)}?32Elena Novak`;
+
+  expect(readFirstEntry([CREDIT_LINE, details]).payerName).toBe('Elena Novak');
+});
+
+it('leaves an entry without field 86 without a text', () => {
+  const { entries } = readMt940(formatMt940([CREDIT_LINE, CREDIT_LINE, ':86:Trip']));
+
+  expect(entries.map(entry => entry.text)).toEqual(['', 'Trip']);
 });
 
 it('keeps unstructured details whole, and finds their IBAN', () => {

@@ -12,9 +12,6 @@ declare module '@centrapay/swift-parser' {
     reference: string;
     bankReference: string;
     extraDetails: string;
-    /** Field 86. */
-    details: string;
-    structuredDetails: Record<string, string> | undefined;
   };
 
   export type SwiftStatement = {
