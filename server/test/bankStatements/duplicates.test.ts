@@ -43,6 +43,11 @@ function createCsv() {
   return `Date,Text,Amount\n${valueDate},${createInvoiceReference(invoice.number)},85.00`;
 }
 
+function createOlderCamt() {
+  const file = factories.createStatementFile({ entries: [{ ...entry, bankId: 'B1' }] });
+  return file.replace('camt.053.001.08', 'camt.053.001.02');
+}
+
 describe('in one format', () => {
   it('records the same file once', async () => {
     await importEntries(manager, [entry]);
@@ -100,6 +105,7 @@ describe('in one format', () => {
 describe('in two formats', () => {
   it.each([
     ['MT940', createMt940],
+    ['another version of camt.053', createOlderCamt],
     ['CSV with the value date', createCsv],
   ])('sends the copy in %s to review', async (_description, createFile) => {
     await importEntries(manager, [entry]);

@@ -24,11 +24,13 @@ const MESSAGE_PATHS = [
   'RmtInf/Ustrd',
   'RmtInf/Strd/AddtlRmtInf',
 ];
+const AMOUNT_PATHS = ['Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/InstdAmt/Amt'];
+const VERSION_PATTERN = /(?<=:camt\.05\d)\.\d{3}\.\d\d/;
 const AMOUNT_PATTERN = /^(?=\.?\d)\+?0{0,18}(\d{0,10})(?:\.(\d{0,2})0*)?$/;
 
 /** Returns undefined unless `node` has a valid amount and direction. */
 function findMoney(node: XmlNode, defaultDirection = ''): Money | undefined {
-  const path = findText(node, 'Amt') ? 'Amt' : 'AmtDtls/TxAmt/Amt';
+  const path = AMOUNT_PATHS.find(amountPath => findText(node, amountPath)) ?? 'Amt';
   const [match, integer = '', fraction = ''] = AMOUNT_PATTERN.exec(findText(node, path)) ?? [];
   const direction = findText(node, 'CdtDbtInd') || defaultDirection;
   if (match === undefined || !['CRDT', 'DBIT'].includes(direction)) {
@@ -141,7 +143,9 @@ function readReport(report: XmlNode): Omit<StatementFile, 'format'> {
 /** Reads an ISO 20022 account report, statement or notification, in any version. */
 export function readCamt(text: string): StatementFile {
   // Counting is much faster than parsing.
-  assertEntryCount(text.match(/<\/(\w{1,20}:)?Ntry>/g)?.length ?? 0);
+  for (const name of ['Ntry', 'TxDtls', 'Rpt', 'Stmt', 'Ntfctn']) {
+    assertEntryCount(text.match(new RegExp(`<(\\w{1,20}:)?${name}\\b`, 'g'))?.length ?? 0);
+  }
   const document = parseXml(text);
   const messageType = MESSAGE_TYPES.find(({ path }) => findNodes(document, path).length > 0);
   if (!messageType) {
@@ -150,5 +154,7 @@ export function readCamt(text: string): StatementFile {
       'The XML file is not a camt.052, camt.053 or camt.054 message',
     );
   }
-  return mergeStatements(messageType.format, findNodes(document, messageType.path).map(readReport));
+  // A bank can offer two versions, with different ids and texts for the same transfer.
+  const format = messageType.format + (VERSION_PATTERN.exec(text)?.[0] ?? '');
+  return mergeStatements(format, findNodes(document, messageType.path).map(readReport));
 }
