@@ -101,28 +101,6 @@ export function parseDirection(text: string): 'credit' | 'debit' | null {
   return DEBIT_PATTERN.test(word) ? 'debit' : null;
 }
 
-/** Recognises the columns that would change the result if they were left unread. */
-function findFieldByValues({ values }: StatementMatch): StatementField | undefined {
-  if (values.some(value => findReferences(value).length > 0)) {
-    return 'text';
-  }
-  if (values.length > 0 && values.every(value => CURRENCY_CODES.has(value))) {
-    return 'currency';
-  }
-  const hasWord = values.some(value => value !== '-');
-  return hasWord && values.every(parseDirection) ? 'direction' : undefined;
-}
-
-function refineMatch(match: StatementMatch, matches: StatementMatch[]): StatementMatch {
-  if (match.field === 'payerIban' && match.normalizedHeader === 'iban') {
-    // One IBAN in every row is the statement's own.
-    return match.values.length > 1 ? match : { ...match, field: undefined };
-  }
-  const field = match.field ? undefined : findFieldByValues(match);
-  const isTaken = field !== 'text' && matches.some(other => other.field === field);
-  return field && !isTaken ? { ...match, field, questionKind: 'weak_match' } : match;
-}
-
 /** True when nothing that is read distinguishes outgoing rows from incoming ones. */
 function hasUnsignedAmounts(readColumns: StatementMatch[]): boolean {
   return !readColumns.some(
@@ -131,6 +109,34 @@ function hasUnsignedAmounts(readColumns: StatementMatch[]): boolean {
       field === 'direction' ||
       (field === 'amount' && values.some(value => /[-+(\u2212\u2013]/.test(value))),
   );
+}
+
+/** Recognises the columns that would change the result if they were left unread. */
+function findFieldByValues(
+  { normalizedHeader, values }: StatementMatch,
+  matches: StatementMatch[],
+): StatementField | undefined {
+  if (values.some(value => findReferences(value).length > 0)) {
+    return 'text';
+  }
+  if (values.length > 0 && values.every(value => CURRENCY_CODES.has(value))) {
+    // The bank has converted the amount from the original currency.
+    return /^(original|foreign|local)/.test(normalizedHeader) ? undefined : 'currency';
+  }
+  const hasWord = values.some(value => value !== '-');
+  return hasWord && values.every(parseDirection) && hasUnsignedAmounts(matches)
+    ? 'direction'
+    : undefined;
+}
+
+function refineMatch(match: StatementMatch, matches: StatementMatch[]): StatementMatch {
+  if (match.field === 'payerIban' && match.normalizedHeader === 'iban') {
+    // One IBAN in every row is the statement's own.
+    return match.values.length > 1 ? match : { ...match, field: undefined };
+  }
+  const field = match.field ? undefined : findFieldByValues(match, matches);
+  const isTaken = field !== 'text' && matches.some(other => other.field === field);
+  return field && !isTaken ? { ...match, field, questionKind: 'weak_match' } : match;
 }
 
 export function createStatementLayout(currency: string): Layout<StatementField> {

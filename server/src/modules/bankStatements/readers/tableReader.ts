@@ -24,6 +24,7 @@ import type { Table } from '../../imports/spreadsheet/table.js';
 import type { TableAnswers, TableReport } from '../statements/statements.schemas.js';
 import {
   assertEntryCount,
+  createDamagedFileError,
   findIban,
   type StatementEntry,
   type StatementFile,
@@ -42,6 +43,8 @@ const AMOUNT_FIELDS = ['amount', 'credit', 'debit'] as const;
 const CURRENCY_SIGN_PATTERN = /[A-Z]{0,2}\p{Sc}|(?<![A-Z])[A-Z]{3}(?![A-Z])/gu;
 const BALANCE_LABEL_PATTERN =
   /^((opening|closing|start(ing)?|end(ing)?) balance|balance( (brought|carried) forward)?|(anfangs|end|schluss)?saldo|(alter |neuer )?kontostand|solde( initial| final)?):?$/i;
+// Some banks write one of these instead of a booking date.
+const PENDING_LABEL_PATTERN = /^(pending|offen|vorgemerkt)$/i;
 const TOTAL_LABEL_PATTERN = /^(sub-? ?|grand )?(totals?|sum|summe|gesamt)($|[ :])/i;
 
 function findCurrencySign(text: string): string | undefined {
@@ -157,7 +160,7 @@ function describeFormat({ columns, choice }: ColumnMapping): string {
 
 /** `file` is undefined while `report` has an open question or an error. */
 export function readStatementTable(
-  { columns, rows: allRows }: Table,
+  { columns, rows: allRows, isLastRowIncomplete }: Table,
   answers: TableAnswers,
   currency: string,
 ): { report: TableReport; file?: StatementFile } {
@@ -169,9 +172,15 @@ export function readStatementTable(
     return { report };
   }
 
-  const bookedReaders: Reader[] = createRowReaders(rows, mapping);
+  const bookedReaders: Reader[] = createRowReaders(rows, mapping).filter(
+    reader => !PENDING_LABEL_PATTERN.test(reader.getText('date')),
+  );
   const readers = bookedReaders.filter(isEntryRow);
   assertEntryCount(readers.length);
+  const lastRowNumber = rows.at(-1)?.number;
+  if (isLastRowIncomplete && readers.some(reader => reader.rowNumber === lastRowNumber)) {
+    throw createDamagedFileError(`it ends inside row ${lastRowNumber}`);
+  }
   const numberParser = new NumberParser(currency);
   const cells = {
     dates: listCellValues(readers, 'date'),

@@ -56,5 +56,10 @@ export function readCsv(fileText: string, layout: Layout): Sheet {
   if (records.length > SHEET_MAX_ROW_COUNT) {
     throw new TooManyRowsError();
   }
-  return { name: '', rows: records.map(record => record.map(normalizeText)) };
+  const [previousRecord = [], lastRecord = []] = records.slice(-2);
+  return {
+    name: '',
+    rows: records.map(record => record.map(normalizeText)),
+    isLastRowIncomplete: fileText.endsWith(text) && lastRecord.length < previousRecord.length,
+  };
 }

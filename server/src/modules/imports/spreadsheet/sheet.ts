@@ -9,7 +9,12 @@ export type CellValue = string | number;
 export type Cell = CellValue | { text: string; value: CellValue };
 
 /** `rows[0]` is the spreadsheet's row 1, even when it is empty. */
-export type Sheet = { name: string; rows: Cell[][] };
+export type Sheet = {
+  name: string;
+  rows: Cell[][];
+  /** A CSV file ends without a line break, in a row that is shorter than the one before it. */
+  isLastRowIncomplete?: boolean;
+};
 
 /** The file as a whole cannot be imported. */
 export class ImportFileError extends HttpError {

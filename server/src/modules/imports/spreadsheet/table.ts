@@ -31,7 +31,7 @@ export type Row = {
 };
 
 /** The columns that have a header or a value, and the rows below the header that have a value. */
-export type Table = { columns: Column[]; rows: Row[] };
+export type Table = Pick<Sheet, 'isLastRowIncomplete'> & { columns: Column[]; rows: Row[] };
 
 /** Throws ImportFileError for a binary format that has no reader. */
 export function getFileKind({ name, content }: SpreadsheetFile): 'workbook' | 'text' {
@@ -79,6 +79,7 @@ function createTable(sheet: Sheet, header: Header): Table {
     .filter(column => column.header || hasValue(rows.map(row => row.cells[column.index] ?? '')));
   return {
     columns,
+    isLastRowIncomplete: sheet.isLastRowIncomplete,
     rows: rows.map(({ number, cells }) => ({
       number,
       cells: columns.map(column => cells[column.index] ?? ''),
