@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { formatCamt } from '../../dev/bankStatements/camtWriter.js';
+import {
+  MT940_MAX_LINE_COUNT,
+  XML_MAX_ELEMENT_COUNT,
+  XML_TEXT_MAX_LENGTH,
+} from '../../src/modules/bankStatements/bankStatements.limits.js';
 import { IMPORT_LIMITS } from '../../src/modules/imports/imports.limits.js';
 import {
   deleteStatements,
@@ -85,9 +90,26 @@ it('replaces the control characters in a text', async () => {
 it.each([
   ['a truncated camt file', CAMT.slice(0, CAMT.indexOf('</Stmt>')), 'bank_statement_damaged'],
   ['a truncated MT940 file', formatMt940([MT940_LINE]).split(':62F:')[0], 'bank_statement_damaged'],
+  [
+    'an MT940 file without its last page',
+    formatMt940([MT940_LINE]).replace(':62F:', ':62M:'),
+    'bank_statement_damaged',
+  ],
+  ['a truncated CSV file', 'Date,Amount,Text\n2026-12-14,12', 'bank_statement_damaged'],
   ['an invalid amount', CAMT.replaceAll('85.00', '85,00'), 'bank_statement_damaged'],
   ['an invalid date', formatMt940([':61:261303C85,NTRFNONREF']), 'bank_statement_damaged'],
   ['deep nesting', '<a>'.repeat(100) + '</a>'.repeat(100), 'bank_statement_damaged'],
+  ['too many elements', `<a>${'<a/>'.repeat(XML_MAX_ELEMENT_COUNT)}</a>`, 'bank_statement_damaged'],
+  [
+    'an excessive text',
+    CAMT.replace('Trip', 'x'.repeat(XML_TEXT_MAX_LENGTH)),
+    'bank_statement_damaged',
+  ],
+  [
+    'too many MT940 lines',
+    formatMt940([MT940_LINE, ':86:\n'.repeat(MT940_MAX_LINE_COUNT)]),
+    'bank_statement_damaged',
+  ],
   [
     'XML entities',
     CAMT.replace('<Document', '<!DOCTYPE Document [<!ENTITY name "Novak">]><Document'),
@@ -102,6 +124,11 @@ it.each([
   [
     'too many camt entries',
     '<Ntry></Ntry>'.repeat(EXCESSIVE_COUNT),
+    'bank_statement_too_many_entries',
+  ],
+  [
+    'too many transfers in a batch',
+    CAMT.replace('<TxDtls>', `${'<TxDtls/>'.repeat(EXCESSIVE_COUNT)}<TxDtls>`),
     'bank_statement_too_many_entries',
   ],
   [

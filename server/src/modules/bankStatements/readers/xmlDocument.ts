@@ -1,10 +1,17 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { ImportFileError } from '../../imports/spreadsheet/sheet.js';
-import { XML_MAX_DEPTH } from '../bankStatements.limits.js';
+import {
+  XML_MAX_DEPTH,
+  XML_MAX_ELEMENT_COUNT,
+  XML_TEXT_MAX_LENGTH,
+} from '../bankStatements.limits.js';
 import { createDamagedFileError } from './statementFile.js';
 
 /** An element without children or attributes is its text. An attribute's name starts with "@". */
 export type XmlNode = string | { [name: string]: XmlNode | XmlNode[] };
+
+// The parser copies text one character at a time, except in a comment.
+const LONG_TEXT_PATTERN = new RegExp(`<(?!!--)[^<]{${XML_TEXT_MAX_LENGTH}}`);
 
 const parser = new XMLParser({
   attributeNamePrefix: '@',
@@ -19,17 +26,28 @@ const parser = new XMLParser({
   jPath: false,
 });
 
-export function parseXml(text: string): XmlNode {
+function assertWithinLimits(text: string): void {
   if (/<!(DOCTYPE|ENTITY)/i.test(text)) {
     throw new ImportFileError(
       'bank_statement_has_entities',
       'The file has a document type or entity declaration',
     );
   }
+  if (text.split(/<[^/]/, XML_MAX_ELEMENT_COUNT + 1).length > XML_MAX_ELEMENT_COUNT) {
+    throw createDamagedFileError(`it has ${XML_MAX_ELEMENT_COUNT} elements or more`);
+  }
+  if (LONG_TEXT_PATTERN.test(text)) {
+    throw createDamagedFileError(`an element has ${XML_TEXT_MAX_LENGTH} characters or more`);
+  }
+}
+
+export function parseXml(indentedText: string): XmlNode {
+  const text = indentedText.replace(/>\s+(?=<|$)/g, '>');
+  assertWithinLimits(text);
   // The parser alone accepts a truncated document, and omits its last entries.
   const validation = XMLValidator.validate(text);
   if (validation !== true) {
-    throw createDamagedFileError(`${validation.err.code} in line ${validation.err.line}`);
+    throw createDamagedFileError(`XML validation returned ${validation.err.code}`);
   }
   try {
     return parser.parse(text) as XmlNode;
