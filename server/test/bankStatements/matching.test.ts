@@ -27,6 +27,7 @@ const invoices = [
   ['leo', 'Tuition', '0143', '540.00'],
   ['leo', 'Trip', '0556', '85.00'],
   ['jan', 'Tuition', '0871', '600.00'],
+  ['jan', 'Trip', '0557', '85.00'],
   ['zoe', 'Tuition', '0192', '600.00'],
   ['zoe', 'Books', '1041', '32.00'],
 ].map(([billingAccountId, title, sequenceNumber, amountDue]) => ({
@@ -75,6 +76,16 @@ describe('matchTransfer', () => {
     ['a number and a surname', { text: 'SCH-2027-0192', payerName: 'K MUELLER' }, ['zoe Tuition']],
     ['a number and an IBAN', { text: 'sch 2027/0192', payerIban: PAYER_IBAN }, ['zoe Tuition']],
     [
+      "siblings' numbers with their total",
+      { text: 'SCH-2027-0142, SCH-2027-0143', payerName: 'E. Novak', amount: '1140.00' },
+      ['mia Tuition', 'leo Tuition'],
+    ],
+    [
+      'a part payment with a number',
+      { text: 'SCH-2027-0192', payerName: 'K. Müller', amount: '50.00' },
+      ['zoe Tuition'],
+    ],
+    [
       'a number and a name in the text',
       { text: 'MULLER SCH-2027-0192', payerName: null },
       ['zoe Tuition'],
@@ -95,6 +106,18 @@ describe('matchTransfer', () => {
       { text: 'SCH-2027-0555', payerName: 'Elena Novak', amount: '85.00' },
     ],
     [
+      "a part payment whose number is similar to a sibling's",
+      { text: 'SCH-2027-0143', payerName: 'Elena Novak', amount: '50.00' },
+    ],
+    [
+      "two numbers, of which one is similar to a sibling's of the same amount",
+      { text: 'SCH-2027-0142 SCH-2027-0556', payerName: 'Elena Novak', amount: '685.00' },
+    ],
+    [
+      'a reference and its mistyped number',
+      { text: 'RF89SCH20270142 SCH-2027-0143', payerName: 'Elena Novak', amount: '650.00' },
+    ],
+    [
       "a mistyped reference that names a sibling's invoice",
       { text: 'RF89SCH20270143', payerName: 'Elena Novak', amount: '540.00' },
     ],
@@ -106,6 +129,17 @@ describe('matchTransfer', () => {
     ],
   ])('does not match %s', (_description, overrides) => {
     expect(matchTransfer(createTransfer(overrides), context).isComplete).toBe(false);
+  });
+
+  it("chooses the payer's invoice when a reference is valid for two", () => {
+    const otherInvoice = { ...invoices[0], number: 'SCH-2027-104101' };
+    const records = { accounts, invoices: [...invoices, otherInvoice], ibans };
+    const index = new AccountIndex('school', records);
+    const transfer = createTransfer({ text: 'RF66SCH20271041 01.2027', payerName: 'K. Müller' });
+
+    const match = matchTransfer(transfer, { ...context, index });
+
+    expect(listTargetIds(match)).toEqual(['zoe Books']);
   });
 });
 
@@ -127,6 +161,11 @@ describe('suggestTargets', () => {
       ['leo Trip'],
     ],
     ['name_and_amount', { payerName: 'Elena Novak', amount: '1310.00' }, ['mia', 'leo']],
+    [
+      'name_and_amount',
+      { payerName: 'E. Novak', amount: '170.00', text: 'SCH-2027-0555 SCH-2027-0556' },
+      ['mia Trip', 'leo Trip'],
+    ],
     ['similar_number', { text: 'SCH-2027-0192' }, ['zoe Tuition']],
     [
       'similar_number',

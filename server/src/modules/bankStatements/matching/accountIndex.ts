@@ -1,4 +1,5 @@
 import { groupBy } from '../../../common/collections.js';
+import { sumAmounts } from '../../../common/money.js';
 import type { Section } from '../../../common/schemas.js';
 import { ACCOUNT_PREFIX } from '../../billing/transfers/transferReferences.js';
 import { findIdentifiers, type Identifier } from './identifiers.js';
@@ -46,6 +47,10 @@ export type MatchingContext = {
   openInvoices: Map<string, IndexedInvoice[]>;
 };
 
+export function sumAmountDue(invoices: IndexedInvoice[]): string {
+  return sumAmounts(invoices.map(invoice => invoice.amountDue));
+}
+
 /** A file without a field for the payer has the name in the text. */
 function listPayerWords({ payerName, text }: TransferFacts): string[] {
   return listNameWords(payerName ?? text);
@@ -91,10 +96,15 @@ export class AccountIndex {
     return this.accountsById.get(accountId);
   }
 
-  /** Returns undefined unless exactly one of the identifier's readings exists. */
-  findRecord({ subjects }: Identifier): NamedRecord | undefined {
+  /** When several of the identifier's readings exist, exactly one of them must be the payer's. */
+  findRecord({ subjects }: Identifier, transfer: TransferFacts): NamedRecord | undefined {
     const records = subjects.flatMap(subject => this.recordsBySubject.get(subject) ?? []);
-    return records.length === 1 ? records[0] : undefined;
+    if (records.length <= 1) {
+      return records[0];
+    }
+    const payerAccounts = this.findPayerAccounts(transfer);
+    const payerRecords = records.filter(record => payerAccounts.has(record.billingAccountId));
+    return payerRecords.length === 1 ? payerRecords[0] : undefined;
   }
 
   /** Returns the evidence by account id. A payer who is known to one family excludes its namesakes. */
@@ -137,7 +147,7 @@ export class AccountIndex {
       .filter(entry => containsFullName(words, entry.words))
       .map(entry => entry.accountId);
     const identifiedIds = findIdentifiers(transfer.text)
-      .flatMap(identifier => this.findRecord(identifier) ?? [])
+      .flatMap(identifier => this.findRecord(identifier, transfer) ?? [])
       .filter(record => record.section === this.section)
       .map(record => record.billingAccountId);
     return [...new Set([...this.listRelatedIds(transfer), ...namedIds, ...identifiedIds])];

@@ -1,16 +1,16 @@
-import { sumAmounts } from '../../../common/money.js';
 import type { PaymentTarget } from '../../billing/accounts/paymentShares.js';
 import {
   createAccountReference,
   createInvoiceReference,
 } from '../../billing/transfers/transferReferences.js';
 import type { SuggestionReason } from '../transfers/transfers.schemas.js';
-import type {
-  IndexedAccount,
-  IndexedInvoice,
-  MatchingContext,
-  PayerEvidence,
-  TransferFacts,
+import {
+  sumAmountDue,
+  type IndexedAccount,
+  type IndexedInvoice,
+  type MatchingContext,
+  type PayerEvidence,
+  type TransferFacts,
 } from './accountIndex.js';
 import { isSimilarToReference, toInvoiceNumber, type Identifier } from './identifiers.js';
 import { matchTransfer, type Match } from './matcher.js';
@@ -46,10 +46,6 @@ function sortByScore<Item extends Option>(options: Item[]): Item[] {
   return options.toSorted((left, right) => getScore(right) - getScore(left));
 }
 
-function sumAmountDue(invoices: IndexedInvoice[]): string {
-  return sumAmounts(invoices.map(invoice => invoice.amountDue));
-}
-
 /** Returns undefined when the evidence is too weak for a suggestion. */
 function findReason({ evidence }: Option): SuggestionReason | undefined {
   const hasName = evidence.hasSurname || evidence.hasNameInText;
@@ -70,19 +66,25 @@ function isNamedInText(name: string, words: string[], payer: PayerEvidence | und
     : containsFullName(words, nameWords);
 }
 
+function hasSimilarIdentifier(reference: string, identifiers: Identifier[]): boolean {
+  return identifiers.some(identifier => isSimilarToReference(identifier, reference));
+}
+
+function isNamedByNumber({ number }: IndexedInvoice, identifiers: Identifier[]): boolean {
+  return identifiers.some(({ text }) => toInvoiceNumber(text) === number);
+}
+
 /** Returns the best of the account's invoices, or the whole account when none stands out. */
 function createAccountOption(
   { account, invoices, evidence }: Candidate,
   { amount, words, identifiers }: Remainder,
 ): Option {
-  const isIdentified = (reference: string): boolean =>
-    identifiers.some(identifier => isSimilarToReference(identifier, reference));
   const accountOption = {
     targets: [{ billingAccountId: account.id }],
     evidence: {
       ...evidence,
       hasAmount: sumAmountDue(invoices) === amount,
-      hasNumber: isIdentified(createAccountReference(account.accountNumber)),
+      hasNumber: hasSimilarIdentifier(createAccountReference(account.accountNumber), identifiers),
     },
   };
   const invoiceOptions = invoices
@@ -91,13 +93,48 @@ function createAccountOption(
       evidence: {
         ...evidence,
         hasAmount: invoice.amountDue === amount,
-        hasNumber: isIdentified(createInvoiceReference(invoice.number)),
-        hasExactNumber: identifiers.some(({ text }) => toInvoiceNumber(text) === invoice.number),
+        hasNumber: hasSimilarIdentifier(createInvoiceReference(invoice.number), identifiers),
+        hasExactNumber: isNamedByNumber(invoice, identifiers),
         hasTitleInText: listNameWords(invoice.title).some(word => words.includes(word)),
       },
     }))
     .filter(option => option.evidence.hasAmount || option.evidence.hasNumber);
   return sortByScore<Option>([...invoiceOptions, accountOption])[0] ?? accountOption;
+}
+
+function toInvoiceTarget({ billingAccountId, id }: IndexedInvoice): PaymentTarget {
+  return { billingAccountId, invoiceId: id };
+}
+
+function mergeEvidence(candidates: Candidate[]): Evidence {
+  const entries = candidates.flatMap(candidate => Object.entries(candidate.evidence));
+  return Object.fromEntries(entries.filter(([, isPresent]) => isPresent));
+}
+
+/** Several of the payer's invoices, which the text names by number and which add up to the amount. */
+function createNumbersOption(
+  candidates: Candidate[],
+  { amount, identifiers }: Remainder,
+): Option | undefined {
+  const payerCandidates = candidates.filter(
+    ({ evidence }) => evidence.hasIban || evidence.hasSurname,
+  );
+  const payerInvoices = payerCandidates.flatMap(candidate => candidate.invoices);
+  const mistypedIdentifiers = identifiers.filter(
+    identifier => !payerInvoices.some(invoice => isNamedByNumber(invoice, [identifier])),
+  );
+  const invoices = payerInvoices.filter(
+    invoice =>
+      isNamedByNumber(invoice, identifiers) ||
+      hasSimilarIdentifier(createInvoiceReference(invoice.number), mistypedIdentifiers),
+  );
+  if (invoices.length < 2 || sumAmountDue(invoices) !== amount) {
+    return undefined;
+  }
+  return {
+    targets: invoices.map(toInvoiceTarget),
+    evidence: { ...mergeEvidence(payerCandidates), hasAmount: true, hasNumber: true },
+  };
 }
 
 /** One transfer for several children: all that they owe, or the earliest invoice of each. */
@@ -112,19 +149,11 @@ function createFamilyOption(candidates: Candidate[], amount: string): Option | u
   if (siblings.length < 2 || !(paysEarliest || paysAll)) {
     return undefined;
   }
-  const hasEvidence = (name: keyof Evidence): boolean =>
-    siblings.some(sibling => sibling.evidence[name]);
   return {
     targets: paysEarliest
-      ? earliestInvoices.map(({ billingAccountId, id }) => ({ billingAccountId, invoiceId: id }))
+      ? earliestInvoices.map(toInvoiceTarget)
       : siblings.map(sibling => ({ billingAccountId: sibling.account.id })),
-    evidence: {
-      hasAmount: true,
-      hasIban: hasEvidence('hasIban'),
-      hasFullName: hasEvidence('hasFullName'),
-      hasSurname: hasEvidence('hasSurname'),
-      hasNameInText: hasEvidence('hasNameInText'),
-    },
+    evidence: { ...mergeEvidence(siblings), hasAmount: true },
   };
 }
 
@@ -155,6 +184,7 @@ function suggestRemainder(
 
   const options = [
     ...candidates.map(candidate => createAccountOption(candidate, remainder)),
+    createNumbersOption(candidates, remainder),
     createFamilyOption(candidates, remainder.amount),
   ].flatMap(option => {
     const reason = option && findReason(option);
