@@ -26,7 +26,6 @@ import {
   failStalledStatements,
   findStatement,
   insertCommitJob,
-  preferIndexScans,
   updateStatement,
 } from './statements.repository.js';
 import type { BankStatement, CommitJob } from './statements.schemas.js';
@@ -131,7 +130,6 @@ export class StatementCommitService {
       const [firstTarget] = transfer.targets;
       return firstTarget ? { ...transfer, billingAccountId: firstTarget.billingAccountId } : [];
     });
-    await preferIndexScans(transaction);
     const invoiceIds = await this.recorder.recordTransfers(transaction, {
       actorId,
       transfers,

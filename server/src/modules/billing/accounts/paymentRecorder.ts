@@ -7,7 +7,11 @@ import { lockAccounts } from '../ledger/ledger.repository.js';
 import { listPaymentItems, type LedgerService } from '../ledger/ledger.service.js';
 import { generatePaymentReference } from '../payments/paymentDetails.js';
 import { postPaymentShares, type PaymentDivision } from './paymentShares.js';
-import { insertRecordedPayments, type NewPaymentRow } from './recordedPayments.repository.js';
+import {
+  discardCachedPlans,
+  insertRecordedPayments,
+  type NewPaymentRow,
+} from './recordedPayments.repository.js';
 
 const PAYMENTS_PER_BATCH = 250;
 
@@ -54,6 +58,9 @@ export class PaymentRecorder {
     const invoiceIds: string[][] = [];
     let recordedCount = 0;
     for (const batch of splitIntoBatches([...rowsByAccount.values()].flat(), PAYMENTS_PER_BATCH)) {
+      if (recordedCount > 0) {
+        await discardCachedPlans(transaction);
+      }
       invoiceIds.push(await this.recordBatch(transaction, actorId, batch));
       recordedCount += batch.length;
       onProgress?.(recordedCount);
