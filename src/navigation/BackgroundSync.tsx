@@ -2,7 +2,7 @@ import { useInvoicePrefetch } from '../hooks/billing/invoices/useCachedInvoices'
 import { useIssuerPrefetch } from '../hooks/billing/issuers/useIssuer';
 import { usePublicRefresh } from '../hooks/common/usePublicRefresh';
 import { useServerConfigQuery } from '../hooks/common/useServerConfig';
-import { useContractPrefetch } from '../hooks/contracts/useContracts';
+import { useOwnContracts } from '../hooks/contracts/useContracts';
 import { useReminderSync } from '../hooks/events/useReminderSync';
 import { useOfflineAccessCheck } from '../hooks/files/useOfflineAccessCheck';
 import { useIsHomeFetched } from '../hooks/home/useHome';
@@ -12,7 +12,7 @@ function UserSync(): null {
   useServerConfigQuery({ refetchOnMount: true });
   useInvoicePrefetch();
   useIssuerPrefetch();
-  useContractPrefetch();
+  useOwnContracts();
   usePassPrefetch();
   useReminderSync();
   useOfflineAccessCheck();

@@ -142,6 +142,14 @@ describe('the place of a tenant’s report', () => {
     expect(await listOwnRequests(user)).toMatchObject([{ fields: { place: property.label } }]);
   });
 
+  it('defaults to the address on their contract when the account has none', async () => {
+    const { tenant, property } = await callFactory('createTenantWithContract');
+
+    await renderApp({ user: tenant, initialUrl: 'quadra://requests/new/apartment/problem' });
+
+    expect(await screen.findByDisplayValue(property.label)).toBeOnTheScreen();
+  });
+
   it('is only the point once they mark one', async () => {
     const { user } = await fillReport();
     await pressButton('Place: choose on map');

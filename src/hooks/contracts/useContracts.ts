@@ -34,10 +34,10 @@ export function useContracts(filter: ContractFilter): PagedQuery<Contract> {
   });
 }
 
-/** Keeps a tenant's contracts cached. */
-export function useContractPrefetch(): void {
+/** A tenant's contracts in every section, which stay cached. */
+export function useOwnContracts(): PagedQuery<Contract> {
   const accounts = getPayerAccounts(useSessionUser());
-  usePagedQuery({
+  return usePagedQuery({
     queryKey: [...LIST_QUERY_KEY, 'own', {}],
     fetchPage: cursor => listContracts({ cursor }),
     isEssential: true,

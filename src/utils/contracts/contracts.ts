@@ -29,6 +29,17 @@ export function sortByPhase(contracts: Contract[], calendar: DistrictCalendar): 
   );
 }
 
+/** Returns undefined unless the active contracts name exactly one property. */
+export function findRentedAddress(
+  contracts: Contract[],
+  calendar: DistrictCalendar,
+): string | undefined {
+  const addresses = contracts
+    .filter(contract => getContractPhase(contract, calendar) === 'active')
+    .flatMap(({ property }) => property?.label ?? []);
+  return new Set(addresses).size === 1 ? addresses[0] : undefined;
+}
+
 export function canReopen({ terminationDate, endDate }: Term, calendar: DistrictCalendar): boolean {
   return terminationDate !== null && endDate >= calendar.getToday();
 }

@@ -49,6 +49,19 @@ const passObject = sql<Pass | null>`(
   from passes where request_id = requests.id
 )`;
 
+/** The account's property or, without one, the only property that it rented at the request's time. */
+const propertyLabel = sql<string | null>`(
+  select label from properties where id = coalesce(
+    (select property_id from billing_accounts where id = memberships.billing_account_id),
+    (
+      select (array_agg(property_id))[1] from contracts
+      where billing_account_id = memberships.billing_account_id and property_id is not null
+        and requests.created_at::date between start_date and last_active_date
+      having count(distinct property_id) = 1
+    )
+  )
+)`;
+
 export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests', RequestRow> {
   return db
     .selectFrom('requests')
@@ -74,6 +87,7 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
       sql<boolean>`duplicate_of_id is not null`.as('isDuplicate'),
       sql<boolean>`follow_up_of_id is not null`.as('isFollowUp'),
       passObject.as('pass'),
+      propertyLabel.as('propertyLabel'),
     ])
     .select(eb => [
       eb
@@ -91,12 +105,6 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
         .select('name')
         .whereRef('billingAccounts.id', '=', 'memberships.billingAccountId')
         .as('billingAccountName'),
-      eb
-        .selectFrom('billingAccounts')
-        .innerJoin('properties', 'properties.id', 'billingAccounts.propertyId')
-        .select('properties.label')
-        .whereRef('billingAccounts.id', '=', 'memberships.billingAccountId')
-        .as('propertyLabel'),
     ]);
 }
 
