@@ -26,6 +26,7 @@ test('answering an offer', async ({ page }) => {
   await callApi(parent, 'POST', `/offers/${offer.id}/accept`, { billingAccountId });
   await signIn(page, parent.email);
   await clickButton(page, 'View invoices');
+  await clickButton(page, 'Show all 2');
   await saveScreenshot(page, 'offers-hub-siblings', 'Going');
 
   await clickButton(page, /^Three days.*Going/);

@@ -56,6 +56,7 @@ describe('a parent', () => {
 
     await pressButton('Not this time');
     await pressButton('Back');
+    await pressButton('Show 1 answered offer');
 
     expect(await screen.findByText('Not going')).toBeOnTheScreen();
   });
@@ -106,7 +107,7 @@ describe('a manager', () => {
     await renderPath(await callFactory('createManager'), 'offers/new');
     await fillField('Title', 'Zoo');
     await fillField('Description', 'Bring a raincoat.');
-    await fillField('Amount (EUR)', '12,5');
+    await fillField('Price (EUR)', '12,5');
     await pressButton(/^Classes/);
     await pressControl('checkbox', /^2A/);
     await pressButton('Done · 1 chosen');
@@ -123,7 +124,7 @@ describe('a manager', () => {
     const records = await callFactory('createOffer');
     await callFactory('acceptOffer', { offerId: records.offer.id, parent: records.parent });
     await openOffer(records, 'edit');
-    await fillField('Amount (EUR)', '20');
+    await fillField('Price (EUR)', '20');
 
     await pressButton('Save');
 

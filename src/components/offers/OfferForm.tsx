@@ -34,7 +34,7 @@ function toOfferFields({ price, capacity, classes, ...fields }: OfferFormValues)
 export function OfferForm({ offer, remoteChanges, onSubmit }: OfferFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const calendar = useCalendar();
-  const { limits } = useServerConfig();
+  const { limits, currency } = useServerConfig();
   const today = calendar.getToday();
   const form = useRecordForm<OfferFormValues>({
     title: offer?.title ?? '',
@@ -86,7 +86,12 @@ export function OfferForm({ offer, remoteChanges, onSubmit }: OfferFormProps): R
           label={t('offers.classes')}
           isRequired
         />
-        <AmountField control={form.control} name="price" hint={t('offers.form.priceHint')} />
+        <AmountField
+          control={form.control}
+          name="price"
+          label={t('billing.lines.price', { currency })}
+          hint={t('offers.form.priceHint')}
+        />
         <FormDateField
           control={form.control}
           name="deadline"

@@ -15,7 +15,7 @@ import { STUDENT_STATUS_TONES } from './offerAppearance';
 const COLLAPSED_ROW_COUNT = 2;
 
 type OpenOffersCardProps = {
-  /** Adds the offers that have a response, after the others. */
+  /** Adds the offers that have a response, which show once the card is expanded. */
   includesAnswered?: boolean;
 };
 
@@ -26,11 +26,12 @@ export function OpenOffersCard({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const openOffers = useOpenOffers();
+  const unansweredOffers = openOffers.filter(({ status }) => status === 'unanswered');
   const offers = [
-    ...openOffers.filter(({ status }) => status === 'unanswered'),
+    ...unansweredOffers,
     ...openOffers.filter(({ status }) => includesAnswered && status !== 'unanswered'),
   ];
-  const visibleOffers = isExpanded ? offers : offers.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleOffers = isExpanded ? offers : unansweredOffers.slice(0, COLLAPSED_ROW_COUNT);
 
   if (offers.length === 0) {
     return null;
@@ -47,7 +48,9 @@ export function OpenOffersCard({
       {visibleOffers.length < offers.length && (
         <Button
           variant="text"
-          label={t('offers.showAll', { count: offers.length })}
+          label={t(unansweredOffers.length > 0 ? 'offers.showAll' : 'offers.showAnswered', {
+            count: offers.length,
+          })}
           onPress={() => setIsExpanded(true)}
         />
       )}
