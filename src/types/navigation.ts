@@ -64,7 +64,7 @@ export type StackParamList = {
   Debtors: { section: BillingSection; month: string };
   UnjoinedAccounts: { section: BillingSection };
   Billing: { section: Section };
-  NewInvoice: { section: BillingSection };
+  NewInvoice: { section: BillingSection; accountId?: string; accountName?: string };
   Issuer: { section: BillingSection };
   InvoiceBatches: { section: BillingSection };
   InvoiceBatch: { batchId: string };

@@ -24,6 +24,19 @@ describe('issuing', () => {
     expect(body.items).toMatchObject([{ amount: '1250.50' }]);
   });
 
+  it('issues an invoice to the student whose invoices are open', async () => {
+    const parent = await callFactory('createParent');
+    await renderAsManager(`staff/school/accounts/${parent.billingAccountId}/invoices`);
+    await pressButton('New invoice');
+    await fillInvoice('25');
+
+    await pressButton('Issue invoice');
+
+    await screen.findByText('Amount due');
+    const { body } = await callApi(parent, 'GET', '/invoices');
+    expect(body.items).toMatchObject([{ amount: '25.00' }]);
+  });
+
   it('rejects an amount whose separator is ambiguous', async () => {
     await renderAsManager('staff/school/billing/new');
     await fillInvoice('1.250');

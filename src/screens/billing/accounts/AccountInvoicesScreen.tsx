@@ -1,7 +1,14 @@
+import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { AccountInvoiceCard } from '../../../components/billing/accounts/AccountInvoiceCard';
-import { EmptyState, PagedList, ScreenHeader, ScreenLayout } from '../../../components/common';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../../components/common';
 import { useSectionInvoices } from '../../../hooks/billing/reports/useBillingReport';
 import { useBillingAccount } from '../../../hooks/memberships/useBillingAccounts';
 import type { ScreenProps } from '../../../types/navigation';
@@ -25,6 +32,18 @@ export function AccountInvoicesScreen({
           subtitle={joinDetails(account?.name, account?.className)}
         />
       }
+      footer={
+        account &&
+        !account.isArchived && (
+          <Button
+            icon={Plus}
+            label={t('billing.issue.title')}
+            onPress={() =>
+              navigation.navigate('NewInvoice', { section, accountId, accountName: account.name })
+            }
+          />
+        )
+      }
       isScrollable={false}
     >
       <PagedList
@@ -38,10 +57,6 @@ export function AccountInvoicesScreen({
             icon={ReceiptText}
             title={t('invoices.empty.all.title')}
             message={t('invoices.empty.all.message')}
-            action={{
-              label: t('billing.issue.title'),
-              onPress: () => navigation.navigate('NewInvoice', { section }),
-            }}
           />
         }
       />

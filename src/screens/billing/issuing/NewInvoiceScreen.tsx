@@ -50,7 +50,7 @@ export function NewInvoiceScreen({
 }: ScreenProps<'NewInvoice'>): React.JSX.Element {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { section } = route.params;
+  const { section, accountId, accountName } = route.params;
   const { limits, currency } = useServerConfig();
   const calendar = useCalendar();
   const [recipientKind, setRecipientKind] = useState<RecipientKind>('account');
@@ -62,7 +62,7 @@ export function NewInvoiceScreen({
   });
   const form = useForm<InvoiceFormValues>({
     defaultValues: {
-      recipientId: '',
+      recipientId: accountId ?? '',
       title: '',
       dueDate: calendar.addDays(calendar.getToday(), DEFAULT_PAYMENT_TERM_DAYS),
       lines: [EMPTY_LINE],
@@ -115,7 +115,7 @@ export function NewInvoiceScreen({
       onSubmit={submitInvoice}
     >
       <Card>
-        {section === 'school' && (
+        {section === 'school' && !accountId && (
           <SegmentedControl
             label={t('billing.issue.recipient')}
             options={RECIPIENT_KINDS.map(value => ({
@@ -132,6 +132,7 @@ export function NewInvoiceScreen({
           <BillingAccountField
             {...recipientProps}
             section={section}
+            initialTitle={accountName}
             label={t(`billing.issue.accountLabel.${section}`)}
           />
         )}
