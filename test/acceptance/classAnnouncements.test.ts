@@ -36,6 +36,14 @@ it("publishes a mentor's announcement to their only class", async () => {
   expect(await screen.findByText(`For ${schoolClass.name} · Just now`)).toBeOnTheScreen();
 });
 
+it('tells a mentor without a class why they cannot publish', async () => {
+  const mentor = await callFactory('createMember');
+
+  await renderApp({ user: mentor, initialUrl: 'quadra://sections/school/news' });
+
+  expect(await screen.findByText(/^You have no class yet/)).toBeOnTheScreen();
+});
+
 it('says what was published when the text changes after a lost response', async () => {
   const schoolClass = await startAsMentor();
   await pressAndLoseResponse(proxy, 'Publish and notify', 'POST /news');
