@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSendReminder } from '../../../hooks/billing/collection/useCollection';
@@ -34,7 +32,6 @@ export function ManagerActions({ invoice }: ManagerActionsProps): React.JSX.Elem
         {isOpen && (
           <Button
             variant="secondary"
-            icon={BellRing}
             label={t('billing.remind.action')}
             isDisabled={invoice.status === 'pending'}
             isLoading={sendReminder.isPending}
@@ -47,7 +44,6 @@ export function ManagerActions({ invoice }: ManagerActionsProps): React.JSX.Elem
         )}
         <Button
           variant="secondary"
-          icon={Ellipsis}
           label={t('collection.moreActions')}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../types/billing';
-import { formatAmount } from '../../../utils/money';
+import { formatAmount, toCents } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { Amount, Card, Divider, ListRow } from '../../common';
 import { InvoiceTaxRows } from './InvoiceTaxRows';
@@ -11,6 +11,13 @@ export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.El
   const { t } = useTranslation();
   const { lines, taxes, amount, currency } = invoice;
 
+  function describeQuantity({ qty, price }: Invoice['lines'][number]): string | null {
+    const isSingleDiscount = qty === 1 && toCents(price) < 0n;
+    return isSingleDiscount
+      ? null
+      : t('invoices.quantityAndPrice', { quantity: qty, price: formatAmount(price, currency) });
+  }
+
   return (
     <Card title={t('invoices.items')}>
       {lines.map((line, index) => (
@@ -19,10 +26,7 @@ export function InvoiceLineList({ invoice }: InvoiceLineListProps): React.JSX.El
           title={line.title}
           titleVariant="label"
           subtitle={joinDetails(
-            t('invoices.quantityAndPrice', {
-              quantity: line.qty,
-              price: formatAmount(line.price, currency),
-            }),
+            describeQuantity(line),
             line.taxRate && t('taxes.included', { rate: line.taxRate }),
           )}
           trailing={<Amount amount={line.total} currency={currency} variant="label" />}
