@@ -47,7 +47,7 @@ type StaffTool = {
   hasAccess?: (user: User, section: Section) => boolean;
 };
 
-type StaffToolGroup = { name: 'work' | 'premises' | 'content' | 'people'; tools: StaffTool[] };
+type StaffToolGroup = { name: 'work' | 'premises' | 'people' | 'content'; tools: StaffTool[] };
 
 export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
   {
@@ -94,19 +94,6 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
     ],
   },
   {
-    name: 'content',
-    tools: [
-      {
-        route: 'ManageNews',
-        icon: Newspaper,
-        tone: 'info',
-        sections: [...BILLING_SECTIONS, 'city'],
-      },
-      { route: 'ManageEvents', icon: CalendarDays, tone: 'office', sections: SECTIONS },
-      { route: 'ManageArticles', icon: BookOpen, tone: 'warning', sections: ['city'] },
-    ],
-  },
-  {
     name: 'people',
     tools: [
       { route: 'Members', icon: UsersRound, tone: 'info', sections: SECTIONS },
@@ -119,6 +106,19 @@ export const STAFF_TOOL_GROUPS: StaffToolGroup[] = [
       },
       { route: 'BillingAccounts', icon: Contact, tone: 'warning', sections: BILLING_SECTIONS },
       { route: 'Classes', icon: School, tone: 'success', sections: ['school'] },
+    ],
+  },
+  {
+    name: 'content',
+    tools: [
+      {
+        route: 'ManageNews',
+        icon: Newspaper,
+        tone: 'info',
+        sections: [...BILLING_SECTIONS, 'city'],
+      },
+      { route: 'ManageEvents', icon: CalendarDays, tone: 'office', sections: SECTIONS },
+      { route: 'ManageArticles', icon: BookOpen, tone: 'warning', sections: ['city'] },
     ],
   },
 ];

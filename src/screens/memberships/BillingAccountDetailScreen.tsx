@@ -93,12 +93,12 @@ export function BillingAccountDetailScreen({
     <>
       <LeavingBanner account={account} />
       <BillingAccountSummary account={account} />
+      {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
       {/* Only a billing section has accounts. */}
       <AccountChatLink section={account.section as BillingSection} accountId={accountId} />
       {canEdit && (
         <AccountBilling section={account.section as BillingSection} accountId={accountId} />
       )}
-      {RENTAL_SECTIONS.includes(account.section) && <AccountContractsLink account={account} />}
       {invitations.length > 0 && <Overline>{t('accounts.invitations')}</Overline>}
       {invitations.map(invitation => (
         <InvitationCard
