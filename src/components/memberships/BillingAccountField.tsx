@@ -1,4 +1,3 @@
-import Contact from 'lucide-react-native/icons/contact';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/common/useSearchText';
@@ -7,7 +6,8 @@ import type { Section } from '../../types/api';
 import type { BillingAccount } from '../../types/memberships';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
-import { EmptyState, FormRecordField, type RecordPickerProps } from '../common';
+import { FormRecordField, type RecordPickerProps } from '../common';
+import { AccountPickerEmptyState } from './AccountPickerEmptyState';
 
 type BillingAccountFieldProps<Values extends FieldValues> = RecordPickerProps<
   Values,
@@ -35,13 +35,7 @@ export function BillingAccountField<Values extends FieldValues>({
         query,
         searchText,
         searchPlaceholder: t(`accounts.${kind}.search`),
-        emptyState: (
-          <EmptyState
-            icon={Contact}
-            title={t(`accounts.${kind}.emptyTitle`)}
-            message={t('accounts.emptyMessageForStaff')}
-          />
-        ),
+        emptyState: <AccountPickerEmptyState section={section} />,
       }}
     />
   );

@@ -1,4 +1,3 @@
-import Contact from 'lucide-react-native/icons/contact';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/common/useSearchText';
@@ -6,7 +5,8 @@ import { useBillingAccounts } from '../../hooks/memberships/useBillingAccounts';
 import type { Section } from '../../types/api';
 import { getAccountKind } from '../../utils/memberships/memberships';
 import { joinDetails } from '../../utils/text';
-import { EmptyState, FormRecordsField, type RecordsPickerProps } from '../common';
+import { FormRecordsField, type RecordsPickerProps } from '../common';
+import { AccountPickerEmptyState } from './AccountPickerEmptyState';
 
 /** Picks several students, households or companies. */
 export function BillingAccountsField<Values extends FieldValues>({
@@ -26,13 +26,7 @@ export function BillingAccountsField<Values extends FieldValues>({
         query,
         searchText,
         searchPlaceholder: t(`accounts.${kind}.search`),
-        emptyState: (
-          <EmptyState
-            icon={Contact}
-            title={t(`accounts.${kind}.emptyTitle`)}
-            message={t('accounts.emptyMessageForStaff')}
-          />
-        ),
+        emptyState: <AccountPickerEmptyState section={section} />,
       }}
     />
   );

@@ -28,6 +28,7 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
   const canEdit = isManager(user, 'school');
   const searchText = useSearchText();
   const classesQuery = useClasses({ search: searchText.search });
+  const hasNoClasses = !searchText.search && classesQuery.data?.length === 0;
 
   if (!isStaff(user, 'school')) {
     return <UnavailableScreen title={t('classes.title')} />;
@@ -38,11 +39,13 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>): React.JSX
       footer={
         canEdit && (
           <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('promotions.title')}
-              onPress={() => navigation.navigate('PromoteClasses')}
-            />
+            {!hasNoClasses && (
+              <Button
+                variant="secondary"
+                label={t('promotions.title')}
+                onPress={() => navigation.navigate('PromoteClasses')}
+              />
+            )}
             <Button
               icon={Plus}
               label={t('classes.new')}

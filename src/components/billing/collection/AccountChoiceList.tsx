@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Contact from 'lucide-react-native/icons/contact';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../../hooks/common/useSearchText';
@@ -7,7 +6,8 @@ import { useBillingAccounts } from '../../../hooks/memberships/useBillingAccount
 import type { BillingSection } from '../../../types/billing';
 import { getAccountKind } from '../../../utils/memberships/memberships';
 import { joinDetails } from '../../../utils/text';
-import { Avatar, Card, EmptyState, Icon, ListRow, SearchableList } from '../../common';
+import { Avatar, Card, Icon, ListRow, SearchableList } from '../../common';
+import { AccountPickerEmptyState } from '../../memberships/AccountPickerEmptyState';
 
 type AccountChoiceListProps = {
   section: BillingSection;
@@ -51,13 +51,7 @@ export function AccountChoiceList({
           />
         </Card>
       )}
-      emptyState={
-        <EmptyState
-          icon={Contact}
-          title={t(`accounts.${kind}.emptyTitle`)}
-          message={t('accounts.emptyMessageForStaff')}
-        />
-      }
+      emptyState={<AccountPickerEmptyState section={section} />}
     />
   );
 }
