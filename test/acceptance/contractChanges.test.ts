@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { setUpApiProxy } from '../support/apiProxy';
 import { getCalendar } from '../support/calendar';
@@ -211,7 +211,8 @@ describe('a contract before its first day', () => {
 
     await fillField('Search by address', property.label);
 
-    expect(await screen.findByText('From 1 Mar 2099')).toBeOnTheScreen();
+    // The search replaces the unfiltered rows, so a row that findByText returns can be gone.
+    await waitFor(() => expect(screen.getByText('From 1 Mar 2099')).toBeOnTheScreen());
   });
 });
 
