@@ -55,10 +55,7 @@ export function getRentValues(contract: Contract, calendar: DistrictCalendar): R
     const { taxRate = '', dueDay, ...values } = contract.rent;
     return { ...values, taxRate, dueDay: String(dueDay) };
   }
-  const currentMonth = getMonth(calendar.getToday());
-  // The current month of an older tenancy has probably been invoiced by hand.
-  const monthOffset = getMonth(contract.startDate) < currentMonth ? 1 : 0;
-  const firstMonth = clampToTerm(calendar.addMonths(currentMonth, monthOffset), contract);
+  const firstMonth = clampToTerm(calendar.addMonths(getMonth(calendar.getToday()), 1), contract);
   return { amount: '', dueDay: '1', firstMonth, taxRate: '', changes: [] };
 }
 
