@@ -30,6 +30,15 @@ it('sets up rent with a future change', async () => {
   expect(screen.getByText('€1,225.00 a month')).toBeOnTheScreen();
 });
 
+it('says that the default first month skips the current one', async () => {
+  const { contract } = await callFactory('createTenantWithContract');
+  await renderAsManager(`contracts/${contract.id}`);
+
+  await pressButton(/^Set up rent/);
+
+  expect(await screen.findByText(/won’t be invoiced/)).toBeOnTheScreen();
+});
+
 it("updates the tenant's next payment when the manager changes the rent", async () => {
   const rent = { amount: '3100.00', dueDay: 1, firstMonth: '2099-03', changes: [] };
   const { tenant, contract } = await callFactory('createTenantWithContract', {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIssueConfirmation } from '../../hooks/billing/issuing/useIssueConfirmation';
 import { useCalendar } from '../../hooks/common/useCalendar';
@@ -14,6 +15,7 @@ import {
   listSelectableMonths,
   toRentFields,
 } from '../../utils/contracts/rent';
+import { getMonth } from '../../utils/dates';
 import { validateCount } from '../../utils/validation';
 import { AmountField } from '../billing/collection/AmountField';
 import { ImmediateIssuesDialog } from '../billing/issuing/ImmediateIssuesDialog';
@@ -53,6 +55,10 @@ export function RentForm({
     value: month,
     label: calendar.formatMonth(month),
   }));
+  const firstMonth = useWatch({ control, name: 'firstMonth' });
+  const currentMonth = getMonth(calendar.getToday());
+  const skipsCurrentMonth =
+    !contract.rent && getMonth(contract.startDate) <= currentMonth && currentMonth < firstMonth;
 
   async function submitRent(values: RentFormValues): Promise<void> {
     const fields = toRentFields(values);
@@ -98,7 +104,11 @@ export function RentForm({
           control={control}
           name="firstMonth"
           label={t('rent.form.firstMonth')}
-          hint={t('rent.form.firstMonthHint')}
+          hint={
+            skipsCurrentMonth
+              ? t('rent.form.skippedMonthHint', { month: calendar.formatMonth(currentMonth) })
+              : t('rent.form.firstMonthHint')
+          }
           options={monthOptions}
           isRequired
         />
