@@ -14,7 +14,7 @@ import { getMovedEnd } from '../../../utils/timeRanges';
 import { Card, FormTextField, FormTimeField } from '../../common';
 import { RequestFormLayout, type RequestFormProps } from './RequestFormLayout';
 
-const DEFAULT_DURATION_HOURS = 2;
+const DEFAULT_DURATION_HOURS = 3;
 
 type CarPassValues = CommonRequestValues & { plate: string; validFrom: string; validTo: string };
 
@@ -31,8 +31,9 @@ export function CarPassForm(props: RequestFormProps): React.JSX.Element {
     defaultValues: {
       ...props.commonValues,
       plate: '',
-      validFrom: calendar.getFullHour(1),
-      validTo: calendar.getFullHour(1 + DEFAULT_DURATION_HOURS),
+      // The current hour, so that the pass is valid for a car that is already at the gate.
+      validFrom: calendar.getFullHour(0),
+      validTo: calendar.getFullHour(DEFAULT_DURATION_HOURS),
       ...(draft?.type === 'car_pass' && draft.fields),
     },
   });
