@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, shadows, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { AppText } from './AppText';
 import { DecorativeCircles } from './DecorativeCircles';
 import { Icon } from './Icon';
@@ -29,6 +30,7 @@ export function SummaryCard({
   children,
 }: SummaryCardProps): React.JSX.Element {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.card}>
       <DecorativeCircles />
@@ -37,7 +39,10 @@ export function SummaryCard({
           {title}
         </AppText>
         {link && (
-          <Touchable onPress={() => link.onPress()} style={styles.link}>
+          <Touchable
+            onPress={() => link.onPress()}
+            style={[styles.link, !isLargeText && styles.inlineLink]}
+          >
             <AppText variant="captionStrong" color="onPrimary">
               {link.label}
             </AppText>
@@ -84,10 +89,17 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, zIndex: 1 },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    zIndex: 1,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   // The touch target extends beyond the title's line, so that the link adds no height.
-  link: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -spacing.lg },
+  inlineLink: { marginVertical: -spacing.lg },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
