@@ -5,6 +5,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountBilling } from '../../components/billing/accounts/AccountBilling';
+import { AccountBillingSettings } from '../../components/billing/accounts/AccountBillingSettings';
 import { AccountChatLink } from '../../components/chats/AccountChatLink';
 import {
   Button,
@@ -129,6 +130,7 @@ export function BillingAccountDetailScreen({
         query={membersQuery}
         onRefresh={refreshAccount}
         header={listHeader}
+        footer={canEdit && <AccountBillingSettings accountId={accountId} />}
         getGroupTitle={() => t('members.title')}
         renderItem={member => <MemberCard member={member} onPress={() => setOpenMember(member)} />}
         emptyState={

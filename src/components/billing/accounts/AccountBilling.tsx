@@ -5,16 +5,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useSectionInvoices } from '../../../hooks/billing/reports/useBillingReport';
 import { useStatementSummary } from '../../../hooks/billing/statements/useStatement';
-import { useServerConfig } from '../../../hooks/common/useServerConfig';
 import type { BillingSection } from '../../../types/billing';
 import { isInvoiceOpen } from '../../../utils/billing/invoices';
 import { isPositiveAmount } from '../../../utils/money';
 import { MenuCard, QueryFallback, type MenuItem } from '../../common';
-import { AccountDiscounts } from '../../schedules/AccountDiscounts';
 import { RefundActionsCard } from '../collection/RefundActionsCard';
 import { BalanceCard } from '../statements/BalanceCard';
 import { AccountInvoiceCard } from './AccountInvoiceCard';
-import { PartPaymentSwitch } from './PartPaymentSwitch';
 
 const MAX_LISTED_INVOICE_COUNT = 3;
 const BLOCK_HEIGHTS = [128, 140];
@@ -25,7 +22,6 @@ type AccountBillingProps = { section: BillingSection; accountId: string };
 export function AccountBilling({ section, accountId }: AccountBillingProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isOnlinePaymentEnabled } = useServerConfig();
   const summaryQuery = useStatementSummary(accountId);
   const { data: invoices = [] } = useSectionInvoices({ section, billingAccountId: accountId });
 
@@ -71,8 +67,6 @@ export function AccountBilling({ section, accountId }: AccountBillingProps): Rea
           <AccountInvoiceCard key={invoice.id} invoice={invoice} />
         ))}
       <MenuCard items={items} />
-      <AccountDiscounts accountId={accountId} />
-      {isOnlinePaymentEnabled && <PartPaymentSwitch accountId={accountId} />}
     </>
   );
 }
