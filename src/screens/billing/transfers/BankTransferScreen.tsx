@@ -13,7 +13,7 @@ import {
   ScreenLayout,
   StaleDataBanner,
 } from '../../../components/common';
-import { useBankTransfer } from '../../../hooks/billing/transfers/useBankTransfer';
+import { useTransferPlan } from '../../../hooks/billing/transfers/useTransferPlan';
 import { useShareTransferText } from '../../../hooks/billing/transfers/useTransferSharing';
 import type { ScreenProps } from '../../../types/navigation';
 import { createShareText, describeTransferInvoices } from '../../../utils/billing/transfers';
@@ -24,7 +24,7 @@ export function BankTransferScreen({
 }: ScreenProps<'BankTransfer'>): React.JSX.Element {
   const { t } = useTranslation();
   const invoiceIds = route.params.invoiceIds.split(',');
-  const transferQuery = useBankTransfer(route.params.section, invoiceIds);
+  const transferQuery = useTransferPlan(route.params.section, invoiceIds);
   const shareText = useShareTransferText();
   const title = t('transfers.title');
 

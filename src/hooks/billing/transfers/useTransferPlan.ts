@@ -28,7 +28,7 @@ function isCurrent(query: { isSuccess: boolean; isFetchedAfterMount: boolean }):
 }
 
 /** Uses the prefetched invoices and bank details, so it works offline. Online, it refetches both. */
-export function useBankTransfer(section: Section, invoiceIds: string[]): TransferQuery {
+export function useTransferPlan(section: Section, invoiceIds: string[]): TransferQuery {
   const { currency } = useServerConfig();
   const isOnline = useIsOnline();
   const issuerQuery = useIssuer(section);
