@@ -1,5 +1,10 @@
+const { devDependencies } = require('./package.json');
+
+// Without the runtime's version, Babel copies its newer helpers into every module.
+const enableBabelRuntime = devDependencies['@babel/runtime'];
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime }]],
   overrides: [
     {
       test: './NativeApp.tsx',
