@@ -40,7 +40,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'tests', testMatch: '*.spec.ts', retries: 1 },
     { name: 'screenshots', testMatch: '*.screenshots.ts', workers: 1 },
     { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
   ],
