@@ -79,7 +79,9 @@ it("lets a leaver's parent pay from Home", async () => {
   await submitCheckout(await startCheckout(platform), 'confirm');
 
   await waitUntilCached(parent, '"invoiceTotals":{"outstandingAmount":"0.00"');
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Pay €/ })).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Pay €/ })).not.toBeOnTheScreen(),
+  );
 });
 
 describe('billing access', () => {
