@@ -83,28 +83,28 @@ export async function markUserDeleted(
 }
 
 /** Loads the user and the memberships in one round trip. */
-export function getUserRow(db: Database, userId: string): Promise<UserRow> {
-  const memberships = sql<Membership[]>`to_json(array(
-    select json_build_object(
-      'id', memberships.id, 'userId', user_id, 'section', memberships.section, 'role', role,
-      'status', ${MEMBERSHIP_STATUS}, 'isRejected', is_rejected, 'billingAccountId', billing_account_id,
-      'isAccountArchived', ${IS_ACCOUNT_ARCHIVED}, 'canViewBilling', can_view_billing,
-      'billingAccountName', billing_accounts.name, 'unitId', billing_accounts.property_id,
-      'classId', billing_accounts.class_id, 'className', classes.name
-    )
-    from memberships
-    left join billing_accounts on billing_accounts.id = memberships.billing_account_id
-    left join classes on classes.id = billing_accounts.class_id
-    where memberships.user_id = users.id
-    order by memberships.created_at, memberships.id
-  ))`;
-
-  return db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'email', 'phone', 'roles', 'createdAt'])
-    .select(memberships.as('memberships'))
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
+  const { rows } = await sql<UserRow>`
+    select id, display_name, email, phone, roles, created_at, to_json(array(
+      select json_build_object(
+        'id', memberships.id, 'userId', user_id, 'section', memberships.section, 'role', role,
+        'status', ${MEMBERSHIP_STATUS}, 'isRejected', is_rejected, 'billingAccountId', billing_account_id,
+        'isAccountArchived', ${IS_ACCOUNT_ARCHIVED}, 'canViewBilling', can_view_billing,
+        'billingAccountName', billing_accounts.name, 'unitId', billing_accounts.property_id,
+        'classId', billing_accounts.class_id, 'className', classes.name
+      )
+      from memberships
+      left join billing_accounts on billing_accounts.id = memberships.billing_account_id
+      left join classes on classes.id = billing_accounts.class_id
+      where memberships.user_id = users.id
+      order by memberships.created_at, memberships.id
+    )) as memberships
+    from users where id = ${userId}
+  `.execute(db);
+  if (!rows[0]) {
+    throw new RangeError(`User ${userId} does not exist`);
+  }
+  return rows[0];
 }
 
 export async function updateDisplayName(
