@@ -19,7 +19,7 @@ export function getActiveMemberships(user: User | null): Membership[] {
   return getApprovedMemberships(user).filter(membership => !membership.isAccountArchived);
 }
 
-/** A record that an earlier release cached has no `canViewBilling`. */
+/** The session that version 0.1.0 stored has no `canViewBilling`. */
 export function isBillingHidden({ canViewBilling }: { canViewBilling?: boolean }): boolean {
   return canViewBilling === false;
 }
