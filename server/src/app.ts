@@ -1,4 +1,4 @@
-import express, { type Express, type Router } from 'express';
+import express, { Router, type Express } from 'express';
 import helmet from 'helmet';
 import { LIMITS } from './common/limits.js';
 import type { Dependencies } from './dependencies.js';
@@ -28,7 +28,8 @@ export function createApp(
   app.use('/webhooks', express.raw({ type: '*/*', limit: LIMITS.jsonBodyMaxBytes }));
   app.use(express.json({ limit: LIMITS.jsonBodyMaxBytes }));
 
-  app.use(routers);
+  // With one parent, a rejected request skips all the routers in one step.
+  app.use(Router().use(routers));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
