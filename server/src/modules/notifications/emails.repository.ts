@@ -44,14 +44,20 @@ export async function insertEmailJobs(
   `.execute(transaction);
 }
 
-/** Returns null for a deleted user. */
-export async function findUserEmail(db: Database, userId: string): Promise<string | null> {
-  const { email } = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
+/** `address` is null for a deleted user. `isRejected` is whether the relay rejected its last email. */
+export function getRecipient(
+  db: Database,
+  { to, userId }: Pick<OutgoingEmail, 'to' | 'userId'>,
+): Promise<{ address: string | null; isRejected: boolean }> {
+  const address = userId ? sql`(select email from users where id = ${userId})` : sql`${to}::text`;
+  return db
+    .selectNoFrom([
+      sql<string | null>`${address}`.as('address'),
+      sql<boolean>`exists (select from rejected_addresses where email = ${address})`.as(
+        'isRejected',
+      ),
+    ])
     .executeTakeFirstOrThrow();
-  return email;
 }
 
 /** A job that is running is not interrupted, but it is not retried. */

@@ -10,7 +10,7 @@ import type { EmailRejectionService } from './emailRejections.service.js';
 import {
   deleteEmailJobs,
   deleteOldHeartbeats,
-  findUserEmail,
+  getRecipient,
   insertEmailJobs,
   unlockEmailJobs,
   upsertHeartbeat,
@@ -78,11 +78,11 @@ export class EmailService {
       await setTimeout(CONGESTION_DELAY_MS);
     }
     const { id, userId, ...queuedEmail } = emailPayloadSchema.parse(payload);
-    const to = userId ? await findUserEmail(db, userId) : queuedEmail.to;
-    if (to === null) {
+    const { address, isRejected } = await getRecipient(db, { to: queuedEmail.to, userId });
+    if (address === null) {
       return;
     }
-    const email = { ...queuedEmail, to };
+    const email = { ...queuedEmail, to: address };
     const emailId = id ?? hashEmail(email);
     const heartbeatTimer = setInterval(
       () => this.recordHeartbeat({ ...queuedEmail, id: emailId }),
@@ -90,7 +90,9 @@ export class EmailService {
     );
     try {
       await mailer.sendQueuedEmail(email, emailId);
-      await this.rejectionService.recordDelivery(email.to);
+      if (isRejected) {
+        await this.rejectionService.recordDelivery(email.to);
+      }
     } catch (error) {
       if (!(error instanceof EmailRejectedError)) {
         throw error;
