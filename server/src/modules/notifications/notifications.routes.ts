@@ -44,7 +44,8 @@ export function createNotificationsRouter(
     async (req, res) => {
       const query = pollQuerySchema.parse(req.query);
       const disconnection = new AbortController();
-      res.on('close', () => disconnection.abort());
+      // Without a reason, each call would construct a DOMException and its stack trace.
+      res.on('close', () => disconnection.abort('closed'));
       res.json(await pushService.waitForMessage(res.locals.user, query, disconnection.signal));
     },
   );
