@@ -18,6 +18,7 @@ type InvoicePageFilter = {
 /**
  * Lists open invoices, earliest due date first, then closed ones, most recently closed first.
  * This is the most frequent list, so it is one constant statement with one index scan per group.
+ * Its aliases are in camel case, which saves CamelCasePlugin's copy of every row.
  */
 export async function listInvoicePage(
   db: Database,
@@ -35,10 +36,12 @@ export async function listInvoicePage(
   const rowLimit = sql`(select ${limit}::integer)`;
 
   const { rows } = await sql<ListedInvoiceRow>`
-    select page.id, billing_account_id, page.section, number, title, lines, taxes, amount, amount_due,
-      credited_amount, currency, issue_date, due_date, status, closed_at, payment_reference, void_reason,
-      billing_accounts.name as billing_account_name, account_number,
-      (select name from classes where id = billing_accounts.class_id) as class_name
+    select page.id, billing_account_id as "billingAccountId", page.section, number, title, lines, taxes,
+      amount, amount_due as "amountDue", credited_amount as "creditedAmount", currency,
+      issue_date as "issueDate", due_date as "dueDate", status, closed_at as "closedAt",
+      payment_reference as "paymentReference", void_reason as "voidReason",
+      billing_accounts.name as "billingAccountName", account_number as "accountNumber",
+      (select name from classes where id = billing_accounts.class_id) as "className"
     from billing_accounts, lateral (
       (
         select * from invoices
@@ -61,6 +64,6 @@ export async function listInvoicePage(
       case when closed_at is null then (due_date, page.id) end,
       page.id desc
     limit ${rowLimit}
-  `.execute(db);
+  `.execute(db.withoutPlugins());
   return rows;
 }

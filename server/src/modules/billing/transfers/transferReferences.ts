@@ -12,12 +12,17 @@ const CANDIDATE_PATTERN = /R[\s-]*F(?:[\s-]*\d){2}(?:[\s-]*[A-Z]){3}(?:[\s-]*\d)
 const ACCOUNT_PATTERN = new RegExp(`^RF\\d{2}${ACCOUNT_PREFIX}(\\d{8})`);
 const INVOICE_PATTERN = /^RF\d{2}([A-Z]{3})(\d{4})(0\d{3}|[1-9]\d{3,6}$)/;
 
-/** Computes the ISO 7064 MOD 97-10 remainder, with the letters A to Z as 10 to 35. */
+const DIGIT_ZERO_CODE = '0'.charCodeAt(0);
+const LETTER_A_CODE = 'A'.charCodeAt(0);
+
+/** Computes the ISO 7064 MOD 97-10 remainder of digits and capitals, with A to Z as 10 to 35. */
 function computeRemainder(text: string): number {
   let remainder = 0;
-  for (const character of text) {
-    const value = parseInt(character, 36);
-    remainder = (remainder * (value < 10 ? 10 : 100) + value) % 97;
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const isDigit = code < LETTER_A_CODE;
+    const value = isDigit ? code - DIGIT_ZERO_CODE : code - LETTER_A_CODE + 10;
+    remainder = (remainder * (isDigit ? 10 : 100) + value) % 97;
   }
   return remainder;
 }
