@@ -8,11 +8,16 @@ import { renderApp } from '../support/renderApp';
 
 const proxy = setUpApiProxy();
 
-/** Stores what version 0.1.0 wrote, as if it had just done so. */
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+/** Stores what version 0.1.0 wrote, and sets the clock back to that time, because records expire. */
 async function storeFixture({ session, cache }) {
+  const getTimeMs = Date.now;
+  const offsetMs = getTimeMs() - cache.timestamp;
+  jest.spyOn(Date, 'now').mockImplementation(() => getTimeMs() - offsetMs);
   await storage.setMany({
     session: JSON.stringify(session),
-    [`queries:${session.state.user.id}`]: JSON.stringify({ ...cache, timestamp: Date.now() }),
+    [`queries:${session.state.user.id}`]: JSON.stringify(cache),
   });
 }
 
