@@ -1,4 +1,4 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
 import { startGuestSession, startSession } from '../../src/services/auth/session';
 import { createFakePlatform } from '../fakes/platform';
@@ -37,9 +37,12 @@ export async function restartApp(platform, options = {}) {
   await renderApp({ ...options, platform });
 }
 
-/** Waits for an enabled control, and presses it. */
+/**
+ * Waits for an enabled control, and presses it. `userEvent.press` would hold it for 130 ms, during
+ * which a response from the server can replace the control.
+ */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name) {
