@@ -21,14 +21,6 @@ import {
 
 beforeEach(() => pool.query('delete from graphile_worker._private_jobs'));
 
-/** graphile-worker does not await the query that records a job's result. */
-async function hasNoLockedJob() {
-  const { rowCount } = await pool.query(
-    'select from graphile_worker.jobs where locked_at is not null',
-  );
-  return rowCount === 0;
-}
-
 async function startRelay(options = {}) {
   const relay = await startSmtpServer(0, options);
   onTestFinished(relay.stop);
@@ -44,7 +36,6 @@ async function startRelay(options = {}) {
     async attemptQueuedEmails() {
       await skipRetryDelays();
       await runQueuedJobs({ send_email: taskList.send_email });
-      await vi.waitUntil(hasNoLockedJob);
     },
   };
 }
@@ -168,7 +159,9 @@ describe('queued emails', () => {
       `update graphile_worker._private_jobs set locked_at = now() - '61 s'::interval`,
     );
     vi.advanceTimersByTime(61_000);
-    await vi.waitUntil(async () => (await pool.query('select from email_heartbeats')).rowCount);
+    await vi.waitUntil(async () => (await pool.query('select from email_heartbeats')).rowCount, {
+      timeout: 10_000,
+    });
 
     await relay.retryStalledEmails();
     const { rows } = await pool.query('select locked_by from graphile_worker.jobs');

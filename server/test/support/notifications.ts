@@ -10,6 +10,8 @@ export function runQueuedJobs(taskList) {
     pgPool: pool,
     taskList,
     noHandleSignals: true,
+    // Only with batching does graphile-worker await the queries that store the jobs' results.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(dependencies.logger),
   });
 }

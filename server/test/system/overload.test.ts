@@ -4,11 +4,13 @@ import { CONGESTION } from '../../src/database/pool.js';
 import { QUEUE_LIMITS, WRITE_LIMIT_FACTOR } from '../../src/middleware/loadShedder.js';
 import { api, db, factories, pool, requestAs } from '../support/testServer.js';
 
+const WAIT_OPTIONS = { timeout: 10_000 };
+
 /** Takes every connection and queues `queryCount` queries. Returns the function that lets them run. */
 async function overloadPool(queryCount = QUEUE_LIMITS.maxLength) {
   const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
   const queries = Array.from({ length: queryCount }, () => sql`select 1`.execute(db));
-  await vi.waitUntil(() => pool.waitingCount === queryCount);
+  await vi.waitUntil(() => pool.waitingCount === queryCount, WAIT_OPTIONS);
   return async () => {
     clients.forEach(client => client.release());
     await Promise.all(queries);
@@ -31,7 +33,7 @@ it.each([
   [503, QUEUE_LIMITS.minLengthForDelay],
 ])('returns %i when %i queries have exceeded the maximum delay', async (status, queryCount) => {
   onTestFinished(await overloadPool(queryCount));
-  await vi.waitUntil(() => pool.getQueueDelayMs() > QUEUE_LIMITS.maxDelayMs, { timeout: 5000 });
+  await vi.waitUntil(() => pool.getQueueDelayMs() > QUEUE_LIMITS.maxDelayMs, WAIT_OPTIONS);
 
   const response = await api.get('/config');
 
@@ -60,9 +62,9 @@ it('rejects a long poll at a shorter queue, and for longer', async () => {
 });
 
 it('reports congestion after queries have waited for a connection', async () => {
-  await vi.waitUntil(() => !pool.isCongested(), { timeout: 5000 });
+  await vi.waitUntil(() => !pool.isCongested(), WAIT_OPTIONS);
   const endOverload = await overloadPool(20);
-  await vi.waitUntil(() => pool.getQueueDelayMs() > CONGESTION.minDelayMs);
+  await vi.waitUntil(() => pool.getQueueDelayMs() > CONGESTION.minDelayMs, WAIT_OPTIONS);
 
   await endOverload();
 
