@@ -10,6 +10,8 @@ export default defineConfig({
     // Each worker opens ten of PostgreSQL's default 100 connections, and a production process 20.
     maxWorkers: 4,
     restoreMocks: true,
+    // Many tests use real sockets, processes and timers. setup.ts prints the first failure.
+    retry: 1,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

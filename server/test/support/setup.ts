@@ -6,7 +6,9 @@ import { clock, logEntries, startTestServer } from './testServer.js';
 // This is not in `beforeAll`, so that a test file can use the server in its top-level code.
 const stopTestServer = await startTestServer();
 
-beforeEach(() => {
+beforeEach(({ onTestFailed }) => {
+  // Vitest does not report an attempt that is followed by a successful one.
+  onTestFailed(({ task }) => console.error('Failed attempt:', task.result.errors.at(-1).stack));
   clock.setTime('2027-01-08T09:00:00Z');
   logEntries.length = 0;
 });
