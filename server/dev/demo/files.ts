@@ -22,16 +22,11 @@ export async function renderDemoPdf(
 ): Promise<Buffer> {
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({ size: 'A4', margin: 64, info: { Title: title } });
-  for (const weight of ['Regular', 'Bold']) {
-    const fontUrl = new URL(`../../assets/fonts/Inter-${weight}.ttf`, import.meta.url);
-    pdf.registerFont(weight, await readFile(fontUrl));
-  }
-
   pdf.rect(0, 0, pdf.page.width, 12).fill('#1B4F72');
-  pdf.font('Bold').fontSize(14).text(config.OPERATOR_NAME);
-  pdf.font('Regular').fontSize(10).fillColor('#5F6672').text(config.OPERATOR_ADDRESS);
-  pdf.moveDown(5).font('Bold').fontSize(24).fillColor('#1A1A2E').text(title);
-  pdf.moveDown().font('Regular').fontSize(12);
+  pdf.font('Helvetica-Bold').fontSize(14).text(config.OPERATOR_NAME);
+  pdf.font('Helvetica').fontSize(10).fillColor('#5F6672').text(config.OPERATOR_ADDRESS);
+  pdf.moveDown(5).font('Helvetica-Bold').fontSize(24).fillColor('#1A1A2E').text(title);
+  pdf.moveDown().font('Helvetica').fontSize(12);
   pdf.text(paragraphs.join('\n'), { lineGap: 4, paragraphGap: 12 });
   pdf.end();
   return buffer(pdf);
