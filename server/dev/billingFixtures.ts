@@ -16,11 +16,10 @@ import { getPaymentId, signWebhook } from './simulator/checkoutSimulator.js';
 
 /** Puts invoices into a given state, for demo data and test factories. */
 export class BillingFixtures {
-  private readonly services: Services;
-
-  constructor(private readonly dependencies: Dependencies) {
-    this.services = createModules(dependencies).services;
-  }
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly services: Services = createModules(dependencies).services,
+  ) {}
 
   async issueInvoice(
     section: BillingSection,

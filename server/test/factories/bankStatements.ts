@@ -4,9 +4,8 @@ import { generateDemoStatement } from '../../dev/bankStatements/demoStatement.js
 import { loadCaller } from '../../dev/callers.js';
 import { getToday } from '../../src/common/dates.js';
 import { createInvoiceReference } from '../../src/modules/billing/transfers/transferReferences.js';
-import { createModules } from '../../src/modules/index.js';
 
-export function createBankStatementFactories(dependencies) {
+export function createBankStatementFactories(dependencies, services) {
   /** Returns a camt.053 file. An entry's `invoice` supplies its amount and its reference. */
   function createStatementFile({ entries }) {
     const completeEntries = entries.map(({ invoice, ...entry }) => ({
@@ -21,7 +20,7 @@ export function createBankStatementFactories(dependencies) {
   }
 
   async function createBankStatement({ managerId, section = 'school', entries = [{}] }) {
-    const { statementUploadService } = createModules(dependencies).services;
+    const { statementUploadService } = services;
     const manager = await loadCaller(dependencies.db, managerId);
     const file = { name: 'statement.xml', content: Buffer.from(createStatementFile({ entries })) };
     return statementUploadService.createStatement(manager, { section }, async () => file);

@@ -3,12 +3,10 @@ import { sql } from 'kysely';
 import { loadCaller } from '../../dev/callers.js';
 import { getClassThreadId } from '../../dev/chatFixtures.js';
 import { uploadDemoPhoto } from '../../dev/demo/files.js';
-import { createModules } from '../../src/modules/index.js';
 import { createUserFactories } from './users.js';
 
-export function createChatFactories(dependencies) {
+export function createChatFactories(dependencies, services) {
   const { db, clock } = dependencies;
-  const { services } = createModules(dependencies);
   const { createBillingAccount, createClass, createManager, createMember, createParent } =
     createUserFactories(dependencies);
 

@@ -1,3 +1,4 @@
+import { createModules } from '../../src/modules/index.js';
 import { createArticleFactories } from './articles.js';
 import { createBankStatementFactories } from './bankStatements.js';
 import { createChatFactories } from './chats.js';
@@ -19,23 +20,24 @@ import { createUserFactories } from './users.js';
 
 /** Arguments and results are JSON, because the app's tests call these factories over HTTP. */
 export function createFactories(dependencies) {
+  const { services } = createModules(dependencies);
   return {
     ...createUserFactories(dependencies),
-    ...createInvoiceFactories(dependencies),
-    ...createBankStatementFactories(dependencies),
-    ...createNotificationFactories(dependencies),
+    ...createInvoiceFactories(dependencies, services),
+    ...createBankStatementFactories(dependencies, services),
+    ...createNotificationFactories(dependencies, services),
     ...createMembershipFactories(dependencies),
     ...createFileFactories(dependencies),
-    ...createRequestFactories(dependencies),
-    ...createChatFactories(dependencies),
-    ...createNewsFactories(dependencies),
+    ...createRequestFactories(dependencies, services),
+    ...createChatFactories(dependencies, services),
+    ...createNewsFactories(dependencies, services),
     ...createArticleFactories(dependencies),
     ...createEmailRejectionFactories(dependencies),
     ...createEventFactories(dependencies),
     ...createContractFactories(dependencies),
-    ...createScheduleFactories(dependencies),
+    ...createScheduleFactories(dependencies, services),
     ...createRoomFactories(dependencies),
-    ...createOfferFactories(dependencies),
+    ...createOfferFactories(dependencies, services),
     ...createDocumentFactories(dependencies),
     ...createListingFactories(dependencies),
   };

@@ -10,9 +10,9 @@ const CHECKOUT_STATUSES = {
   expired: 'expired',
 };
 
-export function createInvoiceFactories(dependencies) {
+export function createInvoiceFactories(dependencies, services) {
   const { db } = dependencies;
-  const fixtures = new BillingFixtures(dependencies);
+  const fixtures = new BillingFixtures(dependencies, services);
   const { createParent, createManager } = createUserFactories(dependencies);
 
   async function getFirstMemberId(billingAccountId) {

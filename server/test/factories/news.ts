@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { loadCaller } from '../../dev/callers.js';
-import { createModules } from '../../src/modules/index.js';
 import { createUserFactories } from './users.js';
 
-export function createNewsFactories(dependencies) {
+export function createNewsFactories(dependencies, services) {
   const { db, clock } = dependencies;
-  const { services } = createModules(dependencies);
   const { createUser } = createUserFactories(dependencies);
 
   /** Inserts the rows only, so that nobody is notified. */

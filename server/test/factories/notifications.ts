@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createModules } from '../../src/modules/index.js';
 
 export function createDraft(overrides) {
   return {
@@ -13,8 +12,8 @@ export function createDraft(overrides) {
   };
 }
 
-export function createNotificationFactories(dependencies) {
-  const { notificationService } = createModules(dependencies).services;
+export function createNotificationFactories(dependencies, services) {
+  const { notificationService } = services;
 
   function createNotifications({ drafts }) {
     return dependencies.db

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { loadCaller } from '../../dev/callers.js';
 import { addDays, getToday } from '../../src/common/dates.js';
-import { createModules } from '../../src/modules/index.js';
 import { createUserFactories } from './users.js';
 
-export function createOfferFactories(dependencies) {
+export function createOfferFactories(dependencies, services) {
   const { db } = dependencies;
-  const { offerPublishingService, offerResponseService, offerService } =
-    createModules(dependencies).services;
+  const { offerPublishingService, offerResponseService, offerService } = services;
   const { createBillingAccount, createClass, createManager, createParent } =
     createUserFactories(dependencies);
 

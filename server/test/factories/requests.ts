@@ -6,7 +6,6 @@ import {
   getToday,
   HOUR_MS,
 } from '../../src/common/dates.js';
-import { createModules } from '../../src/modules/index.js';
 import { createRequestBodySchema } from '../../src/modules/requests/records/requests.schemas.js';
 import { createFileFactories } from './files.js';
 import { createUserFactories } from './users.js';
@@ -28,8 +27,7 @@ const TRANSITIONS_BY_STATUS = {
   cancelled: ['cancel'],
 };
 
-export function createRequestFactories(dependencies) {
-  const { services } = createModules(dependencies);
+export function createRequestFactories(dependencies, services) {
   const { createMember, createParent, createTenant, createUser } =
     createUserFactories(dependencies);
   const { createPdfUpload } = createFileFactories(dependencies);

@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { loadCaller } from '../../dev/callers.js';
-import { createModules } from '../../src/modules/index.js';
 import { createScheduleBodySchema } from '../../src/modules/schedules/schedules.schemas.js';
 import { createUserFactories } from './users.js';
 
-export function createScheduleFactories(dependencies) {
+export function createScheduleFactories(dependencies, services) {
   const { db } = dependencies;
   const { createManager, createUser } = createUserFactories(dependencies);
-  let scheduleService;
 
   /** By default a tuition of 600.00 that is not due for decades. It needs its recipients. */
   async function createSchedule({ section = 'school', price = '600.00', ...overrides }) {
-    scheduleService ??= createModules(dependencies).services.scheduleService;
     const manager = await createManager({ section });
     const body = createScheduleBodySchema.parse({
       clientId: randomUUID(),
@@ -22,7 +19,8 @@ export function createScheduleFactories(dependencies) {
       isDiscountable: true,
       ...overrides,
     });
-    return (await scheduleService.createSchedule(await loadCaller(db, manager.id), body)).record;
+    return (await services.scheduleService.createSchedule(await loadCaller(db, manager.id), body))
+      .record;
   }
 
   /** It needs `billingAccountId`, and `percent` or `amount`. */
