@@ -27,18 +27,15 @@ export const CONGESTION = { minDelayMs: 20, durationMs: 1000 };
 
 /** A pool that measures how long its callers wait for a connection. */
 export class DatabasePool extends pg.Pool {
-  private readonly waits = new Set<{ startTime: number }>();
   private congestionEndTime = 0;
 
   async acquireClient(): Promise<pg.PoolClient> {
-    const wait = { startTime: performance.now() };
-    this.waits.add(wait);
+    const startTime = performance.now();
     try {
       return await this.connect();
     } finally {
-      this.waits.delete(wait);
       const endTime = performance.now();
-      if (this.waitingCount > 0 && endTime - wait.startTime > CONGESTION.minDelayMs) {
+      if (this.waitingCount > 0 && endTime - startTime > CONGESTION.minDelayMs) {
         this.congestionEndTime = endTime + CONGESTION.durationMs;
       }
     }
@@ -47,12 +44,6 @@ export class DatabasePool extends pg.Pool {
   /** True while requests compete for the CPU or for PostgreSQL, so that deferrable work can yield. */
   isCongested(): boolean {
     return performance.now() < this.congestionEndTime;
-  }
-
-  /** Returns the age of the oldest pending call of `acquireClient`, or 0. */
-  getQueueDelayMs(): number {
-    const [oldestWait] = this.waits;
-    return oldestWait ? performance.now() - oldestWait.startTime : 0;
   }
 }
 
