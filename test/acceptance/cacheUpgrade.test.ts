@@ -4,6 +4,7 @@ import { createFakePlatform } from '../fakes/platform';
 import parentFixture from '../fixtures/parentCache.v1.json';
 import tenantFixture from '../fixtures/tenantCache.v1.json';
 import { setUpApiProxy } from '../support/apiProxy';
+import { mockEarlierClock } from '../support/clock';
 import { renderApp } from '../support/renderApp';
 
 const proxy = setUpApiProxy();
@@ -12,9 +13,7 @@ afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 /** Stores what version 0.1.0 wrote, and sets the clock back to that time, because records expire. */
 async function storeFixture({ session, cache }) {
-  const getTimeMs = Date.now;
-  const offsetMs = getTimeMs() - cache.timestamp;
-  jest.spyOn(Date, 'now').mockImplementation(() => getTimeMs() - offsetMs);
+  mockEarlierClock(Date.now() - cache.timestamp);
   await storage.setMany({
     session: JSON.stringify(session),
     [`queries:${session.state.user.id}`]: JSON.stringify(cache),

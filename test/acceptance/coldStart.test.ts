@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { mockEarlierClock } from '../support/clock';
 import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -8,11 +9,6 @@ import { callApi, callFactory } from '../support/testServer';
 const HOUR_MS = 60 * 60 * 1000;
 
 const proxy = setUpApiProxy();
-
-function mockEarlierClock(offsetMs) {
-  const getTimeMs = Date.now;
-  return jest.spyOn(Date, 'now').mockImplementation(() => getTimeMs() - offsetMs);
-}
 
 /** Starts the app of a parent who used it an hour ago, and holds its request for Home. */
 async function startWithCachedHome() {
