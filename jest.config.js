@@ -33,6 +33,18 @@ const androidTestGlobs = ['src', 'test']
   .filter(needsAndroidRun)
   .map(getTestGlob);
 
+const TYPESCRIPT_PARSER = { syntax: 'typescript', tsx: true };
+const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+
+// An import is evaluated on first use, as Metro's inline requires do on the phone.
+const LAZY_IMPORTS = { lazy: { patterns: ['.*'] } };
+
+/** SWC compiles the app and its packages in a tenth of Babel's time. */
+function defineTransform(parser, moduleOptions = {}) {
+  const jsc = { parser, transform: { react: { runtime: 'automatic' } } };
+  return ['@swc/jest', { jsc, module: moduleOptions }];
+}
+
 function defineProject(platform) {
   return {
     displayName: platform,
@@ -41,7 +53,14 @@ function defineProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // In Jest's sandbox, each read of a global is a call into C++.
+    sandboxInjectedGlobals: ['Object', 'Array', 'Error'],
+    transform: {
+      // Test support modules register hooks when they are imported.
+      '\\.test\\.tsx?$|/test/support/': defineTransform(TYPESCRIPT_PARSER),
+      '\\.tsx?$': defineTransform(TYPESCRIPT_PARSER, LAZY_IMPORTS),
+      '\\.m?js$': defineTransform(FLOW_PARSER, LAZY_IMPORTS),
+    },
     transformIgnorePatterns: [
       'node_modules/(?![^/]*react-native|@notifee|@react-navigation|@shopify|standard-navigation)',
     ],

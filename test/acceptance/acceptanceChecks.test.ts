@@ -15,6 +15,9 @@ import { callApi, callFactory, submitCheckout } from '../support/testServer';
 import { listSentTexts } from '../support/threads';
 import { findMessage, renderOfflineThread, sendText } from '../support/threadScreen';
 
+// The logo, the skyline and the icons are rendered by the real library here.
+jest.unmock('react-native-svg');
+
 const PARK = { lat: 52.4312, lon: 13.5274 };
 
 const proxy = setUpApiProxy();

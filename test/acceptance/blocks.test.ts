@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilElementCount } from '../support/elementCount';
 import { pressButton, renderApp } from '../support/renderApp';
 import { callFactory } from '../support/testServer';
 import { findMessage } from '../support/threadScreen';
@@ -32,7 +33,7 @@ it("hides a sender's messages in a class thread", async () => {
   await pressButton('Block Nadia Sharma');
   await pressButton('Yes, block');
 
-  await waitFor(() => expect(screen.queryAllByText('Buy now')).toHaveLength(0));
+  await waitUntilElementCount(() => screen.queryAllByText('Buy now'), 0);
 });
 
 it('continues at the first unread message when a block hides every visible one', async () => {

@@ -1,22 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import * as classService from '../../src/services/memberships/classService';
+import { getClassPromotionPlan } from '../../src/services/memberships/classService';
 import { setUpApiProxy } from '../support/apiProxy';
 import { renderAsManager } from '../support/billing';
 import { pressAndLoseResponse } from '../support/lostResponse';
 import { pressButton, pressControl } from '../support/renderApp';
-import { callFactory } from '../support/testServer';
-
-const { getClassPromotionPlan } = classService;
+import { callFactory, startTestServer } from '../support/testServer';
 
 const proxy = setUpApiProxy();
 
-/** The server is shared, and a plan with every class would move the students of other tests. */
-function limitPlanTo(classIds) {
-  jest.spyOn(classService, 'getClassPromotionPlan').mockImplementation(async () => {
-    const plan = await getClassPromotionPlan();
-    return { ...plan, classes: plan.classes.filter(({ id }) => classIds.includes(id)) };
-  });
-}
+let stopTestServer;
+
+// A promotion moves every class of the school, so each test has a server of its own.
+beforeEach(async () => {
+  stopTestServer = await startTestServer();
+});
+
+afterEach(() => stopTestServer());
 
 async function chooseMove(schoolClass, optionName) {
   await pressButton(new RegExp(`^${schoolClass.name} · `));
@@ -31,7 +30,6 @@ async function openPreview(studentCount) {
   ];
   const classIds = [upperClass.id, ...Array(studentCount).fill(lowerClass.id)];
   await Promise.all(classIds.map(classId => callFactory('createBillingAccount', { classId })));
-  limitPlanTo(classIds);
   await renderAsManager('staff/school/classes', { apiBaseUrl: proxy.url });
   await pressButton('Move classes up');
   await chooseMove(lowerClass, `Moves to ${upperClass.name}`);

@@ -7,6 +7,9 @@ import { uploadPdf } from '../support/pdfs';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { callApi, callFactory } from '../support/testServer';
 
+// The illustration of a property is rendered by the real library here.
+jest.unmock('react-native-svg');
+
 const FUTURE_TERM = { startDate: '2099-03-01', endDate: '2099-12-31' };
 
 const proxy = setUpApiProxy();

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { getCalendar } from '../support/calendar';
+import { waitUntilElementCount } from '../support/elementCount';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { selectTomorrow } from '../support/rooms';
 import { callApi, callFactory } from '../support/testServer';
@@ -20,8 +21,9 @@ async function submitUnderArticle(platform, { buttonName, request, createRespons
   await platform.links.emit(`quadra://articles/${article.id}`);
   await screen.findByText(article.body);
   await sendResponse(200, await createResponse());
-  await waitFor(() =>
-    expect(screen.queryAllByLabelText(buttonName, { includeHiddenElements: true })).toHaveLength(0),
+  await waitUntilElementCount(
+    () => screen.queryAllByLabelText(buttonName, { includeHiddenElements: true }),
+    0,
   );
   return article;
 }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { waitUntilElementCount } from '../support/elementCount';
 import { chooseFile, INVOICE_HEADER, renderImport } from '../support/imports';
 import { pressButton, pressControl } from '../support/renderApp';
 import { callFactory } from '../support/testServer';
@@ -32,7 +33,7 @@ it('previews the column that the manager chooses of two that compete', async () 
   await pressControl('radio', /^Fee \(E\)/);
   await pressButton('Use these columns');
 
-  await waitFor(() => expect(screen.getAllByText('€20.00')).toHaveLength(2));
+  await waitUntilElementCount(() => screen.queryAllByText('€20.00'), 2);
 });
 
 it('requires an answer about an unknown column of amounts', async () => {
@@ -60,7 +61,7 @@ it('subtracts an unknown column that the manager names as a discount', async () 
   await pressControl('radio', /Money that is still/);
   await pressButton('Use these columns');
 
-  await waitFor(() => expect(screen.getAllByText('€65.50')).toHaveLength(2));
+  await waitUntilElementCount(() => screen.queryAllByText('€65.50'), 2);
 });
 
 it('changes a recognised column from the preview', async () => {

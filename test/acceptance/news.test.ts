@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
 import { returnToForeground } from '../support/device';
+import { waitUntilElementCount } from '../support/elementCount';
 import { waitUntilPushRegistered } from '../support/push';
 import { waitUntilCached } from '../support/queryCache';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
@@ -137,7 +138,7 @@ describe('after a lost response and a change to Announcement', () => {
 
     await pressButton('Publish and notify');
 
-    await waitFor(() => expect(screen.getAllByRole('button', { name: title })).toHaveLength(2));
+    await waitUntilElementCount(() => screen.queryAllByRole('button', { name: title }), 2);
   });
 });
 

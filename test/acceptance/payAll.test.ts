@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpApiProxy } from '../support/apiProxy';
+import { waitUntilElementCount } from '../support/elementCount';
 import { waitUntilPushRegistered } from '../support/push';
 import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { callFactory, submitCheckout } from '../support/testServer';
@@ -33,7 +34,7 @@ it('pays only the selected invoices, across children', async () => {
   await pressButton('Pay €1,335.50');
   await platform.links.emit(await confirmCheckout(platform));
 
-  await waitFor(() => expect(screen.getAllByText(/^(Mia|Leo) · paid /)).toHaveLength(2));
+  await waitUntilElementCount(() => screen.queryAllByText(/^(Mia|Leo) · paid /), 2);
 });
 
 it('returns to the list when the return link starts the app', async () => {

@@ -7,6 +7,9 @@ import { pressButton, renderApp, restartApp } from '../support/renderApp';
 import { createSeparatedParents, recordCashPayment } from '../support/statements';
 import { callApi, callFactory } from '../support/testServer';
 
+// The QR code is exported through the real library.
+jest.unmock('react-native-svg');
+
 const IBAN = 'DE36 0000 0000 0000 0000 00';
 const CACHED_ISSUER_KEY = '"queryKey":["issuers","school"]';
 

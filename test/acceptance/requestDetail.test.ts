@@ -73,7 +73,7 @@ describe('the author', () => {
     await pressButton('Send comment');
 
     await screen.findByText('Submitted');
-    expect(screen.getByText('It is a blue van.')).toBeOnTheScreen();
+    expect(await screen.findByText('It is a blue van.')).toBeOnTheScreen();
   });
 
   async function sendCommentWithLostResponse(text) {

@@ -11,6 +11,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The library's components would be a quarter of all rendered elements. Some test files unmock it.
+jest.mock('react-native-svg', () => {
+  const names = ['Svg', 'G', 'Path', 'Rect', 'Circle', 'Ellipse', 'Line', 'Polyline', 'Polygon'];
+  const hostComponents = Object.fromEntries(names.map(name => [name, name]));
+  return { __esModule: true, default: 'Svg', ...hostComponents };
+});
 require('@shopify/flash-list/jestSetup');
 
 configure({ asyncUtilTimeout: 20_000 });

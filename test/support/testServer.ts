@@ -25,7 +25,7 @@ function callDevTools(path, init?) {
   return fetchJson(`${readServerUrl('TEST_DEV_TOOLS_URL')}${path}`, init);
 }
 
-/** Starts a server with an empty database for this Jest test file. Returns a function that stops it. */
+/** Starts a server with an empty database. Returns a function that stops it. */
 export async function startTestServer() {
   const serversUrl = `${process.env.TEST_LAUNCHER_URL}/servers`;
   const { id, apiUrl, devToolsUrl } = await fetchJson(serversUrl, { method: 'POST' });

@@ -1,10 +1,9 @@
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
+import { documentPicker } from './documentPicker';
 
 const pick = jest.fn();
 const keepLocalCopy = jest.fn();
-jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({ pick, keepLocalCopy });
-// The library reads its native module when it is imported.
-const { documentPicker } = require('./documentPicker');
+NativeModules.RNDocumentPicker = { pick, keepLocalCopy };
 
 const uri = 'content://downloads/1';
 const localUri = 'file:///cache/7f3a/document';
