@@ -1,9 +1,17 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const express = require('express');
 const { createProxyMiddleware } = require('http-proxy-middleware');
 const Metro = require('metro');
 
 const { PREVIEW_PORT = 8080, PORT = 3000, DEV_TOOLS_PORT = 3001 } = process.env;
+
+/** Makes Metro build the page's bundle before a browser requests it. */
+async function requestBundle() {
+  const html = readFileSync(path.join(__dirname, 'index.html'), 'utf8');
+  const [bundlePath] = html.match(/\/dev\/main\.bundle[^"]+/);
+  await fetch(`http://127.0.0.1:${PREVIEW_PORT}${bundlePath}`, { method: 'HEAD' });
+}
 
 async function startPreviewServer() {
   const metroConfig = await Metro.loadConfig({ config: path.join(__dirname, 'metro.config.js') });
@@ -22,6 +30,7 @@ async function startPreviewServer() {
       throw error;
     }
     console.log(`Preview:   http://localhost:${PREVIEW_PORT}`);
+    requestBundle().catch(console.error);
   });
 }
 

@@ -13,14 +13,16 @@ test('one click on a demo user signs in', async ({ page }) => {
   await expect(getVisibleText(page, '€1,431.50')).toBeVisible();
 });
 
-test('the push script shows a browser notification', async ({ page, context }) => {
+test('the push script shows a browser notification', async ({ page }) => {
   const user = await callFactory('createUser');
   await callFactory('createNotification', { userId: user.id, subject: 'Museum trip' });
   const alertBodies = [];
-  await context.grantPermissions(['notifications']);
   await page.exposeFunction('recordAlertBody', body => alertBodies.push(body));
   await page.addInitScript(() => {
     window.Notification = class extends Notification {
+      // Chromium's headless shell reports "denied" even after `grantPermissions`.
+      static permission = 'granted';
+
       constructor(title, options) {
         super(title, options);
         window.recordAlertBody(options.body);
