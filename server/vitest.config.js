@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { SlowFilesFirstSequencer } from './test/support/sequencer.js';
 
 export default defineConfig({
   test: {
@@ -7,8 +8,12 @@ export default defineConfig({
     // A worker loads the modules and openapi.json once, which takes longer than most test files do.
     isolate: false,
     setupFiles: 'test/support/setup.ts',
-    // Each worker opens ten of PostgreSQL's default 100 connections, and a production process 20.
-    maxWorkers: 4,
+    // A worker often waits for a timer or a query. Each opens up to ten of PostgreSQL's default 100
+    // connections, and a production process 20.
+    maxWorkers: 5,
+    sequence: { sequencer: SlowFilesFirstSequencer },
+    // With V8's default of 16 MB, garbage collection is a large part of a worker's CPU time.
+    execArgv: ['--max-semi-space-size=64'],
     restoreMocks: true,
     // Many tests use real sockets, processes and timers. setup.ts prints the first failure.
     retry: 1,
