@@ -13,12 +13,19 @@ const ports = {
 process.env.TEST_API_URL = `http://127.0.0.1:${ports.PORT}`;
 process.env.TEST_DEV_TOOLS_URL = `http://127.0.0.1:${ports.DEV_TOOLS_PORT}`;
 
-function findChromium(): string | undefined {
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Uses the first of `executableNames` that is on the PATH. */
+function getLaunchOptions(executableNames: string[]) {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  // The headless shell draws no browser window around each page, and needs a third less CPU time.
-  return ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
+  const executablePath = executableNames
     .flatMap(name => directories.map(directory => path.join(directory, name)))
     .find(existsSync);
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? executablePath,
+    // Without a GPU, Chromium would emulate one, which is slower than software compositing.
+    args: ['--disable-gpu'],
+  };
 }
 
 export default defineConfig({
@@ -33,15 +40,17 @@ export default defineConfig({
     baseURL: `http://localhost:${ports.PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      // Without a GPU, Chromium would emulate one, which is slower than software compositing.
-      args: ['--disable-gpu'],
-    },
+    launchOptions: getLaunchOptions(CHROMIUM_NAMES),
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'tests', testMatch: '*.spec.ts', retries: 1 },
+    {
+      name: 'tests',
+      testMatch: '*.spec.ts',
+      retries: 1,
+      // The headless shell needs a third less CPU time. It has no PDF viewer, which screenshots need.
+      use: { launchOptions: getLaunchOptions(['chromium-headless-shell', ...CHROMIUM_NAMES]) },
+    },
     { name: 'screenshots', testMatch: '*.screenshots.ts', workers: 1 },
     { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
   ],

@@ -5,7 +5,6 @@ import { createTemporaryDatabase, dropDatabase } from '../dev/databases.js';
 import { startHttpServer } from '../src/common/httpServer.js';
 import { runEntryPoint, stopOnSignal } from '../src/common/startup.js';
 import { migrateDatabase } from '../src/database/migrations.js';
-import { startAppServer } from './support/appServer.js';
 
 /** Returns a zone whose date does not change in the next four hours, so "today" is constant in a test. */
 function selectTimeZone() {
@@ -19,9 +18,12 @@ await runEntryPoint(async () => {
   const templateUrl = await createTemporaryDatabase();
   await migrateDatabase(templateUrl);
   const servers = new Map();
+  // Loading the server takes seconds, during which Jest can already compile and run tests.
+  const appServerModule = import('./support/appServer.js');
 
   const app = express();
   app.post('/servers', async (_req, res) => {
+    const { startAppServer } = await appServerModule;
     const id = randomUUID();
     const server = await startAppServer({
       DATABASE_URL: await createTemporaryDatabase(templateUrl),
