@@ -59,7 +59,8 @@ export default defineConfig({
     {
       command: 'node dev/previewServer.js',
       // With V8's default of 16 MB, garbage collection would be a quarter of Metro's first build.
-      env: { ...ports, NODE_OPTIONS: '--max-semi-space-size=64' },
+      // With CI set, Metro does not spend seconds on watching every directory.
+      env: { ...ports, CI: 'true', NODE_OPTIONS: '--max-semi-space-size=64' },
       url: `http://127.0.0.1:${ports.PREVIEW_PORT}`,
       timeout: 180_000,
     },
