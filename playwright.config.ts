@@ -48,7 +48,7 @@ export default defineConfig({
       name: 'tests',
       testMatch: '*.spec.ts',
       retries: 1,
-      // The headless shell needs a third less CPU time. It has no PDF viewer, which screenshots need.
+      // The headless shell needs a third less CPU time. Screenshots need the full browser's PDF viewer.
       use: { launchOptions: getLaunchOptions(['chromium-headless-shell', ...CHROMIUM_NAMES]) },
     },
     { name: 'screenshots', testMatch: '*.screenshots.ts', workers: 1 },
@@ -58,7 +58,7 @@ export default defineConfig({
     // This starts first, so that Metro builds the bundle while the API stores its demo data.
     {
       command: 'node dev/previewServer.js',
-      // With V8's default of 16 MB, garbage collection would be a quarter of Metro's first build.
+      // With V8's default semi-space of 16 MB, Metro's first build needs a third more CPU time.
       // With CI set, Metro does not spend seconds on watching every directory.
       env: { ...ports, CI: 'true', NODE_OPTIONS: '--max-semi-space-size=64' },
       url: `http://127.0.0.1:${ports.PREVIEW_PORT}`,

@@ -12,7 +12,7 @@ export default defineConfig({
     // connections, and a production process 20.
     maxWorkers: 5,
     sequence: { sequencer: SlowFilesFirstSequencer },
-    // With V8's default of 16 MB, garbage collection is a large part of a worker's CPU time.
+    // A larger semi-space than V8's default of 16 MB makes garbage collections less frequent.
     execArgv: ['--max-semi-space-size=64'],
     restoreMocks: true,
     // Many tests use real sockets, processes and timers. setup.ts prints the first failure.
