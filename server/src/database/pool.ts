@@ -60,8 +60,11 @@ export function createClientConfig(
   };
 }
 
-/** These are not start-up parameters of the connection, because PgBouncer rejects those. */
-export async function setSessionTimeouts(
+/**
+ * These are not start-up parameters of the connection, because PgBouncer rejects those.
+ * JIT is off, because it can spend 600 ms on compiling a statement that then runs for 20 ms.
+ */
+export async function configureSession(
   client: pg.ClientBase,
   timeouts = DATABASE_TIMEOUTS,
 ): Promise<void> {
@@ -70,6 +73,7 @@ export async function setSessionTimeouts(
     set statement_timeout = ${timeouts.statementMs};
     set idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs};
     set idle_session_timeout = ${timeouts.socketMs};
+    set jit = off;
   `);
 }
 
@@ -82,7 +86,7 @@ export function createPool(
     ...createClientConfig(databaseUrl, timeouts),
     max: size,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook.
-    onConnect: client => setSessionTimeouts(client, timeouts),
+    onConnect: client => configureSession(client, timeouts),
   });
 
   // An unhandled "error" event from a dropped connection would terminate the process. The pool

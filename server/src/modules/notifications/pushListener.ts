@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { createClientConfig, setSessionTimeouts } from '../../database/pool.js';
+import { createClientConfig, configureSession } from '../../database/pool.js';
 import { startHeartbeat } from '../../database/sockets.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PollRegistry } from './pollRegistry.js';
@@ -24,7 +24,7 @@ export class PushListener {
     this.client = client;
     try {
       await client.connect();
-      await setSessionTimeouts(client);
+      await configureSession(client);
       await client.query(`LISTEN ${PUSH_CHANNEL}`);
       const stopHeartbeat = startHeartbeat(client);
       client.once('end', stopHeartbeat);
