@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,7 +16,7 @@ process.env.TEST_DEV_TOOLS_URL = `http://127.0.0.1:${ports.DEV_TOOLS_PORT}`;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Uses the first of `executableNames` that is on the PATH. */
-function getLaunchOptions(executableNames: string[]) {
+function getLaunchOptions(executableNames: string[]): LaunchOptions {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath = executableNames
     .flatMap(name => directories.map(directory => path.join(directory, name)))
