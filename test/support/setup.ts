@@ -35,7 +35,7 @@ global.setTimeout = (...args) => startTimer(...args).unref();
 const consoleMessages = [];
 
 function recordConsoleMessage(...args) {
-  consoleMessages.push(format(...args));
+  consoleMessages.push(`${expect.getState().currentTestName}: ${format(...args)}`);
 }
 
 beforeEach(() => {
@@ -51,5 +51,7 @@ afterEach(async () => {
   await cleanupAsync();
   await resetStoresInMemory();
   await storage.clear();
-  expect(consoleMessages.splice(0)).toEqual([]);
 });
+
+// React logs each warning once, so a check after each test would pass when that test is repeated.
+afterAll(() => expect(consoleMessages).toEqual([]));
