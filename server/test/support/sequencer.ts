@@ -1,6 +1,6 @@
 import { BaseSequencer } from 'vitest/node';
 
-// Each of these runs for 15 s or more, so one that started late would end long after the others.
+// Each of these runs for 10 to 80 s, so one that started late would end long after the others.
 const SLOW_FILE_PATTERN = /\/(access|relay|spoolDirectories|\w+\.property)\.test\.ts$/;
 
 /** Vitest otherwise orders files by size, until it has recorded their durations. */

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { createClientConfig, configureSession } from '../../database/pool.js';
+import { configureSession, createClientConfig } from '../../database/pool.js';
 import { startHeartbeat } from '../../database/sockets.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { PollRegistry } from './pollRegistry.js';
